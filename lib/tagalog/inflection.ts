@@ -1,0 +1,188 @@
+import type { Entry } from '@/lib/dictionary/entry';
+import type { DerivationStep } from '@/lib/dictionary/types';
+
+import {
+  ASPECTS,
+  inflectAspects,
+  PARADIGMS,
+  removeInSuffix,
+  splitVerb,
+  type Aspect,
+  type AspectSpellings,
+  type Verb,
+} from './aspect';
+import { attachLinker } from './linker';
+import { attachPrefix, reduplicate } from './sound-changes';
+
+export type VerbForms = Record<'infinitive' | Aspect, string>;
+
+export interface WordForm {
+  form: string;
+  /** From the headword to `form`; empty for the headword itself. */
+  steps: DerivationStep[];
+}
+
+type InflectableEntry = Pick<Entry, 'tl' | 'root' | 'verb'>;
+
+/** Returns the standard spelling of each aspect, or null unless `entry` is a verb that inflects. */
+export function inflectVerb(entry: InflectableEntry): VerbForms | null {
+  const verb = getVerb(entry);
+  if (!verb) return null;
+  const spellings = getAspectSpellings(entry, verb);
+  const getForm = (aspect: Aspect): string =>
+    (spellings[aspect][0] ?? verb.infinitive) + getComplement(entry.tl);
+  return {
+    infinitive: entry.tl,
+    completed: getForm('completed'),
+    ongoing: getForm('ongoing'),
+    future: getForm('future'),
+  };
+}
+
+/**
+ * Lists the lower-case forms of `entry`: the headword, its variants, and the inflections of both.
+ * A spelling occurs once per derivation, so kumain is both the headword and `completed`.
+ */
+export function listWordForms(entry: Entry): WordForm[] {
+  const variantForms = entry.variants.flatMap((variant) =>
+    listSpellingForms(createVariantEntry(entry, variant)).map(({ form, steps }): WordForm => ({
+      form,
+      steps: ['variant', ...steps],
+    })),
+  );
+  return [...listSpellingForms(entry), ...variantForms];
+}
+
+/** Lists the infinitive and aspects of a regular verb, each after `steps`. */
+export function listRegularVerbForms(verb: Verb, steps: DerivationStep[]): WordForm[] {
+  return [{ form: verb.infinitive, steps }, ...listAspectForms(inflectAspects(verb), steps)];
+}
+
+/** A variant inflects only when it keeps the verb's affix; a chat spelling such as "pnta" does not. */
+function createVariantEntry(entry: Entry, variant: string): Entry {
+  const keepsAffix = variant.slice(0, 2) === entry.tl.slice(0, 2) && /[aeiou].*[aeiou]/.test(variant);
+  const verb = entry.verb && keepsAffix ? { ...entry.verb, irregularForms: null } : null;
+  return { ...entry, tl: variant, verb };
+}
+
+function listSpellingForms(entry: Entry): WordForm[] {
+  const headword = entry.tl.toLowerCase();
+  const forms: WordForm[] = [{ form: headword, steps: [] }];
+  const complement = getComplement(headword);
+  const verb = getVerb(entry);
+  if (verb) {
+    const verbForms = [...listAspectForms(getAspectSpellings(entry, verb), []), ...listDerivedForms(verb)];
+    forms.push(...verbForms.map(({ form, steps }) => ({ form: form + complement, steps })));
+  }
+  if (entry.pos === 'adjective' && complement === '') forms.push(...listAdjectiveForms(headword, entry.root));
+  return forms;
+}
+
+/** Returns what follows the first word, with its leading space. */
+function getComplement(phrase: string): string {
+  return phrase.replace(/^\S+/, '');
+}
+
+function getFirstWord(phrase: string): string {
+  return phrase.replace(/\s.*/, '').toLowerCase();
+}
+
+function getVerb({ tl, root, verb }: InflectableEntry): Verb | null {
+  if (!verb || verb.affixClass === 'none') return null;
+  const infinitive = getFirstWord(tl);
+  return { infinitive, affixClass: verb.affixClass, root: root ?? infinitive };
+}
+
+function getAspectSpellings(entry: InflectableEntry, verb: Verb): AspectSpellings {
+  const irregularForms = entry.verb?.irregularForms;
+  if (!irregularForms) return inflectAspects(verb);
+  const { completed, ongoing, future } = irregularForms;
+  return {
+    completed: [getFirstWord(completed)],
+    ongoing: [getFirstWord(ongoing)],
+    future: [getFirstWord(future)],
+  };
+}
+
+function createForms(forms: readonly string[], ...steps: DerivationStep[]): WordForm[] {
+  return [...new Set(forms)].map((form) => ({ form, steps }));
+}
+
+function listAspectForms(spellings: AspectSpellings, steps: DerivationStep[]): WordForm[] {
+  return ASPECTS.flatMap((aspect) => createForms(spellings[aspect], ...steps, aspect));
+}
+
+/** Lists the gerund, recently completed, request and ability forms that the verb's voice allows. */
+function listDerivedForms(verb: Verb): WordForm[] {
+  const { prefix, stem } = splitVerb(verb);
+  const listAbilityForms = (infinitive: string): WordForm[] =>
+    listRegularVerbForms({ infinitive, affixClass: 'ma', root: verb.root }, ['ability']);
+  const listRecentForms = (): WordForm[] =>
+    createForms([`kaka${stem}`, ...reduplicate(stem).map((form) => `ka${form}`)], 'recentlyCompleted');
+  // pag-aaral, pamimili and pakikinig are the future forms with p for m.
+  const listFutureGerunds = (): WordForm[] =>
+    createForms(
+      inflectAspects(verb).future.map((form) => `p${form.slice(1)}`),
+      'gerund',
+    );
+  const listObjectForms = (bareStem: string, abilityStem: string): WordForm[] => [
+    ...createForms([`paki${bareStem}`], 'request'),
+    ...listAbilityForms(`ma${abilityStem}`),
+  ];
+
+  switch (PARADIGMS[verb.affixClass]) {
+    case 'um':
+      return [
+        ...createForms([attachPrefix('pag', stem)], 'gerund'),
+        ...listRecentForms(),
+        ...listAbilityForms(`maka${stem}`),
+      ];
+    case 'mag':
+      return [
+        ...listFutureGerunds(),
+        ...listRecentForms(),
+        ...listAbilityForms(`makap${verb.infinitive.slice(1)}`),
+      ];
+    case 'mang':
+      return [...listFutureGerunds(), ...listAbilityForms(`makap${verb.infinitive.slice(1)}`)];
+    case 'ma':
+      if (verb.affixClass === 'maki') return listFutureGerunds();
+      return verb.affixClass === 'ma'
+        ? createForms(
+            [stem, ...reduplicate(stem)].map((form) => `pagka${form}`),
+            'gerund',
+          )
+        : [];
+    case 'i':
+      return listObjectForms(prefix.slice(1) + stem, verb.infinitive);
+    case 'in':
+      return listObjectForms(removeInSuffix(verb), removeInSuffix(verb));
+    case 'an':
+      return listObjectForms(stem, stem);
+  }
+}
+
+function listAdjectiveForms(adjective: string, root: string | null): WordForm[] {
+  // The ma- of mahal and mali is part of the root, which such entries show by having no other root.
+  const hasPrefix = root !== null && adjective.startsWith('ma') && !root.startsWith(adjective.slice(0, 4));
+  const stem = hasPrefix ? adjective.slice(2) : adjective;
+  // After napaka-, the r of marami returns to the d of its root.
+  const stems = hasPrefix && root === stem.replace(/^r/, 'd') ? [root, stem] : [stem];
+  const plurals = hasPrefix ? reduplicate(stem).map((form) => `ma${form}`) : [];
+  const doubled = `${attachLinker(adjective).replace(/ /, '-')}-${adjective}`;
+  return [
+    ...createForms(plurals, 'plural'),
+    ...createForms([...stems.map((form) => `napaka${form}`), doubled], 'intensive'),
+    ...createForms([`pinaka${adjective}`], 'superlative'),
+    ...createForms(
+      plurals.map((plural) => `pinaka${plural}`),
+      'plural',
+      'superlative',
+    ),
+    ...createForms(
+      plurals.map((plural) => `napaka${plural.slice(2)}`),
+      'plural',
+      'intensive',
+    ),
+  ];
+}
