@@ -1,0 +1,149 @@
+/** Each standard spelling with the chat spellings and contractions that stand for it. */
+const SPELLING_VARIANTS: Record<string, string> = {
+  ako: 'aq ak0 aku',
+  akong: 'aqng akng',
+  ko: 'q qo',
+  kong: 'qng',
+  ikaw: 'ikw',
+  siya: 'sya xa cya sha',
+  siyang: 'syang xang cyang',
+  niya: 'nya nia',
+  niyang: 'nyang',
+  ninyo: 'nyo niyo nio',
+  ninyong: 'nyong niyong',
+  kaniya: 'kanya',
+  kaniyang: 'kanyang',
+  kayo: 'kau kyo',
+  tayo: 'tau tyo',
+  kami: 'kmi',
+  sila: 'cla',
+  namin: 'nmin',
+  natin: 'ntin',
+  'sa akin': "sakin sa'kin saken skin",
+  'sa amin': "samin sa'min",
+  'sa atin': "satin sa'tin",
+  'sa iyo': "sayo sa'yo sau",
+  'sa iyong': "sayong sa'yong",
+  'sa inyo': 'sainyo senyo',
+  'sa kaniya': 'sakanya',
+  ito: "to 'to e2 i2",
+  itong: "tong 'tong etong",
+  iyan: "yan 'yan",
+  iyang: "yang 'yang",
+  iyon: "yon 'yon yun 'yun un",
+  yung: "'yung ung yng yong 'yong",
+  dito: 'd2 dto rito',
+  diyan: 'dyan jan dian riyan ryan',
+  doon: 'dun don roon ron dn',
+  niyan: 'nyan',
+  niyon: 'nyon nun',
+  noong: 'nung',
+  nandito: 'andito nand2 narito naririto',
+  nandiyan: 'andyan andiyan nandyan anjan nanjan nariyan',
+  nandoon: 'andun nandun andoon naroon naroroon',
+  hindi: "di 'di hnd hndi hinde indi",
+  'hindi ba': 'diba dba',
+  huwag: "wag 'wag hwag",
+  wala: 'wla',
+  walang: 'wlang',
+  mayroon: 'meron mron mayron',
+  mayroong: 'merong mayrong',
+  puwede: 'pwede pede pwd pde pwde puede pupuwede',
+  puwedeng: 'pwedeng pedeng pwdeng',
+  maaari: 'maari',
+  maaaring: 'maaring',
+  kailangan: 'kelangan kylangan klangan',
+  kailangang: 'kelangang',
+  gusto: 'gsto',
+  'ayaw ko': 'ayoko ayaoko',
+  'ayaw kong': 'ayokong',
+  ano: 'anu',
+  anong: "anung ano'ng",
+  saan: "san sa'n",
+  nasaan: "nasan asan nasa'n asaan",
+  kailan: 'kelan',
+  paano: "pano pa'no papaano papano",
+  bakit: "bkit bkt bat ba't",
+  magkano: 'mgkano mkano',
+  kumusta: 'kamusta musta kmusta',
+  naman: 'nmn nman namn',
+  lang: 'lng lamang',
+  'na lang': 'nalang nlng nlang',
+  'pa lang': 'palang',
+  'pa rin': 'parin padin',
+  'na rin': 'narin nadin',
+  'na naman': 'nanaman',
+  'ka na': 'kana',
+  'ka ba': 'kba',
+  'na ba': 'naba',
+  'pa ba': 'paba',
+  rin: 'din',
+  raw: 'daw',
+  po: 'poh pow ho',
+  pong: 'hong',
+  opo: 'oho',
+  talaga: 'tlga tlaga',
+  kasi: 'kc kse kase ksi',
+  kapag: "pag 'pag kpag pagka",
+  kung: 'kng',
+  pero: 'pro',
+  tapos: 'tpos',
+  saka: 'tsaka tska',
+  sige: 'cge sge geh',
+  salamat: 'slmat slamat tnx thx ty',
+  ngayon: 'ngaun ngyon ngayun',
+  mamaya: 'mmya mamya',
+  bukas: 'bkas',
+  mga: 'mg',
+  kaunti: 'konti onti unti',
+  kaunting: 'konting onting',
+  okay: 'ok oks okey',
+  please: 'pls plz',
+};
+
+const STANDARD_SPELLINGS = new Map(
+  Object.entries(SPELLING_VARIANTS).flatMap(([standard, variants]) =>
+    variants.split(' ').map((variant) => [variant, standard] as const),
+  ),
+);
+
+/** Capitalised, these are names (San Juan, Ryan) rather than chat spellings. */
+const NAME_HOMOGRAPHS = new Set([
+  'Don',
+  'Jan',
+  'Ron',
+  'Ryan',
+  'Q',
+  'Pro',
+  'UN',
+  'Tong',
+  'Yang',
+  'Ho',
+  'Hong',
+]);
+const WORD = /['’]?[A-Za-zÑñ0-9]+(?:['’\-./@:_][A-Za-zÑñ0-9]+)*/g;
+const STRESS_MARK = /[\u0300-\u0302]/g;
+
+function standardizeWord(word: string, precedingText: string, followingText: string): string {
+  const spelling = word.toLowerCase().replace(/’/g, "'");
+  const isName = NAME_HOMOGRAPHS.has(word) || (word === 'San' && /^ [A-Z]/.test(followingText));
+  const isUnit = /\d ?$/.test(precedingText) && (spelling === 'mg' || spelling === 'to');
+  if (isName || isUnit) return word;
+  const standard = STANDARD_SPELLINGS.get(spelling);
+  if (standard) return standard;
+  const [, stem, contraction] = /^(.+[aeiou])['’]([yt])$/i.exec(word) ?? [];
+  if (!stem || /^(iba|isa|kaya|ngunit|bagama|sapagka|subali|bawa)$/i.test(stem)) return word;
+  return `${STANDARD_SPELLINGS.get(stem.toLowerCase()) ?? stem} ${contraction === 'y' ? 'ay' : 'at'}`;
+}
+
+/** Expands chat spellings and contractions (aq, d2, ako'y), and removes stress marks and width variants. */
+export function standardizeTagalog(text: string): string {
+  const plainText = text.normalize('NFKD').replace(STRESS_MARK, '').normalize('NFC');
+  return plainText.replace(WORD, (word: string, index: number) =>
+    standardizeWord(
+      word,
+      plainText.slice(Math.max(0, index - 2), index),
+      plainText.slice(index + word.length, index + word.length + 2),
+    ),
+  );
+}
