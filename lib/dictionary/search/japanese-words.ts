@@ -1,0 +1,90 @@
+import { deinflectJapanese, type Deinflection } from '@/lib/japanese/deinflection';
+import { containsKanji } from '@/lib/japanese/kana';
+import { convertRomajiToKana, foldRomaji, foldRomajiLoosely, isRomaji } from '@/lib/japanese/romaji-spelling';
+
+import type { SearchMatch } from '../types';
+import { createKey, getJapaneseKey } from './keys';
+import { createWordMatches, getSense, removeDuplicateMatches, sortByScore } from './matches';
+import { getValues, type SearchStore, type SenseReference } from './store';
+
+/** A dictionary form to look up, with the keys under which it may be indexed. */
+interface Candidate extends Deinflection {
+  keys: string[];
+}
+
+interface Analysis {
+  /** The typed word in Japanese script. */
+  form: string;
+  isRomanized: boolean;
+  candidates: Candidate[];
+}
+
+const HONORIFIC_PREFIX = /^[おご御](?=[一-龯])/;
+
+/** Returns the exact and inflected matches of each word, best first. All words share the lookups. */
+export async function findJapaneseWords(
+  store: SearchStore,
+  words: readonly string[],
+): Promise<SearchMatch[][]> {
+  const analyses = words.map(analyzeWord);
+  const keys = analyses.flatMap(({ candidates }) => candidates.flatMap((candidate) => candidate.keys));
+  const ranksByKey = await store.findRanks([...new Set(keys)]);
+  const wordsByRank = await store.loadWords([...ranksByKey.values()].flat());
+
+  return analyses.map((analysis) => {
+    const scoredMatches = analysis.candidates.flatMap((candidate) =>
+      getValues(wordsByRank, getValues(ranksByKey, candidate.keys).flat())
+        .flatMap((senses) => matchCandidate(senses, candidate, analysis.form))
+        .map((match) => ({ match, score: scoreMatch(match, candidate, analysis.isRomanized) })),
+    );
+    return removeDuplicateMatches(sortByScore(scoredMatches, ({ score }) => score).map(({ match }) => match));
+  });
+}
+
+function analyzeWord(word: string): Analysis {
+  const text = getJapaneseKey(word);
+  const isRomanized = isRomaji(word);
+  // While an input method composes, the field ends in unconverted letters: びょういｎ.
+  const kana = /[a-z]$/.test(text) ? getJapaneseKey(convertRomajiToKana(word)) : text;
+  const createLookupKey = (spelling: string): string =>
+    isRomanized ? createKey('romaji', foldRomajiLoosely(spelling)) : createKey('japanese', spelling);
+
+  const exactKeys = [
+    createKey('japanese', text),
+    createLookupKey(isRomanized ? word : kana),
+    createLookupKey(kana),
+  ];
+  const exact: Candidate = { text: isRomanized ? word : kana, state: 'surface', steps: [], keys: exactKeys };
+  const inflected = listDeinflections(kana).map((form) => ({ ...form, keys: [createLookupKey(form.text)] }));
+  return {
+    form: kana === text ? word.normalize('NFKC').trim() : kana,
+    isRomanized,
+    candidates: [exact, ...inflected],
+  };
+}
+
+function listDeinflections(text: string): Deinflection[] {
+  // One kana is the stem of too many verbs (き, み, ね) to be a useful query for any of them.
+  if (/[a-z]$/.test(text) || (text.length < 2 && !containsKanji(text))) return [];
+  const plainForms: Deinflection[] = HONORIFIC_PREFIX.test(text)
+    ? [{ text: text.slice(1), state: 'surface', steps: ['polite'] }]
+    : [];
+  return [...deinflectJapanese(text), ...plainForms];
+}
+
+function matchCandidate(senses: SenseReference[], { state, steps }: Candidate, form: string): SearchMatch[] {
+  if (steps.length === 0) return createWordMatches(senses, 'exact');
+  const hasClass = state === 'surface' || senses.some((reference) => getSense(reference).wordClass === state);
+  return hasClass ? createWordMatches(senses, 'inflected', { form, steps }) : [];
+}
+
+/** Lower is better. A word's own spelling and vowel lengths beat a variant: tori is 鳥 before 通り. */
+function scoreMatch(match: SearchMatch, { text, steps }: Candidate, isRomanized: boolean): number {
+  const { ja, reading } = getSense(match);
+  const isOwnSpelling = isRomanized
+    ? foldRomaji(reading) === foldRomaji(text)
+    : [ja, reading].map(getJapaneseKey).includes(text);
+  const spellingPenalty = isOwnSpelling ? 0 : 1;
+  if (steps.length === 0) return spellingPenalty - 2;
+  return (steps.length + spellingPenalty) * 2 + match.entry.frequencyBand + Math.min(match.senseIndex, 1);
+}

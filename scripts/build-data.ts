@@ -1,0 +1,7 @@
+// Builds every generated file that is out of date.
+import { buildDictionaryDatabase } from './data/dictionary-database';
+import { runCommand } from './run-command';
+
+runCommand(async () => {
+  console.log(`Dictionary: ${await buildDictionaryDatabase()}`);
+});

@@ -1,0 +1,111 @@
+import { openNodeDatabase } from '@/adapters/node/sqlite';
+import type { Entry } from '@/lib/dictionary/entry';
+import { encodeEntry } from '@/lib/dictionary/entry-codec';
+import { buildSearchIndex } from '@/lib/dictionary/search/search-index';
+import type { SqlDatabase } from '@/lib/services/database';
+
+import { buildIfStale } from './build-cache';
+import { findCommonPrefixes } from './common-prefixes';
+import { orderStudyEntries, orderWordsOfDay } from './entry-order';
+import { resolveProjectPath } from './paths';
+import { DICTIONARY_DIRECTORY, readDictionaryEntries } from './read-dictionary';
+import { readReplacedIds, REPLACED_IDS_PATH } from './released-ids';
+
+const SCHEMA = `
+  CREATE TABLE entries (
+    rank INTEGER PRIMARY KEY, category TEXT, study_order INTEGER, day_order INTEGER, entry TEXT NOT NULL
+  );
+  CREATE INDEX entries_by_category ON entries (category, study_order);
+  CREATE INDEX entries_by_study_order ON entries (study_order);
+  CREATE INDEX entries_by_day_order ON entries (day_order);
+  -- Holds the id of each entry, and each replaced id.
+  CREATE TABLE entry_ids (id TEXT PRIMARY KEY, entry_rank INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE word_senses (
+    word_rank INTEGER, position INTEGER, entry_rank INTEGER NOT NULL, sense_index INTEGER NOT NULL,
+    PRIMARY KEY (word_rank, position)
+  ) WITHOUT ROWID;
+  -- In both tables, ranks is a comma-separated ascending list.
+  CREATE TABLE search_keys (key TEXT PRIMARY KEY, ranks TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE common_prefixes (prefix TEXT PRIMARY KEY, ranks TEXT NOT NULL) WITHOUT ROWID;
+`;
+const INSERT_BATCH_SIZE = 20000;
+
+const CODE_PATHS = [
+  'lib/dictionary',
+  'lib/tagalog',
+  ...['furigana', 'kana', 'romaji', 'romaji-spelling'].map((name) => `lib/japanese/${name}.ts`),
+  ...['common-prefixes', 'dictionary-database', 'entry-order', 'read-dictionary'].map(
+    (name) => `scripts/data/${name}.ts`,
+  ),
+].map((codePath) => resolveProjectPath(codePath));
+
+type Row = (string | number | null)[];
+
+/** Builds the bundled dictionary unless it is up to date, and returns its path. */
+export function buildDictionaryDatabase(): Promise<string> {
+  return buildIfStale({
+    outputPath: resolveProjectPath('assets/generated/dictionary.db'),
+    inputPaths: [DICTIONARY_DIRECTORY, REPLACED_IDS_PATH, ...CODE_PATHS],
+    async writeOutput(temporaryPath) {
+      const entries = readDictionaryEntries();
+      const replacedIds = readReplacedIds(new Set(entries.map(({ id }) => id)));
+      const database = openNodeDatabase(temporaryPath);
+      try {
+        await writeDictionaryTables(database, entries, replacedIds);
+      } finally {
+        await database.close();
+      }
+    },
+  });
+}
+
+/** Fills an empty `database` with the tables that `createDictionary` reads. */
+export async function writeDictionaryTables(
+  database: SqlDatabase,
+  unorderedEntries: readonly Entry[],
+  replacedIds: ReadonlyMap<string, string> = new Map(),
+): Promise<void> {
+  const { entries, words, ranksByKey } = buildSearchIndex(unorderedEntries);
+  const ranks = mapIdsToIndexes(entries);
+  const studyOrders = mapIdsToIndexes(orderStudyEntries(entries));
+  const dayOrders = mapIdsToIndexes(orderWordsOfDay(entries));
+  const keyRows = [...ranksByKey];
+  const joinRanks = ([key, keyRanks]: [string, number[]]): Row => [key, keyRanks.join()];
+
+  const tables: Record<string, Row[]> = {
+    entries: entries.map((entry, rank) => [
+      rank,
+      entry.categoryId,
+      studyOrders.get(entry.id) ?? null,
+      dayOrders.get(entry.id) ?? null,
+      encodeEntry(entry),
+    ]),
+    entry_ids: [
+      ...ranks,
+      ...[...replacedIds].map(([id, replacementId]) => [id, ranks.get(replacementId) ?? null]),
+    ],
+    word_senses: words.flatMap((senses, wordRank) =>
+      senses.map(({ entryRank, senseIndex }, position) => [wordRank, position, entryRank, senseIndex]),
+    ),
+    search_keys: keyRows.map(joinRanks),
+    common_prefixes: findCommonPrefixes(keyRows).map(joinRanks),
+  };
+  // A failed build is discarded, so it needs no journal.
+  await database.executeScript(
+    `PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; PRAGMA cache_size = -65536; ${SCHEMA} BEGIN;`,
+  );
+  for (const [tableName, rows] of Object.entries(tables)) await insertRows(database, tableName, rows);
+  await database.executeScript('COMMIT; VACUUM;');
+}
+
+function mapIdsToIndexes(entries: readonly Entry[]): Map<string, number> {
+  return new Map(entries.map(({ id }, index) => [id, index]));
+}
+
+async function insertRows(database: SqlDatabase, tableName: string, rows: readonly Row[]): Promise<void> {
+  const columns = rows[0]?.map((_, index) => `value ->> ${index}`).join(', ');
+  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
+    const batch = JSON.stringify(rows.slice(start, start + INSERT_BATCH_SIZE));
+    await database.runStatement(`INSERT INTO ${tableName} SELECT ${columns} FROM json_each(?)`, [batch]);
+  }
+}
