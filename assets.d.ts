@@ -1,0 +1,5 @@
+/** Metro turns an imported SQLite file into an asset module. */
+declare module '*.db' {
+  const assetModule: number;
+  export default assetModule;
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { SearchMatch } from '@/lib/dictionary/types';
+import { getMatchReference } from '@/lib/dictionary/word-reference';
+import type { Direction } from '@/lib/language';
+
+import { EntryRow } from './entry-row';
+import { InflectionNote } from './inflection-note';
+
+interface MatchRowProps {
+  match: SearchMatch;
+  direction: Direction;
+  query?: string;
+}
+
+/** A search result, with its derivation when an inflected form found it. */
+export function MatchRow({ match, direction, query }: MatchRowProps): ReactElement {
+  const { entry, synonyms, derivation } = match;
+  const { japaneseWord } = getMatchReference(match, direction);
+  return (
+    <View>
+      <EntryRow
+        entry={entry}
+        japaneseWord={japaneseWord}
+        synonyms={synonyms}
+        query={query}
+        searchedForm={derivation?.form}
+        showsPartOfSpeech={japaneseWord === null}
+      />
+      {derivation && derivation.steps.length > 0 && (
+        <View className="px-3 pb-3">
+          <InflectionNote
+            derivation={derivation}
+            headword={japaneseWord ?? entry.tl}
+            root={japaneseWord ? null : entry.root}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { HeroPanel } from '@/components/ui/hero-panel';
+import { Logo } from '@/components/ui/logo';
+import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
+import { Typography } from '@/components/ui/typography';
+import { useAppData } from '@/hooks/use-app-data';
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+
+import { LanguageChoices } from './language-choices';
+
+export function FirstRunScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { dictionary } = useAppData();
+  const studyLanguage = useSetting('studyLanguage');
+  const updateSettings = useUpdateSettings();
+  const { data: entryCount } = useQuery({
+    queryKey: ['entry-count'],
+    queryFn: () => dictionary.getEntryCount(),
+  });
+  return (
+    <Screen>
+      <ScreenScrollView contentContainerClassName="pt-4">
+        <HeroPanel className="max-h-[420px] grow items-center justify-center">
+          <Logo size={112} />
+          <Typography role="heading" variant="display" color="white">
+            {t('common.appName')}
+          </Typography>
+          <Typography color="white" className="text-center">
+            {t('common.tagline')}
+          </Typography>
+          <Typography variant="small" color="white" className="mt-3 min-h-[18px] text-center">
+            {entryCount !== undefined && t('app.wordCount', { count: entryCount })}
+          </Typography>
+        </HeroPanel>
+        <LanguageChoices />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t('app.getStarted')}
+          onPress={() => updateSettings({ studyLanguage, isFirstRunComplete: true })}
+        />
+        <Typography variant="small" color="muted" className="text-center">
+          {t('app.noAccount')}
+        </Typography>
+      </ScreenFooter>
+    </Screen>
+  );
+}

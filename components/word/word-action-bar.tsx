@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/ui/action-bar';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { useFavourite } from '@/hooks/use-favourite';
+import { useSetting } from '@/hooks/use-settings';
+import { useTextActions } from '@/hooks/use-text-actions';
+import { getSpokenText } from '@/lib/dictionary/sense-text';
+import { formatWordText, getDetailsReference, type WordDetails } from '@/lib/dictionary/word-details';
+
+import { SpeechRateControl } from './speech-rate-control';
+
+export function WordActionBar({ details }: { details: WordDetails }): ReactElement {
+  const { t } = useTranslation();
+  const { copyText, shareText } = useTextActions();
+  const { isFavourite, toggleFavourite } = useFavourite(getDetailsReference(details));
+  const speechRate = useSetting('speechRate');
+  const [isSpeedSheetVisible, setIsSpeedSheetVisible] = useState(false);
+  return (
+    <>
+      <ActionBar
+        actions={[
+          {
+            icon: isFavourite ? 'heart' : 'heart-outline',
+            color: isFavourite ? 'pink' : undefined,
+            label: t('word.favourite'),
+            isSelected: isFavourite,
+            onPress: toggleFavourite,
+          },
+          { icon: 'copy-outline', label: t('common.copy'), onPress: () => copyText(formatWordText(details)) },
+          {
+            icon: 'share-social-outline',
+            label: t('common.share'),
+            onPress: () => shareText(formatWordText(details)),
+          },
+          {
+            icon: 'speedometer-outline',
+            label: t('speech.speedValue', { rate: speechRate }),
+            onPress: () => setIsSpeedSheetVisible(true),
+          },
+        ]}
+      />
+      <BottomSheet
+        isVisible={isSpeedSheetVisible}
+        title={t('speech.speed')}
+        onClose={() => setIsSpeedSheetVisible(false)}
+      >
+        <SpeechRateControl
+          language={details.language}
+          sampleText={details.language === 'ja' ? getSpokenText(details.sense) : details.entry.tl}
+        />
+      </BottomSheet>
+    </>
+  );
+}

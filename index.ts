@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { createNativeServices } from '@/adapters';
+import { AppRoot } from '@/components/app/app-root';
+
+const services = createNativeServices();
+
+void SplashScreen.preventAutoHideAsync();
+registerRootComponent(() => createElement(AppRoot, { services, onReady: SplashScreen.hide }));

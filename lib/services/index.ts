@@ -1,0 +1,18 @@
+import type { Clock } from './clock';
+import type { Databases } from './database';
+import type { Device } from './device';
+import type { Files } from './files';
+import type { Network } from './network';
+import type { Sharing } from './sharing';
+import type { Speech } from './speech';
+
+/** Everything that needs a phone, a store or a server. Each entry point builds one and hands it to AppRoot. */
+export interface Services {
+  clock: Clock;
+  databases: Databases;
+  device: Device;
+  files: Files;
+  network: Network;
+  sharing: Sharing;
+  speech: Speech;
+}

@@ -1,0 +1,32 @@
+import type { Language } from '@/lib/language';
+import type { SpeechVoice } from '@/lib/services/speech';
+
+const NATIVE_CODES: Record<Language, string[]> = { tl: ['fil', 'tl', 'tgl'], ja: ['ja', 'jpn'] };
+
+/** Indonesian ("in" on older Android) and Spanish voices read Tagalog vowels nearly correctly. */
+const SUBSTITUTE_CODES: Record<Language, string[]> = { tl: ['id', 'in', 'ind', 'es', 'spa'], ja: [] };
+
+export interface VoiceSelection {
+  voice: SpeechVoice;
+  isSubstitute: boolean;
+}
+
+/** Returns the language of `voice` without its region: "fil" for fil-PH. */
+export function getVoiceLanguageCode(voice: SpeechVoice): string {
+  return voice.language.replace(/[-_].*/, '').toLowerCase();
+}
+
+function findVoice(voices: SpeechVoice[], languageCodes: string[]): SpeechVoice | undefined {
+  const candidates = languageCodes.flatMap((code) =>
+    voices.filter((voice) => getVoiceLanguageCode(voice) === code),
+  );
+  // Android lists a "-network" twin of each voice, which is silent offline.
+  return candidates.find((voice) => !voice.identifier.endsWith('-network')) ?? candidates[0];
+}
+
+export function selectVoice(voices: SpeechVoice[], language: Language): VoiceSelection | null {
+  const nativeVoice = findVoice(voices, NATIVE_CODES[language]);
+  if (nativeVoice) return { voice: nativeVoice, isSubstitute: false };
+  const substituteVoice = findVoice(voices, SUBSTITUTE_CODES[language]);
+  return substituteVoice ? { voice: substituteVoice, isSubstitute: true } : null;
+}

@@ -1,0 +1,42 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** Longer than the longest transition. */
+const SETTLE_DELAY_MS = 550;
+
+/** Multiplies every text size as the phone's font setting does, which a browser cannot emulate. */
+async function scaleText(page: Page, textScale: number) {
+  await page.evaluate((scale) => {
+    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]:not([data-scaled])')) {
+      if (element.style.fontFamily.includes('ionicons')) continue;
+      // The tab bar caps its labels with maxFontSizeMultiplier.
+      const factor = element.closest('[role=tablist]') ? Math.min(scale, 1.15) : scale;
+      element.dataset.scaled = '';
+      element.style.fontSize = `${parseFloat(element.style.fontSize) * factor}px`;
+      if (element.style.lineHeight)
+        element.style.lineHeight = `${parseFloat(element.style.lineHeight) * factor}px`;
+    }
+  }, textScale);
+}
+
+async function listSeriousViolations(page: Page) {
+  // A phone scrolls by touch, so a scroll view needs no keyboard focus.
+  const { violations } = await new AxeBuilder({ page })
+    .include('body')
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`));
+}
+
+/** Saves a screenshot at `filePath`, and fails the test on a serious accessibility violation. */
+export async function captureState(page: Page, filePath: string, textScale: number) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  if (textScale !== 1) {
+    await scaleText(page, textScale);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+  }
+  await page.screenshot({ path: filePath });
+  expect.soft(await listSeriousViolations(page), filePath).toEqual([]);
+}
