@@ -1,6 +1,4 @@
-// The database stores an entry as a JSON array. Property names would add 7 MB to the app.
-import { removeStressMarks } from '@/lib/tagalog/normalize';
-
+// The database stores an entry as a JSON array. Property names would more than double its size.
 import type { Entry, Sense } from './entry';
 
 type PackedSense = [
@@ -15,6 +13,7 @@ type PackedSense = [
 
 type PackedEntry = [
   id: string,
+  tl: string,
   stressedTl: string,
   variants: string[],
   pos: Entry['pos'],
@@ -31,6 +30,7 @@ type PackedEntry = [
 export function encodeEntry(entry: Entry): string {
   const {
     id,
+    tl,
     stressedTl,
     variants,
     pos,
@@ -45,6 +45,7 @@ export function encodeEntry(entry: Entry): string {
   const senses = entry.senses.map(packSense);
   const packed: PackedEntry = [
     id,
+    tl,
     stressedTl,
     variants,
     pos,
@@ -63,6 +64,7 @@ export function encodeEntry(entry: Entry): string {
 export function decodeEntry(json: string): Entry {
   const [
     id,
+    tl,
     stressedTl,
     variants,
     pos,
@@ -76,7 +78,6 @@ export function decodeEntry(json: string): Entry {
     example,
   ] = JSON.parse(json) as PackedEntry;
   const senses = packedSenses.map(unpackSense) as Entry['senses'];
-  const tl = removeStressMarks(stressedTl);
   return {
     id,
     source: 'builtin',

@@ -1,7 +1,7 @@
 import { toRomaji } from 'wanakana';
 
 import { alignFurigana } from './furigana';
-import { containsJapanese, convertToHiragana } from './kana';
+import { containsJapanese, containsKanji, convertToHiragana } from './kana';
 import type { JapaneseWord } from './verb-stems';
 
 /** Starts with the loanword sounds that wanakana spells vowel by vowel (ふぁ as fua), and caches the rest. */
@@ -64,9 +64,10 @@ const PUNCTUATION: Record<string, string> = {
 const MORPHEME_BOUNDARY = '\u200b';
 /** Words that end in the particle は. */
 const FINAL_WA = /^(こんにち|こんばん|(?:それ)?で|また|じつ|あるい|もしく|まず|.+[てで])は$/;
-/** Kana alone cannot show that the う of these words starts a new morpheme. */
-const SEPARATE_U =
-  /(おも|まよ|さそ|あらそ|ただよ|ととの|うるお|^にお|^すく|^くる|^ひろ|^かよ|^やと)(?=う$)|(みず(?=うみ))|(^お(?=うち|うかが|うけ))/;
+/** Stems of verbs whose final う is an ending, not a long vowel: omou. Kana alone cannot show that. */
+const VERB_STEM_BEFORE_U =
+  /(おも|まよ|さそ|あらそ|ただよ|ととの|うるお|(?:^| )(?:にお|すく|くる|ひろ|かよ|やと))(?=う(?:$|[ 、。？！]))/g;
+const MORPHEME_BEFORE_U = /みず(?=うみ)|^お(?=うち|うかが|うけ)/;
 
 /** Spells kana mora by mora, with no macrons: きゅうりょう → kyuuryou, コーヒー → ko-hi-. */
 export function transliterateKana(kana: string): string {
@@ -82,6 +83,10 @@ export function transliterateKana(kana: string): string {
  * lone は, へ or を is a particle: "もう ごはん を たべました か。" → "Mō gohan o tabemashita ka."
  */
 export function convertToRomaji(reading: string): string {
+  return convertMarkedReading(reading.replace(VERB_STEM_BEFORE_U, `$&${MORPHEME_BOUNDARY}`));
+}
+
+function convertMarkedReading(reading: string): string {
   const romaji = reading
     .normalize('NFKC')
     .replace(/[ぁ-ゖァ-ヺー\u200b]+/g, convertWord)
@@ -99,7 +104,7 @@ export function convertToRomaji(reading: string): string {
 /** Like `convertToRomaji`, but uses the spelling to find particles and verb endings: onaka ga suku, ou. */
 export function getSenseRomaji({ ja, reading, wordClass }: JapaneseWord): string {
   const kana = reading || ja;
-  if (!containsJapanese(kana)) return reading;
+  if (!containsJapanese(kana) || containsKanji(kana)) return reading;
   // A word that is spelt with a kanji is not a particle: 歯 is ha.
   if (kana !== ja && PARTICLES.has(kana)) return transliterateKana(kana);
   const segments = alignFurigana(ja, kana);
@@ -114,8 +119,10 @@ export function getSenseRomaji({ ja, reading, wordClass }: JapaneseWord): string
   // A boundary matters only before a vowel; elsewhere it would part っ from the consonant that it doubles.
   const joined = parts.map((part) => part.replace(/^(?=[あうえお])/, MORPHEME_BOUNDARY)).join('');
   const spaced = segments.length > 1 ? joined : kana;
-  if (wordClass === 'godan') return convertToRomaji(spaced.replace(/う$/, `${MORPHEME_BOUNDARY}う`));
-  return convertToRomaji(wordClass === 'suru' && ja.length > 3 ? spaced.replace(/する$/, ' する') : spaced);
+  if (wordClass === 'godan') return convertMarkedReading(spaced.replace(/う$/, `${MORPHEME_BOUNDARY}う`));
+  return convertMarkedReading(
+    wordClass === 'suru' && ja.length > 3 ? spaced.replace(/する$/, ' する') : spaced,
+  );
 }
 
 function convertMora(mora: string): string {
@@ -132,7 +139,7 @@ function convertWord(word: string): string {
     .replace(/では(?=ありません|ない|なかった)/, ' でわ ')
     .replace(/ては(?=いけ|なり|なら)/, 'て わ ')
     .replace(/を/g, ' お ')
-    .replace(SEPARATE_U, `$&${MORPHEME_BOUNDARY}`);
+    .replace(MORPHEME_BEFORE_U, `$&${MORPHEME_BOUNDARY}`);
   return transliterateKana(kana)
     .replace(
       /([aiueo])-|(o)[ou]|(u)u|([ae])\4(?=san|chan|$)/g,

@@ -83,11 +83,16 @@ export function removeInSuffix({ infinitive, root }: Verb): string {
     .replace(/([aeiou])r$/, '$1d');
 }
 
+/** Returns the first letters of a root without the sound changes of affixation: inom and inumin agree. */
+function foldRootStart(text: string): string {
+  return text.slice(0, 3).replace(/o/g, 'u').replace(/e/g, 'i').replace(/r/g, 'd');
+}
+
 /** Lists the leading parts of `stem` that consist of prefixes: "", "ka", "kapag" for kapagtanong. */
 function listInnerPrefixes(stem: string, root: string): string[] {
   const prefixes = [''];
   let length = 0;
-  while (!stem.startsWith(root.slice(0, 3), length)) {
+  while (foldRootStart(stem.slice(length)) !== foldRootStart(root)) {
     const prefix = INNER_PREFIX.exec(stem.slice(length))?.[0];
     if (!prefix) break;
     length += prefix.length;

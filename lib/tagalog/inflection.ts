@@ -12,7 +12,7 @@ import {
   type Verb,
 } from './aspect';
 import { attachLinker } from './linker';
-import { attachPrefix, reduplicate } from './sound-changes';
+import { attachPrefix, listIntervocalicStems, reduplicate } from './sound-changes';
 
 export type VerbForms = Record<'infinitive' | Aspect, string>;
 
@@ -118,7 +118,15 @@ function listDerivedForms(verb: Verb): WordForm[] {
   const listAbilityForms = (infinitive: string): WordForm[] =>
     listRegularVerbForms({ infinitive, affixClass: 'ma', root: verb.root }, ['ability']);
   const listRecentForms = (): WordForm[] =>
-    createForms([`kaka${stem}`, ...reduplicate(stem).map((form) => `ka${form}`)], 'recentlyCompleted');
+    createForms(
+      [
+        `kaka${stem}`,
+        ...listIntervocalicStems(stem)
+          .flatMap(reduplicate)
+          .map((form) => `ka${form}`),
+      ],
+      'recentlyCompleted',
+    );
   // pag-aaral, pamimili and pakikinig are the future forms with p for m.
   const listFutureGerunds = (): WordForm[] =>
     createForms(

@@ -41,6 +41,7 @@ const VERB_CIRCUMFIXES: readonly [AffixClass, string, string[]][] = [
   ['an', 'an', ['', 'pa', 'pag', 'ka', 'paki']],
   ['ma', 'an', ['ma', 'mapa', 'mapag', 'maka', 'makipag']],
   ['mag', 'an', ['mag', 'magka', 'magsi']],
+  ['i', 'an', ['ipag']],
 ];
 const NOMINAL_PREFIXES = [
   'pag',

@@ -66,7 +66,7 @@ export function splitSyllables(stressedTl: string, labels: readonly UsageLabel[]
 /** Approximates a stress-marked headword in katakana (kumáin → クマーイン); null as for `splitSyllables`. */
 export function getKatakanaGuide(stressedTl: string, labels: readonly UsageLabel[] = []): string | null {
   const words = listSpokenWords(stressedTl, labels);
-  return words.map((word) => splitWord(word).map(convertSyllable).join('')).join('・') || null;
+  return words.map((word) => joinGlides(splitWord(word).map(convertSyllable).join(''))).join('・') || null;
 }
 
 function listSpokenWords(stressedTl: string, labels: readonly UsageLabel[]): string[] {
@@ -83,15 +83,19 @@ function isPronounceable(word: string): boolean {
 }
 
 function splitWord(word: string): Syllable[] {
-  return word
-    .replace(/'/g, '')
-    .split('-')
-    .flatMap((part) =>
-      Array.from(removeStressMarks(part).matchAll(SYLLABLE), ({ 0: text, index }) => ({
-        text,
-        isStressed: STRESS_MARK.test(part.slice(index, index + text.length)),
-      })),
-    );
+  return (
+    word
+      .replace(/'/g, '')
+      // The g of a prefix closes its syllable: mag-lu-to, not ma-glu-to.
+      .replace(/^(i?(?:[mnp]a|pina|makapa|makipa)g)(?=[lr])/, '$1-')
+      .split('-')
+      .flatMap((part) =>
+        Array.from(removeStressMarks(part).matchAll(SYLLABLE), ({ 0: text, index }) => ({
+          text,
+          isStressed: STRESS_MARK.test(part.slice(index, index + text.length)),
+        })),
+      )
+  );
 }
 
 function convertSyllable({ text, isStressed }: Syllable, index: number, syllables: Syllable[]): string {
@@ -113,6 +117,15 @@ function convertSyllable({ text, isStressed }: Syllable, index: number, syllable
     length +
     doubling +
     ending
+  );
+}
+
+/** Before y and a vowel, s, si and di are heard as one sound: donasyón ends in ション. */
+function joinGlides(guide: string): string {
+  return guide.replace(
+    /(ス|シ|ド|ディ)([ヤユヨ])/g,
+    (_, consonant: string, glide: string) =>
+      (/[スシ]/.test(consonant) ? 'シ' : 'ジ') + 'ャュョ'.charAt('ヤユヨ'.indexOf(glide)),
   );
 }
 

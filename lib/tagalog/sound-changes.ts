@@ -29,14 +29,18 @@ function getFirstConsonant(stem: string): string {
 /** Repeats the first syllable: kakain, aaral, tatrabaho or tratrabaho, darating or dadating. */
 export function reduplicate(stem: string): string[] {
   const [, onset = '', vowel = ''] = SYLLABLE_START.exec(stem) ?? [];
-  const standard = getFirstConsonant(stem) + vowel + stem;
-  if (onset === 'd') {
-    const flapped = `d${vowel}r${stem.slice(1)}`;
-    return FLAPPING_STEM.test(stem) ? [flapped, standard] : [standard, flapped];
-  }
-  return onset.length > 1
-    ? [...new Set([standard, onset + vowel + stem, onset.charAt(0) + vowel + stem])]
-    : [standard];
+  const consonant = getFirstConsonant(stem);
+  // In speech a repeated e is raised: binebenta, binibenta.
+  const syllables = [
+    consonant + vowel,
+    onset + vowel,
+    onset.charAt(0) + vowel,
+    consonant + vowel.replace('e', 'i'),
+  ];
+  const forms = [...new Set(syllables)].map((syllable) => syllable + stem);
+  if (onset !== 'd') return forms;
+  const flapped = `d${vowel}r${stem.slice(1)}`;
+  return FLAPPING_STEM.test(stem) ? [flapped, ...forms] : [...forms, flapped];
 }
 
 /** Repeats the first syllable of an English stem, by sound and by spelling: te-text, ko-copy. */

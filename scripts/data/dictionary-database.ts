@@ -7,6 +7,7 @@ import type { SqlDatabase } from '@/lib/services/database';
 import { buildIfStale } from './build-cache';
 import { findCommonPrefixes } from './common-prefixes';
 import { orderStudyEntries, orderWordsOfDay } from './entry-order';
+import { insertRows } from './insert-rows';
 import { resolveProjectPath } from './paths';
 import { DICTIONARY_DIRECTORY, readDictionaryEntries } from './read-dictionary';
 import { readReplacedIds, REPLACED_IDS_PATH } from './released-ids';
@@ -28,7 +29,6 @@ const SCHEMA = `
   CREATE TABLE search_keys (key TEXT PRIMARY KEY, ranks TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE common_prefixes (prefix TEXT PRIMARY KEY, ranks TEXT NOT NULL) WITHOUT ROWID;
 `;
-const INSERT_BATCH_SIZE = 20000;
 
 const CODE_PATHS = [
   'lib/dictionary',
@@ -69,7 +69,10 @@ export async function writeDictionaryTables(
   const ranks = mapIdsToIndexes(entries);
   const studyOrders = mapIdsToIndexes(orderStudyEntries(entries));
   const dayOrders = mapIdsToIndexes(orderWordsOfDay(entries));
-  const keyRows = [...ranksByKey];
+  // SQLite appends sorted keys much faster than it inserts scattered ones.
+  const keyRows = [...ranksByKey.keys()]
+    .sort()
+    .map((key): [string, number[]] => [key, ranksByKey.get(key) ?? []]);
   const joinRanks = ([key, keyRanks]: [string, number[]]): Row => [key, keyRanks.join()];
 
   const tables: Record<string, Row[]> = {
@@ -100,12 +103,4 @@ export async function writeDictionaryTables(
 
 function mapIdsToIndexes(entries: readonly Entry[]): Map<string, number> {
   return new Map(entries.map(({ id }, index) => [id, index]));
-}
-
-async function insertRows(database: SqlDatabase, tableName: string, rows: readonly Row[]): Promise<void> {
-  const columns = rows[0]?.map((_, index) => `value ->> ${index}`).join(', ');
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    const batch = JSON.stringify(rows.slice(start, start + INSERT_BATCH_SIZE));
-    await database.runStatement(`INSERT INTO ${tableName} SELECT ${columns} FROM json_each(?)`, [batch]);
-  }
 }

@@ -34,7 +34,7 @@ export async function findJapaneseWords(
   return analyses.map((analysis) => {
     const scoredMatches = analysis.candidates.flatMap((candidate) =>
       getValues(wordsByRank, getValues(ranksByKey, candidate.keys).flat())
-        .flatMap((senses) => matchCandidate(senses, candidate, analysis.form))
+        .flatMap((senses) => matchCandidate(senses, candidate, analysis))
         .map((match) => ({ match, score: scoreMatch(match, candidate, analysis.isRomanized) })),
     );
     return removeDuplicateMatches(sortByScore(scoredMatches, ({ score }) => score).map(({ match }) => match));
@@ -72,10 +72,27 @@ function listDeinflections(text: string): Deinflection[] {
   return [...deinflectJapanese(text), ...plainForms];
 }
 
-function matchCandidate(senses: SenseReference[], { state, steps }: Candidate, form: string): SearchMatch[] {
+function matchCandidate(
+  senses: SenseReference[],
+  { text, state, steps }: Candidate,
+  { form, isRomanized }: Analysis,
+): SearchMatch[] {
   if (steps.length === 0) return createWordMatches(senses, 'exact');
-  const hasClass = state === 'surface' || senses.some((reference) => getSense(reference).wordClass === state);
-  return hasClass ? createWordMatches(senses, 'inflected', { form, steps }) : [];
+  const sense = senses.map(getSense).find(({ wordClass }) => state === 'surface' || wordClass === state);
+  if (!sense) return [];
+  return createWordMatches(senses, 'inflected', {
+    form: isRomanized ? respellForm(form, text, sense.ja) : form,
+    steps,
+  });
+}
+
+/** Writes the kana `form` of `baseReading` with the kanji of `spelling`: たべました → 食べました. */
+function respellForm(form: string, baseReading: string, spelling: string): string {
+  let stemLength = 0;
+  while (stemLength < form.length && form[stemLength] === baseReading[stemLength]) stemLength++;
+  const baseEnding = baseReading.slice(stemLength);
+  if (!spelling.endsWith(baseEnding)) return form;
+  return spelling.slice(0, spelling.length - baseEnding.length) + form.slice(stemLength);
 }
 
 /** Lower is better. A word's own spelling and vowel lengths beat a variant: tori is 鳥 before 通り. */

@@ -77,9 +77,14 @@ function listEntryKeys(entry: Entry): string[] {
   return [
     createKey('headword', headword),
     ...forms.filter((form) => form !== headword).map((form) => createKey('form', form)),
-    ...(entry.root ? [createKey('root', getTagalogKey(entry.root))] : []),
+    ...listRoots(entry).map((root) => createKey('root', getTagalogKey(root))),
     ...listSuffixes(headword).map((suffix) => createKey('tagalogSuffix', suffix)),
   ];
+}
+
+/** A variant of a noun or adjective takes affixes as its headword does: aksyon, aaksyon. */
+function listRoots({ root, pos, variants }: Entry): string[] {
+  return [...(root ? [root] : []), ...(pos === 'noun' || pos === 'adjective' ? variants : [])];
 }
 
 function listWordKeys(senses: SearchIndex['words'][number]): string[] {

@@ -109,6 +109,12 @@ function isAffixable({ pos }: Entry): boolean {
   return AFFIXABLE_PARTS_OF_SPEECH.includes(pos);
 }
 
+/** A root keeps its first letter after a hyphen, so i-report does not come from deport. */
+function fitsHyphen(root: string, word: string): boolean {
+  const letter = /-([^-])[^-]*$/.exec(normalizeTagalog(word))?.[1];
+  return letter === undefined || root.startsWith(letter);
+}
+
 function listRootKeys(root: string): [string, string] {
   return [createKey('headword', root), createKey('root', root)];
 }
@@ -119,7 +125,11 @@ async function findAffixedWords(
   words: readonly string[],
 ): Promise<Map<string, SearchMatch[]>> {
   const candidates = words.flatMap((word) =>
-    listBases(word).flatMap((base) => listRootCandidates(base.text).map((root) => ({ word, base, root }))),
+    listBases(word).flatMap((base) =>
+      listRootCandidates(base.text)
+        .filter((root) => fitsHyphen(root, word))
+        .map((root) => ({ word, base, root })),
+    ),
   );
   const ranksByKey = await store.findRanks(candidates.flatMap(({ root }) => listRootKeys(root)));
   const analyses = candidates.flatMap(({ word, base, root }) => {
