@@ -12,10 +12,11 @@ interface MatchRowProps {
   match: SearchMatch;
   direction: Direction;
   query?: string;
+  showsDerivation?: boolean;
 }
 
 /** A search result, with its derivation when an inflected form found it. */
-export function MatchRow({ match, direction, query }: MatchRowProps): ReactElement {
+export function MatchRow({ match, direction, query, showsDerivation = true }: MatchRowProps): ReactElement {
   const { entry, synonyms, derivation } = match;
   const { japaneseWord } = getMatchReference(match, direction);
   return (
@@ -28,7 +29,7 @@ export function MatchRow({ match, direction, query }: MatchRowProps): ReactEleme
         searchedForm={derivation?.form}
         showsPartOfSpeech={japaneseWord === null}
       />
-      {derivation && derivation.steps.length > 0 && (
+      {showsDerivation && derivation && derivation.steps.length > 0 && (
         <View className="px-3 pb-3">
           <InflectionNote
             derivation={derivation}

@@ -5,10 +5,16 @@ import { CardList } from '@/components/ui/card-list';
 import { GroupLabel } from '@/components/ui/group-label';
 import { QueryView } from '@/components/ui/query-view';
 import { SEARCH_LIMIT, useSearch, type SearchResults } from '@/hooks/use-search';
+import type { SearchMatch } from '@/lib/dictionary/types';
 import type { Direction } from '@/lib/language';
 
 import { MatchRow } from './match-row';
 import { NoMatchView } from './no-match-view';
+
+/** The root listed after an inflected verb, whose own note already names it. */
+function isRootMatch({ derivation }: SearchMatch): boolean {
+  return derivation?.steps[0] === 'affixed';
+}
 
 // Memoised so that the previous rows are not rendered again while the next query runs.
 const MatchList = memo(function MatchList({ query, direction, matches }: SearchResults): ReactElement {
@@ -22,7 +28,14 @@ const MatchList = memo(function MatchList({ query, direction, matches }: SearchR
       scrollResetKey={`${direction} ${query}`}
       header={<GroupLabel label={countLabel} className="mb-2 pt-0" />}
       getKey={({ entry, senseIndex }) => `${entry.id} ${senseIndex}`}
-      renderRow={(match) => <MatchRow match={match} direction={direction} query={query} />}
+      renderRow={(match) => (
+        <MatchRow
+          match={match}
+          direction={direction}
+          query={query}
+          showsDerivation={match === matches[0] || !isRootMatch(match)}
+        />
+      )}
     />
   );
 });

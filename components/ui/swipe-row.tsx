@@ -1,7 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityProps } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable, View, type AccessibilityProps } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useServices } from '@/hooks/use-services';
 
@@ -21,6 +21,7 @@ interface SwipeRowProps {
 export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
+  const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
   const renderDeleteButton = (): ReactElement => (
     <Touchable
@@ -37,12 +38,11 @@ export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
   );
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       renderRightActions={renderDeleteButton}
-      onSwipeableWillOpen={() => {
-        device.playHaptic('impact');
-        setIsOpen(true);
-      }}
+      onSwipeableWillOpen={() => device.playHaptic('impact')}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
       <View className={isOpen ? 'bg-raised' : 'bg-surface'}>
@@ -50,6 +50,15 @@ export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
           accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
           onAccessibilityAction: () => onDelete(),
         })}
+        {/* A press on an open row closes it instead of activating it. */}
+        {isOpen && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => swipeableRef.current?.close()}
+            className="absolute inset-0"
+          />
+        )}
       </View>
     </Swipeable>
   );

@@ -2,7 +2,6 @@ import { Children, createContext, useContext, type ReactElement, type ReactNode 
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { usePalette } from '@/hooks/use-theme';
-import { containsJapanese } from '@/lib/japanese/kana';
 import type { ColorToken } from '@/lib/theme';
 
 import { getFontStyle, type FontWeight } from './fonts';
@@ -32,8 +31,27 @@ export type TypographyProps = TextProps & Partial<TextAppearance>;
 
 const ParentTextContext = createContext<TextAppearance>({ variant: 'body', color: 'text', weight: 400 });
 
-function hasJapaneseText(children: ReactNode): boolean {
-  return Children.toArray(children).some((child) => typeof child === 'string' && containsJapanese(child));
+/** Kana, kanji, and Japanese and full-width punctuation. The group makes `split` keep the runs. */
+const JAPANESE_RUN_PATTERN = /([\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]+)/;
+
+function isEntirelyJapanese(children: ReactNode): boolean {
+  return typeof children === 'string' && JAPANESE_RUN_PATTERN.exec(children)?.[0] === children;
+}
+
+/** Puts the Japanese runs of mixed text in the Japanese font, so that the rest stays in Lexend. */
+function wrapJapaneseRuns(children: ReactNode, weight: FontWeight): ReactNode {
+  return Children.map(children, (child) => {
+    if (typeof child !== 'string') return child;
+    return child.split(JAPANESE_RUN_PATTERN).map((run, index) =>
+      index % 2 === 0 ? (
+        run
+      ) : (
+        <Text key={index} style={getFontStyle(weight, true)}>
+          {run}
+        </Text>
+      ),
+    );
+  });
 }
 
 /** All text. A nested Typography inherits the variant, colour and weight that it does not set. */
@@ -53,7 +71,7 @@ export function Typography({
     color: color ?? parent.color,
     weight: weight ?? (variant ? variantWeight : parent.weight),
   };
-  const isJapanese = hasJapaneseText(children);
+  const isJapanese = isEntirelyJapanese(children);
   return (
     <ParentTextContext.Provider value={appearance}>
       <Text
@@ -66,7 +84,7 @@ export function Typography({
           style,
         ]}
       >
-        {children}
+        {isJapanese ? children : wrapJapaneseRuns(children, appearance.weight)}
       </Text>
     </ParentTextContext.Provider>
   );
