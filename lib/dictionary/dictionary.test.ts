@@ -171,6 +171,7 @@ describe('segmentText', () => {
       ['Nagbayad ng buwis=magbayad ng buwis', 'ang=ang', 'kapehan=kapehan'],
     ],
     ['ja', '私は勉強しています。', ['私=ako', 'は=ang', '勉強しています=mag-aral']],
+    ['ja', 'パンを', ['パン=tinapay', 'を=']],
     ['ja', '😀 山田はﾊﾟﾝ', ['山田=', 'は=ang', 'ﾊﾟﾝ=tinapay']],
   ])('splits %s %j at its offsets', async (language, text, expected) => {
     const segments = await dictionary.segmentText(text, language, userEntries);

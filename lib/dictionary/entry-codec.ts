@@ -1,105 +1,49 @@
-// The database stores an entry as a JSON array. Property names would more than double its size.
+// The database stores entries and senses as JSON arrays, because property names would double its size.
 import type { Entry, Sense } from './entry';
 
-type PackedSense = [
-  ja: string,
-  reading: string,
-  wordClass: Sense['wordClass'],
-  particle: Sense['particle'],
-  isPreferred: 0 | 1,
-  variants: string[],
-  note: Sense['note'],
+const ENTRY_FIELDS: readonly (keyof Entry)[] = [
+  'id',
+  'tl',
+  'stressedTl',
+  'variants',
+  'pos',
+  'root',
+  'verb',
+  'semanticClass',
+  'frequencyBand',
+  'categoryId',
+  'labels',
+  'example',
+];
+const SENSE_FIELDS: readonly (keyof Sense)[] = [
+  'ja',
+  'reading',
+  'wordClass',
+  'particle',
+  'isPreferred',
+  'variants',
+  'note',
 ];
 
-type PackedEntry = [
-  id: string,
-  tl: string,
-  stressedTl: string,
-  variants: string[],
-  pos: Entry['pos'],
-  root: Entry['root'],
-  verb: Entry['verb'],
-  semanticClass: Entry['semanticClass'],
-  frequencyBand: number,
-  categoryId: Entry['categoryId'],
-  labels: Entry['labels'],
-  senses: PackedSense[],
-  example: Entry['example'],
-];
-
+/** Returns a JSON array of the entry's values, followed by one array per sense. */
 export function encodeEntry(entry: Entry): string {
-  const {
-    id,
-    tl,
-    stressedTl,
-    variants,
-    pos,
-    root,
-    verb,
-    semanticClass,
-    frequencyBand,
-    categoryId,
-    labels,
-    example,
-  } = entry;
-  const senses = entry.senses.map(packSense);
-  const packed: PackedEntry = [
-    id,
-    tl,
-    stressedTl,
-    variants,
-    pos,
-    root,
-    verb,
-    semanticClass,
-    frequencyBand,
-    categoryId,
-    labels,
-    senses,
-    example,
-  ];
-  return JSON.stringify(packed);
+  const senses = entry.senses.map((sense) => SENSE_FIELDS.map((field) => sense[field]));
+  return JSON.stringify([ENTRY_FIELDS.map((field) => entry[field]), ...senses]);
 }
 
 export function decodeEntry(json: string): Entry {
-  const [
-    id,
-    tl,
-    stressedTl,
-    variants,
-    pos,
-    root,
-    verb,
-    semanticClass,
-    frequencyBand,
-    categoryId,
-    labels,
-    packedSenses,
-    example,
-  ] = JSON.parse(json) as PackedEntry;
-  const senses = packedSenses.map(unpackSense) as Entry['senses'];
-  return {
-    id,
-    source: 'builtin',
-    tl,
-    stressedTl,
-    variants,
-    pos,
-    root,
-    verb,
-    semanticClass,
-    frequencyBand,
-    categoryId,
-    labels,
-    senses,
-    example,
-  };
+  const [values, ...senses] = JSON.parse(json) as [unknown[], ...unknown[][]];
+  const entry = createRecord(ENTRY_FIELDS, values);
+  entry.source = 'builtin';
+  entry.senses = senses.map((sense) => createRecord(SENSE_FIELDS, sense));
+  return entry as Entry;
 }
 
-function packSense({ ja, reading, wordClass, particle, isPreferred, variants, note }: Sense): PackedSense {
-  return [ja, reading, wordClass, particle, isPreferred ? 1 : 0, variants, note];
-}
-
-function unpackSense([ja, reading, wordClass, particle, isPreferred, variants, note]: PackedSense): Sense {
-  return { ja, reading, wordClass, particle, isPreferred: isPreferred === 1, variants, note };
+function createRecord<Field extends string>(
+  fields: readonly Field[],
+  values: unknown[],
+): Partial<Record<Field, unknown>> {
+  const record: Partial<Record<Field, unknown>> = {};
+  fields.forEach((field, index) => (record[field] = values[index]));
+  return record;
 }

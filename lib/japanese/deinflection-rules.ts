@@ -102,6 +102,8 @@ const VERB_ENDING_RULES = [
   ...defineRules('auxiliary', 'ichidan', 'continuative', 'すぎる>'),
   ...defineRules('negative', 'i-adjective', 'irrealis', 'ない>'),
   ...defineRules('negative', 'surface', 'irrealis', 'ないで> ないでください> ず> ずに> なきゃ>'),
+  ...defineRules('auxiliary', 'i-adjective', 'irrealis', 'なければならない> なければいけない>'),
+  ...defineRules('auxiliary', 'masu', 'irrealis', 'なければなりません> なければいけません>'),
   ...defineRules('teForm', 'surface', 'te', 'て>て で>で'),
   ...defineRules('past', 'surface', 'te', 'た>て だ>で'),
   ...defineRules('conditional', 'surface', 'te', 'たら>て だら>で'),

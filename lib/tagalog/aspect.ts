@@ -112,8 +112,13 @@ function reduplicateAfter(prefix: string, stem: string): string[] {
 function listReduplications(prefix: string, stem: string, { affixClass, root }: Verb): string[] {
   const hasOneStyle = ['um', 'mag', 'mang'].includes(PARADIGMS[affixClass]);
   const innerPrefixes = hasOneStyle ? [''] : listInnerPrefixes(stem, root);
+  // In pamunuan the prefix is pang-, whose nasal has replaced the p of puno.
+  const hasNasalPrefix = /^pa[mn]/.test(stem) && !/^[mn]/.test(root);
   const skippedPrefixes = innerPrefixes.filter(
-    (inner) => UNREDUPLICATED_PREFIXES.test(inner) || (affixClass === 'ika' && inner === 'ka'),
+    (inner) =>
+      UNREDUPLICATED_PREFIXES.test(inner) ||
+      (affixClass === 'ika' && inner === 'ka') ||
+      (hasNasalPrefix && inner === 'pa'),
   );
   const standardPrefix = skippedPrefixes[skippedPrefixes.length - 1] ?? '';
   return [...new Set([standardPrefix, ...innerPrefixes])].flatMap((inner) =>

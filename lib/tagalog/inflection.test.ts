@@ -35,6 +35,16 @@ describe('inflectVerb', () => {
     expect(forms).toEqual({ infinitive: 'kunin', ...irregularForms });
   });
 
+  test('inflects a verb of no affix class by its listed forms', () => {
+    const irregularForms = { completed: 'naging', ongoing: 'nagiging', future: 'magiging' };
+    const forms = inflectVerb({
+      tl: 'maging',
+      root: null,
+      verb: { affixClass: 'none', voice: 'actor', irregularForms },
+    });
+    expect(forms).toEqual({ infinitive: 'maging', ...irregularForms });
+  });
+
   test('returns null for a pseudo-verb', () => {
     expect(inflectVerb(createVerbEntry('gusto', 'none', 'gusto'))).toBeNull();
   });

@@ -26,11 +26,9 @@ type InflectableEntry = Pick<Entry, 'tl' | 'root' | 'verb'>;
 
 /** Returns the standard spelling of each aspect, or null unless `entry` is a verb that inflects. */
 export function inflectVerb(entry: InflectableEntry): VerbForms | null {
-  const verb = getVerb(entry);
-  if (!verb) return null;
-  const spellings = getAspectSpellings(entry, verb);
-  const getForm = (aspect: Aspect): string =>
-    (spellings[aspect][0] ?? verb.infinitive) + getComplement(entry.tl);
+  const spellings = getAspectSpellings(entry);
+  if (!spellings) return null;
+  const getForm = (aspect: Aspect): string => `${spellings[aspect][0]}${getComplement(entry.tl)}`;
   return {
     infinitive: entry.tl,
     completed: getForm('completed'),
@@ -67,15 +65,18 @@ function createVariantEntry(entry: Entry, variant: string): Entry {
 
 function listSpellingForms(entry: Entry): WordForm[] {
   const headword = entry.tl.toLowerCase();
-  const forms: WordForm[] = [{ form: headword, steps: [] }];
   const complement = getComplement(headword);
   const verb = getVerb(entry);
-  if (verb) {
-    const verbForms = [...listAspectForms(getAspectSpellings(entry, verb), []), ...listDerivedForms(verb)];
-    forms.push(...verbForms.map(({ form, steps }) => ({ form: form + complement, steps })));
-  }
-  if (entry.pos === 'adjective' && complement === '') forms.push(...listAdjectiveForms(headword, entry.root));
-  return forms;
+  const spellings = getAspectSpellings(entry);
+  const inflections = [
+    ...(spellings ? listAspectForms(spellings, []) : []),
+    ...(verb ? listDerivedForms(verb) : []),
+    ...(entry.pos === 'adjective' && complement === '' ? listAdjectiveForms(headword, entry.root) : []),
+  ];
+  return [
+    { form: headword, steps: [] },
+    ...inflections.map(({ form, steps }) => ({ form: form + complement, steps })),
+  ];
 }
 
 /** Returns what follows the first word, with its leading space. */
@@ -93,14 +94,23 @@ function getVerb({ tl, root, verb }: InflectableEntry): Verb | null {
   return { infinitive, affixClass: verb.affixClass, root: root ?? infinitive };
 }
 
-function getAspectSpellings(entry: InflectableEntry, verb: Verb): AspectSpellings {
+/** A verb of no affix class inflects only by its listed forms: maging, naging. */
+function getAspectSpellings(entry: InflectableEntry): AspectSpellings | null {
+  const verb = getVerb(entry);
+  const regularSpellings = verb && inflectAspects(verb);
   const irregularForms = entry.verb?.irregularForms;
-  if (!irregularForms) return inflectAspects(verb);
-  const { completed, ongoing, future } = irregularForms;
+  if (!irregularForms) return regularSpellings;
+  const listSpellings = (aspect: Aspect): string[] => {
+    const listedForm = getFirstWord(irregularForms[aspect]);
+    // A listed form that the rules also give only chooses the standard style: pinanonood, pinapanood.
+    return regularSpellings?.[aspect].includes(listedForm)
+      ? [listedForm, ...regularSpellings[aspect]]
+      : [listedForm];
+  };
   return {
-    completed: [getFirstWord(completed)],
-    ongoing: [getFirstWord(ongoing)],
-    future: [getFirstWord(future)],
+    completed: listSpellings('completed'),
+    ongoing: listSpellings('ongoing'),
+    future: listSpellings('future'),
   };
 }
 

@@ -1,7 +1,7 @@
 // The sound changes of affixation. A function that returns a list puts the standard spelling first.
 
 /** Roots whose d becomes r after reduplication in the standard spelling: darating, but dadalhin. */
-const FLAPPING_STEM = /^(dating|datn|dami|daing|daan)/;
+const FLAPPING_STEM = /^(dating|datn|dami|daing|daan|dasal|diwang)/;
 const SYLLABLE_START = /^([^aeiou]*)([aeiou])/;
 const DIGRAPH = /^(ng|ts|ch|sh)/;
 

@@ -4,7 +4,7 @@ import { convertRomajiToKana, foldRomaji, foldRomajiLoosely, isRomaji } from '@/
 
 import type { SearchMatch } from '../types';
 import { createKey, getJapaneseKey } from './keys';
-import { createWordMatches, getSense, removeDuplicateMatches, sortByScore } from './matches';
+import { createWordMatches, getSense, getSenseBand, removeDuplicateMatches, sortByScore } from './matches';
 import { getValues, type SearchStore, type SenseReference } from './store';
 
 /** A dictionary form to look up, with the keys under which it may be indexed. */
@@ -69,7 +69,11 @@ function listDeinflections(text: string): Deinflection[] {
   const plainForms: Deinflection[] = HONORIFIC_PREFIX.test(text)
     ? [{ text: text.slice(1), state: 'surface', steps: ['polite'] }]
     : [];
-  return [...deinflectJapanese(text), ...plainForms];
+  // Any noun can be read as the stem of noun + する, which would make はし a form of 葉.
+  const inflectedForms = deinflectJapanese(text).filter(
+    ({ state, steps }) => state !== 'noun' || !steps.includes('stem'),
+  );
+  return [...inflectedForms, ...plainForms];
 }
 
 function matchCandidate(
@@ -103,5 +107,5 @@ function scoreMatch(match: SearchMatch, { text, steps }: Candidate, isRomanized:
     : [ja, reading].map(getJapaneseKey).includes(text);
   const spellingPenalty = isOwnSpelling ? 0 : 1;
   if (steps.length === 0) return spellingPenalty - 2;
-  return (steps.length + spellingPenalty) * 2 + match.entry.frequencyBand + Math.min(match.senseIndex, 1);
+  return (steps.length + spellingPenalty) * 2 + getSenseBand(match);
 }

@@ -26,6 +26,11 @@ export function getSense({ entry, senseIndex }: SenseReference): Sense {
   return entry.senses[senseIndex] ?? entry.senses[0];
 }
 
+/** A later sense is rarer than the frequency band of its entry says. */
+export function getSenseBand({ entry, senseIndex }: SenseReference): number {
+  return entry.frequencyBand + Math.min(senseIndex, 2);
+}
+
 /** Keeps the first, and so the best, match of each row. */
 export function removeDuplicateMatches(matches: readonly SearchMatch[]): SearchMatch[] {
   const matchesByRow = new Map<string, SearchMatch>();

@@ -5,6 +5,7 @@ import { listWordForms } from '@/lib/tagalog/inflection';
 
 import type { Entry, Sense } from '../entry';
 import { createKey, getJapaneseKey, getTagalogKey } from './keys';
+import { getSenseBand } from './matches';
 import type { SenseReference } from './store';
 
 export interface IndexedSense extends SenseReference {
@@ -47,11 +48,6 @@ function compareEntries(first: Entry, second: Entry): number {
 
 function comparePreference(first: IndexedSense, second: IndexedSense): number {
   return Number(second.sense.isPreferred) - Number(first.sense.isPreferred);
-}
-
-/** A later sense is rarer than the frequency band of its entry says. */
-function getSenseBand({ entry, senseIndex }: IndexedSense): number {
-  return entry.frequencyBand + Math.min(senseIndex, 2);
 }
 
 function groupSenses(entries: readonly Entry[]): SearchIndex['words'] {

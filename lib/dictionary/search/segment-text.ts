@@ -3,7 +3,7 @@ import type { Language } from '@/lib/language';
 
 import type { SearchMatch, TextSegment } from '../types';
 import { findJapaneseWords } from './japanese-words';
-import { getSense, sortByScore } from './matches';
+import { getSense, getSenseBand, sortByScore } from './matches';
 import { sortByMatchType } from './search';
 import type { SearchStore } from './store';
 import { findTagalogWords } from './tagalog-words';
@@ -25,6 +25,11 @@ interface Segmenter {
 }
 
 const UNKNOWN_UNIT_COST = 2;
+/** Just over half a word, so that ので stays whole but きょうは splits. */
+const PARTICLE_COST = 0.55;
+const RESPELLED_WORD_COST = 1.1;
+/** The rarer a kanji word, the less likely that kana stands for it. */
+const KANA_COST_PER_BAND = 0.3;
 const LATIN_CHARACTER = '[0-9A-Za-zÀ-ÖØ-öø-ſ\\u0300-\\u036f０-９Ａ-Ｚａ-ｚ]';
 const LATIN_WORD = `${LATIN_CHARACTER}+(?:['’-]${LATIN_CHARACTER}+)*`;
 const JAPANESE_UNIT = `${LATIN_CHARACTER}+|[ぁ-ゖァ-ヺーｦ-ﾝ\\u3400-\\u9fff々〆][ﾞﾟ\\u3099\\u309a]?|[\\ud840-\\ud87f][\\udc00-\\udfff]`;
@@ -72,15 +77,13 @@ async function segmentClause(
   units: readonly Unit[],
 ): Promise<TextSegment[]> {
   const spans = units.flatMap(({ start }, firstIndex) =>
-    units
-      .slice(firstIndex, firstIndex + segmenter.maximumUnitCount)
-      .map(({ end }, offset) => ({
-        firstIndex,
-        unitCount: offset + 1,
-        start,
-        end,
-        text: text.slice(start, end),
-      })),
+    units.slice(firstIndex, firstIndex + segmenter.maximumUnitCount).map(({ end }, offset) => ({
+      firstIndex,
+      unitCount: offset + 1,
+      start,
+      end,
+      text: text.slice(start, end),
+    })),
   );
   const matchesByStore = await Promise.all(
     stores.map((store) =>
@@ -110,14 +113,15 @@ async function segmentClause(
 function getJapaneseCost(text: string, match: SearchMatch): number {
   const { ja, variants } = getSense(match);
   const written = text.normalize('NFKC');
-  if ([ja, ...variants].includes(written)) return 1;
+  if ([ja, ...variants].includes(written)) return /^[ぁ-ん]$/.test(written) ? PARTICLE_COST : 1;
   // Latin letters in Japanese text are not romaji, and a lone kana is not a word that has a kanji.
   if (!containsJapanese(written) || (isKana(written) && written.length === 1)) return Infinity;
   const isKanaForKanji = isKana(written) && containsKanji(ja);
   const isKanaStem = isKana(written) && match.derivation?.steps.includes('stem');
   const isOtherScript = /^[ァ-ヺ]/.test(written) !== /^[ァ-ヺ]/.test(ja);
   if (isKanaStem || (isOtherScript && written.length < 3)) return Infinity;
-  return 1.1 + (isKanaForKanji ? 0.6 : 0) + (match.derivation ? 0.1 : 0);
+  const rarityCost = isKanaForKanji ? getSenseBand(match) * KANA_COST_PER_BAND : 0;
+  return RESPELLED_WORD_COST + rarityCost;
 }
 
 /** Joins unknown characters that touch, so that an unlisted name is one segment. */
