@@ -1,5 +1,6 @@
 import type { WordReference } from '@/lib/dictionary/word-reference';
 
+import { awardBadges } from './badges';
 import { deleteRows, insertRowIfAbsent, type DeletedRows } from './rows';
 import type { SqlReader, Transaction } from './user-database';
 
@@ -15,12 +16,13 @@ export async function isFavourite(database: SqlReader, entryId: string): Promise
   return rows.length > 0;
 }
 
-export function addFavourite(transaction: Transaction, word: WordReference, now: Date): Promise<void> {
-  return insertRowIfAbsent(transaction, 'favourites', {
+export async function addFavourite(transaction: Transaction, word: WordReference, now: Date): Promise<void> {
+  await insertRowIfAbsent(transaction, 'favourites', {
     entry_id: word.entryId,
     japanese_word: word.japaneseWord,
     added_at: now.toISOString(),
   });
+  await awardBadges(transaction, now, ['collector']);
 }
 
 export async function deleteFavourite(transaction: Transaction, entryId: string): Promise<DeletedRows[]> {

@@ -1,5 +1,6 @@
 import type { WordReference } from '@/lib/dictionary/word-reference';
 
+import { awardBadges } from './badges';
 import { deleteRows, type DeletedRows } from './rows';
 import type { SqlReader, Transaction } from './user-database';
 
@@ -12,6 +13,7 @@ export async function recordLookup(transaction: Transaction, word: WordReference
     'INSERT OR REPLACE INTO history (entry_id, japanese_word, viewed_at) VALUES (?, ?, ?)',
     [word.entryId, word.japaneseWord, now.toISOString()],
   );
+  await awardBadges(transaction, now, ['firstWord']);
 }
 
 /** Lists each entry once, by its latest view, newest first. */

@@ -48,7 +48,44 @@ export const MIGRATIONS: readonly string[] = [
     interval_days REAL NOT NULL,
     due_at TEXT NOT NULL,
     reps INTEGER NOT NULL,
-    lapses INTEGER NOT NULL
+    lapses INTEGER NOT NULL,
+    first_review_date TEXT NOT NULL,
+    reviewed_at TEXT NOT NULL
   );
+  CREATE INDEX cards_by_due_time ON cards (due_at);
+  CREATE INDEX cards_by_first_review ON cards (first_review_date);
+
+  -- The latest answer to each word in Word Quiz, Spelling and Match Pairs.
+  CREATE TABLE word_answers (
+    game TEXT NOT NULL,
+    entry_id TEXT NOT NULL,
+    is_correct INTEGER NOT NULL,
+    answered_at TEXT NOT NULL,
+    PRIMARY KEY (game, entry_id)
+  );
+  CREATE INDEX word_answers_by_time ON word_answers (game, is_correct, answered_at);
+
+  CREATE TABLE game_results (
+    id TEXT PRIMARY KEY,
+    game TEXT NOT NULL,
+    source TEXT NOT NULL,
+    total INTEGER NOT NULL,
+    correct INTEGER NOT NULL,
+    duration_seconds INTEGER NOT NULL,
+    -- JSON: an array of entry ids.
+    mistakes TEXT NOT NULL,
+    is_retry INTEGER NOT NULL,
+    finished_at TEXT NOT NULL
+  );
+  CREATE INDEX game_results_by_game ON game_results (game, total, duration_seconds);
+
+  CREATE TABLE daily_activity (
+    date TEXT PRIMARY KEY,
+    words_studied INTEGER NOT NULL,
+    goal_met INTEGER NOT NULL,
+    is_announced INTEGER NOT NULL DEFAULT 0
+  );
+
+  CREATE TABLE badges (id TEXT PRIMARY KEY, earned_at TEXT NOT NULL, is_announced INTEGER NOT NULL DEFAULT 0);
   `,
 ];

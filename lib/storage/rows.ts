@@ -1,6 +1,6 @@
 import type { SqlValue } from '@/lib/services/database';
 
-import type { Transaction } from './user-database';
+import type { SqlReader, Transaction } from './user-database';
 
 export type Row = Record<string, SqlValue>;
 
@@ -39,4 +39,14 @@ export async function restoreRows(transaction: Transaction, deletions: DeletedRo
   for (const { table, rows } of deletions) {
     for (const row of rows) await insertRowIfAbsent(transaction, table, row);
   }
+}
+
+/** Returns the `value` column of a one-row query, or 0 when it is null. */
+export async function queryNumber(
+  database: SqlReader,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<number> {
+  const [row] = await database.queryRows<{ value: number | null }>(sql, parameters);
+  return row?.value ?? 0;
 }

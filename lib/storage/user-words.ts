@@ -6,7 +6,7 @@ import { deleteRows, RANDOM_ID_SQL, type DeletedRows } from './rows';
 import type { SqlReader, Transaction } from './user-database';
 
 /** Tables whose `entry_id` rows are deleted with a user word. */
-const DEPENDENT_TABLES = ['favourites', 'history', 'cards'];
+const DEPENDENT_TABLES = ['favourites', 'history', 'cards', 'word_answers'];
 
 /** Lists the user's words, newest first. */
 export function listUserWords(database: SqlReader): Promise<UserWord[]> {
