@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
 import type { WordReference } from '@/lib/dictionary/word-reference';
+import type { TranslationRecord } from '@/lib/translation/result';
 
+import { usePresentationStore, type TextPair } from './presentation-store';
 import { useTranslateRequestStore, type TranslateRequest } from './translate-request-store';
 
 /** Goes back, or to the Dictionary when a link opened this screen directly. */
@@ -26,4 +28,14 @@ export function openTranslate(request: TranslateRequest): void {
   useTranslateRequestStore.setState({ request });
   if (router.canDismiss()) router.dismissTo('/translate');
   else router.navigate('/translate');
+}
+
+export function openFullScreen(pair: TextPair): void {
+  usePresentationStore.setState({ fullScreenPair: pair });
+  router.push('/full-screen');
+}
+
+export function openShare(record: TranslationRecord): void {
+  usePresentationStore.setState({ sharedRecord: record });
+  router.push('/share');
 }

@@ -5,6 +5,7 @@ import type { Files } from './files';
 import type { Network } from './network';
 import type { Sharing } from './sharing';
 import type { Speech } from './speech';
+import type { Translator } from './translator';
 
 /** Everything that needs a phone, a store or a server. Each entry point builds one and hands it to AppRoot. */
 export interface Services {
@@ -15,4 +16,5 @@ export interface Services {
   network: Network;
   sharing: Sharing;
   speech: Speech;
+  translator: Translator;
 }

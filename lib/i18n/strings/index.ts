@@ -1,20 +1,28 @@
 import { app } from './app';
+import { bookmarks } from './bookmarks';
 import { common } from './common';
 import { dictionary } from './dictionary';
 import { grammar } from './grammar';
 import { myWords } from './my-words';
+import { packs } from './packs';
+import { share } from './share';
 import { speech } from './speech';
 import { tabs } from './tabs';
+import { translate } from './translate';
 import { word } from './word';
 
 /** Every interface string, by area. A key is `area.name`, such as `common.cancel`. */
 export const STRINGS = {
   app,
+  bookmarks,
   common,
   dictionary,
   grammar,
   myWords,
+  packs,
+  share,
   speech,
   tabs,
+  translate,
   word,
 };
