@@ -1,0 +1,213 @@
+import { getHeadLexeme, getHeadWord, getParticle, isTemporal, type Phrase } from '../tree';
+
+/** A possible dependency. */
+export interface Attachment {
+  dependent: Phrase;
+  head: Phrase;
+  /** The phrase before `dependent`. */
+  previous: Phrase | undefined;
+  /** The phrases between the two that already depend on `head`. */
+  siblings: Phrase[];
+  isAdjacent: boolean;
+  isRoot: boolean;
+}
+
+/** The cost of a dependency that the grammar does not allow. Each skipped candidate head costs 1. */
+export const UNGRAMMATICAL_COST = 100;
+
+type Penalty = [cost: number, applies: (attachment: Attachment) => boolean];
+
+/** Adjectives whose subject takes の inside a relative clause: 私の好きな本. */
+const GENITIVE_SUBJECT_ADJECTIVES =
+  /^(好き|嫌い|大好き|得意|苦手|必要|多い|少ない|ない|いい|良い|悪い|欲しい|上手)$/;
+
+const isNoun = (phrase: Phrase): boolean => phrase.category === 'noun';
+const isRelative = (phrase: Phrase): boolean => phrase.predicate !== null && phrase.isAdnominal;
+const isAttributiveAdjective = (phrase: Phrase): boolean =>
+  isRelative(phrase) && phrase.category === 'adjective';
+const isGenitive = (phrase: Phrase | undefined): boolean =>
+  phrase !== undefined && phrase.isAdnominal && !phrase.predicate;
+const isPerson = (phrase: Phrase): boolean => getHeadLexeme(phrase).semanticClass === 'person';
+const isPlainTopic = (phrase: Phrase): boolean => phrase.isTopic && !phrase.marker && !isTemporal(phrase);
+const hasFocus = (phrase: Phrase, key: string): boolean =>
+  phrase.focusParticles.some((focus) => focus.key === key);
+
+function isSpecific(phrase: Phrase): boolean {
+  return ['pronoun', 'name', 'time', 'date', 'quantity', 'adjective', 'duration'].includes(
+    getHeadLexeme(phrase).kind,
+  );
+}
+
+function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean {
+  if (getParticle(dependent) !== 'の' || !isAdjacent || !isRelative(head) || isTemporal(dependent))
+    return false;
+  const { lemma } = getHeadWord(head);
+  if (head.category === 'verb')
+    return isPerson(dependent) || /^(ある|いる|かかる|つく|入る|出る)$/.test(lemma);
+  const isAttribute =
+    !isSpecific(dependent) && !isPerson(dependent) && /^(高い|低い|長い|短い|強い|弱い)$/.test(lemma);
+  return GENITIVE_SUBJECT_ADJECTIVES.test(lemma) || isAttribute;
+}
+
+const NOUN_MODIFIER_PENALTIES: Penalty[] = [
+  [UNGRAMMATICAL_COST, (attachment) => !isNoun(attachment.head) && !isGenitiveSubject(attachment)],
+  [3, ({ dependent, head }) => dependent.hasComma && head.isAdnominal],
+  [3, ({ dependent, head }) => dependent.predicate !== null && isGenitive(head) && isSpecific(head)],
+  [4, ({ head }) => getHeadLexeme(head).kind === 'time' && !head.marker && !head.isTopic],
+];
+
+const LIST_ITEM_PENALTIES: Penalty[] = [
+  // In AのBとCのD, B pairs with D.
+  [2, ({ previous, head }) => isGenitive(previous) && isGenitive(head)],
+  [2, ({ dependent, head }) => isGenitive(head) && isSpecific(head) && !isSpecific(dependent)],
+  [6, ({ dependent, head }) => isTemporal(head) !== isTemporal(dependent)],
+  [
+    5,
+    ({ dependent, head, isAdjacent }) =>
+      getParticle(dependent) === 'と' &&
+      isPerson(dependent) !== isPerson(head) &&
+      !(isAdjacent && getHeadWord(dependent).isUnknown),
+  ],
+  [
+    4,
+    ({ dependent, siblings }) =>
+      getParticle(dependent) === 'と' && siblings.some((sibling) => sibling.category === 'verb'),
+  ],
+  [UNGRAMMATICAL_COST, ({ dependent }) => getParticle(dependent) === 'と' && !isNoun(dependent)],
+];
+
+const ARGUMENT_PENALTIES: Penalty[] = [
+  [
+    20,
+    ({ dependent, head }) =>
+      getParticle(dependent) === 'を' && head.category !== 'verb' && !getHeadLexeme(head).verb,
+  ],
+  [
+    8,
+    ({ dependent, siblings }) =>
+      /^[がを]$/.test(getParticle(dependent)) &&
+      siblings.some((sibling) => getParticle(sibling) === getParticle(dependent)),
+  ],
+  [5, ({ dependent, head }) => dependent.hasComma && isRelative(head)],
+  [2, ({ dependent, head, isAdjacent }) => dependent.hasComma && isAdjacent && head.link !== null],
+  [
+    6,
+    ({ dependent, head, isAdjacent }) => {
+      const takesArgument =
+        isAdjacent &&
+        /^(が|に|より|と|から)$/.test(getParticle(dependent)) &&
+        !isTemporal(dependent) &&
+        isNoun(dependent);
+      const isPersonalSubject =
+        isPerson(dependent) &&
+        !GENITIVE_SUBJECT_ADJECTIVES.test(getHeadWord(head).lemma) &&
+        /^[がに]$/.test(getParticle(dependent));
+      return (
+        isAttributiveAdjective(head) &&
+        getHeadLexeme(dependent).kind !== 'degree' &&
+        (!takesArgument || isPersonalSubject)
+      );
+    },
+  ],
+  [
+    4,
+    ({ dependent, head }) => !!dependent.marker?.isFronted && (isRelative(head) || head.link?.strength === 1),
+  ],
+  [
+    2,
+    ({ head, siblings }) =>
+      siblings.some((sibling) => sibling.link !== null && sibling.hasComma) && !isRelative(head),
+  ],
+];
+
+const TOPIC_PENALTIES: Penalty[] = [
+  [14, ({ head }) => isRelative(head)],
+  [7, ({ head }) => head.link !== null && head.link.type !== 'coordinate'],
+  [
+    3,
+    ({ head }) =>
+      head.link?.type === 'coordinate' &&
+      head.link.strength < 3 &&
+      !head.hasComma &&
+      head.category === 'verb',
+  ],
+  [
+    9,
+    ({ dependent, siblings }) =>
+      isPlainTopic(dependent) &&
+      siblings.some((sibling) => isPlainTopic(sibling) && isPerson(sibling) === isPerson(dependent)),
+  ],
+  [
+    4,
+    ({ head, siblings, isRoot }) =>
+      !isRoot &&
+      head.category === 'verb' &&
+      !/^(ある|いる|できる)$/.test(getHeadWord(head).lemma) &&
+      siblings.some((sibling) => getParticle(sibling) === 'が'),
+  ],
+];
+
+const CLAUSE_PENALTIES: Penalty[] = [
+  [
+    15,
+    ({ dependent, head }) =>
+      isRelative(head) && dependent.link?.type === 'coordinate' && dependent.link.strength === 3,
+  ],
+  [6, ({ dependent, head }) => isRelative(head) && dependent.hasComma],
+  [8, ({ dependent, head }) => isAttributiveAdjective(head) && dependent.category === 'verb'],
+  [
+    4,
+    ({ dependent: { link, hasComma }, head }) => {
+      if (!link || !head.link || link.type === 'quotation' || link.type === 'question') return false;
+      const isWithinClause = head.link.type !== 'coordinate' || !head.hasComma;
+      return head.link.strength < link.strength || (hasComma && isWithinClause && head.link.strength < 3);
+    },
+  ],
+  [
+    3,
+    ({ dependent, head }) =>
+      dependent.hasComma && dependent.link?.strength === 3 && head.link?.type === 'quotation',
+  ],
+];
+
+function sumPenalties(penalties: Penalty[], attachment: Attachment): number {
+  return penalties.reduce((sum, [cost, applies]) => (applies(attachment) ? sum + cost : sum), 0);
+}
+
+/** Whether `dependent` is an earlier item of the list that `head` continues. */
+export function isListItem(dependent: Phrase, head: Phrase): boolean {
+  if (!isNoun(head) || dependent.predicate || dependent.isAdnominal || dependent.isTopic) return false;
+  const isPaired =
+    hasFocus(dependent, 'も') &&
+    hasFocus(head, 'も') &&
+    dependent.marker === head.marker &&
+    !isSpecificQuantity(head);
+  return (
+    isPaired ||
+    (dependent.marker?.conjunction !== undefined &&
+      !(head.predicate && getParticle(dependent) === 'と' && getHeadLexeme(head).kind === 'adjective'))
+  );
+}
+
+function isSpecificQuantity(phrase: Phrase): boolean {
+  return getHeadLexeme(phrase).kind === 'quantity';
+}
+
+export function getAttachmentCost(attachment: Attachment): number {
+  const { dependent, head, isAdjacent, isRoot } = attachment;
+  if (dependent.category === 'conjunction' || dependent.category === 'interjection')
+    return isRoot ? 0 : UNGRAMMATICAL_COST / 2;
+  if (dependent.isAdnominal) return sumPenalties(NOUN_MODIFIER_PENALTIES, attachment);
+  if (isListItem(dependent, head)) return sumPenalties(LIST_ITEM_PENALTIES, attachment);
+  const isDegree = getHeadWord(dependent).lexemes.some(({ kind }) => kind === 'degree') && !dependent.marker;
+  if (isDegree && isAdjacent && ['adjective', 'quantity'].includes(getHeadLexeme(head).kind)) return 0;
+  const isRangeStart =
+    getParticle(dependent) === 'から' && /^(まで|へ)$/.test(getParticle(head)) && head.isAdnominal;
+  if (isRangeStart) return 0;
+  if (!head.predicate) return isRoot ? 30 : UNGRAMMATICAL_COST;
+  if (dependent.predicate) return sumPenalties(CLAUSE_PENALTIES, attachment);
+  // A noun before a comma that starts no list is a topic or a form of address.
+  const isLoose = /^[、や]$/.test(getParticle(dependent));
+  if (isLoose) return 5 + sumPenalties(TOPIC_PENALTIES, attachment);
+  return sumPenalties(dependent.isTopic ? TOPIC_PENALTIES : ARGUMENT_PENALTIES, attachment);
+}

@@ -1,0 +1,120 @@
+import { ENDINGS, type Ending } from '../grammar/endings';
+import { LINK_RULES, LINKS, type Link } from '../grammar/links';
+import { matchRule } from '../grammar/rule-table';
+import { getOuterLayer, type Predicate, type SourceToken, type Word } from '../tree';
+
+export interface PredicateReading {
+  predicate: Predicate;
+  link: Link | null;
+  isAdnominal: boolean;
+  /** The index after the last function word. */
+  end: number;
+}
+
+const STATIVE_VERBS = ['ある', 'いる', 'なる', 'できる', '異なる', 'かかる'];
+const SPEECH_VERBS = /^(思|言|い[うわいっ]|考|述|話|聞|感|信|伝|答)/;
+
+export function createPredicate(): Predicate {
+  const layer = { modal: null, isNegative: false, isPast: false, isProgressive: false };
+  return {
+    layers: [layer],
+    mood: 'statement',
+    isQuestion: false,
+    isPolite: false,
+    features: [],
+    clitics: [],
+  };
+}
+
+function applyEnding(predicate: Predicate, ending: Ending): void {
+  if (ending.modal) predicate.layers.push({ ...createPredicate().layers[0], modal: ending.modal });
+  const layer = getOuterLayer(predicate);
+  if (ending.isNegative) layer.isNegative = !layer.isNegative;
+  layer.isPast ||= ending.isPast ?? false;
+  layer.isProgressive ||= ending.isProgressive ?? false;
+  predicate.isQuestion ||= ending.isQuestion ?? false;
+  predicate.mood = ending.mood ?? predicate.mood;
+  if (ending.feature) predicate.features.push(ending.feature);
+  if (ending.clitic) predicate.clitics.push(ending.clitic);
+}
+
+/** ため gives a reason after a state or a past event, and a purpose after an action. */
+function isReason(word: Word, predicate: Predicate, linkTokens: SourceToken[]): boolean {
+  const layer = getOuterLayer(predicate);
+  const isState =
+    word.category !== 'verb' || STATIVE_VERBS.includes(word.lemma) || predicate.features.includes('passive');
+  const isNegativeFact = layer.isNegative && linkTokens.length === 1;
+  return (
+    isState ||
+    isNegativeFact ||
+    layer.isPast ||
+    layer.isProgressive ||
+    (layer.modal !== null && linkTokens.length === 1 && !layer.modal.hasGenitiveSubject)
+  );
+}
+
+/** Chooses between the meanings of a conjunction that has two. */
+function refineLink(
+  link: Link,
+  word: Word,
+  predicate: Predicate,
+  linkTokens: SourceToken[],
+  next?: SourceToken,
+): Link {
+  const [firstToken] = linkTokens;
+  if (firstToken?.key === 'ため' && isReason(word, predicate, linkTokens)) return LINKS.cause;
+  const isPlainTo = linkTokens.length === 1 && firstToken?.key === 'と';
+  const isConditional = firstToken?.pos === '助詞,接続助詞' && !getOuterLayer(predicate).isPast;
+  if (isPlainTo && isConditional && !SPEECH_VERBS.test(next?.surface ?? '')) return LINKS.consequence;
+  return link;
+}
+
+/** Returns the link that the last inflected form implies when no conjunction follows. */
+function inferLink(
+  predicate: Predicate,
+  lastToken: SourceToken | undefined,
+  next?: SourceToken,
+): Link | null {
+  if (!next || next.key === '。' || next.key === '?' || /^[。?]$/.test(lastToken?.key ?? '')) return null;
+  if (predicate.isQuestion)
+    return next.key === '、' && predicate.isPolite ? LINKS.juxtaposition : LINKS.question;
+  if (lastToken?.form.startsWith('連用')) return LINKS.sequence;
+  const isComplete =
+    predicate.isPolite || predicate.mood !== 'statement' || lastToken?.pos.includes('終助詞');
+  const isBeforeBreak = /^(記号|副詞|接続詞)/.test(next.pos) && next.key !== '、';
+  return isComplete || isBeforeBreak || (lastToken?.key === 'だ' && next.key === '、')
+    ? LINKS.juxtaposition
+    : null;
+}
+
+/** Reads the auxiliaries and the conjunction that follow `word`, from `tokens[start]`. */
+export function readPredicate(word: Word, tokens: SourceToken[], start: number): PredicateReading {
+  const predicate = createPredicate();
+  if (word.isPotential) predicate.features.push('potential');
+  if (word.lemma === 'ない') predicate.layers[0].isNegative = true;
+  let end = start;
+  let link: Link | null = null;
+  while (end < tokens.length && !link) {
+    const ending = matchRule(ENDINGS, tokens, end);
+    const linkMatch = matchRule(LINK_RULES, tokens, end);
+    if (tokens[end]?.key === '') {
+      end++;
+    } else if (linkMatch && linkMatch.tokenCount >= (ending?.tokenCount ?? 0)) {
+      const linkTokens = tokens.slice(end, end + linkMatch.tokenCount);
+      end += linkMatch.tokenCount;
+      link = refineLink(linkMatch.rule, word, predicate, linkTokens, tokens[end]);
+    } else if (ending) {
+      applyEnding(predicate, ending.rule);
+      end += ending.tokenCount;
+    } else {
+      break;
+    }
+  }
+  const inflectedTokens = tokens.slice(start - 1, end);
+  predicate.isPolite = inflectedTokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
+  const isImperative = inflectedTokens.some(({ form, key }) => form.startsWith('命令') && key !== '');
+  if (isImperative && predicate.mood === 'statement') predicate.mood = 'command';
+  if (link && tokens[end]?.key === 'の') return { predicate, link, isAdnominal: true, end: end + 1 };
+  link ??= inferLink(predicate, tokens[end - 1], tokens[end]);
+  return { predicate, link, isAdnominal: link === null, end };
+}

@@ -1,0 +1,96 @@
+import type { Lexicon } from '../lexicon';
+import { getHeadLexeme, getParticle, type Phrase, type Sentence, type SourceToken } from '../tree';
+import { attachDependents } from './dependencies';
+import { readPhrases } from './phrases';
+import { createPredicate } from './predicates';
+
+const IMPLICIT_FULL_STOP: SourceToken = {
+  surface: '',
+  lemma: '。',
+  key: '。',
+  reading: '',
+  pos: '記号,句点',
+  conjugation: '',
+  form: '',
+  isKnown: true,
+};
+
+function isTerminator(token: SourceToken | undefined): boolean {
+  return token?.key === '。' || token?.key === '?';
+}
+
+/** A quotation may hold several sentences. Each result ends with a terminator. */
+function splitSentences(tokens: SourceToken[]): SourceToken[][] {
+  const sentences: SourceToken[][] = [];
+  let start = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (!isTerminator(token) || isTerminator(tokens[index + 1])) continue;
+    sentences.push(tokens.slice(start, index + 1));
+    start = index + 1;
+  }
+  return start < tokens.length ? [...sentences, [...tokens.slice(start), IMPLICIT_FULL_STOP]] : sentences;
+}
+
+/** A final noun after a subject is a predicate without its copula: 週末はどんな予定？ */
+function completeRoot(phrases: Phrase[], hasQuestionMark: boolean): void {
+  const root = phrases[phrases.length - 1];
+  if (!root) return;
+  const isAdjective = ['adjective', 'verb'].includes(getHeadLexeme(root).kind);
+  const hasSubject = phrases.some(
+    (phrase) => phrase !== root && (phrase.isTopic || (isAdjective && getParticle(phrase) === 'が')),
+  );
+  if (!root.predicate && !root.marker && !root.isTopic && (hasSubject || (isAdjective && hasQuestionMark)))
+    root.predicate = createPredicate();
+  if (!root.predicate) return;
+  root.isAdnominal = false;
+  root.predicate.isQuestion ||= hasQuestionMark && !root.predicate.features.includes('confirmation');
+}
+
+function getPunctuation(tokens: SourceToken[], root: Phrase | null): string {
+  const marks = tokens
+    .filter(isTerminator)
+    .map((token) => token.surface)
+    .join('');
+  if (
+    marks.includes('?') ||
+    root?.predicate?.isQuestion ||
+    root?.predicate?.features.includes('confirmation')
+  )
+    return '?';
+  if (marks.includes('!')) return '!';
+  if (marks.startsWith('..')) return '...';
+  return marks === '' ? '' : '.';
+}
+
+function analyzeSentence(tokens: SourceToken[], lexicon: Lexicon): Sentence {
+  const phrases = readPhrases(tokens, lexicon, (phrase, phraseTokens) => {
+    for (const word of phrase.words) {
+      if (word.lastToken.quotation) word.quotation ??= analyzeSentences(word.lastToken.quotation, lexicon);
+    }
+    phrase.annotation.push(
+      ...phraseTokens.flatMap((token) => analyzeSentences(token.annotation ?? [], lexicon)),
+    );
+  });
+  completeRoot(
+    phrases,
+    tokens.some((token) => token.key === '?'),
+  );
+  const root = attachDependents(phrases);
+  return { root, phrases, punctuation: getPunctuation(tokens, root) };
+}
+
+/** Parses `tokens` into dependency trees. `lexicon` holds the rows for `listWordKeys(tokens)`. */
+export function analyzeSentences(tokens: SourceToken[], lexicon: Lexicon): Sentence[] {
+  return splitSentences(tokens).map((sentenceTokens) => analyzeSentence(sentenceTokens, lexicon));
+}
+
+/** Returns the phrases of `sentences` and of their quotations and parentheses, in source order. */
+export function listPhrases(sentences: Sentence[]): Phrase[] {
+  return sentences
+    .flatMap((sentence) => sentence.phrases)
+    .flatMap((phrase) => [
+      ...phrase.words.flatMap((word) => listPhrases(word.quotation ?? [])),
+      phrase,
+      ...listPhrases(phrase.annotation),
+    ]);
+}

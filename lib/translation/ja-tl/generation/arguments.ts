@@ -1,0 +1,65 @@
+import { CLITIC_ORDER, type NounCase } from '../grammar/pronouns';
+import { OBJECT, SUBJECT, type Argument, type Clause, type ClausePlan } from './clause-model';
+import type { NounPhrase } from './context';
+import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
+import { ADVERBIAL } from './roles';
+import { countWords } from './text';
+
+/** A subject of more words than this precedes the predicate, so that the reader meets the topic early. */
+const MAX_POSTPOSED_SUBJECT_LENGTH = 4;
+
+/** Returns the clitic form of a lone pronoun, or null for any other noun phrase. */
+export function getClitic({ pronoun, text, listItems }: NounPhrase, nounCase: NounCase): string | null {
+  if (!pronoun || listItems || text !== pronoun.ang) return null;
+  const form = pronoun[nounCase].replace(/^ikaw$/, 'ka');
+  return CLITIC_ORDER.includes(form) ? form : null;
+}
+
+/** Adds a core argument to `plan`: a pronoun as a clitic, and any other phrase to the body. */
+export function addCoreArgument(plan: ClausePlan, { nounPhrase, isGap }: Argument, nounCase: NounCase): void {
+  if (isGap) return;
+  const clitic = getClitic(nounPhrase, nounCase);
+  if (clitic) plan.clitics.push(clitic);
+  else plan.body.push(markNounPhrase(nounPhrase, nounCase));
+}
+
+/** Whether the ang argument should open the clause, with ay. */
+export function isFrontedSubject({ options, predicate, subordinates }: Clause, argument: Argument): boolean {
+  const { nounPhrase, isTopic, isGap } = argument;
+  if (
+    isGap ||
+    nounPhrase.isClause ||
+    options.position === 'relative' ||
+    options.form === 'gerund' ||
+    options.form === 'infinitive'
+  )
+    return false;
+  if (predicate.isQuestion || predicate.mood !== 'statement' || nounPhrase.pronoun) return false;
+  const governsEarlierClause = subordinates.some(
+    ({ link }) => link?.type === 'coordinate' && link.strength < 3,
+  );
+  return (
+    isTopic &&
+    (governsEarlierClause || countWords(markNounPhrase(nounPhrase, null)) > MAX_POSTPOSED_SUBJECT_LENGTH)
+  );
+}
+
+/** Translates an argument that is neither subject nor object, with its preposition. */
+export function markOblique({ role, marker, nounPhrase }: Argument, { lexemes, context }: Clause): string {
+  const { kind } = nounPhrase.head;
+  const template = lexemes[0].roles?.[role];
+  const isPointInTime = kind === 'date' || kind === 'time';
+  if (template?.includes('{') && (!isPointInTime || template === '{}'))
+    return applyTemplate(template, nounPhrase);
+  if (role === ADVERBIAL) {
+    if (kind === 'quantity')
+      return applyTemplate(
+        nounPhrase.isQuestion || /^(kahit|lahat)/.test(nounPhrase.text) ? '{}' : 'nang {}',
+        nounPhrase,
+      );
+    return markTime(nounPhrase, context);
+  }
+  if (marker?.particle === role && role !== SUBJECT && role !== OBJECT)
+    return applyMarker(marker, nounPhrase, context);
+  return markNounPhrase(nounPhrase, role === OBJECT || role === SUBJECT ? 'ng' : 'sa');
+}

@@ -1,0 +1,54 @@
+import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
+import { getHeadLexeme, type Mood, type PredicateLayer } from '../tree';
+import { findArgument, SUBJECT, type Clause } from './clause-model';
+
+export function getMood({ predicate, options, lexemes, phrase }: Clause): Mood {
+  const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
+  return lexemes[0].verb || phrase.category === 'verb' ? mood : 'statement';
+}
+
+function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
+  return phrase.dependents.some((dependent) =>
+    dependent.words.some((word) => hasFlag(word.lexemes[0], flag)),
+  );
+}
+
+/** The Japanese non-past is a plan or a prediction (future), or a habit or a general truth (ongoing). */
+function isPlanned(clause: Clause): boolean {
+  const { predicate, options, context, phrase, lexemes } = clause;
+  if (hasFlag(lexemes[0], 'stative') || hasModifier(clause, 'habitual')) return false;
+  const hasDate = phrase.dependents.some((dependent) => getHeadLexeme(dependent).kind === 'date');
+  const isPrediction =
+    predicate.features.includes('conjecture') ||
+    predicate.layers.some(({ modal }) => modal?.attachment === 'opener');
+  if (hasModifier(clause, 'future') || hasDate || isPrediction) return true;
+  if (options.position === 'relative' || predicate.features.includes('potential')) return false;
+  if (clause.subordinates.some(({ link }) => link?.template.startsWith('kung'))) return true;
+  const subject = findArgument(clause, SUBJECT)?.nounPhrase;
+  const isSpecificPerson = subject?.pronoun !== undefined || subject?.isPersonalName === true;
+  return (
+    (isSpecificPerson && !predicate.layers[0].isNegative) ||
+    (!subject && !context.isImpersonal) ||
+    predicate.features.includes('humble')
+  );
+}
+
+/** Returns the aspect of the verb of `predicate.layers[index]`. */
+export function selectAspect(clause: Clause, layer: PredicateLayer, index: number): Aspect {
+  const { predicate, options, lexemes } = clause;
+  const governor = predicate.layers[index + 1];
+  const governedAspect = governor?.modal?.aspect;
+  if (governedAspect && !(layer.isPast && governor.modal?.attachment === 'opener'))
+    return layer.isProgressive && governor.modal?.attachment === 'opener' ? 'ongoing' : governedAspect;
+  if (!governor && getMood(clause) !== 'statement') return 'infinitive';
+  const form = options.form === 'gerund' ? 'infinitive' : options.form;
+  if (form === 'infinitive' && !governor) return form;
+  if (layer.isProgressive) {
+    const isResult =
+      hasFlag(lexemes[0], 'resultative') || (predicate.features.includes('passive') && clause.context.isPast);
+    return isResult && index === 0 ? 'completed' : 'ongoing';
+  }
+  if (layer.isPast || (governor?.isPast && governor.modal?.attachment === 'linked')) return 'completed';
+  if (governor?.isProgressive) return 'ongoing';
+  return form ?? (isPlanned(clause) ? 'future' : 'ongoing');
+}

@@ -1,0 +1,33 @@
+import type { PredicateLayer } from '../tree';
+import { getMood, selectAspect } from './aspect';
+import type { Clause, Head } from './clause-model';
+
+/** Returns hindi, or huwag in an order. */
+export function createNegator(clause: Clause, index: number): Head {
+  const isOrder = index === clause.predicate.layers.length - 1 && getMood(clause) !== 'statement';
+  return isOrder ? { text: 'huwag', attachment: 'linked' } : { text: 'hindi', attachment: 'host' };
+}
+
+function listLayerHeads(clause: Clause, layer: PredicateLayer, index: number): Head[] {
+  const { modal, isNegative } = layer;
+  if (!modal) return [];
+  const { tl, negative, attachment } = modal;
+  if (isNegative && negative) return [{ text: negative, attachment }];
+  const head = { text: typeof tl === 'string' ? tl : tl[selectAspect(clause, layer, index)], attachment };
+  return isNegative ? [createNegator(clause, index), head] : [head];
+}
+
+/** Returns the words that govern the main predicate, the outermost first: baka, hindi, puwede. */
+export function listAuxiliaryHeads(clause: Clause): Head[] {
+  const { layers, mood, isQuestion } = clause.predicate;
+  const heads = layers
+    .map((layer, index) => listLayerHeads(clause, layer, index))
+    .reverse()
+    .flat();
+  return mood === 'request' && isQuestion ? [{ text: 'puwede', attachment: 'linked' }, ...heads] : heads;
+}
+
+/** Whether an auxiliary such as gusto takes the subject as its own ng argument. */
+export function hasGenitiveAuxiliary({ predicate }: Clause): boolean {
+  return predicate.layers.some(({ modal }) => modal?.hasGenitiveSubject);
+}

@@ -1,0 +1,241 @@
+import { hasFlag, type Lexeme } from '../lexicon';
+import { getHeadLexeme, getHeadWord, getOuterLayer, getParticle, type Phrase, type Predicate } from '../tree';
+import { isExistential, isTransitive, OBJECT, SUBJECT, type Argument, type Clause } from './clause-model';
+import { selectSense, type PredicateSense } from './collocations';
+import type { ClauseOptions, Context, NounPhrase } from './context';
+import { createPronounPhrase } from './marking';
+import { findNominalizedClause, generateNounPhrase, isFactual, isNounModifier } from './noun-phrase';
+import { listOmittedArguments } from './omitted-arguments';
+import { ADVERBIAL, isAnimatePhrase, POSSESSOR, resolveRoles, type Roles } from './roles';
+import { fillTemplate } from './text';
+
+const HUMBLE_VERBS = /^(いたす|致す|伺う|参る|申す|申し上げる|おる|拝見する|いただく|頂く)$/;
+const HONORIFIC_VERBS = /^(なさる|いらっしゃる|おっしゃる|召し上がる|ご存知|ご存じ)$/;
+
+/** られる on an ichidan verb is the potential, unless the clause has an agent or reports an event. */
+function isPotentialRareru(phrase: Phrase, predicate: Predicate): boolean {
+  const [layer] = predicate.layers;
+  if (
+    !/^(一段|カ変)/.test(getHeadWord(phrase).lastToken.conjugation) ||
+    !predicate.features.includes('passive')
+  )
+    return false;
+  const hasAgent = phrase.dependents.some(
+    (dependent) => /^(に|によって)$/.test(getParticle(dependent)) && isAnimatePhrase(dependent),
+  );
+  return !hasAgent && !layer.isProgressive && (layer.isNegative || !layer.isPast);
+}
+
+/** Applies what the arguments and the sense contribute to the predicate's grammar. */
+function adjustPredicate(phrase: Phrase, source: Predicate, sense: PredicateSense): Predicate {
+  const [firstLayer, ...otherLayers] = source.layers;
+  const predicate: Predicate = {
+    ...source,
+    layers: [{ ...firstLayer }, ...otherLayers.map((layer) => ({ ...layer }))],
+    features: [...source.features],
+    clitics: [...source.clitics],
+  };
+  if (isPotentialRareru(phrase, source))
+    predicate.features = [...source.features.filter((feature) => feature !== 'passive'), 'potential'];
+  if (sense.isPotential) predicate.features.push('potential');
+  const { lemma } = getHeadWord(phrase).lastToken;
+  if (HUMBLE_VERBS.test(lemma)) predicate.features.push('humble');
+  if (HONORIFIC_VERBS.test(lemma)) predicate.features.push('honorific');
+  // A sense such as kulang for 足りない, and しか, which becomes lang, each hold one negation.
+  if (hasFlag(sense.lexemes[0], 'negative')) predicate.layers[0].isNegative = false;
+  const focusParticles = phrase.dependents.flatMap((dependent) => dependent.focusParticles);
+  const negativeLayer = predicate.layers.find((layer) => layer.isNegative);
+  if (negativeLayer && focusParticles.some(({ key }) => key === 'しか')) negativeLayer.isNegative = false;
+  const countedPhrases = phrase.dependents.filter(
+    (dependent) =>
+      ['quantity', 'duration', 'pronoun'].includes(getHeadLexeme(dependent).kind) &&
+      getHeadLexeme(dependent).semanticClass !== 'person' &&
+      getHeadLexeme(dependent).kind !== 'pronoun',
+  );
+  if (countedPhrases.every((counted) => counted.focusParticles.length === 0))
+    predicate.clitics.push(...focusParticles.flatMap(({ clitic }) => clitic ?? []));
+  return predicate;
+}
+
+/** A state (疲れている) reads better as an adjective, and an event (疲れた後) as a verb. */
+function selectWordClass(
+  lexemes: Clause['lexemes'],
+  phrase: Phrase,
+  predicate: Predicate,
+): Clause['lexemes'] {
+  const [layer] = predicate.layers;
+  const hasObject = phrase.dependents.some((dependent) => getParticle(dependent) === OBJECT);
+  const isState =
+    layer.isProgressive || (phrase.isAdnominal && layer.isPast && phrase.dependents.length === 0);
+  const adjective = lexemes.find(({ kind }) => kind === 'adjective');
+  const isDerived = predicate.features.length > 0 || predicate.mood !== 'statement';
+  if (
+    adjective &&
+    phrase.category === 'verb' &&
+    isState &&
+    !isDerived &&
+    (!isTransitive(lexemes) || adjective.roles) &&
+    (!hasObject || adjective.roles)
+  )
+    return [adjective];
+  const needsVerb =
+    predicate.mood !== 'statement' ||
+    (layer.modal === null &&
+      predicate.layers[1]?.modal?.aspect === 'infinitive' &&
+      !isExistential({ lexemes }));
+  const [verb, ...otherVerbs] = lexemes.filter(
+    (lexeme) => lexeme.verb && lexeme.tl !== 'mayroon' && lexeme.verb.affixClass !== 'none',
+  );
+  if (verb && needsVerb) return [verb, ...otherVerbs];
+  return lexemes;
+}
+
+/** 本を3冊 counts the object, and 学生が3人 the subject. Returns the counted phrase. */
+function findCountedPhrase(quantity: Phrase, roles: Roles): Phrase | undefined {
+  const lexeme = getHeadLexeme(quantity);
+  if (lexeme.kind !== 'quantity' || hasFlag(lexeme, 'measure')) return undefined;
+  const candidates = [...roles].filter(
+    ([phrase]) => getHeadLexeme(phrase).kind === 'noun' && !findNominalizedClause(phrase),
+  );
+  const findRole = (role: string): Phrase | undefined =>
+    candidates.find(([, phraseRole]) => phraseRole === role)?.[0];
+  return lexeme.semanticClass === 'person'
+    ? candidates.find(
+        ([phrase, role]) => (role === SUBJECT || role === OBJECT) && isAnimatePhrase(phrase),
+      )?.[0]
+    : (findRole(OBJECT) ?? findRole(SUBJECT));
+}
+
+function createArguments(roles: Roles, sense: PredicateSense, context: Context): Argument[] {
+  const floatingQuantities = [...roles].flatMap(([phrase, role]) => {
+    const counted =
+      role === ADVERBIAL && (sense.lexemes[0].verb ? findCountedPhrase(phrase, roles) : undefined);
+    return counted ? [{ phrase, counted }] : [];
+  });
+  const subject = [...roles].find(([, role]) => role === SUBJECT)?.[0];
+  const owner = subject && [...roles].find(([, role]) => role === POSSESSOR)?.[0];
+  const hasOtherSubject = (phrase: Phrase): boolean =>
+    subject !== undefined && subject !== phrase && !(getHeadLexeme(subject).tl === 'ako');
+  return [...roles]
+    .filter(
+      ([phrase]) => phrase !== owner && !floatingQuantities.some((quantity) => quantity.phrase === phrase),
+    )
+    .map(([phrase, role]) => {
+      const quantities = floatingQuantities
+        .filter(({ counted }) => counted === phrase)
+        .map((quantity) => quantity.phrase);
+      const isUnowned =
+        (hasOtherSubject(phrase) && getHeadLexeme(phrase).semanticClass !== 'person') ||
+        (isExistential(sense) && role === OBJECT);
+      const possessor =
+        owner && phrase === subject ? generateNounPhrase(owner, context) : isUnowned ? null : undefined;
+      const noun = phrase === sense.partner ? sense.lexemes[0].noun : undefined;
+      const nounPhrase = generateNounPhrase(phrase, context, { quantities, possessor, noun });
+      return { role, marker: phrase.marker, nounPhrase, isTopic: phrase.isTopic };
+    });
+}
+
+/** A quoted statement or an indirect question is the object of its verb. */
+function createComplement(complement: Phrase, context: Context): Argument {
+  const isQuestion = complement.link?.type === 'question' || !!complement.predicate?.isQuestion;
+  const isOrder = complement.predicate?.mood !== 'statement';
+  const options: ClauseOptions = {
+    position: 'subordinate',
+    isEmbeddedQuestion: isQuestion,
+    impliedSubject: isOrder || context.isImpersonal ? null : undefined,
+  };
+  const text = fillTemplate(
+    isQuestion ? 'kung {}' : 'na {}',
+    context.generateClause(complement, context, options),
+  );
+  const nounPhrase: NounPhrase = {
+    ...createPronounPhrase(''),
+    text,
+    head: { kind: 'noun', tl: text },
+    isClause: true,
+  };
+  return { role: OBJECT, marker: null, nounPhrase, isTopic: false };
+}
+
+/** 泳ぐのが好き and 理解するのは難しい take an infinitive: gustong lumangoy, mahirap intindihin. */
+function findInfinitivePhrase(nominals: Phrase[], lexeme: Lexeme): Phrase | undefined {
+  const takesInfinitive =
+    lexeme.kind === 'adjective' || lexeme.verb?.affixClass === 'none' || hasFlag(lexeme, 'purpose');
+  return nominals.find((phrase) => {
+    const clause = findNominalizedClause(phrase);
+    const isCoreArgument = /^[がをに]?$/.test(getParticle(phrase)) && phrase.dependents.length === 1;
+    return (
+      takesInfinitive &&
+      lexeme.tl !== 'mayroon' &&
+      isCoreArgument &&
+      clause !== undefined &&
+      !isFactual(clause)
+    );
+  });
+}
+
+function isComplement({ link }: Phrase): boolean {
+  return link?.type === 'quotation' || link?.type === 'question';
+}
+
+/** Selects the sense of `phrase`, resolves the roles of its dependents and translates its noun phrases. */
+export function buildClause(
+  phrase: Phrase,
+  source: Predicate,
+  outerContext: Context,
+  options: ClauseOptions,
+): Clause {
+  const sense = selectSense(phrase, outerContext.collocations);
+  const predicate = adjustPredicate(phrase, source, sense);
+  const lexemes = selectWordClass(sense.lexemes, phrase, predicate);
+  const isPast =
+    getOuterLayer(predicate).isPast || predicate.layers[0].isPast || options.form === 'completed';
+  const context = { ...outerContext, isPast };
+  const absorbed = sense.isAbsorbed ? sense.partner : null;
+  const dependents = phrase.dependents.filter(
+    (dependent) => dependent !== absorbed && !isNounModifier(dependent, phrase),
+  );
+  const clauses = dependents.filter((dependent) => dependent.predicate);
+  const complements = clauses.filter(isComplement);
+  const allNominals = dependents.filter((dependent) => !dependent.predicate && dependent.category === 'noun');
+  const infinitivePhrase = findInfinitivePhrase(allNominals, lexemes[0]);
+  const infinitiveClause = infinitivePhrase && findNominalizedClause(infinitivePhrase);
+  const nominals = allNominals.filter((nominal) => nominal !== infinitivePhrase);
+  const fillsObject = complements.length > 0 || infinitivePhrase !== undefined;
+  const isNominalPredicate = phrase.category === 'noun';
+  const roles = resolveRoles({
+    predicate,
+    lexemes,
+    nominals,
+    isNominalPredicate,
+    filledRoles: fillsObject ? [OBJECT] : [],
+  });
+
+  const clause: Clause = {
+    phrase,
+    predicate,
+    lexemes,
+    arguments: [
+      ...createArguments(roles, { ...sense, lexemes }, context),
+      ...complements.map((complement) => createComplement(complement, context)),
+    ],
+    adverbs: dependents.filter((dependent) => !dependent.predicate && dependent.category !== 'noun'),
+    subordinates: clauses.filter((dependent) => !isComplement(dependent)),
+    infinitive: infinitiveClause
+      ? context.generateClause(infinitiveClause, context, {
+          position: 'subordinate',
+          form: 'infinitive',
+          impliedSubject: null,
+        })
+      : '',
+    includesSubject:
+      absorbed !== null &&
+      /^[がの]?$/.test(getParticle(absorbed)) &&
+      !isTransitive(getHeadWord(phrase).lexemes) &&
+      !sense.isPotential &&
+      getHeadLexeme(absorbed).semanticClass !== 'body',
+    context,
+    options,
+  };
+  return { ...clause, arguments: [...listOmittedArguments(clause), ...clause.arguments] };
+}

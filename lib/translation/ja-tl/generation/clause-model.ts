@@ -1,0 +1,65 @@
+import type { Marker } from '../grammar/markers';
+import type { Lexeme } from '../lexicon';
+import type { Phrase, Predicate } from '../tree';
+import type { ClauseOptions, Context, NounPhrase } from './context';
+
+/** The particles that stand for the two core roles, whatever the source marks them with. */
+export const SUBJECT = 'が';
+export const OBJECT = 'を';
+
+export interface Argument {
+  /** `SUBJECT`, `OBJECT`, or the particle of `marker`. */
+  role: string;
+  marker: Marker | null;
+  nounPhrase: NounPhrase;
+  isTopic: boolean;
+  /** Whether the argument stands outside the clause, as the antecedent of a relative clause does. */
+  isGap?: boolean;
+  /** Whether the source omits the argument. */
+  isImplied?: boolean;
+}
+
+/** A Japanese clause with its sense selected, its roles resolved and its noun phrases translated. */
+export interface Clause {
+  phrase: Phrase;
+  predicate: Predicate;
+  lexemes: [Lexeme, ...Lexeme[]];
+  arguments: Argument[];
+  adverbs: Phrase[];
+  /** Clauses that a conjunction joins to this one. */
+  subordinates: Phrase[];
+  /** An infinitive that completes the predicate: the "lumangoy" of "gusto kong lumangoy". */
+  infinitive: string;
+  /** Whether the translation of the predicate includes its subject, as umulan does. */
+  includesSubject: boolean;
+  context: Context;
+  options: ClauseOptions;
+}
+
+/** A word at the start of a clause. The first one that is not an `opener` takes the clitics. */
+export interface Head {
+  text: string;
+  attachment: 'opener' | 'host' | 'linked';
+}
+
+/** A Tagalog clause before its clitics are placed. */
+export interface ClausePlan {
+  heads: Head[];
+  clitics: string[];
+  /** The marked phrases that follow the predicate, in order. */
+  body: string[];
+  /** The marked subject, when it precedes the predicate with ay. */
+  frontedSubject?: string;
+}
+
+export function findArgument(clause: Pick<Clause, 'arguments'>, role: string): Argument | undefined {
+  return clause.arguments.find((argument) => argument.role === role);
+}
+
+export function isExistential({ lexemes }: Pick<Clause, 'lexemes'>): boolean {
+  return lexemes[0].tl === 'mayroon';
+}
+
+export function isTransitive(lexemes: Lexeme[]): boolean {
+  return lexemes.some((lexeme) => lexeme.verb?.pivot === OBJECT);
+}

@@ -1,0 +1,35 @@
+import { CLITIC_ORDER } from '../grammar/pronouns';
+import type { Head } from './clause-model';
+import { joinLinked, joinWords } from './text';
+
+/** Orders `clitics`, and fuses ko and ka into kita. */
+function sortClitics(clitics: string[]): string[] {
+  const unique = [...new Set(clitics)];
+  const isFused = unique.includes('ko') && unique.includes('ka');
+  const forms = isFused ? ['kita', ...unique.filter((clitic) => clitic !== 'ko' && clitic !== 'ka')] : unique;
+  const getRank = (clitic: string): number =>
+    CLITIC_ORDER.includes(clitic) ? CLITIC_ORDER.indexOf(clitic) : CLITIC_ORDER.indexOf('yata');
+  return forms.sort((left, right) => getRank(left) - getRank(right));
+}
+
+/** din and daw begin with r after a vowel, w or y. */
+function appendClitic(text: string, clitic: string): string {
+  if (!/^(din|raw)$/.test(clitic)) return joinWords(text, clitic);
+  return joinWords(text, (/[aeiouwy]$/.test(text) ? 'r' : 'd') + clitic.slice(1));
+}
+
+/** Puts `clitics` after the first head that can take them, and links the heads to one another and to `rest`. */
+export function placeClitics(heads: Head[], clitics: string[], rest: string): string {
+  const visibleHeads = heads.filter((head) => head.text !== '');
+  const firstHostIndex = visibleHeads.findIndex((head) => head.attachment !== 'opener');
+  const hostIndex = firstHostIndex < 0 ? visibleHeads.length - 1 : firstHostIndex;
+  if (hostIndex < 0) return joinWords(...sortClitics(clitics), rest);
+  return visibleHeads.reduceRight((following, { text, attachment }, index) => {
+    const hosted = index === hostIndex ? sortClitics(clitics).reduce(appendClitic, text) : text;
+    // These words take the linker only on a clitic: "huwag kumain", but "huwag kang kumain".
+    const dropsLinker = /^(huwag|dapat|bawal|ayaw|madalas|mahirap)$/.test(hosted);
+    return attachment === 'linked' && !dropsLinker
+      ? joinLinked(hosted, following)
+      : joinWords(hosted, following);
+  }, rest);
+}

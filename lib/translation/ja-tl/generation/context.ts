@@ -1,0 +1,46 @@
+import type { Pronoun } from '../grammar/pronouns';
+import type { Aspect, Lexeme, Lexicon } from '../lexicon';
+import type { Mood, Phrase, Sentence } from '../tree';
+
+/** A translated noun phrase that has no case marker yet. */
+export interface NounPhrase {
+  text: string;
+  head: Lexeme;
+  pronoun?: Pronoun;
+  isPersonalName: boolean;
+  isDefinite: boolean;
+  /** Whether it is or holds a question word. */
+  isQuestion: boolean;
+  /** Whether `text` is a clause that brings its own linker or conjunction and takes no marker. */
+  isClause?: boolean;
+  /** The earlier items of a list, each with the conjunction that follows it. */
+  listItems?: { nounPhrase: NounPhrase; conjunction: string }[];
+}
+
+/** What a governing clause or noun requires of a clause. */
+export interface ClauseOptions {
+  position: 'main' | 'subordinate' | 'relative';
+  /** The form of a verb that has no tense of its own. */
+  form?: Aspect | 'gerund';
+  mood?: Mood;
+  /** The noun that a relative clause describes. */
+  antecedent?: Lexeme;
+  /** What an omitted subject refers to; null to leave it out. Inferred from the mood when absent. */
+  impliedSubject?: NounPhrase | null;
+  /** Whether the clause follows kung and so takes no ba. */
+  isEmbeddedQuestion?: boolean;
+}
+
+export interface Context {
+  /** The rows for `listCollocationKeys`. */
+  collocations: Lexicon;
+  /** Whether the sentence reads as a notice or a report, whose omitted subject is not the speaker. */
+  isImpersonal: boolean;
+  /** Whether the sentence asks or tells the listener something. */
+  isAddressed: boolean;
+  /** Whether the enclosing clause is in the past. */
+  isPast: boolean;
+  /** Noun phrases hold clauses and quotations, and these functions let them without an import cycle. */
+  generateClause(phrase: Phrase, context: Context, options: ClauseOptions): string;
+  generateSentences(sentences: Sentence[], collocations: Lexicon): string;
+}

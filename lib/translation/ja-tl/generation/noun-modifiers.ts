@@ -1,0 +1,140 @@
+import { hasFlag, type Lexeme } from '../lexicon';
+import { getHeadLexeme, getParticle, type Phrase } from '../tree';
+import type { Context, NounPhrase } from './context';
+import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
+import { countWords, fillTemplate, joinLinked, joinWords } from './text';
+
+/** The translated modifiers of one noun, by their place around it. */
+export interface NounModifiers {
+  /** Templates that go outermost: "lahat ng {}", "tatlong {}". */
+  quantifiers: string[];
+  adjectives: string[];
+  possessor: NounPhrase | null;
+  /** Templates that follow the noun directly: "{}~ ito". */
+  demonstratives: string[];
+  /** Phrases that follow without a linker. */
+  complements: string[];
+  /** Clauses and names that follow with a linker. */
+  relatives: string[];
+  isQuestion: boolean;
+  isDefinite: boolean;
+}
+
+/** A place that modifies a noun of these classes says where it is, not whose. */
+const LOCATED_CLASSES = ['person', 'event', 'thing', 'food', 'animal', 'plant', 'vehicle', 'substance'];
+
+export function createNounModifiers(): NounModifiers {
+  const lists = { quantifiers: [], adjectives: [], demonstratives: [], complements: [], relatives: [] };
+  return { ...lists, possessor: null, isQuestion: false, isDefinite: false };
+}
+
+export function addDeterminer(modifiers: NounModifiers, lexeme: Lexeme): void {
+  modifiers.isQuestion ||= hasFlag(lexeme, 'question');
+  modifiers.isDefinite ||= hasFlag(lexeme, 'definite');
+  if (!lexeme.tl.includes('{}')) modifiers.adjectives.push(lexeme.tl);
+  else (lexeme.tl.startsWith('{}') ? modifiers.demonstratives : modifiers.quantifiers).push(lexeme.tl);
+}
+
+export function addQuantity(modifiers: NounModifiers, quantity: NounPhrase): void {
+  const { head, text } = quantity;
+  const template = head.template ?? joinLinked(head.tl, '{}');
+  // The text may add words around the number: "mga tatlo", "tatlo lang".
+  const [before = '', after = ''] = text.includes(head.tl) ? text.split(head.tl) : [];
+  const isPlain = text.includes(head.tl) && !quantity.listItems;
+  modifiers.quantifiers.push(
+    isPlain ? before + template + after : joinLinked(markNounPhrase(quantity, null), '{}'),
+  );
+  modifiers.isQuestion ||= quantity.isQuestion;
+  modifiers.isDefinite ||= hasFlag(head, 'definite');
+}
+
+function addGenitive(modifiers: NounModifiers, genitive: NounPhrase, head: Lexeme, context: Context): void {
+  const { kind, semanticClass } = genitive.head;
+  const isSingle = !genitive.listItems;
+  if (genitive.isQuestion && genitive.pronoun) {
+    modifiers.quantifiers.push(joinLinked(genitive.text === 'sino' ? 'kanino' : genitive.text, '{}'));
+  } else if (
+    genitive.pronoun?.possessive &&
+    isSingle &&
+    genitive.text === genitive.pronoun.ang &&
+    !modifiers.possessor
+  ) {
+    modifiers.possessor = genitive;
+  } else if (kind === 'quantity' || (kind === 'duration' && head.kind !== 'quantity')) {
+    addQuantity(modifiers, genitive);
+    return;
+  } else if (kind === 'adjective' && isSingle) {
+    modifiers.adjectives.push(genitive.text);
+    return;
+  } else if (
+    kind === 'time' ||
+    kind === 'adverb' ||
+    (kind === 'date' && head.kind !== 'date' && head.semanticClass !== 'time')
+  ) {
+    modifiers.complements.unshift(kind === 'adverb' ? genitive.text : markTime(genitive, context));
+  } else if (head.kind === 'name' && semanticClass === 'person' && kind === 'noun') {
+    modifiers.relatives.push(markNounPhrase(genitive, null));
+  } else {
+    const isLocation = semanticClass === 'place' && LOCATED_CLASSES.includes(head.semanticClass ?? '');
+    const takesSa = isLocation || semanticClass === 'language' || head.kind === 'quantity';
+    modifiers.complements.unshift(markNounPhrase(genitive, takesSa ? 'sa' : 'ng'));
+  }
+  modifiers.isQuestion ||= genitive.isQuestion;
+  modifiers.isDefinite ||= genitive.isDefinite;
+}
+
+/** Adds a noun that modifies `head` through の, a postposition or という. */
+export function addNominalModifier(
+  modifiers: NounModifiers,
+  phrase: Phrase,
+  nounPhrase: NounPhrase,
+  head: Lexeme,
+  context: Context,
+): void {
+  const { marker } = phrase;
+  if (!marker || marker.particle === 'の') {
+    addGenitive(modifiers, nounPhrase, head, context);
+  } else if (getParticle(phrase) === 'という') {
+    modifiers.relatives.unshift(
+      applyTemplate(head.semanticClass === 'person' ? 'nagngangalang {}' : 'tinatawag na {}', nounPhrase),
+    );
+  } else {
+    const text = marker.adnominalTemplate
+      ? applyTemplate(marker.adnominalTemplate, nounPhrase)
+      : applyMarker(marker, nounPhrase, context);
+    modifiers.complements.push(text);
+    modifiers.isDefinite ||= getHeadLexeme(phrase).kind === 'pronoun';
+  }
+}
+
+/** The linker attaches to a word, so after punctuation or a long phrase it stands alone. */
+function appendRelative(text: string, relative: string): string {
+  if (/^(kung|para|upang) /.test(relative)) return joinWords(text, relative);
+  return countWords(text) > 3 || /[0-9]$/.test(text)
+    ? joinWords(text, text && 'na', relative)
+    : joinLinked(text, relative);
+}
+
+/** Arranges `modifiers` around `noun`. */
+export function arrangeModifiers(noun: string, modifiers: NounModifiers): string {
+  const { possessor, adjectives, demonstratives, complements, relatives, quantifiers } = modifiers;
+  const [, plural = '', bareNoun = ''] = /^(mga )?(.*)$/s.exec(noun) ?? [];
+  const leadingAdjectives = adjectives.filter(
+    (adjective) => countWords(adjective) <= 2 && !adjective.includes(' ng '),
+  );
+  const trailingAdjectives = adjectives.filter((adjective) => !leadingAdjectives.includes(adjective));
+  let text =
+    plural + leadingAdjectives.reduceRight((head, adjective) => joinLinked(adjective, head), bareNoun);
+  if (possessor?.pronoun?.possessive) {
+    const isCompound = countWords(bareNoun) > 1 || complements.length > 0;
+    text = isCompound
+      ? joinLinked(possessor.pronoun.possessive, text)
+      : joinWords(text, possessor.pronoun.ng);
+  }
+  text = demonstratives.reduce((head, template) => fillTemplate(template, head), text);
+  text = trailingAdjectives.reduce(appendRelative, text);
+  text = relatives.reduce(appendRelative, joinWords(text, ...complements));
+  return quantifiers
+    .reduceRight((head, template) => fillTemplate(template, head), text)
+    .replace(/\bmga mga\b/, 'mga');
+}

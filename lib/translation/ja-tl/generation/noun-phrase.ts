@@ -1,0 +1,202 @@
+import { isListItem } from '../analysis/attachment-costs';
+import { PRONOUNS } from '../grammar/pronouns';
+import { hasFlag, type Lexeme } from '../lexicon';
+import { getHeadLexeme, getHeadWord, getOuterLayer, getParticle, type Phrase, type Word } from '../tree';
+import { combineNouns } from './compounds';
+import type { Context, NounPhrase } from './context';
+import { applyDegrees, findDegree } from './degree';
+import { applyMarker, createPronounPhrase } from './marking';
+import {
+  addDeterminer,
+  addNominalModifier,
+  addQuantity,
+  arrangeModifiers,
+  createNounModifiers,
+  type NounModifiers,
+} from './noun-modifiers';
+import { fillTemplate, joinWords } from './text';
+import { getGerund } from './verb-forms';
+
+const NOMINALIZERS = ['の', 'こと'];
+
+/** Returns the clause that の or こと turns into a noun, if `phrase` is one of them. */
+export function findNominalizedClause(phrase: Phrase): Phrase | undefined {
+  if (phrase.words.length > 1 || !NOMINALIZERS.includes(getHeadWord(phrase).lastToken.key)) return undefined;
+  return phrase.dependents.filter((dependent) => dependent.predicate && dependent.isAdnominal).pop();
+}
+
+/** Whether `dependent` belongs inside the noun phrase of `head` rather than to its clause. */
+export function isNounModifier(dependent: Phrase, head: Phrase): boolean {
+  return head.category === 'noun' && (dependent.isAdnominal || isListItem(dependent, head));
+}
+
+/** Whether a clause states a fact (彼が来たこと) as opposed to naming an activity (泳ぐこと). */
+export function isFactual(clause: Phrase): boolean {
+  const layer = clause.predicate && getOuterLayer(clause.predicate);
+  const hasSubject = clause.dependents.some(
+    (dependent) => getParticle(dependent) === 'が' || dependent.isTopic,
+  );
+  return (
+    hasSubject || clause.category !== 'verb' || !!layer?.isPast || !!layer?.isProgressive || !!layer?.modal
+  );
+}
+
+function selectLexeme(word: Word, index: number, words: Word[], context: Context): Lexeme {
+  if (word.quotation) {
+    const text = context.generateSentences(word.quotation, context.collocations);
+    const isQuoted = /^[「『“"]/.test(word.surface);
+    return { kind: 'noun', tl: isQuoted ? `"${text}"` : `(${text})`, flags: ['definite'] };
+  }
+  const findKind = (kind: Lexeme['kind']): Lexeme | undefined =>
+    word.lexemes.find((lexeme) => lexeme.kind === kind);
+  const affix = (index > 0 && findKind('suffix')) || (index < words.length - 1 && findKind('prefix'));
+  const lexeme = affix || word.lexemes[0];
+  return lexeme.verb ? { ...lexeme, kind: 'noun', tl: getGerund(lexeme) } : lexeme;
+}
+
+function translateCompound({ words }: Phrase, context: Context): Lexeme {
+  const [first = words[0].lexemes[0], ...others] = words.map((word, index) =>
+    selectLexeme(word, index, words, context),
+  );
+  return combineNouns([first, ...others]);
+}
+
+function addClause(modifiers: NounModifiers, clause: Phrase, head: Lexeme, context: Context): void {
+  if (clause.link) {
+    const form = clause.link.aspect === 'inherited' ? undefined : clause.link.aspect;
+    const text = context.generateClause(clause, context, {
+      position: 'subordinate',
+      form,
+      impliedSubject: null,
+    });
+    modifiers.complements.push(fillTemplate(clause.link.template, text).replace(/,$/, ''));
+    return;
+  }
+  const text = context.generateClause(clause, context, { position: 'relative', antecedent: head });
+  const isAdjective = clause.category === 'adjective' && clause.dependents.every(findDegree);
+  if (isAdjective) modifiers.adjectives.push(text);
+  else modifiers.relatives.unshift(text);
+  modifiers.isDefinite ||= !isAdjective && !!clause.predicate?.layers[0].isPast;
+}
+
+function collectModifiers(dependents: Phrase[], head: Lexeme, context: Context): NounModifiers {
+  const modifiers = createNounModifiers();
+  for (const dependent of dependents) {
+    if (dependent.predicate) {
+      addClause(modifiers, dependent, head, context);
+    } else if (dependent.category === 'determiner') {
+      addDeterminer(modifiers, {
+        ...getHeadLexeme(dependent),
+        tl: applyDegrees(dependent.dependents, getHeadLexeme(dependent).tl),
+      });
+      modifiers.complements.push(
+        ...dependent.dependents
+          .filter((inner) => !findDegree(inner))
+          .map((inner) => generateFragment(inner, context)),
+      );
+    } else if (dependent.isAdnominal) {
+      addNominalModifier(modifiers, dependent, generateNounPhrase(dependent, context), head, context);
+    } else if (getHeadLexeme(dependent).kind === 'quantity' && !dependent.marker && !dependent.isTopic) {
+      addQuantity(modifiers, generateNounPhrase(dependent, context));
+    } else {
+      modifiers.complements.unshift(generateFragment(dependent, context));
+    }
+  }
+  return modifiers;
+}
+
+/** 安いの is "ang mura", 泳ぐこと "ang paglangoy", and 彼が来たこと "na dumating siya". */
+function translateNominalization(
+  phrase: Phrase,
+  clause: Phrase,
+  context: Context,
+): { head: Lexeme; isClause: boolean } {
+  const { key } = getHeadWord(phrase).lastToken;
+  const isAdjective = clause.category === 'adjective' && clause.dependents.every(findDegree);
+  const head: Lexeme = { kind: 'noun', tl: '', semanticClass: 'abstract', flags: ['definite'] };
+  if (isAdjective || (key === 'の' && phrase.isTopic && isFactual(clause))) {
+    const text = context.generateClause(clause, context, {
+      position: 'relative',
+      antecedent: { kind: 'noun', tl: '' },
+    });
+    return { head: { ...head, tl: key === 'こと' ? `bagay na ${text}` : text }, isClause: false };
+  }
+  const form = isFactual(clause) ? undefined : 'gerund';
+  const text = context.generateClause(clause, context, {
+    position: 'subordinate',
+    form,
+    impliedSubject: null,
+  });
+  return { head: { ...head, tl: form ? text : `na ${text}` }, isClause: !form };
+}
+
+/** 母 and 頭 without a possessor are the speaker's, or the listener's in a question or request. */
+function inferPossessor(head: Lexeme, context: Context): NounPhrase | null {
+  if (context.isImpersonal || !hasFlag(head, 'owned')) return null;
+  return createPronounPhrase(context.isAddressed && head.semanticClass !== 'person' ? 'ikaw' : 'ako');
+}
+
+export interface NounPhraseOptions {
+  /** Replaces the translation of the noun, for a collocation. */
+  noun?: string;
+  /** Quantities that the clause holds apart from their noun: 本を3冊. */
+  quantities?: Phrase[];
+  /** The owner that the clause names; null when there is none to infer. */
+  possessor?: NounPhrase | null;
+}
+
+/** Translates a noun with its modifiers, leaving the dependents of a nominal predicate to its clause. */
+export function generateNounPhrase(
+  phrase: Phrase,
+  context: Context,
+  options: NounPhraseOptions = {},
+): NounPhrase {
+  const clause = findNominalizedClause(phrase);
+  const compound = clause ? null : translateCompound(phrase, context);
+  const { head, isClause } = compound
+    ? { head: compound, isClause: false }
+    : translateNominalization(phrase, clause ?? phrase, context);
+  const dependents = phrase.dependents.filter(
+    (dependent) => dependent !== clause && (!phrase.predicate || isNounModifier(dependent, phrase)),
+  );
+  const items = dependents.filter((dependent) => isListItem(dependent, phrase));
+  const degrees = dependents.filter((dependent) => findDegree(dependent) && !dependent.isAdnominal);
+  const others = dependents.filter((dependent) => !items.includes(dependent) && !degrees.includes(dependent));
+  const modifiers = collectModifiers([...(options.quantities ?? []), ...others], head, context);
+  if (options.possessor)
+    addNominalModifier(modifiers, { ...phrase, marker: null }, options.possessor, head, context);
+  else if (options.possessor === undefined && others.length === 0)
+    modifiers.possessor = inferPossessor(head, context);
+
+  const noun = applyDegrees(degrees, options.noun ?? head.tl);
+  const annotation = phrase.predicate
+    ? ''
+    : context.generateSentences(phrase.annotation, context.collocations);
+  const modifiedText = joinWords(arrangeModifiers(noun, modifiers), annotation && `(${annotation})`);
+  const isSpecific = head.kind === 'name' || head.kind === 'pronoun' || hasFlag(head, 'definite');
+  return {
+    text: phrase.focusParticles.reduce((text, { template }) => fillTemplate(template, text), modifiedText),
+    head: degrees.length > 0 ? { ...head, tl: noun, template: undefined } : head,
+    pronoun: head.kind === 'pronoun' ? PRONOUNS[head.tl] : undefined,
+    isPersonalName:
+      head.kind === 'name' && head.semanticClass === 'person' && modifiedText.startsWith(head.tl),
+    isDefinite: isSpecific || modifiers.isDefinite || modifiers.possessor !== null,
+    isQuestion: hasFlag(head, 'question') || modifiers.isQuestion,
+    isClause,
+    listItems: items.length > 0 ? items.flatMap((item) => generateListItems(item, context)) : undefined,
+  };
+}
+
+function generateListItems(item: Phrase, context: Context): NonNullable<NounPhrase['listItems']> {
+  const { listItems = [], ...nounPhrase } = generateNounPhrase(item, context);
+  return [...listItems, { nounPhrase, conjunction: item.marker?.conjunction ?? 'at' }];
+}
+
+/** Translates a phrase that no clause governs, with its own marker. */
+export function generateFragment(phrase: Phrase, context: Context): string {
+  if (phrase.predicate)
+    return context.generateClause(phrase, context, { position: 'subordinate', impliedSubject: null });
+  const nounPhrase = generateNounPhrase(phrase, context, { possessor: null });
+  const marker = phrase.marker ?? { particle: '', template: phrase.isTopic ? '{ang}' : '{}' };
+  return applyMarker(marker, nounPhrase, context);
+}

@@ -1,0 +1,71 @@
+import type { Lexicon } from '../lexicon';
+import { getOuterLayer, type Phrase, type Sentence } from '../tree';
+import { generateClause } from './clause';
+import type { Context } from './context';
+import { generateFragment } from './noun-phrase';
+import { capitalize, fillTemplate, joinWords } from './text';
+
+/** A sentence of more phrases than this is a notice or a report rather than conversation. */
+const MAX_CONVERSATIONAL_PHRASE_COUNT = 7;
+
+function createContext({ root, phrases, punctuation }: Sentence, collocations: Lexicon): Context {
+  const predicate = root?.predicate;
+  const isAddressed =
+    !!predicate && (predicate.isQuestion || predicate.mood === 'request' || predicate.mood === 'command');
+  const isLabel = punctuation === '' && !predicate?.isPolite && !isAddressed;
+  return {
+    collocations,
+    isImpersonal: isLabel || phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT,
+    isAddressed,
+    isPast: !!predicate && getOuterLayer(predicate).isPast,
+    generateClause,
+    generateSentences,
+  };
+}
+
+/** A label, an answer or a greeting: the phrases that precede the noun without modifying it stay before it. */
+function generateVerblessSentence(root: Phrase, context: Context): string {
+  const isSeparate = (phrase: Phrase): boolean =>
+    ['conjunction', 'interjection'].includes(phrase.category) ||
+    (phrase.predicate !== null && !phrase.isAdnominal) ||
+    (root.category !== 'noun' && phrase.hasComma);
+  const openings = root.dependents.filter(isSeparate).map((phrase) => {
+    const text = generateFragment(phrase, context);
+    return phrase.link?.position === 'before' ? fillTemplate(phrase.link.template, text) : `${text},`;
+  });
+  return joinWords(
+    ...openings,
+    generateFragment(
+      { ...root, dependents: root.dependents.filter((phrase) => !isSeparate(phrase)) },
+      context,
+    ),
+  );
+}
+
+function generateSentence(sentence: Sentence, collocations: Lexicon): string {
+  const { root, punctuation } = sentence;
+  if (!root) return punctuation;
+  const context = createContext(sentence, collocations);
+  if (!root.predicate) return generateVerblessSentence(root, context) + punctuation;
+  const text = generateClause(root, context, {
+    position: 'main',
+    form: root.link?.aspect === 'inherited' ? undefined : root.link?.aspect,
+  });
+  const isDependent = root.link?.type === 'adverbial';
+  return (
+    (isDependent && root.link ? fillTemplate(root.link.template, text).replace(/,$/, '') : text) + punctuation
+  );
+}
+
+/** Translates `sentences`. One that ends with punctuation starts with a capital letter. */
+export function generateSentences(sentences: Sentence[], collocations: Lexicon): string {
+  return sentences
+    .map((sentence) => {
+      const text = generateSentence(sentence, collocations)
+        .replace(/ {2,}/g, ' ')
+        .replace(/,([,.?!])/g, '$1')
+        .trim();
+      return sentence.punctuation === '' ? text : capitalize(text);
+    })
+    .join(' ');
+}

@@ -1,0 +1,144 @@
+import { hasFlag } from '../lexicon';
+import type { Phrase } from '../tree';
+import { translateAdverbs, type Adverbs } from './adverbs';
+import { markOblique } from './arguments';
+import {
+  isExistential,
+  OBJECT,
+  SUBJECT,
+  type Argument,
+  type Clause,
+  type ClausePlan,
+  type Head,
+} from './clause-model';
+import { placeClitics } from './clitics';
+import { planExistence } from './existence';
+import { markNounPhrase } from './marking';
+import { planNonverbalClause } from './nonverbal-clause';
+import { ADVERBIAL, SETTING } from './roles';
+import { joinWords } from './text';
+import { planVerbalClause } from './verbal-clause';
+
+export interface ClauseText {
+  /** What precedes even a subordinate clause: a conjunction, a scene, a subject with ay. */
+  opening: string;
+  text: string;
+}
+
+function holdsQuestionWord(phrase: Phrase): boolean {
+  const isOwnQuestion = phrase.words.some((word) => hasFlag(word.lexemes[0], 'question'));
+  return (
+    isOwnQuestion ||
+    phrase.dependents.some((dependent) => dependent.link?.type !== 'question' && holdsQuestionWord(dependent))
+  );
+}
+
+function listClitics(clause: Clause, adverbs: Adverbs): string[] {
+  const { predicate, options, phrase } = clause;
+  const asksYesOrNo = predicate.isQuestion && !options.isEmbeddedQuestion && !holdsQuestionWord(phrase);
+  const experience = predicate.features.includes('experiential')
+    ? [predicate.layers[0].isNegative ? 'pa' : 'na']
+    : [];
+  const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience];
+  return asksYesOrNo && !clitics.includes('kaya') ? [...clitics, 'ba'] : clitics;
+}
+
+function planClause(clause: Clause, hasClitics: boolean): [ClausePlan, Argument[]] {
+  if (isExistential(clause)) return planExistence(clause, hasClitics);
+  return clause.lexemes[0].verb ? planVerbalClause(clause) : planNonverbalClause(clause);
+}
+
+/** A question about the subject or the object is a cleft: "Sino ang dumating?" */
+function findCleftArgument({ arguments: clauseArguments, predicate, options }: Clause): Argument | undefined {
+  if ((!predicate.isQuestion && !options.isEmbeddedQuestion) || options.antecedent) return undefined;
+  return clauseArguments.find(
+    ({ role, nounPhrase }) => (role === SUBJECT || role === OBJECT) && nounPhrase.isQuestion,
+  );
+}
+
+/** A scene that the source sets off as a topic opens the Tagalog clause too. */
+function isScene({ marker, isTopic, role, nounPhrase }: Argument, { options, context }: Clause): boolean {
+  if (options.position === 'relative' || nounPhrase.isQuestion) return false;
+  return (
+    marker?.isFronted === true ||
+    (context.isImpersonal && (role === SETTING || (isTopic && role !== ADVERBIAL)))
+  );
+}
+
+/** Relative to the other phrases: the recipient and the place come first, the time and a clause last. */
+function getBodyRank({ role, nounPhrase }: Argument): number {
+  if (nounPhrase.isClause) return 3;
+  if (role === ADVERBIAL) return nounPhrase.head.kind === 'quantity' ? 0 : 2;
+  return nounPhrase.head.kind === 'date' || nounPhrase.head.kind === 'time' ? 2 : 1;
+}
+
+function insertLinkedAdverbs(heads: Head[], adverbs: string[]): Head[] {
+  const adverbHeads = adverbs.map((text): Head => ({
+    text,
+    attachment: text.endsWith(' na') && text !== 'matagal na' ? 'opener' : 'linked',
+  }));
+  const isExistence = heads.some(({ text }) => /^(may|mayroon|wala|marami)$/.test(text));
+  const index = heads.findIndex(({ text, attachment }) =>
+    isExistence
+      ? attachment !== 'opener' || text === 'may'
+      : attachment !== 'opener' && text !== 'hindi' && text !== 'huwag',
+  );
+  return [...heads.slice(0, Math.max(0, index)), ...adverbHeads, ...heads.slice(Math.max(0, index))];
+}
+
+/** Translates one clause without the clauses that conjunctions join to it. */
+export function generateSimpleClause(source: Clause): ClauseText {
+  const cleft = findCleftArgument(source);
+  const clause = {
+    ...source,
+    arguments: source.arguments.map((argument) =>
+      argument === cleft ? { ...argument, isGap: true } : argument,
+    ),
+  };
+  const adverbs = translateAdverbs(clause);
+  const clitics = listClitics(clause, adverbs);
+  const [plan, remaining] = planClause(clause, clitics.length > 0);
+
+  const obliques = remaining
+    .filter((argument) => !argument.isGap)
+    .sort((left, right) => getBodyRank(left) - getBodyRank(right));
+  const questions = obliques.filter(({ nounPhrase }) => nounPhrase.isQuestion && !nounPhrase.isClause);
+  const scenes = obliques.filter((argument) => isScene(argument, clause) && !argument.nounPhrase.isClause);
+  const others = obliques.filter((argument) => !questions.includes(argument) && !scenes.includes(argument));
+  const mark = (argument: Argument): string =>
+    argument.nounPhrase.isClause ? markNounPhrase(argument.nounPhrase, null) : markOblique(argument, clause);
+  const questionHeads = [...questions.map(mark), ...adverbs.questions].map((text): Head => ({
+    text: text.replace(/^(nang|sa loob ng) (?=ilan|gaano)/, ''),
+    attachment: 'host',
+  }));
+
+  const body = joinWords(
+    clause.infinitive,
+    ...adverbs.results,
+    ...plan.body,
+    ...others.filter((argument) => getBodyRank(argument) < 2).map(mark),
+    ...adverbs.trailing,
+    ...others.filter((argument) => getBodyRank(argument) >= 2).map(mark),
+  );
+  const heads = [...questionHeads, ...insertLinkedAdverbs(plan.heads, adverbs.linked)];
+  const allClitics = [...plan.clitics, ...clitics];
+  const asksAfterSubject = plan.frontedSubject !== undefined && allClitics.includes('ba');
+  const predicateText = placeClitics(
+    heads,
+    asksAfterSubject ? allClitics.filter((clitic) => clitic !== 'ba') : allClitics,
+    body,
+  );
+  const annotation = clause.context.generateSentences(clause.phrase.annotation, clause.context.collocations);
+  const cleftText = cleft && `${markNounPhrase(cleft.nounPhrase, null)} ang`;
+  const subject = plan.frontedSubject && joinWords(plan.frontedSubject, asksAfterSubject && 'ba', 'ay');
+  const isConjecture =
+    clause.predicate.features.includes('conjecture') &&
+    !clause.predicate.isQuestion &&
+    !adverbs.openers.length;
+  return {
+    opening: joinWords(...adverbs.openers, ...scenes.map((scene) => `${mark(scene)},`), subject),
+    text:
+      joinWords(isConjecture && 'marahil', cleftText, predicateText, annotation && `(${annotation})`) +
+      (clause.predicate.features.includes('confirmation') ? ', hindi ba' : ''),
+  };
+}

@@ -1,0 +1,28 @@
+import { attachLinker } from '@/lib/tagalog/linker';
+
+export function capitalize(text: string): string {
+  return text.replace(/^(["(]*)(.)/, (_, opening: string, letter: string) => opening + letter.toUpperCase());
+}
+
+/** Joins the parts that are not empty. */
+export function joinWords(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' ');
+}
+
+export function countWords(text: string): number {
+  return text.split(' ').length;
+}
+
+/** Joins two parts with the linker, which writing omits after digits: magandang bahay, 20 tao. */
+export function joinLinked(left: string, right: string): string {
+  if (!left || !right) return left || right;
+  return `${/[0-9]$/.test(left) ? left : attachLinker(left)} ${right}`;
+}
+
+/** Puts `text` for the {} of `template`. A ~ after it is the linker: "{}~ ito" gives "bahay na ito". */
+export function fillTemplate(template: string, text: string): string {
+  const [before = '', after = ''] = template.split('{}');
+  if (!template.includes('{}')) return joinWords(template, text);
+  if (after.startsWith('~')) return before + joinLinked(text, after.slice(1).trimStart());
+  return `${before}${text}${after}`.trim();
+}

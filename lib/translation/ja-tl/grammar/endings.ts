@@ -1,0 +1,207 @@
+import type { Mood, PredicateFeature } from '../tree';
+import { MODALS, type Modal } from './modals';
+import { createRuleTable } from './rule-table';
+
+/** What an auxiliary or a sentence-final particle adds to a predicate. An empty ending adds nothing. */
+export interface Ending {
+  /** Opens a new layer, to which the other fields and later endings apply. */
+  modal?: Modal;
+  isNegative?: boolean;
+  isPast?: boolean;
+  isProgressive?: boolean;
+  isQuestion?: boolean;
+  mood?: Mood;
+  feature?: PredicateFeature;
+  clitic?: string;
+}
+
+/** Expands the verbs that follow ては and ないと in prohibitions and obligations. */
+function listRefusals(conditions: string): string {
+  const refusals = ['いける ない', 'いく ない', 'なる ない', 'だめ'];
+  return conditions
+    .split('|')
+    .flatMap((condition) => refusals.map((refusal) => `${condition} ${refusal}`))
+    .join('|');
+}
+
+/** Expands ください and the questions that are polite requests, after each of `connectors`. */
+function listRequests(connectors: string): string {
+  const requests = [
+    'くださる ない か',
+    'くれる ない か',
+    'くれる か',
+    'くれる ない ?',
+    'くれる ?',
+    'くださる か',
+  ];
+  const potentials = ['もらえる', 'いただける'].flatMap((verb) =>
+    ['か', '?', 'ない か', 'ない ?', 'だろう か', 'ない だろう か', 'と 幸い', 'と 助かる'].map(
+      (end) => `${verb} ${end}`,
+    ),
+  );
+  return connectors
+    .split('|')
+    .flatMap((connector) => [...requests, ...potentials].map((request) => `${connector} ${request}`))
+    .join('|');
+}
+
+const TENSE_AND_VOICE: [string, Ending][] = [
+  ['ない|なく|で は なく|で なく', { isNegative: true }],
+  ['まい', { isNegative: true, feature: 'conjecture' }],
+  [
+    'で は ない|で ない|で は ある ない|で ある ない|で も ない|で も ある ない|で は ござる ない|は ない|も ない|ある ない|は ある ない|は する ない|も する ない',
+    { isNegative: true },
+  ],
+  ['た', { isPast: true }],
+  [
+    'だ|な|よう な|で ある|で も ある|で は ある|で ござる|で いらっしゃる|の だ|の で ある|もの だ|もの で ある|わけ だ|だけ の こと だ',
+    {},
+  ],
+  [
+    'て いる|て は いる|て も いる|て おる|つつ ある|て いる ところ だ|て いる 最中 だ',
+    { isProgressive: true },
+  ],
+  ['て いらっしゃる|て らっしゃる|て らする', { isProgressive: true, feature: 'honorific' }],
+  ['て ある', { isPast: true, feature: 'passive' }],
+  [
+    'て しまう|て おく|て いく|て くる|て まいる|て みせる|て あげる|て やる|て さしあげる|きる|込む|こむ|がる|たり する|こと に なる|こと と なる|こと と する|もの と する',
+    {},
+  ],
+  ['て くれる|て くださる', { feature: 'favourGiven' }],
+  ['て もらう|て いただく|いただく', { feature: 'favourReceived' }],
+  ['て もらえる|て いただける|いただける', { modal: MODALS.possibility, feature: 'favourReceived' }],
+  ['せる て いただく|せる て もらう|申し上げる', { feature: 'humble' }],
+  ['れる', { feature: 'passive' }],
+  ['せる', { feature: 'causative' }],
+  ['こと が できる|こと は できる|こと も できる|できる', { feature: 'potential' }],
+  ['た こと が ある|た こと ある|た こと は ある|た こと も ある', { isPast: true, feature: 'experiential' }],
+  [
+    'た こと が ない|た こと ない|た こと は ない|た こと も ない',
+    { isPast: true, isNegative: true, feature: 'experiential' },
+  ],
+  ['た ばかり|た ところ だ', { isPast: true, clitic: 'lang' }],
+  ['だけ|のみ|に すぎる ない|に すぎない', { clitic: 'lang' }],
+  ['と いう|という|と の|って いう|といった', { feature: 'appositive' }],
+  ['すぎる', { feature: 'excessive' }],
+  ['よう に なる', { clitic: 'na' }],
+  ['ない なる', { isNegative: true, clitic: 'na' }],
+  ['た まま だ', { isPast: true, clitic: 'pa rin' }],
+];
+
+const MODALITY: [string, Ending][] = [
+  ['たい|たい と 思う|たい と 思う て いる|たい なる', { modal: MODALS.desire }],
+  ['て ほしい|て もらう たい|て いただく たい|いただく たい', { modal: MODALS.wishOfOther }],
+  ['ない で ほしい', { modal: MODALS.wishOfOther, isNegative: true }],
+  [listRefusals('ない ば|ない て は|ない と'), { modal: MODALS.obligation }],
+  [
+    '必要 が ある|必要 は ある|必要 も ある|必要 ある|ない を える ない|ざる を える ない|しか ない|こと が 必要',
+    { modal: MODALS.obligation },
+  ],
+  [
+    'ない て も いい|ない て いい|ない て も かまう ない|ない て も 大丈夫|必要 は ない|必要 が ない|必要 ない|必要 も ない',
+    { modal: MODALS.obligation, isNegative: true },
+  ],
+  ['べし|こと に なる て いる', { modal: MODALS.advice }],
+  [
+    'て も いい|て いい|て も かまう ない|て かまう ない|て も 大丈夫|て も 結構|て も よろしい|て よろしい|て もらう て も いい',
+    { modal: MODALS.permission },
+  ],
+  ['せる て いただける|せる て もらえる', { modal: MODALS.permission }],
+  [listRefusals('て は'), { modal: MODALS.prohibition }],
+  ['わけ に は いく ない|かねる', { modal: MODALS.permission, isNegative: true }],
+  ['こと が 可能|こと も 可能|こと は 可能|える|うる|かねる ない', { modal: MODALS.possibility }],
+  ['つもり|う と 思う|う と 思う て いる|う と 考える て いる', { modal: MODALS.intention }],
+  ['つもり は ない|つもり は ある ない|気 は ない|気 が ない', { modal: MODALS.intention, isNegative: true }],
+  ['予定 だ|予定 で ある', { modal: MODALS.schedule }],
+  ['やすい', { modal: MODALS.ease }],
+  ['にくい|づらい|がたい', { modal: MODALS.difficulty }],
+  [
+    'がち|傾向 が ある|傾向 に ある|こと が 多い|場合 が 多い|こと が よく ある|こと も 多い',
+    { modal: MODALS.tendency },
+  ],
+  ['て みる|う と する', { modal: MODALS.attempt }],
+  ['せる れる', { modal: MODALS.compulsion }],
+  ['て ごらん|て ごらん なさい', { modal: MODALS.attempt, mood: 'command' }],
+  ['こと に する', { modal: MODALS.decision }],
+  ['始める|はじめる|出す|だす', { modal: MODALS.beginning }],
+  ['終わる|終える', { modal: MODALS.completion }],
+  ['忘れる', { modal: MODALS.forgetting }],
+  ['よう に する|よう 心がける', { modal: MODALS.care }],
+  ['続ける|つづける', { modal: MODALS.continuation }],
+  ['直す|なおす', { modal: MODALS.repetition }],
+  ['て ばかり いる', { modal: MODALS.habit }],
+  ['こと が ある|こと も ある|場合 が ある|場合 も ある|とき が ある', { modal: MODALS.occasion }],
+  ['こと は ない|こと は ある ない|こと が ない', { modal: MODALS.occasion, isNegative: true }],
+  ['に 違いない|に ちがいない|に 違い ある ない|に 決まる て いる', { modal: MODALS.certainty }],
+  ['はず|見込み だ', { modal: MODALS.expectation }],
+  [
+    'はず が ない|はず は ない|わけ が ない|はず が ある ない',
+    { modal: MODALS.expectation, isNegative: true },
+  ],
+  ['ふり を する', { modal: MODALS.pretence }],
+  ['ところ だ|そう に なる', { modal: MODALS.imminence }],
+  [
+    'た ほう が いい|ほう が いい|ほう が まし|た ほう が まし|と いい|たら どう だ か|こと を おすすめ する',
+    { modal: MODALS.recommendation },
+  ],
+  ['ば いい|たら いい', { modal: MODALS.advice }],
+  [
+    'ば いい のに|たら いい のに|ば いい の だ が|と いい の だ が|たら いい な|と いい な|と いい ね|と いい だ ね|ば いい な',
+    { modal: MODALS.wish },
+  ],
+  ['かも しれる ない|かも|の かも しれる ない', { modal: MODALS.chance }],
+  ['可能性 が ある|可能性 も ある|可能性 は ある', { modal: MODALS.risk }],
+  ['可能性 は ない|可能性 が ない', { modal: MODALS.risk, isNegative: true }],
+  ['おそれ が ある|おそれ も ある|危険性 が ある|危険 が ある', { modal: MODALS.danger }],
+  ['おそれ は ない|心配 は ない|心配 は ある ない', { modal: MODALS.danger, isNegative: true }],
+  ['そう|よう に 見える|そう に 見える|よう に は 見える', { modal: MODALS.appearance }],
+  ['そう に ない|そう も ない|そう に も ない', { modal: MODALS.appearance, isNegative: true }],
+  [
+    'よう だ|よう で ある|みたい|気 が する|よう な 気 が する|よう に 思える|よう に 思う れる',
+    { modal: MODALS.resemblance },
+  ],
+  [
+    'わけ で は ない|わけ で は ある ない|と は 限る ない|と いう わけ で は ない',
+    { modal: MODALS.generalisation, isNegative: true },
+  ],
+  ['から だ|ため だ|から で ある|ため で ある', { modal: MODALS.reason }],
+  ['と 言う れる|と いう れる|と する れる|と も 言う れる', { modal: MODALS.report }],
+  ['と 考える れる|と 思う れる|と 見る れる|と みる れる', { modal: MODALS.belief }],
+];
+
+const MOOD: [string, Ending][] = [
+  ['て ください|ください|て ちょうだい|て おくれ|願う|て くれ', { mood: 'request' }],
+  [
+    'よう お願い する|よう に お願い する|よう お願い 申し上げる|いただく よう お願い する|ください よう お願い する|くださる よう お願い する|くださる よう お願い 申し上げる|いただく よう お願い 申し上げる',
+    { mood: 'request' },
+  ],
+  [
+    'ない で ください|ない よう に する て ください|ない よう お願い する|ない よう に お願い する|ない で くれ',
+    { isNegative: true, mood: 'request' },
+  ],
+  ['せる て ください', { modal: MODALS.permission, feature: 'humble', isQuestion: true }],
+  [listRequests('て|'), { mood: 'request', isQuestion: true }],
+  ['なさい', { mood: 'command' }],
+  ['な(禁止)', { mood: 'command', isNegative: true }],
+  ['う', { mood: 'hortative' }],
+  ['だろう|の だろう|で ある う', { feature: 'conjecture' }],
+  ['とのこと|らしい|と の こと|と いう こと だ', { clitic: 'raw' }],
+  ['の で は ない か|の で は ない だろう か|の で は ある ない か', { modal: MODALS.chance }],
+  ['か|の か|かい|だい|の かい|っけ|だろう か|の だろう か', { isQuestion: true }],
+  ['かな|かしら|の かな|か なあ|か ね', { isQuestion: true, clitic: 'kaya' }],
+  ['よ ね|だろう ?', { feature: 'confirmation' }],
+  ['よ|ね|わ|ぞ|ぜ|さ|なあ|なぁ|ねえ|の 。|の ?|の よ|の ね|もん|とも|ー', {}],
+];
+
+/** A sentence that stops at a conjunction implies its rest. */
+const ELLIPSES: [string, Ending][] = [
+  ['て 。|て ね 。|て よ 。|よう に 。|こと 。', { mood: 'command' }],
+  ['ない で 。|ない で ね 。|ない で よ 。', { mood: 'command', isNegative: true }],
+  ['ない と 。|ない ば 。|ない て は 。', { modal: MODALS.obligation }],
+  ['が 。|けど 。|の だ が 。|の だ けど 。|し 。|けど ね 。', {}],
+  ['から 。|ので 。|から ね 。|の だ から 。', { clitic: 'kasi' }],
+  ['のに 。', { clitic: 'sana' }],
+  ['って 。|と いう 。|という 。', { clitic: 'raw' }],
+];
+
+export const ENDINGS = createRuleTable([...TENSE_AND_VOICE, ...MODALITY, ...MOOD, ...ELLIPSES]);

@@ -1,0 +1,102 @@
+import type { Aspect } from '../lexicon';
+import { createRuleTable } from './rule-table';
+
+/** How a clause joins the predicate that it depends on. */
+export interface Link {
+  type: 'coordinate' | 'adverbial' | 'quotation' | 'question';
+  /** The Tagalog around the clause. */
+  template: string;
+  /** Replaces `template` when the main clause is in the past. */
+  pastTemplate?: string;
+  position: 'before' | 'after';
+  /** A clause attaches across weaker links: 1 is within a clause, and 3 joins near-independent clauses. */
+  strength: 1 | 2 | 3;
+  /** The aspect of a verb without た or ている; `inherited` takes the main clause's. */
+  aspect?: Aspect | 'inherited';
+  /** Whether the clause shares the main clause's subject and so omits it. */
+  omitsSubject?: boolean;
+}
+
+function defineLeadingLink(template: string, details: Partial<Link> = {}): Link {
+  return { type: 'adverbial', template, position: 'before', strength: 2, ...details };
+}
+
+function defineTrailingLink(template: string, details: Partial<Link> = {}): Link {
+  return { type: 'adverbial', template, position: 'after', strength: 1, aspect: 'infinitive', ...details };
+}
+
+export const LINKS = {
+  sequence: defineLeadingLink('{} at', { type: 'coordinate', aspect: 'inherited' }),
+  alternative: defineLeadingLink('{} o', { type: 'coordinate', aspect: 'inherited', strength: 1 }),
+  juxtaposition: defineLeadingLink('{},', { type: 'coordinate', strength: 3 }),
+  addition: defineLeadingLink('{}, at', { type: 'coordinate', strength: 3 }),
+  contrast: defineLeadingLink('{}, pero', { type: 'coordinate', strength: 3 }),
+  reason: defineLeadingLink('{} kaya', { type: 'coordinate', strength: 3 }),
+  cause: defineLeadingLink('dahil {},'),
+  condition: defineLeadingLink('kung {},', { pastTemplate: 'nang {},' }),
+  consequence: defineLeadingLink('kapag {},', { pastTemplate: 'nang {},', aspect: 'completed' }),
+  concession: defineLeadingLink('kahit {},'),
+  purpose: defineTrailingLink('upang {}', { omitsSubject: true, strength: 2 }),
+  goal: defineTrailingLink('para {}', { omitsSubject: true }),
+  quotation: defineTrailingLink('na {}', { type: 'quotation', strength: 3, aspect: undefined }),
+  question: defineTrailingLink('kung {}', { type: 'question', strength: 3, aspect: undefined }),
+} satisfies Record<string, Link>;
+
+export const LINK_RULES = createRuleTable<Link>([
+  ['て|で|たり', LINKS.sequence],
+  ['し|だけ で なく|だけ で は なく|とともに|と ともに|と 同時に|ほか|上 に', LINKS.addition],
+  ['が|けど|の だ が|の だ けど|ものの', LINKS.contrast],
+  [
+    '一方|一方 で|の に対し|の に対して',
+    defineLeadingLink('{}, samantalang', { type: 'coordinate', strength: 3 }),
+  ],
+  ['ので|から|の だ から|もの だ から', LINKS.reason],
+  ['こと で|こと から|こと により|こと によって|せい で|おかげ で|結果|以上', LINKS.cause],
+  [
+    'ば|なら|なら ば|の なら|場合|場合 は|場合 に|場合 に は|と すれ ば|と する たら|の で ある ば|よう なら',
+    LINKS.condition,
+  ],
+  ['たら|て は', LINKS.consequence],
+  [
+    'とき|とき に|とき は|とき に は|際|際 に|際 は|際 に は|ころ|ころ に|ころ は|ところ 、',
+    { ...LINKS.consequence, aspect: undefined },
+  ],
+  ['て も|で も|と する て も|として も|場合 で も|場合 も|とき で も|と は いえ', LINKS.concession],
+  ['のに|に も かかわる ない|に も 関わる ない|くせ に|ながら も', defineLeadingLink('kahit na {},')],
+  [
+    'て から|後|後 で|後 に|後 は|上 で|のち',
+    defineLeadingLink('pagkatapos {},', { aspect: 'infinitive', omitsSubject: true }),
+  ],
+  ['て 以来|て から ずっと', defineLeadingLink('mula nang {},', { aspect: 'completed' })],
+  [
+    'と すぐ|と すぐ に|とたん|とたん に|途端|途端 に|次第',
+    defineLeadingLink('sa sandaling {},', { aspect: 'infinitive' }),
+  ],
+  ['たび に|たび|度 に', defineLeadingLink('tuwing {},', { aspect: 'ongoing' })],
+  ['限り|かぎり', defineLeadingLink("hangga't {},", { aspect: 'ongoing' })],
+  ['につれて|につれ|に つれる て|に従って', defineLeadingLink('habang {},', { aspect: 'ongoing' })],
+  ['間|間 に|間 は|うち に|あいだ', defineTrailingLink('habang {}', { aspect: 'ongoing', strength: 2 })],
+  ['ながら|つつ|まま|まま で', defineTrailingLink('habang {}', { aspect: 'ongoing', omitsSubject: true })],
+  ['前|前 に|前 は|前 まで に', defineTrailingLink('bago {}', { strength: 2 })],
+  ['まで|まで に|まで は', defineTrailingLink('hanggang sa {}', { strength: 2 })],
+  ['ため|ため に|ため に は|に は|の に は', LINKS.purpose],
+  ['よう に|よう', defineTrailingLink('upang {}', { strength: 2 })],
+  ['に', LINKS.goal],
+  [
+    'ない で|ない に|こと なく',
+    defineTrailingLink('nang hindi {}', { aspect: 'ongoing', omitsSubject: true }),
+  ],
+  ['より|より も|より は|くらい なら', defineTrailingLink('kaysa {}', { omitsSubject: true })],
+  ['代わり に|かわり に|の で は なく', defineTrailingLink('sa halip na {}', { omitsSubject: true })],
+  ['とおり|とおり に|通り に|通り', defineTrailingLink('ayon sa {}', { aspect: 'completed' })],
+  ['ほど|くらい', defineTrailingLink('hanggang sa puntong {}', { aspect: undefined })],
+  ['など|など する て', defineTrailingLink('tulad ng {}', { aspect: 'ongoing', omitsSubject: true })],
+  [
+    'と|と は|と も|って|なんて|と いう こと を|と いう こと が|と いう こと は|と いう こと に',
+    LINKS.quotation,
+  ],
+  [
+    'か どう か|か どう か を|か どう か は|か どう か が|か を|か は|か が|か について|の か を|か で',
+    LINKS.question,
+  ],
+]);

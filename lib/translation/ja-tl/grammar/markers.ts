@@ -1,0 +1,166 @@
+import type { SemanticClass } from '@/lib/dictionary/entry';
+
+import type { LexemeKind } from '../lexicon';
+import { createRuleTable } from './rule-table';
+
+/** A case particle or a postposition. In its templates, {ang}, {ng} and {sa} mark the noun, and {} does not. */
+export interface Marker {
+  /** The particle that verbs and collocations refer to. */
+  particle: string;
+  template: string;
+  /** Replaces `template` for a noun of this semantic class or lexeme kind. */
+  variants?: Partial<Record<SemanticClass | LexemeKind, string>>;
+  /** Replaces `template` before a noun: 東京への道. */
+  adnominalTemplate?: string;
+  /** The conjunction when the phrase is an item of a list. */
+  conjunction?: string;
+  /** Whether the phrase opens the Tagalog clause. */
+  isFronted?: boolean;
+  /** Whether the marker modifies a noun by itself: に関する. */
+  isAdnominal?: boolean;
+}
+
+export interface FocusParticle {
+  key: string;
+  /** The Tagalog around the noun. */
+  template: string;
+  /** A clitic for the clause, in place of a word at the noun. */
+  clitic?: string;
+}
+
+export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal: true };
+export const LIST_ITEM: Marker = { particle: '、', template: '{}', conjunction: 'at' };
+
+const CASE_PARTICLES: Marker[] = [
+  { particle: 'が', template: '{ang}' },
+  { particle: 'を', template: '{ng}' },
+  { particle: 'に', template: '{sa}', variants: { duration: 'sa loob ng {}' } },
+  { particle: 'へ', template: '{sa}' },
+  {
+    particle: 'で',
+    template: '{sa}',
+    variants: {
+      vehicle: 'sakay {ng}',
+      illness: 'dahil {sa}',
+      thing: 'gamit {ang}',
+      substance: 'gamit {ang}',
+      duration: 'sa loob ng {}',
+    },
+  },
+  {
+    particle: 'と',
+    template: '{sa}',
+    variants: { person: 'kasama {ng}' },
+    conjunction: 'at',
+    adnominalTemplate: '{sa}',
+  },
+  { particle: 'から', template: 'mula {sa}', variants: { time: 'mula {}', date: 'mula {}' } },
+  {
+    particle: 'まで',
+    template: 'hanggang {sa}',
+    variants: { time: 'hanggang {}', date: 'hanggang {}', duration: 'hanggang {}', quantity: 'hanggang {}' },
+  },
+  { particle: 'より', template: 'kaysa {sa}', variants: { date: 'mula {}' } },
+];
+
+function definePostposition(
+  patterns: string,
+  template: string,
+  details: Partial<Marker> = {},
+): [string, Marker] {
+  return [patterns, { particle: patterns.replace(/\|.*| /g, ''), template, ...details }];
+}
+
+function defineConjunction(patterns: string, conjunction: string): [string, Marker] {
+  return [patterns, { ...LIST_ITEM, particle: 'や', conjunction }];
+}
+
+const ADNOMINAL = { isAdnominal: true };
+const FRONTED = { isFronted: true };
+
+export const MARKERS = createRuleTable<Marker>([
+  ...CASE_PARTICLES.map((marker): [string, Marker] => [marker.particle, marker]),
+  defineConjunction('や|とか|および|及び|ならびに|並びに|・|/|と か|そして|かつ', 'at'),
+  defineConjunction('か|または|又は|あるいは|もしくは|ないし', 'o'),
+  defineConjunction('~|〜', 'hanggang'),
+  defineConjunction('だけ で なく|だけ で は なく|のみ なら ない', 'pati na rin'),
+  definePostposition('まで に', 'hanggang {sa}', { variants: { time: 'hanggang {}' } }),
+  definePostposition('にて', '{sa}'),
+  definePostposition('において|に おく て|にあたって|にあたり|に際して|に際し', '{sa}'),
+  definePostposition('における|に対する', '{sa}', ADNOMINAL),
+  definePostposition('に対して|に対し|宛 に', '{sa}'),
+  definePostposition('について|に関して|に関し|につきまして|をめぐって|をめぐり', 'tungkol {sa}'),
+  definePostposition('に関する|をめぐる|にまつわる', 'tungkol {sa}', ADNOMINAL),
+  definePostposition('によって|により|に よる て', 'dahil {sa}', {
+    variants: { thing: 'sa pamamagitan {ng}', document: 'sa pamamagitan {ng}' },
+  }),
+  definePostposition('による', 'dulot {ng}', {
+    ...ADNOMINAL,
+    variants: { person: '{ng}', organization: '{ng}' },
+  }),
+  definePostposition('によって は', 'depende {sa}', FRONTED),
+  definePostposition('によると|によれば|に よる と|に よる ば|の 話 で は', 'ayon {sa}', FRONTED),
+  definePostposition('にとって|に とる て', 'para {sa}'),
+  definePostposition('として|と する て', 'bilang {}'),
+  definePostposition('の ため に|の ため|に向けて|に 向ける て', 'para {sa}', {
+    variants: { illness: 'dahil {sa}' },
+  }),
+  definePostposition(
+    'の ため 、|の せい で|が 原因 で|の 影響 で|に伴い|に 伴う|に 伴う て|を 受ける て',
+    'dahil {sa}',
+  ),
+  definePostposition('の おかげ で', 'salamat {sa}', FRONTED),
+  definePostposition('と 一緒 に|と いっしょ に|とともに|と共に|と 共に', 'kasama {ng}'),
+  definePostposition('の よう に|みたい に|と 同様 に|と 同じ よう に|の とおり|の 通り', 'tulad {ng}'),
+  definePostposition('の よう な|みたい な|と いった|といった', 'tulad {ng}', ADNOMINAL),
+  definePostposition('という|と いう|って いう|と 呼ぶ れる', '{}', { ...ADNOMINAL, particle: 'という' }),
+  definePostposition('の 前 に|の 前 で', 'sa harap {ng}', {
+    variants: {
+      event: 'bago {ang}',
+      abstract: 'bago {ang}',
+      date: 'bago {ang}',
+      time: 'bago {ang}',
+      food: 'bago {ang}',
+    },
+  }),
+  definePostposition('の 後|の 後 で|の 後 に', 'pagkatapos {ng}'),
+  definePostposition('の とき|の とき に|の 際|の 際 に|の ころ|の ころ に', 'sa panahon {ng}', {
+    variants: { person: 'noong {} pa', quantity: 'noong {}', duration: 'noong {}' },
+  }),
+  definePostposition('の 場合|の 場合 に', 'sa kaso {ng}', FRONTED),
+  definePostposition('の 代わり に|の かわり に|で は なく|で なく|で は なく て', 'sa halip na {sa}'),
+  definePostposition(
+    'の ほか に|の ほか|の 他 に|に加えて|に加え|に 加える|に 加える て',
+    'bukod {sa}',
+    FRONTED,
+  ),
+  definePostposition('を 除く て|を 除く', 'maliban {sa}'),
+  definePostposition('を 含む|を 含める|を 含める て|を はじめ', 'kabilang {ang}'),
+  definePostposition('を通じて|を通して|を 通す て|を 介する て|経由 で', 'sa pamamagitan {ng}'),
+  definePostposition('に基づいて|に 基づく て|に 基づく|を もと に', 'batay {sa}'),
+  definePostposition('に応じて|に 応じる て|に 応じる|次第 で', 'depende {sa}'),
+  definePostposition('に従って|に 従う て|に 沿う て', 'ayon {sa}'),
+  definePostposition(
+    'に 比べる て|と 比べる て|に 比べる|と 比べる|と 比べる と|と 比較 する て',
+    'kumpara {sa}',
+  ),
+  definePostposition('にわたって|にわたり|に わたる て|にわたる', 'sa loob {ng}'),
+  definePostposition('にかけて|に かける て', 'hanggang {sa}'),
+  definePostposition('に も かかわる ない|に も 関わる ない', 'sa kabila {ng}', FRONTED),
+  definePostposition('に かかわる ない|に 関わる ない|を 問う ない', 'anuman {ang}'),
+  definePostposition('なし で|なし に|抜き で', 'nang walang {}'),
+  definePostposition('ぶり に', 'pagkalipas {ng}'),
+]);
+
+export const FOCUS_PARTICLES = createRuleTable<FocusParticle>([
+  ['は|って|なら|と は', { key: 'は', template: '{}' }],
+  ['も', { key: 'も', template: '{}', clitic: 'din' }],
+  ['だけ|のみ|ばかり', { key: 'だけ', template: '{} lang' }],
+  ['しか', { key: 'しか', template: '{} lang' }],
+  ['でも|さえ|すら|だって|で さえ', { key: 'でも', template: '{}' }],
+  ['など|等|なんか|なんて', { key: 'など', template: '{} at iba pa' }],
+  ['くらい|ほど|ころ|程度', { key: 'くらい', template: 'mga {}' }],
+  ['ずつ', { key: 'ずつ', template: '{} bawat isa' }],
+  ['こそ', { key: 'こそ', template: '{} mismo' }],
+  ['の ほう', { key: 'ほう', template: '{}' }],
+]);

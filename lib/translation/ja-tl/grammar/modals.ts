@@ -1,0 +1,94 @@
+import type { Aspect } from '../lexicon';
+
+/** A Tagalog word that governs the main verb, for a Japanese auxiliary construction. */
+export interface Modal {
+  /** A fixed word, or the forms of a verb. */
+  tl: string | Record<Aspect, string>;
+  /** Replaces "hindi" and `tl`. */
+  negative?: string;
+  /** A `linked` word takes the clitics and a linker (gusto kong kumain); an `opener` takes neither. */
+  attachment: 'linked' | 'opener';
+  /** The aspect of the governed verb; its own tense when absent. */
+  aspect?: Aspect;
+  /** Whether the subject takes ng, as with gusto. */
+  hasGenitiveSubject?: boolean;
+  /** Whom an omitted subject means, when it is not the speaker of a statement and the listener of a question. */
+  impliedSubject?: 'reversed' | 'none';
+}
+
+function defineVerb(forms: string, hasGenitiveSubject = false): Modal {
+  const [infinitive = '', completed = '', ongoing = '', future = ''] = forms.split(' ');
+  return {
+    tl: { infinitive, completed, ongoing, future },
+    attachment: 'linked',
+    aspect: 'infinitive',
+    hasGenitiveSubject,
+  };
+}
+
+function definePseudoVerb(tl: string, hasGenitiveSubject = false, negative?: string): Modal {
+  return { tl, negative, attachment: 'linked', aspect: 'infinitive', hasGenitiveSubject };
+}
+
+export const MODALS = {
+  desire: definePseudoVerb('gusto', true, 'ayaw'),
+  obligation: definePseudoVerb('kailangan', true),
+  advice: { ...definePseudoVerb('dapat'), impliedSubject: 'reversed' },
+  permission: { ...definePseudoVerb('puwede'), impliedSubject: 'reversed' },
+  prohibition: { ...definePseudoVerb('bawal'), impliedSubject: 'none' },
+  possibility: definePseudoVerb('maaari'),
+  capability: definePseudoVerb('kaya', true),
+  intention: definePseudoVerb('balak', true),
+  schedule: definePseudoVerb('nakatakda'),
+  ease: { ...definePseudoVerb('madali'), impliedSubject: 'none' },
+  difficulty: { ...definePseudoVerb('mahirap'), impliedSubject: 'none' },
+  compulsion: defineVerb('mapilitan napilitan napipilitan mapipilitan'),
+  tendency: definePseudoVerb('madalas'),
+  attempt: defineVerb('subukan sinubukan sinusubukan susubukan', true),
+  decision: defineVerb('magpasya nagpasya nagpapasya magpapasya'),
+  beginning: defineVerb('magsimula nagsimula nagsisimula magsisimula'),
+  completion: defineVerb('matapos natapos natatapos matatapos'),
+  forgetting: defineVerb('kalimutan nakalimutan nakakalimutan makakalimutan', true),
+  care: defineVerb('siguraduhin siniguro sinisiguro sisiguraduhin', true),
+  continuation: { tl: 'patuloy', attachment: 'linked' },
+  repetition: { tl: 'muli', attachment: 'linked' },
+  habit: { tl: 'palagi', attachment: 'linked', aspect: 'ongoing' },
+  occasion: { tl: 'maaari', negative: 'hindi kailanman', attachment: 'linked', aspect: 'infinitive' },
+  certainty: { tl: 'sigurado', attachment: 'linked' },
+  expectation: { tl: 'malamang', negative: 'imposible', attachment: 'linked' },
+  pretence: { ...defineVerb('magkunwari nagkunwari nagkukunwari magkukunwari'), aspect: undefined },
+  imminence: definePseudoVerb('malapit na'),
+  recommendation: {
+    tl: 'mas mabuting',
+    attachment: 'opener',
+    aspect: 'infinitive',
+    impliedSubject: 'reversed',
+  },
+  wish: { tl: 'sana', attachment: 'opener', aspect: 'infinitive' },
+  wishOfOther: {
+    tl: 'gusto kong',
+    negative: 'ayaw kong',
+    attachment: 'opener',
+    aspect: 'infinitive',
+    impliedSubject: 'reversed',
+  },
+  chance: { tl: 'baka', attachment: 'opener' },
+  risk: {
+    tl: 'may posibilidad na',
+    negative: 'walang posibilidad na',
+    attachment: 'opener',
+    aspect: 'infinitive',
+  },
+  danger: {
+    tl: 'may panganib na',
+    negative: 'walang panganib na',
+    attachment: 'opener',
+    aspect: 'infinitive',
+  },
+  appearance: { tl: 'mukhang', attachment: 'opener' },
+  resemblance: { tl: 'parang', attachment: 'opener' },
+  generalisation: { tl: 'ibig sabihin ay', negative: 'hindi ibig sabihin na', attachment: 'opener' },
+  reason: { tl: 'dahil', attachment: 'opener' },
+  report: { tl: 'sinasabing', attachment: 'opener' },
+  belief: { tl: 'pinaniniwalaang', attachment: 'opener' },
+} satisfies Record<string, Modal>;

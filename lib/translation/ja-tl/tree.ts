@@ -1,0 +1,119 @@
+import type { Token } from '@/lib/japanese/tokenization/types';
+
+import type { Link } from './grammar/links';
+import type { FocusParticle, Marker } from './grammar/markers';
+import type { Modal } from './grammar/modals';
+import type { Lexeme } from './lexicon';
+
+export interface SourceToken extends Token {
+  /** The standard spelling that the grammar tables use: ない for ません's ん, ては for ちゃ. */
+  key: string;
+  /** The content of a quotation, or of the parentheses after the word. */
+  quotation?: SourceToken[];
+  annotation?: SourceToken[];
+}
+
+export type Category =
+  'noun' | 'verb' | 'adjective' | 'adverb' | 'determiner' | 'conjunction' | 'interjection';
+
+/** One or more tokens that translate as a unit. */
+export interface Word {
+  category: Category;
+  surface: string;
+  /** The dictionary form. */
+  lemma: string;
+  /** The token that carries the word's part of speech and inflection. */
+  lastToken: SourceToken;
+  tokenCount: number;
+  /** Never empty: an unknown word has its romaji. */
+  lexemes: [Lexeme, ...Lexeme[]];
+  isUnknown: boolean;
+  /** Whether the word is a potential form (読める) whose lexemes translate the plain verb. */
+  isPotential: boolean;
+  quotation?: Sentence[];
+}
+
+export type Mood = 'statement' | 'request' | 'command' | 'hortative';
+
+/** The main verb, or an auxiliary above it. Each has its own negation: 行かないかもしれない. */
+export interface PredicateLayer {
+  modal: Modal | null;
+  isNegative: boolean;
+  isPast: boolean;
+  isProgressive: boolean;
+}
+
+export interface Predicate {
+  /** From the main verb outwards. */
+  layers: [PredicateLayer, ...PredicateLayer[]];
+  mood: Mood;
+  isQuestion: boolean;
+  isPolite: boolean;
+  /** Grammatical features that do not nest. */
+  features: PredicateFeature[];
+  /** Tagalog clitics that the endings add: raw, na. */
+  clitics: string[];
+}
+
+export type PredicateFeature =
+  | 'passive'
+  | 'causative'
+  | 'potential'
+  | 'experiential'
+  | 'excessive'
+  | 'favourGiven'
+  | 'favourReceived'
+  | 'humble'
+  | 'honorific'
+  | 'appositive'
+  | 'conjecture'
+  | 'confirmation';
+
+/** A bunsetsu (content words and their function words) and the phrases that depend on it. */
+export interface Phrase {
+  category: Category;
+  words: [Word, ...Word[]];
+  /** The sentences in parentheses after the phrase. */
+  annotation: Sentence[];
+  predicate: Predicate | null;
+  /** How a predicate joins the clause that follows; null when it is final or relative. */
+  link: Link | null;
+  marker: Marker | null;
+  focusParticles: FocusParticle[];
+  isTopic: boolean;
+  /** Whether the phrase modifies a noun. */
+  isAdnominal: boolean;
+  hasComma: boolean;
+  /** Whether a function word was not understood, or no head fitted the phrase. */
+  isIrregular: boolean;
+  dependents: Phrase[];
+}
+
+export interface Sentence {
+  /** One tree; none when the sentence has no content word. */
+  root: Phrase | null;
+  /** In source order. */
+  phrases: Phrase[];
+  punctuation: string;
+}
+
+export function getHeadWord(phrase: Phrase): Word {
+  return phrase.words[phrase.words.length - 1] ?? phrase.words[0];
+}
+
+export function getHeadLexeme(phrase: Phrase): Lexeme {
+  return getHeadWord(phrase).lexemes[0];
+}
+
+export function getOuterLayer(predicate: Predicate): PredicateLayer {
+  return predicate.layers[predicate.layers.length - 1] ?? predicate.layers[0];
+}
+
+/** Returns the case particle of `phrase`, or an empty string. */
+export function getParticle(phrase: Phrase): string {
+  return phrase.marker?.particle ?? '';
+}
+
+export function isTemporal(phrase: Phrase): boolean {
+  return phrase.words.some((word) => ['time', 'date', 'duration'].includes(word.lexemes[0].kind));
+}

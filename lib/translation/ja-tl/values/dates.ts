@@ -1,0 +1,83 @@
+import type { Lexeme } from '../lexicon';
+import { formatDigits, NUMBER, parseNumber } from './numbers';
+import { defineValueRule, type ValueRule } from './value-rule';
+
+const MONTHS =
+  'Enero Pebrero Marso Abril Mayo Hunyo Hulyo Agosto Setyembre Oktubre Nobyembre Disyembre'.split(' ');
+const HOURS = 'dose una dos tres kuwatro singko sais siyete otso nuwebe diyes onse dose'.split(' ');
+const WEEKDAYS: Record<string, string> = {
+  月: 'Lunes',
+  火: 'Martes',
+  水: 'Miyerkules',
+  木: 'Huwebes',
+  金: 'Biyernes',
+  土: 'Sabado',
+  日: 'Linggo',
+};
+/** The Western year before the first year of each era. */
+const ERA_OFFSETS: Record<string, number> = { 令和: 2018, 平成: 1988, 昭和: 1925, 大正: 1911, 明治: 1867 };
+const DAY_PERIODS: Record<string, string> = {
+  午前: 'umaga',
+  朝: 'umaga',
+  昼: 'hapon',
+  午後: 'hapon',
+  夕方: 'hapon',
+  夜: 'gabi',
+};
+
+const YEAR = `(?:(?:${Object.keys(ERA_OFFSETS).join('|')})(?:${NUMBER}|元)|[12][0-9]{3}|[一二][〇一二三四五六七八九]{3})`;
+const WEEKDAY = '(?:\\(([月火水木金土日])(?:曜日?)?\\)|([月火水木金土日])曜日?)?';
+
+function formatYear(text: string): string {
+  const offset = ERA_OFFSETS[text.slice(0, 2)];
+  return `${offset ? offset + parseNumber(text.slice(2).replace('元', '1')) : parseNumber(text)}`;
+}
+
+function createDate(tl: string): Lexeme {
+  return { kind: 'date', tl, semanticClass: 'time' };
+}
+
+function convertDate([year, month = '', day, shortWeekday, longWeekday]: string[]): Lexeme | null {
+  const monthName = MONTHS[parseNumber(month) - 1];
+  if (!monthName) return null;
+  const weekday = WEEKDAYS[shortWeekday || longWeekday || ''];
+  const monthAndDay = day ? `${monthName} ${formatDigits(day)}` : monthName;
+  const date = year ? [monthAndDay, formatYear(year)].join(day ? ', ' : ' ') : monthAndDay;
+  return createDate(weekday ? `${date} (${weekday})` : date);
+}
+
+function getDayPeriod(period: string, hour: number): string | undefined {
+  if (hour === 12 && DAY_PERIODS[period] === 'hapon') return 'tanghali';
+  if (hour === 0 || (hour === 12 && period === '夜')) return 'hatinggabi';
+  if (hour >= 18 || (period === '午後' && hour >= 6 && hour < 12)) return 'gabi';
+  return hour > 12 ? 'hapon' : DAY_PERIODS[period];
+}
+
+function convertClockTime([period = '', hourText = '', minuteText, half]: string[]): Lexeme | null {
+  const hour = parseNumber(hourText);
+  if (hour > 24 || !Number.isInteger(hour)) return null;
+  const minutes = half ? '30' : `${parseNumber(minuteText ?? '')}`.padStart(2, '0');
+  const isWholeHour = minutes === '00' && hour >= 1 && hour <= 12;
+  const time = isWholeHour ? `${hour === 1 ? 'ala' : 'alas'}-${HOURS[hour]}` : `${hour}:${minutes}`;
+  const dayPeriod = period && getDayPeriod(period, hour);
+  return { ...createDate(dayPeriod ? `${time} ng ${dayPeriod}` : time), flags: ['clock'] };
+}
+
+export const DATE_RULES: ValueRule[] = [
+  defineValueRule(`(?:(${YEAR})年の?)?(${NUMBER})月(?:の?(${NUMBER})日${WEEKDAY})?`, convertDate),
+  defineValueRule(`(${YEAR})年代`, ([year = '']) => createDate(`dekada ${formatYear(year)}`)),
+  defineValueRule(`(${YEAR})年度`, ([year = '']) => createDate(`taong piskal ${formatYear(year)}`)),
+  defineValueRule(`(${YEAR})年(?![間前])`, ([year = '']) => createDate(formatYear(year))),
+  defineValueRule(`紀元前(${NUMBER})年`, ([year = '']) => createDate(`${formatDigits(year)} BC`)),
+  defineValueRule(`(${NUMBER})世紀(?![間前])`, ([century = '']) =>
+    createDate(`ika-${formatDigits(century)} siglo`),
+  ),
+  defineValueRule(`(${NUMBER})日(?=まで|から|に[^0-9一二]|付)`, ([day = '']) =>
+    parseNumber(day) > 31 ? null : createDate(`ika-${formatDigits(day)} ng buwan`),
+  ),
+  defineValueRule(
+    `(?:(${Object.keys(DAY_PERIODS).join('|')})の?)?(${NUMBER})(?:時(?!間)(?:(${NUMBER})分|(半))?)`,
+    convertClockTime,
+  ),
+  defineValueRule('(午前|午後)?([0-9]{1,2}):([0-9]{2})(?![0-9:])', convertClockTime),
+];

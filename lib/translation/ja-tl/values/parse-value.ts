@@ -1,0 +1,30 @@
+import type { Lexeme } from '../lexicon';
+import { DATE_RULES } from './dates';
+import { QUANTITY_RULES } from './quantities';
+import { defineValueRule } from './value-rule';
+
+export interface Value {
+  /** The number of characters that the value spans. */
+  length: number;
+  lexeme: Lexeme;
+}
+
+/** Addresses, phone numbers and codes, which are copied. */
+const VERBATIM_RULE = defineValueRule(
+  '(https?://[!-~]+|[\\w.+-]+@[\\w.-]*\\w|\\+?[0-9]+(?:[-/:.][0-9]+){2,}|[0-9]+/[0-9]+|[0-9]{3,}-[0-9]{4})',
+  ([tl = '']) => ({ kind: 'name', tl }),
+);
+
+const VALUE_RULES = [VERBATIM_RULE, ...DATE_RULES, ...QUANTITY_RULES];
+const VALUE_START = /^[\w+〇一二三四五六七八九十百千数何半第令平昭大明紀午朝昼夕夜週月年日]/;
+
+/** Returns every number, date or time that starts `text`: the longest first, then in rule order. */
+export function parseValues(text: string): Value[] {
+  if (!VALUE_START.test(text)) return [];
+  const values = VALUE_RULES.flatMap(({ pattern, convert }) => {
+    const match = pattern.exec(text);
+    const lexeme = match && convert(match.slice(1).map((group) => group ?? ''));
+    return match && lexeme ? [{ length: match[0].length, lexeme }] : [];
+  });
+  return values.sort((left, right) => right.length - left.length);
+}

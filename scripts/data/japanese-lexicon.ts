@@ -1,0 +1,177 @@
+import type { Entry, PartOfSpeech, Sense, UsageLabel } from '@/lib/dictionary/entry';
+import { convertToHiragana } from '@/lib/japanese/kana';
+import { getGlossEntryId, type WordPair } from '@/lib/translation/collocations';
+import {
+  createCollocationKey,
+  createReadingKey,
+  type Lexeme,
+  type LexemeKind,
+  type TagalogVerb,
+} from '@/lib/translation/ja-tl/lexicon';
+
+export interface KeyedLexeme {
+  key: string;
+  lexeme: Lexeme;
+}
+
+const MAX_LEXEMES_PER_KEY = 6;
+const MAX_LEXEMES_PER_READING = 3;
+
+/** Particles, prepositions and pronouns are grammar, which the engine's own tables translate. */
+const KINDS_BY_POS: Partial<Record<PartOfSpeech, LexemeKind>> = {
+  noun: 'noun',
+  name: 'name',
+  numeral: 'noun',
+  verb: 'verb',
+  adjective: 'adjective',
+  adverb: 'adverb',
+  conjunction: 'conjunction',
+  interjection: 'interjection',
+  phrase: 'interjection',
+};
+const LABEL_COSTS: Record<UsageLabel, number> = {
+  vulgar: 30,
+  colloquial: 5,
+  formal: 4,
+  english: 1,
+  sensitive: 0,
+};
+
+/** The lower the cost, the likelier a translator is to print `entry` for its sense at `senseIndex`. */
+function getCost(entry: Entry, sense: Sense, senseIndex: number): number {
+  const labelCost = entry.labels.reduce((sum, label) => sum + LABEL_COSTS[label], 0);
+  return (sense.isPreferred ? 0 : 5) + Math.min(senseIndex, 3) * 1.5 + entry.frequencyBand * 1.5 + labelCost;
+}
+
+/** Returns the grammar of a verb whose non-actor voice makes the argument with `particle` the ang phrase. */
+export function createVerb(
+  { tl, root, verb }: Pick<Entry, 'tl' | 'root' | 'verb'>,
+  particle: string | null,
+): TagalogVerb | undefined {
+  if (!verb) return undefined;
+  const pivot = particle === null || particle === 'が' ? 'を' : particle;
+  const irregularForms = verb.irregularForms ?? undefined;
+  return {
+    affixClass: verb.affixClass,
+    root: root ?? tl,
+    pivot: verb.voice === 'actor' ? null : pivot,
+    irregularForms,
+  };
+}
+
+function createLexeme(entry: Entry, sense: Sense, kind: LexemeKind): Lexeme {
+  const isFeeling = kind === 'adjective' && entry.categoryId === 'feelings' && !entry.tl.startsWith('naka');
+  const isBodyPart = entry.semanticClass === 'body' && entry.frequencyBand <= 3;
+  return {
+    kind: kind === 'interjection' && sense.wordClass === 'noun' ? 'noun' : kind,
+    tl: entry.tl,
+    entryId: getGlossEntryId(entry) ?? undefined,
+    semanticClass: entry.semanticClass ?? undefined,
+    verb: createVerb(entry, sense.particle),
+    flags: isFeeling ? ['personal'] : isBodyPart ? ['owned'] : undefined,
+    roles: sense.particle === 'が' ? { が: 'を' } : undefined,
+  };
+}
+
+function listSpellings({ ja, variants }: Sense): string[] {
+  return [ja, ...variants].map((spelling) => spelling.normalize('NFKC'));
+}
+
+function listSenseLexemes(entry: Entry): (KeyedLexeme & { cost: number })[] {
+  const kind = entry.pos && KINDS_BY_POS[entry.pos];
+  if (!kind) return [];
+  return entry.senses.flatMap((sense, senseIndex) => {
+    const lexeme = createLexeme(entry, sense, kind);
+    const cost = getCost(entry, sense, senseIndex);
+    const readingLexeme = {
+      key: createReadingKey(convertToHiragana(sense.reading)),
+      lexeme: { ...lexeme, spelling: sense.ja },
+      cost,
+    };
+    const isSingleWord = sense.reading.length <= 7 && !/[がをにの]./.test(sense.ja.slice(1));
+    return [
+      ...listSpellings(sense).map((key) => ({ key, lexeme, cost })),
+      ...(isSingleWord ? [readingLexeme] : []),
+    ];
+  });
+}
+
+/** Returns the reverse index of the dictionary's senses, the best Tagalog of each key first. */
+export function listDictionaryLexemes(entries: Entry[]): KeyedLexeme[] {
+  return entries.flatMap(listSenseLexemes).sort((left, right) => left.cost - right.cost);
+}
+
+function listPairLexemes(
+  pair: WordPair,
+  entriesByRoot: Map<string, Entry[]>,
+  predicate: Entry | undefined,
+): Lexeme[] {
+  const common = { flags: ['keep' as const], noun: pair.tlNoun };
+  const role = { ang: 'が', ng: 'を', sa: '{sa}' }[pair.tlMarker];
+  if (!predicate?.verb)
+    return pair.jaParticle === 'が' && role === 'が'
+      ? [{ ...common, kind: 'adjective', tl: pair.tlPredicate }]
+      : [];
+  // In "sumakit ang ulo" for 頭を痛める the noun would be a second subject.
+  if (role === 'が' && pair.jaParticle !== 'が' && predicate.verb.voice === 'actor') return [];
+  const isObject = predicate.verb.voice !== 'actor' || role === 'を';
+  const roles = { [pair.jaParticle]: isObject && role !== '{sa}' ? 'を' : role };
+  const sharesSense = (entry: Entry): boolean =>
+    entry.senses.some(
+      ({ ja, particle }) => particle === null && predicate.senses.some((sense) => sense.ja === ja),
+    );
+  const otherVoices = isObject
+    ? (entriesByRoot.get(predicate.root ?? '') ?? []).filter(
+        (entry) => entry.verb?.voice === 'object' && entry !== predicate && sharesSense(entry),
+      )
+    : [];
+  return [predicate, ...otherVoices.slice(0, 1)].map((entry) => ({
+    ...common,
+    kind: 'verb',
+    tl: entry.tl,
+    entryId: getGlossEntryId(entry) ?? undefined,
+    verb: createVerb(entry, null),
+    roles,
+  }));
+}
+
+export function listWordPairLexemes(wordPairs: WordPair[], entries: Entry[]): KeyedLexeme[] {
+  const verbs = entries
+    .filter((entry) => entry.verb && !entry.tl.includes(' '))
+    .sort((left, right) => left.frequencyBand - right.frequencyBand);
+  const verbsByRoot = groupItems(verbs, (entry) => entry.root ?? '');
+  const verbsByHeadword = groupItems(verbs, (entry) => entry.tl);
+  return wordPairs.flatMap((pair) => {
+    const key = createCollocationKey(pair.jaNoun.ja, pair.jaParticle, pair.jaPredicate.ja);
+    const [verb] = verbsByHeadword.get(pair.tlPredicate) ?? [];
+    const isUnlistedVerb = !verb && /^(godan|ichidan|suru|kuru)$/.test(pair.jaPredicate.wordClass);
+    return isUnlistedVerb ? [] : listPairLexemes(pair, verbsByRoot, verb).map((lexeme) => ({ key, lexeme }));
+  });
+}
+
+export function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item));
+    if (group) group.push(item);
+    else groups.set(getKey(item), [item]);
+  }
+  return groups;
+}
+
+/**
+ * Merges `sources`, the most authoritative first. A key takes its lexemes from the first source that has
+ * it; only affixes (the 中 of 会議中) leave room for the words of a later source.
+ */
+export function mergeLexemes(sources: KeyedLexeme[][]): Map<string, Lexeme[]> {
+  const lexicon = new Map<string, Lexeme[]>();
+  for (const source of sources) {
+    for (const [key, group] of groupItems(source, (item) => item.key)) {
+      const existing = lexicon.get(key) ?? [];
+      if (existing.some(({ kind }) => kind !== 'suffix' && kind !== 'prefix')) continue;
+      const limit = key.startsWith(createReadingKey('')) ? MAX_LEXEMES_PER_READING : MAX_LEXEMES_PER_KEY;
+      lexicon.set(key, [...existing, ...group.slice(0, limit).map(({ lexeme }) => lexeme)]);
+    }
+  }
+  return lexicon;
+}
