@@ -10,6 +10,9 @@ export const SCENARIO_OPTIONS = {
   daysAhead: ['0', '1', '2', '3', '7', '30'],
   voices: ['installed', 'no-filipino', 'none'],
   userDatabase: ['working', 'write-fails', 'open-fails'],
+  onlineTranslation: ['working', 'timeout', 'refused', 'unreachable'],
+  packDownload: ['working', 'slow', 'interrupted', 'corrupt', 'no-space'],
+  dictation: ['working', 'denied', 'unsupported_language', 'offline', 'no_speech'],
 } as const;
 
 export type ScenarioName = keyof typeof SCENARIO_OPTIONS;

@@ -42,5 +42,5 @@ export default defineConfig<VariantOptions>({
   ],
   webServer: runningPreviewUrl
     ? undefined
-    : { command: 'npx tsx dev/serve.ts', cwd: '../..', url: EXPORTED_PREVIEW_URL },
+    : { command: 'npx tsx dev/serve.ts', cwd: '../..', url: EXPORTED_PREVIEW_URL, timeout: 300_000 },
 });
