@@ -12,7 +12,7 @@ import { searchStores } from './search/search';
 import { segmentText } from './search/segment-text';
 import { createSqlStore } from './search/sql-store';
 import { getValues, type SearchStore } from './search/store';
-import type { Dictionary } from './types';
+import type { Dictionary, StudyEntryFilter } from './types';
 import { getWordOfDayIndex } from './word-of-day';
 
 const ENTRIES_BY_ID_QUERY = `
@@ -24,6 +24,20 @@ const ENTRIES_BY_ID_QUERY = `
 // Entries that are not family-safe have no day_order, and their indexes wrap around.
 const WORD_OF_DAY_QUERY =
   'SELECT entry FROM entries WHERE day_order = ? % (SELECT max(day_order) + 1 FROM entries)';
+
+const FAMILY_SAFE_IDS_QUERY = `
+  SELECT entry_ids.id FROM json_each(?1) AS requested
+  CROSS JOIN entry_ids ON entry_ids.id = requested.value
+  CROSS JOIN entries ON rank = entry_rank
+  WHERE day_order IS NOT NULL AND (?2 IS NULL OR category = ?2)
+  ORDER BY requested.key`;
+
+// The subquery sorts ranks alone, so only the entries of the page are read.
+const CATEGORY_PAGE_QUERY = `
+  SELECT entry FROM entries
+  WHERE rank IN (SELECT rank FROM entries WHERE category = ? ORDER BY rank LIMIT ? OFFSET ?)
+  ORDER BY rank`;
+const NO_LIMIT = -1;
 
 /** A list of user entries is indexed once, for as long as the caller keeps passing the same array. */
 const userStores = new WeakMap<readonly Entry[], SearchStore>();
@@ -56,12 +70,15 @@ export function createDictionary(database: SqlDatabase): Dictionary {
     getEntries: (entryIds) => queryEntries(ENTRIES_BY_ID_QUERY, [JSON.stringify(entryIds)]),
     getEntriesByJapanese: (word, reading) => findEntriesByJapanese(store, word, reading),
     getEntriesByRoot: (root) => findEntriesByRoot(store, root),
-    getEntriesByCategory: (categoryId) =>
-      queryEntries('SELECT entry FROM entries WHERE category = ? ORDER BY rank', [categoryId]),
-    getStudyEntries({ categoryId, offset = 0, limit }) {
-      const condition = categoryId ? 'category = ? AND study_order IS NOT NULL' : 'study_order IS NOT NULL';
-      const sql = `SELECT entry FROM entries WHERE ${condition} ORDER BY study_order LIMIT ? OFFSET ?`;
-      return queryEntries(sql, [...(categoryId ? [categoryId] : []), limit, offset]);
+    getEntriesByCategory: (categoryId, page) =>
+      queryEntries(CATEGORY_PAGE_QUERY, [categoryId, page?.limit ?? NO_LIMIT, page?.offset ?? 0]),
+    getStudyEntries: (filter) => queryEntries(...createStudyQuery(filter)),
+    async filterFamilySafeIds(entryIds, categoryId) {
+      const rows = await database.queryRows<{ id: string }>(FAMILY_SAFE_IDS_QUERY, [
+        JSON.stringify(entryIds),
+        categoryId ?? null,
+      ]);
+      return rows.map(({ id }) => id);
     },
     async getCategoryCounts() {
       const rows = await database.queryRows<{ category: CategoryId; count: number }>(
@@ -77,6 +94,16 @@ export function createDictionary(database: SqlDatabase): Dictionary {
       return entry;
     },
   };
+}
+
+function createStudyQuery(filter: StudyEntryFilter): [sql: string, parameters: SqlValue[]] {
+  const { categoryId, pos, excludedIds = [], offset = 0, limit } = filter;
+  const sql = `
+    SELECT entry FROM entries
+    WHERE study_order IS NOT NULL ${categoryId ? 'AND category = ?1' : ''} ${pos ? 'AND pos = ?2' : ''}
+      AND rank NOT IN (SELECT entry_rank FROM json_each(?3) CROSS JOIN entry_ids ON entry_ids.id = value)
+    ORDER BY study_order LIMIT ?4 OFFSET ?5`;
+  return [sql, [categoryId ?? null, pos ?? null, JSON.stringify(excludedIds), limit, offset]];
 }
 
 async function findSortedRanks(store: SearchStore, keys: string[]): Promise<number[]> {

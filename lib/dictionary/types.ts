@@ -1,7 +1,7 @@
 import type { Direction, Language } from '@/lib/language';
 
 import type { CategoryId } from './categories';
-import type { Entry } from './entry';
+import type { Entry, PartOfSpeech } from './entry';
 
 export type MatchType = 'exact' | 'inflected' | 'prefix' | 'substring' | 'suggestion';
 
@@ -76,6 +76,8 @@ export interface TextSegment {
 
 export interface StudyEntryFilter {
   categoryId?: CategoryId;
+  pos?: PartOfSpeech;
+  excludedIds?: readonly string[];
   offset?: number;
   limit: number;
 }
@@ -89,10 +91,12 @@ export interface Dictionary {
   getEntriesByJapanese(word: string, reading: string): Promise<Entry[]>;
   /** Returns the entries whose root or own spelling is `root`, most frequent first. */
   getEntriesByRoot(root: string): Promise<Entry[]>;
-  /** Returns every entry of a category, most frequent first. */
-  getEntriesByCategory(categoryId: CategoryId): Promise<Entry[]>;
+  /** Returns the entries of a category, most frequent first; without `page`, all of them. */
+  getEntriesByCategory(categoryId: CategoryId, page?: { offset: number; limit: number }): Promise<Entry[]>;
   /** Returns family-safe content words in frequency order, for games. */
   getStudyEntries(filter: StudyEntryFilter): Promise<Entry[]>;
+  /** Returns those of `entryIds` that name a family-safe entry, of `categoryId` if given, keeping their order. */
+  filterFamilySafeIds(entryIds: readonly string[], categoryId?: CategoryId): Promise<string[]>;
   getCategoryCounts(): Promise<Partial<Record<CategoryId, number>>>;
   getEntryCount(): Promise<number>;
   /** `localDate` is YYYY-MM-DD. */

@@ -50,3 +50,16 @@ export async function queryNumber(
   const [row] = await database.queryRows<{ value: number | null }>(sql, parameters);
   return row?.value ?? 0;
 }
+
+/** Returns the `entry_id` column of `sql`. One JSON value crosses from SQLite much faster than thousands of rows. */
+export async function queryEntryIds(
+  database: SqlReader,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<string[]> {
+  const [row] = await database.queryRows<{ ids: string }>(
+    `SELECT json_group_array(entry_id) AS ids FROM (${sql})`,
+    parameters,
+  );
+  return JSON.parse(row?.ids ?? '[]') as string[];
+}

@@ -14,9 +14,10 @@ import { readReplacedIds, REPLACED_IDS_PATH } from './released-ids';
 
 const SCHEMA = `
   CREATE TABLE entries (
-    rank INTEGER PRIMARY KEY, category TEXT, study_order INTEGER, day_order INTEGER, entry TEXT NOT NULL
+    rank INTEGER PRIMARY KEY, category TEXT, pos TEXT, study_order INTEGER, day_order INTEGER, entry TEXT NOT NULL
   );
   CREATE INDEX entries_by_category ON entries (category, study_order);
+  CREATE INDEX entries_by_pos ON entries (pos, study_order);
   CREATE INDEX entries_by_study_order ON entries (study_order);
   CREATE INDEX entries_by_day_order ON entries (day_order);
   -- Holds the id of each entry, and each replaced id.
@@ -79,6 +80,7 @@ export async function writeDictionaryTables(
     entries: entries.map((entry, rank) => [
       rank,
       entry.categoryId,
+      entry.pos,
       studyOrders.get(entry.id) ?? null,
       dayOrders.get(entry.id) ?? null,
       encodeEntry(entry),

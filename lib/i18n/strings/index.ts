@@ -2,7 +2,9 @@ import { app } from './app';
 import { bookmarks } from './bookmarks';
 import { common } from './common';
 import { dictionary } from './dictionary';
+import { games } from './games';
 import { grammar } from './grammar';
+import { learn } from './learn';
 import { myWords } from './my-words';
 import { packs } from './packs';
 import { share } from './share';
@@ -17,7 +19,9 @@ export const STRINGS = {
   bookmarks,
   common,
   dictionary,
+  games,
   grammar,
+  learn,
   myWords,
   packs,
   share,

@@ -1,0 +1,77 @@
+import { getLocalDate } from '@/lib/dates';
+import type { Entry } from '@/lib/dictionary/entry';
+import {
+  countCardsStartedOn,
+  getCards,
+  listCardIds,
+  listDueCardIds,
+  listUpcomingCardIds,
+} from '@/lib/storage/cards';
+
+import type { StudyContext } from './context';
+import { getDueTime, type CardState, type Grade } from './scheduler';
+import { openWordPool, type WordPool } from './word-pool';
+
+export const NEW_CARDS_PER_DAY = 10;
+/** A longer backlog is split into rounds. */
+export const MAXIMUM_DUE_CARDS_PER_ROUND = 50;
+/** A card graded Again returns after this many others. */
+const AGAIN_OFFSET = 4;
+
+export interface Flashcard {
+  entry: Entry;
+  /** Null for a new card. */
+  state: CardState | null;
+}
+
+export interface DeckStatus {
+  dueCount: number;
+  /** The new cards that can still be started today. */
+  newCount: number;
+}
+
+async function listNewEntries({ database, now }: StudyContext, pool: WordPool): Promise<Entry[]> {
+  const limit = NEW_CARDS_PER_DAY - (await countCardsStartedOn(database, getLocalDate(now)));
+  return limit > 0 ? pool.listEntries({ excludedIds: await listCardIds(database), limit }) : [];
+}
+
+async function listDueIds({ database, now }: StudyContext, pool: WordPool): Promise<string[]> {
+  return pool.filterIds(await listDueCardIds(database, now));
+}
+
+/** Returns the due cards, then today's new ones; null when the source has no words at all. */
+export async function loadFlashcardRound(context: StudyContext): Promise<Flashcard[] | null> {
+  const pool = await openWordPool(context);
+  if ((await pool.listEntries({ limit: 1 })).length === 0) return null;
+  const dueIds = await listDueIds(context, pool);
+  const roundIds = dueIds.slice(0, MAXIMUM_DUE_CARDS_PER_ROUND);
+  const states = await getCards(context.database, roundIds);
+  const newEntries = roundIds.length === dueIds.length ? await listNewEntries(context, pool) : [];
+  return [...(await pool.getEntries(roundIds)), ...newEntries].map((entry) => ({
+    entry,
+    state: states.get(entry.id) ?? null,
+  }));
+}
+
+export async function loadDeckStatus(context: StudyContext): Promise<DeckStatus> {
+  const pool = await openWordPool(context);
+  return {
+    dueCount: (await listDueIds(context, pool)).length,
+    newCount: (await listNewEntries(context, pool)).length,
+  };
+}
+
+/** Returns when the first card that is not due yet becomes due; null when the source has none. */
+export async function loadNextDueTime(context: StudyContext): Promise<Date | null> {
+  const pool = await openWordPool(context);
+  const upcomingIds = await pool.filterIds(await listUpcomingCardIds(context.database, context.now));
+  const [nextCard] = (await getCards(context.database, upcomingIds.slice(0, 1))).values();
+  return nextCard ? getDueTime(nextCard) : null;
+}
+
+/** Removes the first card of `queue`. After Again, it returns later in the round as `gradedCard`. */
+export function advanceQueue(queue: readonly Flashcard[], grade: Grade, gradedCard: Flashcard): Flashcard[] {
+  const otherCards = queue.slice(1);
+  if (grade !== 'again') return otherCards;
+  return [...otherCards.slice(0, AGAIN_OFFSET), gradedCard, ...otherCards.slice(AGAIN_OFFSET)];
+}
