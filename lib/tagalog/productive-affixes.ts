@@ -75,11 +75,20 @@ export function listRootCandidates(word: string): string[] {
 /** Returns how regular affixation turns `root` into `word` (without hyphens), or null if it cannot. */
 export function deriveFromRoot(root: string, word: string): DerivationStep[] | null {
   const isWord = ({ form }: WordForm): boolean => form.replace(/-/g, '') === word;
-  for (const verb of listVerbs(root, word)) {
+  for (const verb of listVerbs(root, word).filter((candidate) => mayInflectTo(candidate, word))) {
     const match = listRegularVerbForms(verb, ['affixed']).find(isWord);
     if (match) return match.steps;
   }
   return listNominals(root).some((form) => isWord({ form, steps: [] })) ? ['affixed'] : null;
+}
+
+/** Rules most verbs out without inflecting them, which keeps a keystroke fast. */
+function mayInflectTo({ infinitive, affixClass }: Verb, word: string): boolean {
+  const keepsPrefix = affixClass === 'mag' || affixClass === 'ma' || affixClass === 'mang';
+  // Aspect turns the m of these prefixes into n, and never shortens the verb.
+  if (keepsPrefix) return /^[mn]a/.test(word) && infinitive.replace(/-/g, '').length <= word.length;
+  // Any other verb either starts like its infinitive or has a begun-action marker.
+  return affixClass === 'um' || word[0] === infinitive[0] || /^ni|^i?[^aeiou]*in/.test(word);
 }
 
 function removePrefixes(word: string): string[] {
