@@ -3,3 +3,15 @@ declare module '*.db' {
   const assetModule: number;
   export default assetModule;
 }
+
+// `npm run build-data` writes these two files; declaring them lets a fresh clone type-check.
+declare module '@/assets/generated/cmaps.json' {
+  /** Base64 by CMap name. */
+  const encodedCMaps: Record<string, string>;
+  export default encodedCMaps;
+}
+
+declare module '@/assets/generated/phrasebook.json' {
+  const phrases: import('@/lib/phrasebook/phrase').Phrase[];
+  export default phrases;
+}

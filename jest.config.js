@@ -1,5 +1,11 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build/'];
+const babelOptions = {
+  configFile: false,
+  compact: false,
+  presets: ['babel-preset-expo'],
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
 
 module.exports = {
   testTimeout: 30000,
@@ -8,8 +14,8 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{lib,server,scripts,adapters/node}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+      transform: { '\\.m?[jt]s$': ['babel-jest', babelOptions] },
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual/|pdfjs-dist/)'],
       moduleNameMapper,
       modulePathIgnorePatterns,
     },

@@ -38,6 +38,8 @@ async function createFixturesJson(suiteName: string): Promise<string> {
 }
 
 async function bundleSuite(suiteName: string): Promise<string> {
+  // First, because a suite's fixtures may generate files that it imports.
+  const fixtures = `var FIXTURES_JSON = ${JSON.stringify(await createFixturesJson(suiteName))};`;
   const contents = `import './polyfills'; import './${suiteName}${SUITE_EXTENSION}'; import { runTests } from './harness'; runTests();`;
   const bundle = await build({
     ...BUNDLE_OPTIONS,
@@ -52,7 +54,6 @@ async function bundleSuite(suiteName: string): Promise<string> {
     presets: [['babel-preset-expo', { unstable_transformProfile: 'hermes-v0', enableBabelRuntime: false }]],
   });
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${suiteName}.js`);
-  const fixtures = `var FIXTURES_JSON = ${JSON.stringify(await createFixturesJson(suiteName))};`;
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(bundlePath, `${fixtures}\n${transformed?.code}`);
   return bundlePath;

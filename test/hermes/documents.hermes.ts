@@ -1,0 +1,15 @@
+// The web APIs that pdf.js uses, from the polyfills that React Native and Expo install on the phone.
+import 'abort-controller/polyfill';
+import 'expo/virtual/streams';
+
+import { extractParagraphs } from '@/lib/documents/extract-paragraphs';
+
+import type { DocumentFixture } from './documents.fixtures';
+import { assertEqual, defineTest, getFixtures } from './harness';
+
+for (const { name, bytes, expectedParagraphs } of getFixtures<DocumentFixture[]>()) {
+  defineTest(`extracts ${name}`, async () => {
+    const file = { name, sizeBytes: bytes.length, readBytes: async () => Uint8Array.from(bytes) };
+    assertEqual(await extractParagraphs(file), expectedParagraphs);
+  });
+}
