@@ -1,9 +1,11 @@
 // Builds every generated file that is out of date.
 import { buildCMaps } from './data/cmaps';
 import { buildDictionaryDatabase } from './data/dictionary-database';
+import { buildPacks } from './data/packs';
 import { runCommand } from './run-command';
 
 runCommand(async () => {
   console.log(`Dictionary: ${await buildDictionaryDatabase()}`);
   console.log(`CMaps: ${await buildCMaps()}`);
+  for (const pack of await buildPacks()) console.log(`Pack: ${pack.url} (${pack.sizeBytes} bytes)`);
 });

@@ -3,15 +3,17 @@ import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 
 import { openNodeDatabaseCopy } from '@/adapters/node/sqlite';
+import { CodedError } from '@/lib/errors';
 import { DIRECTIONS, getSourceLanguage } from '@/lib/language';
 import { openTranslationEngine } from '@/lib/translation/engine';
 
 import { buildPackDatabase } from './data/packs';
+import { runCommand } from './run-command';
 
 async function translateInput(): Promise<void> {
   const { values } = parseArgs({ options: { direction: { type: 'string' }, json: { type: 'boolean' } } });
   const direction = DIRECTIONS.find((each) => each === values.direction);
-  if (!direction) throw new Error(`--direction must be ${DIRECTIONS.join(' or ')}`);
+  if (!direction) throw new CodedError('invalid_argument', `--direction must be ${DIRECTIONS.join(' or ')}`);
   const language = getSourceLanguage(direction);
   const pack = openNodeDatabaseCopy(await buildPackDatabase(language));
   try {
@@ -25,7 +27,4 @@ async function translateInput(): Promise<void> {
   }
 }
 
-translateInput().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(translateInput);

@@ -91,7 +91,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   saka: 'tsaka tska',
   sige: 'cge sge geh',
   salamat: 'slmat slamat tnx thx ty',
-  ngayon: 'ngaun ngyon ngayun',
+  ngayon: 'ngayo ngaun ngyon ngayun',
   mamaya: 'mmya mamya',
   bukas: 'bkas',
   mga: 'mg',
@@ -132,7 +132,7 @@ function standardizeWord(word: string, precedingText: string, followingText: str
   const standard = STANDARD_SPELLINGS.get(spelling);
   if (standard) return standard;
   const [, stem, contraction] = /^(.+[aeiou])['’]([yt])$/i.exec(word) ?? [];
-  if (!stem || /^(iba|isa|kaya|ngunit|bagama|sapagka|subali|bawa)$/i.test(stem)) return word;
+  if (!stem || /^(iba|isa|kaya|nguni|bagama|sapagka|subali|bawa|hangga|basta)$/i.test(stem)) return word;
   return `${STANDARD_SPELLINGS.get(stem.toLowerCase()) ?? stem} ${contraction === 'y' ? 'ay' : 'at'}`;
 }
 

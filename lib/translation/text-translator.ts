@@ -1,4 +1,5 @@
 import { CodedError } from '@/lib/errors';
+import { yieldToEventLoop } from '@/lib/event-loop';
 import type { Language } from '@/lib/language';
 
 import { findMemoryRecord, type MemoryStore } from './memory';
@@ -62,7 +63,7 @@ export function createTextTranslator(parts: EngineParts): TranslationEngine {
       let lastYieldTime = Date.now();
       for (const [index, segment] of segments.entries()) {
         if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
-          await new Promise((resolve) => setTimeout(resolve, 0));
+          await yieldToEventLoop();
           lastYieldTime = Date.now();
         }
         if (signal?.aborted) throw new CodedError('cancelled', `Translation aborted at sentence ${index}`);

@@ -60,8 +60,10 @@ function createExpression(
   const [ja = '', particle = null] = cells.ja.split('/');
   if (/\s/.test(ja)) return 'expected no space in ja';
   if (particle !== null && !PARTICLES.includes(particle)) return `expected ${PARTICLES.join(' ')} after "/"`;
-  const isPredicate = pos === 'verb' || pos === 'adjective';
-  const word = isPredicate ? classify(ja, cells.reading) : { ja, reading: cells.reading, wordClass: pos };
+  const word: JapaneseWord | null =
+    pos === 'verb' || pos === 'adjective'
+      ? classify(ja, cells.reading)
+      : { ja, reading: cells.reading, wordClass: pos };
   if (!word) return 'expected a dictionary-form verb or an attributive adjective in ja and reading';
   if (pos === 'verb' && !isJapaneseVerb(word)) return 'expected a dictionary-form verb in ja';
   // An idiom whose verb the dictionary lacks still matches in its infinitive.

@@ -3,16 +3,14 @@ import { listWordForms } from '@/lib/tagalog/inflection';
 import { getGlossEntryId, type WordPair } from '@/lib/translation/collocations';
 import { standardizeTagalog } from '@/lib/translation/tagalog-spelling';
 
+import { createSenseConverter, type SenseConverter } from './senses';
 import type { Collocation, Lexicon, LexiconEntry, LexiconForm, LexiconSense } from './store';
 
 const MAX_SENSE_COUNT = 4;
 const PLAIN_AFFIX_CLASSES = ['um', 'mag', 'in', 'i', 'an', 'ma', 'mang'];
 
-function createSense({ ja, reading, wordClass, particle }: Sense): LexiconSense {
-  return { ja, reading, wordClass, particle };
-}
-
-function createLexiconEntry(entry: Entry): LexiconEntry {
+function createLexiconEntry(entry: Entry, convertSense: SenseConverter): LexiconEntry {
+  const createSense = (sense: Sense): LexiconSense => convertSense(entry, sense);
   const [firstSense, ...laterSenses] = entry.senses;
   return {
     id: getGlossEntryId(entry),
@@ -23,6 +21,7 @@ function createLexiconEntry(entry: Entry): LexiconEntry {
     voice: entry.verb?.voice ?? null,
     semanticClass: entry.semanticClass,
     frequencyBand: entry.frequencyBand,
+    ...(entry.labels.includes('english') && { isEnglish: true }),
     senses: [createSense(firstSense), ...laterSenses.slice(0, MAX_SENSE_COUNT - 1).map(createSense)],
   };
 }
@@ -43,7 +42,7 @@ function listForms(entry: Entry, lexiconEntry: LexiconEntry): LexiconForm[] {
 }
 
 /** Indexes each root under its most frequent actor-voice verb and its most frequent other verb. */
-function listRootForms(entries: readonly LexiconEntry[]): LexiconForm[] {
+function listVerbRootForms(entries: readonly LexiconEntry[]): LexiconForm[] {
   const getRank = (verb: LexiconEntry): number =>
     verb.frequencyBand + PLAIN_AFFIX_CLASSES.indexOf(verb.affixClass ?? '') / 2;
   const verbs = entries
@@ -57,6 +56,12 @@ function listRootForms(entries: readonly LexiconEntry[]): LexiconForm[] {
   return [...forms.values()];
 }
 
+function listAdjectiveRootForms(entry: LexiconEntry): LexiconForm[] {
+  const isPrefixed =
+    entry.pos === 'adjective' && entry.root !== null && entry.tl.length === entry.root.length + 2;
+  return isPrefixed && entry.tl.startsWith('ma') ? [{ key: entry.root ?? '', steps: ['root'], entry }] : [];
+}
+
 /** Clitics and modifiers split "magbayad ng buwis" in a sentence, so it is matched on the clause tree. */
 function listIdioms(entry: LexiconEntry): Collocation[] {
   const [, predicate, marker, noun] = /^(\S+) (ang|ng|sa) (.+)$/.exec(entry.tl) ?? [];
@@ -64,7 +69,7 @@ function listIdioms(entry: LexiconEntry): Collocation[] {
   return [
     {
       predicate,
-      root: null,
+      otherVoices: [],
       marker: marker as Collocation['marker'],
       noun,
       jaPredicate: entry.senses[0],
@@ -74,13 +79,31 @@ function listIdioms(entry: LexiconEntry): Collocation[] {
   ];
 }
 
-function createCollocation(pair: WordPair, verbRoots: ReadonlyMap<string, string | null>): Collocation {
+/** Returns a function that lists the other verbs with the root of `infinitive` and one of its senses. */
+function createVoiceFinder(entries: readonly LexiconEntry[]): (infinitive: string) => string[] {
+  const verbs = entries.filter((entry) => entry.voice && !entry.tl.includes(' '));
+  const verbsByInfinitive = new Map(verbs.map((verb) => [verb.tl, verb]));
+  const verbsByRoot = new Map<string | null, LexiconEntry[]>();
+  for (const verb of verbs) verbsByRoot.set(verb.root, [...(verbsByRoot.get(verb.root) ?? []), verb]);
+  return (infinitive) => {
+    const verb = verbsByInfinitive.get(infinitive);
+    if (!verb?.root) return [];
+    return (verbsByRoot.get(verb.root) ?? [])
+      .filter(
+        (other) =>
+          other !== verb && other.senses.some(({ ja }) => verb.senses.some((sense) => sense.ja === ja)),
+      )
+      .map((other) => other.tl);
+  };
+}
+
+function createCollocation(pair: WordPair, otherVoices: string[]): Collocation {
   return {
     predicate: pair.tlPredicate,
-    root: verbRoots.get(pair.tlPredicate) ?? null,
+    otherVoices,
     marker: pair.tlMarker,
     noun: createKey(pair.tlNoun),
-    jaPredicate: { ...pair.jaPredicate, particle: null },
+    jaPredicate: { ...pair.jaPredicate, particle: null, isTransitive: pair.jaParticle === 'を' },
     jaArgument: { noun: pair.jaNoun, particle: pair.jaParticle },
     entryId: null,
   };
@@ -111,19 +134,22 @@ function listPairNounForms(pairs: readonly WordPair[], entries: readonly Lexicon
 
 /** Derives the Tagalog→Japanese lexicon from the dictionary and the collocation tables. */
 export function buildLexicon(entries: readonly Entry[], wordPairs: readonly WordPair[]): Lexicon {
-  const conversions = entries.map((entry) => ({ entry, lexiconEntry: createLexiconEntry(entry) }));
+  const convertSense = createSenseConverter(entries);
+  const conversions = entries.map((entry) => ({
+    entry,
+    lexiconEntry: createLexiconEntry(entry, convertSense),
+  }));
   const lexiconEntries = conversions.map(({ lexiconEntry }) => lexiconEntry);
-  const verbRoots = new Map(
-    lexiconEntries.filter((entry) => entry.voice).map((entry) => [entry.tl, entry.root]),
-  );
+  const findOtherVoices = createVoiceFinder(lexiconEntries);
   return {
     forms: [
       ...conversions.flatMap(({ entry, lexiconEntry }) => listForms(entry, lexiconEntry)),
-      ...listRootForms(lexiconEntries),
+      ...listVerbRootForms(lexiconEntries),
+      ...lexiconEntries.flatMap(listAdjectiveRootForms),
       ...listPairNounForms(wordPairs, lexiconEntries),
     ],
     collocations: [
-      ...wordPairs.map((pair) => createCollocation(pair, verbRoots)),
+      ...wordPairs.map((pair) => createCollocation(pair, findOtherVoices(pair.tlPredicate))),
       ...lexiconEntries.flatMap(listIdioms),
     ],
   };

@@ -5,6 +5,8 @@ import type { SqlDatabase } from '@/lib/services/database';
 
 export interface LexiconSense extends JapaneseWord {
   particle: string | null;
+  /** Whether the verb takes を. */
+  isTransitive?: boolean;
 }
 
 /** The part of a dictionary entry that translation needs. */
@@ -18,10 +20,13 @@ export interface LexiconEntry {
   voice: Voice | null;
   semanticClass: SemanticClass | null;
   frequencyBand: number;
+  isEnglish?: boolean;
+  /** Set on a word that is copied to the translation because the lexicon lacks it. */
+  isUnknown?: boolean;
   senses: [LexiconSense, ...LexiconSense[]];
 }
 
-/** `root` marks the bare root of a verb, as in "Kain tayo". */
+/** `root` marks the bare root of a verb or adjective, as in "Kain tayo" and "Ang ganda!". */
 export type FormStep = DerivationStep | 'root';
 
 export interface LexiconForm {
@@ -34,8 +39,8 @@ export interface LexiconForm {
 /** A predicate and a noun that select each other's translation. */
 export interface Collocation {
   predicate: string;
-  /** Set for a verb, so that the collocation also applies to the other voices of its root. */
-  root: string | null;
+  /** The verbs with the same root and meaning, to which the collocation also applies: inumin for uminom. */
+  otherVoices: string[];
   marker: 'ang' | 'ng' | 'sa';
   noun: string;
   jaPredicate: LexiconSense;

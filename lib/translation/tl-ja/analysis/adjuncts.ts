@@ -1,0 +1,131 @@
+// What modifies a clause wherever it stands: adverbs, times, places and subordinate clauses.
+import { ADVERBS } from '../grammar/adverbs';
+import { NEGATING_SUBORDINATORS, SUBORDINATORS } from '../grammar/conjunctions';
+import { SA } from '../grammar/prepositions';
+import {
+  chain,
+  filterParses,
+  mapParses,
+  matchLexemes,
+  matchOptionalLinker,
+  matchTable,
+  matchWords,
+  memoize,
+  prune,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
+import { getSubject, hasClass, isGerund, listDependents } from './features';
+import type { Lexeme } from './lexemes';
+import { parseNounPhrase, parseOblique } from './noun-phrase';
+import type { Clause, Dependent, NounPhrase } from './tree';
+
+export function isAdjective({ entry, steps }: Lexeme): boolean {
+  return entry.pos === 'adjective' && !steps.includes('root');
+}
+
+/** Returns what it costs for a phrase with no marker to modify the clause. */
+function getBareAdverbialCost(phrase: NounPhrase): number {
+  const { head } = phrase;
+  if (phrase.displacedSubject) return Infinity;
+  if (head.type === 'grammatical') return head.noun.rule.isAdverbial ? 0 : Infinity;
+  if (isGerund(phrase)) return 1.5;
+  if (
+    phrase.modifiers.some(
+      (modifier) => modifier.type === 'determiner' && modifier.determiner.span.key === 'saan',
+    )
+  )
+    return 0;
+  if (!hasClass(phrase, 'time')) return Infinity;
+  return head.type === 'word' && phrase.modifiers.length === 0 ? 2 : 0.6;
+}
+
+/** Parses nang and an adjective, an adverb or an amount: nang mas maaga, nang dalawang oras. */
+function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
+  return chain(matchWords(chart, position, 'nang', 'ng'), (next, { key }) => {
+    const degrees = chain(
+      filterParses(matchTable(chart, next, ADVERBS), ({ rule }) => rule.isDegree === true),
+      (linkerPosition, degree) => mapParses(matchOptionalLinker(chart, linkerPosition, 0), () => degree),
+    );
+    const manners = chain([...succeed(undefined, next), ...degrees], (wordPosition, degree) =>
+      mapParses(
+        matchLexemes(chart, wordPosition, (lexeme) => isAdjective(lexeme) || lexeme.entry.pos === 'adverb'),
+        (lexeme): Dependent => ({ type: 'manner', lexeme, degree }),
+      ),
+    );
+    const amounts = mapParses(
+      parseNounPhrase(chart, next),
+      (phrase): Dependent => ({ type: 'oblique', preposition: SA, phrase }),
+      (phrase) =>
+        hasClass(phrase, 'time') && !phrase.displacedSubject
+          ? phrase.head.type === 'word'
+            ? 0.8
+            : -0.7
+          : Infinity,
+    );
+    const adverbs = mapParses(matchTable(chart, next, ADVERBS), (adverb): Dependent => ({
+      type: 'adverb',
+      adverb,
+    }));
+    return mapParses([...manners, ...amounts, ...adverbs], (dependent) => dependent, key === 'ng' ? 0.3 : 0);
+  });
+}
+
+function getSubordinateClauseCost(clause: Clause): number {
+  const isLoneNoun = clause.predicate.type === 'nominal' && !getSubject(clause);
+  return (
+    (isLoneNoun ? 1 : 0) +
+    listDependents(clause, 'coordinate').reduce(
+      (sum, { conjunction }) => sum + (conjunction.form === 'te' || conjunction.form === 'bare' ? 0 : 1.5),
+      0,
+    )
+  );
+}
+
+function parseSubordinateClause(chart: Chart, position: number): Parse<Dependent>[] {
+  return chain(matchTable(chart, position, SUBORDINATORS), (next, { rule, span }) =>
+    chain(matchOptionalLinker(chart, next, 0), (clausePosition) =>
+      mapParses(
+        prune(chart.parseClause(chart, clausePosition), () => ''),
+        (clause): Dependent => {
+          const negators: Dependent[] = NEGATING_SUBORDINATORS.includes(span.key)
+            ? [{ type: 'negator', negation: 'plain' }]
+            : [];
+          return {
+            type: 'subordinate',
+            conjunction: rule,
+            clause: { ...clause, dependents: [...negators, ...clause.dependents] },
+          };
+        },
+        (clause) => (rule.cost ?? 0) + getSubordinateClauseCost(clause),
+      ),
+    ),
+  );
+}
+
+/** Parses an adverb of the grammar tables or of the dictionary. */
+export function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
+  return [
+    ...mapParses(matchTable(chart, position, ADVERBS), (adverb): Dependent => ({ type: 'adverb', adverb })),
+    ...mapParses(
+      matchLexemes(chart, position, ({ entry }) => entry.pos === 'adverb'),
+      (lexeme): Dependent => ({ type: 'manner', lexeme }),
+    ),
+  ];
+}
+
+export const parseAdjunct = memoize<Dependent>((chart, position) => [
+  ...parseOblique(chart, position),
+  ...parseAdverb(chart, position),
+  ...parseManner(chart, position),
+  ...parseSubordinateClause(chart, position),
+  ...mapParses(
+    parseNounPhrase(chart, position),
+    (phrase): Dependent =>
+      isGerund(phrase)
+        ? { type: 'argument', case: 'bare', phrase }
+        : { type: 'oblique', preposition: SA, phrase },
+    getBareAdverbialCost,
+  ),
+]);

@@ -1,0 +1,159 @@
+// What it costs to attach a dependent to the predicate before it. Compare with noun-costs.ts: the cheaper site wins.
+import { AND, OR } from '../grammar/conjunctions';
+import { SA } from '../grammar/prepositions';
+import { AUXILIARY_VERBS, EVALUATIVE_ADJECTIVES, INFINITIVE_ENDINGS, QUOTING_VERBS } from '../grammar/verbs';
+import {
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  hasQuestionWord,
+  isAnimate,
+  isGerund,
+  isInfinitiveClause,
+  listArguments,
+  listDependents,
+} from './features';
+import type { Lexeme } from './lexemes';
+import type { Argument, Clause, Dependent, LinkedClause, NounPhrase, Oblique } from './tree';
+
+/** Verbs whose complement has no marker: maging doktor. */
+export function isCopular(verb: Lexeme | undefined): boolean {
+  return (
+    verb !== undefined &&
+    /^(maging|magmukha|magsilbi|manatili|magmistula|gawin|tawagin|ituring|ipanganak)$/.test(verb.entry.tl)
+  );
+}
+
+export function isQuoting(verb: Lexeme | undefined): boolean {
+  return verb?.entry.senses.some((sense) => QUOTING_VERBS.has(sense.ja) || sense.ja === '知る') ?? false;
+}
+
+function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
+  // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
+  const mayHaveAgent = verb.entry.affixClass === 'ma' || verb.entry.affixClass === 'ma-an';
+  if (getPronoun(phrase)?.person) return mayHaveAgent && ngCount === 0 ? 0.8 : 3.5;
+  if (ngCount > 0) return 2;
+  const followsSubject = listArguments(clause, 'ang').some(
+    (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',
+  );
+  if (!followsSubject) return verb.entry.senses.some((sense) => sense.isTransitive) ? 0 : 0.3;
+  return verb.entry.senses[0].isTransitive && !isAnimate(phrase) ? 0.2 : 1.5;
+}
+
+function getOtherVoiceNgCost(
+  clause: Clause,
+  verb: Lexeme,
+  phrase: NounPhrase,
+  ngArguments: readonly Argument[],
+): number {
+  const takesTheme =
+    verb.entry.voice !== 'object' || (verb.entry.affixClass !== 'in' && verb.entry.affixClass !== 'i');
+  if (ngArguments.length > 1) return Infinity;
+  if (ngArguments.length === 1) {
+    if (getPronoun(phrase)?.person) return 3;
+    return verb.entry.voice === 'object' ? (takesTheme ? 1.2 : 2) : isAnimate(phrase) ? 1 : 0.1;
+  }
+  const subject = listArguments(clause, 'ang').find((argument) => !argument.isTopic)?.phrase;
+  if (!subject || subject.head.type === 'pronoun') return 0;
+  return isAnimate(subject) && isAnimate(phrase) && !getPronoun(phrase) ? 0.8 : 1.2;
+}
+
+function getNgCost(clause: Clause, phrase: NounPhrase): number {
+  const { predicate } = clause;
+  const ngArguments = listArguments(clause, 'ng').filter((argument) => !argument.isExperiencer);
+  switch (predicate.type) {
+    case 'verb':
+      return predicate.lexeme.entry.voice === 'actor'
+        ? getActorVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments.length)
+        : getOtherVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments);
+    case 'modal':
+      return ngArguments.length < 2 ? 0.1 * ngArguments.length : Infinity;
+    case 'adjective':
+      if (ngArguments.length > 0) return Infinity;
+      return predicate.lexeme.steps.includes('intensive') && !getSubject(clause) ? 0 : 1.8;
+    case 'nominal':
+      // The subject pronoun splits a noun from its possessor: anak siya ni Ana.
+      return getPronoun(getSubject(clause)) && ngArguments.length === 0 ? 0.8 : Infinity;
+    default:
+      return getPronoun(getSubject(clause)) && ngArguments.length === 0 ? 1.5 : Infinity;
+  }
+}
+
+function getArgumentCost(clause: Clause, argument: Argument): number {
+  if (argument.case === 'ng') return getNgCost(clause, argument.phrase);
+  if (argument.case === 'ang') return getSubject(clause) ? Infinity : 0;
+  if (isGerund(argument.phrase)) return 0.5;
+  return isCopular(getVerb(clause)) && listArguments(clause, 'bare').length === 0 ? 0 : Infinity;
+}
+
+function getObliqueCost(clause: Clause, oblique: Oblique): number {
+  const { predicate, dependents } = clause;
+  if (hasClass(oblique.phrase, 'time')) return 0.4;
+  const similarCount = listDependents(clause, 'oblique').filter(
+    (other) => other.preposition === oblique.preposition && !hasClass(other.phrase, 'time'),
+  ).length;
+  const isAdjacent = dependents.every(
+    (dependent) =>
+      dependent.type !== 'argument' || dependent.isTopic || dependent.phrase.head.type === 'pronoun',
+  );
+  const baseCost = predicate.type === 'verb' || predicate.type === 'existential' || isAdjacent ? 0.5 : 0.95;
+  return (
+    baseCost + similarCount * 0.6 + (predicate.type === 'nominal' && oblique.preposition === SA ? 0.5 : 0)
+  );
+}
+
+function getComplementCost(clause: Clause, complement: Clause): number {
+  const { predicate } = clause;
+  if (listDependents(clause, 'complement').length > 0) return Infinity;
+  const verb = getVerb(clause);
+  if (isCopular(verb) && complement.predicate.type === 'adjective') return 0;
+  if (complement.predicate.type === 'nominal' && !getSubject(complement)) return Infinity;
+  const word =
+    predicate.type === 'verb' || predicate.type === 'adjective' ? predicate.lexeme.entry.senses[0].ja : '';
+  if (isQuoting(verb)) return getSubject(clause) && !getPronoun(getSubject(clause)) ? 0.8 : 0.2;
+  if (isInfinitiveClause(complement)) {
+    const isGoverning =
+      INFINITIVE_ENDINGS.has(word) || AUXILIARY_VERBS.has(word) || EVALUATIVE_ADJECTIVES.has(word);
+    return isGoverning ? 0.2 : predicate.type === 'verb' || predicate.type === 'adjective' ? 0.7 : 2;
+  }
+  if (predicate.type === 'adjective')
+    return complement.predicate.type === 'verb' || getSubject(complement) ? 0.8 : 2;
+  return predicate.type === 'verb' ? 1.4 : 2.5;
+}
+
+function getCoordinateCost(clause: Clause, { conjunction, clause: next }: LinkedClause): number {
+  const isLoneNoun = (each: Clause): boolean => each.predicate.type === 'nominal' && !getSubject(each);
+  if (conjunction !== AND && conjunction !== OR) return 0.3;
+  if (isLoneNoun(next) || isLoneNoun(clause)) return 3;
+  const [verb, nextVerb] = [getVerb(clause), getVerb(next)];
+  const isParallel =
+    verb && nextVerb
+      ? getAspect(verb) === getAspect(nextVerb)
+      : clause.predicate.type === next.predicate.type;
+  return isParallel ? 0.3 : 0.6;
+}
+
+export function getDependentCost(clause: Clause, dependent: Dependent): number {
+  const lastType = clause.dependents[clause.dependents.length - 1]?.type;
+  if (lastType === 'coordinate') return Infinity;
+  switch (dependent.type) {
+    case 'argument':
+      return getArgumentCost(clause, dependent);
+    case 'oblique':
+      return getObliqueCost(clause, dependent);
+    case 'complement':
+      return getComplementCost(clause, dependent.clause);
+    case 'coordinate':
+      return getCoordinateCost(clause, dependent);
+    case 'quotation':
+      return isQuoting(getVerb(clause)) ? 0 : 3;
+    case 'adverb':
+      return dependent.adverb.rule.isQuestion ? 3 : 0.3;
+    case 'subordinate':
+      return hasQuestionWord(dependent.clause) ? 0 : 0.3;
+    default:
+      return 0.4;
+  }
+}

@@ -1,0 +1,186 @@
+// What precedes a clause's predicate: topics, fronted adjuncts, negators, modals and the pronouns that they attract.
+import { POSTPOSED_ADVERBS } from '../grammar/adverbs';
+import { MODALS, NEGATORS, REQUEST_WORDS } from '../grammar/modals';
+import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
+import { parseAdjunct } from './adjuncts';
+import {
+  addCost,
+  chain,
+  filterParses,
+  grow,
+  mapParses,
+  matchComma,
+  matchLinker,
+  matchOptionalComma,
+  matchTable,
+  matchWords,
+  memoize,
+  skip,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
+import { parseQuotation } from './enclosures';
+import { createPronounPhrase, getSubject, isQuestionPhrase, listArguments, listDependents } from './features';
+import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
+import type { Argument, Dependent, NounPhrase } from './tree';
+
+export interface Opening {
+  dependents: readonly Dependent[];
+  /** Whether the last word can be followed by a pronoun or a linker; ay and a comma cannot. */
+  isHost: boolean;
+}
+
+const MAX_OPENING_LENGTH = 8;
+
+/** Parses one pronoun as its arguments: kita is both ko and ikaw. */
+export function parsePronounArguments(chart: Chart, position: number): Parse<Argument[]>[] {
+  const pronouns = filterParses(matchTable(chart, position, PRONOUNS), ({ rule }) => rule.case !== 'sa');
+  return [
+    ...mapParses(pronouns, ({ rule }): Argument[] => [
+      {
+        type: 'argument',
+        case: rule.case === 'ang' ? 'ang' : 'ng',
+        phrase: createPronounPhrase(rule.pronoun),
+      },
+    ]),
+    ...mapParses(matchWords(chart, position, 'kita'), (): Argument[] => [
+      { type: 'argument', case: 'ng', phrase: createPronounPhrase(SPEAKER) },
+      { type: 'argument', case: 'ang', phrase: createPronounPhrase(LISTENER) },
+    ]),
+  ];
+}
+
+function matchAy(chart: Chart, position: number): Parse<unknown>[] {
+  return chain(matchOptionalComma(chart, position), (next) => addCost(matchWords(chart, next, 'ay'), -0.5));
+}
+
+function parseTopic(chart: Chart, position: number): Parse<Dependent>[] {
+  const createTopic = (phrase: NounPhrase): Dependent => ({
+    type: 'argument',
+    case: 'ang',
+    phrase,
+    isTopic: true,
+  });
+  const markedTopics = parseCase(chart, position, 'ang');
+  const bareTopics = addCost(parseNounPhrase(chart, position), (phrase) =>
+    phrase.displacedSubject ? Infinity : 1.2,
+  );
+  return mapParses(
+    [
+      ...skip([...markedTopics, ...bareTopics], (next) => matchAy(chart, next)),
+      ...skip(markedTopics, (next) => addCost(matchComma(chart, next), 1.2)),
+      // Chat omits ay: ang anak ko may lagnat.
+      ...addCost(markedTopics, (phrase) => (phrase.head.type === 'pronoun' ? 4.5 : 3.5)),
+    ],
+    createTopic,
+  );
+}
+
+function getFrontingCost(dependent: Dependent): number {
+  if (dependent.type === 'adverb') return POSTPOSED_ADVERBS.includes(dependent.adverb.span.key) ? 2 : 0;
+  if (dependent.type === 'oblique') return isQuestionPhrase(dependent.phrase) ? 0 : 0.7;
+  return dependent.type === 'subordinate' ? 0.8 : 0.3;
+}
+
+function isExperiencerMissing({ dependents }: Opening): boolean {
+  const modalIndex = dependents.findIndex(
+    (dependent) => dependent.type === 'modal' && dependent.modal.rule.hasExperiencer,
+  );
+  return modalIndex >= 0 && listArguments({ dependents }, 'ng').length === 0;
+}
+
+/** Gives the first ng phrase to gusto or its like, whether it stands before the modal (hindi ko gusto) or after. */
+function markExperiencer(dependents: readonly Dependent[]): readonly Dependent[] {
+  const hasModal = listDependents({ dependents }, 'modal').some(({ modal }) => modal.rule.hasExperiencer);
+  const [first] = listArguments({ dependents }, 'ng');
+  if (!hasModal || !first || first.isExperiencer) return dependents;
+  return dependents.map((dependent) => (dependent === first ? { ...first, isExperiencer: true } : dependent));
+}
+
+function canAddArguments(opening: Opening, added: readonly Argument[]): boolean {
+  const dependents = [...opening.dependents, ...added];
+  return listArguments({ dependents }, 'ang').length <= 1 && listArguments({ dependents }, 'ng').length <= 2;
+}
+
+function extendOpening(chart: Chart, position: number, opening: Opening): Parse<Opening>[] {
+  if (opening.dependents.length >= MAX_OPENING_LENGTH) return [];
+  const add = (isHost: boolean, ...added: Dependent[]): Opening => ({
+    dependents: markExperiencer([...opening.dependents, ...added]),
+    isHost,
+  });
+  const hasModal = listDependents(opening, 'modal').length > 0;
+  const adjuncts = parseAdjunct(chart, position);
+  const fullPhrases = filterParses(
+    opening.isHost && hasModal ? parseMarkedPhrase(chart, position) : [],
+    (marked) =>
+      marked.phrase.head.type !== 'pronoun' &&
+      (marked.case === 'ng' ? isExperiencerMissing(opening) : marked.case === 'ang' && !getSubject(opening)),
+  );
+  return [
+    ...mapParses(getSubject(opening) ? [] : parseTopic(chart, position), (topic) => add(false, topic)),
+    ...mapParses(adjuncts, (adjunct) => add(true, adjunct), getFrontingCost),
+    ...mapParses(
+      skip(adjuncts, (next) => [...matchComma(chart, next), ...matchAy(chart, next)]),
+      (adjunct) => add(false, adjunct),
+      0.2,
+    ),
+    ...mapParses(
+      skip(parseQuotation(chart, position), (next) => matchOptionalComma(chart, next)),
+      (utterance) => add(false, { type: 'quotation', utterance }),
+      1,
+    ),
+    ...mapParses(matchTable(chart, position, NEGATORS), ({ rule }) =>
+      add(true, { type: 'negator', negation: rule }),
+    ),
+    ...mapParses(matchTable(chart, position, REQUEST_WORDS), () => add(true, { type: 'request' })),
+    ...mapParses(
+      matchTable(chart, position, MODALS),
+      (modal) => add(true, { type: 'modal', modal }),
+      ({ rule }) => rule.cost ?? 0,
+    ),
+    ...mapParses(
+      opening.isHost ? parsePronounArguments(chart, position) : [],
+      (added) => add(true, ...added),
+      (added) => (canAddArguments(opening, added) ? 0 : Infinity),
+    ),
+    ...mapParses(
+      fullPhrases,
+      ({ case: phraseCase, phrase }) =>
+        add(true, { type: 'argument', case: phraseCase === 'ng' ? 'ng' : 'ang', phrase }),
+      0.3,
+    ),
+    // A pronoun that precedes its verb: aking binili.
+    ...mapParses(
+      skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) => matchLinker(chart, next)),
+      ({ rule }) => add(false, { type: 'argument', case: 'ng', phrase: createPronounPhrase(rule) }),
+      0.2,
+    ),
+    ...mapParses(
+      opening.isHost
+        ? [
+            ...matchLinker(chart, position),
+            ...(hasModal
+              ? addCost(
+                  [...matchComma(chart, position), ...mapParses(matchAy(chart, position), () => null)],
+                  0.5,
+                )
+              : []),
+          ]
+        : [],
+      () => add(false),
+    ),
+  ];
+}
+
+function getOpeningSignature(opening: Opening): string {
+  return `${opening.isHost} ${opening.dependents.map((dependent) => (dependent.type === 'argument' ? dependent.case : dependent.type === 'modal' ? 'modal' : '')).join('')}`;
+}
+
+export const parseOpening = memoize<Opening>((chart, position) =>
+  grow(
+    succeed<Opening>({ dependents: [], isHost: false }, position),
+    (next, opening) => extendOpening(chart, next, opening),
+    getOpeningSignature,
+  ),
+);

@@ -1,0 +1,134 @@
+// Questions about the clause tree that analysis and generation both ask.
+import type { SemanticClass } from '@/lib/dictionary/entry';
+
+import type { Pronoun } from '../grammar/pronouns';
+import type { Lexeme } from './lexemes';
+import type { Argument, Clause, Dependent, Head, Modifier, NounPhrase } from './tree';
+
+/** An -um- verb has one form for the infinitive and the completed aspect; that form is `unmarked`. */
+export type Aspect = 'infinitive' | 'unmarked' | 'completed' | 'recent' | 'ongoing' | 'future' | 'stative';
+
+export function getAspect({ entry, steps }: Lexeme): Aspect {
+  if (steps.includes('ongoing')) return 'ongoing';
+  if (steps.includes('future')) return 'future';
+  if (steps.includes('recentlyCompleted')) return 'recent';
+  const isDerived = steps.includes('ability') || steps.includes('root') || steps.includes('gerund');
+  if (entry.affixClass === 'um' && !isDerived) return 'unmarked';
+  if (steps.includes('completed')) return 'completed';
+  return entry.affixClass === 'none' && !entry.isEnglish ? 'stative' : 'infinitive';
+}
+
+export function createNounPhrase(head: Head): NounPhrase {
+  return { head, modifiers: [] };
+}
+
+export function createPronounPhrase(pronoun: Pronoun): NounPhrase {
+  return createNounPhrase({ type: 'pronoun', pronoun });
+}
+
+export function getPronoun(phrase: NounPhrase | undefined): Pronoun | undefined {
+  return phrase?.head.type === 'pronoun' ? phrase.head.pronoun : undefined;
+}
+
+export function getHeadLexeme(phrase: NounPhrase | undefined): Lexeme | undefined {
+  return phrase?.head.type === 'word' ? phrase.head.lexeme : undefined;
+}
+
+export function isGerund(phrase: NounPhrase): boolean {
+  return getHeadLexeme(phrase)?.steps.includes('gerund') ?? false;
+}
+
+export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass | undefined {
+  const head = phrase?.head;
+  switch (head?.type) {
+    case 'word':
+      return head.lexeme.steps.includes('gerund') ? 'event' : (head.lexeme.entry.semanticClass ?? undefined);
+    case 'pronoun':
+      if (head.pronoun.isPlace) return 'place';
+      return head.pronoun.person && 'person';
+    case 'grammatical':
+      return head.noun.rule.semanticClass;
+    case 'name':
+      return head.isPersonal ? 'person' : undefined;
+    case 'amount':
+      return head.unit?.semanticClass;
+    case 'date':
+    case 'clock':
+      return 'time';
+    case 'list':
+      return getSemanticClass(head.items[0]);
+    default:
+      return undefined;
+  }
+}
+
+export function hasClass(phrase: NounPhrase | undefined, ...classes: SemanticClass[]): boolean {
+  const semanticClass = getSemanticClass(phrase);
+  return semanticClass !== undefined && classes.includes(semanticClass);
+}
+
+export function isAnimate(phrase: NounPhrase | undefined): boolean {
+  return hasClass(phrase, 'person', 'animal');
+}
+
+type Typed<Union, Type> = Union extends { type: infer Types } ? (Type extends Types ? Union : never) : never;
+
+export function listDependents<Type extends Dependent['type']>(
+  clause: Pick<Clause, 'dependents'>,
+  type: Type,
+): Typed<Dependent, Type>[] {
+  return clause.dependents.filter(
+    (dependent): dependent is Typed<Dependent, Type> => dependent.type === type,
+  );
+}
+
+export function listModifiers<Type extends Modifier['type']>(
+  phrase: NounPhrase,
+  type: Type,
+): Typed<Modifier, Type>[] {
+  return phrase.modifiers.filter((modifier): modifier is Typed<Modifier, Type> => modifier.type === type);
+}
+
+export function listArguments(
+  clause: Pick<Clause, 'dependents'>,
+  argumentCase: Argument['case'],
+): Argument[] {
+  return listDependents(clause, 'argument').filter((argument) => argument.case === argumentCase);
+}
+
+/** Returns the ang phrase. */
+export function getSubject(clause: Pick<Clause, 'dependents'>): NounPhrase | undefined {
+  return listArguments(clause, 'ang')[0]?.phrase;
+}
+
+export function getVerb(clause: Clause): Lexeme | undefined {
+  return clause.predicate.type === 'verb' ? clause.predicate.lexeme : undefined;
+}
+
+/** Whether the clause's verb may be an infinitive that another predicate governs. */
+export function isInfinitiveClause(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  const aspect = verb && getAspect(verb);
+  return (aspect === 'infinitive' || aspect === 'unmarked') && listDependents(clause, 'modal').length === 0;
+}
+
+export function isQuestionPhrase(phrase: NounPhrase): boolean {
+  const { head } = phrase;
+  if (head.type === 'grammatical' && head.noun.rule.isQuestion) return true;
+  if (head.type === 'amount' && head.quantity.isQuestion) return true;
+  return phrase.modifiers.some(
+    (modifier) =>
+      (modifier.type === 'determiner' && modifier.determiner.rule.isQuestion) ||
+      (modifier.type === 'quantity' && modifier.quantity.isQuestion),
+  );
+}
+
+/** Whether the clause itself, not one inside it, has a question word. */
+export function hasQuestionWord(clause: Clause): boolean {
+  const isNegated = listDependents(clause, 'negator').length > 0;
+  return [clause.predicate, ...clause.dependents].some((part) => {
+    if (part.type === 'adverb')
+      return part.adverb.rule.isQuestion && !(isNegated && part.adverb.rule.negative);
+    return 'phrase' in part && part.phrase !== undefined && isQuestionPhrase(part.phrase);
+  });
+}

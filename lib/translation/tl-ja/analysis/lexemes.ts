@@ -1,0 +1,135 @@
+import { FUNCTION_WORDS, STRUCTURAL_WORDS } from '../grammar/function-words';
+import { PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { createUnknownEntry, deriveForms, listDerivationKeys, type FormFinder } from '../lexicon/derivation';
+import type {
+  Collocation,
+  FormStep,
+  Lexicon,
+  LexiconEntry,
+  LexiconForm,
+  LexiconStore,
+} from '../lexicon/store';
+import { listSpans, type Span } from './spans';
+import type { Token } from './tokens';
+
+/** A span read as one form of one entry. */
+export interface Lexeme {
+  span: Span;
+  entry: LexiconEntry;
+  steps: readonly FormStep[];
+  cost: number;
+}
+
+/** Everything that the later stages know about a sentence's words. The lists are indexed by first token. */
+export interface Lattice {
+  tokens: readonly Token[];
+  spans: readonly Span[][];
+  lexemes: readonly Lexeme[][];
+  collocations: readonly Collocation[];
+  /** The dictionary entry of each headword, including those that the grammar tables translate. */
+  entryIds: ReadonlyMap<string, string | null>;
+}
+
+const COSTS = {
+  word: 1,
+  perFrequencyBand: 0.08,
+  /** For a dictionary reading of a word that the grammar tables translate. */
+  functionWord: 2,
+  lowerCaseName: 1.5,
+  /** For a noun translated as "…こと", which the gerund of the verb translates with its arguments. */
+  nominalizedVerb: 1,
+  unknownWord: 4,
+};
+const STEP_COSTS: Partial<Record<FormStep, number>> = {
+  root: 2,
+  variant: 0.3,
+  affixed: 1,
+  ability: 0.4,
+  gerund: 0.5,
+  recentlyCompleted: 0.5,
+};
+
+function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): Lexeme {
+  const penalties = [
+    entry.frequencyBand * COSTS.perFrequencyBand,
+    FUNCTION_WORDS.has(span.key) ? COSTS.functionWord : 0,
+    entry.pos === 'name' && span.text === span.key ? COSTS.lowerCaseName : 0,
+    entry.senses[0].ja.endsWith('こと') && entry.root !== null ? COSTS.nominalizedVerb : 0,
+    entry.isUnknown ? COSTS.unknownWord : 0,
+    ...steps.map((step) => STEP_COSTS[step] ?? 0),
+  ];
+  return {
+    span,
+    entry,
+    steps,
+    cost: penalties.reduce((sum, penalty) => sum + penalty, COSTS.word + span.cost),
+  };
+}
+
+function createFormFinder(forms: readonly LexiconForm[]): FormFinder {
+  const formsByKey = new Map<string, LexiconForm[]>();
+  for (const form of forms) formsByKey.set(form.key, [...(formsByKey.get(form.key) ?? []), form]);
+  return (key) => {
+    const pseudoVerb = PSEUDO_VERBS.get(key);
+    const keyForms = STRUCTURAL_WORDS.has(key) ? [] : (formsByKey.get(key) ?? []);
+    return pseudoVerb
+      ? [{ key, entry: pseudoVerb, steps: [] }, ...keyForms.filter((form) => !form.entry.voice)]
+      : keyForms;
+  };
+}
+
+/** Lists the lexemes of a word that the lexicon lacks: its derivations, or else the word itself. */
+function guessLexemes(spans: readonly Span[], findForms: FormFinder): Lexeme[] {
+  const derived = spans.flatMap((span) =>
+    deriveForms(span.key, findForms).map((form) => createLexeme(span, form)),
+  );
+  const known = derived.filter((lexeme) => !lexeme.entry.isUnknown);
+  if (derived.length > 0) return known.length > 0 ? known : derived;
+  // The -ng of an English word (printing) is no linker, so a stem costs more than the whole word.
+  return spans.map((span) => {
+    const lexeme = createLexeme(span, { entry: createUnknownEntry(span.text), steps: [] });
+    return { ...lexeme, cost: lexeme.cost + (span.end % 2) };
+  });
+}
+
+/** Returns the spans of the token's own word when neither the lexicon nor the grammar has it. */
+function listUnknownSpans(token: Token | undefined, spans: readonly Span[], findForms: FormFinder): Span[] {
+  const wordSpans = spans.filter((span) => !span.key.includes(' '));
+  const isKnown = wordSpans.some((span) => FUNCTION_WORDS.has(span.key) || findForms(span.key).length > 0);
+  return token?.type === 'word' && !isKnown ? wordSpans : [];
+}
+
+/** Loads what the lexicon has for `tokens`, with one call to `store` and a second if some word is not found. */
+export async function loadVocabulary(tokens: readonly Token[], store: LexiconStore): Promise<Lexicon> {
+  const spans = listSpans(tokens);
+  const keys = new Set(spans.flat().map((span) => span.key));
+  const { forms, collocations } = await store([...keys]);
+  const findForms = createFormFinder(forms);
+  const derivationKeys = spans
+    .flatMap((tokenSpans, index) => listUnknownSpans(tokens[index], tokenSpans, findForms))
+    .flatMap((span) => listDerivationKeys(span.key))
+    .filter((key) => !keys.has(key));
+  if (derivationKeys.length === 0) return { forms, collocations };
+  const derivations = await store([...new Set(derivationKeys)]);
+  return {
+    forms: [...forms, ...derivations.forms],
+    collocations: [...collocations, ...derivations.collocations],
+  };
+}
+
+export function buildLattice(tokens: readonly Token[], { forms, collocations }: Lexicon): Lattice {
+  const spans = listSpans(tokens);
+  const findForms = createFormFinder(forms);
+  const lexemes = spans.map((tokenSpans, index) => [
+    ...tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
+    ...guessLexemes(listUnknownSpans(tokens[index], tokenSpans, findForms), findForms),
+  ]);
+  const headwords = forms.filter(({ steps }) => steps.every((step) => step === 'variant')).reverse();
+  return {
+    tokens,
+    spans,
+    lexemes,
+    collocations,
+    entryIds: new Map(headwords.map(({ key, entry }) => [key, entry.id])),
+  };
+}

@@ -1,0 +1,88 @@
+// What it costs to attach a modifier to the noun before it. Compare with clause-costs.ts: the cheaper site wins.
+import { HANGGANG, KAYSA, MULA, NOONG, SA } from '../grammar/prepositions';
+import {
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  hasClass,
+  hasQuestionWord,
+  isAnimate,
+  isGerund,
+  isInfinitiveClause,
+  listDependents,
+  listModifiers,
+} from './features';
+import type { Clause, Modifier, NounPhrase, Oblique } from './tree';
+
+/** Whether the phrase names an action or an idea, which takes complements as a verb does. */
+function isAbstract(phrase: NounPhrase): boolean {
+  return hasClass(phrase, 'abstract', 'event', 'illness', 'document', 'money');
+}
+
+function isProper(phrase: NounPhrase): boolean {
+  return (
+    phrase.head.type === 'name' ||
+    phrase.head.type === 'pronoun' ||
+    getHeadLexeme(phrase)?.entry.pos === 'name'
+  );
+}
+
+function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
+  const possessorCount = listModifiers(phrase, 'possessor').length;
+  if (phrase.head.type === 'pronoun' || phrase.head.type === 'relative') return Infinity;
+  if (isGerund(phrase)) return possessorCount * 0.6;
+  const baseCost = getPronoun(possessor) ? 0.1 : 0.7;
+  const isRestricted =
+    isProper(phrase) || (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isQuestion);
+  return baseCost + possessorCount * 0.9 + (isRestricted ? 3 : 0);
+}
+
+function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object }: Oblique): number {
+  if (preposition === KAYSA || phrase.head.type === 'relative') return 3;
+  if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
+  if (isGerund(phrase)) return 0.3;
+  if (preposition === NOONG || hasClass(object, 'time'))
+    return preposition === HANGGANG || preposition === MULA ? 1.2 : 1.6;
+  if (preposition !== SA) return preposition.prefersNoun && !getPronoun(object) ? 0.4 : 1.2;
+  if (getPronoun(object)) return 1.6;
+  return isAbstract(phrase) && (isAbstract(object) || hasClass(object, 'body', 'substance')) ? 0.4 : 0.9;
+}
+
+function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
+  if (clause.predicate.type === 'nominal' && !getSubject(clause)) return Infinity;
+  const linkedClauseCost =
+    listDependents(clause, 'coordinate').reduce(
+      (sum, { clause: next }) => sum + (getSubject(next) ? 2 : 0.1),
+      0,
+    ) +
+    listDependents(clause, 'subordinate').length * 0.5;
+  const headCost = phrase.head.type === 'pronoun' ? 2.5 : 0;
+  // A clause with its own subject states the content of an abstract noun: balita na umalis siya.
+  const gapCost = getSubject(clause) ? (hasClass(phrase, 'abstract', 'time', 'document') ? 1 : 2.2) : 0.4;
+  const infinitiveCost = isInfinitiveClause(clause) && isAnimate(phrase) ? 0.3 : 0;
+  return gapCost + headCost + linkedClauseCost + infinitiveCost + (hasQuestionWord(clause) ? 2 : 0);
+}
+
+export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number {
+  // What follows a relative clause belongs to that clause more often than to its noun.
+  const lastType = phrase.modifiers[phrase.modifiers.length - 1]?.type;
+  const distanceCost =
+    phrase.modifiers.length * 0.02 + (lastType === 'oblique' || lastType === 'possessor' ? 0.05 : 0);
+  switch (modifier.type) {
+    case 'possessor':
+      return distanceCost + getPossessorCost(phrase, modifier.phrase);
+    case 'oblique':
+      return distanceCost + getObliqueCost(phrase, modifier);
+    case 'relative':
+      return distanceCost + getRelativeCost(phrase, modifier.clause);
+    case 'attribute':
+      return (
+        distanceCost +
+        (phrase.head.type === 'pronoun' && !modifier.phrase.isPlural && modifier.phrase.head.type === 'word'
+          ? 3
+          : 0.9)
+      );
+    default:
+      return distanceCost;
+  }
+}

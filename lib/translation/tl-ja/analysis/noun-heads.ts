@@ -1,0 +1,222 @@
+// The head of a noun phrase, with the modifiers that precede it.
+import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
+import { UNITS } from '../grammar/numbers';
+import { DEMONSTRATIVES, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
+import {
+  addCost,
+  chain,
+  filterParses,
+  grow,
+  mapParses,
+  matchLexemes,
+  matchLinker,
+  matchOptionalLinker,
+  matchTable,
+  matchWords,
+  memoize,
+  prune,
+  skip,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
+import { parseDateOrTime } from './date-time';
+import { parseQuotation } from './enclosures';
+import {
+  createNounPhrase,
+  createPronounPhrase,
+  getSemanticClass,
+  getSubject,
+  hasClass,
+  isGerund,
+} from './features';
+import type { Lexeme } from './lexemes';
+import { parseName } from './names';
+import { parseAmount, parseQuantity } from './quantities';
+import type { Clause, Head, Modifier, NounPhrase } from './tree';
+
+type Prefix = Omit<NounPhrase, 'head'>;
+
+const EMPTY_PREFIX: Prefix = { modifiers: [] };
+const MAX_PREFIX_MODIFIER_COUNT = 5;
+
+export function getPhraseSignature(phrase: NounPhrase): string {
+  return `${phrase.head.type} ${getSemanticClass(phrase)} ${isGerund(phrase)} ${phrase.displacedSubject !== undefined}`;
+}
+
+function isNominal({ entry, steps }: Lexeme): boolean {
+  return entry.pos === 'verb'
+    ? steps.includes('gerund')
+    : ['noun', 'name', 'pronoun', 'numeral', 'root', 'other', null].includes(entry.pos);
+}
+
+/** Matches an ang pronoun in the clause's second position. */
+export function matchSubjectPronoun(chart: Chart, position: number): Parse<NounPhrase>[] {
+  const matches = filterParses(matchTable(chart, position, PRONOUNS), ({ rule }) => rule.case === 'ang');
+  return mapParses(
+    matches,
+    ({ rule }) => createPronounPhrase(rule.pronoun),
+    ({ rule }) => (rule.pronoun.person ? 0 : 0.3),
+  );
+}
+
+const parseHead = memoize<Head>((chart, position) => [
+  ...mapParses(
+    matchLexemes(chart, position, isNominal),
+    (lexeme): Head => ({ type: 'word', lexeme }),
+    ({ entry }) => (entry.pos === 'root' ? 1.5 : 0),
+  ),
+  ...mapParses(
+    matchTable(chart, position, GRAMMATICAL_NOUNS),
+    (noun): Head => ({ type: 'grammatical', noun }),
+    0.3,
+  ),
+  ...mapParses(parseQuotation(chart, position), (utterance): Head => ({ type: 'quotation', utterance })),
+  ...parseName(chart, position),
+  ...parseAmount(chart, position),
+  ...parseDateOrTime(chart, position),
+]);
+
+/** Whether the clause lacks an ang phrase, which a noun outside it can then supply. */
+export function hasGap(clause: Clause): boolean {
+  return getSubject(clause) === undefined && clause.predicate.type !== 'nominal';
+}
+
+/** Parses a relative clause that stands for a noun: (ang) binili ko. */
+export const parseHeadlessRelative = memoize<NounPhrase>((chart, position) =>
+  mapParses(
+    prune(filterParses(chart.parseClause(chart, position), hasGap), (clause) => clause.predicate.type),
+    (clause) => createNounPhrase({ type: 'relative', clause }),
+    (clause) =>
+      (clause.predicate.type === 'verb' || clause.predicate.type === 'modal' ? 0.8 : 1.5) +
+      (clause.dependents.some(({ type }) => type === 'coordinate' || type === 'subordinate') ? 0.6 : 0),
+  ),
+);
+
+function addModifier(prefix: Prefix, modifier: Modifier): Prefix {
+  return { ...prefix, modifiers: [...prefix.modifiers, modifier] };
+}
+
+/** Continues after a modifier with its linker, before which the subject pronoun may stand: tatlo kaming anak. */
+function linkModifier(chart: Chart, position: number, prefix: Prefix, omissionCost: number): Parse<Prefix>[] {
+  const subjects = prefix.displacedSubject
+    ? []
+    : skip(matchSubjectPronoun(chart, position), (next) => matchLinker(chart, next));
+  return [
+    ...mapParses(matchOptionalLinker(chart, position, omissionCost), () => prefix),
+    ...mapParses(subjects, (displacedSubject) => ({ ...prefix, displacedSubject })),
+  ];
+}
+
+function isForeign(head: Head): boolean {
+  return (
+    head.type === 'name' ||
+    (head.type === 'word' && (head.lexeme.entry.isEnglish === true || head.lexeme.entry.pos === 'name'))
+  );
+}
+
+/** English compounds and materials put the modifying noun first: health insurance, metal na bagay. */
+function parseModifyingNoun(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
+  return chain(parseHead(chart, position), (next, head) => {
+    const phrase = createNounPhrase(head);
+    const isDescriptive =
+      isForeign(head) ||
+      hasClass(phrase, 'substance', 'language') ||
+      (head.type === 'amount' && head.unit !== undefined);
+    return [
+      ...mapParses(
+        isDescriptive ? matchLinker(chart, next) : [],
+        () => addModifier(prefix, { type: 'attribute', phrase }),
+        1,
+      ),
+      ...(isForeign(head) && next % 2 === 0
+        ? succeed(addModifier(prefix, { type: 'compound', phrase }), next, 0.8)
+        : []),
+    ];
+  });
+}
+
+function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
+  if (prefix.modifiers.length >= MAX_PREFIX_MODIFIER_COUNT) return [];
+  const linked = <Node>(parses: Parse<Node>[]): Parse<Node>[] =>
+    skip(parses, (next) => matchLinker(chart, next));
+  const hasUnit = (next: number): boolean =>
+    chain(matchOptionalLinker(chart, next, 0), (unitPosition) => matchTable(chart, unitPosition, UNITS))
+      .length > 0;
+  return [
+    ...mapParses(prefix.isPlural ? [] : matchWords(chart, position, 'mga'), () => ({
+      ...prefix,
+      isPlural: true,
+    })),
+    ...mapParses(linked(matchTable(chart, position, OBLIQUE_PRONOUNS)), ({ rule }) =>
+      addModifier(prefix, { type: 'possessor', phrase: createPronounPhrase(rule) }),
+    ),
+    ...mapParses(
+      linked(matchTable(chart, position, DEMONSTRATIVES)),
+      ({ rule }) => addModifier(prefix, { type: 'demonstrative', pronoun: rule }),
+      0.5,
+    ),
+    ...chain(matchTable(chart, position, DETERMINERS), (next, determiner) => {
+      const longerPrefix = addModifier(prefix, { type: 'determiner', determiner });
+      return determiner.rule.isComplete
+        ? succeed(longerPrefix, next)
+        : linkModifier(chart, next, longerPrefix, 3);
+    }),
+    ...chain(parseQuantity(chart, position), (next, quantity) =>
+      addCost(
+        linkModifier(chart, next, addModifier(prefix, { type: 'quantity', quantity }), 0.3),
+        hasUnit(next) ? 1 : 0,
+      ),
+    ),
+    ...chain(chart.parsePrenominalClause(chart, position), (next, clause) =>
+      addCost(
+        linkModifier(chart, next, addModifier(prefix, { type: 'relative', clause }), Infinity),
+        clause.predicate.type === 'adjective' ? 0 : 0.6,
+      ),
+    ),
+    ...parseModifyingNoun(chart, position, prefix),
+  ].filter((parse) => parse.cost < Infinity);
+}
+
+function getHeadCost(prefix: Prefix, head: Head): number {
+  const [lastModifier] = prefix.modifiers.slice(-1);
+  if (lastModifier?.type === 'compound') return isForeign(head) || head.type === 'amount' ? 0 : 1.5;
+  return lastModifier && head.type === 'grammatical' && head.noun.rule.isAdverbial ? 3 : 0;
+}
+
+/** Parses a head and what precedes it, with none of the modifiers that follow. */
+export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
+  const prefixes = grow(
+    succeed(EMPTY_PREFIX, position),
+    (next, prefix) => extendPrefix(chart, next, prefix),
+    (prefix) =>
+      `${prefix.displacedSubject !== undefined} ${prefix.modifiers[prefix.modifiers.length - 1]?.type}`,
+  );
+  const phrases = chain(prefixes, (next, prefix) => {
+    const [lastModifier] = prefix.modifiers.slice(-1);
+    const allowsHeadless =
+      next > position && lastModifier?.type !== 'compound' && lastModifier?.type !== 'attribute';
+    return [
+      ...mapParses(
+        parseHead(chart, next),
+        (head) => ({ ...prefix, head }),
+        (head) => getHeadCost(prefix, head),
+      ),
+      ...mapParses(
+        allowsHeadless ? parseHeadlessRelative(chart, next) : [],
+        ({ head }) => ({ ...prefix, head }),
+        lastModifier?.type === 'relative' ? 1.5 : 0.3,
+      ),
+    ];
+  });
+  const pluralDemonstratives = chain(matchWords(chart, position, 'mga'), (next) =>
+    matchTable(chart, next, DEMONSTRATIVES),
+  );
+  return prune(
+    [
+      ...phrases,
+      ...mapParses(pluralDemonstratives, ({ rule }) => ({ ...createPronounPhrase(rule), isPlural: true })),
+    ],
+    getPhraseSignature,
+  );
+});

@@ -1,0 +1,318 @@
+// Noun phrases with their following modifiers, their case markers and their prepositions. These nest in each other.
+import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
+import { PREPOSITIONS, SA, type Preposition } from '../grammar/prepositions';
+import { DEMONSTRATIVES, MARKERS, OBLIQUE_PRONOUNS, PRONOUNS, type Case } from '../grammar/pronouns';
+import type { Notation } from '../grammar/table';
+import {
+  addCost,
+  chain,
+  filterParses,
+  getToken,
+  grow,
+  mapParses,
+  matchComma,
+  matchLinker,
+  matchOptionalComma,
+  matchOptionalLinker,
+  matchTable,
+  matchWords,
+  memoize,
+  prune,
+  skip,
+  type Chart,
+  type Parse,
+} from './chart';
+import { parseAside } from './enclosures';
+import {
+  createNounPhrase,
+  createPronounPhrase,
+  getHeadLexeme,
+  getSemanticClass,
+  hasClass,
+  hasQuestionWord,
+} from './features';
+import { parsePersonalName } from './names';
+import { getModifierCost } from './noun-costs';
+import {
+  getPhraseSignature,
+  matchSubjectPronoun,
+  parseHeadlessRelative,
+  parseModifiedHead,
+} from './noun-heads';
+import type { Modifier, NounPhrase, Oblique } from './tree';
+
+export interface MarkedPhrase {
+  case: Case;
+  phrase: NounPhrase;
+}
+
+const FOCUS_ENCLITICS = ['rin', 'lang'];
+
+function isSelfContained(phrase: NounPhrase): boolean {
+  return phrase.displacedSubject === undefined;
+}
+
+export function parseCase(chart: Chart, position: number, expectedCase: Case): Parse<NounPhrase>[] {
+  return mapParses(
+    parseMarkedPhrase(chart, position),
+    (marked) => marked.phrase,
+    (marked) => (marked.case === expectedCase ? 0 : Infinity),
+  );
+}
+
+/** Parses a modifier that a linker introduces. */
+const parseLinkedModifier = memoize<Modifier>((chart, position) => [
+  ...mapParses(matchTable(chart, position, DEMONSTRATIVES), ({ rule }): Modifier => ({
+    type: 'demonstrative',
+    pronoun: rule,
+  })),
+  ...mapParses(chart.parseClause(chart, position), (clause): Modifier => ({ type: 'relative', clause })),
+  ...mapParses(filterParses(parseNounPhrase(chart, position), isSelfContained), (phrase): Modifier => ({
+    type: phrase.head.type === 'name' ? 'label' : 'attribute',
+    phrase,
+  })),
+  ...mapParses(
+    filterParses(
+      parseCase(chart, position, 'ang'),
+      (phrase) => phrase.head.type === 'name' || phrase.head.type === 'list',
+    ),
+    (phrase): Modifier => ({ type: 'label', phrase }),
+    0.3,
+  ),
+]);
+
+const parseModifier = memoize<Modifier>((chart, position) => [
+  ...chain(
+    chain(matchOptionalComma(chart, position, 0.6), (next) => matchLinker(chart, next)),
+    (next) => parseLinkedModifier(chart, next),
+  ),
+  ...mapParses(parseCase(chart, position, 'ng'), (phrase): Modifier => ({ type: 'possessor', phrase })),
+  ...chain(matchOptionalComma(chart, position, 1.2), (next) => parseOblique(chart, next)),
+  ...parseAside(chart, position),
+  ...chain(matchOptionalComma(chart, position), (next) =>
+    mapParses(
+      matchWords(chart, next, 'atbp', 'etc', 'at iba pa'),
+      (): Modifier => ({ type: 'etcetera' }),
+      -0.3,
+    ),
+  ),
+  ...chain(matchOptionalComma(chart, position, 0.3), (next) =>
+    chain(matchWords(chart, next, 'kung saan', 'na kung saan', 'kung kailan'), (clausePosition) =>
+      mapParses(
+        chart.parseClause(chart, clausePosition),
+        (clause): Modifier => ({ type: 'relative', clause }),
+        -1.2,
+      ),
+    ),
+  ),
+  // A number, a name or another noun with no linker: Room 3, kulay berde.
+  ...mapParses(
+    filterParses(
+      parseModifiedHead(chart, position),
+      (phrase) => phrase.modifiers.length === 0 && !phrase.isPlural,
+    ),
+    (phrase): Modifier => ({ type: phrase.head.type === 'word' ? 'attribute' : 'label', phrase }),
+    ({ head }) => (head.type === 'grammatical' ? Infinity : head.type === 'word' ? 3 : 1.8),
+  ),
+]);
+
+function createList(first: NounPhrase, rest: NounPhrase, conjunction: Notation): NounPhrase {
+  if (rest.head.type === 'list' && rest.head.conjunction === conjunction) {
+    return { ...rest, head: { ...rest.head, items: [first, ...rest.head.items] } };
+  }
+  // In "pangalan at tirahan ng bata", the possessor of the last noun owns both.
+  const isShared =
+    first.modifiers.length === 0 &&
+    first.head.type === 'word' &&
+    rest.modifiers.length === 1 &&
+    rest.modifiers[0]?.type === 'possessor';
+  const items = [first, isShared ? { ...rest, modifiers: [] } : rest];
+  return { head: { type: 'list', items, conjunction }, modifiers: isShared ? rest.modifiers : [] };
+}
+
+/** Continues `first` as a list whose other items `parseItem` parses. */
+function parseList(
+  chart: Chart,
+  position: number,
+  first: NounPhrase,
+  parseItem: (position: number) => Parse<NounPhrase>[],
+): Parse<NounPhrase>[] {
+  if (first.head.type === 'list' || !isSelfContained(first)) return [];
+  const getCost = (rest: NounPhrase): number =>
+    (getSemanticClass(first) === getSemanticClass(rest) ? 0.2 : 0.6) +
+    first.modifiers.length * 0.03 +
+    (rest.head.type === 'relative' && first.head.type !== 'relative' ? 2 : 0);
+  const conjunctions = chain(matchOptionalComma(chart, position, 0.3), (next) =>
+    matchTable(chart, next, LIST_CONJUNCTIONS),
+  );
+  return [
+    ...chain(conjunctions, (next, { rule }) =>
+      mapParses(parseItem(next), (rest) => createList(first, rest, rule), getCost),
+    ),
+    ...chain(matchComma(chart, position), (next) =>
+      mapParses(
+        parseItem(next),
+        (rest) => createList(first, rest, rest.head.type === 'list' ? rest.head.conjunction : '、'),
+        (rest) =>
+          getCost(rest) +
+          (rest.head.type === 'list' || rest.modifiers.some(({ type }) => type === 'etcetera') ? 0 : 3),
+      ),
+    ),
+  ];
+}
+
+function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
+  const attach = (base: NounPhrase, parses: readonly Parse<Modifier>[]): Parse<NounPhrase>[] =>
+    mapParses(
+      parses,
+      (modifier) => ({ ...base, modifiers: [...base.modifiers, modifier] }),
+      (modifier) => getModifierCost(base, modifier),
+    );
+  const isPronoun = phrase.head.type === 'pronoun';
+  const subjects =
+    isSelfContained(phrase) && !isPronoun
+      ? skip(matchSubjectPronoun(chart, position), (next) => matchLinker(chart, next))
+      : [];
+  return [
+    ...attach(phrase, parseModifier(chart, position)),
+    ...chain(subjects, (next, displacedSubject) =>
+      attach({ ...phrase, displacedSubject }, parseLinkedModifier(chart, next)),
+    ),
+    ...(isPronoun
+      ? []
+      : parseList(chart, position, phrase, (next) =>
+          filterParses(parseNounPhrase(chart, next), isSelfContained),
+        )),
+  ];
+}
+
+function growPhrases(chart: Chart, heads: readonly Parse<NounPhrase>[]): Parse<NounPhrase>[] {
+  return grow(heads, (next, phrase) => extendPhrase(chart, next, phrase), getPhraseSignature);
+}
+
+/** Parses a noun phrase with no case marker. */
+export const parseNounPhrase = memoize<NounPhrase>((chart, position) =>
+  growPhrases(chart, parseModifiedHead(chart, position)),
+);
+
+/** Parses what a common case marker introduces. */
+export const parseMarkerObject = memoize<NounPhrase>((chart, position) => {
+  const questions = chain(matchWords(chart, position, 'kung'), (next) =>
+    filterParses(chart.parseClause(chart, next), hasQuestionWord),
+  );
+  return [
+    ...filterParses(parseNounPhrase(chart, position), isSelfContained),
+    ...parseHeadlessRelative(chart, position),
+    ...mapParses(questions, (clause) => createNounPhrase({ type: 'question', clause })),
+  ];
+});
+
+function parsePersonalPhrase(chart: Chart, position: number): Parse<NounPhrase>[] {
+  const names = grow(
+    mapParses(parsePersonalName(chart, position), createNounPhrase),
+    (next, phrase) =>
+      parseList(chart, next, phrase, (itemPosition) =>
+        mapParses(parsePersonalName(chart, itemPosition), createNounPhrase),
+      ),
+    getPhraseSignature,
+  );
+  // Kinship terms and job titles take the personal markers too: si Nanay.
+  const titles = filterParses(
+    parseModifiedHead(chart, position),
+    (phrase) => getHeadLexeme(phrase)?.entry.pos === 'noun' && hasClass(phrase, 'person'),
+  );
+  return growPhrases(chart, [...names, ...addCost(titles, -0.6)]);
+}
+
+function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[] {
+  const mark = (phraseCase: Case, phrases: readonly Parse<NounPhrase>[], cost = 0): Parse<MarkedPhrase>[] =>
+    mapParses(phrases, (phrase) => ({ case: phraseCase, phrase }), cost);
+  const pronouns = matchTable(chart, position, PRONOUNS);
+  // A question word's linker stands for ang: anong pangalan mo.
+  const followsQuestionWord =
+    position % 2 === 1 &&
+    /^(ano|sino|alin|saan|nasaan|kailan|magkano)n?g$/.test(getToken(chart, position - 1)?.key ?? '');
+  return [
+    ...chain(pronouns, (next, { rule }) =>
+      mark(
+        rule.case,
+        growPhrases(chart, [{ node: createPronounPhrase(rule.pronoun), end: next, cost: 0, enclitics: [] }]),
+      ),
+    ),
+    // A demonstrative with a linker is its noun's marker: itong bahay.
+    ...chain(pronouns, (next, { rule }) =>
+      rule.pronoun.attributive && next % 2 === 1
+        ? mark(rule.case, filterParses(parseNounPhrase(chart, position), isSelfContained), -0.5)
+        : [],
+    ),
+    ...chain(matchTable(chart, position, MARKERS), (next, { rule }) => [
+      ...mark(
+        rule.case,
+        rule.isPersonal ? parsePersonalPhrase(chart, next) : parseMarkerObject(chart, next),
+        rule.cost,
+      ),
+      ...mark(
+        rule.case,
+        mapParses(matchTable(chart, next, OBLIQUE_PRONOUNS), (match) => createPronounPhrase(match.rule)),
+        rule.case === 'sa' ? 0 : 3,
+      ),
+    ]),
+    ...(followsQuestionWord ? mark('ang', parseMarkerObject(chart, position + 1), 0.5) : []),
+  ];
+}
+
+/** Moves rin and lang from the enclitics that the clause would claim to the phrase that they focus. */
+function claimFocus(parse: Parse<MarkedPhrase>): Parse<MarkedPhrase> {
+  const focus = parse.enclitics.filter((enclitic) => FOCUS_ENCLITICS.includes(enclitic));
+  const isIdiomatic = parse.enclitics.includes('na') || parse.enclitics.includes('pa');
+  if (focus.length === 0 || isIdiomatic || parse.node.phrase.head.type === 'pronoun') return parse;
+  const enclitics = parse.enclitics.filter((enclitic) => !focus.includes(enclitic));
+  return { ...parse, enclitics, node: { ...parse.node, phrase: { ...parse.node.phrase, enclitics: focus } } };
+}
+
+/** Parses a pronoun or a phrase with its case marker, or a list of them: si Ana at ang anak niya. */
+export const parseMarkedPhrase: (chart: Chart, position: number) => readonly Parse<MarkedPhrase>[] =
+  memoize<MarkedPhrase>((chart, position) => {
+    const phrases = parseSinglePhrase(chart, position).map(claimFocus);
+    const lists = chain(phrases, (next, marked) =>
+      mapParses(
+        parseList(chart, next, marked.phrase, (itemPosition) => parseCase(chart, itemPosition, marked.case)),
+        (phrase) => ({ ...marked, phrase }),
+        0.2,
+      ),
+    );
+    return prune([...phrases, ...lists], (marked) => `${marked.case} ${getPhraseSignature(marked.phrase)}`);
+  });
+
+function parsePrepositionObject(
+  chart: Chart,
+  position: number,
+  preposition: Preposition,
+): Parse<NounPhrase>[] {
+  const objects = preposition.cases.flatMap((objectCase) =>
+    objectCase === 'bare'
+      ? chain(matchOptionalLinker(chart, position, 0), (next) =>
+          addCost(filterParses(parseNounPhrase(chart, next), isSelfContained), 0.2),
+        )
+      : parseCase(chart, position, objectCase),
+  );
+  return addCost(objects, (phrase) => (preposition.needsTime && !hasClass(phrase, 'time') ? Infinity : 0));
+}
+
+/** Parses a sa phrase or a preposition with its object. */
+export const parseOblique: (chart: Chart, position: number) => readonly Parse<Oblique>[] = memoize<Oblique>(
+  (chart, position) => [
+    ...mapParses(parseCase(chart, position, 'sa'), (phrase): Oblique => ({
+      type: 'oblique',
+      preposition: SA,
+      phrase,
+    })),
+    ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
+      mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
+        type: 'oblique',
+        preposition: rule,
+        phrase,
+      })),
+    ),
+  ],
+);

@@ -1,0 +1,147 @@
+import { MODALS } from '../grammar/modals';
+import { EXISTENTIALS, WHERE, type Existential } from '../grammar/nouns';
+import { NASA, SA } from '../grammar/prepositions';
+import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS } from '../grammar/pronouns';
+import { isAdjective } from './adjuncts';
+import {
+  chain,
+  filterParses,
+  getToken,
+  mapParses,
+  matchLexemes,
+  matchOptionalLinker,
+  matchTable,
+  matchWords,
+  memoize,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
+import { createNounPhrase, createPronounPhrase, isQuestionPhrase } from './features';
+import type { Lexeme } from './lexemes';
+import { matchSubjectPronoun, parseHeadlessRelative } from './noun-heads';
+import { parseCase, parseNounPhrase, parseOblique } from './noun-phrase';
+import type { NounPhrase, Predicate } from './tree';
+
+/** A predicate, and the subject pronoun if that stands inside it. */
+export interface PredicateParse {
+  predicate: Predicate;
+  subject?: NounPhrase;
+}
+
+export function isFiniteVerb({ entry, steps }: Lexeme): boolean {
+  return entry.pos === 'verb' && !steps.includes('gerund');
+}
+
+/** Separates a phrase from the subject pronoun inside it. */
+function extractSubject(
+  phrase: NounPhrase,
+  createPredicate: (phrase: NounPhrase) => Predicate,
+): PredicateParse {
+  const { displacedSubject, ...rest } = phrase;
+  return { predicate: createPredicate(rest), subject: displacedSubject };
+}
+
+/** Parses may, mayroon, wala or marami with what exists: wala akong pera, may bumili. */
+function parseExistential(chart: Chart, position: number, existential: Existential): Parse<PredicateParse>[] {
+  const createPredicate = (phrase?: NounPhrase): Predicate => ({ type: 'existential', existential, phrase });
+  const parseObject = (next: number): Parse<NounPhrase>[] => [
+    ...parseNounPhrase(chart, next),
+    ...parseHeadlessRelative(chart, next),
+  ];
+  if (!existential.takesLinker) {
+    return chain(matchOptionalLinker(chart, position, 0), (next) =>
+      mapParses(parseObject(next), (phrase) => extractSubject(phrase, createPredicate)),
+    );
+  }
+  const subjects = [...succeed(undefined, position), ...matchSubjectPronoun(chart, position)];
+  const objects = chain(subjects, (next, subject) =>
+    chain(matchOptionalLinker(chart, next, 1.5), (objectPosition) =>
+      mapParses(
+        parseObject(objectPosition),
+        (phrase) =>
+          extractSubject(
+            { ...phrase, displacedSubject: subject ?? phrase.displacedSubject },
+            createPredicate,
+          ),
+        (phrase) => (subject && phrase.displacedSubject ? Infinity : 0),
+      ),
+    ),
+  );
+  return [...succeed({ predicate: createPredicate() }, position, 0.5), ...objects];
+}
+
+function parseLocation(chart: Chart, position: number): Parse<PredicateParse>[] {
+  const locate = (phrase: NounPhrase): Predicate => ({ type: 'oblique', preposition: NASA, phrase });
+  return [
+    ...chain(matchWords(chart, position, 'nasa'), (next) => [
+      ...mapParses(parseNounPhrase(chart, next), (phrase) => extractSubject(phrase, locate)),
+      ...mapParses(matchTable(chart, next, OBLIQUE_PRONOUNS), ({ rule }) => ({
+        predicate: locate(createPronounPhrase(rule)),
+      })),
+    ]),
+    ...mapParses(matchTable(chart, position, LOCATIVE_PRONOUNS), ({ rule }) => ({
+      predicate: locate(createPronounPhrase(rule)),
+    })),
+    ...mapParses(matchWords(chart, position, 'nasaan'), (span) => ({
+      predicate: locate(createNounPhrase({ type: 'grammatical', noun: { rule: WHERE, span } })),
+    })),
+  ];
+}
+
+/** Parses an adjective's bare root, which follows ang in an exclamation: Ang ganda! */
+function parseExclamation(chart: Chart, position: number): Parse<PredicateParse>[] {
+  return chain(matchWords(chart, position, 'ang'), (next) =>
+    mapParses(
+      matchLexemes(chart, next, ({ entry }) => entry.pos === 'adjective'),
+      (lexeme) => ({ predicate: { type: 'adjective', lexeme: { ...lexeme, steps: ['intensive'] } } }),
+      ({ steps }) => (steps.includes('root') ? -1 : 1.5),
+    ),
+  );
+}
+
+function parseNominalPredicate(chart: Chart, position: number): Parse<PredicateParse>[] {
+  const createPredicate = (phrase: NounPhrase): Predicate => ({ type: 'nominal', phrase });
+  const possessives = mapParses(
+    matchTable(chart, position, OBLIQUE_PRONOUNS),
+    ({ rule }): PredicateParse => ({
+      predicate: { type: 'oblique', preposition: SA, phrase: createPronounPhrase(rule) },
+    }),
+  );
+  // "ka" never starts a clause, and after ay the predicate may have a marker: ang anak ko ay si Ana.
+  const definitePhrases = getToken(chart, position)?.key === 'ka' ? [] : parseCase(chart, position, 'ang');
+  return [
+    ...mapParses(
+      parseNounPhrase(chart, position),
+      (phrase) => extractSubject(phrase, createPredicate),
+      (phrase) => (isQuestionPhrase(phrase) ? 0 : 0.5),
+    ),
+    ...mapParses(definitePhrases, (phrase) => ({ predicate: createPredicate(phrase) }), 1),
+    ...mapParses(possessives, (possessive) => possessive, 1),
+  ];
+}
+
+export const parsePredicate = memoize<PredicateParse>((chart, position) => [
+  ...mapParses(matchLexemes(chart, position, isFiniteVerb), (lexeme): PredicateParse => ({
+    predicate: { type: 'verb', lexeme },
+  })),
+  ...mapParses(matchLexemes(chart, position, isAdjective), (lexeme): PredicateParse => ({
+    predicate: { type: 'adjective', lexeme },
+  })),
+  ...mapParses(
+    filterParses(matchTable(chart, position, MODALS), ({ rule }) => rule.predicate !== undefined),
+    (modal): PredicateParse => ({ predicate: { type: 'modal', modal } }),
+    ({ rule }) => 0.6 + (rule.cost ?? 0),
+  ),
+  ...chain(matchTable(chart, position, EXISTENTIALS), (next, { rule }) =>
+    parseExistential(chart, next, rule),
+  ),
+  ...mapParses(
+    parseOblique(chart, position),
+    (predicate) => ({ predicate }),
+    ({ preposition }) => (preposition === SA ? 1.5 : 0.6),
+  ),
+  ...parseLocation(chart, position),
+  ...parseExclamation(chart, position),
+  ...parseNominalPredicate(chart, position),
+]);

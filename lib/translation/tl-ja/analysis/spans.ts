@@ -1,0 +1,94 @@
+import { stripLinker } from '@/lib/tagalog/linker';
+
+import { AMBIGUOUS_ENCLITICS, NON_HOSTS } from '../grammar/enclitics';
+import { getLinkedKey, type Token } from './tokens';
+
+/**
+ * One way to read one or more tokens as a word. Token `i` runs from position `2i` to `2i + 2`; the odd
+ * position between them is after its stem and before its linker, as in bata|ng.
+ */
+export interface Span {
+  key: string;
+  text: string;
+  firstTokenIndex: number;
+  lastTokenIndex: number;
+  /** The position after the word and its enclitics. */
+  end: number;
+  enclitics: readonly string[];
+  cost: number;
+}
+
+const MAX_SPAN_TOKEN_COUNT = 6;
+const MIN_STEM_LENGTH = 2;
+/** ng is often written for nang, which is na and a linker: wala ng pera. */
+const MISSPELLED_NANG_COST = 2.5;
+
+function getEnd(token: Token, tokenIndex: number): number {
+  return 2 * tokenIndex + (token.hasDetachedLinker ? 1 : 2);
+}
+
+/** Returns `span`, and each longer span that reads the following words as its enclitics. */
+function absorbEnclitics(span: Span, tokens: readonly Token[]): Span[] {
+  const token = tokens[span.end / 2];
+  if (!token || NON_HOSTS.has(span.key)) return [span];
+  const base = token.key === 'ng' ? 'na' : token.key.replace(/ng$/, '');
+  const cost = token.key === 'ng' ? MISSPELLED_NANG_COST : AMBIGUOUS_ENCLITICS.get(base);
+  if (cost === undefined) return [span];
+  const longerSpan = {
+    ...span,
+    end: base === token.key ? getEnd(token, span.end / 2) : span.end + 1,
+    enclitics: [...span.enclitics, base, ...token.enclitics],
+    cost: span.cost + cost,
+  };
+  return [span, ...absorbEnclitics(longerSpan, tokens)];
+}
+
+/** Lists the spans of exactly `spanTokens`: whole, without the last linker, and with enclitics in the key (isa pa). */
+function listReadings(spanTokens: readonly Token[], last: Token, firstTokenIndex: number): Span[] {
+  const lastTokenIndex = firstTokenIndex + spanTokens.length - 1;
+  const leadingTokens = spanTokens.slice(0, -1);
+  const leadingKey = leadingTokens.map((token) => `${getLinkedKey(token)} `).join('');
+  const whole: Span = {
+    key: leadingKey + last.key,
+    text: spanTokens.map((token) => token.text).join(' '),
+    firstTokenIndex,
+    lastTokenIndex,
+    end: getEnd(last, lastTokenIndex),
+    enclitics: spanTokens.flatMap((token) => token.enclitics),
+    cost: 0,
+  };
+  const stems = stripLinker(last.key)
+    .filter(({ base, suffix }) => suffix === 'linker' && base.length >= MIN_STEM_LENGTH)
+    .map(({ base }) => ({
+      ...whole,
+      key: leadingKey + base,
+      text: whole.text.slice(0, base.length - last.key.length),
+      end: 2 * lastTokenIndex + 1,
+    }));
+  if (whole.enclitics.length === 0) return [whole, ...stems];
+  const words = spanTokens
+    .flatMap((token) => [token.key, ...token.enclitics])
+    .filter((word) => word !== 'po');
+  const fullKey = words.join(' ');
+  const linkedSpans = last.hasDetachedLinker
+    ? [{ ...whole, key: `${fullKey}ng`, end: whole.end + 1, enclitics: [] }]
+    : [];
+  return [
+    whole,
+    ...stems,
+    ...(fullKey === whole.key ? [] : [{ ...whole, key: fullKey, enclitics: [] }]),
+    ...linkedSpans,
+  ];
+}
+
+/** Lists the spans that start at each token. */
+export function listSpans(tokens: readonly Token[]): Span[][] {
+  return tokens.map((_, firstTokenIndex) => {
+    const followingTokens = tokens.slice(firstTokenIndex, firstTokenIndex + MAX_SPAN_TOKEN_COUNT);
+    const commaIndex = followingTokens.findIndex((token, index) => index > 0 && ',.?!'.includes(token.key));
+    return followingTokens
+      .slice(0, commaIndex < 0 ? undefined : commaIndex)
+      .flatMap((last, index) => listReadings(followingTokens.slice(0, index + 1), last, firstTokenIndex))
+      .flatMap((span) => absorbEnclitics(span, tokens));
+  });
+}

@@ -1,0 +1,175 @@
+// The top of the analysis: the cheapest sequence of chunks that covers the sentence.
+import { OPENERS, TAGS } from '../grammar/conjunctions';
+import { parseAdjunct } from './adjuncts';
+import {
+  chain,
+  createSpanParse,
+  filterParses,
+  getSpans,
+  getToken,
+  grow,
+  mapParses,
+  matchLexemes,
+  matchLinker,
+  matchTable,
+  memoize,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
+import { parseClause, parsePrenominalClause } from './clause';
+import type { Lattice } from './lexemes';
+import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
+import type { Chunk, NounPhrase, Utterance } from './tree';
+
+const COSTS = {
+  /** For two chunks with nothing between them. */
+  gap: 6,
+  /** For two chunks with a comma between them. */
+  pause: 2,
+  phrase: 1,
+  markedPhrase: 2.5,
+  adjunct: 2,
+  strayWord: 5,
+};
+
+function isBoundary(chart: Chart, position: number): boolean {
+  const token = getToken(chart, position);
+  return position % 2 === 0 && (token === undefined || token.type === 'punctuation');
+}
+
+const parseChunk = memoize<Chunk>((chart, position) => {
+  const token = getToken(chart, position);
+  if (!token) return [];
+  const createPhrase = (phrase: NounPhrase): Chunk => ({ type: 'phrase', phrase });
+  const singleWords = getSpans(chart, position).filter(
+    (span) => span.lastTokenIndex === span.firstTokenIndex && span.cost === 0,
+  );
+  const setPhrases = matchLexemes(
+    chart,
+    position,
+    ({ entry }) => entry.pos === 'interjection' || entry.pos === 'phrase' || entry.pos === 'conjunction',
+  );
+  const openers = matchTable(chart, position, OPENERS).filter(
+    ({ node, end }) => !['hindi', 'no', 'ay', 'di'].includes(node.span.key) || isBoundary(chart, end),
+  );
+  return [
+    ...mapParses(parseClause(chart, position), (clause): Chunk => ({ type: 'clause', clause })),
+    ...mapParses(
+      filterParses(parseNounPhrase(chart, position), (phrase) => !phrase.displacedSubject),
+      createPhrase,
+      COSTS.phrase,
+    ),
+    ...mapParses(
+      filterParses(parseMarkedPhrase(chart, position), (marked) => marked.case !== 'sa'),
+      (marked) => createPhrase(marked.phrase),
+      (marked) => (marked.case === 'ng' ? 2 : 0) + COSTS.markedPhrase,
+    ),
+    ...mapParses(
+      parseAdjunct(chart, position),
+      (dependent): Chunk => ({ type: 'adjunct', dependent }),
+      COSTS.adjunct,
+    ),
+    ...mapParses(openers, (words): Chunk => ({ type: 'opener', words }), 0.3),
+    ...mapParses(
+      position > 0
+        ? matchTable(chart, position, TAGS).filter(
+            ({ end }) => end >= 2 * chart.tokens.length - 2 && isBoundary(chart, end),
+          )
+        : [],
+      (words): Chunk => ({ type: 'tag', words }),
+    ),
+    ...setPhrases.map((parse) => ({
+      ...parse,
+      node: { type: 'interjection', lexeme: parse.node } as const,
+      cost: parse.cost + (isBoundary(chart, parse.end) || parse.node.entry.pos === 'conjunction' ? 0.3 : 3),
+    })),
+    ...(token.type === 'punctuation'
+      ? succeed<Chunk>(
+          { type: 'punctuation', text: token.text },
+          position + 2,
+          '([“'.includes(token.key) ? COSTS.gap : 0,
+        )
+      : singleWords.map((span) => createSpanParse<Chunk>({ type: 'stray', span }, span, COSTS.strayWord))),
+  ];
+});
+
+function isContent(chunk: Chunk | undefined): boolean {
+  return (
+    chunk?.type === 'clause' ||
+    chunk?.type === 'phrase' ||
+    chunk?.type === 'adjunct' ||
+    chunk?.type === 'stray'
+  );
+}
+
+/** Whether the phrase addresses the listener: Ana, Sir. */
+export function isVocative(chunk: Chunk | undefined): boolean {
+  if (chunk?.type !== 'phrase' || chunk.phrase.modifiers.length > 0) return false;
+  const { head } = chunk.phrase;
+  return (
+    head.type === 'name' ||
+    (head.type === 'word' &&
+      (head.lexeme.entry.semanticClass === 'person' ||
+        (head.lexeme.entry.isUnknown === true && /^[A-Z]/.test(head.lexeme.span.text))))
+  );
+}
+
+function appendChunk(
+  { chunks, isFragmented }: Utterance,
+  chunk: Chunk,
+): { utterance: Utterance; cost: number } {
+  const previous = chunks[chunks.length - 1];
+  const isGap =
+    isContent(previous) &&
+    chunk.type !== 'punctuation' &&
+    chunk.type !== 'tag' &&
+    !isVocative(chunk) &&
+    !isVocative(previous);
+  const isUnseparated = isContent(previous) && chunk.type !== 'punctuation' && chunk.type !== 'tag';
+  const pauseCost =
+    chunk.type !== 'punctuation' && chunk.type !== 'tag' && chunks.some(isContent) ? COSTS.pause : 0;
+  return {
+    utterance: { chunks: [...chunks, chunk], isFragmented: isFragmented || isGap || chunk.type === 'stray' },
+    cost: isGap ? COSTS.gap : isUnseparated ? COSTS.gap - 1 : pauseCost,
+  };
+}
+
+function extendUtterance(
+  chart: Chart,
+  position: number,
+  end: number,
+  utterance: Utterance,
+): Parse<Utterance>[] {
+  if (position % 2 === 1) return mapParses(matchLinker(chart, position), () => utterance, 1);
+  const chunks = parseChunk(chart, position).filter((parse) => parse.end <= end);
+  return chain(chunks, (next, chunk) => {
+    const appended = appendChunk(utterance, chunk);
+    return succeed(appended.utterance, next, appended.cost);
+  });
+}
+
+function parseUtterance(chart: Chart, start: number, end: number): Parse<Utterance> {
+  const empty: Parse<Utterance> = {
+    node: { chunks: [], isFragmented: false },
+    end: start,
+    cost: 0,
+    enclitics: [],
+  };
+  const parses = grow(
+    [empty],
+    (position, utterance) => (position < end ? extendUtterance(chart, position, end, utterance) : []),
+    ({ chunks }) => `${isContent(chunks[chunks.length - 1])} ${isVocative(chunks[chunks.length - 1])}`,
+  );
+  return parses.find((parse) => parse.end === end) ?? empty;
+}
+
+export function createChart(lattice: Lattice): Chart {
+  const isQuestion = lattice.tokens.some((token) => token.key === '?' || token.enclitics.includes('ba'));
+  return { ...lattice, isQuestion, cache: new Map(), parseClause, parsePrenominalClause, parseUtterance };
+}
+
+/** Returns the cheapest analysis of the whole sentence. One always exists, since any word can be a stray chunk. */
+export function analyzeSentence(chart: Chart): Parse<Utterance> {
+  return parseUtterance(chart, 0, 2 * chart.tokens.length);
+}

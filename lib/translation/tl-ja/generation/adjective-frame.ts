@@ -1,0 +1,76 @@
+import {
+  getPronoun,
+  getSubject,
+  hasClass,
+  isAnimate,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause, NounPhrase } from '../analysis/tree';
+import { applyCollocation } from './collocations';
+import { completeAdjective } from './complements';
+import type { Constituent, Context, Frame } from './context';
+import { join, translateLexeme, type Phrase } from './phrase';
+import { hasPastAdverbial } from './tense';
+
+export function translateDegree({ steps }: Lexeme, context: Context): Phrase {
+  if (steps.includes('superlative')) return join(context.isFormal ? '最も=もっとも' : '一番=いちばん');
+  return join(steps.includes('intensive') ? (context.isFormal ? '非常に=ひじょうに' : 'とても') : '');
+}
+
+/** A body part's owner becomes the topic: 彼は目が大きい. */
+function splitBodyPart(subject: NounPhrase | undefined): { subject?: NounPhrase; part?: Constituent } {
+  if (!subject || !hasClass(subject, 'body', 'illness')) return { subject };
+  const owner = listModifiers(subject, 'possessor').find(({ phrase }) => isAnimate(phrase));
+  const phrase = { ...subject, modifiers: subject.modifiers.filter((modifier) => modifier !== owner) };
+  return owner || hasClass(subject, 'body')
+    ? { subject: owner?.phrase, part: { phrase, particle: 'が' } }
+    : { subject };
+}
+
+export function createAdjectiveFrame(
+  originalClause: Clause,
+  originalAdjective: Lexeme,
+  context: Context,
+): Frame {
+  const { clause, constituent, usesSubject } = applyCollocation(originalClause, originalAdjective, context);
+  const adjective = clause.predicate.type === 'adjective' ? clause.predicate.lexeme : originalAdjective;
+  const [sense] = adjective.entry.senses;
+  const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
+  // An intensive adjective marks its subject with ng: napakaganda ng bahay.
+  const ngSubject =
+    getSubject(clause) || context.antecedent
+      ? undefined
+      : ngPhrases.find((phrase) => adjective.steps.includes('intensive') || getPronoun(phrase));
+  const { subject, part } = splitBodyPart(getSubject(clause) ?? ngSubject);
+  const complements = ngPhrases
+    .filter((phrase) => phrase !== ngSubject)
+    .map((phrase) => ({
+      phrase,
+      particle: sense.particle ?? (sense.wordClass === 'past-verb' ? 'を' : 'で'),
+    }));
+  const isExperienced =
+    usesSubject || part !== undefined || sense.wordClass === 'past-verb' || sense.ja.includes('が');
+  return {
+    subject,
+    omitsSubject: isExperienced,
+    complements: [...complements, ...(part ? [part] : []), ...(constituent ? [constituent] : [])],
+    obliques: listDependents(clause, 'oblique'),
+    preverbal: join(
+      completeAdjective(clause, adjective, { ...context, topic: getPronoun(subject) ?? context.topic }),
+      translateDegree(adjective, context),
+    ),
+    predicate: translateLexeme(adjective),
+    governor:
+      sense.particle || sense.wordClass === 'past-verb' || /^(近い|遠い)$/.test(sense.ja)
+        ? {
+            verb: sense.ja,
+            particle: sense.particle ?? (sense.ja === '遠い' ? 'から' : 'に'),
+            hasObject: true,
+          }
+        : undefined,
+    isPast: hasPastAdverbial(clause),
+  };
+}

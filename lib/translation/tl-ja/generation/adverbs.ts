@@ -1,0 +1,74 @@
+import { listDependents } from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause, Dependent } from '../analysis/tree';
+import { MORE } from '../grammar/adverbs';
+import { KAYSA } from '../grammar/prepositions';
+import type { Notation } from '../grammar/table';
+import { IRREGULAR_ADVERBS } from '../grammar/verbs';
+import { translateDegree } from './adjective-frame';
+import type { Context, Frame } from './context';
+import { EMPTY_PHRASE, inflect, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { hasGoverningModal } from './tense';
+
+function translateManner(lexeme: Lexeme, context: Context): Phrase {
+  const word = translateLexeme(lexeme);
+  if (lexeme.entry.pos === 'adverb') return word;
+  const irregularAdverb = IRREGULAR_ADVERBS.get(word.text);
+  const isInflected = !['adverb', 'expression', 'prenominal'].includes(lexeme.entry.senses[0].wordClass);
+  const adverb = irregularAdverb
+    ? { ...join(irregularAdverb), glosses: word.glosses }
+    : isInflected
+      ? inflect(word, 'adverbial')
+      : word;
+  return join(translateDegree(lexeme, context), adverb);
+}
+
+export function translateAdverb(
+  dependent: Dependent,
+  clause: Clause | undefined,
+  isNegated: boolean,
+  context: Context,
+): Phrase {
+  if (dependent.type === 'manner') {
+    const degree =
+      dependent.degree &&
+      translateAdverb({ type: 'adverb', adverb: dependent.degree }, clause, isNegated, context);
+    return join(degree, translateManner(dependent.lexeme, context));
+  }
+  if (dependent.type !== 'adverb') return EMPTY_PHRASE;
+  const { rule, span } = dependent.adverb;
+  if (rule !== MORE) return translateSpan(span, (isNegated && rule.negative) || rule.ja);
+  // より already says "more".
+  const hasStandard =
+    clause !== undefined &&
+    listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  return hasStandard ? EMPTY_PHRASE : translateSpan(span, context.isFormal ? 'より' : rule.ja);
+}
+
+/** Returns the adverb for na, pa, muna and their combinations. */
+export function getAspectualAdverb(
+  clause: Clause,
+  frame: Frame,
+  isNegated: boolean,
+  context: Context,
+): Notation {
+  const has = (enclitic: string): boolean => clause.enclitics.includes(enclitic);
+  const isStatement = (frame.mood ?? 'statement') === 'statement';
+  if (has('muna')) return isNegated ? '今=いま は' : 'まず';
+  if (has('pa') && has('lang')) return 'まだ';
+  if (has('pa')) {
+    const isState = clause.predicate.type !== 'verb' || /いる$/.test(frame.predicate.text) || has('rin');
+    return isNegated || (isState && context.level !== 'subordinate') ? 'まだ' : '';
+  }
+  if (!has('na') || has('lang')) return '';
+  if (has('naman')) return 'また';
+  if (isNegated) return 'もう';
+  const isCounted = clause.predicate.type === 'nominal' && clause.predicate.phrase.head.type !== 'word';
+  return isStatement &&
+    context.level === 'main' &&
+    !hasGoverningModal(clause) &&
+    !isCounted &&
+    !context.isFormal
+    ? 'もう'
+    : '';
+}

@@ -1,0 +1,121 @@
+// Selects the sense of a predicate and of its noun together.
+import { getHeadLexeme, getPronoun, listModifiers } from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import { SA } from '../grammar/prepositions';
+import type { Collocation } from '../lexicon/store';
+import type { Constituent, Context } from './context';
+
+export interface CollocationResult {
+  /** The clause with the selected sense as its predicate's only one, and without the collocated noun. */
+  clause: Clause;
+  /** The collocated noun; absent for an idiom, and when the noun is a relative clause's antecedent. */
+  constituent?: Constituent;
+  /** Whether the noun was the ang phrase, so that the clause is not short of one. */
+  usesSubject: boolean;
+}
+
+interface Candidate {
+  dependent?: Dependent;
+  marker: Collocation['marker'];
+  phrase: NounPhrase;
+}
+
+function listCandidates(clause: Clause, antecedent: NounPhrase | undefined): Candidate[] {
+  const candidates = clause.dependents.flatMap((dependent): Candidate[] => {
+    if (dependent.type === 'oblique' && dependent.preposition === SA)
+      return [{ dependent, marker: 'sa', phrase: dependent.phrase }];
+    return dependent.type === 'argument' && dependent.case !== 'bare'
+      ? [{ dependent, marker: dependent.case, phrase: dependent.phrase }]
+      : [];
+  });
+  return antecedent ? [...candidates, { marker: 'ang', phrase: antecedent }] : candidates;
+}
+
+function isMatch(
+  collocation: Collocation,
+  { entry }: Lexeme,
+  { marker, phrase, dependent }: Candidate,
+): boolean {
+  const noun = getHeadLexeme(phrase);
+  if (noun?.entry.tl !== collocation.noun && noun?.span.key !== collocation.noun) return false;
+  if (!collocation.jaArgument) {
+    const isBare = phrase.modifiers.every(
+      (modifier) =>
+        modifier.type === 'oblique' ||
+        (modifier.type === 'possessor' && (marker === 'ang' || getPronoun(modifier.phrase))),
+    );
+    if (!isBare || !dependent) return false;
+  }
+  if (collocation.predicate === entry.tl) return collocation.marker === marker;
+  if (!collocation.otherVoices.includes(entry.tl)) return false;
+  // In another voice, the ang phrase is what the actor voice marks with ng or sa.
+  return entry.voice === 'actor'
+    ? collocation.marker === marker
+    : marker === 'ang' && collocation.marker !== 'ang';
+}
+
+/** The owner of a collocated ang noun is the clause's real subject: masakit ang ulo ko. */
+function releaseModifiers(
+  { marker, phrase }: Candidate,
+  collocation: Collocation,
+  lexeme: Lexeme,
+): { phrase: NounPhrase; released: Dependent[] } {
+  const isIdiom = collocation.jaArgument === null;
+  const isIntransitive = marker === 'ang' && (lexeme.entry.voice ?? 'actor') === 'actor';
+  const owners = listModifiers(phrase, 'possessor').filter(
+    (owner) => isIntransitive && (isIdiom || getPronoun(owner.phrase)?.person),
+  );
+  const released: Dependent[] = [
+    ...owners
+      .slice(0, 1)
+      .map((owner): Dependent => ({ type: 'argument', case: 'ang', phrase: owner.phrase })),
+    ...(isIdiom ? listModifiers(phrase, 'oblique') : []),
+  ];
+  return {
+    phrase: { ...phrase, modifiers: phrase.modifiers.filter((modifier) => modifier !== owners[0]) },
+    released,
+  };
+}
+
+function replaceNoun(phrase: NounPhrase, { jaArgument }: Collocation): Constituent | undefined {
+  const lexeme = getHeadLexeme(phrase);
+  if (!lexeme || !jaArgument) return undefined;
+  const entry: Lexeme['entry'] = {
+    ...lexeme.entry,
+    isUnknown: false,
+    senses: [{ ...jaArgument.noun, particle: null }],
+  };
+  return {
+    phrase: { ...phrase, head: { type: 'word', lexeme: { ...lexeme, entry, steps: [] } } },
+    particle: jaArgument.particle,
+  };
+}
+
+/** Applies the first collocation that joins `lexeme`, the clause's predicate, with one of the clause's nouns. */
+export function applyCollocation(clause: Clause, lexeme: Lexeme, context: Context): CollocationResult {
+  const candidates = listCandidates(clause, context.antecedent);
+  for (const collocation of context.collocations) {
+    const candidate = candidates.find((each) => isMatch(collocation, lexeme, each));
+    if (!candidate) continue;
+    const entry: Lexeme['entry'] = {
+      ...lexeme.entry,
+      id: collocation.entryId ?? lexeme.entry.id,
+      senses: [collocation.jaPredicate],
+    };
+    const { phrase, released } = releaseModifiers(candidate, collocation, lexeme);
+    const dependents = clause.dependents.flatMap((dependent) =>
+      dependent === candidate.dependent ? released : [dependent],
+    );
+    return {
+      clause: {
+        ...clause,
+        predicate: { type: entry.pos === 'verb' ? 'verb' : 'adjective', lexeme: { ...lexeme, entry } },
+        dependents,
+      },
+      constituent: candidate.dependent && replaceNoun(phrase, collocation),
+      usesSubject: candidate.marker === 'ang' && candidate.dependent !== undefined,
+    };
+  }
+  return { clause, usesSubject: false };
+}

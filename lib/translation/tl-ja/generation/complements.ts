@@ -1,0 +1,126 @@
+// A clause that completes a verb or an adjective: gustong sabihin na…, mahirap gawin, alam kung saan…
+import { isCopular } from '../analysis/clause-costs';
+import {
+  getAspect,
+  getSubject,
+  getVerb,
+  hasQuestionWord,
+  isInfinitiveClause,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause, LinkedClause } from '../analysis/tree';
+import { IF, type ClauseEnding } from '../grammar/conjunctions';
+import {
+  ASKING_VERBS,
+  AUXILIARY_VERBS,
+  EVALUATIVE_ADJECTIVES,
+  INFINITIVE_ENDINGS,
+  PERCEPTION_VERBS,
+  QUOTING_VERBS,
+} from '../grammar/verbs';
+import type { LexiconSense } from '../lexicon/store';
+import { createInnerContext, type Context } from './context';
+import { addAuxiliary, applyEnding, endClause } from './endings';
+import { inflect, join, type Inflectable, type Phrase } from './phrase';
+
+export interface Completion {
+  preverbal?: Phrase;
+  /** Replaces the governing verb when it becomes an auxiliary. */
+  predicate?: Inflectable;
+  /** Whether the governing verb's object is the complement's subject: 彼が運ぶのを手伝う. */
+  takesObjectAsSubject?: boolean;
+}
+
+/** Whether a kung clause of `clause` is a question that its predicate reports, not a condition. */
+export function isIndirectQuestion(subordinate: LinkedClause, clause: Clause): boolean {
+  if (subordinate.conjunction !== IF) return false;
+  if (hasQuestionWord(subordinate.clause)) return true;
+  const { predicate, dependents } = clause;
+  if (predicate.type !== 'verb' && predicate.type !== 'adjective') return false;
+  const hasObject =
+    predicate.lexeme.entry.voice !== 'actor' &&
+    dependents.some(
+      (each) => each.type === 'argument' && each.case === 'ang' && each.phrase.head.type === 'word',
+    );
+  const isAsking = predicate.lexeme.entry.senses.some(({ ja }) => ASKING_VERBS.has(ja) || ja === '確か');
+  return (
+    dependents.indexOf(subordinate) === dependents.length - 1 &&
+    ((isAsking && !hasObject) || subordinate.clause.enclitics.includes('ba'))
+  );
+}
+
+export function translateIndirectQuestion(clause: Clause, context: Context): Phrase {
+  const question = context.translateClause(clause, createInnerContext(context));
+  return join(endClause(question, 'bare'), hasQuestionWord(clause) ? 'か' : 'か どう か');
+}
+
+/** An -um- verb with a subject of its own is completed rather than an infinitive. */
+function isInfinitiveComplement(complement: Clause): boolean {
+  const verb = getVerb(complement);
+  return (
+    isInfinitiveClause(complement) && !(verb && getAspect(verb) === 'unmarked' && getSubject(complement))
+  );
+}
+
+function getFiniteEnding(sense: LexiconSense, hasObject: boolean): ClauseEnding {
+  if (PERCEPTION_VERBS.has(sense.ja)) return { form: 'explanatory', suffix: `の ${sense.particle ?? 'を'}` };
+  if (QUOTING_VERBS.has(sense.ja)) return { form: 'plain', suffix: 'と' };
+  const takesClause = !hasObject && (sense.isTransitive || sense.particle);
+  return takesClause
+    ? { form: 'attributive', suffix: `こと ${sense.particle ?? 'を'}` }
+    : { form: 'te', suffix: '' };
+}
+
+function getInfinitiveEnding(sense: LexiconSense, hasObject: boolean): ClauseEnding {
+  const defaultSuffix =
+    hasObject || !(sense.isTransitive || sense.particle) ? 'よう に' : `こと ${sense.particle ?? 'を'}`;
+  return INFINITIVE_ENDINGS.get(sense.ja) ?? { form: 'nonPast', suffix: defaultSuffix };
+}
+
+export function completeVerb(
+  clause: Clause,
+  verb: Lexeme,
+  sense: LexiconSense,
+  hasObject: boolean,
+  context: Context,
+): Completion {
+  const [{ clause: complement } = { clause: undefined }] = listDependents(clause, 'complement');
+  if (!complement) return {};
+  if (hasQuestionWord(complement)) return { preverbal: translateIndirectQuestion(complement, context) };
+  const auxiliary = AUXILIARY_VERBS.get(sense.ja);
+  const isInfinitive =
+    isInfinitiveComplement(complement) || (auxiliary !== undefined && isInfinitiveClause(complement));
+  const inner = context.translateClause(complement, createInnerContext(context, { isInfinitive }));
+  if (isCopular(verb) && complement.predicate.type === 'adjective') {
+    const predicate =
+      inner.predicate.wordClass === 'past-verb'
+        ? join(inner.predicate, '状態=じょうたい に')
+        : inflect(inner.predicate, 'adverbial');
+    return {
+      preverbal: inner.isNegated ? join(endClause(inner, 'continuative')) : join(inner.body, predicate),
+    };
+  }
+  if (isInfinitive && auxiliary && !inner.isNegated)
+    return { preverbal: inner.body, predicate: addAuxiliary(inner, auxiliary).predicate };
+  const ending = isInfinitive ? getInfinitiveEnding(sense, hasObject) : getFiniteEnding(sense, hasObject);
+  return { preverbal: applyEnding(inner, ending), takesObjectAsSubject: ending.suffix.startsWith('の を') };
+}
+
+export function completeAdjective(clause: Clause, adjective: Lexeme, context: Context): Phrase | undefined {
+  const [{ clause: complement } = { clause: undefined }] = listDependents(clause, 'complement');
+  if (!complement) return undefined;
+  const isInfinitive = isInfinitiveClause(complement);
+  const inner = context.translateClause(
+    complement,
+    createInnerContext(context, {
+      isInfinitive:
+        isInfinitive && (isInfinitiveComplement(complement) || listArguments(clause, 'ang').length === 0),
+    }),
+  );
+  const defaultEnding: ClauseEnding = isInfinitive
+    ? { form: 'nonPast', suffix: 'の が' }
+    : { form: 'explanatory', suffix: 'の は' };
+  return applyEnding(inner, EVALUATIVE_ADJECTIVES.get(adjective.entry.senses[0].ja) ?? defaultEnding);
+}

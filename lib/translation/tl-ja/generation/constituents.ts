@@ -1,0 +1,144 @@
+// Noun phrases with their particles.
+import {
+  getHeadLexeme,
+  getPronoun,
+  hasClass,
+  isAnimate,
+  isQuestionPhrase,
+  listModifiers,
+} from '../analysis/features';
+import type { NounPhrase, Oblique } from '../analysis/tree';
+import { ANY } from '../grammar/nouns';
+import { NOONG, SA } from '../grammar/prepositions';
+import type { Notation } from '../grammar/table';
+import { GOAL_VERBS, PLACE_PARTICLES, SOURCE_VERBS } from '../grammar/verbs';
+import type { Constituent, Context, Frame } from './context';
+import { getCounter, isArticle, translateNounPhrase } from './noun-phrase';
+import { join, translateSpan, type Phrase } from './phrase';
+import { translateQuantity } from './values';
+
+const CORE_PARTICLES = ['は', 'が', 'を'];
+
+/** Splits off the number or quantifier that Japanese puts after the particle: 卵を3個. */
+function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase } {
+  const without = (removed: unknown): NounPhrase => ({
+    ...phrase,
+    modifiers: phrase.modifiers.filter((modifier) => modifier !== removed),
+  });
+  const quantity = listModifiers(phrase, 'quantity').find(
+    (modifier) => !isArticle(modifier.quantity) && !modifier.quantity.isOrdinal,
+  );
+  const determiner = listModifiers(phrase, 'determiner').find(
+    (modifier) => modifier.determiner.rule.floated !== undefined,
+  );
+  if (determiner)
+    return {
+      noun: without(determiner),
+      amount: translateSpan(determiner.determiner.span, determiner.determiner.rule.floated ?? ''),
+    };
+  if (!quantity || listModifiers(phrase, 'demonstrative').length > 0) return { noun: phrase };
+  return {
+    noun: without(quantity),
+    amount: translateQuantity(quantity.quantity, getCounter(phrase, quantity.quantity)),
+  };
+}
+
+/** Adds だけ for lang and も for rin; も replaces は, が and を. */
+function getFocusedParticle({ enclitics = [] }: NounPhrase, particle: Notation): Notation {
+  const restriction = enclitics.includes('lang') ? 'だけ ' : '';
+  if (!enclitics.includes('rin')) return restriction + particle;
+  return `${restriction}${CORE_PARTICLES.includes(particle) ? '' : particle} も`;
+}
+
+export function translateConstituent(
+  { phrase, particle }: Constituent,
+  isNegated: boolean,
+  context: Context,
+): Phrase {
+  const { head } = phrase;
+  if (head.type === 'grammatical' && phrase.modifiers.length === 0) {
+    const { rule, span } = head.noun;
+    if (isNegated && rule.negative)
+      return translateSpan(
+        span,
+        particle === 'に' || particle === 'と'
+          ? rule.negative.replace(/も=(.*)も/, `${particle}も=$1${particle}も`)
+          : rule.negative,
+      );
+    if (rule.omitsParticle && !rule.isAdverbial) return translateSpan(span, rule.ja);
+  }
+  const takesNoParticle =
+    particle === 'を' &&
+    (head.type === 'question' ||
+      (head.type === 'amount' && phrase.modifiers.length === 0 && !hasClass(phrase, 'money')));
+  const floats =
+    particle === 'を' ||
+    (particle === 'が' && !phrase.isFocused) ||
+    (particle === 'は' && isQuestionPhrase(phrase)) ||
+    listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === ANY);
+  const { noun, amount } = floats ? floatQuantity(phrase) : { noun: phrase, amount: undefined };
+  return join(
+    translateNounPhrase(noun, context),
+    getFocusedParticle(phrase, takesNoParticle ? '' : particle),
+    amount,
+  );
+}
+
+function getTimeParticle(phrase: NounPhrase): Notation {
+  const { head } = phrase;
+  if (head.type === 'grammatical') return head.noun.rule.omitsParticle ? '' : 'に';
+  if (head.type === 'amount') return head.quantity.isOrdinal ? 'に' : '';
+  return /^(今|毎|最近|当時|将来|昔|朝$|夜$|一日中)/.test(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')
+    ? ''
+    : 'に';
+}
+
+/** Chooses among に, で, を and から for a sa phrase, by its noun and the predicate. */
+function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst: boolean): Notation {
+  const { head } = phrase;
+  if (head.type === 'grammatical' && head.noun.rule.omitsParticle) return '';
+  if (hasClass(phrase, 'time')) return getTimeParticle(phrase);
+  const isPlace =
+    hasClass(phrase, 'place', 'organization') ||
+    (head.type === 'name' && !head.isPersonal && !/\d/.test(head.text));
+  if (!governor) return isPlace ? 'で は' : 'に';
+  const { verb, particle, hasObject } = governor;
+  const isGoalVerb = GOAL_VERBS.has(verb);
+  const isSetting =
+    isPlace && !isGoalVerb && (!isFirst || /^(会う|話す|結婚する|出会う|遊ぶ|勝つ|負ける)$/.test(verb));
+  if (particle && particle !== 'が' && !isSetting) return particle;
+  if (isAnimate(phrase)) {
+    if (SOURCE_VERBS.has(verb)) return 'から';
+    return !hasObject &&
+      /^(手伝う|助ける|待つ|見る|愛する|信じる|信頼する|訪ねる|心配する|怖がる|世話する|支える|笑う|殺す|探す|尊敬する)$/.test(
+        verb,
+      )
+      ? 'を'
+      : 'に';
+  }
+  if (isGoalVerb) return 'に';
+  const placeParticle = PLACE_PARTICLES.get(verb);
+  if (placeParticle && !(hasObject && placeParticle === 'を')) return placeParticle;
+  if (isPlace || hasClass(phrase, 'vehicle', 'language')) return 'で';
+  if (!hasObject && governor.isTransitive && isFirst) return 'を';
+  return hasClass(phrase, 'thing', 'event') ? 'で' : 'に';
+}
+
+export function getObliqueConstituent(
+  { preposition, phrase }: Oblique,
+  governor: Frame['governor'],
+  isFirst: boolean,
+): Constituent {
+  if (preposition === SA || preposition === NOONG)
+    return { phrase, particle: getSaParticle(phrase, governor, isFirst) };
+  const isDuration =
+    phrase.head.type === 'amount' || phrase.head.type === 'clock' || phrase.head.type === 'date';
+  const isTemporal =
+    preposition.temporal !== undefined &&
+    isDuration &&
+    (phrase.head.type === 'amount') === preposition.temporal.startsWith('後');
+  if (isTemporal) return { phrase, particle: preposition.temporal ?? '' };
+  const isBeneficiary =
+    preposition.adverbial === 'の ため に' && getPronoun(phrase)?.person !== undefined && !governor;
+  return { phrase, particle: isBeneficiary ? 'に とって' : (preposition.adverbial ?? 'に') };
+}

@@ -1,0 +1,88 @@
+import type { Span } from '../analysis/spans';
+import type { Clause, NounPhrase, Oblique, Utterance } from '../analysis/tree';
+import type { Pronoun } from '../grammar/pronouns';
+import type { Notation } from '../grammar/table';
+import type { Collocation } from '../lexicon/store';
+import type { Inflectable, Phrase } from './phrase';
+
+export type Mood = 'statement' | 'request' | 'invitation';
+
+/** A translated clause whose ending is still open. */
+export interface JapaneseClause {
+  body: Phrase;
+  predicate: Inflectable;
+  isNegated: boolean;
+  isPast: boolean;
+  mood: Mood;
+  /** Follows the polite ending of a main clause, in place of か. */
+  finalParticle?: Notation;
+}
+
+/** A noun phrase with the particle of its role. */
+export interface Constituent {
+  phrase: NounPhrase;
+  particle: Notation;
+}
+
+/** A clause's predicate and roles in Japanese terms, before adverbs, modals and linked clauses are added. */
+export interface Frame {
+  subject?: NounPhrase;
+  /** Whether a main clause marks its subject with が, as news, rather than with は. */
+  isPresentational?: boolean;
+  /** Whether "I" or "you" as the subject goes without saying. */
+  omitsSubject?: boolean;
+  complements: readonly Constituent[];
+  /** The sa and prepositional phrases that have no role yet. */
+  obliques: readonly Oblique[];
+  /** What stands right before the predicate, such as a complement clause. */
+  preverbal?: Phrase;
+  predicate: Inflectable;
+  /** The Japanese verb that selects the particles of `obliques`, and the particle that its sense names. */
+  governor?: { verb: string; particle: Notation | null; hasObject: boolean; isTransitive?: boolean };
+  isNegated?: boolean;
+  isPast?: boolean;
+  mood?: Mood;
+  /** Whether the subject can choose to do it. */
+  isVolitional?: boolean;
+  /** Whether a modal's own subject differs from the verb's: gusto kong kumain ka. */
+  hasOtherActor?: boolean;
+}
+
+/** What surrounds the clause or phrase being translated. */
+export interface Context {
+  collocations: readonly Collocation[];
+  isQuestion: boolean;
+  /** Whether the sentence is long enough to be a notice or a report rather than talk. */
+  isFormal: boolean;
+  level: 'main' | 'subordinate' | 'relative';
+  /** The pronoun that is the subject so far, which Japanese does not repeat. */
+  topic?: Pronoun;
+  /** Whether a governing word makes the verb an infinitive. */
+  isInfinitive?: boolean;
+  /** Whether the clause names a point in time, so that its verb is not progressive. */
+  isPunctual?: boolean;
+  /** The clause that this one continues after at, and whose actor and mood it shares. */
+  precedingFrame?: Frame;
+  /** The noun that a relative clause describes, in the role of its missing ang phrase. */
+  antecedent?: NounPhrase;
+  /** Passed in, because clauses contain phrases and phrases contain clauses. */
+  translateClause: (clause: Clause, context: Context) => JapaneseClause;
+  translateUtterance: (utterance: Utterance, context: Context) => Phrase;
+  translateStrayWord: (span: Span) => Phrase;
+}
+
+/** Returns the context of a clause inside the current one. */
+export function createInnerContext(context: Context, overrides: Partial<Context> = {}): Context {
+  const { collocations, isFormal, topic, translateClause, translateUtterance, translateStrayWord } = context;
+  return {
+    collocations,
+    isFormal,
+    topic,
+    translateClause,
+    translateUtterance,
+    translateStrayWord,
+    isQuestion: false,
+    level: 'subordinate',
+    ...overrides,
+  };
+}

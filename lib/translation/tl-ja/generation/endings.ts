@@ -1,0 +1,106 @@
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
+import type { ClauseEnding, ClauseForm } from '../grammar/conjunctions';
+import type { Auxiliary } from '../grammar/modals';
+import type { JapaneseClause } from './context';
+import { attach, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
+
+function takesCopula({ wordClass }: Inflectable): boolean {
+  return wordClass === 'noun' || wordClass === 'na-adjective' || wordClass === 'no-adjective';
+}
+
+/** Returns the negative of `predicate` as the adjective in ない that it is. */
+function negate(predicate: Inflectable): Inflectable {
+  return makeInflectable(inflect(predicate, 'negative'), 'i-adjective');
+}
+
+function endPolitely({ predicate, isNegated, isPast, mood }: JapaneseClause): Phrase {
+  if (mood === 'request') {
+    const verb = isJapaneseVerb(predicate)
+      ? predicate
+      : makeInflectable(join(inflect(predicate, 'adverbial'), 'する'), 'suru');
+    return join(isNegated ? attach(inflect(verb, 'negative'), 'で') : inflect(verb, 'te'), 'ください');
+  }
+  if (mood === 'invitation') {
+    return isNegated
+      ? join(inflect(predicate, 'negative'), 'よう に しましょう')
+      : inflect(predicate, 'politeVolitional');
+  }
+  // The copula is a word of its own in the reading.
+  const word = takesCopula(predicate) ? { ...predicate, reading: `${predicate.reading} ` } : predicate;
+  if (isNegated) return inflect(word, isPast ? 'politePastNegative' : 'politeNegative');
+  return inflect(word, isPast ? 'politePast' : 'polite');
+}
+
+function endContinuatively({ predicate, isNegated }: JapaneseClause): Phrase {
+  const isState = predicate.wordClass === 'past-verb' || /([てで]いる|ある|^いる)$/.test(predicate.text);
+  if (!isJapaneseVerb(predicate) || isState) {
+    const word = isNegated ? negate(predicate) : predicate;
+    return inflect(word, word.wordClass === 'i-adjective' && isNegated ? 'adverbial' : 'te');
+  }
+  if (!isNegated) return inflect(predicate, [...predicate.reading].length <= 2 ? 'te' : 'continuative');
+  const stem = inflect(predicate, 'negativeStem');
+  if (predicate.wordClass !== 'suru') return attach(stem, 'ず');
+  return { ...stem, text: stem.text.replace(/し$/, 'せず'), reading: stem.reading.replace(/し$/, 'せず') };
+}
+
+function endPredicate(clause: JapaneseClause, form: ClauseForm): Phrase {
+  const word = clause.isNegated ? negate(clause.predicate) : clause.predicate;
+  switch (form) {
+    case 'polite':
+      return endPolitely(clause);
+    case 'continuative':
+      return endContinuatively(clause);
+    case 'te':
+      return inflect(word, 'te');
+    case 'conditional':
+      return takesCopula(word) ? inflect(word, 'conditional') : attach(inflect(word, 'past'), 'ら');
+    case 'past':
+      return inflect(word, 'past');
+    case 'nonPast':
+      return inflect(word, 'attributive');
+    default:
+      if (clause.isPast) return inflect(word, 'past');
+      if (form === 'attributive') return inflect(word, 'attributive');
+      if (word.wordClass === 'past-verb') return inflect(word, 'progressive');
+      return takesCopula(word) && form !== 'bare' ? attach(word, form === 'plain' ? 'だ' : 'な') : word;
+  }
+}
+
+export function endClause(clause: JapaneseClause, form: ClauseForm): Phrase {
+  return join(clause.body, endPredicate(clause, form));
+}
+
+export function applyEnding(clause: JapaneseClause, { form, suffix }: ClauseEnding): Phrase {
+  return join(endClause(clause, form), suffix);
+}
+
+function getAuxiliaryBase(clause: JapaneseClause, { after, suffix }: Auxiliary): Phrase {
+  if ('clauseForm' in after) return endPredicate(clause, after.clauseForm);
+  const word = clause.isNegated ? negate(clause.predicate) : clause.predicate;
+  const state =
+    word.wordClass === 'past-verb' ? makeInflectable(inflect(word, 'progressive'), 'ichidan') : word;
+  if (isJapaneseVerb(state) || after.verbForm === 'te') return inflect(state, after.verbForm);
+  if (after.verbForm === 'negativeStem')
+    return takesCopula(state) ? attach(state, 'で') : inflect(state, 'negativeStem');
+  // An auxiliary that needs a verb gets ある: 静かでありたい.
+  const verb = makeInflectable(
+    attach(inflect(state, takesCopula(state) ? 'te' : 'adverbial'), 'ある'),
+    'godan',
+  );
+  return suffix.startsWith(' ') && !takesCopula(state) ? state : inflect(verb, after.verbForm);
+}
+
+/** Adds `auxiliary` to the clause's predicate, which takes its negation inside. */
+export function addAuxiliary(clause: JapaneseClause, auxiliary: Auxiliary): JapaneseClause {
+  return {
+    ...clause,
+    predicate: makeInflectable(
+      attach(getAuxiliaryBase(clause, auxiliary), auxiliary.suffix),
+      auxiliary.wordClass,
+    ),
+    isNegated: auxiliary.isNegative ?? false,
+    isPast: auxiliary.isPast ?? ('verbForm' in auxiliary.after && clause.isPast),
+    mood: 'verbForm' in auxiliary.after ? clause.mood : 'statement',
+  };
+}

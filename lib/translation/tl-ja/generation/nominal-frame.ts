@@ -1,0 +1,138 @@
+// Clauses whose predicate is a noun, a place or a prepositional phrase.
+import {
+  getPronoun,
+  getSubject,
+  hasClass,
+  isAnimate,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
+import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
+import { WHAT, WHERE } from '../grammar/nouns';
+import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
+import { NASA, SA } from '../grammar/prepositions';
+import type { Context, Frame } from './context';
+import { translateNounPhrase } from './noun-phrase';
+import { join, makeInflectable } from './phrase';
+import { hasPastAdverbial } from './tense';
+
+/** Years said of a person are an age: ilang taon ka na. */
+function readAsAge(phrase: NounPhrase, clause: Clause): NounPhrase {
+  const { head } = phrase;
+  const isAge =
+    head.type === 'amount' &&
+    head.unit === YEARS &&
+    isAnimate(getSubject(clause)) &&
+    listDependents(clause, 'oblique').length === 0;
+  return isAge ? { ...phrase, head: { ...head, unit: YEARS_OF_AGE } } : phrase;
+}
+
+/** Returns `phrase` with the modifiers that the subject pronoun separated from it: anak siya ni Ana. */
+function restoreModifiers(phrase: NounPhrase, clause: Clause, obliques: readonly Oblique[]): NounPhrase {
+  const possessors = listArguments(clause, 'ng').map((argument): Modifier => ({
+    type: 'possessor',
+    phrase: argument.phrase,
+  }));
+  return { ...phrase, modifiers: [...phrase.modifiers, ...possessors, ...obliques] };
+}
+
+export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, context: Context): Frame {
+  const subject = getSubject(clause);
+  const allObliques = listDependents(clause, 'oblique');
+  const modifiers =
+    predicatePhrase.head.type === 'word'
+      ? allObliques.filter(({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'))
+      : [];
+  const phrase = restoreModifiers(readAsAge(predicatePhrase, clause), clause, modifiers);
+  const frame = {
+    complements: [],
+    obliques: allObliques.filter((oblique) => !modifiers.includes(oblique)),
+    isPast: hasPastAdverbial(clause),
+  };
+  // "Ito ang susi" picks out which one is the key: これが鍵です.
+  const isIdentifying =
+    (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) &&
+    subject &&
+    subject.head.type === 'word' &&
+    !listArguments(clause, 'ang')[0]?.isTopic &&
+    !listDependents(clause, 'negator').length;
+  if (isIdentifying)
+    return {
+      ...frame,
+      subject: { ...phrase, isFocused: true },
+      predicate: makeInflectable(translateNounPhrase(subject, context), 'noun'),
+    };
+  const noun = translateNounPhrase(phrase, context);
+  const isWhat = phrase.head.type === 'grammatical' && phrase.head.noun.rule === WHAT;
+  const restriction =
+    clause.enclitics.includes('lang') &&
+    !clause.enclitics.includes('na') &&
+    subject?.head.type !== 'pronoun' &&
+    !isQuestionPhrase(phrase)
+      ? 'だけ'
+      : '';
+  const predicate = join(
+    isWhat ? { ...noun, reading: noun.reading.replace(/なに$/, 'なん') } : noun,
+    restriction,
+  );
+  return {
+    ...frame,
+    subject,
+    predicate: makeInflectable(predicate, 'noun'),
+    omitsSubject: phrase.head.type === 'amount',
+  };
+}
+
+export function createObliqueFrame(
+  clause: Clause,
+  { preposition, phrase: object }: Oblique,
+  context: Context,
+): Frame {
+  const subject = getSubject(clause);
+  const phrase = restoreModifiers(object, clause, []);
+  const frame = {
+    subject,
+    complements: [],
+    obliques: listDependents(clause, 'oblique'),
+    isPast: hasPastAdverbial(clause),
+  };
+  const isBeing = isAnimate(subject ?? context.antecedent);
+  const asksPlace =
+    phrase.head.type === 'grammatical' &&
+    phrase.head.noun.rule === WHERE &&
+    !isBeing &&
+    context.level === 'main';
+  if (preposition === NASA && !asksPlace) {
+    const particle = isAnimate(phrase) ? 'の ところ に' : 'に';
+    const predicate = makeInflectable(isBeing ? 'いる' : 'ある', isBeing ? 'ichidan' : 'godan');
+    return {
+      ...frame,
+      complements: [{ phrase, particle }],
+      predicate,
+      governor: { verb: 'ある', particle: 'に', hasObject: true },
+    };
+  }
+  const noun = translateNounPhrase(phrase, context);
+  if (preposition === SA || preposition === NASA) {
+    const isOwner = getPronoun(phrase)?.person !== undefined || (isAnimate(phrase) && !isBeing);
+    return { ...frame, predicate: makeInflectable(join(noun, isOwner ? 'の もの' : ''), 'noun') };
+  }
+  const isAttributive = context.level === 'relative' && preposition.attributive.endsWith('る');
+  const ending = join(
+    isAttributive
+      ? preposition.attributive
+      : (preposition.predicate ?? preposition.attributive.replace(/ ?[のな]$/, '')),
+  );
+  const verbClass = /(いる|れる)$/.test(ending.text)
+    ? 'ichidan'
+    : ending.text.endsWith('する')
+      ? 'suru'
+      : 'godan';
+  const wordClass = ending.text.endsWith('る')
+    ? verbClass
+    : ending.text.endsWith('よう')
+      ? 'na-adjective'
+      : 'noun';
+  return { ...frame, predicate: makeInflectable(join(noun, ending), wordClass) };
+}

@@ -1,0 +1,312 @@
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
+import {
+  getHeadLexeme,
+  getPronoun,
+  getSemanticClass,
+  getVerb,
+  hasClass,
+  isAnimate,
+  isGerund,
+  listModifiers,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause, Dependent, Modifier, NounPhrase, Oblique, Quantity } from '../analysis/tree';
+import { KINSHIP_TERMS } from '../grammar/nouns';
+import { COUNTERS_BY_CLASS, COUNTERS_BY_NOUN } from '../grammar/numbers';
+import { SA } from '../grammar/prepositions';
+import type { Notation } from '../grammar/table';
+import { createInnerContext, type Context } from './context';
+import { endClause } from './endings';
+import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { getGeneralCounter, translateClockTime, translateDate, translateQuantity } from './values';
+
+/** Japanese puts long modifiers first and the closest in meaning last. */
+const MODIFIER_RANKS: Record<Modifier['type'], number> = {
+  oblique: 1,
+  relative: 2,
+  possessor: 3,
+  demonstrative: 4,
+  determiner: 5,
+  quantity: 6,
+  attribute: 8,
+  label: 9,
+  compound: 10,
+  etcetera: 11,
+  aside: 12,
+};
+const SHORT_ADJECTIVE_RANK = 7;
+
+export function getCounter(phrase: NounPhrase, quantity: Quantity): Notation {
+  const semanticClass = getSemanticClass(phrase);
+  const noun = getHeadLexeme(phrase)?.entry.senses[0].ja ?? '';
+  return (
+    COUNTERS_BY_NOUN.get(noun) ??
+    (semanticClass && COUNTERS_BY_CLASS[semanticClass]) ??
+    getGeneralCounter(quantity)
+  );
+}
+
+/** isang is usually the indefinite article, which Japanese lacks. */
+export function isArticle({ digits, approximator, isOrdinal, isWrittenInDigits }: Quantity): boolean {
+  return digits === '1' && !approximator && !isOrdinal && !isWrittenInDigits;
+}
+
+/** Whether Japanese leaves the possessor unsaid: it is the subject, or the speaker's own body or family. */
+function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Context): boolean {
+  const pronoun = getPronoun(possessor);
+  if (!pronoun?.person || possessor.modifiers.length > 0) return false;
+  const isKin = KINSHIP_TERMS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
+  const isOwn = pronoun.person === 1 && (isKin || hasClass(phrase, 'body'));
+  return (
+    isOwn ||
+    pronoun === context.topic ||
+    (pronoun.person === 2 &&
+      (context.isQuestion || context.isFormal) &&
+      context.level !== 'relative' &&
+      hasClass(phrase, 'body', 'illness'))
+  );
+}
+
+function translateWord(lexeme: Lexeme, phrase: NounPhrase): Phrase {
+  const kinshipTerm = KINSHIP_TERMS.get(lexeme.entry.tl);
+  const [possessor] = listModifiers(phrase, 'possessor');
+  if (!kinshipTerm || !possessor) return translateLexeme(lexeme);
+  const term = join(getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
+  return translateLexeme(lexeme, { ja: term.text, reading: term.reading, wordClass: 'noun' });
+}
+
+/** Returns the noun that a relative clause without one implies. */
+function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
+  const verb = getVerb(clause);
+  if (clause.predicate.type === 'existential') return '人=ひと';
+  if (!verb) return clause.predicate.type === 'modal' || phrase.isPlural ? 'もの' : 'の';
+  if (verb.entry.voice !== 'actor')
+    return /^(言う|する|思う|考える|知る|話す|聞く|学ぶ|感じる|頼む|できる)$/.test(verb.entry.senses[0].ja)
+      ? 'こと'
+      : 'もの';
+  return /^(起こる|起きる)$/.test(verb.entry.senses[0].ja) ? 'こと' : '人=ひと';
+}
+
+function translateRelativeClause(clause: Clause, antecedent: NounPhrase, context: Context): Phrase {
+  return endClause(
+    context.translateClause(clause, createInnerContext(context, { level: 'relative', antecedent })),
+    'attributive',
+  );
+}
+
+function translateHead(phrase: NounPhrase, context: Context): Phrase {
+  const { head } = phrase;
+  switch (head.type) {
+    case 'word':
+      return translateWord(head.lexeme, phrase);
+    case 'pronoun':
+      return join(head.pronoun.ja, phrase.isPlural && head.pronoun.attributive ? 'ら' : '');
+    case 'grammatical':
+      return translateSpan(head.noun.span, head.noun.rule.ja);
+    case 'name':
+      return join(
+        createLiteral(head.text),
+        head.title ?? (head.isPersonal && !context.isFormal ? 'さん' : ''),
+      );
+    case 'amount':
+      return translateQuantity(
+        head.quantity,
+        head.unit?.counter ?? (head.quantity.isWrittenInDigits ? '' : getGeneralCounter(head.quantity)),
+      );
+    case 'date':
+      return translateDate(head.date);
+    case 'clock':
+      return translateClockTime(head.time);
+    case 'relative':
+      return join(translateRelativeClause(head.clause, phrase, context), getImpliedNoun(head.clause, phrase));
+    case 'question':
+      return join(endClause(context.translateClause(head.clause, createInnerContext(context)), 'bare'), 'か');
+    case 'quotation':
+      return join('「', context.translateUtterance(head.utterance, context), '」');
+    case 'list': {
+      const items = head.items.map((item) => translateNounPhrase(item, context));
+      const isShort = items.length === 2 || head.conjunction !== 'と';
+      return join(
+        ...items.flatMap((item, index) => [
+          index === 0 ? '' : isShort && index === items.length - 1 ? head.conjunction : '、',
+          item,
+        ]),
+      );
+    }
+  }
+}
+
+/** Translates a sa or prepositional phrase that modifies a noun. */
+function translateObliqueModifier(
+  { preposition, phrase }: Oblique,
+  noun: NounPhrase,
+  context: Context,
+): Phrase {
+  const object = translateNounPhrase(phrase, context);
+  if (preposition !== SA) return join(object, preposition.attributive);
+  const isTarget = isAnimate(phrase) && hasClass(noun, 'abstract', 'event', 'document');
+  return join(object, isTarget ? 'へ の' : 'の');
+}
+
+function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: Context): Phrase {
+  switch (modifier.type) {
+    case 'possessor':
+      if (isImplied(modifier.phrase, phrase, context)) return EMPTY_PHRASE;
+      return join(
+        getPronoun(modifier.phrase)?.attributive
+          ? 'その'
+          : join(translateNounPhrase(modifier.phrase, context), 'の'),
+      );
+    case 'attribute':
+      return join(translateNounPhrase(modifier.phrase, context), 'の');
+    case 'compound':
+      return translateNounPhrase(modifier.phrase, context);
+    case 'relative':
+      return translateRelativeClause(modifier.clause, phrase, context);
+    case 'oblique':
+      return translateObliqueModifier(modifier, phrase, context);
+    case 'demonstrative':
+      return join(
+        phrase.isPlural && context.isFormal ? `${modifier.pronoun.ja}ら の` : modifier.pronoun.attributive,
+      );
+    case 'determiner': {
+      const { span, rule } = modifier.determiner;
+      return translateSpan(span, rule.ja);
+    }
+    case 'quantity':
+      return isArticle(modifier.quantity)
+        ? EMPTY_PHRASE
+        : join(translateQuantity(modifier.quantity, getCounter(phrase, modifier.quantity)), 'の');
+    default:
+      return EMPTY_PHRASE;
+  }
+}
+
+/** Adds a name or number to its noun: Hakata駅, 友達のAnaさん, レベル4. */
+function addLabel(noun: Phrase, label: NounPhrase, phrase: NounPhrase, context: Context): Phrase {
+  const text = translateNounPhrase(label, context);
+  if (label.head.type === 'amount' || phrase.head.type === 'name' || phrase.head.type === 'pronoun')
+    return join(noun, text);
+  if (hasClass(phrase, 'person')) return join(noun, 'の', text);
+  return join(text, label.head.type === 'name' ? '' : 'の', noun);
+}
+
+function getModifierRank(modifier: Modifier): number {
+  const isShortAdjective =
+    modifier.type === 'relative' &&
+    modifier.clause.predicate.type === 'adjective' &&
+    modifier.clause.dependents.every(({ type }) => type === 'adverb');
+  return isShortAdjective ? SHORT_ADJECTIVE_RANK : MODIFIER_RANKS[modifier.type];
+}
+
+/** Returns the clause that a gerund and its modifiers stand for: pag-inom ng gamot is uminom ng gamot. */
+export function createGerundClause(phrase: NounPhrase, lexeme: Lexeme): Clause {
+  const isTransitive = lexeme.entry.senses.some((sense) => sense.isTransitive);
+  const dependents = phrase.modifiers.flatMap((modifier, index): Dependent[] => {
+    if (modifier.type === 'oblique' || modifier.type === 'aside') return [modifier];
+    if (modifier.type === 'relative' && modifier.clause.predicate.type === 'adjective')
+      return [{ type: 'manner', lexeme: modifier.clause.predicate.lexeme }];
+    if (modifier.type !== 'possessor') return [];
+    const hasLaterPossessor = phrase.modifiers.slice(index + 1).some(({ type }) => type === 'possessor');
+    const isActor =
+      hasLaterPossessor ||
+      getPronoun(modifier.phrase)?.person !== undefined ||
+      (!isTransitive && !hasClass(modifier.phrase, 'place'));
+    return [{ type: 'argument', case: isActor ? 'ang' : 'ng', phrase: modifier.phrase }];
+  });
+  return { predicate: { type: 'verb', lexeme: { ...lexeme, steps: [] } }, dependents, enclitics: [] };
+}
+
+function isClausalModifier(modifier: Modifier): boolean {
+  if (modifier.type === 'relative')
+    return modifier.clause.predicate.type === 'adjective' && modifier.clause.dependents.length === 0;
+  return modifier.type === 'oblique' || modifier.type === 'aside' || modifier.type === 'possessor';
+}
+
+/** A する verb becomes its noun (薬の服用), and any other a clause with こと. */
+function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): Phrase {
+  const [sense] = lexeme.entry.senses;
+  const isVerbalNoun = sense.wordClass === 'suru' && /[^をにくとが]する$/.test(sense.ja);
+  if (isVerbalNoun || !isJapaneseVerb(sense)) {
+    const noun = { ...sense, ja: sense.ja.replace(/する$/, ''), reading: sense.reading.replace(/する$/, '') };
+    return applyModifiers(translateLexeme(lexeme, noun), phrase, context);
+  }
+  const clause = context.translateClause(
+    createGerundClause(phrase, lexeme),
+    createInnerContext(context, { isInfinitive: true }),
+  );
+  const modifiers = phrase.modifiers.filter((modifier) => !isClausalModifier(modifier));
+  return applyModifiers(join(endClause(clause, 'nonPast'), 'こと'), { ...phrase, modifiers }, context);
+}
+
+function applyModifiers(head: Phrase, phrase: NounPhrase, context: Context): Phrase {
+  const modifiers = [...phrase.modifiers].sort(
+    (first, second) => getModifierRank(first) - getModifierRank(second),
+  );
+  const labelledHead = listModifiers(phrase, 'label').reduce(
+    (noun, label) => addLabel(noun, label.phrase, phrase, context),
+    head,
+  );
+  const isGroup =
+    phrase.isPlural &&
+    phrase.head.type === 'word' &&
+    hasClass(phrase, 'person') &&
+    !context.isFormal &&
+    phrase.modifiers.length === 0 &&
+    /^(子供|子ども|男の子|女の子|学生|生徒|少年|少女)$/.test(head.text);
+  return join(
+    ...modifiers.map((modifier) => translatePremodifier(modifier, phrase, context)),
+    labelledHead,
+    isGroup ? 'たち' : '',
+    ...listModifiers(phrase, 'aside').map(({ utterance }) =>
+      join('（', context.translateUtterance(utterance, context), '）'),
+    ),
+    listModifiers(phrase, 'etcetera').length > 0 ? 'など' : '',
+  );
+}
+
+/** A pronoun precedes what describes it: tayong lahat is 私たちみんな, kaming mga Pilipino is 私たちフィリピン人. */
+function translateModifiedPronoun(phrase: NounPhrase, context: Context): Phrase {
+  const descriptions = listModifiers(phrase, 'attribute').map(({ phrase: attribute }) => {
+    const { head } = attribute;
+    if (head.type === 'grammatical' && head.noun.span.key === 'lahat')
+      return translateSpan(head.noun.span, getPronoun(phrase)?.person ? 'みんな' : '全部=ぜんぶ');
+    return head.type === 'amount' && !head.unit
+      ? translateQuantity(head.quantity, '人=にん')
+      : translateNounPhrase(attribute, context);
+  });
+  const modifiers = phrase.modifiers.filter(({ type }) => type !== 'attribute');
+  return applyModifiers(
+    join(translateHead(phrase, context), ...descriptions),
+    { ...phrase, modifiers },
+    context,
+  );
+}
+
+/** An amount precedes what it measures: dalawang bote ng tubig is 2本の水. */
+function translateMeasure(phrase: NounPhrase, measured: NounPhrase, context: Context): Phrase {
+  const modifiers = phrase.modifiers.filter(
+    (modifier) => modifier.type !== 'possessor' || modifier.phrase !== measured,
+  );
+  return applyModifiers(
+    join(translateHead(phrase, context), 'の', translateNounPhrase(measured, context)),
+    { ...phrase, modifiers },
+    context,
+  );
+}
+
+export function translateNounPhrase(phrase: NounPhrase, context: Context): Phrase {
+  const { head } = phrase;
+  if (head.type === 'word' && isGerund(phrase)) return translateGerund(phrase, head.lexeme, context);
+  if (head.type === 'pronoun') return translateModifiedPronoun(phrase, context);
+  const [possessor] = listModifiers(phrase, 'possessor');
+  const isMeasure =
+    head.type === 'amount' &&
+    head.unit !== undefined &&
+    head.unit.counter !== '%' &&
+    !head.quantity.isOrdinal;
+  if (isMeasure && possessor && !getPronoun(possessor.phrase))
+    return translateMeasure(phrase, possessor.phrase, context);
+  return applyModifiers(translateHead(phrase, context), phrase, context);
+}

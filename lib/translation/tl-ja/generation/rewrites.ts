@@ -1,0 +1,222 @@
+// Restructures Tagalog constructions that Japanese expresses as a plain clause.
+import {
+  createNounPhrase,
+  getAspect,
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  getVerb,
+  isAnimate,
+  isInfinitiveClause,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
+import type { Span } from '../analysis/spans';
+import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import { AND, OR } from '../grammar/conjunctions';
+import { SOMEONE, SOMETHING } from '../grammar/nouns';
+import { EVALUATIVE_ADJECTIVES } from '../grammar/verbs';
+
+type Rewrite = (clause: Clause) => Clause | undefined;
+
+const NO_SPAN: Span = {
+  key: '',
+  text: '',
+  firstTokenIndex: -1,
+  lastTokenIndex: -1,
+  end: 0,
+  enclitics: [],
+  cost: 0,
+};
+
+function createArgument(argumentCase: 'ang' | 'ng', phrase: NounPhrase): Dependent {
+  return { type: 'argument', case: argumentCase, phrase };
+}
+
+function withoutSubject(clause: Clause): Dependent[] {
+  return clause.dependents.filter((dependent) => dependent.type !== 'argument' || dependent.case !== 'ang');
+}
+
+/** Makes `inner` the clause, with the dependents of the one that contained it. */
+function mergeClauses(outer: Clause, outerDependents: readonly Dependent[], inner: Clause): Clause {
+  const isLinked = ({ type }: Dependent): boolean => type === 'coordinate';
+  return {
+    predicate: inner.predicate,
+    dependents: [
+      ...outerDependents.filter((dependent) => !isLinked(dependent)),
+      ...inner.dependents,
+      ...outerDependents.filter(isLinked),
+    ],
+    enclitics: [...outer.enclitics, ...inner.enclitics],
+  };
+}
+
+/** "Ano ang binili mo?" and "Ako ang bumili" → 何を買いましたか, 私が買いました. */
+const undoCleft: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [subject] = listArguments(clause, 'ang');
+  if (predicate.type !== 'nominal' || subject?.phrase.head.type !== 'relative' || subject.isTopic)
+    return undefined;
+  if (subject.phrase.modifiers.length > 0 || listDependents(clause, 'negator').length > 0) return undefined;
+  const { phrase } = predicate;
+  const isCounted =
+    phrase.head.type === 'amount' ||
+    phrase.modifiers.some(({ type }) => type === 'quantity' || type === 'determiner');
+  const inner = subject.phrase.head.clause;
+  if (
+    !isQuestionPhrase(phrase) &&
+    !isCounted &&
+    !isAnimate(phrase) &&
+    getVerb(inner)?.entry.voice !== 'actor'
+  )
+    return undefined;
+  const enclitics = clause.enclitics.filter(
+    (enclitic) => enclitic === 'lang' && !clause.enclitics.includes('na'),
+  );
+  return mergeClauses(
+    clause,
+    [...withoutSubject(clause), createArgument('ang', { ...phrase, isFocused: true, enclitics })],
+    inner,
+  );
+};
+
+/** "May binili akong libro" and "Walang dumating" → 本を買いました, 誰も来ませんでした. */
+const undoExistentialRelative: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'existential' || !predicate.phrase) return undefined;
+  const { existential, phrase } = predicate;
+  const relative = listModifiers(phrase, 'relative').find((modifier) => getVerb(modifier.clause));
+  const inner = phrase.head.type === 'relative' ? phrase.head.clause : relative?.clause;
+  const verb = inner && getVerb(inner);
+  const owner = getSubject(clause);
+  if (!inner || !verb || getSubject(inner) || listDependents(inner, 'negator').length > 0) return undefined;
+  const isActorVoice = verb.entry.voice === 'actor';
+  const isHeadless = phrase.head.type === 'relative';
+  const isEvent =
+    ['completed', 'unmarked', 'ongoing'].includes(getAspect(verb)) || (isHeadless && existential.isNegative);
+  if (
+    !isEvent ||
+    (isActorVoice ? owner || !isHeadless : !owner) ||
+    listArguments(inner, 'ng').some((argument) => !isActorVoice && getPronoun(argument.phrase))
+  )
+    return undefined;
+  const isThing =
+    !isActorVoice || /^(起こる|起きる|変わる|残る|なくなる|壊れる|落ちる)$/.test(verb.entry.senses[0].ja);
+  const indefinite = createNounPhrase({
+    type: 'grammatical',
+    noun: { rule: isThing ? SOMETHING : SOMEONE, span: NO_SPAN },
+  });
+  if (isHeadless && (phrase.modifiers.length > 0 || (existential.amount && isActorVoice))) return undefined;
+  const noun = isHeadless
+    ? indefinite
+    : { ...phrase, modifiers: phrase.modifiers.filter((modifier) => modifier !== relative) };
+  const amounts: Dependent[] = existential.amount
+    ? [{ type: 'adverb', adverb: { rule: { ja: existential.amount }, span: NO_SPAN } }]
+    : [];
+  const dependents: Dependent[] = [
+    ...withoutSubject(clause),
+    ...(existential.isNegative ? [{ type: 'negator', negation: 'plain' } as const] : []),
+    ...(owner ? [createArgument('ng', owner)] : []),
+    ...(existential.amount && isHeadless
+      ? []
+      : [createArgument('ang', { ...noun, isFocused: isActorVoice })]),
+    ...amounts,
+  ];
+  return mergeClauses(clause, dependents, inner);
+};
+
+/** "Marami ang dumating" → 多くの人が来ました. */
+const undoQuantifierCleft: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const subject = getSubject(clause);
+  if (predicate.type !== 'existential' || !predicate.existential.amount || predicate.phrase || !subject)
+    return undefined;
+  if (getHeadLexeme(subject) === undefined && subject.head.type !== 'relative') return undefined;
+  return { ...clause, predicate: { ...predicate, phrase: subject }, dependents: withoutSubject(clause) };
+};
+
+/** "Mabilis siyang tumakbo" describes how: the adjective is an adverb of its complement. */
+const readAdjectiveAsManner: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  if (predicate.type !== 'adjective' || !complement || !getVerb(complement.clause)) return undefined;
+  const [sense] = predicate.lexeme.entry.senses;
+  const isEvaluation =
+    EVALUATIVE_ADJECTIVES.has(sense.ja) &&
+    (isInfinitiveClause(complement.clause) ||
+      (getSubject(complement.clause) !== undefined && getSubject(clause) !== undefined));
+  if (isEvaluation || (getSubject(clause) && getSubject(complement.clause))) return undefined;
+  const dependents = clause.dependents.map((dependent): Dependent =>
+    dependent === complement ? { type: 'manner', lexeme: predicate.lexeme } : dependent,
+  );
+  return mergeClauses(clause, dependents, complement.clause);
+};
+
+/** In "Nagsimulang umiyak ang bata", the subject at the end belongs to the first verb. */
+const raiseSubject: Rewrite = (clause) => {
+  const [complement] = listDependents(clause, 'complement');
+  const subject = complement && getSubject(complement.clause);
+  if (!complement || !subject || getSubject(clause) || !isInfinitiveClause(complement.clause))
+    return undefined;
+  const isOuterIntransitive =
+    clause.predicate.type === 'adjective' || getVerb(clause)?.entry.voice === 'actor';
+  if (!isOuterIntransitive || getVerb(complement.clause)?.entry.voice !== 'actor') return undefined;
+  if (clause.predicate.type === 'adjective' && !isAnimate(subject)) return undefined;
+  const inner: Dependent = {
+    type: 'complement',
+    clause: { ...complement.clause, dependents: withoutSubject(complement.clause) },
+  };
+  return {
+    ...clause,
+    dependents: [
+      createArgument('ang', subject),
+      ...clause.dependents.map((dependent) => (dependent === complement ? inner : dependent)),
+    ],
+  };
+};
+
+/** A modal or huwag governs every infinitive of a series, and Japanese says it on the last. */
+const distributeModals: Rewrite = (clause) => {
+  const [coordinate] = listDependents(clause, 'coordinate');
+  if (!coordinate || (coordinate.conjunction !== AND && coordinate.conjunction !== OR)) return undefined;
+  const next = coordinate.clause;
+  const operators = clause.dependents.filter(
+    ({ type }) => type === 'modal' || type === 'negator' || type === 'request',
+  );
+  const isGoverned =
+    isInfinitiveClause(next) &&
+    listDependents(next, 'negator').length === 0 &&
+    !(getVerb(next)?.entry.voice === 'actor' && getSubject(next));
+  const isProhibition = listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
+  const governs =
+    listDependents(clause, 'modal').length > 0 ||
+    listDependents(clause, 'request').length > 0 ||
+    (isProhibition && coordinate.conjunction === OR);
+  if (!governs || !isGoverned || !getVerb(clause)) return undefined;
+  const keepsOperators =
+    listDependents(clause, 'negator').length > 0 ||
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule.affirmative.isNegative);
+  const longerNext: Dependent = {
+    ...coordinate,
+    clause: { ...next, dependents: [...operators, ...next.dependents] },
+  };
+  const dependents = clause.dependents
+    .filter((dependent) => keepsOperators || dependent.type !== 'modal')
+    .map((dependent) => (dependent === coordinate ? longerNext : dependent));
+  return { ...clause, dependents };
+};
+
+const REWRITES = [
+  undoCleft,
+  undoQuantifierCleft,
+  undoExistentialRelative,
+  readAdjectiveAsManner,
+  raiseSubject,
+  distributeModals,
+];
+
+export function rewriteClause(clause: Clause): Clause {
+  return REWRITES.reduce((current, rewrite) => rewrite(current) ?? current, clause);
+}

@@ -1,0 +1,63 @@
+// Who does what to whom, from the verb's voice and the case of each phrase.
+import { getPronoun, getSubject, isAnimate, listArguments } from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause, NounPhrase } from '../analysis/tree';
+
+export interface Roles {
+  actor?: NounPhrase;
+  /** The ang phrase of a verb in another voice than the actor's. */
+  undergoer?: NounPhrase;
+  /** The ng phrases that are not the actor. */
+  themes: NounPhrase[];
+  /** Who wants or needs the action, when that is not its actor. */
+  experiencer?: NounPhrase;
+  isActorVoice: boolean;
+}
+
+function isPersonalPronoun(phrase: NounPhrase): boolean {
+  return getPronoun(phrase)?.person !== undefined;
+}
+
+/** Returns the ng phrase that is the actor of a verb in another voice. */
+function findAgent(
+  verb: Lexeme,
+  phrases: readonly NounPhrase[],
+  undergoer: NounPhrase | undefined,
+): NounPhrase | undefined {
+  const agent = phrases.find(isPersonalPronoun) ?? phrases.find(isAnimate);
+  if (agent || phrases.length > 1) return agent ?? phrases[0];
+  // In "binigyan ako ng gamot" the ng phrase is what is given.
+  const takesTheme =
+    verb.entry.voice !== 'object' || (isAnimate(undergoer) && verb.entry.senses[0].particle === 'に');
+  const [phrase] = phrases;
+  const isInstitution =
+    phrase?.head.type === 'word' && phrase.head.lexeme.entry.semanticClass === 'organization';
+  return takesTheme && !isInstitution && (isAnimate(undergoer) || verb.entry.senses[0].particle === 'に')
+    ? undefined
+    : phrase;
+}
+
+export function assignRoles(clause: Clause, verb: Lexeme): Roles {
+  const ngArguments = listArguments(clause, 'ng');
+  const experiencer = ngArguments.find((argument) => argument.isExperiencer)?.phrase;
+  const phrases = ngArguments
+    .filter((argument) => !argument.isExperiencer)
+    .map((argument) => argument.phrase);
+  const subject = getSubject(clause);
+  // A personal ng pronoun is never an object, so the verb has an agent whatever voice the dictionary gives.
+  const isActorVoice = verb.entry.voice === 'actor' && !(subject && phrases.some(isPersonalPronoun));
+  const ownActor = isActorVoice
+    ? (subject ?? phrases.find(isPersonalPronoun))
+    : findAgent(verb, phrases, subject);
+  const isOwnActorDistinct =
+    ownActor &&
+    experiencer &&
+    (getPronoun(ownActor) === undefined || getPronoun(ownActor) !== getPronoun(experiencer));
+  return {
+    actor: ownActor ?? experiencer,
+    undergoer: isActorVoice ? undefined : subject,
+    themes: phrases.filter((phrase) => phrase !== ownActor),
+    experiencer: isOwnActorDistinct ? experiencer : undefined,
+    isActorVoice,
+  };
+}

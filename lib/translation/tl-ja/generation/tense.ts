@@ -1,0 +1,177 @@
+// Tense, aspect and mood: Tagalog marks aspect on the verb, and leaves tense and commands to the context.
+import { getAspect, getPronoun, listDependents } from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause } from '../analysis/tree';
+import { EVER } from '../grammar/adverbs';
+import { NOONG, SA } from '../grammar/prepositions';
+import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { INVOLUNTARY_VERBS, RESULT_VERBS, STATIVE_VERBS } from '../grammar/verbs';
+import { isPotentive } from '../lexicon/senses';
+import type { Context, Mood } from './context';
+import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
+import type { Roles } from './roles';
+
+export interface VerbTense {
+  /** `nonPast` covers the future, habits and infinitives. */
+  time: 'past' | 'recent' | 'progressive' | 'nonPast';
+  mood: Mood;
+  isFinite: boolean;
+}
+
+export function isNegated(clause: Clause): boolean {
+  return listDependents(clause, 'negator').length > 0;
+}
+
+/** Whether a modal governs the verb as its infinitive. */
+export function hasGoverningModal(clause: Clause): boolean {
+  return listDependents(clause, 'modal').some(({ modal }) => !modal.rule.isEvidential);
+}
+
+/** Whether a word such as kahapon or dati places the clause in the past. */
+export function hasPastAdverbial(clause: Clause): boolean {
+  return clause.dependents.some((dependent) => {
+    if (dependent.type === 'adverb') return dependent.adverb.rule.isPast;
+    if (dependent.type !== 'oblique') return false;
+    const { preposition, phrase } = dependent;
+    return (
+      preposition === NOONG ||
+      (preposition === SA && phrase.head.type === 'grammatical' && phrase.head.noun.rule.isPast)
+    );
+  });
+}
+
+function isHabitual(clause: Clause): boolean {
+  return clause.dependents.some(
+    (dependent) =>
+      (dependent.type === 'adverb' && dependent.adverb.rule.isHabitual) ||
+      (dependent.type === 'subordinate' &&
+        dependent.conjunction.isPunctual &&
+        dependent.conjunction.form !== 'te'),
+  );
+}
+
+function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, context: Context): Mood {
+  const actor = getPronoun(roles.actor);
+  const isMarkedRequest =
+    listDependents(clause, 'request').length > 0 ||
+    listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
+  if (context.level !== 'main' || hasGoverningModal(clause)) return 'statement';
+  if (actor?.isInclusive && !hasPastAdverbial(clause)) return 'invitation';
+  if (isMarkedRequest) return 'request';
+  const isAccidental =
+    isPotentive(verb.entry) ||
+    verb.steps.includes('ability') ||
+    INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja);
+  if (
+    context.isQuestion ||
+    isAccidental ||
+    hasPastAdverbial(clause) ||
+    listDependents(clause, 'modal').length > 0
+  )
+    return 'statement';
+  if (isNegated(clause) || clause.enclitics.includes('sana')) return 'statement';
+  if (roles.actor) return actor?.person === 2 ? 'request' : 'statement';
+  if (context.precedingFrame) return context.precedingFrame.mood ?? 'statement';
+  // A weather verb has no actor, and is no command: umulan.
+  return verb.entry.senses[0].ja.includes('が') ? 'statement' : 'request';
+}
+
+function getInfinitiveTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
+  const mood = getCommandMood(clause, verb, roles, context);
+  const isGoverned = context.isInfinitive || hasGoverningModal(clause) || mood !== 'statement';
+  const isWish =
+    clause.enclitics.includes('sana') ||
+    listDependents(clause, 'modal').some(({ modal }) => /^(sana|baka)$/.test(modal.span.key));
+  const isCompleted =
+    getAspect(verb) === 'unmarked' &&
+    !isGoverned &&
+    !isWish &&
+    !(context.precedingFrame && !context.precedingFrame.isPast && !roles.actor);
+  return { time: isCompleted ? 'past' : 'nonPast', mood, isFinite: isCompleted || (isWish && !isGoverned) };
+}
+
+function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
+  const createTense = (time: VerbTense['time']): VerbTense => ({ time, mood: 'statement', isFinite: true });
+  if (verb.steps.includes('request'))
+    return {
+      time: 'nonPast',
+      mood: context.level === 'main' && !hasGoverningModal(clause) ? 'request' : 'statement',
+      isFinite: false,
+    };
+  switch (getAspect(verb)) {
+    case 'completed':
+      return createTense('past');
+    case 'recent':
+      return createTense('recent');
+    case 'future':
+      return createTense('nonPast');
+    case 'stative':
+      return createTense(PAST_PSEUDO_VERBS.includes(verb.entry.tl) ? 'past' : 'nonPast');
+    case 'ongoing': {
+      const isGeneral =
+        isHabitual(clause) ||
+        context.isPunctual ||
+        (isNegated(clause) && !context.isFormal && !clause.enclitics.includes('na'));
+      return createTense(isGeneral ? 'nonPast' : 'progressive');
+    }
+    default:
+      return getInfinitiveTense(clause, verb, roles, context);
+  }
+}
+
+export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
+  const tense = getUnadjustedTense(clause, verb, roles, context);
+  // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".
+  const isPending =
+    isNegated(clause) &&
+    clause.enclitics.includes('pa') &&
+    (tense.time === 'past' || getAspect(verb) === 'ongoing');
+  return isPending ? { ...tense, time: 'progressive' } : tense;
+}
+
+/** Whether a maka- or ma- verb means "can" here, rather than "happened to". */
+export function expressesAbility(
+  clause: Clause,
+  verb: Lexeme,
+  tense: VerbTense,
+  japaneseVerb: string,
+): boolean {
+  const isAbilityForm = verb.steps.includes('ability') || isPotentive(verb.entry);
+  if (!isAbilityForm || hasGoverningModal(clause) || tense.mood !== 'statement') return false;
+  if (INVOLUNTARY_VERBS.has(japaneseVerb) || /(できる|られる|忘れる|しまう|もらう)$/.test(japaneseVerb))
+    return japaneseVerb === '忘れる' && isNegated(clause);
+  if (isNegated(clause)) return !clause.enclitics.includes('pa') || tense.time === 'nonPast';
+  return tense.time !== 'past' && (getAspect(verb) !== 'ongoing' || verb.entry.voice === 'actor');
+}
+
+/** Puts `predicate` in the form that `tense` needs, short of the past ending itself. */
+export function applyAspect(
+  predicate: Inflectable,
+  japaneseVerb: string,
+  clause: Clause,
+  verb: Lexeme,
+  tense: VerbTense,
+): { predicate: Inflectable; isPast: boolean } {
+  const isStative = STATIVE_VERBS.has(japaneseVerb) || /[てで](いる|ある|おく)$/.test(japaneseVerb);
+  const isExperience =
+    tense.time !== 'nonPast' && listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === EVER);
+  if (isExperience)
+    return {
+      predicate: makeInflectable(join(inflect(predicate, 'past'), 'こと が ある'), 'godan'),
+      isPast: false,
+    };
+  if (tense.time === 'recent')
+    return {
+      predicate: makeInflectable(attach(inflect(predicate, 'past'), ' ばかり'), 'noun'),
+      isPast: false,
+    };
+  const isState =
+    RESULT_VERBS.has(japaneseVerb) &&
+    ['stative', 'ongoing'].includes(getAspect(verb)) &&
+    !(japaneseVerb === '知る' && isNegated(clause));
+  const isProgressive = isState || (tense.time === 'progressive' && !isStative);
+  const isPast =
+    tense.time === 'past' ||
+    (tense.mood === 'statement' && getAspect(verb) !== 'future' && hasPastAdverbial(clause));
+  return { predicate: isProgressive ? deriveVerb(predicate, 'progressive') : predicate, isPast };
+}

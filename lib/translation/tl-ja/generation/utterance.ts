@@ -1,0 +1,150 @@
+// Joins the chunks of a sentence, and ends it.
+import { hasQuestionWord, listDependents } from '../analysis/features';
+import type { Chunk, Clause, Dependent, Utterance } from '../analysis/tree';
+import { isVocative } from '../analysis/utterance';
+import { translateAdverb } from './adverbs';
+import { translateSubordinateClause } from './clause';
+import { getObliqueConstituent, translateConstituent } from './constituents';
+import type { Context } from './context';
+import { addAuxiliary, endClause } from './endings';
+import { translateNounPhrase } from './noun-phrase';
+import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+
+const JAPANESE_PUNCTUATION: Record<string, string> = {
+  ',': '、',
+  '.': '。',
+  ';': '。',
+  '!': '！',
+  '?': '？',
+  '(': '（',
+  ')': '）',
+  '"': '',
+  '“': '「',
+  '”': '」',
+};
+const FINAL_MARK = /^[.!?]$/;
+
+function isAsking(clause: Clause): boolean {
+  const [coordinate] = listDependents(clause, 'coordinate');
+  return (
+    clause.enclitics.includes('ba') ||
+    hasQuestionWord(clause) ||
+    (coordinate !== undefined && isAsking(coordinate.clause))
+  );
+}
+
+/** A lone adjective with no full stop is a label on a form, and stays in its plain form. */
+function isLabel(clause: Clause, chunks: readonly Chunk[]): boolean {
+  return (
+    chunks.length === 1 &&
+    clause.predicate.type === 'adjective' &&
+    clause.dependents.length === 0 &&
+    clause.enclitics.length === 0
+  );
+}
+
+function translateMainClause(
+  clause: Clause,
+  index: number,
+  chunks: readonly Chunk[],
+  outerContext: Context,
+): Phrase {
+  const following = chunks.slice(index + 1);
+  const tag = following.find((chunk) => chunk.type === 'tag');
+  const isLast = !following.some((chunk) => chunk.type === 'clause');
+  const hasQuestionMark =
+    isLast && following.some((chunk) => chunk.type === 'punctuation' && chunk.text === '?');
+  const isQuestion = !tag && (hasQuestionMark || isAsking(clause));
+  const translation = outerContext.translateClause(clause, { ...outerContext, level: 'main', isQuestion });
+  if (isLabel(clause, chunks)) return endClause(translation, 'bare');
+  const isExplanation = clause.enclitics.includes('kasi') && translation.mood === 'statement' && !isQuestion;
+  const explained = isExplanation
+    ? addAuxiliary(translation, { after: { clauseForm: 'explanatory' }, suffix: ' ん', wordClass: 'noun' })
+    : translation;
+  const questionParticle = isQuestion && translation.mood !== 'request' ? 'か' : '';
+  return join(
+    endClause(explained, 'polite'),
+    tag?.type === 'tag' && isLast ? tag.words.rule : (translation.finalParticle ?? questionParticle),
+    '。',
+  );
+}
+
+function translateAdjunct(dependent: Dependent, context: Context): Phrase {
+  if (dependent.type === 'subordinate') return translateSubordinateClause(dependent, context);
+  if (dependent.type === 'oblique')
+    return translateConstituent(getObliqueConstituent(dependent, undefined, true), false, context);
+  if (dependent.type === 'argument') return translateNounPhrase(dependent.phrase, context);
+  return translateAdverb(dependent, undefined, false, context);
+}
+
+function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], context: Context): Phrase {
+  switch (chunk.type) {
+    case 'clause':
+      return translateMainClause(chunk.clause, index, chunks, context);
+    case 'phrase':
+      return translateNounPhrase(chunk.phrase, context);
+    case 'adjunct':
+      return translateAdjunct(chunk.dependent, context);
+    case 'opener':
+      return translateSpan(chunk.words.span, chunk.words.rule);
+    case 'tag':
+      return EMPTY_PHRASE;
+    case 'interjection':
+      return translateLexeme(chunk.lexeme);
+    case 'punctuation':
+      return createLiteral(JAPANESE_PUNCTUATION[chunk.text] ?? chunk.text);
+    case 'stray':
+      return context.translateStrayWord(chunk.span);
+  }
+}
+
+/** Appends `next`, with one punctuation mark between the two at most. */
+function appendChunk(text: Phrase, next: Phrase, needsComma: boolean): Phrase {
+  if (next.text === '') return join(text, next);
+  const isPause = /^[、。！？]$/.test(next.text);
+  if (isPause && (text.text === '' || /[。！？]$/.test(text.text)) && next.text !== '！') return text;
+  if (isPause || /^[）」]/.test(next.text)) return join(removeFinalMark(text), next);
+  return join(text, needsComma && /[^、。！？（「]$/.test(text.text) ? '、' : '', next);
+}
+
+function removeFinalMark(phrase: Phrase): Phrase {
+  return {
+    ...phrase,
+    text: phrase.text.replace(/[、。]$/, ''),
+    reading: phrase.reading.replace(/ ?[、。]$/, ''),
+  };
+}
+
+/** Moves a name that ends the sentence to its start, where Japanese addresses people. */
+function frontVocative(chunks: readonly Chunk[]): readonly Chunk[] {
+  const contentChunks = chunks.filter((chunk) => chunk.type !== 'punctuation');
+  const [clause, last] = contentChunks.slice(-2);
+  return last && clause?.type === 'clause' && isVocative(last)
+    ? [last, ...chunks.filter((chunk) => chunk !== last)]
+    : chunks;
+}
+
+export function translateUtterance(utterance: Utterance, context: Context): Phrase {
+  const chunks = frontVocative(utterance.chunks);
+  const text = chunks.reduce((result, chunk, index) => {
+    const needsComma = index > 0 && chunk.type !== 'punctuation' && chunks[index - 1]?.type !== 'punctuation';
+    return appendChunk(result, translateChunk(chunk, index, chunks, context), needsComma);
+  }, EMPTY_PHRASE);
+  const hasFinalMark = chunks.some((chunk) => chunk.type === 'punctuation' && FINAL_MARK.test(chunk.text));
+  const isSentence = hasFinalMark || chunks.some((chunk) => chunk.type === 'clause');
+  const result = isSentence && !text.text.endsWith('、') ? text : removeFinalMark(text);
+  return { ...result, isApproximate: result.isApproximate || utterance.isFragmented };
+}
+
+/** Translates the inside of brackets or quotation marks, which takes no full stop. */
+export function translateEnclosedUtterance(utterance: Utterance, context: Context): Phrase {
+  return removeFinalMark(
+    translateUtterance(utterance, {
+      ...context,
+      topic: undefined,
+      antecedent: undefined,
+      precedingFrame: undefined,
+      isInfinitive: false,
+    }),
+  );
+}

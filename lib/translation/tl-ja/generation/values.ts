@@ -1,0 +1,86 @@
+// Numbers with their counters, dates and clock times.
+import type { CalendarDate, ClockTime, Quantity } from '../analysis/tree';
+import type { Notation } from '../grammar/table';
+import { join, parseNotation, type Phrase } from './phrase';
+
+/** A counter's reading after the digits that change it: いっぷん, さんぼん. */
+const COUNTER_SOUND_CHANGES: Record<string, readonly [RegExp, string][]> = {
+  ふん: [[/([013468]|何)$/, 'ぷん']],
+  ほん: [
+    [/[0168]$/, 'ぽん'],
+    [/(3|何)$/, 'ぼん'],
+  ],
+  はい: [
+    [/[0168]$/, 'ぱい'],
+    [/(3|何)$/, 'ばい'],
+  ],
+  ひき: [
+    [/[0168]$/, 'ぴき'],
+    [/(3|何)$/, 'びき'],
+  ],
+};
+const IRREGULAR_READINGS: Record<string, string> = {
+  '1人': 'ひとり',
+  '2人': 'ふたり',
+  '2日': 'ふつか',
+  '3日': 'みっか',
+  '4日': 'よっか',
+  '5日': 'いつか',
+  '6日': 'むいか',
+  '7日': 'なのか',
+  '8日': 'ようか',
+  '9日': 'ここのか',
+  '10日': 'とおか',
+  '14日': 'じゅうよっか',
+  '20日': 'はつか',
+  '24日': 'にじゅうよっか',
+};
+const NUMERAL_READINGS: Record<string, string> = { 万: 'まん', 億: 'おく', 何: 'なん', 数: 'すう' };
+
+function countWith(numeral: string, counter: Notation): Phrase {
+  const phrase = parseNotation(counter);
+  const text = numeral + phrase.text;
+  const soundChange = COUNTER_SOUND_CHANGES[phrase.reading]?.find(([pattern]) => pattern.test(numeral));
+  const numeralReading = numeral.replace(
+    /[万億何数]/g,
+    (character) => NUMERAL_READINGS[character] ?? character,
+  );
+  return {
+    ...phrase,
+    text,
+    reading: IRREGULAR_READINGS[text] ?? numeralReading + (soundChange?.[1] ?? phrase.reading),
+  };
+}
+
+/** Returns the general counter, つ up to nine and 個 above. */
+export function getGeneralCounter({ digits }: Quantity): Notation {
+  return digits === null || /^[1-9]$/.test(digits) ? 'つ' : '個=こ';
+}
+
+export function translateQuantity(quantity: Quantity, counter: Notation): Phrase {
+  const { digits, isQuestion, isOrdinal, approximator } = quantity;
+  if (digits === null && (counter === 'つ' || counter === ''))
+    return parseNotation(isQuestion ? 'いくつ' : 'いくつか');
+  const numeral = digits ?? (isQuestion ? '何' : '数');
+  const ordinalCounter = counter === 'つ' || counter === '' || counter === '個=こ' ? '番=ばん' : counter;
+  const isInherentlyOrdinal = /^(階|世紀|年生)/.test(counter);
+  const amount = isOrdinal
+    ? join(countWith(numeral, ordinalCounter), isInherentlyOrdinal ? '' : '目=め')
+    : countWith(numeral, counter);
+  return join(approximator?.prefix, amount, approximator?.suffix);
+}
+
+export function translateDate({ year, month, day, weekday }: CalendarDate): Phrase {
+  const dayPhrase = day === 1 ? parseNotation('1日=ついたち') : countWith(String(day), '日=にち');
+  return join(
+    year && countWith(year, '年=ねん'),
+    month === undefined ? undefined : countWith(String(month), '月=がつ'),
+    day === undefined ? undefined : dayPhrase,
+    weekday,
+  );
+}
+
+export function translateClockTime({ hour, minute, period }: ClockTime): Phrase {
+  const minutes = minute === 30 ? '半=はん' : countWith(String(minute), '分=ふん');
+  return join(period, countWith(String(hour), '時=じ'), minute === 0 ? undefined : minutes);
+}

@@ -1,0 +1,64 @@
+import { createTable, type Notation } from './table';
+
+export interface Adverb {
+  ja: Notation;
+  /** Replaces `ja` in a negated clause. */
+  negative?: Notation;
+  /** Whether it makes an ongoing verb a habit (食べます) rather than progressive (食べています). */
+  isHabitual?: boolean;
+  isPast?: boolean;
+  /** Whether it grades an adjective, and so stands right before the predicate. */
+  isDegree?: boolean;
+  isQuestion?: boolean;
+}
+
+export const MORE: Adverb = { ja: 'もっと', isDegree: true };
+export const EXCESSIVELY: Adverb = { ja: 'あまりに', negative: 'あまり', isDegree: true };
+export const EVER: Adverb = { ja: '今まで=いままで に', negative: '一度=いちど も' };
+
+/** Adverbs whose position or effect on the clause the dictionary cannot tell. */
+export const ADVERBS = createTable<Adverb>({
+  mas: MORE,
+  'masyado|labis': EXCESSIVELY,
+  'sobra|ubod ng|lubha|lubos|very|super': { ja: 'とても', negative: 'あまり', isDegree: true },
+  'medyo|bahagya': { ja: '少し=すこし', isDegree: true },
+  'higit|lalo|mas lalo': { ja: 'さらに', isDegree: true },
+  'talaga|tunay': { ja: '本当に=ほんとうに', negative: '全然=ぜんぜん' },
+  halos: { ja: 'ほとんど', isDegree: true },
+  gaano: { ja: 'どのくらい', negative: 'あまり', isDegree: true, isQuestion: true },
+  'lagi|palagi|parati|lagi-lagi': { ja: 'いつも', isHabitual: true },
+  'madalas|malimit|kadalasan': { ja: 'よく', negative: 'あまり', isHabitual: true },
+  'karaniwan|kalimitan|usually': { ja: '通常=つうじょう', isHabitual: true },
+  'minsan|paminsan-minsan|kung minsan': { ja: '時々=ときどき', isHabitual: true },
+  'bihira|madalang': { ja: 'まれに', isHabitual: true },
+  'araw-araw|bawat araw|kada araw|everyday': { ja: '毎日=まいにち', isHabitual: true },
+  'gabi-gabi|tuwing gabi': { ja: '毎晩=まいばん', isHabitual: true },
+  'tuwing umaga': { ja: '毎朝=まいあさ', isHabitual: true },
+  'linggo-linggo|kada linggo|bawat linggo': { ja: '毎週=まいしゅう', isHabitual: true },
+  'buwan-buwan|kada buwan|bawat buwan': { ja: '毎月=まいつき', isHabitual: true },
+  'taon-taon|taun-taon|kada taon|bawat taon': { ja: '毎年=まいとし', isHabitual: true },
+  'kailanman|kahit kailan|kahit minsan|ni minsan': EVER,
+  'dati|noon|dati-rati|noong araw': { ja: '以前=いぜん', isPast: true },
+  'ulit|uli|muli': { ja: 'また', negative: '二度と=にどと' },
+  'agad|kaagad|agad-agad': { ja: 'すぐ に' },
+  bigla: { ja: '突然=とつぜん' },
+  'kasalukuyan|sa kasalukuyan': { ja: '現在=げんざい' },
+  'sa ngayon': { ja: '今=いま の ところ' },
+  'hanggang ngayon': { ja: '今=いま でも' },
+  'malapit nang|malapit na': { ja: 'もうすぐ' },
+  'matagal nang': { ja: '長い=ながい 間=あいだ' },
+  'mag-isa|nang mag-isa|ng mag-isa': { ja: '一人=ひとり で' },
+  'sabay|sabay-sabay|magkasama|sama-sama|nang sabay|nang magkasama': { ja: '一緒=いっしょ に' },
+  'dahan-dahan': { ja: 'ゆっくり' },
+  'unti-unti': { ja: '少しずつ=すこしずつ' },
+  'mabuti|nang mabuti|ng mabuti|maigi|nang maigi': { ja: 'よく' },
+  'sandali|saglit|nang sandali|nang saglit': { ja: '少し=すこし' },
+  "hangga't maaari|hanggat maaari|kung maaari|kung puwede": { ja: 'できるだけ' },
+  bakit: { ja: 'なぜ', isQuestion: true },
+  paano: { ja: 'どうやって', isQuestion: true },
+  'gaano katagal': { ja: 'どのくらい', isQuestion: true },
+  'gaano kadalas': { ja: 'どのくらい の 頻度=ひんど で', isQuestion: true, isHabitual: true },
+});
+
+/** Adverbs that stand before the predicate only as something else: mabuti is then "good". */
+export const POSTPOSED_ADVERBS = ['mabuti', 'maigi', 'sandali', 'saglit'];

@@ -1,0 +1,167 @@
+import { createTable, type Notation } from './table';
+
+/** How a Japanese clause ends before what follows it. */
+export type ClauseForm =
+  | 'polite'
+  /** As before と: 静かだ. */
+  | 'plain'
+  /** As before か or かもしれない: 静か. */
+  | 'bare'
+  /** As before a noun: 静かな, 病気の. */
+  | 'attributive'
+  /** As before ので: 静かな, 病気な. */
+  | 'explanatory'
+  | 'nonPast'
+  | 'past'
+  | 'te'
+  | 'continuative'
+  | 'conditional';
+
+export interface ClauseEnding {
+  form: ClauseForm;
+  suffix: Notation;
+}
+
+export interface Conjunction extends ClauseEnding {
+  /** Replaces the ending after a negated clause. */
+  negative?: ClauseEnding;
+  /** Replaces the ending in a long sentence, which is usually a notice or a report. */
+  formal?: ClauseEnding;
+  /** Whether an -um- verb in the clause is an infinitive rather than completed. */
+  takesInfinitive?: boolean;
+  /** Whether the clause names a point in time, so that its verb is not progressive. */
+  isPunctual?: boolean;
+  /** An extra parsing cost for a word that is more often something else. */
+  cost?: number;
+}
+
+const WHEN: Conjunction = { form: 'attributive', suffix: '時=とき 、' };
+export const IF: Conjunction = {
+  form: 'conditional',
+  suffix: '、',
+  formal: { form: 'attributive', suffix: '場合=ばあい は 、' },
+  isPunctual: true,
+};
+export const BECAUSE: Conjunction = {
+  form: 'explanatory',
+  suffix: 'ので 、',
+  formal: { form: 'attributive', suffix: 'ため 、' },
+};
+export const IN_ORDER_TO: Conjunction = {
+  form: 'nonPast',
+  suffix: 'ため に 、',
+  negative: { form: 'nonPast', suffix: 'よう に 、' },
+  takesInfinitive: true,
+  isPunctual: true,
+};
+export const AFTER: Conjunction = {
+  form: 'past',
+  suffix: '後=あと 、',
+  takesInfinitive: true,
+  isPunctual: true,
+};
+export const ON_DOING: Conjunction = {
+  form: 'conditional',
+  suffix: '、',
+  takesInfinitive: true,
+  isPunctual: true,
+};
+
+export const SUBORDINATORS = createTable<Conjunction>({
+  'kung|kung sakali|sakali|kung sakaling|sakaling|if': IF,
+  'kapag|kapagka|oras na|sa oras na|sa sandaling': {
+    ...IF,
+    formal: { form: 'attributive', suffix: 'とき は 、' },
+  },
+  'dahil|kasi|sapagkat|dahil sa|palibhasa|gawa ng|because|porke|yamang': BECAUSE,
+  'para|upang|nang sa gayon|para sa': IN_ORDER_TO,
+  'noong|nang': { ...WHEN, cost: 0.5 },
+  'tuwing|sa tuwing': { form: 'nonPast', suffix: 'たび に 、', isPunctual: true },
+  'habang|samantalang|habang ang': { form: 'nonPast', suffix: '間=あいだ 、' },
+  bago: { form: 'nonPast', suffix: '前=まえ に 、', takesInfinitive: true, isPunctual: true },
+  'pagkatapos|matapos|pagkaraan|makaraan|pagkaraang|matapos na|pagkatapos na': AFTER,
+  'hanggang|hanggang sa': { form: 'nonPast', suffix: 'まで 、', takesInfinitive: true, isPunctual: true },
+  "hangga't|hanggat|basta|basta't": { form: 'nonPast', suffix: '限り=かぎり 、' },
+  'mula nang|mula noong|simula nang|simula noong|magmula nang|buhat nang|mula ng': {
+    form: 'te',
+    suffix: 'から 、',
+    isPunctual: true,
+  },
+  'kahit|kahit na|maski|kahit pa': { form: 'te', suffix: 'も 、', isPunctual: true },
+  "bagaman|bagamat|bagama't|gayong": { form: 'polite', suffix: 'が 、' },
+  'maliban kung|maliban na lang kung': { form: 'attributive', suffix: '場合=ばあい を 除き=のぞき 、' },
+  'sa halip na|imbes na|imbis na': { form: 'nonPast', suffix: '代わり=かわり に 、', takesInfinitive: true },
+  'kaysa|kaysa sa|kesa': { form: 'nonPast', suffix: 'より', takesInfinitive: true },
+  'na parang|na para bang|na tila': { form: 'attributive', suffix: 'よう に' },
+  'nang hindi|ng hindi': { form: 'nonPast', suffix: 'で', takesInfinitive: true, isPunctual: true },
+  'tulad ng|gaya ng': { form: 'attributive', suffix: 'よう に 、', cost: 2 },
+});
+
+/** Subordinators that contain the negation of their clause. */
+export const NEGATING_SUBORDINATORS = ['nang hindi', 'ng hindi'];
+
+export const AND: Conjunction = {
+  form: 'te',
+  suffix: '、',
+  formal: { form: 'continuative', suffix: '、' },
+  negative: { form: 'continuative', suffix: '、' },
+};
+export const OR: Conjunction = { form: 'bare', suffix: 'か 、' };
+
+/** The ending goes on the first clause. */
+export const COORDINATORS = createTable<Conjunction>({
+  'at|at saka|saka|tapos|at pagkatapos|and': AND,
+  pagkatapos: { ...AND, cost: 2 },
+  'o|o kaya|or': OR,
+  "pero|ngunit|subalit|kaso|datapwat|kaya lang|nguni't|subali't|but|kaso lang": {
+    form: 'polite',
+    suffix: 'が 、',
+  },
+  "kaya|kaya't|kaya naman|kung kaya|kung kaya't|so|kayat|at kaya": BECAUSE,
+  'kundi|bagkus': { form: 'continuative', suffix: '、' },
+  samantala: { form: 'attributive', suffix: '一方=いっぽう 、' },
+});
+
+export const LIST_CONJUNCTIONS = createTable<Notation>({
+  'at|at saka|saka|and|&|pati|at pati|pati na rin|at maging': 'と',
+  'o|or|o kaya|at / o': 'または',
+  '/': '／',
+});
+
+/** Words that open a sentence or stand alone in it. */
+export const OPENERS = createTable<Notation>({
+  'at|at saka|saka': 'そして',
+  'tapos|pagkatapos|pagkatapos nito|pagkatapos noon|pagkatapos niyon': 'その後=そのご',
+  'pero|kaso|kaya lang|but': 'でも',
+  "ngunit|subalit|datapwat|gayunpaman|gayunman|gayon pa man|gayon man|nguni't": 'しかし',
+  "kaya|kaya't|kaya naman|so|kung kaya": 'だから',
+  'samakatuwid|samakatwid|dahil dito|sa gayon|bunga nito': 'その ため',
+  'kung gayon|kung ganoon|kung ganon|kung ganun|edi|di': 'それでは',
+  'o|o kaya': 'または',
+  'kung hindi': 'そう で なければ',
+  samantala: '一方=いっぽう',
+  'bukod dito|bukod pa rito|bukod pa dito|dagdag pa dito|dagdag pa|isa pa|gayundin|bilang karagdagan': 'また',
+  'halimbawa|bilang halimbawa': '例えば=たとえば',
+  'siyanga pala|siya nga pala|nga pala|maiba ako': 'ところで',
+  'sa totoo lang|sa katunayan|ang totoo|actually': '実は=じつは',
+  'sa madaling salita|ibig sabihin': 'つまり',
+  'una sa lahat': 'まず',
+  'sa halip': 'その 代わり=かわり に',
+  'oo|opo|yes': 'はい',
+  'hindi|no': 'いいえ',
+  'sige|o sige|okay': 'わかりました',
+  'teka|teka muna|sandali|sandali lang|wait': 'ちょっと 待って=まって ください',
+  'salamat|thanks|thank you|maraming salamat': 'ありがとう ございます',
+  'pasensiya|pasensya|pasensiya na|pasensya na|sorry|paumanhin|excuse me': 'すみません',
+  'hi|hello': 'こんにちは',
+  'uy|oy|hoy': 'ねえ',
+  'ay|naku|hala|aba': 'あら',
+  'halika|halikayo|tara': 'さあ',
+});
+
+/** Tags that end a sentence, with the Japanese final particle. */
+export const TAGS = createTable<Notation>({
+  'hindi ba|ano|no|noh': 'よね',
+  'ha|ah|a|okay': 'ね',
+  'e|please': '',
+});

@@ -1,0 +1,43 @@
+import { ADVERBS } from './adverbs';
+import { COORDINATORS, OPENERS, SUBORDINATORS, TAGS } from './conjunctions';
+import { AMBIGUOUS_ENCLITICS, ENCLITICS } from './enclitics';
+import { MODALS, NEGATORS, REQUEST_WORDS } from './modals';
+import { DETERMINERS, EXISTENTIALS, GRAMMATICAL_NOUNS } from './nouns';
+import { HOUR_WORDS, MONTHS, NUMBER_WORDS, ORDINAL_WORDS, WEEKDAYS } from './numbers';
+import { PREPOSITIONS } from './prepositions';
+import { LOCATIVE_PRONOUNS, MARKERS, OBLIQUE_PRONOUNS, PRONOUNS } from './pronouns';
+import { createWordSet } from './table';
+
+/** Words that only shape the clause. A dictionary entry with the same spelling is never used. */
+export const STRUCTURAL_WORDS: ReadonlySet<string> = new Set([
+  ...[PRONOUNS, OBLIQUE_PRONOUNS, LOCATIVE_PRONOUNS, MARKERS, NEGATORS, EXISTENTIALS].flatMap((table) => [
+    ...table.keys(),
+  ]),
+  ...ENCLITICS,
+  ...createWordSet(
+    'ay mga na kita nasa nasaan at o kung kapag dahil kasi para pero mas ilan alas ala gusto ayaw puwede maaari dapat kaya sana',
+  ),
+]);
+
+/** Every spelling that a grammar table translates. */
+export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
+  ...STRUCTURAL_WORDS,
+  ...[
+    ADVERBS,
+    AMBIGUOUS_ENCLITICS,
+    COORDINATORS,
+    DETERMINERS,
+    GRAMMATICAL_NOUNS,
+    HOUR_WORDS,
+    MODALS,
+    MONTHS,
+    NUMBER_WORDS,
+    OPENERS,
+    ORDINAL_WORDS,
+    PREPOSITIONS,
+    REQUEST_WORDS,
+    SUBORDINATORS,
+    TAGS,
+    WEEKDAYS,
+  ].flatMap((table) => [...table.keys()]),
+]);

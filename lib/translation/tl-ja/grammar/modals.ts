@@ -1,0 +1,166 @@
+import type { WordClass } from '@/lib/dictionary/entry';
+import type { ConjugationForm } from '@/lib/japanese/conjugation';
+
+import type { ClauseForm } from './conjunctions';
+import { createTable, type Notation } from './table';
+
+/** What Japanese adds to a predicate. A leading space in `suffix` starts a new word in the reading. */
+export interface Auxiliary {
+  /** A clause form keeps the clause's tense; a verb form leaves the tense to the auxiliary. */
+  after: { clauseForm: ClauseForm } | { verbForm: ConjugationForm };
+  suffix: Notation;
+  wordClass: WordClass;
+  /** Whether the result is conjugated in the negative, as in なければならない. */
+  isNegative?: boolean;
+  isPast?: boolean;
+}
+
+export interface Modal {
+  affirmative: Auxiliary;
+  /** For hindi before the modal. By default `affirmative` is negated. */
+  negated?: Auxiliary;
+  /** For hindi after the modal. By default `affirmative` follows the negative verb. */
+  beforeNegation?: Auxiliary;
+  /** In a question whose actor is not the listener, and one whose actor is. */
+  permission?: Auxiliary;
+  request?: Auxiliary;
+  /** For an actor other than the modal's own: gusto kong kumain ka. */
+  otherActor?: Auxiliary;
+  /** For a predicate that nobody controls, such as an adjective or mahulog. */
+  involuntary?: Auxiliary;
+  /** Its translation with a noun and no verb: gusto ko ng kape. */
+  predicate?: { ja: Notation; wordClass: WordClass; particle: Notation };
+  /** Whether it takes a ng phrase of its own. */
+  hasExperiencer?: boolean;
+  /** Whether it comments on a whole clause, which keeps its own tense, rather than govern an infinitive. */
+  isEvidential?: boolean;
+  adverb?: Notation;
+  cost?: number;
+}
+
+function afterVerb(
+  verbForm: ConjugationForm,
+  suffix: Notation,
+  wordClass: WordClass,
+  isNegative = false,
+): Auxiliary {
+  return { after: { verbForm }, suffix, wordClass, isNegative };
+}
+
+function afterClause(
+  clauseForm: ClauseForm,
+  suffix: Notation,
+  wordClass: WordClass,
+  isNegative = false,
+): Auxiliary {
+  return { after: { clauseForm }, suffix, wordClass, isNegative };
+}
+
+const WANT = afterVerb('continuative', 'たい', 'i-adjective');
+const WANT_OTHER = afterVerb('te', ' ほしい', 'i-adjective');
+const MUST_NOT = afterVerb('te', 'は いける', 'ichidan', true);
+const MAY = afterVerb('te', 'も いい', 'i-adjective');
+const CAN = afterVerb('dictionary', ' こと が できる', 'ichidan');
+const POSSIBLY = afterClause('attributive', ' 可能性=かのうせい が ある', 'godan');
+const THINK = afterClause('plain', ' と 思う=おもう', 'godan');
+
+export const DESIRE: Modal = {
+  affirmative: WANT,
+  beforeNegation: { ...WANT, isNegative: true },
+  otherActor: WANT_OTHER,
+  predicate: { ja: '好き=すき', wordClass: 'na-adjective', particle: 'が' },
+  hasExperiencer: true,
+};
+export const AVERSION: Modal = {
+  affirmative: { ...WANT, isNegative: true },
+  otherActor: { ...WANT_OTHER, isNegative: true },
+  predicate: { ja: '嫌い=きらい', wordClass: 'na-adjective', particle: 'が' },
+  hasExperiencer: true,
+};
+export const HOPE: Modal = {
+  affirmative: afterClause('plain', ' と いい', 'i-adjective'),
+  isEvidential: true,
+};
+export const HEARSAY: Modal = {
+  affirmative: afterClause('plain', ' そう', 'na-adjective'),
+  isEvidential: true,
+};
+export const APPEARANCE: Modal = {
+  affirmative: afterClause('attributive', ' よう', 'na-adjective'),
+  isEvidential: true,
+};
+const PERMISSION: Modal = {
+  affirmative: CAN,
+  beforeNegation: afterVerb('negativeStem', 'なくても いい', 'i-adjective'),
+  permission: MAY,
+  request: afterVerb('te', ' もらえる', 'ichidan'),
+  involuntary: POSSIBLY,
+  predicate: { ja: '大丈夫=だいじょうぶ', wordClass: 'na-adjective', particle: 'で' },
+};
+
+export const MODALS = createTable<Modal>({
+  'gusto|nais|ibig|want': DESIRE,
+  'gustong-gusto|gustung-gusto|gusto na gusto': { ...DESIRE, adverb: 'とても' },
+  'ayaw|ayaw na ayaw': AVERSION,
+  'kailangan|kinakailangan|kakailanganin|kailanganin|need': {
+    affirmative: afterVerb('dictionary', ' 必要=ひつよう が ある', 'godan'),
+    negated: afterVerb('dictionary', ' 必要=ひつよう は ある', 'godan', true),
+    beforeNegation: MUST_NOT,
+    predicate: { ja: '必要=ひつよう', wordClass: 'na-adjective', particle: 'が' },
+    hasExperiencer: true,
+  },
+  'dapat|nararapat|marapat': {
+    affirmative: afterVerb('negativeStem', 'なければ なる', 'godan', true),
+    negated: MUST_NOT,
+    beforeNegation: MUST_NOT,
+    permission: afterVerb('dictionary', ' べき', 'noun'),
+  },
+  puwede: PERMISSION,
+  maaari: { ...PERMISSION, beforeNegation: afterVerb('negative', ' 場合=ばあい が ある', 'godan') },
+  bawal: {
+    affirmative: MUST_NOT,
+    negated: MAY,
+    predicate: { ja: '禁止=きんし', wordClass: 'noun', particle: 'は' },
+  },
+  kaya: {
+    affirmative: CAN,
+    predicate: { ja: 'できる', wordClass: 'ichidan', particle: 'が' },
+    hasExperiencer: true,
+    cost: 0.8,
+  },
+  marunong: { affirmative: CAN, predicate: { ja: 'できる', wordClass: 'ichidan', particle: 'が' } },
+  'balak|plano': { affirmative: afterVerb('dictionary', ' つもり', 'noun'), hasExperiencer: true, cost: 0.5 },
+  'muntik|muntikan|kamuntik': {
+    affirmative: { ...afterVerb('dictionary', ' ところ', 'noun'), isPast: true },
+  },
+  baka: { affirmative: afterClause('bare', ' かも しれる', 'ichidan', true), isEvidential: true },
+  posible: { affirmative: POSSIBLY, isEvidential: true, cost: 0.3 },
+  'parang|tila|mukha|para bang|animo': APPEARANCE,
+  'siguro|marahil|malamang|maybe': { affirmative: THINK, adverb: 'たぶん', isEvidential: true },
+  'sa tingin ko|sa palagay ko|tingin ko|palagay ko|sa aking palagay|i think|sa opinyon ko': {
+    affirmative: THINK,
+    isEvidential: true,
+  },
+  'sa tingin mo|sa palagay mo|tingin mo|palagay mo|sa tingin ninyo|sa palagay ninyo': {
+    affirmative: THINK,
+    isEvidential: true,
+  },
+  'pakiramdam ko|feeling ko': {
+    affirmative: afterClause('attributive', ' 気=き が する', 'suru'),
+    isEvidential: true,
+  },
+  'balita ko|dinig ko|rinig ko|umano|diumano': HEARSAY,
+  'sana|nawa': HOPE,
+});
+
+/** Enclitics that act as modals. */
+export const ENCLITIC_MODALS = createTable<Modal>({ raw: HEARSAY, 'yata|ata': APPEARANCE, sana: HOPE });
+
+export type Negation = 'plain' | 'prohibitive';
+
+export const NEGATORS = createTable<Negation>({ hindi: 'plain', huwag: 'prohibitive' });
+
+/** Words that make the clause a request. */
+export const REQUEST_WORDS = createTable<true>({
+  'mangyari|mangyaring|please|paki|pakiusap|maaari lang|maaari lang na': true,
+});

@@ -1,0 +1,201 @@
+import type { SemanticClass } from '@/lib/dictionary/entry';
+
+import { createTable, type Notation } from './table';
+
+/** A noun whose grammar the dictionary cannot tell: a question word, an indefinite or a relative time. */
+export interface GrammaticalNoun {
+  ja: Notation;
+  semanticClass?: SemanticClass;
+  /** Replaces `ja` and its particle in a negated clause: 何も. */
+  negative?: Notation;
+  isQuestion?: boolean;
+  /** Whether it modifies a predicate with no marker, as a sa phrase would. */
+  isAdverbial?: boolean;
+  /** Whether it takes no particle as an adverbial: 明日, not 明日に. */
+  omitsParticle?: boolean;
+  isPast?: boolean;
+}
+
+function relativeTime(ja: Notation, isPast = false): GrammaticalNoun {
+  return { ja, semanticClass: 'time', isAdverbial: true, omitsParticle: true, isPast };
+}
+
+/** Returns the rules for this, next and last `unit`. */
+function listPeriods(
+  unit: string,
+  current: Notation,
+  next: Notation,
+  last: Notation,
+): Record<string, GrammaticalNoun> {
+  const linked = /[aeiou]$/.test(unit) ? `${unit}ng` : `${unit}g`;
+  return {
+    [`ngayong ${unit}|ngayong ${linked} ito|${linked} ito|${unit} na ito|ngayong ${unit} na ito|this ${unit}`]:
+      relativeTime(current),
+    [`susunod na ${unit}|sunod na ${unit}|darating na ${unit}|sa isang ${unit}`]: relativeTime(next),
+    [`nakaraang ${unit}|nakalipas na ${unit}|noong isang ${unit}|nagdaang ${unit}`]: relativeTime(last, true),
+  };
+}
+
+export const WHERE: GrammaticalNoun = {
+  ja: 'どこ',
+  semanticClass: 'place',
+  isQuestion: true,
+  isAdverbial: true,
+};
+export const SOMEONE: GrammaticalNoun = {
+  ja: '誰か=だれか',
+  negative: '誰も=だれも',
+  semanticClass: 'person',
+};
+export const SOMETHING: GrammaticalNoun = { ja: '何か=なにか', negative: '何も=なにも' };
+export const EVERYTHING: GrammaticalNoun = { ja: 'すべて' };
+export const ONESELF: GrammaticalNoun = { ja: '自分=じぶん', semanticClass: 'person' };
+export const WHAT: GrammaticalNoun = { ja: '何=なに', isQuestion: true };
+
+export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({
+  'ano|ano-ano|anu-ano': WHAT,
+  'sino|sino-sino|sinu-sino': { ja: '誰=だれ', semanticClass: 'person', isQuestion: true },
+  alin: { ja: 'どれ', isQuestion: true },
+  'saan|saan banda|saang banda': WHERE,
+  kanino: { ja: '誰=だれ', semanticClass: 'person', isQuestion: true, isAdverbial: true },
+  kailan: { ...relativeTime('いつ'), isQuestion: true },
+  'anong oras': { ja: '何時=なんじ', semanticClass: 'time', isQuestion: true, isAdverbial: true },
+  'anong araw': { ja: '何曜日=なんようび', semanticClass: 'time', isQuestion: true, isAdverbial: true },
+  'anong petsa': { ja: '何日=なんにち', semanticClass: 'time', isQuestion: true, isAdverbial: true },
+  magkano: { ja: 'いくら', isQuestion: true, isAdverbial: true, omitsParticle: true },
+  kumusta: { ja: 'どう', isQuestion: true },
+  lahat: EVERYTHING,
+  sarili: ONESELF,
+  iba: { ja: '他=ほか の 人=ひと', semanticClass: 'person' },
+  "isa't isa|isat isa": { ja: 'お互い=おたがい', semanticClass: 'person' },
+  'bawat isa': { ja: 'それぞれ', semanticClass: 'person' },
+  karamihan: { ja: 'ほとんど' },
+  'kahit ano|anuman|ano man|kahit na ano': {
+    ja: '何でも=なんでも',
+    negative: '何も=なにも',
+    omitsParticle: true,
+  },
+  'kahit sino|sinuman|sino man|kahit na sino|kaninuman|kahit kanino|ninuman': {
+    ja: '誰でも=だれでも',
+    negative: '誰も=だれも',
+    semanticClass: 'person',
+    omitsParticle: true,
+  },
+  'kahit saan|saanman|saan man': {
+    ja: 'どこでも',
+    negative: 'どこにも',
+    semanticClass: 'place',
+    isAdverbial: true,
+    omitsParticle: true,
+  },
+  'kahit anong oras|anumang oras|anytime': relativeTime('いつでも'),
+  ganito: { ja: 'この よう' },
+  'ganiyan|ganyan|ganoon|ganon|ganun|gayon': { ja: 'その よう' },
+  'ngayon|now': relativeTime('今=いま'),
+  'ngayong araw|ngayong araw na ito|araw na ito|today': relativeTime('今日=きょう'),
+  'bukas|tomorrow': relativeTime('明日=あした'),
+  'kahapon|yesterday': relativeTime('昨日=きのう', true),
+  kagabi: relativeTime('昨夜=ゆうべ', true),
+  kanina: relativeTime('さっき', true),
+  'kaninang umaga': relativeTime('今朝=けさ', true),
+  'kaninang hapon': relativeTime('今日=きょう の 午後=ごご', true),
+  'kaninang tanghali': relativeTime('今日=きょう の 昼=ひる', true),
+  'ngayong umaga': relativeTime('今朝=けさ'),
+  'mamaya|maya-maya|later': relativeTime('後=あと で'),
+  'ngayong gabi|mamayang gabi|tonight': relativeTime('今夜=こんや'),
+  'ngayong hapon|mamayang hapon': relativeTime('今日=きょう の 午後=ごご'),
+  'bukas ng umaga': relativeTime('明日=あした の 朝=あさ'),
+  'makalawa|samakalawa': relativeTime('あさって'),
+  kamakalawa: relativeTime('おととい', true),
+  'noong isang araw': relativeTime('先日=せんじつ', true),
+  'kamakailan|nitong mga nakaraang araw|lately': relativeTime('最近=さいきん'),
+  'kinabukasan|susunod na araw|sumunod na araw': relativeTime('翌日=よくじつ'),
+  'buong araw|maghapon': relativeTime('一日中=いちにちじゅう'),
+  'buong gabi|magdamag': relativeTime('一晩中=ひとばんじゅう'),
+  ...listPeriods('linggo', '今週=こんしゅう', '来週=らいしゅう', '先週=せんしゅう'),
+  ...listPeriods('buwan', '今月=こんげつ', '来月=らいげつ', '先月=せんげつ'),
+  ...listPeriods('taon', '今年=ことし', '来年=らいねん', '去年=きょねん'),
+  'next week': relativeTime('来週=らいしゅう'),
+  'next month': relativeTime('来月=らいげつ'),
+  'next year': relativeTime('来年=らいねん'),
+  'this week': relativeTime('今週=こんしゅう'),
+  'this month': relativeTime('今月=こんげつ'),
+  'last week': relativeTime('先週=せんしゅう', true),
+  'last month': relativeTime('先月=せんげつ', true),
+  'last year': relativeTime('去年=きょねん', true),
+});
+
+export interface Determiner {
+  ja: Notation;
+  /** Replaces `ja` after the particle of a subject or object: 水をたくさん飲む. */
+  floated?: Notation;
+  /** Whether it ends in its own marker or linker, so that no linker follows. */
+  isComplete?: boolean;
+  isQuestion?: boolean;
+}
+
+export const MANY: Determiner = { ja: '多く=おおく の', floated: 'たくさん' };
+export const ANY: Determiner = { ja: '何らか=なんらか の', floated: '' };
+
+export const DETERMINERS = createTable<Determiner>({
+  'marami|madami': MANY,
+  'napakarami|napakadami': { ja: '非常に=ひじょうに 多く=おおく の', floated: 'とても たくさん' },
+  'mas marami': { ja: 'より 多く=おおく の', floated: 'もっと' },
+  'kaunti|kakaunti': { ja: '少し=すこし の', floated: '少し=すこし' },
+  'lahat ng|lahat na': { ja: 'すべて の', isComplete: true },
+  'karamihan sa|karamihan ng': { ja: 'ほとんど の', isComplete: true },
+  'marami sa': { ja: '多く=おおく の', isComplete: true },
+  'ilan sa': { ja: '一部=いちぶ の', isComplete: true },
+  "bawat|bawa't|kada": { ja: 'それぞれ の', isComplete: true },
+  'iilan|ilan-ilan': { ja: 'いくつか の' },
+  'iba|ibang mga': { ja: '他=ほか の' },
+  'isa pa': { ja: 'もう 一つ=ひとつ の' },
+  "iba't iba|iba-iba|ibat iba|sari-sari": { ja: 'さまざま な' },
+  'anuman|alinman|sinuman': ANY,
+  'kahit ano|kahit na ano|kahit alin': { ja: 'どんな' },
+  ganito: { ja: 'この よう な' },
+  'ganiyan|ganyan|ganoon|ganon|ganun|gayon': { ja: 'その よう な' },
+  'naturan|nasabi|naturang|nasabing': { ja: 'その' },
+  sarili: { ja: '自分=じぶん の' },
+  'pareho|iisa': { ja: '同じ=おなじ' },
+  'susunod|sumunod|sunod': { ja: '次=つぎ の' },
+  sumusunod: { ja: '以下=いか の' },
+  dati: { ja: '以前=いぜん の' },
+  'ano|anong klase|anong uri ng|anong klase ng': { ja: 'どんな', isQuestion: true },
+  'alin|saan': { ja: 'どの', isQuestion: true },
+  kanino: { ja: '誰=だれ の', isQuestion: true },
+});
+
+/** Kinship terms: for the speaker's own family, and for anyone else's. */
+export const KINSHIP_TERMS = createTable<{ own: Notation; other: Notation }>({
+  'nanay|ina|mama|inay|nay|mommy': { own: '母=はは', other: 'お母さん=おかあさん' },
+  'tatay|ama|papa|itay|tay|daddy': { own: '父=ちち', other: 'お父さん=おとうさん' },
+  kuya: { own: '兄=あに', other: 'お兄さん=おにいさん' },
+  ate: { own: '姉=あね', other: 'お姉さん=おねえさん' },
+  lolo: { own: '祖父=そふ', other: 'おじいさん' },
+  lola: { own: '祖母=そぼ', other: 'おばあさん' },
+  'misis|maybahay': { own: '妻=つま', other: '奥さん=おくさん' },
+  mister: { own: '夫=おっと', other: 'ご主人=ごしゅじん' },
+});
+
+/** Titles before a personal name, with what follows the name in Japanese. */
+export const TITLES = createTable<Notation>({
+  "mr|mrs|ms|miss|ginoong|ginang|binibining|gng|bb|sir|maam|ma'am|mam|aling|mang|ate|kuya|tita|tito": 'さん',
+  'dr|dra|doktor|doktora|dok|doc|teacher|titser|prof|propesor': '先生=せんせい',
+  'pangulong|presidente|president': '大統領=だいとうりょう',
+});
+
+export interface Existential {
+  isNegative?: boolean;
+  amount?: Notation;
+  /** Whether a linker precedes its noun; may takes none. */
+  takesLinker: boolean;
+}
+
+export const EXISTENTIALS = createTable<Existential>({
+  may: { takesLinker: false },
+  mayroon: { takesLinker: true },
+  wala: { takesLinker: true, isNegative: true },
+  'marami|madami': { takesLinker: true, amount: 'たくさん' },
+  'napakarami|napakadami|ang dami': { takesLinker: true, amount: 'とても たくさん' },
+});

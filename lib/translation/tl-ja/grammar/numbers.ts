@@ -1,0 +1,254 @@
+import type { SemanticClass } from '@/lib/dictionary/entry';
+
+import { createTable, type Notation } from './table';
+
+const UNIT_WORDS = ['isa', 'dalawa', 'tatlo', 'apat', 'lima', 'anim', 'pito', 'walo', 'siyam'];
+const TEEN_WORDS = [
+  'labing-isa|labingisa',
+  'labindalawa|labing-dalawa|labingdalawa',
+  'labintatlo|labing-tatlo|labingtatlo',
+  'labing-apat|labingapat',
+  'labinlima|labing-lima|labinglima',
+  'labing-anim|labinganim',
+  'labimpito|labing-pito|labingpito',
+  'labingwalo|labing-walo',
+  'labinsiyam|labing-siyam|labingsiyam',
+];
+const TEN_WORDS = [
+  'sampu',
+  'dalawampu',
+  'tatlumpu|tatlongpu',
+  'apatnapu',
+  'limampu',
+  'animnapu',
+  'pitumpu',
+  'walumpu',
+  'siyamnapu',
+];
+const SPANISH_WORDS = [
+  'uno|una',
+  'dos',
+  'tres',
+  'kuwatro|kwatro',
+  'singko',
+  'sais|seis',
+  'siyete|syete',
+  'otso',
+  'nuwebe|nwebe',
+  'diyes|dyes|dies|dyis',
+  'onse',
+  'dose',
+  'trese',
+  'katorse',
+  'kinse',
+  'disisais|disesais',
+  'disisiyete|disesiyete',
+  'disiotso|disiotso',
+  'disinuwebe|disenuwebe',
+];
+const SPANISH_TEN_WORDS = [
+  'beynte|bente',
+  'treynta|trenta',
+  'kuwarenta|kwarenta',
+  'singkuwenta|singkwenta',
+  'sisenta|sesenta',
+  'setenta|sitenta',
+  'otsenta',
+  'nobenta',
+];
+const ENGLISH_WORDS = [
+  'one',
+  'two',
+  'three',
+  'four',
+  'five',
+  'six',
+  'seven',
+  'eight',
+  'nine',
+  'ten',
+  'eleven',
+  'twelve',
+];
+
+function numberWords(words: readonly string[], firstValue: number, step = 1): Record<string, number> {
+  return Object.fromEntries(words.map((word, index) => [word, firstValue + index * step]));
+}
+
+export const NUMBER_WORDS = createTable<number>({
+  ...numberWords(UNIT_WORDS, 1),
+  ...numberWords(TEEN_WORDS, 11),
+  ...numberWords(TEN_WORDS, 10, 10),
+  ...numberWords(SPANISH_WORDS.slice(1), 2),
+  ...numberWords(SPANISH_TEN_WORDS, 20, 10),
+  ...numberWords(ENGLISH_WORDS, 1),
+  'sero|zero': 0,
+  uno: 1,
+  'sandaan|siyento': 100,
+  sanlibo: 1000,
+});
+
+export const HOUR_WORDS = createTable<number>(numberWords(SPANISH_WORDS.slice(0, 12), 1));
+
+export const MULTIPLIERS = createTable<number>({
+  'daan|raan|hundred': 100,
+  'libo|thousand': 1e3,
+  lapad: 1e4,
+  'milyon|million': 1e6,
+  'bilyon|billion': 1e9,
+});
+
+export const ORDINAL_WORDS = createTable<number>({
+  'pangalawa|ikalawa': 2,
+  'pangatlo|ikatlo': 3,
+  'pang-apat|ikaapat|ika-apat': 4,
+  'panlima|panglima|ikalima': 5,
+  'pang-anim|ikaanim|ika-anim': 6,
+  'pampito|ikapito': 7,
+  'pangwalo|ikawalo': 8,
+  'pansiyam|ikasiyam': 9,
+  'pansampu|ikasampu': 10,
+});
+
+/** Words before a number, with what Japanese puts before and after the counted amount. */
+export interface Approximator {
+  prefix?: Notation;
+  suffix?: Notation;
+}
+
+export const APPROXIMATORS = createTable<Approximator>({
+  'mga|humigit-kumulang|humigit kumulang|halos|bandang|around|humigit-kumulang sa|tinatayang': {
+    prefix: '約=やく',
+  },
+  'mahigit|higit sa|mahigit sa|higit|lampas|lagpas|lampas sa|lagpas sa|hindi bababa sa|at least': {
+    suffix: '以上=いじょう',
+  },
+  'wala pang|kulang sa|mas mababa sa|mababa sa': { suffix: '未満=みまん' },
+  'hindi hihigit sa|hindi lalampas sa': { suffix: '以下=いか' },
+});
+
+export interface Unit {
+  counter: Notation;
+  semanticClass: SemanticClass;
+}
+
+function duration(counter: Notation): Unit {
+  return { counter, semanticClass: 'time' };
+}
+
+function measure(counter: Notation, semanticClass: SemanticClass = 'unit'): Unit {
+  return { counter, semanticClass };
+}
+
+export const YEARS = duration('年=ねん');
+export const YEARS_OF_AGE = measure('歳=さい');
+export const TIMES = duration('回=かい');
+
+/** Nouns that become the counter of the number before them. */
+export const UNITS = createTable<Unit>({
+  'taon|year|years': YEARS,
+  'taong gulang|taon gulang|anyos|years old': YEARS_OF_AGE,
+  'buwan|month|months': duration('か月=かげつ'),
+  'linggo|week|weeks': duration('週間=しゅうかん'),
+  'araw|day|days': duration('日=にち'),
+  gabi: duration('晩=ばん'),
+  'oras|hour|hours|hrs': duration('時間=じかん'),
+  'minuto|minute|minutes|mins|min': duration('分=ふん'),
+  'segundo|seconds': duration('秒=びょう'),
+  'beses|ulit|times': TIMES,
+  'piso|peso|pesos|php': measure('ペソ', 'money'),
+  'yen|en': measure('円=えん', 'money'),
+  'dolyar|dollars|dollar': measure('ドル', 'money'),
+  'porsiyento|porsyento|percent|%|bahagdan': measure('%'),
+  'tao|katao': measure('人=にん', 'person'),
+  piraso: measure('個=こ'),
+  'baso|tasa|mangkok': measure('杯=はい'),
+  bote: measure('本=ほん'),
+  kahon: measure('箱=はこ'),
+  'tableta|tablet|tablets': measure('錠=じょう'),
+  pares: measure('組=くみ'),
+  kopya: measure('部=ぶ'),
+  pahina: measure('ページ'),
+  'palapag|floor': measure('階=かい', 'place'),
+  siglo: duration('世紀=せいき'),
+  'baitang|baytang': measure('年生=ねんせい'),
+  'kilo|kilos|kg|kilogramo': measure('キロ'),
+  'kilometro|km': measure('キロメートル'),
+  'metro|m|meters': measure('メートル'),
+  'sentimetro|cm': measure('センチ'),
+  'milimetro|mm': measure('ミリ'),
+  'gramo|g': measure('グラム'),
+  litro: measure('リットル'),
+  'milya|miles': measure('マイル'),
+  'talampakan|feet': measure('フィート'),
+  'digri|degree|degrees|grado|° c|°': measure('度=ど'),
+  mg: measure('mg'),
+  ml: measure('ml'),
+});
+
+export const CURRENCY_SIGNS = createTable<Unit>({
+  '₱|php': measure('ペソ', 'money'),
+  '¥': measure('円=えん', 'money'),
+  '$|us $': measure('ドル', 'money'),
+});
+
+export const COUNTERS_BY_CLASS: Partial<Record<SemanticClass, Notation>> = {
+  person: '人=にん',
+  animal: '匹=ひき',
+  vehicle: '台=だい',
+  document: '枚=まい',
+  clothing: '着=ちゃく',
+  drink: '杯=はい',
+  food: '個=こ',
+  plant: '本=ほん',
+};
+
+/** Counters by Japanese noun, where its class gives the wrong one. */
+export const COUNTERS_BY_NOUN = createTable<Notation>({
+  '本|ノート|雑誌|辞書|教科書': '冊=さつ',
+  '切符|チケット|写真|紙|皿|シャツ|タオル|毛布|切手|マスク': '枚=まい',
+  'ペン|ボールペン|鉛筆|傘|バナナ|歯|指|たばこ|タバコ|ビール': '本=ほん',
+  '家|店': '軒=けん',
+  '鳥|鶏': '羽=わ',
+  '靴|靴下': '足=そく',
+  手紙: '通=つう',
+  'テレビ|パソコン|コンピューター|携帯電話|カメラ|機械': '台=だい',
+  国: 'か国=かこく',
+});
+
+export const MONTHS = createTable<number>(
+  numberWords(
+    [
+      'enero|january',
+      'pebrero|february',
+      'marso|march',
+      'abril|april',
+      'mayo',
+      'hunyo|june',
+      'hulyo|july',
+      'agosto|august',
+      'setyembre|septiyembre|september',
+      'oktubre|october',
+      'nobyembre|nobiyembre|november',
+      'disyembre|december',
+    ],
+    1,
+  ),
+);
+
+export const WEEKDAYS = createTable<Notation>({
+  'lunes|monday': '月曜日=げつようび',
+  'martes|tuesday': '火曜日=かようび',
+  'miyerkules|miyerkoles|myerkules|wednesday': '水曜日=すいようび',
+  'huwebes|hwebes|thursday': '木曜日=もくようび',
+  'biyernes|byernes|friday': '金曜日=きんようび',
+  'sabado|saturday': '土曜日=どようび',
+  'linggo|sunday': '日曜日=にちようび',
+});
+
+export const DAY_PERIODS = createTable<Notation>({
+  'ng umaga|ng madaling-araw|ng madaling araw|am|a.m|n.u': '午前=ごぜん',
+  'ng hapon|pm|p.m|n.h': '午後=ごご',
+  'ng tanghali': '昼=ひる の',
+  'ng gabi': '夜=よる',
+});

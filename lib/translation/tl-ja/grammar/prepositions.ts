@@ -1,0 +1,113 @@
+import type { Case } from './pronouns';
+import { createTable, type Notation } from './table';
+
+export interface Preposition {
+  /** How its object is marked; `bare` is no marker. */
+  cases: readonly (Case | 'bare')[];
+  /** What follows the object before a predicate. Absent when the predicate decides, as with sa. */
+  adverbial?: Notation;
+  /** What follows the object before a noun; without the final の, it is also the predicate. */
+  attributive: Notation;
+  /** Replaces `adverbial` after a time or a duration. */
+  temporal?: Notation;
+  /** Whether the object must be a time. */
+  needsTime?: boolean;
+  /** Whether it modifies the preceding noun more often than the predicate. */
+  prefersNoun?: boolean;
+  /** The predicate, when it is not derived from `attributive`. It is a noun, or a verb ending in る. */
+  predicate?: Notation;
+}
+
+export const SA: Preposition = { cases: ['sa'], attributive: 'の' };
+export const NASA: Preposition = { cases: ['bare'], attributive: 'に ある' };
+export const KAYSA: Preposition = { cases: ['sa', 'bare', 'ang'], adverbial: 'より', attributive: 'より' };
+export const NOONG: Preposition = { cases: ['bare'], attributive: 'の', needsTime: true };
+export const MULA: Preposition = { cases: ['sa', 'bare'], adverbial: 'から', attributive: 'から の' };
+export const HANGGANG: Preposition = {
+  cases: ['sa', 'bare', 'ng'],
+  adverbial: 'まで',
+  attributive: 'まで の',
+};
+
+function withSa(adverbial: Notation, attributive: Notation, options?: Partial<Preposition>): Preposition {
+  return { cases: ['sa'], adverbial, attributive, ...options };
+}
+
+function withNg(adverbial: Notation, attributive: Notation, options?: Partial<Preposition>): Preposition {
+  return { cases: ['ng'], adverbial, attributive, ...options };
+}
+
+export const PREPOSITIONS = createTable<Preposition>({
+  'kaysa|kesa|keysa': KAYSA,
+  'noong|nitong|nang': NOONG,
+  'mula|magmula|simula|buhat|mula noong|simula noong|magmula noong': MULA,
+  'hanggang|hangang|gang': HANGGANG,
+  'galing|nagmula|nagmumula': withSa('から', 'から の', {
+    cases: ['sa', 'ng', 'bare'],
+    prefersNoun: true,
+    predicate: 'から 来ている=きている',
+  }),
+  taga: withSa('出身=しゅっしん で', '出身=しゅっしん の', { cases: ['bare', 'sa'] }),
+  para: withSa('の ため に', 'の ため の', { prefersNoun: true }),
+  'tungkol|ukol|hinggil|patungkol': withSa('について', 'について の', { prefersNoun: true }),
+  'kaugnay|may kaugnayan|may kinalaman': withSa('に 関して=かんして', 'に 関する=かんする', {
+    cases: ['sa', 'ng'],
+    prefersNoun: true,
+    predicate: 'に 関係している=かんけいしている',
+  }),
+  'dahil|dahilan|dala': withSa('の ため', 'に よる', { predicate: 'の ため' }),
+  'dulot|sanhi|bunga': withNg('に より', 'に よる', { prefersNoun: true, predicate: 'が 原因=げんいん' }),
+  'ayon|sang-ayon': withSa('に よると 、', 'に よる'),
+  alinsunod: withSa('に 従って=したがって', 'に 従った=したがった'),
+  'batay|base': withSa('に 基づいて=もとづいて', 'に 基づく=もとづく', {
+    predicate: 'に 基づいている=もとづいている',
+  }),
+  depende: withSa('に よって', 'に よる', { predicate: '次第=しだい' }),
+  'laban|kontra': withSa('に 対して=たいして', 'に 対する=たいする', {
+    prefersNoun: true,
+    predicate: 'に 反対=はんたい',
+  }),
+  'maliban|liban': withSa('以外=いがい', '以外=いがい の'),
+  'bukod|dagdag|karagdagan|bilang karagdagan': withSa('の ほか に', '以外=いがい の'),
+  'kumpara|kung ikukumpara|kung ihahambing|kompara': withSa('に 比べて=くらべて', 'に 比べた=くらべた'),
+  'tungo|patungo|papunta|patungong|papuntang|pabalik': withSa('へ', '行き=ゆき の', {
+    cases: ['sa', 'bare', 'ng'],
+    predicate: 'に 向かっている=むかっている',
+  }),
+  'sa halip|imbes|imbis': withNg('の 代わり=かわり に', 'の 代わり=かわり の', { cases: ['ng', 'sa'] }),
+  'sa pamamagitan': withNg('に よって', 'に よる'),
+  'sa kabila': withNg('にも かかわらず', 'の 反対側=はんたいがわ の'),
+  'sa panahon|sa oras|sa tuwing may': withNg('の 時=とき に', 'の 時=とき の'),
+  'sa kaso': withNg('の 場合=ばあい', 'の 場合=ばあい の'),
+  'sa loob': withNg('以内=いない に', '以内=いない の', { needsTime: true }),
+  'sa ngalan': withNg('を 代表して=だいひょうして', 'を 代表する=だいひょうする'),
+  'pagkatapos|matapos|pagkaraan|makalipas|pagkalipas|makaraan': withNg('の 後=あと で', 'の 後=あと の', {
+    cases: ['ng', 'ang', 'bare'],
+    temporal: '後=ご に',
+  }),
+  bago: withNg('の 前=まえ に', 'の 前=まえ の', { cases: ['ang', 'ng', 'sa'], temporal: 'まで に' }),
+  'bago mag|bago sumapit ang': withNg('まで に', 'まで の', { cases: ['bare'], needsTime: true }),
+  'pagdating|pagsapit': withNg('に', 'の', { needsTime: true }),
+  'tuwing|kapag|kung': withNg('に は', 'ごと の', { cases: ['bare'], needsTime: true }),
+  'kada|bawat|sa bawat': withNg('ごと に', 'ごと の', { cases: ['bare'], needsTime: true }),
+  'tulad|katulad|gaya|kagaya': withNg('の よう に', 'の よう な', {
+    cases: ['ng', 'sa'],
+    prefersNoun: true,
+    predicate: 'に 似ている=にている',
+  }),
+  parang: withNg('の よう に', 'の よう な', { cases: ['ang'], predicate: 'の よう' }),
+  bilang: withNg('として', 'として の', { cases: ['bare'] }),
+  'kasama|kasabay': withNg('と 一緒=いっしょ に', 'と 一緒=いっしょ の', { cases: ['ang', 'ng'] }),
+  'kabilang|kasama na|kabilang na': withNg('を 含めて=ふくめて', 'を 含む=ふくむ', {
+    cases: ['ang'],
+    prefersNoun: true,
+    predicate: 'が 含まれる=ふくまれる',
+  }),
+  gamit: withNg('を 使って=つかって', 'を 使った=つかった', { cases: ['ang'] }),
+  'dala-dala|bitbit': withNg('を 持って=もって', 'を 持った=もった', { cases: ['ang'] }),
+  sakay: withNg('で', 'に 乗った=のった', { predicate: 'に 乗っている=のっている' }),
+  'nang walang|ng walang': withNg('なし で', 'なし の', { cases: ['bare'] }),
+  'kahit|maging|kahit na': withNg('でも', 'でも', { cases: ['ang', 'sa', 'bare'] }),
+  'pati|pati na|pati na rin|gayundin|gayon rin': withNg('も', 'と', { cases: ['ang', 'sa', 'bare'] }),
+  'lalo na|lalo|lalung-lalo na': withNg('は 特に=とくに', 'など の', { cases: ['ang', 'sa'] }),
+});

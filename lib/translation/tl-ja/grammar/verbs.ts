@@ -1,0 +1,117 @@
+// Rules keyed by the Japanese verb or adjective, which covers every Tagalog word that translates to it.
+import type { ClauseEnding } from './conjunctions';
+import type { Auxiliary } from './modals';
+import { createTable, createWordSet, type Notation } from './table';
+
+/** A sa phrase of place marks where these end up (に), not where they happen (で). */
+export const GOAL_VERBS = createWordSet(`
+  行く 来る 帰る 戻る 着く 到着する 入る 住む 泊まる 座る 乗る 置く 入れる 送る 運ぶ 持っていく 持って行く 持ってくる 持って来る
+  連れて行く 連れていく 連れてくる 届く 届ける 引っ越す 移る 移す 書く 記入する 貼る 付ける つける 掛ける かける 戻す 返す 提出する
+  出す 捨てる 残る 残す 置いていく 隠す 隠れる 寄る 立ち寄る 向かう 通う 登る 上る 上がる 落ちる 落とす 避難する 逃げる 滞在する とどまる
+  いる ある 存在する 入院する 入学する 出かける 旅行する 投げる 注ぐ 塗る 保存する 保管する しまう 植える 載せる 乗せる 招待する 近づく
+  広がる 加える 追加する 登録する 支払う 払う 預ける 現れる 集まる 一緒に行く 並ぶ 止める 駐車する 取り付ける 渡す あげる 与える 位置する
+`);
+
+/** The particle of a sa phrase of place, where it is neither に nor で. */
+export const PLACE_PARTICLES = createTable<Notation>({
+  '歩く|通る|渡る|曲がる|飛ぶ|散歩する|走る|出発する|去る|辞める|卒業する|降りる|訪ねる|訪れる|訪問する|休む|欠席する|出る':
+    'を',
+  '離れる|取り出す|取り除く|外す|盗む': 'から',
+});
+
+/** A sa phrase of person is the source of these. */
+export const SOURCE_VERBS = createWordSet(
+  'もらう 受け取る 借りる 買う 盗む 受ける 学ぶ 習う 取る 手に入れる 得る',
+);
+
+/** These state a lasting fact in the plain present, and take no ている. */
+export const STATIVE_VERBS = createWordSet(`
+  ある いる 要る できる 分かる わかる 見える 聞こえる 思う 意味する 必要とする 違う 異なる かかる 似合う 足りる 痛む 感じる
+  含む 表す 示す 役に立つ 役立つ なる 気がする 引き起こす もたらす
+`);
+
+/** These describe a present state only with ている. */
+export const RESULT_VERBS = createWordSet('知る 住む 愛する 持つ 覚える');
+
+/** Nobody does these on purpose, so they take no potential form and are no command. */
+export const INVOLUNTARY_VERBS = createWordSet(`
+  ある 分かる わかる 見える 聞こえる できる 感じる 経験する 気づく 気付く 知る 役に立つ 役立つ 失う なくす 思いつく 起こる 起きる 発生する
+  なる 落ちる 死ぬ 亡くなる 壊れる なくなる 引き起こす もたらす 傷つける 気に入る 増える 減る 変わる 異なる 違う かかる 続く 上がる 下がる
+  助かる 届く 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
+`);
+
+/** What a verb of perception or ability becomes when somebody does it on purpose. */
+export const VOLITIONAL_VERBS = createTable<{ ja: Notation; wordClass: 'ichidan' | 'godan' | 'suru' }>({
+  見える: { ja: '見る=みる', wordClass: 'ichidan' },
+  聞こえる: { ja: '聞く=きく', wordClass: 'godan' },
+  できる: { ja: 'する', wordClass: 'suru' },
+  '分かる|わかる': { ja: '理解する=りかいする', wordClass: 'suru' },
+});
+
+/** These report their complement clause with と. */
+export const QUOTING_VERBS = createWordSet(`
+  言う 思う 考える 信じる 伝える 答える 書く 話す 述べる 叫ぶ 聞く 聞こえる 感じる 約束する 説明する 発表する 報告する 主張する 期待する
+  予想する 予測する 判断する 見なす みなす 推定する 認める 知らせる 警告する 提案する 想像する 望む 願う 疑う 付け加える 言及する 宣言する
+  思い込む 頼む 決める 分かる わかる 語る 証言する 指摘する 思っている 言っている
+`);
+
+/** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
+export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
+  '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'continuative', suffix: 'に' },
+  '言う|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努力する|努める|気をつける':
+    { form: 'nonPast', suffix: 'よう に' },
+  '忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
+  '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
+  '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
+  約束する: { form: 'nonPast', suffix: 'と' },
+});
+
+/** Verbs that become an auxiliary of their complement: nagsimulang umulan, 降り始めた. */
+export const AUXILIARY_VERBS = createTable<Auxiliary>({
+  '始まる|始める|開始する': {
+    after: { verbForm: 'continuative' },
+    suffix: '始める=はじめる',
+    wordClass: 'ichidan',
+  },
+  '続く|続ける': { after: { verbForm: 'continuative' }, suffix: '続ける=つづける', wordClass: 'ichidan' },
+  '終わる|終える': { after: { verbForm: 'continuative' }, suffix: '終える=おえる', wordClass: 'ichidan' },
+  '試す|試みる|挑戦する': { after: { verbForm: 'te' }, suffix: 'みる', wordClass: 'ichidan' },
+  できる: { after: { verbForm: 'dictionary' }, suffix: ' こと が できる', wordClass: 'ichidan' },
+  '確かめる|確認する|保証する': {
+    after: { verbForm: 'dictionary' },
+    suffix: ' よう に する',
+    wordClass: 'suru',
+  },
+});
+
+/** Adjectives that evaluate their complement, which is then their subject. Others describe its manner. */
+export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
+  '難しい|簡単|易しい|やさしい|大変|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
+    { form: 'nonPast', suffix: 'の は' },
+  '上手|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
+  '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },
+  'いい|良い|よい': { form: 'nonPast', suffix: 'の が' },
+  '本当|明らか|確か|確実': { form: 'explanatory', suffix: 'の は' },
+  '嬉しい|うれしい|幸せ|悲しい|残念|心配|寂しい': { form: 'te', suffix: '' },
+  '準備ができた|慣れた|疲れた|飽きた': { form: 'nonPast', suffix: 'の に' },
+});
+
+/** The adverb of an adjective, where it is not the regular く or に form. */
+export const IRREGULAR_ADVERBS = createTable<Notation>({
+  多い: 'たくさん',
+  少ない: '少し=すこし',
+  長い: '長く=ながく',
+  同じ: '同じ=おなじ よう に',
+  きちんとした: 'きちんと',
+  直接: '直接=ちょくせつ',
+  無料: '無料=むりょう で',
+  大丈夫: '無事=ぶじ に',
+});
+
+/** After these, a kung clause means "whether". */
+export const ASKING_VERBS = createWordSet(`
+  知る 分かる わかる 聞く 尋ねる 質問する 確かめる 確認する 調べる 見る チェックする 決める 判断する 考える 不思議に思う 覚える 思い出す 検査する
+`);
+
+/** Their complement is an event that is perceived: 泳いでいるのを見る. */
+export const PERCEPTION_VERBS = createWordSet('見る 見える 聞こえる 見つける 気づく 待つ');

@@ -1,0 +1,170 @@
+import type { PartOfSpeech, WordClass } from '@/lib/dictionary/entry';
+import { conjugateWord, isJapaneseVerb, type ConjugationForm } from '@/lib/japanese/conjugation';
+
+import { analyzeAffixes, listAlternativeSpellings, type AffixAnalysis } from './affixes';
+import type { LexiconEntry, LexiconForm, LexiconSense } from './store';
+
+export type FormFinder = (key: string) => readonly LexiconForm[];
+
+/** An affix with a hyphen shows an English stem, which is kept even when the lexicon lacks it. */
+const AFFIXED_LOANWORD = /^(?:[mn]ag|[mn]a|i|ini|paki|ipa|[mn]akapag|naka|pag|[mn]agpa)[a-z]{0,3}-/;
+
+function extendSense(
+  sense: LexiconSense,
+  form: ConjugationForm,
+  ja: string,
+  reading: string,
+  wordClass: WordClass,
+): LexiconSense {
+  const stem = conjugateWord(sense, form);
+  return { ...sense, ja: stem.text + ja, reading: stem.reading + reading, wordClass };
+}
+
+/** Makes a verb of any root: 予約 → 予約する, 安い → 安くなる or 安くする. */
+function createVerbSense({ pos, senses: [sense] }: LexiconEntry, analysis: AffixAnalysis): LexiconSense {
+  if (isJapaneseVerb(sense)) return sense;
+  if (pos !== 'adjective') return extendSense(sense, 'dictionary', 'する', 'する', 'suru');
+  const isChange = analysis.voice === 'actor' || analysis.steps.includes('ability');
+  return isChange
+    ? extendSense(sense, 'adverbial', 'なる', 'なる', 'godan')
+    : extendSense(sense, 'adverbial', 'する', 'する', 'suru');
+}
+
+function deriveSense(
+  root: LexiconEntry,
+  analysis: AffixAnalysis,
+): { pos: PartOfSpeech; sense: LexiconSense } | null {
+  const [rootSense] = root.senses;
+  const verb = createVerbSense(root, analysis);
+  switch (analysis.derivation) {
+    case 'verb':
+      return { pos: 'verb', sense: verb };
+    case 'causative':
+      return {
+        pos: 'verb',
+        sense: root.pos === 'adjective' ? verb : extendSense(verb, 'te', 'もらう', 'もらう', 'godan'),
+      };
+    case 'acquisition':
+      return {
+        pos: 'verb',
+        sense:
+          root.pos === 'noun'
+            ? extendSense(rootSense, 'dictionary', 'ができる', 'が できる', 'ichidan')
+            : verb,
+      };
+    case 'state':
+      if (root.semanticClass === 'clothing')
+        return {
+          pos: 'adjective',
+          sense: extendSense(rootSense, 'dictionary', 'を着た', 'を きた', 'past-verb'),
+        };
+      return {
+        pos: 'adjective',
+        sense: extendSense(
+          root.voice === 'object' ? extendSense(verb, 'passive', '', '', 'ichidan') : verb,
+          'past',
+          '',
+          '',
+          'past-verb',
+        ),
+      };
+    case 'adjective':
+      return root.pos === 'adjective' ? { pos: 'adjective', sense: rootSense } : null;
+    case 'equative':
+      if (root.pos !== 'adjective') return null;
+      return {
+        pos: 'adjective',
+        sense: {
+          ...rootSense,
+          ja: `同じくらい${rootSense.ja}`,
+          reading: `おなじ くらい ${rootSense.reading}`,
+          particle: 'と',
+        },
+      };
+    case 'agent':
+      return root.pos === 'verb'
+        ? { pos: 'noun', sense: extendSense(verb, 'dictionary', '人', ' ひと', 'noun') }
+        : null;
+    case 'purpose':
+      return root.pos === 'noun'
+        ? { pos: 'adjective', sense: extendSense(rootSense, 'dictionary', '用', 'よう', 'no-adjective') }
+        : null;
+  }
+}
+
+/** Ranks the entries that a root spells: a verb of the same voice, any verb, an adjective, then a noun. */
+function getRootRank({ entry }: LexiconForm, analysis: AffixAnalysis): number {
+  const needsVerb = !['adjective', 'equative', 'purpose', 'acquisition'].includes(analysis.derivation);
+  if (entry.pos !== 'verb') return entry.pos === 'adjective' ? 2 : 3;
+  if (!needsVerb) return 4;
+  return (entry.voice === 'actor') === (analysis.voice === 'actor') ? 0 : 1;
+}
+
+function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): LexiconForm[] {
+  const derived = deriveSense(root, analysis);
+  if (!derived) return [];
+  const isVerb = derived.pos === 'verb';
+  // na- on an adjective or an intransitive verb is a change of state, not an ability.
+  const isChange =
+    analysis.steps.includes('ability') &&
+    (root.pos === 'adjective' ||
+      (root.voice === 'actor' && analysis.voice === 'object' && !derived.sense.isTransitive));
+  const entry: LexiconEntry = {
+    ...root,
+    pos: derived.pos,
+    root: analysis.root,
+    affixClass: isVerb ? 'mag' : null,
+    voice: isVerb ? (isChange ? 'actor' : analysis.voice) : null,
+    semanticClass: analysis.derivation === 'agent' ? 'person' : null,
+    senses: [derived.sense],
+  };
+  return [
+    { key, entry, steps: [...analysis.steps.filter((step) => !isChange || step !== 'ability'), 'affixed'] },
+  ];
+}
+
+/** Returns an entry that translates `text` as itself. */
+export function createUnknownEntry(text: string): LexiconEntry {
+  const sense: LexiconSense = { ja: text, reading: text, wordClass: 'noun', particle: null };
+  return {
+    id: null,
+    tl: text,
+    pos: 'noun',
+    root: null,
+    affixClass: null,
+    voice: null,
+    semanticClass: null,
+    frequencyBand: 5,
+    isEnglish: true,
+    isUnknown: true,
+    senses: [sense],
+  };
+}
+
+/** Lists the keys that `deriveForms` may look up for `word`. */
+export function listDerivationKeys(word: string): string[] {
+  return [...listAlternativeSpellings(word), ...analyzeAffixes(word).map((analysis) => analysis.root)];
+}
+
+/** Analyses a word that the lexicon lacks, as another spelling of a known word or as a derivation of a known root. */
+export function deriveForms(word: string, findForms: FormFinder): LexiconForm[] {
+  const respelledForms = listAlternativeSpellings(word)
+    .flatMap(findForms)
+    .filter((form) => !form.steps.includes('root'));
+  if (respelledForms.length > 0)
+    return respelledForms.map((form) => ({ ...form, key: word, steps: [...form.steps, 'variant'] }));
+  const analyses = analyzeAffixes(word);
+  for (const analysis of analyses) {
+    const [form] = findForms(analysis.root)
+      .filter(
+        ({ entry, steps }) =>
+          ['verb', 'adjective', 'noun'].includes(entry.pos ?? '') &&
+          steps.every((step) => step === 'root' || step === 'variant'),
+      )
+      .sort((first, second) => getRootRank(first, analysis) - getRootRank(second, analysis))
+      .flatMap(({ entry }) => deriveForm(word, entry, analysis));
+    if (form) return [form];
+  }
+  const [loanAnalysis] = AFFIXED_LOANWORD.test(word) ? analyses : [];
+  return loanAnalysis ? deriveForm(word, createUnknownEntry(loanAnalysis.root), loanAnalysis) : [];
+}

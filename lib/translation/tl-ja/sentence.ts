@@ -1,0 +1,57 @@
+import { applyPatterns, type Pattern } from '@/lib/translation/patterns';
+import type { SentenceTranslator } from '@/lib/translation/sentence-translator';
+
+import { buildLattice, loadVocabulary, type Lattice } from './analysis/lexemes';
+import { tokenizeSentence } from './analysis/tokens';
+import { analyzeSentence, createChart } from './analysis/utterance';
+import { translateClause } from './generation/clause';
+import type { Context } from './generation/context';
+import { formatReading } from './generation/phrase';
+import { translateEnclosedUtterance, translateUtterance } from './generation/utterance';
+import { listGlosses, translateStrayWord } from './glosses';
+import type { LexiconStore } from './lexicon/store';
+import { translateSlot } from './slots';
+
+/** From this many tokens on, a sentence is usually a notice or a report, and takes the written style. */
+const FORMAL_TOKEN_COUNT = 15;
+
+function createContext(lattice: Lattice): Context {
+  return {
+    collocations: lattice.collocations,
+    isQuestion: false,
+    isFormal: lattice.tokens.length >= FORMAL_TOKEN_COUNT,
+    level: 'main',
+    translateClause,
+    translateUtterance: translateEnclosedUtterance,
+    translateStrayWord: (span) => translateStrayWord(span, lattice),
+  };
+}
+
+/** Returns the Tagalog→Japanese translator. Only `loadVocabulary` reads `store`; every later stage is pure. */
+export function createSentenceTranslator(
+  store: LexiconStore,
+  patterns: readonly Pattern[],
+): SentenceTranslator {
+  return async (source) => {
+    const tokens = tokenizeSentence(source);
+    const vocabulary = await loadVocabulary(tokens, store);
+    const lattice = buildLattice(tokens, vocabulary);
+    const translation = translateUtterance(
+      analyzeSentence(createChart(lattice)).node,
+      createContext(lattice),
+    );
+    const formula = applyPatterns(patterns, source, 'tl', (type, text) => {
+      const slotLattice = buildLattice(tokenizeSentence(text), vocabulary);
+      return translateSlot(type, createChart(slotLattice), createContext(slotLattice));
+    });
+    const { text, reading } = formula ?? translation;
+    const isApproximate = !formula && translation.isApproximate;
+    return {
+      source,
+      text,
+      reading: formatReading(reading),
+      glosses: listGlosses(translation, lattice),
+      isApproximate,
+    };
+  };
+}

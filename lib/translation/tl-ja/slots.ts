@@ -1,0 +1,87 @@
+// Fills the typed slots of a formula pattern.
+import type { SlotType } from '@/lib/translation/patterns';
+
+import { filterParses, mapParses, matchOptionalLinker, skip, type Chart, type Parse } from './analysis/chart';
+import { parseClause } from './analysis/clause';
+import { getPronoun, getSubject, hasClass, hasQuestionWord, isQuestionPhrase } from './analysis/features';
+import { parsePersonalName } from './analysis/names';
+import { parseNounPhrase } from './analysis/noun-phrase';
+import { parseQuantity } from './analysis/quantities';
+import type { NounPhrase } from './analysis/tree';
+import type { Context } from './generation/context';
+import { endClause } from './generation/endings';
+import { translateNounPhrase } from './generation/noun-phrase';
+import { createLiteral, type Phrase } from './generation/phrase';
+import { translateQuantity } from './generation/values';
+
+/** Translation waits until the cheapest parse is known. */
+type PendingTranslation = () => Phrase;
+
+const NOUN_SLOT_TESTS: Record<'noun' | 'date' | 'time', (phrase: NounPhrase) => boolean> = {
+  // A sa phrase or a relative clause after the noun may belong to the pattern's verb instead.
+  noun: (phrase) =>
+    phrase.head.type !== 'relative' &&
+    !getPronoun(phrase) &&
+    !phrase.modifiers.some(
+      (modifier) =>
+        modifier.type === 'oblique' &&
+        (hasClass(modifier.phrase, 'time', 'place') || getPronoun(modifier.phrase)),
+    ),
+  date: (phrase) =>
+    phrase.head.type === 'date' || (phrase.head.type === 'grammatical' && hasClass(phrase, 'time')),
+  time: (phrase) => phrase.head.type === 'clock',
+};
+
+function parseSlot(type: SlotType, chart: Chart, context: Context): Parse<PendingTranslation>[] {
+  switch (type) {
+    case 'name':
+      return mapParses(
+        parsePersonalName(chart, 0),
+        (head) => () => createLiteral(head.type === 'name' ? head.text : ''),
+        (head) => (head.type === 'name' && !head.title && /^[A-Z]/.test(head.text) ? 0 : Infinity),
+      );
+    case 'number':
+      return mapParses(
+        filterParses(
+          parseQuantity(chart, 0),
+          ({ digits, approximator, isOrdinal }) => digits !== null && !approximator && !isOrdinal,
+        ),
+        (quantity) => () => translateQuantity(quantity, ''),
+      );
+    case 'clause': {
+      const clauses = filterParses(
+        parseClause(chart, 0),
+        (clause) =>
+          !hasQuestionWord(clause) &&
+          (clause.predicate.type !== 'nominal' || getSubject(clause) !== undefined),
+      );
+      return mapParses(
+        clauses,
+        (clause) => () =>
+          endClause(context.translateClause(clause, { ...context, level: 'subordinate' }), 'plain'),
+      );
+    }
+    default: {
+      const phrases = filterParses(
+        parseNounPhrase(chart, 0),
+        (phrase) => !phrase.displacedSubject && !isQuestionPhrase(phrase) && NOUN_SLOT_TESTS[type](phrase),
+      );
+      return mapParses(phrases, (phrase) => () => translateNounPhrase(phrase, context));
+    }
+  }
+}
+
+/** The highest cost per token of a parse that a slot accepts. A strained parse is left to the full grammar. */
+const MAX_COST_PER_TOKEN = 2.2;
+
+/** Translates the whole of `chart` as a phrase of `type`, or returns null when it is not one. */
+export function translateSlot(type: SlotType, chart: Chart, context: Context): Phrase | null {
+  const [best] = skip(parseSlot(type, chart, context), (position) => matchOptionalLinker(chart, position, 0))
+    .filter(
+      ({ end, cost }) =>
+        end === 2 * chart.tokens.length && cost <= MAX_COST_PER_TOKEN * chart.tokens.length + 1,
+    )
+    .sort((first, second) => first.cost - second.cost);
+  const translation = best?.node();
+  return translation && !translation.isApproximate ? translation : null;
+}
