@@ -1,9 +1,11 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { findBookmarkId, toggleBookmark } from '@/lib/storage/bookmarks';
+import { findBookmark, findBookmarkId, toggleBookmark, type Bookmark } from '@/lib/storage/bookmarks';
 import type { TranslationRecord } from '@/lib/translation/result';
 
 import { showToast } from './toast';
+import { useAppData } from './use-app-data';
 import { useServices } from './use-services';
 import { useUserMutation, useUserQuery } from './use-user-data';
 
@@ -31,4 +33,14 @@ export function useBookmark(record: TranslationRecord | null): BookmarkState {
       });
     },
   };
+}
+
+/** Reads the bookmark once, so that its screen stays when the user removes it and can bookmark it again. */
+export function useBookmarkSnapshot(bookmarkId: string): UseQueryResult<Bookmark | null> {
+  const { userDatabase } = useAppData();
+  return useQuery({
+    queryKey: ['bookmark', bookmarkId],
+    queryFn: () => findBookmark(userDatabase, bookmarkId),
+    gcTime: 0,
+  });
 }

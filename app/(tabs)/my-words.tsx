@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BookmarkList } from '@/components/my-words/bookmark-list';
 import { ClearHistoryButton } from '@/components/my-words/clear-history-button';
 import { FavouriteList } from '@/components/my-words/favourite-list';
 import { HistoryList } from '@/components/my-words/history-list';
@@ -12,7 +13,12 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 
-const LISTS = { favourites: FavouriteList, history: HistoryList, words: UserWordList };
+const LISTS = {
+  favourites: FavouriteList,
+  history: HistoryList,
+  words: UserWordList,
+  bookmarks: BookmarkList,
+};
 const SEGMENT_NAMES = Object.keys(LISTS) as (keyof typeof LISTS)[];
 
 export default function MyWordsRoute(): ReactElement {
@@ -23,9 +29,8 @@ export default function MyWordsRoute(): ReactElement {
   return (
     <Screen isTab>
       <ScreenHeader leading="none" title={t('tabs.myWords')}>
-        {segment === 'history' ? (
-          <ClearHistoryButton />
-        ) : (
+        {segment === 'history' && <ClearHistoryButton />}
+        {(segment === 'favourites' || segment === 'words') && (
           <IconButton icon="add" label={t('word.add')} onPress={() => router.push('/word/new')} />
         )}
       </ScreenHeader>

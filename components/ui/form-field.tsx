@@ -16,6 +16,17 @@ interface FormFieldProps extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
   error?: string;
 }
 
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <View role="alert" aria-live="polite" className="flex-row items-center gap-1.5 px-1">
+      <Icon name="alert-circle" size={16} color="red" />
+      <Typography variant="small" color="red" className="flex-1">
+        {message}
+      </Typography>
+    </View>
+  );
+}
+
 export function FormField({ label, hint, counter, error, ...fieldProps }: FormFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -51,14 +62,7 @@ export function FormField({ label, hint, counter, error, ...fieldProps }: FormFi
           </Typography>
         ) : null}
       </View>
-      {error ? (
-        <View role="alert" aria-live="polite" className="flex-row items-center gap-1.5 px-1">
-          <Icon name="alert-circle" size={16} color="red" />
-          <Typography variant="small" color="red" className="flex-1">
-            {error}
-          </Typography>
-        </View>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
     </View>
   );
 }

@@ -13,3 +13,9 @@ export function formatDate(date: Date, language: InterfaceLanguage, now: Date = 
 export function formatTime(date: Date): string {
   return format(date, 'H:mm');
 }
+
+/** Formats as "24 KB" or "7.9 MB", in the decimal units that phones use. */
+export function formatFileSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / 1000);
+  return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1000).toFixed(1)} MB`;
+}

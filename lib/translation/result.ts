@@ -5,6 +5,9 @@ import type { Direction } from '@/lib/language';
 
 import type { Translation, TranslatedSentence } from './types';
 
+const MAX_SHORT_SENTENCE_COUNT = 6;
+const MAX_SHORT_LENGTH = 280;
+
 export const ENGINE_KINDS = ['offline', 'online'] as const;
 export type EngineKind = (typeof ENGINE_KINDS)[number];
 
@@ -46,4 +49,11 @@ export function getRomaji(sentences: readonly TranslatedSentence[]): string {
     .map(({ reading, separator }) => convertToRomaji(reading) + (separator || ' '))
     .join('')
     .trim();
+}
+
+/** Furigana and chips take a view for each word, so a long result shows them one sentence at a time. */
+export function isLongResult({ text, sourceText, sentences }: TranslationResult): boolean {
+  return (
+    sentences.length > MAX_SHORT_SENTENCE_COUNT || Math.max(text.length, sourceText.length) > MAX_SHORT_LENGTH
+  );
 }

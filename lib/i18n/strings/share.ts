@@ -8,6 +8,7 @@ export const share = {
   'share-text': { en: 'Share text', tl: 'Ibahagi ang teksto', ja: 'テキストを共有' },
   'share-image': { en: 'Share image', tl: 'Ibahagi ang larawan', ja: '画像を共有' },
   'share-pdf': { en: 'Share PDF', tl: 'Ibahagi ang PDF', ja: 'PDFを共有' },
+  pdfTitle: { en: 'Translation', tl: 'Salin', ja: '翻訳' },
   saveText: { en: 'Save as .txt', tl: 'I-save bilang .txt', ja: '.txtで保存' },
   saved: { en: 'Saved as a text file', tl: 'Na-save bilang text file', ja: 'テキストファイルに保存しました' },
   background: { en: 'Background', tl: 'Background', ja: '背景' },

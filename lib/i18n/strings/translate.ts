@@ -87,6 +87,7 @@ export const translate = {
     ja: 'オフラインです。翻訳には2つのパックが必要です。',
   },
   downloadPacks: { en: 'Download packs', tl: 'I-download', ja: 'パックを入手' },
+  viewProgress: { en: 'View', tl: 'Tingnan', ja: '確認' },
   moreWays: { en: 'More ways to translate', tl: 'Iba pang paraan ng pagsasalin', ja: 'ほかの翻訳方法' },
   scan: { en: 'Scan', tl: 'I-scan', ja: 'スキャン' },
   scanHint: { en: 'Camera or photo', tl: 'Kamera o litrato', ja: 'カメラや写真から' },
