@@ -73,8 +73,11 @@ function createLexeme(entry: Entry, sense: Sense, kind: LexemeKind): Lexeme {
   };
 }
 
+/** A sense in ている would hide its verb (知る in 知っている) from the grammar. */
 function listSpellings({ ja, variants }: Sense): string[] {
-  return [ja, ...variants].map((spelling) => spelling.normalize('NFKC'));
+  return [ja, ...variants]
+    .map((spelling) => spelling.normalize('NFKC'))
+    .filter((spelling) => !/[てで]いる$/.test(spelling));
 }
 
 function listSenseLexemes(entry: Entry): (KeyedLexeme & { cost: number })[] {

@@ -24,13 +24,13 @@ const AFFIX_PATTERNS: [AffixClass, RegExp][] = [
   ['in', /^(.+?)h?in$/],
 ];
 
-const OPTION = new RegExp(`^(${LEXEME_FLAGS.join('|')}|(noun|template|[ぁ-ん]+)=.+)$`);
+const OPTION = new RegExp(`^(${LEXEME_FLAGS.join('|')}|([a-z]+|[ぁ-ん]+)=.+)$`);
 
 const rowSchema = z.object({
   ja: z.string().min(1),
   kind: z
     .string()
-    .transform((cell) => cell.split('.'))
+    .transform((cell): unknown => cell.split('.'))
     .pipe(z.tuple([z.enum(LEXEME_KINDS), z.enum(SEMANTIC_CLASSES).optional()])),
   tl: z.string().min(1),
   options: z

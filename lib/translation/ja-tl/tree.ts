@@ -105,6 +105,13 @@ export function getHeadLexeme(phrase: Phrase): Lexeme {
   return getHeadWord(phrase).lexemes[0];
 }
 
+/** A single kanji is a suffix only where IPADIC tags it as one: the 家 of 専門家, not that of いつ家へ. */
+export function findSuffix({ lexemes, lastToken, surface }: Word): Lexeme | undefined {
+  const isBound =
+    surface.length > 1 || /接尾|非自立|副詞可能/.test(lastToken.pos) || lexemes[0].kind === 'suffix';
+  return isBound ? lexemes.find(({ kind }) => kind === 'suffix') : undefined;
+}
+
 export function getOuterLayer(predicate: Predicate): PredicateLayer {
   return predicate.layers[predicate.layers.length - 1] ?? predicate.layers[0];
 }

@@ -33,9 +33,8 @@ const hasFocus = (phrase: Phrase, key: string): boolean =>
   phrase.focusParticles.some((focus) => focus.key === key);
 
 function isSpecific(phrase: Phrase): boolean {
-  return ['pronoun', 'name', 'time', 'date', 'quantity', 'adjective', 'duration'].includes(
-    getHeadLexeme(phrase).kind,
-  );
+  const { kind, semanticClass } = getHeadLexeme(phrase);
+  return (kind !== 'noun' && kind !== 'suffix') || semanticClass === 'language';
 }
 
 function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean {
@@ -53,6 +52,11 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
   [UNGRAMMATICAL_COST, (attachment) => !isNoun(attachment.head) && !isGenitiveSubject(attachment)],
   [3, ({ dependent, head }) => dependent.hasComma && head.isAdnominal],
   [3, ({ dependent, head }) => dependent.predicate !== null && isGenitive(head) && isSpecific(head)],
+  [
+    3,
+    ({ dependent, head }) =>
+      isSpecificQuantity(dependent) && isGenitive(head) && isSpecific(head) && !isSpecificQuantity(head),
+  ],
   [4, ({ head }) => getHeadLexeme(head).kind === 'time' && !head.marker && !head.isTopic],
 ];
 

@@ -1,7 +1,15 @@
 import { FOCUS_PARTICLES, GENITIVE, LIST_ITEM, MARKERS, type Marker } from '../grammar/markers';
 import { matchRule } from '../grammar/rule-table';
 import type { Lexicon } from '../lexicon';
-import { getHeadLexeme, getHeadWord, isTemporal, type Phrase, type SourceToken, type Word } from '../tree';
+import {
+  findSuffix,
+  getHeadLexeme,
+  getHeadWord,
+  isTemporal,
+  type Phrase,
+  type SourceToken,
+  type Word,
+} from '../tree';
 import { readPredicate } from './predicates';
 import { readWord } from './words';
 
@@ -40,7 +48,7 @@ function isHonorificPrefix(word: Word): boolean {
 }
 
 function isSuffix(word: Word): boolean {
-  return word.lexemes.some(({ kind }) => kind === 'suffix') || word.lastToken.pos.startsWith('名詞,接尾');
+  return findSuffix(word) !== undefined || word.lastToken.pos.startsWith('名詞,接尾');
 }
 
 function extendsCompound(previous: Word, word: Word): boolean {
@@ -149,7 +157,7 @@ function isAdverbialAdjective({ phrase, end }: PhraseReading, tokens: SourceToke
   const word = getHeadWord(phrase);
   const nextKey = tokens[end]?.key ?? '';
   const isContinuative =
-    word.category === 'adjective' && word.lastToken.form === '連用テ接' && word.lemma !== 'ない';
+    word.category === 'adjective' && word.surface.endsWith('く') && word.lemma !== 'ない';
   return isContinuative && nextKey !== '、' && !ADJECTIVE_ENDINGS.includes(nextKey);
 }
 

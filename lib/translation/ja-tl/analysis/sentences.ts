@@ -1,4 +1,4 @@
-import type { Lexicon } from '../lexicon';
+import { hasFlag, type Lexicon } from '../lexicon';
 import { getHeadLexeme, getParticle, type Phrase, type Sentence, type SourceToken } from '../tree';
 import { attachDependents } from './dependencies';
 import { readPhrases } from './phrases';
@@ -32,7 +32,8 @@ function splitSentences(tokens: SourceToken[]): SourceToken[][] {
 }
 
 /** A final noun after a subject is a predicate without its copula: 週末はどんな予定？ */
-function completeRoot(phrases: Phrase[], hasQuestionMark: boolean): void {
+function completeRoot(phrases: Phrase[], tokens: SourceToken[]): void {
+  const hasQuestionMark = tokens.some((token) => token.key === '?');
   const root = phrases[phrases.length - 1];
   if (!root) return;
   const isAdjective = ['adjective', 'verb'].includes(getHeadLexeme(root).kind);
@@ -43,7 +44,10 @@ function completeRoot(phrases: Phrase[], hasQuestionMark: boolean): void {
     root.predicate = createPredicate();
   if (!root.predicate) return;
   root.isAdnominal = false;
-  root.predicate.isQuestion ||= hasQuestionMark && !root.predicate.features.includes('confirmation');
+  const endsWithNo = tokens.some((token, index) => token.key === 'の' && tokens[index + 1]?.key === '。');
+  const asksWithoutMark = endsWithNo && phrases.some((phrase) => hasFlag(getHeadLexeme(phrase), 'question'));
+  root.predicate.isQuestion ||=
+    (hasQuestionMark || asksWithoutMark) && !root.predicate.features.includes('confirmation');
 }
 
 function getPunctuation(tokens: SourceToken[], root: Phrase | null): string {
@@ -71,10 +75,7 @@ function analyzeSentence(tokens: SourceToken[], lexicon: Lexicon): Sentence {
       ...phraseTokens.flatMap((token) => analyzeSentences(token.annotation ?? [], lexicon)),
     );
   });
-  completeRoot(
-    phrases,
-    tokens.some((token) => token.key === '?'),
-  );
+  completeRoot(phrases, tokens);
   const root = attachDependents(phrases);
   return { root, phrases, punctuation: getPunctuation(tokens, root) };
 }

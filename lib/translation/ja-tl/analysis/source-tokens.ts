@@ -54,12 +54,34 @@ export function convertStemToVerb(stem: string): string | null {
   return ending || /[えけげせてでねべめれ]$/.test(stem) ? `${stem}る` : null;
 }
 
+function createStemVerb(token: SourceToken, lemma: string): SourceToken {
+  return { ...token, pos: '動詞,自立', conjugation: '', form: '連用形', lemma, key: lemma };
+}
+
 function isHonorificPrefix(token: Token | undefined): boolean {
   return token?.pos.startsWith('接頭詞') === true && /^[おご御]$/.test(token.surface);
 }
 
+/** The commonest verb for a form in kana that several verbs share. */
+const KANA_VERBS: Record<string, string> = {
+  まっ: '待つ',
+  もっ: '持つ',
+  かっ: '買う',
+  よん: '読む',
+  かい: '書く',
+  とっ: '取る',
+  しっ: '知る',
+};
+
 /** IPADIC has no context to choose between verbs that share an inflected form. */
 function correctLemma(token: Token, precedingText: string): Token {
+  if (token.pos !== '動詞,自立') return token;
+  if (token.surface === 'いっ')
+    return { ...token, lemma: /(と|って|を|そう)$/.test(precedingText) ? '言う' : '行く' };
+  if (token.surface === 'あっ')
+    return { ...token, lemma: /[人達彼女]に$|と$/.test(precedingText) ? '会う' : 'ある' };
+  const kanaVerb = KANA_VERBS[token.surface];
+  if (kanaVerb) return { ...token, lemma: kanaVerb };
   const isWeather = /[雨雪雹][がはも]?.{0,6}$/.test(precedingText);
   if (token.surface === '降り' && isWeather) return { ...token, lemma: '降る', reading: 'ふり' };
   if (token.surface !== '行っ') return token;
@@ -79,11 +101,18 @@ function rewriteHonorificVerb(tokens: SourceToken[], index: number): SourceToken
     HONORIFIC_AUXILIARIES.includes(next.key) || (hasPrefix && next.key === 'する') || isRespectful;
   if (!isVerbal || /願い|世話|すすめ|勧め|しゃれ/.test(token.surface)) return null;
   const lemma = hasPrefix && convertStemToVerb(token.surface.replace(/^[おご](?=[^ぁ-ん])/, ''));
-  if (lemma)
-    return [
-      { ...token, ...IMPLICIT_SURU, surface: token.surface, reading: token.reading, lemma, key: lemma },
-    ];
+  if (lemma) return [createStemVerb(token, lemma)];
   return token.pos.includes('サ変') && next.key !== 'する' ? [token, IMPLICIT_SURU] : null;
+}
+
+/** In 彼を助けに来る and 書類を提出に行く, the noun before に is a verb with its own object. */
+function rewritePurposeNoun(tokens: SourceToken[], index: number): SourceToken[] | null {
+  const [previous, token, next, verb] = [-1, 0, 1, 2].map((offset) => tokens[index + offset]);
+  const isPurpose =
+    previous?.key === 'を' && next?.key === 'に' && /^(いく|くる|出かける|帰る)$/.test(verb?.key ?? '');
+  if (!isPurpose || !token?.pos.startsWith('名詞')) return null;
+  const lemma = convertStemToVerb(token.surface);
+  return lemma ? [createStemVerb(token, lemma)] : [token, IMPLICIT_SURU];
 }
 
 function rewriteHonorifics(tokens: SourceToken[]): SourceToken[] {
@@ -165,5 +194,6 @@ export function prepareTokens(tokens: Token[], depth = 0): SourceToken[] {
     precedingText = (precedingText + token.surface).slice(-12);
     return correctedToken;
   });
-  return rewriteHonorifics(foldBrackets(correctedTokens, depth));
+  const sourceTokens = rewriteHonorifics(foldBrackets(correctedTokens, depth));
+  return sourceTokens.flatMap((token, index) => rewritePurposeNoun(sourceTokens, index) ?? token);
 }

@@ -37,7 +37,7 @@ export function isInflected(token: SourceToken): boolean {
 }
 
 function getLemma(token: SourceToken): string {
-  return ['する', 'ている', 'ない'].includes(token.key) ? token.key : token.lemma;
+  return ['する', 'ている', 'ない', 'ください'].includes(token.key) ? token.key : token.lemma;
 }
 
 /** Returns the spans that begin at `start`, the longest first. */

@@ -56,7 +56,10 @@ function fitsSurface(kind: LexemeKind, span: Span, { previous, next }: Neighbour
       lastToken.key !== 'こと'
     );
   }
-  if (kind === 'determiner' && tokens.length > 1 && isBoundary(next)) return false;
+  if (kind === 'determiner') {
+    const isBeforeNoun = !!next && !/^(助|記号,[句読]点|動詞)/.test(next.pos) && next.key !== '?';
+    return isBeforeNoun && !(tokens.length === 1 && isInflected(lastToken));
+  }
   return !hasInflectedToken || (!continuesInflection(next) && !(governsArgument && lastToken.key === 'て'));
 }
 

@@ -78,8 +78,15 @@ function selectWordClass(
     (!hasObject || adjective.roles)
   )
     return [adjective];
+  const isEvent =
+    phrase.category === 'verb' &&
+    layer.isPast &&
+    !layer.isProgressive &&
+    !layer.isNegative &&
+    !isExistential({ lexemes });
   const needsVerb =
     predicate.mood !== 'statement' ||
+    isEvent ||
     (layer.modal === null &&
       predicate.layers[1]?.modal?.aspect === 'infinitive' &&
       !isExistential({ lexemes }));
@@ -130,7 +137,12 @@ function createArguments(roles: Roles, sense: PredicateSense, context: Context):
       const possessor =
         owner && phrase === subject ? generateNounPhrase(owner, context) : isUnowned ? null : undefined;
       const noun = phrase === sense.partner ? sense.lexemes[0].noun : undefined;
-      const nounPhrase = generateNounPhrase(phrase, context, { quantities, possessor, noun });
+      const nounPhrase = generateNounPhrase(phrase, context, {
+        quantities,
+        possessor,
+        noun,
+        isOwned: isExistential(sense) && role === OBJECT && ![...roles.values()].includes('に'),
+      });
       return { role, marker: phrase.marker, nounPhrase, isTopic: phrase.isTopic };
     });
 }

@@ -1,11 +1,12 @@
 import { createPredicate } from '../analysis/predicates';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { getHeadWord, getOuterLayer, type Phrase } from '../tree';
+import { getHeadLexeme, getHeadWord, getOuterLayer, type Phrase } from '../tree';
 import { getMood, selectAspect } from './aspect';
 import { buildClause } from './build-clause';
 import { findArgument, OBJECT, SUBJECT, type Clause } from './clause-model';
 import type { ClauseOptions, Context, NounPhrase } from './context';
+import { findNominalizedClause } from './noun-phrase';
 import { createAnaphor } from './omitted-arguments';
 import { generateSimpleClause } from './simple-clause';
 import { fillTemplate, joinWords } from './text';
@@ -64,7 +65,11 @@ function getSubordinateOptions(clause: Clause, link: Link, hasFrontedSubject: bo
 function getTemplate(clause: Clause, link: Link): string {
   if (link.template === 'upang {}' && hasFlag(clause.lexemes[0], 'speech') && !findArgument(clause, OBJECT))
     return 'na {}';
-  return (clause.context.isPast && link.pastTemplate) || link.template;
+  return (
+    (clause.context.isPast && link.pastTemplate) ||
+    (clause.context.isImpersonal && link.formalTemplate) ||
+    link.template
+  );
 }
 
 /** 〜と思う in the present is the speaker's opinion, and a topic before it belongs to the opinion. */
@@ -100,6 +105,23 @@ function rewriteOpinion(phrase: Phrase): Phrase | null {
   };
 }
 
+/** 来たのはなぜですか asks the same as なぜ来たのですか. */
+function rewriteCleftQuestion(phrase: Phrase): Phrase | null {
+  const topic = phrase.dependents.find((dependent) => dependent.isTopic && findNominalizedClause(dependent));
+  const clause = topic && findNominalizedClause(topic);
+  const lexeme = getHeadLexeme(phrase);
+  const isAdverbial = hasFlag(lexeme, 'question') && (lexeme.kind === 'adverb' || lexeme.kind === 'time');
+  if (!isAdverbial || !clause?.predicate || topic?.dependents.length !== 1 || phrase.dependents.length !== 1)
+    return null;
+  const questionWord = { ...phrase, predicate: null, link: null, dependents: [] };
+  return {
+    ...clause,
+    isAdnominal: false,
+    predicate: { ...clause.predicate, isQuestion: true },
+    dependents: [questionWord, ...clause.dependents],
+  };
+}
+
 /** A relative clause in which the antecedent is neither subject nor object needs a conjunction. */
 function getRelativeConjunction({ options, arguments: clauseArguments, predicate }: Clause): string {
   const { antecedent } = options;
@@ -122,6 +144,9 @@ export function generateClause(phrase: Phrase, context: Context, options: Clause
       opinion.predicate?.isQuestion ? 'sa tingin mo,' : 'sa tingin ko,',
       generateClause(opinion, context, options),
     );
+
+  const question = rewriteCleftQuestion(phrase);
+  if (question) return generateClause(question, context, options);
 
   const isPurpose =
     hasFlag(options.antecedent, 'purpose') &&

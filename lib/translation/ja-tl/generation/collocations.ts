@@ -25,9 +25,13 @@ function listParticles(argument: Phrase, head: Phrase): string[] {
   if (particle === 'の') return head.isAdnominal ? ['が'] : [];
   if (particle === 'へ') return ['へ', 'に'];
   // The object takes が with a passive, a potential or たい.
-  const isDerived = head.predicate?.features.length || head.predicate?.layers.length !== 1;
-  if (particle === 'が' && isDerived) return ['が', 'を'];
-  return particle === '' || particle === '、' ? ['が', 'を'] : [particle];
+  const isDerived =
+    head.predicate?.features.some((feature) => feature === 'passive' || feature === 'potential') ||
+    head.predicate?.layers.length !== 1;
+  const isPerson = getHeadLexeme(argument).semanticClass === 'person';
+  const isUnmarked = particle === '' || particle === '、';
+  if (isUnmarked || (particle === 'が' && isDerived)) return isPerson ? ['が'] : ['が', 'を'];
+  return [particle];
 }
 
 function listCandidates(head: Phrase): Candidate[] {

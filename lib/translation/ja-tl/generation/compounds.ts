@@ -5,7 +5,8 @@ import { fillTemplate, joinLinked, joinWords } from './text';
 const LOCATIVE_CLASSES = ['place', 'language'];
 
 function applySuffix(base: Lexeme, suffix: Lexeme): Lexeme {
-  const tl = fillTemplate(suffix.tl, base.tl);
+  const variant = suffix.roles?.[base.kind] ?? suffix.roles?.[base.semanticClass ?? ''];
+  const tl = fillTemplate(variant ?? suffix.tl, base.tl);
   const flags = [...(base.flags ?? []), ...(suffix.flags ?? [])];
   if (suffix.semanticClass === 'time') return { kind: 'time', tl, flags, semanticClass: 'time' };
   // A title (さん) shows that an unknown word is a personal name.

@@ -118,7 +118,12 @@ export function planNonverbalClause(clause: Clause): [ClausePlan, Argument[]] {
       plan.body = [markNounPhrase(nounPhrase, 'ang')];
     } else if (isLongPredicate || isFrontedSubject(clause, subject))
       plan.frontedSubject = markNounPhrase(subject.nounPhrase, 'ang');
-    else addCoreArgument(plan, subject, isOwner ? 'ng' : 'ang');
+    else
+      addCoreArgument(
+        plan,
+        subject,
+        isOwner || (text.startsWith('napaka') && !isNoun && !isNegative) ? 'ng' : 'ang',
+      );
   }
   const hasObject = object !== undefined && !object.nounPhrase.isClause;
   if (hasObject && !object.isGap)

@@ -1,11 +1,20 @@
 import { isListItem } from '../analysis/attachment-costs';
 import { PRONOUNS } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { getHeadLexeme, getHeadWord, getOuterLayer, getParticle, type Phrase, type Word } from '../tree';
+import {
+  findSuffix,
+  getHeadLexeme,
+  getHeadWord,
+  getOuterLayer,
+  getParticle,
+  type Phrase,
+  type Word,
+} from '../tree';
+import { isTransitive } from './clause-model';
 import { combineNouns } from './compounds';
 import type { Context, NounPhrase } from './context';
 import { applyDegrees, findDegree } from './degree';
-import { applyMarker, createPronounPhrase } from './marking';
+import { applyMarker, applyTemplate, createPronounPhrase, isAnimate } from './marking';
 import {
   addDeterminer,
   addNominalModifier,
@@ -47,18 +56,28 @@ function selectLexeme(word: Word, index: number, words: Word[], context: Context
     const isQuoted = /^[「『“"]/.test(word.surface);
     return { kind: 'noun', tl: isQuoted ? `"${text}"` : `(${text})`, flags: ['definite'] };
   }
-  const findKind = (kind: Lexeme['kind']): Lexeme | undefined =>
-    word.lexemes.find((lexeme) => lexeme.kind === kind);
-  const affix = (index > 0 && findKind('suffix')) || (index < words.length - 1 && findKind('prefix'));
-  const lexeme = affix || word.lexemes[0];
+  const prefix = index < words.length - 1 && word.lexemes.find(({ kind }) => kind === 'prefix');
+  const lexeme = (index > 0 && findSuffix(word)) || prefix || word.lexemes[0];
+  if (lexeme.kind === 'noun') return { ...lexeme, tl: lexeme.tl.replace('{}', '') };
   return lexeme.verb ? { ...lexeme, kind: 'noun', tl: getGerund(lexeme) } : lexeme;
 }
 
-function translateCompound({ words }: Phrase, context: Context): Lexeme {
+/** A foreign name that no table lists is a person's when it has two parts, or acts or owns in conversation. */
+function isPersonByPosition(phrase: Phrase, context: Context): boolean {
+  if (!phrase.words.every(({ surface, lexemes }) => /^[ァ-ー]+$/.test(surface) && lexemes[0].kind === 'name'))
+    return false;
+  const isActor = /^(が|と|)$/.test(getParticle(phrase)) && !phrase.predicate;
+  return isActor || (!context.isImpersonal && /^[のを]$/.test(getParticle(phrase)));
+}
+
+function translateCompound(phrase: Phrase, context: Context): Lexeme {
+  const { words } = phrase;
   const [first = words[0].lexemes[0], ...others] = words.map((word, index) =>
     selectLexeme(word, index, words, context),
   );
-  return combineNouns([first, ...others]);
+  const compound = combineNouns([first, ...others]);
+  const isPerson = compound.kind === 'name' && !compound.semanticClass && isPersonByPosition(phrase, context);
+  return isPerson ? { ...compound, semanticClass: 'person' } : compound;
 }
 
 function addClause(modifiers: NounModifiers, clause: Phrase, head: Lexeme, context: Context): void {
@@ -105,6 +124,26 @@ function collectModifiers(dependents: Phrase[], head: Lexeme, context: Context):
   return modifiers;
 }
 
+/** Whether the nominalised clause names its own object: 彼が言ったこと is "what he said". */
+function lacksObject(clause: Phrase): boolean {
+  const hasObject = clause.dependents.some(
+    (dependent) => /^[をと]$/.test(getParticle(dependent)) || dependent.link?.type === 'quotation',
+  );
+  const isActive = clause.predicate?.features.every(
+    (feature) => feature !== 'passive' && feature !== 'appositive',
+  );
+  const hasThing = clause.dependents.some(
+    (dependent) => getParticle(dependent) === 'が' && !isAnimate(getHeadLexeme(dependent)),
+  );
+  return (
+    isFactual(clause) &&
+    isTransitive(getHeadWord(clause).lexemes) &&
+    !hasObject &&
+    !hasThing &&
+    isActive === true
+  );
+}
+
 /** 安いの is "ang mura", 泳ぐこと "ang paglangoy", and 彼が来たこと "na dumating siya". */
 function translateNominalization(
   phrase: Phrase,
@@ -114,12 +153,15 @@ function translateNominalization(
   const { key } = getHeadWord(phrase).lastToken;
   const isAdjective = clause.category === 'adjective' && clause.dependents.every(findDegree);
   const head: Lexeme = { kind: 'noun', tl: '', semanticClass: 'abstract', flags: ['definite'] };
-  if (isAdjective || (key === 'の' && phrase.isTopic && isFactual(clause))) {
+  if (isAdjective || (key === 'の' && phrase.isTopic && isFactual(clause)) || lacksObject(clause)) {
     const text = context.generateClause(clause, context, {
       position: 'relative',
       antecedent: { kind: 'noun', tl: '' },
     });
-    return { head: { ...head, tl: key === 'こと' ? `bagay na ${text}` : text }, isClause: false };
+    return {
+      head: { ...head, tl: key === 'こと' && isAdjective ? `bagay na ${text}` : text },
+      isClause: false,
+    };
   }
   const form = isFactual(clause) ? undefined : 'gerund';
   const text = context.generateClause(clause, context, {
@@ -143,6 +185,8 @@ export interface NounPhraseOptions {
   quantities?: Phrase[];
   /** The owner that the clause names; null when there is none to infer. */
   possessor?: NounPhrase | null;
+  /** Whether the clause says that someone has the noun. */
+  isOwned?: boolean;
 }
 
 /** Translates a noun with its modifiers, leaving the dependents of a nominal predicate to its clause. */
@@ -161,14 +205,27 @@ export function generateNounPhrase(
   );
   const items = dependents.filter((dependent) => isListItem(dependent, phrase));
   const degrees = dependents.filter((dependent) => findDegree(dependent) && !dependent.isAdnominal);
-  const others = dependents.filter((dependent) => !items.includes(dependent) && !degrees.includes(dependent));
+  // A relational noun takes its genitive into its template: 日本の出身, taga-Japan.
+  const relatum =
+    head.kind === 'noun' && head.template
+      ? dependents.filter((dependent) => getParticle(dependent) === 'の').pop()
+      : undefined;
+  const others = dependents.filter(
+    (dependent) => !items.includes(dependent) && !degrees.includes(dependent) && dependent !== relatum,
+  );
   const modifiers = collectModifiers([...(options.quantities ?? []), ...others], head, context);
   if (options.possessor)
     addNominalModifier(modifiers, { ...phrase, marker: null }, options.possessor, head, context);
-  else if (options.possessor === undefined && others.length === 0)
+  else if (options.possessor === undefined && others.length === 0 && !relatum)
     modifiers.possessor = inferPossessor(head, context);
 
-  const noun = applyDegrees(degrees, options.noun ?? head.tl);
+  const isOwned =
+    options.isOwned ||
+    modifiers.possessor !== null ||
+    others.some((other) => getParticle(other) === 'の' && getHeadLexeme(other).semanticClass === 'person');
+  const relational =
+    relatum && head.template ? applyTemplate(head.template, generateNounPhrase(relatum, context)) : undefined;
+  const noun = applyDegrees(degrees, options.noun ?? relational ?? ((isOwned && head.noun) || head.tl));
   const annotation = phrase.predicate
     ? ''
     : context.generateSentences(phrase.annotation, context.collocations);

@@ -119,7 +119,7 @@ function inferSubject(clause: Clause): NounPhrase | null {
     );
   }
   const isOrder = (options.mood ?? predicate.mood) !== 'statement' && clause.lexemes[0].verb !== undefined;
-  if (!canHavePersonalSubject(clause) && !isOrder) return null;
+  if ((!canHavePersonalSubject(clause) && !isOrder) || clause.lexemes[0].tl === 'pahingi') return null;
   if (options.impliedSubject) return options.impliedSubject;
   const participant = inferParticipant(clause);
   return participant ? createPronounPhrase(participant) : null;

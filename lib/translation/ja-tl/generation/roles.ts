@@ -1,6 +1,14 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { getHeadLexeme, getHeadWord, getParticle, isTemporal, type Phrase, type Predicate } from '../tree';
+import {
+  findSuffix,
+  getHeadLexeme,
+  getHeadWord,
+  getParticle,
+  isTemporal,
+  type Phrase,
+  type Predicate,
+} from '../tree';
 import { isExistential, isTransitive, OBJECT, SUBJECT } from './clause-model';
 import { isAnimate } from './marking';
 
@@ -27,8 +35,7 @@ const UNMARKED = '';
 
 /** The first word of a compound name decides, as in 田中さん. */
 export function isAnimatePhrase(phrase: Phrase): boolean {
-  const suffix =
-    phrase.words.length > 1 ? getHeadWord(phrase).lexemes.find(({ kind }) => kind === 'suffix') : undefined;
+  const suffix = phrase.words.length > 1 ? findSuffix(getHeadWord(phrase)) : undefined;
   if (!suffix) return isAnimate(getHeadLexeme(phrase));
   return hasFlag(suffix, 'title') || isAnimate(suffix.semanticClass ? suffix : phrase.words[0].lexemes[0]);
 }
@@ -45,7 +52,11 @@ function getInitialRole(phrase: Phrase, input: RoleInput): string {
   const particle = getParticle(phrase);
   if (particle === 'の') return SUBJECT;
   if (particle !== UNMARKED && particle !== '、' && particle !== 'や') return particle;
-  const isOnlyTopic = phrase.isTopic && input.isNominalPredicate && input.nominals.length === 1;
+  const isOnlyTopic =
+    phrase.isTopic &&
+    getHeadLexeme(phrase).kind !== 'time' &&
+    input.isNominalPredicate &&
+    input.nominals.length === 1;
   const isAdverbial =
     isTemporal(phrase) ||
     (getHeadLexeme(phrase).kind === 'quantity' &&

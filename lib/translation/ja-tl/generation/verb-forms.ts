@@ -2,7 +2,7 @@ import { PARADIGMS, splitVerb } from '@/lib/tagalog/aspect';
 import { inflectVerb } from '@/lib/tagalog/inflection';
 import { attachPrefix, markBegun, reduplicate } from '@/lib/tagalog/sound-changes';
 
-import type { Aspect, Lexeme, TagalogVerb } from '../lexicon';
+import { hasFlag, type Aspect, type Lexeme, type TagalogVerb } from '../lexicon';
 
 function getFirstWord(text: string): string {
   return text.replace(/ .*/, '');
@@ -67,8 +67,13 @@ export function deriveAbilityVerb(lexeme: Lexeme): Lexeme {
     case 'in':
     case 'an':
       return deriveVerb(lexeme, `ma${getStem(lexeme)}`, { affixClass: 'ma' });
-    default:
-      return lexeme;
+    default: {
+      const isActorState =
+        lexeme.verb?.affixClass === 'ma' && !lexeme.verb.pivot && infinitive === `ma${lexeme.verb.root}`;
+      return isActorState && hasFlag(lexeme, 'personal')
+        ? deriveVerb(lexeme, `maka${getStem(lexeme)}`, { affixClass: 'maka' })
+        : lexeme;
+    }
   }
 }
 

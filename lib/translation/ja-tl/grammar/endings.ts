@@ -189,7 +189,7 @@ const MOOD: [string, Ending][] = [
   ['の で は ない か|の で は ない だろう か|の で は ある ない か', { modal: MODALS.chance }],
   ['か|の か|かい|だい|の かい|っけ|だろう か|の だろう か', { isQuestion: true }],
   ['かな|かしら|の かな|か なあ|か ね', { isQuestion: true, clitic: 'kaya' }],
-  ['よ ね|だろう ?', { feature: 'confirmation' }],
+  ['よ ね|だろう ?|だろ ?|だろ 。', { feature: 'confirmation' }],
   ['よ|ね|わ|ぞ|ぜ|さ|なあ|なぁ|ねえ|の 。|の ?|の よ|の ね|もん|とも|ー', {}],
 ];
 

@@ -8,6 +8,8 @@ export interface Link {
   template: string;
   /** Replaces `template` when the main clause is in the past. */
   pastTemplate?: string;
+  /** Replaces `template` in a notice or a report. */
+  formalTemplate?: string;
   position: 'before' | 'after';
   /** A clause attaches across weaker links: 1 is within a clause, and 3 joins near-independent clauses. */
   strength: 1 | 2 | 3;
@@ -30,12 +32,12 @@ export const LINKS = {
   alternative: defineLeadingLink('{} o', { type: 'coordinate', aspect: 'inherited', strength: 1 }),
   juxtaposition: defineLeadingLink('{},', { type: 'coordinate', strength: 3 }),
   addition: defineLeadingLink('{}, at', { type: 'coordinate', strength: 3 }),
-  contrast: defineLeadingLink('{}, pero', { type: 'coordinate', strength: 3 }),
+  contrast: defineLeadingLink('{}, pero', { formalTemplate: '{}, ngunit', type: 'coordinate', strength: 3 }),
   reason: defineLeadingLink('{} kaya', { type: 'coordinate', strength: 3 }),
   cause: defineLeadingLink('dahil {},'),
   condition: defineLeadingLink('kung {},', { pastTemplate: 'nang {},' }),
   consequence: defineLeadingLink('kapag {},', { pastTemplate: 'nang {},', aspect: 'completed' }),
-  concession: defineLeadingLink('kahit {},'),
+  concession: defineLeadingLink('kahit {},', { formalTemplate: 'kahit na {},' }),
   purpose: defineTrailingLink('upang {}', { omitsSubject: true, strength: 2 }),
   goal: defineTrailingLink('para {}', { omitsSubject: true }),
   quotation: defineTrailingLink('na {}', { type: 'quotation', strength: 3, aspect: undefined }),
@@ -69,7 +71,7 @@ export const LINK_RULES = createRuleTable<Link>([
   ],
   ['て 以来|て から ずっと', defineLeadingLink('mula nang {},', { aspect: 'completed' })],
   [
-    'と すぐ|と すぐ に|とたん|とたん に|途端|途端 に|次第',
+    'と すぐ|と すぐ に|とたん|とたん に|途端|途端 に|や いなや|やいなや|次第',
     defineLeadingLink('sa sandaling {},', { aspect: 'infinitive' }),
   ],
   ['たび に|たび|度 に', defineLeadingLink('tuwing {},', { aspect: 'ongoing' })],

@@ -20,6 +20,7 @@ const VAGUE_NUMBERS: Record<string, string> = {
   何百万: 'milyon-milyon',
   数十億: 'bilyon-bilyon',
   半: 'kalahati',
+  多: 'marami',
 };
 const PERIODS: Record<string, string> = { 週: 'linggo', 月: 'buwan', 年: 'taon', 日: 'araw' };
 
@@ -113,6 +114,8 @@ export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule(`(${NUMBER})号室`, ([number = '']) => createNoun(`kuwarto ${formatDigits(number)}`)),
   defineValueRule(`([0-9]+)[番号]`, ([number = '']) => createNoun(`numero ${number}`)),
   defineValueRule(`(${AMOUNT})(${COUNTER})(半)?`, convertCount),
+  defineValueRule(`何(${COUNTER})か(?![ら。?])`, ([counter = '']) => convertCount(['数', counter])),
+  defineValueRule(`何(${COUNTER})も`, ([counter = '']) => convertCount(['多', counter])),
   defineValueRule(`(${RANGE}|数[十百千万億]{1,2})`, ([amount = '']) => {
     const tl = formatAmount(amount, formatDigits);
     return { kind: 'quantity', tl, template: joinLinked(tl, '{}') };
