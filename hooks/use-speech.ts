@@ -6,16 +6,16 @@ import type { Language } from '@/lib/language';
 import { showToast } from './toast';
 import { useAppData } from './use-app-data';
 
-/** Returns a function that speaks `text` at the chosen rate, and explains a missing voice in a toast. */
-export function useSpeech(): (text: string, language: Language) => void {
+/** Returns a function that speaks `text` at `rate` or the chosen rate, and explains a missing voice in a toast. */
+export function useSpeech(): (text: string, language: Language, rate?: number) => void {
   const { t } = useTranslation();
   const { speaker, settingsStore } = useAppData();
-  return (text, language) => {
+  return (text, language, rate = settingsStore.getState().speechRate) => {
     speaker
       .speakText({
         text,
         language,
-        rate: settingsStore.getState().speechRate,
+        rate,
         onSubstituteVoice: () => showToast({ kind: 'info', message: t('speech.substituteVoice') }),
       })
       .catch((error: unknown) => {

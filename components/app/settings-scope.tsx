@@ -3,6 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
+import { AchievementAnnouncer } from '@/components/learn/achievement-announcer';
 import { StatusToast } from '@/components/ui/status-toast';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { useSetting } from '@/hooks/use-settings';
@@ -24,6 +25,7 @@ export function SettingsScope({ children }: { children: ReactNode }): ReactEleme
       <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
       {children}
       <StatusToast />
+      <AchievementAnnouncer />
     </ThemeScope>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { mergeClassNames } from '@/components/ui/class-names';
 import { FuriganaText } from '@/components/ui/furigana-text';
 import { GroupLabel } from '@/components/ui/group-label';
 import { HighlightedText } from '@/components/ui/highlighted-text';
@@ -18,17 +19,29 @@ interface ExampleCardProps {
   leadingLanguage: Language;
   /** The form of the headword that the Tagalog sentence uses. */
   highlightedForm?: string;
+  /** For use inside a card, without the label. */
+  isInset?: boolean;
 }
 
-export function ExampleCard({ example, leadingLanguage, highlightedForm }: ExampleCardProps): ReactElement {
+export function ExampleCard({
+  example,
+  leadingLanguage,
+  highlightedForm,
+  isInset,
+}: ExampleCardProps): ReactElement {
   const { t } = useTranslation();
   const { showsJapaneseAids } = useReadingAids();
   const spokenLanguage = showsJapaneseAids ? 'ja' : 'tl';
   const tagalog = <HighlightedText variant="reading" text={example.tl} query={highlightedForm} />;
   return (
     <>
-      <GroupLabel label={t('word.example')} />
-      <Card className="flex-row items-center gap-1 pr-2">
+      {!isInset && <GroupLabel label={t('word.example')} />}
+      <Card
+        className={mergeClassNames(
+          'flex-row items-center gap-1 pr-2',
+          isInset && 'rounded-option border-0 bg-inset',
+        )}
+      >
         <View className="flex-1 gap-1">
           {leadingLanguage === 'tl' && tagalog}
           <FuriganaText text={example.ja} reading={showsJapaneseAids ? example.reading : null} />

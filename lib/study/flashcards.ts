@@ -9,7 +9,7 @@ import {
 } from '@/lib/storage/cards';
 
 import type { StudyContext } from './context';
-import { getDueTime, type CardState, type Grade } from './scheduler';
+import { getDueTime, gradeCard, type CardState, type Grade } from './scheduler';
 import { openWordPool, type WordPool } from './word-pool';
 
 export const NEW_CARDS_PER_DAY = 10;
@@ -25,9 +25,10 @@ export interface Flashcard {
 }
 
 export interface DeckStatus {
-  dueCount: number;
-  /** The new cards that can still be started today. */
-  newCount: number;
+  /** The due cards and the new ones that can still be started today. */
+  availableCount: number;
+  /** When the first card that is not due yet becomes due; null when the source has none. */
+  nextDueTime: Date | null;
 }
 
 async function listNewEntries({ database, now }: StudyContext, pool: WordPool): Promise<Entry[]> {
@@ -53,25 +54,24 @@ export async function loadFlashcardRound(context: StudyContext): Promise<Flashca
   }));
 }
 
-export async function loadDeckStatus(context: StudyContext): Promise<DeckStatus> {
-  const pool = await openWordPool(context);
-  return {
-    dueCount: (await listDueIds(context, pool)).length,
-    newCount: (await listNewEntries(context, pool)).length,
-  };
+export async function countDueCards(context: StudyContext): Promise<number> {
+  return (await listDueIds(context, await openWordPool(context))).length;
 }
 
-/** Returns when the first card that is not due yet becomes due; null when the source has none. */
-export async function loadNextDueTime(context: StudyContext): Promise<Date | null> {
+export async function loadDeckStatus(context: StudyContext): Promise<DeckStatus> {
   const pool = await openWordPool(context);
   const upcomingIds = await pool.filterIds(await listUpcomingCardIds(context.database, context.now));
   const [nextCard] = (await getCards(context.database, upcomingIds.slice(0, 1))).values();
-  return nextCard ? getDueTime(nextCard) : null;
+  return {
+    availableCount: (await listDueIds(context, pool)).length + (await listNewEntries(context, pool)).length,
+    nextDueTime: nextCard ? getDueTime(nextCard) : null,
+  };
 }
 
-/** Removes the first card of `queue`. After Again, it returns later in the round as `gradedCard`. */
-export function advanceQueue(queue: readonly Flashcard[], grade: Grade, gradedCard: Flashcard): Flashcard[] {
-  const otherCards = queue.slice(1);
-  if (grade !== 'again') return otherCards;
-  return [...otherCards.slice(0, AGAIN_OFFSET), gradedCard, ...otherCards.slice(AGAIN_OFFSET)];
+/** Removes the first card of `queue`. After Again, it returns later in the round. */
+export function advanceQueue(queue: readonly Flashcard[], grade: Grade, now: Date): Flashcard[] {
+  const [card, ...otherCards] = queue;
+  if (!card || grade !== 'again') return otherCards;
+  const lapsedCard = { entry: card.entry, state: gradeCard(card.state, grade, now) };
+  return [...otherCards.slice(0, AGAIN_OFFSET), lapsedCard, ...otherCards.slice(AGAIN_OFFSET)];
 }

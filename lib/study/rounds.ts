@@ -2,7 +2,8 @@ import type { Entry } from '@/lib/dictionary/entry';
 
 import type { StudySource } from './sources';
 
-export type Game = 'quiz' | 'flashcards' | 'spelling' | 'match';
+export const GAMES = ['quiz', 'flashcards', 'spelling', 'match'] as const;
+export type Game = (typeof GAMES)[number];
 
 /** The length of a Word Quiz and of a Spelling Quiz. */
 export const QUESTION_COUNT = 10;

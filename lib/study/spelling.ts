@@ -1,6 +1,5 @@
 import type { Entry, Sense } from '@/lib/dictionary/entry';
 import { getJapaneseKey, getTagalogKey } from '@/lib/dictionary/search/keys';
-import { getSpokenText } from '@/lib/dictionary/sense-text';
 import { getSenseRomaji } from '@/lib/japanese/romaji';
 import { foldRomaji, isRomaji } from '@/lib/japanese/romaji-spelling';
 import type { Language } from '@/lib/language';
@@ -16,6 +15,7 @@ export type SpellingVerdict = 'correct' | 'synonym' | 'incorrect';
 
 export interface SpellingQuestion extends StudyWord {
   prompt: SpellingPrompt;
+  hasVoice: boolean;
 }
 
 /** With a voice, meaning and audio prompts alternate. Returns null when the source has too few words. */
@@ -26,14 +26,12 @@ export async function loadSpellingRound(
   const candidates = await listCandidates(context, await openWordPool(context), 'spelling');
   const words = await selectQuestionWords(context, candidates, 'spelling');
   return (
-    words?.map((word, index) => ({ ...word, prompt: hasVoice && index % 2 === 1 ? 'audio' : 'meaning' })) ??
-    null
+    words?.map((word, index) => ({
+      ...word,
+      hasVoice,
+      prompt: hasVoice && index % 2 === 1 ? 'audio' : 'meaning',
+    })) ?? null
   );
-}
-
-/** Returns the word as it is spoken and hinted: the Tagalog spelling, or the Japanese reading. */
-export function getPhoneticText(entry: Entry, language: Language): string {
-  return language === 'tl' ? entry.tl : getSpokenText(entry.senses[0]);
 }
 
 function matchesTagalog(entry: Entry, answer: string): boolean {
@@ -68,6 +66,10 @@ export function gradeSpelling(
           .flatMap(({ senses }) => senses)
           .some((sense) => matchesJapanese(sense, answer));
   return prompt === 'meaning' && isSynonym ? 'synonym' : 'incorrect';
+}
+
+export function countLetters(text: string): number {
+  return [...getTagalogKey(text)].length;
 }
 
 /** Hints reveal at most half of a word. */

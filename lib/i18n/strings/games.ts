@@ -96,11 +96,7 @@ export const games = {
     tl: 'May mga card pang naghihintay',
     ja: '次のカードがあります',
   },
-  studyCards: {
-    en: { one: 'Study {{count}} card', other: 'Study {{count}} cards' },
-    tl: 'Pag-aralan ang {{count}} card',
-    ja: '{{count}}枚を学習する',
-  },
+  continueStudying: { en: 'Continue', tl: 'Ituloy', ja: '続ける' },
   nextDueTime: {
     en: 'The next card is due at {{time}}.',
     tl: 'Babalik ang susunod na card nang {{time}}.',

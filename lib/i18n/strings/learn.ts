@@ -34,7 +34,7 @@ export const learn = {
   noStreak: { en: 'Start a streak', tl: 'Simulan ang streak', ja: '連続記録を始めよう' },
   practiseWith: { en: 'Practise with', tl: 'Pag-aaralan', ja: '学習する単語' },
   sourceAll: { en: 'All words', tl: 'Lahat', ja: 'すべて' },
-  sourceCategory: { en: 'Category', tl: 'Kategorya', ja: 'テーマ' },
+  sourceCategory: { en: 'Category', tl: 'Kategorya', ja: 'カテゴリー' },
   sourceFavourites: { en: 'Favourites', tl: 'Paborito', ja: 'お気に入り' },
   sourceMine: { en: 'Mine', tl: 'Akin', ja: '自作' },
   dueCount: { en: '{{count}} due', tl: '{{count}} babalikan', ja: '復習 {{count}}' },

@@ -1,0 +1,16 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { CategoryWords } from '@/components/learn/category-words';
+import { Screen } from '@/components/ui/screen';
+import { findCategoryId } from '@/lib/study/sources';
+
+export default function CategoryRoute(): ReactElement {
+  const categoryId = findCategoryId(useLocalSearchParams<{ id: string }>().id);
+  if (!categoryId) return <Redirect href="/categories" />;
+  return (
+    <Screen>
+      <CategoryWords categoryId={categoryId} />
+    </Screen>
+  );
+}

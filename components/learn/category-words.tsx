@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EntryRow } from '@/components/dictionary/entry-row';
+import { CardList } from '@/components/ui/card-list';
+import { IconSquare } from '@/components/ui/icon-square';
+import { QueryView } from '@/components/ui/query-view';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Touchable } from '@/components/ui/touchable';
+import { Typography } from '@/components/ui/typography';
+import { useCategoryEntries } from '@/hooks/use-categories';
+import { useUserEntries } from '@/hooks/use-entries';
+import { useSetting } from '@/hooks/use-settings';
+import type { CategoryId } from '@/lib/dictionary/categories';
+import { GAMES } from '@/lib/study/rounds';
+
+import { getCategoryTitles } from './category-list';
+import { GAME_ICONS, openGame } from './game-links';
+
+function GameShortcuts({ categoryId }: { categoryId: CategoryId }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="mb-3 flex-row flex-wrap gap-2 pt-1">
+      {GAMES.map((game) => (
+        <Touchable
+          key={game}
+          onPress={() => openGame(game, categoryId)}
+          className="min-h-[52px] min-w-[45%] max-w-full grow flex-row items-center gap-2 rounded-control border border-border bg-surface p-2"
+        >
+          <IconSquare {...GAME_ICONS[game]} size={34} />
+          <Typography variant="small" weight={600} className="shrink">
+            {t(`learn.${game}`)}
+          </Typography>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function CategoryWords({ categoryId }: { categoryId: CategoryId }): ReactElement {
+  const language = useSetting('interfaceLanguage');
+  const entriesQuery = useCategoryEntries(categoryId);
+  const { data: userEntries = [] } = useUserEntries();
+  return (
+    <>
+      <ScreenHeader {...getCategoryTitles(categoryId, language)} />
+      <QueryView query={entriesQuery}>
+        {(entries) => (
+          <CardList
+            items={[...userEntries.filter((entry) => entry.categoryId === categoryId), ...entries]}
+            getKey={({ id }) => id}
+            renderRow={(entry) => <EntryRow entry={entry} />}
+            header={<GameShortcuts categoryId={categoryId} />}
+            onEndReached={() => void entriesQuery.fetchNextPage({ cancelRefetch: false })}
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}

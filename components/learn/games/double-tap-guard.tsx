@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+const DOUBLE_TAP_INTERVAL_MS = 280;
+
+/** Ignores touches briefly after `stepKey` changes, so that a double tap does not press a control of the next step. */
+export function DoubleTapGuard({
+  stepKey,
+  children,
+}: {
+  stepKey: string;
+  children: ReactNode;
+}): ReactElement {
+  const isEnabled = useDebouncedValue(stepKey, DOUBLE_TAP_INTERVAL_MS) === stepKey;
+  return (
+    <View collapsable={false} className="flex-1" style={{ pointerEvents: isEnabled ? 'auto' : 'none' }}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { HeroPanel } from '@/components/ui/hero-panel';
+import { Typography } from '@/components/ui/typography';
+import { getHeadwordVariant } from '@/components/word/headword-variant';
+import type { Entry } from '@/lib/dictionary/entry';
+import type { Language } from '@/lib/language';
+import { getWordText } from '@/lib/study/word-text';
+
+import { WordText } from './word-text';
+
+export function InstructionLabel({ instruction }: { instruction: string }): ReactElement {
+  return (
+    <View className="max-w-full self-start rounded-2xl bg-primary-deep px-3 py-1.5">
+      <Typography role="heading" variant="label" color="white">
+        {instruction}
+      </Typography>
+    </View>
+  );
+}
+
+export function PromptWord({ entry, language }: { entry: Entry; language: Language }): ReactElement {
+  return (
+    <WordText
+      entry={entry}
+      language={language}
+      variant={getHeadwordVariant(getWordText(entry, language))}
+      color="white"
+      showsPartOfSpeech
+    />
+  );
+}
+
+interface PromptCardProps {
+  instruction: string;
+  /** Audio buttons. They move below a word that is too long to share the row. */
+  controls: ReactNode;
+  children: ReactNode;
+}
+
+export function PromptCard({ instruction, controls, children }: PromptCardProps): ReactElement {
+  return (
+    <HeroPanel className="gap-3 p-5">
+      <InstructionLabel instruction={instruction} />
+      <View className="min-h-[72px] flex-row flex-wrap items-center justify-end gap-2">
+        <View className="max-w-full grow">{children}</View>
+        <View className="flex-row items-center gap-2">{controls}</View>
+      </View>
+    </HeroPanel>
+  );
+}
