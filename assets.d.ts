@@ -4,7 +4,7 @@ declare module '*.db' {
   export default assetModule;
 }
 
-// `npm run build-data` writes these two files; declaring them lets a fresh clone type-check.
+// `npm run build-data` writes these files; declaring them lets a fresh clone type-check.
 declare module '@/assets/generated/cmaps.json' {
   /** Base64 by CMap name. */
   const encodedCMaps: Record<string, string>;
@@ -14,4 +14,14 @@ declare module '@/assets/generated/cmaps.json' {
 declare module '@/assets/generated/phrasebook.json' {
   const phrases: import('@/lib/phrasebook/phrase').Phrase[];
   export default phrases;
+}
+
+declare module '@/assets/generated/licences.json' {
+  const licences: import('@/lib/licence').Licence[];
+  export default licences;
+}
+
+declare module '*.png' {
+  const assetModule: number;
+  export default assetModule;
 }

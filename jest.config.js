@@ -13,7 +13,7 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{lib,server,scripts,adapters/node}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{lib,plugins,server,scripts,adapters/node}/**/*.test.ts'],
       transform: { '\\.m?[jt]s$': ['babel-jest', babelOptions] },
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual/|pdfjs-dist/)'],
       moduleNameMapper,

@@ -1,6 +1,7 @@
+import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { Device, HapticEffect } from '@/lib/services/device';
 
@@ -12,7 +13,10 @@ const HAPTIC_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
 };
 
 export const device: Device = {
+  appVersion: Constants.expoConfig?.version ?? 'unknown',
+  systemVersion: `${Platform.OS} ${Platform.Version}`,
   getLanguageCode: () => getLocales()[0].languageCode,
   playHaptic: (effect) => void HAPTIC_PLAYERS[effect](),
   openAppSettings: () => Linking.openSettings(),
+  openDialer: (phoneNumber) => Linking.openURL(`tel:${phoneNumber}`),
 };

@@ -15,6 +15,7 @@ function createSelect(name: ScenarioName): HTMLElement {
   select.append(...SCENARIO_OPTIONS[name].map((value) => new Option(value)));
   select.value = getScenario()[name];
   select.onchange = () => scenarioStore.setState({ [name]: select.value });
+  scenarioStore.subscribe(() => (select.value = getScenario()[name]));
   const label = document.createElement('label');
   label.append(name, select);
   return label;

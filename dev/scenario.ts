@@ -13,6 +13,13 @@ export const SCENARIO_OPTIONS = {
   onlineTranslation: ['working', 'timeout', 'refused', 'unreachable'],
   packDownload: ['working', 'slow', 'interrupted', 'corrupt', 'no-space'],
   dictation: ['working', 'denied', 'unsupported_language', 'offline', 'no_speech'],
+  notifications: ['granted', 'denied'],
+  purchaseOutcome: ['purchased', 'cancelled', 'pending', 'failed'],
+  storePurchase: ['none', 'before-reinstall', 'on-this-phone'],
+  mailOutcome: ['composed', 'cancelled', 'unavailable'],
+  openFrom: ['app-icon', 'search', 'translate', 'scan', 'quiz', 'reminder'],
+  camera: ['allowed', 'denied', 'unavailable'],
+  cameraScene: ['tagalog-sign', 'japanese-notice', 'blank'],
 } as const;
 
 export type ScenarioName = keyof typeof SCENARIO_OPTIONS;

@@ -1,10 +1,19 @@
 import { router } from 'expo-router';
 
 import type { WordReference } from '@/lib/dictionary/word-reference';
+import type { LinkPath } from '@/lib/links';
 import type { TranslationRecord } from '@/lib/translation/result';
 
 import { usePresentationStore, type TextPair } from './presentation-store';
 import { useTranslateRequestStore, type TranslateRequest } from './translate-request-store';
+
+const TAB_PATHS: readonly LinkPath[] = ['/?focus=search', '/translate', '/learn', '/more'];
+
+/** Opens `path` from any screen. For a tab it closes the screens above, instead of stacking a second tab bar. */
+export function openLink(path: LinkPath): void {
+  if (TAB_PATHS.includes(path) && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
 
 /** Goes back, or to the Dictionary when a link opened this screen directly. */
 export function goBack(): void {
@@ -26,8 +35,7 @@ export function openWord({ entryId, japaneseWord }: WordReference, searchedForm?
 
 export function openTranslate(request: TranslateRequest): void {
   useTranslateRequestStore.setState({ request });
-  if (router.canDismiss()) router.dismissTo('/translate');
-  else router.navigate('/translate');
+  openLink('/translate');
 }
 
 export function openFullScreen(pair: TextPair): void {

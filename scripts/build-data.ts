@@ -1,6 +1,7 @@
 // Builds every generated file that is out of date.
 import { buildCMaps } from './data/cmaps';
 import { buildDictionaryDatabase } from './data/dictionary-database';
+import { buildLicences } from './data/licences';
 import { buildPacks } from './data/packs';
 import { runCommand } from './run-command';
 
@@ -8,4 +9,5 @@ runCommand(async () => {
   console.log(`Dictionary: ${await buildDictionaryDatabase()}`);
   console.log(`CMaps: ${await buildCMaps()}`);
   for (const pack of await buildPacks()) console.log(`Pack: ${pack.url} (${pack.sizeBytes} bytes)`);
+  console.log(`Licences: ${buildLicences()}`);
 });
