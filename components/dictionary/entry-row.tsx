@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { HighlightedText } from '@/components/ui/highlighted-text';
 import { SpeakButton } from '@/components/ui/speak-button';
-import type { DeleteActionProps } from '@/components/ui/swipe-row';
+import type { SwipeButtonProps } from '@/components/ui/swipe-row';
 import { Tag } from '@/components/ui/tag';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
@@ -16,7 +16,7 @@ import { findSense } from '@/lib/dictionary/word-reference';
 import { getSenseRomaji } from '@/lib/japanese/romaji';
 import { getKatakanaGuide } from '@/lib/tagalog/pronunciation';
 
-interface EntryRowProps extends DeleteActionProps {
+interface EntryRowProps extends SwipeButtonProps {
   entry: Entry;
   /** Leads the row with this sense of `entry`. */
   japaneseWord?: string | null;
@@ -55,7 +55,7 @@ export function EntryRow({
   searchedForm,
   showsPartOfSpeech,
   trailing,
-  ...deleteActionProps
+  ...swipeButtonProps
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { showsJapaneseAids, showsTagalogAids } = useReadingAids();
@@ -71,7 +71,7 @@ export function EntryRow({
   return (
     <View className="flex-row items-center">
       <Touchable
-        {...deleteActionProps}
+        {...swipeButtonProps}
         feedback="fill"
         onPress={() => openWord({ entryId: entry.id, japaneseWord }, searchedForm)}
         className="min-h-[60px] flex-1 flex-row items-center gap-2 px-4 py-2"

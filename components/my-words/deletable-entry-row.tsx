@@ -8,7 +8,7 @@ type DeletableEntryRowProps = ComponentProps<typeof EntryRow> & { onDelete(): vo
 export function DeletableEntryRow({ onDelete, ...rowProps }: DeletableEntryRowProps): ReactElement {
   return (
     <SwipeRow key={rowProps.entry.id} onDelete={onDelete}>
-      {(deleteActionProps) => <EntryRow {...rowProps} {...deleteActionProps} />}
+      {(swipeButtonProps) => <EntryRow {...rowProps} {...swipeButtonProps} />}
     </SwipeRow>
   );
 }

@@ -24,28 +24,28 @@ export function FirstRunScreen(): ReactElement {
   return (
     <Screen>
       <ScreenScrollView contentContainerClassName="pt-4">
-        <HeroPanel className="max-h-[420px] grow items-center justify-center">
-          <Logo size={112} />
+        <HeroPanel className="max-h-[420px] grow items-center justify-center py-2">
+          <Logo size={88} />
           <Typography role="heading" variant="display" color="white">
             {t('common.appName')}
           </Typography>
           <Typography color="white" className="text-center">
             {t('common.tagline')}
           </Typography>
-          <Typography variant="small" color="white" className="mt-3 min-h-[18px] text-center">
+          <Typography variant="small" color="white" className="mt-1 min-h-[18px] text-center">
             {entryCount !== undefined && t('app.wordCount', { count: entryCount })}
           </Typography>
         </HeroPanel>
         <LanguageChoices />
+        <Typography variant="small" color="muted" className="text-center">
+          {t('app.noAccount')}
+        </Typography>
       </ScreenScrollView>
       <ScreenFooter>
         <Button
           label={t('app.getStarted')}
           onPress={() => updateSettings({ studyLanguage, isFirstRunComplete: true })}
         />
-        <Typography variant="small" color="muted" className="text-center">
-          {t('app.noAccount')}
-        </Typography>
       </ScreenFooter>
     </Screen>
   );

@@ -36,7 +36,7 @@ export function ScreenHeader({
         />
       )}
       <View className="flex-1">
-        <Typography role="heading" variant={leading === 'none' ? 'title' : stackVariant} numberOfLines={2}>
+        <Typography role="heading" variant={leading === 'none' ? 'title' : stackVariant} numberOfLines={3}>
           {title}
         </Typography>
         {subtitle ? (
@@ -45,7 +45,7 @@ export function ScreenHeader({
           </Typography>
         ) : null}
       </View>
-      <View className="max-w-[55%] flex-row items-center gap-2">{children}</View>
+      <View className="max-w-[48%] flex-row items-center gap-2">{children}</View>
     </View>
   );
 }

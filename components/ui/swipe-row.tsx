@@ -1,7 +1,7 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { View, type PressableProps } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useServices } from '@/hooks/use-services';
 
@@ -9,19 +9,21 @@ import { Icon } from './icon';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
 
-export type DeleteActionProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+export type SwipeButtonProps = Pick<
+  PressableProps,
+  'disabled' | 'accessibilityActions' | 'onAccessibilityAction'
+>;
 
 interface SwipeRowProps {
   onDelete(): void;
-  /** Spread `deleteActionProps` on the row's button: screen-reader users cannot swipe. */
-  children(deleteActionProps: DeleteActionProps): ReactNode;
+  /** Spread `swipeButtonProps` on the row's button: screen-reader users cannot swipe. */
+  children(swipeButtonProps: SwipeButtonProps): ReactNode;
 }
 
 /** Reveals Delete on a swipe. In a recycling list, give it the item's key so that it closes. */
 export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
-  const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
   const renderDeleteButton = (): ReactElement => (
     <Touchable
@@ -38,7 +40,6 @@ export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
   );
   return (
     <Swipeable
-      ref={swipeableRef}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       renderRightActions={renderDeleteButton}
@@ -47,18 +48,11 @@ export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
     >
       <View className={isOpen ? 'bg-raised' : 'bg-surface'}>
         {children({
+          // The release that ends a swipe must not also press the row.
+          disabled: isOpen,
           accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
           onAccessibilityAction: () => onDelete(),
         })}
-        {/* A press on an open row closes it instead of activating it. */}
-        {isOpen && (
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => swipeableRef.current?.close()}
-            className="absolute inset-0"
-          />
-        )}
       </View>
     </Swipeable>
   );

@@ -3,6 +3,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { usePalette } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/theme';
+import { getMaxTextScale } from '@/lib/theme/text-scale';
 
 import { getFontStyle, type FontWeight } from './fonts';
 
@@ -76,6 +77,7 @@ export function Typography({
     <ParentTextContext.Provider value={appearance}>
       <Text
         accessibilityLanguage={isJapanese ? 'ja' : undefined}
+        maxFontSizeMultiplier={getMaxTextScale(variantStyle.fontSize)}
         {...textProps}
         style={[
           variantStyle,

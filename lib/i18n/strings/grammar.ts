@@ -35,7 +35,11 @@ export const grammar = {
   gerund: { en: 'Gerund', tl: 'Pangngalang-diwa', ja: '動名詞' },
   request: { en: 'Request', tl: 'Pakiusap', ja: '依頼形' },
   ability: { en: 'Ability', tl: 'Kakayahan', ja: '可能形' },
-  affixed: { en: 'With an affix', tl: 'May panlapi', ja: '派生形' },
+  affixed: {
+    en: 'With an affix, which can change the meaning',
+    tl: 'May panlapi, kaya maaaring iba ang kahulugan',
+    ja: '派生形（意味が変わることがあります）',
+  },
   plural: { en: 'Plural', tl: 'Maramihan', ja: '複数形' },
   intensive: { en: 'Intensive', tl: 'Masidhi', ja: '強調形' },
   superlative: { en: 'Superlative', tl: 'Pasukdol', ja: '最上級' },

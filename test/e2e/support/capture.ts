@@ -1,22 +1,32 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { MAX_SCALED_FONT_SIZE } from '@/lib/theme/text-scale';
+
 /** Longer than the longest transition. */
 const SETTLE_DELAY_MS = 550;
 
 /** Multiplies every text size as the phone's font setting does, which a browser cannot emulate. */
 async function scaleText(page: Page, textScale: number) {
-  await page.evaluate((scale) => {
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]:not([data-scaled])')) {
-      if (element.style.fontFamily.includes('ionicons')) continue;
-      // The tab bar caps its labels with maxFontSizeMultiplier.
-      const factor = element.closest('[role=tablist]') ? Math.min(scale, 1.15) : scale;
-      element.dataset.scaled = '';
-      element.style.fontSize = `${parseFloat(element.style.fontSize) * factor}px`;
-      if (element.style.lineHeight)
-        element.style.lineHeight = `${parseFloat(element.style.lineHeight) * factor}px`;
-    }
-  }, textScale);
+  await page.evaluate(
+    ({ scale, maxFontSize }) => {
+      for (const element of document.querySelectorAll<HTMLElement>(
+        '[style*="font-size"]:not([data-scaled])',
+      )) {
+        if (element.style.fontFamily.includes('ionicons')) continue;
+        // These are the caps that Typography and the tab bar set with maxFontSizeMultiplier.
+        const maxFactor = element.closest('[role=tablist]')
+          ? 1.15
+          : Math.max(1, maxFontSize / parseFloat(element.style.fontSize));
+        const factor = Math.min(scale, maxFactor);
+        element.dataset.scaled = '';
+        element.style.fontSize = `${parseFloat(element.style.fontSize) * factor}px`;
+        if (element.style.lineHeight)
+          element.style.lineHeight = `${parseFloat(element.style.lineHeight) * factor}px`;
+      }
+    },
+    { scale: textScale, maxFontSize: MAX_SCALED_FONT_SIZE },
+  );
 }
 
 async function listSeriousViolations(page: Page) {
