@@ -14,7 +14,7 @@ import { goBack } from '@/hooks/navigation';
 import type { TextPair } from '@/hooks/presentation-store';
 import { useServices } from '@/hooks/use-services';
 import { useSpeech } from '@/hooks/use-speech';
-import { findFittingFontSize, LINE_HEIGHT_RATIO } from '@/lib/translation/text-fit';
+import { breakJapaneseLines, findFittingFontSize, LINE_HEIGHT_RATIO } from '@/lib/translation/text-fit';
 
 /** Text that does not fit at this size scrolls. */
 const MIN_FONT_SIZE = 24;
@@ -67,7 +67,7 @@ function PairText({ pair, area }: { pair: TextPair; area: { width: number; heigh
   return (
     <>
       <Typography weight={fontSize === MIN_FONT_SIZE ? 500 : 700} style={getTextStyle(fontSize)}>
-        {text}
+        {fontSize === MIN_FONT_SIZE ? text : breakJapaneseLines(text, fontSize, textArea.width)}
       </Typography>
       {romaji !== '' && (
         <Typography color="muted" style={captionStyle}>

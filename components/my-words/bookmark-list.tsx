@@ -37,9 +37,9 @@ function BookmarkCard({ bookmark, dayLabel, onDelete }: BookmarkCardProps): Reac
   return (
     <Card className="mb-3 p-0">
       <SwipeRow key={id} onDelete={onDelete}>
-        {(deleteActionProps) => (
+        {(swipeButtonProps) => (
           <Touchable
-            {...deleteActionProps}
+            {...swipeButtonProps}
             feedback="fill"
             onPress={() => router.push({ pathname: '/bookmark/[id]', params: { id } })}
             className="gap-1 p-4"

@@ -7,7 +7,7 @@ import type { FontWeight } from '@/components/ui/fonts';
 import { Logo } from '@/components/ui/logo';
 import { Typography } from '@/components/ui/typography';
 import type { ShareContent } from '@/lib/translation/share-content';
-import { findFittingFontSize, LINE_HEIGHT_RATIO } from '@/lib/translation/text-fit';
+import { breakJapaneseLines, findFittingFontSize, LINE_HEIGHT_RATIO } from '@/lib/translation/text-fit';
 
 /** The card is laid out at this size and scaled, so that the image is the same on every phone. */
 const DESIGN_SIZE = 350;
@@ -78,7 +78,11 @@ export function ShareCard({ content, fontSize, backgroundColor, ref }: ShareCard
             {content.sourceText !== '' && (
               <View className="my-1.5 h-0.5 w-10 rounded-full bg-white opacity-50" />
             )}
-            <CardText text={content.text} fontSize={fontSize * scale} weight={700} />
+            <CardText
+              text={breakJapaneseLines(content.text, fontSize, TEXT_AREA.width)}
+              fontSize={fontSize * scale}
+              weight={700}
+            />
             {content.direction === 'tl-ja' && romaji}
           </View>
           <View className="flex-row items-center justify-center gap-1.5">

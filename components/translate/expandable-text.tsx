@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Typography } from '@/components/ui/typography';
 import { splitParagraphs } from '@/lib/translation/share-content';
 
-const COLLAPSED_LENGTH = 240;
-const COLLAPSED_LINE_COUNT = 8;
+const COLLAPSED_LENGTH = 160;
+const COLLAPSED_LINE_COUNT = 4;
 
 /** Plain text that shows only its beginning at first, so that the actions below stay in reach. */
 export function ExpandableText({ text }: { text: string }): ReactElement {

@@ -3,35 +3,53 @@ import { containsJapanese } from '@/lib/japanese/kana';
 export const LINE_HEIGHT_RATIO = 1.35;
 /** A little above the mean advance of bold Lexend, in ems. A Japanese character is one em. */
 const LATIN_ADVANCE = 0.64;
-/** A Latin word with the space after it, or one character with the punctuation that cannot start a line. */
-const WRAP_UNIT_PATTERN = /[!-\u024f]+ ?|.[、。！？」）]*/gu;
+/** A Latin word with the space after it, or a Japanese word with its kana ending and punctuation (お願いします。). */
+const PHRASE_PATTERN =
+  /[!-\u024f]+(?: |$)|[おご]?[^ぁ-ん、。！？」 ]*(?:(?![おご][一-鿿])[ぁ-ん])*[、。！？」 ]*/gu;
+/** A Latin word, or one character with the punctuation that cannot start a line. */
+const CHARACTER_PATTERN = /[!-\u024f]+ ?|.[、。！？」）]*/gu;
+/** A longer phrase may break anywhere, instead of forcing a small font. */
+const MAX_PHRASE_LENGTH = 9;
+/** Longer text is not measured, because it fits no screen. */
+const MAX_FITTED_LENGTH = 1000;
 
-function measureUnit(unit: string): number {
-  const isFullWidth = containsJapanese(unit) || unit.charCodeAt(0) >= 0x3000;
-  return unit.length * (isFullWidth ? 1 : LATIN_ADVANCE);
+function measureEms(text: string): number {
+  return Array.from(text).reduce((sum, character) => sum + (character < '\u2000' ? LATIN_ADVANCE : 1), 0);
 }
 
-function countLines(paragraph: string, lineWidthEms: number): number {
-  let lineCount = 1;
-  let usedEms = 0;
-  for (const unit of paragraph.match(WRAP_UNIT_PATTERN) ?? []) {
-    const visibleEms = measureUnit(unit.trimEnd());
-    if (visibleEms > lineWidthEms) return Infinity;
-    if (usedEms + visibleEms > lineWidthEms) {
-      lineCount++;
-      usedEms = 0;
+function listWrapUnits(paragraph: string): string[] {
+  return (paragraph.match(PHRASE_PATTERN) ?? []).flatMap((phrase) =>
+    phrase.length > MAX_PHRASE_LENGTH ? (phrase.match(CHARACTER_PATTERN) ?? []) : [phrase],
+  );
+}
+
+function wrapParagraph(paragraph: string, widthEms: number): string[] {
+  const lines: string[] = [];
+  let line = '';
+  for (const unit of listWrapUnits(paragraph)) {
+    if (line !== '' && unit !== '' && measureEms(line + unit.trimEnd()) > widthEms) {
+      lines.push(line.trimEnd());
+      line = '';
     }
-    usedEms += measureUnit(unit);
+    line += unit;
   }
-  return lineCount;
+  return [...lines, line.trimEnd()];
 }
 
-/** Estimates the height of `text` wrapped at `width`. Returns Infinity when a word would have to break. */
-export function estimateTextHeight(text: string, fontSize: number, width: number): number {
-  const lineCount = text
-    .split('\n')
-    .reduce((sum, paragraph) => sum + countLines(paragraph, width / fontSize), 0);
-  return lineCount * fontSize * LINE_HEIGHT_RATIO;
+function wrapText(text: string, widthEms: number): string[] {
+  return text.split(/\r?\n/).flatMap((paragraph) => wrapParagraph(paragraph, widthEms));
+}
+
+/** Breaks Japanese text between phrases. The platforms break it anywhere (で／す), which is hard to read when large. */
+export function breakJapaneseLines(text: string, fontSize: number, width: number): string {
+  return containsJapanese(text) ? wrapText(text, width / fontSize).join('\n') : text;
+}
+
+/** Returns Infinity when a word would have to break. */
+function estimateTextHeight(text: string, fontSize: number, width: number): number {
+  const lines = wrapText(text, width / fontSize);
+  const isOverflowing = lines.some((line) => measureEms(line) * fontSize > width);
+  return isOverflowing ? Infinity : lines.length * fontSize * LINE_HEIGHT_RATIO;
 }
 
 export interface TextBlock {
@@ -46,6 +64,7 @@ export function findFittingFontSize(
   fontSizes: readonly number[],
   area: { width: number; height: number },
 ): number | null {
+  if (blocks.some(({ text }) => text.length > MAX_FITTED_LENGTH)) return null;
   const getTotalHeight = (fontSize: number): number =>
     blocks
       .filter(({ text }) => text !== '')

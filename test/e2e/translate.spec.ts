@@ -156,7 +156,7 @@ test('a tap rotates Full-screen View, and closing returns to portrait', async ({
   await app.open('/translate');
   await translateText(app, PARAGRAPH);
   await app.getButton('Show').click();
-  await app.getText(TRANSLATION).click();
+  await app.getText(/^頭が痛いです。/).click();
   await app.getButton('Close').click();
   await expect.poll(() => app.getEvents('orientation')).toEqual(['landscape', 'portrait']);
 });

@@ -100,7 +100,7 @@ export const packs = {
     ja: 'モバイルデータ通信中です。',
   },
   meteredSize: {
-    en: 'This download uses {{size}} of your data.',
+    en: 'This uses {{size}} of your data.',
     tl: 'Gagamit ng {{size}} ng data mo ang download na ito.',
     ja: 'ダウンロードに{{size}}の通信量がかかります。',
   },

@@ -77,7 +77,7 @@ export const translate = {
     ja: '言語パックをダウンロード中',
   },
   privacy: {
-    en: 'Your text goes to Tulay’s server and isn’t stored.',
+    en: 'Text goes to Tulay’s server, never stored.',
     tl: 'Ipinapadala ang teksto sa server ng Tulay at hindi itinatago.',
     ja: '文章はTulayのサーバーに送られますが、保存されません。',
   },

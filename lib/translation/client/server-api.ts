@@ -37,16 +37,14 @@ function getRetryDelayMs(error: unknown): number | null {
   return delaySeconds <= MAX_RETRY_DELAY_SECONDS ? delaySeconds * 1000 : null;
 }
 
-/** With a null `serverUrl`, as in a build that has no server, every request is `unreachable`. */
-export function createServerApi(serverUrl: string | null, timeoutMs = REQUEST_TIMEOUT_MS): ServerApi {
+export function createServerApi(serverUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): ServerApi {
   const client = createAxios({
-    baseURL: serverUrl ?? undefined,
+    baseURL: serverUrl,
     timeout: timeoutMs,
     transitional: { clarifyTimeoutError: true },
   });
 
   async function sendRequest<Body>(request: AxiosRequestConfig, schema: z.ZodType<Body>): Promise<Body> {
-    if (serverUrl === null) throw new CodedError('unreachable', 'serverUrl is not configured');
     for (let retryCount = 0; ; retryCount++) {
       try {
         return schema.parse((await client.request(request)).data);

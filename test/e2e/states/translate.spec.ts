@@ -80,6 +80,7 @@ test('Share, Full-screen View and Bookmarks', async ({ app, capture }) => {
   await app.getButton(app.t('common.close')).click();
   await getBookmarkSwitch(app).click();
   await app.openTab('myWords');
+  await app.getRadio(app.t('myWords.bookmarks')).click();
   await capture('bookmarks');
   await app.getButton(/Masakit/).click();
   await capture('bookmark');
