@@ -24,7 +24,9 @@ function restrictImports(directories, layers, packages = []) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['build/', '**/.expo/', 'android/', 'ios/', 'test-results/', '**/expo-env.d.ts'] },
+  {
+    ignores: ['build/', 'dev/public/', '**/.expo/', 'android/', 'ios/', 'test-results/', '**/expo-env.d.ts'],
+  },
   expoConfig,
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

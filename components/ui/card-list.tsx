@@ -18,8 +18,12 @@ interface CardListProps<Item> {
   scrollResetKey?: string;
 }
 
-const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 20 };
-const NO_SCROLL_ANCHORING = { disabled: true };
+/** The gutter and the scrolling behaviour of every FlashList. */
+export const LIST_PROPS = {
+  contentContainerStyle: { paddingHorizontal: 20, paddingBottom: 20 },
+  maintainVisibleContentPosition: { disabled: true },
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 
 /** A virtualised, scrolling ListCard. */
 export function CardList<Item>({
@@ -62,6 +66,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
+      {...LIST_PROPS}
       ref={listRef}
       data={items}
       keyExtractor={getKey}
@@ -69,9 +74,6 @@ export function CardList<Item>({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
-      contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

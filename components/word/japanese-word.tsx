@@ -22,7 +22,7 @@ import { getHeadwordVariant } from './headword-variant';
 import { MeaningRow } from './meaning-row';
 import { WordHero } from './word-hero';
 
-function TranslationRow({ entry, index }: { entry: Entry; index: number }): ReactElement {
+export function TranslationRow({ entry, index }: { entry: Entry; index: number }): ReactElement {
   const { t } = useTranslation();
   const katakana = useReadingAids().showsTagalogAids
     ? getKatakanaGuide(entry.stressedTl, entry.labels)

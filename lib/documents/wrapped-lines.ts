@@ -69,9 +69,10 @@ function isWrapped(line: TextLine, next: TextLine, margin: number, isMarginShare
   const endsSentence = SENTENCE_END.test(line.text);
   if (!endsSentence && (MID_SENTENCE_START.test(next.text) || /[,、]$/.test(line.text))) return true;
   if (endsSentence && next.start - line.start > MIN_INDENT * line.fontSize) return false;
-  const isRunningText = getLength(line) >= (isMarginShared ? MIN_COLUMN_LENGTH : MIN_PROSE_LENGTH);
-  const breaksJapaneseSentence = getLength(line) >= MIN_COLUMN_LENGTH && /^[ぁ-ん][^。]*。/.test(next.text);
-  return (isRunningText || breaksJapaneseSentence) && reachesMargin(line, next, margin);
+  // Labels are nouns; a line with particles that is followed by punctuation is part of a sentence.
+  const isInJapaneseSentence = /[ぁ-ん]/.test(line.text) && /[、。]/.test(next.text);
+  const minLength = isMarginShared || isInJapaneseSentence ? MIN_COLUMN_LENGTH : MIN_PROSE_LENGTH;
+  return getLength(line) >= minLength && reachesMargin(line, next, margin);
 }
 
 function getMargin(lines: readonly TextLine[]): number {

@@ -1,6 +1,4 @@
-// The web APIs that pdf.js uses, from the polyfills that React Native and Expo install on the phone.
-import 'abort-controller/polyfill';
-import 'expo/virtual/streams';
+import './web-polyfills';
 
 import { extractParagraphs } from '@/lib/documents/extract-paragraphs';
 

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { IconSquare } from '@/components/ui/icon-square';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Typography } from '@/components/ui/typography';
+import type { PickedFile } from '@/lib/services/files';
+
+interface FileCardProps {
+  file: PickedFile;
+  status?: string;
+  /** From 0 to 1; shows a bar. */
+  progress?: number;
+  /** The trailing button. */
+  children?: ReactNode;
+}
+
+export function FileCard({ file, status, progress, children }: FileCardProps): ReactElement {
+  const { t } = useTranslation();
+  const size = t('file.size', { kilobytes: Math.ceil(file.sizeBytes / 1024) });
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconSquare icon="document-text" tone="amber" size={44} />
+        <View className="flex-1">
+          <Typography weight={500} numberOfLines={2} ellipsizeMode="middle">
+            {file.name}
+          </Typography>
+          <Typography variant="small" color="muted">
+            {status ? `${status} · ${size}` : size}
+          </Typography>
+        </View>
+        <View className="max-w-[45%]">{children}</View>
+      </View>
+      {progress !== undefined && <ProgressBar progress={progress} label={t('file.progress')} />}
+    </Card>
+  );
+}

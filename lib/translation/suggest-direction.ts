@@ -1,0 +1,11 @@
+import type { Direction } from '@/lib/language';
+
+/** A Japanese character carries about as much of a text as this many Latin letters. */
+const LETTERS_PER_JAPANESE_CHARACTER = 3;
+
+/** Returns the direction from the language that most of `text` is written in. */
+export function suggestDirection(text: string): Direction {
+  const japaneseCount = text.replace(/[^\u3040-\u30ff\u3400-\u9fff\uff66-\uff9d]/g, '').length;
+  const latinCount = text.replace(/[^A-Za-z]/g, '').length;
+  return japaneseCount * LETTERS_PER_JAPANESE_CHARACTER > latinCount ? 'ja-tl' : 'tl-ja';
+}
