@@ -31,7 +31,7 @@ function ActivityList({
         <View
           key={date}
           accessible
-          className="min-h-10 flex-row flex-wrap items-center gap-2 border-t border-border py-1"
+          className="min-h-10 flex-row flex-wrap content-center items-center gap-2 border-t border-border py-1"
         >
           <Typography className="grow">{formatDay(date)}</Typography>
           {isGoalMet && <Tag tone="blue" icon="checkmark" label={t('learn.goalMet')} />}

@@ -9,25 +9,23 @@ import { QueryView } from '@/components/ui/query-view';
 import { useCategoryCounts } from '@/hooks/use-categories';
 import { useSetting } from '@/hooks/use-settings';
 import { CATEGORY_NAMES, type CategoryId } from '@/lib/dictionary/categories';
-import { LANGUAGES } from '@/lib/language';
-import type { InterfaceLanguage } from '@/lib/settings';
+import { getMeaningLanguage } from '@/lib/study/word-text';
 
-/** Names a category in the interface language, with its other Tagalog and Japanese names beneath. */
-export function getCategoryTitles(
-  categoryId: CategoryId,
-  interfaceLanguage: InterfaceLanguage,
-): { title: string; subtitle: string } {
-  const names = CATEGORY_NAMES[categoryId];
-  const otherLanguages = LANGUAGES.filter((language) => language !== interfaceLanguage);
-  return {
-    title: names[interfaceLanguage],
-    subtitle: otherLanguages.map((language) => names[language]).join(' · '),
-  };
+/** Returns a function that names a category in the interface language, and beneath it in the one being learnt. */
+export function useCategoryTitles(): (categoryId: CategoryId) => { title: string; subtitle: string } {
+  const interfaceLanguage = useSetting('interfaceLanguage');
+  const studyLanguage = useSetting('studyLanguage');
+  const subtitleLanguage =
+    studyLanguage === interfaceLanguage ? getMeaningLanguage(studyLanguage) : studyLanguage;
+  return (categoryId) => ({
+    title: CATEGORY_NAMES[categoryId][interfaceLanguage],
+    subtitle: CATEGORY_NAMES[categoryId][subtitleLanguage],
+  });
 }
 
 export function CategoryList(): ReactElement {
   const { t } = useTranslation();
-  const language = useSetting('interfaceLanguage');
+  const getTitles = useCategoryTitles();
   return (
     <QueryView query={useCategoryCounts()}>
       {(counts) => (
@@ -37,7 +35,7 @@ export function CategoryList(): ReactElement {
           renderRow={({ categoryId, wordCount }) => (
             <ListRow
               {...CATEGORY_ICONS[categoryId]}
-              {...getCategoryTitles(categoryId, language)}
+              {...getTitles(categoryId)}
               value={t('learn.wordCount', { count: wordCount })}
               onPress={() => router.push({ pathname: '/categories/[id]', params: { id: categoryId } })}
             />

@@ -11,11 +11,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { useCategoryEntries } from '@/hooks/use-categories';
 import { useUserEntries } from '@/hooks/use-entries';
-import { useSetting } from '@/hooks/use-settings';
 import type { CategoryId } from '@/lib/dictionary/categories';
 import { GAMES } from '@/lib/study/rounds';
 
-import { getCategoryTitles } from './category-list';
+import { useCategoryTitles } from './category-list';
 import { GAME_ICONS, openGame } from './game-links';
 
 function GameShortcuts({ categoryId }: { categoryId: CategoryId }): ReactElement {
@@ -26,7 +25,7 @@ function GameShortcuts({ categoryId }: { categoryId: CategoryId }): ReactElement
         <Touchable
           key={game}
           onPress={() => openGame(game, categoryId)}
-          className="min-h-[52px] min-w-[45%] max-w-full grow flex-row items-center gap-2 rounded-control border border-border bg-surface p-2"
+          className="min-h-[52px] min-w-[48%] max-w-full grow flex-row items-center gap-2 rounded-control border border-border bg-surface p-2"
         >
           <IconSquare {...GAME_ICONS[game]} size={34} />
           <Typography variant="small" weight={600} className="shrink">
@@ -39,12 +38,12 @@ function GameShortcuts({ categoryId }: { categoryId: CategoryId }): ReactElement
 }
 
 export function CategoryWords({ categoryId }: { categoryId: CategoryId }): ReactElement {
-  const language = useSetting('interfaceLanguage');
+  const getTitles = useCategoryTitles();
   const entriesQuery = useCategoryEntries(categoryId);
   const { data: userEntries = [] } = useUserEntries();
   return (
     <>
-      <ScreenHeader {...getCategoryTitles(categoryId, language)} />
+      <ScreenHeader {...getTitles(categoryId)} />
       <QueryView query={entriesQuery}>
         {(entries) => (
           <CardList

@@ -98,9 +98,11 @@ export function createDictionary(database: SqlDatabase): Dictionary {
 
 function createStudyQuery(filter: StudyEntryFilter): [sql: string, parameters: SqlValue[]] {
   const { categoryId, pos, excludedIds = [], offset = 0, limit } = filter;
+  // The unary plus keeps SQLite on the category's index, which is the more selective one.
+  const posCondition = categoryId ? 'AND +pos = ?2' : 'AND pos = ?2';
   const sql = `
     SELECT entry FROM entries
-    WHERE study_order IS NOT NULL ${categoryId ? 'AND category = ?1' : ''} ${pos ? 'AND pos = ?2' : ''}
+    WHERE study_order IS NOT NULL ${categoryId ? 'AND category = ?1' : ''} ${pos ? posCondition : ''}
       AND rank NOT IN (SELECT entry_rank FROM json_each(?3) CROSS JOIN entry_ids ON entry_ids.id = value)
     ORDER BY study_order LIMIT ?4 OFFSET ?5`;
   return [sql, [categoryId ?? null, pos ?? null, JSON.stringify(excludedIds), limit, offset]];

@@ -35,6 +35,13 @@ it('starts with the 10 most frequent words', async () => {
   expect(cards!.map(({ entry }) => entry)).toEqual(await context.dictionary.getStudyEntries({ limit: 10 }));
 });
 
+it('does not start two synonyms on the same day', async () => {
+  await learner.addUserWord('kapehan', 'カフェ');
+  await learner.addUserWord('kapihan', 'カフェ');
+  const cards = await loadFlashcardRound(learner.getContext());
+  expect(cards!.filter(({ entry }) => entry.senses[0].ja === 'カフェ')).toHaveLength(1);
+});
+
 it('shares the limit of 10 new cards a day between sources', async () => {
   await finishRound();
   await learner.addUserWord('kapehan', 'カフェ');

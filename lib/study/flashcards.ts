@@ -10,6 +10,7 @@ import {
 
 import type { StudyContext } from './context';
 import { getDueTime, gradeCard, type CardState, type Grade } from './scheduler';
+import { pickVariedEntries } from './synonyms';
 import { openWordPool, type WordPool } from './word-pool';
 
 export const NEW_CARDS_PER_DAY = 10;
@@ -31,9 +32,12 @@ export interface DeckStatus {
   nextDueTime: Date | null;
 }
 
+/** Of two synonyms, which would have the same front, the less frequent waits for another day. */
 async function listNewEntries({ database, now }: StudyContext, pool: WordPool): Promise<Entry[]> {
-  const limit = NEW_CARDS_PER_DAY - (await countCardsStartedOn(database, getLocalDate(now)));
-  return limit > 0 ? pool.listEntries({ excludedIds: await listCardIds(database), limit }) : [];
+  const count = NEW_CARDS_PER_DAY - (await countCardsStartedOn(database, getLocalDate(now)));
+  if (count <= 0) return [];
+  const candidates = await pool.listEntries({ excludedIds: await listCardIds(database), limit: 2 * count });
+  return pickVariedEntries(candidates, count);
 }
 
 async function listDueIds({ database, now }: StudyContext, pool: WordPool): Promise<string[]> {

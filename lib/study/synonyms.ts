@@ -74,6 +74,11 @@ export function pickDistinctEntries(
   return pickedEntries;
 }
 
+/** Like `pickDistinctEntries`, but takes synonyms too when there are not `count` distinct candidates. */
+export function pickVariedEntries(candidates: readonly Entry[], count: number): Entry[] {
+  return [...new Set([...pickDistinctEntries(candidates, count), ...candidates])].slice(0, count);
+}
+
 export function listRelatedEntries({ entry, synonyms, homographs }: StudyWord): Entry[] {
   return [entry, ...synonyms, ...homographs];
 }

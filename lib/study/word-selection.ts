@@ -5,7 +5,7 @@ import { listUserEntries } from '@/lib/storage/user-words';
 import type { StudyContext } from './context';
 import { shuffleItems, type RandomSource } from './random';
 import { MINIMUM_WORD_COUNTS, QUESTION_COUNT, type Game } from './rounds';
-import { loadStudyWord, pickDistinctEntries, type StudyWord } from './synonyms';
+import { loadStudyWord, pickVariedEntries, type StudyWord } from './synonyms';
 import type { WordPool } from './word-pool';
 
 /** A round draws at random from this many of the most frequent words that the game has not asked. */
@@ -53,11 +53,7 @@ export async function selectQuestionWords(
   game: Game,
 ): Promise<StudyWord[] | null> {
   if (candidates.length < MINIMUM_WORD_COUNTS[game]) return null;
-  // Synonyms would repeat a prompt, so they share a round only when the source is small.
-  const entries = [...new Set([...pickDistinctEntries(candidates, QUESTION_COUNT), ...candidates])].slice(
-    0,
-    QUESTION_COUNT,
-  );
+  const entries = pickVariedEntries(candidates, QUESTION_COUNT);
   const userEntries = await listUserEntries(database);
   const words = await Promise.all(entries.map((entry) => loadStudyWord(dictionary, userEntries, entry)));
   return repeatItems(words, QUESTION_COUNT, random);

@@ -5,6 +5,7 @@ import { isFamilySafe } from '@/lib/dictionary/family-safe';
 import { sortByScore } from '@/lib/dictionary/search/matches';
 
 const CONTENT_PARTS_OF_SPEECH: readonly Entry['pos'][] = ['noun', 'verb', 'adjective', 'adverb', 'numeral'];
+const NON_EVERYDAY_CATEGORIES: readonly Entry['categoryId'][] = [null, 'government', 'law', 'society'];
 const LAST_COMMON_BAND = 3;
 
 /** Whether `entry` has a meaning of its own that can be asked in a game. */
@@ -19,14 +20,21 @@ function shuffleEntries(entries: readonly Entry[]): Entry[] {
 
 /**
  * Orders the family-safe content words by frequency band. Each band is shuffled, so that a round is
- * not ten words of one letter or length, and an English loan follows the Tagalog words of its band.
+ * not ten words of one letter or length, and then starts with the words that suit a learner best.
  */
 export function orderStudyEntries(entries: readonly Entry[]): Entry[] {
+  const spellingCounts = new Map<string, number>();
+  for (const { tl } of entries) spellingCounts.set(tl, (spellingCounts.get(tl) ?? 0) + 1);
   const studyEntries = shuffleEntries(entries.filter((entry) => isFamilySafe(entry) && isContentWord(entry)));
-  return sortByScore(
-    studyEntries,
-    ({ frequencyBand, labels }) => frequencyBand + (labels.includes('english') ? 0.5 : 0),
-  );
+  // The penalties add up to less than 1, so an entry stays within its band.
+  return sortByScore(studyEntries, ({ tl, frequencyBand, labels, senses, categoryId }) => {
+    const loanPenalty = labels.includes('english') ? 0.5 : 0;
+    const synonymPenalty = senses[0].isPreferred ? 0 : 0.2;
+    // A homograph may owe its band to the other word: handâ is "ready" far more often than "feast".
+    const homographPenalty = spellingCounts.get(tl) === 1 ? 0 : 0.1;
+    const topicPenalty = NON_EVERYDAY_CATEGORIES.includes(categoryId) ? 0.1 : 0;
+    return frequencyBand + loanPenalty + synonymPenalty + homographPenalty + topicPenalty;
+  });
 }
 
 /** Shuffles the family-safe entries, with common Tagalog content words that have an example first. */

@@ -14,7 +14,7 @@ import { useSetting } from '@/hooks/use-settings';
 import { useStudyQuery } from '@/hooks/use-study';
 import { formatDate, formatTime } from '@/lib/i18n/format';
 import type { InterfaceLanguage } from '@/lib/settings';
-import { loadDeckStatus } from '@/lib/study/flashcards';
+import { loadDeckStatus, type DeckStatus } from '@/lib/study/flashcards';
 import type { Answer, RoundResult } from '@/lib/study/rounds';
 import type { StudySource } from '@/lib/study/sources';
 
@@ -28,7 +28,9 @@ interface DeckFinishedProps {
   onNewRound(): void;
 }
 
-function describeNextDue(t: TFunction, dueTime: Date | null, now: Date, language: InterfaceLanguage): string {
+function describeStatus(t: TFunction, status: DeckStatus, now: Date, language: InterfaceLanguage): string {
+  const { availableCount, nextDueTime: dueTime } = status;
+  if (availableCount > 0) return t('learn.wordCount', { count: availableCount });
   if (!dueTime) return t('games.newCardsTomorrow');
   const dayCount = differenceInCalendarDays(dueTime, now);
   if (dayCount === 0) return t('games.nextDueTime', { time: formatTime(dueTime) });
@@ -62,19 +64,13 @@ export function DeckFinished({ source, result, answers, onNewRound }: DeckFinish
       <HeroPanel
         className={mergeClassNames('min-h-[190px] items-center justify-center gap-1', !result && 'grow')}
       >
-        {status && (
-          <>
-            <Icon name={hasCards ? 'albums' : 'checkmark-done-circle'} size={64} color="white" />
-            <Typography role="heading" variant="title" color="white" className="max-w-full text-center">
-              {t(hasCards ? 'games.cardsWaiting' : 'games.deckFinished')}
-            </Typography>
-            <Typography color="white" className="max-w-full text-center">
-              {hasCards
-                ? t('learn.wordCount', { count: status.availableCount })
-                : describeNextDue(t, status.nextDueTime, clock.getNow(), language)}
-            </Typography>
-          </>
-        )}
+        <Icon name={hasCards ? 'albums' : 'checkmark-done-circle'} size={64} color="white" />
+        <Typography role="heading" variant="title" color="white" className="max-w-full text-center">
+          {t(hasCards ? 'games.cardsWaiting' : 'games.deckFinished')}
+        </Typography>
+        <Typography color="white" className="max-w-full text-center">
+          {status && describeStatus(t, status, clock.getNow(), language)}
+        </Typography>
       </HeroPanel>
       {result && (
         <>

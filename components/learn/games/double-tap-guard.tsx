@@ -15,7 +15,12 @@ export function DoubleTapGuard({
 }): ReactElement {
   const isEnabled = useDebouncedValue(stepKey, DOUBLE_TAP_INTERVAL_MS) === stepKey;
   return (
-    <View collapsable={false} className="flex-1" style={{ pointerEvents: isEnabled ? 'auto' : 'none' }}>
+    <View
+      collapsable={false}
+      aria-disabled={!isEnabled}
+      className="flex-1"
+      style={{ pointerEvents: isEnabled ? 'auto' : 'none' }}
+    >
       {children}
     </View>
   );

@@ -45,14 +45,13 @@ export function ResultLayout({
   );
 }
 
-export function RoundStatistics({ durationSeconds }: { durationSeconds: number }): ReactElement | null {
+export function RoundStatistics({ durationSeconds }: { durationSeconds: number }): ReactElement {
   const { t } = useTranslation();
   const { data: summary } = useDailySummary();
-  if (!summary) return null;
   const statistics = [
     { label: t('games.time'), value: formatDuration(durationSeconds) },
-    { label: t('games.wordsToday'), value: String(summary.wordsStudied) },
-    { label: t('games.streak'), value: t('learn.days', { count: summary.streaks.current }) },
+    { label: t('games.wordsToday'), value: summary?.wordsStudied },
+    { label: t('games.streak'), value: summary && t('learn.days', { count: summary.streaks.current }) },
   ];
   return (
     <Card className="flex-row px-0 py-3">
@@ -63,7 +62,7 @@ export function RoundStatistics({ durationSeconds }: { durationSeconds: number }
           className={index === 0 ? 'flex-1 px-1' : 'flex-1 border-l border-border px-1'}
         >
           <Typography variant="strong" className="text-center">
-            {value}
+            {value ?? '–'}
           </Typography>
           <Typography variant="small" color="muted" className="text-center">
             {label}
