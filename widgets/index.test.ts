@@ -71,7 +71,7 @@ describe.each([
     const { id } = await getAppWord('2027-01-10');
     expect((await runWidgetTask('2027-01-10', height)).props).toMatchObject({
       clickAction: 'OPEN_URI',
-      clickActionData: { uri: `tulay://word/${id}` },
+      clickActionData: { uri: `tulay://word/${encodeURIComponent(id)}` },
     });
   });
 });

@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { CategoryWords } from '@/components/learn/category-words';
 import { Screen } from '@/components/ui/screen';
 import { findCategoryId } from '@/lib/study/sources';
@@ -11,6 +12,7 @@ export default function CategoryRoute(): ReactElement {
   return (
     <Screen>
       <CategoryWords categoryId={categoryId} />
+      <AdSlot />
     </Screen>
   );
 }

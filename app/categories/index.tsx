@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { CategoryList } from '@/components/learn/category-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -11,6 +12,7 @@ export default function CategoriesRoute(): ReactElement {
     <Screen>
       <ScreenHeader title={t('learn.categories')} />
       <CategoryList />
+      <AdSlot />
     </Screen>
   );
 }

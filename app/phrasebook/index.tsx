@@ -2,6 +2,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { PhraseSearchResults } from '@/components/phrasebook/phrase-search-results';
 import { SituationGrid } from '@/components/phrasebook/situation-grid';
 import { Screen } from '@/components/ui/screen';
@@ -25,6 +26,7 @@ export default function PhrasebookRoute(): ReactElement {
         />
       </View>
       {query === '' ? <SituationGrid /> : <PhraseSearchResults query={query} />}
+      <AdSlot />
     </Screen>
   );
 }

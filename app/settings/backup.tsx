@@ -60,8 +60,8 @@ export default function BackupRoute(): ReactElement {
         isVisible={pickedBackup !== null}
         icon="archive"
         tone="green"
-        title={t('backup.confirmTitle', { date: backupDate })}
-        message={t('backup.confirmMessage')}
+        title={t('backup.confirmTitle')}
+        message={t('backup.confirmMessage', { date: backupDate })}
         confirmLabel={t('backup.confirm')}
         onConfirm={confirmImport}
         onCancel={cancelImport}

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { CardList } from '@/components/ui/card-list';
 import { GroupLabel } from '@/components/ui/group-label';
 import { QueryView } from '@/components/ui/query-view';
@@ -23,20 +24,24 @@ const MatchList = memo(function MatchList({ query, direction, matches }: SearchR
     count: matches.length,
   });
   return (
-    <CardList
-      items={matches}
-      scrollResetKey={`${direction} ${query}`}
-      header={<GroupLabel label={countLabel} className="mb-2 pt-0" />}
-      getKey={({ entry, senseIndex }) => `${entry.id} ${senseIndex}`}
-      renderRow={(match) => (
-        <MatchRow
-          match={match}
-          direction={direction}
-          query={query}
-          showsDerivation={match === matches[0] || !isRootMatch(match)}
-        />
-      )}
-    />
+    <>
+      {' '}
+      <CardList
+        items={matches}
+        scrollResetKey={`${direction} ${query}`}
+        header={<GroupLabel label={countLabel} className="mb-2 pt-0" />}
+        getKey={({ entry, senseIndex }) => `${entry.id} ${senseIndex}`}
+        renderRow={(match) => (
+          <MatchRow
+            match={match}
+            direction={direction}
+            query={query}
+            showsDerivation={match === matches[0] || !isRootMatch(match)}
+          />
+        )}
+      />
+      <AdSlot />
+    </>
   );
 });
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { Card } from '@/components/ui/card';
 import { QueryView } from '@/components/ui/query-view';
 import { SwipeRow } from '@/components/ui/swipe-row';
@@ -85,19 +86,23 @@ export function BookmarkList(): ReactElement {
             ]}
           />
         ) : (
-          <FlashList
-            data={bookmarks}
-            keyExtractor={({ id }) => id}
-            contentContainerStyle={CONTENT_STYLE}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            renderItem={({ item }) => (
-              <BookmarkCard
-                bookmark={item}
-                dayLabel={getDayLabel(item.createdAt)}
-                onDelete={() => removeBookmark(item.id, t('bookmarks.removed'))}
-              />
-            )}
-          />
+          <>
+            {' '}
+            <FlashList
+              data={bookmarks}
+              keyExtractor={({ id }) => id}
+              contentContainerStyle={CONTENT_STYLE}
+              maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+              renderItem={({ item }) => (
+                <BookmarkCard
+                  bookmark={item}
+                  dayLabel={getDayLabel(item.createdAt)}
+                  onDelete={() => removeBookmark(item.id, t('bookmarks.removed'))}
+                />
+              )}
+            />
+            <AdSlot />
+          </>
         )
       }
     </QueryView>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { CardList } from '@/components/ui/card-list';
 import { QueryView } from '@/components/ui/query-view';
 import { useRecordsWithEntries } from '@/hooks/use-entries';
@@ -24,19 +25,23 @@ export function FavouriteList(): ReactElement {
             message={t('myWords.noFavouritesMessage')}
           />
         ) : (
-          <CardList
-            items={favourites}
-            getKey={({ entryId }) => entryId}
-            renderRow={({ entryId, entry, japaneseWord }) => (
-              <DeletableEntryRow
-                entry={entry}
-                japaneseWord={japaneseWord}
-                onDelete={() =>
-                  removeFavourite(entryId, t('myWords.removed', { word: japaneseWord ?? entry.tl }))
-                }
-              />
-            )}
-          />
+          <>
+            {' '}
+            <CardList
+              items={favourites}
+              getKey={({ entryId }) => entryId}
+              renderRow={({ entryId, entry, japaneseWord }) => (
+                <DeletableEntryRow
+                  entry={entry}
+                  japaneseWord={japaneseWord}
+                  onDelete={() =>
+                    removeFavourite(entryId, t('myWords.removed', { word: japaneseWord ?? entry.tl }))
+                  }
+                />
+              )}
+            />
+            <AdSlot />
+          </>
         )
       }
     </QueryView>

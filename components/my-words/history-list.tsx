@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { CardList } from '@/components/ui/card-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Typography } from '@/components/ui/typography';
@@ -31,26 +32,30 @@ export function HistoryList(): ReactElement {
             message={t('myWords.noHistoryMessage')}
           />
         ) : (
-          <CardList
-            items={items}
-            getKey={({ entryId }) => entryId}
-            getGroupLabel={({ viewedAt }) => getDayLabel(viewedAt)}
-            onEndReached={() => setLimit(items.length + PAGE_SIZE)}
-            renderRow={({ entryId, entry, japaneseWord, viewedAt }) => (
-              <DeletableEntryRow
-                entry={entry}
-                japaneseWord={japaneseWord}
-                trailing={
-                  <Typography variant="small" color="muted">
-                    {formatTime(new Date(viewedAt))}
-                  </Typography>
-                }
-                onDelete={() =>
-                  removeEntry(entryId, t('myWords.removed', { word: japaneseWord ?? entry.tl }))
-                }
-              />
-            )}
-          />
+          <>
+            {' '}
+            <CardList
+              items={items}
+              getKey={({ entryId }) => entryId}
+              getGroupLabel={({ viewedAt }) => getDayLabel(viewedAt)}
+              onEndReached={() => setLimit(items.length + PAGE_SIZE)}
+              renderRow={({ entryId, entry, japaneseWord, viewedAt }) => (
+                <DeletableEntryRow
+                  entry={entry}
+                  japaneseWord={japaneseWord}
+                  trailing={
+                    <Typography variant="small" color="muted">
+                      {formatTime(new Date(viewedAt))}
+                    </Typography>
+                  }
+                  onDelete={() =>
+                    removeEntry(entryId, t('myWords.removed', { word: japaneseWord ?? entry.tl }))
+                  }
+                />
+              )}
+            />
+            <AdSlot />
+          </>
         )
       }
     </QueryView>

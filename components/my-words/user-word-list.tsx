@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { CardList } from '@/components/ui/card-list';
 import { QueryView } from '@/components/ui/query-view';
 import { useUserEntries } from '@/hooks/use-entries';
@@ -26,16 +27,20 @@ export function UserWordList(): ReactElement {
             actions={[{ label: t('word.add'), icon: 'add', onPress: () => router.push('/word/new') }]}
           />
         ) : (
-          <CardList
-            items={entries}
-            getKey={({ id }) => id}
-            renderRow={(entry) => (
-              <DeletableEntryRow
-                entry={entry}
-                onDelete={() => deleteWord(entry.id, t('word.deleted', { word: entry.tl }))}
-              />
-            )}
-          />
+          <>
+            {' '}
+            <CardList
+              items={entries}
+              getKey={({ id }) => id}
+              renderRow={(entry) => (
+                <DeletableEntryRow
+                  entry={entry}
+                  onDelete={() => deleteWord(entry.id, t('word.deleted', { word: entry.tl }))}
+                />
+              )}
+            />
+            <AdSlot />
+          </>
         )
       }
     </QueryView>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenScrollView } from '@/components/ui/screen';
@@ -42,6 +43,7 @@ export function BookmarkView({ bookmark }: { bookmark: Bookmark }): ReactElement
         </Card>
         <ResultView record={bookmark} />
       </ScreenScrollView>
+      <AdSlot />
     </>
   );
 }

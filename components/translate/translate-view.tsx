@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { DirectionToggle } from '@/components/ui/direction-toggle';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { ScreenScrollView } from '@/components/ui/screen';
@@ -67,34 +68,37 @@ export function TranslateView(): ReactElement {
   }
 
   return (
-    <ScreenScrollView
-      ref={scrollRef}
-      onLayout={({ nativeEvent }) => {
-        // The tallest layout is the one without the keyboard, which is closing when a result appears.
-        viewportHeightRef.current = Math.max(viewportHeightRef.current, nativeEvent.layout.height);
-      }}
-    >
-      <DirectionToggle direction={form.direction} onChange={form.changeDirection} />
-      {status !== 'failed' && <PackBanner />}
-      <TranslateInput form={form} />
-      {form.direction === 'tl-ja' && containsJapanese(form.text) && (
-        <NoticeBanner
-          tone="blue"
-          icon="swap-horizontal"
-          title={t('common.looksJapanese')}
-          message={t('translate.switchHint')}
-          action={{ label: t('common.switch'), onPress: () => form.submitText('ja-tl') }}
+    <>
+      <ScreenScrollView
+        ref={scrollRef}
+        onLayout={({ nativeEvent }) => {
+          // The tallest layout is the one without the keyboard, which is closing when a result appears.
+          viewportHeightRef.current = Math.max(viewportHeightRef.current, nativeEvent.layout.height);
+        }}
+      >
+        <DirectionToggle direction={form.direction} onChange={form.changeDirection} />
+        {status !== 'failed' && <PackBanner />}
+        <TranslateInput form={form} />
+        {form.direction === 'tl-ja' && containsJapanese(form.text) && (
+          <NoticeBanner
+            tone="blue"
+            icon="swap-horizontal"
+            title={t('common.looksJapanese')}
+            message={t('translate.switchHint')}
+            action={{ label: t('common.switch'), onPress: () => form.submitText('ja-tl') }}
+          />
+        )}
+        {(status === 'done' || status === 'failed') && (
+          <Outcome key={status + form.text} form={form} onAppear={revealOutcome} />
+        )}
+        {(status === 'idle' || status === 'awaitingConsent') && <OtherInputTiles />}
+        <OnlineConsentDialog
+          isVisible={status === 'awaitingConsent'}
+          onConfirm={form.task.translateOnline}
+          onCancel={form.task.resetTranslation}
         />
-      )}
-      {(status === 'done' || status === 'failed') && (
-        <Outcome key={status + form.text} form={form} onAppear={revealOutcome} />
-      )}
-      {(status === 'idle' || status === 'awaitingConsent') && <OtherInputTiles />}
-      <OnlineConsentDialog
-        isVisible={status === 'awaitingConsent'}
-        onConfirm={form.task.translateOnline}
-        onCancel={form.task.resetTranslation}
-      />
-    </ScreenScrollView>
+      </ScreenScrollView>
+      {status === 'done' && <AdSlot />}
+    </>
   );
 }

@@ -26,9 +26,10 @@ function readManifest(directory: string): PackageManifest {
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
 }
 
-/** Drops comment prefixes and rules, and unwraps each paragraph so that it fits a phone. */
+/** Drops IPADIC’s download links, comment prefixes and rules, and unwraps each paragraph so that it fits a phone. */
 function readNotice(filePath: string): string {
   return readFileSync(filePath, 'utf8')
+    .replace(/^Library dependencies.*?(?=^Copyright \d)/ms, '')
     .replace(/^%%Copyright:/gm, '')
     .replace(/[-=]{5,}/g, '')
     .split(/\n\s*\n/)
