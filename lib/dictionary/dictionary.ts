@@ -51,6 +51,10 @@ export function createDictionary(database: SqlDatabase): Dictionary {
     return rows.map(({ entry }) => decodeEntry(entry));
   }
 
+  function getEntries(entryIds: readonly string[]): Promise<Entry[]> {
+    return queryEntries(ENTRIES_BY_ID_QUERY, [JSON.stringify(entryIds)]);
+  }
+
   async function getEntryCount(): Promise<number> {
     const [row] = await database.queryRows<{ count: number }>('SELECT max(rank) + 1 AS count FROM entries');
     return row?.count ?? 0;
@@ -67,12 +71,12 @@ export function createDictionary(database: SqlDatabase): Dictionary {
     getEntryCount,
     searchEntries: (request) => searchStores(listStores(request.userEntries), request),
     segmentText: (text, language, userEntries) => segmentText(listStores(userEntries), text, language),
-    getEntries: (entryIds) => queryEntries(ENTRIES_BY_ID_QUERY, [JSON.stringify(entryIds)]),
+    getEntries,
     getEntriesByJapanese: (word, reading) => findEntriesByJapanese(store, word, reading),
     getEntriesByRoot: (root) => findEntriesByRoot(store, root),
     getEntriesByCategory: (categoryId, page) =>
       queryEntries(CATEGORY_PAGE_QUERY, [categoryId, page?.limit ?? NO_LIMIT, page?.offset ?? 0]),
-    getStudyEntries: (filter) => queryEntries(...createStudyQuery(filter)),
+    getStudyEntries: async (filter) => getEntries(await listStudyIds(database, filter)),
     async filterFamilySafeIds(entryIds, categoryId) {
       const rows = await database.queryRows<{ id: string }>(FAMILY_SAFE_IDS_QUERY, [
         JSON.stringify(entryIds),
@@ -96,16 +100,21 @@ export function createDictionary(database: SqlDatabase): Dictionary {
   };
 }
 
-function createStudyQuery(filter: StudyEntryFilter): [sql: string, parameters: SqlValue[]] {
+/** Excludes ids here instead of in SQL, where each of a learner's thousands of words would be a lookup. */
+async function listStudyIds(database: SqlDatabase, filter: StudyEntryFilter): Promise<string[]> {
   const { categoryId, pos, excludedIds = [], offset = 0, limit } = filter;
   // The unary plus keeps SQLite on the category's index, which is the more selective one.
   const posCondition = categoryId ? 'AND +pos = ?2' : 'AND pos = ?2';
-  const sql = `
-    SELECT entry FROM entries
-    WHERE study_order IS NOT NULL ${categoryId ? 'AND category = ?1' : ''} ${pos ? posCondition : ''}
-      AND rank NOT IN (SELECT entry_rank FROM json_each(?3) CROSS JOIN entry_ids ON entry_ids.id = value)
-    ORDER BY study_order LIMIT ?4 OFFSET ?5`;
-  return [sql, [categoryId ?? null, pos ?? null, JSON.stringify(excludedIds), limit, offset]];
+  const [row] = await database.queryRows<{ ids: string }>(
+    `SELECT json_group_array(id) AS ids FROM (
+       SELECT id FROM entries
+       WHERE study_order IS NOT NULL ${categoryId ? 'AND category = ?1' : ''} ${pos ? posCondition : ''}
+       ORDER BY study_order LIMIT ?3)`,
+    [categoryId ?? null, pos ?? null, offset + limit + excludedIds.length],
+  );
+  const excludedIdSet = new Set(excludedIds);
+  const entryIds = JSON.parse(row?.ids ?? '[]') as string[];
+  return entryIds.filter((id) => !excludedIdSet.has(id)).slice(offset, offset + limit);
 }
 
 async function findSortedRanks(store: SearchStore, keys: string[]): Promise<number[]> {

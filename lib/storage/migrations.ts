@@ -63,7 +63,7 @@ export const MIGRATIONS: readonly string[] = [
     answered_at TEXT NOT NULL,
     PRIMARY KEY (game, entry_id)
   );
-  CREATE INDEX word_answers_by_time ON word_answers (game, is_correct, answered_at);
+  CREATE INDEX word_answers_by_time ON word_answers (game, is_correct, answered_at, entry_id);
 
   CREATE TABLE game_results (
     id TEXT PRIMARY KEY,

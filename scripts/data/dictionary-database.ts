@@ -14,11 +14,12 @@ import { readReplacedIds, REPLACED_IDS_PATH } from './released-ids';
 
 const SCHEMA = `
   CREATE TABLE entries (
-    rank INTEGER PRIMARY KEY, category TEXT, pos TEXT, study_order INTEGER, day_order INTEGER, entry TEXT NOT NULL
+    rank INTEGER PRIMARY KEY, id TEXT NOT NULL, category TEXT, pos TEXT,
+    study_order INTEGER, day_order INTEGER, entry TEXT NOT NULL
   );
   CREATE INDEX entries_by_category ON entries (category, study_order);
   CREATE INDEX entries_by_pos ON entries (pos, study_order);
-  CREATE INDEX entries_by_study_order ON entries (study_order);
+  CREATE INDEX entries_by_study_order ON entries (study_order, id);
   CREATE INDEX entries_by_day_order ON entries (day_order);
   -- Holds the id of each entry, and each replaced id.
   CREATE TABLE entry_ids (id TEXT PRIMARY KEY, entry_rank INTEGER NOT NULL) WITHOUT ROWID;
@@ -79,6 +80,7 @@ export async function writeDictionaryTables(
   const tables: Record<string, Row[]> = {
     entries: entries.map((entry, rank) => [
       rank,
+      entry.id,
       entry.categoryId,
       entry.pos,
       studyOrders.get(entry.id) ?? null,
