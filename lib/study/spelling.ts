@@ -68,6 +68,11 @@ export function gradeSpelling(
   return prompt === 'meaning' && isSynonym ? 'synonym' : 'incorrect';
 }
 
+/** Japanese is hinted in romaji, which a learner can read before kana. */
+export function getHintText({ tl, senses: [sense] }: Entry, language: Language): string {
+  return language === 'tl' ? tl : getSenseRomaji(sense) || sense.ja;
+}
+
 export function countLetters(text: string): number {
   return [...getTagalogKey(text)].length;
 }

@@ -13,7 +13,7 @@ export function getWordText(entry: Entry, language: Language): string {
   return language === 'tl' ? entry.stressedTl : entry.senses[0].ja;
 }
 
-/** Returns the word as it is spoken and hinted: the Tagalog spelling, or the Japanese reading. */
+/** Returns the word as it is spoken: the Tagalog spelling, or the Japanese reading. */
 export function getPhoneticText(entry: Entry, language: Language): string {
   return language === 'tl' ? entry.tl : getSpokenText(entry.senses[0]);
 }

@@ -13,11 +13,12 @@ import { findExampleForm } from '@/lib/dictionary/word-details';
 import {
   countLetters,
   formatHint,
+  getHintText,
   getMaximumHintCount,
   gradeSpelling,
   type SpellingQuestion,
 } from '@/lib/study/spelling';
-import { formatWordWithAid, getMeaningLanguage, getPhoneticText, getWordText } from '@/lib/study/word-text';
+import { formatWordWithAid, getMeaningLanguage, getWordText } from '@/lib/study/word-text';
 
 import { FeedbackPanel } from './feedback-panel';
 import type { RoundProps } from './game-screen';
@@ -29,7 +30,7 @@ function HintRow({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const language = useSetting('studyLanguage');
   const [hintCount, setHintCount] = useState(0);
-  const text = getPhoneticText(entry, language);
+  const text = getHintText(entry, language);
   return (
     <View className="-mt-1 flex-row items-center gap-2 pl-1">
       <View aria-live="polite" className="flex-1">
