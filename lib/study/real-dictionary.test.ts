@@ -115,6 +115,15 @@ it('every tile of a Match Pairs grid has exactly one partner', () => {
   }
 });
 
+it('a word is not left out of a grid for being the root of another’s synonym', async () => {
+  const learner = await createLearner(dictionary);
+  await learner.addUserWord('gamot', '薬');
+  await learner.addUserWord('ospital', '病院');
+  for (const seed of [1, 2000, 4000]) {
+    expect((await loadMatchRound(learner.getContext('mine', NOON, seed)))?.columns.tl).toHaveLength(2);
+  }
+});
+
 it('All starts with common words', async () => {
   const questions = await loadQuizRound((await createLearner(dictionary)).getContext());
   expect(questions!.map(({ entry }) => entry.frequencyBand)).toEqual(Array(10).fill(1));

@@ -79,6 +79,7 @@ export function pickVariedEntries(candidates: readonly Entry[], count: number): 
   return [...new Set([...pickDistinctEntries(candidates, count), ...candidates])].slice(0, count);
 }
 
+/** The root of a synonym says little about `entry`: pagamutan means ospital, but gamot does not. */
 export function listRelatedEntries({ entry, synonyms, homographs }: StudyWord): Entry[] {
-  return [entry, ...synonyms, ...homographs];
+  return [entry, ...[...synonyms, ...homographs].map((other) => ({ ...other, root: null }))];
 }
