@@ -18,6 +18,7 @@ export async function startLocalServer(previewPort: number): Promise<void> {
       vary: 'origin',
     });
   });
+  server.addHook('onError', async (_request, _reply, error) => console.error(error));
   server.options('*', (_request, reply) => reply.code(204).send());
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
   console.log(

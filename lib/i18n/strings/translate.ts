@@ -167,14 +167,14 @@ export const translate = {
     ja: 'サーバーから応答がありません。通信状況を確認して、もう一度お試しください。',
   },
   'errorTitle-refused': {
-    en: 'The server is busy',
-    tl: 'Abala ang server',
-    ja: 'サーバーが混み合っています',
+    en: 'The server couldn’t take this',
+    tl: 'Hindi ito tinanggap ng server',
+    ja: 'サーバーが受け付けませんでした',
   },
   'errorMessage-refused': {
-    en: 'It couldn’t take this text now. Try again in a moment.',
-    tl: 'Hindi nito matanggap ang teksto ngayon. Subukan ulit mamaya.',
-    ja: '今は受け付けられません。少し待ってから、もう一度お試しください。',
+    en: 'It may be busy. Try again in a moment.',
+    tl: 'Maaaring abala ito. Subukan ulit mamaya.',
+    ja: '混み合っている可能性があります。少し待ってから、もう一度お試しください。',
   },
   'errorTitle-failed': {
     en: 'Couldn’t translate this',
