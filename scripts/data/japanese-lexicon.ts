@@ -1,10 +1,12 @@
 import type { Entry, PartOfSpeech, Sense, UsageLabel } from '@/lib/dictionary/entry';
 import { convertToHiragana } from '@/lib/japanese/kana';
 import { getGlossEntryId, type WordPair } from '@/lib/translation/collocations';
+import { getGerund } from '@/lib/translation/ja-tl/generation/verb-forms';
 import {
   createCollocationKey,
   createReadingKey,
   type Lexeme,
+  type LexemeFlag,
   type LexemeKind,
   type TagalogVerb,
 } from '@/lib/translation/ja-tl/lexicon';
@@ -17,7 +19,7 @@ export interface KeyedLexeme {
 const MAX_LEXEMES_PER_KEY = 6;
 const MAX_LEXEMES_PER_READING = 3;
 
-/** Particles, prepositions and pronouns are grammar, which the engine's own tables translate. */
+/** Particles, prepositions, conjunctions and pronouns are grammar, which the engine's own tables translate. */
 const KINDS_BY_POS: Partial<Record<PartOfSpeech, LexemeKind>> = {
   noun: 'noun',
   name: 'name',
@@ -25,7 +27,7 @@ const KINDS_BY_POS: Partial<Record<PartOfSpeech, LexemeKind>> = {
   verb: 'verb',
   adjective: 'adjective',
   adverb: 'adverb',
-  conjunction: 'conjunction',
+
   interjection: 'interjection',
   phrase: 'interjection',
 };
@@ -36,6 +38,20 @@ const LABEL_COSTS: Record<UsageLabel, number> = {
   english: 1,
   sensitive: 0,
 };
+
+const FLAG_RULES: [LexemeFlag, (entry: Entry) => boolean][] = [
+  [
+    'personal',
+    ({ pos, categoryId, tl }) => pos === 'adjective' && categoryId === 'feelings' && !tl.startsWith('naka'),
+  ],
+  ['owned', ({ semanticClass, frequencyBand }) => semanticClass === 'body' && frequencyBand <= 3],
+  [
+    'question',
+    ({ pos, tl }) =>
+      pos === 'adverb' &&
+      /^(?:mula |hanggang )?(?:kailan|saan|paano|gaano|bakit|anong|ilang)\b(?! man)/.test(tl),
+  ],
+];
 
 /** The lower the cost, the likelier a translator is to print `entry` for its sense at `senseIndex`. */
 function getCost(entry: Entry, sense: Sense, senseIndex: number): number {
@@ -60,15 +76,14 @@ export function createVerb(
 }
 
 function createLexeme(entry: Entry, sense: Sense, kind: LexemeKind): Lexeme {
-  const isFeeling = kind === 'adjective' && entry.categoryId === 'feelings' && !entry.tl.startsWith('naka');
-  const isBodyPart = entry.semanticClass === 'body' && entry.frequencyBand <= 3;
+  const flags = FLAG_RULES.filter(([, applies]) => applies(entry)).map(([flag]) => flag);
   return {
     kind: kind === 'interjection' && sense.wordClass === 'noun' ? 'noun' : kind,
     tl: entry.tl,
     entryId: getGlossEntryId(entry) ?? undefined,
     semanticClass: entry.semanticClass ?? undefined,
     verb: createVerb(entry, sense.particle),
-    flags: isFeeling ? ['personal'] : isBodyPart ? ['owned'] : undefined,
+    flags: flags.length > 0 ? flags : undefined,
     roles: sense.particle === 'が' ? { が: 'を' } : undefined,
   };
 }
@@ -102,6 +117,25 @@ function listSenseLexemes(entry: Entry): (KeyedLexeme & { cost: number })[] {
 /** Returns the reverse index of the dictionary's senses, the best Tagalog of each key first. */
 export function listDictionaryLexemes(entries: Entry[]): KeyedLexeme[] {
   return entries.flatMap(listSenseLexemes).sort((left, right) => left.cost - right.cost);
+}
+
+/** Finds the verb for noun + する from a noun that is its gerund: 発達 is pag-unlad, so 発達する is umunlad. */
+export function listLightVerbLexemes(entries: Entry[]): KeyedLexeme[] {
+  const verbs = entries
+    .filter((entry) => entry.verb && !entry.tl.includes(' '))
+    .sort((left, right) => left.frequencyBand - right.frequencyBand);
+  const lexemes = verbs.map((entry): Lexeme => ({
+    kind: 'verb',
+    tl: entry.tl,
+    entryId: getGlossEntryId(entry) ?? undefined,
+    verb: createVerb(entry, null),
+  }));
+  const verbsByGerund = groupItems(lexemes, getGerund);
+  return listDictionaryLexemes(entries.filter(({ pos }) => pos === 'noun'))
+    .filter(({ key }) => /^[一-鿿]{2}$/.test(key))
+    .flatMap(({ key, lexeme }) =>
+      (verbsByGerund.get(lexeme.tl) ?? []).slice(0, 2).map((verb) => ({ key: `${key}する`, lexeme: verb })),
+    );
 }
 
 function listPairLexemes(

@@ -10,7 +10,12 @@ import { LEXICON_SCHEMA, type Lexicon } from '@/lib/translation/ja-tl/lexicon';
 import { buildIfStale } from './build-cache';
 import { insertRows } from './insert-rows';
 import { IPADIC_DIRECTORY, writeIpadicTables } from './ipadic';
-import { listDictionaryLexemes, listWordPairLexemes, mergeLexemes } from './japanese-lexicon';
+import {
+  listDictionaryLexemes,
+  listLightVerbLexemes,
+  listWordPairLexemes,
+  mergeLexemes,
+} from './japanese-lexicon';
 import { readTransferTable } from './japanese-transfer-table';
 import { resolveProjectPath } from './paths';
 
@@ -79,6 +84,7 @@ export async function writeJapanesePackTables(
     readTransferTable(entries),
     listWordPairLexemes(wordPairs, entries),
     listDictionaryLexemes(entries),
+    listLightVerbLexemes(entries),
   ]);
   await database.executeScript(LEXICON_SCHEMA);
   await insertRows(

@@ -64,7 +64,9 @@ function listRowLexemes(
   const { noun, template, ...roles } = Object.fromEntries(
     options.filter((option) => option.includes('=')).map((option) => option.split('=')),
   );
-  const flags = LEXEME_FLAGS.filter((flag) => options.includes(flag) || (flag === 'keep' && noun));
+  const flags = LEXEME_FLAGS.filter(
+    (flag) => options.includes(flag) || (flag === 'keep' && noun && kind !== 'noun'),
+  );
   const translations = kind === 'verb' ? tl.split(',').map((text) => parseVerb(text, entries)) : [{ tl }];
   return translations.map((translation) => {
     const homographs = entries.get(translation.tl) ?? [];
@@ -74,7 +76,8 @@ function listRowLexemes(
       ...translation,
       entryId: (entry && getGlossEntryId(entry)) ?? undefined,
       semanticClass: semanticClass ?? (kind === 'noun' ? (entry?.semanticClass ?? undefined) : undefined),
-      flags: flags.length > 0 || kind === 'verb' ? flags : undefined,
+      flags: flags.length > 0 ? flags : undefined,
+      isCurated: true,
       roles: Object.keys(roles).length > 0 ? roles : undefined,
       template,
       noun,

@@ -45,7 +45,12 @@ const SHARED_INPUTS = [
 ];
 const INPUTS: Record<Language, string[]> = {
   tl: [...SHARED_INPUTS, 'lib/translation/tl-ja/lexicon'],
-  ja: [...SHARED_INPUTS, 'lib/japanese'],
+  ja: [
+    ...SHARED_INPUTS,
+    'lib/japanese',
+    'lib/translation/ja-tl/lexicon.ts',
+    'lib/translation/ja-tl/generation/verb-forms.ts',
+  ],
 };
 const TABLE_WRITERS = { tl: writeTagalogPackTables, ja: writeJapanesePackTables };
 

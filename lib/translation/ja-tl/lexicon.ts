@@ -44,11 +44,14 @@ export const LEXEME_FLAGS = [
   'resultative',
   'speaker',
   'speech',
-  'motion',
+
   'purpose',
   'title',
   'definite',
   'keep',
+  'imperative',
+  'relational',
+  'mass',
 ] as const;
 export type LexemeFlag = (typeof LEXEME_FLAGS)[number];
 
@@ -72,12 +75,14 @@ export interface Lexeme {
   flags?: LexemeFlag[];
   /** By Japanese particle: the particle whose role it takes (を), or a template such as "tungkol {sa}". */
   roles?: Record<string, string>;
-  /** For a quantity, the template around the noun that it counts. */
+  /** For a quantity, the template around the noun that it counts; for a noun, that around its genitive. */
   template?: string;
-  /** For a collocation with the flag `keep`, the translation of its noun. */
+  /** For a collocation, the translation of its noun; for a noun, its translation when someone has it (anak). */
   noun?: string;
   /** Under a reading key, the spelling that the dictionary lists. */
   spelling?: string;
+  /** Whether the lexeme comes from the transfer tables, as opposed to the dictionary's reverse index. */
+  isCurated?: boolean;
 }
 
 /** Lexemes by key, the best first. */

@@ -5,7 +5,7 @@ import type { TokenizerModel } from '@/lib/japanese/tokenization/types';
 import { applyPatterns, type Pattern, type PhraseTranslation, type SlotType } from '../patterns';
 import type { SentenceTranslator } from '../sentence-translator';
 import type { Gloss } from '../types';
-import { analyzeSentences, listPhrases } from './analysis/sentences';
+import { analyzeSentences, listPhrases, listRestructuredPhrases } from './analysis/sentences';
 import { prepareTokens } from './analysis/source-tokens';
 import { listWordKeys } from './analysis/word-keys';
 import { listCollocationKeys, selectSense } from './generation/collocations';
@@ -41,7 +41,7 @@ async function analyzeText(text: string, model: TokenizerModel, stores: Japanese
   const sourceTokens = prepareTokens(tokens);
   const sentences = analyzeSentences(sourceTokens, await stores.findLexemes(listWordKeys(sourceTokens)));
   const phrases = listPhrases(sentences);
-  const collocations = await stores.findLexemes(listCollocationKeys(phrases));
+  const collocations = await stores.findLexemes(listCollocationKeys(listRestructuredPhrases(sentences)));
   return { sentences, phrases, collocations, reading: formatReading(tokens) };
 }
 

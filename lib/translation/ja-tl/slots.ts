@@ -1,7 +1,7 @@
 import type { SlotType } from '../patterns';
-import { findNominalizedClause } from './generation/noun-phrase';
+
 import { hasFlag } from './lexicon';
-import { getHeadLexeme, type Phrase, type Sentence } from './tree';
+import { findNominalizedClause, getHeadLexeme, type Phrase, type Sentence } from './tree';
 
 function isBareNoun({ category, predicate, marker, isTopic, dependents }: Phrase): boolean {
   const hasOnlyModifiers = dependents.every(

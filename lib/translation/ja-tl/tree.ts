@@ -51,6 +51,8 @@ export interface Predicate {
   isPolite: boolean;
   /** Grammatical features that do not nest. */
   features: PredicateFeature[];
+  /** Words that introduce the clause: "sa tingin ko,". */
+  opener?: string;
   /** Tagalog clitics that the endings add: raw, na. */
   clitics: string[];
 }
@@ -66,6 +68,8 @@ export type PredicateFeature =
   | 'humble'
   | 'honorific'
   | 'appositive'
+  // An infinitive that shares the auxiliary and the subject of the clause before it.
+  | 'governed'
   | 'conjecture'
   | 'confirmation';
 
@@ -105,11 +109,27 @@ export function getHeadLexeme(phrase: Phrase): Lexeme {
   return getHeadWord(phrase).lexemes[0];
 }
 
-/** A single kanji is a suffix only where IPADIC tags it as one: the 家 of 専門家, not that of いつ家へ. */
-export function findSuffix({ lexemes, lastToken, surface }: Word): Lexeme | undefined {
-  const isBound =
-    surface.length > 1 || /接尾|非自立|副詞可能/.test(lastToken.pos) || lexemes[0].kind === 'suffix';
-  return isBound ? lexemes.find(({ kind }) => kind === 'suffix') : undefined;
+export function findSuffix({ lexemes }: Word): Lexeme | undefined {
+  return lexemes.find(({ kind }) => kind === 'suffix');
+}
+
+/** Returns the clause that の or こと turns into a noun, if `phrase` is one of them. */
+export function findNominalizedClause(phrase: Phrase): Phrase | undefined {
+  if (phrase.words.length > 1 || !['の', 'こと'].includes(phrase.words[0].lastToken.key)) return undefined;
+  return phrase.dependents.filter((dependent) => dependent.predicate && dependent.isAdnominal).pop();
+}
+
+/** Whether `phrase` asks or tells the listener something. */
+export function isAddressed({ predicate }: Phrase): boolean {
+  return (
+    predicate !== null &&
+    (predicate.isQuestion || predicate.mood === 'request' || predicate.mood === 'command')
+  );
+}
+
+/** Returns `phrase` and every phrase below it. */
+export function listTreePhrases(phrase: Phrase): Phrase[] {
+  return [...phrase.dependents.flatMap(listTreePhrases), phrase];
 }
 
 export function getOuterLayer(predicate: Predicate): PredicateLayer {

@@ -6,6 +6,8 @@ export interface Attachment {
   head: Phrase;
   /** The phrase before `dependent`. */
   previous: Phrase | undefined;
+  /** The phrase that `head` depends on. */
+  following: Phrase | undefined;
   /** The phrases between the two that already depend on `head`. */
   siblings: Phrase[];
   isAdjacent: boolean;
@@ -51,6 +53,16 @@ function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean
 const NOUN_MODIFIER_PENALTIES: Penalty[] = [
   [UNGRAMMATICAL_COST, (attachment) => !isNoun(attachment.head) && !isGenitiveSubject(attachment)],
   [3, ({ dependent, head }) => dependent.hasComma && head.isAdnominal],
+  // 重い describes the illness in 重い腎臓の病気.
+  [
+    2,
+    ({ dependent, head, following }) =>
+      dependent.category !== 'noun' &&
+      isGenitive(head) &&
+      getHeadLexeme(head).semanticClass === 'body' &&
+      following !== undefined &&
+      getHeadLexeme(following).semanticClass === 'illness',
+  ],
   [3, ({ dependent, head }) => dependent.predicate !== null && isGenitive(head) && isSpecific(head)],
   [
     3,
@@ -93,6 +105,23 @@ const ARGUMENT_PENALTIES: Penalty[] = [
       siblings.some((sibling) => getParticle(sibling) === getParticle(dependent)),
   ],
   [5, ({ dependent, head }) => dependent.hasComma && isRelative(head)],
+  [
+    3,
+    ({ dependent, head }) =>
+      head.link?.isGoal === true &&
+      (isTemporal(dependent) ||
+        dependent.category === 'adverb' ||
+        /^(へ|まで|から|と|が)$/.test(getParticle(dependent)) ||
+        getHeadLexeme(dependent).semanticClass === 'place'),
+  ],
+  // これが is the subject of the copula in これが買った本です.
+  [
+    4,
+    ({ dependent, head }) =>
+      isRelative(head) &&
+      getParticle(dependent) === 'が' &&
+      /^[こそあ]れ$/.test(getHeadWord(dependent).surface),
+  ],
   [2, ({ dependent, head, isAdjacent }) => dependent.hasComma && isAdjacent && head.link !== null],
   [
     6,

@@ -27,7 +27,15 @@ function extendAnalysis(analysis: Analysis, dependent: Phrase, previous: Phrase 
   const { openHeads } = analysis;
   return openHeads.map(({ phrase: head, dependents: siblings }, rank) => {
     const isRoot = rank === openHeads.length - 1;
-    const cost = getAttachmentCost({ dependent, head, previous, siblings, isAdjacent: rank === 0, isRoot });
+    const cost = getAttachmentCost({
+      dependent,
+      head,
+      previous,
+      following: openHeads[rank + 1]?.phrase,
+      siblings,
+      isAdjacent: rank === 0,
+      isRoot,
+    });
     return {
       openHeads: [
         { phrase: dependent, dependents: [] },

@@ -1,4 +1,4 @@
-import { FOCUS_PARTICLES, GENITIVE, LIST_ITEM, MARKERS, type Marker } from '../grammar/markers';
+import { FOCUS_PARTICLES, GENITIVE, LIST_ITEM, MARKERS, OWNER, type Marker } from '../grammar/markers';
 import { matchRule } from '../grammar/rule-table';
 import type { Lexicon } from '../lexicon';
 import {
@@ -11,6 +11,7 @@ import {
   type Word,
 } from '../tree';
 import { readPredicate } from './predicates';
+import { isInflected } from './word-keys';
 import { readWord } from './words';
 
 interface PhraseReading {
@@ -29,7 +30,7 @@ const SELF_CONTAINED_KINDS = ['time', 'date', 'duration', 'quantity', 'pronoun']
 
 function createPhrase(words: Phrase['words']): Phrase {
   const flags = { isTopic: false, isAdnominal: false, hasComma: false, isIrregular: false };
-  const category = words[words.length - 1]?.category ?? 'noun';
+  const category = words.length > 1 ? 'noun' : words[0].category;
   return {
     category,
     words,
@@ -54,9 +55,16 @@ function isSuffix(word: Word): boolean {
 function extendsCompound(previous: Word, word: Word): boolean {
   if (previous.lastToken.pos.startsWith('接頭詞') || previous.lexemes[0].kind === 'prefix')
     return word.category === 'noun';
-  if (previous.category !== 'noun' || word.category !== 'noun') return false;
-  if (isSuffix(word)) return true;
+  if (previous.category !== 'noun' || isInflected(word.lastToken)) return false;
   const [previousKind, kind] = [previous.lexemes[0].kind, word.lexemes[0].kind];
+  // After いつ or たくさん, 家 and 人 are words of their own.
+  const takesAnySuffix = !SELF_CONTAINED_KINDS.includes(previousKind) || previous.lastToken.pos === '名詞,数';
+  const isBound =
+    word.surface.length > 1 ||
+    (word.lastToken.pos.includes('接尾') && previousKind !== 'quantity') ||
+    /^[中前後頃]$/.test(word.surface);
+  if (isSuffix(word) && (takesAnySuffix || isBound)) return true;
+  if (word.category !== 'noun') return false;
   if (previousKind === 'quantity')
     return !previous.lastToken.pos.includes('副詞') && kind !== 'quantity' && /[0-9]$/.test(previous.surface);
   if (previousKind === 'date' || previousKind === 'time') return kind === 'date' || kind === 'time';
@@ -147,7 +155,10 @@ function readMarkers({ phrase, end: start }: PhraseReading, tokens: SourceToken[
 function readEndings({ phrase, end: start }: PhraseReading, tokens: SourceToken[]): PhraseReading {
   const { end, ...reading } = readPredicate(getHeadWord(phrase), tokens, start);
   const isDescriptive =
-    phrase.category !== 'verb' && ['adjective', 'verb'].includes(getHeadLexeme(phrase).kind);
+    phrase.category !== 'verb' &&
+    !phrase.marker &&
+    phrase.words.every((word) => !findSuffix(word) || word === phrase.words[0]) &&
+    ['adjective', 'verb'].includes(getHeadLexeme(phrase).kind);
   const category = isDescriptive ? 'adjective' : phrase.category;
   return { phrase: { ...phrase, ...reading, category }, end };
 }
@@ -177,11 +188,16 @@ function readFunctionWords(reading: PhraseReading, tokens: SourceToken[]): Phras
     );
   }
   if (phrase.category === 'verb' || phrase.category === 'adjective') return readEndings(reading, tokens);
-  if (phrase.category === 'determiner') return { phrase: { ...phrase, isAdnominal: true }, end };
+  if (phrase.category === 'determiner' && !startsCopula(tokens, end))
+    return { phrase: { ...phrase, isAdnominal: true }, end };
   if (phrase.category === 'conjunction' || phrase.category === 'interjection') return reading;
   if (isNominalPredicate(reading, tokens)) return readEndings(reading, tokens);
   const marked = readMarkers(reading, tokens);
-  if (!phrase.isAdnominal && startsCopula(tokens, marked.end)) return readEndings(marked, tokens);
+  if (startsCopula(tokens, marked.end)) {
+    // 私のです: the genitive is the predicate.
+    const marker = phrase.marker === GENITIVE ? OWNER : phrase.marker;
+    return readEndings({ ...marked, phrase: { ...phrase, marker } }, tokens);
+  }
   if (phrase.marker?.particle === 'に' && getHeadLexeme(phrase).kind === 'adjective') {
     return { ...marked, phrase: { ...phrase, category: 'adverb', marker: ADVERBIAL } };
   }

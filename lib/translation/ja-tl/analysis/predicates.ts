@@ -11,7 +11,7 @@ export interface PredicateReading {
   end: number;
 }
 
-const STATIVE_VERBS = ['ある', 'いる', 'なる', 'できる', '異なる', 'かかる'];
+const STATIVE_VERBS = ['なる', 'できる', '異なる', 'かかる'];
 const SPEECH_VERBS = /^(思|言|い[うわいっ]|考|述|話|聞|感|信|伝|答)/;
 
 export function createPredicate(): Predicate {
@@ -41,8 +41,11 @@ function applyEnding(predicate: Predicate, ending: Ending): void {
 /** ため gives a reason after a state or a past event, and a purpose after an action. */
 function isReason(word: Word, predicate: Predicate, linkTokens: SourceToken[]): boolean {
   const layer = getOuterLayer(predicate);
+  const isBare = linkTokens.length === 1;
   const isState =
-    word.category !== 'verb' || STATIVE_VERBS.includes(word.lemma) || predicate.features.includes('passive');
+    word.category !== 'verb' ||
+    /^(ある|いる)$/.test(word.lemma) ||
+    (isBare && (STATIVE_VERBS.includes(word.lemma) || predicate.features.length > 0));
   const isNegativeFact = layer.isNegative && linkTokens.length === 1;
   return (
     isState ||
@@ -103,7 +106,7 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
       const linkTokens = tokens.slice(end, end + linkMatch.tokenCount);
       end += linkMatch.tokenCount;
       link = refineLink(linkMatch.rule, word, predicate, linkTokens, tokens[end]);
-    } else if (ending) {
+    } else if (ending && !ending.rule.isNoun) {
       applyEnding(predicate, ending.rule);
       end += ending.tokenCount;
     } else {

@@ -1,19 +1,19 @@
 import { hasFlag, type Lexicon } from '../lexicon';
-import { getHeadLexeme, getParticle, type Phrase, type Sentence, type SourceToken } from '../tree';
+import { restructureTree } from '../restructuring/restructure';
+import {
+  getHeadLexeme,
+  getParticle,
+  listTreePhrases,
+  type Phrase,
+  type Sentence,
+  type SourceToken,
+} from '../tree';
 import { attachDependents } from './dependencies';
+import { createImplicitToken } from './implicit-words';
 import { readPhrases } from './phrases';
 import { createPredicate } from './predicates';
 
-const IMPLICIT_FULL_STOP: SourceToken = {
-  surface: '',
-  lemma: '。',
-  key: '。',
-  reading: '',
-  pos: '記号,句点',
-  conjugation: '',
-  form: '',
-  isKnown: true,
-};
+const IMPLICIT_FULL_STOP = createImplicitToken('。', '記号,句点');
 
 function isTerminator(token: SourceToken | undefined): boolean {
   return token?.key === '。' || token?.key === '?';
@@ -77,12 +77,25 @@ function analyzeSentence(tokens: SourceToken[], lexicon: Lexicon): Sentence {
   });
   completeRoot(phrases, tokens);
   const root = attachDependents(phrases);
-  return { root, phrases, punctuation: getPunctuation(tokens, root) };
+  return { root: root && restructureTree(root), phrases, punctuation: getPunctuation(tokens, root) };
 }
 
 /** Parses `tokens` into dependency trees. `lexicon` holds the rows for `listWordKeys(tokens)`. */
 export function analyzeSentences(tokens: SourceToken[], lexicon: Lexicon): Sentence[] {
   return splitSentences(tokens).map((sentenceTokens) => analyzeSentence(sentenceTokens, lexicon));
+}
+
+/** Returns the phrases of every tree in `sentences`, those of quotations and parentheses included. */
+export function listRestructuredPhrases(sentences: Sentence[]): Phrase[] {
+  return sentences
+    .flatMap(({ root }) => (root ? listTreePhrases(root) : []))
+    .flatMap((phrase) => [
+      phrase,
+      ...listRestructuredPhrases([
+        ...phrase.annotation,
+        ...phrase.words.flatMap((word) => word.quotation ?? []),
+      ]),
+    ]);
 }
 
 /** Returns the phrases of `sentences` and of their quotations and parentheses, in source order. */

@@ -5,7 +5,8 @@ import { combineNouns } from '../generation/compounds';
 import { capitalize } from '../generation/text';
 import { getGerund } from '../generation/verb-forms';
 import type { Lexeme, Lexicon } from '../lexicon';
-import type { SourceToken } from '../tree';
+import type { SourceToken, Word } from '../tree';
+import { FOREIGN_NAME_POS } from './lemma-corrections';
 import { listDerivations, listSplits, type Derivation } from './word-keys';
 
 export interface DerivedWord {
@@ -66,6 +67,40 @@ export function deriveWord(token: SourceToken, lexicon: Lexicon): DerivedWord | 
   return compound && { lemma: token.lemma, lexemes: [compound], isPotential: false };
 }
 
+/** Translates noun + する when the lexicon has only the noun: mag-undertime, "magsagawa ng pagsusuri". */
+export function deriveLightVerb({ lexemes, isUnknown, surface }: Word): Word['lexemes'] {
+  const noun = lexemes.find(({ kind }) => kind === 'noun') ?? lexemes[0];
+  const { entryId } = noun;
+  if (noun.kind === 'adjective') {
+    return [
+      {
+        kind: 'verb',
+        tl: `maging ${noun.tl}`,
+        entryId,
+        verb: { affixClass: 'mag', root: 'ging', pivot: null },
+        flags: ['impersonal'],
+      },
+    ];
+  }
+  const isLoanword = isUnknown || (/^[ァ-ー]+$/.test(surface) && !noun.tl.startsWith('pag'));
+  if (!isLoanword) {
+    return [
+      {
+        kind: 'verb',
+        tl: `magsagawa ng ${noun.tl}`,
+        entryId,
+        verb: { affixClass: 'mag', root: 'gawa', pivot: null },
+        roles: { を: '{sa}' },
+      },
+    ];
+  }
+  const root = noun.tl.toLowerCase();
+  return [
+    { kind: 'verb', tl: `mag-${root}`, entryId, verb: { affixClass: 'mag', root, pivot: null } },
+    { kind: 'verb', tl: `i-${root}`, entryId, verb: { affixClass: 'i', root, pivot: 'を' } },
+  ];
+}
+
 /** Names are written without macrons, as on passports and station signs. */
 function romanizeToken(token: SourceToken): string {
   if (!containsJapanese(token.surface)) return token.surface;
@@ -84,10 +119,10 @@ function romanizeToken(token: SourceToken): string {
 export function createVerbatimLexeme(token: SourceToken): Lexeme {
   const tl = romanizeToken(token);
   if (!containsJapanese(token.surface)) return { kind: 'name', tl };
-  if (token.pos.includes('固有名詞,人名'))
+  if (token.pos.includes('固有名詞,人名') || token.pos === FOREIGN_NAME_POS)
     return { kind: 'name', tl: capitalize(tl), semanticClass: 'person' };
   if (token.pos.includes('固有名詞,地域'))
     return { kind: 'name', tl: capitalize(tl), semanticClass: 'place' };
-  const isName = token.pos.includes('固有名詞') || (!token.isKnown && /^[ァ-ー]+$/.test(token.surface));
+  const isName = token.pos.includes('固有名詞') || /^[ァ-ー]+$/.test(token.surface);
   return isName ? { kind: 'name', tl: capitalize(tl) } : { kind: 'noun', tl };
 }

@@ -2,7 +2,7 @@ import { containsKanji, convertToHiragana } from '@/lib/japanese/kana';
 
 import { createReadingKey } from '../lexicon';
 import type { SourceToken } from '../tree';
-import { convertStemToVerb } from './source-tokens';
+import { convertStemToVerb } from './implicit-words';
 
 const MAX_SPAN_TOKEN_COUNT = 6;
 const U_ROW_BY_E_ROW: Record<string, string> = {

@@ -3,8 +3,9 @@ import { containsJapanese } from '@/lib/japanese/kana';
 import type { Lexeme, LexemeKind, Lexicon } from '../lexicon';
 import type { Category, SourceToken, Word } from '../tree';
 import { parseValues } from '../values/parse-value';
-import { createVerbatimLexeme, deriveWord } from './unlisted-words';
-import { getStateKey, isInflected, listSpans, type Span } from './word-keys';
+import { FOREIGN_NAME_POS } from './lemma-corrections';
+import { createVerbatimLexeme, deriveLightVerb, deriveWord } from './unlisted-words';
+import { getStateKey, isInflected, listDerivations, listSpans, type Span } from './word-keys';
 
 const MAX_VALUE_TOKEN_COUNT = 60;
 const CATEGORIES_BY_KIND: Partial<Record<LexemeKind, Category>> = {
@@ -60,7 +61,33 @@ function fitsSurface(kind: LexemeKind, span: Span, { previous, next }: Neighbour
     const isBeforeNoun = !!next && !/^(助|記号,[句読]点|動詞)/.test(next.pos) && next.key !== '?';
     return isBeforeNoun && !(tokens.length === 1 && isInflected(lastToken));
   }
-  return !hasInflectedToken || (!continuesInflection(next) && !(governsArgument && lastToken.key === 'て'));
+  const startsInflected =
+    tokens[0] !== undefined && (isInflected(tokens[0]) || tokens[0].pos === '名詞,サ変接続');
+  return (
+    !hasInflectedToken ||
+    !startsInflected ||
+    (!continuesInflection(next) && !(governsArgument && lastToken.key === 'て'))
+  );
+}
+
+/** The dictionary lists some forms (休ませる, 払える) whose grammar the engine must see, so it reads them from their verb. */
+function isGrammaticalForm({ tokens, lastToken }: Span, lexicon: Lexicon): boolean {
+  if (tokens.length > 1)
+    return (
+      ['れる', 'できる', 'もらう', 'くれる', 'あげる', 'しまう'].includes(lastToken.key) ||
+      (lastToken.key === 'せる' &&
+        tokens.length === 2 &&
+        !!lexicon.get(tokens[0]?.lemma ?? '')?.[0]?.isCurated)
+    );
+  const isAbility = (lexeme: Lexeme): boolean =>
+    /^(ma|maka|mai|ma-an)$/.test(lexeme.verb?.affixClass ?? '') &&
+    (lexeme.verb?.pivot !== null || lexeme.verb.affixClass === 'maka');
+  const plainVerb = listDerivations(lastToken).find(({ type }) => type === 'potential');
+  return (
+    plainVerb !== undefined &&
+    lexicon.has(plainVerb.key) &&
+    (lexicon.get(lastToken.lemma) ?? []).slice(0, 1).some(isAbility)
+  );
 }
 
 function findSpanLexemes(span: Span, neighbours: Neighbours, lexicon: Lexicon): Lexeme[] {
@@ -72,8 +99,11 @@ function findSpanLexemes(span: Span, neighbours: Neighbours, lexicon: Lexicon): 
   // A noun, its particle and a verb are a collocation, which is matched in the dependency tree.
   if (surfaceLexemes.length > 0 || !isPredicate || span.tokens.some(isCaseParticle)) return surfaceLexemes;
   const lexemes = (lexicon.get(span.lemma) ?? []).filter(
-    ({ kind }) => kind === 'verb' || kind === 'adjective',
+    (lexeme) =>
+      (lexeme.kind === 'verb' || lexeme.kind === 'adjective') &&
+      (lexeme.isCurated || !isGrammaticalForm(span, lexicon)),
   );
+  if (lexemes.length === 0 && lexicon.has(span.lemma)) return [];
   const isBeforeTense = span.lastToken.pos.startsWith('動詞') && /^[たて]/.test(neighbours.next?.key ?? '');
   const states = isBeforeTense ? (lexicon.get(getStateKey(span)) ?? []) : [];
   return [...lexemes, ...states.filter(({ kind }) => kind === 'adjective')];
@@ -164,11 +194,33 @@ function isNameBeforeTitle(token: SourceToken, next: SourceToken | undefined): b
   );
 }
 
-/** Reads the longest word at `tokens[start]`, which is `token`. */
+/** In a foreign name, アリ is not "ant". */
+function keepNames(word: Word | null): Word | null {
+  const name = word?.lexemes.find(({ kind }) => kind === 'name');
+  return word && name ? { ...word, category: 'noun', lexemes: [name] } : null;
+}
+
+/** Reads the longest word at `tokens[start]`, which is `token`. A noun takes a する that follows it. */
 export function readWord(tokens: SourceToken[], start: number, token: SourceToken, lexicon: Lexicon): Word {
+  const word = readSimpleWord(tokens, start, token, lexicon);
+  const next = tokens[start + word.tokenCount];
+  if (word.lastToken.pos !== '名詞,サ変接続' || next?.key !== 'する' || word.category !== 'noun') return word;
+  const lexemes = deriveLightVerb(word);
+  return {
+    ...word,
+    category: 'verb',
+    lemma: `${word.lemma}する`,
+    lastToken: next,
+    tokenCount: word.tokenCount + 1,
+    lexemes,
+  };
+}
+
+function readSimpleWord(tokens: SourceToken[], start: number, token: SourceToken, lexicon: Lexicon): Word {
   const span = { ...createSpan([token], token), lemma: token.lemma };
-  const isName = isNameBeforeTitle(token, tokens[start + 1]);
-  const listedWord = isName ? null : readListedWord(tokens, start, lexicon);
+  const isName = token.pos === FOREIGN_NAME_POS || isNameBeforeTitle(token, tokens[start + 1]);
+  const anyListedWord = readListedWord(tokens, start, lexicon);
+  const listedWord = isName ? keepNames(anyListedWord) : anyListedWord;
   const value = readValue(tokens, start);
   // 十分 and 一番 are words when IPADIC reads them as one token.
   const prefersValue =
@@ -188,8 +240,8 @@ export function readWord(tokens: SourceToken[], start: number, token: SourceToke
   if (word) return word;
 
   const lexeme = createVerbatimLexeme(token);
-  const isUnknown =
-    containsJapanese(token.surface) && !(token.isKnown && lexeme.kind === 'name') && !token.quotation;
+  const isKnownName = isName || (token.isKnown && token.pos.includes('固有名詞'));
+  const isUnknown = containsJapanese(token.surface) && !isKnownName && !token.quotation;
   const { surface, lemma } = span;
   return {
     category: getCategory(lexeme, token),

@@ -1,5 +1,6 @@
 import { hasFlag, type Lexeme } from '../lexicon';
 import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import { getMood } from './aspect';
 import type { Clause } from './clause-model';
 import { findDegree } from './degree';
 import { applyMarker, markNounPhrase } from './marking';
@@ -8,7 +9,9 @@ import { fillTemplate } from './text';
 
 /** The adverbs of a clause, by their place in it. */
 export interface Adverbs {
-  /** Open the sentence: siguro, "gayunpaman,". */
+  /** Open the sentence: "gayunpaman,". */
+  connectives: string[];
+  /** Open the clause: siguro. */
   openers: string[];
   /** Question words, which come first and take the clitics. */
   questions: string[];
@@ -25,8 +28,10 @@ function selectAdverbLexeme(phrase: Phrase, clause: Clause): Lexeme {
   const lexemes = getHeadWord(phrase).lexemes.filter(
     (lexeme) => lexeme.kind !== 'degree' && (isNegative || !hasFlag(lexeme, 'negative')),
   );
+  const isOrder = getMood(clause) === 'request' || getMood(clause) === 'command';
   const degree = getHeadLexeme(phrase);
   return (
+    lexemes.find((lexeme) => hasFlag(lexeme, 'imperative') === (isOrder && !isNegative)) ??
     lexemes[0] ?? { ...degree, tl: fillTemplate(degree.tl.replace(/^(na|pina)(pa)?ka\{\}/, 'talaga'), '') }
   );
 }
@@ -38,7 +43,7 @@ function addAdverb(adverbs: Adverbs, phrase: Phrase, clause: Clause): void {
   const nounPhrase = generateNounPhrase({ ...phrase, words }, clause.context, { possessor: null });
   const text = markNounPhrase(nounPhrase, null).replace(/\{\}~? ?/, '');
   if (phrase.category === 'conjunction' || phrase.category === 'interjection') {
-    adverbs.openers.push(
+    adverbs.connectives.push(
       phrase.category === 'interjection' || hasFlag(lexeme, 'initial') ? `${text},` : text,
     );
   } else if (lexeme.kind === 'adjective' || lexeme.kind === 'verb') {
@@ -55,7 +60,15 @@ function addAdverb(adverbs: Adverbs, phrase: Phrase, clause: Clause): void {
 
 /** Translates the adverbs of `clause`, except the degree adverbs of a predicate that is not a verb. */
 export function translateAdverbs(clause: Clause): Adverbs {
-  const adverbs: Adverbs = { openers: [], questions: [], linked: [], clitics: [], results: [], trailing: [] };
+  const adverbs: Adverbs = {
+    connectives: [],
+    openers: [],
+    questions: [],
+    linked: [],
+    clitics: [],
+    results: [],
+    trailing: [],
+  };
   for (const phrase of clause.adverbs) {
     if (!clause.lexemes[0].verb && findDegree(phrase)) continue;
     addAdverb(adverbs, phrase, clause);

@@ -1,7 +1,7 @@
 import { CLITIC_ORDER, type NounCase } from '../grammar/pronouns';
-import { OBJECT, SUBJECT, type Argument, type Clause, type ClausePlan } from './clause-model';
+import { findArgument, OBJECT, SUBJECT, type Argument, type Clause, type ClausePlan } from './clause-model';
 import type { NounPhrase } from './context';
-import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
+import { applyMarker, applyTemplate, isAnimate, markNounPhrase, markTime } from './marking';
 import { ADVERBIAL } from './roles';
 import { countWords } from './text';
 
@@ -24,7 +24,7 @@ export function addCoreArgument(plan: ClausePlan, { nounPhrase, isGap }: Argumen
 }
 
 /** Whether the ang argument should open the clause, with ay. */
-export function isFrontedSubject({ options, predicate, subordinates }: Clause, argument: Argument): boolean {
+export function isFrontedSubject({ options, predicate }: Clause, argument: Argument): boolean {
   const { nounPhrase, isTopic, isGap } = argument;
   if (
     isGap ||
@@ -35,22 +35,27 @@ export function isFrontedSubject({ options, predicate, subordinates }: Clause, a
   )
     return false;
   if (predicate.isQuestion || predicate.mood !== 'statement' || nounPhrase.pronoun) return false;
-  const governsEarlierClause = subordinates.some(
-    ({ link }) => link?.type === 'coordinate' && link.strength < 3,
-  );
-  return (
-    isTopic &&
-    (governsEarlierClause || countWords(markNounPhrase(nounPhrase, null)) > MAX_POSTPOSED_SUBJECT_LENGTH)
-  );
+  return isTopic && countWords(markNounPhrase(nounPhrase, null)) > MAX_POSTPOSED_SUBJECT_LENGTH;
 }
 
 /** Translates an argument that is neither subject nor object, with its preposition. */
-export function markOblique({ role, marker, nounPhrase }: Argument, { lexemes, context }: Clause): string {
+export function markOblique({ role, marker, nounPhrase }: Argument, clause: Clause): string {
+  const { lexemes, context } = clause;
   const { kind } = nounPhrase.head;
   const template = lexemes[0].roles?.[role];
   const isPointInTime = kind === 'date' || kind === 'time';
-  if (template?.includes('{') && (!isPointInTime || template === '{}'))
+  if (template?.includes('{') && template !== '{}' && !isPointInTime)
     return applyTemplate(template, nounPhrase);
+  if (role === 'へ') return applyTemplate('papunta {sa}', nounPhrase);
+  // AをBとする: と names what the object is taken for.
+  if (
+    role === 'と' &&
+    lexemes[0].verb &&
+    findArgument(clause, OBJECT) &&
+    (kind === 'quantity' || !isAnimate(nounPhrase.head))
+  )
+    return applyTemplate('bilang {}', nounPhrase);
+  if (role === 'に' && isPointInTime) return markTime(nounPhrase, context);
   if (role === ADVERBIAL) {
     if (kind === 'quantity')
       return applyTemplate(

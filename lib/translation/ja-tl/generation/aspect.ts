@@ -1,5 +1,5 @@
 import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
-import { getHeadLexeme, type Mood, type PredicateLayer } from '../tree';
+import type { Mood, PredicateLayer } from '../tree';
 import { findArgument, SUBJECT, type Clause } from './clause-model';
 
 export function getMood({ predicate, options, lexemes, phrase }: Clause): Mood {
@@ -15,13 +15,13 @@ function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
 
 /** The Japanese non-past is a plan or a prediction (future), or a habit or a general truth (ongoing). */
 function isPlanned(clause: Clause): boolean {
-  const { predicate, options, context, phrase, lexemes } = clause;
+  const { predicate, options, context, lexemes } = clause;
   if (hasFlag(lexemes[0], 'stative') || hasModifier(clause, 'habitual')) return false;
-  const hasDate = phrase.dependents.some((dependent) => getHeadLexeme(dependent).kind === 'date');
+
   const isPrediction =
     predicate.features.includes('conjecture') ||
     predicate.layers.some(({ modal }) => modal?.attachment === 'opener');
-  if (hasModifier(clause, 'future') || hasDate || isPrediction) return true;
+  if (hasModifier(clause, 'future') || isPrediction) return true;
   if (options.position === 'relative' || predicate.features.includes('potential')) return false;
   if (clause.subordinates.some(({ link }) => link?.template.startsWith('kung'))) return true;
   const subject = findArgument(clause, SUBJECT)?.nounPhrase;

@@ -1,10 +1,18 @@
 import { hasFlag, type Lexeme } from '../lexicon';
-import { getHeadLexeme, getHeadWord, getOuterLayer, getParticle, type Phrase, type Predicate } from '../tree';
+import {
+  findNominalizedClause,
+  getHeadLexeme,
+  getHeadWord,
+  getOuterLayer,
+  getParticle,
+  type Phrase,
+  type Predicate,
+} from '../tree';
 import { isExistential, isTransitive, OBJECT, SUBJECT, type Argument, type Clause } from './clause-model';
 import { selectSense, type PredicateSense } from './collocations';
 import type { ClauseOptions, Context, NounPhrase } from './context';
 import { createPronounPhrase } from './marking';
-import { findNominalizedClause, generateNounPhrase, isFactual, isNounModifier } from './noun-phrase';
+import { generateNounPhrase, isFactual, isNounModifier } from './noun-phrase';
 import { listOmittedArguments } from './omitted-arguments';
 import { ADVERBIAL, isAnimatePhrase, POSSESSOR, resolveRoles, type Roles } from './roles';
 import { fillTemplate } from './text';
@@ -26,6 +34,26 @@ function isPotentialRareru(phrase: Phrase, predicate: Predicate): boolean {
   return !hasAgent && !layer.isProgressive && (layer.isNegative || !layer.isPast);
 }
 
+/** A polite question without a subject or an agent uses れる for respect: 受けられましたか. */
+function isHonorificPassive(phrase: Phrase, { features, isPolite, isQuestion, layers }: Predicate): boolean {
+  const isUnmarked = (dependent: Phrase): boolean => getParticle(dependent) === '' && dependent.isTopic;
+  const namesParticipant = phrase.dependents.some(
+    (dependent) =>
+      /^(が|によって)$/.test(getParticle(dependent)) ||
+      isUnmarked(dependent) ||
+      (getParticle(dependent) === 'に' && isAnimatePhrase(dependent)),
+  );
+  const isAbility = /^(一段|カ変)/.test(getHeadWord(phrase).lastToken.conjugation) && !layers[0].isPast;
+  return (
+    features.length === 1 &&
+    features[0] === 'passive' &&
+    isPolite &&
+    isQuestion &&
+    !namesParticipant &&
+    !isAbility
+  );
+}
+
 /** Applies what the arguments and the sense contribute to the predicate's grammar. */
 function adjustPredicate(phrase: Phrase, source: Predicate, sense: PredicateSense): Predicate {
   const [firstLayer, ...otherLayers] = source.layers;
@@ -37,6 +65,7 @@ function adjustPredicate(phrase: Phrase, source: Predicate, sense: PredicateSens
   };
   if (isPotentialRareru(phrase, source))
     predicate.features = [...source.features.filter((feature) => feature !== 'passive'), 'potential'];
+  if (isHonorificPassive(phrase, source)) predicate.features = ['honorific'];
   if (sense.isPotential) predicate.features.push('potential');
   const { lemma } = getHeadWord(phrase).lastToken;
   if (HUMBLE_VERBS.test(lemma)) predicate.features.push('humble');
@@ -63,6 +92,9 @@ function selectWordClass(
   phrase: Phrase,
   predicate: Predicate,
 ): Clause['lexemes'] {
+  const predicativeAdjective =
+    phrase.category === 'adverb' ? lexemes.find(({ kind }) => kind === 'adjective') : undefined;
+  if (predicativeAdjective) return [predicativeAdjective];
   const [layer] = predicate.layers;
   const hasObject = phrase.dependents.some((dependent) => getParticle(dependent) === OBJECT);
   const isState =
@@ -84,8 +116,14 @@ function selectWordClass(
     !layer.isProgressive &&
     !layer.isNegative &&
     !isExistential({ lexemes });
+  const isCarrying =
+    isExistential({ lexemes }) &&
+    getHeadWord(phrase).lemma === '持つ' &&
+    !layer.isProgressive &&
+    phrase.link?.aspect === 'inherited';
   const needsVerb =
     predicate.mood !== 'statement' ||
+    isCarrying ||
     isEvent ||
     (layer.modal === null &&
       predicate.layers[1]?.modal?.aspect === 'infinitive' &&
@@ -121,6 +159,7 @@ function createArguments(roles: Roles, sense: PredicateSense, context: Context):
   });
   const subject = [...roles].find(([, role]) => role === SUBJECT)?.[0];
   const owner = subject && [...roles].find(([, role]) => role === POSSESSOR)?.[0];
+  const hasObject = [...roles.values()].includes(OBJECT);
   const hasOtherSubject = (phrase: Phrase): boolean =>
     subject !== undefined && subject !== phrase && !(getHeadLexeme(subject).tl === 'ako');
   return [...roles]
@@ -143,6 +182,15 @@ function createArguments(roles: Roles, sense: PredicateSense, context: Context):
         noun,
         isOwned: isExistential(sense) && role === OBJECT && ![...roles.values()].includes('に'),
       });
+      const isQuotation =
+        getHeadWord(phrase).quotation !== undefined && role === 'と' && phrase.dependents.length === 0;
+      if (isQuotation)
+        return {
+          role: hasObject ? role : OBJECT,
+          marker: null,
+          nounPhrase: { ...nounPhrase, text: `na ${nounPhrase.text}`, isClause: true },
+          isTopic: false,
+        };
       return { role, marker: phrase.marker, nounPhrase, isTopic: phrase.isTopic };
     });
 }
@@ -197,7 +245,7 @@ export function buildClause(
   outerContext: Context,
   options: ClauseOptions,
 ): Clause {
-  const sense = selectSense(phrase, outerContext.collocations);
+  const sense = selectSense(phrase, outerContext.collocations, options.mood !== undefined);
   const predicate = adjustPredicate(phrase, source, sense);
   const lexemes = selectWordClass(sense.lexemes, phrase, predicate);
   const isPast =

@@ -1,6 +1,6 @@
 import type { Marker } from '../grammar/markers';
 import type { Lexeme } from '../lexicon';
-import type { Phrase, Predicate } from '../tree';
+import { getHeadLexeme, type Phrase, type Predicate } from '../tree';
 import type { ClauseOptions, Context, NounPhrase } from './context';
 
 /** The particles that stand for the two core roles, whatever the source marks them with. */
@@ -58,6 +58,15 @@ export function findArgument(clause: Pick<Clause, 'arguments'>, role: string): A
 
 export function isExistential({ lexemes }: Pick<Clause, 'lexemes'>): boolean {
   return lexemes[0].tl === 'mayroon';
+}
+
+export function isComparative({ arguments: clauseArguments, phrase, subordinates }: Clause): boolean {
+  const isChoice = (dependent: Phrase): boolean =>
+    dependent.focusParticles.some(({ key }) => key === 'ほう') || getHeadLexeme(dependent).tl === 'alin';
+  const hasStandard =
+    clauseArguments.some(({ role }) => role === 'より') ||
+    subordinates.some(({ link }) => link?.isComparison);
+  return hasStandard || phrase.dependents.some(isChoice);
 }
 
 export function isTransitive(lexemes: Lexeme[]): boolean {

@@ -1,125 +1,71 @@
 import { createPredicate } from '../analysis/predicates';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { getHeadLexeme, getHeadWord, getOuterLayer, type Phrase } from '../tree';
+import { getOuterLayer, isAddressed, type Phrase } from '../tree';
 import { getMood, selectAspect } from './aspect';
 import { buildClause } from './build-clause';
 import { findArgument, OBJECT, SUBJECT, type Clause } from './clause-model';
 import type { ClauseOptions, Context, NounPhrase } from './context';
-import { findNominalizedClause } from './noun-phrase';
 import { createAnaphor } from './omitted-arguments';
 import { generateSimpleClause } from './simple-clause';
 import { fillTemplate, joinWords } from './text';
 
-/** Returns what the omitted subject of a subordinate clause refers to. */
-function getSharedSubject(
-  clause: Clause,
-  link: Link,
-  hasFrontedSubject: boolean,
-): NounPhrase | null | undefined {
+/** Returns what the omitted subject of a subordinate clause refers to; undefined lets the clause infer it. */
+function getSharedSubject(clause: Clause, link: Link): NounPhrase | null | undefined {
   const subject = findArgument(clause, SUBJECT);
-  const isSequence = link.aspect === 'inherited';
-  if (
-    link.omitsSubject ||
-    (hasFrontedSubject && isSequence) ||
-    subject?.isGap ||
-    clause.options.impliedSubject === null
-  )
-    return null;
-  // A clause joined by "but" or "so" has a subject of its own.
-  const isIndependent = link.strength === 3 && (!subject || subject.isImplied || !subject.isTopic);
-  if (isIndependent && link !== LINKS.reason) return undefined;
-  return subject ? createAnaphor(subject.nounPhrase) : link.strength === 3 ? undefined : null;
+  if (clause.predicate.features.includes('governed')) return clause.options.impliedSubject;
+  if (link.omitsSubject || subject?.isGap || clause.options.impliedSubject === null) return null;
+  if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
+  // A clause joined by "but" or "so" is as independent as a sentence.
+  if (link.strength === 3 || link === LINKS.since) return undefined;
+  return subject ? createAnaphor(subject.nounPhrase) : null;
 }
 
-function getSubordinateOptions(clause: Clause, link: Link, hasFrontedSubject: boolean): ClauseOptions {
+/** A て clause has the tense and the mood of the clause that it leads to. */
+function getSequenceOptions(clause: Clause): Pick<ClauseOptions, 'form' | 'mood'> {
   const { predicate, options, context } = clause;
-  const impliedSubject = getSharedSubject(clause, link, hasFrontedSubject);
-  if (link.aspect !== 'inherited') {
-    const isNarrated = context.isPast && link.pastTemplate !== undefined;
-    return {
-      position: link.strength === 3 ? 'main' : 'subordinate',
-      form: isNarrated ? 'completed' : link.aspect,
-      impliedSubject,
-    };
-  }
   const mood = getMood(clause);
-  const isOrder = mood !== 'statement' && !getOuterLayer(predicate).isNegative && !predicate.isQuestion;
+  if (mood !== 'statement' && !getOuterLayer(predicate).isNegative && !predicate.isQuestion) return { mood };
+  if (options.form === 'gerund') return { form: 'gerund' };
   const aspect = context.isPast ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
-  const form =
-    options.form === 'gerund'
-      ? 'gerund'
-      : aspect === 'infinitive' && !isOrder && options.position === 'main'
-        ? undefined
-        : aspect;
-  return {
-    position: options.position,
-    form,
-    mood: isOrder ? mood : undefined,
-    impliedSubject,
-    antecedent: options.antecedent,
-  };
+  return { form: aspect === 'infinitive' && options.form !== 'infinitive' ? undefined : aspect };
 }
 
-/** 早く寝るように言う reports an order, where ように otherwise gives a purpose. */
-function getTemplate(clause: Clause, link: Link): string {
-  if (link.template === 'upang {}' && hasFlag(clause.lexemes[0], 'speech') && !findArgument(clause, OBJECT))
-    return 'na {}';
-  return (
-    (clause.context.isPast && link.pastTemplate) ||
-    (clause.context.isImpersonal && link.formalTemplate) ||
-    link.template
-  );
-}
-
-/** 〜と思う in the present is the speaker's opinion, and a topic before it belongs to the opinion. */
-function rewriteOpinion(phrase: Phrase): Phrase | null {
-  const { predicate, dependents } = phrase;
-  const quoted = dependents[dependents.length - 1];
-  if (!predicate || getHeadWord(phrase).lemma !== '思う' || quoted?.link?.type !== 'quotation') return null;
-  const [layer] = predicate.layers;
-  const isPlain =
-    predicate.layers.length === 1 &&
-    !layer.isNegative &&
-    !layer.isPast &&
-    !layer.isProgressive &&
-    predicate.features.length === 0;
-  if (!isPlain || phrase.annotation.length > 0) return null;
-  const speaker = predicate.isQuestion ? 'ikaw' : 'ako';
-  const others = dependents
-    .slice(0, -1)
-    .filter(
-      (dependent) =>
-        !(
-          dependent.isTopic &&
-          dependent.words[0].lexemes[0].tl === speaker &&
-          dependent.dependents.length === 0
-        ),
+function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): string {
+  const { context, options } = clause;
+  const impliedSubject = getSharedSubject(clause, link);
+  if (link.aspect === 'inherited') {
+    const { position, antecedent } = options;
+    return generateClause(subordinate, context, {
+      position,
+      antecedent,
+      impliedSubject,
+      ...getSequenceOptions(clause),
+    });
+  }
+  if (link.strength === 3) {
+    return generateClause(
+      subordinate,
+      { ...context, isAddressed: isAddressed(subordinate) },
+      { position: 'main', impliedSubject },
     );
-  const quotedPredicate = { ...(quoted.predicate ?? createPredicate()), isQuestion: predicate.isQuestion };
-  return {
-    ...quoted,
-    link: phrase.link,
-    predicate: quotedPredicate,
-    dependents: [...others, ...quoted.dependents],
-  };
+  }
+  const form = context.isPast && link.pastTemplate ? 'completed' : link.aspect;
+  return generateClause(subordinate, context, {
+    position: 'subordinate',
+    form,
+    impliedSubject,
+    host: link.host,
+  });
 }
 
-/** 来たのはなぜですか asks the same as なぜ来たのですか. */
-function rewriteCleftQuestion(phrase: Phrase): Phrase | null {
-  const topic = phrase.dependents.find((dependent) => dependent.isTopic && findNominalizedClause(dependent));
-  const clause = topic && findNominalizedClause(topic);
-  const lexeme = getHeadLexeme(phrase);
-  const isAdverbial = hasFlag(lexeme, 'question') && (lexeme.kind === 'adverb' || lexeme.kind === 'time');
-  if (!isAdverbial || !clause?.predicate || topic?.dependents.length !== 1 || phrase.dependents.length !== 1)
-    return null;
-  const questionWord = { ...phrase, predicate: null, link: null, dependents: [] };
-  return {
-    ...clause,
-    isAdnominal: false,
-    predicate: { ...clause.predicate, isQuestion: true },
-    dependents: [questionWord, ...clause.dependents],
-  };
+function getTemplate(clause: Clause, link: Link): string {
+  const { context, lexemes } = clause;
+  // 早く寝るように言う reports an order, where ように otherwise gives a purpose.
+  if (link === LINKS.intent && hasFlag(lexemes[0], 'speech') && !findArgument(clause, OBJECT)) return 'na {}';
+  return (
+    (context.isPast && link.pastTemplate) || (context.isImpersonal && link.formalTemplate) || link.template
+  );
 }
 
 /** A relative clause in which the antecedent is neither subject nor object needs a conjunction. */
@@ -136,48 +82,34 @@ function getRelativeConjunction({ options, arguments: clauseArguments, predicate
   return antecedent.semanticClass === 'time' && !hasFlag(antecedent, 'purpose') ? 'kung kailan' : '';
 }
 
+/** 行く予定, and the second verb of 行って聞きたい, are infinitives. */
+function adjustOptions({ predicate, category }: Phrase, options: ClauseOptions): ClauseOptions {
+  const isPurpose =
+    hasFlag(options.antecedent, 'purpose') && !predicate?.layers[0].isPast && category === 'verb';
+  return isPurpose || predicate?.features.includes('governed') ? { ...options, form: 'infinitive' } : options;
+}
+
 /** Translates the clause that `phrase` heads, with its subordinate clauses. */
 export function generateClause(phrase: Phrase, context: Context, options: ClauseOptions): string {
-  const opinion = options.position === 'main' ? rewriteOpinion(phrase) : null;
-  if (opinion)
-    return joinWords(
-      opinion.predicate?.isQuestion ? 'sa tingin mo,' : 'sa tingin ko,',
-      generateClause(opinion, context, options),
-    );
-
-  const question = rewriteCleftQuestion(phrase);
-  if (question) return generateClause(question, context, options);
-
-  const isPurpose =
-    hasFlag(options.antecedent, 'purpose') &&
-    !phrase.predicate?.layers[0].isPast &&
-    phrase.category === 'verb';
   const clause = buildClause(
     phrase,
     phrase.predicate ?? createPredicate(),
     context,
-    isPurpose ? { ...options, form: 'infinitive' } : options,
+    adjustOptions(phrase, options),
   );
   const { opening, text } = generateSimpleClause(clause);
   const leading: string[] = [];
   const trailing: string[] = [];
   for (const subordinate of clause.subordinates) {
     const link = subordinate.link ?? LINKS.juxtaposition;
-    const subordinateText = generateClause(
-      subordinate,
-      clause.context,
-      getSubordinateOptions(clause, link, opening.endsWith(' ay')),
+    const linkedText = fillTemplate(
+      getTemplate(clause, link),
+      generateSubordinate(subordinate, link, clause),
     );
-    const linkedText = fillTemplate(getTemplate(clause, link), subordinateText);
     const isTrailing =
       link.position === 'after' || (link.type === 'adverbial' && options.position === 'relative');
     if (isTrailing) trailing.push(linkedText.replace(/,$/, ''));
     else leading.push(linkedText);
   }
-  // The opening precedes the clauses that share its subject, and follows those with a topic of their own.
-  const sharesOpening =
-    clause.subordinates.every(({ link }) => link?.position === 'after' || link?.aspect === 'inherited') ||
-    !opening.endsWith(' ay');
-  const start = sharesOpening ? [opening, ...leading] : [...leading, opening];
-  return joinWords(getRelativeConjunction(clause), ...start, text, ...trailing);
+  return joinWords(getRelativeConjunction(clause), opening, ...leading, text, ...trailing);
 }

@@ -20,13 +20,26 @@ function appendClitic(text: string, clitic: string): string {
 
 /** Puts `clitics` after the first head that can take them, and links the heads to one another and to `rest`. */
 export function placeClitics(heads: Head[], clitics: string[], rest: string): string {
-  const visibleHeads = heads.filter((head) => head.text !== '');
+  const [first, ...others] = heads.filter((head) => head.text !== '');
+  // An opener that is a clause of its own takes the question particle: "may posibilidad ba na".
+  if (first?.attachment === 'opener' && first.text.endsWith(' na') && clitics.includes('ba')) {
+    return joinWords(
+      first.text.replace(/ na$/, ' ba na'),
+      placeClitics(
+        others,
+        clitics.filter((clitic) => clitic !== 'ba'),
+        rest,
+      ),
+    );
+  }
+  const visibleHeads = first ? [first, ...others] : [];
   const firstHostIndex = visibleHeads.findIndex((head) => head.attachment !== 'opener');
   const hostIndex = firstHostIndex < 0 ? visibleHeads.length - 1 : firstHostIndex;
   if (hostIndex < 0) return joinWords(...sortClitics(clitics), rest);
   return visibleHeads.reduceRight((following, { text, attachment }, index) => {
     const hosted = index === hostIndex ? sortClitics(clitics).reduce(appendClitic, text) : text;
     // These words take the linker only on a clitic: "huwag kumain", but "huwag kang kumain".
+    if (hosted === 'mayroon' && attachment === 'linked' && following) return joinWords('may', following);
     const dropsLinker = /^(huwag|dapat|bawal|ayaw|madalas|mahirap)$/.test(hosted);
     return attachment === 'linked' && !dropsLinker
       ? joinLinked(hosted, following)

@@ -1,3 +1,4 @@
+import { MODALS } from '../grammar/modals';
 import { createCollocationKey, hasFlag, type Lexeme, type Lexicon } from '../lexicon';
 import { getHeadLexeme, getHeadWord, getParticle, type Phrase } from '../tree';
 
@@ -42,6 +43,18 @@ function listCandidates(head: Phrase): Candidate[] {
       : [...new Set([lemma, lastToken.lemma === lemma ? lastToken.key : lemma])];
   const lexicalCandidates: Candidate[] = [];
   const classCandidates: Candidate[] = [];
+  for (const clause of head.dependents.filter(
+    ({ link }) => link?.type === 'quotation' || link?.type === 'question',
+  )) {
+    const particle = clause.link?.type === 'question' ? 'か' : 'と';
+    classCandidates.push(
+      ...predicates.map((predicate) => ({
+        key: createCollocationKey('@clause', particle, predicate),
+        argument: clause,
+        isLexical: false,
+      })),
+    );
+  }
   for (const argument of [...head.dependents].reverse().filter((dependent) => !dependent.predicate)) {
     const { semanticClass, kind } = getHeadLexeme(argument);
     const noun = argument.words.map((word) => word.lemma).join('');
@@ -88,7 +101,8 @@ function fitsCandidate(
   return isLexical && argument.dependents.length === 0 && argument.annotation.length === 0;
 }
 
-export function selectSense(head: Phrase, collocations: Lexicon): PredicateSense {
+/** `isOrder` says that the clause inherits the mood of a request or a command. */
+export function selectSense(head: Phrase, collocations: Lexicon, isOrder = false): PredicateSense {
   const word = getHeadWord(head);
   const isNegative = head.predicate?.layers[0].isNegative ?? false;
   for (const candidate of listCandidates(head)) {
@@ -108,8 +122,12 @@ export function selectSense(head: Phrase, collocations: Lexicon): PredicateSense
       isPotential,
     };
   }
-  const [first = word.lexemes[0], ...others] = word.lexemes.filter(
-    (lexeme) => isNegative || !hasFlag(lexeme, 'negative'),
-  );
+  const available = word.lexemes.filter((lexeme) => isNegative || !hasFlag(lexeme, 'negative'));
+  const isDeliberate =
+    isOrder ||
+    (head.predicate !== null &&
+      (head.predicate.mood !== 'statement' || head.predicate.layers[1]?.modal === MODALS.attempt));
+  const suited = available.filter((lexeme) => hasFlag(lexeme, 'imperative') === isDeliberate);
+  const [first = word.lexemes[0], ...others] = suited.length > 0 ? suited : available;
   return { lexemes: [first, ...others], partner: null, isAbsorbed: false, isPotential: false };
 }

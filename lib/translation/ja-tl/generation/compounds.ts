@@ -1,76 +1,122 @@
 import { hasFlag, type Lexeme } from '../lexicon';
-import { fillTemplate, joinLinked, joinWords } from './text';
+import { capitalize, fillTemplate, joinLinked, joinWords } from './text';
 
-/** A noun of these classes names where its head is, and takes sa: sakit sa atay, klase sa Ingles. */
+/** A modifier of these classes names where its head is, and takes sa: klase sa Ingles. */
 const LOCATIVE_CLASSES = ['place', 'language'];
+/** A place says whose, not where, a head of these classes is: istasyon ng Tokyo. */
+const OWNED_BY_PLACE_CLASSES = ['place', 'organization'];
 
-function applySuffix(base: Lexeme, suffix: Lexeme): Lexeme {
-  const variant = suffix.roles?.[base.kind] ?? suffix.roles?.[base.semanticClass ?? ''];
-  const tl = fillTemplate(variant ?? suffix.tl, base.tl);
-  const flags = [...(base.flags ?? []), ...(suffix.flags ?? [])];
-  if (suffix.semanticClass === 'time') return { kind: 'time', tl, flags, semanticClass: 'time' };
-  // A title (さん) shows that an unknown word is a personal name.
-  if (hasFlag(suffix, 'title')) return { ...base, tl, semanticClass: 'person' };
-  const template = base.template && joinLinked(tl, '{}');
-  return suffix.semanticClass
-    ? { kind: 'noun', tl, flags, semanticClass: suffix.semanticClass }
-    : { ...base, tl, flags, template };
-}
-
-function modifyHead(modifier: Lexeme, head: Lexeme): Lexeme {
-  const combine = (tl: string): Lexeme => ({
+/** Returns `head` with the text of a longer compound, which no dictionary entry has. */
+function extendLexeme(head: Lexeme, tl: string): Lexeme {
+  return {
     ...head,
     tl,
     entryId: undefined,
-    template: head.template && joinLinked(tl, '{}'),
-  });
+    noun: undefined,
+    template: head.kind === 'quantity' ? joinLinked(tl, '{}') : undefined,
+  };
+}
+
+function applySuffix(base: Lexeme, suffix: Lexeme): Lexeme {
+  const variant =
+    suffix.roles?.[base.kind] ??
+    (base.kind === 'noun'
+      ? suffix.roles?.[base.semanticClass === 'time' ? 'period' : (base.semanticClass ?? '')]
+      : undefined);
+  const tl = fillTemplate(variant ?? suffix.tl, base.tl);
+  const flags = [...(base.flags ?? []), ...(suffix.flags ?? [])].filter((flag) => flag !== 'owned');
+  // A title (さん) shows that an unknown word is a personal name.
+  if (hasFlag(suffix, 'title')) return { ...base, tl, semanticClass: 'person' };
+  if (!suffix.semanticClass) return { ...extendLexeme(base, tl), flags };
+  const isName = base.kind === 'name' && suffix.semanticClass !== 'person';
+  return {
+    kind: suffix.semanticClass === 'time' ? 'time' : 'noun',
+    tl,
+    flags: isName ? [...flags, 'definite'] : flags,
+    semanticClass: suffix.semanticClass,
+  };
+}
+
+function combineWithName(name: Lexeme, head: Lexeme): Lexeme {
+  if (head.kind === 'name')
+    return {
+      ...extendLexeme(head, joinWords(name.tl, head.tl)),
+      semanticClass: head.semanticClass ?? name.semanticClass,
+    };
+  if (hasFlag(head, 'title') && name.semanticClass !== 'place') {
+    const title = head.tl.endsWith('.') ? head.tl : joinLinked(head.tl, '{}');
+    return { kind: 'name', tl: fillTemplate(capitalize(title), name.tl), semanticClass: 'person' };
+  }
+  const isAcronym = /^[A-Z0-9]+$/.test(name.tl);
+  const tl =
+    name.semanticClass || isAcronym
+      ? joinWords(head.tl, getConnector(name, head), name.tl)
+      : joinLinked(head.tl, name.tl);
+  return { ...extendLexeme(head, tl), flags: ['definite'] };
+}
+
+function getConnector({ semanticClass = 'abstract', kind }: Lexeme, head: Lexeme): string {
+  if (kind === 'name' && semanticClass === 'person') return 'ni';
+  const isBodyIllness = semanticClass === 'body' && head.semanticClass === 'illness';
+  const isLocation =
+    LOCATIVE_CLASSES.includes(semanticClass) && !OWNED_BY_PLACE_CLASSES.includes(head.semanticClass ?? '');
+  return isBodyIllness || isLocation || head.kind === 'adjective' ? 'sa' : 'ng';
+}
+
+function combineWithTime(time: Lexeme, head: Lexeme): Lexeme {
+  const flags = [...(time.flags ?? []), ...(head.flags ?? []).filter((flag) => flag !== 'clock')];
+  const connector = hasFlag(head, 'clock') ? 'nang' : head.kind === 'date' ? 'ng' : '';
+  return { ...time, tl: joinWords(time.tl, connector, head.tl), flags };
+}
+
+function modifyHead(modifier: Lexeme, head: Lexeme): Lexeme {
   if (head.kind === 'suffix') return applySuffix(modifier, head);
-  if (modifier.kind === 'prefix') return combine(fillTemplate(modifier.tl, head.tl));
-  if (modifier.kind === 'name' && head.kind === 'name') {
-    return {
-      ...combine(joinWords(modifier.tl, head.tl)),
-      semanticClass: head.semanticClass ?? modifier.semanticClass,
-    };
-  }
-  if (modifier.kind === 'name' && hasFlag(head, 'title') && modifier.semanticClass !== 'place') {
-    return { kind: 'name', tl: joinWords(head.tl, modifier.tl), semanticClass: 'person' };
-  }
-  if (modifier.kind === 'date' || modifier.kind === 'time') {
-    return {
-      ...head,
-      ...modifier,
-      tl: joinWords(modifier.tl, head.kind === 'date' && hasFlag(head, 'clock') && 'nang', head.tl),
-    };
-  }
+  if (modifier.kind === 'prefix') return extendLexeme(head, fillTemplate(modifier.tl, head.tl));
+  if (modifier.kind === 'date' || modifier.kind === 'time') return combineWithTime(modifier, head);
+  if (head.kind === 'time') return { ...head, tl: joinWords(head.tl, 'ng', modifier.tl) };
   if (head.kind === 'quantity') {
+    // 予報区1 is a label, and りんご3個 a count.
     const isLabel = /^[0-9.,]+$/.test(head.tl);
-    return {
-      ...modifier,
-      tl: isLabel ? joinWords(modifier.tl, head.tl) : fillTemplate(head.template ?? head.tl, modifier.tl),
-    };
-  }
-  if (modifier.kind === 'quantity') return combine(fillTemplate(modifier.template ?? modifier.tl, head.tl));
-  if (modifier.kind === 'adjective' || head.kind === 'name' || head.kind === 'adjective') {
-    return combine(
-      head.kind === 'adjective' && modifier.kind !== 'adjective'
-        ? `${head.tl} sa ${modifier.tl}`
-        : joinLinked(modifier.tl, head.tl),
+    return extendLexeme(
+      modifier,
+      isLabel ? joinWords(modifier.tl, head.tl) : fillTemplate(head.template ?? head.tl, modifier.tl),
     );
   }
-  if (modifier.kind === 'name' && !modifier.semanticClass) return combine(joinLinked(head.tl, modifier.tl));
-  const isBodyIllness = modifier.semanticClass === 'body' && head.semanticClass === 'illness';
-  const isLocative =
-    LOCATIVE_CLASSES.includes(modifier.semanticClass ?? '') &&
-    !['place', 'organization'].includes(head.semanticClass ?? '');
-  return combine(joinWords(head.tl, isLocative || isBodyIllness ? 'sa' : 'ng', modifier.tl));
+  if (modifier.kind === 'quantity')
+    return extendLexeme(head, fillTemplate(modifier.template ?? modifier.tl, head.tl));
+  if (modifier.kind === 'name') return combineWithName(modifier, head);
+  const isApposition =
+    head.kind === 'name' || (modifier.semanticClass === 'person' && head.semanticClass === 'person');
+  if (modifier.kind === 'adjective' || isApposition)
+    return extendLexeme(head, joinLinked(modifier.tl, head.tl));
+  return extendLexeme(head, joinWords(head.tl, getConnector(modifier, head), modifier.tl));
+}
+
+/** An affix that stands alone has nothing to fill its template. */
+export function detachAffix(lexeme: Lexeme): Lexeme {
+  if (!lexeme.tl.includes('{}')) return lexeme;
+  const tl = lexeme.tl.replace(/(?: ng| sa| na| ang)? ?\{\}~?/, '').trim();
+  return { ...lexeme, tl, kind: lexeme.kind === 'suffix' || lexeme.kind === 'prefix' ? 'noun' : lexeme.kind };
+}
+
+/** A prefix or an adjective belongs to the word after it: 技術・国際|業務. */
+function bindLeadingModifiers(lexemes: Lexeme[]): Lexeme[] {
+  return lexemes.reduceRight<Lexeme[]>(([next, ...rest], lexeme) => {
+    if (!next) return [lexeme];
+    const isBound =
+      (lexeme.kind === 'prefix' || (lexeme.kind === 'adjective' && next.kind === 'noun')) &&
+      next.kind !== 'suffix';
+    return isBound
+      ? [modifyHead(lexeme, next.kind === 'prefix' ? detachAffix(next) : next), ...rest]
+      : [lexeme, next, ...rest];
+  }, []);
 }
 
 /** Combines the words of a Japanese compound, whose head is last, into one Tagalog noun, whose head is first. */
-export function combineNouns([first, ...others]: [Lexeme, ...Lexeme[]]): Lexeme {
-  // A suffix that stands alone has nothing to fill its template.
-  const base =
-    first.kind === 'suffix' || (first.kind === 'prefix' && others.length === 0)
-      ? { ...first, kind: 'noun' as const, tl: fillTemplate(first.tl, '').replace(/ (ng|sa|na)$/, '') }
-      : first;
-  return others.reduce(modifyHead, base);
+export function combineNouns(lexemes: [Lexeme, ...Lexeme[]]): Lexeme {
+  const [first = lexemes[0], ...others] = bindLeadingModifiers(lexemes);
+  return others.reduce(
+    (compound, lexeme) => modifyHead(compound, lexeme.kind === 'suffix' ? lexeme : detachAffix(lexeme)),
+    detachAffix(first),
+  );
 }

@@ -29,6 +29,8 @@ export interface ClauseOptions {
   impliedSubject?: NounPhrase | null;
   /** Whether the clause follows kung and so takes no ba. */
   isEmbeddedQuestion?: boolean;
+  /** A conjunction that opens the clause and takes its clitics. */
+  host?: string;
 }
 
 export interface Context {
@@ -36,6 +38,8 @@ export interface Context {
   collocations: Lexicon;
   /** Whether the sentence reads as a notice or a report, whose omitted subject is not the speaker. */
   isImpersonal: boolean;
+  /** Whether the sentence states something in general, as opposed to reporting an event or giving an order. */
+  isGeneral: boolean;
   /** Whether the sentence asks or tells the listener something. */
   isAddressed: boolean;
   /** Whether the enclosing clause is in the past. */

@@ -60,7 +60,10 @@ export function markTime(nounPhrase: NounPhrase, { isPast }: Context): string {
 
 export function applyMarker(marker: Marker, nounPhrase: NounPhrase, context: Context): string {
   const { kind, semanticClass } = nounPhrase.head;
-  const variant = marker.variants?.[kind] ?? (semanticClass && marker.variants?.[semanticClass]);
+  // The variant `time` is for the lexeme kind (kahapon), not for a noun such as araw.
+  const variant =
+    marker.variants?.[kind] ??
+    (semanticClass && semanticClass !== 'time' ? marker.variants?.[semanticClass] : undefined);
   const isPointInTime = (kind === 'date' || kind === 'time') && marker.template === '{sa}';
   if (isPointInTime) return markTime(nounPhrase, context);
   return applyTemplate(variant || marker.template, nounPhrase);

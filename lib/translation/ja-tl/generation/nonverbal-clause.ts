@@ -1,8 +1,9 @@
-import { getHeadLexeme, getHeadWord } from '../tree';
-import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
+import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import { addCoreArgument, isFrontedSubject } from './arguments';
 import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import {
   findArgument,
+  isComparative,
   OBJECT,
   SUBJECT,
   type Argument,
@@ -17,17 +18,8 @@ import { applyMarker, applyTemplate, markNounPhrase } from './marking';
 import { generateNounPhrase } from './noun-phrase';
 import { countWords } from './text';
 
-function isComparative({ arguments: clauseArguments, phrase, subordinates }: Clause): boolean {
-  const hasChoice = phrase.dependents.some(
-    (dependent) =>
-      dependent.focusParticles.some(({ key }) => key === 'ほう') || getHeadLexeme(dependent).tl === 'alin',
-  );
-  return (
-    hasChoice ||
-    clauseArguments.some(({ role }) => role === 'より') ||
-    subordinates.some(({ link }) => link?.template.startsWith('kaysa'))
-  );
-}
+/** A nominal predicate of more words than this follows its subject, after ay. */
+const MAX_LEADING_PREDICATE_LENGTH = 3;
 
 function translateAdjective(clause: Clause): string {
   const { phrase, lexemes, predicate, context, adverbs } = clause;
@@ -40,98 +32,153 @@ function translateAdjective(clause: Clause): string {
   return isComparative(clause) && !/\bmas |pinaka/.test(text) ? `mas ${text}` : text;
 }
 
+/** In 私のものです and 祭りのためのものです, もの adds nothing to the phrase before it. */
+function findPredicativeModifier(phrase: Phrase): Phrase | undefined {
+  const modifiers = phrase.dependents.filter((dependent) => dependent.isAdnominal);
+  const [modifier] = modifiers;
+  const isDummy = phrase.words.length === 1 && getHeadWord(phrase).lastToken.key === 'もの';
+  return isDummy && modifiers.length === 1 && modifier?.marker && !modifier.predicate ? modifier : undefined;
+}
+
 function translateNoun(
-  { phrase, context }: Clause,
+  { phrase, context, predicate }: Clause,
   nounPhrase: NounPhrase,
   subject: Argument | undefined,
 ): string {
   if (phrase.marker) return applyMarker(phrase.marker, nounPhrase, context);
-  const { pronoun, isPersonalName, head } = nounPhrase;
-  const isPlace = pronoun?.sa === pronoun?.ang && pronoun !== undefined;
-  if (isPlace && subject && head.tl !== 'kailan') return createLocativePredicate(nounPhrase.text);
-  const isNaming = subject !== undefined && /pangalan/.test(subject.nounPhrase.text);
-  // 私のです: a possessive without its noun.
-  const [owner] = phrase.dependents.filter((dependent) => dependent.marker?.particle === 'の');
-  if (
-    owner &&
-    getHeadWord(phrase).lastToken.key === 'もの' &&
-    getHeadLexeme(owner).semanticClass === 'person' &&
-    phrase.dependents.filter((dependent) => dependent.isAdnominal).length === 1
-  ) {
-    return markNounPhrase(generateNounPhrase(owner, context), 'sa');
+  const modifier = findPredicativeModifier(phrase);
+  if (modifier?.marker) {
+    return applyTemplate(
+      modifier.marker.particle === 'の' ? '{sa}' : modifier.marker.template,
+      generateNounPhrase(modifier, context),
+    );
   }
+  const { pronoun, isPersonalName, isDefinite, head, text } = nounPhrase;
+  if (pronoun && subject && head.semanticClass === 'place') return createLocativePredicate(text);
+  const isNaming = subject?.nounPhrase.head.tl === 'pangalan';
+  // A described member of a class takes isang: "ay isang sinaunang wika".
+  const isClassifying =
+    subject?.isTopic &&
+    head.kind === 'noun' &&
+    !isDefinite &&
+    !nounPhrase.listItems &&
+    !predicate.layers[0].isNegative;
+  const isDescribed = phrase.dependents.some((dependent) => dependent.predicate && dependent.isAdnominal);
+  if (
+    isClassifying &&
+    isDescribed &&
+    !/^(isa|mga|pinaka)/.test(text) &&
+    !subject.nounPhrase.text.startsWith('mga')
+  )
+    return `isang ${text}`;
   return markNounPhrase(nounPhrase, isPersonalName && !isNaming ? 'ang' : null);
 }
 
-/** Splits a predicate of several words after the one that takes the clitics: "masakit | ang ulo". */
-function splitPredicate(text: string, isLinked: boolean): [Head, string] {
-  const [, first = text, rest = ''] = /^((?:\S+ )?\S+) ((?:ang|ng|sa) .*)$/.exec(text) ?? [];
-  const isSplit = !isLinked && rest !== '';
-  return [{ text: isSplit ? first : text, attachment: isLinked ? 'linked' : 'host' }, isSplit ? rest : ''];
+/** Splits a predicate after the words that take the clitics: "kaibigan | ni Ana", "masama | ang pakiramdam". */
+function splitPredicate(text: string): [head: string, tail: string] {
+  const [, head = text, tail = ''] = /^((?:\S+ )??\S+) ((?:ang|ng|ni|sa) .*)$/.exec(text) ?? [];
+  return [head, tail];
+}
+
+function listHeads(clause: Clause, head: string): Head[] {
+  const [layer, governor] = clause.predicate.layers;
+  const heads = [...listAuxiliaryHeads(clause), ...(layer.isNegative ? [createNegator(clause, 0)] : [])];
+  const needsVerb =
+    governor?.modal?.aspect === 'infinitive' &&
+    governor.modal.attachment === 'linked' &&
+    !head.startsWith('naka');
+  if (needsVerb) heads.push({ text: 'maging', attachment: 'host' });
+  const attachment = clause.infinitive ? 'linked' : 'host';
+  // The hindi of a translation such as "hindi magaling" takes the clitics too.
+  const words = /^hindi \S+$/.test(head) ? head.split(' ') : [head];
+  return [
+    ...heads,
+    ...words.map((text, index): Head => ({
+      text,
+      attachment: index === words.length - 1 ? attachment : 'host',
+    })),
+  ];
+}
+
+/** これが私の本です singles out its subject: "Ito ang libro ko". */
+function isIdentifying(clause: Clause, subject: Argument, nounPhrase: NounPhrase): boolean {
+  const isPlain =
+    clause.predicate.layers.length === 1 && !clause.predicate.layers[0].isNegative && !clause.phrase.marker;
+  const isEquation = subject.nounPhrase.pronoun !== undefined || subject.nounPhrase.isPersonalName;
+  return (
+    isPlain &&
+    isEquation &&
+    (!subject.isTopic || nounPhrase.isDefinite) &&
+    nounPhrase.head.kind === 'noun' &&
+    !nounPhrase.isQuestion &&
+    !subject.isImplied &&
+    subject.nounPhrase.head.semanticClass !== 'place' &&
+    !findPredicativeModifier(clause.phrase)
+  );
+}
+
+function addSubject(
+  plan: ClausePlan,
+  clause: Clause,
+  subject: Argument,
+  text: string,
+  nounPhrase: NounPhrase | null,
+): void {
+  const [tail = ''] = plan.body;
+  const canLead = !subject.isGap && !subject.nounPhrase.isClause && clause.options.position !== 'relative';
+  if (tail.startsWith('ang ') && !subject.isGap) {
+    // The subject of "masama ang pakiramdam" owns the feeling.
+    plan.body[0] = `${tail} ${markNounPhrase(subject.nounPhrase, 'ng')}`;
+  } else if (nounPhrase && canLead && isIdentifying(clause, subject, nounPhrase)) {
+    plan.heads = [
+      {
+        text: markNounPhrase(subject.nounPhrase, subject.nounPhrase.isPersonalName ? 'ang' : null),
+        attachment: 'host',
+      },
+    ];
+    plan.body = [markNounPhrase(nounPhrase, 'ang')];
+  } else if (
+    isFrontedSubject(clause, subject) ||
+    (canLead && nounPhrase && !nounPhrase.isQuestion && countWords(text) > MAX_LEADING_PREDICATE_LENGTH)
+  ) {
+    plan.frontedSubject = markNounPhrase(subject.nounPhrase, 'ang');
+  } else {
+    const isExclamation = !nounPhrase && text.startsWith('napaka') && !clause.predicate.layers[0].isNegative;
+    addCoreArgument(plan, subject, isExclamation || hasGenitiveAuxiliary(clause) ? 'ng' : 'ang');
+  }
 }
 
 /** Plans a clause whose predicate is an adjective or a noun. */
 export function planNonverbalClause(clause: Clause): [ClausePlan, Argument[]] {
-  const { phrase, predicate, context, options } = clause;
+  const { phrase, context, lexemes } = clause;
   const subject = findArgument(clause, SUBJECT);
-  const isNoun = phrase.category !== 'verb' && phrase.category !== 'adjective';
-  const nounPhrase = isNoun ? generateNounPhrase(phrase, context) : null;
+  const isDescription =
+    phrase.category === 'verb' || phrase.category === 'adjective' || lexemes[0] !== getHeadLexeme(phrase);
+  const nounPhrase = isDescription ? null : generateNounPhrase(phrase, context);
   const text = nounPhrase
     ? applyDegrees(clause.adverbs, translateNoun(clause, nounPhrase, subject))
     : translateAdjective(clause);
-  const { isNegative } = predicate.layers[0];
-  // A negated "hindi masarap" is "masarap" no more than 不味くない is 美味しい, so both words stay.
-  const heads = [...listAuxiliaryHeads(clause), ...(isNegative ? [createNegator(clause, 0)] : [])];
-  if (predicate.layers[1]?.modal?.aspect === 'infinitive' && !text.startsWith('naka'))
-    heads.push({ text: 'maging', attachment: 'host' });
-  const isNegativeWord = /^hindi \S+$/.test(text);
-  if (isNegativeWord) heads.push({ text: 'hindi', attachment: 'host' });
-  const [head, tail] = splitPredicate(
-    isNegativeWord ? text.slice('hindi '.length) : text,
-    clause.infinitive !== '',
+  const [head, tail] = clause.infinitive ? [text, ''] : splitPredicate(text);
+  // The ng complement of katulad or nakasuot follows it directly.
+  const complements = clause.arguments.filter(
+    ({ role, isGap }) => lexemes[0].roles?.[role] === '{ng}' && role !== SUBJECT && !isGap,
   );
-  const plan: ClausePlan = { heads: [...heads, head], clitics: [], body: [tail] };
+  const complementTexts = complements.map((complement) => markNounPhrase(complement.nounPhrase, 'ng'));
+  const plan: ClausePlan = { heads: listHeads(clause, head), clitics: [], body: [tail, ...complementTexts] };
+  if (subject) addSubject(plan, clause, subject, text, nounPhrase);
 
-  const object = findArgument(clause, OBJECT);
-  if (subject) {
-    const isOwner = tail.startsWith('ang ') || hasGenitiveAuxiliary(clause);
-    const isLongPredicate =
-      countWords(text) > 2 &&
-      isNoun &&
-      heads.length === 0 &&
-      !nounPhrase?.isQuestion &&
-      !subject.isGap &&
-      !subject.nounPhrase.isClause &&
-      options.position !== 'relative';
-    const isIdentifying =
-      nounPhrase?.isDefinite &&
-      !subject.isTopic &&
-      !subject.isImplied &&
-      heads.length === 0 &&
-      !nounPhrase.isQuestion &&
-      !subject.isGap &&
-      getClitic(subject.nounPhrase, 'ang') !== null;
-    if (isOwner && tail)
-      plan.body = [subject.isGap ? tail : `${tail} ${markNounPhrase(subject.nounPhrase, 'ng')}`];
-    else if (isIdentifying && nounPhrase) {
-      plan.heads = [{ text: subject.nounPhrase.text, attachment: 'host' }];
-      plan.body = [markNounPhrase(nounPhrase, 'ang')];
-    } else if (isLongPredicate || isFrontedSubject(clause, subject))
-      plan.frontedSubject = markNounPhrase(subject.nounPhrase, 'ang');
-    else
-      addCoreArgument(
-        plan,
-        subject,
-        isOwner || (text.startsWith('napaka') && !isNoun && !isNegative) ? 'ng' : 'ang',
-      );
-  }
-  const hasObject = object !== undefined && !object.nounPhrase.isClause;
-  if (hasObject && !object.isGap)
+  const object = clause.arguments.find(
+    (argument) =>
+      argument.role === OBJECT && !argument.nounPhrase.isClause && !complements.includes(argument),
+  );
+  if (object && !object.isGap)
     plan.body.push(
-      applyTemplate(clause.lexemes[0].roles?.[OBJECT] ?? (subject ? '{sa}' : '{ang}'), object.nounPhrase),
+      applyTemplate(lexemes[0].roles?.[OBJECT] ?? (subject ? '{sa}' : '{ang}'), object.nounPhrase),
     );
   return [
     plan,
-    clause.arguments.filter((argument) => argument !== subject && !(hasObject && argument === object)),
+    clause.arguments.filter(
+      (argument) => argument !== subject && argument !== object && !complements.includes(argument),
+    ),
   ];
 }

@@ -71,13 +71,37 @@ function addGenitive(modifiers: NounModifiers, genitive: NounPhrase, head: Lexem
     kind === 'adverb' ||
     (kind === 'date' && head.kind !== 'date' && head.semanticClass !== 'time')
   ) {
-    modifiers.complements.unshift(kind === 'adverb' ? genitive.text : markTime(genitive, context));
+    // 午後の授業 is "klase sa hapon" in any tense; only a dated event takes noong.
+    const isPast = context.isPast && /\d/.test(genitive.text);
+    modifiers.complements.unshift(
+      kind === 'adverb' ? genitive.text : markTime(genitive, { ...context, isPast }),
+    );
   } else if (head.kind === 'name' && semanticClass === 'person' && kind === 'noun') {
     modifiers.relatives.push(markNounPhrase(genitive, null));
   } else {
-    const isLocation = semanticClass === 'place' && LOCATED_CLASSES.includes(head.semanticClass ?? '');
-    const takesSa = isLocation || semanticClass === 'language' || head.kind === 'quantity';
-    modifiers.complements.unshift(markNounPhrase(genitive, takesSa ? 'sa' : 'ng'));
+    const isInNamedPlace =
+      kind === 'name' &&
+      (!context.isImpersonal || head.kind === 'name') &&
+      head.semanticClass !== 'abstract' &&
+      !hasFlag(head, 'relational');
+    const isLocation =
+      semanticClass === 'place' &&
+      !hasFlag(head, 'title') &&
+      (isInNamedPlace || LOCATED_CLASSES.includes(head.semanticClass ?? ''));
+    const takesSa =
+      isLocation ||
+      (semanticClass === 'body' && head.semanticClass === 'illness') ||
+      semanticClass === 'language' ||
+      head.kind === 'quantity';
+    const isPartitive =
+      head.kind === 'quantity' &&
+      kind === 'noun' &&
+      !hasFlag(head, 'measure') &&
+      !genitive.text.includes('mga ') &&
+      isSingle;
+    modifiers.complements.unshift(
+      isPartitive ? `sa mga ${genitive.text}` : markNounPhrase(genitive, takesSa ? 'sa' : 'ng'),
+    );
   }
   modifiers.isQuestion ||= genitive.isQuestion;
   modifiers.isDefinite ||= genitive.isDefinite;
@@ -126,7 +150,7 @@ export function arrangeModifiers(noun: string, modifiers: NounModifiers): string
   let text =
     plural + leadingAdjectives.reduceRight((head, adjective) => joinLinked(adjective, head), bareNoun);
   if (possessor?.pronoun?.possessive) {
-    const isCompound = countWords(bareNoun) > 1 || complements.length > 0;
+    const isCompound = countWords(bareNoun) > 1 || text === '';
     text = isCompound
       ? joinLinked(possessor.pronoun.possessive, text)
       : joinWords(text, possessor.pronoun.ng);

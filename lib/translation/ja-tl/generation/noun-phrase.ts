@@ -2,6 +2,7 @@ import { isListItem } from '../analysis/attachment-costs';
 import { PRONOUNS } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
 import {
+  findNominalizedClause,
   findSuffix,
   getHeadLexeme,
   getHeadWord,
@@ -14,6 +15,7 @@ import { isTransitive } from './clause-model';
 import { combineNouns } from './compounds';
 import type { Context, NounPhrase } from './context';
 import { applyDegrees, findDegree } from './degree';
+import { isGenericPlural } from './number';
 import { applyMarker, applyTemplate, createPronounPhrase, isAnimate } from './marking';
 import {
   addDeterminer,
@@ -23,16 +25,8 @@ import {
   createNounModifiers,
   type NounModifiers,
 } from './noun-modifiers';
-import { fillTemplate, joinWords } from './text';
+import { capitalize, fillTemplate, joinWords } from './text';
 import { getGerund } from './verb-forms';
-
-const NOMINALIZERS = ['の', 'こと'];
-
-/** Returns the clause that の or こと turns into a noun, if `phrase` is one of them. */
-export function findNominalizedClause(phrase: Phrase): Phrase | undefined {
-  if (phrase.words.length > 1 || !NOMINALIZERS.includes(getHeadWord(phrase).lastToken.key)) return undefined;
-  return phrase.dependents.filter((dependent) => dependent.predicate && dependent.isAdnominal).pop();
-}
 
 /** Whether `dependent` belongs inside the noun phrase of `head` rather than to its clause. */
 export function isNounModifier(dependent: Phrase, head: Phrase): boolean {
@@ -45,20 +39,34 @@ export function isFactual(clause: Phrase): boolean {
   const hasSubject = clause.dependents.some(
     (dependent) => getParticle(dependent) === 'が' || dependent.isTopic,
   );
+  const isInflected =
+    !!layer && (layer.isPast || layer.isProgressive || layer.isNegative || layer.modal !== null);
   return (
-    hasSubject || clause.category !== 'verb' || !!layer?.isPast || !!layer?.isProgressive || !!layer?.modal
+    hasSubject ||
+    clause.category !== 'verb' ||
+    isInflected ||
+    !!clause.predicate?.features.includes('potential')
   );
+}
+
+function capitalizeSentence(text: string, { quotation }: Word): string {
+  return quotation?.[0]?.root?.predicate ? capitalize(text) : text;
 }
 
 function selectLexeme(word: Word, index: number, words: Word[], context: Context): Lexeme {
   if (word.quotation) {
-    const text = context.generateSentences(word.quotation, context.collocations);
+    const text = capitalizeSentence(context.generateSentences(word.quotation, context.collocations), word);
     const isQuoted = /^[「『“"]/.test(word.surface);
     return { kind: 'noun', tl: isQuoted ? `"${text}"` : `(${text})`, flags: ['definite'] };
   }
   const prefix = index < words.length - 1 && word.lexemes.find(({ kind }) => kind === 'prefix');
-  const lexeme = (index > 0 && findSuffix(word)) || prefix || word.lexemes[0];
-  if (lexeme.kind === 'noun') return { ...lexeme, tl: lexeme.tl.replace('{}', '') };
+  // In a compound, 安全 is an adjective before its head and a noun as the head.
+  const positionalKind = index === words.length - 1 ? 'noun' : 'adjective';
+  const isBeforeSuffix = words[index + 1] !== undefined && findSuffix(words[index + 1] ?? word) !== undefined;
+  const positional =
+    words.length > 1 && word.lexemes.find(({ kind }) => kind === (isBeforeSuffix ? 'noun' : positionalKind));
+  const isAmbiguous = word.lexemes[0].kind === 'adjective' || word.lexemes[0].isCurated;
+  const lexeme = (index > 0 && findSuffix(word)) || prefix || (isAmbiguous && positional) || word.lexemes[0];
   return lexeme.verb ? { ...lexeme, kind: 'noun', tl: getGerund(lexeme) } : lexeme;
 }
 
@@ -82,10 +90,12 @@ function translateCompound(phrase: Phrase, context: Context): Lexeme {
 
 function addClause(modifiers: NounModifiers, clause: Phrase, head: Lexeme, context: Context): void {
   if (clause.link) {
-    const form = clause.link.aspect === 'inherited' ? undefined : clause.link.aspect;
+    const { aspect, host } = clause.link;
+    const form = aspect === 'inherited' ? undefined : aspect;
     const text = context.generateClause(clause, context, {
       position: 'subordinate',
       form,
+      host,
       impliedSubject: null,
     });
     modifiers.complements.push(fillTemplate(clause.link.template, text).replace(/,$/, ''));
@@ -207,7 +217,7 @@ export function generateNounPhrase(
   const degrees = dependents.filter((dependent) => findDegree(dependent) && !dependent.isAdnominal);
   // A relational noun takes its genitive into its template: 日本の出身, taga-Japan.
   const relatum =
-    head.kind === 'noun' && head.template
+    head.kind !== 'quantity' && head.template
       ? dependents.filter((dependent) => getParticle(dependent) === 'の').pop()
       : undefined;
   const others = dependents.filter(
@@ -229,12 +239,16 @@ export function generateNounPhrase(
   const annotation = phrase.predicate
     ? ''
     : context.generateSentences(phrase.annotation, context.collocations);
-  const modifiedText = joinWords(arrangeModifiers(noun, modifiers), annotation && `(${annotation})`);
+  const isPlural = isGenericPlural(phrase, head, modifiers, context);
+  const modifiedText = joinWords(
+    arrangeModifiers(isPlural ? `mga ${noun}` : noun, modifiers),
+    annotation && `(${annotation})`,
+  );
   const isSpecific = head.kind === 'name' || head.kind === 'pronoun' || hasFlag(head, 'definite');
   return {
     text: phrase.focusParticles.reduce((text, { template }) => fillTemplate(template, text), modifiedText),
     head: degrees.length > 0 ? { ...head, tl: noun, template: undefined } : head,
-    pronoun: head.kind === 'pronoun' ? PRONOUNS[head.tl] : undefined,
+    pronoun: head.kind === 'pronoun' && !relatum ? PRONOUNS[head.tl] : undefined,
     isPersonalName:
       head.kind === 'name' && head.semanticClass === 'person' && modifiedText.startsWith(head.tl),
     isDefinite: isSpecific || modifiers.isDefinite || modifiers.possessor !== null,

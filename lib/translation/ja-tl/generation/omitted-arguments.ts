@@ -1,3 +1,4 @@
+import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { getHeadLexeme, getHeadWord, getOuterLayer, getParticle, isTemporal, type Phrase } from '../tree';
 import {
@@ -67,7 +68,12 @@ function findEarlierTopic(subordinates: Phrase[]): Phrase | undefined {
 
 function canHavePersonalSubject(clause: Clause): boolean {
   const [lexeme] = clause.lexemes;
-  if (hasFlag(lexeme, 'personal')) return true;
+  const isWanted = clause.predicate.layers.some(
+    ({ modal }) => modal === MODALS.desire || modal === MODALS.intention,
+  );
+  if (lexeme.tl === 'kailangan' && !isWanted)
+    return !findArgument(clause, 'に') && !hasFlag(lexeme, 'impersonal');
+  if (hasFlag(lexeme, 'personal') || isWanted) return !clause.predicate.features.includes('passive');
   if (clause.includesSubject || hasFlag(lexeme, 'impersonal')) return false;
   if (!isExistential(clause))
     return lexeme.verb !== undefined && !clause.predicate.features.includes('passive');
@@ -101,13 +107,16 @@ function inferParticipant({ predicate, context, options }: Clause): string | nul
   const isReported =
     predicate.clitics.includes('raw') ||
     features.includes('conjecture') ||
-    layers.some(({ modal }) => modal?.attachment === 'opener');
+    predicate.opener !== undefined ||
+    layers.some(
+      ({ modal }) => modal?.attachment === 'opener' && modal !== MODALS.chance && modal !== MODALS.appearance,
+    );
   return context.isImpersonal || isReported ? null : 'ako';
 }
 
 function inferSubject(clause: Clause): NounPhrase | null {
   const { options, predicate, subordinates } = clause;
-  if (options.impliedSubject === null) return null;
+  if (options.impliedSubject === null || predicate.features.includes('governed')) return null;
   const topic = predicate.mood === 'statement' ? findEarlierTopic(subordinates) : undefined;
   if (topic && (isAnimatePhrase(topic) || !isTransitive(clause.lexemes))) {
     const head = getHeadLexeme(topic);
@@ -174,6 +183,7 @@ export function listOmittedArguments(clause: Clause): Argument[] {
   const role = takesRecipient ? 'に' : OBJECT;
   const isNamed =
     findArgument(clause, role) !== undefined ||
+    findArgument(clause, 'まで') !== undefined ||
     (role === 'に' && clause.predicate.features.includes('passive'));
   return isNamed ? omitted : [...omitted, createImpliedArgument(role, createPronounPhrase('ako'))];
 }

@@ -51,6 +51,8 @@ function hasRole(roles: Roles, role: string, { filledRoles }: RoleInput): boolea
 function getInitialRole(phrase: Phrase, input: RoleInput): string {
   const particle = getParticle(phrase);
   if (particle === 'の') return SUBJECT;
+  if (particle === 'へ' && !input.nominals.some((nominal) => getParticle(nominal) === 'から')) return 'に';
+  if (particle === UNMARKED && !phrase.isTopic && getHeadWord(phrase).quotation) return 'と';
   if (particle !== UNMARKED && particle !== '、' && particle !== 'や') return particle;
   const isOnlyTopic =
     phrase.isTopic &&
@@ -87,7 +89,10 @@ function resolveNominativeObject(roles: Roles, input: RoleInput): void {
     getParticle(candidate) === 'の' ||
     (isAnimatePhrase(candidate) && hasFlag(getHeadLexeme(candidate), 'question'));
   const isListed = lexemes[0].roles?.[SUBJECT] === OBJECT && !(isExperiencer && isAnimatePhrase(candidate));
-  if (isListed || (isDerived && isTransitive(lexemes) && !isAnimatePhrase(candidate)))
+  const isSkill =
+    getHeadLexeme(candidate).semanticClass === 'language' &&
+    listPhrases(roles, UNMARKED).some(isAnimatePhrase);
+  if (isListed || isSkill || (isDerived && isTransitive(lexemes) && !isAnimatePhrase(candidate)))
     roles.set(candidate, OBJECT);
 }
 
@@ -152,7 +157,9 @@ export function resolveRoles(input: RoleInput): Roles {
   }
   for (const [phrase, role] of roles) {
     const listedRole =
-      role === getParticle(phrase) && role !== SUBJECT ? lexemes[0].roles?.[role] : undefined;
+      (role === getParticle(phrase) || getParticle(phrase) === 'へ') && role !== SUBJECT
+        ? lexemes[0].roles?.[role]
+        : undefined;
     if (listedRole && !listedRole.includes('{') && !hasRole(roles, listedRole, input))
       roles.set(phrase, listedRole);
   }

@@ -1,5 +1,5 @@
 import type { Lexicon } from '../lexicon';
-import { getOuterLayer, type Phrase, type Sentence } from '../tree';
+import { getOuterLayer, isAddressed, type Phrase, type Sentence, type Word } from '../tree';
 import { generateClause } from './clause';
 import type { Context } from './context';
 import { generateFragment } from './noun-phrase';
@@ -8,15 +8,30 @@ import { capitalize, fillTemplate, joinWords } from './text';
 /** A sentence of more phrases than this is a notice or a report rather than conversation. */
 const MAX_CONVERSATIONAL_PHRASE_COUNT = 7;
 
+/** So is one with more Sino-Japanese nouns than this. */
+const MAX_CONVERSATIONAL_TERM_COUNT = 3;
+
+function isTechnicalTerm({ surface, lexemes: [{ kind, semanticClass }] }: Word): boolean {
+  return /^[一-鿿]{2}/.test(surface) && (kind === 'noun' || kind === 'verb') && semanticClass !== 'person';
+}
+
 function createContext({ root, phrases, punctuation }: Sentence, collocations: Lexicon): Context {
   const predicate = root?.predicate;
-  const isAddressed =
-    !!predicate && (predicate.isQuestion || predicate.mood === 'request' || predicate.mood === 'command');
-  const isLabel = punctuation === '' && !predicate?.isPolite && !isAddressed;
+  const isAddressedSentence = root !== null && isAddressed(root);
+  const isLabel = punctuation === '' && !predicate?.isPolite && !isAddressedSentence;
+  const termCount = phrases.flatMap((phrase) => phrase.words).filter(isTechnicalTerm).length;
   return {
     collocations,
-    isImpersonal: isLabel || phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT,
-    isAddressed,
+    isImpersonal:
+      isLabel ||
+      phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT ||
+      termCount > MAX_CONVERSATIONAL_TERM_COUNT,
+    isAddressed: isAddressedSentence,
+    isGeneral:
+      phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT &&
+      !!predicate &&
+      !isAddressedSentence &&
+      !predicate.layers.some((layer) => layer.isPast),
     isPast: !!predicate && getOuterLayer(predicate).isPast,
     generateClause,
     generateSentences,
@@ -50,6 +65,7 @@ function generateSentence(sentence: Sentence, collocations: Lexicon): string {
   const text = generateClause(root, context, {
     position: 'main',
     form: root.link?.aspect === 'inherited' ? undefined : root.link?.aspect,
+    host: root.link?.host,
   });
   const isDependent = root.link?.type === 'adverbial';
   return (

@@ -20,7 +20,7 @@ import { joinWords } from './text';
 import { planVerbalClause } from './verbal-clause';
 
 export interface ClauseText {
-  /** What precedes even a subordinate clause: a conjunction, a scene, a subject with ay. */
+  /** What precedes even a subordinate clause: "gayunpaman,". */
   opening: string;
   text: string;
 }
@@ -49,10 +49,18 @@ function planClause(clause: Clause, hasClitics: boolean): [ClausePlan, Argument[
 }
 
 /** A question about the subject or the object is a cleft: "Sino ang dumating?" */
-function findCleftArgument({ arguments: clauseArguments, predicate, options }: Clause): Argument | undefined {
+function findCleftArgument({
+  arguments: clauseArguments,
+  predicate,
+  options,
+  lexemes,
+}: Clause): Argument | undefined {
   if ((!predicate.isQuestion && !options.isEmbeddedQuestion) || options.antecedent) return undefined;
   return clauseArguments.find(
-    ({ role, nounPhrase }) => (role === SUBJECT || role === OBJECT) && nounPhrase.isQuestion,
+    ({ role, nounPhrase }) =>
+      (role === SUBJECT || role === OBJECT || lexemes[0].roles?.[role] === '{}') &&
+      nounPhrase.isQuestion &&
+      nounPhrase.head.kind !== 'time',
   );
 }
 
@@ -120,7 +128,11 @@ export function generateSimpleClause(source: Clause): ClauseText {
     ...adverbs.trailing,
     ...others.filter((argument) => getBodyRank(argument) >= 2).map(mark),
   );
-  const heads = [...questionHeads, ...insertLinkedAdverbs(plan.heads, adverbs.linked)];
+  const heads: Head[] = [
+    { text: clause.options.host ?? '', attachment: 'host' },
+    ...questionHeads,
+    ...insertLinkedAdverbs(plan.heads, adverbs.linked),
+  ];
   const allClitics = [...plan.clitics, ...clitics];
   const asksAfterSubject = plan.frontedSubject !== undefined && allClitics.includes('ba');
   const predicateText = placeClitics(
@@ -136,9 +148,16 @@ export function generateSimpleClause(source: Clause): ClauseText {
     !clause.predicate.isQuestion &&
     !adverbs.openers.length;
   return {
-    opening: joinWords(...adverbs.openers, ...scenes.map((scene) => `${mark(scene)},`), subject),
+    opening: joinWords(...adverbs.connectives, clause.predicate.opener),
     text:
-      joinWords(isConjecture && 'marahil', cleftText, predicateText, annotation && `(${annotation})`) +
-      (clause.predicate.features.includes('confirmation') ? ', hindi ba' : ''),
+      joinWords(
+        ...adverbs.openers,
+        ...scenes.map((scene) => `${mark(scene)},`),
+        isConjecture && 'marahil',
+        subject,
+        cleftText,
+        predicateText,
+        annotation && `(${annotation})`,
+      ) + (clause.predicate.features.includes('confirmation') ? ', hindi ba' : ''),
   };
 }

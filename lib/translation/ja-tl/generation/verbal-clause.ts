@@ -1,11 +1,13 @@
 import { MODALS } from '../grammar/modals';
 import type { NounCase } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
+import { getHeadLexeme } from '../tree';
 import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
 import { getMood, selectAspect } from './aspect';
 import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import {
   findArgument,
+  isComparative,
   OBJECT,
   SUBJECT,
   type Argument,
@@ -65,7 +67,8 @@ function createRequestHeads(clause: Clause, verb: Lexeme): Head[] | null {
     return null;
   if (!findArgument(clause, SUBJECT)?.isImplied) return null;
   const infinitive: Head = { text: inflectLexeme(verb, 'infinitive'), attachment: 'host' };
-  const isInSeries = subordinates.some(({ link }) => link?.aspect === 'inherited');
+  const hasLinkedAdverb = clause.adverbs.some((adverb) => hasFlag(getHeadLexeme(adverb), 'front'));
+  const isInSeries = hasLinkedAdverb || subordinates.some(({ link }) => link?.aspect === 'inherited');
   if (isInSeries) return [infinitive];
   const requestForm =
     options.position === 'main' && !clause.context.isImpersonal ? getRequestForm(verb) : null;
@@ -91,8 +94,9 @@ function findIndefinite(clause: Clause): Argument | undefined {
 
 function listVerbHeads(clause: Clause, verb: Lexeme, hasIndefinite: boolean): Head[] {
   const { isNegative } = clause.predicate.layers[0];
+  const isPreferred = verb.tl === 'gusto' && isComparative(clause);
   const verbHead: Head = {
-    text: getVerbForm(clause, verb),
+    text: isPreferred ? 'mas gusto' : getVerbForm(clause, verb),
     attachment: clause.infinitive ? 'linked' : 'host',
   };
   if (hasIndefinite) return [{ text: isNegative ? 'wala' : 'mayroon', attachment: 'linked' }, verbHead];
@@ -165,12 +169,14 @@ export function planVerbalClause(source: Clause): [ClausePlan, Argument[]] {
   const agentCase: NounCase = isAgentPivot || (indefinite && indefinite.role === OBJECT) ? 'ang' : 'ng';
   const hasSubject = agent && !(requestHeads && agent.isImplied);
 
-  const resultComplements = clause.arguments.filter(
-    ({ role }) => verb.roles?.[role] === '{}' && role !== OBJECT,
-  );
+  const resultComplements = clause.arguments
+    .filter(({ role }) => verb.roles?.[role] === '{}' && role !== OBJECT)
+    .slice(-1);
   plan.body.push(
     getVerbTail(verb),
-    ...resultComplements.map(({ nounPhrase }) => markNounPhrase(nounPhrase, null)),
+    ...resultComplements
+      .filter(({ isGap }) => !isGap)
+      .map(({ nounPhrase }) => markNounPhrase(nounPhrase, null)),
   );
   const followsAuxiliary =
     hasSubject &&

@@ -17,26 +17,24 @@ function findRequiredPivot(clause: Clause): string | null {
 /** Tagalog makes a known undergoer the ang phrase, and keeps the actor voice for an indefinite one. */
 function suitsArguments({ verb }: Lexeme, clause: Clause): boolean {
   const pivot = verb?.pivot ?? null;
+  const { options, predicate, lexemes } = clause;
+  if (options.form === 'gerund') return pivot === null;
   const object = findArgument(clause, pivot ?? OBJECT);
-  if (clause.options.form === 'gerund' || !object)
-    return (
-      pivot === null ||
-      (pivot === OBJECT &&
-        !findArgument(clause, SUBJECT) &&
-        clause.options.position === 'main' &&
-        clause.context.isImpersonal)
-    );
-  const { nounPhrase, isTopic } = object;
-  const subject = findArgument(clause, SUBJECT);
   const isOrder = getMood(clause) === 'request' || getMood(clause) === 'command';
-  const isAnimateObject = ['person', 'animal'].includes(nounPhrase.head.semanticClass ?? '');
+  // A verb that the tables list in its object voice first sounds odd in the actor voice.
+  const favoursObjectVoice = lexemes[0].isCurated === true && lexemes[0].verb?.pivot === OBJECT;
+  if (!object)
+    return (pivot === OBJECT) === (favoursObjectVoice || (isOrder && !hasFlag(lexemes[0], 'personal')));
+  const { nounPhrase, isTopic } = object;
+  const { semanticClass = '' } = nounPhrase.head;
+  const isAgentless =
+    !findArgument(clause, SUBJECT) && options.form !== 'infinitive' && predicate.layers.length === 1;
   const isKnown =
     nounPhrase.isDefinite ||
-    isTopic ||
-    isAnimateObject ||
-    !subject ||
-    (isOrder && !nounPhrase.head.semanticClass?.match(/^(food|drink)$/));
-  return isKnown === (pivot !== null);
+    (isTopic && !predicate.features.includes('potential')) ||
+    ['person', 'animal'].includes(semanticClass);
+  const isHandled = isOrder && !['food', 'drink'].includes(semanticClass);
+  return (isKnown || isAgentless || isHandled || favoursObjectVoice) === (pivot !== null);
 }
 
 function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme {
@@ -44,7 +42,7 @@ function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme 
   const getCost = (lexeme: Lexeme, rank: number): number => {
     const pivot = lexeme.verb?.pivot ?? SUBJECT;
     const isSuitable = requiredPivot ? pivot === requiredPivot : suitsArguments(lexeme, clause);
-    const isOtherRoot = lexeme.verb?.root !== first.verb?.root && lexeme.flags === undefined;
+    const isOtherRoot = lexeme.verb?.root !== first.verb?.root && !lexeme.isCurated;
     const lacksPivot = pivot !== SUBJECT && pivot !== OBJECT && !findArgument(clause, pivot);
     return (
       rank +

@@ -13,6 +13,8 @@ export interface Ending {
   mood?: Mood;
   feature?: PredicateFeature;
   clitic?: string;
+  /** Whether the pattern only looks like an ending, and starts with a noun of its own. */
+  isNoun?: boolean;
 }
 
 /** Expands the verbs that follow ては and ないと in prohibitions and obligations. */
@@ -68,7 +70,8 @@ const TENSE_AND_VOICE: [string, Ending][] = [
     {},
   ],
   ['て くれる|て くださる', { feature: 'favourGiven' }],
-  ['て もらう|て いただく|いただく', { feature: 'favourReceived' }],
+  ['て もらう', { feature: 'favourReceived' }],
+  ['て いただく|いただく', { feature: 'honorific' }],
   ['て もらえる|て いただける|いただける', { modal: MODALS.possibility, feature: 'favourReceived' }],
   ['せる て いただく|せる て もらう|申し上げる', { feature: 'humble' }],
   ['れる', { feature: 'passive' }],
@@ -93,10 +96,8 @@ const MODALITY: [string, Ending][] = [
   ['て ほしい|て もらう たい|て いただく たい|いただく たい', { modal: MODALS.wishOfOther }],
   ['ない で ほしい', { modal: MODALS.wishOfOther, isNegative: true }],
   [listRefusals('ない ば|ない て は|ない と'), { modal: MODALS.obligation }],
-  [
-    '必要 が ある|必要 は ある|必要 も ある|必要 ある|ない を える ない|ざる を える ない|しか ない|こと が 必要',
-    { modal: MODALS.obligation },
-  ],
+  ['ない を える ない|ざる を える ない|しか ない', { modal: MODALS.obligation }],
+  ['必要 が ある|必要 は ある|必要 も ある|必要 ある|こと が 必要', { modal: MODALS.necessity }],
   [
     'ない て も いい|ない て いい|ない て も かまう ない|ない て も 大丈夫|必要 は ない|必要 が ない|必要 ない|必要 も ない',
     { modal: MODALS.obligation, isNegative: true },
@@ -113,8 +114,8 @@ const MODALITY: [string, Ending][] = [
   ['つもり|う と 思う|う と 思う て いる|う と 考える て いる', { modal: MODALS.intention }],
   ['つもり は ない|つもり は ある ない|気 は ない|気 が ない', { modal: MODALS.intention, isNegative: true }],
   ['予定 だ|予定 で ある', { modal: MODALS.schedule }],
-  ['やすい', { modal: MODALS.ease }],
-  ['にくい|づらい|がたい', { modal: MODALS.difficulty }],
+  ['やすい|やすい なる', { modal: MODALS.ease }],
+  ['にくい|にくい なる|づらい|がたい', { modal: MODALS.difficulty }],
   [
     'がち|傾向 が ある|傾向 に ある|こと が 多い|場合 が 多い|こと が よく ある|こと も 多い',
     { modal: MODALS.tendency },
@@ -132,6 +133,7 @@ const MODALITY: [string, Ending][] = [
   ['て ばかり いる', { modal: MODALS.habit }],
   ['こと が ある|こと も ある|場合 が ある|場合 も ある|とき が ある', { modal: MODALS.occasion }],
   ['こと は ない|こと は ある ない|こと が ない', { modal: MODALS.occasion, isNegative: true }],
+  ['こと が ある たら|こと が ある ば|こと が ある 場合|こと が ある とき|こと は ある か', { isNoun: true }],
   ['に 違いない|に ちがいない|に 違い ある ない|に 決まる て いる', { modal: MODALS.certainty }],
   ['はず|見込み だ', { modal: MODALS.expectation }],
   [
@@ -179,7 +181,10 @@ const MOOD: [string, Ending][] = [
     'ない で ください|ない よう に する て ください|ない よう お願い する|ない よう に お願い する|ない で くれ',
     { isNegative: true, mood: 'request' },
   ],
-  ['せる て ください', { modal: MODALS.permission, feature: 'humble', isQuestion: true }],
+  [
+    'せる て ください|せる て くれる ない か|せる て もらえる か|せる て もらえる ない か|せる て いただける か|せる て いただける ない か',
+    { modal: MODALS.permission, feature: 'humble', isQuestion: true },
+  ],
   [listRequests('て|'), { mood: 'request', isQuestion: true }],
   ['なさい', { mood: 'command' }],
   ['な(禁止)', { mood: 'command', isNegative: true }],
@@ -195,7 +200,7 @@ const MOOD: [string, Ending][] = [
 
 /** A sentence that stops at a conjunction implies its rest. */
 const ELLIPSES: [string, Ending][] = [
-  ['て 。|て ね 。|て よ 。|よう に 。|こと 。', { mood: 'command' }],
+  ['て 。|て ね 。|て よ 。|よう に 。|よう に ね 。|こと 。', { mood: 'command' }],
   ['ない で 。|ない で ね 。|ない で よ 。', { mood: 'command', isNegative: true }],
   ['ない と 。|ない ば 。|ない て は 。', { modal: MODALS.obligation }],
   ['が 。|けど 。|の だ が 。|の だ けど 。|し 。|けど ね 。', {}],

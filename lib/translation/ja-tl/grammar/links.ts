@@ -17,6 +17,12 @@ export interface Link {
   aspect?: Aspect | 'inherited';
   /** Whether the clause shares the main clause's subject and so omits it. */
   omitsSubject?: boolean;
+  /** A conjunction that takes the clitics (bago ka umalis), and so is not in `template`. */
+  host?: string;
+  /** Whether the clause is the goal of a motion: 買いに行く. */
+  isGoal?: boolean;
+  /** Whether the main predicate is a comparative. */
+  isComparison?: boolean;
 }
 
 function defineLeadingLink(template: string, details: Partial<Link> = {}): Link {
@@ -39,7 +45,11 @@ export const LINKS = {
   consequence: defineLeadingLink('kapag {},', { pastTemplate: 'nang {},', aspect: 'completed' }),
   concession: defineLeadingLink('kahit {},', { formalTemplate: 'kahit na {},' }),
   purpose: defineTrailingLink('upang {}', { omitsSubject: true, strength: 2 }),
-  goal: defineTrailingLink('para {}', { omitsSubject: true }),
+  intent: defineTrailingLink('upang {}', { strength: 2 }),
+  goal: defineTrailingLink('para {}', { omitsSubject: true, isGoal: true }),
+  explanation: defineTrailingLink('dahil {}', { strength: 2, aspect: undefined }),
+  after: defineLeadingLink('pagkatapos {},', { aspect: 'infinitive', omitsSubject: true }),
+  since: defineTrailingLink('mula nang {}', { strength: 2, aspect: 'completed' }),
   quotation: defineTrailingLink('na {}', { type: 'quotation', strength: 3, aspect: undefined }),
   question: defineTrailingLink('kung {}', { type: 'question', strength: 3, aspect: undefined }),
 } satisfies Record<string, Link>;
@@ -65,11 +75,8 @@ export const LINK_RULES = createRuleTable<Link>([
   ],
   ['て も|で も|と する て も|として も|場合 で も|場合 も|とき で も|と は いえ', LINKS.concession],
   ['のに|に も かかわる ない|に も 関わる ない|くせ に|ながら も', defineLeadingLink('kahit na {},')],
-  [
-    'て から|後|後 で|後 に|後 は|上 で|のち',
-    defineLeadingLink('pagkatapos {},', { aspect: 'infinitive', omitsSubject: true }),
-  ],
-  ['て 以来|て から ずっと', defineLeadingLink('mula nang {},', { aspect: 'completed' })],
+  ['て から|後|後 で|後 に|後 は|上 で|のち', LINKS.after],
+  ['て 以来|て から ずっと', LINKS.since],
   [
     'と すぐ|と すぐ に|とたん|とたん に|途端|途端 に|や いなや|やいなや|次第',
     defineLeadingLink('sa sandaling {},', { aspect: 'infinitive' }),
@@ -79,16 +86,20 @@ export const LINK_RULES = createRuleTable<Link>([
   ['につれて|につれ|に つれる て|に従って', defineLeadingLink('habang {},', { aspect: 'ongoing' })],
   ['間|間 に|間 は|うち に|あいだ', defineTrailingLink('habang {}', { aspect: 'ongoing', strength: 2 })],
   ['ながら|つつ|まま|まま で', defineTrailingLink('habang {}', { aspect: 'ongoing', omitsSubject: true })],
-  ['前|前 に|前 は|前 まで に', defineTrailingLink('bago {}', { strength: 2 })],
+  ['前|前 に|前 は|前 まで に', defineTrailingLink('{}', { strength: 2, host: 'bago' })],
   ['まで|まで に|まで は', defineTrailingLink('hanggang sa {}', { strength: 2 })],
   ['ため|ため に|ため に は|に は|の に は', LINKS.purpose],
-  ['よう に|よう', defineTrailingLink('upang {}', { strength: 2 })],
+  ['よう に|よう', LINKS.intent],
+  ['ほう が', defineTrailingLink('kung {}', { isComparison: true, aspect: 'future', omitsSubject: true })],
   ['に', LINKS.goal],
   [
     'ない で|ない に|こと なく',
     defineTrailingLink('nang hindi {}', { aspect: 'ongoing', omitsSubject: true }),
   ],
-  ['より|より も|より は|くらい なら', defineTrailingLink('kaysa {}', { omitsSubject: true })],
+  [
+    'より|より も|より は|くらい なら',
+    defineTrailingLink('kaysa {}', { isComparison: true, omitsSubject: true }),
+  ],
   ['代わり に|かわり に|の で は なく', defineTrailingLink('sa halip na {}', { omitsSubject: true })],
   ['とおり|とおり に|通り に|通り', defineTrailingLink('ayon sa {}', { aspect: 'completed' })],
   ['ほど|くらい', defineTrailingLink('hanggang sa puntong {}', { aspect: undefined })],

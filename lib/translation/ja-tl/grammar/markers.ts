@@ -29,13 +29,15 @@ export interface FocusParticle {
 }
 
 export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal: true };
+export const OWNER: Marker = { particle: 'のもの', template: '{sa}' };
+export const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
 export const LIST_ITEM: Marker = { particle: '、', template: '{}', conjunction: 'at' };
 
 const CASE_PARTICLES: Marker[] = [
   { particle: 'が', template: '{ang}' },
   { particle: 'を', template: '{ng}' },
   { particle: 'に', template: '{sa}', variants: { duration: 'sa loob ng {}' } },
-  { particle: 'へ', template: '{sa}' },
+  { particle: 'へ', template: '{sa}', adnominalTemplate: '{sa}' },
   {
     particle: 'で',
     template: '{sa}',
@@ -105,10 +107,16 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('の ため に|の ため|に向けて|に 向ける て', 'para {sa}', {
     variants: { illness: 'dahil {sa}' },
   }),
-  definePostposition(
-    'の ため 、|の せい で|が 原因 で|の 影響 で|に伴い|に 伴う|に 伴う て|を 受ける て',
-    'dahil {sa}',
-  ),
+  ['の ため 、|の せい で|が 原因 で|の 影響 で|に伴い|に 伴う|に 伴う て|につき|に つく', REASON_MARKER],
+  definePostposition('の うち|の うち で|の 中 で も|の 中 から', '{sa}'),
+  definePostposition('の 中 で', '{sa}', {
+    variants: { place: 'sa loob {ng}', vehicle: 'sa loob {ng}', thing: 'sa loob {ng}' },
+  }),
+  definePostposition('の 場合 は|の 場合 に は', 'sa kaso {ng}', {
+    ...FRONTED,
+    variants: { event: 'kung may {}', illness: 'kung may {}', adjective: 'kung {}' },
+  }),
+  definePostposition('といえば|と いう ば|と 言う ば', 'pagdating {sa}', FRONTED),
   definePostposition('の おかげ で', 'salamat {sa}', FRONTED),
   definePostposition('と 一緒 に|と いっしょ に|とともに|と共に|と 共に', 'kasama {ng}'),
   definePostposition('の よう に|みたい に|と 同様 に|と 同じ よう に|の とおり|の 通り', 'tulad {ng}'),
@@ -162,5 +170,6 @@ export const FOCUS_PARTICLES = createRuleTable<FocusParticle>([
   ['くらい|ほど|ころ|程度', { key: 'くらい', template: 'mga {}' }],
   ['ずつ', { key: 'ずつ', template: '{} bawat isa' }],
   ['こそ', { key: 'こそ', template: '{} mismo' }],
+  ['の こと', { key: 'こと', template: '{}' }],
   ['の ほう', { key: 'ほう', template: '{}' }],
 ]);

@@ -12,6 +12,8 @@ export interface Modal {
   aspect?: Aspect;
   /** Whether the subject takes ng, as with gusto. */
   hasGenitiveSubject?: boolean;
+  /** Whether the modal also governs an earlier て clause: 行って聞きたい. */
+  coversSequence?: boolean;
   /** Whom an omitted subject means, when it is not the speaker of a statement and the listener of a question. */
   impliedSubject?: 'reversed' | 'none';
 }
@@ -27,12 +29,20 @@ function defineVerb(forms: string, hasGenitiveSubject = false): Modal {
 }
 
 function definePseudoVerb(tl: string, hasGenitiveSubject = false, negative?: string): Modal {
-  return { tl, negative, attachment: 'linked', aspect: 'infinitive', hasGenitiveSubject };
+  return {
+    tl,
+    negative,
+    attachment: 'linked',
+    aspect: 'infinitive',
+    hasGenitiveSubject,
+    coversSequence: true,
+  };
 }
 
 export const MODALS = {
   desire: definePseudoVerb('gusto', true, 'ayaw'),
   obligation: definePseudoVerb('kailangan', true),
+  necessity: { ...definePseudoVerb('kailangan', true), impliedSubject: 'none' },
   advice: { ...definePseudoVerb('dapat'), impliedSubject: 'reversed' },
   permission: { ...definePseudoVerb('puwede'), impliedSubject: 'reversed' },
   prohibition: { ...definePseudoVerb('bawal'), impliedSubject: 'none' },
@@ -40,8 +50,8 @@ export const MODALS = {
   capability: definePseudoVerb('kaya', true),
   intention: definePseudoVerb('balak', true),
   schedule: definePseudoVerb('nakatakda'),
-  ease: { ...definePseudoVerb('madali'), impliedSubject: 'none' },
-  difficulty: { ...definePseudoVerb('mahirap'), impliedSubject: 'none' },
+  ease: { ...definePseudoVerb('madali'), coversSequence: false, impliedSubject: 'none' },
+  difficulty: { ...definePseudoVerb('mahirap'), coversSequence: false, impliedSubject: 'none' },
   compulsion: defineVerb('mapilitan napilitan napipilitan mapipilitan'),
   tendency: definePseudoVerb('madalas'),
   attempt: defineVerb('subukan sinubukan sinusubukan susubukan', true),
@@ -53,13 +63,20 @@ export const MODALS = {
   continuation: { tl: 'patuloy', attachment: 'linked' },
   repetition: { tl: 'muli', attachment: 'linked' },
   habit: { tl: 'palagi', attachment: 'linked', aspect: 'ongoing' },
-  occasion: { tl: 'maaari', negative: 'hindi kailanman', attachment: 'linked', aspect: 'infinitive' },
+  occasion: {
+    tl: 'maaari',
+    negative: 'hindi kailanman',
+    attachment: 'linked',
+    aspect: 'infinitive',
+    impliedSubject: 'none',
+  },
   certainty: { tl: 'sigurado', attachment: 'linked' },
   expectation: { tl: 'malamang', negative: 'imposible', attachment: 'linked' },
   pretence: { ...defineVerb('magkunwari nagkunwari nagkukunwari magkukunwari'), aspect: undefined },
   imminence: definePseudoVerb('malapit na'),
   recommendation: {
     tl: 'mas mabuting',
+    coversSequence: true,
     attachment: 'opener',
     aspect: 'infinitive',
     impliedSubject: 'reversed',

@@ -68,4 +68,5 @@ export const CLITIC_ORDER = [
     'iyan',
     'iyon',
   ],
+  ...['agad', 'ulit'],
 ];

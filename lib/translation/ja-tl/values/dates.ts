@@ -34,7 +34,7 @@ function formatYear(text: string): string {
 }
 
 function createDate(tl: string): Lexeme {
-  return { kind: 'date', tl, semanticClass: 'time' };
+  return { kind: 'date', tl, semanticClass: 'time', flags: ['future'] };
 }
 
 function convertDate([year, month = '', day, shortWeekday, longWeekday]: string[]): Lexeme | null {
@@ -60,10 +60,20 @@ function convertClockTime([period = '', hourText = '', minuteText, half]: string
   const isWholeHour = minutes === '00' && hour >= 1 && hour <= 12;
   const time = isWholeHour ? `${hour === 1 ? 'ala' : 'alas'}-${HOURS[hour]}` : `${hour}:${minutes}`;
   const dayPeriod = period && getDayPeriod(period, hour);
-  return { ...createDate(dayPeriod ? `${time} ng ${dayPeriod}` : time), flags: ['clock'] };
+  return { ...createDate(dayPeriod ? `${time} ng ${dayPeriod}` : time), flags: ['clock', 'future'] };
+}
+
+function createRecurrence(date: Lexeme | null): Lexeme | null {
+  return date && { kind: 'time', tl: `tuwing ${date.tl}`, semanticClass: 'time', flags: ['habitual'] };
 }
 
 export const DATE_RULES: ValueRule[] = [
+  defineValueRule(`毎月(${NUMBER})日`, ([day = '']) =>
+    createRecurrence(createDate(`ika-${formatDigits(day)} ng buwan`)),
+  ),
+  defineValueRule(`毎年(${NUMBER})月(?:(${NUMBER})日)?`, ([month = '', day = '']) =>
+    createRecurrence(convertDate(['', month, day])),
+  ),
   defineValueRule(`(?:(${YEAR})年の?)?(${NUMBER})月(?:の?(${NUMBER})日${WEEKDAY})?`, convertDate),
   defineValueRule(`(${YEAR})年代`, ([year = '']) => createDate(`dekada ${formatYear(year)}`)),
   defineValueRule(`(${YEAR})年度`, ([year = '']) => createDate(`taong piskal ${formatYear(year)}`)),

@@ -52,7 +52,8 @@ function convertCount([amount = '', counterText = '', half]: string[]): Lexeme |
     counter.type === 'classifier'
       ? joinLinked(formatAmount(amount, formatCardinal), '{}')
       : joinLinked(tl, '{}');
-  return { kind: 'quantity', tl, template, flags, semanticClass: counter.semanticClass };
+  const noun = counter.type === 'classifier' ? formatAmount(amount, formatCardinal) : undefined;
+  return { kind: 'quantity', tl, template, noun, flags, semanticClass: counter.semanticClass };
 }
 
 /** 1日3回 and 週に2日. */
@@ -99,8 +100,7 @@ export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule(`(${NUMBER})(${COUNTER})目`, ([number = '', counter = '']) =>
     createOrdinal(number, COUNTERS.get(counter)?.tl),
   ),
-  defineValueRule(`第(${NUMBER})[回次]?`, ([number = '']) => ({
-    ...createOrdinal(number),
+  defineValueRule(`第(${NUMBER})[回次代]?`, ([number = '']) => ({
     kind: 'prefix',
     tl: joinLinked(formatOrdinal(number), '{}'),
   })),
@@ -112,9 +112,20 @@ export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule(`(${NUMBER})年生`, ([number = '']) => createOrdinal(number, 'baitang')),
   defineValueRule(`(${NUMBER})番線`, ([number = '']) => createNoun(`platform ${formatDigits(number)}`)),
   defineValueRule(`(${NUMBER})号室`, ([number = '']) => createNoun(`kuwarto ${formatDigits(number)}`)),
-  defineValueRule(`([0-9]+)[番号]`, ([number = '']) => createNoun(`numero ${number}`)),
+  defineValueRule(`([0-9]+)[番号]`, ([number = '']) => ({
+    kind: 'quantity',
+    tl: `numero ${number}`,
+    template: `{} numero ${number}`,
+    flags: ['definite'],
+  })),
   defineValueRule(`(${AMOUNT})(${COUNTER})(半)?`, convertCount),
   defineValueRule(`何(${COUNTER})か(?![ら。?])`, ([counter = '']) => convertCount(['数', counter])),
+  defineValueRule(`(${AMOUNT})(${COUNTER})前までに?`, ([amount = '', counter = '']) => {
+    const duration = convertCount([amount, counter]);
+    return (
+      duration && { kind: 'time', tl: `nang hindi bababa sa ${duration.tl} bago nito`, semanticClass: 'time' }
+    );
+  }),
   defineValueRule(`何(${COUNTER})も`, ([counter = '']) => convertCount(['多', counter])),
   defineValueRule(`(${RANGE}|数[十百千万億]{1,2})`, ([amount = '']) => {
     const tl = formatAmount(amount, formatDigits);

@@ -1,0 +1,139 @@
+import type { SourceToken } from '../tree';
+
+/** Replaces the tokens from `index` on. Returns null when the construction is not there. */
+type Expansion = (
+  tokens: SourceToken[],
+  index: number,
+) => { replacement: SourceToken[]; tokenCount: number } | null;
+
+/** The words after which a noun or a verb stem is a verb: ご確認ください, お待ちいただく. */
+const HONORIFIC_AUXILIARIES = [
+  'ください',
+  'くださる',
+  'いただく',
+  'いただける',
+  '願う',
+  '申し上げる',
+  'できる',
+];
+/** These are nouns or verbs of their own, although they look like お and a verb stem. */
+const FIXED_HONORIFICS = /願い|世話|すすめ|勧め|しゃれ|休み|かげ|祝い|見舞い|茶|金|腹/;
+const U_ROW_BY_I_ROW: Record<string, string> = {
+  い: 'う',
+  き: 'く',
+  ぎ: 'ぐ',
+  し: 'す',
+  ち: 'つ',
+  び: 'ぶ',
+  み: 'む',
+  り: 'る',
+};
+const ICHIDAN_I_STEMS = ['借り', '降り', '起き', '浴び'];
+
+export function createImplicitToken(lemma: string, pos: string, form = ''): SourceToken {
+  return { surface: '', lemma, key: lemma, reading: '', pos, conjugation: '', form, isKnown: true };
+}
+
+const SURU = createImplicitToken('する', '動詞,自立', '連用形');
+
+/** Returns the dictionary form of the verb whose continuative stem is `stem`: 待つ for 待ち. */
+export function convertStemToVerb(stem: string): string | null {
+  const ending = U_ROW_BY_I_ROW[stem.slice(-1)];
+  if (ending && !ICHIDAN_I_STEMS.includes(stem)) return stem.slice(0, -1) + ending;
+  return ending || /[えけげせてでねべめれ]$/.test(stem) ? `${stem}る` : null;
+}
+
+function createStemVerb(token: SourceToken, lemma: string): SourceToken {
+  return { ...token, pos: '動詞,自立', conjugation: '', form: '連用形', lemma, key: lemma };
+}
+
+/** Keeps only the inflection of a token, as for ます. */
+function silenceToken(token: SourceToken): SourceToken {
+  return { ...token, key: '', pos: '助動詞' };
+}
+
+function isVerbalNoun(token: SourceToken | undefined): token is SourceToken {
+  return token?.pos === '名詞,サ変接続';
+}
+
+/** お待ちください, お送りします, お読みになる and ご確認ください, around the plain verb. */
+const expandHonorificVerb: Expansion = (tokens, index) => {
+  const [previous, token, next, afterNext] = [-1, 0, 1, 2].map((offset) => tokens[index + offset]);
+  if (
+    !token ||
+    !next ||
+    !/^(名詞,(サ変|一般)|動詞,自立)/.test(token.pos) ||
+    FIXED_HONORIFICS.test(token.surface)
+  )
+    return null;
+  const hasOwnPrefix = /^お(?:[^ぁ-ん]|かけ)/.test(token.surface);
+  const hasPrefix =
+    hasOwnPrefix || (/^[おご御]$/.test(previous?.surface ?? '') && previous?.pos.startsWith('接頭詞'));
+  const isRespectful = next.key === 'に' && afterNext?.key === 'なる';
+  const carriers = !hasPrefix ? [] : isRespectful ? [next, afterNext] : next.key === 'する' ? [next] : [];
+  if (carriers.length === 0 && !HONORIFIC_AUXILIARIES.includes(next.key)) return null;
+  const lemma = hasPrefix ? convertStemToVerb(token.surface.slice(hasOwnPrefix ? 1 : 0)) : null;
+  if (!lemma && !isVerbalNoun(token)) return null;
+  const verb = lemma ? [createStemVerb(token, lemma)] : [token, SURU];
+  return { replacement: [...verb, ...carriers.map(silenceToken)], tokenCount: 1 + carriers.length };
+};
+
+/** In 彼を助けに来る and 書類を提出に行く, the noun before に is a verb with its own object. */
+const expandPurposeNoun: Expansion = (tokens, index) => {
+  const [previous, token, next, verb] = [-1, 0, 1, 2].map((offset) => tokens[index + offset]);
+  const isPurpose =
+    previous?.key === 'を' && next?.key === 'に' && /^(いく|くる|出かける|帰る)$/.test(verb?.key ?? '');
+  if (!isPurpose || !token?.pos.startsWith('名詞')) return null;
+  const lemma = convertStemToVerb(token.surface);
+  return { replacement: lemma ? [createStemVerb(token, lemma)] : [token, SURU], tokenCount: 1 };
+};
+
+/** 授乳中です and 治療中の病気 mean 授乳している and 治療している. */
+const expandOngoingNoun: Expansion = (tokens, index) => {
+  const [token, suffix, next] = tokens.slice(index, index + 3);
+  if (!isVerbalNoun(token) || suffix?.surface !== '中' || !next) return null;
+  const isRelative =
+    next.key === 'の' && /^(人|方|病気|薬|場合|女性|建物|車)$/.test(tokens[index + 3]?.surface ?? '');
+  if (!isRelative && next.key !== 'だ' && next.key !== 'な') return null;
+  const progressive = { ...suffix, key: 'ている', pos: '動詞,非自立', form: '基本形' };
+  return { replacement: [token, SURU, progressive], tokenCount: isRelative ? 3 : 2 };
+};
+
+/** Notices and headlines omit する after a noun that has an object: 情報を確認。 */
+const expandBareVerbalNoun: Expansion = (tokens, index) => {
+  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+  const isAtEnd = !next || next.key === '。';
+  const hasArgument = previous?.key === 'を' || (isAtEnd && next && /^[がでに]$/.test(previous?.key ?? ''));
+  if (!isVerbalNoun(token) || !hasArgument || !(isAtEnd || next.key === '、')) return null;
+  return { replacement: [token, SURU], tokenCount: 1 };
+};
+
+/** どうする and どう思う ask "what", where どう is otherwise "how". */
+const expandWhatQuestion: Expansion = (tokens, index) => {
+  const [token, next] = tokens.slice(index, index + 2);
+  if (token?.surface !== 'どう' || !/^(する|思う)$/.test(next?.key ?? '') || tokens[index + 2]?.key === 'て')
+    return null;
+  return {
+    replacement: [{ ...token, surface: '何', lemma: '何', key: '何', pos: '名詞,代名詞,一般' }],
+    tokenCount: 1,
+  };
+};
+
+const EXPANSIONS = [
+  expandHonorificVerb,
+  expandPurposeNoun,
+  expandOngoingNoun,
+  expandBareVerbalNoun,
+  expandWhatQuestion,
+];
+
+/** Spells out the verbs that honorific and elliptical constructions leave implicit. */
+export function addImplicitWords(tokens: SourceToken[]): SourceToken[] {
+  const result: SourceToken[] = [];
+  for (let index = 0; index < tokens.length;) {
+    const expansion = EXPANSIONS.map((expand) => expand(tokens, index)).find(Boolean);
+    result.push(...(expansion?.replacement ?? tokens.slice(index, index + 1)));
+    index += expansion?.tokenCount ?? 1;
+  }
+  return result;
+}

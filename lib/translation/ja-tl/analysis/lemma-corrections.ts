@@ -1,0 +1,95 @@
+import type { Token } from '@/lib/japanese/tokenization/types';
+
+/** The part of speech of a word inside a foreign name, which is never a common noun. */
+export const FOREIGN_NAME_POS = '名詞,固有名詞,外来';
+
+const CONTEXT_LENGTH = 12;
+
+/** The verb that an ambiguous form stands for, after text that matches `context`. The first row wins. */
+const AMBIGUOUS_FORMS: { surface: string; context?: RegExp; lemma: string; reading?: string }[] = [
+  { surface: '降り', context: /[雨雪雹].{0,7}$/, lemma: '降る', reading: 'ふり' },
+  { surface: '行っ', context: /(?:[^道]を|[^にへ]も)$/, lemma: '行う', reading: 'おこなっ' },
+  { surface: '行っ', lemma: '行く', reading: 'いっ' },
+  { surface: '通っ', context: /(?:に|へ)$/, lemma: '通う', reading: 'かよっ' },
+  { surface: '開い', context: /[がは]$/, lemma: 'あく', reading: 'あい' },
+  { surface: 'いっ', context: /(?:と|って|を|そう)$/, lemma: '言う' },
+  { surface: 'いっ', lemma: '行く' },
+  { surface: 'あっ', context: /(?:[人達彼女]に|と)$/, lemma: '会う' },
+  { surface: 'あっ', lemma: 'ある' },
+  { surface: 'まっ', lemma: '待つ' },
+  { surface: 'もっ', lemma: '持つ' },
+  { surface: 'かっ', lemma: '買う' },
+  { surface: 'よん', lemma: '読む' },
+  { surface: 'とっ', lemma: '取る' },
+  { surface: 'しっ', lemma: '知る' },
+  { surface: '分かん', lemma: '分かる' },
+  { surface: 'わかん', lemma: '分かる' },
+];
+
+function isKatakana(token: Token | undefined): token is Token {
+  return token !== undefined && /^[ァ-ヺー]+$/.test(token.surface);
+}
+
+/** IPADIC has no context to choose between verbs that share an inflected form. */
+function correctLemma(token: Token, precedingText: string): Token {
+  if (token.pos !== '動詞,自立') return token;
+  const form = AMBIGUOUS_FORMS.find(
+    ({ surface, context }) => surface === token.surface && context?.test(precedingText) !== false,
+  );
+  return form ? { ...token, lemma: form.lemma, reading: form.reading ?? token.reading } : token;
+}
+
+/** IPADIC spells an unknown name with short known words: アヤ and トラ (tiger) for アヤトラ. */
+function isNameFragment({ surface, pos, isKnown }: Token): boolean {
+  return surface.length === 1 || (surface.length === 2 && (!isKnown || pos.includes('固有名詞')));
+}
+
+function mergeNameFragments(tokens: Token[]): Token[] {
+  const result: Token[] = [];
+  for (const token of tokens) {
+    const previous = result[result.length - 1];
+    const isFragmented =
+      isKatakana(previous) &&
+      isKatakana(token) &&
+      (isNameFragment(previous) ||
+        isNameFragment(token) ||
+        (!previous.isKnown && token.surface.length === 2));
+    if (!isFragmented) {
+      result.push(token);
+      continue;
+    }
+    const surface = previous.surface + token.surface;
+    result[result.length - 1] = {
+      ...previous,
+      surface,
+      lemma: surface,
+      reading: surface,
+      pos: '名詞,一般',
+      isKnown: false,
+    };
+  }
+  return result;
+}
+
+/** Tags both parts of ジョン・レノン, but not the items of a list such as フランス・ドイツ. */
+function tagDottedName(token: Token, index: number, tokens: Token[]): Token {
+  const partners = [-1, 1].flatMap((step) =>
+    /^[・=]$/.test(tokens[index + step]?.surface ?? '') ? (tokens[index + 2 * step] ?? []) : [],
+  );
+  const isPersonal = (part: Token): boolean => !part.isKnown || part.pos.includes('人名');
+  const isName =
+    isKatakana(token) &&
+    partners.some((partner) => isKatakana(partner) && (isPersonal(partner) || isPersonal(token)));
+  return isName ? { ...token, pos: FOREIGN_NAME_POS } : token;
+}
+
+/** Corrects the mistakes that IPADIC is known to make. */
+export function correctTokens(tokens: Token[]): Token[] {
+  let precedingText = '';
+  const correctedTokens = tokens.map((token) => {
+    const correctedToken = correctLemma(token, precedingText);
+    precedingText = (precedingText + token.surface).slice(-CONTEXT_LENGTH);
+    return correctedToken;
+  });
+  return mergeNameFragments(correctedTokens).map(tagDottedName);
+}

@@ -1,0 +1,44 @@
+import { REASON_MARKER } from '../grammar/markers';
+import { MODALS } from '../grammar/modals';
+import { LINKS } from '../grammar/links';
+import { hasFlag } from '../lexicon';
+import { findNominalizedClause, getHeadLexeme, getParticle, isTemporal, type Phrase } from '../tree';
+
+/** Returns the predicate of a cleft as a dependent of the clefted clause, or null when it is no adverbial. */
+function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
+  const { predicate } = focus;
+  const dependents = focus.dependents.filter((dependent) => dependent !== topic);
+  if (!predicate) return null;
+  if (predicate.layers.length === 2 && predicate.layers[1]?.modal === MODALS.reason) {
+    return {
+      ...focus,
+      dependents,
+      predicate: { ...predicate, layers: [predicate.layers[0]] },
+      link: LINKS.explanation,
+    };
+  }
+  const lexeme = getHeadLexeme(focus);
+  const isAdverbial =
+    focus.marker !== null ||
+    isTemporal(focus) ||
+    (hasFlag(lexeme, 'question') && (lexeme.kind === 'adverb' || lexeme.semanticClass === 'place'));
+  if (!isAdverbial || predicate.layers.length > 1 || predicate.layers[0].isNegative) return null;
+  const marker = getParticle(focus) === 'のために' ? REASON_MARKER : focus.marker;
+  return { ...focus, dependents, marker, predicate: null, link: null };
+}
+
+/** 来たのはなぜですか asks the same as なぜ来たのですか, and 着いたのは昨日だ says 昨日着いた. */
+export function restructureCleft(phrase: Phrase): Phrase | null {
+  const topic = phrase.dependents.find((dependent) => dependent.isTopic && findNominalizedClause(dependent));
+  const clause = topic && findNominalizedClause(topic);
+  const adverbial = topic?.dependents.length === 1 && convertToAdverbial(phrase, topic);
+  if (!clause?.predicate || !adverbial || !phrase.predicate) return null;
+  const predicate = { ...clause.predicate, isQuestion: phrase.predicate.isQuestion };
+  return {
+    ...clause,
+    isAdnominal: phrase.isAdnominal,
+    link: phrase.link,
+    predicate,
+    dependents: [...clause.dependents, adverbial],
+  };
+}

@@ -1,0 +1,69 @@
+import { getHeadLexeme, getParticle, isTemporal, type Phrase } from '../tree';
+
+function isPlainTopic(phrase: Phrase): boolean {
+  return phrase.isTopic && !phrase.marker && !phrase.predicate && !isTemporal(phrase);
+}
+
+function isSequenced(phrase: Phrase): boolean {
+  return phrase.link?.aspect === 'inherited';
+}
+
+function hasSubject({ dependents }: Phrase): boolean {
+  const isSubject = (dependent: Phrase): boolean =>
+    getParticle(dependent) === 'が' && getHeadLexeme(dependent).semanticClass !== 'body';
+  return dependents.some(
+    (dependent) =>
+      isPlainTopic(dependent) || isSubject(dependent) || (isSequenced(dependent) && hasSubject(dependent)),
+  );
+}
+
+function replaceDependent(phrase: Phrase, dependent: Phrase, replacement: Phrase): Phrase {
+  return {
+    ...phrase,
+    dependents: phrase.dependents.map((each) => (each === dependent ? replacement : each)),
+  };
+}
+
+/** Tagalog names a shared subject in the first clause: "Kumain si Ana at umuwi". */
+export function moveTopicToFirstClause(phrase: Phrase): Phrase | null {
+  const topicIndex = phrase.dependents.findIndex(isPlainTopic);
+  const topic = phrase.dependents[topicIndex];
+  const first = phrase.dependents.find((dependent) => dependent.link?.type === 'coordinate');
+  if (!topic || !first || phrase.dependents.indexOf(first) < topicIndex || hasSubject(first)) return null;
+  const moved = replaceDependent(phrase, first, { ...first, dependents: [topic, ...first.dependents] });
+  return { ...moved, dependents: moved.dependents.filter((dependent) => dependent !== topic) };
+}
+
+/** In 行って聞かなければならない the auxiliary covers both verbs: "kailangang pumunta at magtanong". */
+export function moveAuxiliaryToFirstClause(phrase: Phrase): Phrase | null {
+  const { predicate } = phrase;
+  const first = phrase.dependents.find(isSequenced);
+  if (!predicate || !first?.predicate || phrase.category !== 'verb' || first.category !== 'verb') return null;
+  const [verbLayer, ...auxiliaryLayers] = predicate.layers;
+  const coversBoth =
+    auxiliaryLayers[0]?.modal?.coversSequence && !verbLayer.isNegative && predicate.mood === 'statement';
+  const hasOwnSubject = [first, phrase].some(({ dependents }) =>
+    dependents.some((dependent) => getParticle(dependent) === 'が'),
+  );
+  if (
+    !coversBoth ||
+    hasOwnSubject ||
+    first.predicate.layers.length > 1 ||
+    first.predicate.layers[0].isProgressive
+  )
+    return null;
+  const firstPredicate = { ...first.predicate, isQuestion: predicate.isQuestion };
+  const moved = replaceDependent(phrase, first, {
+    ...first,
+    predicate: { ...firstPredicate, layers: [first.predicate.layers[0], ...auxiliaryLayers] },
+  });
+  return {
+    ...moved,
+    predicate: {
+      ...predicate,
+      layers: [verbLayer],
+      isQuestion: false,
+      features: [...predicate.features, 'governed'],
+    },
+  };
+}

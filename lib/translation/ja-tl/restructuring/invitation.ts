@@ -1,0 +1,41 @@
+import { MODALS } from '../grammar/modals';
+import { hasFlag } from '../lexicon';
+import { getHeadLexeme, getHeadWord, getParticle, type Phrase } from '../tree';
+
+function suggestsInvitation(dependent: Phrase): boolean {
+  const isTogether =
+    /^(一緒|いっしょ)/.test(getHeadWord(dependent).surface) ||
+    dependent.focusParticles.some(({ key }) => key === 'でも');
+  return isTogether || dependent.link?.isGoal === true || hasFlag(getHeadLexeme(dependent), 'future');
+}
+
+/** 一緒に行きませんか invites. A negative question without such a sign (お酒は飲みませんか) stays negative. */
+export function restructureInvitation(phrase: Phrase): Phrase | null {
+  const { predicate, dependents } = phrase;
+  if (
+    !predicate?.isQuestion ||
+    phrase.category !== 'verb' ||
+    predicate.layers.length > 1 ||
+    predicate.features.length > 0
+  )
+    return null;
+  const [layer] = predicate.layers;
+  const isAboutOthers = dependents.some(
+    (dependent) =>
+      getParticle(dependent) === 'が' ||
+      (dependent.isTopic && !dependent.marker) ||
+      hasFlag(getHeadLexeme(dependent), 'question'),
+  );
+  const isAction =
+    getHeadLexeme(phrase).tl !== 'mayroon' &&
+    !hasFlag(getHeadLexeme(phrase), 'impersonal') &&
+    !hasFlag(getHeadLexeme(phrase), 'stative');
+  const hasSign = dependents.some(suggestsInvitation) || getHeadWord(phrase).lemma.startsWith('遊び');
+  if (!layer.isNegative || layer.isPast || layer.isProgressive || isAboutOthers || !isAction || !hasSign)
+    return null;
+  const affirmative = { ...layer, isNegative: false };
+  return {
+    ...phrase,
+    predicate: { ...predicate, layers: [affirmative, { ...affirmative, modal: MODALS.desire }] },
+  };
+}

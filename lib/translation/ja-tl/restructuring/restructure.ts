@@ -1,0 +1,24 @@
+import type { Phrase } from '../tree';
+import { restructureCleft } from './cleft';
+import { moveAuxiliaryToFirstClause, moveTopicToFirstClause } from './coordination';
+import { restructureElapsedTime } from './elapsed-time';
+import { restructureInvitation } from './invitation';
+import { restructureOpinion } from './opinion';
+
+/** Each returns the clause in the shape that Tagalog gives it, or null when it does not apply. */
+const RESTRUCTURINGS = [
+  restructureOpinion,
+  restructureCleft,
+  restructureElapsedTime,
+  restructureInvitation,
+  moveAuxiliaryToFirstClause,
+  moveTopicToFirstClause,
+];
+
+/** Reshapes the constructions in the tree of `phrase` that Tagalog builds differently, from the root down. */
+export function restructureTree(phrase: Phrase): Phrase {
+  const reshaped = phrase.predicate
+    ? RESTRUCTURINGS.reduce((current, restructure) => restructure(current) ?? current, phrase)
+    : phrase;
+  return { ...reshaped, dependents: reshaped.dependents.map(restructureTree) };
+}
