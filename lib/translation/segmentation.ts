@@ -14,12 +14,12 @@ export const MAX_SENTENCE_LENGTH = 400;
 
 const EMOJI = '(?:[\\u2600-\\u27bf\\u2b50\\u2b55\\ufe0f\\u200d]|[\\ud83c-\\ud83e][\\udc00-\\udfff])';
 const LIST_MARKER =
-  '[-*–]\\s|[•・●○■□◆◇▪※①-⑳]|[(（][0-9０-９a-z]{1,2}[)）]|[0-9０-９]{1,2}[.．)）](?![0-9０-９])|[a-z][.)]\\s';
+  '[-*–]\\s|[•·・●○■□◆◇▪※①-⑳]|[(（][0-9０-９a-z]{1,2}[)）]|[0-9０-９]{1,2}[.．)）](?![0-9０-９])|[a-z][.)](?:\\s|(?=[A-Z]))';
 const PREFIX = new RegExp(`^(?:(?:${LIST_MARKER})\\s*)?(?:${EMOJI}\\s*)*`);
 const SUFFIX = new RegExp(`(?:\\s*${EMOJI})+$|[:：]$`);
 const TRAILING_MARKS = new RegExp(`^[.!?。！？…"”’'」』)）]*(?:\\s*${EMOJI})*`);
 const ABBREVIATION =
-  /(?:^|[\s(.])(?:[a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|atty|engr|prof|hal|vs|tel|inc|gen)$/i;
+  /(?:^|[\s(./])(?:[a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|atty|engr|prof|hal|vs|tel|inc|gen)$/i;
 const OPENING_BRACKETS = '「『（(“';
 const CLOSING_BRACKETS = '」』）)”';
 

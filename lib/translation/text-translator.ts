@@ -44,12 +44,14 @@ async function translateSegment(
 ): Promise<TranslatedSentence> {
   const translation = await translateBody(segment.body, parts);
   const surround = (body: string): string => segment.prefix + body + segment.suffix;
-  const text = surround(translation.text);
+  // A colon takes the place of the full stop that a translated clause ends in.
+  const trim = (body: string): string => (/^[:：]/.test(segment.suffix) ? body.replace(/[.。]$/, '') : body);
+  const text = surround(trim(translation.text));
   return {
     ...translation,
     source: surround(segment.body),
     text,
-    reading: surround(translation.reading),
+    reading: surround(trim(translation.reading)),
     separator: getSeparator(segment, text, parts.language, isLast),
   };
 }

@@ -13,6 +13,8 @@ import { createPredicateClassifier, type PredicateClassifier } from './word-clas
 
 export const COLLOCATION_DIRECTORY = resolveProjectPath('data/translation/collocations');
 
+export const LOANWORD_DIRECTORY = resolveProjectPath('data/translation/loanwords');
+
 export interface Collocations {
   wordPairs: WordPair[];
   /** Multiword expressions, as entries whose id is `EXPRESSION_ENTRY_ID`. */
@@ -21,11 +23,21 @@ export interface Collocations {
 
 const PARTICLES = ['を', 'に', 'が', 'と', 'で', 'から', 'へ', 'について'];
 const EXPRESSION_FREQUENCY_BAND = 2;
+const LOANWORD_FREQUENCY_BAND = 4;
 
 const cellsSchema = z.object({
   direction: directionsSchema,
-  kind: z.enum(['pair', 'verb', 'adjective', 'adverb', ...SEMANTIC_CLASSES.map((name) => `noun.${name}`)]),
-  tl: z.string().regex(/^[a-zñ0-9'-]+( [a-zñ0-9'-]+)*$/, 'expected lower-case words without stress marks'),
+  kind: z.enum([
+    'pair',
+    'verb',
+    'adjective',
+    'adverb',
+    'name.person',
+    'name.place',
+    'name.organization',
+    ...SEMANTIC_CLASSES.map((name) => `noun.${name}`),
+  ]),
+  tl: z.string().regex(/^[a-zñ0-9'-]+( \*?[a-zñ0-9'-]+)*$/, 'expected lower-case words without stress marks'),
   ja: z.string().min(1),
   reading: readingSchema,
 });
@@ -42,6 +54,10 @@ function createWordPair(cells: Cells, classify: PredicateClassifier): WordPair |
   if (!noun || !jaParticle || !predicate || extraWords.length > 0 || !PARTICLES.includes(jaParticle)) {
     return `expected a noun, a particle (${PARTICLES.join(' ')}) and a predicate in ja`;
   }
+  const isClassPair = SEMANTIC_CLASSES.some((name) => tlNoun === `*${name}`) || tlNoun === '*any';
+  if (tlNoun.includes('*') && !(isClassPair && noun === '*' && String(cells.direction) === 'tl-ja')) {
+    return 'expected a semantic class after "*" in tl, "*" as the noun in ja, and direction tl-ja';
+  }
   if (!nounReading || particleReading !== jaParticle) return 'expected the three parts of ja in reading';
   const jaPredicate = classify(predicate, predicateReadings.join(' '));
   if (!jaPredicate) return 'expected a dictionary-form verb or an attributive adjective in ja and reading';
@@ -56,14 +72,14 @@ function createExpression(
   verbs: Map<string, Entry>,
 ): Entry | string {
   const [kind, className] = cells.kind.split('.');
-  const pos = (['verb', 'adjective', 'adverb'] as const).find((each) => each === kind) ?? 'noun';
+  const pos = (['verb', 'adjective', 'adverb', 'name'] as const).find((each) => each === kind) ?? 'noun';
   const [ja = '', particle = null] = cells.ja.split('/');
   if (/\s/.test(ja)) return 'expected no space in ja';
   if (particle !== null && !PARTICLES.includes(particle)) return `expected ${PARTICLES.join(' ')} after "/"`;
   const word: JapaneseWord | null =
     pos === 'verb' || pos === 'adjective'
       ? classify(ja, cells.reading)
-      : { ja, reading: cells.reading, wordClass: pos };
+      : { ja, reading: cells.reading, wordClass: pos === 'adverb' ? 'adverb' : 'noun' };
   if (!word) return 'expected a dictionary-form verb or an attributive adjective in ja and reading';
   if (pos === 'verb' && !isJapaneseVerb(word)) return 'expected a dictionary-form verb in ja';
   // An idiom whose verb the dictionary lacks still matches in its infinitive.
@@ -109,4 +125,12 @@ export function readCollocations(
     wordPairs: values.filter((value) => 'tlMarker' in value),
     expressions: values.filter((value) => 'senses' in value),
   };
+}
+
+/** Reads the English words and foreign names of Taglish that the dictionary lacks. */
+export function readLoanwords(entries: readonly Entry[]): Entry[] {
+  const headwords = new Set(entries.map((entry) => `${entry.tl.toLowerCase()} ${entry.pos}`));
+  return readCollocations('tl-ja', entries, LOANWORD_DIRECTORY)
+    .expressions.filter((loanword) => !headwords.has(`${loanword.tl} ${loanword.pos}`))
+    .map((loanword) => ({ ...loanword, labels: ['english'], frequencyBand: LOANWORD_FREQUENCY_BAND }));
 }

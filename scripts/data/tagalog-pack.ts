@@ -5,6 +5,7 @@ import { buildLexicon } from '@/lib/translation/tl-ja/lexicon/build';
 import { LEXICON_SCHEMA } from '@/lib/translation/tl-ja/lexicon/store';
 
 import { insertRows } from './insert-rows';
+import { readLoanwords } from './read-collocations';
 
 /** Writes the tables that only the Tagalog pack has: entries, their inflected forms, and collocations. */
 export async function writeTagalogPackTables(
@@ -12,7 +13,7 @@ export async function writeTagalogPackTables(
   entries: readonly Entry[],
   wordPairs: readonly WordPair[],
 ): Promise<void> {
-  const { forms, collocations } = buildLexicon(entries, wordPairs);
+  const { forms, collocations } = buildLexicon([...entries, ...readLoanwords(entries)], wordPairs);
   const lexiconEntries = [...new Set(forms.map((form) => form.entry))];
   const indexesByEntry = new Map(lexiconEntries.map((entry, index) => [entry, index]));
   await database.executeScript(LEXICON_SCHEMA);

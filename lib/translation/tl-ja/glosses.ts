@@ -3,13 +3,13 @@ import type { Gloss } from '@/lib/translation/types';
 
 import type { Lattice } from './analysis/lexemes';
 import type { Span } from './analysis/spans';
-import type { SpanGloss } from './generation/phrase';
 import {
   createLiteral,
   EMPTY_PHRASE,
   translateLexeme,
   translateSpan,
   type Phrase,
+  type SpanGloss,
 } from './generation/phrase';
 import { STRUCTURAL_WORDS } from './grammar/function-words';
 import { NEGATORS } from './grammar/modals';

@@ -1,7 +1,7 @@
 import { applyPatterns, type Pattern } from '@/lib/translation/patterns';
 import type { SentenceTranslator } from '@/lib/translation/sentence-translator';
 
-import { buildLattice, loadVocabulary, type Lattice } from './analysis/lexemes';
+import { buildLattice, isHeading, loadVocabulary, type Lattice } from './analysis/lexemes';
 import { tokenizeSentence } from './analysis/tokens';
 import { analyzeSentence, createChart } from './analysis/utterance';
 import { translateClause } from './generation/clause';
@@ -20,6 +20,8 @@ function createContext(lattice: Lattice): Context {
     collocations: lattice.collocations,
     isQuestion: false,
     isFormal: lattice.tokens.length >= FORMAL_TOKEN_COUNT,
+    isRespectful: lattice.tokens.some((token) => token.enclitics.includes('po')),
+    isHeading: isHeading(lattice),
     level: 'main',
     translateClause,
     translateUtterance: translateEnclosedUtterance,

@@ -107,7 +107,11 @@ function parseSubordinateClause(chart: Chart, position: number): Parse<Dependent
 /** Parses an adverb of the grammar tables or of the dictionary. */
 export function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
   return [
-    ...mapParses(matchTable(chart, position, ADVERBS), (adverb): Dependent => ({ type: 'adverb', adverb })),
+    ...mapParses(
+      matchTable(chart, position, ADVERBS),
+      (adverb): Dependent => ({ type: 'adverb', adverb }),
+      ({ rule }) => rule.cost ?? 0,
+    ),
     ...mapParses(
       matchLexemes(chart, position, ({ entry }) => entry.pos === 'adverb'),
       (lexeme): Dependent => ({ type: 'manner', lexeme }),

@@ -1,7 +1,15 @@
 // What it costs to attach a dependent to the predicate before it. Compare with noun-costs.ts: the cheaper site wins.
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
 import { AND, OR } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
-import { AUXILIARY_VERBS, EVALUATIVE_ADJECTIVES, INFINITIVE_ENDINGS, QUOTING_VERBS } from '../grammar/verbs';
+import {
+  ADJECTIVE_PARTICLES,
+  AUXILIARY_VERBS,
+  EVALUATIVE_ADJECTIVES,
+  INFINITIVE_ENDINGS,
+  QUOTING_VERBS,
+} from '../grammar/verbs';
 import {
   getAspect,
   getPronoun,
@@ -81,9 +89,32 @@ function getNgCost(clause: Clause, phrase: NounPhrase): number {
   }
 }
 
+/** Whether the clause so far ends in a sa phrase whose noun a following ng phrase more likely owns: sa loob ng bahay. */
+function endsWithOwnableNoun({ dependents }: Clause): boolean {
+  const last = dependents[dependents.length - 1];
+  if (last?.type !== 'oblique' || last.phrase.head.type !== 'word') return false;
+  return (
+    !isAnimate(last.phrase) &&
+    !last.phrase.modifiers.some((modifier) => modifier.type === 'possessor' && getPronoun(modifier.phrase))
+  );
+}
+
+/** A place is open (bukas) rather than tomorrow. */
+function getSubjectCost({ predicate }: Clause, subject: NounPhrase): number {
+  const isTimePredicate =
+    predicate.type === 'nominal' &&
+    predicate.phrase.head.type === 'grammatical' &&
+    hasClass(predicate.phrase, 'time');
+  return isTimePredicate &&
+    (hasClass(subject, 'place', 'organization', 'thing', 'body') || getPronoun(subject)?.person)
+    ? 1.5
+    : 0;
+}
+
 function getArgumentCost(clause: Clause, argument: Argument): number {
-  if (argument.case === 'ng') return getNgCost(clause, argument.phrase);
-  if (argument.case === 'ang') return getSubject(clause) ? Infinity : 0;
+  if (argument.case === 'ng')
+    return getNgCost(clause, argument.phrase) + (endsWithOwnableNoun(clause) ? 1.2 : 0);
+  if (argument.case === 'ang') return getSubject(clause) ? Infinity : getSubjectCost(clause, argument.phrase);
   if (isGerund(argument.phrase)) return 0.5;
   return isCopular(getVerb(clause)) && listArguments(clause, 'bare').length === 0 ? 0 : Infinity;
 }
@@ -98,7 +129,15 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
     (dependent) =>
       dependent.type !== 'argument' || dependent.isTopic || dependent.phrase.head.type === 'pronoun',
   );
-  const baseCost = predicate.type === 'verb' || predicate.type === 'existential' || isAdjacent ? 0.5 : 0.95;
+  const sense = predicate.type === 'adjective' ? predicate.lexeme.entry.senses[0] : undefined;
+  const isGoverned =
+    sense !== undefined &&
+    (sense.particle !== null ||
+      ADJECTIVE_PARTICLES.has(sense.ja) ||
+      isJapaneseVerb(sense) ||
+      sense.wordClass === 'past-verb');
+  const baseCost =
+    isGoverned || predicate.type === 'verb' || predicate.type === 'existential' || isAdjacent ? 0.5 : 0.95;
   return (
     baseCost + similarCount * 0.6 + (predicate.type === 'nominal' && oblique.preposition === SA ? 0.5 : 0)
   );
@@ -152,7 +191,9 @@ export function getDependentCost(clause: Clause, dependent: Dependent): number {
     case 'adverb':
       return dependent.adverb.rule.isQuestion ? 3 : 0.3;
     case 'subordinate':
-      return hasQuestionWord(dependent.clause) ? 0 : 0.3;
+      return hasQuestionWord(dependent.clause) && !getVerb(clause) && clause.predicate.type !== 'adjective'
+        ? 2
+        : 0.3 + (hasQuestionWord(dependent.clause) && getSubject(clause)?.head.type === 'word' ? 0.6 : 0);
     default:
       return 0.4;
   }

@@ -1,5 +1,6 @@
 // What precedes a clause's predicate: topics, fronted adjuncts, negators, modals and the pronouns that they attract.
 import { POSTPOSED_ADVERBS } from '../grammar/adverbs';
+import { HOSTING_CONJUNCTIONS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS, REQUEST_WORDS } from '../grammar/modals';
 import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
 import { parseAdjunct } from './adjuncts';
@@ -7,6 +8,7 @@ import {
   addCost,
   chain,
   filterParses,
+  getToken,
   grow,
   mapParses,
   matchComma,
@@ -157,7 +159,7 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
       0.2,
     ),
     ...mapParses(
-      opening.isHost
+      opening.isHost && opening.dependents.length > 0
         ? [
             ...matchLinker(chart, position),
             ...(hasModal
@@ -179,7 +181,10 @@ function getOpeningSignature(opening: Opening): string {
 
 export const parseOpening = memoize<Opening>((chart, position) =>
   grow(
-    succeed<Opening>({ dependents: [], isHost: false }, position),
+    succeed<Opening>(
+      { dependents: [], isHost: HOSTING_CONJUNCTIONS.has(getToken(chart, position - 2)?.key ?? '') },
+      position,
+    ),
     (next, opening) => extendOpening(chart, next, opening),
     getOpeningSignature,
   ),

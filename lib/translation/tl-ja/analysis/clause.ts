@@ -159,7 +159,7 @@ function parseSeriesClause(chart: Chart, position: number): Parse<Dependent>[] {
       const isSeries =
         last !== undefined && (last.conjunction.form === 'te' || last.conjunction.form === 'bare');
       return isSeries
-        ? succeed<Dependent>({ type: 'coordinate', conjunction: last.conjunction ?? AND, clause }, end, 1)
+        ? succeed<Dependent>({ type: 'coordinate', conjunction: last.conjunction, clause }, end, 1)
         : [];
     }),
   );
@@ -190,6 +190,10 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
 /** Returns what it costs to end the clause as it is. */
 function getCompletionCost(clause: Clause): number {
   const { predicate } = clause;
+  const verb = getVerb(clause);
+  // Without its agent, mahal is the adjective, and mahuli "be late" rather than "catch".
+  if (verb && verb.entry.voice !== 'actor' && listArguments(clause, 'ng').length === 0)
+    return verb.entry.affixClass === 'none' ? 1 : 0.15;
   if (predicate.type === 'oblique' && !getSubject(clause)) return 0.3;
   if (predicate.type !== 'nominal' || getSubject(clause)) return 0;
   return isQuestionPhrase(predicate.phrase) && predicate.phrase.modifiers.length === 0 ? 0.3 : 1.2;

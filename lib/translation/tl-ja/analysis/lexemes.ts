@@ -1,4 +1,8 @@
 import { FUNCTION_WORDS, STRUCTURAL_WORDS } from '../grammar/function-words';
+import { MODALS } from '../grammar/modals';
+import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
+import { MONTHS, NUMBER_WORDS, WEEKDAYS } from '../grammar/numbers';
+import { PRONOUNS } from '../grammar/pronouns';
 import { PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createUnknownEntry, deriveForms, listDerivationKeys, type FormFinder } from '../lexicon/derivation';
 import type {
@@ -9,7 +13,7 @@ import type {
   LexiconForm,
   LexiconStore,
 } from '../lexicon/store';
-import { listSpans, type Span } from './spans';
+import { listSpans, listSplitSpans, type Span } from './spans';
 import type { Token } from './tokens';
 
 /** A span read as one form of one entry. */
@@ -25,19 +29,26 @@ export interface Lattice {
   tokens: readonly Token[];
   spans: readonly Span[][];
   lexemes: readonly Lexeme[][];
+  /** Compounds that a pronoun splits, as in "kapatid kong babae". The pronoun is their second token. */
+  splitLexemes: readonly Lexeme[][];
   collocations: readonly Collocation[];
   /** The dictionary entry of each headword, including those that the grammar tables translate. */
   entryIds: ReadonlyMap<string, string | null>;
 }
 
 const COSTS = {
-  word: 1,
-  perFrequencyBand: 0.08,
-  /** For a dictionary reading of a word that the grammar tables translate. */
+  word: 0.9,
+  perFrequencyBand: 0.12,
+  /** For a dictionary entry that duplicates a grammar table, which knows more about the word. */
   functionWord: 2,
+  /** For a content word spelled like a function word: bunga, gamit. */
+  functionWordHomograph: 0.3,
   lowerCaseName: 1.5,
   /** For a noun translated as "…こと", which the gerund of the verb translates with its arguments. */
-  nominalizedVerb: 1,
+  nominalizedVerb: 1.5,
+  /** For a linker on a word that ends in n. The dictionary's bands follow spellings, so they miss that "taong" is rarely taon. */
+  nasalStem: 0.15,
+  uninflectedLoanVerb: 0.7,
   unknownWord: 4,
 };
 const STEP_COSTS: Partial<Record<FormStep, number>> = {
@@ -45,15 +56,32 @@ const STEP_COSTS: Partial<Record<FormStep, number>> = {
   variant: 0.3,
   affixed: 1,
   ability: 0.4,
-  gerund: 0.5,
+  gerund: 1.1,
   recentlyCompleted: 0.5,
 };
+
+function getFunctionWordCost(key: string, { pos }: LexiconEntry): number {
+  if (!FUNCTION_WORDS.has(key)) return 0;
+  const isTableNoun =
+    [GRAMMATICAL_NOUNS, MONTHS, WEEKDAYS, NUMBER_WORDS].some((table) => table.has(key)) && key !== 'linggo';
+  const isHomograph =
+    pos === 'verb'
+      ? !MODALS.has(key)
+      : pos === 'adjective'
+        ? !DETERMINERS.has(key) && !MODALS.has(key)
+        : pos === 'noun' && !isTableNoun;
+  return isHomograph ? COSTS.functionWordHomograph : COSTS.functionWord;
+}
 
 function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): Lexeme {
   const penalties = [
     entry.frequencyBand * COSTS.perFrequencyBand,
-    FUNCTION_WORDS.has(span.key) ? COSTS.functionWord : 0,
-    entry.pos === 'name' && span.text === span.key ? COSTS.lowerCaseName : 0,
+    getFunctionWordCost(span.key, entry),
+    span.key.endsWith('n') && span.end % 2 === 1 ? COSTS.nasalStem : 0,
+    entry.isEnglish && entry.affixClass === 'none' ? COSTS.uninflectedLoanVerb : 0,
+    entry.pos === 'name' && span.text === span.key
+      ? COSTS.lowerCaseName * (entry.semanticClass === 'person' ? 2 : 1)
+      : 0,
     entry.senses[0].ja.endsWith('こと') && entry.root !== null ? COSTS.nominalizedVerb : 0,
     entry.isUnknown ? COSTS.unknownWord : 0,
     ...steps.map((step) => STEP_COSTS[step] ?? 0),
@@ -102,7 +130,7 @@ function listUnknownSpans(token: Token | undefined, spans: readonly Span[], find
 /** Loads what the lexicon has for `tokens`, with one call to `store` and a second if some word is not found. */
 export async function loadVocabulary(tokens: readonly Token[], store: LexiconStore): Promise<Lexicon> {
   const spans = listSpans(tokens);
-  const keys = new Set(spans.flat().map((span) => span.key));
+  const keys = new Set([...spans, ...listSplitSpans(tokens, spans)].flat().map((span) => span.key));
   const { forms, collocations } = await store([...keys]);
   const findForms = createFormFinder(forms);
   const derivationKeys = spans
@@ -124,12 +152,24 @@ export function buildLattice(tokens: readonly Token[], { forms, collocations }: 
     ...tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
     ...guessLexemes(listUnknownSpans(tokens[index], tokenSpans, findForms), findForms),
   ]);
+  const splitLexemes = listSplitSpans(tokens, spans).map((tokenSpans) =>
+    tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
+  );
   const headwords = forms.filter(({ steps }) => steps.every((step) => step === 'variant')).reverse();
   return {
     tokens,
     spans,
     lexemes,
+    splitLexemes,
     collocations,
     entryIds: new Map(headwords.map(({ key, entry }) => [key, entry.id])),
   };
+}
+
+/** Whether the text lacks final punctuation, po and pronouns, as a heading or a form label does. */
+export function isHeading({ tokens }: Lattice): boolean {
+  return !tokens.some(
+    (token) =>
+      /^[.!?]/.test(token.key) || token.enclitics.includes('po') || PRONOUNS.get(token.key)?.pronoun.person,
+  );
 }

@@ -1,5 +1,6 @@
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { TITLES } from '../grammar/nouns';
+import type { Notation } from '../grammar/table';
 import {
   chain,
   createSpanParse,
@@ -12,44 +13,66 @@ import {
   type Chart,
   type Parse,
 } from './chart';
+import type { Lexeme } from './lexemes';
 import type { Span } from './spans';
 import type { Head } from './tree';
 
 const NAME = /^[A-ZÀ-Þ]\S*(?: (?:(?:de|del|dela|la|delos|los|of|the|van|von|for|&) )*[A-ZÀ-Þ0-9]\S*)*$/;
 const COSTS = {
   /** Higher than a dictionary word, since headings capitalise ordinary words. */
-  name: 2.4,
+  firstWord: 2.4,
   laterWord: 0.9,
+  knownWord: 2,
   sentenceInitial: 1.5,
   lowerCase: 3,
 };
 
-function countWords(span: Span): number {
-  return span.lastTokenIndex - span.firstTokenIndex + 1;
+function listCapitalisedSpans(chart: Chart, position: number): Span[] {
+  return getSpans(chart, position).filter((span) => {
+    const keys = span.key.split(' ');
+    const isWhole = keys.length === span.lastTokenIndex - span.firstTokenIndex + 1;
+    return isWhole && NAME.test(span.text) && !keys.some((key) => STRUCTURAL_WORDS.has(key));
+  });
 }
 
-function listCapitalisedSpans(chart: Chart, position: number): Span[] {
-  return getSpans(chart, position).filter(
-    (span) =>
-      NAME.test(span.text) &&
-      span.key.split(' ').length === countWords(span) &&
-      !span.key.split(' ').some((key) => STRUCTURAL_WORDS.has(key)),
+/** Returns the lexemes that spell each word of `span`. */
+function listWordLexemes(chart: Chart, span: Span): Lexeme[][] {
+  return span.key
+    .split(' ')
+    .map((key, index) =>
+      (chart.lexemes[span.firstTokenIndex + index] ?? []).filter(
+        (lexeme) =>
+          lexeme.span.key === key &&
+          !lexeme.entry.isUnknown &&
+          !lexeme.steps.includes('affixed') &&
+          !lexeme.steps.includes('variant'),
+      ),
+    );
+}
+
+/** A name has a Japanese spelling only when the lexicon has one for each of its words. */
+function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Notation): Head {
+  const lexemes = listWordLexemes(chart, span).map((wordLexemes) =>
+    wordLexemes.find(({ entry }) => entry.pos === 'name' && entry.semanticClass === 'person'),
   );
+  const parts = lexemes.every((lexeme) => lexeme !== undefined) ? lexemes : undefined;
+  return { type: 'name', text: span.text, parts, isPersonal: isPersonal || parts !== undefined, title };
 }
 
 /** Parses a title and a name: Dr. Santos. */
 function parseTitledName(chart: Chart, position: number): Parse<Head>[] {
   return chain(matchTable(chart, position, TITLES), (next, { rule }) =>
     listCapitalisedSpans(chart, next).map((span) =>
-      createSpanParse<Head>({ type: 'name', text: span.text, isPersonal: true, title: rule }, span),
+      createSpanParse(createName(chart, span, true, rule), span, 0.3),
     ),
   );
 }
 
 /** Parses what follows si, ni or kay. It is a name even when it spells a word (Rosa) or has no capital. */
 export function parsePersonalName(chart: Chart, position: number): Parse<Head>[] {
-  const createHead = (span: Span): Head => ({ type: 'name', text: span.text, isPersonal: true });
-  const names = listCapitalisedSpans(chart, position).map((span) => createSpanParse(createHead(span), span));
+  const createParse = (span: Span, cost: number): Parse<Head> =>
+    createSpanParse(createName(chart, span, true), span, cost);
+  const names = listCapitalisedSpans(chart, position).map((span) => createParse(span, 0.9));
   const lowerCaseNames = getSpans(chart, position)
     .filter(
       (span) =>
@@ -57,33 +80,43 @@ export function parsePersonalName(chart: Chart, position: number): Parse<Head>[]
         !span.key.includes(' ') &&
         !STRUCTURAL_WORDS.has(span.key),
     )
-    .map((span) => createSpanParse(createHead(span), span, COSTS.lowerCase));
+    .map((span) => createParse(span, COSTS.lowerCase));
   return [
     ...parseTitledName(chart, position),
     ...skip([...names, ...lowerCaseNames], (next) => [
-      ...succeed(null, next, 0.4),
+      ...succeed(null, next),
       ...matchWords(chart, next, 'san'),
     ]),
   ];
 }
 
+function getNameCost(chart: Chart, span: Span): number {
+  const wordLexemes = listWordLexemes(chart, span);
+  const isPersonalName = (lexeme: Lexeme): boolean =>
+    lexeme.entry.pos === 'name' && lexeme.entry.semanticClass === 'person';
+  if (wordLexemes.length > 1 && wordLexemes[0]?.some(isPersonalName))
+    return COSTS.laterWord * wordLexemes.length;
+  const knownWordCount = wordLexemes.filter((lexemes) => lexemes.length > 0).length;
+  const initialCost = span.firstTokenIndex === 0 ? COSTS.sentenceInitial : 0;
+  return (
+    COSTS.firstWord +
+    COSTS.laterWord * (wordLexemes.length - 1) +
+    COSTS.knownWord * Math.max(0, knownWordCount - 1) +
+    initialCost
+  );
+}
+
 /** Parses a capitalised name, a URL, a phone number or another literal. */
 export function parseName(chart: Chart, position: number): Parse<Head>[] {
-  const createParse = (span: Span, cost: number): Parse<Head> =>
-    createSpanParse({ type: 'name', text: span.text, isPersonal: false }, span, cost);
+  const isOneWord = (span: Span): boolean => span.firstTokenIndex === span.lastTokenIndex;
   if (getToken(chart, position)?.type === 'literal') {
     return getSpans(chart, position)
-      .filter((span) => countWords(span) === 1)
-      .map((span) => createParse(span, 1));
+      .filter(isOneWord)
+      .map((span) => createSpanParse<Head>({ type: 'name', text: span.text, isPersonal: false }, span, 1));
   }
   // A capital on the first word says nothing, so that word alone is left to the lexicon.
   const names = listCapitalisedSpans(chart, position)
-    .filter((span) => position > 0 || countWords(span) > 1 || /^.+[A-Z0-9]/.test(span.text))
-    .map((span) =>
-      createParse(
-        span,
-        COSTS.name + COSTS.laterWord * (countWords(span) - 1) + (position === 0 ? COSTS.sentenceInitial : 0),
-      ),
-    );
+    .filter((span) => position > 0 || !isOneWord(span) || /^.+[A-Z0-9]/.test(span.text))
+    .map((span) => createSpanParse(createName(chart, span, false), span, getNameCost(chart, span)));
   return [...parseTitledName(chart, position), ...names];
 }

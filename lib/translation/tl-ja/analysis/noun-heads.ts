@@ -1,11 +1,13 @@
 // The head of a noun phrase, with the modifiers that precede it.
-import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
+import { DESCRIPTIVE_NOUNS, DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
 import { UNITS } from '../grammar/numbers';
-import { DEMONSTRATIVES, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
+import { DEMONSTRATIVES, OBLIQUE_PRONOUNS, PRONOUNS, type PronounForm } from '../grammar/pronouns';
 import {
   addCost,
   chain,
+  createSpanParse,
   filterParses,
+  getToken,
   grow,
   mapParses,
   matchLexemes,
@@ -33,7 +35,7 @@ import {
 import type { Lexeme } from './lexemes';
 import { parseName } from './names';
 import { parseAmount, parseQuantity } from './quantities';
-import type { Clause, Head, Modifier, NounPhrase } from './tree';
+import type { Clause, Head, Match, Modifier, NounPhrase } from './tree';
 
 type Prefix = Omit<NounPhrase, 'head'>;
 
@@ -50,6 +52,12 @@ function isNominal({ entry, steps }: Lexeme): boolean {
     : ['noun', 'name', 'pronoun', 'numeral', 'root', 'other', null].includes(entry.pos);
 }
 
+function getNominalCost({ entry, span }: Lexeme): number {
+  // After a noun, nang is "when" far more often than na and a linker.
+  const encliticCost = span.enclitics.includes('na') ? (span.end % 2 === 1 ? 1.5 : 0.2) : 0;
+  return encliticCost + (entry.pos === 'root' ? 1.5 : 0);
+}
+
 /** Matches an ang pronoun in the clause's second position. */
 export function matchSubjectPronoun(chart: Chart, position: number): Parse<NounPhrase>[] {
   const matches = filterParses(matchTable(chart, position, PRONOUNS), ({ rule }) => rule.case === 'ang');
@@ -64,7 +72,7 @@ const parseHead = memoize<Head>((chart, position) => [
   ...mapParses(
     matchLexemes(chart, position, isNominal),
     (lexeme): Head => ({ type: 'word', lexeme }),
-    ({ entry }) => (entry.pos === 'root' ? 1.5 : 0),
+    getNominalCost,
   ),
   ...mapParses(
     matchTable(chart, position, GRAMMATICAL_NOUNS),
@@ -97,15 +105,39 @@ function addModifier(prefix: Prefix, modifier: Modifier): Prefix {
   return { ...prefix, modifiers: [...prefix.modifiers, modifier] };
 }
 
-/** Continues after a modifier with its linker, before which the subject pronoun may stand: tatlo kaming anak. */
+/** Adds a pronoun that stands inside the phrase: its owner (bago kong kotse) or the clause's subject (tatlo kaming anak). */
+function addInnerPronoun(prefix: Prefix, { pronoun, case: pronounCase }: PronounForm): Prefix {
+  const phrase = createPronounPhrase(pronoun);
+  return pronounCase === 'ang'
+    ? { ...prefix, displacedSubject: phrase }
+    : addModifier(prefix, { type: 'possessor', phrase });
+}
+
+/** Continues after a modifier with its linker, before which a pronoun may stand. */
 function linkModifier(chart: Chart, position: number, prefix: Prefix, omissionCost: number): Parse<Prefix>[] {
-  const subjects = prefix.displacedSubject
-    ? []
-    : skip(matchSubjectPronoun(chart, position), (next) => matchLinker(chart, next));
+  const pronouns = skip(matchTable(chart, position, PRONOUNS), (next) => matchLinker(chart, next));
+  const getPronounCost = ({ rule }: Match<PronounForm>): number => {
+    if (rule.case === 'ng') return 0.3;
+    return rule.case === 'sa' || prefix.displacedSubject ? Infinity : rule.pronoun.person ? 0 : 0.3;
+  };
   return [
     ...mapParses(matchOptionalLinker(chart, position, omissionCost), () => prefix),
-    ...mapParses(subjects, (displacedSubject) => ({ ...prefix, displacedSubject })),
+    ...mapParses(pronouns, ({ rule }) => addInnerPronoun(prefix, rule), getPronounCost),
   ];
+}
+
+function parseSplitCompound(chart: Chart, position: number, prefix: Prefix): Parse<NounPhrase>[] {
+  const lexemes = getToken(chart, position) ? (chart.splitLexemes[position / 2] ?? []) : [];
+  return lexemes.filter(isNominal).flatMap((lexeme) =>
+    matchTable(chart, position + 2, PRONOUNS).map(({ node, enclitics }) => ({
+      ...createSpanParse<NounPhrase>(
+        { ...addInnerPronoun(prefix, node.rule), head: { type: 'word', lexeme } },
+        lexeme.span,
+        lexeme.cost + 0.6,
+      ),
+      enclitics: [...(getToken(chart, position)?.enclitics ?? []), ...enclitics, ...lexeme.span.enclitics],
+    })),
+  );
 }
 
 function isForeign(head: Head): boolean {
@@ -121,19 +153,24 @@ function parseModifyingNoun(chart: Chart, position: number, prefix: Prefix): Par
     const phrase = createNounPhrase(head);
     const isDescriptive =
       isForeign(head) ||
+      (head.type === 'word' && DESCRIPTIVE_NOUNS.has(head.lexeme.entry.tl)) ||
       hasClass(phrase, 'substance', 'language') ||
       (head.type === 'amount' && head.unit !== undefined);
     return [
       ...mapParses(
         isDescriptive ? matchLinker(chart, next) : [],
         () => addModifier(prefix, { type: 'attribute', phrase }),
-        1,
+        0.8,
       ),
       ...(isForeign(head) && next % 2 === 0
         ? succeed(addModifier(prefix, { type: 'compound', phrase }), next, 0.8)
         : []),
     ];
   });
+}
+
+function isEnglishAdjective({ predicate }: Clause): boolean {
+  return predicate.type === 'adjective' && predicate.lexeme.entry.isEnglish === true;
 }
 
 function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
@@ -170,7 +207,12 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
     ),
     ...chain(chart.parsePrenominalClause(chart, position), (next, clause) =>
       addCost(
-        linkModifier(chart, next, addModifier(prefix, { type: 'relative', clause }), Infinity),
+        linkModifier(
+          chart,
+          next,
+          addModifier(prefix, { type: 'relative', clause }),
+          isEnglishAdjective(clause) ? 0.2 : Infinity,
+        ),
         clause.predicate.type === 'adjective' ? 0 : 0.6,
       ),
     ),
@@ -202,10 +244,11 @@ export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
         (head) => ({ ...prefix, head }),
         (head) => getHeadCost(prefix, head),
       ),
+      ...parseSplitCompound(chart, next, prefix),
       ...mapParses(
         allowsHeadless ? parseHeadlessRelative(chart, next) : [],
         ({ head }) => ({ ...prefix, head }),
-        lastModifier?.type === 'relative' ? 1.5 : 0.3,
+        lastModifier?.type === 'relative' || lastModifier?.type === 'quantity' ? 1.5 : 0.3,
       ),
     ];
   });

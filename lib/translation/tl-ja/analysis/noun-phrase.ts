@@ -27,7 +27,9 @@ import {
   createNounPhrase,
   createPronounPhrase,
   getHeadLexeme,
+  getPronoun,
   getSemanticClass,
+  getSubject,
   hasClass,
   hasQuestionWord,
 } from './features';
@@ -101,7 +103,7 @@ const parseModifier = memoize<Modifier>((chart, position) => [
       mapParses(
         chart.parseClause(chart, clausePosition),
         (clause): Modifier => ({ type: 'relative', clause }),
-        -1.2,
+        (clause) => (getSubject(clause) ? -1.6 : 0),
       ),
     ),
   ),
@@ -112,7 +114,8 @@ const parseModifier = memoize<Modifier>((chart, position) => [
       (phrase) => phrase.modifiers.length === 0 && !phrase.isPlural,
     ),
     (phrase): Modifier => ({ type: phrase.head.type === 'word' ? 'attribute' : 'label', phrase }),
-    ({ head }) => (head.type === 'grammatical' ? Infinity : head.type === 'word' ? 3 : 1.8),
+    ({ head }) =>
+      head.type === 'grammatical' || head.type === 'relative' ? Infinity : head.type === 'word' ? 3 : 1.8,
   ),
 ]);
 
@@ -296,7 +299,14 @@ function parsePrepositionObject(
         )
       : parseCase(chart, position, objectCase),
   );
-  return addCost(objects, (phrase) => (preposition.needsTime && !hasClass(phrase, 'time') ? Infinity : 0));
+  return addCost(objects, (phrase) => {
+    if (preposition.needsTime && !hasClass(phrase, 'time')) return Infinity;
+    // After a word that is also a conjunction, a pronoun or a verb starts a clause: bago ka umalis.
+    const startsClause =
+      preposition.cases.includes('ang') &&
+      (getPronoun(phrase)?.person !== undefined || phrase.head.type === 'relative');
+    return (preposition.cost ?? 0) + (startsClause ? 1.5 : 0);
+  });
 }
 
 /** Parses a sa phrase or a preposition with its object. */

@@ -1,6 +1,7 @@
-import { stripLinker } from '@/lib/tagalog/linker';
+import { attachLinker, stripLinker } from '@/lib/tagalog/linker';
 
 import { AMBIGUOUS_ENCLITICS, NON_HOSTS } from '../grammar/enclitics';
+import { PRONOUNS } from '../grammar/pronouns';
 import { getLinkedKey, type Token } from './tokens';
 
 /**
@@ -90,5 +91,20 @@ export function listSpans(tokens: readonly Token[]): Span[][] {
       .slice(0, commaIndex < 0 ? undefined : commaIndex)
       .flatMap((last, index) => listReadings(followingTokens.slice(0, index + 1), last, firstTokenIndex))
       .flatMap((span) => absorbEnclitics(span, tokens));
+  });
+}
+
+/** Lists, for each token, the spans that skip a linked pronoun: "kapatid kong babae" as kapatid na babae. */
+export function listSplitSpans(tokens: readonly Token[], spans: readonly Span[][]): Span[][] {
+  return tokens.map((token, index) => {
+    const isSplit = spans[index + 1]?.some((span) => span.end === 2 * index + 3 && PRONOUNS.has(span.key));
+    return (isSplit ? (spans[index + 2] ?? []) : [])
+      .filter((span) => span.lastTokenIndex === index + 2)
+      .map((span) => ({
+        ...span,
+        key: `${attachLinker(token.key)} ${span.key}`,
+        text: `${attachLinker(token.text)} ${span.text}`,
+        firstTokenIndex: index,
+      }));
   });
 }

@@ -22,12 +22,14 @@ const TOKEN_PATTERNS: readonly [Token['type'], string][] = [
   ['number', '\\d+(?:[.,:/~–-]\\d+)*'],
   [
     'word',
-    `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-ala))(?=-(?:[A-Z0-9]|ala))|[Aa]las?(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
+    `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-alas?[- ]))(?=-(?:[A-Z0-9]|alas?[- ]))|[Aa]las?(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
   ],
   ['word', `[ap]\\.m\\b|[${LETTER}][${LETTER}0-9]*(?:['’-][${LETTER}0-9]+)*`],
   ['punctuation', '\\.{2,}|[\\ud800-\\udbff][\\udc00-\\udfff]|\\S'],
 ];
 const TOKEN = new RegExp(TOKEN_PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'g');
+/** Chat writes a verb's prefix as a word: mag text. */
+const DETACHED_PREFIX = /(^|\s)([mn]ag|[mn]agpa|[mn]akapag|pinag|ipag|paki|ipa) (?=[a-z]{3})/gi;
 const SPLIT_PREFIX = /^(taga|alas?|ika|mag)$/;
 const ABBREVIATION =
   /^([a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|prof|hal|atbp|etc|[ap]\.m)$/;
@@ -45,6 +47,7 @@ function scanTokens(text: string): Token[] {
 
 /** Whether `token` is the hyphen of taga-Cebu or the full stop of Dr. */
 function isPartOfWord(token: Token, previous: Token, isLast: boolean): boolean {
+  if (token.key === '/') return previous.key === 'mr';
   if (token.key === '-') return SPLIT_PREFIX.test(previous.key);
   return token.key === '.' && !isLast && ABBREVIATION.test(previous.key);
 }
@@ -62,7 +65,7 @@ function attachEnclitic(token: Token, host: Token): boolean {
 }
 
 export function tokenizeSentence(sentence: string): Token[] {
-  const scannedTokens = scanTokens(standardizeTagalog(sentence));
+  const scannedTokens = scanTokens(standardizeTagalog(sentence).replace(DETACHED_PREFIX, '$1$2-'));
   const tokens: Token[] = [];
   scannedTokens.forEach((token, index) => {
     const previous = tokens[tokens.length - 1];

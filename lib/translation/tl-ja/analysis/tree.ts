@@ -42,7 +42,7 @@ export type Head =
   | { type: 'word'; lexeme: Lexeme }
   | { type: 'pronoun'; pronoun: Pronoun }
   | { type: 'grammatical'; noun: Match<GrammaticalNoun> }
-  | { type: 'name'; text: string; isPersonal: boolean; title?: Notation }
+  | { type: 'name'; text: string; parts?: Lexeme[]; isPersonal: boolean; title?: Notation }
   | { type: 'amount'; quantity: Quantity; unit?: Unit }
   | { type: 'date'; date: CalendarDate }
   | { type: 'clock'; time: ClockTime }

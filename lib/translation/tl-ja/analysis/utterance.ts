@@ -18,7 +18,7 @@ import {
   type Parse,
 } from './chart';
 import { parseClause, parsePrenominalClause } from './clause';
-import type { Lattice } from './lexemes';
+import { isHeading, type Lattice } from './lexemes';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import type { Chunk, NounPhrase, Utterance } from './tree';
 
@@ -31,6 +31,7 @@ const COSTS = {
   markedPhrase: 2.5,
   adjunct: 2,
   strayWord: 5,
+  headingBonus: 1.2,
 };
 
 function isBoundary(chart: Chart, position: number): boolean {
@@ -41,6 +42,8 @@ function isBoundary(chart: Chart, position: number): boolean {
 const parseChunk = memoize<Chunk>((chart, position) => {
   const token = getToken(chart, position);
   if (!token) return [];
+  // A heading is usually a phrase, even when its first word could be a verb: Lalaki.
+  const headingBonus = position === 0 && isHeading(chart) ? COSTS.headingBonus : 0;
   const createPhrase = (phrase: NounPhrase): Chunk => ({ type: 'phrase', phrase });
   const singleWords = getSpans(chart, position).filter(
     (span) => span.lastTokenIndex === span.firstTokenIndex && span.cost === 0,
@@ -58,17 +61,17 @@ const parseChunk = memoize<Chunk>((chart, position) => {
     ...mapParses(
       filterParses(parseNounPhrase(chart, position), (phrase) => !phrase.displacedSubject),
       createPhrase,
-      COSTS.phrase,
+      COSTS.phrase - headingBonus,
     ),
     ...mapParses(
       filterParses(parseMarkedPhrase(chart, position), (marked) => marked.case !== 'sa'),
       (marked) => createPhrase(marked.phrase),
-      (marked) => (marked.case === 'ng' ? 2 : 0) + COSTS.markedPhrase,
+      (marked) => (marked.case === 'ng' ? 2 : 0) + COSTS.markedPhrase - 2 * headingBonus,
     ),
     ...mapParses(
       parseAdjunct(chart, position),
       (dependent): Chunk => ({ type: 'adjunct', dependent }),
-      COSTS.adjunct,
+      COSTS.adjunct - 1.5 * headingBonus,
     ),
     ...mapParses(openers, (words): Chunk => ({ type: 'opener', words }), 0.3),
     ...mapParses(

@@ -1,3 +1,5 @@
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
 import {
   getPronoun,
   getSubject,
@@ -9,11 +11,21 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { EXCESSIVELY } from '../grammar/adverbs';
+import { ADJECTIVE_PARTICLES } from '../grammar/verbs';
 import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
-import { join, translateLexeme, type Phrase } from './phrase';
-import { hasPastAdverbial } from './tense';
+import {
+  attach,
+  inflect,
+  join,
+  makeInflectable,
+  translateLexeme,
+  type Inflectable,
+  type Phrase,
+} from './phrase';
+import { hasPastAdverbial, isNegated } from './tense';
 
 export function translateDegree({ steps }: Lexeme, context: Context): Phrase {
   if (steps.includes('superlative')) return join(context.isFormal ? '最も=もっとも' : '一番=いちばん');
@@ -28,6 +40,20 @@ function splitBodyPart(subject: NounPhrase | undefined): { subject?: NounPhrase;
   return owner || hasClass(subject, 'body')
     ? { subject: owner?.phrase, part: { phrase, particle: 'が' } }
     : { subject };
+}
+
+/** Whether masyado becomes the suffix すぎる. */
+export function isExcessive(clause: Clause): boolean {
+  const wordClass =
+    clause.predicate.type === 'adjective' ? clause.predicate.lexeme.entry.senses[0].wordClass : undefined;
+  const hasAdverb = listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === EXCESSIVELY);
+  return hasAdverb && !isNegated(clause) && (wordClass === 'i-adjective' || wordClass === 'na-adjective');
+}
+
+function applyExcess(adjective: Inflectable, clause: Clause): Inflectable {
+  return isExcessive(clause)
+    ? makeInflectable(attach(inflect(adjective, 'continuative'), 'すぎる'), 'ichidan')
+    : adjective;
 }
 
 export function createAdjectiveFrame(
@@ -51,8 +77,9 @@ export function createAdjectiveFrame(
       phrase,
       particle: sense.particle ?? (sense.wordClass === 'past-verb' ? 'を' : 'で'),
     }));
-  const isExperienced =
-    usesSubject || part !== undefined || sense.wordClass === 'past-verb' || sense.ja.includes('が');
+  const isVerbal = isJapaneseVerb(sense) || sense.wordClass === 'past-verb';
+  const particle = sense.particle ?? ADJECTIVE_PARTICLES.get(sense.ja) ?? (isVerbal ? 'に' : null);
+  const isExperienced = usesSubject || part !== undefined || sense.ja.includes('が');
   return {
     subject,
     omitsSubject: isExperienced,
@@ -62,15 +89,8 @@ export function createAdjectiveFrame(
       completeAdjective(clause, adjective, { ...context, topic: getPronoun(subject) ?? context.topic }),
       translateDegree(adjective, context),
     ),
-    predicate: translateLexeme(adjective),
-    governor:
-      sense.particle || sense.wordClass === 'past-verb' || /^(近い|遠い)$/.test(sense.ja)
-        ? {
-            verb: sense.ja,
-            particle: sense.particle ?? (sense.ja === '遠い' ? 'から' : 'に'),
-            hasObject: true,
-          }
-        : undefined,
+    predicate: applyExcess(translateLexeme(adjective), clause),
+    governor: particle ? { verb: sense.ja, particle, hasObject: true } : undefined,
     isPast: hasPastAdverbial(clause),
   };
 }

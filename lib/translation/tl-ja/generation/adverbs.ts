@@ -1,14 +1,14 @@
 import { listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
-import { MORE } from '../grammar/adverbs';
+import { EXCESSIVELY, MORE } from '../grammar/adverbs';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import { IRREGULAR_ADVERBS } from '../grammar/verbs';
-import { translateDegree } from './adjective-frame';
+import { isExcessive, translateDegree } from './adjective-frame';
 import type { Context, Frame } from './context';
 import { EMPTY_PHRASE, inflect, join, translateLexeme, translateSpan, type Phrase } from './phrase';
-import { hasGoverningModal } from './tense';
+import { hasGoverningModal, isNegated } from './tense';
 
 function translateManner(lexeme: Lexeme, context: Context): Phrase {
   const word = translateLexeme(lexeme);
@@ -37,12 +37,16 @@ export function translateAdverb(
   }
   if (dependent.type !== 'adverb') return EMPTY_PHRASE;
   const { rule, span } = dependent.adverb;
+  if (rule === EXCESSIVELY && clause && isExcessive(clause))
+    return { ...translateSpan(span, 'すぎる'), text: '', reading: '' };
   if (rule !== MORE) return translateSpan(span, (isNegated && rule.negative) || rule.ja);
   // より already says "more".
   const hasStandard =
     clause !== undefined &&
     listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
-  return hasStandard ? EMPTY_PHRASE : translateSpan(span, context.isFormal ? 'より' : rule.ja);
+  return hasStandard
+    ? EMPTY_PHRASE
+    : translateSpan(span, context.isFormal || context.level === 'relative' ? 'より' : rule.ja);
 }
 
 /** Returns the adverb for na, pa, muna and their combinations. */
@@ -54,6 +58,7 @@ export function getAspectualAdverb(
 ): Notation {
   const has = (enclitic: string): boolean => clause.enclitics.includes(enclitic);
   const isStatement = (frame.mood ?? 'statement') === 'statement';
+  if (frame.predicate.text.endsWith('たことがある') && !isNegated) return '';
   if (has('muna')) return isNegated ? '今=いま は' : 'まず';
   if (has('pa') && has('lang')) return 'まだ';
   if (has('pa')) {

@@ -167,9 +167,18 @@ function translateBody(clause: Clause, frame: Frame, isNegated: boolean, outerCo
     ...subordinates.map((subordinate) => translateSubordinateClause(subordinate, context)),
   );
   const subject = translateSubject(clause, frame, isNegated, outerContext);
-  const hasOwnSubject = subordinates.some(
-    (subordinate) => getSubject(subordinate.clause) && getPronoun(getSubject(subordinate.clause)) !== topic,
-  );
+  const [topicIndex, subordinateIndex] = [
+    (each: Dependent) => each.type === 'argument' && each.isTopic,
+    (each: Dependent) => each.type === 'subordinate',
+  ].map((test) => clause.dependents.findIndex(test));
+  const sharesSubject = ({ conjunction, clause: inner }: LinkedClause): boolean =>
+    listDependents(inner, 'argument').some(
+      ({ phrase }) => topic !== undefined && getPronoun(phrase) === topic,
+    ) ||
+    (conjunction.takesInfinitive === true && !getSubject(inner));
+  const hasOwnSubject =
+    !subordinates.every(sharesSubject) &&
+    !(topicIndex !== -1 && (topicIndex ?? 0) < (subordinateIndex ?? 0) && context.isFormal);
   const firstSaPhrase = frame.obliques.find(
     ({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'),
   );
@@ -240,6 +249,11 @@ export function translateClause(originalClause: Clause, context: Context): Japan
   };
   if (!coordinate) return result;
   const topic = getPronoun(frame.subject)?.person ? getPronoun(frame.subject) : context.topic;
-  const next = translateClause(coordinate.clause, { ...context, topic, precedingFrame: frame });
+  const next = translateClause(coordinate.clause, {
+    ...context,
+    topic,
+    precedingFrame: frame,
+    continuesSeries: isSeries,
+  });
   return { ...next, body: join(endLinkedClause(result, coordinate.conjunction, context), next.body) };
 }

@@ -1,9 +1,9 @@
 // Selects the sense of a predicate and of its noun together.
-import { getHeadLexeme, getPronoun, listModifiers } from '../analysis/features';
+import { getHeadLexeme, getPronoun, getSemanticClass, hasClass, listModifiers } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
 import { SA } from '../grammar/prepositions';
-import type { Collocation } from '../lexicon/store';
+import type { Collocation, LexiconSense } from '../lexicon/store';
 import type { Constituent, Context } from './context';
 
 export interface CollocationResult {
@@ -92,30 +92,44 @@ function replaceNoun(phrase: NounPhrase, { jaArgument }: Collocation): Constitue
   };
 }
 
+function replaceSense(clause: Clause, lexeme: Lexeme, sense: LexiconSense, id = lexeme.entry.id): Clause {
+  const entry: Lexeme['entry'] = { ...lexeme.entry, id, isGuessed: false, senses: [sense] };
+  return {
+    ...clause,
+    predicate: { type: entry.pos === 'verb' ? 'verb' : 'adjective', lexeme: { ...lexeme, entry } },
+  };
+}
+
+function applyConditionalSense(clause: Clause, lexeme: Lexeme, candidates: readonly Candidate[]): Clause {
+  const fitsClass = (phrase: NounPhrase, nounClass: string): boolean =>
+    getSemanticClass(phrase) === nounClass || (nounClass === 'any' && !hasClass(phrase, 'time'));
+  const selected = lexeme.entry.conditionalSenses?.find(({ marker, nounClass }) =>
+    candidates.some((candidate) => candidate.marker === marker && fitsClass(candidate.phrase, nounClass)),
+  );
+  return selected ? replaceSense(clause, lexeme, selected.sense) : clause;
+}
+
 /** Applies the first collocation that joins `lexeme`, the clause's predicate, with one of the clause's nouns. */
 export function applyCollocation(clause: Clause, lexeme: Lexeme, context: Context): CollocationResult {
   const candidates = listCandidates(clause, context.antecedent);
   for (const collocation of context.collocations) {
     const candidate = candidates.find((each) => isMatch(collocation, lexeme, each));
     if (!candidate) continue;
-    const entry: Lexeme['entry'] = {
-      ...lexeme.entry,
-      id: collocation.entryId ?? lexeme.entry.id,
-      senses: [collocation.jaPredicate],
-    };
+
     const { phrase, released } = releaseModifiers(candidate, collocation, lexeme);
     const dependents = clause.dependents.flatMap((dependent) =>
       dependent === candidate.dependent ? released : [dependent],
     );
     return {
-      clause: {
-        ...clause,
-        predicate: { type: entry.pos === 'verb' ? 'verb' : 'adjective', lexeme: { ...lexeme, entry } },
-        dependents,
-      },
+      clause: replaceSense(
+        { ...clause, dependents },
+        lexeme,
+        collocation.jaPredicate,
+        collocation.entryId ?? lexeme.entry.id,
+      ),
       constituent: candidate.dependent && replaceNoun(phrase, collocation),
       usesSubject: candidate.marker === 'ang' && candidate.dependent !== undefined,
     };
   }
-  return { clause, usesSubject: false };
+  return { clause: applyConditionalSense(clause, lexeme, candidates), usesSubject: false };
 }

@@ -1,17 +1,17 @@
 // Noun phrases with their particles.
-import {
-  getHeadLexeme,
-  getPronoun,
-  hasClass,
-  isAnimate,
-  isQuestionPhrase,
-  listModifiers,
-} from '../analysis/features';
+import { getHeadLexeme, hasClass, isAnimate, isQuestionPhrase, listModifiers } from '../analysis/features';
 import type { NounPhrase, Oblique } from '../analysis/tree';
 import { ANY } from '../grammar/nouns';
 import { NOONG, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
-import { GOAL_VERBS, PLACE_PARTICLES, SOURCE_VERBS } from '../grammar/verbs';
+import {
+  ADJECTIVE_PARTICLES,
+  DEADLINE_VERBS,
+  GOAL_VERBS,
+  PLACE_PARTICLES,
+  QUOTING_VERBS,
+  SOURCE_VERBS,
+} from '../grammar/verbs';
 import type { Constituent, Context, Frame } from './context';
 import { getCounter, isArticle, translateNounPhrase } from './noun-phrase';
 import { join, translateSpan, type Phrase } from './phrase';
@@ -87,7 +87,14 @@ export function translateConstituent(
 function getTimeParticle(phrase: NounPhrase): Notation {
   const { head } = phrase;
   if (head.type === 'grammatical') return head.noun.rule.omitsParticle ? '' : 'に';
-  if (head.type === 'amount') return head.quantity.isOrdinal ? 'に' : '';
+  if (head.type === 'amount')
+    return head.quantity.isOrdinal
+      ? 'に'
+      : /^(日|年)=/.test(head.unit?.counter ?? '') &&
+          head.quantity.digits !== '1' &&
+          !head.quantity.approximator?.suffix
+        ? '間=かん'
+        : '';
   return /^(今|毎|最近|当時|将来|昔|朝$|夜$|一日中)/.test(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')
     ? ''
     : 'に';
@@ -101,13 +108,21 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   const isPlace =
     hasClass(phrase, 'place', 'organization') ||
     (head.type === 'name' && !head.isPersonal && !/\d/.test(head.text));
-  if (!governor) return isPlace ? 'で は' : 'に';
+  if (!governor) return isPlace ? 'で' : 'に';
   const { verb, particle, hasObject } = governor;
   const isGoalVerb = GOAL_VERBS.has(verb);
   const isSetting =
-    isPlace && !isGoalVerb && (!isFirst || /^(会う|話す|結婚する|出会う|遊ぶ|勝つ|負ける)$/.test(verb));
-  if (particle && particle !== 'が' && !isSetting) return particle;
-  if (isAnimate(phrase)) {
+    isPlace &&
+    !isGoalVerb &&
+    (!isFirst || /^(会う|話す|結婚する|出会う|遊ぶ|勝つ|負ける|好き|上手|危険|必要|大切)$/.test(verb)) &&
+    !hasClass(phrase, 'organization');
+  const isMeans = hasClass(phrase, 'language') && particle !== 'が';
+  if (isMeans) return 'で';
+  if (particle && (particle !== 'が' || ADJECTIVE_PARTICLES.has(verb)) && !isSetting) return particle;
+  if (
+    isAnimate(phrase) ||
+    (hasClass(phrase, 'organization') && (QUOTING_VERBS.has(verb) || SOURCE_VERBS.has(verb)))
+  ) {
     if (SOURCE_VERBS.has(verb)) return 'から';
     return !hasObject &&
       /^(手伝う|助ける|待つ|見る|愛する|信じる|信頼する|訪ねる|心配する|怖がる|世話する|支える|笑う|殺す|探す|尊敬する)$/.test(
@@ -138,7 +153,13 @@ export function getObliqueConstituent(
     isDuration &&
     (phrase.head.type === 'amount') === preposition.temporal.startsWith('後');
   if (isTemporal) return { phrase, particle: preposition.temporal ?? '' };
+  if (preposition.deadline && hasClass(phrase, 'time') && DEADLINE_VERBS.has(governor?.verb ?? ''))
+    return { phrase, particle: preposition.deadline };
+  if (preposition.needsTime && preposition.deadline && phrase.head.type === 'amount')
+    return { phrase, particle: /間=/.test(phrase.head.unit?.counter ?? '') ? '' : '間=かん' };
   const isBeneficiary =
-    preposition.adverbial === 'の ため に' && getPronoun(phrase)?.person !== undefined && !governor;
+    preposition.adverbial === 'の ため に' &&
+    isAnimate(phrase) &&
+    (!governor || ADJECTIVE_PARTICLES.has(governor.verb));
   return { phrase, particle: isBeneficiary ? 'に とって' : (preposition.adverbial ?? 'に') };
 }

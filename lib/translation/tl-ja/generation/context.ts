@@ -54,6 +54,10 @@ export interface Context {
   isQuestion: boolean;
   /** Whether the sentence is long enough to be a notice or a report rather than talk. */
   isFormal: boolean;
+  /** Whether the text has no final punctuation, as a heading or a form label. */
+  isHeading: boolean;
+  /** Whether the sentence has po. */
+  isRespectful: boolean;
   level: 'main' | 'subordinate' | 'relative';
   /** The pronoun that is the subject so far, which Japanese does not repeat. */
   topic?: Pronoun;
@@ -63,6 +67,8 @@ export interface Context {
   isPunctual?: boolean;
   /** The clause that this one continues after at, and whose actor and mood it shares. */
   precedingFrame?: Frame;
+  /** Whether at or o, rather than pero or kaya, joins it to `precedingFrame`. */
+  continuesSeries?: boolean;
   /** The noun that a relative clause describes, in the role of its missing ang phrase. */
   antecedent?: NounPhrase;
   /** Passed in, because clauses contain phrases and phrases contain clauses. */
@@ -73,16 +79,12 @@ export interface Context {
 
 /** Returns the context of a clause inside the current one. */
 export function createInnerContext(context: Context, overrides: Partial<Context> = {}): Context {
-  const { collocations, isFormal, topic, translateClause, translateUtterance, translateStrayWord } = context;
-  return {
-    collocations,
-    isFormal,
-    topic,
-    translateClause,
-    translateUtterance,
-    translateStrayWord,
+  const clauseState = {
     isQuestion: false,
-    level: 'subordinate',
-    ...overrides,
+    isInfinitive: false,
+    isPunctual: false,
+    precedingFrame: undefined,
+    antecedent: undefined,
   };
+  return { ...context, ...clauseState, level: 'subordinate', ...overrides };
 }

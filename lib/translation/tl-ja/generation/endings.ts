@@ -4,6 +4,7 @@ import type { ClauseEnding, ClauseForm } from '../grammar/conjunctions';
 import type { Auxiliary } from '../grammar/modals';
 import type { JapaneseClause } from './context';
 import { attach, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
+import { isNegated } from './tense';
 
 function takesCopula({ wordClass }: Inflectable): boolean {
   return wordClass === 'noun' || wordClass === 'na-adjective' || wordClass === 'no-adjective';

@@ -39,7 +39,11 @@ export function createExistentialFrame(
     obliques: listDependents(clause, 'oblique'),
     preverbal: join(existential.amount),
     predicate: makeInflectable(isBeing ? 'いる' : 'ある', isBeing ? 'ichidan' : 'godan'),
-    governor: { verb: 'ある', particle: 'に', hasObject: true },
+    governor: {
+      verb: 'ある',
+      particle: context.level === 'main' && !subject && !context.isQuestion ? 'に は' : 'に',
+      hasObject: true,
+    },
     isNegated: existential.isNegative,
     isPast: hasPastAdverbial(clause),
   };

@@ -10,10 +10,12 @@ import {
 import type { Clause, Dependent, Match } from '../analysis/tree';
 import {
   APPEARANCE,
+  AVERSION,
   DESIRE,
   ENCLITIC_MODALS,
   HEARSAY,
   HOPE,
+  NOT_NECESSARILY,
   type Auxiliary,
   type Modal,
 } from '../grammar/modals';
@@ -47,7 +49,7 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
     );
   return {
     subject: experiencer,
-    omitsSubject: true,
+    omitsSubject: (rule !== DESIRE && rule !== AVERSION) || isWanted,
     complements: objects.map((phrase) => ({ phrase, particle })),
     obliques: listDependents(clause, 'oblique'),
     preverbal: join(rule.adverb),
@@ -110,6 +112,18 @@ function listEncliticModals(clause: Clause, context: Context): Modal[] {
   );
 }
 
+/** "Hindi lahat" and "hindi palagi" deny only the "all" or the "always". */
+function isPartialNegation({ dependents }: Clause): boolean {
+  const negatorIndex = dependents.findIndex(({ type }) => type === 'negator');
+  const next = dependents
+    .slice(negatorIndex + 1)
+    .find((dependent) => dependent.type !== 'argument' || !getPronoun(dependent.phrase));
+  if (negatorIndex < 0 || !next) return false;
+  return next.type === 'adverb'
+    ? /lagi|parati/.test(next.adverb.span.key)
+    : next.type === 'argument' && next.isTopic === true;
+}
+
 /** Adds the clause's negators and modals to its predicate. */
 export function applyModality(
   base: JapaneseClause,
@@ -127,7 +141,10 @@ export function applyModality(
   const innerNegatorCount = operators.filter(
     (operator, index) => operator.type === 'negator' && !governsNegation(operators[index + 1]),
   ).length;
+  const lastModalIndex = operators.map(({ type }) => type).lastIndexOf('modal');
   let result = { ...base, isNegated: base.isNegated !== (innerNegatorCount % 2 === 1) };
+  if (isPartialNegation(clause))
+    result = addAuxiliary({ ...result, isNegated: !result.isNegated }, NOT_NECESSARILY);
   for (const [index, operator] of [...operators.entries()].reverse()) {
     if (operator.type !== 'modal') continue;
     const { rule, span } = operator.modal;
@@ -135,7 +152,13 @@ export function applyModality(
     result =
       rule === HOPE
         ? applyHope(result, hasOtherModal, context)
-        : applyModal(result, rule, isOuterNegated, frame, context);
+        : applyModal(
+            result,
+            rule,
+            isOuterNegated,
+            index < lastModalIndex ? { ...frame, isVolitional: false } : frame,
+            context,
+          );
     result.predicate = {
       ...result.predicate,
       glosses: [

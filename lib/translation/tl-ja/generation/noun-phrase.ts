@@ -11,11 +11,12 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import type { Clause, Dependent, Modifier, NounPhrase, Oblique, Quantity } from '../analysis/tree';
-import { KINSHIP_TERMS } from '../grammar/nouns';
+import type { Clause, Dependent, Head, Modifier, NounPhrase, Oblique, Quantity } from '../analysis/tree';
+import { CLASSIFIER_NOUNS, KINSHIP_TERMS, NOUN_SENSES } from '../grammar/nouns';
 import { COUNTERS_BY_CLASS, COUNTERS_BY_NOUN } from '../grammar/numbers';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
+import type { LexiconSense } from '../lexicon/store';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
 import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
@@ -71,16 +72,25 @@ function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Context):
 function translateWord(lexeme: Lexeme, phrase: NounPhrase): Phrase {
   const kinshipTerm = KINSHIP_TERMS.get(lexeme.entry.tl);
   const [possessor] = listModifiers(phrase, 'possessor');
-  if (!kinshipTerm || !possessor) return translateLexeme(lexeme);
-  const term = join(getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
-  return translateLexeme(lexeme, { ja: term.text, reading: term.reading, wordClass: 'noun' });
+  const modifierClass = getSemanticClass(
+    (possessor && !getPronoun(possessor.phrase) ? possessor : listModifiers(phrase, 'oblique')[0])?.phrase,
+  );
+  const kinshipNotation =
+    kinshipTerm &&
+    possessor &&
+    (getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
+  const notation = kinshipNotation ?? (modifierClass && NOUN_SENSES.get(lexeme.entry.tl)?.[modifierClass]);
+  if (!notation) return translateLexeme(lexeme);
+  const { text, reading } = join(notation);
+  return translateLexeme(lexeme, { ja: text, reading, wordClass: 'noun' });
 }
 
 /** Returns the noun that a relative clause without one implies. */
 function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
   const verb = getVerb(clause);
   if (clause.predicate.type === 'existential') return '人=ひと';
-  if (!verb) return clause.predicate.type === 'modal' || phrase.isPlural ? 'もの' : 'の';
+  if (!verb)
+    return clause.predicate.type === 'oblique' && clause.predicate.preposition === SA ? 'ほう' : 'もの';
   if (verb.entry.voice !== 'actor')
     return /^(言う|する|思う|考える|知る|話す|聞く|学ぶ|感じる|頼む|できる)$/.test(verb.entry.senses[0].ja)
       ? 'こと'
@@ -95,6 +105,18 @@ function translateRelativeClause(clause: Clause, antecedent: NounPhrase, context
   );
 }
 
+/** さん marks a name in Latin letters as a person's, and follows any name when the speaker says po. */
+function translateName(
+  { text, parts, isPersonal, title }: Head & { type: 'name' },
+  context: Context,
+): Phrase {
+  const name = parts
+    ? join(...parts.flatMap((part, index) => [index > 0 ? '・' : '', translateLexeme(part)]))
+    : createLiteral(text);
+  const needsHonorific = isPersonal && (context.isRespectful || (!parts && !context.isFormal));
+  return join(name, title ?? (needsHonorific ? 'さん' : ''));
+}
+
 function translateHead(phrase: NounPhrase, context: Context): Phrase {
   const { head } = phrase;
   switch (head.type) {
@@ -105,10 +127,7 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
     case 'grammatical':
       return translateSpan(head.noun.span, head.noun.rule.ja);
     case 'name':
-      return join(
-        createLiteral(head.text),
-        head.title ?? (head.isPersonal && !context.isFormal ? 'さん' : ''),
-      );
+      return translateName(head, context);
     case 'amount':
       return translateQuantity(
         head.quantity,
@@ -226,8 +245,11 @@ function isClausalModifier(modifier: Modifier): boolean {
 
 /** A する verb becomes its noun (薬の服用), and any other a clause with こと. */
 function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): Phrase {
-  const [sense] = lexeme.entry.senses;
-  const isVerbalNoun = sense.wordClass === 'suru' && /[^をにくとが]する$/.test(sense.ja);
+  const hasVerbalNoun = (each: LexiconSense): boolean =>
+    each.wordClass === 'suru' && /[^をにくとが]する$/.test(each.ja);
+  const isWritten = context.isFormal || context.isHeading;
+  const sense = lexeme.entry.senses.slice(0, isWritten ? 2 : 1).find(hasVerbalNoun) ?? lexeme.entry.senses[0];
+  const isVerbalNoun = hasVerbalNoun(sense);
   if (isVerbalNoun || !isJapaneseVerb(sense)) {
     const noun = { ...sense, ja: sense.ja.replace(/する$/, ''), reading: sense.reading.replace(/する$/, '') };
     return applyModifiers(translateLexeme(lexeme, noun), phrase, context);
@@ -300,6 +322,11 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
   const { head } = phrase;
   if (head.type === 'word' && isGerund(phrase)) return translateGerund(phrase, head.lexeme, context);
   if (head.type === 'pronoun') return translateModifiedPronoun(phrase, context);
+  const [member] = [...listModifiers(phrase, 'attribute'), ...listModifiers(phrase, 'label')];
+  if (member && CLASSIFIER_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '')) {
+    const modifiers = phrase.modifiers.filter((modifier) => modifier !== member);
+    return applyModifiers(translateNounPhrase(member.phrase, context), { ...phrase, modifiers }, context);
+  }
   const [possessor] = listModifiers(phrase, 'possessor');
   const isMeasure =
     head.type === 'amount' &&

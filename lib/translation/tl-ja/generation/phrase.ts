@@ -90,7 +90,7 @@ export function translateLexeme({ span, entry }: Lexeme, sense: JapaneseWord = e
     text: sense.ja,
     reading: sense.reading,
     glosses: [gloss],
-    isApproximate: entry.isUnknown ?? false,
+    isApproximate: Boolean(entry.isUnknown || entry.isGuessed),
   };
   return makeInflectable(phrase, sense.wordClass);
 }

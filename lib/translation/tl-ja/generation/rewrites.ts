@@ -15,9 +15,10 @@ import {
 } from '../analysis/features';
 import type { Span } from '../analysis/spans';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
-import { AND, OR } from '../grammar/conjunctions';
+import { AND, BUT_RATHER, NOT_ONLY, OR } from '../grammar/conjunctions';
+import type { Modal } from '../grammar/modals';
 import { SOMEONE, SOMETHING } from '../grammar/nouns';
-import { EVALUATIVE_ADJECTIVES } from '../grammar/verbs';
+import { ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES, INVOLUNTARY_VERBS } from '../grammar/verbs';
 
 type Rewrite = (clause: Clause) => Clause | undefined;
 
@@ -141,7 +142,12 @@ const undoQuantifierCleft: Rewrite = (clause) => {
 const readAdjectiveAsManner: Rewrite = (clause) => {
   const { predicate } = clause;
   const [complement] = listDependents(clause, 'complement');
-  if (predicate.type !== 'adjective' || !complement || !getVerb(complement.clause)) return undefined;
+  if (predicate.type !== 'adjective' || !complement) return undefined;
+  if (
+    !getVerb(complement.clause) &&
+    (getSubject(complement.clause) || complement.clause.predicate.type === 'nominal')
+  )
+    return undefined;
   const [sense] = predicate.lexeme.entry.senses;
   const isEvaluation =
     EVALUATIVE_ADJECTIVES.has(sense.ja) &&
@@ -208,7 +214,49 @@ const distributeModals: Rewrite = (clause) => {
   return { ...clause, dependents };
 };
 
+/** "Madaling mabasag" is one word in Japanese: 割れやすい. */
+const readAdjectiveAsSuffix: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  const verb = complement && getVerb(complement.clause);
+  const suffix =
+    predicate.type === 'adjective' && ADJECTIVE_SUFFIXES.get(predicate.lexeme.entry.senses[0].ja);
+  if (
+    !suffix ||
+    !verb ||
+    !isInfinitiveClause(complement.clause) ||
+    (getSubject(clause) && getSubject(complement.clause))
+  )
+    return undefined;
+  if (
+    !INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
+    !/^(ma|magka|ma-an)$/.test(verb.entry.affixClass ?? '')
+  )
+    return undefined;
+  const rule: Modal = {
+    affirmative: { after: { verbForm: 'continuative' }, suffix, wordClass: 'i-adjective' },
+  };
+  const dependents = clause.dependents.map((dependent): Dependent =>
+    dependent === complement ? { type: 'modal', modal: { rule, span: predicate.lexeme.span } } : dependent,
+  );
+  return mergeClauses(clause, dependents, complement.clause);
+};
+
+/** "Hindi lang A kundi B" affirms both: AだけでなくB. */
+const readNotOnly: Rewrite = (clause) => {
+  const [coordinate] = listDependents(clause, 'coordinate');
+  const [negator] = listDependents(clause, 'negator');
+  if (coordinate?.conjunction !== BUT_RATHER || !negator || !clause.enclitics.includes('lang'))
+    return undefined;
+  const dependents = clause.dependents
+    .filter((dependent) => dependent !== negator)
+    .map((dependent) => (dependent === coordinate ? { ...coordinate, conjunction: NOT_ONLY } : dependent));
+  return { ...clause, dependents, enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'lang') };
+};
+
 const REWRITES = [
+  readNotOnly,
+  readAdjectiveAsSuffix,
   undoCleft,
   undoQuantifierCleft,
   undoExistentialRelative,

@@ -1,11 +1,11 @@
 // Tense, aspect and mood: Tagalog marks aspect on the verb, and leaves tense and commands to the context.
-import { getAspect, getPronoun, listDependents } from '../analysis/features';
+import { getAspect, getPronoun, isAnimate, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause } from '../analysis/tree';
 import { EVER } from '../grammar/adverbs';
 import { NOONG, SA } from '../grammar/prepositions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { INVOLUNTARY_VERBS, RESULT_VERBS, STATIVE_VERBS } from '../grammar/verbs';
+import { INVOLUNTARY_VERBS, RESULT_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { Context, Mood } from './context';
 import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
@@ -16,6 +16,8 @@ export interface VerbTense {
   time: 'past' | 'recent' | 'progressive' | 'nonPast';
   mood: Mood;
   isFinite: boolean;
+  /** Whether it asks or says that something has ever happened. */
+  isExperience?: boolean;
 }
 
 export function isNegated(clause: Clause): boolean {
@@ -58,10 +60,11 @@ function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, context: Con
   if (context.level !== 'main' || hasGoverningModal(clause)) return 'statement';
   if (actor?.isInclusive && !hasPastAdverbial(clause)) return 'invitation';
   if (isMarkedRequest) return 'request';
-  const isAccidental =
-    isPotentive(verb.entry) ||
-    verb.steps.includes('ability') ||
-    INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja);
+  const isInvoluntary =
+    INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
+    !/^(um|mag)$/.test(actor ? (verb.entry.affixClass ?? '') : '') &&
+    verb.entry.tl !== 'maging';
+  const isAccidental = isPotentive(verb.entry) || verb.steps.includes('ability') || isInvoluntary;
   if (
     context.isQuestion ||
     isAccidental ||
@@ -71,7 +74,11 @@ function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, context: Con
     return 'statement';
   if (isNegated(clause) || clause.enclitics.includes('sana')) return 'statement';
   if (roles.actor) return actor?.person === 2 ? 'request' : 'statement';
-  if (context.precedingFrame) return context.precedingFrame.mood ?? 'statement';
+  if (
+    context.precedingFrame &&
+    (context.continuesSeries || (isAnimate(context.precedingFrame.subject) && getAspect(verb) === 'unmarked'))
+  )
+    return context.precedingFrame.mood ?? 'statement';
   // A weather verb has no actor, and is no command: umulan.
   return verb.entry.senses[0].ja.includes('が') ? 'statement' : 'request';
 }
@@ -86,6 +93,7 @@ function getInfinitiveTense(clause: Clause, verb: Lexeme, roles: Roles, context:
     getAspect(verb) === 'unmarked' &&
     !isGoverned &&
     !isWish &&
+    !(isHabitual(clause) && !hasPastAdverbial(clause)) &&
     !(context.precedingFrame && !context.precedingFrame.isPast && !roles.actor);
   return { time: isCompleted ? 'past' : 'nonPast', mood, isFinite: isCompleted || (isWish && !isGoverned) };
 }
@@ -121,6 +129,18 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
 
 export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
   const tense = getUnadjustedTense(clause, verb, roles, context);
+  const isAttainment =
+    verb.entry.affixClass === 'maka' ||
+    verb.entry.affixClass === 'magka' ||
+    (verb.steps.includes('ability') && verb.entry.voice === 'actor') ||
+    /^(maranasan|masubukan|matikman)$/.test(verb.entry.tl);
+  const isOpenEnded =
+    clause.enclitics.includes(isNegated(clause) ? 'pa' : 'na') &&
+    (context.isQuestion || isNegated(clause)) &&
+    !/^(食べる|寝る|眠る|払う|帰る|着く|たどり着く|受け取る|買う|決める)$/.test(verb.entry.senses[0].ja);
+  const saysEver = listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === EVER);
+  if (tense.time === 'past' && (saysEver || (isAttainment && isOpenEnded)))
+    return { ...tense, isExperience: true };
   // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".
   const isPending =
     isNegated(clause) &&
@@ -135,13 +155,23 @@ export function expressesAbility(
   verb: Lexeme,
   tense: VerbTense,
   japaneseVerb: string,
+  hasActor: boolean,
+  context: Context,
 ): boolean {
   const isAbilityForm = verb.steps.includes('ability') || isPotentive(verb.entry);
-  if (!isAbilityForm || hasGoverningModal(clause) || tense.mood !== 'statement') return false;
-  if (INVOLUNTARY_VERBS.has(japaneseVerb) || /(できる|られる|忘れる|しまう|もらう)$/.test(japaneseVerb))
-    return japaneseVerb === '忘れる' && isNegated(clause);
+  if (!isAbilityForm || hasGoverningModal(clause) || tense.mood !== 'statement' || context.isInfinitive)
+    return false;
+  if (INVOLUNTARY_VERBS.has(japaneseVerb) || /(できる|られる|忘れる|しまう|もらう|なる)$/.test(japaneseVerb))
+    return false;
+  if (tense.isExperience) return false;
   if (isNegated(clause)) return !clause.enclitics.includes('pa') || tense.time === 'nonPast';
-  return tense.time !== 'past' && (getAspect(verb) !== 'ongoing' || verb.entry.voice === 'actor');
+  if (getAspect(verb) === 'ongoing') return SKILL_VERBS.has(japaneseVerb) && verb.entry.voice === 'actor';
+  // With no actor, the object voice says what will happen rather than what is possible.
+  return (
+    tense.time !== 'past' &&
+    (hasActor || context.isQuestion || context.level === 'relative') &&
+    !context.isPunctual
+  );
 }
 
 /** Puts `predicate` in the form that `tense` needs, short of the past ending itself. */
@@ -153,9 +183,8 @@ export function applyAspect(
   tense: VerbTense,
 ): { predicate: Inflectable; isPast: boolean } {
   const isStative = STATIVE_VERBS.has(japaneseVerb) || /[てで](いる|ある|おく)$/.test(japaneseVerb);
-  const isExperience =
-    tense.time !== 'nonPast' && listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === EVER);
-  if (isExperience)
+
+  if (tense.isExperience)
     return {
       predicate: makeInflectable(join(inflect(predicate, 'past'), 'こと が ある'), 'godan'),
       isPast: false,

@@ -54,7 +54,9 @@ function translateMainClause(
   const isLast = !following.some((chunk) => chunk.type === 'clause');
   const hasQuestionMark =
     isLast && following.some((chunk) => chunk.type === 'punctuation' && chunk.text === '?');
-  const isQuestion = !tag && (hasQuestionMark || isAsking(clause));
+  const hasFullStop = following.some((chunk) => chunk.type === 'punctuation' && chunk.text === '.');
+  const isQuestion =
+    !tag && (hasQuestionMark || (isAsking(clause) && !(hasFullStop && outerContext.isFormal)));
   const translation = outerContext.translateClause(clause, { ...outerContext, level: 'main', isQuestion });
   if (isLabel(clause, chunks)) return endClause(translation, 'bare');
   const isExplanation = clause.enclitics.includes('kasi') && translation.mood === 'statement' && !isQuestion;

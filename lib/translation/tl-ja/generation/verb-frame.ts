@@ -15,6 +15,7 @@ import type { Clause, NounPhrase } from '../analysis/tree';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import { GOAL_VERBS, INVOLUNTARY_VERBS, VOLITIONAL_VERBS } from '../grammar/verbs';
+import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
@@ -122,7 +123,8 @@ function needsPassive(roles: Roles, sense: LexiconSense, tense: VerbTense, conte
   return (
     !sharesActor &&
     !/(もらう|しまう|いる|おく|できる|分かる|知る|忘れる)$/.test(sense.ja) &&
-    (sense.isTransitive === true || sense.particle === 'に')
+    (sense.isTransitive === true ||
+      (sense.particle === 'に' && !GOAL_VERBS.has(sense.ja) && roles.themes.length === 0))
   );
 }
 
@@ -177,7 +179,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
   const base: Inflectable = completion.predicate
     ? { ...completion.predicate, glosses: [...completion.predicate.glosses, ...translation.glosses] }
     : translation;
-  const isAbility = expressesAbility(clause, verb, tense, sense.ja);
+  const isAbility = expressesAbility(clause, verb, tense, sense.ja, roles.actor !== undefined, context);
   const isPassive = !isAbility && needsPassive(roles, sense, tense, context);
   const voiced = isAbility || isPassive ? deriveVerb(base, isAbility ? 'potential' : 'passive') : base;
   const collocated = constituent && [
@@ -205,7 +207,10 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
       !context.isQuestion &&
       tense.time !== 'nonPast',
     omitsSubject: isCollocatedSubject || /^(分かる|わかる)$/.test(sense.ja),
-    complements: [...complements, ...(collocated ?? [])],
+    // A verb that has its own を takes no second one: 車の先を越す.
+    complements: [...complements, ...(collocated ?? [])].map((each) =>
+      each.particle === 'を' && sense.ja.includes('を') ? { ...each, particle: 'の' } : each,
+    ),
     obliques: listDependents(clause, 'oblique'),
     preverbal: completion.preverbal,
     ...applyAspect(voiced, isAbility ? 'できる' : sense.ja, clause, verb, tense),
@@ -218,6 +223,8 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     mood: tense.mood,
     isVolitional:
       !INVOLUNTARY_VERBS.has(sense.ja) &&
+      verb.entry.affixClass !== 'magka' &&
+      !(context.isFormal && (isPotentive(verb.entry) || verb.steps.includes('ability')) && !subject) &&
       (!roles.isActorVoice || !subject || isAnimate(subject)) &&
       !isCollocatedSubject,
     hasOtherActor: roles.experiencer !== undefined,

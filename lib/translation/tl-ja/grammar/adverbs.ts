@@ -10,6 +10,8 @@ export interface Adverb {
   /** Whether it grades an adjective, and so stands right before the predicate. */
   isDegree?: boolean;
   isQuestion?: boolean;
+  /** An extra parsing cost for a word that is more often something else. */
+  cost?: number;
 }
 
 export const MORE: Adverb = { ja: 'もっと', isDegree: true };
@@ -54,6 +56,9 @@ export const ADVERBS = createTable<Adverb>({
   'mabuti|nang mabuti|ng mabuti|maigi|nang maigi': { ja: 'よく' },
   'sandali|saglit|nang sandali|nang saglit': { ja: '少し=すこし' },
   "hangga't maaari|hanggat maaari|kung maaari|kung puwede": { ja: 'できるだけ' },
+  'kaya|kaya pala': { ja: 'だから', cost: 1.2 },
+  ganito: { ja: 'この よう に', cost: 1 },
+  'ganiyan|ganyan|ganoon|ganon|ganun': { ja: 'そんなに', cost: 1 },
   bakit: { ja: 'なぜ', isQuestion: true },
   paano: { ja: 'どうやって', isQuestion: true },
   'gaano katagal': { ja: 'どのくらい', isQuestion: true },

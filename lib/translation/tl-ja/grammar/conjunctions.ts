@@ -1,4 +1,4 @@
-import { createTable, type Notation } from './table';
+import { createTable, createWordSet, type Notation } from './table';
 
 /** How a Japanese clause ends before what follows it. */
 export type ClauseForm =
@@ -106,6 +106,8 @@ export const AND: Conjunction = {
   formal: { form: 'continuative', suffix: '、' },
   negative: { form: 'continuative', suffix: '、' },
 };
+export const BUT_RATHER: Conjunction = { form: 'continuative', suffix: '、' };
+export const NOT_ONLY: Conjunction = { form: 'bare', suffix: 'だけ で なく 、' };
 export const OR: Conjunction = { form: 'bare', suffix: 'か 、' };
 
 /** The ending goes on the first clause. */
@@ -118,7 +120,7 @@ export const COORDINATORS = createTable<Conjunction>({
     suffix: 'が 、',
   },
   "kaya|kaya't|kaya naman|kung kaya|kung kaya't|so|kayat|at kaya": BECAUSE,
-  'kundi|bagkus': { form: 'continuative', suffix: '、' },
+  'kundi|bagkus|kundi pati|kundi pati na|kundi maging': BUT_RATHER,
   samantala: { form: 'attributive', suffix: '一方=いっぽう 、' },
 });
 
@@ -165,3 +167,8 @@ export const TAGS = createTable<Notation>({
   'ha|ah|a|okay': 'ね',
   'e|please': '',
 });
+
+/** Conjunctions that the pronouns of their clause may follow directly: bago ka umalis. */
+export const HOSTING_CONJUNCTIONS = createWordSet(
+  'bago kaya saka hanggang habang tapos para kung kapag nang',
+);

@@ -15,13 +15,14 @@ export const STRUCTURAL_WORDS: ReadonlySet<string> = new Set([
   ]),
   ...ENCLITICS,
   ...createWordSet(
-    'ay mga na kita nasa nasaan at o kung kapag dahil kasi para pero mas ilan alas ala gusto ayaw puwede maaari dapat kaya sana',
+    'ay mga na nasa nasaan at o kung kapag dahil kasi para pero mas ilan alas ala gusto ayaw puwede maaari dapat kaya sana',
   ),
 ]);
 
 /** Every spelling that a grammar table translates. */
 export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
   ...STRUCTURAL_WORDS,
+  'kita',
   ...[
     ADVERBS,
     AMBIGUOUS_ENCLITICS,

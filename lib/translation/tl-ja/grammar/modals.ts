@@ -64,6 +64,8 @@ const CAN = afterVerb('dictionary', ' こと が できる', 'ichidan');
 const POSSIBLY = afterClause('attributive', ' 可能性=かのうせい が ある', 'godan');
 const THINK = afterClause('plain', ' と 思う=おもう', 'godan');
 
+export const NOT_NECESSARILY = afterClause('attributive', ' わけ', 'noun', true);
+
 export const DESIRE: Modal = {
   affirmative: WANT,
   beforeNegation: { ...WANT, isNegative: true },

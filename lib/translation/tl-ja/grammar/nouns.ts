@@ -1,6 +1,6 @@
 import type { SemanticClass } from '@/lib/dictionary/entry';
 
-import { createTable, type Notation } from './table';
+import { createTable, createWordSet, type Notation } from './table';
 
 /** A noun whose grammar the dictionary cannot tell: a question word, an indefinite or a relative time. */
 export interface GrammaticalNoun {
@@ -67,6 +67,12 @@ export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({
   lahat: EVERYTHING,
   sarili: ONESELF,
   iba: { ja: '他=ほか の 人=ひと', semanticClass: 'person' },
+  'iba pa': { ja: 'その他=そのた' },
+  sumusunod: { ja: '次=つぎ の とおり' },
+  'kalahating oras': { ...relativeTime('30分=30ぷん') },
+  'kalahating araw': relativeTime('半日=はんにち'),
+  'kalahating taon': relativeTime('半年=はんとし'),
+  'mahabang panahon|matagal na panahon|mahabang oras': relativeTime('長い=ながい 間=あいだ'),
   "isa't isa|isat isa": { ja: 'お互い=おたがい', semanticClass: 'person' },
   'bawat isa': { ja: 'それぞれ', semanticClass: 'person' },
   karamihan: { ja: 'ほとんど' },
@@ -89,8 +95,8 @@ export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({
     omitsParticle: true,
   },
   'kahit anong oras|anumang oras|anytime': relativeTime('いつでも'),
-  ganito: { ja: 'この よう' },
-  'ganiyan|ganyan|ganoon|ganon|ganun|gayon': { ja: 'その よう' },
+  ganito: { ja: 'こんな 感じ=かんじ' },
+  'ganiyan|ganyan|ganoon|ganon|ganun|gayon': { ja: 'そんな 感じ=かんじ' },
   'ngayon|now': relativeTime('今=いま'),
   'ngayong araw|ngayong araw na ito|araw na ito|today': relativeTime('今日=きょう'),
   'bukas|tomorrow': relativeTime('明日=あした'),
@@ -143,12 +149,14 @@ export const DETERMINERS = createTable<Determiner>({
   'mas marami': { ja: 'より 多く=おおく の', floated: 'もっと' },
   'kaunti|kakaunti': { ja: '少し=すこし の', floated: '少し=すこし' },
   'lahat ng|lahat na': { ja: 'すべて の', isComplete: true },
-  'karamihan sa|karamihan ng': { ja: 'ほとんど の', isComplete: true },
+  'karamihan sa|karamihan ng|karamihang': { ja: 'ほとんど の', isComplete: true },
   'marami sa': { ja: '多く=おおく の', isComplete: true },
   'ilan sa': { ja: '一部=いちぶ の', isComplete: true },
   "bawat|bawa't|kada": { ja: 'それぞれ の', isComplete: true },
   'iilan|ilan-ilan': { ja: 'いくつか の' },
-  'iba|ibang mga': { ja: '他=ほか の' },
+  'the|a|an': { ja: '', isComplete: true },
+  'iba|iba pa': { ja: '他=ほか の' },
+  'kahit isa|ni isa': { ja: '一つ=ひとつ の', floated: '一つ=ひとつ も' },
   'isa pa': { ja: 'もう 一つ=ひとつ の' },
   "iba't iba|iba-iba|ibat iba|sari-sari": { ja: 'さまざま な' },
   'anuman|alinman|sinuman': ANY,
@@ -180,9 +188,17 @@ export const KINSHIP_TERMS = createTable<{ own: Notation; other: Notation }>({
 
 /** Titles before a personal name, with what follows the name in Japanese. */
 export const TITLES = createTable<Notation>({
-  "mr|mrs|ms|miss|ginoong|ginang|binibining|gng|bb|sir|maam|ma'am|mam|aling|mang|ate|kuya|tita|tito": 'さん',
+  "mr ms|mr|mrs|ms|miss|ginoong|ginang|binibining|gng|bb|sir|maam|ma'am|mam|aling|mang|ate|kuya|tita|tito":
+    'さん',
   'dr|dra|doktor|doktora|dok|doc|teacher|titser|prof|propesor': '先生=せんせい',
   'pangulong|presidente|president': '大統領=だいとうりょう',
+  'heneral|general': '将軍=しょうぐん',
+  'hukom|judge': '判事=はんじ',
+  'senador|senator': '上院議員=じょういんぎいん',
+  gobernador: '知事=ちじ',
+  'punong ministro|punong ministrong': '首相=しゅしょう',
+  haring: '王=おう',
+  reyna: '女王=じょおう',
 });
 
 export interface Existential {
@@ -198,4 +214,22 @@ export const EXISTENTIALS = createTable<Existential>({
   wala: { takesLinker: true, isNegative: true },
   'marami|madami': { takesLinker: true, amount: 'たくさん' },
   'napakarami|napakadami|ang dami': { takesLinker: true, amount: 'とても たくさん' },
+});
+
+/** Nouns that describe the noun after their linker, although Tagalog usually puts the head first. */
+export const DESCRIPTIVE_NOUNS = createWordSet(
+  'kabuuan sentro likido lalaki babae dayuhan natural opisyal lokal potensyal orihinal lihim',
+);
+
+/** Nouns that only name the class of the noun after them: wikang Ingles, bansang Hapon. */
+export const CLASSIFIER_NOUNS = createWordSet('wika bansa kulay lengguwahe');
+
+/** Nouns whose sense depends on the class of the noun that modifies them. */
+export const NOUN_SENSES = createTable<Partial<Record<SemanticClass, Notation>>>({
+  sakit: { body: '痛み=いたみ' },
+  salamin: { place: 'ガラス', thing: 'ガラス', vehicle: 'ガラス' },
+  'dami|bilang': { person: '数=かず', animal: '数=かず', vehicle: '数=かず', thing: '数=かず' },
+  halaga: { money: '金額=きんがく', thing: '値段=ねだん', food: '値段=ねだん' },
+  buhay: { animal: '命=いのち' },
+  'pinuno|ulo': { organization: '長=ちょう' },
 });

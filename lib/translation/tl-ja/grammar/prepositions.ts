@@ -14,6 +14,10 @@ export interface Preposition {
   needsTime?: boolean;
   /** Whether it modifies the preceding noun more often than the predicate. */
   prefersNoun?: boolean;
+  /** Replaces `adverbial` when the clause sets a deadline. */
+  deadline?: Notation;
+  /** An extra parsing cost for a word that is more often something else. */
+  cost?: number;
   /** The predicate, when it is not derived from `attributive`. It is a noun, or a verb ending in る. */
   predicate?: Notation;
 }
@@ -26,6 +30,7 @@ export const MULA: Preposition = { cases: ['sa', 'bare'], adverbial: 'から', a
 export const HANGGANG: Preposition = {
   cases: ['sa', 'bare', 'ng'],
   adverbial: 'まで',
+  deadline: 'まで に',
   attributive: 'まで の',
 };
 
@@ -55,8 +60,12 @@ export const PREPOSITIONS = createTable<Preposition>({
     prefersNoun: true,
     predicate: 'に 関係している=かんけいしている',
   }),
-  'dahil|dahilan|dala': withSa('の ため', 'に よる', { predicate: 'の ため' }),
-  'dulot|sanhi|bunga': withNg('に より', 'に よる', { prefersNoun: true, predicate: 'が 原因=げんいん' }),
+  dahil: withSa('の ため', 'に よる', { predicate: 'の ため' }),
+  'dulot|sanhi|bunga': withNg('に より', 'に よる', {
+    prefersNoun: true,
+    predicate: 'が 原因=げんいん',
+    cost: 0.8,
+  }),
   'ayon|sang-ayon': withSa('に よると 、', 'に よる'),
   alinsunod: withSa('に 従って=したがって', 'に 従った=したがった'),
   'batay|base': withSa('に 基づいて=もとづいて', 'に 基づく=もとづく', {
@@ -68,18 +77,19 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'に 反対=はんたい',
   }),
   'maliban|liban': withSa('以外=いがい', '以外=いがい の'),
-  'bukod|dagdag|karagdagan|bilang karagdagan': withSa('の ほか に', '以外=いがい の'),
+  'bukod|dagdag|bilang karagdagan': withSa('の ほか に', '以外=いがい の'),
   'kumpara|kung ikukumpara|kung ihahambing|kompara': withSa('に 比べて=くらべて', 'に 比べた=くらべた'),
-  'tungo|patungo|papunta|patungong|papuntang|pabalik': withSa('へ', '行き=ゆき の', {
+  'tungo|patungo|papunta|patungong|papuntang|pabalik': withSa('へ', 'へ の', {
     cases: ['sa', 'bare', 'ng'],
     predicate: 'に 向かっている=むかっている',
   }),
   'sa halip|imbes|imbis': withNg('の 代わり=かわり に', 'の 代わり=かわり の', { cases: ['ng', 'sa'] }),
   'sa pamamagitan': withNg('に よって', 'に よる'),
   'sa kabila': withNg('にも かかわらず', 'の 反対側=はんたいがわ の'),
-  'sa panahon|sa oras|sa tuwing may': withNg('の 時=とき に', 'の 時=とき の'),
+  'sa panahon|during': withNg('中=ちゅう に', '中=ちゅう の'),
+  'sa oras': withNg('の 時=とき に', 'の 時=とき の'),
   'sa kaso': withNg('の 場合=ばあい', 'の 場合=ばあい の'),
-  'sa loob': withNg('以内=いない に', '以内=いない の', { needsTime: true }),
+  'sa loob': withNg('の 間=あいだ', 'の 間=あいだ の', { needsTime: true, deadline: '以内=いない に' }),
   'sa ngalan': withNg('を 代表して=だいひょうして', 'を 代表する=だいひょうする'),
   'pagkatapos|matapos|pagkaraan|makalipas|pagkalipas|makaraan': withNg('の 後=あと で', 'の 後=あと の', {
     cases: ['ng', 'ang', 'bare'],
@@ -90,7 +100,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   'pagdating|pagsapit': withNg('に', 'の', { needsTime: true }),
   'tuwing|kapag|kung': withNg('に は', 'ごと の', { cases: ['bare'], needsTime: true }),
   'kada|bawat|sa bawat': withNg('ごと に', 'ごと の', { cases: ['bare'], needsTime: true }),
-  'tulad|katulad|gaya|kagaya': withNg('の よう に', 'の よう な', {
+  'tulad|katulad|gaya|kagaya': withNg('の よう に', 'など の', {
     cases: ['ng', 'sa'],
     prefersNoun: true,
     predicate: 'に 似ている=にている',
@@ -107,7 +117,13 @@ export const PREPOSITIONS = createTable<Preposition>({
   'dala-dala|bitbit': withNg('を 持って=もって', 'を 持った=もった', { cases: ['ang'] }),
   sakay: withNg('で', 'に 乗った=のった', { predicate: 'に 乗っている=のっている' }),
   'nang walang|ng walang': withNg('なし で', 'なし の', { cases: ['bare'] }),
-  'kahit|maging|kahit na': withNg('でも', 'でも', { cases: ['ang', 'sa', 'bare'] }),
+  'kahit|kahit na': withNg('でも', 'でも', { cases: ['ang', 'sa', 'bare'] }),
+  maging: withNg('も', 'も', { cases: ['ang', 'sa'], cost: 1.5 }),
+  for: withSa('の ため に', 'の', { cases: ['bare'], prefersNoun: true }),
+  'sa pagitan': withNg('の 間=あいだ で', 'の 間=あいだ の', { prefersNoun: true }),
+  'sa layunin': withNg('の ため に', 'の ため の'),
+  'sa edad na|sa gulang na': withNg('歳=さい で', '歳=さい の', { cases: ['bare'] }),
+  'gawa|yari': withSa('で', 'で できた', { prefersNoun: true, predicate: 'で できている' }),
   'pati|pati na|pati na rin|gayundin|gayon rin': withNg('も', 'と', { cases: ['ang', 'sa', 'bare'] }),
   'lalo na|lalo|lalung-lalo na': withNg('は 特に=とくに', 'など の', { cases: ['ang', 'sa'] }),
 });

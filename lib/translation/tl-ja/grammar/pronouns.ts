@@ -22,7 +22,12 @@ const THIRD_PERSONS: Pronoun = { ja: '彼ら=かれら', person: 3 };
 const THIS: Pronoun = { ja: 'これ', attributive: 'この' };
 const THAT: Pronoun = { ja: 'それ', attributive: 'その' };
 
-export const PRONOUNS = createTable<{ pronoun: Pronoun; case: Case }>({
+export interface PronounForm {
+  pronoun: Pronoun;
+  case: Case;
+}
+
+export const PRONOUNS = createTable<PronounForm>({
   ako: { pronoun: SPEAKER, case: 'ang' },
   ko: { pronoun: SPEAKER, case: 'ng' },
   // kayo is also the polite singular, which is far more common in the app's settings than the plural.
@@ -69,6 +74,8 @@ export const MARKERS = createTable<{ case: Case; isPersonal?: boolean; isPlural?
   // Colloquial nung (standardised to noong), and the common misspelling of ng.
   'noong|nang': { case: 'ng', cost: 2 },
   sa: { case: 'sa' },
+  of: { case: 'ng', cost: 0.3 },
+  'in|on': { case: 'sa', cost: 1 },
   si: { case: 'ang', isPersonal: true },
   ni: { case: 'ng', isPersonal: true },
   kay: { case: 'sa', isPersonal: true },

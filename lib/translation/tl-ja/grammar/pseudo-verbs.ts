@@ -28,6 +28,7 @@ function createPseudoVerb(
 export const PSEUDO_VERBS = createTable<LexiconEntry>({
   sabi: createPseudoVerb('sabi', '言う', 'いう', 'godan'),
   akala: createPseudoVerb('akala', '思っている', 'おもっている', 'ichidan'),
+  'isip|tingin|palagay': createPseudoVerb('isip', '思う', 'おもう', 'godan'),
   alam: createPseudoVerb('alam', '知る', 'しる', 'godan'),
 });
 

@@ -115,3 +115,30 @@ export const ASKING_VERBS = createWordSet(`
 
 /** Their complement is an event that is perceived: 泳いでいるのを見る. */
 export const PERCEPTION_VERBS = createWordSet('見る 見える 聞こえる 見つける 気づく 待つ');
+
+/** The particle of an adjective's sa phrase, where the dictionary gives none. */
+export const ADJECTIVE_PARTICLES = createTable<Notation>({
+  '好き|上手|得意|下手|苦手|怖い|嫌い|うまい|心配|大好き': 'が',
+  '怖がっている|心配している|担当している': 'を',
+  遠い: 'から',
+  '違う|同じ|異なる|反対|仲がいい': 'と',
+  '近い|似た|似ている|優しい|親切|厳しい|悪い|いい|良い|必要|大切|重要|便利|十分|有効|適切|弱い|強い|夢中|熱心|真剣|危険':
+    'に',
+  'いっぱい|忙しい|有名': 'で',
+});
+
+/** Adjectives that become a suffix of their verb: madaling mabasag, 割れやすい. */
+export const ADJECTIVE_SUFFIXES = createTable<Notation>({
+  '簡単|易しい|やさしい': 'やすい',
+  難しい: 'にくい',
+});
+
+/** With maka-, these name a skill, so the ongoing aspect means "can" too. */
+export const SKILL_VERBS = createWordSet(
+  '話す 読む 書く 泳ぐ 歩く 運転する 食べる 飲む 歌う 走る 料理する 使う 息をする 呼吸する 動く 働く 立つ 弾く',
+);
+
+/** Done once, so that hanggang sets their deadline (までに) rather than their duration (まで). */
+export const DEADLINE_VERBS = createWordSet(
+  '提出する 払う 支払う 返す 出す 送る 終える 終わる 申し込む 申請する 連絡する 戻る 帰る 来る 着く 渡す 持ってくる 更新する 予約する 答える 知らせる',
+);

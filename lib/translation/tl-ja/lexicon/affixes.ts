@@ -4,7 +4,16 @@ import type { FormStep } from './store';
 
 /** What an affix makes of its root, when the dictionary lacks the derived word. */
 export type Derivation =
-  'verb' | 'causative' | 'acquisition' | 'state' | 'adjective' | 'equative' | 'agent' | 'purpose';
+  | 'verb'
+  | 'causative'
+  | 'acquisition'
+  | 'state'
+  | 'adjective'
+  | 'negative'
+  | 'imminent'
+  | 'equative'
+  | 'agent'
+  | 'purpose';
 
 export interface AffixAnalysis {
   root: string;
@@ -36,7 +45,9 @@ const AFFIX_RULES: readonly AffixRule[] = [
   { pattern: /^pinaka-?(.+)$/, derivation: 'adjective', voice: 'actor', steps: ['superlative'] },
   { pattern: /^napaka-?(.+)$/, derivation: 'adjective', voice: 'actor', steps: ['intensive'] },
   { pattern: /^(?:magka|ka)?si(?:ng|n|m)-?(.+)$/, derivation: 'equative', voice: 'actor' },
-  { pattern: /^pa(?:ki|kis?)-?(.+)$/, derivation: 'verb', voice: 'object', steps: ['request'] },
+  { pattern: /^di-(.+)$/, derivation: 'negative', voice: 'actor' },
+  { pattern: /^paki(?:pa)?-?(.+)an$/, derivation: 'verb', voice: 'object', steps: ['request'] },
+  { pattern: /^i?paki-?(.+)$/, derivation: 'verb', voice: 'object', steps: ['request'] },
   { pattern: /^naka-?(.+)$/, derivation: 'state', voice: 'actor' },
   ...listPrefixRules('aka(?:ka)?(?:pag)?', { derivation: 'verb', voice: 'actor', steps: ['ability'] }),
   ...listPrefixRules('agpa(?:pa)?', { derivation: 'causative', voice: 'actor' }),
@@ -55,11 +66,12 @@ const AFFIX_RULES: readonly AffixRule[] = [
   { pattern: /^kaka-?(.+)$/, derivation: 'verb', voice: 'actor', steps: ['recentlyCompleted'] },
   { pattern: /^taga(?:pag)?-?(.+)$/, derivation: 'agent', voice: 'actor' },
   { pattern: /^pa(?:ng|n|m)-?(.+)$/, derivation: 'purpose', voice: 'actor' },
-  { pattern: /^i?ni-?(.+)$/, derivation: 'verb', voice: 'object', aspect: 'begun' },
+  { pattern: /^i?ni-?(.+?)(?:an)?$/, derivation: 'verb', voice: 'object', aspect: 'begun' },
   { pattern: /^i?([^aeiou]*)in-?(.+?)(?:an)?$/, derivation: 'verb', voice: 'object', aspect: 'begun' },
   { pattern: /^([^aeiou]*)um-?(.+)$/, derivation: 'verb', voice: 'actor', aspect: 'begun' },
   { pattern: /^i-?(.+)$/, derivation: 'verb', voice: 'object', aspect: 'unbegun' },
   { pattern: /^(.+?)-?[ia]n$/, derivation: 'verb', voice: 'object', aspect: 'unbegun' },
+  { pattern: /^pa(?:pa)?-?(.+)$/, derivation: 'imminent', voice: 'actor' },
   { pattern: /^[km]a-?(.+)$/, derivation: 'adjective', voice: 'actor' },
   { pattern: /^(.+)-\1$/, derivation: 'adjective', voice: 'actor' },
 ];
@@ -69,14 +81,21 @@ const MIN_ROOT_LENGTH = 3;
 /** Returns `stem` without its repeated first syllable (kakain, aaral, te-text), or null when it has none. */
 function removeReduplication(stem: string): string | null {
   const [, hyphenated] = /^[^aeiou]{0,2}[aeiou]-(.+)$/.exec(stem) ?? [];
-  const [, , , repeated] = /^([^aeiou]?)[^aeiou]?([aeiou])(\1[^aeiou]?\2.+)$/.exec(stem) ?? [];
+  const [, , repeatedVowel] = /^([aeiou])(\1.+)$/.exec(stem) ?? [];
+  const [, , , repeated] = /^([^aeiou])[^aeiou]?([aeiou])(\1[^aeiou]?\2.+)$/.exec(stem) ?? [];
   const [, , flapped] = /^d([aeiou])r(\1.+)$/.exec(stem) ?? [];
-  return hyphenated ?? repeated ?? (flapped ? `d${flapped}` : null);
+  return hyphenated ?? repeatedVowel ?? repeated ?? (flapped ? `d${flapped}` : null);
 }
 
 /** Undoes the sound changes that an affix causes: basah → basa, inum → inom, rating → dating. */
 function listRootSpellings(stem: string): string[] {
-  const stems = [stem, stem.replace(/h$/, ''), stem.replace(/r$/, 'd'), stem.replace(/^r/, 'd')];
+  const stems = [
+    stem,
+    stem.replace(/h$/, ''),
+    stem.replace(/r$/, 'd'),
+    stem.replace(/^r/, 'd'),
+    stem.replace(/-/g, ' '),
+  ];
   return [...new Set(stems.flatMap((each) => [each, each.replace(/u(?=[^aeiou]*$)/, 'o')]))];
 }
 
@@ -122,9 +141,12 @@ const SPELLING_ALTERNATIONS: readonly [RegExp, string][] = [
   [/uw/g, 'w'],
   [/([^aeiou])y(?=[aeiou])/g, '$1iy'],
   [/([^aeiou])w(?=[aeiou])/g, '$1uw'],
-  [/^([mnp]ag)(?=[aeiou])/g, '$1-'],
+  [/^([mnp]ag)(?!-)/g, '$1-'],
   [/^([mnp])g/g, '$1ag'],
   [/^r/g, 'd'],
+  [/(?:ing|ed)$/g, ''],
+  [/(?:ing|ed)$/g, 'e'],
+  [/['’]s$/g, ''],
   [/^(?=[^aeiou]in)/g, 'i'],
   [/(.)\1+/g, '$1'],
 ];

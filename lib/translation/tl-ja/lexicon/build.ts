@@ -132,8 +132,57 @@ function listPairNounForms(pairs: readonly WordPair[], entries: readonly Lexicon
     }));
 }
 
+/** An expression with the spelling of a dictionary entry is that entry's default sense in translation. */
+function mergeDefaultSenses(entries: readonly Entry[]): Entry[] {
+  const getIdentity = (entry: Entry): string => `${entry.tl.toLowerCase()} ${entry.pos}`;
+  const isExpression = (entry: Entry): boolean => getGlossEntryId(entry) === null;
+  const expressions = new Map(
+    entries
+      .filter(isExpression)
+      .reverse()
+      .map((entry) => [getIdentity(entry), entry]),
+  );
+  const dictionaryEntries = entries
+    .filter((entry) => !isExpression(entry))
+    .sort(
+      (first, second) => first.frequencyBand - second.frequencyBand || Number(first.id) - Number(second.id),
+    )
+    .map((entry): Entry => {
+      const expression = expressions.get(getIdentity(entry));
+      expressions.delete(getIdentity(entry));
+      if (!expression) return entry;
+      return {
+        ...entry,
+        semanticClass: expression.semanticClass ?? entry.semanticClass,
+        senses: [expression.senses[0], ...entry.senses],
+      };
+    });
+  return [...dictionaryEntries, ...expressions.values()];
+}
+
+/** Stores a pair whose noun is a class (*person) with its predicate, in each of its voices. */
+function addConditionalSenses(entries: readonly LexiconEntry[], collocations: readonly Collocation[]): void {
+  for (const entry of entries.filter(({ pos }) => pos === 'verb' || pos === 'adjective')) {
+    for (const { predicate, otherVoices, marker, noun, jaPredicate, jaArgument } of collocations) {
+      const isOtherVoice = otherVoices.includes(entry.tl) && entry.voice !== 'actor' && marker !== 'ang';
+      if (predicate !== entry.tl && !isOtherVoice) continue;
+      const isSubject = marker === 'ang' && (entry.voice ?? 'actor') === 'actor';
+      const particle =
+        isSubject || (jaArgument?.particle === 'を' && marker !== 'sa')
+          ? null
+          : (jaArgument?.particle ?? null);
+      (entry.conditionalSenses ??= []).push({
+        marker: isOtherVoice ? 'ang' : marker,
+        nounClass: noun.slice(1),
+        sense: { ...jaPredicate, particle },
+      });
+    }
+  }
+}
+
 /** Derives the Tagalog→Japanese lexicon from the dictionary and the collocation tables. */
-export function buildLexicon(entries: readonly Entry[], wordPairs: readonly WordPair[]): Lexicon {
+export function buildLexicon(sourceEntries: readonly Entry[], wordPairs: readonly WordPair[]): Lexicon {
+  const entries = mergeDefaultSenses(sourceEntries);
   const convertSense = createSenseConverter(entries);
   const conversions = entries.map((entry) => ({
     entry,
@@ -141,16 +190,20 @@ export function buildLexicon(entries: readonly Entry[], wordPairs: readonly Word
   }));
   const lexiconEntries = conversions.map(({ lexiconEntry }) => lexiconEntry);
   const findOtherVoices = createVoiceFinder(lexiconEntries);
+  const convertPair = (pair: WordPair): Collocation =>
+    createCollocation(pair, findOtherVoices(pair.tlPredicate));
+  const nounPairs = wordPairs.filter((pair) => !pair.tlNoun.startsWith('*'));
+  addConditionalSenses(
+    lexiconEntries,
+    wordPairs.filter((pair) => pair.tlNoun.startsWith('*')).map(convertPair),
+  );
   return {
     forms: [
       ...conversions.flatMap(({ entry, lexiconEntry }) => listForms(entry, lexiconEntry)),
       ...listVerbRootForms(lexiconEntries),
       ...lexiconEntries.flatMap(listAdjectiveRootForms),
-      ...listPairNounForms(wordPairs, lexiconEntries),
+      ...listPairNounForms(nounPairs, lexiconEntries),
     ],
-    collocations: [
-      ...wordPairs.map((pair) => createCollocation(pair, findOtherVoices(pair.tlPredicate))),
-      ...lexiconEntries.flatMap(listIdioms),
-    ],
+    collocations: [...nounPairs.map(convertPair), ...lexiconEntries.flatMap(listIdioms)],
   };
 }

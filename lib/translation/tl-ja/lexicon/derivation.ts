@@ -21,13 +21,26 @@ function extendSense(
 }
 
 /** Makes a verb of any root: 予約 → 予約する, 安い → 安くなる or 安くする. */
-function createVerbSense({ pos, senses: [sense] }: LexiconEntry, analysis: AffixAnalysis): LexiconSense {
+function createVerbSense(
+  { pos, semanticClass, senses: [sense] }: LexiconEntry,
+  analysis: AffixAnalysis,
+): LexiconSense {
   if (isJapaneseVerb(sense)) return sense;
+  if (semanticClass === 'vehicle') return extendSense(sense, 'dictionary', 'で行く', ' で いく', 'godan');
   if (pos !== 'adjective') return extendSense(sense, 'dictionary', 'する', 'する', 'suru');
   const isChange = analysis.voice === 'actor' || analysis.steps.includes('ability');
   return isChange
     ? extendSense(sense, 'adverbial', 'なる', 'なる', 'godan')
     : extendSense(sense, 'adverbial', 'する', 'する', 'suru');
+}
+
+/** A transitive action is had done (直してもらう), and an intransitive one is caused (待たせる). */
+function createCausativeSense(verb: LexiconSense): LexiconSense {
+  const sense =
+    verb.isTransitive || verb.wordClass === 'suru'
+      ? extendSense(verb, 'te', 'もらう', 'もらう', 'godan')
+      : extendSense(verb, 'causative', '', '', 'ichidan');
+  return { ...sense, particle: null, isTransitive: true };
 }
 
 function deriveSense(
@@ -42,7 +55,7 @@ function deriveSense(
     case 'causative':
       return {
         pos: 'verb',
-        sense: root.pos === 'adjective' ? verb : extendSense(verb, 'te', 'もらう', 'もらう', 'godan'),
+        sense: root.pos === 'adjective' ? verb : createCausativeSense(verb),
       };
     case 'acquisition':
       return {
@@ -70,6 +83,14 @@ function deriveSense(
       };
     case 'adjective':
       return root.pos === 'adjective' ? { pos: 'adjective', sense: rootSense } : null;
+    case 'negative':
+      return root.pos === 'adjective'
+        ? { pos: 'adjective', sense: extendSense(rootSense, 'negative', '', '', 'i-adjective') }
+        : null;
+    case 'imminent':
+      return root.pos === 'verb'
+        ? { pos: 'adjective', sense: extendSense(verb, 'dictionary', 'ところ', ' ところ', 'noun') }
+        : null;
     case 'equative':
       if (root.pos !== 'adjective') return null;
       return {
@@ -94,7 +115,9 @@ function deriveSense(
 
 /** Ranks the entries that a root spells: a verb of the same voice, any verb, an adjective, then a noun. */
 function getRootRank({ entry }: LexiconForm, analysis: AffixAnalysis): number {
-  const needsVerb = !['adjective', 'equative', 'purpose', 'acquisition'].includes(analysis.derivation);
+  const needsVerb = !['adjective', 'negative', 'equative', 'purpose', 'acquisition'].includes(
+    analysis.derivation,
+  );
   if (entry.pos !== 'verb') return entry.pos === 'adjective' ? 2 : 3;
   if (!needsVerb) return 4;
   return (entry.voice === 'actor') === (analysis.voice === 'actor') ? 0 : 1;
@@ -113,10 +136,17 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
     ...root,
     pos: derived.pos,
     root: analysis.root,
-    affixClass: isVerb ? 'mag' : null,
+    affixClass: isVerb ? (/^[^aeiou]*um/.test(key) ? 'um' : 'mag') : null,
+    isGuessed:
+      isVerb && root.pos === 'noun' && !['event', 'abstract', 'vehicle'].includes(root.semanticClass ?? ''),
     voice: isVerb ? (isChange ? 'actor' : analysis.voice) : null,
     semanticClass: analysis.derivation === 'agent' ? 'person' : null,
-    senses: [derived.sense],
+    senses: [
+      {
+        ...derived.sense,
+        isTransitive: derived.sense.isTransitive ?? (isVerb && !isChange && analysis.voice !== 'actor'),
+      },
+    ],
   };
   return [
     { key, entry, steps: [...analysis.steps.filter((step) => !isChange || step !== 'ability'), 'affixed'] },

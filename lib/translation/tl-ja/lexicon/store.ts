@@ -3,10 +3,19 @@ import type { DerivationStep } from '@/lib/dictionary/types';
 import type { JapaneseWord } from '@/lib/japanese/verb-stems';
 import type { SqlDatabase } from '@/lib/services/database';
 
+import { WHERE } from '../grammar/nouns';
+
 export interface LexiconSense extends JapaneseWord {
   particle: string | null;
   /** Whether the verb takes を. */
   isTransitive?: boolean;
+}
+
+export interface ConditionalSense {
+  marker: Collocation['marker'];
+  /** A semantic class, or `any`. */
+  nounClass: string;
+  sense: LexiconSense;
 }
 
 /** The part of a dictionary entry that translation needs. */
@@ -21,9 +30,13 @@ export interface LexiconEntry {
   semanticClass: SemanticClass | null;
   frequencyBand: number;
   isEnglish?: boolean;
+  /** Set on a derived word whose sense is only a guess. */
+  isGuessed?: boolean;
   /** Set on a word that is copied to the translation because the lexicon lacks it. */
   isUnknown?: boolean;
   senses: [LexiconSense, ...LexiconSense[]];
+  /** Senses that a kind of noun selects: umalis sa and an organization is 辞める. */
+  conditionalSenses?: ConditionalSense[];
 }
 
 /** `root` marks the bare root of a verb or adjective, as in "Kain tayo" and "Ang ganda!". */
