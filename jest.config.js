@@ -2,9 +2,14 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build/'];
 const babelOptions = {
   configFile: false,
-  compact: false,
   presets: ['babel-preset-expo'],
   plugins: ['@babel/plugin-transform-dynamic-import'],
+};
+// pdf.js is 3 MB of ES modules, for which the whole preset takes minutes.
+const moduleOnlyOptions = {
+  configFile: false,
+  compact: true,
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
 };
 
 module.exports = {
@@ -14,7 +19,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{lib,plugins,server,scripts,adapters/node}/**/*.test.ts'],
-      transform: { '\\.m?[jt]s$': ['babel-jest', babelOptions] },
+      transform: { '\\.[jt]s$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', moduleOnlyOptions] },
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual/|pdfjs-dist/)'],
       moduleNameMapper,
       modulePathIgnorePatterns,

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { IconSquare } from '@/components/ui/icon-square';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Typography } from '@/components/ui/typography';
+import { formatFileSize } from '@/lib/i18n/format';
 import type { PickedFile } from '@/lib/services/files';
 
 interface FileCardProps {
@@ -19,7 +20,7 @@ interface FileCardProps {
 
 export function FileCard({ file, status, progress, children }: FileCardProps): ReactElement {
   const { t } = useTranslation();
-  const size = t('file.size', { kilobytes: Math.ceil(file.sizeBytes / 1024) });
+  const size = formatFileSize(file.sizeBytes);
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">

@@ -90,7 +90,7 @@ export function AnnotatedPhoto({
           <Animated.View style={[CONTENT_STYLE, contentStyle]}>
             <Image
               source={photo.uri}
-              alt={t('scan.photo')}
+              accessibilityLabel={t('scan.photo')}
               contentFit="contain"
               // Zooming needs the full resolution.
               allowDownscaling={false}

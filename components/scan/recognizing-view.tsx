@@ -17,7 +17,7 @@ export function RecognizingView({ photo, onCancel }: { photo: Photo; onCancel():
       <View className="flex-1 bg-ink">
         <Image
           source={photo.uri}
-          alt={t('scan.photo')}
+          accessibilityLabel={t('scan.photo')}
           contentFit="contain"
           cachePolicy="none"
           style={DIMMED_PHOTO_STYLE}

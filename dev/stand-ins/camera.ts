@@ -40,7 +40,11 @@ function Preview({ isLightOn, onReady, onError }: CameraPreviewProps): ReactElem
   });
   useEffect(() => startCamera(), []);
   useEffect(() => recordEvent('camera-light', isLightOn), [isLightOn]);
-  return createElement(Image, { source: photo.uri, alt: '', style: StyleSheet.absoluteFill });
+  return createElement(Image, {
+    source: photo.uri,
+    accessibilityLabel: 'Simulated camera',
+    style: StyleSheet.absoluteFill,
+  });
 }
 
 async function hasPermission(): Promise<boolean> {

@@ -5,12 +5,12 @@ import { CodedError } from '@/lib/errors';
 import {
   createLetterDocx,
   createNoticePdf,
-  createPickedFile,
   createShiftJisNotice,
   JAPANESE_NOTICE,
 } from '@/test/fixtures/documents';
-import { createDocx, createParagraphs } from '@/test/fixtures/docx-builder';
-import { createPdf, createPdfFromStreams, layOutLines } from '@/test/fixtures/pdf-builder';
+import { createDocx, createParagraphs } from '@/scripts/sample-files/docx-builder';
+import { createPdf, createPdfFromStreams, layOutLines } from '@/scripts/sample-files/pdf-builder';
+import { createPickedFile } from '@/scripts/sample-files/picked-file';
 
 import { extractParagraphs } from './extract-paragraphs';
 import { DOCUMENT_ERROR_CODES, MAX_CHARACTER_COUNT, MAX_EXPANDED_BYTES, MAX_FILE_BYTES } from './limits';

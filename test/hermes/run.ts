@@ -27,6 +27,8 @@ const BUNDLE_OPTIONS = {
   write: false,
   format: 'iife',
   logLevel: 'error',
+  // Expo declares its streams polyfill free of side effects, which would drop the import.
+  ignoreAnnotations: true,
   tsconfig: resolveProjectPath('tsconfig.json'),
 } as const;
 
@@ -35,6 +37,14 @@ async function createFixturesJson(suiteName: string): Promise<string> {
   if (!existsSync(fixturesPath)) return 'null';
   const { createFixtures } = (await import(fixturesPath)) as { createFixtures: () => unknown };
   return JSON.stringify(await createFixtures());
+}
+
+/** This Hermes lacks \p{…}. Babel rewrites it in literals only, and pdf.js passes it to the constructor. */
+function convertRegExpsToLiterals(code: string): string {
+  return code.replace(
+    /new RegExp\(("[^"]*\\\\p\{[^"]*"), "u"\)/g,
+    (_call, pattern: string) => `/${JSON.parse(pattern) as string}/u`,
+  );
 }
 
 async function bundleSuite(suiteName: string): Promise<string> {
@@ -46,7 +56,7 @@ async function bundleSuite(suiteName: string): Promise<string> {
     stdin: { contents, resolveDir: __dirname },
     define: { global: 'globalThis' },
   });
-  const transformed = await transformAsync(bundle.outputFiles[0]?.text ?? '', {
+  const transformed = await transformAsync(convertRegExpsToLiterals(bundle.outputFiles[0]?.text ?? ''), {
     configFile: false,
     compact: false,
     filename: `${suiteName}.js`,

@@ -1,4 +1,4 @@
-import { createDocx, createParagraphs, createRun } from '@/test/fixtures/docx-builder';
+import { createDocx, createParagraphs, createRun } from '@/scripts/sample-files/docx-builder';
 
 import { readDocx } from './read-docx';
 

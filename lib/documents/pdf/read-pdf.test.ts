@@ -1,5 +1,5 @@
 import { createNoticePdf, JAPANESE_NOTICE } from '@/test/fixtures/documents';
-import { createPdf, layOutLines, type PdfText } from '@/test/fixtures/pdf-builder';
+import { createPdf, layOutLines, type PdfText } from '@/scripts/sample-files/pdf-builder';
 
 import { readPdf } from './read-pdf';
 

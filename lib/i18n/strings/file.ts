@@ -81,5 +81,4 @@ export const file = {
     tl: 'Hanggang {{characters, number}} karakter lang. Hatiin ang file at isalin nang paisa-isa.',
     ja: '上限は{{characters, number}}文字です。ファイルを分けて、順に翻訳してください。',
   },
-  size: { en: '{{kilobytes, number}} KB', tl: '{{kilobytes, number}} KB', ja: '{{kilobytes, number}} KB' },
 } satisfies Messages;
