@@ -35,8 +35,8 @@ export function CategoryList(): ReactElement {
           renderRow={({ categoryId, wordCount }) => (
             <ListRow
               {...CATEGORY_ICONS[categoryId]}
-              {...getTitles(categoryId)}
-              value={t('learn.wordCount', { count: wordCount })}
+              title={getTitles(categoryId).title}
+              subtitle={`${getTitles(categoryId).subtitle} · ${t('learn.wordCount', { count: wordCount })}`}
               onPress={() => router.push({ pathname: '/categories/[id]', params: { id: categoryId } })}
             />
           )}

@@ -29,6 +29,7 @@ function GameTile({ game, source, subtitle, badge }: GameTileProps): ReactElemen
       title={t(`learn.${game}`)}
       subtitle={subtitle ?? t(`learn.${game}Subtitle`)}
       badge={badge}
+      className="min-w-[47%] max-w-full grow"
       onPress={() => openGame(game, source)}
     />
   );
@@ -39,25 +40,21 @@ export function GameTiles({ source }: { source: StudySource }): ReactElement {
   const { data: dueCount = 0 } = useStudyQuery(['due-count'], countDueCards, source);
   const { data: bestSeconds = null } = useUserQuery(['best-match-time'], getBestMatchTime);
   return (
-    <>
-      <View className="flex-row gap-3">
-        <GameTile game="quiz" source={source} />
-        <GameTile
-          game="flashcards"
-          source={source}
-          badge={dueCount > 0 && <Tag tone="pink" label={t('learn.dueCount', { count: dueCount })} />}
-        />
-      </View>
-      <View className="flex-row gap-3">
-        <GameTile game="spelling" source={source} />
-        <GameTile
-          game="match"
-          source={source}
-          subtitle={
-            bestSeconds === null ? undefined : t('learn.bestTime', { time: formatDuration(bestSeconds) })
-          }
-        />
-      </View>
-    </>
+    <View className="flex-row flex-wrap gap-3">
+      <GameTile game="quiz" source={source} />
+      <GameTile
+        game="flashcards"
+        source={source}
+        badge={dueCount > 0 && <Tag tone="pink" label={t('learn.dueCount', { count: dueCount })} />}
+      />
+      <GameTile game="spelling" source={source} />
+      <GameTile
+        game="match"
+        source={source}
+        subtitle={
+          bestSeconds === null ? undefined : t('learn.bestTime', { time: formatDuration(bestSeconds) })
+        }
+      />
+    </View>
   );
 }

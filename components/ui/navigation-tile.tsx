@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '@/lib/theme';
 
+import { mergeClassNames } from './class-names';
 import type { IconName } from './icon';
 import { IconSquare } from './icon-square';
 import { Touchable } from './touchable';
@@ -15,6 +16,8 @@ interface NavigationTileProps {
   subtitle: string;
   /** Shown beside the icon, such as a due count. */
   badge?: ReactNode;
+  /** Replaces the equal share of the row. */
+  className?: string;
   onPress(): void;
 }
 
@@ -25,10 +28,14 @@ export function NavigationTile({
   title,
   subtitle,
   badge,
+  className = 'flex-1',
   onPress,
 }: NavigationTileProps): ReactElement {
   return (
-    <Touchable onPress={() => onPress()} className="flex-1 rounded-card border border-border bg-surface p-4">
+    <Touchable
+      onPress={() => onPress()}
+      className={mergeClassNames('rounded-card border border-border bg-surface p-4', className)}
+    >
       <View className="mb-3 flex-row flex-wrap items-start justify-between gap-1">
         <IconSquare icon={icon} tone={tone} size={44} />
         {badge}

@@ -64,7 +64,7 @@ export const games = {
   practisedWords: { en: 'Words in this round', tl: 'Mga salita sa round na ito', ja: '今回の単語' },
   response: { en: 'You: {{response}}', tl: 'Sagot mo: {{response}}', ja: '回答：{{response}}' },
   skipped: { en: 'Skipped', tl: 'Nilaktawan', ja: 'スキップ' },
-  newQuiz: { en: 'New quiz', tl: 'Bagong pagsusulit', ja: '新しいクイズ' },
+  newQuiz: { en: 'New quiz', tl: 'Panibago', ja: '新しいクイズ' },
   retryMistakes: {
     en: { one: 'Retry this word', other: 'Retry these {{count}}' },
     tl: 'Ulitin ang {{count}}',
@@ -117,13 +117,13 @@ export const games = {
     tl: 'Nasimulan mo na ang 10 bagong card ngayon. May bago ulit bukas.',
     ja: '今日の新しいカード10枚は学習済みです。続きは明日です。',
   },
-  takeQuiz: { en: 'Take a quiz', tl: 'Sumagot ng pagsusulit', ja: 'クイズに挑戦' },
+  takeQuiz: { en: 'Take a quiz', tl: 'Mag-quiz', ja: 'クイズに挑戦' },
   'typeIn-tl': { en: 'Type it in Tagalog', tl: 'I-type sa Tagalog', ja: 'タガログ語で入力' },
   'typeIn-ja': { en: 'Type it in Japanese', tl: 'I-type sa Hapon', ja: '日本語で入力' },
   typeWhatYouHear: { en: 'Type what you hear', tl: 'I-type ang narinig mo', ja: '聞こえた単語を入力' },
   playWord: { en: 'Play the word', tl: 'Patugtugin ang salita', ja: '単語を再生' },
   playSlowly: { en: 'Play slowly', tl: 'Patugtugin nang mabagal', ja: 'ゆっくり再生' },
-  showMeaning: { en: 'Show the meaning', tl: 'Ipakita ang kahulugan', ja: '意味を表示' },
+  showMeaning: { en: 'Show the meaning', tl: 'Kahulugan', ja: '意味を表示' },
   'spellingHelp-tl': {
     en: { one: '{{count}} letter. Accents are optional.', other: '{{count}} letters. Accents are optional.' },
     tl: '{{count}} titik. Hindi kailangan ang tuldik.',
@@ -139,7 +139,7 @@ export const games = {
   check: { en: 'Check', tl: 'Suriin', ja: '答え合わせ' },
   synonym: { en: 'Also correct', tl: 'Tama rin', ja: 'それも正解' },
   expectedSpelling: { en: 'Correct spelling', tl: 'Tamang baybay', ja: '正しいつづり' },
-  matchTitle: { en: 'Match the pairs', tl: 'Pagtambalin ang mga salita', ja: 'ペアを見つけよう' },
+  matchTitle: { en: 'Match the pairs', tl: 'Pagtambalin', ja: 'ペアを見つけよう' },
   pairProgress: {
     en: '{{matched}} of {{total}}',
     tl: '{{matched}} sa {{total}}',

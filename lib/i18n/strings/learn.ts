@@ -31,7 +31,7 @@ export const learn = {
     ja: '今日の目標を達成しました。',
   },
   streakLength: { en: '{{count}}-day streak', tl: '{{count}} araw na tuloy-tuloy', ja: '{{count}}日連続' },
-  noStreak: { en: 'Start a streak', tl: 'Simulan ang streak', ja: '連続記録を始めよう' },
+  noStreak: { en: 'Start a streak', tl: 'Simulan na!', ja: '連続記録を始めよう' },
   practiseWith: { en: 'Practise with', tl: 'Pag-aaralan', ja: '学習する単語' },
   sourceAll: { en: 'All words', tl: 'Lahat', ja: 'すべて' },
   sourceCategory: { en: 'Category', tl: 'Kategorya', ja: 'カテゴリー' },
