@@ -41,6 +41,7 @@ export class AppDriver {
         createSettingsSql({ isFirstRunComplete: true, ...this.baseSettings, ...settings }) + seedSql,
     };
     await this.page.addInitScript((items) => {
+      if (location.href === 'about:blank') return;
       const isFirstLaunch = Object.keys(items).every((key) => localStorage.getItem(key) === null);
       if (isFirstLaunch) Object.entries(items).forEach(([key, value]) => localStorage.setItem(key, value));
     }, storage);
@@ -51,6 +52,15 @@ export class AppDriver {
   async relaunch(path = '/') {
     await this.page.goto(path);
     await this.page.getByRole('button').first().waitFor({ timeout: 60_000 });
+  }
+
+  /** Deletes everything that the app has stored, then launches it with the options of `open`. */
+  async reinstall() {
+    const { origin } = new URL(this.page.url());
+    await this.page.goto('about:blank');
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+    await this.relaunch();
   }
 
   async setOffline(isOffline: boolean) {
