@@ -39,11 +39,20 @@ const LABEL_COSTS: Record<UsageLabel, number> = {
   sensitive: 0,
 };
 
+/** Whether `entry` is slang, literary or rare. */
+function isMarked({ frequencyBand, labels }: Entry): boolean {
+  return (
+    frequencyBand === 5 ||
+    labels.some((label) => label === 'colloquial' || label === 'formal' || label === 'vulgar')
+  );
+}
+
 const FLAG_RULES: [LexemeFlag, (entry: Entry) => boolean][] = [
   [
     'personal',
     ({ pos, categoryId, tl }) => pos === 'adjective' && categoryId === 'feelings' && !tl.startsWith('naka'),
   ],
+  ['marked', isMarked],
   ['owned', ({ semanticClass, frequencyBand }) => semanticClass === 'body' && frequencyBand <= 3],
   [
     'question',
@@ -76,12 +85,17 @@ export function createVerb(
 }
 
 function createLexeme(entry: Entry, sense: Sense, kind: LexemeKind): Lexeme {
+  // A nationality is capitalised, but takes ang and not si.
+  const isCommonNoun =
+    (kind === 'interjection' && sense.wordClass === 'noun') ||
+    (kind === 'name' && /[人族徒]$/.test(sense.ja));
   const flags = FLAG_RULES.filter(([, applies]) => applies(entry)).map(([flag]) => flag);
   return {
-    kind: kind === 'interjection' && sense.wordClass === 'noun' ? 'noun' : kind,
+    kind: isCommonNoun ? 'noun' : kind,
     tl: entry.tl,
     entryId: getGlossEntryId(entry) ?? undefined,
-    semanticClass: entry.semanticClass ?? undefined,
+    semanticClass:
+      kind === 'name' && sense.ja.endsWith('語') ? 'language' : (entry.semanticClass ?? undefined),
     verb: createVerb(entry, sense.particle),
     flags: flags.length > 0 ? flags : undefined,
     roles: sense.particle === 'が' ? { が: 'を' } : undefined,
@@ -98,7 +112,15 @@ function listSpellings({ ja, variants }: Sense): string[] {
 function listSenseLexemes(entry: Entry): (KeyedLexeme & { cost: number })[] {
   const kind = entry.pos && KINDS_BY_POS[entry.pos];
   if (!kind) return [];
+
   return entry.senses.flatMap((sense, senseIndex) => {
+    // The grammar translates 酒を飲む plainly, which is better than a slang or rare word for the whole.
+    if (
+      isMarked(entry) &&
+      (kind === 'verb' || kind === 'adjective') &&
+      /[一-鿿][がをに][^ぁ-ん]/.test(sense.ja)
+    )
+      return [];
     const lexeme = createLexeme(entry, sense, kind);
     const cost = getCost(entry, sense, senseIndex);
     const readingLexeme = {

@@ -52,6 +52,7 @@ export const LEXEME_FLAGS = [
   'imperative',
   'relational',
   'mass',
+  'marked',
 ] as const;
 export type LexemeFlag = (typeof LEXEME_FLAGS)[number];
 

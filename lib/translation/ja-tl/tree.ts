@@ -63,6 +63,7 @@ export type PredicateFeature =
   | 'potential'
   | 'experiential'
   | 'excessive'
+  | 'unintended'
   | 'favourGiven'
   | 'favourReceived'
   | 'humble'
@@ -142,5 +143,8 @@ export function getParticle(phrase: Phrase): string {
 }
 
 export function isTemporal(phrase: Phrase): boolean {
+  const head = getHeadWord(phrase);
+  const suffix = phrase.words.length > 1 ? findSuffix(head) : undefined;
+  if (suffix?.semanticClass) return suffix.semanticClass === 'time';
   return phrase.words.some((word) => ['time', 'date', 'duration'].includes(word.lexemes[0].kind));
 }

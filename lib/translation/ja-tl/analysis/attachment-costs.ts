@@ -23,6 +23,9 @@ type Penalty = [cost: number, applies: (attachment: Attachment) => boolean];
 const GENITIVE_SUBJECT_ADJECTIVES =
   /^(好き|嫌い|大好き|得意|苦手|必要|多い|少ない|ない|いい|良い|悪い|欲しい|上手)$/;
 
+const DATIVE_ADJECTIVES =
+  /^(近い|必要|いい|良い|悪い|強い|弱い|詳しい|便利|有害|有効|最適|不可欠|重要|十分|ふさわしい|優しい|やさしい|ない|適切|特有)$/;
+
 const isNoun = (phrase: Phrase): boolean => phrase.category === 'noun';
 const isRelative = (phrase: Phrase): boolean => phrase.predicate !== null && phrase.isAdnominal;
 const isAttributiveAdjective = (phrase: Phrase): boolean =>
@@ -33,6 +36,23 @@ const isPerson = (phrase: Phrase): boolean => getHeadLexeme(phrase).semanticClas
 const isPlainTopic = (phrase: Phrase): boolean => phrase.isTopic && !phrase.marker && !isTemporal(phrase);
 const hasFocus = (phrase: Phrase, key: string): boolean =>
   phrase.focusParticles.some((focus) => focus.key === key);
+
+const isTime = (phrase: Phrase): boolean =>
+  isTemporal(phrase) || getHeadLexeme(phrase).semanticClass === 'time';
+const isPronoun = (phrase: Phrase): boolean => getHeadLexeme(phrase).kind === 'pronoun';
+
+/** Whether the adjective `head` takes an argument with the particle of `dependent`: 駅に近い, 私より若い. */
+function takesArgument(head: Phrase, dependent: Phrase): boolean {
+  const particle = getParticle(dependent);
+  if (isTemporal(dependent) || !isNoun(dependent)) return false;
+  const { lemma } = getHeadWord(head);
+  if (particle === 'が') return !isPerson(dependent) || GENITIVE_SUBJECT_ADJECTIVES.test(lemma);
+  return (
+    particle === 'より' ||
+    getHeadLexeme(head).roles?.[particle] !== undefined ||
+    (particle === 'に' && DATIVE_ADJECTIVES.test(lemma))
+  );
+}
 
 function isSpecific(phrase: Phrase): boolean {
   const { kind, semanticClass } = getHeadLexeme(phrase);
@@ -76,7 +96,25 @@ const LIST_ITEM_PENALTIES: Penalty[] = [
   // In AのBとCのD, B pairs with D.
   [2, ({ previous, head }) => isGenitive(previous) && isGenitive(head)],
   [2, ({ dependent, head }) => isGenitive(head) && isSpecific(head) && !isSpecific(dependent)],
-  [6, ({ dependent, head }) => isTemporal(head) !== isTemporal(dependent)],
+  [8, ({ dependent, head }) => isTime(head) !== isTime(dependent)],
+  // In それ、どこで買ったの the comma follows a topic.
+  [
+    8,
+    ({ dependent, head }) =>
+      getParticle(dependent) === '、' &&
+      (isPronoun(dependent) ||
+        isPronoun(head) ||
+        (isPerson(dependent) && !isPerson(head) && !isSpecific(head))),
+  ],
+  [
+    6,
+    ({ dependent, head, isAdjacent }) =>
+      getParticle(dependent) === '、' &&
+      !isAdjacent &&
+      getHeadLexeme(dependent).semanticClass !== getHeadLexeme(head).semanticClass &&
+      !head.marker?.conjunction &&
+      head.focusParticles.length === 0,
+  ],
   [
     5,
     ({ dependent, head, isAdjacent }) =>
@@ -125,22 +163,8 @@ const ARGUMENT_PENALTIES: Penalty[] = [
   [2, ({ dependent, head, isAdjacent }) => dependent.hasComma && isAdjacent && head.link !== null],
   [
     6,
-    ({ dependent, head, isAdjacent }) => {
-      const takesArgument =
-        isAdjacent &&
-        /^(が|に|より|と|から)$/.test(getParticle(dependent)) &&
-        !isTemporal(dependent) &&
-        isNoun(dependent);
-      const isPersonalSubject =
-        isPerson(dependent) &&
-        !GENITIVE_SUBJECT_ADJECTIVES.test(getHeadWord(head).lemma) &&
-        /^[がに]$/.test(getParticle(dependent));
-      return (
-        isAttributiveAdjective(head) &&
-        getHeadLexeme(dependent).kind !== 'degree' &&
-        (!takesArgument || isPersonalSubject)
-      );
-    },
+    ({ dependent, head, isAdjacent }) =>
+      isAttributiveAdjective(head) && !(isAdjacent && takesArgument(head, dependent)),
   ],
   [
     4,
@@ -233,7 +257,10 @@ export function getAttachmentCost(attachment: Attachment): number {
   if (dependent.isAdnominal) return sumPenalties(NOUN_MODIFIER_PENALTIES, attachment);
   if (isListItem(dependent, head)) return sumPenalties(LIST_ITEM_PENALTIES, attachment);
   const isDegree = getHeadWord(dependent).lexemes.some(({ kind }) => kind === 'degree') && !dependent.marker;
-  if (isDegree && isAdjacent && ['adjective', 'quantity'].includes(getHeadLexeme(head).kind)) return 0;
+  const isGradable =
+    ['adjective', 'quantity'].includes(getHeadLexeme(head).kind) ||
+    (head.category === 'adverb' && getHeadLexeme(head).tl.startsWith('nang '));
+  if (isDegree && isAdjacent && isGradable) return 0;
   const isRangeStart =
     getParticle(dependent) === 'から' && /^(まで|へ)$/.test(getParticle(head)) && head.isAdnominal;
   if (isRangeStart) return 0;

@@ -108,19 +108,48 @@ const expandBareVerbalNoun: Expansion = (tokens, index) => {
   return { replacement: [token, SURU], tokenCount: 1 };
 };
 
-/** どうする and どう思う ask "what", where どう is otherwise "how". */
-const expandWhatQuestion: Expansion = (tokens, index) => {
-  const [token, next] = tokens.slice(index, index + 2);
-  if (token?.surface !== 'どう' || !/^(する|思う)$/.test(next?.key ?? '') || tokens[index + 2]?.key === 'て')
+/** お持ちですか is the respectful 持っていますか. */
+const expandHonorificState: Expansion = (tokens, index) => {
+  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+  const stem = /^お?(持ち|待ち|探し|使い|呼び|急ぎ|困り|分かり|済み|住まい)$/.exec(token?.surface ?? '')?.[1];
+  const isPredicate =
+    next?.key === 'だ' || (next?.key === 'の' && /^(方|人|場合)$/.test(tokens[index + 2]?.surface ?? ''));
+  if (!token || !stem || !isPredicate || !(token.surface.startsWith('お') || previous?.surface === 'お'))
     return null;
+  const verb = createStemVerb(token, stem === '住まい' ? '住む' : (convertStemToVerb(stem) ?? stem));
   return {
-    replacement: [{ ...token, surface: '何', lemma: '何', key: '何', pos: '名詞,代名詞,一般' }],
-    tokenCount: 1,
+    replacement: [verb, createImplicitToken('ている', '動詞,非自立', '基本形')],
+    tokenCount: next.key === 'の' ? 2 : 1,
   };
+};
+
+/** Notices say 変更になる for 変更される. */
+const expandResultingNoun: Expansion = (tokens, index) => {
+  const [token, particle, verb] = tokens.slice(index, index + 3);
+  const isResult = /^(変更|中止|延期|開始|廃止|追加|免除|支給|発行|適用|延長|再開|キャンセル)$/.test(
+    token?.surface ?? '',
+  );
+  if (!token || !isResult || !/^[にと]$/.test(particle?.key ?? '') || verb?.key !== 'なる') return null;
+  return { replacement: [token, SURU, { ...verb, key: 'れる' }], tokenCount: 3 };
+};
+
+/** どうする, どうなる and 何と言う ask "what", where どう is otherwise "how". */
+const expandWhatQuestion: Expansion = (tokens, index) => {
+  const [token, next, afterNext] = tokens.slice(index, index + 3);
+  if (!token || !next) return null;
+  const what = { ...token, surface: '何', lemma: '何', key: '何', pos: '名詞,代名詞,一般' };
+  if (/^(何と|なんと|何て|なんて)$/.test(token.surface) && /^(言う|いう|読む|書く|呼ぶ)$/.test(next.key))
+    return { replacement: [what], tokenCount: 1 };
+  if (token.surface !== 'どう' || afterNext?.key === 'て') return null;
+  if (next.key === 'なる')
+    return { replacement: [what, { ...next, lemma: '起こる', key: '起こる' }], tokenCount: 2 };
+  return /^(する|思う)$/.test(next.key) ? { replacement: [what], tokenCount: 1 } : null;
 };
 
 const EXPANSIONS = [
   expandHonorificVerb,
+  expandHonorificState,
+  expandResultingNoun,
   expandPurposeNoun,
   expandOngoingNoun,
   expandBareVerbalNoun,

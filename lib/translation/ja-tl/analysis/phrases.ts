@@ -1,3 +1,4 @@
+import { COPULAS } from '../grammar/copulas';
 import { FOCUS_PARTICLES, GENITIVE, LIST_ITEM, MARKERS, OWNER, type Marker } from '../grammar/markers';
 import { matchRule } from '../grammar/rule-table';
 import type { Lexicon } from '../lexicon';
@@ -23,8 +24,6 @@ interface PhraseReading {
 /** An adjective or adverb that describes a result or a manner behaves like a noun with に. */
 const ADVERBIAL: Marker = { particle: 'に', template: 'nang {}' };
 
-const COPULA =
-  /^(だ|な|なら|だろ|らしい|みたい|かも|で(は|も)?(ある|ない|ござる|いらっしゃる)|[よね]+[。?]|か(どう|な|しら|[。?もをは])|かい|すぎる|そう|とのこと)/;
 const ADJECTIVE_ENDINGS = ['て', 'ては', 'ない', 'なく', 'は', 'も', 'ある'];
 const SELF_CONTAINED_KINDS = ['time', 'date', 'duration', 'quantity', 'pronoun'];
 
@@ -55,7 +54,10 @@ function isSuffix(word: Word): boolean {
 function extendsCompound(previous: Word, word: Word): boolean {
   if (previous.lastToken.pos.startsWith('接頭詞') || previous.lexemes[0].kind === 'prefix')
     return word.category === 'noun';
-  if (previous.category !== 'noun' || isInflected(word.lastToken)) return false;
+  const isNewQuotation =
+    previous.lastToken.quotation !== undefined &&
+    (word.lastToken.quotation !== undefined || /[。?!]」$|^[(【]/.test(previous.surface));
+  if (previous.category !== 'noun' || isInflected(word.lastToken) || isNewQuotation) return false;
   const [previousKind, kind] = [previous.lexemes[0].kind, word.lexemes[0].kind];
   // After いつ or たくさん, 家 and 人 are words of their own.
   const takesAnySuffix = !SELF_CONTAINED_KINDS.includes(previousKind) || previous.lastToken.pos === '名詞,数';
@@ -117,13 +119,8 @@ function readWords(firstWord: Word, tokens: SourceToken[], start: number, lexico
 
 function startsCopula(tokens: SourceToken[], index: number): boolean {
   const [token, next] = tokens.slice(index, index + 2);
-  if (!token) return false;
-  const keys = tokens.slice(index, index + 4).map(({ key }) => key);
-  const isWholeToken =
-    /^(だ|な|なら|だろ|らしい|みたい|かも|で|では|でも|よ|ね|か|かな|かしら|かい|すぎる|そう|とのこと)$/.test(
-      token.key,
-    );
-  if (isWholeToken && COPULA.test(keys.join('')) && token.key !== 'なら') return true;
+  if (!token || token.key === '') return false;
+  if (matchRule(COPULAS, tokens, index)) return true;
   if (token.key === 'か') return !next?.pos.startsWith('名詞') && next?.key !== '、';
   return token.key === 'で' && token.pos === '助動詞' && next?.key === '、';
 }
@@ -205,10 +202,15 @@ function readFunctionWords(reading: PhraseReading, tokens: SourceToken[]): Phras
 }
 
 /** A bare noun before a comma is an item of a list, unless it tells the time. */
-function addComma(phrase: Phrase): void {
+function addComma(phrase: Phrase, next: Word | null): void {
   phrase.hasComma = true;
   const isBareNoun = phrase.category === 'noun' && !phrase.marker && !phrase.predicate && !phrase.isTopic;
-  if (isBareNoun && !isTemporal(phrase) && phrase.focusParticles.length === 0) phrase.marker = LIST_ITEM;
+  const isDateList =
+    getHeadLexeme(phrase).kind === 'date' &&
+    /曜日?$|^祝日$/.test(next?.surface ?? '') &&
+    /曜日?$/.test(getHeadWord(phrase).surface);
+  if (isBareNoun && (!isTemporal(phrase) || isDateList) && phrase.focusParticles.length === 0)
+    phrase.marker = LIST_ITEM;
 }
 
 /** Symbols that carry meaning are kept: emoji, arrows, check boxes. */
@@ -241,7 +243,9 @@ export function readPhrases(
     }
     if (previous) {
       attachBrackets(previous, [token]);
-      if (/^[、\s;:]/.test(token.key)) addComma(previous);
+      const next = tokens[index + 1];
+      if (/^[、\s;:]/.test(token.key))
+        addComma(previous, next ? readWord(tokens, index + 1, next, lexicon) : null);
       previous.isIrregular ||= /^助(動詞|詞,(格|接続))/.test(token.pos) && token.key !== '';
     }
     index++;

@@ -115,7 +115,11 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
   }
   const inflectedTokens = tokens.slice(start - 1, end);
   predicate.isPolite = inflectedTokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
-  const isImperative = inflectedTokens.some(({ form, key }) => form.startsWith('命令') && key !== '');
+  const [verbToken, ...auxiliaryTokens] = inflectedTokens;
+  const lastInflected = auxiliaryTokens.filter(({ form }) => form !== '').pop();
+  const isImperative = lastInflected
+    ? lastInflected.form.startsWith('命令') && !['', 'ください'].includes(lastInflected.key)
+    : verbToken?.form.startsWith('命令');
   if (isImperative && predicate.mood === 'statement') predicate.mood = 'command';
   if (link && tokens[end]?.key === 'の') return { predicate, link, isAdnominal: true, end: end + 1 };
   link ??= inferLink(predicate, tokens[end - 1], tokens[end]);

@@ -45,7 +45,12 @@ function completeRoot(phrases: Phrase[], tokens: SourceToken[]): void {
   if (!root.predicate) return;
   root.isAdnominal = false;
   const endsWithNo = tokens.some((token, index) => token.key === 'の' && tokens[index + 1]?.key === '。');
-  const asksWithoutMark = endsWithNo && phrases.some((phrase) => hasFlag(getHeadLexeme(phrase), 'question'));
+  const isWondering =
+    root.predicate.features.includes('conjecture') && tokens.some((token) => token.key === 'の');
+  const asksWithoutMark =
+    (endsWithNo || isWondering) &&
+    phrases.every((phrase) => phrase.link?.type !== 'question') &&
+    phrases.some((phrase) => hasFlag(getHeadLexeme(phrase), 'question'));
   root.predicate.isQuestion ||=
     (hasQuestionMark || asksWithoutMark) && !root.predicate.features.includes('confirmation');
 }

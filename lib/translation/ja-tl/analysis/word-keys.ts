@@ -76,6 +76,14 @@ function getPlainVerb({ lemma, conjugation }: SourceToken): string | null {
   return ending ? lemma.slice(0, -2) + ending : null;
 }
 
+/** The second verb of 走り出す or 書き込む only shades the first. */
+function getMainVerb(lemma: string): string | null {
+  const stem = /^(.+?)(?:出す|だす|込む|上げる|上がる|切る|付ける|つける|合う|去る|回る|続ける|始める)$/.exec(
+    lemma,
+  )?.[1];
+  return stem ? convertStemToVerb(stem) : null;
+}
+
 /** Returns the fallback keys of `token`, the most reliable first. */
 export function listDerivations(token: SourceToken): Derivation[] {
   const { lemma, pos } = token;
@@ -92,6 +100,7 @@ export function listDerivations(token: SourceToken): Derivation[] {
     ],
     ['reading', !pos.includes('固有名詞,人名') && token.isKnown && createReadingKey(getLemmaReading(token))],
     ['verbalNoun', isNoun && convertStemToVerb(lemma)],
+    ['lightVerb', pos.startsWith('動詞') && getMainVerb(lemma)],
     ['quality', isNoun && /.[さみ]$/.test(lemma) && `${lemma.slice(0, -1)}い`],
     ['spelling', isNoun && /..的$/.test(lemma) && lemma.slice(0, -1)],
   ];

@@ -1,6 +1,6 @@
 import { containsJapanese } from '@/lib/japanese/kana';
 
-import type { Lexeme, LexemeKind, Lexicon } from '../lexicon';
+import { hasFlag, type Lexeme, type LexemeKind, type Lexicon } from '../lexicon';
 import type { Category, SourceToken, Word } from '../tree';
 import { parseValues } from '../values/parse-value';
 import { FOREIGN_NAME_POS } from './lemma-corrections';
@@ -57,6 +57,17 @@ function fitsSurface(kind: LexemeKind, span: Span, { previous, next }: Neighbour
       lastToken.key !== 'こと'
     );
   }
+  // 前から and 先に are no adverbs in 3日前から and 下宿先に.
+  const isBound =
+    /^名詞,(接尾|副詞可能|非自立)/.test(tokens[0]?.pos ?? '') &&
+    (previous?.key === 'の' || /^名詞,(一般|サ変|接尾,助数詞|固有)/.test(previous?.pos ?? ''));
+  if (
+    isBound &&
+    tokens.length > 1 &&
+    lastToken.pos.startsWith('助詞') &&
+    !/^(一緒|いっしょ)/.test(span.surface)
+  )
+    return false;
   if (kind === 'determiner') {
     const isBeforeNoun = !!next && !/^(助|記号,[句読]点|動詞)/.test(next.pos) && next.key !== '?';
     return isBeforeNoun && !(tokens.length === 1 && isInflected(lastToken));
@@ -67,6 +78,13 @@ function fitsSurface(kind: LexemeKind, span: Span, { previous, next }: Neighbour
     !hasInflectedToken ||
     !startsInflected ||
     (!continuesInflection(next) && !(governsArgument && lastToken.key === 'て'))
+  );
+}
+
+/** The words of a phrase, translated one by one, are better than a slang or rare word for the whole. */
+function isReliable(lexeme: Lexeme, { tokens }: Span): boolean {
+  return (
+    !hasFlag(lexeme, 'marked') || tokens.length === 1 || (lexeme.kind === 'noun' && !tokens.some(isInflected))
   );
 }
 
@@ -91,8 +109,8 @@ function isGrammaticalForm({ tokens, lastToken }: Span, lexicon: Lexicon): boole
 }
 
 function findSpanLexemes(span: Span, neighbours: Neighbours, lexicon: Lexicon): Lexeme[] {
-  const surfaceLexemes = (lexicon.get(span.surface) ?? []).filter(({ kind }) =>
-    fitsSurface(kind, span, neighbours),
+  const surfaceLexemes = (lexicon.get(span.surface) ?? []).filter(
+    (lexeme) => fitsSurface(lexeme.kind, span, neighbours) && isReliable(lexeme, span),
   );
   const isPredicate =
     isInflected(span.lastToken) && (span.tokens.length === 1 || span.lastToken.key !== 'ない');
@@ -101,6 +119,7 @@ function findSpanLexemes(span: Span, neighbours: Neighbours, lexicon: Lexicon): 
   const lexemes = (lexicon.get(span.lemma) ?? []).filter(
     (lexeme) =>
       (lexeme.kind === 'verb' || lexeme.kind === 'adjective') &&
+      isReliable(lexeme, span) &&
       (lexeme.isCurated || !isGrammaticalForm(span, lexicon)),
   );
   if (lexemes.length === 0 && lexicon.has(span.lemma)) return [];

@@ -31,6 +31,7 @@ function selectAdverbLexeme(phrase: Phrase, clause: Clause): Lexeme {
   const isOrder = getMood(clause) === 'request' || getMood(clause) === 'command';
   const degree = getHeadLexeme(phrase);
   return (
+    lexemes.find((lexeme) => hasFlag(lexeme, 'negative')) ??
     lexemes.find((lexeme) => hasFlag(lexeme, 'imperative') === (isOrder && !isNegative)) ??
     lexemes[0] ?? { ...degree, tl: fillTemplate(degree.tl.replace(/^(na|pina)(pa)?ka\{\}/, 'talaga'), '') }
   );

@@ -57,6 +57,9 @@ export function markOblique({ role, marker, nounPhrase }: Argument, clause: Clau
     return applyTemplate('bilang {}', nounPhrase);
   if (role === 'に' && isPointInTime) return markTime(nounPhrase, context);
   if (role === ADVERBIAL) {
+    // A difference in age is "tatlong taon", without gulang.
+    if (!lexemes[0].verb && nounPhrase.text.endsWith(' taong gulang'))
+      return `nang ${nounPhrase.text.replace(/g gulang$/, '')}`;
     if (kind === 'quantity')
       return applyTemplate(
         nounPhrase.isQuestion || /^(kahit|lahat)/.test(nounPhrase.text) ? '{}' : 'nang {}',

@@ -12,6 +12,8 @@ function listLayerHeads(clause: Clause, layer: PredicateLayer, index: number): H
   const { modal, isNegative } = layer;
   if (!modal) return [];
   const { tl, negative, attachment } = modal;
+  if (clause.predicate.isQuestion && modal.question && !isNegative)
+    return [{ text: modal.question, attachment }];
   if (isNegative && negative) return [{ text: negative, attachment }];
   const head = { text: typeof tl === 'string' ? tl : tl[selectAspect(clause, layer, index)], attachment };
   return isNegative ? [createNegator(clause, index), head] : [head];

@@ -8,12 +8,20 @@ import {
   type Phrase,
   type Predicate,
 } from '../tree';
-import { isExistential, isTransitive, OBJECT, SUBJECT, type Argument, type Clause } from './clause-model';
+import {
+  findArgument,
+  isExistential,
+  isTransitive,
+  OBJECT,
+  SUBJECT,
+  type Argument,
+  type Clause,
+} from './clause-model';
 import { selectSense, type PredicateSense } from './collocations';
 import type { ClauseOptions, Context, NounPhrase } from './context';
 import { createPronounPhrase } from './marking';
 import { generateNounPhrase, isFactual, isNounModifier } from './noun-phrase';
-import { listOmittedArguments } from './omitted-arguments';
+import { createAnaphor, listOmittedArguments } from './omitted-arguments';
 import { ADVERBIAL, isAnimatePhrase, POSSESSOR, resolveRoles, type Roles } from './roles';
 import { fillTemplate } from './text';
 
@@ -196,13 +204,13 @@ function createArguments(roles: Roles, sense: PredicateSense, context: Context):
 }
 
 /** A quoted statement or an indirect question is the object of its verb. */
-function createComplement(complement: Phrase, context: Context): Argument {
+function createComplement(complement: Phrase, matrixSubject: NounPhrase | null, context: Context): Argument {
   const isQuestion = complement.link?.type === 'question' || !!complement.predicate?.isQuestion;
   const isOrder = complement.predicate?.mood !== 'statement';
   const options: ClauseOptions = {
     position: 'subordinate',
     isEmbeddedQuestion: isQuestion,
-    impliedSubject: isOrder || context.isImpersonal ? null : undefined,
+    impliedSubject: isOrder ? null : matrixSubject,
   };
   const text = fillTemplate(
     isQuestion ? 'kung {}' : 'na {}',
@@ -271,13 +279,21 @@ export function buildClause(
     filledRoles: fillsObject ? [OBJECT] : [],
   });
 
+  const nominalArguments = createArguments(roles, { ...sense, lexemes }, context);
+  const subject = findArgument({ arguments: nominalArguments }, SUBJECT);
+  const speaker =
+    context.isImpersonal || context.isAddressed || !predicate.layers.some(({ modal }) => modal)
+      ? null
+      : createPronounPhrase('ako');
+  const matrixSubject = subject ? createAnaphor(subject.nounPhrase) : speaker;
+
   const clause: Clause = {
     phrase,
     predicate,
     lexemes,
     arguments: [
-      ...createArguments(roles, { ...sense, lexemes }, context),
-      ...complements.map((complement) => createComplement(complement, context)),
+      ...nominalArguments,
+      ...complements.map((complement) => createComplement(complement, matrixSubject, context)),
     ],
     adverbs: dependents.filter((dependent) => !dependent.predicate && dependent.category !== 'noun'),
     subordinates: clauses.filter((dependent) => !isComplement(dependent)),

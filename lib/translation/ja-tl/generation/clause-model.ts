@@ -17,6 +17,8 @@ export interface Argument {
   isGap?: boolean;
   /** Whether the source omits the argument. */
   isImplied?: boolean;
+  /** Whether the clause before this one has just named the argument. */
+  isElided?: boolean;
 }
 
 /** A Japanese clause with its sense selected, its roles resolved and its noun phrases translated. */

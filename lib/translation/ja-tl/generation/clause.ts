@@ -1,10 +1,10 @@
 import { createPredicate } from '../analysis/predicates';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { getOuterLayer, isAddressed, type Phrase } from '../tree';
+import { getHeadLexeme, getOuterLayer, getParticle, isAddressed, type Phrase } from '../tree';
 import { getMood, selectAspect } from './aspect';
 import { buildClause } from './build-clause';
-import { findArgument, OBJECT, SUBJECT, type Clause } from './clause-model';
+import { findArgument, OBJECT, SUBJECT, type Argument, type Clause } from './clause-model';
 import type { ClauseOptions, Context, NounPhrase } from './context';
 import { createAnaphor } from './omitted-arguments';
 import { generateSimpleClause } from './simple-clause';
@@ -27,7 +27,9 @@ function getSequenceOptions(clause: Clause): Pick<ClauseOptions, 'form' | 'mood'
   const mood = getMood(clause);
   if (mood !== 'statement' && !getOuterLayer(predicate).isNegative && !predicate.isQuestion) return { mood };
   if (options.form === 'gerund') return { form: 'gerund' };
-  const aspect = context.isPast ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
+  // What makes someone glad or sorry has happened.
+  const isFeeling = !clause.lexemes[0].verb && hasFlag(clause.lexemes[0], 'personal');
+  const aspect = context.isPast || isFeeling ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
   return { form: aspect === 'infinitive' && options.form !== 'infinitive' ? undefined : aspect };
 }
 
@@ -89,6 +91,19 @@ function adjustOptions({ predicate, category }: Phrase, options: ClauseOptions):
   return isPurpose || predicate?.features.includes('governed') ? { ...options, form: 'infinitive' } : options;
 }
 
+/** "Ngumiti siya at umalis" names its subject once. */
+function elideRepeatedSubject(clause: Clause): Clause {
+  const previous = clause.subordinates.filter(({ link }) => link?.aspect === 'inherited').pop();
+  const hasOwnSubject = previous?.dependents.some((dependent) => getParticle(dependent) === SUBJECT);
+  const isAction =
+    previous?.category === 'verb' && !hasFlag(getHeadLexeme(previous), 'impersonal') && !hasOwnSubject;
+  const isPlain = clause.predicate.layers.length === 1 && !clause.predicate.layers[0].isNegative;
+  if (!isAction || !isPlain) return clause;
+  const elide = (argument: Argument): Argument =>
+    argument.role === SUBJECT && argument.isImplied ? { ...argument, isElided: true } : argument;
+  return { ...clause, arguments: clause.arguments.map(elide) };
+}
+
 /** Translates the clause that `phrase` heads, with its subordinate clauses. */
 export function generateClause(phrase: Phrase, context: Context, options: ClauseOptions): string {
   const clause = buildClause(
@@ -97,7 +112,7 @@ export function generateClause(phrase: Phrase, context: Context, options: Clause
     context,
     adjustOptions(phrase, options),
   );
-  const { opening, text } = generateSimpleClause(clause);
+  const { opening, text } = generateSimpleClause(elideRepeatedSubject(clause));
   const leading: string[] = [];
   const trailing: string[] = [];
   for (const subordinate of clause.subordinates) {

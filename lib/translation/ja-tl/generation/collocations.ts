@@ -114,9 +114,14 @@ export function selectSense(head: Phrase, collocations: Lexicon, isOrder = false
     const keepsNoun = hasFlag(first, 'keep');
     const isAbsorbed = !keepsNoun && !candidate.key.startsWith('@');
     const others = fitting.slice(1).filter((lexeme) => hasFlag(lexeme, 'keep') === keepsNoun);
+    // A pair lists one voice, and the verb's own row may have the other.
+    const otherVoices =
+      keepsNoun && !first.isCurated
+        ? word.lexemes.filter(({ verb }) => verb && verb.root === first.verb?.root && verb.pivot === 'を')
+        : [];
     const isPotential = word.lastToken.key === 'できる' && candidate.key.endsWith('する');
     return {
-      lexemes: [first, ...others],
+      lexemes: [first, ...others, ...otherVoices],
       partner: candidate.isLexical ? candidate.argument : null,
       isAbsorbed,
       isPotential,

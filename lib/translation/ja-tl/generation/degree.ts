@@ -11,6 +11,7 @@ export function findDegree(phrase: Phrase): Lexeme | undefined {
 
 /** Applies a degree template to `adjective`: medyo mainit, napakainit, pinakamainit, gaano kainit. */
 export function applyDegree(template: string, adjective: string): string {
+  if (adjective.startsWith('nang ')) return `nang ${applyDegree(template, adjective.slice('nang '.length))}`;
   const [firstWord = ''] = adjective.split(' ');
   const isPrefixed =
     firstWord.startsWith('ma') && firstWord !== 'may' && !UNPREFIXED_ADJECTIVES.includes(firstWord);

@@ -1,6 +1,6 @@
 import { getHeadWord } from '../tree';
 import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
-import { listAuxiliaryHeads } from './auxiliaries';
+import { hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import {
   findArgument,
   OBJECT,
@@ -57,7 +57,7 @@ function planLocative(clause: Clause, entity: Argument | undefined): [ClausePlan
   const subject = entity ?? findArgument(clause, SUBJECT);
   if (subject && isFrontedSubject(clause, subject))
     plan.frontedSubject = markNounPhrase(subject.nounPhrase, 'ang');
-  else if (subject) addCoreArgument(plan, subject, 'ang');
+  else if (subject) addCoreArgument(plan, subject, hasGenitiveAuxiliary(clause) ? 'ng' : 'ang');
   if (clause.predicate.layers[0].isNegative && location) plan.body.push(place);
   return [plan, clause.arguments.filter((argument) => argument !== subject && argument !== location)];
 }
@@ -110,6 +110,6 @@ export function planExistence(clause: Clause, hasClitics: boolean): [ClausePlan,
     clause.options.position !== 'relative';
   if (owner && (isLongEntity || isFrontedSubject(clause, owner)))
     plan.frontedSubject = markNounPhrase(owner.nounPhrase, 'ang');
-  else if (owner) addCoreArgument(plan, owner, 'ang');
+  else if (owner) addCoreArgument(plan, owner, hasGenitiveAuxiliary(clause) ? 'ng' : 'ang');
   return [plan, clause.arguments.filter((argument) => argument !== entity && argument !== owner)];
 }

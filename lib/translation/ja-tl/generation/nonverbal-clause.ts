@@ -1,3 +1,4 @@
+import { hasFlag } from '../lexicon';
 import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
 import { addCoreArgument, isFrontedSubject } from './arguments';
 import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
@@ -14,7 +15,7 @@ import {
 import type { NounPhrase } from './context';
 import { applyDegree, applyDegrees } from './degree';
 import { createLocativePredicate } from './existence';
-import { applyMarker, applyTemplate, markNounPhrase } from './marking';
+import { applyMarker, applyTemplate, createPronounPhrase, markNounPhrase } from './marking';
 import { generateNounPhrase } from './noun-phrase';
 import { countWords } from './text';
 
@@ -55,6 +56,12 @@ function translateNoun(
   }
   const { pronoun, isPersonalName, isDefinite, head, text } = nounPhrase;
   if (pronoun && subject && head.semanticClass === 'place') return createLocativePredicate(text);
+  if (
+    hasFlag(head, 'relational') &&
+    head.tl !== 'kabisera' &&
+    phrase.dependents.some(({ isAdnominal }) => isAdnominal)
+  )
+    return createLocativePredicate(markNounPhrase(nounPhrase, 'sa'));
   const isNaming = subject?.nounPhrase.head.tl === 'pangalan';
   // A described member of a class takes isang: "ay isang sinaunang wika".
   const isClassifying =
@@ -165,7 +172,16 @@ export function planNonverbalClause(clause: Clause): [ClausePlan, Argument[]] {
   );
   const complementTexts = complements.map((complement) => markNounPhrase(complement.nounPhrase, 'ng'));
   const plan: ClausePlan = { heads: listHeads(clause, head), clitics: [], body: [tail, ...complementTexts] };
-  if (subject) addSubject(plan, clause, subject, text, nounPhrase);
+  // ここは教室です is "Silid-aralan ito", where ここは寒い is "Malamig dito".
+  const isThisPlace = nounPhrase !== null && subject?.nounPhrase.text === 'dito' && !nounPhrase.isQuestion;
+  if (subject)
+    addSubject(
+      plan,
+      clause,
+      isThisPlace ? { ...subject, nounPhrase: createPronounPhrase('ito') } : subject,
+      text,
+      nounPhrase,
+    );
 
   const object = clause.arguments.find(
     (argument) =>

@@ -76,6 +76,8 @@ function addGenitive(modifiers: NounModifiers, genitive: NounPhrase, head: Lexem
     modifiers.complements.unshift(
       kind === 'adverb' ? genitive.text : markTime(genitive, { ...context, isPast }),
     );
+  } else if (head.tl.endsWith(' bago')) {
+    modifiers.complements.unshift(markNounPhrase(genitive, 'ang'));
   } else if (head.kind === 'name' && semanticClass === 'person' && kind === 'noun') {
     modifiers.relatives.push(markNounPhrase(genitive, null));
   } else {

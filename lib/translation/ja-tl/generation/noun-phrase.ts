@@ -49,11 +49,24 @@ export function isFactual(clause: Phrase): boolean {
   );
 }
 
+/** Whether a clause can become a gerund, which has a subject and a negation but no tense: "ang hindi pagpasok mo". */
+function isTenseless({ predicate, category, words }: Phrase): boolean {
+  const isInflectable = category === 'verb' && words[0].lexemes[0].verb?.affixClass !== 'none';
+  return (
+    isInflectable &&
+    predicate?.layers.length === 1 &&
+    !predicate.layers[0].isPast &&
+    !predicate.layers[0].isProgressive &&
+    !predicate.features.includes('potential')
+  );
+}
+
 function capitalizeSentence(text: string, { quotation }: Word): string {
   return quotation?.[0]?.root?.predicate ? capitalize(text) : text;
 }
 
-function selectLexeme(word: Word, index: number, words: Word[], context: Context): Lexeme {
+function selectLexeme(word: Word, index: number, phrase: Phrase, context: Context): Lexeme {
+  const { words } = phrase;
   if (word.quotation) {
     const text = capitalizeSentence(context.generateSentences(word.quotation, context.collocations), word);
     const isQuoted = /^[「『“"]/.test(word.surface);
@@ -63,9 +76,24 @@ function selectLexeme(word: Word, index: number, words: Word[], context: Context
   // In a compound, 安全 is an adjective before its head and a noun as the head.
   const positionalKind = index === words.length - 1 ? 'noun' : 'adjective';
   const isBeforeSuffix = words[index + 1] !== undefined && findSuffix(words[index + 1] ?? word) !== undefined;
+  const isArgument = phrase.category === 'noun' && !phrase.predicate && !phrase.isAdnominal;
   const positional =
-    words.length > 1 && word.lexemes.find(({ kind }) => kind === (isBeforeSuffix ? 'noun' : positionalKind));
+    (words.length > 1 || isArgument) &&
+    word.lexemes.find(({ kind }) => kind === (isBeforeSuffix ? 'noun' : positionalKind));
   const isAmbiguous = word.lexemes[0].kind === 'adjective' || word.lexemes[0].isCurated;
+  // 1か月前に is "a month ago" in the past, and otherwise "a month before".
+  const isAhead =
+    index > 0 &&
+    word.surface === '前' &&
+    !context.isPast &&
+    (getParticle(phrase) === 'に' || phrase.dependents.length > 0);
+  if (isAhead)
+    return {
+      kind: 'suffix',
+      tl: 'bago ang {}',
+      roles: { duration: phrase.dependents.length > 0 ? '{} bago' : '{} bago nito', place: 'sa harap ng {}' },
+      semanticClass: 'time',
+    };
   const lexeme = (index > 0 && findSuffix(word)) || prefix || (isAmbiguous && positional) || word.lexemes[0];
   return lexeme.verb ? { ...lexeme, kind: 'noun', tl: getGerund(lexeme) } : lexeme;
 }
@@ -81,11 +109,24 @@ function isPersonByPosition(phrase: Phrase, context: Context): boolean {
 function translateCompound(phrase: Phrase, context: Context): Lexeme {
   const { words } = phrase;
   const [first = words[0].lexemes[0], ...others] = words.map((word, index) =>
-    selectLexeme(word, index, words, context),
+    selectLexeme(word, index, phrase, context),
   );
   const compound = combineNouns([first, ...others]);
   const isPerson = compound.kind === 'name' && !compound.semanticClass && isPersonByPosition(phrase, context);
   return isPerson ? { ...compound, semanticClass: 'person' } : compound;
+}
+
+function isPlainAction({ predicate, dependents, words }: Phrase): boolean {
+  const hasSubject = dependents.some((dependent) => getParticle(dependent) === 'が' || dependent.predicate);
+  const isInflectable =
+    words[0].lexemes[0].verb !== undefined && words[0].lexemes[0].verb.affixClass !== 'none';
+  return (
+    isInflectable &&
+    !hasSubject &&
+    predicate?.layers.length === 1 &&
+    !predicate.layers[0].isNegative &&
+    predicate.features.length === 0
+  );
 }
 
 function addClause(modifiers: NounModifiers, clause: Phrase, head: Lexeme, context: Context): void {
@@ -99,6 +140,15 @@ function addClause(modifiers: NounModifiers, clause: Phrase, head: Lexeme, conte
       impliedSubject: null,
     });
     modifiers.complements.push(fillTemplate(clause.link.template, text).replace(/,$/, ''));
+    return;
+  }
+  // 引っ越した日 is "araw ng paglipat".
+  const isPointInTime =
+    head.semanticClass === 'time' && !hasFlag(head, 'purpose') && clause.category === 'verb';
+  if (isPointInTime && isPlainAction(clause)) {
+    modifiers.complements.unshift(
+      `ng ${context.generateClause(clause, context, { position: 'subordinate', form: 'gerund', impliedSubject: null })}`,
+    );
     return;
   }
   const text = context.generateClause(clause, context, { position: 'relative', antecedent: head });
@@ -163,7 +213,14 @@ function translateNominalization(
   const { key } = getHeadWord(phrase).lastToken;
   const isAdjective = clause.category === 'adjective' && clause.dependents.every(findDegree);
   const head: Lexeme = { kind: 'noun', tl: '', semanticClass: 'abstract', flags: ['definite'] };
-  if (isAdjective || (key === 'の' && phrase.isTopic && isFactual(clause)) || lacksObject(clause)) {
+  if (
+    isAdjective ||
+    (key === 'の' &&
+      phrase.isTopic &&
+      isFactual(clause) &&
+      (!isTenseless(clause) || clause.dependents.length === 0)) ||
+    lacksObject(clause)
+  ) {
     const text = context.generateClause(clause, context, {
       position: 'relative',
       antecedent: { kind: 'noun', tl: '' },
@@ -173,7 +230,10 @@ function translateNominalization(
       isClause: false,
     };
   }
-  const form = isFactual(clause) ? undefined : 'gerund';
+  const isReported =
+    /^[をが]$/.test(getParticle(phrase)) &&
+    clause.dependents.some((dependent) => getParticle(dependent) === 'が');
+  const form = isTenseless(clause) && !isReported ? 'gerund' : undefined;
   const text = context.generateClause(clause, context, {
     position: 'subordinate',
     form,
@@ -244,9 +304,19 @@ export function generateNounPhrase(
     arrangeModifiers(isPlural ? `mga ${noun}` : noun, modifiers),
     annotation && `(${annotation})`,
   );
-  const isSpecific = head.kind === 'name' || head.kind === 'pronoun' || hasFlag(head, 'definite');
+  const isIndefinitePronoun =
+    hasFlag(head, 'indefinite') || hasFlag(head, 'negative') || head.tl.startsWith('kahit');
+  const isSpecific =
+    head.kind === 'name' || (head.kind === 'pronoun' && !isIndefinitePronoun) || hasFlag(head, 'definite');
   return {
-    text: phrase.focusParticles.reduce((text, { template }) => fillTemplate(template, text), modifiedText),
+    text: phrase.focusParticles.reduce(
+      (text, { key, template }) =>
+        fillTemplate(
+          key === 'も' && /^isa\b|^isang /.test(text) && head.kind !== 'noun' ? 'kahit {}' : template,
+          text,
+        ),
+      modifiedText,
+    ),
     head: degrees.length > 0 ? { ...head, tl: noun, template: undefined } : head,
     pronoun: head.kind === 'pronoun' && !relatum ? PRONOUNS[head.tl] : undefined,
     isPersonalName:

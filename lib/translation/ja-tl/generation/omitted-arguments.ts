@@ -75,6 +75,7 @@ function canHavePersonalSubject(clause: Clause): boolean {
     return !findArgument(clause, 'に') && !hasFlag(lexeme, 'impersonal');
   if (hasFlag(lexeme, 'personal') || isWanted) return !clause.predicate.features.includes('passive');
   if (clause.includesSubject || hasFlag(lexeme, 'impersonal')) return false;
+  if (hasFlag(lexeme, 'relational')) return false;
   if (!isExistential(clause))
     return lexeme.verb !== undefined && !clause.predicate.features.includes('passive');
   const entity = findArgument(clause, OBJECT)?.nounPhrase.head;
@@ -83,7 +84,8 @@ function canHavePersonalSubject(clause: Clause): boolean {
   );
   const isPossessed =
     POSSESSED_CLASSES.includes(entity?.semanticClass ?? '') ||
-    (entity?.semanticClass === 'person' && entity.tl !== 'tao');
+    (entity !== undefined &&
+      (hasFlag(entity, 'owned') || hasFlag(entity, 'personal') || entity.noun !== undefined));
   return (
     getHeadWord(clause.phrase).lemma.startsWith('持') ||
     (isPossessed && !hasLocation && entity?.kind === 'noun')
@@ -91,7 +93,7 @@ function canHavePersonalSubject(clause: Clause): boolean {
 }
 
 /** Returns the speaker or the listener, as the mood and the honorifics indicate. */
-function inferParticipant({ predicate, context, options }: Clause): string | null {
+function inferParticipant({ predicate, context, options, phrase, lexemes }: Clause): string | null {
   const { features, isQuestion, layers } = predicate;
   const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
   if (mood === 'hortative') return features.includes('humble') ? 'ako' : 'tayo';
@@ -102,14 +104,33 @@ function inferParticipant({ predicate, context, options }: Clause): string | nul
   if (impliedSubject === 'reversed') return isQuestion ? 'ako' : 'ikaw';
   if (features.includes('favourGiven') || features.includes('favourReceived'))
     return isQuestion ? 'ikaw' : null;
-  if (isQuestion && features.includes('potential') && !getOuterLayer(predicate).isPast) return null;
+  // 申請できます and 使えません state a rule, where 泳げます tells what the speaker can do.
+  const isRule = isQuestion || /する$|^使う$|^入る$/.test(getHeadWord(phrase).lemma);
+  if (
+    isRule &&
+    features.includes('potential') &&
+    !getOuterLayer(predicate).isPast &&
+    lexemes[0].verb?.pivot !== OBJECT
+  )
+    return null;
+  if (
+    isQuestion &&
+    features.includes('potential') &&
+    !getOuterLayer(predicate).isPast &&
+    !hasFlag(lexemes[0], 'stative')
+  )
+    return null;
+  const isWish = layers.some(({ modal }) => modal === MODALS.desire || modal === MODALS.intention);
+  if (isWish && !isQuestion && options.position === 'main') return 'ako';
   if (isQuestion || features.includes('confirmation')) return 'ikaw';
   const isReported =
     predicate.clitics.includes('raw') ||
     features.includes('conjecture') ||
     predicate.opener !== undefined ||
     layers.some(
-      ({ modal }) => modal?.attachment === 'opener' && modal !== MODALS.chance && modal !== MODALS.appearance,
+      ({ modal }) =>
+        modal?.attachment === 'opener' &&
+        ![MODALS.chance, MODALS.appearance, MODALS.apology, MODALS.regret].some((own) => own === modal),
     );
   return context.isImpersonal || isReported ? null : 'ako';
 }
@@ -140,7 +161,9 @@ function concernsSpeaker(clause: Clause): boolean {
   if (options.position !== 'main' || context.isImpersonal) return false;
   const agent = findArgument(clause, SUBJECT);
   if (predicate.features.includes('passive')) return agent !== undefined && isAnimate(agent.nounPhrase.head);
+  if (agent?.nounPhrase.head.tl === 'ako') return false;
   const isFavour =
+    predicate.layers[1]?.modal === MODALS.thanks ||
     predicate.mood === 'request' ||
     predicate.mood === 'command' ||
     predicate.features.some((feature) => feature.startsWith('favour'));
@@ -174,7 +197,7 @@ export function listOmittedArguments(clause: Clause): Argument[] {
   if (antecedent) return [];
   const subject = findArgument(clause, SUBJECT) ? null : inferSubject(clause);
   const omitted = subject ? [createImpliedArgument(SUBJECT, subject)] : [];
-  if (!concernsSpeaker(clause)) return omitted;
+  if (!concernsSpeaker(clause) || subject?.head.tl === 'ako') return omitted;
   const pivot = clause.lexemes[0].verb?.pivot;
   const takesRecipient =
     pivot === 'に' ||

@@ -106,7 +106,28 @@ function resolveUnmarked(phrase: Phrase, roles: Roles, input: RoleInput): string
   const isLastUnmarked = listPhrases(roles, UNMARKED).length === 1;
   const isOrder =
     predicate.mood !== 'statement' && lexemes[0].verb !== undefined && !hasRole(roles, OBJECT, input);
-  if (!isAnimatePhrase(phrase) && (takesObject || isOrder) && isLastUnmarked) return OBJECT;
+  const { kind, semanticClass } = getHeadLexeme(phrase);
+  if (
+    semanticClass === 'time' &&
+    kind === 'noun' &&
+    lexemes[0].verb &&
+    !isExistential(input) &&
+    (!takesObject || predicate.mood === 'statement') &&
+    !hasFlag(lexemes[0], 'impersonal')
+  )
+    return SETTING;
+  // VISAは使えます: a name of unknown class is what can be used.
+  const isThing =
+    !isAnimatePhrase(phrase) ||
+    (kind === 'name' && !semanticClass && predicate.features.includes('potential'));
+  const isAffected =
+    predicate.features.includes('potential') &&
+    getHeadWord(phrase).lemma !== '' &&
+    semanticClass !== 'animal' &&
+    semanticClass !== 'vehicle' &&
+    !hasRole(roles, OBJECT, input) &&
+    semanticClass !== 'place';
+  if (isThing && (takesObject || isOrder || isAffected) && isLastUnmarked) return OBJECT;
   const subject = listPhrases(roles, SUBJECT)[0];
   if (!subject) {
     const hasOwner = !isLastUnmarked && !takesObject && !lexemes[0].verb;
@@ -134,7 +155,12 @@ function resolvePassive(roles: Roles, input: RoleInput): void {
 
 /** In 友達に手伝ってもらう the friend helps. */
 function resolveFavour(roles: Roles, input: RoleInput): void {
-  const agent = [...listPhrases(roles, 'に'), ...listPhrases(roles, 'から')].find(isAnimatePhrase);
+  // In 警察に電話してほしい the police are called, and do not call.
+  const isAddressee = (phrase: Phrase): boolean =>
+    getHeadLexeme(phrase).semanticClass === 'organization' && hasFlag(input.lexemes[0], 'speaker');
+  const agent = [...listPhrases(roles, 'に'), ...listPhrases(roles, 'から')].find(
+    (phrase) => isAnimatePhrase(phrase) && !isAddressee(phrase),
+  );
   if (!agent) return;
   for (const receiver of listPhrases(roles, SUBJECT))
     roles.set(receiver, hasRole(roles, OBJECT, input) ? 'に' : OBJECT);

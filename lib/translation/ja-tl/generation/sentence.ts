@@ -24,6 +24,7 @@ function createContext({ root, phrases, punctuation }: Sentence, collocations: L
     collocations,
     isImpersonal:
       isLabel ||
+      (!isAddressedSentence && phrases.some(({ link }) => link?.isOfficial)) ||
       phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT ||
       termCount > MAX_CONVERSATIONAL_TERM_COUNT,
     isAddressed: isAddressedSentence,
@@ -43,10 +44,15 @@ function generateVerblessSentence(root: Phrase, context: Context): string {
   const isSeparate = (phrase: Phrase): boolean =>
     ['conjunction', 'interjection'].includes(phrase.category) ||
     (phrase.predicate !== null && !phrase.isAdnominal) ||
-    (root.category !== 'noun' && phrase.hasComma);
+    (root.category !== 'noun' && phrase.hasComma) ||
+    (phrase.words[0].quotation !== undefined && !phrase.marker);
   const openings = root.dependents.filter(isSeparate).map((phrase) => {
     const text = generateFragment(phrase, context);
-    return phrase.link?.position === 'before' ? fillTemplate(phrase.link.template, text) : `${text},`;
+    return phrase.link?.position === 'before'
+      ? fillTemplate(phrase.link.template, text)
+      : phrase.words[0].quotation
+        ? text
+        : `${text},`;
   });
   return joinWords(
     ...openings,
@@ -79,7 +85,7 @@ export function generateSentences(sentences: Sentence[], collocations: Lexicon):
     .map((sentence) => {
       const text = generateSentence(sentence, collocations)
         .replace(/ {2,}/g, ' ')
-        .replace(/,([,.?!])/g, '$1')
+        .replace(/,([,.?!]|$)/g, '$1')
         .trim();
       return sentence.punctuation === '' ? text : capitalize(text);
     })

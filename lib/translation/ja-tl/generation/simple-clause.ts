@@ -35,7 +35,9 @@ function holdsQuestionWord(phrase: Phrase): boolean {
 
 function listClitics(clause: Clause, adverbs: Adverbs): string[] {
   const { predicate, options, phrase } = clause;
-  const asksYesOrNo = predicate.isQuestion && !options.isEmbeddedQuestion && !holdsQuestionWord(phrase);
+  const hasQuestionModal = predicate.layers.some(({ modal, isNegative }) => modal?.question && !isNegative);
+  const asksYesOrNo =
+    predicate.isQuestion && !hasQuestionModal && !options.isEmbeddedQuestion && !holdsQuestionWord(phrase);
   const experience = predicate.features.includes('experiential')
     ? [predicate.layers[0].isNegative ? 'pa' : 'na']
     : [];
@@ -75,23 +77,22 @@ function isScene({ marker, isTopic, role, nounPhrase }: Argument, { options, con
 
 /** Relative to the other phrases: the recipient and the place come first, the time and a clause last. */
 function getBodyRank({ role, nounPhrase }: Argument): number {
-  if (nounPhrase.isClause) return 3;
+  if (nounPhrase.isClause) return 4;
+  if (role === 'から' && nounPhrase.head.kind === 'noun' && nounPhrase.head.semanticClass === 'time')
+    return 3;
   if (role === ADVERBIAL) return nounPhrase.head.kind === 'quantity' ? 0 : 2;
   return nounPhrase.head.kind === 'date' || nounPhrase.head.kind === 'time' ? 2 : 1;
 }
 
+/** Such adverbs stand before the last head, which is the predicate, or before the may or wala that introduces it. */
 function insertLinkedAdverbs(heads: Head[], adverbs: string[]): Head[] {
-  const adverbHeads = adverbs.map((text): Head => ({
-    text,
-    attachment: text.endsWith(' na') && text !== 'matagal na' ? 'opener' : 'linked',
-  }));
-  const isExistence = heads.some(({ text }) => /^(may|mayroon|wala|marami)$/.test(text));
-  const index = heads.findIndex(({ text, attachment }) =>
-    isExistence
-      ? attachment !== 'opener' || text === 'may'
-      : attachment !== 'opener' && text !== 'hindi' && text !== 'huwag',
-  );
-  return [...heads.slice(0, Math.max(0, index)), ...adverbHeads, ...heads.slice(Math.max(0, index))];
+  const existenceIndex = heads.findIndex(({ text }) => /^(may|mayroon|wala|marami)$/.test(text));
+  const index = existenceIndex >= 0 ? existenceIndex : Math.max(0, heads.length - 1);
+  return [
+    ...heads.slice(0, index),
+    ...adverbs.map((text): Head => ({ text, attachment: 'linked' })),
+    ...heads.slice(index),
+  ];
 }
 
 /** Translates one clause without the clauses that conjunctions join to it. */

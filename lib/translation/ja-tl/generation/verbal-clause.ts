@@ -1,7 +1,7 @@
 import { MODALS } from '../grammar/modals';
 import type { NounCase } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { getHeadLexeme } from '../tree';
+import { getHeadWord } from '../tree';
 import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
 import { getMood, selectAspect } from './aspect';
 import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
@@ -26,7 +26,8 @@ function expressPotential(clause: Clause, verb: Lexeme): [Clause, Lexeme] {
   const [layer, ...outerLayers] = predicate.layers;
   if (!predicate.features.includes('potential') || verb.verb?.affixClass === 'none') return [clause, verb];
   const subject = findArgument(clause, SUBJECT);
-  const isPersonal = subject?.nounPhrase.head.semanticClass === 'person' && !subject.isGap;
+  const isPersonal =
+    subject?.nounPhrase.pronoun?.possessive !== undefined || subject?.nounPhrase.isPersonalName === true;
   if (layer.isPast || outerLayers.length > 0 || options.form || isPersonal)
     return [clause, deriveAbilityVerb(verb)];
   const modal = predicate.isQuestion ? MODALS.permission : MODALS.possibility;
@@ -58,17 +59,15 @@ function getVerbForm(clause: Clause, verb: Lexeme): string {
 /** A request takes paki- or mangyaring, and then needs no pronoun. Returns null for any other clause. */
 function createRequestHeads(clause: Clause, verb: Lexeme): Head[] | null {
   const { predicate, options, subordinates } = clause;
-  if (
-    getMood(clause) !== 'request' ||
-    predicate.isQuestion ||
-    predicate.layers.length > 1 ||
-    predicate.layers[0].isNegative
-  )
+  const hasImperativeAdverb = clause.adverbs.some((adverb) =>
+    getHeadWord(adverb).lexemes.some((lexeme) => hasFlag(lexeme, 'imperative')),
+  );
+  const isPolite = getMood(clause) === 'request' || (getMood(clause) === 'command' && hasImperativeAdverb);
+  if (!isPolite || predicate.isQuestion || predicate.layers.length > 1 || predicate.layers[0].isNegative)
     return null;
   if (!findArgument(clause, SUBJECT)?.isImplied) return null;
   const infinitive: Head = { text: inflectLexeme(verb, 'infinitive'), attachment: 'host' };
-  const hasLinkedAdverb = clause.adverbs.some((adverb) => hasFlag(getHeadLexeme(adverb), 'front'));
-  const isInSeries = hasLinkedAdverb || subordinates.some(({ link }) => link?.aspect === 'inherited');
+  const isInSeries = hasImperativeAdverb || subordinates.some(({ link }) => link?.aspect === 'inherited');
   if (isInSeries) return [infinitive];
   const requestForm =
     options.position === 'main' && !clause.context.isImpersonal ? getRequestForm(verb) : null;
@@ -167,7 +166,8 @@ export function planVerbalClause(source: Clause): [ClausePlan, Argument[]] {
       : agent;
   const isAgentPivot = pivot === agent && !isGerund && !hasGenitiveAuxiliary(clause);
   const agentCase: NounCase = isAgentPivot || (indefinite && indefinite.role === OBJECT) ? 'ang' : 'ng';
-  const hasSubject = agent && !(requestHeads && agent.isImplied);
+  const hasSubject =
+    agent && !(requestHeads && agent.isImplied) && !agent.nounPhrase.isClause && !agent.isElided;
 
   const resultComplements = clause.arguments
     .filter(({ role }) => verb.roles?.[role] === '{}' && role !== OBJECT)

@@ -65,5 +65,10 @@ export function selectVerb(clause: Clause): Lexeme {
   if (features.includes('causative')) verb = deriveCausativeVerb(verb);
   if (requiredPivot === OBJECT && !hasFlag(verb, 'impersonal')) verb = deriveObjectVerb(verb);
   if (requiredPivot === SUBJECT) verb = deriveActorVerb(verb);
-  return features.includes('experiential') ? deriveAbilityVerb(verb) : verb;
+  // 割ってしまった was not on purpose: nabasag, as opposed to binasag.
+  if (features.includes('unintended') && clause.predicate.layers[0].isPast && verb.verb?.pivot)
+    return deriveAbilityVerb(verb);
+  return features.includes('experiential') && !verb.tl.includes(' ') && !hasFlag(verb, 'impersonal')
+    ? deriveAbilityVerb(verb)
+    : verb;
 }

@@ -65,8 +65,9 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ],
   ['て いらっしゃる|て らっしゃる|て らする', { isProgressive: true, feature: 'honorific' }],
   ['て ある', { isPast: true, feature: 'passive' }],
+  ['て しまう', { feature: 'unintended' }],
   [
-    'て しまう|て おく|て いく|て くる|て まいる|て みせる|て あげる|て やる|て さしあげる|きる|込む|こむ|がる|たり する|こと に なる|こと と なる|こと と する|もの と する',
+    'て おく|て いく|て くる|て まいる|て みせる|て あげる|て やる|て さしあげる|きる|込む|こむ|がる|たり する|こと に なる|こと と なる|こと と する|もの と する',
     {},
   ],
   ['て くれる|て くださる', { feature: 'favourGiven' }],
@@ -76,7 +77,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['せる て いただく|せる て もらう|申し上げる', { feature: 'humble' }],
   ['れる', { feature: 'passive' }],
   ['せる', { feature: 'causative' }],
-  ['こと が できる|こと は できる|こと も できる|できる', { feature: 'potential' }],
+  ['こと が できる|こと は できる|こと も できる|できる|て いける|て こる れる', { feature: 'potential' }],
   ['た こと が ある|た こと ある|た こと は ある|た こと も ある', { isPast: true, feature: 'experiential' }],
   [
     'た こと が ない|た こと ない|た こと は ない|た こと も ない',
@@ -132,15 +133,26 @@ const MODALITY: [string, Ending][] = [
   ['直す|なおす', { modal: MODALS.repetition }],
   ['て ばかり いる', { modal: MODALS.habit }],
   ['こと が ある|こと も ある|場合 が ある|場合 も ある|とき が ある', { modal: MODALS.occasion }],
-  ['こと は ない|こと は ある ない|こと が ない', { modal: MODALS.occasion, isNegative: true }],
+  ['こと は ない|こと は ある ない|こと が ない', { isNegative: true }],
   ['こと が ある たら|こと が ある ば|こと が ある 場合|こと が ある とき|こと は ある か', { isNoun: true }],
+  [
+    'て くれる て ありがとう|て くださる て ありがとう|て いただく ありがとう|て いただく て ありがとう|いただく ありがとう|て くれる て 助かる|て くれる て どうも ありがとう',
+    { modal: MODALS.thanks },
+  ],
+  [
+    'て すみません|て すむ ない|て ごめん|て ごめんなさい|て 申し訳 ない|て 申し訳 ある ない|て 申し訳 ござる ない|て しまう すみません|て しまう 申し訳 ある ない|て しまう 申し訳 ござる ない',
+    { modal: MODALS.apology },
+  ],
+  ['て いい た', { modal: MODALS.relief }],
+  ['ば いい た|たら いい た', { modal: MODALS.regret }],
+  ['ござる|ありがとう', {}],
   ['に 違いない|に ちがいない|に 違い ある ない|に 決まる て いる', { modal: MODALS.certainty }],
-  ['はず|見込み だ', { modal: MODALS.expectation }],
+  ['はず|の はず|見込み だ', { modal: MODALS.expectation }],
   [
     'はず が ない|はず は ない|わけ が ない|はず が ある ない',
     { modal: MODALS.expectation, isNegative: true },
   ],
-  ['ふり を する', { modal: MODALS.pretence }],
+  ['ふり を する|の ふり を する', { modal: MODALS.pretence }],
   ['ところ だ|そう に なる', { modal: MODALS.imminence }],
   [
     'た ほう が いい|ほう が いい|ほう が まし|た ほう が まし|と いい|たら どう だ か|こと を おすすめ する',
@@ -156,10 +168,10 @@ const MODALITY: [string, Ending][] = [
   ['可能性 は ない|可能性 が ない', { modal: MODALS.risk, isNegative: true }],
   ['おそれ が ある|おそれ も ある|危険性 が ある|危険 が ある', { modal: MODALS.danger }],
   ['おそれ は ない|心配 は ない|心配 は ある ない', { modal: MODALS.danger, isNegative: true }],
-  ['そう|よう に 見える|そう に 見える|よう に は 見える', { modal: MODALS.appearance }],
+  ['そう|の よう に 見える|よう に 見える|そう に 見える|よう に は 見える', { modal: MODALS.appearance }],
   ['そう に ない|そう も ない|そう に も ない', { modal: MODALS.appearance, isNegative: true }],
   [
-    'よう だ|よう で ある|みたい|気 が する|よう な 気 が する|よう に 思える|よう に 思う れる',
+    'よう だ|の よう だ|よう で ある|みたい|気 が する|よう な 気 が する|よう に 思える|よう に 思う れる',
     { modal: MODALS.resemblance },
   ],
   [
@@ -200,7 +212,7 @@ const MOOD: [string, Ending][] = [
 
 /** A sentence that stops at a conjunction implies its rest. */
 const ELLIPSES: [string, Ending][] = [
-  ['て 。|て ね 。|て よ 。|よう に 。|よう に ね 。|こと 。', { mood: 'command' }],
+  ['て 。|て て 。|て ている 。|て ね 。|て よ 。|よう に 。|よう に ね 。|こと 。', { mood: 'command' }],
   ['ない で 。|ない で ね 。|ない で よ 。', { mood: 'command', isNegative: true }],
   ['ない と 。|ない ば 。|ない て は 。', { modal: MODALS.obligation }],
   ['が 。|けど 。|の だ が 。|の だ けど 。|し 。|けど ね 。', {}],

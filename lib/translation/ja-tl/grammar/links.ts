@@ -21,6 +21,8 @@ export interface Link {
   host?: string;
   /** Whether the clause is the goal of a motion: 買いに行く. */
   isGoal?: boolean;
+  /** Whether the link belongs to rules and notices, whose omitted subject is not the speaker. */
+  isOfficial?: boolean;
   /** Whether the main predicate is a comparative. */
   isComparison?: boolean;
 }
@@ -64,14 +66,16 @@ export const LINK_RULES = createRuleTable<Link>([
   ],
   ['ので|から|の だ から|もの だ から', LINKS.reason],
   ['こと で|こと から|こと により|こと によって|せい で|おかげ で|結果|以上', LINKS.cause],
-  [
-    'ば|なら|なら ば|の なら|場合|場合 は|場合 に|場合 に は|と すれ ば|と する たら|の で ある ば|よう なら',
-    LINKS.condition,
-  ],
+  ['場合|場合 は|場合 に|場合 に は', { ...LINKS.condition, isOfficial: true }],
+  ['ば|なら|なら ば|の なら|と する ば|と する たら|の で ある ば|よう なら', LINKS.condition],
   ['たら|て は', LINKS.consequence],
   [
     'とき|とき に|とき は|とき に は|際|際 に|際 は|際 に は|ころ|ころ に|ころ は|ところ 、',
     { ...LINKS.consequence, aspect: undefined },
+  ],
+  [
+    'とき だけ|とき のみ|場合 のみ|場合 だけ|場合 に 限る',
+    defineTrailingLink('lamang kapag {}', { strength: 2, aspect: undefined }),
   ],
   ['て も|で も|と する て も|として も|場合 で も|場合 も|とき で も|と は いえ', LINKS.concession],
   ['のに|に も かかわる ない|に も 関わる ない|くせ に|ながら も', defineLeadingLink('kahit na {},')],

@@ -31,6 +31,7 @@ export interface FocusParticle {
 export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal: true };
 export const OWNER: Marker = { particle: 'のもの', template: '{sa}' };
 export const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
+export const RANGE_START: Marker = { particle: 'や', template: '{}', conjunction: 'hanggang' };
 export const LIST_ITEM: Marker = { particle: '、', template: '{}', conjunction: 'at' };
 
 const CASE_PARTICLES: Marker[] = [
@@ -60,7 +61,14 @@ const CASE_PARTICLES: Marker[] = [
   {
     particle: 'まで',
     template: 'hanggang {sa}',
-    variants: { time: 'hanggang {}', date: 'hanggang {}', duration: 'hanggang {}', quantity: 'hanggang {}' },
+    variants: {
+      time: 'hanggang {}',
+      date: 'hanggang {}',
+      duration: 'hanggang {}',
+      quantity: 'hanggang {}',
+      person: '{sa}',
+      organization: '{sa}',
+    },
   },
   { particle: 'より', template: 'kaysa {sa}', variants: { date: 'mula {}' } },
 ];
@@ -84,9 +92,9 @@ export const MARKERS = createRuleTable<Marker>([
   ...CASE_PARTICLES.map((marker): [string, Marker] => [marker.particle, marker]),
   defineConjunction('や|とか|および|及び|ならびに|並びに|・|/|と か|そして|かつ', 'at'),
   defineConjunction('か|または|又は|あるいは|もしくは|ないし', 'o'),
-  defineConjunction('~|〜', 'hanggang'),
+  ['~|〜', RANGE_START],
   defineConjunction('だけ で なく|だけ で は なく|のみ なら ない', 'pati na rin'),
-  definePostposition('まで に', 'hanggang {sa}', { variants: { time: 'hanggang {}' } }),
+  definePostposition('まで に', 'hanggang {sa}', { variants: { time: 'hanggang {}', date: 'hanggang {}' } }),
   definePostposition('にて', '{sa}'),
   definePostposition('において|に おく て|にあたって|にあたり|に際して|に際し', '{sa}'),
   definePostposition('における|に対する', '{sa}', ADNOMINAL),
@@ -107,7 +115,13 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('の ため に|の ため|に向けて|に 向ける て', 'para {sa}', {
     variants: { illness: 'dahil {sa}' },
   }),
-  ['の ため 、|の せい で|が 原因 で|の 影響 で|に伴い|に 伴う|に 伴う て|につき|に つく', REASON_MARKER],
+  ['の せい で|が 原因 で|の 影響 で|に伴い|に 伴う|に 伴う て', REASON_MARKER],
+  definePostposition('の ため 、', 'dahil {sa}', {
+    variants: { abstract: 'para {sa}', person: 'para {sa}' },
+  }),
+  definePostposition('につき|に つく', 'dahil {sa}', {
+    variants: { quantity: 'sa bawat {}', duration: 'sa bawat {}' },
+  }),
   definePostposition('の うち|の うち で|の 中 で も|の 中 から', '{sa}'),
   definePostposition('の 中 で', '{sa}', {
     variants: { place: 'sa loob {ng}', vehicle: 'sa loob {ng}', thing: 'sa loob {ng}' },

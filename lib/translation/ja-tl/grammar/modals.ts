@@ -6,6 +6,8 @@ export interface Modal {
   tl: string | Record<Aspect, string>;
   /** Replaces "hindi" and `tl`. */
   negative?: string;
+  /** Replaces `tl` and the question particle in a question. */
+  question?: string;
   /** A `linked` word takes the clitics and a linker (gusto kong kumain); an `opener` takes neither. */
   attachment: 'linked' | 'opener';
   /** The aspect of the governed verb; its own tense when absent. */
@@ -84,11 +86,16 @@ export const MODALS = {
   wish: { tl: 'sana', attachment: 'opener', aspect: 'infinitive' },
   wishOfOther: {
     tl: 'gusto kong',
+    question: 'gusto mo bang',
     negative: 'ayaw kong',
     attachment: 'opener',
     aspect: 'infinitive',
     impliedSubject: 'reversed',
   },
+  thanks: { tl: 'salamat at', attachment: 'opener', aspect: 'completed', impliedSubject: 'reversed' },
+  apology: { tl: 'pasensiya na at', attachment: 'opener', aspect: 'completed' },
+  relief: { tl: 'mabuti at', attachment: 'opener', aspect: 'completed', impliedSubject: 'none' },
+  regret: { tl: 'sana', attachment: 'opener', aspect: 'completed' },
   chance: { tl: 'baka', attachment: 'opener' },
   risk: {
     tl: 'may posibilidad na',

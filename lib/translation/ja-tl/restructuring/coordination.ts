@@ -1,3 +1,4 @@
+import { LINKS } from '../grammar/links';
 import { getHeadLexeme, getParticle, isTemporal, type Phrase } from '../tree';
 
 function isPlainTopic(phrase: Phrase): boolean {
@@ -66,4 +67,15 @@ export function moveAuxiliaryToFirstClause(phrase: Phrase): Phrase | null {
       features: [...predicate.features, 'governed'],
     },
   };
+}
+
+/** In 薬を飲んで気分が悪くなりましたか only the last clause is in question, so the first one gives its time. */
+export function subordinateSequenceOfQuestion(phrase: Phrase): Phrase | null {
+  const first = phrase.dependents.find(isSequenced);
+  const isAsked =
+    phrase.predicate?.isQuestion &&
+    phrase.predicate.mood === 'statement' &&
+    phrase.predicate.layers.length === 1;
+  if (!isAsked || first?.category !== 'verb' || first.predicate?.layers[0].isProgressive) return null;
+  return replaceDependent(phrase, first, { ...first, link: { ...LINKS.after, position: 'after' } });
 }

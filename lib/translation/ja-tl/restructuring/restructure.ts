@@ -1,6 +1,12 @@
 import type { Phrase } from '../tree';
+import { restructureAddressee } from './addressee';
+import { restructureRange } from './range';
 import { restructureCleft } from './cleft';
-import { moveAuxiliaryToFirstClause, moveTopicToFirstClause } from './coordination';
+import {
+  moveAuxiliaryToFirstClause,
+  moveTopicToFirstClause,
+  subordinateSequenceOfQuestion,
+} from './coordination';
 import { restructureElapsedTime } from './elapsed-time';
 import { restructureInvitation } from './invitation';
 import { restructureOpinion } from './opinion';
@@ -11,7 +17,10 @@ const RESTRUCTURINGS = [
   restructureCleft,
   restructureElapsedTime,
   restructureInvitation,
+  restructureAddressee,
+  restructureRange,
   moveAuxiliaryToFirstClause,
+  subordinateSequenceOfQuestion,
   moveTopicToFirstClause,
 ];
 

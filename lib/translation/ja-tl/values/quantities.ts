@@ -81,6 +81,12 @@ export const QUANTITY_RULES: ValueRule[] = [
     `(${NUMBER})?(週間?|[かヶカ]?月|年|日|時間)(?:に|あたり|につき)?(${AMOUNT})(回|度|錠|時間|日|本|杯)`,
     convertRate,
   ),
+  defineValueRule(`[1一]回に?(${AMOUNT})(錠|包|滴|個|粒|本)`, (groups) => {
+    const dose = convertCount(groups);
+    return (
+      dose && { kind: 'quantity', tl: `${dose.tl} sa bawat pagkakataon`, flags: ['measure', 'habitual'] }
+    );
+  }),
   defineValueRule(`(${NUMBER})分の(${NUMBER})`, ([denominator = '', numerator = '']) => {
     const tl = `${formatDigits(numerator)}/${formatDigits(denominator)}`;
     return { kind: 'quantity', tl, template: `${tl} ng {}`, flags: ['measure'] };

@@ -1,0 +1,13 @@
+import { createRuleTable } from './rule-table';
+
+/** The function words that make the noun before them a predicate. `ENDINGS` says what each one means. */
+export const COPULAS = createRuleTable<true>([
+  ['だ|な|だろ|だい|らしい|みたい|かも|すぎる|そう|とのこと', true],
+  [
+    'で ある|で は ある|で も ある|で ない|で は ない|で も ない|で ござる|で は ござる|で いらっしゃる',
+    true,
+  ],
+  ['の よう だ|の よう に 見える|の はず|の ふり を する', true],
+  ['よ 。|ね 。|ね ?|よ ね|かい|かな|かしら', true],
+  ['か 。|か ?|か どう|か を|か は|か が', true],
+]);
