@@ -12,6 +12,8 @@ const SPELLING_VARIANTS: Record<string, string> = {
   ninyo: 'nyo niyo nio',
   ninyong: 'nyong niyong',
   kaniya: 'kanya',
+  pasensiya: 'pasensya sensya pasencia',
+  sorry: 'sori sory',
   kaniyang: 'kanyang',
   kayo: 'kau kyo',
   tayo: 'tau tyo',
@@ -23,9 +25,9 @@ const SPELLING_VARIANTS: Record<string, string> = {
   'sa amin': "samin sa'min",
   'sa atin': "satin sa'tin",
   'sa iyo': "sayo sa'yo sau",
-  'sa iyong': "sayong sa'yong",
+  'sa iyong': "sayong sa'yong sayo'ng",
   'sa inyo': 'sainyo senyo',
-  'sa kaniya': 'sakanya',
+  'sa kaniya': 'sakanya sakaniya',
   ito: "to 'to e2 i2",
   itong: "tong 'tong etong",
   iyan: "yan 'yan",
@@ -91,7 +93,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   saka: 'tsaka tska',
   sige: 'cge sge geh',
   salamat: 'slmat slamat tnx thx ty',
-  ngayon: 'ngayo ngaun ngyon ngayun',
+  ngayon: 'ngaun ngyon ngayun',
   mamaya: 'mmya mamya',
   bukas: 'bkas',
   mga: 'mg',
@@ -121,6 +123,15 @@ const NAME_HOMOGRAPHS = new Set([
   'Ho',
   'Hong',
 ]);
+/** Words that lose their last consonant before 'y or 't. */
+const CONTRACTED_STEMS: Partial<Record<string, string>> = {
+  ika: 'ikaw',
+  ngayo: 'ngayon',
+  noo: 'noon',
+  doo: 'doon',
+  iya: 'iyan',
+  aki: 'akin',
+};
 const WORD = /['’]?[A-Za-zÑñ0-9]+(?:['’\-./@:_][A-Za-zÑñ0-9]+)*/g;
 const STRESS_MARK = /[\u0300-\u0302]/g;
 
@@ -133,7 +144,8 @@ function standardizeWord(word: string, precedingText: string, followingText: str
   if (standard) return standard;
   const [, stem, contraction] = /^(.+[aeiou])['’]([yt])$/i.exec(word) ?? [];
   if (!stem || /^(iba|isa|kaya|nguni|bagama|sapagka|subali|bawa|hangga|basta)$/i.test(stem)) return word;
-  return `${STANDARD_SPELLINGS.get(stem.toLowerCase()) ?? stem} ${contraction === 'y' ? 'ay' : 'at'}`;
+  const fullStem = CONTRACTED_STEMS[stem.toLowerCase()] ?? STANDARD_SPELLINGS.get(stem.toLowerCase());
+  return `${fullStem ?? stem} ${contraction === 'y' ? 'ay' : 'at'}`;
 }
 
 /** Expands chat spellings and contractions (aq, d2, ako'y), and removes stress marks and width variants. */

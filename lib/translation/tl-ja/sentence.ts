@@ -12,14 +12,16 @@ import { listGlosses, translateStrayWord } from './glosses';
 import type { LexiconStore } from './lexicon/store';
 import { translateSlot } from './slots';
 
-/** From this many tokens on, a sentence is usually a notice or a report, and takes the written style. */
-const FORMAL_TOKEN_COUNT = 15;
+/** From this many tokens on, a sentence without "I" is usually a notice or a report, and takes the written style. */
+const FORMAL_TOKEN_COUNT = 13;
 
 function createContext(lattice: Lattice): Context {
   return {
     collocations: lattice.collocations,
     isQuestion: false,
-    isFormal: lattice.tokens.length >= FORMAL_TOKEN_COUNT,
+    isFormal:
+      lattice.tokens.length >= FORMAL_TOKEN_COUNT &&
+      !lattice.spans.flat().some(({ key }) => key === 'ako' || key === 'ko'),
     isRespectful: lattice.tokens.some((token) => token.enclitics.includes('po')),
     isHeading: isHeading(lattice),
     level: 'main',

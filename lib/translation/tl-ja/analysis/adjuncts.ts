@@ -1,5 +1,5 @@
 // What modifies a clause wherever it stands: adverbs, times, places and subordinate clauses.
-import { ADVERBS } from '../grammar/adverbs';
+import { ADVERBS, MANNER_ADJECTIVES } from '../grammar/adverbs';
 import { NEGATING_SUBORDINATORS, SUBORDINATORS } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
 import {
@@ -16,7 +16,7 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { getSubject, hasClass, isGerund, listDependents } from './features';
+import { getHeadLexeme, getSubject, hasClass, isGerund, listDependents } from './features';
 import type { Lexeme } from './lexemes';
 import { parseNounPhrase, parseOblique } from './noun-phrase';
 import type { Clause, Dependent, NounPhrase } from './tree';
@@ -30,7 +30,8 @@ function getBareAdverbialCost(phrase: NounPhrase): number {
   const { head } = phrase;
   if (phrase.displacedSubject) return Infinity;
   if (head.type === 'grammatical') return head.noun.rule.isAdverbial ? 0 : Infinity;
-  if (isGerund(phrase)) return 1.5;
+  if (isGerund(phrase))
+    return phrase.modifiers.length > 0 && getHeadLexeme(phrase)?.span.firstTokenIndex === 0 ? 0.3 : 1.5;
   if (
     phrase.modifiers.some(
       (modifier) => modifier.type === 'determiner' && modifier.determiner.span.key === 'saan',
@@ -38,6 +39,7 @@ function getBareAdverbialCost(phrase: NounPhrase): number {
   )
     return 0;
   if (!hasClass(phrase, 'time')) return Infinity;
+  if (head.type === 'amount') return 0.2;
   return head.type === 'word' && phrase.modifiers.length === 0 ? 2 : 0.6;
 }
 
@@ -68,7 +70,18 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
       type: 'adverb',
       adverb,
     }));
-    return mapParses([...manners, ...amounts, ...adverbs], (dependent) => dependent, key === 'ng' ? 0.3 : 0);
+    return mapParses(
+      [...manners, ...amounts, ...adverbs],
+      (dependent) => dependent,
+      (dependent) => {
+        if (key !== 'ng') return 0;
+        return dependent.type === 'manner' &&
+          isAdjective(dependent.lexeme) &&
+          !MANNER_ADJECTIVES.has(dependent.lexeme.entry.tl)
+          ? 2.2
+          : 0.3;
+      },
+    );
   });
 }
 

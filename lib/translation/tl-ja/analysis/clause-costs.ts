@@ -1,13 +1,16 @@
 // What it costs to attach a dependent to the predicate before it. Compare with noun-costs.ts: the cheaper site wins.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
+import { MORE } from '../grammar/adverbs';
 import { AND, OR } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
+import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import {
   ADJECTIVE_PARTICLES,
   AUXILIARY_VERBS,
   EVALUATIVE_ADJECTIVES,
   INFINITIVE_ENDINGS,
+  POSTURES,
   QUOTING_VERBS,
 } from '../grammar/verbs';
 import {
@@ -20,6 +23,7 @@ import {
   isAnimate,
   isGerund,
   isInfinitiveClause,
+  isQuestionPhrase,
   listArguments,
   listDependents,
 } from './features';
@@ -61,7 +65,14 @@ function getOtherVoiceNgCost(
   if (ngArguments.length > 1) return Infinity;
   if (ngArguments.length === 1) {
     if (getPronoun(phrase)?.person) return 3;
-    return verb.entry.voice === 'object' ? (takesTheme ? 1.2 : 2) : isAnimate(phrase) ? 1 : 0.1;
+    const followsThing = listArguments(clause, 'ang').some(
+      (argument) =>
+        !argument.isTopic &&
+        argument.phrase.head.type === 'word' &&
+        hasClass(argument.phrase, 'abstract', 'event', 'time'),
+    );
+    if (verb.entry.voice === 'object') return takesTheme ? 1.2 : 2;
+    return isAnimate(phrase) || followsThing ? 1 : 0.1;
   }
   const subject = listArguments(clause, 'ang').find((argument) => !argument.isTopic)?.phrase;
   if (!subject || subject.head.type === 'pronoun') return 0;
@@ -77,9 +88,15 @@ function getNgCost(clause: Clause, phrase: NounPhrase): number {
         ? getActorVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments.length)
         : getOtherVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments);
     case 'modal':
-      return ngArguments.length < 2 ? 0.1 * ngArguments.length : Infinity;
+      if (getSubject(clause)?.head.type === 'word') return ngArguments.length === 0 ? 1 : Infinity;
+      return ngArguments.length < 2
+        ? getPronoun(ngArguments[0]?.phrase)
+          ? 0
+          : 0.8 * ngArguments.length
+        : Infinity;
     case 'adjective':
       if (ngArguments.length > 0) return Infinity;
+      if (phrase.head.type === 'amount') return -0.3;
       return predicate.lexeme.steps.includes('intensive') && !getSubject(clause) ? 0 : 1.8;
     case 'nominal':
       // The subject pronoun splits a noun from its possessor: anak siya ni Ana.
@@ -99,15 +116,22 @@ function endsWithOwnableNoun({ dependents }: Clause): boolean {
   );
 }
 
-/** A place is open (bukas) rather than tomorrow. */
+/** Returns what it costs for the predicate to be said of `subject`. */
 function getSubjectCost({ predicate }: Clause, subject: NounPhrase): number {
-  const isTimePredicate =
-    predicate.type === 'nominal' &&
-    predicate.phrase.head.type === 'grammatical' &&
-    hasClass(predicate.phrase, 'time');
-  return isTimePredicate &&
-    (hasClass(subject, 'place', 'organization', 'thing', 'body') || getPronoun(subject)?.person)
-    ? 1.5
+  if (predicate.type === 'verb')
+    return REPORTING_PSEUDO_VERBS.includes(predicate.lexeme.entry.tl) && !getPronoun(subject) ? 2 : 0;
+  if (predicate.type !== 'nominal') return 0;
+  // A shop is open (bukas) rather than tomorrow.
+  if (predicate.phrase.head.type === 'grammatical' && hasClass(predicate.phrase, 'time')) {
+    return hasClass(subject, 'place', 'organization', 'thing', 'body') || getPronoun(subject)?.person
+      ? 1.5
+      : 0;
+  }
+  // With a person as its subject, a root is a verb (sayaw tayo) rather than a noun.
+  return getPronoun(subject)?.person &&
+    hasClass(predicate.phrase, 'abstract', 'event', 'thing') &&
+    !isQuestionPhrase(predicate.phrase)
+    ? 2
     : 0;
 }
 
@@ -117,6 +141,10 @@ function getArgumentCost(clause: Clause, argument: Argument): number {
   if (argument.case === 'ang') return getSubject(clause) ? Infinity : getSubjectCost(clause, argument.phrase);
   if (isGerund(argument.phrase)) return 0.5;
   return isCopular(getVerb(clause)) && listArguments(clause, 'bare').length === 0 ? 0 : Infinity;
+}
+
+export function hasComparative(clause: Clause): boolean {
+  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === MORE);
 }
 
 function getObliqueCost(clause: Clause, oblique: Oblique): number {
@@ -134,8 +162,9 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
     sense !== undefined &&
     (sense.particle !== null ||
       ADJECTIVE_PARTICLES.has(sense.ja) ||
-      isJapaneseVerb(sense) ||
-      sense.wordClass === 'past-verb');
+      (!hasClass(oblique.phrase, 'place') && (isJapaneseVerb(sense) || sense.wordClass === 'past-verb')) ||
+      POSTURES.has(sense.ja) ||
+      hasComparative(clause));
   const baseCost =
     isGoverned || predicate.type === 'verb' || predicate.type === 'existential' || isAdjacent ? 0.5 : 0.95;
   return (
@@ -174,14 +203,20 @@ function getCoordinateCost(clause: Clause, { conjunction, clause: next }: Linked
   return isParallel ? 0.3 : 0.6;
 }
 
+/** What follows a complement or a trailing subordinate clause usually belongs to that clause. */
+function followsClause({ dependents }: Clause): boolean {
+  const last = dependents[dependents.length - 1];
+  return last?.type === 'complement' || (last?.type === 'subordinate' && !last.isFronted);
+}
+
 export function getDependentCost(clause: Clause, dependent: Dependent): number {
   const lastType = clause.dependents[clause.dependents.length - 1]?.type;
   if (lastType === 'coordinate') return Infinity;
   switch (dependent.type) {
     case 'argument':
-      return getArgumentCost(clause, dependent);
+      return getArgumentCost(clause, dependent) + (followsClause(clause) ? 1 : 0);
     case 'oblique':
-      return getObliqueCost(clause, dependent);
+      return getObliqueCost(clause, dependent) + (followsClause(clause) ? 0.4 : 0);
     case 'complement':
       return getComplementCost(clause, dependent.clause);
     case 'coordinate':

@@ -81,7 +81,8 @@ function parseTopic(chart: Chart, position: number): Parse<Dependent>[] {
 
 function getFrontingCost(dependent: Dependent): number {
   if (dependent.type === 'adverb') return POSTPOSED_ADVERBS.includes(dependent.adverb.span.key) ? 2 : 0;
-  if (dependent.type === 'oblique') return isQuestionPhrase(dependent.phrase) ? 0 : 0.7;
+  if (dependent.type === 'oblique')
+    return isQuestionPhrase(dependent.phrase) || dependent.phrase.head.type === 'amount' ? 0 : 0.7;
   return dependent.type === 'subordinate' ? 0.8 : 0.3;
 }
 
@@ -112,7 +113,9 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
     isHost,
   });
   const hasModal = listDependents(opening, 'modal').length > 0;
-  const adjuncts = parseAdjunct(chart, position);
+  const adjuncts = mapParses(parseAdjunct(chart, position), (adjunct) =>
+    adjunct.type === 'subordinate' ? { ...adjunct, isFronted: true } : adjunct,
+  );
   const fullPhrases = filterParses(
     opening.isHost && hasModal ? parseMarkedPhrase(chart, position) : [],
     (marked) =>

@@ -1,6 +1,7 @@
 import { ADVERBS } from '../grammar/adverbs';
 import { AND, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS } from '../grammar/modals';
+import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { isAdjective, parseAdjunct, parseAdverb } from './adjuncts';
 import {
   addCost,
@@ -27,10 +28,12 @@ import { getDependentCost, isCopular, isQuoting } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
 import { parseAside, parseQuotation } from './enclosures';
 import {
+  createNounPhrase,
   getAspect,
   getPronoun,
   getSubject,
   getVerb,
+  hasClass,
   hasQuestionWord,
   isInfinitiveClause,
   isQuestionPhrase,
@@ -67,7 +70,11 @@ function getPredicateCost(opening: Opening, { predicate, subject }: PredicatePar
     const isMismatched = modals.length > 0 && (aspect === 'completed' || aspect === 'stative');
     const hasStrayAgent =
       predicate.lexeme.entry.voice === 'actor' && agents.some(({ phrase }) => getPronoun(phrase)?.person);
-    return (isMismatched ? 1 : 0) + (hasStrayAgent ? 1.5 : 0);
+    const hasAbstractTopic = listArguments(opening, 'ang').some(
+      ({ isTopic, phrase }) => isTopic && hasClass(phrase, 'abstract', 'event'),
+    );
+    const topicCost = hasAbstractTopic && aspect === 'infinitive' && opening.dependents.length === 1 ? 2 : 0;
+    return topicCost + (isMismatched ? 1 : 0) + (hasStrayAgent ? 1.5 : 0);
   }
   if (predicate.type === 'modal') return 0;
   const isProhibition = listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
@@ -82,6 +89,20 @@ function getPredicateCost(opening: Opening, { predicate, subject }: PredicatePar
 function createClause(opening: Opening, { predicate, subject }: PredicateParse): Clause {
   const subjects: Dependent[] = subject ? [{ type: 'argument', case: 'ang', phrase: subject }] : [];
   return { predicate, dependents: [...opening.dependents, ...subjects], enclitics: [] };
+}
+
+/** Parses a clause that says what an abstract topic is: ang plano ko ay umuwi. */
+function parseClausalPredicate(chart: Chart, position: number, opening: Opening): Parse<PredicateParse>[] {
+  const topic = opening.dependents[opening.dependents.length - 1];
+  if (topic?.type !== 'argument' || !topic.isTopic || getToken(chart, position - 2)?.key !== 'ay') return [];
+  if (topic.phrase.head.type !== 'relative' && !hasClass(topic.phrase, 'abstract', 'event')) return [];
+  return mapParses(
+    parseClause(chart, position),
+    (clause): PredicateParse => ({
+      predicate: { type: 'nominal', phrase: createNounPhrase({ type: 'statement', clause }) },
+    }),
+    (clause) => (getSubject(clause) ? 1.5 : isInfinitiveClause(clause) ? 1 : Infinity),
+  );
 }
 
 /** Parses what may follow any predicate. */
@@ -131,10 +152,12 @@ function parseUnlinkedComplement(chart: Chart, position: number, clause: Clause)
   if (type !== 'verb' && type !== 'adjective') return [];
   const createComplement = (complement: Clause): Dependent => ({ type: 'complement', clause: complement });
   const clauses = isQuoting(verb)
-    ? chain(matchOptionalComma(chart, position), (next) =>
-        addCost(parseClause(chart, next), (complement) =>
-          verb?.entry.affixClass === 'none' || hasQuestionWord(complement) ? 0.6 : 2.2,
-        ),
+    ? chain(
+        [...matchOptionalComma(chart, position), ...mapParses(matchWords(chart, position, 'ay'), () => null)],
+        (next) =>
+          addCost(parseClause(chart, next), (complement) =>
+            verb?.entry.affixClass === 'none' || hasQuestionWord(complement) ? 0.6 : 2.2,
+          ),
       )
     : addCost(parseClause(chart, position), (complement) => {
         if (isCopular(verb) && complement.predicate.type === 'adjective') return 0;
@@ -192,6 +215,10 @@ function getCompletionCost(clause: Clause): number {
   const { predicate } = clause;
   const verb = getVerb(clause);
   // Without its agent, mahal is the adjective, and mahuli "be late" rather than "catch".
+  const isReported =
+    listDependents(clause, 'complement').length + listDependents(clause, 'quotation').length > 0 ||
+    hasQuestionWord(clause);
+  if (verb && REPORTING_PSEUDO_VERBS.includes(verb.entry.tl) && !isReported) return 1.5;
   if (verb && verb.entry.voice !== 'actor' && listArguments(clause, 'ng').length === 0)
     return verb.entry.affixClass === 'none' ? 1 : 0.15;
   if (predicate.type === 'oblique' && !getSubject(clause)) return 0.3;
@@ -203,7 +230,7 @@ export const parseClause: (chart: Chart, position: number) => readonly Parse<Cla
   (chart, position) => {
     const seeds = chain(parseOpening(chart, position), (next, opening) =>
       mapParses(
-        parsePredicate(chart, next),
+        [...parsePredicate(chart, next), ...parseClausalPredicate(chart, next, opening)],
         (parse) => createClause(opening, parse),
         (parse) => getPredicateCost(opening, parse),
       ),

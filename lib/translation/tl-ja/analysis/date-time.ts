@@ -108,7 +108,10 @@ function parseSpanishClock(chart: Chart, position: number): Parse<ClockTime>[] {
 
 function parseClockTime(chart: Chart, position: number): Parse<ClockTime>[] {
   const spanishTimes = parseSpanishClock(chart, position);
-  const digitTimes = parseClockDigits(chart, position);
+  const digitTimes = chain(
+    [...succeed(null, position), ...mapParses(matchWords(chart, position, 'ika'), () => null)],
+    (next) => parseClockDigits(chart, next),
+  );
   const hasColon = getToken(chart, position)?.key.includes(':') ?? false;
   return [
     ...spanishTimes,

@@ -2,14 +2,19 @@
 import type { SemanticClass } from '@/lib/dictionary/entry';
 
 import type { Pronoun } from '../grammar/pronouns';
+import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import type { Lexeme } from './lexemes';
 import type { Argument, Clause, Dependent, Head, Modifier, NounPhrase } from './tree';
 
 /** An -um- verb has one form for the infinitive and the completed aspect; that form is `unmarked`. */
 export type Aspect = 'infinitive' | 'unmarked' | 'completed' | 'recent' | 'ongoing' | 'future' | 'stative';
 
-export function getAspect({ entry, steps }: Lexeme): Aspect {
-  if (steps.includes('ongoing')) return 'ongoing';
+export function getAspect({ entry, steps, span }: Lexeme): Aspect {
+  if (
+    steps.includes('ongoing') ||
+    (span.isRepeated && steps.every((step) => step === 'root' || step === 'intensive'))
+  )
+    return 'ongoing';
   if (steps.includes('future')) return 'future';
   if (steps.includes('recentlyCompleted')) return 'recent';
   const isDerived = steps.includes('ability') || steps.includes('root') || steps.includes('gerund');
@@ -55,6 +60,16 @@ export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass 
     case 'date':
     case 'clock':
       return 'time';
+    case 'relative': {
+      const { predicate } = head.clause;
+      return predicate.type === 'existential' ||
+        (predicate.type === 'verb' &&
+          predicate.lexeme.entry.voice === 'actor' &&
+          !INVOLUNTARY_VERBS.has(predicate.lexeme.entry.senses[0].ja)) ||
+        listDependents(head.clause, 'modal').some(({ modal }) => modal.span.key === 'marunong')
+        ? 'person'
+        : undefined;
+    }
     case 'list':
       return getSemanticClass(head.items[0]);
     default:

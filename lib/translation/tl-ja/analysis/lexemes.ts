@@ -83,13 +83,15 @@ function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): L
       ? COSTS.lowerCaseName * (entry.semanticClass === 'person' ? 2 : 1)
       : 0,
     entry.senses[0].ja.endsWith('こと') && entry.root !== null ? COSTS.nominalizedVerb : 0,
+    span.isRepeated && entry.pos === 'noun' ? COSTS.unknownWord : 0,
+    span.isRepeated && steps.includes('root') ? -(STEP_COSTS.root ?? 0) : 0,
     entry.isUnknown ? COSTS.unknownWord : 0,
     ...steps.map((step) => STEP_COSTS[step] ?? 0),
   ];
   return {
     span,
     entry,
-    steps,
+    steps: span.isRepeated ? [...steps, 'intensive'] : steps,
     cost: penalties.reduce((sum, penalty) => sum + penalty, COSTS.word + span.cost),
   };
 }
@@ -122,7 +124,9 @@ function guessLexemes(spans: readonly Span[], findForms: FormFinder): Lexeme[] {
 
 /** Returns the spans of the token's own word when neither the lexicon nor the grammar has it. */
 function listUnknownSpans(token: Token | undefined, spans: readonly Span[], findForms: FormFinder): Span[] {
-  const wordSpans = spans.filter((span) => !span.key.includes(' '));
+  const wordSpans = spans.filter(
+    (span) => span.firstTokenIndex === span.lastTokenIndex && !span.key.includes(' '),
+  );
   const isKnown = wordSpans.some((span) => FUNCTION_WORDS.has(span.key) || findForms(span.key).length > 0);
   return token?.type === 'word' && !isKnown ? wordSpans : [];
 }

@@ -1,9 +1,10 @@
 // What it costs to attach a modifier to the noun before it. Compare with clause-costs.ts: the cheaper site wins.
-import { HANGGANG, KAYSA, MULA, NOONG, SA } from '../grammar/prepositions';
+import { HANGGANG, KAYSA, MULA, NOONG, PARA, SA } from '../grammar/prepositions';
 import {
   getHeadLexeme,
   getPronoun,
   getSubject,
+  getVerb,
   hasClass,
   hasQuestionWord,
   isAnimate,
@@ -34,15 +35,21 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
   const baseCost = getPronoun(possessor) ? 0.1 : 0.7;
   const isRestricted =
     isProper(phrase) || (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isQuestion);
-  return baseCost + possessorCount * 0.9 + (isRestricted ? 3 : 0);
+  const ownerCost =
+    hasClass(phrase, 'person') && hasClass(possessor, 'food', 'drink', 'money', 'clothing', 'substance')
+      ? 1
+      : 0;
+  return ownerCost + baseCost + possessorCount * 0.9 + (isRestricted ? 3 : 0);
 }
 
 function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object }: Oblique): number {
   if (preposition === KAYSA || phrase.head.type === 'relative') return 3;
   if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
   if (isGerund(phrase)) return 0.3;
+  if (hasClass(phrase, 'time') && phrase.head.type !== 'word') return 2;
   if (preposition === NOONG || hasClass(object, 'time'))
     return preposition === HANGGANG || preposition === MULA ? 1.2 : 1.6;
+  if (preposition === PARA && isAnimate(object)) return 0.7;
   if (preposition !== SA) return preposition.prefersNoun && !getPronoun(object) ? 0.4 : 1.2;
   if (getPronoun(object)) return 1.6;
   return isAbstract(phrase) && (isAbstract(object) || hasClass(object, 'body', 'substance')) ? 0.4 : 0.9;
@@ -56,10 +63,21 @@ function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
       0,
     ) +
     listDependents(clause, 'subordinate').length * 0.5;
-  const headCost = phrase.head.type === 'pronoun' ? 2.5 : 0;
+  if (listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive')) return 3;
+  const headCost =
+    phrase.head.type === 'pronoun'
+      ? 2.5
+      : phrase.head.type === 'amount' && hasClass(phrase, 'time')
+        ? 1.2
+        : 0;
   // A clause with its own subject states the content of an abstract noun: balita na umalis siya.
   const gapCost = getSubject(clause) ? (hasClass(phrase, 'abstract', 'time', 'document') ? 1 : 2.2) : 0.4;
-  const infinitiveCost = isInfinitiveClause(clause) && isAnimate(phrase) ? 0.3 : 0;
+  const infinitiveCost =
+    isInfinitiveClause(clause) && isAnimate(phrase)
+      ? getVerb(clause)?.entry.affixClass === 'um'
+        ? 0.3
+        : 1
+      : 0;
   return gapCost + headCost + linkedClauseCost + infinitiveCost + (hasQuestionWord(clause) ? 2 : 0);
 }
 

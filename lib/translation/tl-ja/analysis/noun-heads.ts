@@ -223,6 +223,8 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
 function getHeadCost(prefix: Prefix, head: Head): number {
   const [lastModifier] = prefix.modifiers.slice(-1);
   if (lastModifier?.type === 'compound') return isForeign(head) || head.type === 'amount' ? 0 : 1.5;
+  if (prefix.isPlural && head.type === 'word' && head.lexeme.entry.semanticClass === 'language') return 1;
+  if (lastModifier?.type === 'relative' && (head.type === 'amount' || head.type === 'clock')) return 1;
   return lastModifier && head.type === 'grammatical' && head.noun.rule.isAdverbial ? 3 : 0;
 }
 

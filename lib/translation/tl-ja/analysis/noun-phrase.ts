@@ -1,5 +1,6 @@
 // Noun phrases with their following modifiers, their case markers and their prepositions. These nest in each other.
 import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
+import { YEARS_OF_AGE } from '../grammar/numbers';
 import { PREPOSITIONS, SA, type Preposition } from '../grammar/prepositions';
 import { DEMONSTRATIVES, MARKERS, OBLIQUE_PRONOUNS, PRONOUNS, type Case } from '../grammar/pronouns';
 import type { Notation } from '../grammar/table';
@@ -321,7 +322,10 @@ export const parseOblique: (chart: Chart, position: number) => readonly Parse<Ob
       mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
         type: 'oblique',
         preposition: rule,
-        phrase,
+        phrase:
+          rule.isAge && phrase.head.type === 'amount'
+            ? { ...phrase, head: { ...phrase.head, unit: YEARS_OF_AGE } }
+            : phrase,
       })),
     ),
   ],

@@ -4,6 +4,7 @@ import { NASA, SA } from '../grammar/prepositions';
 import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS } from '../grammar/pronouns';
 import { isAdjective } from './adjuncts';
 import {
+  addCost,
   chain,
   filterParses,
   getToken,
@@ -91,7 +92,7 @@ function parseLocation(chart: Chart, position: number): Parse<PredicateParse>[] 
 
 /** Parses an adjective's bare root, which follows ang in an exclamation: Ang ganda! */
 function parseExclamation(chart: Chart, position: number): Parse<PredicateParse>[] {
-  return chain(matchWords(chart, position, 'ang'), (next) =>
+  return chain(matchWords(chart, position, 'ang', 'sobrang', 'ubod ng', 'napaka'), (next) =>
     mapParses(
       matchLexemes(chart, next, ({ entry }) => entry.pos === 'adjective'),
       (lexeme) => ({ predicate: { type: 'adjective', lexeme: { ...lexeme, steps: ['intensive'] } } }),
@@ -117,7 +118,7 @@ function parseNominalPredicate(chart: Chart, position: number): Parse<PredicateP
       (phrase) => (isQuestionPhrase(phrase) ? 0 : 0.5),
     ),
     ...mapParses(definitePhrases, (phrase) => ({ predicate: createPredicate(phrase) }), 1),
-    ...mapParses(possessives, (possessive) => possessive, 1),
+    ...addCost(possessives, 1),
   ];
 }
 

@@ -5,6 +5,7 @@ import {
   NUMBER_WORDS,
   ORDINAL_WORDS,
   UNITS,
+  type Unit,
 } from '../grammar/numbers';
 import {
   chain,
@@ -145,6 +146,15 @@ export const parseQuantity = memoize<Quantity>((chart, position) => [
   }),
 ]);
 
+/** Parses the "per day" of a frequency or a price. */
+function parseRate(chart: Chart, position: number): Parse<Unit>[] {
+  const units = chain(
+    matchWords(chart, position, 'sa isang', 'kada', 'bawat', 'per', 'sa bawat', 'a'),
+    (next) => matchTable(chart, next, UNITS),
+  );
+  return mapParses(units, ({ rule }) => rule, -0.6);
+}
+
 /** Parses a number with its unit (tatlong araw, ¥500), or alone. */
 export function parseAmount(chart: Chart, position: number): Parse<Head>[] {
   const quantities = parseQuantity(chart, position);
@@ -152,11 +162,15 @@ export function parseAmount(chart: Chart, position: number): Parse<Head>[] {
     ...mapParses(quantities, (quantity): Head => ({ type: 'amount', quantity }), 1),
     ...chain(quantities, (next, quantity) =>
       chain(matchOptionalLinker(chart, next, 0), (unitPosition) =>
-        mapParses(matchTable(chart, unitPosition, UNITS), ({ rule }): Head => ({
-          type: 'amount',
-          quantity,
-          unit: rule,
-        })),
+        chain(matchTable(chart, unitPosition, UNITS), (end, { rule: unit }) => [
+          ...succeed<Head>({ type: 'amount', quantity, unit }, end),
+          ...mapParses(parseRate(chart, end), (perUnit): Head => ({
+            type: 'amount',
+            quantity,
+            unit,
+            perUnit,
+          })),
+        ]),
       ),
     ),
     ...chain(matchTable(chart, position, CURRENCY_SIGNS), (next, { rule }) =>

@@ -17,12 +17,14 @@ export interface Span {
   end: number;
   enclitics: readonly string[];
   cost: number;
+  /** Whether the word is said twice for emphasis: pagod na pagod, iyak nang iyak. */
+  isRepeated?: boolean;
 }
 
 const MAX_SPAN_TOKEN_COUNT = 6;
 const MIN_STEM_LENGTH = 2;
 /** ng is often written for nang, which is na and a linker: wala ng pera. */
-const MISSPELLED_NANG_COST = 2.5;
+const MISSPELLED_NANG_COST = 3;
 
 function getEnd(token: Token, tokenIndex: number): number {
   return 2 * tokenIndex + (token.hasDetachedLinker ? 1 : 2);
@@ -42,6 +44,13 @@ function absorbEnclitics(span: Span, tokens: readonly Token[]): Span[] {
     cost: span.cost + cost,
   };
   return [span, ...absorbEnclitics(longerSpan, tokens)];
+}
+
+function addRepetitionReadings(span: Span): Span[] {
+  const [, emphasized] = /^(\S{3,})(?: na| nang| ng|ng|g) \1$/.exec(span.key) ?? [];
+  if (emphasized) return [span, { ...span, key: emphasized, isRepeated: true }];
+  // Chat omits the hyphen of a doubled word: sabay sabay.
+  return /^(\S{3,}) \1$/.test(span.key) ? [{ ...span, key: span.key.replace(' ', '-') }] : [span];
 }
 
 /** Lists the spans of exactly `spanTokens`: whole, without the last linker, and with enclitics in the key (isa pa). */
@@ -66,7 +75,7 @@ function listReadings(spanTokens: readonly Token[], last: Token, firstTokenIndex
       text: whole.text.slice(0, base.length - last.key.length),
       end: 2 * lastTokenIndex + 1,
     }));
-  if (whole.enclitics.length === 0) return [whole, ...stems];
+  if (whole.enclitics.length === 0) return [whole, ...stems].flatMap(addRepetitionReadings);
   const words = spanTokens
     .flatMap((token) => [token.key, ...token.enclitics])
     .filter((word) => word !== 'po');

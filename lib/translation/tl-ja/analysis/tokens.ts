@@ -68,6 +68,13 @@ export function tokenizeSentence(sentence: string): Token[] {
   const scannedTokens = scanTokens(standardizeTagalog(sentence).replace(DETACHED_PREFIX, '$1$2-'));
   const tokens: Token[] = [];
   scannedTokens.forEach((token, index) => {
+    // An enclitic may be set off by a comma: salamat, po.
+    if (
+      token.key === ',' &&
+      ENCLITICS.has(scannedTokens[index + 1]?.key ?? '') &&
+      !/^[a-z]/i.test(scannedTokens[index + 2]?.key ?? '')
+    )
+      return;
     const previous = tokens[tokens.length - 1];
     const isLast = index === scannedTokens.length - 1;
     if (!previous || !(isPartOfWord(token, previous, isLast) || attachEnclitic(token, previous)))

@@ -43,11 +43,13 @@ export type Head =
   | { type: 'pronoun'; pronoun: Pronoun }
   | { type: 'grammatical'; noun: Match<GrammaticalNoun> }
   | { type: 'name'; text: string; parts?: Lexeme[]; isPersonal: boolean; title?: Notation }
-  | { type: 'amount'; quantity: Quantity; unit?: Unit }
+  | { type: 'amount'; quantity: Quantity; unit?: Unit; perUnit?: Unit }
   | { type: 'date'; date: CalendarDate }
   | { type: 'clock'; time: ClockTime }
   /** A relative clause with no noun: ang binili ko. */
   | { type: 'relative'; clause: Clause }
+  /** A clause as the predicate of its topic. */
+  | { type: 'statement'; clause: Clause }
   /** kung and a question. */
   | { type: 'question'; clause: Clause }
   | { type: 'quotation'; utterance: Utterance }
@@ -101,6 +103,8 @@ export interface Argument {
 export interface LinkedClause {
   type: 'subordinate' | 'coordinate';
   conjunction: Conjunction;
+  /** Whether it precedes the predicate of the clause that it modifies. */
+  isFronted?: boolean;
   clause: Clause;
 }
 

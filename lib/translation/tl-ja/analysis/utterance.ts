@@ -1,7 +1,9 @@
 // The top of the analysis: the cheapest sequence of chunks that covers the sentence.
-import { OPENERS, TAGS } from '../grammar/conjunctions';
+import { INTERJECTIONS, OPENERS, TAGS } from '../grammar/conjunctions';
+import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { parseAdjunct } from './adjuncts';
 import {
+  addCost,
   chain,
   createSpanParse,
   filterParses,
@@ -18,6 +20,7 @@ import {
   type Parse,
 } from './chart';
 import { parseClause, parsePrenominalClause } from './clause';
+import { getPronoun } from './features';
 import { isHeading, type Lattice } from './lexemes';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import type { Chunk, NounPhrase, Utterance } from './tree';
@@ -53,9 +56,13 @@ const parseChunk = memoize<Chunk>((chart, position) => {
     position,
     ({ entry }) => entry.pos === 'interjection' || entry.pos === 'phrase' || entry.pos === 'conjunction',
   );
-  const openers = matchTable(chart, position, OPENERS).filter(
-    ({ node, end }) => !['hindi', 'no', 'ay', 'di'].includes(node.span.key) || isBoundary(chart, end),
-  );
+  const interjections = matchTable(chart, position, INTERJECTIONS).flatMap((parse) => {
+    if (isBoundary(chart, parse.end)) return [parse];
+    return STRUCTURAL_WORDS.has(parse.node.span.key) || parse.node.span.key === 'no'
+      ? []
+      : addCost([parse], COSTS.pause);
+  });
+  const openers = [...matchTable(chart, position, OPENERS), ...interjections];
   return [
     ...mapParses(parseClause(chart, position), (clause): Chunk => ({ type: 'clause', clause })),
     ...mapParses(
@@ -66,7 +73,11 @@ const parseChunk = memoize<Chunk>((chart, position) => {
     ...mapParses(
       filterParses(parseMarkedPhrase(chart, position), (marked) => marked.case !== 'sa'),
       (marked) => createPhrase(marked.phrase),
-      (marked) => (marked.case === 'ng' ? 2 : 0) + COSTS.markedPhrase - 2 * headingBonus,
+      (marked) =>
+        (marked.case === 'ng' ? 2 : 0) +
+        (getPronoun(marked.phrase)?.person ? -1 : 0) +
+        COSTS.markedPhrase -
+        2 * headingBonus,
     ),
     ...mapParses(
       parseAdjunct(chart, position),

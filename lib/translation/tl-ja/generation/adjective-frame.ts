@@ -1,4 +1,5 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+import type { JapaneseWord } from '@/lib/japanese/verb-stems';
 
 import {
   getPronoun,
@@ -12,7 +13,8 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { EXCESSIVELY } from '../grammar/adverbs';
-import { ADJECTIVE_PARTICLES } from '../grammar/verbs';
+import { ACTION_ADJECTIVES, ADJECTIVE_PARTICLES, POSTURES } from '../grammar/verbs';
+import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
@@ -50,6 +52,11 @@ export function isExcessive(clause: Clause): boolean {
   return hasAdverb && !isNegated(clause) && (wordClass === 'i-adjective' || wordClass === 'na-adjective');
 }
 
+/** Said of an action, masarap is "pleasant" and mahusay "skilled". */
+function selectAdjectiveSense(clause: Clause, sense: LexiconSense): JapaneseWord {
+  return (listDependents(clause, 'complement').length > 0 && ACTION_ADJECTIVES.get(sense.ja)) || sense;
+}
+
 function applyExcess(adjective: Inflectable, clause: Clause): Inflectable {
   return isExcessive(clause)
     ? makeInflectable(attach(inflect(adjective, 'continuative'), 'すぎる'), 'ichidan')
@@ -75,10 +82,20 @@ export function createAdjectiveFrame(
     .filter((phrase) => phrase !== ngSubject)
     .map((phrase) => ({
       phrase,
-      particle: sense.particle ?? (sense.wordClass === 'past-verb' ? 'を' : 'で'),
+      particle:
+        phrase.head.type === 'amount'
+          ? ''
+          : (sense.particle ??
+            (/^(足りない|必要)/.test(sense.ja) ? 'が' : sense.wordClass === 'past-verb' ? 'を' : 'で')),
     }));
   const isVerbal = isJapaneseVerb(sense) || sense.wordClass === 'past-verb';
-  const particle = sense.particle ?? ADJECTIVE_PARTICLES.get(sense.ja) ?? (isVerbal ? 'に' : null);
+  const particle =
+    sense.particle ??
+    ADJECTIVE_PARTICLES.get(sense.ja) ??
+    (POSTURES.has(sense.ja) ||
+    (isVerbal && !listDependents(clause, 'oblique').some(({ phrase }) => hasClass(phrase, 'place')))
+      ? 'に'
+      : null);
   const isExperienced = usesSubject || part !== undefined || sense.ja.includes('が');
   return {
     subject,
@@ -89,7 +106,7 @@ export function createAdjectiveFrame(
       completeAdjective(clause, adjective, { ...context, topic: getPronoun(subject) ?? context.topic }),
       translateDegree(adjective, context),
     ),
-    predicate: applyExcess(translateLexeme(adjective), clause),
+    predicate: applyExcess(translateLexeme(adjective, selectAdjectiveSense(clause, sense)), clause),
     governor: particle ? { verb: sense.ja, particle, hasObject: true } : undefined,
     isPast: hasPastAdverbial(clause),
   };

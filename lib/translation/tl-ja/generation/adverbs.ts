@@ -1,4 +1,4 @@
-import { listDependents } from '../analysis/features';
+import { getPronoun, hasClass, hasQuestionWord, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
 import { EXCESSIVELY, MORE } from '../grammar/adverbs';
@@ -62,14 +62,21 @@ export function getAspectualAdverb(
   if (has('muna')) return isNegated ? '今=いま は' : 'まず';
   if (has('pa') && has('lang')) return 'まだ';
   if (has('pa')) {
-    const isState = clause.predicate.type !== 'verb' || /いる$/.test(frame.predicate.text) || has('rin');
+    const isState =
+      (clause.predicate.type !== 'verb' && !hasQuestionWord(clause)) ||
+      /いる$/.test(frame.predicate.text) ||
+      has('rin');
     return isNegated || (isState && context.level !== 'subordinate') ? 'まだ' : '';
   }
   if (!has('na') || has('lang')) return '';
   if (has('naman')) return 'また';
   if (isNegated) return 'もう';
   const isCounted = clause.predicate.type === 'nominal' && clause.predicate.phrase.head.type !== 'word';
+  const hasTime = frame.obliques.some(({ phrase }) => hasClass(phrase, 'time')) || frame.subject?.isFocused;
+  const isNews = clause.predicate.type === 'verb' && !context.isQuestion && !getPronoun(frame.subject);
   return isStatement &&
+    !hasTime &&
+    !isNews &&
     context.level === 'main' &&
     !hasGoverningModal(clause) &&
     !isCounted &&

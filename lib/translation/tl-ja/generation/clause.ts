@@ -4,13 +4,14 @@ import {
   getPronoun,
   getSubject,
   hasClass,
+  isAnimate,
   isGerund,
   isQuestionPhrase,
   listArguments,
   listDependents,
 } from '../analysis/features';
 import type { Clause, Dependent, LinkedClause, NounPhrase } from '../analysis/tree';
-import { AND, ON_DOING, OR, type Conjunction } from '../grammar/conjunctions';
+import { AND, EVEN_IF, IN_ORDER_TO, ON_DOING, OR, WHEN, type Conjunction } from '../grammar/conjunctions';
 import { KAYSA, SA } from '../grammar/prepositions';
 import { LISTENER } from '../grammar/pronouns';
 import { createAdjectiveFrame } from './adjective-frame';
@@ -29,7 +30,7 @@ import { createExistentialFrame } from './existential-frame';
 import { applyModality, createModalFrame } from './modality';
 import { createNominalFrame, createObliqueFrame } from './nominal-frame';
 import { createGerundClause } from './noun-phrase';
-import { EMPTY_PHRASE, join, type Phrase } from './phrase';
+import { deriveVerb, EMPTY_PHRASE, join, type Phrase } from './phrase';
 import { rewriteClause } from './rewrites';
 import { hasGoverningModal } from './tense';
 import { createVerbFrame } from './verb-frame';
@@ -61,9 +62,19 @@ function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, con
     return false;
   if ((frame.mood ?? 'statement') !== 'statement')
     return pronoun.person !== undefined && pronoun.person !== 3;
-  if (pronoun === context.topic) return true;
+  if (pronoun === context.topic || (pronoun.person === 3 && context.hasNounTopic)) return true;
   const isUnderstood = frame.omitsSubject || hasGoverningModal(clause) || context.isQuestion;
-  if (pronoun.person === 2) return isUnderstood || context.isFormal || context.level === 'subordinate';
+  if (pronoun.person === 2)
+    return (
+      (isUnderstood &&
+        (context.isRespectful ||
+          !context.isQuestion ||
+          hasGoverningModal(clause) ||
+          frame.omitsSubject === true ||
+          clause.predicate.type === 'verb')) ||
+      context.isFormal ||
+      context.level === 'subordinate'
+    );
   return pronoun.person === 1 && context.level === 'main' && isUnderstood === true;
 }
 
@@ -94,7 +105,7 @@ export function translateSubordinateClause({ conjunction, clause }: LinkedClause
 
 function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction, context: Context): Phrase {
   const isPossibility =
-    /(できる|られる|分かる|見える|なる)$/.test(clause.predicate.text) && conjunction.takesInfinitive;
+    /(できる|られる|分かる|見える|なる)$/.test(clause.predicate.text) && conjunction === IN_ORDER_TO;
   const ending =
     ((clause.isNegated || isPossibility) && conjunction.negative) ||
     (context.isFormal && conjunction.formal) ||
@@ -106,7 +117,12 @@ function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction, conte
   ) {
     return join(endClause(clause, 'polite'), '。');
   }
-  return applyEnding(clause, ending);
+  // "Even if tired" is the state 疲れていても.
+  const isState = conjunction === EVEN_IF && clause.predicate.wordClass === 'past-verb';
+  return applyEnding(
+    isState ? { ...clause, predicate: deriveVerb(clause.predicate, 'progressive') } : clause,
+    ending,
+  );
 }
 
 /** A gerund with no marker says when: pagdating ko sa bahay. */
@@ -150,13 +166,18 @@ function translateLooseDependent(dependent: Dependent, clause: Clause, context: 
   );
 }
 
+function hasNounTopic({ subject }: Frame, context: Context): boolean {
+  if (!subject || getPronoun(subject)) return context.hasNounTopic ?? false;
+  return isAnimate(subject) || hasClass(subject, 'organization') || subject.isPlural === true;
+}
+
 function translateBody(clause: Clause, frame: Frame, isNegated: boolean, outerContext: Context): Phrase {
   const topic = getPronoun(frame.subject)?.person
     ? getPronoun(frame.subject)
     : frame.mood === 'request'
       ? LISTENER
       : outerContext.topic;
-  const context = { ...outerContext, topic };
+  const context = { ...outerContext, topic, hasNounTopic: hasNounTopic(frame, outerContext) };
   const subordinates = [
     ...listDependents(clause, 'subordinate').filter(
       (subordinate) => !isIndirectQuestion(subordinate, clause),
@@ -175,10 +196,12 @@ function translateBody(clause: Clause, frame: Frame, isNegated: boolean, outerCo
     listDependents(inner, 'argument').some(
       ({ phrase }) => topic !== undefined && getPronoun(phrase) === topic,
     ) ||
-    (conjunction.takesInfinitive === true && !getSubject(inner));
+    (conjunction.takesInfinitive === true && conjunction !== WHEN && !getSubject(inner));
   const hasOwnSubject =
-    !subordinates.every(sharesSubject) &&
-    !(topicIndex !== -1 && (topicIndex ?? 0) < (subordinateIndex ?? 0) && context.isFormal);
+    !subordinates.every(
+      (each) =>
+        sharesSubject(each) || (context.hasNounTopic && getPronoun(getSubject(each.clause))?.person === 3),
+    ) && !(topicIndex !== -1 && (topicIndex ?? 0) < (subordinateIndex ?? 0) && context.isFormal);
   const firstSaPhrase = frame.obliques.find(
     ({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'),
   );
@@ -252,6 +275,7 @@ export function translateClause(originalClause: Clause, context: Context): Japan
   const next = translateClause(coordinate.clause, {
     ...context,
     topic,
+    hasNounTopic: hasNounTopic(frame, context),
     precedingFrame: frame,
     continuesSeries: isSeries,
   });

@@ -50,9 +50,9 @@ function isMatch(
   if (collocation.predicate === entry.tl) return collocation.marker === marker;
   if (!collocation.otherVoices.includes(entry.tl)) return false;
   // In another voice, the ang phrase is what the actor voice marks with ng or sa.
-  return entry.voice === 'actor'
-    ? collocation.marker === marker
-    : marker === 'ang' && collocation.marker !== 'ang';
+  if (entry.voice === 'actor' || (entry.voice !== 'object' && marker === 'ng'))
+    return collocation.marker === marker;
+  return marker === 'ang' && collocation.marker !== 'ang';
 }
 
 /** The owner of a collocated ang noun is the clause's real subject: masakit ang ulo ko. */
@@ -78,7 +78,7 @@ function releaseModifiers(
   };
 }
 
-function replaceNoun(phrase: NounPhrase, { jaArgument }: Collocation): Constituent | undefined {
+export function replaceNoun(phrase: NounPhrase, { jaArgument }: Collocation): Constituent | undefined {
   const lexeme = getHeadLexeme(phrase);
   if (!lexeme || !jaArgument) return undefined;
   const entry: Lexeme['entry'] = {
@@ -123,7 +123,12 @@ export function applyCollocation(clause: Clause, lexeme: Lexeme, context: Contex
     return {
       clause: replaceSense(
         { ...clause, dependents },
-        lexeme,
+        collocation.jaArgument
+          ? lexeme
+          : {
+              ...lexeme,
+              span: { ...lexeme.span, text: `${lexeme.span.text} ${collocation.marker} ${collocation.noun}` },
+            },
         collocation.jaPredicate,
         collocation.entryId ?? lexeme.entry.id,
       ),

@@ -38,7 +38,7 @@ export function isIndirectQuestion(subordinate: LinkedClause, clause: Clause): b
   if (subordinate.conjunction !== IF) return false;
   if (hasQuestionWord(subordinate.clause)) return true;
   const { predicate, dependents } = clause;
-  if (predicate.type !== 'verb' && predicate.type !== 'adjective') return false;
+  if (subordinate.isFronted || (predicate.type !== 'verb' && predicate.type !== 'adjective')) return false;
   const hasObject =
     predicate.lexeme.entry.voice !== 'actor' &&
     dependents.some(
@@ -65,6 +65,7 @@ function isInfinitiveComplement(complement: Clause): boolean {
 }
 
 function getFiniteEnding(sense: LexiconSense, hasObject: boolean): ClauseEnding {
+  if (sense.ja === 'ふりをする') return { form: 'attributive', suffix: '' };
   if (PERCEPTION_VERBS.has(sense.ja)) return { form: 'explanatory', suffix: `の ${sense.particle ?? 'を'}` };
   if (QUOTING_VERBS.has(sense.ja)) return { form: 'plain', suffix: 'と' };
   const takesClause = !hasObject && (sense.isTransitive || sense.particle);

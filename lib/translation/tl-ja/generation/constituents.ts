@@ -1,8 +1,8 @@
 // Noun phrases with their particles.
 import { getHeadLexeme, hasClass, isAnimate, isQuestionPhrase, listModifiers } from '../analysis/features';
 import type { NounPhrase, Oblique } from '../analysis/tree';
-import { ANY } from '../grammar/nouns';
-import { NOONG, SA } from '../grammar/prepositions';
+import { ANY, MANY } from '../grammar/nouns';
+import { BY_MEANS_OF, NOONG, PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
   ADJECTIVE_PARTICLES,
@@ -76,7 +76,10 @@ export function translateConstituent(
     (particle === 'が' && !phrase.isFocused) ||
     (particle === 'は' && isQuestionPhrase(phrase)) ||
     listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === ANY);
-  const { noun, amount } = floats ? floatQuantity(phrase) : { noun: phrase, amount: undefined };
+  const isWritten =
+    context.isFormal &&
+    listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === MANY);
+  const { noun, amount } = floats && !isWritten ? floatQuantity(phrase) : { noun: phrase, amount: undefined };
   return join(
     translateNounPhrase(noun, context),
     getFocusedParticle(phrase, takesNoParticle ? '' : particle),
@@ -90,7 +93,8 @@ function getTimeParticle(phrase: NounPhrase): Notation {
   if (head.type === 'amount')
     return head.quantity.isOrdinal
       ? 'に'
-      : /^(日|年)=/.test(head.unit?.counter ?? '') &&
+      : !head.perUnit &&
+          /^(日|年)=/.test(head.unit?.counter ?? '') &&
           head.quantity.digits !== '1' &&
           !head.quantity.approximator?.suffix
         ? '間=かん'
@@ -157,9 +161,9 @@ export function getObliqueConstituent(
     return { phrase, particle: preposition.deadline };
   if (preposition.needsTime && preposition.deadline && phrase.head.type === 'amount')
     return { phrase, particle: /間=/.test(phrase.head.unit?.counter ?? '') ? '' : '間=かん' };
+  if (preposition === BY_MEANS_OF && hasClass(phrase, 'vehicle', 'thing', 'document', 'language'))
+    return { phrase, particle: 'で' };
   const isBeneficiary =
-    preposition.adverbial === 'の ため に' &&
-    isAnimate(phrase) &&
-    (!governor || ADJECTIVE_PARTICLES.has(governor.verb));
+    preposition === PARA && isAnimate(phrase) && (!governor || ADJECTIVE_PARTICLES.has(governor.verb));
   return { phrase, particle: isBeneficiary ? 'に とって' : (preposition.adverbial ?? 'に') };
 }

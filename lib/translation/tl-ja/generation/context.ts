@@ -61,6 +61,8 @@ export interface Context {
   level: 'main' | 'subordinate' | 'relative';
   /** The pronoun that is the subject so far, which Japanese does not repeat. */
   topic?: Pronoun;
+  /** Whether the subject so far is a noun that a following niya or nila refers to. */
+  hasNounTopic?: boolean;
   /** Whether a governing word makes the verb an infinitive. */
   isInfinitive?: boolean;
   /** Whether the clause names a point in time, so that its verb is not progressive. */

@@ -33,8 +33,20 @@ function endPolitely({ predicate, isNegated, isPast, mood }: JapaneseClause): Ph
   return inflect(word, isPast ? 'politePast' : 'polite');
 }
 
+function replaceEnding(phrase: Phrase, ending: RegExp, kana: string): Phrase {
+  return {
+    ...phrase,
+    text: phrase.text.replace(ending, kana),
+    reading: phrase.reading.replace(ending, kana),
+  };
+}
+
 function endContinuatively({ predicate, isNegated }: JapaneseClause): Phrase {
   const isState = predicate.wordClass === 'past-verb' || /([てで]いる|ある|^いる)$/.test(predicate.text);
+  if (!isNegated && takesCopula(predicate)) return attach(predicate, 'であり');
+  if (!isNegated && predicate.wordClass === 'i-adjective') return inflect(predicate, 'adverbial');
+  if (!isNegated && /[てで]いる$/.test(predicate.text)) return replaceEnding(predicate, /いる$/, 'おり');
+  if (!isNegated && predicate.text.endsWith('ある')) return inflect(predicate, 'continuative');
   if (!isJapaneseVerb(predicate) || isState) {
     const word = isNegated ? negate(predicate) : predicate;
     return inflect(word, word.wordClass === 'i-adjective' && isNegated ? 'adverbial' : 'te');
@@ -42,7 +54,7 @@ function endContinuatively({ predicate, isNegated }: JapaneseClause): Phrase {
   if (!isNegated) return inflect(predicate, [...predicate.reading].length <= 2 ? 'te' : 'continuative');
   const stem = inflect(predicate, 'negativeStem');
   if (predicate.wordClass !== 'suru') return attach(stem, 'ず');
-  return { ...stem, text: stem.text.replace(/し$/, 'せず'), reading: stem.reading.replace(/し$/, 'せず') };
+  return replaceEnding(stem, /し$/, 'せず');
 }
 
 function endPredicate(clause: JapaneseClause, form: ClauseForm): Phrase {

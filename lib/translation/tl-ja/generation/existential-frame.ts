@@ -1,7 +1,9 @@
 // may, mayroon, wala and marami: existence and possession.
 import {
+  getHeadLexeme,
   getPronoun,
   getSubject,
+  hasClass,
   isAnimate,
   isQuestionPhrase,
   listArguments,
@@ -9,9 +11,56 @@ import {
 } from '../analysis/features';
 import type { Clause, Modifier, NounPhrase } from '../analysis/tree';
 import type { Existential } from '../grammar/nouns';
+import { replaceNoun } from './collocations';
 import type { Context, Frame } from './context';
-import { join, makeInflectable } from './phrase';
+import { createLiteral, join, makeInflectable, type Inflectable } from './phrase';
 import { hasPastAdverbial } from './tense';
+
+type Possession = Pick<Frame, 'predicate' | 'complements'>;
+
+const EXISTENTIAL_HEADWORD = 'may';
+
+/** Finds a collocation of may: may sipon is 風邪をひいている. */
+function translateCollocation(phrase: NounPhrase, context: Context): Possession | undefined {
+  const noun = getHeadLexeme(phrase)?.entry.tl;
+  const collocation = context.collocations.find(
+    (each) => each.predicate === EXISTENTIAL_HEADWORD && each.noun === noun,
+  );
+  const constituent = collocation && replaceNoun(phrase, collocation);
+  if (!constituent) return undefined;
+  const { ja, reading, wordClass } = collocation.jaPredicate;
+  return {
+    predicate: makeInflectable({ ...createLiteral(ja), reading }, wordClass),
+    complements: [constituent],
+  };
+}
+
+function createBeVerb(isBeing: boolean): Inflectable {
+  return isBeing ? makeInflectable('いる', 'ichidan') : makeInflectable('ある', 'godan');
+}
+
+function translatePossession(
+  phrase: NounPhrase,
+  owner: NounPhrase | undefined,
+  context: Context,
+): Possession {
+  // "Do you have…?" is usually put to a shop or an office, which stocks things rather than owns them.
+  const isAsked =
+    context.isQuestion && context.level === 'main' && (!owner || getPronoun(owner)?.person === 2);
+  const isOwned =
+    !isAsked &&
+    hasClass(owner ?? context.antecedent, 'person') &&
+    hasClass(phrase, 'thing', 'vehicle', 'clothing', 'document', 'place');
+  if (isOwned)
+    return {
+      predicate: makeInflectable('持っている=もっている', 'ichidan'),
+      complements: [{ phrase, particle: 'を' }],
+    };
+  return {
+    predicate: createBeVerb(isAnimate(phrase)),
+    complements: [{ phrase, particle: isAsked && !isQuestionPhrase(phrase) ? 'は' : 'が' }],
+  };
+}
 
 export function createExistentialFrame(
   clause: Clause,
@@ -25,25 +74,22 @@ export function createExistentialFrame(
   const phrase = object ? { ...object, modifiers: [...object.modifiers, ...possessors] } : ngPhrases[0];
   // With no object the subject is what is present or absent, unless it is asked whether it has some.
   const isAbsentee = !phrase && (existential.isNegative || !getPronoun(subject)?.person);
-  const isBeing = isAnimate(isAbsentee ? (subject ?? context.antecedent) : phrase);
-  const isAsked =
-    context.isQuestion &&
-    context.level === 'main' &&
-    phrase !== undefined &&
-    !isQuestionPhrase(phrase) &&
-    (!subject || getPronoun(subject)?.person === 2);
+  const possession = phrase
+    ? (translateCollocation(phrase, context) ?? translatePossession(phrase, subject, context))
+    : { predicate: createBeVerb(isAbsentee && isAnimate(subject ?? context.antecedent)), complements: [] };
+  const isSetting = context.level === 'main' && !subject && !context.isQuestion;
   return {
+    ...possession,
     subject,
-    omitsSubject: !isAbsentee,
-    complements: phrase ? [{ phrase, particle: isAsked ? 'は' : 'が' }] : [],
+    omitsSubject:
+      (!isAbsentee &&
+        !possession.complements.some(
+          ({ phrase: owned, particle }) => particle === 'を' || isAnimate(owned),
+        )) ||
+      (!isAbsentee && context.isQuestion),
     obliques: listDependents(clause, 'oblique'),
     preverbal: join(existential.amount),
-    predicate: makeInflectable(isBeing ? 'いる' : 'ある', isBeing ? 'ichidan' : 'godan'),
-    governor: {
-      verb: 'ある',
-      particle: context.level === 'main' && !subject && !context.isQuestion ? 'に は' : 'に',
-      hasObject: true,
-    },
+    governor: { verb: 'ある', particle: isSetting ? 'に は' : 'に', hasObject: true },
     isNegated: existential.isNegative,
     isPast: hasPastAdverbial(clause),
   };

@@ -1,28 +1,34 @@
 // Modals and negation, applied from the innermost outwards so that their scope survives.
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
 import {
+  getHeadLexeme,
   getPronoun,
   getSubject,
   isAnimate,
   isQuestionPhrase,
   listArguments,
   listDependents,
+  listModifiers,
 } from '../analysis/features';
-import type { Clause, Dependent, Match } from '../analysis/tree';
+import type { Clause, Dependent, Match, NounPhrase } from '../analysis/tree';
+import { IF, WHEN } from '../grammar/conjunctions';
 import {
-  APPEARANCE,
   AVERSION,
   DESIRE,
   ENCLITIC_MODALS,
-  HEARSAY,
+  EXPECTATION,
   HOPE,
   NOT_NECESSARILY,
+  REGRET,
+  SOFTENER,
   type Auxiliary,
   type Modal,
 } from '../grammar/modals';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
 import { join, makeInflectable, translateSpan } from './phrase';
-import { hasPastAdverbial } from './tense';
+import { hasGoverningModal, hasPastAdverbial } from './tense';
 
 /** Builds the frame of a modal that has a noun and no verb: gusto ko ng kape, bawal ang aso. */
 export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, context: Context): Frame {
@@ -63,11 +69,21 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
 
 function selectAuxiliary(modal: Modal, isInnerNegated: boolean, frame: Frame, context: Context): Auxiliary {
   if (frame.hasOtherActor && modal.otherActor) return modal.otherActor;
-  if (!frame.isVolitional && modal.involuntary) return modal.involuntary;
+  if (!frame.isVolitional && modal.involuntary)
+    return (
+      (isJapaneseVerb(frame.predicate) &&
+        !frame.isPast &&
+        !/(ある|いる)$/.test(frame.predicate.text) &&
+        context.isFormal &&
+        modal.generic) ||
+      modal.involuntary
+    );
   if (!context.isQuestion || context.level !== 'main' || isInnerNegated) return modal.affirmative;
   const person = getPronoun(frame.subject)?.person;
   if (person === 2) return modal.request ?? modal.affirmative;
-  return (person !== 3 && modal.permission) || modal.affirmative;
+  const asksWhere =
+    modal.request !== undefined && frame.obliques.some(({ phrase }) => isQuestionPhrase(phrase));
+  return (person !== 3 && !asksWhere && modal.permission) || modal.affirmative;
 }
 
 function applyModal(
@@ -79,6 +95,10 @@ function applyModal(
 ): JapaneseClause {
   const auxiliary = selectAuxiliary(modal, clause.isNegated, frame, context);
   const isPlain = auxiliary === modal.affirmative;
+  const asksListener =
+    context.isQuestion && context.level === 'main' && getPronoun(frame.subject)?.person === 2;
+  if (clause.isNegated && asksListener && modal.negativeRequest)
+    return addAuxiliary({ ...clause, isNegated: false }, modal.negativeRequest);
   if (clause.isNegated && modal.beforeNegation && isPlain && !isOuterNegated)
     return addAuxiliary({ ...clause, isNegated: false }, modal.beforeNegation);
   if (isOuterNegated && modal.negated && isPlain) return addAuxiliary(clause, modal.negated);
@@ -87,28 +107,34 @@ function applyModal(
 }
 
 /** sana softens a wish (…たいのですが), regrets a past event, and otherwise hopes. */
-function applyHope(clause: JapaneseClause, hasOtherModal: boolean, context: Context): JapaneseClause {
-  if (clause.mood !== 'statement' || context.level !== 'main' || context.isQuestion) return clause;
-  if (hasOtherModal)
-    return {
-      ...addAuxiliary(clause, { after: { clauseForm: 'explanatory' }, suffix: ' の', wordClass: 'noun' }),
-      finalParticle: 'が',
-    };
-  if (clause.isPast)
-    return addAuxiliary(clause, {
-      after: { clauseForm: 'conditional' },
-      suffix: ' よい',
-      wordClass: 'i-adjective',
-      isPast: true,
-    });
-  return { ...addAuxiliary(clause, HOPE.affirmative), finalParticle: 'ね' };
+function applyHope(result: JapaneseClause, clause: Clause, context: Context): JapaneseClause {
+  if (result.mood !== 'statement' || context.level !== 'main' || context.isQuestion) return result;
+  if (hasGoverningModal(clause) || clause.predicate.type === 'modal')
+    return { ...addAuxiliary(result, SOFTENER), finalParticle: 'が' };
+  const isCounterfactual = listDependents(clause, 'subordinate').some(
+    ({ conjunction }) => conjunction === IF || conjunction === WHEN,
+  );
+  if (isCounterfactual) return addAuxiliary(result, EXPECTATION);
+  return result.isPast
+    ? addAuxiliary(result, REGRET)
+    : { ...addAuxiliary(result, HOPE.affirmative), finalParticle: 'ね' };
 }
 
 function listEncliticModals(clause: Clause, context: Context): Modal[] {
-  const modals = [...new Set(clause.enclitics)].flatMap((enclitic) => ENCLITIC_MODALS.get(enclitic) ?? []);
   const isQuoted = context.level !== 'main' && !context.precedingFrame;
-  return modals.filter(
-    (modal) => !((modal === HEARSAY || modal === APPEARANCE) && (isQuoted || context.isQuestion)),
+  return isQuoted || context.isQuestion
+    ? []
+    : [...new Set(clause.enclitics)].flatMap((enclitic) => ENCLITIC_MODALS.get(enclitic) ?? []);
+}
+
+function isUniversal(phrase: NounPhrase): boolean {
+  const spans = [
+    ...listModifiers(phrase, 'determiner').map(({ determiner }) => determiner.span),
+    ...(phrase.head.type === 'grammatical' ? [phrase.head.noun.span] : []),
+  ];
+  return (
+    spans.some(({ key }) => /^(lahat|bawat)/.test(key)) ||
+    /^(lahat|bawat)/.test(getHeadLexeme(phrase)?.span.key ?? '')
   );
 }
 
@@ -119,9 +145,10 @@ function isPartialNegation({ dependents }: Clause): boolean {
     .slice(negatorIndex + 1)
     .find((dependent) => dependent.type !== 'argument' || !getPronoun(dependent.phrase));
   if (negatorIndex < 0 || !next) return false;
+  if (next.type === 'argument' && !next.isTopic) return false;
   return next.type === 'adverb'
     ? /lagi|parati/.test(next.adverb.span.key)
-    : next.type === 'argument' && next.isTopic === true;
+    : next.type === 'argument' && isUniversal(next.phrase);
 }
 
 /** Adds the clause's negators and modals to its predicate. */
@@ -131,45 +158,38 @@ export function applyModality(
   frame: Frame,
   context: Context,
 ): JapaneseClause {
+  const isHope = (dependent: Dependent): boolean =>
+    dependent.type === 'modal' && dependent.modal.rule === HOPE;
   const operators = clause.dependents.filter(
-    (dependent) => dependent.type === 'negator' || dependent.type === 'modal',
+    (each) => (each.type === 'negator' || each.type === 'modal') && !isHope(each),
   );
-  const governsNegation = (dependent: Dependent | undefined): boolean =>
-    dependent?.type === 'modal' && !dependent.modal.rule.isEvidential;
-  const hasOtherModal = operators.some(governsNegation) || clause.predicate.type === 'modal';
   // hindi before an evidential (hindi siguro) still negates the predicate.
+  const takesNegation = (each: Dependent | undefined): boolean =>
+    each?.type === 'modal' && (!each.modal.rule.isEvidential || each.modal.span.key === 'posible');
   const innerNegatorCount = operators.filter(
-    (operator, index) => operator.type === 'negator' && !governsNegation(operators[index + 1]),
+    (each, index) => each.type === 'negator' && !takesNegation(operators[index + 1]),
   ).length;
-  const lastModalIndex = operators.map(({ type }) => type).lastIndexOf('modal');
+  const innermostModal = listDependents({ dependents: operators }, 'modal').pop();
   let result = { ...base, isNegated: base.isNegated !== (innerNegatorCount % 2 === 1) };
-  if (isPartialNegation(clause))
+  if (isPartialNegation(clause) && innerNegatorCount > 0)
     result = addAuxiliary({ ...result, isNegated: !result.isNegated }, NOT_NECESSARILY);
   for (const [index, operator] of [...operators.entries()].reverse()) {
     if (operator.type !== 'modal') continue;
     const { rule, span } = operator.modal;
-    const isOuterNegated = governsNegation(operator) && operators[index - 1]?.type === 'negator';
-    result =
-      rule === HOPE
-        ? applyHope(result, hasOtherModal, context)
-        : applyModal(
-            result,
-            rule,
-            isOuterNegated,
-            index < lastModalIndex ? { ...frame, isVolitional: false } : frame,
-            context,
-          );
-    result.predicate = {
-      ...result.predicate,
-      glosses: [
-        ...result.predicate.glosses,
-        ...translateSpan(span, rule.predicate?.ja ?? rule.affirmative.suffix).glosses,
-      ],
-    };
+    const isOuterNegated = takesNegation(operator) && operators[index - 1]?.type === 'negator';
+    result = applyModal(
+      result,
+      rule,
+      isOuterNegated,
+      operator === innermostModal ? frame : { ...frame, isVolitional: false },
+      context,
+    );
+    const { glosses } = translateSpan(span, rule.predicate?.ja ?? rule.affirmative.suffix);
+    result.predicate = { ...result.predicate, glosses: [...result.predicate.glosses, ...glosses] };
   }
-  for (const modal of listEncliticModals(clause, context)) {
-    if (modal === HOPE) result = applyHope(result, hasOtherModal, context);
-    else if (result.mood === 'statement') result = addAuxiliary(result, modal.affirmative);
-  }
-  return result;
+  if (clause.dependents.some(isHope) || clause.enclitics.includes('sana'))
+    result = applyHope(result, clause, context);
+  const evidentials =
+    result.mood === 'statement' && !result.finalParticle ? listEncliticModals(clause, context) : [];
+  return evidentials.reduce((current, modal) => addAuxiliary(current, modal.affirmative), result);
 }

@@ -13,18 +13,30 @@ import { WHAT, WHERE } from '../grammar/nouns';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import { NASA, SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
-import { translateNounPhrase } from './noun-phrase';
+import { getCounter, translateNounPhrase } from './noun-phrase';
 import { join, makeInflectable } from './phrase';
 import { hasPastAdverbial } from './tense';
 
-/** Years said of a person are an age: ilang taon ka na. */
-function readAsAge(phrase: NounPhrase, clause: Clause): NounPhrase {
+/** An amount takes its counter from the subject: dalawa ang anak ko counts people, and ilang taon ka an age. */
+function selectCounter(phrase: NounPhrase, clause: Clause): NounPhrase {
   const { head } = phrase;
   const isAge =
     head.type === 'amount' &&
     head.unit === YEARS &&
     isAnimate(getSubject(clause)) &&
     listDependents(clause, 'oblique').length === 0;
+  const subject = getSubject(clause);
+  if (
+    head.type === 'amount' &&
+    !head.unit &&
+    subject &&
+    (isAnimate(subject) || !head.quantity.isWrittenInDigits)
+  ) {
+    return {
+      ...phrase,
+      head: { ...head, unit: { counter: getCounter(subject, head.quantity), semanticClass: 'unit' } },
+    };
+  }
   return isAge ? { ...phrase, head: { ...head, unit: YEARS_OF_AGE } } : phrase;
 }
 
@@ -44,7 +56,7 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     predicatePhrase.head.type === 'word'
       ? allObliques.filter(({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'))
       : [];
-  const phrase = restoreModifiers(readAsAge(predicatePhrase, clause), clause, modifiers);
+  const phrase = restoreModifiers(selectCounter(predicatePhrase, clause), clause, modifiers);
   const frame = {
     complements: [],
     obliques: allObliques.filter((oblique) => !modifiers.includes(oblique)),
@@ -103,6 +115,18 @@ export function createObliqueFrame(
     phrase.head.noun.rule === WHERE &&
     !isBeing &&
     context.level === 'main';
+  // In "nandito ako sa istasyon", the sa phrase says where here is.
+  const place =
+    getPronoun(phrase)?.isPlace &&
+    frame.obliques.find(
+      (oblique) => oblique.preposition === SA && hasClass(oblique.phrase, 'place', 'organization'),
+    );
+  if (place)
+    return createObliqueFrame(
+      { ...clause, dependents: clause.dependents.filter((each) => each !== place) },
+      { ...place, preposition: NASA },
+      context,
+    );
   if (preposition === NASA && !asksPlace) {
     const particle = isAnimate(phrase) ? 'の ところ に' : 'に';
     const predicate = makeInflectable(isBeing ? 'いる' : 'ある', isBeing ? 'ichidan' : 'godan');
@@ -115,7 +139,7 @@ export function createObliqueFrame(
   }
   const noun = translateNounPhrase(phrase, context);
   if (preposition === SA || preposition === NASA) {
-    const isOwner = getPronoun(phrase)?.person !== undefined || (isAnimate(phrase) && !isBeing);
+    const isOwner = getPronoun(phrase)?.person !== undefined || (hasClass(phrase, 'person') && !isBeing);
     return { ...frame, predicate: makeInflectable(join(noun, isOwner ? 'の もの' : ''), 'noun') };
   }
   const isAttributive = context.level === 'relative' && preposition.attributive.endsWith('る');

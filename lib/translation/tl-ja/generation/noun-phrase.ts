@@ -4,18 +4,21 @@ import {
   getHeadLexeme,
   getPronoun,
   getSemanticClass,
+  getSubject,
   getVerb,
   hasClass,
   isAnimate,
   isGerund,
+  isInfinitiveClause,
   listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, Head, Modifier, NounPhrase, Oblique, Quantity } from '../analysis/tree';
 import { CLASSIFIER_NOUNS, KINSHIP_TERMS, NOUN_SENSES } from '../grammar/nouns';
 import { COUNTERS_BY_CLASS, COUNTERS_BY_NOUN } from '../grammar/numbers';
-import { SA } from '../grammar/prepositions';
+import { PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
+import { ABSTRACT_OBJECT_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
@@ -62,6 +65,7 @@ function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Context):
   return (
     isOwn ||
     pronoun === context.topic ||
+    (pronoun.person === 3 && context.hasNounTopic === true) ||
     (pronoun.person === 2 &&
       (context.isQuestion || context.isFormal) &&
       context.level !== 'relative' &&
@@ -87,20 +91,21 @@ function translateWord(lexeme: Lexeme, phrase: NounPhrase): Phrase {
 
 /** Returns the noun that a relative clause without one implies. */
 function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
-  const verb = getVerb(clause);
-  if (clause.predicate.type === 'existential') return '人=ひと';
-  if (!verb)
-    return clause.predicate.type === 'oblique' && clause.predicate.preposition === SA ? 'ほう' : 'もの';
-  if (verb.entry.voice !== 'actor')
-    return /^(言う|する|思う|考える|知る|話す|聞く|学ぶ|感じる|頼む|できる)$/.test(verb.entry.senses[0].ja)
-      ? 'こと'
-      : 'もの';
-  return /^(起こる|起きる)$/.test(verb.entry.senses[0].ja) ? 'こと' : '人=ひと';
+  if (hasClass(phrase, 'person')) return '人=ひと';
+  return ABSTRACT_OBJECT_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ? 'こと' : 'もの';
 }
 
 function translateRelativeClause(clause: Clause, antecedent: NounPhrase, context: Context): Phrase {
   return endClause(
-    context.translateClause(clause, createInnerContext(context, { level: 'relative', antecedent })),
+    context.translateClause(
+      clause,
+      createInnerContext(context, {
+        level: 'relative',
+        antecedent,
+        isInfinitive:
+          isInfinitiveClause(clause) && hasClass(antecedent, 'abstract', 'time') && !getSubject(clause),
+      }),
+    ),
     'attributive',
   );
 }
@@ -129,16 +134,35 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
     case 'name':
       return translateName(head, context);
     case 'amount':
-      return translateQuantity(
-        head.quantity,
-        head.unit?.counter ?? (head.quantity.isWrittenInDigits ? '' : getGeneralCounter(head.quantity)),
+      return join(
+        head.perUnit && join(translateQuantity({ digits: '1' }, head.perUnit.counter), 'に'),
+        translateQuantity(
+          head.quantity,
+          head.unit?.counter ??
+            (head.quantity.isWrittenInDigits || !/^[1-9]$/.test(head.quantity.digits ?? '1') ? '' : 'つ'),
+        ),
       );
     case 'date':
       return translateDate(head.date);
     case 'clock':
       return translateClockTime(head.time);
     case 'relative':
+      if (
+        head.clause.predicate.type === 'oblique' &&
+        head.clause.predicate.preposition === SA &&
+        head.clause.dependents.length === 0
+      ) {
+        return join(
+          translateNounPhrase(head.clause.predicate.phrase, { ...context, topic: undefined }),
+          'の もの',
+        );
+      }
       return join(translateRelativeClause(head.clause, phrase, context), getImpliedNoun(head.clause, phrase));
+    case 'statement': {
+      const isInfinitive = !getSubject(head.clause);
+      const clause = context.translateClause(head.clause, createInnerContext(context, { isInfinitive }));
+      return join(endClause(clause, 'plain'), isInfinitive ? 'こと' : 'と いう こと');
+    }
     case 'question':
       return join(endClause(context.translateClause(head.clause, createInnerContext(context)), 'bare'), 'か');
     case 'quotation':
@@ -163,6 +187,7 @@ function translateObliqueModifier(
   context: Context,
 ): Phrase {
   const object = translateNounPhrase(phrase, context);
+  if (preposition === PARA && !isGerund(phrase) && !isAnimate(phrase)) return join(object, 'の');
   if (preposition !== SA) return join(object, preposition.attributive);
   const isTarget = isAnimate(phrase) && hasClass(noun, 'abstract', 'event', 'document');
   return join(object, isTarget ? 'へ の' : 'の');
@@ -263,9 +288,10 @@ function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): 
 }
 
 function applyModifiers(head: Phrase, phrase: NounPhrase, context: Context): Phrase {
-  const modifiers = [...phrase.modifiers].sort(
-    (first, second) => getModifierRank(first) - getModifierRank(second),
-  );
+  const [, repeatedDemonstrative] = listModifiers(phrase, 'demonstrative');
+  const modifiers = phrase.modifiers
+    .filter((modifier) => modifier !== repeatedDemonstrative)
+    .sort((first, second) => getModifierRank(first) - getModifierRank(second));
   const labelledHead = listModifiers(phrase, 'label').reduce(
     (noun, label) => addLabel(noun, label.phrase, phrase, context),
     head,
@@ -309,7 +335,7 @@ function translateModifiedPronoun(phrase: NounPhrase, context: Context): Phrase 
 /** An amount precedes what it measures: dalawang bote ng tubig is 2本の水. */
 function translateMeasure(phrase: NounPhrase, measured: NounPhrase, context: Context): Phrase {
   const modifiers = phrase.modifiers.filter(
-    (modifier) => modifier.type !== 'possessor' || modifier.phrase !== measured,
+    (modifier) => !('phrase' in modifier) || modifier.phrase !== measured,
   );
   return applyModifiers(
     join(translateHead(phrase, context), 'の', translateNounPhrase(measured, context)),
@@ -327,7 +353,7 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
     const modifiers = phrase.modifiers.filter((modifier) => modifier !== member);
     return applyModifiers(translateNounPhrase(member.phrase, context), { ...phrase, modifiers }, context);
   }
-  const [possessor] = listModifiers(phrase, 'possessor');
+  const [possessor] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
   const isMeasure =
     head.type === 'amount' &&
     head.unit !== undefined &&

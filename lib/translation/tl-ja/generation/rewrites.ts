@@ -1,11 +1,14 @@
 // Restructures Tagalog constructions that Japanese expresses as a plain clause.
+import { hasComparative } from '../analysis/clause-costs';
 import {
   createNounPhrase,
   getAspect,
   getHeadLexeme,
   getPronoun,
+  getSemanticClass,
   getSubject,
   getVerb,
+  hasClass,
   isAnimate,
   isInfinitiveClause,
   isQuestionPhrase,
@@ -14,10 +17,11 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Span } from '../analysis/spans';
-import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
-import { AND, BUT_RATHER, NOT_ONLY, OR } from '../grammar/conjunctions';
+import type { Clause, Dependent, Modifier, NounPhrase } from '../analysis/tree';
+import { AND, BUT_RATHER, EVEN_IF, IF, NOT_ONLY, OR } from '../grammar/conjunctions';
 import type { Modal } from '../grammar/modals';
-import { SOMEONE, SOMETHING } from '../grammar/nouns';
+import { MANY, SOMEONE, SOMETHING } from '../grammar/nouns';
+import { KAYSA, SA } from '../grammar/prepositions';
 import { ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES, INVOLUNTARY_VERBS } from '../grammar/verbs';
 
 type Rewrite = (clause: Clause) => Clause | undefined;
@@ -96,7 +100,8 @@ const undoExistentialRelative: Rewrite = (clause) => {
   const isActorVoice = verb.entry.voice === 'actor';
   const isHeadless = phrase.head.type === 'relative';
   const isEvent =
-    ['completed', 'unmarked', 'ongoing'].includes(getAspect(verb)) || (isHeadless && existential.isNegative);
+    ['completed', 'unmarked', 'ongoing', 'stative'].includes(getAspect(verb)) ||
+    (isHeadless && existential.isNegative);
   if (
     !isEvent ||
     (isActorVoice ? owner || !isHeadless : !owner) ||
@@ -149,8 +154,13 @@ const readAdjectiveAsManner: Rewrite = (clause) => {
   )
     return undefined;
   const [sense] = predicate.lexeme.entry.senses;
+  const isSkill =
+    isInfinitiveClause(complement.clause) &&
+    /^(速い|遅い)$/.test(sense.ja) &&
+    listDependents(complement.clause, 'oblique').length === 0 &&
+    getSubject(clause) === undefined;
   const isEvaluation =
-    EVALUATIVE_ADJECTIVES.has(sense.ja) &&
+    (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja)) &&
     (isInfinitiveClause(complement.clause) ||
       (getSubject(complement.clause) !== undefined && getSubject(clause) !== undefined));
   if (isEvaluation || (getSubject(clause) && getSubject(complement.clause))) return undefined;
@@ -254,7 +264,95 @@ const readNotOnly: Rewrite = (clause) => {
   return { ...clause, dependents, enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'lang') };
 };
 
+/** "Maraming bata ang dumating" and "Walang bata ang dumating" count the subject of their relative clause. */
+const undoExistentialCleft: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const subject = getSubject(clause);
+  if (
+    predicate.type !== 'existential' ||
+    !predicate.phrase ||
+    subject?.head.type !== 'relative' ||
+    subject.modifiers.length > 0
+  )
+    return undefined;
+  if (
+    listArguments(clause, 'ang')[0]?.isTopic ||
+    !(predicate.existential.amount || predicate.existential.isNegative)
+  )
+    return undefined;
+  const { phrase, existential } = predicate;
+  const amounts: Modifier[] = existential.amount
+    ? [{ type: 'determiner', determiner: { rule: MANY, span: NO_SPAN } }]
+    : [];
+  const negators: Dependent[] = existential.isNegative ? [{ type: 'negator', negation: 'plain' }] : [];
+  const counted = createArgument('ang', {
+    ...phrase,
+    modifiers: [...amounts, ...phrase.modifiers],
+    isFocused: !existential.isNegative,
+  });
+  return mergeClauses(clause, [...withoutSubject(clause), ...negators, counted], subject.head.clause);
+};
+
+/** After mas, a sa phrase is the standard of comparison: mas matanda sa akin. */
+const readSaAsStandard: Rewrite = (clause) => {
+  const obliques = listDependents(clause, 'oblique');
+  if (
+    clause.predicate.type !== 'adjective' ||
+    !hasComparative(clause) ||
+    obliques.some(({ preposition }) => preposition === KAYSA)
+  )
+    return undefined;
+  const subjectClass = getSemanticClass(getSubject(clause));
+  const standard = obliques.find(
+    ({ preposition, phrase }) =>
+      preposition === SA &&
+      (phrase.head.type === 'amount' || (subjectClass !== undefined && hasClass(phrase, subjectClass))),
+  );
+  if (!standard || /^(近い|遠い)$/.test(clause.predicate.lexeme.entry.senses[0].ja)) return undefined;
+  return {
+    ...clause,
+    dependents: clause.dependents.map((each) =>
+      each === standard ? { ...standard, preposition: KAYSA } : each,
+    ),
+  };
+};
+
+/** In "dito sa Japan" the noun says where here is, and Japanese needs no pronoun. */
+const dropPlacePronoun: Rewrite = (clause) => {
+  const places = listDependents(clause, 'oblique').filter(({ preposition }) => preposition === SA);
+  const [first, second] = places.filter(
+    ({ phrase }) => hasClass(phrase, 'place', 'organization') || phrase.head.type === 'name',
+  );
+  if (!getPronoun(first?.phrase)?.isPlace || !second) return undefined;
+  return { ...clause, dependents: clause.dependents.filter((each) => each !== first) };
+};
+
+/** "Okay lang ba kung umalis ako?" asks permission: 帰っても大丈夫ですか. */
+const readConditionAsPermission: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const isAcceptable =
+    predicate.type === 'modal'
+      ? predicate.modal.rule.request !== undefined
+      : predicate.type === 'adjective' && predicate.lexeme.entry.senses[0].ja === '大丈夫';
+  const condition = clause.dependents.find(
+    (each) =>
+      each.type === 'complement' ||
+      (each.type === 'subordinate' && each.conjunction === IF && !each.isFronted),
+  );
+  if (!isAcceptable || !condition || !('clause' in condition)) return undefined;
+  const concession: Dependent = {
+    type: 'subordinate',
+    conjunction: { ...EVEN_IF, suffix: 'も', takesInfinitive: true },
+    clause: condition.clause,
+  };
+  return { ...clause, dependents: clause.dependents.map((each) => (each === condition ? concession : each)) };
+};
+
 const REWRITES = [
+  undoExistentialCleft,
+  readSaAsStandard,
+  dropPlacePronoun,
+  readConditionAsPermission,
   readNotOnly,
   readAdjectiveAsSuffix,
   undoCleft,

@@ -1,5 +1,5 @@
 // Who does what to whom, from the verb's voice and the case of each phrase.
-import { getPronoun, getSubject, isAnimate, listArguments } from '../analysis/features';
+import { getAspect, getPronoun, getSubject, isAnimate, listArguments } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
 
@@ -37,6 +37,12 @@ function findAgent(
     : phrase;
 }
 
+/** Whether Japanese makes the undergoer its subject: inuubo ako is 咳をする, binu-bully siya is いじめられる. */
+function isExperienced(verb: Lexeme): boolean {
+  const { ja } = verb.entry.senses[0];
+  return getAspect(verb) !== 'infinitive' && /咳|熱|風邪|眠|([めけ]られる|される)$/.test(ja);
+}
+
 export function assignRoles(clause: Clause, verb: Lexeme): Roles {
   const ngArguments = listArguments(clause, 'ng');
   const experiencer = ngArguments.find((argument) => argument.isExperiencer)?.phrase;
@@ -45,7 +51,10 @@ export function assignRoles(clause: Clause, verb: Lexeme): Roles {
     .map((argument) => argument.phrase);
   const subject = getSubject(clause);
   // A personal ng pronoun is never an object, so the verb has an agent whatever voice the dictionary gives.
-  const isActorVoice = verb.entry.voice === 'actor' && !(subject && phrases.some(isPersonalPronoun));
+  const isActorVoice =
+    verb.entry.voice === 'actor'
+      ? !(subject && phrases.some(isPersonalPronoun))
+      : ngArguments.length === 0 && isAnimate(subject) && isExperienced(verb);
   const ownActor = isActorVoice
     ? (subject ?? phrases.find(isPersonalPronoun))
     : findAgent(verb, phrases, subject);

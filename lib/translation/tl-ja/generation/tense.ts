@@ -1,8 +1,9 @@
 // Tense, aspect and mood: Tagalog marks aspect on the verb, and leaves tense and commands to the context.
 import { getAspect, getPronoun, isAnimate, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import type { Clause } from '../analysis/tree';
+import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVER } from '../grammar/adverbs';
+import { IN_ORDER_TO, WHEN } from '../grammar/conjunctions';
 import { NOONG, SA } from '../grammar/prepositions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { INVOLUNTARY_VERBS, RESULT_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
@@ -33,6 +34,7 @@ export function hasGoverningModal(clause: Clause): boolean {
 export function hasPastAdverbial(clause: Clause): boolean {
   return clause.dependents.some((dependent) => {
     if (dependent.type === 'adverb') return dependent.adverb.rule.isPast;
+    if (dependent.type === 'subordinate') return dependent.conjunction === WHEN;
     if (dependent.type !== 'oblique') return false;
     const { preposition, phrase } = dependent;
     return (
@@ -42,14 +44,17 @@ export function hasPastAdverbial(clause: Clause): boolean {
   });
 }
 
+function hasHabitualAdverb(clause: Clause): boolean {
+  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule.isHabitual);
+}
+
 function isHabitual(clause: Clause): boolean {
-  return clause.dependents.some(
-    (dependent) =>
-      (dependent.type === 'adverb' && dependent.adverb.rule.isHabitual) ||
-      (dependent.type === 'subordinate' &&
-        dependent.conjunction.isPunctual &&
-        dependent.conjunction.form !== 'te'),
+  const isRepeated = ({ conjunction }: LinkedClause): boolean =>
+    conjunction.isPunctual === true && conjunction.form !== 'te' && conjunction !== IN_ORDER_TO;
+  const isRecurring = listDependents(clause, 'oblique').some(
+    ({ preposition }) => preposition.attributive === 'ごと の',
   );
+  return hasHabitualAdverb(clause) || isRecurring || listDependents(clause, 'subordinate').some(isRepeated);
 }
 
 function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, context: Context): Mood {
@@ -80,20 +85,25 @@ function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, context: Con
   )
     return context.precedingFrame.mood ?? 'statement';
   // A weather verb has no actor, and is no command: umulan.
-  return verb.entry.senses[0].ja.includes('が') ? 'statement' : 'request';
+  const isImpersonal =
+    /が|(なる|られる|まれる|される)$/.test(verb.entry.senses[0].ja.replace(/上が|下が|曲が|ながら/, '')) &&
+    verb.entry.tl !== 'maging';
+  return isImpersonal ? 'statement' : 'request';
 }
 
 function getInfinitiveTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
   const mood = getCommandMood(clause, verb, roles, context);
   const isGoverned = context.isInfinitive || hasGoverningModal(clause) || mood !== 'statement';
+  const isRegret = clause.enclitics.includes('na') && clause.enclitics.includes('lang');
   const isWish =
-    clause.enclitics.includes('sana') ||
-    listDependents(clause, 'modal').some(({ modal }) => /^(sana|baka)$/.test(modal.span.key));
+    !isRegret &&
+    (clause.enclitics.includes('sana') ||
+      listDependents(clause, 'modal').some(({ modal }) => /^(sana|baka)$/.test(modal.span.key)));
   const isCompleted =
     getAspect(verb) === 'unmarked' &&
     !isGoverned &&
     !isWish &&
-    !(isHabitual(clause) && !hasPastAdverbial(clause)) &&
+    !(hasHabitualAdverb(clause) && !hasPastAdverbial(clause)) &&
     !(context.precedingFrame && !context.precedingFrame.isPast && !roles.actor);
   return { time: isCompleted ? 'past' : 'nonPast', mood, isFinite: isCompleted || (isWish && !isGoverned) };
 }
@@ -106,7 +116,8 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
       mood: context.level === 'main' && !hasGoverningModal(clause) ? 'request' : 'statement',
       isFinite: false,
     };
-  switch (getAspect(verb)) {
+  const isProhibition = listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
+  switch (isProhibition ? 'infinitive' : getAspect(verb)) {
     case 'completed':
       return createTense('past');
     case 'recent':
@@ -116,7 +127,13 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
     case 'stative':
       return createTense(PAST_PSEUDO_VERBS.includes(verb.entry.tl) ? 'past' : 'nonPast');
     case 'ongoing': {
+      const isGeneric =
+        context.isFormal &&
+        context.level !== 'main' &&
+        !listDependents(clause, 'adverb').length &&
+        !RESULT_VERBS.has(verb.entry.senses[0].ja);
       const isGeneral =
+        isGeneric ||
         isHabitual(clause) ||
         context.isPunctual ||
         (isNegated(clause) && !context.isFormal && !clause.enclitics.includes('na'));

@@ -1,5 +1,5 @@
 // Joins the chunks of a sentence, and ends it.
-import { hasQuestionWord, listDependents } from '../analysis/features';
+import { getPronoun, hasQuestionWord, listDependents } from '../analysis/features';
 import type { Chunk, Clause, Dependent, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
 import { translateAdverb } from './adverbs';
@@ -84,7 +84,13 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
     case 'clause':
       return translateMainClause(chunk.clause, index, chunks, context);
     case 'phrase':
-      return translateNounPhrase(chunk.phrase, context);
+      return join(
+        translateNounPhrase(chunk.phrase, context),
+        getPronoun(chunk.phrase)?.person &&
+          chunks.some(({ type }) => type === 'clause' || type === 'punctuation')
+          ? 'は'
+          : '',
+      );
     case 'adjunct':
       return translateAdjunct(chunk.dependent, context);
     case 'opener':

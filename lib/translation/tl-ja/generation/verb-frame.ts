@@ -3,6 +3,7 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import { isCopular } from '../analysis/clause-costs';
 import {
   getAspect,
+  getHeadLexeme,
   getPronoun,
   hasClass,
   isAnimate,
@@ -12,6 +13,7 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { EVERYONE, EVERYTHING } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import { GOAL_VERBS, INVOLUNTARY_VERBS, VOLITIONAL_VERBS } from '../grammar/verbs';
@@ -50,7 +52,13 @@ function selectAcquisitionSense({ actor, themes: [theme] }: Roles): LexiconSense
 }
 
 /** Selects the first sense that fits the clause's roles. */
-function selectSense(clause: Clause, verb: Lexeme, roles: Roles, tense: VerbTense): LexiconSense {
+function selectSense(
+  clause: Clause,
+  verb: Lexeme,
+  roles: Roles,
+  tense: VerbTense,
+  context: Context,
+): LexiconSense {
   const { senses, tl } = verb.entry;
   if (tl === 'magkaroon' && senses.length > 1) return selectAcquisitionSense(roles);
   const hasObject = roles.isActorVoice
@@ -61,11 +69,15 @@ function selectSense(clause: Clause, verb: Lexeme, roles: Roles, tense: VerbTens
   const volitionalVerb = VOLITIONAL_VERBS.get(sense.ja);
   const isPerceived =
     /^(見える|聞こえる)$/.test(sense.ja) &&
-    tense.time === 'past' &&
+    (tense.time === 'past' || context.isPunctual) &&
     roles.actor !== undefined &&
     !isNegated(clause);
   if (volitionalVerb && (isPerceived || hasGoverningModal(clause) || tense.mood !== 'statement'))
     return createSense(volitionalVerb.ja, volitionalVerb.wordClass);
+  const isToSpeaker = listDependents(clause, 'oblique').some(
+    ({ preposition, phrase }) => preposition === SA && getPronoun(phrase)?.ja === 'ここ',
+  );
+  if (isToSpeaker && /^(行く|着く)$/.test(sense.ja)) return createSense('来る=くる', 'kuru', 'に');
   const recipients = [roles.undergoer, ...listDependents(clause, 'oblique').map(({ phrase }) => phrase)];
   const isGivenToSpeaker =
     /^(あげる|与える)$/.test(sense.ja) &&
@@ -79,6 +91,20 @@ function selectSense(clause: Clause, verb: Lexeme, roles: Roles, tense: VerbTens
       ),
       particle: sense.particle,
     };
+  if (
+    sense.ja === '言う' &&
+    context.isFormal &&
+    tense.time === 'past' &&
+    roles.actor &&
+    !getPronoun(roles.actor)
+  )
+    return createSense('述べる=のべる', 'ichidan');
+  if (
+    sense.ja === '言う' &&
+    tense.mood === 'request' &&
+    recipients.some((phrase) => getPronoun(phrase)?.person === 1)
+  )
+    return createSense('教える=おしえる', 'ichidan');
   if (sense.ja === '知る' && getAspect(verb) === 'stative' && isNegated(clause) && !roles.undergoer)
     return createSense('分かる=わかる', 'godan', 'が');
   return sense;
@@ -91,6 +117,7 @@ function getThemeParticle(
   hasSaPhrase: boolean,
 ): Notation {
   if (!roles.isActorVoice) return 'を';
+  if (theme.head.type === 'amount' && !sense.isTransitive) return '';
   if (hasClass(theme, 'place') && GOAL_VERBS.has(sense.ja) && !sense.isTransitive) return 'に';
   if (sense.particle === 'が' || (sense.particle && !hasSaPhrase && !sense.isTransitive))
     return sense.particle;
@@ -118,11 +145,18 @@ function needsPassive(roles: Roles, sense: LexiconSense, tense: VerbTense, conte
     !isJapaneseVerb(sense)
   )
     return false;
+  // "How is it taken?" and "what to do" ask about the speaker's own action.
+  if (
+    tense.time === 'nonPast' &&
+    !context.isFormal &&
+    (context.isQuestion || (context.antecedent && !getHeadLexeme(context.antecedent)))
+  )
+    return false;
   const sharesActor =
     context.precedingFrame?.subject !== undefined && isAnimate(context.precedingFrame.subject);
   return (
     !sharesActor &&
-    !/(もらう|しまう|いる|おく|できる|分かる|知る|忘れる)$/.test(sense.ja) &&
+    !/を|(もらう|しまう|いる|おく|できる|分かる|知る|忘れる|[めけ]られる|される)$/.test(sense.ja) &&
     (sense.isTransitive === true ||
       (sense.particle === 'に' && !GOAL_VERBS.has(sense.ja) && roles.themes.length === 0))
   );
@@ -156,6 +190,19 @@ function listComplements(
   ];
 }
 
+/** lahat is "everyone" when it does something. */
+function readAsPeople(subject: NounPhrase | undefined, sense: LexiconSense): NounPhrase | undefined {
+  const head = subject?.head;
+  if (
+    !subject ||
+    head?.type !== 'grammatical' ||
+    head.noun.rule !== EVERYTHING ||
+    INVOLUNTARY_VERBS.has(sense.ja)
+  )
+    return subject;
+  return { ...subject, head: { ...head, noun: { ...head.noun, rule: EVERYONE } } };
+}
+
 export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, context: Context): Frame {
   const { clause, constituent, usesSubject } = applyCollocation(originalClause, originalVerb, context);
   const verb = clause.predicate.type === 'verb' ? clause.predicate.lexeme : originalVerb;
@@ -167,7 +214,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     isCollocatedSubject ? assignRoles(originalClause, verb) : roles,
     context,
   );
-  const sense = selectSense(clause, verb, roles, tense);
+  const sense = selectSense(clause, verb, roles, tense, context);
   const hasTheme = roles.themes.length > 0 || (constituent !== undefined && !usesSubject);
   const hasObject = hasTheme || roles.undergoer !== undefined || constituent !== undefined;
   const subject = roles.experiencer ?? roles.actor;
@@ -196,7 +243,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
       ? { ...complement, particle: 'が' }
       : complement,
   );
-  const frameSubject = isPassive ? roles.undergoer : subject;
+  const frameSubject = isPassive ? roles.undergoer : readAsPeople(subject, sense);
   return {
     subject: frameSubject,
     isPresentational:
@@ -212,7 +259,10 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
       each.particle === 'を' && sense.ja.includes('を') ? { ...each, particle: 'の' } : each,
     ),
     obliques: listDependents(clause, 'oblique'),
-    preverbal: completion.preverbal,
+    preverbal: join(
+      completion.preverbal,
+      verb.span.isRepeated ? (/ n(an)?g /.test(verb.span.text) ? 'ずっと' : 'とても') : '',
+    ),
     ...applyAspect(voiced, isAbility ? 'できる' : sense.ja, clause, verb, tense),
     governor: {
       verb: sense.ja,

@@ -1,4 +1,4 @@
-import { createTable, type Notation } from './table';
+import { createTable, createWordSet, type Notation } from './table';
 
 export interface Adverb {
   ja: Notation;
@@ -25,7 +25,7 @@ export const ADVERBS = createTable<Adverb>({
   'sobra|ubod ng|lubha|lubos|very|super': { ja: 'とても', negative: 'あまり', isDegree: true },
   'medyo|bahagya': { ja: '少し=すこし', isDegree: true },
   'higit|lalo|mas lalo': { ja: 'さらに', isDegree: true },
-  'talaga|tunay': { ja: '本当に=ほんとうに', negative: '全然=ぜんぜん' },
+  talaga: { ja: '本当に=ほんとうに', negative: '全然=ぜんぜん' },
   halos: { ja: 'ほとんど', isDegree: true },
   gaano: { ja: 'どのくらい', negative: 'あまり', isDegree: true, isQuestion: true },
   'lagi|palagi|parati|lagi-lagi': { ja: 'いつも', isHabitual: true },
@@ -56,10 +56,13 @@ export const ADVERBS = createTable<Adverb>({
   'mabuti|nang mabuti|ng mabuti|maigi|nang maigi': { ja: 'よく' },
   'sandali|saglit|nang sandali|nang saglit': { ja: '少し=すこし' },
   "hangga't maaari|hanggat maaari|kung maaari|kung puwede": { ja: 'できるだけ' },
-  'kaya|kaya pala': { ja: 'だから', cost: 1.2 },
+  'kaya|kaya pala': { ja: 'だから', cost: 2 },
   ganito: { ja: 'この よう に', cost: 1 },
   'ganiyan|ganyan|ganoon|ganon|ganun': { ja: 'そんなに', cost: 1 },
-  bakit: { ja: 'なぜ', isQuestion: true },
+  lahat: { ja: '全部=ぜんぶ', cost: 1.5 },
+  'nang kaunti|ng kaunti': { ja: '少し=すこし', cost: 0.3 },
+  'kung ako ikaw|kung ako sa iyo|kung ako ang nasa lugar mo': { ja: '私=わたし が あなた だったら 、' },
+  bakit: { ja: 'どうして', isQuestion: true },
   paano: { ja: 'どうやって', isQuestion: true },
   'gaano katagal': { ja: 'どのくらい', isQuestion: true },
   'gaano kadalas': { ja: 'どのくらい の 頻度=ひんど で', isQuestion: true, isHabitual: true },
@@ -67,3 +70,8 @@ export const ADVERBS = createTable<Adverb>({
 
 /** Adverbs that stand before the predicate only as something else: mabuti is then "good". */
 export const POSTPOSED_ADVERBS = ['mabuti', 'maigi', 'sandali', 'saglit'];
+
+/** Adjectives that describe an action often enough that "ng" before them is a misspelled nang. */
+export const MANNER_ADJECTIVES = createWordSet(
+  'maaga mabilis mabagal maayos mabuti matagal tahimik malakas mahina madalas mahigpit malalim mahimbing diretso tama maigi husto sobra',
+);

@@ -35,7 +35,8 @@ export interface Conjunction extends ClauseEnding {
   cost?: number;
 }
 
-const WHEN: Conjunction = { form: 'attributive', suffix: '時=とき 、' };
+export const WHEN: Conjunction = { form: 'past', suffix: 'とき 、', takesInfinitive: true, cost: 0.5 };
+export const EVEN_IF: Conjunction = { form: 'te', suffix: 'も 、', isPunctual: true };
 export const IF: Conjunction = {
   form: 'conditional',
   suffix: '、',
@@ -49,8 +50,8 @@ export const BECAUSE: Conjunction = {
 };
 export const IN_ORDER_TO: Conjunction = {
   form: 'nonPast',
-  suffix: 'ため に 、',
-  negative: { form: 'nonPast', suffix: 'よう に 、' },
+  suffix: 'ため に',
+  negative: { form: 'nonPast', suffix: 'よう に' },
   takesInfinitive: true,
   isPunctual: true,
 };
@@ -75,7 +76,7 @@ export const SUBORDINATORS = createTable<Conjunction>({
   },
   'dahil|kasi|sapagkat|dahil sa|palibhasa|gawa ng|because|porke|yamang': BECAUSE,
   'para|upang|nang sa gayon|para sa': IN_ORDER_TO,
-  'noong|nang': { ...WHEN, cost: 0.5 },
+  'noong|nang': WHEN,
   'tuwing|sa tuwing': { form: 'nonPast', suffix: 'たび に 、', isPunctual: true },
   'habang|samantalang|habang ang': { form: 'nonPast', suffix: '間=あいだ 、' },
   bago: { form: 'nonPast', suffix: '前=まえ に 、', takesInfinitive: true, isPunctual: true },
@@ -87,7 +88,7 @@ export const SUBORDINATORS = createTable<Conjunction>({
     suffix: 'から 、',
     isPunctual: true,
   },
-  'kahit|kahit na|maski|kahit pa': { form: 'te', suffix: 'も 、', isPunctual: true },
+  'kahit|kahit na|maski|kahit pa': EVEN_IF,
   "bagaman|bagamat|bagama't|gayong": { form: 'polite', suffix: 'が 、' },
   'maliban kung|maliban na lang kung': { form: 'attributive', suffix: '場合=ばあい を 除き=のぞき 、' },
   'sa halip na|imbes na|imbis na': { form: 'nonPast', suffix: '代わり=かわり に 、', takesInfinitive: true },
@@ -138,7 +139,7 @@ export const OPENERS = createTable<Notation>({
   "ngunit|subalit|datapwat|gayunpaman|gayunman|gayon pa man|gayon man|nguni't": 'しかし',
   "kaya|kaya't|kaya naman|so|kung kaya": 'だから',
   'samakatuwid|samakatwid|dahil dito|sa gayon|bunga nito': 'その ため',
-  'kung gayon|kung ganoon|kung ganon|kung ganun|edi|di': 'それでは',
+  'kung gayon|kung ganoon|kung ganon|kung ganun|edi': 'それでは',
   'o|o kaya': 'または',
   'kung hindi': 'そう で なければ',
   samantala: '一方=いっぽう',
@@ -149,23 +150,29 @@ export const OPENERS = createTable<Notation>({
   'sa madaling salita|ibig sabihin': 'つまり',
   'una sa lahat': 'まず',
   'sa halip': 'その 代わり=かわり に',
+});
+
+/** Words that stand alone between pauses. Elsewhere, they are more often something else. */
+export const INTERJECTIONS = createTable<Notation>({
   'oo|opo|yes': 'はい',
   'hindi|no': 'いいえ',
-  'sige|o sige|okay': 'わかりました',
-  'teka|teka muna|sandali|sandali lang|wait': 'ちょっと 待って=まって ください',
-  'salamat|thanks|thank you|maraming salamat': 'ありがとう ございます',
-  'pasensiya|pasensya|pasensiya na|pasensya na|sorry|paumanhin|excuse me': 'すみません',
+  'sige|o sige|okay': 'わかりました 。',
+  'teka|teka muna|sandali|sandali lang|wait': 'ちょっと 待って=まって ください 。',
+  'salamat|thanks|thank you|maraming salamat': 'ありがとう ございます 。',
+  'pasensiya|pasensiya na|sorry|paumanhin|excuse me': 'すみません',
   'hi|hello': 'こんにちは',
   'uy|oy|hoy': 'ねえ',
-  'ay|naku|hala|aba': 'あら',
+  'ay|naku|hala|aba|oh|ah': 'あら',
   'halika|halikayo|tara': 'さあ',
+  // Japanese has no term of address that these would not make too stiff.
+  "sir|ma'am|maam|mam|eh|e": '',
 });
 
 /** Tags that end a sentence, with the Japanese final particle. */
 export const TAGS = createTable<Notation>({
   'hindi ba|ano|no|noh': 'よね',
   'ha|ah|a|okay': 'ね',
-  'e|please': '',
+  'e|eh|please|pakiusap': '',
 });
 
 /** Conjunctions that the pronouns of their clause may follow directly: bago ka umalis. */

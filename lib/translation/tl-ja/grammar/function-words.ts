@@ -1,5 +1,5 @@
 import { ADVERBS } from './adverbs';
-import { COORDINATORS, OPENERS, SUBORDINATORS, TAGS } from './conjunctions';
+import { COORDINATORS, INTERJECTIONS, OPENERS, SUBORDINATORS, TAGS } from './conjunctions';
 import { AMBIGUOUS_ENCLITICS, ENCLITICS } from './enclitics';
 import { MODALS, NEGATORS, REQUEST_WORDS } from './modals';
 import { DETERMINERS, EXISTENTIALS, GRAMMATICAL_NOUNS } from './nouns';
@@ -15,7 +15,7 @@ export const STRUCTURAL_WORDS: ReadonlySet<string> = new Set([
   ]),
   ...ENCLITICS,
   ...createWordSet(
-    'ay mga na nasa nasaan at o kung kapag dahil kasi para pero mas ilan alas ala gusto ayaw puwede maaari dapat kaya sana',
+    'ay mga na nasa nasaan ika lahat at o kung kapag dahil kasi para pero mas ilan alas ala gusto ayaw puwede maaari dapat kaya sana',
   ),
 ]);
 
@@ -34,6 +34,7 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
     MONTHS,
     NUMBER_WORDS,
     OPENERS,
+    INTERJECTIONS,
     ORDINAL_WORDS,
     PREPOSITIONS,
     REQUEST_WORDS,

@@ -24,10 +24,13 @@ export interface Modal {
   /** In a question whose actor is not the listener, and one whose actor is. */
   permission?: Auxiliary;
   request?: Auxiliary;
+  negativeRequest?: Auxiliary;
   /** For an actor other than the modal's own: gusto kong kumain ka. */
   otherActor?: Auxiliary;
   /** For a predicate that nobody controls, such as an adjective or mahulog. */
   involuntary?: Auxiliary;
+  /** Replaces `involuntary` for a verb in a notice, which says what sometimes happens. */
+  generic?: Auxiliary;
   /** Its translation with a noun and no verb: gusto ko ng kape. */
   predicate?: { ja: Notation; wordClass: WordClass; particle: Notation };
   /** Whether it takes a ng phrase of its own. */
@@ -66,6 +69,10 @@ const THINK = afterClause('plain', ' と 思う=おもう', 'godan');
 
 export const NOT_NECESSARILY = afterClause('attributive', ' わけ', 'noun', true);
 
+export const SOFTENER = afterClause('explanatory', ' の', 'noun');
+export const EXPECTATION: Auxiliary = { ...afterClause('attributive', ' はず', 'noun'), isPast: true };
+export const REGRET: Auxiliary = { ...afterClause('conditional', ' よい', 'i-adjective'), isPast: true };
+
 export const DESIRE: Modal = {
   affirmative: WANT,
   beforeNegation: { ...WANT, isNegative: true },
@@ -96,6 +103,7 @@ const PERMISSION: Modal = {
   beforeNegation: afterVerb('negativeStem', 'なくても いい', 'i-adjective'),
   permission: MAY,
   request: afterVerb('te', ' もらえる', 'ichidan'),
+  negativeRequest: afterVerb('negative', 'で もらえる', 'ichidan'),
   involuntary: POSSIBLY,
   predicate: { ja: '大丈夫=だいじょうぶ', wordClass: 'na-adjective', particle: 'で' },
 };
@@ -111,6 +119,11 @@ export const MODALS = createTable<Modal>({
     predicate: { ja: '必要=ひつよう', wordClass: 'na-adjective', particle: 'が' },
     hasExperiencer: true,
   },
+  kinailangan: {
+    affirmative: { ...afterVerb('negativeStem', 'なければ なる', 'godan', true), isPast: true },
+    negated: { ...afterVerb('dictionary', ' 必要=ひつよう は ある', 'godan', true), isPast: true },
+    hasExperiencer: true,
+  },
   'dapat|nararapat|marapat': {
     affirmative: afterVerb('negativeStem', 'なければ なる', 'godan', true),
     negated: MUST_NOT,
@@ -118,7 +131,11 @@ export const MODALS = createTable<Modal>({
     permission: afterVerb('dictionary', ' べき', 'noun'),
   },
   puwede: PERMISSION,
-  maaari: { ...PERMISSION, beforeNegation: afterVerb('negative', ' 場合=ばあい が ある', 'godan') },
+  maaari: {
+    ...PERMISSION,
+    generic: afterClause('attributive', ' こと が ある', 'godan'),
+    beforeNegation: afterVerb('negative', ' 場合=ばあい が ある', 'godan'),
+  },
   bawal: {
     affirmative: MUST_NOT,
     negated: MAY,
@@ -156,7 +173,7 @@ export const MODALS = createTable<Modal>({
 });
 
 /** Enclitics that act as modals. */
-export const ENCLITIC_MODALS = createTable<Modal>({ raw: HEARSAY, 'yata|ata': APPEARANCE, sana: HOPE });
+export const ENCLITIC_MODALS = createTable<Modal>({ raw: HEARSAY, 'yata|ata': APPEARANCE });
 
 export type Negation = 'plain' | 'prohibitive';
 

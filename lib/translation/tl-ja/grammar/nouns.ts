@@ -49,6 +49,7 @@ export const SOMEONE: GrammaticalNoun = {
 };
 export const SOMETHING: GrammaticalNoun = { ja: '何か=なにか', negative: '何も=なにも' };
 export const EVERYTHING: GrammaticalNoun = { ja: 'すべて' };
+export const EVERYONE: GrammaticalNoun = { ja: 'みんな', semanticClass: 'person' };
 export const ONESELF: GrammaticalNoun = { ja: '自分=じぶん', semanticClass: 'person' };
 export const WHAT: GrammaticalNoun = { ja: '何=なに', isQuestion: true };
 
@@ -168,6 +169,9 @@ export const DETERMINERS = createTable<Determiner>({
   'pareho|iisa': { ja: '同じ=おなじ' },
   'susunod|sumunod|sunod': { ja: '次=つぎ の' },
   sumusunod: { ja: '以下=いか の' },
+  kabila: { ja: '隣=となり の' },
+  ngayon: { ja: 'この' },
+  'lahat ng klase ng|lahat ng uri ng': { ja: 'あらゆる', isComplete: true },
   dati: { ja: '以前=いぜん の' },
   'ano|anong klase|anong uri ng|anong klase ng': { ja: 'どんな', isQuestion: true },
   'alin|saan': { ja: 'どの', isQuestion: true },
@@ -218,11 +222,11 @@ export const EXISTENTIALS = createTable<Existential>({
 
 /** Nouns that describe the noun after their linker, although Tagalog usually puts the head first. */
 export const DESCRIPTIVE_NOUNS = createWordSet(
-  'kabuuan sentro likido lalaki babae dayuhan natural opisyal lokal potensyal orihinal lihim',
+  'kanan kaliwa kabuuan sentro likido lalaki babae dayuhan natural opisyal lokal potensyal orihinal lihim',
 );
 
 /** Nouns that only name the class of the noun after them: wikang Ingles, bansang Hapon. */
-export const CLASSIFIER_NOUNS = createWordSet('wika bansa kulay lengguwahe');
+export const CLASSIFIER_NOUNS = createWordSet('wika bansa lengguwahe');
 
 /** Nouns whose sense depends on the class of the noun that modifies them. */
 export const NOUN_SENSES = createTable<Partial<Record<SemanticClass, Notation>>>({

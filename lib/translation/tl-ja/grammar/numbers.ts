@@ -173,7 +173,7 @@ export const UNITS = createTable<Unit>({
   siglo: duration('世紀=せいき'),
   'baitang|baytang': measure('年生=ねんせい'),
   'kilo|kilos|kg|kilogramo': measure('キロ'),
-  'kilometro|km': measure('キロメートル'),
+  'kilometro|km': measure('km'),
   'metro|m|meters': measure('メートル'),
   'sentimetro|cm': measure('センチ'),
   'milimetro|mm': measure('ミリ'),

@@ -12,6 +12,8 @@ export interface Preposition {
   temporal?: Notation;
   /** Whether the object must be a time. */
   needsTime?: boolean;
+  /** Whether a number after it counts years of age. */
+  isAge?: boolean;
   /** Whether it modifies the preceding noun more often than the predicate. */
   prefersNoun?: boolean;
   /** Replaces `adverbial` when the clause sets a deadline. */
@@ -42,6 +44,9 @@ function withNg(adverbial: Notation, attributive: Notation, options?: Partial<Pr
   return { cases: ['ng'], adverbial, attributive, ...options };
 }
 
+export const PARA = withSa('の ため に', 'の ため の', { prefersNoun: true });
+export const BY_MEANS_OF = withNg('に よって', 'に よる');
+
 export const PREPOSITIONS = createTable<Preposition>({
   'kaysa|kesa|keysa': KAYSA,
   'noong|nitong|nang': NOONG,
@@ -53,7 +58,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'から 来ている=きている',
   }),
   taga: withSa('出身=しゅっしん で', '出身=しゅっしん の', { cases: ['bare', 'sa'] }),
-  para: withSa('の ため に', 'の ため の', { prefersNoun: true }),
+  para: PARA,
   'tungkol|ukol|hinggil|patungkol': withSa('について', 'について の', { prefersNoun: true }),
   'kaugnay|may kaugnayan|may kinalaman': withSa('に 関して=かんして', 'に 関する=かんする', {
     cases: ['sa', 'ng'],
@@ -77,6 +82,8 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'に 反対=はんたい',
   }),
   'maliban|liban': withSa('以外=いがい', '以外=いがい の'),
+  kundi: withSa('以外=いがい', '以外=いがい の', { cases: ['ang', 'bare'], cost: 0.5 }),
+  'sa may': withSa('の 近く=ちかく で', 'の 近く=ちかく の', { cases: ['bare'], cost: 1 }),
   'bukod|dagdag|bilang karagdagan': withSa('の ほか に', '以外=いがい の'),
   'kumpara|kung ikukumpara|kung ihahambing|kompara': withSa('に 比べて=くらべて', 'に 比べた=くらべた'),
   'tungo|patungo|papunta|patungong|papuntang|pabalik': withSa('へ', 'へ の', {
@@ -84,7 +91,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'に 向かっている=むかっている',
   }),
   'sa halip|imbes|imbis': withNg('の 代わり=かわり に', 'の 代わり=かわり の', { cases: ['ng', 'sa'] }),
-  'sa pamamagitan': withNg('に よって', 'に よる'),
+  'sa pamamagitan': BY_MEANS_OF,
   'sa kabila': withNg('にも かかわらず', 'の 反対側=はんたいがわ の'),
   'sa panahon|during': withNg('中=ちゅう に', '中=ちゅう の'),
   'sa oras': withNg('の 時=とき に', 'の 時=とき の'),
@@ -98,7 +105,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   bago: withNg('の 前=まえ に', 'の 前=まえ の', { cases: ['ang', 'ng', 'sa'], temporal: 'まで に' }),
   'bago mag|bago sumapit ang': withNg('まで に', 'まで の', { cases: ['bare'], needsTime: true }),
   'pagdating|pagsapit': withNg('に', 'の', { needsTime: true }),
-  'tuwing|kapag|kung': withNg('に は', 'ごと の', { cases: ['bare'], needsTime: true }),
+  'tuwing|kapag': withNg('に は', 'ごと の', { cases: ['bare'], needsTime: true }),
   'kada|bawat|sa bawat': withNg('ごと に', 'ごと の', { cases: ['bare'], needsTime: true }),
   'tulad|katulad|gaya|kagaya': withNg('の よう に', 'など の', {
     cases: ['ng', 'sa'],
@@ -122,7 +129,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   for: withSa('の ため に', 'の', { cases: ['bare'], prefersNoun: true }),
   'sa pagitan': withNg('の 間=あいだ で', 'の 間=あいだ の', { prefersNoun: true }),
   'sa layunin': withNg('の ため に', 'の ため の'),
-  'sa edad na|sa gulang na': withNg('歳=さい で', '歳=さい の', { cases: ['bare'] }),
+  'sa edad na|sa gulang na': withNg('で', 'の', { cases: ['bare'], isAge: true }),
   'gawa|yari': withSa('で', 'で できた', { prefersNoun: true, predicate: 'で できている' }),
   'pati|pati na|pati na rin|gayundin|gayon rin': withNg('も', 'と', { cases: ['ang', 'sa', 'bare'] }),
   'lalo na|lalo|lalung-lalo na': withNg('は 特に=とくに', 'など の', { cases: ['ang', 'sa'] }),

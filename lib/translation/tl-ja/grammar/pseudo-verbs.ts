@@ -8,9 +8,12 @@ function createPseudoVerb(
   ja: string,
   reading: string,
   wordClass: WordClass,
+  particle: string | null = null,
   voice: Voice = 'object',
 ): LexiconEntry {
-  const senses: LexiconEntry['senses'] = [{ ja, reading, wordClass, particle: null, isTransitive: true }];
+  const senses: LexiconEntry['senses'] = [
+    { ja, reading, wordClass, particle, isTransitive: particle === null },
+  ];
   return {
     id: null,
     tl,
@@ -24,13 +27,20 @@ function createPseudoVerb(
   };
 }
 
-/** Uninflected words that take a ng phrase and a complement as a verb does. */
+/** Uninflected words that take their arguments as a verb does. `tl` names the verb whose collocations they share. */
 export const PSEUDO_VERBS = createTable<LexiconEntry>({
   sabi: createPseudoVerb('sabi', '言う', 'いう', 'godan'),
   akala: createPseudoVerb('akala', '思っている', 'おもっている', 'ichidan'),
   'isip|tingin|palagay': createPseudoVerb('isip', '思う', 'おもう', 'godan'),
   alam: createPseudoVerb('alam', '知る', 'しる', 'godan'),
+  suot: createPseudoVerb('isuot', '着る', 'きる', 'ichidan'),
+  'dala|hawak|bitbit': createPseudoVerb('dala', '持つ', 'もつ', 'godan'),
+  kasama: createPseudoVerb('kasama', '一緒にいる', 'いっしょ に いる', 'ichidan', 'と'),
+  galing: createPseudoVerb('galing', '来る', 'くる', 'kuru', 'から', 'actor'),
 });
 
 /** The pseudo-verbs that refer to the past. */
-export const PAST_PSEUDO_VERBS = ['sabi', 'akala'];
+export const PAST_PSEUDO_VERBS = ['sabi', 'akala', 'galing'];
+
+/** The pseudo-verbs that need a clause, and are nouns without one. */
+export const REPORTING_PSEUDO_VERBS = ['sabi', 'akala', 'isip'];

@@ -1,4 +1,6 @@
 // Rules keyed by the Japanese verb or adjective, which covers every Tagalog word that translates to it.
+import type { JapaneseWord } from '@/lib/japanese/verb-stems';
+
 import type { ClauseEnding } from './conjunctions';
 import type { Auxiliary } from './modals';
 import { createTable, createWordSet, type Notation } from './table';
@@ -31,13 +33,15 @@ export const STATIVE_VERBS = createWordSet(`
 `);
 
 /** These describe a present state only with ている. */
-export const RESULT_VERBS = createWordSet('知る 住む 愛する 持つ 覚える');
+export const RESULT_VERBS = createWordSet(
+  '知る 住む 愛する 持つ 覚える 着る 履く はく かぶる かける つける はめる',
+);
 
 /** Nobody does these on purpose, so they take no potential form and are no command. */
 export const INVOLUNTARY_VERBS = createWordSet(`
   ある 分かる わかる 見える 聞こえる できる 感じる 経験する 気づく 気付く 知る 役に立つ 役立つ 失う なくす 思いつく 起こる 起きる 発生する
   なる 落ちる 死ぬ 亡くなる 壊れる なくなる 引き起こす もたらす 傷つける 気に入る 増える 減る 変わる 異なる 違う かかる 続く 上がる 下がる
-  助かる 届く 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
+  助かる 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
 `);
 
 /** What a verb of perception or ability becomes when somebody does it on purpose. */
@@ -52,13 +56,13 @@ export const VOLITIONAL_VERBS = createTable<{ ja: Notation; wordClass: 'ichidan'
 export const QUOTING_VERBS = createWordSet(`
   言う 思う 考える 信じる 伝える 答える 書く 話す 述べる 叫ぶ 聞く 聞こえる 感じる 約束する 説明する 発表する 報告する 主張する 期待する
   予想する 予測する 判断する 見なす みなす 推定する 認める 知らせる 警告する 提案する 想像する 望む 願う 疑う 付け加える 言及する 宣言する
-  思い込む 頼む 決める 分かる わかる 語る 証言する 指摘する 思っている 言っている
+  思い込む 教える 頼む 決める 分かる わかる 語る 証言する 指摘する 思っている 言っている
 `);
 
 /** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
 export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'continuative', suffix: 'に' },
-  '言う|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努力する|努める|気をつける':
+  '言う|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
     { form: 'nonPast', suffix: 'よう に' },
   '忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
   '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
@@ -75,7 +79,8 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
   },
   '続く|続ける': { after: { verbForm: 'continuative' }, suffix: '続ける=つづける', wordClass: 'ichidan' },
   '終わる|終える': { after: { verbForm: 'continuative' }, suffix: '終える=おえる', wordClass: 'ichidan' },
-  '試す|試みる|挑戦する': { after: { verbForm: 'te' }, suffix: 'みる', wordClass: 'ichidan' },
+  '試みる|努力する': { after: { verbForm: 'volitional' }, suffix: ' と する', wordClass: 'suru' },
+  '試す|挑戦する': { after: { verbForm: 'te' }, suffix: 'みる', wordClass: 'ichidan' },
   できる: { after: { verbForm: 'dictionary' }, suffix: ' こと が できる', wordClass: 'ichidan' },
   '確かめる|確認する|保証する': {
     after: { verbForm: 'dictionary' },
@@ -88,9 +93,9 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
 export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
   '難しい|簡単|易しい|やさしい|大変|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
     { form: 'nonPast', suffix: 'の は' },
-  '上手|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
+  '上手|優れた|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
   '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },
-  'いい|良い|よい': { form: 'nonPast', suffix: 'の が' },
+  'いい|良い|よい|きれい': { form: 'nonPast', suffix: 'の が' },
   '本当|明らか|確か|確実': { form: 'explanatory', suffix: 'の は' },
   '嬉しい|うれしい|幸せ|悲しい|残念|心配|寂しい': { form: 'te', suffix: '' },
   '準備ができた|慣れた|疲れた|飽きた': { form: 'nonPast', suffix: 'の に' },
@@ -142,3 +147,20 @@ export const SKILL_VERBS = createWordSet(
 export const DEADLINE_VERBS = createWordSet(
   '提出する 払う 支払う 返す 出す 送る 終える 終わる 申し込む 申請する 連絡する 戻る 帰る 来る 着く 渡す 持ってくる 更新する 予約する 答える 知らせる',
 );
+
+/** States whose sa phrase of place takes に. */
+export const POSTURES = createWordSet(
+  '住んでいる 座っている 立っている 書いてある 置いてある 記載されている 向かっている 隠れている 入っている 位置した 乗っている 横になっている 付いている',
+);
+
+/** What these say, do or concern is a matter (こと) rather than a thing (もの). */
+export const ABSTRACT_OBJECT_VERBS = createWordSet(
+  '言う する 思う 考える 知る 話す 聞く 学ぶ 感じる 頼む できる 起こる 起きる 意味する 分かる 経験する',
+);
+
+/** What an adjective becomes when it evaluates an action. */
+export const ACTION_ADJECTIVES = createTable<JapaneseWord>({
+  'おいしい|美味しい': { ja: '楽しい', reading: 'たのしい', wordClass: 'i-adjective' },
+  優れた: { ja: '上手', reading: 'じょうず', wordClass: 'na-adjective' },
+  きれい: { ja: 'いい', reading: 'いい', wordClass: 'i-adjective' },
+});

@@ -144,6 +144,10 @@ const SPELLING_ALTERNATIONS: readonly [RegExp, string][] = [
   [/^([mnp]ag)(?!-)/g, '$1-'],
   [/^([mnp])g/g, '$1ag'],
   [/^r/g, 'd'],
+  [/x/g, 'ks'],
+  [/c(?=[aou])/g, 'k'],
+  [/f/g, 'p'],
+  [/v/g, 'b'],
   [/(?:ing|ed)$/g, ''],
   [/(?:ing|ed)$/g, 'e'],
   [/['’]s$/g, ''],
@@ -160,4 +164,11 @@ export function listAlternativeSpellings(word: string): string[] {
     }),
   );
   return [...new Set(spellings)].filter((spelling) => spelling.length > MIN_ROOT_LENGTH);
+}
+
+/** Lists `word` without each of its repeated syllables, since speakers vary in which one they repeat. */
+export function listUnreduplicatedSpellings(word: string): string[] {
+  return [...word.matchAll(/([^aeiou-]?[aeiou])-?(?=\1)/g)].map(
+    (match) => word.slice(0, match.index) + word.slice(match.index + match[0].length),
+  );
 }

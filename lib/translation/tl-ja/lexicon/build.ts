@@ -56,10 +56,16 @@ function listVerbRootForms(entries: readonly LexiconEntry[]): LexiconForm[] {
   return [...forms.values()];
 }
 
+/** Lists the forms of a ma- adjective in "Ang ganda!" and "Gaano kaganda?". */
 function listAdjectiveRootForms(entry: LexiconEntry): LexiconForm[] {
   const isPrefixed =
     entry.pos === 'adjective' && entry.root !== null && entry.tl.length === entry.root.length + 2;
-  return isPrefixed && entry.tl.startsWith('ma') ? [{ key: entry.root ?? '', steps: ['root'], entry }] : [];
+  return isPrefixed && entry.tl.startsWith('ma')
+    ? [
+        { key: entry.root ?? '', steps: ['root'], entry },
+        { key: `ka${entry.tl.slice(2)}`, steps: ['affixed'], entry },
+      ]
+    : [];
 }
 
 /** Clitics and modifiers split "magbayad ng buwis" in a sentence, so it is matched on the clause tree. */
@@ -164,8 +170,12 @@ function mergeDefaultSenses(entries: readonly Entry[]): Entry[] {
 function addConditionalSenses(entries: readonly LexiconEntry[], collocations: readonly Collocation[]): void {
   for (const entry of entries.filter(({ pos }) => pos === 'verb' || pos === 'adjective')) {
     for (const { predicate, otherVoices, marker, noun, jaPredicate, jaArgument } of collocations) {
-      const isOtherVoice = otherVoices.includes(entry.tl) && entry.voice !== 'actor' && marker !== 'ang';
-      if (predicate !== entry.tl && !isOtherVoice) continue;
+      const isOtherVoice =
+        otherVoices.includes(entry.tl) &&
+        (marker === 'ng' ? entry.voice === 'object' : marker === 'sa' && entry.voice === 'location');
+      const isSameVoice =
+        predicate === entry.tl || (otherVoices.includes(entry.tl) && entry.affixClass === 'maka');
+      if (!isSameVoice && !isOtherVoice) continue;
       const isSubject = marker === 'ang' && (entry.voice ?? 'actor') === 'actor';
       const particle =
         isSubject || (jaArgument?.particle === 'を' && marker !== 'sa')

@@ -1,8 +1,13 @@
 import type { PartOfSpeech, WordClass } from '@/lib/dictionary/entry';
 import { conjugateWord, isJapaneseVerb, type ConjugationForm } from '@/lib/japanese/conjugation';
 
-import { analyzeAffixes, listAlternativeSpellings, type AffixAnalysis } from './affixes';
-import type { LexiconEntry, LexiconForm, LexiconSense } from './store';
+import {
+  analyzeAffixes,
+  listAlternativeSpellings,
+  listUnreduplicatedSpellings,
+  type AffixAnalysis,
+} from './affixes';
+import type { FormStep, LexiconEntry, LexiconForm, LexiconSense } from './store';
 
 export type FormFinder = (key: string) => readonly LexiconForm[];
 
@@ -26,6 +31,7 @@ function createVerbSense(
   analysis: AffixAnalysis,
 ): LexiconSense {
   if (isJapaneseVerb(sense)) return sense;
+  if (semanticClass === 'language') return extendSense(sense, 'dictionary', 'を話す', ' を はなす', 'godan');
   if (semanticClass === 'vehicle') return extendSense(sense, 'dictionary', 'で行く', ' で いく', 'godan');
   if (pos !== 'adjective') return extendSense(sense, 'dictionary', 'する', 'する', 'suru');
   const isChange = analysis.voice === 'actor' || analysis.steps.includes('ability');
@@ -138,7 +144,9 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
     root: analysis.root,
     affixClass: isVerb ? (/^[^aeiou]*um/.test(key) ? 'um' : 'mag') : null,
     isGuessed:
-      isVerb && root.pos === 'noun' && !['event', 'abstract', 'vehicle'].includes(root.semanticClass ?? ''),
+      isVerb &&
+      root.pos === 'noun' &&
+      !['event', 'abstract', 'vehicle', 'language'].includes(root.semanticClass ?? ''),
     voice: isVerb ? (isChange ? 'actor' : analysis.voice) : null,
     semanticClass: analysis.derivation === 'agent' ? 'person' : null,
     senses: [
@@ -171,9 +179,20 @@ export function createUnknownEntry(text: string): LexiconEntry {
   };
 }
 
+/** Reduplication turns the completed aspect into the ongoing one, and the infinitive into the future. */
+function addReduplication({ entry, steps }: LexiconForm): FormStep[] {
+  if (steps.includes('gerund')) return steps;
+  const isBegun = steps.includes('completed') || (entry.affixClass === 'um' && !steps.includes('ability'));
+  return [...steps.filter((step) => step !== 'completed'), isBegun ? 'ongoing' : 'future'];
+}
+
 /** Lists the keys that `deriveForms` may look up for `word`. */
 export function listDerivationKeys(word: string): string[] {
-  return [...listAlternativeSpellings(word), ...analyzeAffixes(word).map((analysis) => analysis.root)];
+  return [
+    ...listAlternativeSpellings(word),
+    ...listUnreduplicatedSpellings(word),
+    ...analyzeAffixes(word).map((analysis) => analysis.root),
+  ];
 }
 
 /** Analyses a word that the lexicon lacks, as another spelling of a known word or as a derivation of a known root. */
@@ -183,6 +202,14 @@ export function deriveForms(word: string, findForms: FormFinder): LexiconForm[] 
     .filter((form) => !form.steps.includes('root'));
   if (respelledForms.length > 0)
     return respelledForms.map((form) => ({ ...form, key: word, steps: [...form.steps, 'variant'] }));
+  const [reduplicatedForm] = listUnreduplicatedSpellings(word)
+    .flatMap(findForms)
+    .filter(
+      ({ entry, steps }) =>
+        entry.voice && steps.every((step) => step === 'completed' || step === 'ability' || step === 'gerund'),
+    );
+  if (reduplicatedForm)
+    return [{ ...reduplicatedForm, key: word, steps: addReduplication(reduplicatedForm) }];
   const analyses = analyzeAffixes(word);
   for (const analysis of analyses) {
     const [form] = findForms(analysis.root)
