@@ -1,5 +1,8 @@
 #scenario-controls { display: none; }
 
+/* A phone's window cannot scroll, although the hidden toast waits below its edge. */
+#root { overflow: clip; }
+
 /* On a desktop window, <body> becomes a phone and the controls stand beside it. */
 @media (min-width: 900px) {
   html { display: flex; align-items: center; justify-content: center; gap: 40px; background: #080b12; }

@@ -6,7 +6,7 @@ import { HeroPanel } from '@/components/ui/hero-panel';
 import type { FontWeight } from '@/components/ui/fonts';
 import { Logo } from '@/components/ui/logo';
 import { Typography } from '@/components/ui/typography';
-import type { ShareContent } from '@/lib/translation/share-content';
+import { formatShareText, type ShareContent } from '@/lib/translation/share-content';
 import { breakJapaneseLines, findFittingFontSize, LINE_HEIGHT_RATIO } from '@/lib/translation/text-fit';
 
 /** The card is laid out at this size and scaled, so that the image is the same on every phone. */
@@ -69,7 +69,12 @@ export function ShareCard({ content, fontSize, backgroundColor, ref }: ShareCard
   const scale = width / DESIGN_SIZE;
   const romaji = <CardText text={content.romaji} fontSize={getRomajiSize(fontSize) * scale} />;
   return (
-    <View className="w-full max-w-[440px] self-center overflow-hidden rounded-hero border border-border">
+    <View
+      accessible
+      role="img"
+      aria-label={formatShareText(content)}
+      className="w-full max-w-[440px] self-center overflow-hidden rounded-hero border border-border"
+    >
       <View ref={ref} collapsable={false} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <HeroPanel className="aspect-square rounded-none" style={{ backgroundColor, padding: 20 * scale }}>
           <View className="flex-1 items-center justify-center" style={{ gap: 6 * scale }}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { goBack } from '@/hooks/navigation';
 
+import { mergeClassNames } from './class-names';
 import { IconButton } from './icon-button';
 import { Typography } from './typography';
 
@@ -25,9 +26,15 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isTab = leading === 'none';
   const stackVariant = subtitle ? 'strong' : 'heading';
   return (
-    <View className="min-h-[62px] flex-row items-center gap-3 px-5 py-2">
+    <View
+      className={mergeClassNames(
+        'min-h-[62px] flex-row items-center gap-3 px-5 py-2',
+        isTab && 'flex-wrap gap-y-1',
+      )}
+    >
       {leading !== 'none' && (
         <IconButton
           icon={leading === 'back' ? 'chevron-back' : 'close'}
@@ -35,8 +42,9 @@ export function ScreenHeader({
           onPress={onLeadingPress}
         />
       )}
-      <View className="flex-1">
-        <Typography role="heading" variant={leading === 'none' ? 'title' : stackVariant} numberOfLines={3}>
+      {/* With large text, a tab's buttons move to a second row instead of breaking its title. */}
+      <View className={isTab ? 'max-w-full grow' : 'flex-1'}>
+        <Typography role="heading" variant={isTab ? 'title' : stackVariant} numberOfLines={3}>
           {title}
         </Typography>
         {subtitle ? (

@@ -78,7 +78,7 @@ export const translate = {
   },
   privacy: {
     en: 'Text goes to Tulay’s server, never stored.',
-    tl: 'Ipinapadala ang teksto sa server ng Tulay at hindi itinatago.',
+    tl: 'Ipapadala sa server ng Tulay, hindi itatago.',
     ja: '文章はTulayのサーバーに送られますが、保存されません。',
   },
   needsPacks: {
