@@ -8,6 +8,7 @@ import type { Gloss } from '../types';
 import { analyzeSentences, listPhrases, listRestructuredPhrases } from './analysis/sentences';
 import { prepareTokens } from './analysis/source-tokens';
 import { listWordKeys } from './analysis/word-keys';
+import { isApproximate } from './confidence';
 import { listCollocationKeys, selectSense } from './generation/collocations';
 import { generateSentences } from './generation/sentence';
 import { capitalize, fillTemplate } from './generation/text';
@@ -30,9 +31,6 @@ interface Analysis {
   reading: string;
 }
 
-/** Dependencies in a sentence with more predicates than this are often wrong. */
-const MAX_RELIABLE_PREDICATE_COUNT = 5;
-
 /** Three queries: the morphemes, the words, and the collocations of the dependency tree. */
 async function analyzeText(text: string, model: TokenizerModel, stores: JapaneseStores): Promise<Analysis> {
   const normalizedText = text.replace(/・{2,}/g, '…').normalize('NFKC');
@@ -43,15 +41,6 @@ async function analyzeText(text: string, model: TokenizerModel, stores: Japanese
   const phrases = listPhrases(sentences);
   const collocations = await stores.findLexemes(listCollocationKeys(listRestructuredPhrases(sentences)));
   return { sentences, phrases, collocations, reading: formatReading(tokens) };
-}
-
-function isApproximate({ phrases }: Analysis): boolean {
-  const hasFault = phrases.some(
-    (phrase) => phrase.isIrregular || phrase.words.some((word) => word.isUnknown),
-  );
-  return (
-    hasFault || phrases.filter((phrase) => phrase.category === 'verb').length > MAX_RELIABLE_PREDICATE_COUNT
-  );
 }
 
 function listGlosses({ phrases, collocations }: Analysis): Gloss[] {
@@ -82,7 +71,7 @@ async function translateByPattern(
       (type: SlotType, text): PhraseTranslation | null => {
         const analysis = analyses.get(text);
         if (!analysis) missingTexts.add(text);
-        if (!analysis || isApproximate(analysis) || !fitsSlot(type, analysis.sentences)) return null;
+        if (!analysis || isApproximate(analysis.phrases) || !fitsSlot(type, analysis.sentences)) return null;
         return {
           text: generateSentences(analysis.sentences, analysis.collocations),
           reading: analysis.reading,
@@ -111,7 +100,7 @@ export async function createSentenceTranslator(stores: JapaneseStores): Promise<
             : capitalize(generatedText),
       reading: analysis.reading,
       glosses: listGlosses(analysis),
-      isApproximate: patternText === null && isApproximate(analysis),
+      isApproximate: patternText === null && isApproximate(analysis.phrases),
     };
   };
 }

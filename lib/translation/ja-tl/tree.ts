@@ -28,6 +28,8 @@ export interface Word {
   /** Never empty: an unknown word has its romaji. */
   lexemes: [Lexeme, ...Lexeme[]];
   isUnknown: boolean;
+  /** Whether the translation comes from the word's parts or its reading, and so may be wrong. */
+  isGuessed?: boolean;
   /** Whether the word is a potential form (読める) whose lexemes translate the plain verb. */
   isPotential: boolean;
   quotation?: Sentence[];

@@ -89,7 +89,11 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
     ({ dependent, head }) =>
       isSpecificQuantity(dependent) && isGenitive(head) && isSpecific(head) && !isSpecificQuantity(head),
   ],
-  [4, ({ head }) => getHeadLexeme(head).kind === 'time' && !head.marker && !head.isTopic],
+  [
+    4,
+    ({ dependent, head }) =>
+      getHeadLexeme(head).kind === 'time' && ((!head.marker && !head.isTopic) || isPerson(dependent)),
+  ],
 ];
 
 const LIST_ITEM_PENALTIES: Penalty[] = [

@@ -108,6 +108,18 @@ const expandBareVerbalNoun: Expansion = (tokens, index) => {
   return { replacement: [token, SURU], tokenCount: 1 };
 };
 
+/** 必要事項を記入のうえ means 記入してから. */
+const expandPriorAction: Expansion = (tokens, index) => {
+  const [token, particle, noun] = tokens.slice(index, index + 3);
+  const isPrior =
+    particle?.key === 'の' &&
+    /^(うえ|上)$/.test(noun?.surface ?? '') &&
+    /^[、で]$/.test(tokens[index + 3]?.key ?? '');
+  return isVerbalNoun(token) && noun && isPrior
+    ? { replacement: [token, SURU, { ...noun, key: '後' }], tokenCount: 3 }
+    : null;
+};
+
 /** お持ちですか is the respectful 持っていますか. */
 const expandHonorificState: Expansion = (tokens, index) => {
   const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
@@ -149,6 +161,7 @@ const expandWhatQuestion: Expansion = (tokens, index) => {
 const EXPANSIONS = [
   expandHonorificVerb,
   expandHonorificState,
+  expandPriorAction,
   expandResultingNoun,
   expandPurposeNoun,
   expandOngoingNoun,

@@ -71,6 +71,34 @@ function mergeNameFragments(tokens: Token[]): Token[] {
   return result;
 }
 
+/** Words that IPADIC splits into unrelated ones after は: いつ as いる and つ. */
+const SPLIT_WORDS: Record<string, string> = {
+  いつ: '名詞,代名詞,一般',
+  いくら: '名詞,一般',
+  いくつ: '名詞,代名詞,一般',
+  だれ: '名詞,代名詞,一般',
+};
+
+function mergeSplitWords(tokens: Token[]): Token[] {
+  const result: Token[] = [];
+  for (const token of tokens) {
+    const surface = (result[result.length - 1]?.surface ?? '') + token.surface;
+    const pos = surface === token.surface ? undefined : SPLIT_WORDS[surface];
+    if (pos)
+      result[result.length - 1] = {
+        surface,
+        lemma: surface,
+        reading: surface,
+        pos,
+        conjugation: '',
+        form: '',
+        isKnown: true,
+      };
+    else result.push(token);
+  }
+  return result;
+}
+
 /** Tags both parts of ジョン・レノン, but not the items of a list such as フランス・ドイツ. */
 function tagDottedName(token: Token, index: number, tokens: Token[]): Token {
   const partners = [-1, 1].flatMap((step) =>
@@ -91,5 +119,5 @@ export function correctTokens(tokens: Token[]): Token[] {
     precedingText = (precedingText + token.surface).slice(-CONTEXT_LENGTH);
     return correctedToken;
   });
-  return mergeNameFragments(correctedTokens).map(tagDottedName);
+  return mergeNameFragments(mergeSplitWords(correctedTokens)).map(tagDottedName);
 }

@@ -1,6 +1,6 @@
 import { COPULAS } from '../grammar/copulas';
 import { FOCUS_PARTICLES, GENITIVE, LIST_ITEM, MARKERS, OWNER, type Marker } from '../grammar/markers';
-import { matchRule } from '../grammar/rule-table';
+import { matchRule, type RuleMatch } from '../grammar/rule-table';
 import type { Lexicon } from '../lexicon';
 import {
   findSuffix,
@@ -105,7 +105,7 @@ function readWords(firstWord: Word, tokens: SourceToken[], start: number, lexico
   for (;;) {
     const index = isNameSeparator(previous, tokens, end) ? end + 1 : end;
     const token = tokens[index];
-    const isFunctional = matchRule(MARKERS, tokens, index) ?? matchRule(FOCUS_PARTICLES, tokens, index);
+    const isFunctional = matchMarker(tokens, index) ?? matchRule(FOCUS_PARTICLES, tokens, index);
     if (!token || !isContentToken(tokens, index) || isFunctional || startsCopula(tokens, index)) break;
     const word = readWord(tokens, index, token, lexicon);
     if (isHonorificPrefix(previous) && words.length === 1) words = [word];
@@ -119,16 +119,31 @@ function readWords(firstWord: Word, tokens: SourceToken[], start: number, lexico
 
 function startsCopula(tokens: SourceToken[], index: number): boolean {
   const [token, next] = tokens.slice(index, index + 2);
-  if (!token || token.key === '') return false;
+  if (!token || token.key === '' || (token.key === 'すぎる' && /^[をが]$/.test(tokens[index - 1]?.key ?? '')))
+    return false;
   if (matchRule(COPULAS, tokens, index)) return true;
   if (token.key === 'か') return !next?.pos.startsWith('名詞') && next?.key !== '、';
   return token.key === 'で' && token.pos === '助動詞' && next?.key === '、';
 }
 
+/** A postposition made of a verb (に基づき) is the verb itself when it inflects further (に基づかない). */
+function matchMarker(tokens: SourceToken[], start: number): RuleMatch<Marker> | null {
+  const match = matchRule(MARKERS, tokens, start);
+  const matchedTokens = tokens.slice(start, start + (match?.tokenCount ?? 0));
+  const lastToken = matchedTokens[matchedTokens.length - 1];
+  if (!match || !lastToken || !matchedTokens.some(({ pos }) => pos.startsWith('動詞'))) return match;
+  const next = tokens[start + match.tokenCount];
+  const inflectsFurther =
+    lastToken.key === '' ||
+    /^(助動詞|動詞,(非自立|接尾)|名詞,非自立|助詞,接続助詞|記号,句点)/.test(next?.pos ?? '');
+  if (inflectsFurther) return matchRule(MARKERS, tokens.slice(start, start + 1), 0);
+  return lastToken.form === '基本形' ? { ...match, rule: { ...match.rule, isAdnominal: true } } : match;
+}
+
 function readMarkers({ phrase, end: start }: PhraseReading, tokens: SourceToken[]): PhraseReading {
   let end = start;
   while (!phrase.isAdnominal && !startsCopula(tokens, end)) {
-    const marker = phrase.marker ? null : matchRule(MARKERS, tokens, end);
+    const marker = phrase.marker ? null : matchMarker(tokens, end);
     const focus = matchRule(FOCUS_PARTICLES, tokens, end);
     if (marker && marker.tokenCount >= (focus?.tokenCount ?? 0)) {
       phrase.marker = marker.rule;

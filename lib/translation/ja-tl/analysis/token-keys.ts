@@ -95,7 +95,9 @@ export function getTokenKey(token: Token, previous?: Token, next?: Token): strin
   // After では, なく contrasts two things; elsewhere it is an ordinary form of ない.
   const isContrastive =
     token.surface !== 'なく' ||
-    (/^(で|は|じゃ|こと)$/.test(previous?.surface ?? '') && next?.lemma !== 'なる');
+    ((/^(で|は|じゃ)$/.test(previous?.surface ?? '') || previous?.pos.startsWith('名詞')) &&
+      next?.surface !== 'て' &&
+      next?.lemma !== 'なる');
   const fixedForm = isContrastive && FIXED_FORMS[token.surface];
   if (fixedForm) return fixedForm;
   if (token.surface === 'くれ' && token.form.startsWith('命令')) return 'くれ';

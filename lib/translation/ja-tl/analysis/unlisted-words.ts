@@ -13,6 +13,7 @@ export interface DerivedWord {
   lemma: string;
   lexemes: Lexeme[];
   isPotential: boolean;
+  isGuessed: boolean;
 }
 
 /** A homophone is the same word only if one spelling is kana, or both share a kanji. */
@@ -61,10 +62,16 @@ export function deriveWord(token: SourceToken, lexicon: Lexicon): DerivedWord | 
     const lexemes = (lexicon.get(key) ?? []).flatMap((lexeme) => deriveLexeme(type, lexeme, token) ?? []);
     const isPotential = type === 'potential';
     const lemma = isPotential || type === 'spelling' ? key : (lexemes[0]?.spelling ?? token.lemma);
-    if (lexemes.length > 0) return { lemma, lexemes, isPotential };
+    if (lexemes.length > 0)
+      return {
+        lemma,
+        lexemes,
+        isPotential,
+        isGuessed: type === 'reading' && new Set(lexemes.map(({ spelling }) => spelling)).size > 1,
+      };
   }
   const compound = findCompound(token, lexicon);
-  return compound && { lemma: token.lemma, lexemes: [compound], isPotential: false };
+  return compound && { lemma: token.lemma, lexemes: [compound], isPotential: false, isGuessed: true };
 }
 
 /** Translates noun + する when the lexicon has only the noun: mag-undertime, "magsagawa ng pagsusuri". */

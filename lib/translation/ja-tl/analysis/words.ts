@@ -61,7 +61,11 @@ function fitsSurface(kind: LexemeKind, span: Span, { previous, next }: Neighbour
   const isBound =
     /^名詞,(接尾|副詞可能|非自立)/.test(tokens[0]?.pos ?? '') &&
     (previous?.key === 'の' || /^名詞,(一般|サ変|接尾,助数詞|固有)/.test(previous?.pos ?? ''));
+  // In 相談は無料で、 the で is the copula.
+  if (kind === 'adverb' && lastToken.key === 'で' && next?.key === '、' && previous?.key === 'は')
+    return false;
   if (
+    kind !== 'determiner' &&
     isBound &&
     tokens.length > 1 &&
     lastToken.pos.startsWith('助詞') &&
@@ -69,7 +73,10 @@ function fitsSurface(kind: LexemeKind, span: Span, { previous, next }: Neighbour
   )
     return false;
   if (kind === 'determiner') {
-    const isBeforeNoun = !!next && !/^(助|記号,[句読]点|動詞)/.test(next.pos) && next.key !== '?';
+    const isBeforeNoun =
+      !!next &&
+      !/^(助|記号,[句読]点|動詞)/.test(next.pos) &&
+      !/^(\?|とおり|通り|ため|よう|ほう|場合|際|うち|せい|おかげ)$/.test(next.key);
     return isBeforeNoun && !(tokens.length === 1 && isInflected(lastToken));
   }
   const startsInflected =
@@ -255,7 +262,11 @@ function readSimpleWord(tokens: SourceToken[], start: number, token: SourceToken
   const derivedWord = isName || isProperNoun ? null : deriveWord(token, lexicon);
   const word =
     derivedWord &&
-    createWord(span, derivedWord.lexemes, { lemma: derivedWord.lemma, isPotential: derivedWord.isPotential });
+    createWord(span, derivedWord.lexemes, {
+      lemma: derivedWord.lemma,
+      isPotential: derivedWord.isPotential,
+      isGuessed: derivedWord.isGuessed,
+    });
   if (word) return word;
 
   const lexeme = createVerbatimLexeme(token);

@@ -29,6 +29,14 @@ function selectAdverbLexeme(phrase: Phrase, clause: Clause): Lexeme {
     (lexeme) => lexeme.kind !== 'degree' && (isNegative || !hasFlag(lexeme, 'negative')),
   );
   const isOrder = getMood(clause) === 'request' || getMood(clause) === 'command';
+  // よく is "often", but "well" with an order, a potential or a verb of knowing.
+  const isManner =
+    isOrder ||
+    clause.predicate.features.includes('potential') ||
+    clause.lexemes[0].verb?.affixClass === 'none' ||
+    hasFlag(clause.lexemes[0], 'stative');
+  const manner = isManner && lexemes.length > 1 && hasFlag(lexemes[0], 'habitual') ? lexemes[1] : undefined;
+  if (manner) return manner;
   const degree = getHeadLexeme(phrase);
   return (
     lexemes.find((lexeme) => hasFlag(lexeme, 'negative')) ??

@@ -40,7 +40,7 @@ export function selectAspect(clause: Clause, layer: PredicateLayer, index: numbe
   const governedAspect = governor?.modal?.aspect;
   if (governedAspect && !(layer.isPast && governor.modal?.attachment === 'opener'))
     return layer.isProgressive && governor.modal?.attachment === 'opener' ? 'ongoing' : governedAspect;
-  if (!governor && getMood(clause) !== 'statement') return 'infinitive';
+  if (governor?.modal?.attachment !== 'opener' && getMood(clause) !== 'statement') return 'infinitive';
   const form = options.form === 'gerund' ? 'infinitive' : options.form;
   if (form === 'infinitive' && !governor) return form;
   if (layer.isProgressive) {

@@ -1,3 +1,4 @@
+import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
 import {
   findNominalizedClause,
@@ -19,6 +20,7 @@ import {
 } from './clause-model';
 import { selectSense, type PredicateSense } from './collocations';
 import type { ClauseOptions, Context, NounPhrase } from './context';
+import { findDegree } from './degree';
 import { createPronounPhrase } from './marking';
 import { generateNounPhrase, isFactual, isNounModifier } from './noun-phrase';
 import { createAnaphor, listOmittedArguments } from './omitted-arguments';
@@ -62,6 +64,16 @@ function isHonorificPassive(phrase: Phrase, { features, isPolite, isQuestion, la
   );
 }
 
+/** させてください asks "let me", except in a notice or about a child: 自宅で待機させてください. */
+function isCausativeRequest({ dependents }: Phrase, { layers, features }: Predicate): boolean {
+  const isAboutOther = (dependent: Phrase): boolean =>
+    dependent.link?.isOfficial === true ||
+    (/^[をに]$/.test(getParticle(dependent)) && /子|児童|生徒/.test(getHeadWord(dependent).surface));
+  return (
+    layers[1]?.modal === MODALS.permission && features.includes('humble') && dependents.some(isAboutOther)
+  );
+}
+
 /** Applies what the arguments and the sense contribute to the predicate's grammar. */
 function adjustPredicate(phrase: Phrase, source: Predicate, sense: PredicateSense): Predicate {
   const [firstLayer, ...otherLayers] = source.layers;
@@ -73,6 +85,14 @@ function adjustPredicate(phrase: Phrase, source: Predicate, sense: PredicateSens
   };
   if (isPotentialRareru(phrase, source))
     predicate.features = [...source.features.filter((feature) => feature !== 'passive'), 'potential'];
+  if (isCausativeRequest(phrase, source))
+    return {
+      ...predicate,
+      layers: [{ ...firstLayer }],
+      mood: 'request',
+      isQuestion: false,
+      features: ['causative'],
+    };
   if (isHonorificPassive(phrase, source)) predicate.features = ['honorific'];
   if (sense.isPotential) predicate.features.push('potential');
   const { lemma } = getHeadWord(phrase).lastToken;
@@ -159,6 +179,16 @@ function findCountedPhrase(quantity: Phrase, roles: Roles): Phrase | undefined {
     : (findRole(OBJECT) ?? findRole(SUBJECT));
 }
 
+/** Whether a nominal predicate names a person or a thing, as opposed to an activity or a quality. */
+function isConcrete({ kind, semanticClass = 'abstract' }: Lexeme): boolean {
+  return (
+    kind === 'name' ||
+    kind === 'pronoun' ||
+    kind === 'quantity' ||
+    (kind === 'noun' && semanticClass !== 'abstract' && semanticClass !== 'event')
+  );
+}
+
 function createArguments(roles: Roles, sense: PredicateSense, context: Context): Argument[] {
   const floatingQuantities = [...roles].flatMap(([phrase, role]) => {
     const counted =
@@ -188,6 +218,7 @@ function createArguments(roles: Roles, sense: PredicateSense, context: Context):
         quantities,
         possessor,
         noun,
+        isIdentified: role === SUBJECT && isConcrete(sense.lexemes[0]),
         isOwned: isExistential(sense) && role === OBJECT && ![...roles.values()].includes('に'),
       });
       const isQuotation =
@@ -256,8 +287,12 @@ export function buildClause(
   const sense = selectSense(phrase, outerContext.collocations, options.mood !== undefined);
   const predicate = adjustPredicate(phrase, source, sense);
   const lexemes = selectWordClass(sense.lexemes, phrase, predicate);
+  // The た of 着いた場合 only orders events, so an adverbial clause is in the past when its main clause is.
+  const isOwnPast = getOuterLayer(predicate).isPast || predicate.layers[0].isPast;
   const isPast =
-    getOuterLayer(predicate).isPast || predicate.layers[0].isPast || options.form === 'completed';
+    phrase.link?.type === 'adverbial' || phrase.link?.aspect === 'inherited'
+      ? outerContext.isPast
+      : isOwnPast;
   const context = { ...outerContext, isPast };
   const absorbed = sense.isAbsorbed ? sense.partner : null;
   const dependents = phrase.dependents.filter(
@@ -265,7 +300,11 @@ export function buildClause(
   );
   const clauses = dependents.filter((dependent) => dependent.predicate);
   const complements = clauses.filter(isComplement);
-  const allNominals = dependents.filter((dependent) => !dependent.predicate && dependent.category === 'noun');
+  // 少し is a quantity with a verb, and a degree with an adjective.
+  const isAdverb = (dependent: Phrase): boolean =>
+    dependent.category !== 'noun' ||
+    (!lexemes[0].verb && !dependent.marker && findDegree(dependent) !== undefined);
+  const allNominals = dependents.filter((dependent) => !dependent.predicate && !isAdverb(dependent));
   const infinitivePhrase = findInfinitivePhrase(allNominals, lexemes[0]);
   const infinitiveClause = infinitivePhrase && findNominalizedClause(infinitivePhrase);
   const nominals = allNominals.filter((nominal) => nominal !== infinitivePhrase);
@@ -295,7 +334,7 @@ export function buildClause(
       ...nominalArguments,
       ...complements.map((complement) => createComplement(complement, matrixSubject, context)),
     ],
-    adverbs: dependents.filter((dependent) => !dependent.predicate && dependent.category !== 'noun'),
+    adverbs: dependents.filter((dependent) => !dependent.predicate && isAdverb(dependent)),
     subordinates: clauses.filter((dependent) => !isComplement(dependent)),
     infinitive: infinitiveClause
       ? context.generateClause(infinitiveClause, context, {

@@ -79,7 +79,7 @@ function getRelativeConjunction({ options, arguments: clauseArguments, predicate
     predicate.features.includes('appositive')
   )
     return '';
-  if (antecedent.semanticClass === 'place') return 'kung saan';
+  if (antecedent.semanticClass === 'place' || antecedent.semanticClass === 'organization') return 'kung saan';
   if (antecedent.tl === 'dahilan') return 'kung bakit';
   return antecedent.semanticClass === 'time' && !hasFlag(antecedent, 'purpose') ? 'kung kailan' : '';
 }
@@ -122,7 +122,9 @@ export function generateClause(phrase: Phrase, context: Context, options: Clause
       generateSubordinate(subordinate, link, clause),
     );
     const isTrailing =
-      link.position === 'after' || (link.type === 'adverbial' && options.position === 'relative');
+      link.position === 'after' ||
+      (link.type === 'adverbial' && options.position !== 'main' && !subordinate.hasComma) ||
+      (link.type === 'adverbial' && options.position === 'relative');
     if (isTrailing) trailing.push(linkedText.replace(/,$/, ''));
     else leading.push(linkedText);
   }

@@ -89,16 +89,19 @@ export function listCollocationKeys(phrases: Phrase[]): string[] {
     .flatMap((phrase) => listCandidates(phrase).map(({ key }) => key));
 }
 
-function fitsCandidate(
-  lexeme: Lexeme,
-  { key, argument, isLexical }: Candidate,
-  isNegative: boolean,
-): boolean {
+function fitsCandidate(lexeme: Lexeme, { key, argument, isLexical }: Candidate, head: Phrase): boolean {
+  const isNegative = head.predicate?.layers[0].isNegative ?? false;
   if (lexeme.kind !== 'verb' && lexeme.kind !== 'adjective') return false;
   if (hasFlag(lexeme, 'negative') && !isNegative) return false;
   if (key.startsWith('@') || hasFlag(lexeme, 'keep')) return true;
   // A translation that includes the noun has no place for the noun's modifiers.
-  return isLexical && argument.dependents.length === 0 && argument.annotation.length === 0;
+  const isCounted = head.dependents.some(
+    (dependent) =>
+      getHeadWord(dependent).lastToken.pos === '名詞,数' &&
+      getHeadLexeme(dependent).noun !== undefined &&
+      !dependent.marker,
+  );
+  return isLexical && !isCounted && argument.dependents.length === 0 && argument.annotation.length === 0;
 }
 
 /** `isOrder` says that the clause inherits the mood of a request or a command. */
@@ -107,7 +110,7 @@ export function selectSense(head: Phrase, collocations: Lexicon, isOrder = false
   const isNegative = head.predicate?.layers[0].isNegative ?? false;
   for (const candidate of listCandidates(head)) {
     const fitting = (collocations.get(candidate.key) ?? []).filter((lexeme) =>
-      fitsCandidate(lexeme, candidate, isNegative),
+      fitsCandidate(lexeme, candidate, head),
     );
     const [first] = fitting;
     if (!first) continue;

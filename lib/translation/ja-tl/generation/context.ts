@@ -38,6 +38,8 @@ export interface Context {
   collocations: Lexicon;
   /** Whether the sentence reads as a notice or a report, whose omitted subject is not the speaker. */
   isImpersonal: boolean;
+  /** Whether the sentence may be a notice, so that only a verb of personal activity implies the speaker. */
+  isOfficial: boolean;
   /** Whether the sentence states something in general, as opposed to reporting an event or giving an order. */
   isGeneral: boolean;
   /** Whether the sentence asks or tells the listener something. */

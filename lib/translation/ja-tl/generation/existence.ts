@@ -11,7 +11,7 @@ import {
   type Head,
 } from './clause-model';
 import { markNounPhrase } from './marking';
-import { countWords } from './text';
+import { countWords, joinWords } from './text';
 
 const LOCATIVE_PREDICATES: Record<string, string> = {
   dito: 'narito',
@@ -95,7 +95,10 @@ export function planExistence(clause: Clause, hasClitics: boolean): [ClausePlan,
   const entity = findArgument(clause, OBJECT);
   if (isLocative(clause, entity)) return planLocative(clause, entity);
   const owner = findArgument(clause, SUBJECT);
-  const entityText = entity && !entity.isGap ? markNounPhrase(entity.nounPhrase, null) : '';
+  const entityText =
+    entity && !entity.isGap
+      ? joinWords(entity.nounPhrase.isClause && 'bagay', markNounPhrase(entity.nounPhrase, null))
+      : '';
   const hasCliticOwner = owner !== undefined && getClitic(owner.nounPhrase, 'ang') !== null;
   const heads = [
     ...listAuxiliaryHeads(clause),

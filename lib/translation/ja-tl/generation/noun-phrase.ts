@@ -208,6 +208,7 @@ function lacksObject(clause: Phrase): boolean {
 function translateNominalization(
   phrase: Phrase,
   clause: Phrase,
+  isIdentified: boolean,
   context: Context,
 ): { head: Lexeme; isClause: boolean } {
   const { key } = getHeadWord(phrase).lastToken;
@@ -215,6 +216,7 @@ function translateNominalization(
   const head: Lexeme = { kind: 'noun', tl: '', semanticClass: 'abstract', flags: ['definite'] };
   if (
     isAdjective ||
+    (isIdentified && key === 'の') ||
     (key === 'の' &&
       phrase.isTopic &&
       isFactual(clause) &&
@@ -257,6 +259,8 @@ export interface NounPhraseOptions {
   possessor?: NounPhrase | null;
   /** Whether the clause says that someone has the noun. */
   isOwned?: boolean;
+  /** Whether the predicate identifies the noun: 来たのは田中さんです. */
+  isIdentified?: boolean;
 }
 
 /** Translates a noun with its modifiers, leaving the dependents of a nominal predicate to its clause. */
@@ -269,7 +273,7 @@ export function generateNounPhrase(
   const compound = clause ? null : translateCompound(phrase, context);
   const { head, isClause } = compound
     ? { head: compound, isClause: false }
-    : translateNominalization(phrase, clause ?? phrase, context);
+    : translateNominalization(phrase, clause ?? phrase, options.isIdentified ?? false, context);
   const dependents = phrase.dependents.filter(
     (dependent) => dependent !== clause && (!phrase.predicate || isNounModifier(dependent, phrase)),
   );

@@ -15,7 +15,7 @@ import { createPronounPhrase, isAnimate } from './marking';
 import { isAnimatePhrase } from './roles';
 
 /** What a person has, as opposed to what merely exists: "May lagnat ako", but "May bangko". */
-const POSSESSED_CLASSES = ['illness', 'money', 'time', 'abstract', 'document', 'body'];
+const POSSESSED_CLASSES = ['illness', 'money', 'time', 'document', 'body'];
 
 function createImpliedArgument(role: string, nounPhrase: NounPhrase): Argument {
   return { role, marker: null, nounPhrase, isTopic: false, isImplied: true };
@@ -30,7 +30,11 @@ function findGapRole(clause: Clause, antecedent: Lexeme): string | null {
   if (predicate.features.includes('passive')) return lacksObject ? OBJECT : null;
   if (isExistential(clause)) return lacksObject ? OBJECT : (lacksSubject && SUBJECT) || null;
   const isPerson = antecedent.semanticClass === 'person' || antecedent.semanticClass === 'animal';
-  const isSetting = ['place', 'time'].includes(antecedent.semanticClass ?? '');
+  const isWorkplace =
+    antecedent.semanticClass === 'organization' &&
+    hasFlag(lexemes[0], 'personal') &&
+    predicate.layers[0].isProgressive;
+  const isSetting = isWorkplace || ['place', 'time'].includes(antecedent.semanticClass ?? '');
   if (
     lacksObject &&
     isTransitive(lexemes) &&
@@ -82,7 +86,10 @@ function canHavePersonalSubject(clause: Clause): boolean {
   const hasLocation = clause.arguments.some(
     ({ role, nounPhrase }) => /^[にで]$/.test(role) && nounPhrase.head.semanticClass !== 'time',
   );
+  const isAskedAbout =
+    entity?.semanticClass === 'abstract' && (clause.predicate.isQuestion || !clause.context.isOfficial);
   const isPossessed =
+    isAskedAbout ||
     POSSESSED_CLASSES.includes(entity?.semanticClass ?? '') ||
     (entity !== undefined &&
       (hasFlag(entity, 'owned') || hasFlag(entity, 'personal') || entity.noun !== undefined));
@@ -132,7 +139,12 @@ function inferParticipant({ predicate, context, options, phrase, lexemes }: Clau
         modal?.attachment === 'opener' &&
         ![MODALS.chance, MODALS.appearance, MODALS.apology, MODALS.regret].some((own) => own === modal),
     );
-  return context.isImpersonal || isReported ? null : 'ako';
+  const isOwnActivity =
+    layers.length === 1 &&
+    !features.includes('potential') &&
+    (hasFlag(lexemes[0], 'personal') || layers[0].isProgressive) &&
+    lexemes[0].tl !== 'kailangan';
+  return context.isImpersonal || isReported || (context.isOfficial && !isOwnActivity) ? null : 'ako';
 }
 
 function inferSubject(clause: Clause): NounPhrase | null {
@@ -158,7 +170,7 @@ function inferSubject(clause: Clause): NounPhrase | null {
 /** 手伝ってください and 殴られた concern the speaker, whom Japanese leaves unsaid. */
 function concernsSpeaker(clause: Clause): boolean {
   const { predicate, context, lexemes, options } = clause;
-  if (options.position !== 'main' || context.isImpersonal) return false;
+  if (options.position !== 'main' || context.isImpersonal || context.isOfficial) return false;
   const agent = findArgument(clause, SUBJECT);
   if (predicate.features.includes('passive')) return agent !== undefined && isAnimate(agent.nounPhrase.head);
   if (agent?.nounPhrase.head.tl === 'ako') return false;
@@ -198,9 +210,8 @@ export function listOmittedArguments(clause: Clause): Argument[] {
   const subject = findArgument(clause, SUBJECT) ? null : inferSubject(clause);
   const omitted = subject ? [createImpliedArgument(SUBJECT, subject)] : [];
   if (!concernsSpeaker(clause) || subject?.head.tl === 'ako') return omitted;
-  const pivot = clause.lexemes[0].verb?.pivot;
   const takesRecipient =
-    pivot === 'に' ||
+    clause.lexemes.some(({ verb }) => verb?.pivot === 'に') ||
     clause.lexemes[0].roles?.['に'] === '{sa}' ||
     findArgument(clause, OBJECT) !== undefined;
   const role = takesRecipient ? 'に' : OBJECT;

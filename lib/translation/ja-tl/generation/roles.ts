@@ -107,13 +107,25 @@ function resolveUnmarked(phrase: Phrase, roles: Roles, input: RoleInput): string
   const isOrder =
     predicate.mood !== 'statement' && lexemes[0].verb !== undefined && !hasRole(roles, OBJECT, input);
   const { kind, semanticClass } = getHeadLexeme(phrase);
+  const isActivity =
+    hasFlag(lexemes[0], 'personal') ||
+    hasRole(roles, SUBJECT, input) ||
+    (hasRole(roles, OBJECT, input) && !hasFlag(lexemes[0], 'stative'));
   if (
     semanticClass === 'time' &&
     kind === 'noun' &&
+    isActivity &&
     lexemes[0].verb &&
     !isExistential(input) &&
     (!takesObject || predicate.mood === 'statement') &&
     !hasFlag(lexemes[0], 'impersonal')
+  )
+    return SETTING;
+  if (
+    semanticClass === 'organization' &&
+    predicate.features.includes('potential') &&
+    !takesObject &&
+    !predicate.layers[0].isPast
   )
     return SETTING;
   // VISAは使えます: a name of unknown class is what can be used.

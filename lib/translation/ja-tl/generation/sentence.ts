@@ -1,42 +1,15 @@
 import type { Lexicon } from '../lexicon';
-import { getOuterLayer, isAddressed, type Phrase, type Sentence, type Word } from '../tree';
+import { getOuterLayer, type Phrase, type Sentence } from '../tree';
 import { generateClause } from './clause';
 import type { Context } from './context';
 import { generateFragment } from './noun-phrase';
+import { inferRegister } from './register';
 import { capitalize, fillTemplate, joinWords } from './text';
 
-/** A sentence of more phrases than this is a notice or a report rather than conversation. */
-const MAX_CONVERSATIONAL_PHRASE_COUNT = 7;
-
-/** So is one with more Sino-Japanese nouns than this. */
-const MAX_CONVERSATIONAL_TERM_COUNT = 3;
-
-function isTechnicalTerm({ surface, lexemes: [{ kind, semanticClass }] }: Word): boolean {
-  return /^[一-鿿]{2}/.test(surface) && (kind === 'noun' || kind === 'verb') && semanticClass !== 'person';
-}
-
-function createContext({ root, phrases, punctuation }: Sentence, collocations: Lexicon): Context {
-  const predicate = root?.predicate;
-  const isAddressedSentence = root !== null && isAddressed(root);
-  const isLabel = punctuation === '' && !predicate?.isPolite && !isAddressedSentence;
-  const termCount = phrases.flatMap((phrase) => phrase.words).filter(isTechnicalTerm).length;
-  return {
-    collocations,
-    isImpersonal:
-      isLabel ||
-      (!isAddressedSentence && phrases.some(({ link }) => link?.isOfficial)) ||
-      phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT ||
-      termCount > MAX_CONVERSATIONAL_TERM_COUNT,
-    isAddressed: isAddressedSentence,
-    isGeneral:
-      phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT &&
-      !!predicate &&
-      !isAddressedSentence &&
-      !predicate.layers.some((layer) => layer.isPast),
-    isPast: !!predicate && getOuterLayer(predicate).isPast,
-    generateClause,
-    generateSentences,
-  };
+function createContext(sentence: Sentence, collocations: Lexicon): Context {
+  const predicate = sentence.root?.predicate;
+  const isPast = !!predicate && getOuterLayer(predicate).isPast;
+  return { ...inferRegister(sentence), collocations, isPast, generateClause, generateSentences };
 }
 
 /** A label, an answer or a greeting: the phrases that precede the noun without modifying it stay before it. */

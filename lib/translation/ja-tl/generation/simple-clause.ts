@@ -78,6 +78,7 @@ function isScene({ marker, isTopic, role, nounPhrase }: Argument, { options, con
 /** Relative to the other phrases: the recipient and the place come first, the time and a clause last. */
 function getBodyRank({ role, nounPhrase }: Argument): number {
   if (nounPhrase.isClause) return 4;
+  if (role === 'の代わりに') return 3;
   if (role === 'から' && nounPhrase.head.kind === 'noun' && nounPhrase.head.semanticClass === 'time')
     return 3;
   if (role === ADVERBIAL) return nounPhrase.head.kind === 'quantity' ? 0 : 2;

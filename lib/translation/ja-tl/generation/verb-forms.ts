@@ -79,6 +79,8 @@ export function deriveAbilityVerb(lexeme: Lexeme): Lexeme {
 
 /** For an actor verb with no listed object voice. The begun aspects are the same for -in and i- verbs. */
 export function deriveObjectVerb(lexeme: Lexeme): Lexeme {
+  if (lexeme.verb?.affixClass === 'maka')
+    return deriveVerb(lexeme, `ma${lexeme.verb.root}`, { affixClass: 'ma', pivot: 'を' });
   if (
     lexeme.verb?.pivot ||
     !['um', 'mag', 'mang'].includes(getParadigm(lexeme)) ||

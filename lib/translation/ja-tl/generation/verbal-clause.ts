@@ -67,7 +67,11 @@ function createRequestHeads(clause: Clause, verb: Lexeme): Head[] | null {
     return null;
   if (!findArgument(clause, SUBJECT)?.isImplied) return null;
   const infinitive: Head = { text: inflectLexeme(verb, 'infinitive'), attachment: 'host' };
-  const isInSeries = hasImperativeAdverb || subordinates.some(({ link }) => link?.aspect === 'inherited');
+  const hasLinkedAdverb = clause.adverbs.some((adverb) =>
+    getHeadWord(adverb).lexemes.every((lexeme) => hasFlag(lexeme, 'front')),
+  );
+  const isInSeries =
+    hasImperativeAdverb || hasLinkedAdverb || subordinates.some(({ link }) => link?.aspect === 'inherited');
   if (isInSeries) return [infinitive];
   const requestForm =
     options.position === 'main' && !clause.context.isImpersonal ? getRequestForm(verb) : null;

@@ -8,6 +8,7 @@ export const COPULAS = createRuleTable<true>([
     true,
   ],
   ['の よう だ|の よう に 見える|の はず|の ふり を する', true],
+  ['と なる て いる|と なる て おる', true],
   ['よ 。|ね 。|ね ?|よ ね|かい|かな|かしら', true],
   ['か 。|か ?|か どう|か を|か は|か が', true],
 ]);

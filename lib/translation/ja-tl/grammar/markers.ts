@@ -131,6 +131,10 @@ export const MARKERS = createRuleTable<Marker>([
     variants: { event: 'kung may {}', illness: 'kung may {}', adjective: 'kung {}' },
   }),
   definePostposition('といえば|と いう ば|と 言う ば', 'pagdating {sa}', FRONTED),
+  definePostposition('の 結果 、', 'ayon sa resulta {ng}', FRONTED),
+  definePostposition('と は 別 に|と は べつ に', 'bukod {sa}', FRONTED),
+  definePostposition('を 使う て|を 用いる て|を 利用 する て', 'gamit {ang}'),
+  definePostposition('を 超える て', 'nang higit {sa}'),
   definePostposition('の おかげ で', 'salamat {sa}', FRONTED),
   definePostposition('と 一緒 に|と いっしょ に|とともに|と共に|と 共に', 'kasama {ng}'),
   definePostposition('の よう に|みたい に|と 同様 に|と 同じ よう に|の とおり|の 通り', 'tulad {ng}'),
@@ -147,7 +151,13 @@ export const MARKERS = createRuleTable<Marker>([
   }),
   definePostposition('の 後|の 後 で|の 後 に', 'pagkatapos {ng}'),
   definePostposition('の とき|の とき に|の 際|の 際 に|の ころ|の ころ に', 'sa panahon {ng}', {
-    variants: { person: 'noong {} pa', quantity: 'noong {}', duration: 'noong {}' },
+    variants: {
+      illness: 'kapag may {}',
+      adjective: 'kapag {}',
+      person: 'noong {} pa',
+      quantity: 'noong {}',
+      duration: 'noong {}',
+    },
   }),
   definePostposition('の 場合|の 場合 に', 'sa kaso {ng}', FRONTED),
   definePostposition('の 代わり に|の かわり に|で は なく|で なく|で は なく て', 'sa halip na {sa}'),
@@ -170,7 +180,7 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('にかけて|に かける て', 'hanggang {sa}'),
   definePostposition('に も かかわる ない|に も 関わる ない', 'sa kabila {ng}', FRONTED),
   definePostposition('に かかわる ない|に 関わる ない|を 問う ない', 'anuman {ang}'),
-  definePostposition('なし で|なし に|抜き で', 'nang walang {}'),
+  definePostposition('なし で|なし に|抜き で|なく', 'nang walang {}'),
   definePostposition('ぶり に', 'pagkalipas {ng}'),
 ]);
 

@@ -19,7 +19,7 @@ function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
   }
   const lexeme = getHeadLexeme(focus);
   const isAdverbial =
-    focus.marker !== null ||
+    (focus.marker !== null && focus.marker.particle !== 'のもの') ||
     isTemporal(focus) ||
     (hasFlag(lexeme, 'question') && (lexeme.kind === 'adverb' || lexeme.semanticClass === 'place'));
   if (!isAdverbial || predicate.layers.length > 1 || predicate.layers[0].isNegative) return null;

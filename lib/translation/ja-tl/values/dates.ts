@@ -82,8 +82,10 @@ export const DATE_RULES: ValueRule[] = [
   defineValueRule(`(${NUMBER})世紀(?![間前])`, ([century = '']) =>
     createDate(`ika-${formatDigits(century)} siglo`),
   ),
-  defineValueRule(`(${NUMBER})日(?=まで|から|に[^0-9一二]|付)`, ([day = '']) =>
-    parseNumber(day) > 31 ? null : createDate(`ika-${formatDigits(day)} ng buwan`),
+  defineValueRule(`(${NUMBER})日(?=まで|から|(に)[^0-9一二]|付)`, ([day = '', particle]) =>
+    parseNumber(day) > 31 || (particle && parseNumber(day) === 1)
+      ? null
+      : createDate(`ika-${formatDigits(day)} ng buwan`),
   ),
   defineValueRule(
     `(?:(${Object.keys(DAY_PERIODS).join('|')})の?)?(${NUMBER})(?:時(?!間)(?:(${NUMBER})分|(半))?)`,

@@ -1,0 +1,49 @@
+import { hasFlag } from '../lexicon';
+import { isAddressed, type Sentence, type Word } from '../tree';
+import type { Context } from './context';
+
+/** Sentences with more phrases or more Sino-Japanese terms than these are notices or reports. */
+const MAX_CONVERSATIONAL_PHRASE_COUNT = 7;
+const MAX_CONVERSATIONAL_TERM_COUNT = 3;
+/** A story about the speaker runs longer than other conversation. */
+const MAX_NARRATIVE_PHRASE_COUNT = 11;
+
+function isTerm({ surface, lexemes: [{ kind, semanticClass }] }: Word): boolean {
+  return /^[一-鿿]{2}/.test(surface) && (kind === 'noun' || kind === 'verb') && semanticClass !== 'person';
+}
+
+function refersToSpeaker({ lexemes: [lexeme] }: Word): boolean {
+  return lexeme.tl === 'ako' || (lexeme.semanticClass === 'person' && hasFlag(lexeme, 'owned'));
+}
+
+/** Infers from its length, vocabulary and endings whom a sentence is about, which Japanese leaves unsaid. */
+export function inferRegister({
+  root,
+  phrases,
+  punctuation,
+}: Sentence): Pick<Context, 'isImpersonal' | 'isOfficial' | 'isGeneral' | 'isAddressed'> {
+  const words = phrases.flatMap((phrase) => phrase.words);
+  const predicate = root?.predicate;
+  const isPast = predicate?.layers.some((layer) => layer.isPast) ?? false;
+  const isPolite = predicate?.isPolite === true || predicate?.mood === 'request';
+  const isAddressedSentence = root !== null && isAddressed(root);
+  const termCount = words.filter(isTerm).length;
+
+  const isLabel = punctuation === '' && !isPolite && !isAddressedSentence;
+  const isRule = !isAddressedSentence && phrases.some(({ link }) => link?.isOfficial);
+  const isNarrative =
+    isPast &&
+    isPolite &&
+    !phrases.some(({ isTopic }) => isTopic) &&
+    phrases.length <= MAX_NARRATIVE_PHRASE_COUNT;
+  const isLong =
+    phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT || termCount > MAX_CONVERSATIONAL_TERM_COUNT;
+  const isPersonal = words.some(refersToSpeaker);
+  return {
+    isImpersonal: !isPersonal && (isLabel || isRule || (isLong && !isNarrative)),
+    isOfficial: !isPersonal && isPolite && !isPast && termCount >= 2,
+    isGeneral:
+      phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT && !!predicate && !isAddressedSentence && !isPast,
+    isAddressed: isAddressedSentence,
+  };
+}
