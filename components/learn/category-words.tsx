@@ -16,22 +16,24 @@ import { GAMES } from '@/lib/study/rounds';
 
 import { useCategoryTitles } from './category-list';
 import { GAME_ICONS, openGame } from './game-links';
+import { HalfWidthCell } from './half-width-cell';
 
 function GameShortcuts({ categoryId }: { categoryId: CategoryId }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="mb-3 flex-row flex-wrap gap-2 pt-1">
+    <View className="-mx-1.5 mb-1.5 flex-row flex-wrap">
       {GAMES.map((game) => (
-        <Touchable
-          key={game}
-          onPress={() => openGame(game, categoryId)}
-          className="min-h-[52px] min-w-[48%] max-w-full grow flex-row items-center gap-2 rounded-control border border-border bg-surface p-2"
-        >
-          <IconSquare {...GAME_ICONS[game]} size={34} />
-          <Typography variant="small" weight={600} className="shrink">
-            {t(`learn.${game}`)}
-          </Typography>
-        </Touchable>
+        <HalfWidthCell key={game}>
+          <Touchable
+            onPress={() => openGame(game, categoryId)}
+            className="min-h-[52px] grow flex-row items-center gap-2 rounded-control border border-border bg-surface p-2"
+          >
+            <IconSquare {...GAME_ICONS[game]} size={34} />
+            <Typography variant="small" weight={600} className="shrink">
+              {t(`learn.${game}`)}
+            </Typography>
+          </Touchable>
+        </HalfWidthCell>
       ))}
     </View>
   );

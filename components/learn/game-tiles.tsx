@@ -13,6 +13,7 @@ import type { StudySource } from '@/lib/study/sources';
 import { formatDuration } from '@/lib/study/stopwatch';
 
 import { GAME_ICONS, openGame } from './game-links';
+import { HalfWidthCell } from './half-width-cell';
 
 interface GameTileProps {
   game: Game;
@@ -24,14 +25,16 @@ interface GameTileProps {
 function GameTile({ game, source, subtitle, badge }: GameTileProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <NavigationTile
-      {...GAME_ICONS[game]}
-      title={t(`learn.${game}`)}
-      subtitle={subtitle ?? t(`learn.${game}Subtitle`)}
-      badge={badge}
-      className="min-w-[47%] max-w-full grow"
-      onPress={() => openGame(game, source)}
-    />
+    <HalfWidthCell>
+      <NavigationTile
+        {...GAME_ICONS[game]}
+        title={t(`learn.${game}`)}
+        subtitle={subtitle ?? t(`learn.${game}Subtitle`)}
+        badge={<View className="absolute right-0 top-0">{badge}</View>}
+        className="grow"
+        onPress={() => openGame(game, source)}
+      />
+    </HalfWidthCell>
   );
 }
 
@@ -40,7 +43,7 @@ export function GameTiles({ source }: { source: StudySource }): ReactElement {
   const { data: dueCount = 0 } = useStudyQuery(['due-count'], countDueCards, source);
   const { data: bestSeconds = null } = useUserQuery(['best-match-time'], getBestMatchTime);
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="-m-1.5 flex-row flex-wrap">
       <GameTile game="quiz" source={source} />
       <GameTile
         game="flashcards"

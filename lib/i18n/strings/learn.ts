@@ -2,7 +2,7 @@ import type { Messages } from '../message';
 
 export const learn = {
   quiz: { en: 'Word Quiz', tl: 'Pagsusulit', ja: '単語クイズ' },
-  flashcards: { en: 'Flashcards', tl: 'Flashcards', ja: 'フラッシュカード' },
+  flashcards: { en: 'Flashcards', tl: 'Flashcards', ja: '単語カード' },
   spelling: { en: 'Spelling', tl: 'Pagbaybay', ja: 'つづりクイズ' },
   match: { en: 'Match Pairs', tl: 'Pagtatambal', ja: 'ペア合わせ' },
   quizSubtitle: { en: '10 questions', tl: '10 tanong', ja: '全10問' },

@@ -64,6 +64,7 @@ test('Flashcards', async ({ app, capture }) => {
   await capture('flashcard-back');
   await app.getButton(new RegExp(`^${app.t('games.hard')}`)).click();
   for (let index = 1; index < 10; index += 1) await gradeFlashcard(app, 'good');
+  await app.getText(new RegExp(app.t('games.nextDueTime', { time: '.+' }))).waitFor();
   await capture('flashcards-finished');
 });
 
