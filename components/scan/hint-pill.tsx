@@ -11,7 +11,7 @@ export function HintPill({ message, isBusy }: { message: string; isBusy?: boolea
     <View className="pointer-events-none absolute inset-x-5 bottom-4 items-center">
       <View
         aria-live="polite"
-        className="max-w-full flex-row items-center gap-2 rounded-option bg-ink px-3.5 py-2"
+        className="max-w-full flex-row items-center gap-2 rounded-option border border-outline bg-ink px-3.5 py-2"
       >
         {isBusy && <ActivityIndicator aria-hidden color={palette.white} />}
         <Typography variant="small" color="white" className="shrink text-center">

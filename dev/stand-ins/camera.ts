@@ -12,7 +12,10 @@ import { drawPhoto } from './photo-picker';
 /** What the camera points at. The recogniser reads the drawn pixels, not these strings. */
 const SCENES: Record<Scenario['cameraScene'], { font: string; lines: string[] }> = {
   'tagalog-sign': { font: 'bold 76px sans-serif', lines: ['Bawal pumarada', 'sa harap ng bahay', 'Salamat'] },
-  'japanese-notice': { font: '52px sans-serif', lines: ['明日は学校が休みです。', '薬を飲んでください。'] },
+  'japanese-notice': {
+    font: '52px sans-serif',
+    lines: ['明日は学校が休みです。', '宿題を忘れないでください。'],
+  },
   blank: { font: '', lines: [] },
 };
 const WIDTH = 900;

@@ -25,7 +25,7 @@ const LIST_ITEM = new RegExp(`^(?:${LIST_MARKER})`);
 const LONE_LIST_MARKER = new RegExp(`^(?:${LIST_MARKER})$`);
 /** 場所：…, Petsa: …, 【持ち物】 or a numbered heading such as "2 場所". */
 const LABELLED_LINE =
-  /^(?:[\u4e00-\u9fff][^、。\d０-９]{0,6}[:：]|[A-Z][a-z]+:\s|【|[\d０-９]{1,2}\s[\u4e00-\u9fff]{2})/;
+  /^(?:[\u4e00-\u9fff][^、。\d０-９]{0,6}[:：]|[A-Z][a-z]+:\s|【|\d{1,2}\s[\u4e00-\u9fff]{2}|[０-９]{1,2}\s)/;
 const SENTENCE_END = /[.!?:。！？：][)）」』”"]?$/;
 /** A lower-case word, closing punctuation, or a particle that cannot begin a sentence. */
 const MID_SENTENCE_START = /^[a-zñ、。）」をんっゃゅょー]/;
@@ -64,11 +64,16 @@ function reachesMargin(line: TextLine, next: TextLine, margin: number): boolean 
   return freeLength < (getLength(next) * (firstWordLength + 1)) / next.text.length + 1;
 }
 
-function isWrapped(line: TextLine, next: TextLine, margin: number, isMarginShared: boolean): boolean {
+/** `nearbyLines` give the margin, which changes within a block around pictures and table cells. */
+function isWrapped(line: TextLine, next: TextLine, nearbyLines: readonly TextLine[]): boolean {
   if (startsItem(next)) return false;
   const endsSentence = SENTENCE_END.test(line.text);
   if (!endsSentence && (MID_SENTENCE_START.test(next.text) || /[,、]$/.test(line.text))) return true;
-  if (endsSentence && next.start - line.start > MIN_INDENT * line.fontSize) return false;
+  // An indent starts a paragraph or a right-aligned line, unless it hangs under a list item or running text.
+  const canHang = !endsSentence && (startsItem(line) || getLength(line) >= MIN_PROSE_LENGTH);
+  if (next.start - line.start > MIN_INDENT * line.fontSize && !canHang) return false;
+  const margin = getMargin(nearbyLines);
+  const isMarginShared = nearbyLines.filter(({ end }) => margin - end < line.fontSize).length > 1;
   // Labels are nouns; a line with particles that is followed by punctuation is part of a sentence.
   const isInJapaneseSentence = /[ぁ-ん]/.test(line.text) && /[、。]/.test(next.text);
   const minLength = isMarginShared || isInJapaneseSentence ? MIN_COLUMN_LENGTH : MIN_PROSE_LENGTH;
@@ -81,12 +86,11 @@ function getMargin(lines: readonly TextLine[]): number {
 
 /** Splits a block of consecutive lines of one column into the lines of each paragraph. */
 export function splitIntoParagraphs<Line extends TextLine>(block: readonly Line[]): Line[][] {
-  const margin = getMargin(block);
-  const isMarginShared = block.filter((line) => margin - line.end < line.fontSize).length > 1;
   const paragraphs: Line[][] = [];
   block.forEach((line, index) => {
     const previous = block[index - 1];
-    if (!previous || !isWrapped(previous, line, margin, isMarginShared)) paragraphs.push([]);
+    const nearbyLines = block.slice(Math.max(0, index - 2), index + 2);
+    if (!previous || !isWrapped(previous, line, nearbyLines)) paragraphs.push([]);
     paragraphs[paragraphs.length - 1]?.push(line);
   });
   return paragraphs;

@@ -13,11 +13,20 @@ const HALF_WIDTH_CHARACTER = /[ -~ｦ-ﾟ\ud800-\udfff]/;
 /** In character sizes: a wider gap between Japanese elements separates a label from its value. */
 const MIN_JAPANESE_WORD_GAP = 0.8;
 
+/** A recognised box hugs the ink, and punctuation at either end of it inks only part of its cell. */
+function getCellWidth(text: string, index: number): number {
+  const character = text.charAt(index);
+  const isEdgePunctuation =
+    (index === 0 && '「『（【'.includes(character)) ||
+    (index === text.length - 1 && '、。」』）】'.includes(character));
+  return isEdgePunctuation || HALF_WIDTH_CHARACTER.test(character) ? 0.5 : 1;
+}
+
 /** Recognisers give no box for a character, but Japanese type is set on a grid, so an element divides evenly. */
 function getCharacterBoxes({ text, box }: RecognizedElement, isVertical: boolean): Box[] {
   const characters = text.split('');
   if (!containsJapanese(text)) return characters.map(() => box);
-  const widths = characters.map((character) => (HALF_WIDTH_CHARACTER.test(character) ? 0.5 : 1));
+  const widths = characters.map((_, index) => getCellWidth(text, index));
   const totalWidth = widths.reduce((total, width) => total + width, 0);
   const cellSize = (isVertical ? box.height : box.width) / totalWidth;
   let offset = 0;

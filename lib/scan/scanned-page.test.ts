@@ -12,9 +12,9 @@ beforeAll(async () => {
 }, 120_000);
 afterAll(() => database.close());
 
-/** A horizontal element whose characters are 10 × 10. */
+/** A horizontal element whose characters are 10 × 10; a final full stop inks half of its cell. */
 function createElement(text: string, x = 0, y = 0): RecognizedElement {
-  return { text, box: { x, y, width: text.length * 10, height: 10 } };
+  return { text, box: { x, y, width: text.length * 10 - (text.endsWith('。') ? 5 : 0), height: 10 } };
 }
 
 function scanLines(...lines: RecognizedLine[]) {

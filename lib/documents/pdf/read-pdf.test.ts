@@ -53,6 +53,25 @@ test.each<[string, PdfText[], string[]]>([
     ],
     ['学校へ行きます。'],
   ],
+  [
+    'keeps right-aligned lines apart',
+    [
+      { text: 'みどり市立みどり小学校', x: 400, y: 780 },
+      { text: '校長', x: 490, y: 766 },
+    ],
+    ['みどり市立みどり小学校', '校長'],
+  ],
+  [
+    'removes the padding of digits',
+    [{ text: '締切は 5 月 14 日です。', x: 50, y: 780 }],
+    ['締切は5月14日です。'],
+  ],
+  ['joins full-width letters in a vertical line', stackCharacters('ＦＡＸで送る', 500), ['ＦＡＸで送る']],
+  [
+    'keeps the space after a label that is drawn character by character',
+    Array.from('場所　公園', (text, index) => ({ text, x: 50 + 10 * index, y: 780 })),
+    ['場所　公園'],
+  ],
   ['reads overprinted bold text once', [50, 50.3].map((x) => ({ text: '重要', x, y: 780 })), ['重要']],
   [
     'joins a letter-spaced label',

@@ -5,7 +5,8 @@ export type PageLine = TextRun;
 
 // Distances in ems.
 const MIN_WORD_GAP = 0.12;
-const MIN_JAPANESE_WORD_GAP = 0.7;
+/** More than the quarter em that word processors put around digits. */
+const MIN_JAPANESE_WORD_GAP = 0.35;
 /** A wider gap separates columns or table cells. */
 const MAX_WORD_GAP = 1.3;
 /** The indent after a list marker, and the spacing of a label such as 氏　　名. */
@@ -14,47 +15,58 @@ const MAX_LABEL_GAP = 4;
 const MAX_OVERLAP = 1.2;
 const MAX_BASELINE_SHIFT = 0.6;
 
-/** 遠 足 の お 知 ら せ: letter spacing, which pdf.js reports as spaces. */
-const SPACED_JAPANESE = /^(?:[\u3040-\u9fff] )+[\u3040-\u9fff]$/;
+/** pdf.js reports letter spacing and the padding of digits as spaces: 遠 足, 5 月 14 日. */
+const PADDING_SPACE = /([\u3040-\u9fff]) (?=[\u3040-\u9fff\d])|(\d) (?=[年月日時分円人])/g;
+const SPACED_LETTERS = /^(?:[\u3040-\u9fff] )*[\u3040-\u9fff]$/;
+const IDEOGRAPHIC_SPACE = '\u3000';
 
-function getGap(previous: TextRun, run: TextRun): number {
-  return (run.start - previous.end) / Math.max(previous.fontSize, run.fontSize);
+/** Returns what joins `run` to `line`, which ends with `previous`; null when they stay apart. */
+type SeparatorRule = (gap: number, previous: TextRun, run: TextRun, line: TextRun) => string | null;
+
+const getLetterSeparator: SeparatorRule = (gap, previous, run) => {
+  const minWordGap = isJapaneseBoundary(previous.text, run.text) ? MIN_JAPANESE_WORD_GAP : MIN_WORD_GAP;
+  return gap < minWordGap ? '' : null;
+};
+
+const getWordSeparator: SeparatorRule = (gap, previous, run, line) => {
+  if (SPACED_LETTERS.test(previous.text) && SPACED_LETTERS.test(run.text)) {
+    return gap < MAX_LABEL_GAP ? '' : null;
+  }
+  if (gap >= (isListMarker(line.text) ? MAX_LABEL_GAP : MAX_WORD_GAP)) return null;
+  return isJapaneseBoundary(previous.text, run.text) ? IDEOGRAPHIC_SPACE : ' ';
+};
+
+/** Returns the distance in ems from the end of `line` to `run`; Infinity when `run` does not follow it. */
+function getGap(line: TextRun, run: TextRun): number {
+  const em = Math.max(line.fontSize, run.fontSize);
+  const gap = (run.start - line.end) / em;
+  const isAligned = run.flow === line.flow && Math.abs(run.offset - line.offset) < MAX_BASELINE_SHIFT * em;
+  return isAligned && gap > -MAX_OVERLAP ? gap : Infinity;
 }
 
-function isOnSameLine(line: PageLine, previous: TextRun, run: TextRun): boolean {
-  const shift = Math.abs(run.offset - line.offset) / Math.max(line.fontSize, run.fontSize);
-  const isSpacedLabel =
-    previous.text.length === 1 && run.text.length === 1 && isJapaneseBoundary(previous.text, run.text);
-  const maxGap = isListMarker(line.text) || isSpacedLabel ? MAX_LABEL_GAP : MAX_WORD_GAP;
-  const gap = getGap(previous, run);
-  return run.flow === line.flow && shift < MAX_BASELINE_SHIFT && gap > -MAX_OVERLAP && gap < maxGap;
-}
-
-function getSeparator(previous: TextRun, run: TextRun): string {
-  const gap = getGap(previous, run);
-  if (!isJapaneseBoundary(previous.text, run.text)) return gap > MIN_WORD_GAP ? ' ' : '';
-  const isLetterSpacing = previous.text.length === 1 && run.text.length === 1;
-  return gap > MIN_JAPANESE_WORD_GAP && !isLetterSpacing ? ' ' : '';
-}
-
-/** Joins the runs that continue one another. A line takes its size and offset from its longest run. */
-export function joinRunsIntoLines(runs: readonly TextRun[]): PageLine[] {
-  const lines: PageLine[] = [];
+/** A joined run takes its size and offset from its longer part, so that a superscript changes neither. */
+function joinRuns(runs: readonly TextRun[], getSeparator: SeparatorRule): TextRun[] {
+  const lines: TextRun[] = [];
   runs.forEach((run, index) => {
-    const text = SPACED_JAPANESE.test(run.text) ? run.text.replace(/ /g, '') : run.text;
     const line = lines[lines.length - 1];
     const previous = runs[index - 1];
-    if (!line || !previous || !isOnSameLine(line, previous, run)) {
-      lines.push({ ...run, text });
+    const separator = line && previous ? getSeparator(getGap(line, run), previous, run, line) : null;
+    if (!line || separator === null) {
+      lines.push(run);
       return;
     }
-    const dominant = run.end - run.start > line.end - line.start ? run : line;
-    lines[lines.length - 1] = {
-      ...dominant,
-      text: line.text + getSeparator(previous, run) + text,
-      start: line.start,
-      end: run.end,
-    };
+    const longerPart = run.end - run.start > line.end - line.start ? run : line;
+    const text = line.text + separator + run.text;
+    lines[lines.length - 1] = { ...longerPart, text, start: line.start, end: run.end };
   });
   return lines;
+}
+
+/** Joins touching runs into words, and then words into lines. */
+export function joinRunsIntoLines(runs: readonly TextRun[]): PageLine[] {
+  const words = joinRuns(runs, getLetterSeparator);
+  return joinRuns(words, getWordSeparator).map((line) => ({
+    ...line,
+    text: line.text.replace(PADDING_SPACE, '$1$2'),
+  }));
 }

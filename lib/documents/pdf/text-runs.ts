@@ -1,7 +1,7 @@
-import { containsJapanese, containsKanji, isKana } from '@/lib/japanese/kana';
+import { containsKanji, isKana } from '@/lib/japanese/kana';
 
 import { cleanText } from '../clean-text';
-import type { TextLine } from '../wrapped-lines';
+import { isJapaneseBoundary, type TextLine } from '../wrapped-lines';
 
 /** The fields of a pdf.js text item. The y axis points up. */
 export interface TextItem {
@@ -59,7 +59,7 @@ function isStacked(upper: PlacedText | undefined, lower: PlacedText | undefined)
   const fitsColumn = (piece: PlacedText): boolean => piece.flow === DOWNWARD_FLOW || piece.length < 1.3 * em;
   const gap = upper.centerY - lower.centerY - (getHeight(upper) + getHeight(lower)) / 2;
   const hasVerticalEvidence =
-    containsJapanese(upper.text + lower.text) || [upper.flow, lower.flow].includes(DOWNWARD_FLOW);
+    isJapaneseBoundary(upper.text, lower.text) || [upper.flow, lower.flow].includes(DOWNWARD_FLOW);
   return (
     fitsColumn(upper) &&
     fitsColumn(lower) &&
