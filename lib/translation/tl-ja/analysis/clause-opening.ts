@@ -127,7 +127,7 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
     ...mapParses(adjuncts, (adjunct) => add(true, adjunct), getFrontingCost),
     ...mapParses(
       skip(adjuncts, (next) => [...matchComma(chart, next), ...matchAy(chart, next)]),
-      (adjunct) => add(false, adjunct),
+      (adjunct) => add(false, adjunct.type === 'oblique' ? { ...adjunct, isSetOff: true } : adjunct),
       0.2,
     ),
     ...mapParses(

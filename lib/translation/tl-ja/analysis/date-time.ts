@@ -18,7 +18,7 @@ import type { CalendarDate, ClockTime, Head } from './tree';
 
 const CLOCK_DIGITS = /^([01]?\d|2[0-4])(?::([0-5]\d))?$/;
 
-function matchYear(chart: Chart, position: number): Parse<string>[] {
+export function matchYear(chart: Chart, position: number): Parse<string>[] {
   return filterParses(matchDigits(chart, position), (digits) => /^(1\d|20)\d\d$/.test(digits));
 }
 

@@ -62,6 +62,7 @@ export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass 
       return 'time';
     case 'relative': {
       const { predicate } = head.clause;
+      if (namesAction(head.clause)) return 'event';
       return predicate.type === 'existential' ||
         (predicate.type === 'verb' &&
           predicate.lexeme.entry.voice === 'actor' &&
@@ -146,4 +147,15 @@ export function hasQuestionWord(clause: Clause): boolean {
       return part.adverb.rule.isQuestion && !(isNegated && part.adverb.rule.negative);
     return 'phrase' in part && part.phrase !== undefined && isQuestionPhrase(part.phrase);
   });
+}
+
+/** Whether a relative clause with no noun is a bare infinitive, which names the action: ang magtrabaho. */
+export function namesAction(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  return (
+    verb !== undefined &&
+    getAspect(verb) === 'infinitive' &&
+    listDependents(clause, 'modal').length === 0 &&
+    listDependents(clause, 'negator').length === 0
+  );
 }

@@ -1,4 +1,4 @@
-import { FUNCTION_WORDS, STRUCTURAL_WORDS } from '../grammar/function-words';
+import { FUNCTION_WORDS, RARE_READINGS, STRUCTURAL_WORDS } from '../grammar/function-words';
 import { MODALS } from '../grammar/modals';
 import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
 import { MONTHS, NUMBER_WORDS, WEEKDAYS } from '../grammar/numbers';
@@ -49,6 +49,9 @@ const COSTS = {
   /** For a linker on a word that ends in n. The dictionary's bands follow spellings, so they miss that "taong" is rarely taon. */
   nasalStem: 0.15,
   uninflectedLoanVerb: 0.7,
+  rareReading: 1.3,
+  /** Decides between hapon "afternoon" and Hapon "Japan". */
+  capitalisedWord: 0.4,
   unknownWord: 4,
 };
 const STEP_COSTS: Partial<Record<FormStep, number>> = {
@@ -85,6 +88,13 @@ function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): L
     entry.senses[0].ja.endsWith('こと') && entry.root !== null ? COSTS.nominalizedVerb : 0,
     span.isRepeated && entry.pos === 'noun' ? COSTS.unknownWord : 0,
     span.isRepeated && steps.includes('root') ? -(STEP_COSTS.root ?? 0) : 0,
+    RARE_READINGS.has(`${entry.tl} ${entry.pos}`) ? COSTS.rareReading : 0,
+    entry.pos !== 'name' &&
+    span.firstTokenIndex > 0 &&
+    /^[A-Z]/.test(span.text) &&
+    entry.semanticClass !== 'language'
+      ? COSTS.capitalisedWord
+      : 0,
     entry.isUnknown ? COSTS.unknownWord : 0,
     ...steps.map((step) => STEP_COSTS[step] ?? 0),
   ];

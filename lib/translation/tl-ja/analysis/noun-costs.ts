@@ -29,7 +29,9 @@ function isProper(phrase: NounPhrase): boolean {
 }
 
 function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
-  const possessorCount = listModifiers(phrase, 'possessor').length;
+  const possessorCount = listModifiers(phrase, 'possessor').filter(
+    (other) => !getPronoun(other.phrase) || getPronoun(possessor),
+  ).length;
   if (phrase.head.type === 'pronoun' || phrase.head.type === 'relative') return Infinity;
   if (isGerund(phrase)) return possessorCount * 0.6;
   const baseCost = getPronoun(possessor) ? 0.1 : 0.7;
@@ -39,7 +41,12 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
     hasClass(phrase, 'person') && hasClass(possessor, 'food', 'drink', 'money', 'clothing', 'substance')
       ? 1
       : 0;
-  return ownerCost + baseCost + possessorCount * 0.9 + (isRestricted ? 3 : 0);
+  return (
+    ownerCost +
+    baseCost +
+    possessorCount * 0.9 +
+    (isRestricted ? (isAnimate(phrase) || phrase.head.type === 'grammatical' ? 3 : 0.6) : 0)
+  );
 }
 
 function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object }: Oblique): number {
@@ -99,6 +106,17 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
         (phrase.head.type === 'pronoun' && !modifier.phrase.isPlural && modifier.phrase.head.type === 'word'
           ? 3
           : 0.9)
+      );
+    case 'label':
+      return distanceCost + (isAnimate(modifier.phrase) && !isAnimate(phrase) ? 1.2 : 0);
+    case 'apposition':
+      return (
+        distanceCost +
+        (phrase.head.type === 'pronoun' || hasClass(phrase, 'time')
+          ? 1.5
+          : isProper(phrase) || isProper(modifier.phrase)
+            ? 0
+            : 0.5)
       );
     default:
       return distanceCost;

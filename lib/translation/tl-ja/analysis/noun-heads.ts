@@ -22,7 +22,7 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { parseDateOrTime } from './date-time';
+import { matchYear, parseDateOrTime } from './date-time';
 import { parseQuotation } from './enclosures';
 import {
   createNounPhrase,
@@ -68,6 +68,12 @@ export function matchSubjectPronoun(chart: Chart, position: number): Parse<NounP
   );
 }
 
+function isDescription(clause: Clause): boolean {
+  return (
+    (clause.predicate.type === 'nominal' || clause.predicate.type === 'adjective') && !getSubject(clause)
+  );
+}
+
 const parseHead = memoize<Head>((chart, position) => [
   ...mapParses(
     matchLexemes(chart, position, isNominal),
@@ -81,6 +87,13 @@ const parseHead = memoize<Head>((chart, position) => [
   ),
   ...mapParses(parseQuotation(chart, position), (utterance): Head => ({ type: 'quotation', utterance })),
   ...parseName(chart, position),
+  ...chain(matchWords(chart, position, 'pagiging'), (next) =>
+    mapParses(
+      filterParses(chart.parseClause(chart, next), isDescription),
+      (clause): Head => ({ type: 'statement', clause }),
+      -0.8,
+    ),
+  ),
   ...parseAmount(chart, position),
   ...parseDateOrTime(chart, position),
 ]);
@@ -217,6 +230,15 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
       ),
     ),
     ...parseModifyingNoun(chart, position, prefix),
+    ...mapParses(
+      matchYear(chart, position),
+      (year) =>
+        addModifier(prefix, {
+          type: 'attribute',
+          phrase: createNounPhrase({ type: 'date', date: { year } }),
+        }),
+      /^[A-Z]/.test(getToken(chart, position + 2)?.text ?? '') ? 0 : 1,
+    ),
   ].filter((parse) => parse.cost < Infinity);
 }
 

@@ -84,6 +84,22 @@ const parseLinkedModifier = memoize<Modifier>((chart, position) => [
   ),
 ]);
 
+function parseApposition(chart: Chart, position: number): Parse<Modifier>[] {
+  const phrases = chain(matchComma(chart, position), (next) => [
+    ...parseCase(chart, next, 'ang'),
+    ...(getToken(chart, next)?.key === 'isang'
+      ? filterParses(parseNounPhrase(chart, next), isSelfContained)
+      : []),
+  ]).filter(
+    ({ node, end }) =>
+      node.head.type !== 'pronoun' &&
+      node.head.type !== 'relative' &&
+      (getToken(chart, end)?.type ?? 'punctuation') === 'punctuation' &&
+      end % 2 === 0,
+  );
+  return mapParses(phrases, (phrase) => ({ type: 'apposition', phrase }), 1);
+}
+
 const parseModifier = memoize<Modifier>((chart, position) => [
   ...chain(
     chain(matchOptionalComma(chart, position, 0.6), (next) => matchLinker(chart, next)),
@@ -92,6 +108,7 @@ const parseModifier = memoize<Modifier>((chart, position) => [
   ...mapParses(parseCase(chart, position, 'ng'), (phrase): Modifier => ({ type: 'possessor', phrase })),
   ...chain(matchOptionalComma(chart, position, 1.2), (next) => parseOblique(chart, next)),
   ...parseAside(chart, position),
+  ...parseApposition(chart, position),
   ...chain(matchOptionalComma(chart, position), (next) =>
     mapParses(
       matchWords(chart, next, 'atbp', 'etc', 'at iba pa'),

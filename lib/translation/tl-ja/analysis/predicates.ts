@@ -117,7 +117,11 @@ function parseNominalPredicate(chart: Chart, position: number): Parse<PredicateP
       (phrase) => extractSubject(phrase, createPredicate),
       (phrase) => (isQuestionPhrase(phrase) ? 0 : 0.5),
     ),
-    ...mapParses(definitePhrases, (phrase) => ({ predicate: createPredicate(phrase) }), 1),
+    ...mapParses(
+      definitePhrases,
+      (phrase): PredicateParse => ({ predicate: { type: 'nominal', phrase, isDefinite: true } }),
+      1,
+    ),
     ...addCost(possessives, 1),
   ];
 }

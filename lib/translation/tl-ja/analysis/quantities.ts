@@ -46,6 +46,12 @@ function formatNumber(value: number): string {
   return magnitude ? `${value / magnitude.value}${magnitude.name}` : String(value);
 }
 
+/** Writes an ascending pair as a range (3-5), and leaves a score or a code (7-2) as it is. */
+function formatDigits(text: string): string {
+  const [lower, upper] = text.split(/[-–~]/);
+  return Number(lower) < Number(upper) ? `${lower}～${upper}` : text;
+}
+
 /** Matches a token of digits. */
 export function matchDigits(chart: Chart, position: number): Parse<string>[] {
   if (getToken(chart, position)?.type !== 'number') return [];
@@ -104,7 +110,7 @@ const parseCardinal = memoize<string>((chart, position) => {
     () => '',
   );
   return [
-    ...mapParses(digits, (text) => text.replace(/[-–~]/, '～')),
+    ...mapParses(digits, formatDigits),
     ...mapParses(numbers, ({ total, group }) => formatNumber(total + group)),
   ];
 });

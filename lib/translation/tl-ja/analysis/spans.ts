@@ -22,6 +22,8 @@ export interface Span {
 }
 
 const MAX_SPAN_TOKEN_COUNT = 6;
+/** A table or dictionary key that contains its enclitic (isa pa) is preferred to the word without it. */
+const FIXED_PHRASE_COST = -0.1;
 const MIN_STEM_LENGTH = 2;
 /** ng is often written for nang, which is na and a linker: wala ng pera. */
 const MISSPELLED_NANG_COST = 3;
@@ -86,7 +88,7 @@ function listReadings(spanTokens: readonly Token[], last: Token, firstTokenIndex
   return [
     whole,
     ...stems,
-    ...(fullKey === whole.key ? [] : [{ ...whole, key: fullKey, enclitics: [] }]),
+    ...(fullKey === whole.key ? [] : [{ ...whole, key: fullKey, enclitics: [], cost: FIXED_PHRASE_COST }]),
     ...linkedSpans,
   ];
 }

@@ -24,7 +24,10 @@ const TOKEN_PATTERNS: readonly [Token['type'], string][] = [
     'word',
     `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-alas?[- ]))(?=-(?:[A-Z0-9]|alas?[- ]))|[Aa]las?(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
   ],
-  ['word', `[ap]\\.m\\b|[${LETTER}][${LETTER}0-9]*(?:['’-][${LETTER}0-9]+)*`],
+  [
+    'word',
+    `(?:[ap]\\.m|n\\.[uhg])\\b|(?:[A-Z]\\.)+[A-Z]\\b|[${LETTER}][${LETTER}0-9]*(?:['’-][${LETTER}0-9]+)*`,
+  ],
   ['punctuation', '\\.{2,}|[\\ud800-\\udbff][\\udc00-\\udfff]|\\S'],
 ];
 const TOKEN = new RegExp(TOKEN_PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'g');
@@ -32,7 +35,7 @@ const TOKEN = new RegExp(TOKEN_PATTERNS.map(([, pattern]) => `(${pattern})`).joi
 const DETACHED_PREFIX = /(^|\s)([mn]ag|[mn]agpa|[mn]akapag|pinag|ipag|paki|ipa) (?=[a-z]{3})/gi;
 const SPLIT_PREFIX = /^(taga|alas?|ika|mag)$/;
 const ABBREVIATION =
-  /^([a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|prof|hal|atbp|etc|[ap]\.m)$/;
+  /^([a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|prof|hal|atbp|etc|(?:[a-z]\.)+[a-z])$/;
 
 function scanTokens(text: string): Token[] {
   let isInQuotation = false;

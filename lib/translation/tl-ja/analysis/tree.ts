@@ -59,6 +59,8 @@ export interface Oblique {
   type: 'oblique';
   preposition: Preposition;
   phrase: NounPhrase;
+  /** Whether it precedes the clause with a comma or ay. */
+  isSetOff?: boolean;
 }
 
 export interface Aside {
@@ -70,6 +72,8 @@ export type Modifier =
   | { type: 'possessor'; phrase: NounPhrase }
   /** A noun that describes the head (kutsarang pilak), or forms one word with it (health insurance). */
   | { type: 'attribute' | 'compound' | 'label'; phrase: NounPhrase }
+  /** A second description between commas: Madrid, ang kabisera ng Espanya. */
+  | { type: 'apposition'; phrase: NounPhrase }
   | { type: 'relative'; clause: Clause }
   | { type: 'determiner'; determiner: Match<Determiner> }
   | { type: 'demonstrative'; pronoun: Pronoun }
@@ -124,7 +128,7 @@ export type Dependent =
 
 export type Predicate =
   | { type: 'verb' | 'adjective'; lexeme: Lexeme }
-  | { type: 'nominal'; phrase: NounPhrase }
+  | { type: 'nominal'; phrase: NounPhrase; isDefinite?: boolean }
   | { type: 'existential'; existential: Existential; phrase?: NounPhrase }
   | { type: 'modal'; modal: Match<Modal> }
   | Oblique;

@@ -1,4 +1,5 @@
-import { getPronoun, hasClass, hasQuestionWord, listDependents } from '../analysis/features';
+import { isQuoting } from '../analysis/clause-costs';
+import { getPronoun, getVerb, hasClass, hasQuestionWord, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
 import { EXCESSIVELY, MORE } from '../grammar/adverbs';
@@ -59,6 +60,7 @@ export function getAspectualAdverb(
   const has = (enclitic: string): boolean => clause.enclitics.includes(enclitic);
   const isStatement = (frame.mood ?? 'statement') === 'statement';
   if (frame.predicate.text.endsWith('たことがある') && !isNegated) return '';
+  if (has('rin') && !has('pa') && isAdditive(clause, context)) return 'また';
   if (has('muna')) return isNegated ? '今=いま は' : 'まず';
   if (has('pa') && has('lang')) return 'まだ';
   if (has('pa')) {
@@ -83,4 +85,10 @@ export function getAspectualAdverb(
     !context.isFormal
     ? 'もう'
     : '';
+}
+
+/** Whether rin adds the whole event (また) rather than its subject (も). */
+export function isAdditive(clause: Clause, context: Context): boolean {
+  const verb = getVerb(clause);
+  return verb !== undefined && context.isFormal && (verb.entry.voice !== 'actor' || isQuoting(verb));
 }

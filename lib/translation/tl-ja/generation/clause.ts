@@ -15,7 +15,7 @@ import { AND, EVEN_IF, IN_ORDER_TO, ON_DOING, OR, WHEN, type Conjunction } from 
 import { KAYSA, SA } from '../grammar/prepositions';
 import { LISTENER } from '../grammar/pronouns';
 import { createAdjectiveFrame } from './adjective-frame';
-import { getAspectualAdverb, translateAdverb } from './adverbs';
+import { getAspectualAdverb, isAdditive, translateAdverb } from './adverbs';
 import { isIndirectQuestion, translateIndirectQuestion } from './complements';
 import { getObliqueConstituent, translateConstituent } from './constituents';
 import {
@@ -81,7 +81,10 @@ function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, con
 function translateSubject(clause: Clause, frame: Frame, isNegated: boolean, context: Context): Phrase {
   if (!frame.subject) return EMPTY_PHRASE;
   const isAlso =
-    clause.enclitics.includes('rin') && !clause.enclitics.includes('pa') && !clause.enclitics.includes('na');
+    clause.enclitics.includes('rin') &&
+    !clause.enclitics.includes('pa') &&
+    !clause.enclitics.includes('na') &&
+    !isAdditive(clause, context);
   const phrase = isAlso ? { ...frame.subject, enclitics: ['rin'] } : frame.subject;
   if (isSubjectOmitted(phrase, clause, frame, context)) return EMPTY_PHRASE;
   const isFronted = listArguments(clause, 'ang')[0]?.isTopic;

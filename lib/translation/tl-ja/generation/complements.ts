@@ -1,4 +1,6 @@
 // A clause that completes a verb or an adjective: gustong sabihin na…, mahirap gawin, alam kung saan…
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
 import { isCopular } from '../analysis/clause-costs';
 import {
   getAspect,
@@ -23,7 +25,7 @@ import {
 import type { LexiconSense } from '../lexicon/store';
 import { createInnerContext, type Context } from './context';
 import { addAuxiliary, applyEnding, endClause } from './endings';
-import { inflect, join, type Inflectable, type Phrase } from './phrase';
+import { EMPTY_PHRASE, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
 
 export interface Completion {
   preverbal?: Phrase;
@@ -70,7 +72,7 @@ function getFiniteEnding(sense: LexiconSense, hasObject: boolean): ClauseEnding 
   if (QUOTING_VERBS.has(sense.ja)) return { form: 'plain', suffix: 'と' };
   const takesClause = !hasObject && (sense.isTransitive || sense.particle);
   return takesClause
-    ? { form: 'attributive', suffix: `こと ${sense.particle ?? 'を'}` }
+    ? { form: 'nominalized', suffix: `こと ${sense.particle ?? 'を'}` }
     : { form: 'te', suffix: '' };
 }
 
@@ -87,14 +89,25 @@ export function completeVerb(
   hasObject: boolean,
   context: Context,
 ): Completion {
-  const [{ clause: complement } = { clause: undefined }] = listDependents(clause, 'complement');
+  const complement = listDependents(clause, 'complement')[0]?.clause;
   if (!complement) return {};
   if (hasQuestionWord(complement)) return { preverbal: translateIndirectQuestion(complement, context) };
   const auxiliary = AUXILIARY_VERBS.get(sense.ja);
   const isInfinitive =
     isInfinitiveComplement(complement) || (auxiliary !== undefined && isInfinitiveClause(complement));
   const inner = context.translateClause(complement, createInnerContext(context, { isInfinitive }));
+  // "Nananatiling tahimik" is 静かなままです.
+  if (verb.entry.tl === 'manatili' && complement.predicate.type === 'adjective') {
+    return {
+      preverbal: inner.body,
+      predicate: makeInflectable(
+        join(endClause({ ...inner, body: EMPTY_PHRASE }, 'attributive'), 'まま で いる'),
+        'ichidan',
+      ),
+    };
+  }
   if (isCopular(verb) && complement.predicate.type === 'adjective') {
+    if (isJapaneseVerb(inner.predicate)) return { preverbal: join(endClause(inner, 'nonPast'), 'よう に') };
     const predicate =
       inner.predicate.wordClass === 'past-verb'
         ? join(inner.predicate, '状態=じょうたい に')
@@ -110,7 +123,7 @@ export function completeVerb(
 }
 
 export function completeAdjective(clause: Clause, adjective: Lexeme, context: Context): Phrase | undefined {
-  const [{ clause: complement } = { clause: undefined }] = listDependents(clause, 'complement');
+  const complement = listDependents(clause, 'complement')[0]?.clause;
   if (!complement) return undefined;
   const isInfinitive = isInfinitiveClause(complement);
   const inner = context.translateClause(

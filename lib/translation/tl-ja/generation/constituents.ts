@@ -1,5 +1,12 @@
 // Noun phrases with their particles.
-import { getHeadLexeme, hasClass, isAnimate, isQuestionPhrase, listModifiers } from '../analysis/features';
+import {
+  getHeadLexeme,
+  hasClass,
+  isAnimate,
+  isGerund,
+  isQuestionPhrase,
+  listModifiers,
+} from '../analysis/features';
 import type { NounPhrase, Oblique } from '../analysis/tree';
 import { ANY, MANY } from '../grammar/nouns';
 import { BY_MEANS_OF, NOONG, PARA, SA } from '../grammar/prepositions';
@@ -26,7 +33,10 @@ function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase 
     modifiers: phrase.modifiers.filter((modifier) => modifier !== removed),
   });
   const quantity = listModifiers(phrase, 'quantity').find(
-    (modifier) => !isArticle(modifier.quantity) && !modifier.quantity.isOrdinal,
+    (modifier) =>
+      getCounter(phrase, modifier.quantity) !== '' &&
+      !isArticle(modifier.quantity) &&
+      !modifier.quantity.isOrdinal,
   );
   const determiner = listModifiers(phrase, 'determiner').find(
     (modifier) => modifier.determiner.rule.floated !== undefined,
@@ -143,7 +153,7 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   return hasClass(phrase, 'thing', 'event') ? 'で' : 'に';
 }
 
-export function getObliqueConstituent(
+function getParticleConstituent(
   { preposition, phrase }: Oblique,
   governor: Frame['governor'],
   isFirst: boolean,
@@ -159,6 +169,8 @@ export function getObliqueConstituent(
   if (isTemporal) return { phrase, particle: preposition.temporal ?? '' };
   if (preposition.deadline && hasClass(phrase, 'time') && DEADLINE_VERBS.has(governor?.verb ?? ''))
     return { phrase, particle: preposition.deadline };
+  if (preposition.needsTime && preposition.deadline && phrase.head.type === 'grammatical')
+    return { phrase, particle: '' };
   if (preposition.needsTime && preposition.deadline && phrase.head.type === 'amount')
     return { phrase, particle: /間=/.test(phrase.head.unit?.counter ?? '') ? '' : '間=かん' };
   if (preposition === BY_MEANS_OF && hasClass(phrase, 'vehicle', 'thing', 'document', 'language'))
@@ -166,4 +178,21 @@ export function getObliqueConstituent(
   const isBeneficiary =
     preposition === PARA && isAnimate(phrase) && (!governor || ADJECTIVE_PARTICLES.has(governor.verb));
   return { phrase, particle: isBeneficiary ? 'に とって' : (preposition.adverbial ?? 'に') };
+}
+
+/** A phrase that is set off keeps its comma, and "para sa" then names who or what the sentence is about. */
+export function getObliqueConstituent(
+  oblique: Oblique,
+  governor: Frame['governor'],
+  isFirst: boolean,
+): Constituent {
+  const { phrase, particle } = getParticleConstituent(oblique, governor, isFirst && !oblique.isSetOff);
+  if (!oblique.isSetOff || particle.endsWith('、') || phrase.head.type === 'grammatical')
+    return { phrase, particle };
+  if (oblique.preposition === PARA && !isGerund(phrase))
+    return { phrase, particle: isAnimate(phrase) ? (governor ? 'は 、' : 'に とって 、') : 'について は 、' };
+  return {
+    phrase,
+    particle: particle === 'で' && oblique.preposition === SA ? 'で は 、' : `${particle} 、`,
+  };
 }

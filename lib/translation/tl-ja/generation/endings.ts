@@ -59,6 +59,8 @@ function endContinuatively({ predicate, isNegated }: JapaneseClause): Phrase {
 
 function endPredicate(clause: JapaneseClause, form: ClauseForm): Phrase {
   const word = clause.isNegated ? negate(clause.predicate) : clause.predicate;
+  const precedesNoun = form === 'nonPast' || (form === 'attributive' && !clause.isPast);
+  if (precedesNoun && word.isPrenominal) return word;
   switch (form) {
     case 'polite':
       return endPolitely(clause);
@@ -74,6 +76,7 @@ function endPredicate(clause: JapaneseClause, form: ClauseForm): Phrase {
       return inflect(word, 'attributive');
     default:
       if (clause.isPast) return inflect(word, 'past');
+      if (form === 'nominalized' && takesCopula(word)) return attach(word, 'である');
       if (form === 'attributive') return inflect(word, 'attributive');
       if (word.wordClass === 'past-verb') return inflect(word, 'progressive');
       return takesCopula(word) && form !== 'bare' ? attach(word, form === 'plain' ? 'だ' : 'な') : word;

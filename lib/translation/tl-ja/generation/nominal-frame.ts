@@ -15,7 +15,7 @@ import { NASA, SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
 import { getCounter, translateNounPhrase } from './noun-phrase';
 import { join, makeInflectable } from './phrase';
-import { hasPastAdverbial } from './tense';
+import { hasPastAdverbial, isNegated } from './tense';
 
 /** An amount takes its counter from the subject: dalawa ang anak ko counts people, and ilang taon ka an age. */
 function selectCounter(phrase: NounPhrase, clause: Clause): NounPhrase {
@@ -64,21 +64,22 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
   };
   // "Ito ang susi" picks out which one is the key: これが鍵です.
   const isIdentifying =
-    (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) &&
+    clause.predicate.type === 'nominal' &&
+    clause.predicate.isDefinite &&
     subject &&
-    subject.head.type === 'word' &&
+    !getPronoun(subject) &&
     !listArguments(clause, 'ang')[0]?.isTopic &&
-    !listDependents(clause, 'negator').length;
+    !isNegated(clause);
   if (isIdentifying)
     return {
       ...frame,
-      subject: { ...phrase, isFocused: true },
+      subject: { ...phrase, isFocused: phrase.head.type !== 'word' && !context.isFormal },
       predicate: makeInflectable(translateNounPhrase(subject, context), 'noun'),
     };
   const noun = translateNounPhrase(phrase, context);
   const isWhat = phrase.head.type === 'grammatical' && phrase.head.noun.rule === WHAT;
   const restriction =
-    clause.enclitics.includes('lang') &&
+    [...clause.enclitics, ...(phrase.enclitics ?? [])].includes('lang') &&
     !clause.enclitics.includes('na') &&
     subject?.head.type !== 'pronoun' &&
     !isQuestionPhrase(phrase)
@@ -109,7 +110,8 @@ export function createObliqueFrame(
     obliques: listDependents(clause, 'oblique'),
     isPast: hasPastAdverbial(clause),
   };
-  const isBeing = isAnimate(subject ?? context.antecedent);
+  const isBeing =
+    (subject ?? context.antecedent) ? isAnimate(subject ?? context.antecedent) : context.topic !== undefined;
   const asksPlace =
     phrase.head.type === 'grammatical' &&
     phrase.head.noun.rule === WHERE &&

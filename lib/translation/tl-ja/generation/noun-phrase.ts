@@ -11,6 +11,7 @@ import {
   isGerund,
   isInfinitiveClause,
   listModifiers,
+  namesAction,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, Head, Modifier, NounPhrase, Oblique, Quantity } from '../analysis/tree';
@@ -27,6 +28,7 @@ import { getGeneralCounter, translateClockTime, translateDate, translateQuantity
 
 /** Japanese puts long modifiers first and the closest in meaning last. */
 const MODIFIER_RANKS: Record<Modifier['type'], number> = {
+  apposition: 0,
   oblique: 1,
   relative: 2,
   possessor: 3,
@@ -44,6 +46,14 @@ const SHORT_ADJECTIVE_RANK = 7;
 export function getCounter(phrase: NounPhrase, quantity: Quantity): Notation {
   const semanticClass = getSemanticClass(phrase);
   const noun = getHeadLexeme(phrase)?.entry.senses[0].ja ?? '';
+  // Only things are counted with 個: 20の理由.
+  if (
+    getGeneralCounter(quantity) !== 'つ' &&
+    !COUNTERS_BY_NOUN.has(noun) &&
+    !hasClass(phrase, 'thing') &&
+    !(semanticClass && COUNTERS_BY_CLASS[semanticClass])
+  )
+    return '';
   return (
     COUNTERS_BY_NOUN.get(noun) ??
     (semanticClass && COUNTERS_BY_CLASS[semanticClass]) ??
@@ -92,6 +102,7 @@ function translateWord(lexeme: Lexeme, phrase: NounPhrase): Phrase {
 /** Returns the noun that a relative clause without one implies. */
 function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
   if (hasClass(phrase, 'person')) return '人=ひと';
+  if (namesAction(clause)) return 'こと';
   return ABSTRACT_OBJECT_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ? 'こと' : 'もの';
 }
 
@@ -161,7 +172,9 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
     case 'statement': {
       const isInfinitive = !getSubject(head.clause);
       const clause = context.translateClause(head.clause, createInnerContext(context, { isInfinitive }));
-      return join(endClause(clause, 'plain'), isInfinitive ? 'こと' : 'と いう こと');
+      return isInfinitive
+        ? join(endClause(clause, 'nominalized'), 'こと')
+        : join(endClause(clause, 'plain'), 'と いう こと');
     }
     case 'question':
       return join(endClause(context.translateClause(head.clause, createInnerContext(context)), 'bare'), 'か');
@@ -204,6 +217,10 @@ function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: C
       );
     case 'attribute':
       return join(translateNounPhrase(modifier.phrase, context), 'の');
+    case 'apposition':
+      return modifier.phrase.head.type === 'name'
+        ? EMPTY_PHRASE
+        : join(translateNounPhrase(modifier.phrase, context), 'で ある');
     case 'compound':
       return translateNounPhrase(modifier.phrase, context);
     case 'relative':
@@ -230,6 +247,7 @@ function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: C
 /** Adds a name or number to its noun: Hakata駅, 友達のAnaさん, レベル4. */
 function addLabel(noun: Phrase, label: NounPhrase, phrase: NounPhrase, context: Context): Phrase {
   const text = translateNounPhrase(label, context);
+  if (label.head.type === 'date') return join(text, 'の', noun);
   if (label.head.type === 'amount' || phrase.head.type === 'name' || phrase.head.type === 'pronoun')
     return join(noun, text);
   if (hasClass(phrase, 'person')) return join(noun, 'の', text);
@@ -292,10 +310,11 @@ function applyModifiers(head: Phrase, phrase: NounPhrase, context: Context): Phr
   const modifiers = phrase.modifiers
     .filter((modifier) => modifier !== repeatedDemonstrative)
     .sort((first, second) => getModifierRank(first) - getModifierRank(second));
-  const labelledHead = listModifiers(phrase, 'label').reduce(
-    (noun, label) => addLabel(noun, label.phrase, phrase, context),
-    head,
-  );
+  const labels = [
+    ...listModifiers(phrase, 'label'),
+    ...listModifiers(phrase, 'apposition').filter((each) => each.phrase.head.type === 'name'),
+  ];
+  const labelledHead = labels.reduce((noun, label) => addLabel(noun, label.phrase, phrase, context), head);
   const isGroup =
     phrase.isPlural &&
     phrase.head.type === 'word' &&

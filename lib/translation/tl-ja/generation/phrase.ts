@@ -23,6 +23,8 @@ export interface Phrase {
 /** A phrase whose last word is in dictionary form and can still be conjugated. */
 export interface Inflectable extends Phrase {
   wordClass: WordClass;
+  /** Whether it precedes a noun with no の: 同じ, あらゆる. */
+  isPrenominal?: boolean;
 }
 
 export const EMPTY_PHRASE: Phrase = { text: '', reading: '', glosses: [], isApproximate: false };
@@ -65,7 +67,13 @@ export function attach(phrase: Phrase, ending: Notation): Phrase {
 }
 
 export function makeInflectable(phrase: Phrase | Notation, wordClass: WordClass): Inflectable {
-  return { ...join(phrase), wordClass: UNINFLECTED_CLASSES.includes(wordClass) ? 'noun' : wordClass };
+  const word = join(phrase);
+  if (wordClass === 'prenominal' && /[なの]$/.test(word.text)) {
+    const stem = { ...word, text: word.text.slice(0, -1), reading: word.reading.slice(0, -1) };
+    return { ...stem, wordClass: word.text.endsWith('な') ? 'na-adjective' : 'no-adjective' };
+  }
+  const isPrenominal = wordClass === 'prenominal' || word.text.endsWith('同じ');
+  return { ...word, wordClass: UNINFLECTED_CLASSES.includes(wordClass) ? 'noun' : wordClass, isPrenominal };
 }
 
 export function inflect(word: Inflectable, form: ConjugationForm): Phrase {

@@ -15,6 +15,7 @@ import {
   listArguments,
   listDependents,
   listModifiers,
+  namesAction,
 } from '../analysis/features';
 import type { Span } from '../analysis/spans';
 import type { Clause, Dependent, Modifier, NounPhrase } from '../analysis/tree';
@@ -62,19 +63,21 @@ function mergeClauses(outer: Clause, outerDependents: readonly Dependent[], inne
 const undoCleft: Rewrite = (clause) => {
   const { predicate } = clause;
   const [subject] = listArguments(clause, 'ang');
-  if (predicate.type !== 'nominal' || subject?.phrase.head.type !== 'relative' || subject.isTopic)
+  if (
+    predicate.type !== 'nominal' ||
+    subject?.phrase.head.type !== 'relative' ||
+    subject.isTopic ||
+    namesAction(subject.phrase.head.clause)
+  )
     return undefined;
   if (subject.phrase.modifiers.length > 0 || listDependents(clause, 'negator').length > 0) return undefined;
   const { phrase } = predicate;
-  const isCounted =
-    phrase.head.type === 'amount' ||
-    phrase.modifiers.some(({ type }) => type === 'quantity' || type === 'determiner');
+
   const inner = subject.phrase.head.clause;
+  // "Ito ang binili ko" keeps its form, since it points at something.
   if (
-    !isQuestionPhrase(phrase) &&
-    !isCounted &&
-    !isAnimate(phrase) &&
-    getVerb(inner)?.entry.voice !== 'actor'
+    getPronoun(phrase)?.attributive ||
+    (inner.predicate.type === 'adjective' && !isQuestionPhrase(phrase) && !isAnimate(phrase))
   )
     return undefined;
   const enclitics = clause.enclitics.filter(
@@ -82,7 +85,14 @@ const undoCleft: Rewrite = (clause) => {
   );
   return mergeClauses(
     clause,
-    [...withoutSubject(clause), createArgument('ang', { ...phrase, isFocused: true, enclitics })],
+    [
+      ...withoutSubject(clause),
+      createArgument('ang', {
+        ...phrase,
+        isFocused: true,
+        enclitics: [...(phrase.enclitics ?? []), ...enclitics],
+      }),
+    ],
     inner,
   );
 };

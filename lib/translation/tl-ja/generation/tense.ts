@@ -178,7 +178,10 @@ export function expressesAbility(
   const isAbilityForm = verb.steps.includes('ability') || isPotentive(verb.entry);
   if (!isAbilityForm || hasGoverningModal(clause) || tense.mood !== 'statement' || context.isInfinitive)
     return false;
-  if (INVOLUNTARY_VERBS.has(japaneseVerb) || /(できる|られる|忘れる|しまう|もらう|なる)$/.test(japaneseVerb))
+  if (
+    INVOLUNTARY_VERBS.has(japaneseVerb) ||
+    /(できる|られる|忘れる|しまう|なる|聞く|邪魔する)$/.test(japaneseVerb)
+  )
     return false;
   if (tense.isExperience) return false;
   if (isNegated(clause)) return !clause.enclitics.includes('pa') || tense.time === 'nonPast';

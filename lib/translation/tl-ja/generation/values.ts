@@ -59,7 +59,10 @@ export function getGeneralCounter({ digits }: Quantity): Notation {
 
 export function translateQuantity(quantity: Quantity, counter: Notation): Phrase {
   const { digits, isQuestion, isOrdinal, approximator } = quantity;
-  if (digits === null && (counter === 'つ' || counter === ''))
+  if (
+    digits === null &&
+    (counter === 'つ' || counter === '' || (!isQuestion && /^(個|台|枚|着|本)=/.test(counter)))
+  )
     return parseNotation(isQuestion ? 'いくつ' : 'いくつか');
   const numeral = digits ?? (isQuestion ? '何' : '数');
   const ordinalCounter = counter === 'つ' || counter === '' || counter === '個=こ' ? '番=ばん' : counter;

@@ -136,14 +136,21 @@ function getUndergoerParticle(verb: Lexeme, sense: LexiconSense, hasTheme: boole
 }
 
 /** With no actor named or implied, Japanese uses the passive: ibinigay ang gamot. */
-function needsPassive(roles: Roles, sense: LexiconSense, tense: VerbTense, context: Context): boolean {
-  if (
-    roles.isActorVoice ||
-    roles.actor ||
-    !tense.isFinite ||
-    sense.particle === 'が' ||
-    !isJapaneseVerb(sense)
-  )
+function needsPassive(
+  clause: Clause,
+  verb: Lexeme,
+  roles: Roles,
+  sense: LexiconSense,
+  tense: VerbTense,
+  context: Context,
+): boolean {
+  const isAccident = isPotentive(verb.entry) || verb.steps.includes('ability');
+  const isEvent =
+    tense.isFinite ||
+    (isAccident &&
+      roles.undergoer !== undefined &&
+      (hasGoverningModal(clause) || isAnimate(roles.undergoer)));
+  if (roles.isActorVoice || roles.actor || !isEvent || sense.particle === 'が' || !isJapaneseVerb(sense))
     return false;
   // "How is it taken?" and "what to do" ask about the speaker's own action.
   if (
@@ -227,7 +234,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     ? { ...completion.predicate, glosses: [...completion.predicate.glosses, ...translation.glosses] }
     : translation;
   const isAbility = expressesAbility(clause, verb, tense, sense.ja, roles.actor !== undefined, context);
-  const isPassive = !isAbility && needsPassive(roles, sense, tense, context);
+  const isPassive = !isAbility && needsPassive(clause, verb, roles, sense, tense, context);
   const voiced = isAbility || isPassive ? deriveVerb(base, isAbility ? 'potential' : 'passive') : base;
   const collocated = constituent && [
     isPassive && usesSubject ? { ...constituent, particle: 'が' } : constituent,
@@ -274,7 +281,14 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     isVolitional:
       !INVOLUNTARY_VERBS.has(sense.ja) &&
       verb.entry.affixClass !== 'magka' &&
-      !(context.isFormal && (isPotentive(verb.entry) || verb.steps.includes('ability')) && !subject) &&
+      !isPassive &&
+      tense.time !== 'past' &&
+      !(
+        verb.entry.affixClass === 'ma' &&
+        roles.isActorVoice &&
+        !/(寝る|座る|聞く|浴びる|学ぶ|入る|行く)$/.test(sense.ja)
+      ) &&
+      !sense.ja.startsWith('影響') &&
       (!roles.isActorVoice || !subject || isAnimate(subject)) &&
       !isCollocatedSubject,
     hasOtherActor: roles.experiencer !== undefined,

@@ -55,7 +55,7 @@ export const ADVERBS = createTable<Adverb>({
   'unti-unti': { ja: '少しずつ=すこしずつ' },
   'mabuti|nang mabuti|ng mabuti|maigi|nang maigi': { ja: 'よく' },
   'sandali|saglit|nang sandali|nang saglit': { ja: '少し=すこし' },
-  "hangga't maaari|hanggat maaari|kung maaari|kung puwede": { ja: 'できるだけ' },
+  "hangga't maaari|hanggat maaari|hanggang maaari|kung maaari|kung puwede": { ja: 'できるだけ' },
   'kaya|kaya pala': { ja: 'だから', cost: 2 },
   ganito: { ja: 'この よう に', cost: 1 },
   'ganiyan|ganyan|ganoon|ganon|ganun': { ja: 'そんなに', cost: 1 },

@@ -11,6 +11,8 @@ export type ClauseForm =
   | 'attributive'
   /** As before ので: 静かな, 病気な. */
   | 'explanatory'
+  /** As before こと: 静かである, 病気である. */
+  | 'nominalized'
   | 'nonPast'
   | 'past'
   | 'te'
@@ -177,5 +179,5 @@ export const TAGS = createTable<Notation>({
 
 /** Conjunctions that the pronouns of their clause may follow directly: bago ka umalis. */
 export const HOSTING_CONJUNCTIONS = createWordSet(
-  'bago kaya saka hanggang habang tapos para kung kapag nang',
+  'bago kaya saka hanggang habang tapos para kung kapag nang saan',
 );

@@ -43,3 +43,11 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
     WEEKDAYS,
   ].flatMap((table) => [...table.keys()]),
 ]);
+
+/** Dictionary entries, as headword and part of speech, that are far rarer than a homograph in their frequency band. */
+export const RARE_READINGS: ReadonlySet<string> = new Set([
+  ...'bagay sunog gamit pasok tuloy dala butas gawa sakay lamang bayad kulay hirap bukod'
+    .split(' ')
+    .map((word) => `${word} adjective`),
+  ...'gawi tuyo gaya ayos alis balik punta pito dali sama buti'.split(' ').map((word) => `${word} noun`),
+]);

@@ -59,6 +59,10 @@ function afterClause(
   return { after: { clauseForm }, suffix, wordClass, isNegative };
 }
 
+function report(verb: Notation): Modal {
+  return { affirmative: afterClause('plain', ` と ${verb}`, 'ichidan'), isEvidential: true, cost: 0.3 };
+}
+
 const WANT = afterVerb('continuative', 'たい', 'i-adjective');
 const WANT_OTHER = afterVerb('te', ' ほしい', 'i-adjective');
 const MUST_NOT = afterVerb('te', 'は いける', 'ichidan', true);
@@ -170,6 +174,12 @@ export const MODALS = createTable<Modal>({
   },
   'balita ko|dinig ko|rinig ko|umano|diumano': HEARSAY,
   'sana|nawa': HOPE,
+  // With a linker and no agent, these report what is expected, believed or said.
+  'inaasahang|inaasahan na|nakikinitang|nakikinita na': report('予想される=よそうされる'),
+  'tinatayang|tinataya na|tinatantiyang': report('推定される=すいていされる'),
+  'pinaniniwalaang|pinaniniwalaan na|ipinapalagay na': report('考えられている=かんがえられている'),
+  sinasabing: report('言われている=いわれている'),
+  'iniulat na|naiulat na|napabalitang|napaulat na': report('報じられている=ほうじられている'),
 });
 
 /** Enclitics that act as modals. */

@@ -152,6 +152,9 @@ export const DETERMINERS = createTable<Determiner>({
   'lahat ng|lahat na': { ja: 'すべて の', isComplete: true },
   'karamihan sa|karamihan ng|karamihang': { ja: 'ほとんど の', isComplete: true },
   'marami sa': { ja: '多く=おおく の', isComplete: true },
+  'alinman sa|anuman sa|kahit alin sa': { ja: 'いずれか の', isComplete: true },
+  'halos lahat ng': { ja: 'ほとんど すべて の', isComplete: true },
+  'higit pa|mas marami pa': { ja: 'さらに 多く=おおく の', floated: 'さらに' },
   'ilan sa': { ja: '一部=いちぶ の', isComplete: true },
   "bawat|bawa't|kada": { ja: 'それぞれ の', isComplete: true },
   'iilan|ilan-ilan': { ja: 'いくつか の' },
@@ -195,7 +198,7 @@ export const TITLES = createTable<Notation>({
   "mr ms|mr|mrs|ms|miss|ginoong|ginang|binibining|gng|bb|sir|maam|ma'am|mam|aling|mang|ate|kuya|tita|tito":
     'さん',
   'dr|dra|doktor|doktora|dok|doc|teacher|titser|prof|propesor': '先生=せんせい',
-  'pangulong|presidente|president': '大統領=だいとうりょう',
+  'pangulong|presidenteng|presidente|president': '大統領=だいとうりょう',
   'heneral|general': '将軍=しょうぐん',
   'hukom|judge': '判事=はんじ',
   'senador|senator': '上院議員=じょういんぎいん',

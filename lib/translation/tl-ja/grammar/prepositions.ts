@@ -73,10 +73,10 @@ export const PREPOSITIONS = createTable<Preposition>({
   }),
   'ayon|sang-ayon': withSa('に よると 、', 'に よる'),
   alinsunod: withSa('に 従って=したがって', 'に 従った=したがった'),
-  'batay|base': withSa('に 基づいて=もとづいて', 'に 基づく=もとづく', {
+  'batay|base|nakabatay|nakabase': withSa('に 基づいて=もとづいて', 'に 基づく=もとづく', {
     predicate: 'に 基づいている=もとづいている',
   }),
-  depende: withSa('に よって', 'に よる', { predicate: '次第=しだい' }),
+  'depende|nakadepende': withSa('に よって', 'に よる', { predicate: '次第=しだい' }),
   'laban|kontra': withSa('に 対して=たいして', 'に 対する=たいする', {
     prefersNoun: true,
     predicate: 'に 反対=はんたい',
@@ -113,13 +113,18 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'に 似ている=にている',
   }),
   parang: withNg('の よう に', 'の よう な', { cases: ['ang'], predicate: 'の よう' }),
-  bilang: withNg('として', 'として の', { cases: ['bare'] }),
+  bilang: withNg('として', 'として の', { cases: ['bare', 'ang'] }),
   'kasama|kasabay': withNg('と 一緒=いっしょ に', 'と 一緒=いっしょ の', { cases: ['ang', 'ng'] }),
   'kabilang|kasama na|kabilang na': withNg('を 含めて=ふくめて', 'を 含む=ふくむ', {
     cases: ['ang'],
     prefersNoun: true,
     predicate: 'が 含まれる=ふくまれる',
   }),
+  'kasama sa|kabilang sa': withNg('に 含めて=ふくめて', 'に 含まれる=ふくまれる', {
+    cases: ['bare'],
+    predicate: 'に 含まれる=ふくまれる',
+  }),
+  kasunod: withNg('に 続いて=つづいて', 'に 続く=つづく', { predicate: 'に 続く=つづく もの' }),
   gamit: withNg('を 使って=つかって', 'を 使った=つかった', { cases: ['ang'] }),
   'dala-dala|bitbit': withNg('を 持って=もって', 'を 持った=もった', { cases: ['ang'] }),
   sakay: withNg('で', 'に 乗った=のった', { predicate: 'に 乗っている=のっている' }),

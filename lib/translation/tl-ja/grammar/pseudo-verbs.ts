@@ -36,6 +36,16 @@ export const PSEUDO_VERBS = createTable<LexiconEntry>({
   suot: createPseudoVerb('isuot', '着る', 'きる', 'ichidan'),
   'dala|hawak|bitbit': createPseudoVerb('dala', '持つ', 'もつ', 'godan'),
   kasama: createPseudoVerb('kasama', '一緒にいる', 'いっしょ に いる', 'ichidan', 'と'),
+  binubuo: createPseudoVerb('binubuo', '構成されている', 'こうせいされている', 'ichidan', 'で', 'actor'),
+  'kabilang dito|kasama dito': createPseudoVerb(
+    'kabilang',
+    '含まれる',
+    'ふくまれる',
+    'ichidan',
+    'に',
+    'actor',
+  ),
+  matatagpuan: createPseudoVerb('matatagpuan', 'ある', 'ある', 'godan', 'に', 'actor'),
   galing: createPseudoVerb('galing', '来る', 'くる', 'kuru', 'から', 'actor'),
 });
 

@@ -41,7 +41,7 @@ export const RESULT_VERBS = createWordSet(
 export const INVOLUNTARY_VERBS = createWordSet(`
   ある 分かる わかる 見える 聞こえる できる 感じる 経験する 気づく 気付く 知る 役に立つ 役立つ 失う なくす 思いつく 起こる 起きる 発生する
   なる 落ちる 死ぬ 亡くなる 壊れる なくなる 引き起こす もたらす 傷つける 気に入る 増える 減る 変わる 異なる 違う かかる 続く 上がる 下がる
-  助かる 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
+  助かる 影響を受ける 影響を与える つながる 溶ける 割れる 折れる 消える 枯れる 沈む 達する 揺れる 腫れる 痛む 治る 燃える 腐る 漏れる 切れる 濡れる 凍る 光る 鳴る 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
 `);
 
 /** What a verb of perception or ability becomes when somebody does it on purpose. */
@@ -56,7 +56,7 @@ export const VOLITIONAL_VERBS = createTable<{ ja: Notation; wordClass: 'ichidan'
 export const QUOTING_VERBS = createWordSet(`
   言う 思う 考える 信じる 伝える 答える 書く 話す 述べる 叫ぶ 聞く 聞こえる 感じる 約束する 説明する 発表する 報告する 主張する 期待する
   予想する 予測する 判断する 見なす みなす 推定する 認める 知らせる 警告する 提案する 想像する 望む 願う 疑う 付け加える 言及する 宣言する
-  思い込む 教える 頼む 決める 分かる わかる 語る 証言する 指摘する 思っている 言っている
+  思い込む 表明する 明らかにする 結論づける 非難する 告げる 報じる 推測する 確信する 強調する 教える 頼む 決める 分かる わかる 語る 証言する 指摘する 思っている 言っている
 `);
 
 /** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
