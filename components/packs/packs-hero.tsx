@@ -31,7 +31,7 @@ export function PacksHero({ installedCount, onDownloadBoth }: PacksHeroProps): R
           <Typography
             variant="strong"
             color="white"
-            maxFontSizeMultiplier={1.3}
+            allowFontScaling={false}
           >{`${installedCount}/${total}`}</Typography>
         </ProgressRing>
         <View className="grow basis-40">

@@ -99,7 +99,7 @@ export function ShareView({ record }: { record: TranslationRecord }): ReactEleme
   return (
     <>
       <ScreenScrollView>
-        <SegmentedControl
+        <SegmentedControl<ShareFormat>
           label={t('share.format')}
           segments={FORMATS.map((segment) => ({ ...segment, label: t(`share.${segment.value}`) }))}
           value={format}

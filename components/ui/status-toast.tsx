@@ -27,7 +27,7 @@ function renderToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>
       className="mx-5 min-h-[50px] max-w-[90%] flex-row items-center gap-2 rounded-[25px] border border-outline bg-raised px-4"
     >
       <Icon {...ICONS[kind]} />
-      <Typography weight={500} className="shrink py-3">
+      <Typography weight={500} className="min-w-0 shrink py-3">
         {message}
       </Typography>
       {action && (

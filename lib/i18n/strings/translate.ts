@@ -39,9 +39,9 @@ export const translate = {
   stopDictation: { en: 'Stop listening', tl: 'Itigil ang pakikinig', ja: '音声入力を終了' },
   listening: { en: 'Listening…', tl: 'Nakikinig…', ja: '聞き取り中…' },
   'dictation-denied': {
-    en: 'The microphone is off for Tulay. Allow it to speak your text.',
-    tl: 'Naka-off ang mikropono para sa Tulay. Payagan ito para makapagsalita.',
-    ja: 'マイクが許可されていません。音声入力には許可が必要です。',
+    en: 'The microphone is off for Tulay.',
+    tl: 'Naka-off ang mikropono para sa Tulay.',
+    ja: 'マイクが許可されていません。',
   },
   'dictation-unsupported_language': {
     en: 'This phone can’t recognise spoken {{language}}. You can still type or paste.',
