@@ -9,12 +9,12 @@ import { analyzeSentences, listPhrases, listRestructuredPhrases } from './analys
 import { prepareTokens } from './analysis/source-tokens';
 import { listWordKeys } from './analysis/word-keys';
 import { isApproximate } from './confidence';
-import { listCollocationKeys, selectSense } from './generation/collocations';
 import { generateSentences } from './generation/sentence';
 import { capitalize, fillTemplate } from './generation/text';
 import type { Lexicon, LexiconStore } from './lexicon';
 import { formatReading } from './reading';
 import { fitsSlot } from './slots';
+import { listCollocationKeys, selectSense } from './transfer/collocations';
 import { getHeadWord, type Phrase, type Sentence } from './tree';
 
 /** Everything that the translator reads from its pack. */

@@ -150,3 +150,30 @@ export function isTemporal(phrase: Phrase): boolean {
   if (suffix?.semanticClass) return suffix.semanticClass === 'time';
   return phrase.words.some((word) => ['time', 'date', 'duration'].includes(word.lexemes[0].kind));
 }
+
+/** Whether `phrase` has one of `particles`; the empty string stands for no case particle. */
+export function hasParticle(phrase: Phrase, ...particles: string[]): boolean {
+  return particles.includes(getParticle(phrase));
+}
+
+/** Whether a dependent of `phrase` has one of `particles`. */
+export function hasArgument(phrase: Phrase, ...particles: string[]): boolean {
+  return phrase.dependents.some((dependent) => !dependent.predicate && hasParticle(dependent, ...particles));
+}
+
+export function hasFocus(phrase: Phrase, key: string): boolean {
+  return phrase.focusParticles.some((focus) => focus.key === key);
+}
+
+/** Whether `phrase` is a topic that may be the subject or the object. */
+export function isPlainTopic(phrase: Phrase): boolean {
+  return phrase.isTopic && !phrase.marker && !phrase.predicate && !isTemporal(phrase);
+}
+
+export function hasFeature({ features }: Predicate, ...candidates: PredicateFeature[]): boolean {
+  return candidates.some((feature) => features.includes(feature));
+}
+
+export function hasModal({ layers }: Predicate, ...modals: Modal[]): boolean {
+  return layers.some(({ modal }) => modal !== null && modals.includes(modal));
+}

@@ -1,4 +1,12 @@
-import { getHeadLexeme, getHeadWord, getParticle, isTemporal, type Phrase } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getParticle,
+  hasFocus,
+  isPlainTopic,
+  isTemporal,
+  type Phrase,
+} from '../tree';
 
 /** A possible dependency. */
 export interface Attachment {
@@ -33,9 +41,6 @@ const isAttributiveAdjective = (phrase: Phrase): boolean =>
 const isGenitive = (phrase: Phrase | undefined): boolean =>
   phrase !== undefined && phrase.isAdnominal && !phrase.predicate;
 const isPerson = (phrase: Phrase): boolean => getHeadLexeme(phrase).semanticClass === 'person';
-const isPlainTopic = (phrase: Phrase): boolean => phrase.isTopic && !phrase.marker && !isTemporal(phrase);
-const hasFocus = (phrase: Phrase, key: string): boolean =>
-  phrase.focusParticles.some((focus) => focus.key === key);
 
 const isTime = (phrase: Phrase): boolean =>
   isTemporal(phrase) || getHeadLexeme(phrase).semanticClass === 'time';

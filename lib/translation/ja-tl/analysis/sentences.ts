@@ -82,7 +82,15 @@ function analyzeSentence(tokens: SourceToken[], lexicon: Lexicon): Sentence {
   });
   completeRoot(phrases, tokens);
   const root = attachDependents(phrases);
-  return { root: root && restructureTree(root), phrases, punctuation: getPunctuation(tokens, root) };
+  const restructuredRoot = root && restructureTree(root);
+  return {
+    root: restructuredRoot,
+    phrases,
+    punctuation: getPunctuation(
+      tokens,
+      restructuredRoot?.predicate?.mood === 'request' ? restructuredRoot : root,
+    ),
+  };
 }
 
 /** Parses `tokens` into dependency trees. `lexicon` holds the rows for `listWordKeys(tokens)`. */

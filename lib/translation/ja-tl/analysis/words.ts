@@ -73,6 +73,9 @@ function fitsSurface(kind: LexemeKind, span: Span, { previous, next }: Neighbour
   )
     return false;
   if (kind === 'determiner') {
+    // 以下の is no determiner in 18歳以下の.
+    if (previous?.pos.startsWith('名詞') && /^名詞,(接尾|副詞可能|非自立)/.test(tokens[0]?.pos ?? ''))
+      return false;
     const isBeforeNoun =
       !!next &&
       !/^(助|記号,[句読]点|動詞)/.test(next.pos) &&

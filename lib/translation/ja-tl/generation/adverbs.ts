@@ -1,7 +1,6 @@
 import { hasFlag, type Lexeme } from '../lexicon';
+import { getMood, type Clause } from '../transfer/clause-model';
 import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
-import { getMood } from './aspect';
-import type { Clause } from './clause-model';
 import { findDegree } from './degree';
 import { applyMarker, markNounPhrase } from './marking';
 import { generateNounPhrase } from './noun-phrase';

@@ -1,8 +1,9 @@
+import type { NounPhrase } from '../context';
 import { CLITIC_ORDER, type NounCase } from '../grammar/pronouns';
-import { findArgument, OBJECT, SUBJECT, type Argument, type Clause, type ClausePlan } from './clause-model';
-import type { NounPhrase } from './context';
-import { applyMarker, applyTemplate, isAnimate, markNounPhrase, markTime } from './marking';
-import { ADVERBIAL } from './roles';
+import { isAnimate } from '../semantics';
+import { findArgument, type Argument, type Clause, type ClausePlan } from '../transfer/clause-model';
+import { ADVERBIAL, OBJECT, SUBJECT } from '../transfer/role-map';
+import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords } from './text';
 
 /** A subject of more words than this precedes the predicate, so that the reader meets the topic early. */

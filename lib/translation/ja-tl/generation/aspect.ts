@@ -1,11 +1,7 @@
 import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
-import type { Mood, PredicateLayer } from '../tree';
-import { findArgument, SUBJECT, type Clause } from './clause-model';
-
-export function getMood({ predicate, options, lexemes, phrase }: Clause): Mood {
-  const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
-  return lexemes[0].verb || phrase.category === 'verb' ? mood : 'statement';
-}
+import { findArgument, getMood, type Clause } from '../transfer/clause-model';
+import { SUBJECT } from '../transfer/role-map';
+import type { PredicateLayer } from '../tree';
 
 function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
   return phrase.dependents.some((dependent) =>

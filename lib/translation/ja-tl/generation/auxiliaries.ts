@@ -1,6 +1,6 @@
+import { getMood, type Clause, type Head } from '../transfer/clause-model';
 import type { PredicateLayer } from '../tree';
-import { getMood, selectAspect } from './aspect';
-import type { Clause, Head } from './clause-model';
+import { selectAspect } from './aspect';
 
 /** Returns hindi, or huwag in an order. */
 export function createNegator(clause: Clause, index: number): Head {

@@ -1,12 +1,13 @@
 import { createPredicate } from '../analysis/predicates';
+import type { ClauseOptions, Context, NounPhrase } from '../context';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
+import { buildClause } from '../transfer/build-clause';
+import { findArgument, getMood, type Argument, type Clause } from '../transfer/clause-model';
+import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { getHeadLexeme, getOuterLayer, getParticle, isAddressed, type Phrase } from '../tree';
-import { getMood, selectAspect } from './aspect';
-import { buildClause } from './build-clause';
-import { findArgument, OBJECT, SUBJECT, type Argument, type Clause } from './clause-model';
-import type { ClauseOptions, Context, NounPhrase } from './context';
-import { createAnaphor } from './omitted-arguments';
+import { selectAspect } from './aspect';
+import { createAnaphor } from './marking';
 import { generateSimpleClause } from './simple-clause';
 import { fillTemplate, joinWords } from './text';
 

@@ -1,5 +1,5 @@
 import { CLITIC_ORDER } from '../grammar/pronouns';
-import type { Head } from './clause-model';
+import type { Head } from '../transfer/clause-model';
 import { joinLinked, joinWords } from './text';
 
 /** Orders `clitics`, and fuses ko and ka into kita. */

@@ -1,15 +1,14 @@
-import { getHeadWord } from '../tree';
-import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
-import { hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import {
   findArgument,
-  OBJECT,
-  SUBJECT,
   type Argument,
   type Clause,
   type ClausePlan,
   type Head,
-} from './clause-model';
+} from '../transfer/clause-model';
+import { OBJECT, SUBJECT } from '../transfer/role-map';
+import { getHeadWord } from '../tree';
+import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
+import { hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import { markNounPhrase } from './marking';
 import { countWords, joinWords } from './text';
 

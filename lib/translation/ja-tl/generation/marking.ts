@@ -1,18 +1,13 @@
+import type { Context, NounPhrase } from '../context';
 import type { Marker } from '../grammar/markers';
 import { PRONOUNS, type NounCase } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
-import type { Context, NounPhrase } from './context';
 import { fillTemplate, joinWords } from './text';
 
 const NAME_MARKERS: Record<NounCase, string> = { ang: 'si', ng: 'ni', sa: 'kay' };
-const ANIMATE_CLASSES = ['person', 'animal', 'organization'];
-
-export function isAnimate({ semanticClass, kind }: Lexeme): boolean {
-  return ANIMATE_CLASSES.includes(semanticClass ?? '') || (kind === 'name' && !semanticClass);
-}
 
 export function createPronounPhrase(tl: string): NounPhrase {
-  const pronoun = PRONOUNS[tl];
+  const pronoun = PRONOUNS.get(tl);
   const head: Lexeme = { kind: 'pronoun', tl, semanticClass: pronoun?.possessive ? 'person' : undefined };
   return { text: tl, head, pronoun, isPersonalName: false, isDefinite: true, isQuestion: false };
 }
@@ -67,4 +62,12 @@ export function applyMarker(marker: Marker, nounPhrase: NounPhrase, context: Con
   const isPointInTime = (kind === 'date' || kind === 'time') && marker.template === '{sa}';
   if (isPointInTime) return markTime(nounPhrase, context);
   return applyTemplate(variant || marker.template, nounPhrase);
+}
+
+/** Returns the pronoun that refers back to `nounPhrase`, or null when Tagalog would leave it out. */
+export function createAnaphor({ head, pronoun, text, listItems }: NounPhrase): NounPhrase | null {
+  if (pronoun && !listItems)
+    return pronoun.possessive || pronoun.ang === 'ito' ? createPronounPhrase(pronoun.ang) : null;
+  if (head.semanticClass !== 'person') return null;
+  return createPronounPhrase(listItems || text.startsWith('mga ') ? 'sila' : 'siya');
 }

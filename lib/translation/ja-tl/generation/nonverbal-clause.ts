@@ -1,18 +1,17 @@
+import type { NounPhrase } from '../context';
 import { hasFlag } from '../lexicon';
-import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
-import { addCoreArgument, isFrontedSubject } from './arguments';
-import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import {
   findArgument,
   isComparative,
-  OBJECT,
-  SUBJECT,
   type Argument,
   type Clause,
   type ClausePlan,
   type Head,
-} from './clause-model';
-import type { NounPhrase } from './context';
+} from '../transfer/clause-model';
+import { OBJECT, SUBJECT } from '../transfer/role-map';
+import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import { addCoreArgument, isFrontedSubject } from './arguments';
+import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import { applyDegree, applyDegrees } from './degree';
 import { createLocativePredicate } from './existence';
 import { applyMarker, applyTemplate, createPronounPhrase, markNounPhrase } from './marking';

@@ -1,6 +1,6 @@
+import type { Context, NounPhrase } from '../context';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { getHeadLexeme, getParticle, type Phrase } from '../tree';
-import type { Context, NounPhrase } from './context';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords, fillTemplate, joinLinked, joinWords } from './text';
 
@@ -48,7 +48,12 @@ export function addQuantity(modifiers: NounModifiers, quantity: NounPhrase): voi
   modifiers.isDefinite ||= hasFlag(head, 'definite');
 }
 
-function addGenitive(modifiers: NounModifiers, genitive: NounPhrase, head: Lexeme, context: Context): void {
+export function addGenitive(
+  modifiers: NounModifiers,
+  genitive: NounPhrase,
+  head: Lexeme,
+  context: Context,
+): void {
   const { kind, semanticClass } = genitive.head;
   const isSingle = !genitive.listItems;
   if (genitive.isQuestion && genitive.pronoun) {

@@ -1,6 +1,6 @@
+import type { Context } from '../context';
 import { hasFlag, type Lexeme } from '../lexicon';
 import type { Phrase } from '../tree';
-import type { Context } from './context';
 import type { NounModifiers } from './noun-modifiers';
 
 const COUNTABLE_CLASSES = ['person', 'animal', 'plant', 'thing', 'vehicle', 'place'];

@@ -1,9 +1,9 @@
+import type { Context } from '../context';
 import type { Lexicon } from '../lexicon';
+import { inferRegister } from '../transfer/register';
 import { getOuterLayer, type Phrase, type Sentence } from '../tree';
 import { generateClause } from './clause';
-import type { Context } from './context';
 import { generateFragment } from './noun-phrase';
-import { inferRegister } from './register';
 import { capitalize, fillTemplate, joinWords } from './text';
 
 function createContext(sentence: Sentence, collocations: Lexicon): Context {

@@ -1,21 +1,14 @@
 import { hasFlag } from '../lexicon';
+import { isExistential } from '../semantics';
+import type { Argument, Clause, ClausePlan, Head } from '../transfer/clause-model';
+import { ADVERBIAL, OBJECT, SETTING, SUBJECT } from '../transfer/role-map';
 import type { Phrase } from '../tree';
 import { translateAdverbs, type Adverbs } from './adverbs';
 import { markOblique } from './arguments';
-import {
-  isExistential,
-  OBJECT,
-  SUBJECT,
-  type Argument,
-  type Clause,
-  type ClausePlan,
-  type Head,
-} from './clause-model';
 import { placeClitics } from './clitics';
 import { planExistence } from './existence';
 import { markNounPhrase } from './marking';
 import { planNonverbalClause } from './nonverbal-clause';
-import { ADVERBIAL, SETTING } from './roles';
 import { joinWords } from './text';
 import { planVerbalClause } from './verbal-clause';
 
@@ -46,7 +39,7 @@ function listClitics(clause: Clause, adverbs: Adverbs): string[] {
 }
 
 function planClause(clause: Clause, hasClitics: boolean): [ClausePlan, Argument[]] {
-  if (isExistential(clause)) return planExistence(clause, hasClitics);
+  if (isExistential(clause.lexemes)) return planExistence(clause, hasClitics);
   return clause.lexemes[0].verb ? planVerbalClause(clause) : planNonverbalClause(clause);
 }
 

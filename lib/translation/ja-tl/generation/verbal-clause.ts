@@ -1,20 +1,20 @@
 import { MODALS } from '../grammar/modals';
 import type { NounCase } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { getHeadWord } from '../tree';
-import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
-import { getMood, selectAspect } from './aspect';
-import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import {
   findArgument,
+  getMood,
   isComparative,
-  OBJECT,
-  SUBJECT,
   type Argument,
   type Clause,
   type ClausePlan,
   type Head,
-} from './clause-model';
+} from '../transfer/clause-model';
+import { OBJECT, SUBJECT } from '../transfer/role-map';
+import { getHeadWord } from '../tree';
+import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
+import { selectAspect } from './aspect';
+import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import { applyTemplate, markNounPhrase } from './marking';
 import { countWords } from './text';
 import { deriveAbilityVerb, getGerund, getRequestForm, getVerbTail, inflectLexeme } from './verb-forms';

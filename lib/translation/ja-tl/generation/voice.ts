@@ -1,6 +1,6 @@
 import { hasFlag, type Lexeme } from '../lexicon';
-import { getMood } from './aspect';
-import { findArgument, OBJECT, SUBJECT, type Clause } from './clause-model';
+import { findArgument, getMood, type Clause } from '../transfer/clause-model';
+import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { deriveAbilityVerb, deriveActorVerb, deriveCausativeVerb, deriveObjectVerb } from './verb-forms';
 
 /** The cost of the wrong voice, and of a verb with another root, which may be another sense. */

@@ -1,6 +1,6 @@
+import { LINKS } from '../grammar/links';
 import { REASON_MARKER } from '../grammar/markers';
 import { MODALS } from '../grammar/modals';
-import { LINKS } from '../grammar/links';
 import { hasFlag } from '../lexicon';
 import { findNominalizedClause, getHeadLexeme, getParticle, isTemporal, type Phrase } from '../tree';
 

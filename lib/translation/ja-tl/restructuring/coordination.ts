@@ -1,9 +1,5 @@
 import { LINKS } from '../grammar/links';
-import { getHeadLexeme, getParticle, isTemporal, type Phrase } from '../tree';
-
-function isPlainTopic(phrase: Phrase): boolean {
-  return phrase.isTopic && !phrase.marker && !phrase.predicate && !isTemporal(phrase);
-}
+import { getHeadLexeme, getParticle, isPlainTopic, type Phrase } from '../tree';
 
 function isSequenced(phrase: Phrase): boolean {
   return phrase.link?.aspect === 'inherited';

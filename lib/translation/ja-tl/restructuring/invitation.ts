@@ -1,5 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
+import { isTransitive } from '../semantics';
 import { getHeadLexeme, getHeadWord, getParticle, type Phrase } from '../tree';
 
 function suggestsInvitation(dependent: Phrase): boolean {
@@ -37,5 +38,27 @@ export function restructureInvitation(phrase: Phrase): Phrase | null {
   return {
     ...phrase,
     predicate: { ...predicate, layers: [affirmative, { ...affirmative, modal: MODALS.desire }] },
+  };
+}
+
+/** 手伝いましょうか offers: "Gusto mo bang tulungan kita?" 行きましょうか stays a proposal. */
+export function restructureOffer(phrase: Phrase): Phrase | null {
+  const { predicate, dependents } = phrase;
+  if (predicate?.mood !== 'hortative' || !predicate.isQuestion || predicate.layers.length > 1) return null;
+  const { lexemes } = getHeadWord(phrase);
+  const isShared = dependents.some(
+    (dependent) => suggestsInvitation(dependent) || hasFlag(getHeadLexeme(dependent), 'question'),
+  );
+  if (
+    isShared ||
+    !isTransitive(lexemes) ||
+    hasFlag(lexemes[0], 'personal') ||
+    /^(食べる|飲む|始める)$/.test(getHeadWord(phrase).lemma)
+  )
+    return null;
+  const [layer] = predicate.layers;
+  return {
+    ...phrase,
+    predicate: { ...predicate, mood: 'statement', layers: [layer, { ...layer, modal: MODALS.wishOfOther }] },
   };
 }

@@ -1,6 +1,5 @@
 import type { Phrase } from '../tree';
 import { restructureAddressee } from './addressee';
-import { restructureRange } from './range';
 import { restructureCleft } from './cleft';
 import {
   moveAuxiliaryToFirstClause,
@@ -8,15 +7,20 @@ import {
   subordinateSequenceOfQuestion,
 } from './coordination';
 import { restructureElapsedTime } from './elapsed-time';
-import { restructureInvitation } from './invitation';
+import { restructureInvitation, restructureOffer } from './invitation';
 import { restructureOpinion } from './opinion';
+import { reinterpretCausativeRequest, reinterpretPassive } from './passive-forms';
+import { restructureRange } from './range';
 
 /** Each returns the clause in the shape that Tagalog gives it, or null when it does not apply. */
 const RESTRUCTURINGS = [
   restructureOpinion,
   restructureCleft,
   restructureElapsedTime,
+  reinterpretPassive,
+  reinterpretCausativeRequest,
   restructureInvitation,
+  restructureOffer,
   restructureAddressee,
   restructureRange,
   moveAuxiliaryToFirstClause,

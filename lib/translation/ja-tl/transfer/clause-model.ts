@@ -1,11 +1,7 @@
+import type { ClauseOptions, Context, NounPhrase } from '../context';
 import type { Marker } from '../grammar/markers';
 import type { Lexeme } from '../lexicon';
-import { getHeadLexeme, type Phrase, type Predicate } from '../tree';
-import type { ClauseOptions, Context, NounPhrase } from './context';
-
-/** The particles that stand for the two core roles, whatever the source marks them with. */
-export const SUBJECT = 'が';
-export const OBJECT = 'を';
+import { getHeadLexeme, type Mood, type Phrase, type Predicate } from '../tree';
 
 export interface Argument {
   /** `SUBJECT`, `OBJECT`, or the particle of `marker`. */
@@ -58,10 +54,6 @@ export function findArgument(clause: Pick<Clause, 'arguments'>, role: string): A
   return clause.arguments.find((argument) => argument.role === role);
 }
 
-export function isExistential({ lexemes }: Pick<Clause, 'lexemes'>): boolean {
-  return lexemes[0].tl === 'mayroon';
-}
-
 export function isComparative({ arguments: clauseArguments, phrase, subordinates }: Clause): boolean {
   const isChoice = (dependent: Phrase): boolean =>
     dependent.focusParticles.some(({ key }) => key === 'ほう') || getHeadLexeme(dependent).tl === 'alin';
@@ -71,6 +63,8 @@ export function isComparative({ arguments: clauseArguments, phrase, subordinates
   return hasStandard || phrase.dependents.some(isChoice);
 }
 
-export function isTransitive(lexemes: Lexeme[]): boolean {
-  return lexemes.some((lexeme) => lexeme.verb?.pivot === OBJECT);
+/** Returns the clause's own mood, or the one that a て clause inherits. Only a verb has a mood. */
+export function getMood({ predicate, options, lexemes, phrase }: Clause): Mood {
+  const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
+  return lexemes[0].verb || phrase.category === 'verb' ? mood : 'statement';
 }

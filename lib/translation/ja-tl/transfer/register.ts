@@ -1,6 +1,6 @@
+import type { Context } from '../context';
 import { hasFlag } from '../lexicon';
 import { isAddressed, type Sentence, type Word } from '../tree';
-import type { Context } from './context';
 
 /** Sentences with more phrases or more Sino-Japanese terms than these are notices or reports. */
 const MAX_CONVERSATIONAL_PHRASE_COUNT = 7;

@@ -1,6 +1,8 @@
-import type { Pronoun } from '../grammar/pronouns';
-import type { Aspect, Lexeme, Lexicon } from '../lexicon';
-import type { Mood, Phrase, Sentence } from '../tree';
+import { generateClause } from './generation/clause';
+import { generateSentences } from './generation/sentence';
+import type { Pronoun } from './grammar/pronouns';
+import type { Aspect, Lexeme, Lexicon } from './lexicon';
+import type { Mood, Phrase, Sentence } from './tree';
 
 /** A translated noun phrase that has no case marker yet. */
 export interface NounPhrase {

@@ -1,0 +1,36 @@
+import type { SemanticClass } from '@/lib/dictionary/entry';
+
+import { hasFlag, type Lexeme } from './lexicon';
+import { findSuffix, getHeadWord, type Phrase } from './tree';
+
+export function hasClass({ semanticClass }: Lexeme, ...classes: SemanticClass[]): boolean {
+  return semanticClass !== undefined && classes.includes(semanticClass);
+}
+
+/** Whether `lexeme` can act. A name of unknown class is taken for a person's or an organisation's. */
+export function isAnimate(lexeme: Lexeme): boolean {
+  return (
+    hasClass(lexeme, 'person', 'animal', 'organization') || (lexeme.kind === 'name' && !lexeme.semanticClass)
+  );
+}
+
+/** A suffix decides when it has a class of its own (研究者), and otherwise the first word does (田中さん, 学生たち). */
+export function isAnimatePhrase(phrase: Phrase): boolean {
+  const headWord = getHeadWord(phrase);
+  const suffix = phrase.words.length > 1 ? findSuffix(headWord) : undefined;
+  if (!suffix) return isAnimate(headWord.lexemes[0]);
+  return hasFlag(suffix, 'title') || isAnimate(suffix.semanticClass ? suffix : phrase.words[0].lexemes[0]);
+}
+
+/** Whether `lexeme` is a verb with one form, such as gusto, alam or mayroon. */
+export function isPseudoVerb({ verb }: Lexeme): boolean {
+  return verb?.affixClass === 'none';
+}
+
+export function isTransitive(lexemes: Lexeme[]): boolean {
+  return lexemes.some((lexeme) => lexeme.verb?.pivot === 'を');
+}
+
+export function isExistential([lexeme]: Lexeme[]): boolean {
+  return lexeme?.tl === 'mayroon';
+}

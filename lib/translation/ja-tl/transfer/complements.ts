@@ -1,0 +1,62 @@
+import type { Context, NounPhrase } from '../context';
+import { isFactual } from '../generation/nominalization';
+import { hasFlag, type Lexeme } from '../lexicon';
+import { isExistential, isPseudoVerb } from '../semantics';
+import { findNominalizedClause, hasParticle, type Phrase } from '../tree';
+import type { Argument } from './clause-model';
+import { OBJECT } from './role-map';
+
+export function isComplement({ link }: Phrase): boolean {
+  return link?.type === 'quotation' || link?.type === 'question';
+}
+
+/** A quoted statement or an indirect question is the object of its verb, and shares that verb's subject. */
+export function createComplement(
+  complement: Phrase,
+  matrixSubject: NounPhrase | null,
+  context: Context,
+): Argument {
+  const isQuestion = complement.link?.type === 'question' || complement.predicate?.isQuestion === true;
+  const impliedSubject = complement.predicate?.mood === 'statement' ? matrixSubject : null;
+  const clauseText = context.generateClause(complement, context, {
+    position: 'subordinate',
+    isEmbeddedQuestion: isQuestion,
+    impliedSubject,
+  });
+  const text = `${isQuestion ? 'kung' : 'na'} ${clauseText}`;
+  const nounPhrase: NounPhrase = {
+    text,
+    head: { kind: 'noun', tl: text },
+    isClause: true,
+    isDefinite: true,
+    isPersonalName: false,
+    isQuestion: false,
+  };
+  return { role: OBJECT, marker: null, nounPhrase, isTopic: false };
+}
+
+/** 泳ぐのが好き and 理解するのは難しい take an infinitive: gustong lumangoy, mahirap intindihin. */
+export function findInfinitivePhrase(nominals: Phrase[], lexeme: Lexeme): Phrase | undefined {
+  const takesInfinitive = lexeme.kind === 'adjective' || isPseudoVerb(lexeme) || hasFlag(lexeme, 'purpose');
+  if (!takesInfinitive || isExistential([lexeme])) return undefined;
+  return nominals.find((phrase) => {
+    const clause = findNominalizedClause(phrase);
+    return (
+      clause !== undefined &&
+      !isFactual(clause) &&
+      phrase.dependents.length === 1 &&
+      hasParticle(phrase, '', 'が', 'を', 'に')
+    );
+  });
+}
+
+export function generateInfinitive(phrase: Phrase | undefined, context: Context): string {
+  const clause = phrase && findNominalizedClause(phrase);
+  return clause
+    ? context.generateClause(clause, context, {
+        position: 'subordinate',
+        form: 'infinitive',
+        impliedSubject: null,
+      })
+    : '';
+}

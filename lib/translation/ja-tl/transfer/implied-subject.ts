@@ -1,0 +1,127 @@
+import type { NounPhrase } from '../context';
+import { createAnaphor, createPronounPhrase } from '../generation/marking';
+import { MODALS } from '../grammar/modals';
+import { hasFlag } from '../lexicon';
+import { hasClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getOuterLayer,
+  hasFeature,
+  hasModal,
+  hasParticle,
+  isPlainTopic,
+  type Phrase,
+} from '../tree';
+import { findArgument, getMood, type Clause } from './clause-model';
+import { OBJECT } from './role-map';
+
+const SPEAKER = 'ako';
+const LISTENER = 'ikaw';
+
+/** The topic of an earlier clause stays the subject of the clauses that follow it. */
+function findEarlierTopic(subordinates: Phrase[]): Phrase | undefined {
+  for (const subordinate of subordinates.filter(({ link }) => link?.type === 'coordinate').reverse()) {
+    const isSequence = subordinate.link?.aspect === 'inherited';
+    const isSubject = (phrase: Phrase): boolean =>
+      isPlainTopic(phrase) || (isSequence && hasParticle(phrase, 'が') && isAnimatePhrase(phrase));
+    const topic = subordinate.dependents.find(isSubject) ?? findEarlierTopic(subordinate.dependents);
+    if (topic) return topic;
+  }
+  return undefined;
+}
+
+function referToTopic(topic: Phrase, { subordinates, includesSubject }: Clause): NounPhrase | null {
+  const head = getHeadLexeme(topic);
+  if (head.kind === 'pronoun') return createAnaphor(createPronounPhrase(head.tl));
+  if (includesSubject || subordinates.every(({ link }) => link?.strength !== 3)) return null;
+  return createPronounPhrase(isAnimatePhrase(topic) && !hasClass(head, 'organization') ? 'siya' : 'ito');
+}
+
+/** Whether someone has the thing, as opposed to its merely existing: "May lagnat ako", but "May bangko". */
+function isPossession(clause: Clause): boolean {
+  const entity = findArgument(clause, OBJECT)?.nounPhrase.head;
+  if (getHeadWord(clause.phrase).lemma.startsWith('持')) return true;
+  const hasLocation = clause.arguments.some(
+    ({ role, nounPhrase }) => ['に', 'で'].includes(role) && !hasClass(nounPhrase.head, 'time'),
+  );
+  if (entity?.kind !== 'noun' || hasLocation) return false;
+  if (hasClass(entity, 'abstract')) return clause.predicate.isQuestion || !clause.context.isOfficial;
+  const isRelative = hasFlag(entity, 'owned') || hasFlag(entity, 'personal') || entity.noun !== undefined;
+  return isRelative || hasClass(entity, 'illness', 'money', 'time', 'document', 'body');
+}
+
+function canHavePersonalSubject(clause: Clause): boolean {
+  const { lexemes, predicate } = clause;
+  const [lexeme] = lexemes;
+  if (hasFeature(predicate, 'passive') || lexeme.tl === 'pahingi') return false;
+  if (hasModal(predicate, MODALS.desire, MODALS.intention) || getMood(clause) !== 'statement') return true;
+  // 申請には書類が必要だ says what the application needs.
+  if (lexeme.tl === 'kailangan') return !findArgument(clause, 'に') && !hasFlag(lexeme, 'impersonal');
+  if (hasFlag(lexeme, 'personal')) return true;
+  if (clause.includesSubject || hasFlag(lexeme, 'impersonal')) return false;
+  return isExistential(lexemes) ? isPossession(clause) : lexeme.verb !== undefined;
+}
+
+/** 申請できます and 使えますか are about what anyone may do, where 泳げます tells what the speaker can. */
+function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
+  if (
+    !hasFeature(predicate, 'potential') ||
+    getOuterLayer(predicate).isPast ||
+    hasFlag(lexemes[0], 'stative')
+  )
+    return false;
+  const { lemma } = getHeadWord(phrase);
+  const isSkill =
+    phrase.dependents.some((dependent) => hasClass(getHeadLexeme(dependent), 'language')) ||
+    /^(泳ぐ|読む|書く|話す|弾く|来る|行く|眠る|歩く|運転する)$/.test(lemma);
+  return !isSkill && (predicate.isQuestion || /する$|^使う$|^入る$|^もらう$/.test(lemma));
+}
+
+/** Hearsay and guesses are about other people. */
+function isReported({ predicate }: Clause): boolean {
+  const isGuess =
+    hasFeature(predicate, 'conjecture') ||
+    predicate.opener !== undefined ||
+    hasModal(predicate, MODALS.resemblance, MODALS.report, MODALS.belief, MODALS.risk, MODALS.danger);
+  return isGuess || predicate.clitics.includes('raw');
+}
+
+function isAboutSpeaker(clause: Clause): boolean {
+  const { predicate, context, lexemes, options } = clause;
+  if (hasModal(predicate, MODALS.desire, MODALS.intention) && options.position === 'main') return true;
+  const isPlain =
+    predicate.layers.length === 1 && !hasFeature(predicate, 'potential') && lexemes[0].tl !== 'kailangan';
+  const isOwnActivity = isPlain && (hasFlag(lexemes[0], 'personal') || predicate.layers[0].isProgressive);
+  return !context.isImpersonal && !isReported(clause) && (!context.isOfficial || isOwnActivity);
+}
+
+/** Returns the pronoun that the mood, the honorifics and the auxiliaries indicate. */
+function inferParticipant(clause: Clause): string | null {
+  const { predicate, context } = clause;
+  const mood = getMood(clause);
+  const isHumble = hasFeature(predicate, 'humble');
+  if (mood === 'hortative') return isHumble ? SPEAKER : 'tayo';
+  if (mood !== 'statement' || hasFeature(predicate, 'honorific')) return LISTENER;
+  if (isHumble) return context.isImpersonal ? 'kami' : SPEAKER;
+  const impliedSubject = predicate.layers.map(({ modal }) => modal?.impliedSubject).find(Boolean);
+  if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : LISTENER;
+  if (impliedSubject === 'none' || statesRule(clause)) return null;
+  if (predicate.isQuestion || hasFeature(predicate, 'confirmation')) return LISTENER;
+  return !hasFeature(predicate, 'favourGiven', 'favourReceived') && isAboutSpeaker(clause) ? SPEAKER : null;
+}
+
+/** Returns the subject that `clause` omits, or null when Tagalog can omit it too or it is unknown. */
+export function inferSubject(clause: Clause): NounPhrase | null {
+  const { options, predicate, subordinates, lexemes } = clause;
+  if (options.impliedSubject === null || hasFeature(predicate, 'governed')) return null;
+  const topic = predicate.mood === 'statement' ? findEarlierTopic(subordinates) : undefined;
+  if (topic && (isAnimatePhrase(topic) || !isTransitive(lexemes))) return referToTopic(topic, clause);
+  if (!canHavePersonalSubject(clause)) return null;
+  // Whoever does the speaker a favour is not the speaker.
+  const isSelfFavour =
+    options.impliedSubject?.text === SPEAKER && hasFeature(predicate, 'favourGiven', 'favourReceived');
+  if (options.impliedSubject && !isSelfFavour) return options.impliedSubject;
+  const participant = inferParticipant(clause);
+  return participant ? createPronounPhrase(participant) : null;
+}

@@ -1,0 +1,75 @@
+import type { Context, NounPhrase } from '../context';
+import { generateNounPhrase } from '../generation/noun-phrase';
+import { hasFlag, type Lexeme } from '../lexicon';
+import { hasClass, isAnimatePhrase, isExistential } from '../semantics';
+import { findNominalizedClause, getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import type { Argument } from './clause-model';
+import type { PredicateSense } from './collocations';
+import { ADVERBIAL, listByRole, OBJECT, POSSESSOR, SUBJECT, type RoleMap } from './role-map';
+
+/** 本を3冊 counts the object, and 学生が3人 the subject. */
+function findCountedPhrase(quantity: Phrase, roles: RoleMap): Phrase | undefined {
+  const lexeme = getHeadLexeme(quantity);
+  if (lexeme.kind !== 'quantity' || hasFlag(lexeme, 'measure')) return undefined;
+  return [...listByRole(roles, OBJECT), ...listByRole(roles, SUBJECT)].find((phrase) => {
+    const isCountable = getHeadLexeme(phrase).kind === 'noun' && !findNominalizedClause(phrase);
+    return isCountable && (!hasClass(lexeme, 'person') || isAnimatePhrase(phrase));
+  });
+}
+
+/** Whether a nominal predicate names a person or a thing, as opposed to an activity or a quality. */
+function isConcrete(lexeme: Lexeme): boolean {
+  if (lexeme.kind === 'noun')
+    return lexeme.semanticClass !== undefined && !hasClass(lexeme, 'abstract', 'event');
+  return ['name', 'pronoun', 'quantity'].includes(lexeme.kind);
+}
+
+/** Returns the owner that the clause names for `phrase`; null rules one out, and undefined lets it be inferred. */
+function findPossessor(
+  phrase: Phrase,
+  roles: RoleMap,
+  sense: PredicateSense,
+  context: Context,
+): NounPhrase | null | undefined {
+  const [subject] = listByRole(roles, SUBJECT);
+  const [owner] = listByRole(roles, POSSESSOR);
+  if (owner && phrase === subject) return generateNounPhrase(owner, context);
+  if (isExistential(sense.lexemes) && roles.get(phrase) === OBJECT) return null;
+  // The hand in 彼は手を洗った is not the speaker's.
+  const hasOtherSubject = subject !== undefined && subject !== phrase && getHeadLexeme(subject).tl !== 'ako';
+  return hasOtherSubject && !hasClass(getHeadLexeme(phrase), 'person') ? null : undefined;
+}
+
+function createArgument(phrase: Phrase, role: string, nounPhrase: NounPhrase, roles: RoleMap): Argument {
+  const isQuotation =
+    role === 'と' && getHeadWord(phrase).quotation !== undefined && phrase.dependents.length === 0;
+  if (!isQuotation) return { role, marker: phrase.marker, nounPhrase, isTopic: phrase.isTopic };
+  const quotation = { ...nounPhrase, text: `na ${nounPhrase.text}`, isClause: true };
+  return {
+    role: listByRole(roles, OBJECT).length > 0 ? role : OBJECT,
+    marker: null,
+    nounPhrase: quotation,
+    isTopic: false,
+  };
+}
+
+/** Translates the nominal dependents. A quantity joins the noun that it counts, and a possessor the subject. */
+export function createNominalArguments(roles: RoleMap, sense: PredicateSense, context: Context): Argument[] {
+  const [lexeme] = sense.lexemes;
+  const quantities = lexeme.verb
+    ? listByRole(roles, ADVERBIAL).filter((phrase) => findCountedPhrase(phrase, roles))
+    : [];
+  const possessors = listByRole(roles, SUBJECT).length > 0 ? listByRole(roles, POSSESSOR).slice(0, 1) : [];
+  return [...roles]
+    .filter(([phrase]) => !quantities.includes(phrase) && !possessors.includes(phrase))
+    .map(([phrase, role]) => {
+      const nounPhrase = generateNounPhrase(phrase, context, {
+        quantities: quantities.filter((quantity) => findCountedPhrase(quantity, roles) === phrase),
+        possessor: findPossessor(phrase, roles, sense, context),
+        noun: phrase === sense.partner ? lexeme.noun : undefined,
+        isIdentified: role === SUBJECT && isConcrete(lexeme),
+        isOwned: isExistential(sense.lexemes) && role === OBJECT && listByRole(roles, 'に').length === 0,
+      });
+      return createArgument(phrase, role, nounPhrase, roles);
+    });
+}

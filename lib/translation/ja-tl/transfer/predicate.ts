@@ -1,0 +1,95 @@
+import { hasFlag, type Lexeme } from '../lexicon';
+import { isExistential, isPseudoVerb, isTransitive } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasArgument,
+  hasFocus,
+  type Phrase,
+  type Predicate,
+  type PredicateFeature,
+} from '../tree';
+import type { PredicateSense } from './collocations';
+
+type Lexemes = PredicateSense['lexemes'];
+
+const HUMBLE_VERBS = [
+  'いたす',
+  '致す',
+  '伺う',
+  '参る',
+  '申す',
+  '申し上げる',
+  'おる',
+  '拝見する',
+  'いただく',
+  '頂く',
+];
+const HONORIFIC_VERBS = ['なさる', 'いらっしゃる', 'おっしゃる', '召し上がる', 'ご存知', 'ご存じ'];
+
+function listLexicalFeatures(phrase: Phrase, sense: PredicateSense): PredicateFeature[] {
+  const { lemma } = getHeadWord(phrase).lastToken;
+  const features: (PredicateFeature | false)[] = [
+    sense.isPotential && 'potential',
+    HUMBLE_VERBS.includes(lemma) && 'humble',
+    HONORIFIC_VERBS.includes(lemma) && 'honorific',
+  ];
+  return features.filter((feature) => feature !== false);
+}
+
+/** も is "also" on a noun, but only stresses a number (3時間も) or a negation (一人も). */
+function listFocusClitics({ dependents }: Phrase): string[] {
+  return dependents
+    .filter((dependent) => !['quantity', 'duration'].includes(getHeadLexeme(dependent).kind))
+    .flatMap((dependent) => dependent.focusParticles.flatMap(({ clitic }) => clitic ?? []));
+}
+
+/** Applies what the sense and the arguments of `phrase` contribute to the grammar of `source`. */
+export function completePredicate(phrase: Phrase, source: Predicate, sense: PredicateSense): Predicate {
+  // A sense such as kulang for 足りない, and しか, which becomes lang, each hold one negation.
+  const holdsNegation =
+    hasFlag(sense.lexemes[0], 'negative') ||
+    phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
+  const heldLayer = holdsNegation ? source.layers.find((layer) => layer.isNegative) : undefined;
+  const [verbLayer = source.layers[0], ...outerLayers] = source.layers.map((layer) =>
+    layer === heldLayer ? { ...layer, isNegative: false } : layer,
+  );
+  return {
+    ...source,
+    layers: [verbLayer, ...outerLayers],
+    features: [...source.features, ...listLexicalFeatures(phrase, sense)],
+    clitics: [...source.clitics, ...listFocusClitics(phrase)],
+  };
+}
+
+/** 疲れている and 疲れた顔 describe a state, which an adjective expresses. */
+function findStateAdjective(lexemes: Lexemes, phrase: Phrase, predicate: Predicate): Lexeme | undefined {
+  const adjective = lexemes.find(({ kind }) => kind === 'adjective');
+  if (!adjective || phrase.category === 'adverb') return adjective;
+  const [{ isProgressive, isPast }] = predicate.layers;
+  const isState = isProgressive || (phrase.isAdnominal && isPast && phrase.dependents.length === 0);
+  const isPlain =
+    predicate.mood === 'statement' && predicate.features.every((feature) => feature === 'honorific');
+  const fitsArguments =
+    adjective.roles !== undefined || (!isTransitive(lexemes) && !hasArgument(phrase, 'を'));
+  return phrase.category === 'verb' && isState && isPlain && fitsArguments ? adjective : undefined;
+}
+
+/** 知っている is alam, but 知った and 知りたい need a verb that inflects: malaman. */
+function needsInflection(lexemes: Lexemes, phrase: Phrase, { mood, layers }: Predicate): boolean {
+  const [{ isPast, isProgressive, isNegative }, governor] = layers;
+  if (mood !== 'statement') return true;
+  // 傘を持って行く carries, where 傘を持っている has.
+  if (isExistential(lexemes))
+    return getHeadWord(phrase).lemma === '持つ' && !isProgressive && phrase.link?.aspect === 'inherited';
+  const isEvent = phrase.category === 'verb' && isPast && !isProgressive && !isNegative;
+  return isEvent || governor?.modal?.aspect === 'infinitive';
+}
+
+/** Narrows the translations of a sense to the word class that the predicate's form calls for. */
+export function selectWordClass(lexemes: Lexemes, phrase: Phrase, predicate: Predicate): Lexemes {
+  const adjective = findStateAdjective(lexemes, phrase, predicate);
+  if (adjective) return [adjective];
+  const [verb, ...otherVerbs] = lexemes.filter((lexeme) => lexeme.verb && !isPseudoVerb(lexeme));
+  return verb && needsInflection(lexemes, phrase, predicate) ? [verb, ...otherVerbs] : lexemes;
+}

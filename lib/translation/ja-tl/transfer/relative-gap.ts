@@ -1,0 +1,35 @@
+import { hasFlag, type Lexeme } from '../lexicon';
+import { hasClass, isExistential, isTransitive } from '../semantics';
+import { hasFeature } from '../tree';
+import { findArgument, type Clause } from './clause-model';
+import { OBJECT, SUBJECT } from './role-map';
+
+/** Whether `antecedent` is where or when the clause happens: 働いている会社, 着いた日. */
+function isSetting({ lexemes, predicate }: Clause, antecedent: Lexeme): boolean {
+  const isWorkplace =
+    hasClass(antecedent, 'organization') &&
+    hasFlag(lexemes[0], 'personal') &&
+    predicate.layers[0].isProgressive;
+  return isWorkplace || hasClass(antecedent, 'place', 'time');
+}
+
+/** Returns the role that `antecedent` plays in its relative clause, or null when it is neither subject nor object. */
+export function findGapRole(clause: Clause, antecedent: Lexeme): string | null {
+  const { lexemes, predicate } = clause;
+  if (
+    hasFeature(predicate, 'appositive') ||
+    (hasFlag(antecedent, 'purpose') && lexemes[0].verb && !predicate.layers[0].isPast)
+  )
+    return null;
+  const lacksSubject = !findArgument(clause, SUBJECT) && !clause.includesSubject;
+  const lacksObject = !findArgument(clause, OBJECT) && !clause.infinitive;
+  if (hasFeature(predicate, 'passive')) return lacksObject ? OBJECT : null;
+  if (isExistential(lexemes) && lacksObject) return OBJECT;
+
+  const isActor = hasClass(antecedent, 'person', 'animal');
+  const canBeObject =
+    lacksObject && isTransitive(lexemes) && !(isSetting(clause, antecedent) && predicate.layers.length > 1);
+  if (canBeObject && !(isActor && lacksSubject)) return OBJECT;
+  if (clause.includesSubject) return isActor ? SUBJECT : null;
+  return lacksSubject && !(isSetting(clause, antecedent) && hasFlag(lexemes[0], 'personal')) ? SUBJECT : null;
+}

@@ -1,0 +1,135 @@
+import { MODALS } from '../grammar/modals';
+import { hasFlag } from '../lexicon';
+import { hasClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getParticle,
+  hasFeature,
+  hasModal,
+  hasParticle,
+  isTemporal,
+  type Phrase,
+} from '../tree';
+import {
+  ADVERBIAL,
+  isFilled,
+  listByRole,
+  OBJECT,
+  SUBJECT,
+  UNMARKED,
+  type RoleInput,
+  type RoleMap,
+} from './role-map';
+import { resolveTopicRole } from './topic-role';
+
+function isAdverbial(phrase: Phrase, { head, nominals }: RoleInput): boolean {
+  const { kind } = getHeadLexeme(phrase);
+  // 月曜日は休みだ has a date as its subject.
+  const isOnlyTopic = phrase.isTopic && kind !== 'time' && head.category === 'noun' && nominals.length === 1;
+  const isBareQuantity =
+    kind === 'quantity' && !phrase.isTopic && phrase.dependents.every(({ category }) => category !== 'noun');
+  return !isOnlyTopic && (isTemporal(phrase) || isBareQuantity);
+}
+
+function getInitialRole(phrase: Phrase, input: RoleInput): string {
+  if (hasParticle(phrase, 'の')) return SUBJECT;
+  if (hasParticle(phrase, 'へ') && !input.nominals.some((nominal) => hasParticle(nominal, 'から')))
+    return 'に';
+  if (!hasParticle(phrase, '', '、', 'や')) return getParticle(phrase);
+  if (getHeadWord(phrase).quotation && !phrase.isTopic) return 'と';
+  return isAdverbial(phrase, input) ? ADVERBIAL : UNMARKED;
+}
+
+/** ある and いる: the thing that exists is the object of "may", and its owner is the subject. */
+function resolveExistence(roles: RoleMap, input: RoleInput): void {
+  const entity = listByRole(roles, SUBJECT).pop() ?? listByRole(roles, UNMARKED).pop();
+  if (entity && !isFilled(roles, OBJECT, input)) roles.set(entity, OBJECT);
+  const owner = listByRole(roles, 'に').find((phrase) => hasClass(getHeadLexeme(phrase), 'person'));
+  if (owner && !isFilled(roles, UNMARKED, input)) roles.set(owner, SUBJECT);
+}
+
+/** Whether the が phrase `candidate` undergoes the predicate: 水が飲みたい, 彼が好き, 税額が決定した. */
+function isNominativeObject(
+  candidate: Phrase,
+  roles: RoleMap,
+  { head, predicate, lexemes }: RoleInput,
+): boolean {
+  const lexeme = getHeadLexeme(candidate);
+  const isAnimate = isAnimatePhrase(candidate);
+  if (lexemes[0].roles?.[SUBJECT] === OBJECT)
+    return !(isAnimate && (hasParticle(candidate, 'の') || hasFlag(lexeme, 'question')));
+  if (hasClass(lexeme, 'language'))
+    return listByRole(roles, UNMARKED).some(isAnimatePhrase) || isTransitive(lexemes);
+  if (isAnimate || !isTransitive(lexemes)) return false;
+  const isSpontaneous =
+    getHeadWord(head).lemma.endsWith('する') &&
+    hasClass(lexeme, 'money', 'document', 'event') &&
+    !hasFeature(predicate, 'passive') &&
+    !head.isAdnominal &&
+    roles.size === 1;
+  return (
+    isSpontaneous ||
+    hasFeature(predicate, 'potential') ||
+    hasModal(predicate, MODALS.desire, MODALS.difficulty)
+  );
+}
+
+function resolveNominativeObject(roles: RoleMap, input: RoleInput): void {
+  const candidate = listByRole(roles, SUBJECT).pop();
+  if (candidate && !isFilled(roles, OBJECT, input) && isNominativeObject(candidate, roles, input))
+    roles.set(candidate, OBJECT);
+}
+
+/** Makes `agent` the subject, and the subject of the Japanese clause the one who is affected. */
+function promoteAgent(agent: Phrase | undefined, roles: RoleMap, input: RoleInput): void {
+  for (const affected of listByRole(roles, SUBJECT))
+    roles.set(affected, isFilled(roles, OBJECT, input) ? 'に' : OBJECT);
+  if (agent) roles.set(agent, SUBJECT);
+}
+
+function isPassiveAgent(phrase: Phrase, { lexemes }: RoleInput): boolean {
+  const lexeme = getHeadLexeme(phrase);
+  const canAct = isAnimatePhrase(phrase) || hasClass(lexeme, 'vehicle');
+  if (hasParticle(phrase, 'によって')) return canAct;
+  // A verb whose object takes に (影響する) has no other に in the passive than its agent.
+  if (hasParticle(phrase, 'に') && lexemes[0].roles?.['に'] === OBJECT) return !isTemporal(phrase);
+  return hasParticle(phrase, 'に', 'から') && canAct && !hasClass(lexeme, 'organization');
+}
+
+/** The friend helps in 友達に手伝ってもらう, but the police are called in 警察に電話してほしい. */
+function isBenefactor(phrase: Phrase, { lexemes }: RoleInput): boolean {
+  const isAddressee = hasClass(getHeadLexeme(phrase), 'organization') && hasFlag(lexemes[0], 'speaker');
+  return hasParticle(phrase, 'に', 'から') && isAnimatePhrase(phrase) && !isAddressee;
+}
+
+/** Applies the verb's own row: に=を makes the に phrase of 気づく its object. */
+function applyListedRoles(roles: RoleMap, input: RoleInput): void {
+  for (const [phrase, role] of roles) {
+    const listedRole =
+      role !== SUBJECT && hasParticle(phrase, role, 'へ') ? input.lexemes[0].roles?.[role] : undefined;
+    if (listedRole && !listedRole.includes('{') && !isFilled(roles, listedRole, input))
+      roles.set(phrase, listedRole);
+  }
+}
+
+/** Decides who does what to whom. A passive is undone, because the Tagalog voice is chosen afresh. */
+export function resolveRoles(input: RoleInput): RoleMap {
+  const { predicate, lexemes, nominals } = input;
+  const roles: RoleMap = new Map(nominals.map((phrase) => [phrase, getInitialRole(phrase, input)]));
+  if (isExistential(lexemes)) resolveExistence(roles, input);
+  else resolveNominativeObject(roles, input);
+  for (const topic of listByRole(roles, UNMARKED)) roles.set(topic, resolveTopicRole(topic, roles, input));
+
+  const isFavour = hasFeature(predicate, 'favourReceived') || hasModal(predicate, MODALS.wishOfOther);
+  const benefactor = isFavour ? nominals.find((phrase) => isBenefactor(phrase, input)) : undefined;
+  if (hasFeature(predicate, 'passive'))
+    promoteAgent(
+      nominals.find((phrase) => isPassiveAgent(phrase, input)),
+      roles,
+      input,
+    );
+  else if (benefactor) promoteAgent(benefactor, roles, input);
+  applyListedRoles(roles, input);
+  return roles;
+}

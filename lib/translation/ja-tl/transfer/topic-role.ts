@@ -1,0 +1,59 @@
+import { hasFlag } from '../lexicon';
+import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
+import { getHeadLexeme, hasFeature, type Phrase } from '../tree';
+import {
+  isFilled,
+  listByRole,
+  OBJECT,
+  POSSESSOR,
+  SETTING,
+  SUBJECT,
+  UNMARKED,
+  type RoleInput,
+  type RoleMap,
+} from './role-map';
+
+function lacksObject(roles: RoleMap, input: RoleInput): boolean {
+  const { lexemes, predicate } = input;
+  const takesObject = isTransitive(lexemes) || lexemes[0].roles?.[SUBJECT] === OBJECT;
+  return takesObject && !hasFeature(predicate, 'passive') && !isFilled(roles, OBJECT, input);
+}
+
+/** 休みの日は掃除をする says when, and この会社は年金に入れる says where. */
+function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
+  const { lexemes, predicate } = input;
+  const lexeme = getHeadLexeme(topic);
+  if (!lexemes[0].verb || lacksObject(roles, input)) return false;
+  if (hasClass(lexeme, 'organization'))
+    return hasFeature(predicate, 'potential') && !predicate.layers[0].isPast;
+  const isActivity =
+    hasFlag(lexemes[0], 'personal') || (isFilled(roles, OBJECT, input) && !hasFlag(lexemes[0], 'stative'));
+  return hasClass(lexeme, 'time') && isActivity && !hasFlag(lexemes[0], 'impersonal');
+}
+
+/** A thing does not act, so it is the object of a transitive verb, an order or a potential: カードは使えます. */
+function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
+  const { lexemes, predicate } = input;
+  const lexeme = getHeadLexeme(topic);
+  if (!lexemes[0].verb || isFilled(roles, OBJECT, input)) return false;
+  const isPotential = hasFeature(predicate, 'potential');
+  const isThing = !isAnimatePhrase(topic) || (isPotential && lexeme.kind === 'name' && !lexeme.semanticClass);
+  const isAffected = isPotential && !hasClass(lexeme, 'vehicle', 'place');
+  return isThing && (lacksObject(roles, input) || predicate.mood !== 'statement' || isAffected);
+}
+
+/** Decides the role of a topic or a bare noun, after the phrases before it have theirs. */
+export function resolveTopicRole(topic: Phrase, roles: RoleMap, input: RoleInput): string {
+  const isVerb = input.lexemes[0].verb !== undefined;
+  const isLast = listByRole(roles, UNMARKED).length === 1;
+  const isAnimate = isAnimatePhrase(topic);
+  if (isSetting(topic, roles, input)) return SETTING;
+  if (isLast && isObject(topic, roles, input)) return OBJECT;
+
+  const [subject] = listByRole(roles, SUBJECT);
+  if (!subject && isLast) return SUBJECT;
+  if (!subject) return !isAnimate ? SETTING : isVerb ? SUBJECT : POSSESSOR;
+  if (lacksObject(roles, input)) return OBJECT;
+  const canOwn = getHeadLexeme(subject).kind === 'noun' && !hasClass(getHeadLexeme(topic), 'place', 'time');
+  return canOwn && (isAnimate || !isVerb) ? POSSESSOR : SETTING;
+}
