@@ -12,7 +12,7 @@ export const backup = {
   user_words: { en: 'My words', tl: 'Sarili kong salita', ja: '自分の単語' },
   bookmarks: { en: 'Bookmarks', tl: 'Mga bookmark', ja: 'ブックマーク' },
   history: { en: 'Lookups', tl: 'Mga hinanap', ja: '検索履歴' },
-  cards: { en: 'Flashcards', tl: 'Mga flashcard', ja: 'フラッシュカード' },
+  cards: { en: 'Flashcards', tl: 'Mga flashcard', ja: '単語カード' },
   daily_activity: { en: 'Study days', tl: 'Araw ng pag-aaral', ja: '学習した日数' },
   alsoIncluded: {
     en: 'Game results, badges and settings are included too. Language packs and Remove ads are not: download or restore them.',
