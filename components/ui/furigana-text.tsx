@@ -57,16 +57,14 @@ export function FuriganaText({
     >
       {columns.map((column, index) => {
         // A reading may overhang neighbours that have none of their own.
-        const canOverhang = index > 0 && !columns[index - 1]?.reading && !columns[index + 1]?.reading;
+        const overhang = mergeClassNames(
+          columns[index - 1]?.reading === null && '-ml-1.5',
+          columns[index + 1]?.reading === null && '-mr-1.5',
+        );
         return (
           <View key={index} className="max-w-full items-center">
             {column.reading !== null && (
-              <Typography
-                variant="micro"
-                weight={400}
-                color={readingColor}
-                className={canOverhang ? '-mx-1.5' : undefined}
-              >
+              <Typography variant="micro" weight={400} color={readingColor} className={overhang}>
                 {column.reading}
               </Typography>
             )}

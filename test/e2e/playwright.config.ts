@@ -1,11 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
-import { EXPORTED_PREVIEW_PORT } from '@/dev/addresses';
+import { EXPORTED_PREVIEW_URL } from '@/dev/addresses';
 
 import { LAUNCH_OPTIONS } from './support/browser';
 import type { VariantOptions } from './support/fixtures';
-
-const EXPORTED_PREVIEW_URL = `http://127.0.0.1:${EXPORTED_PREVIEW_PORT}`;
 
 /** Set PREVIEW_URL to test a running `npm run dev` instead of the exported preview. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
