@@ -1,3 +1,4 @@
+import { containsJapanese } from '@/lib/japanese/kana';
 import type { MorphemeStore } from '@/lib/japanese/tokenization/morpheme-store';
 import { listSurfaceCandidates, tokenizeText } from '@/lib/japanese/tokenization/tokenize';
 import type { TokenizerModel } from '@/lib/japanese/tokenization/types';
@@ -89,15 +90,9 @@ export async function createSentenceTranslator(stores: JapaneseStores): Promise<
     const analysis = await analyzeText(source, model, stores);
     const patternText = await translateByPattern(source, model, stores);
     const generatedText = patternText ?? generateSentences(analysis.sentences, analysis.collocations);
-    const isCopied = analysis.phrases.length === 0 || !/[ぁ-ヿ一-鿿]/.test(source.normalize('NFKC'));
     return {
       source,
-      text:
-        isCopied && !/[ぁ-ヿ]/.test(source)
-          ? source.normalize('NFKC')
-          : /^(http|www\.|\S+@)/.test(generatedText)
-            ? generatedText
-            : capitalize(generatedText),
+      text: containsJapanese(source) ? capitalize(generatedText) : source.normalize('NFKC'),
       reading: analysis.reading,
       glosses: listGlosses(analysis),
       isApproximate: patternText === null && isApproximate(analysis.phrases),

@@ -72,29 +72,33 @@ function mergeNameFragments(tokens: Token[]): Token[] {
 }
 
 /** Words that IPADIC splits into unrelated ones after は: いつ as いる and つ. */
-const SPLIT_WORDS: Record<string, string> = {
-  いつ: '名詞,代名詞,一般',
-  いくら: '名詞,一般',
-  いくつ: '名詞,代名詞,一般',
-  だれ: '名詞,代名詞,一般',
-};
+const SPLIT_WORDS = ['いつ', 'いくら', 'いくつ', 'だれ'];
+const ADDRESS_START = /^(?:https?:|www\.|[\w.+-]+@)/;
 
+function isSplitWord(previous: Token, token: Token): boolean {
+  const surface = previous.surface + token.surface;
+  return SPLIT_WORDS.includes(surface) || (ADDRESS_START.test(surface) && /^[!-'*-~]+$/.test(surface));
+}
+
+/** Rejoins those words, and web and e-mail addresses, whose ? and . end no sentence. */
 function mergeSplitWords(tokens: Token[]): Token[] {
   const result: Token[] = [];
   for (const token of tokens) {
-    const surface = (result[result.length - 1]?.surface ?? '') + token.surface;
-    const pos = surface === token.surface ? undefined : SPLIT_WORDS[surface];
-    if (pos)
-      result[result.length - 1] = {
-        surface,
-        lemma: surface,
-        reading: surface,
-        pos,
-        conjugation: '',
-        form: '',
-        isKnown: true,
-      };
-    else result.push(token);
+    const previous = result[result.length - 1];
+    if (!previous || !isSplitWord(previous, token)) {
+      result.push(token);
+      continue;
+    }
+    const surface = previous.surface + token.surface;
+    result[result.length - 1] = {
+      surface,
+      lemma: surface,
+      reading: surface,
+      pos: '名詞,一般',
+      conjugation: '',
+      form: '',
+      isKnown: true,
+    };
   }
   return result;
 }

@@ -5,15 +5,8 @@ import { addImplicitWords } from './implicit-words';
 import { correctTokens } from './lemma-corrections';
 import { getTokenKey } from './token-keys';
 
-const QUOTATION_BRACKETS: Record<string, string> = { '「': '」', '『': '』', '“': '”', '"': '"' };
-const ANNOTATION_BRACKETS: Record<string, string> = {
-  '(': ')',
-  '<': '>',
-  '〈': '〉',
-  '[': ']',
-  '【': '】',
-  '〔': '〕',
-};
+const QUOTATION_BRACKETS = ['「」', '『』', '“”', '""'];
+const ANNOTATION_BRACKETS = ['()', '<>', '〈〉', '[]', '【】', '〔〕'];
 const MAX_BRACKET_DEPTH = 3;
 
 function findClosingIndex(tokens: Token[], openingIndex: number, closing: string): number {
@@ -48,7 +41,9 @@ function foldBrackets(tokens: Token[], depth: number): SourceToken[] {
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index];
     if (!token) break;
-    const closing = QUOTATION_BRACKETS[token.surface] ?? ANNOTATION_BRACKETS[token.surface];
+    const brackets =
+      [...QUOTATION_BRACKETS, ...ANNOTATION_BRACKETS].find((pair) => pair.charAt(0) === token.surface) ?? '';
+    const closing = brackets.charAt(1);
     const closingIndex = closing && depth < MAX_BRACKET_DEPTH ? findClosingIndex(tokens, index, closing) : -1;
     const span = concatenateTokens(tokens.slice(index, closingIndex + 1));
     if (closingIndex < 0 || /^\([月火水木金土日](曜日?)?\)$/.test(span.surface)) {
@@ -58,7 +53,7 @@ function foldBrackets(tokens: Token[], depth: number): SourceToken[] {
     const content = prepareTokens(tokens.slice(index + 1, closingIndex), depth + 1);
     const previous = result[result.length - 1];
     if (
-      token.surface in ANNOTATION_BRACKETS &&
+      ANNOTATION_BRACKETS.includes(brackets) &&
       previous &&
       !previous.annotation &&
       !previous.pos.startsWith('記号')

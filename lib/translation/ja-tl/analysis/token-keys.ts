@@ -55,13 +55,12 @@ const COPULA_KEYS: Record<string, string> = {
 };
 
 /** These forms do not inflect as their dictionary form does, so the tables name them as written. */
-const FIXED_FORMS: Record<string, string> = {
-  ください: 'ください',
-  下さい: 'ください',
-  なさい: 'なさい',
-  なきゃ: 'ないば',
-  なく: 'なく',
-};
+const FIXED_FORMS = new Map([
+  ['ください', 'ください'],
+  ['下さい', 'ください'],
+  ['なさい', 'なさい'],
+  ['なきゃ', 'ないば'],
+]);
 
 function getAuxiliaryKey({ surface, lemma, conjugation }: Token): string | undefined {
   if (lemma === 'ます') return '';
@@ -86,20 +85,21 @@ function getParticleKey({ surface, pos }: Token, previous?: Token, next?: Token)
   return undefined;
 }
 
+/** なく means "not A but" after では, and "without" after a noun. Elsewhere it is an ordinary form of ない. */
+function isContrastiveNegation({ surface }: Token, previous?: Token, next?: Token): boolean {
+  if (surface !== 'なく' || !previous || next?.lemma === 'なる' || next?.surface === 'て') return false;
+  return ['で', 'は', 'じゃ'].includes(previous.surface) || previous.pos.startsWith('名詞');
+}
+
 /** Returns the key by which the grammar tables match `token`. The polite ます has the empty key. */
 export function getTokenKey(token: Token, previous?: Token, next?: Token): string {
   if (token.pos.startsWith('助動詞')) {
     const key = getAuxiliaryKey(token);
     if (key !== undefined) return key;
   }
-  // After では, なく contrasts two things; elsewhere it is an ordinary form of ない.
-  const isContrastive =
-    token.surface !== 'なく' ||
-    ((/^(で|は|じゃ)$/.test(previous?.surface ?? '') || previous?.pos.startsWith('名詞')) &&
-      next?.surface !== 'て' &&
-      next?.lemma !== 'なる');
-  const fixedForm = isContrastive && FIXED_FORMS[token.surface];
+  const fixedForm = FIXED_FORMS.get(token.surface);
   if (fixedForm) return fixedForm;
+  if (isContrastiveNegation(token, previous, next)) return 'なく';
   if (token.surface === 'くれ' && token.form.startsWith('命令')) return 'くれ';
   // Hearsay そう shares its spelling with "looks like", and its meaning with とのこと.
   if (token.pos === '名詞,特殊,助動詞語幹') return 'とのこと';

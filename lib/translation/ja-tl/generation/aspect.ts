@@ -1,7 +1,7 @@
 import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { SUBJECT } from '../transfer/role-map';
-import type { PredicateLayer } from '../tree';
+import { hasFocus, type PredicateLayer } from '../tree';
 
 function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
   return phrase.dependents.some((dependent) =>
@@ -12,7 +12,8 @@ function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
 /** The Japanese non-past is a plan or a prediction (future), or a habit or a general truth (ongoing). */
 function isPlanned(clause: Clause): boolean {
   const { predicate, options, context, lexemes } = clause;
-  if (hasFlag(lexemes[0], 'stative') || hasModifier(clause, 'habitual')) return false;
+  const isExclusive = clause.phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
+  if (hasFlag(lexemes[0], 'stative') || isExclusive || hasModifier(clause, 'habitual')) return false;
 
   const isPrediction =
     predicate.features.includes('conjecture') ||

@@ -65,6 +65,7 @@ function translateNoun(
   // A described member of a class takes isang: "ay isang sinaunang wika".
   const isClassifying =
     subject?.isTopic &&
+    subject.nounPhrase.text !== 'ito' &&
     head.kind === 'noun' &&
     !isDefinite &&
     !nounPhrase.listItems &&

@@ -7,7 +7,8 @@ import { getGerund } from './verb-forms';
 
 function translateQuotation(word: Word, sentences: Sentence[], context: Context): Lexeme {
   const text = context.generateSentences(sentences, context.collocations);
-  const content = sentences[0]?.root?.predicate ? capitalize(text) : text;
+  const root = sentences[0]?.root;
+  const content = root?.predicate || root?.category === 'interjection' ? capitalize(text) : text;
   return {
     kind: 'noun',
     tl: /^[「『“"]/.test(word.surface) ? `"${content}"` : `(${content})`,

@@ -43,14 +43,25 @@ function planClause(clause: Clause, hasClitics: boolean): [ClausePlan, Argument[
   return clause.lexemes[0].verb ? planVerbalClause(clause) : planNonverbalClause(clause);
 }
 
-/** A question about the subject or the object is a cleft: "Sino ang dumating?" */
+/** A subject or an object that is asked about or singled out is a cleft: "Sino ang dumating?", "Tubig lang ang iniinom ko". */
 function findCleftArgument({
   arguments: clauseArguments,
   predicate,
   options,
   lexemes,
 }: Clause): Argument | undefined {
-  if ((!predicate.isQuestion && !options.isEmbeddedQuestion) || options.antecedent) return undefined;
+  if (options.antecedent) return undefined;
+  const isExclusive = ({ role, nounPhrase }: Argument): boolean =>
+    (role === SUBJECT || role === OBJECT) &&
+    nounPhrase.text.endsWith(' lang') &&
+    nounPhrase.head.kind !== 'quantity';
+  const isPlainStatement =
+    predicate.mood === 'statement' &&
+    !predicate.isQuestion &&
+    options.position === 'main' &&
+    !isExistential(lexemes);
+  if (isPlainStatement && !options.isEmbeddedQuestion) return clauseArguments.find(isExclusive);
+  if (!predicate.isQuestion && !options.isEmbeddedQuestion) return undefined;
   return clauseArguments.find(
     ({ role, nounPhrase }) =>
       (role === SUBJECT || role === OBJECT || lexemes[0].roles?.[role] === '{}') &&
@@ -136,7 +147,8 @@ export function generateSimpleClause(source: Clause): ClauseText {
     body,
   );
   const annotation = clause.context.generateSentences(clause.phrase.annotation, clause.context.collocations);
-  const cleftText = cleft && `${markNounPhrase(cleft.nounPhrase, null)} ang`;
+  const cleftText =
+    cleft && `${markNounPhrase(cleft.nounPhrase, cleft.nounPhrase.isPersonalName ? 'ang' : null)} ang`;
   const subject = plan.frontedSubject && joinWords(plan.frontedSubject, asksAfterSubject && 'ba', 'ay');
   const isConjecture =
     clause.predicate.features.includes('conjecture') &&

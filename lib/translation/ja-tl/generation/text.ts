@@ -1,6 +1,8 @@
 import { attachLinker } from '@/lib/tagalog/linker';
 
+/** Capitalises the first letter, unless it starts a web or e-mail address. */
 export function capitalize(text: string): string {
+  if (/^(?:https?:|www\.|\S+@)/.test(text)) return text;
   return text.replace(/^(["(]*)(.)/, (_, opening: string, letter: string) => opening + letter.toUpperCase());
 }
 

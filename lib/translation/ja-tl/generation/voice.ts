@@ -23,6 +23,8 @@ function suitsArguments({ verb }: Lexeme, clause: Clause): boolean {
   const isOrder = getMood(clause) === 'request' || getMood(clause) === 'command';
   // A verb that the tables list in its object voice first sounds odd in the actor voice.
   const favoursObjectVoice = lexemes[0].isCurated === true && lexemes[0].verb?.pivot === OBJECT;
+  // "Tutulong ako" needs no object, where "tutulungan ko" does.
+  if (!object && !isOrder && hasFlag(lexemes[0], 'speaker')) return pivot === null;
   if (!object)
     return (pivot === OBJECT) === (favoursObjectVoice || (isOrder && !hasFlag(lexemes[0], 'personal')));
   const { nounPhrase, isTopic } = object;

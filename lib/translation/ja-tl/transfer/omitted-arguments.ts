@@ -59,9 +59,10 @@ function inferAffectedPerson(clause: Clause, agent: NounPhrase | null): string |
 function findAffectedRole(clause: Clause): string | null {
   const hasObject = findArgument(clause, OBJECT) !== undefined;
   if (hasFeature(clause.predicate, 'passive')) return hasObject ? null : OBJECT;
-  const takesRecipient =
-    hasObject || clause.lexemes.some(({ verb, roles }) => verb?.pivot === 'に' || roles?.['に'] === '{sa}');
-  if (!takesRecipient) return OBJECT;
+  const takesRecipient = clause.lexemes.some(
+    ({ verb, roles }) => verb?.pivot === 'に' || roles?.['に'] === '{sa}',
+  );
+  if (!takesRecipient) return hasObject ? null : OBJECT;
   return findArgument(clause, 'に') || findArgument(clause, 'まで') ? null : 'に';
 }
 
@@ -72,7 +73,8 @@ export function listOmittedArguments(clause: Clause): Argument[] {
   const statedSubject = findArgument(clause, SUBJECT)?.nounPhrase;
   const subject = statedSubject ? null : inferSubject(clause);
   const person = inferAffectedPerson(clause, statedSubject ?? subject);
-  const role = person && findAffectedRole(clause);
+  const isNamed = clause.arguments.some(({ nounPhrase }) => nounPhrase.head.tl === person);
+  const role = person && !isNamed && findAffectedRole(clause);
   return [
     ...(subject ? [createImpliedArgument(SUBJECT, subject)] : []),
     ...(person && role ? [createImpliedArgument(role, createPronounPhrase(person))] : []),

@@ -8,8 +8,9 @@ const MAX_CONVERSATIONAL_TERM_COUNT = 3;
 /** A story about the speaker runs longer than other conversation. */
 const MAX_NARRATIVE_PHRASE_COUNT = 11;
 
-function isTerm({ surface, lexemes: [{ kind, semanticClass }] }: Word): boolean {
-  return /^[一-鿿]{2}/.test(surface) && (kind === 'noun' || kind === 'verb') && semanticClass !== 'person';
+function isTerm({ lemma, lexemes: [{ kind, semanticClass }] }: Word): boolean {
+  const isSinoJapanese = kind === 'noun' ? /^[一-鿿]{2}/.test(lemma) : /^[一-鿿]{2}する$/.test(lemma);
+  return isSinoJapanese && semanticClass !== 'person' && semanticClass !== 'time';
 }
 
 function refersToSpeaker({ lexemes: [lexeme] }: Word): boolean {

@@ -5,6 +5,7 @@ import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
+  hasArgument,
   hasFeature,
   hasModal,
   hasParticle,
@@ -61,18 +62,21 @@ function isNominativeObject(
     return !(isAnimate && (hasParticle(candidate, 'の') || hasFlag(lexeme, 'question')));
   if (hasClass(lexeme, 'language'))
     return listByRole(roles, UNMARKED).some(isAnimatePhrase) || isTransitive(lexemes);
-  if (isAnimate || !isTransitive(lexemes)) return false;
+  const hasExperiencer = listByRole(roles, UNMARKED).some((topic) =>
+    hasClass(getHeadLexeme(topic), 'person'),
+  );
+  const isWanted =
+    hasFeature(predicate, 'potential') || hasModal(predicate, MODALS.desire, MODALS.difficulty);
+  if (!isTransitive(lexemes)) return false;
+  if (isAnimate)
+    return isWanted && (hasExperiencer || (hasClass(lexeme, 'animal') && !hasArgument(head, 'で', 'に')));
   const isSpontaneous =
     getHeadWord(head).lemma.endsWith('する') &&
     hasClass(lexeme, 'money', 'document', 'event') &&
     !hasFeature(predicate, 'passive') &&
     !head.isAdnominal &&
     roles.size === 1;
-  return (
-    isSpontaneous ||
-    hasFeature(predicate, 'potential') ||
-    hasModal(predicate, MODALS.desire, MODALS.difficulty)
-  );
+  return isSpontaneous || isWanted;
 }
 
 function resolveNominativeObject(roles: RoleMap, input: RoleInput): void {
@@ -88,13 +92,17 @@ function promoteAgent(agent: Phrase | undefined, roles: RoleMap, input: RoleInpu
   if (agent) roles.set(agent, SUBJECT);
 }
 
-function isPassiveAgent(phrase: Phrase, { lexemes }: RoleInput): boolean {
+function isPassiveAgent(phrase: Phrase, roles: RoleMap, { lexemes }: RoleInput): boolean {
   const lexeme = getHeadLexeme(phrase);
   const canAct = isAnimatePhrase(phrase) || hasClass(lexeme, 'vehicle');
   if (hasParticle(phrase, 'によって')) return canAct;
   // A verb whose object takes に (影響する) has no other に in the passive than its agent.
   if (hasParticle(phrase, 'に') && lexemes[0].roles?.['に'] === OBJECT) return !isTemporal(phrase);
-  return hasParticle(phrase, 'に', 'から') && canAct && !hasClass(lexeme, 'organization');
+  // An organisation acts on a person (警察に逮捕された), but receives a thing (市役所に提出された).
+  const isRecipient =
+    hasClass(lexeme, 'organization') &&
+    listByRole(roles, SUBJECT).some((patient) => !isAnimatePhrase(patient));
+  return hasParticle(phrase, 'に', 'から') && canAct && !isRecipient;
 }
 
 /** The friend helps in 友達に手伝ってもらう, but the police are called in 警察に電話してほしい. */
@@ -125,7 +133,7 @@ export function resolveRoles(input: RoleInput): RoleMap {
   const benefactor = isFavour ? nominals.find((phrase) => isBenefactor(phrase, input)) : undefined;
   if (hasFeature(predicate, 'passive'))
     promoteAgent(
-      nominals.find((phrase) => isPassiveAgent(phrase, input)),
+      nominals.find((phrase) => isPassiveAgent(phrase, roles, input)),
       roles,
       input,
     );
