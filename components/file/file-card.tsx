@@ -23,9 +23,9 @@ export function FileCard({ file, status, progress, children }: FileCardProps): R
   const size = formatFileSize(file.sizeBytes);
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-3">
         <IconSquare icon="document-text" tone="amber" size={44} />
-        <View className="flex-1">
+        <View className="grow basis-28">
           <Typography weight={500} numberOfLines={2} ellipsizeMode="middle">
             {file.name}
           </Typography>
@@ -33,7 +33,7 @@ export function FileCard({ file, status, progress, children }: FileCardProps): R
             {status ? `${status} · ${size}` : size}
           </Typography>
         </View>
-        <View className="max-w-[45%]">{children}</View>
+        {children}
       </View>
       {progress !== undefined && <ProgressBar progress={progress} label={t('file.progress')} />}
     </Card>

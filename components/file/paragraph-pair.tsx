@@ -1,13 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { EngineTag } from '@/components/translate/engine-tag';
+import { mergeClassNames } from '@/components/ui/class-names';
 import { Tag } from '@/components/ui/tag';
 import { Typography } from '@/components/ui/typography';
 import type { Paragraph } from '@/lib/documents/translate-paragraphs';
 import { getSourceLanguage, getTargetLanguage, type Direction } from '@/lib/language';
 import { isApproximate, type EngineKind } from '@/lib/translation/result';
+
+/** From this font scale, half of a phone's width cannot hold a long word, so the result goes under its source. */
+const STACKING_FONT_SCALE = 1.5;
+
+function isStacked(): boolean {
+  return PixelRatio.getFontScale() >= STACKING_FONT_SCALE;
+}
 
 function ResultCell({ paragraph }: { paragraph: Paragraph }): ReactElement {
   const { t } = useTranslation();
@@ -46,13 +54,13 @@ export const ParagraphPair = memo(function ParagraphPair({
   paragraph: Paragraph;
 }): ReactElement {
   return (
-    <View className="flex-row">
-      <View className="w-1/2 border-r border-border p-3.5">
+    <View className="flex-row flex-wrap">
+      <View className={isStacked() ? 'w-full px-3.5 pt-3.5' : 'w-1/2 border-r border-border p-3.5'}>
         <Typography selectable color="secondary">
           {paragraph.source}
         </Typography>
       </View>
-      <View className="w-1/2 items-start gap-1.5 p-3.5">
+      <View className={mergeClassNames('items-start gap-1.5 p-3.5', isStacked() ? 'w-full' : 'w-1/2')}>
         <ResultCell paragraph={paragraph} />
       </View>
     </View>
@@ -68,11 +76,11 @@ interface ColumnHeadingsProps {
 export function ColumnHeadings({ direction, engine }: ColumnHeadingsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-[42px] flex-row items-center bg-inset py-2">
-      <Typography variant="label" color="muted" className="w-1/2 px-3.5">
+    <View className="min-h-[42px] flex-row flex-wrap items-center bg-inset py-2">
+      <Typography variant="label" color="muted" className="min-w-[50%] px-3.5">
         {t(`common.${getSourceLanguage(direction)}`)}
       </Typography>
-      <View className="w-1/2 flex-row flex-wrap items-center justify-between gap-1 pl-3.5 pr-2">
+      <View className="grow basis-1/2 flex-row flex-wrap items-center justify-between gap-1 pl-3.5 pr-2">
         <Typography variant="label" color="muted" className="shrink">
           {t(`common.${getTargetLanguage(direction)}`)}
         </Typography>

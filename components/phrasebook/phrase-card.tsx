@@ -28,12 +28,14 @@ function PhraseText({ phrase, spokenLanguage }: PhraseProps): ReactElement {
   if (spokenLanguage === 'tl') {
     return (
       <>
-        <FuriganaText
-          text={phrase.ja}
-          reading={showsJapaneseAids ? phrase.reading : null}
-          variant="body"
-          color="secondary"
-        />
+        <View className="pr-8">
+          <FuriganaText
+            text={phrase.ja}
+            reading={showsJapaneseAids ? phrase.reading : null}
+            variant="body"
+            color="secondary"
+          />
+        </View>
         <Typography variant="heading" weight={500}>
           {phrase.tl}
         </Typography>
@@ -42,7 +44,9 @@ function PhraseText({ phrase, spokenLanguage }: PhraseProps): ReactElement {
   }
   return (
     <>
-      <Typography color="secondary">{phrase.tl}</Typography>
+      <Typography color="secondary" className="pr-8">
+        {phrase.tl}
+      </Typography>
       <FuriganaText text={phrase.ja} reading={phrase.reading} variant="heading" weight={400} />
       <Typography variant="small" color="muted">
         {convertToRomaji(phrase.reading)}
@@ -92,14 +96,9 @@ export function PhraseCard({ phrase, showsSituation, isExpanded, onPress }: Phra
   const spokenLanguage = getSpokenLanguage(phrase, useSetting('studyLanguage'));
   return (
     <Card className={mergeClassNames('mb-2.5 p-0', isExpanded && 'border-blue')}>
-      <Touchable
-        feedback="fill"
-        aria-expanded={isExpanded}
-        onPress={onPress}
-        className="gap-1 py-3.5 pl-4 pr-12"
-      >
+      <Touchable feedback="fill" aria-expanded={isExpanded} onPress={onPress} className="gap-1 px-4 py-3.5">
         {showsSituation && (
-          <Typography variant="micro" color="blue">
+          <Typography variant="micro" color="blue" className="pr-8">
             {`${t(`phrasebook.${phrase.situationId}`)} · ${t(`phrasebook.${phrase.section}`)}`}
           </Typography>
         )}

@@ -26,7 +26,7 @@ export function SituationPhrases({ situationId }: { situationId: SituationId }):
         <IconSquare {...SITUATION_APPEARANCES[situationId]} size={44} />
       </ScreenHeader>
       <View className="px-5 pb-3 pt-1">
-        <SegmentedControl
+        <SegmentedControl<PhraseSection>
           label={t('phrasebook.section')}
           segments={PHRASE_SECTIONS.map((value) => ({ value, label: t(`phrasebook.${value}`) }))}
           value={section}

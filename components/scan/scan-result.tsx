@@ -40,11 +40,7 @@ export function ScanResult({ photo, page, onRetake }: ScanResultProps): ReactEle
   /** The second action is the primary one. */
   function listActions(): ButtonProps[] {
     const translateAll = { label: t('scan.translateAll'), onPress: () => translateText(page.text) };
-    if (!selectedWord)
-      return [
-        { label: t('scan.retake'), icon: 'camera-outline', onPress: onRetake },
-        { ...translateAll, icon: 'language' },
-      ];
+    if (!selectedWord) return [{ label: t('scan.retake'), onPress: onRetake }, translateAll];
     const { text, match, language } = selectedWord;
     if (!match) return [translateAll, { label: t('translate.action'), onPress: () => translateText(text) }];
     const reference = getMatchReference(match, getDirectionFrom(language));

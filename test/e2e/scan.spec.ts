@@ -18,6 +18,17 @@ import { getBookmarkSwitch, getTranslateInput } from './support/translate';
 /** The notice as it is printed, 19 characters to a line. */
 const NOTICE_LINES = JAPANESE_NOTICE.flatMap((paragraph) => paragraph.match(/.{1,19}/g) ?? []);
 
+async function pinchOut({ page }: AppDriver) {
+  const session = await page.context().newCDPSession(page);
+  const placeFingers = (spread: number) =>
+    [-spread, spread].map((offset, id) => ({ id, x: 195 + offset, y: 450 }));
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: placeFingers(30) });
+  for (let spread = 40; spread <= 160; spread += 10) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: placeFingers(spread) });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 /** Whether `box` covers the first letter of a photo made by `scanPhoto`, wherever the photo is drawn. */
 async function coversFirstLetter(app: AppDriver, box: Locator): Promise<boolean> {
   const view = (await app.page.getByRole('img', { name: 'Scanned photo' }).boundingBox())!;

@@ -62,9 +62,13 @@ test.each<[string, PdfText[], string[]]>([
     ['みどり市立みどり小学校', '校長'],
   ],
   [
-    'removes the padding of digits',
-    [{ text: '締切は 5 月 14 日です。', x: 50, y: 780 }],
-    ['締切は5月14日です。'],
+    'removes quarter-em padding around digits',
+    [
+      { text: '締切は', x: 50, y: 780 },
+      { text: '５', x: 82.5, y: 780 },
+      { text: '月です', x: 95, y: 780 },
+    ],
+    ['締切は５月です'],
   ],
   ['joins full-width letters in a vertical line', stackCharacters('ＦＡＸで送る', 500), ['ＦＡＸで送る']],
   [

@@ -26,7 +26,8 @@ class BundledCMapReader {
 }
 
 function openDocument(bytes: Uint8Array): PDFDocumentLoadingTask {
-  const port = createInProcessPort();
+  // pdf.js types a port as a whole Worker, and calls only the two methods that this one has.
+  const port = createInProcessPort() as unknown as Worker;
   WorkerMessageHandler.initializeFromPort(port);
   return getDocument({
     data: new Uint8Array(bytes),

@@ -16,7 +16,7 @@ const MAX_OVERLAP = 1.2;
 const MAX_BASELINE_SHIFT = 0.6;
 
 /** pdf.js reports letter spacing and the padding of digits as spaces: 遠 足, 5 月 14 日. */
-const PADDING_SPACE = /([\u3040-\u9fff]) (?=[\u3040-\u9fff\d])|(\d) (?=[年月日時分円人])/g;
+const PADDING_SPACE = /([\u3040-\u9fff]) (?=[\u3040-\u9fff\d０-９])|([\d０-９]) (?=[年月日時分円人])/g;
 const SPACED_LETTERS = /^(?:[\u3040-\u9fff] )*[\u3040-\u9fff]$/;
 const IDEOGRAPHIC_SPACE = '\u3000';
 

@@ -11,7 +11,7 @@ export const phrasebook = {
   section: { en: 'Who is speaking', tl: 'Sino ang nagsasalita', ja: '話す人' },
   say: { en: 'You say', tl: 'Sasabihin mo', ja: '話す' },
   hear: { en: 'You may hear', tl: 'Maaaring marinig', ja: '聞く' },
-  showFullScreen: { en: 'Show full screen', tl: 'Ipakita nang malaki', ja: '全画面で見せる' },
+  showFullScreen: { en: 'Show full screen', tl: 'I-full screen', ja: '全画面で見せる' },
   noMatchTitle: { en: 'No phrase found', tl: 'Walang nahanap', ja: 'フレーズが見つかりません' },
   noMatchMessage: {
     en: 'Try one keyword, or translate your own sentence.',
@@ -21,7 +21,7 @@ export const phrasebook = {
   translateQuery: { en: 'Translate as sentence', tl: 'Isalin bilang pangungusap', ja: '文として翻訳' },
   emergencySummary: {
     en: 'Police 110 · Ambulance, fire 119',
-    tl: 'Pulis 110 · Ambulansiya, sunog 119',
+    tl: 'Pulis 110 · Ambulansiya 119',
     ja: '警察 110・救急、消防 119',
   },
   numbers: { en: 'Emergency numbers', tl: 'Mga numerong pang-emergency', ja: '緊急電話番号' },
