@@ -1,20 +1,18 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { z } from 'zod';
 
 import { openNodeDatabase } from '@/adapters/node/sqlite';
-import type { Example } from '@/lib/dictionary/entry';
 import { getDirectionFrom, LANGUAGES, type Language } from '@/lib/language';
 import { PACK_FORMAT_VERSION } from '@/lib/translation/pack-format';
 
 import { buildIfStale } from './build-cache';
 import { writeJapanesePackTables } from './japanese-pack';
 import { resolveProjectPath } from './paths';
+import { readPhrasebook } from './phrasebook';
 import { readCollocations } from './read-collocations';
 import { readDictionaryEntries } from './read-dictionary';
-import { readDirectoryRows } from './read-directory-rows';
 import { readFormulas } from './read-formulas';
 import { writeSharedPackTables } from './shared-pack-tables';
 import { writeTagalogPackTables } from './tagalog-pack';
@@ -33,7 +31,6 @@ export interface PackDescription {
   url: string;
 }
 
-const PHRASEBOOK_DIRECTORY = resolveProjectPath('data/phrasebook');
 const VERSION_LENGTH = 12;
 const SHARED_INPUTS = [
   'data',
@@ -58,18 +55,10 @@ export function getPackPath(language: Language): string {
   return path.join(PACK_DIRECTORY, `${language}.db`);
 }
 
-function readPhrases(): Example[] {
-  if (!existsSync(PHRASEBOOK_DIRECTORY)) return [];
-  return readDirectoryRows(
-    PHRASEBOOK_DIRECTORY,
-    z.object({ tl: z.string(), ja: z.string(), reading: z.string() }),
-  );
-}
-
 async function writePack(language: Language, filePath: string): Promise<void> {
   const entries = readDictionaryEntries();
   const { wordPairs, expressions } = readCollocations(getDirectionFrom(language), entries);
-  const examples = [...readPhrases(), ...entries.flatMap((entry) => entry.example ?? [])];
+  const examples = [...readPhrasebook(), ...entries.flatMap((entry) => entry.example ?? [])];
   const database = openNodeDatabase(filePath);
   try {
     await database.executeScript('PRAGMA journal_mode = OFF; BEGIN');

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { SEMANTIC_CLASSES, type Entry } from '@/lib/dictionary/entry';
+import {
+  SEMANTIC_CLASSES,
+  type AffixClass,
+  type Entry,
+  type VerbGrammar,
+  type Voice,
+} from '@/lib/dictionary/entry';
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import type { JapaneseWord } from '@/lib/japanese/verb-stems';
 import type { Direction } from '@/lib/language';
@@ -22,6 +28,16 @@ export interface Collocations {
 }
 
 const PARTICLES = ['を', 'に', 'が', 'と', 'で', 'から', 'へ', 'について'];
+const VERB_SHAPES: readonly [RegExp, AffixClass, Voice][] = [
+  [/^mag/, 'mag', 'actor'],
+  [/^maka/, 'maka', 'actor'],
+  [/^[^aeiou]?um/, 'um', 'actor'],
+  [/^ma/, 'ma', 'actor'],
+  [/^\S+in\b/, 'in', 'object'],
+  [/^\S+an\b/, 'an', 'location'],
+  [/^i/, 'i', 'object'],
+];
+const UNINFLECTED_VERB: VerbGrammar = { affixClass: 'none', voice: 'actor', irregularForms: null };
 const EXPRESSION_FREQUENCY_BAND = 2;
 const LOANWORD_FREQUENCY_BAND = 4;
 
@@ -65,6 +81,13 @@ function createWordPair(cells: Cells, classify: PredicateClassifier): WordPair |
   return { tlPredicate, tlMarker, tlNoun, jaNoun, jaParticle, jaPredicate };
 }
 
+/** Reads the affix from the shape of an infinitive that the dictionary lacks. */
+function inferVerbGrammar(infinitive: string): VerbGrammar {
+  const [, affixClass = 'none', voice = 'actor'] =
+    VERB_SHAPES.find(([shape]) => shape.test(infinitive)) ?? [];
+  return { affixClass, voice, irregularForms: null };
+}
+
 /** Returns the expression's entry, or a description of what is wrong with the row. */
 function createExpression(
   cells: Cells,
@@ -82,9 +105,7 @@ function createExpression(
       : { ja, reading: cells.reading, wordClass: pos === 'adverb' ? 'adverb' : 'noun' };
   if (!word) return 'expected a dictionary-form verb or an attributive adjective in ja and reading';
   if (pos === 'verb' && !isJapaneseVerb(word)) return 'expected a dictionary-form verb in ja';
-  // An idiom whose verb the dictionary lacks still matches in its infinitive.
   const headVerb = pos === 'verb' ? verbs.get(cells.tl.replace(/ .*/, '')) : undefined;
-  const uninflectedVerb = { affixClass: 'none', voice: 'actor', irregularForms: null } as const;
   return {
     id: EXPRESSION_ENTRY_ID,
     source: 'builtin',
@@ -93,7 +114,7 @@ function createExpression(
     variants: [],
     pos,
     root: headVerb?.root ?? null,
-    verb: pos === 'verb' ? (headVerb?.verb ?? uninflectedVerb) : null,
+    verb: pos === 'verb' ? (headVerb?.verb ?? inferVerbGrammar(cells.tl)) : null,
     semanticClass: SEMANTIC_CLASSES.find((each) => each === className) ?? null,
     frequencyBand: EXPRESSION_FREQUENCY_BAND,
     categoryId: null,
@@ -132,5 +153,10 @@ export function readLoanwords(entries: readonly Entry[]): Entry[] {
   const headwords = new Set(entries.map((entry) => `${entry.tl.toLowerCase()} ${entry.pos}`));
   return readCollocations('tl-ja', entries, LOANWORD_DIRECTORY)
     .expressions.filter((loanword) => !headwords.has(`${loanword.tl} ${loanword.pos}`))
-    .map((loanword) => ({ ...loanword, labels: ['english'], frequencyBand: LOANWORD_FREQUENCY_BAND }));
+    .map((loanword) => ({
+      ...loanword,
+      verb: loanword.verb && UNINFLECTED_VERB,
+      labels: ['english'],
+      frequencyBand: LOANWORD_FREQUENCY_BAND,
+    }));
 }

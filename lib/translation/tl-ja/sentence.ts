@@ -40,10 +40,7 @@ export function createSentenceTranslator(
     const tokens = tokenizeSentence(source);
     const vocabulary = await loadVocabulary(tokens, store);
     const lattice = buildLattice(tokens, vocabulary);
-    const translation = translateUtterance(
-      analyzeSentence(createChart(lattice)).node,
-      createContext(lattice),
-    );
+    const translation = translateUtterance(analyzeSentence(lattice).node, createContext(lattice));
     const formula = applyPatterns(patterns, source, 'tl', (type, text) => {
       const slotLattice = buildLattice(tokenizeSentence(text), vocabulary);
       return translateSlot(type, createChart(slotLattice), createContext(slotLattice));

@@ -24,13 +24,18 @@ export interface RecursiveParsers {
 
 export interface Chart extends Lattice, RecursiveParsers {
   isQuestion: boolean;
+  /** How many more analyses may be combined. At zero, every parser fails. */
+  remainingWork: number;
+  /** The most positions that one analysis may cover. */
+  maxLength: number;
   cache: Map<Parser<unknown>, (readonly Parse<unknown>[])[]>;
 }
 
 /** The most analyses kept for one stretch of the sentence. */
 const BEAM_WIDTH = 4;
 /** An analysis that costs this much more than the best one of the same stretch is dropped. */
-const BEAM_MARGIN = 5;
+const BEAM_MARGIN = 4;
+const MAX_COST_PER_POSITION = 1.3;
 const FUNCTION_WORD_COST = 0.5;
 const NO_ENCLITICS: readonly string[] = [];
 
@@ -112,7 +117,13 @@ export function grow<Node>(
   getSignature: (node: Node) => string,
 ): Parse<Node>[] {
   const parsesByEnd: Parse<Node>[][] = [];
-  const addParse = (parse: Parse<Node>): void => void (parsesByEnd[parse.end] ??= []).push(parse);
+  const lowestCosts: number[] = [];
+  function addParse(parse: Parse<Node>): void {
+    const lowestCost = lowestCosts[parse.end] ?? Infinity;
+    if (parse.cost > lowestCost + BEAM_MARGIN) return;
+    lowestCosts[parse.end] = Math.min(lowestCost, parse.cost);
+    (parsesByEnd[parse.end] ??= []).push(parse);
+  }
   seeds.forEach(addParse);
   const results: Parse<Node>[] = [];
   for (let end = 0; end < parsesByEnd.length; end++) {
@@ -132,12 +143,35 @@ export function prune<Node>(
   return grow(parses, () => [], getSignature);
 }
 
-/** Runs `parser` at most once for each position of a chart. */
+/** Drops the parses that are far costlier than another with the same end, or that cost more than separate words would. */
+function dropHopelessParses<Node>(
+  parses: readonly Parse<Node>[],
+  position: number,
+  maxLength: number,
+): Parse<Node>[] {
+  const lowestCosts: number[] = [];
+  for (const { end, cost } of parses) lowestCosts[end] = Math.min(lowestCosts[end] ?? Infinity, cost);
+  return parses.filter(
+    ({ end, cost }) =>
+      end - position <= maxLength &&
+      cost <= (lowestCosts[end] ?? 0) + BEAM_MARGIN &&
+      cost <= 2 * BEAM_MARGIN + MAX_COST_PER_POSITION * (end - position),
+  );
+}
+
+/** Runs `parser` at most once for each position of a chart, within the chart's limits. */
 export function memoize<Node>(parser: Parser<Node>): Parser<Node> {
   return (chart, position) => {
+    if (chart.remainingWork <= 0) return [];
     const parsesByPosition = chart.cache.get(parser) ?? [];
-    chart.cache.set(parser, parsesByPosition);
-    return (parsesByPosition[position] ??= parser(chart, position)) as readonly Parse<Node>[];
+    if (parsesByPosition.length === 0) chart.cache.set(parser, parsesByPosition);
+    const parses = (parsesByPosition[position] ??= dropHopelessParses(
+      parser(chart, position),
+      position,
+      chart.maxLength,
+    ));
+    chart.remainingWork -= parses.length;
+    return parses as readonly Parse<Node>[];
   };
 }
 
@@ -174,14 +208,12 @@ export function matchLexemes(
   position: number,
   isAccepted: (lexeme: Lexeme) => boolean,
 ): Parse<Lexeme>[] {
-  return ((position % 2 === 0 && chart.lexemes[position / 2]) || [])
-    .filter(isAccepted)
-    .map((lexeme) => ({
-      node: lexeme,
-      end: lexeme.span.end,
-      cost: lexeme.cost,
-      enclitics: lexeme.span.enclitics,
-    }));
+  return ((position % 2 === 0 && chart.lexemes[position / 2]) || []).filter(isAccepted).map((lexeme) => ({
+    node: lexeme,
+    end: lexeme.span.end,
+    cost: lexeme.cost,
+    enclitics: lexeme.span.enclitics,
+  }));
 }
 
 /** Matches -ng or na. */

@@ -20,7 +20,9 @@ export function getAspect({ entry, steps, span }: Lexeme): Aspect {
   const isDerived = steps.includes('ability') || steps.includes('root') || steps.includes('gerund');
   if (entry.affixClass === 'um' && !isDerived) return 'unmarked';
   if (steps.includes('completed')) return 'completed';
-  return entry.affixClass === 'none' && !entry.isEnglish ? 'stative' : 'infinitive';
+  return entry.affixClass === 'none' && !entry.isEnglish && !entry.tl.startsWith('maging')
+    ? 'stative'
+    : 'infinitive';
 }
 
 export function createNounPhrase(head: Head): NounPhrase {

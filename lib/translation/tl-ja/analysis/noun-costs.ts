@@ -38,7 +38,7 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
   const isRestricted =
     isProper(phrase) || (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isQuestion);
   const ownerCost =
-    hasClass(phrase, 'person') && hasClass(possessor, 'food', 'drink', 'money', 'clothing', 'substance')
+    isAnimate(phrase) && hasClass(possessor, 'animal', 'food', 'drink', 'money', 'clothing', 'substance')
       ? 1
       : 0;
   return (

@@ -25,6 +25,10 @@ import { isHeading, type Lattice } from './lexemes';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import type { Chunk, NounPhrase, Utterance } from './tree';
 
+/** Keeps the time to analyse a sentence proportional to its length. */
+const WORK_PER_TOKEN = 2000;
+const FALLBACK_MAX_LENGTH = 12;
+
 const COSTS = {
   /** For two chunks with nothing between them. */
   gap: 6,
@@ -180,10 +184,31 @@ function parseUtterance(chart: Chart, start: number, end: number): Parse<Utteran
 
 export function createChart(lattice: Lattice): Chart {
   const isQuestion = lattice.tokens.some((token) => token.key === '?' || token.enclitics.includes('ba'));
-  return { ...lattice, isQuestion, cache: new Map(), parseClause, parsePrenominalClause, parseUtterance };
+  const limits = { remainingWork: WORK_PER_TOKEN * lattice.tokens.length, maxLength: Infinity };
+  return {
+    ...lattice,
+    ...limits,
+    isQuestion,
+    cache: new Map(),
+    parseClause,
+    parsePrenominalClause,
+    parseUtterance,
+  };
 }
 
-/** Returns the cheapest analysis of the whole sentence. One always exists, since any word can be a stray chunk. */
-export function analyzeSentence(chart: Chart): Parse<Utterance> {
-  return parseUtterance(chart, 0, 2 * chart.tokens.length);
+/**
+ * Returns the cheapest analysis of the whole sentence. One always exists, since any word can be a stray
+ * chunk. A sentence too ambiguous for the work limit is analysed again as short phrases.
+ */
+export function analyzeSentence(lattice: Lattice): Parse<Utterance> {
+  const end = 2 * lattice.tokens.length;
+  const chart = createChart(lattice);
+  const analysis = parseUtterance(chart, 0, end);
+  if (chart.remainingWork > 0) return analysis;
+  const fallback = parseUtterance(
+    { ...createChart(lattice), remainingWork: Infinity, maxLength: FALLBACK_MAX_LENGTH },
+    0,
+    end,
+  );
+  return { ...fallback, node: { ...fallback.node, isFragmented: true } };
 }

@@ -18,6 +18,7 @@ import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
+import { isNegated } from './negation';
 import {
   attach,
   inflect,
@@ -27,7 +28,7 @@ import {
   type Inflectable,
   type Phrase,
 } from './phrase';
-import { hasPastAdverbial, isNegated } from './tense';
+import { hasPastAdverbial } from './tense';
 
 export function translateDegree({ steps }: Lexeme, context: Context): Phrase {
   if (steps.includes('superlative')) return join(context.isFormal ? '最も=もっとも' : '一番=いちばん');

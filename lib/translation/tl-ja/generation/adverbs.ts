@@ -8,8 +8,9 @@ import type { Notation } from '../grammar/table';
 import { IRREGULAR_ADVERBS } from '../grammar/verbs';
 import { isExcessive, translateDegree } from './adjective-frame';
 import type { Context, Frame } from './context';
+import { isNegated } from './negation';
 import { EMPTY_PHRASE, inflect, join, translateLexeme, translateSpan, type Phrase } from './phrase';
-import { hasGoverningModal, isNegated } from './tense';
+import { hasGoverningModal } from './tense';
 
 function translateManner(lexeme: Lexeme, context: Context): Phrase {
   const word = translateLexeme(lexeme);

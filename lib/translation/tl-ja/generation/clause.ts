@@ -28,6 +28,7 @@ import {
 import { applyEnding, endClause } from './endings';
 import { createExistentialFrame } from './existential-frame';
 import { applyModality, createModalFrame } from './modality';
+import { isPartialNegation } from './negation';
 import { createNominalFrame, createObliqueFrame } from './nominal-frame';
 import { createGerundClause } from './noun-phrase';
 import { deriveVerb, EMPTY_PHRASE, join, type Phrase } from './phrase';
@@ -92,6 +93,7 @@ function translateSubject(clause: Clause, frame: Frame, isNegated: boolean, cont
     context.level === 'main' &&
     !phrase.isFocused &&
     !isQuestionPhrase(phrase) &&
+    !(isFronted && isPartialNegation(clause)) &&
     (isFronted || !frame.isPresentational);
   const subject = translateConstituent({ phrase, particle: isTopic ? 'は' : 'が' }, isNegated, context);
   return join(subject, isTopic && context.isFormal && subject.text.length >= LONG_TOPIC_LENGTH ? '、' : '');

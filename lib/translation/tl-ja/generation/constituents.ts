@@ -14,9 +14,11 @@ import type { Notation } from '../grammar/table';
 import {
   ADJECTIVE_PARTICLES,
   DEADLINE_VERBS,
+  DIRECT_OBJECT_VERBS,
   GOAL_VERBS,
   PLACE_PARTICLES,
   QUOTING_VERBS,
+  RECIPIENT_VERBS,
   SOURCE_VERBS,
 } from '../grammar/verbs';
 import type { Constituent, Context, Frame } from './context';
@@ -138,10 +140,8 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
     (hasClass(phrase, 'organization') && (QUOTING_VERBS.has(verb) || SOURCE_VERBS.has(verb)))
   ) {
     if (SOURCE_VERBS.has(verb)) return 'から';
-    return !hasObject &&
-      /^(手伝う|助ける|待つ|見る|愛する|信じる|信頼する|訪ねる|心配する|怖がる|世話する|支える|笑う|殺す|探す|尊敬する)$/.test(
-        verb,
-      )
+    const takesRecipient = QUOTING_VERBS.has(verb) || RECIPIENT_VERBS.has(verb) || isGoalVerb;
+    return !hasObject && (DIRECT_OBJECT_VERBS.has(verb) || (governor.isTransitive && !takesRecipient))
       ? 'を'
       : 'に';
   }

@@ -3,8 +3,8 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import type { ClauseEnding, ClauseForm } from '../grammar/conjunctions';
 import type { Auxiliary } from '../grammar/modals';
 import type { JapaneseClause } from './context';
+import { isNegated } from './negation';
 import { attach, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
-import { isNegated } from './tense';
 
 function takesCopula({ wordClass }: Inflectable): boolean {
   return wordClass === 'noun' || wordClass === 'na-adjective' || wordClass === 'no-adjective';

@@ -2,16 +2,14 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import {
-  getHeadLexeme,
   getPronoun,
   getSubject,
   isAnimate,
   isQuestionPhrase,
   listArguments,
   listDependents,
-  listModifiers,
 } from '../analysis/features';
-import type { Clause, Dependent, Match, NounPhrase } from '../analysis/tree';
+import type { Clause, Dependent, Match } from '../analysis/tree';
 import { IF, WHEN } from '../grammar/conjunctions';
 import {
   AVERSION,
@@ -27,6 +25,7 @@ import {
 } from '../grammar/modals';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
+import { isPartialNegation } from './negation';
 import { join, makeInflectable, translateSpan } from './phrase';
 import { hasGoverningModal, hasPastAdverbial } from './tense';
 
@@ -125,30 +124,6 @@ function listEncliticModals(clause: Clause, context: Context): Modal[] {
   return isQuoted || context.isQuestion
     ? []
     : [...new Set(clause.enclitics)].flatMap((enclitic) => ENCLITIC_MODALS.get(enclitic) ?? []);
-}
-
-function isUniversal(phrase: NounPhrase): boolean {
-  const spans = [
-    ...listModifiers(phrase, 'determiner').map(({ determiner }) => determiner.span),
-    ...(phrase.head.type === 'grammatical' ? [phrase.head.noun.span] : []),
-  ];
-  return (
-    spans.some(({ key }) => /^(lahat|bawat)/.test(key)) ||
-    /^(lahat|bawat)/.test(getHeadLexeme(phrase)?.span.key ?? '')
-  );
-}
-
-/** "Hindi lahat" and "hindi palagi" deny only the "all" or the "always". */
-function isPartialNegation({ dependents }: Clause): boolean {
-  const negatorIndex = dependents.findIndex(({ type }) => type === 'negator');
-  const next = dependents
-    .slice(negatorIndex + 1)
-    .find((dependent) => dependent.type !== 'argument' || !getPronoun(dependent.phrase));
-  if (negatorIndex < 0 || !next) return false;
-  if (next.type === 'argument' && !next.isTopic) return false;
-  return next.type === 'adverb'
-    ? /lagi|parati/.test(next.adverb.span.key)
-    : next.type === 'argument' && isUniversal(next.phrase);
 }
 
 /** Adds the clause's negators and modals to its predicate. */

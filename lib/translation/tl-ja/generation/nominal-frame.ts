@@ -13,9 +13,10 @@ import { WHAT, WHERE } from '../grammar/nouns';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import { NASA, SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
+import { isNegated } from './negation';
 import { getCounter, translateNounPhrase } from './noun-phrase';
 import { join, makeInflectable } from './phrase';
-import { hasPastAdverbial, isNegated } from './tense';
+import { hasPastAdverbial } from './tense';
 
 /** An amount takes its counter from the subject: dalawa ang anak ko counts people, and ilang taon ka an age. */
 function selectCounter(phrase: NounPhrase, clause: Clause): NounPhrase {

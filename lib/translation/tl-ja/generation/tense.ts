@@ -9,6 +9,7 @@ import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { INVOLUNTARY_VERBS, RESULT_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { Context, Mood } from './context';
+import { isNegated, isPartialNegation } from './negation';
 import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
 import type { Roles } from './roles';
 
@@ -19,10 +20,6 @@ export interface VerbTense {
   isFinite: boolean;
   /** Whether it asks or says that something has ever happened. */
   isExperience?: boolean;
-}
-
-export function isNegated(clause: Clause): boolean {
-  return listDependents(clause, 'negator').length > 0;
 }
 
 /** Whether a modal governs the verb as its infinitive. */
@@ -136,7 +133,10 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
         isGeneric ||
         isHabitual(clause) ||
         context.isPunctual ||
-        (isNegated(clause) && !context.isFormal && !clause.enclitics.includes('na'));
+        (isNegated(clause) &&
+          !isPartialNegation(clause) &&
+          !context.isFormal &&
+          !clause.enclitics.includes('na'));
       return createTense(isGeneral ? 'nonPast' : 'progressive');
     }
     default:

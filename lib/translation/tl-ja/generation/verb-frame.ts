@@ -22,16 +22,10 @@ import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
 import type { Constituent, Context, Frame } from './context';
+import { isNegated } from './negation';
 import { deriveVerb, join, translateLexeme, type Inflectable } from './phrase';
 import { assignRoles, type Roles } from './roles';
-import {
-  applyAspect,
-  expressesAbility,
-  getVerbTense,
-  hasGoverningModal,
-  isNegated,
-  type VerbTense,
-} from './tense';
+import { applyAspect, expressesAbility, getVerbTense, hasGoverningModal, type VerbTense } from './tense';
 
 function createSense(
   notation: Notation,
@@ -117,7 +111,7 @@ function getThemeParticle(
   hasSaPhrase: boolean,
 ): Notation {
   if (!roles.isActorVoice) return 'を';
-  if (theme.head.type === 'amount' && !sense.isTransitive) return '';
+  if (theme.head.type === 'amount' && !sense.isTransitive && !hasClass(theme, 'money')) return '';
   if (hasClass(theme, 'place') && GOAL_VERBS.has(sense.ja) && !sense.isTransitive) return 'に';
   if (sense.particle === 'が' || (sense.particle && !hasSaPhrase && !sense.isTransitive))
     return sense.particle;

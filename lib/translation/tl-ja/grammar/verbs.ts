@@ -164,3 +164,13 @@ export const ACTION_ADJECTIVES = createTable<JapaneseWord>({
   優れた: { ja: '上手', reading: 'じょうず', wordClass: 'na-adjective' },
   きれい: { ja: 'いい', reading: 'いい', wordClass: 'i-adjective' },
 });
+
+/** Tagalog marks the person with sa, and Japanese with を. */
+export const DIRECT_OBJECT_VERBS = createWordSet(
+  '手伝う 助ける 待つ 見る 愛する 信じる 信頼する 訪ねる 心配する 怖がる 世話する 支える 笑う 殺す 探す 尊敬する',
+);
+
+/** Transitive verbs whose sa phrase of person receives the object, even when that is unsaid. */
+export const RECIPIENT_VERBS = createWordSet(
+  '質問する 貸す 売る 見せる 示す 任せる 勧める 紹介する 求める する 読む 歌う 送金する 提供する 申請する 感謝する 謝る',
+);
