@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '@/components/ui/list-row';
+import { IconSquare } from '@/components/ui/icon-square';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { ToggleSwitch } from '@/components/ui/toggle-switch';
 import { Touchable } from '@/components/ui/touchable';
@@ -22,8 +22,15 @@ export function ReminderSetting(): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <View>
-      <ListRow icon="notifications" tone="amber" title={t('reminder.title')}>
-        <View className="max-w-[50%] flex-row flex-wrap items-center justify-end gap-x-1">
+      {/* Unlike a ListRow, this wraps: with large text the controls move below the title. */}
+      <View className="min-h-[60px] flex-row flex-wrap content-center items-center justify-end px-4 py-2">
+        <View className="max-w-full grow flex-row items-center gap-3">
+          <IconSquare icon="notifications" tone="amber" size={36} />
+          <Typography weight={500} className="shrink">
+            {t('reminder.title')}
+          </Typography>
+        </View>
+        <View className="flex-row items-center gap-1">
           <Touchable
             aria-label={t('reminder.changeTime', { time })}
             aria-expanded={isPickerOpen}
@@ -36,7 +43,7 @@ export function ReminderSetting(): ReactElement {
           </Touchable>
           <ToggleSwitch label={t('reminder.title')} isOn={isOn} onChange={setIsOn} />
         </View>
-      </ListRow>
+      </View>
       {isPickerOpen && (
         <TimePicker
           label={t('reminder.time')}

@@ -1,7 +1,7 @@
 import type { Messages } from '../message';
 
 export const reminder = {
-  title: { en: 'Daily reminder', tl: 'Araw-araw na paalala', ja: '毎日のリマインダー' },
+  title: { en: 'Daily reminder', tl: 'Paalala', ja: '毎日のリマインダー' },
   time: { en: 'Reminder time', tl: 'Oras ng paalala', ja: '通知する時刻' },
   changeTime: {
     en: 'Reminder time: {{time}}',

@@ -21,7 +21,8 @@ test('More and Remove ads', async ({ app, capture }) => {
 test('settings and About', async ({ app, capture }) => {
   await app.open('/more', { scenario: { notifications: 'denied' } });
   await getReminderSwitch(app).click();
-  await app.getButton(app.t('common.openSettings')).scrollIntoViewIfNeeded();
+  await app.getButton(app.t('common.openSettings')).waitFor();
+  await getReminderSwitch(app).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await expect(getReminderSwitch(app)).not.toBeChecked();
   await capture('reminder-denied');
   await app.getButton(new RegExp(`^${app.t('settings.languageAndTheme')}`)).click();
