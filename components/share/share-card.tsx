@@ -72,6 +72,7 @@ export function ShareCard({ content, fontSize, backgroundColor, ref }: ShareCard
     <View
       accessible
       role="img"
+      testID="share-card"
       aria-label={formatShareText(content)}
       className="w-full max-w-[440px] self-center overflow-hidden rounded-hero border border-border"
     >

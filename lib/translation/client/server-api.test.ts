@@ -20,9 +20,9 @@ test.each<[string, string, RequestListener]>([
   [
     'a long Retry-After',
     'refused',
-    (_request, response) => response.writeHead(429, { 'retry-after': 60 }).end(),
+    (_request, response) => response.writeHead(429, { 'retry-after': '60' }).end(),
   ],
-  ['repeated 503s', 'refused', (_request, response) => response.writeHead(503, { 'retry-after': 0 }).end()],
+  ['repeated 503s', 'refused', (_request, response) => response.writeHead(503, { 'retry-after': '0' }).end()],
   ['a dropped connection', 'unreachable', (_request, response) => response.destroy()],
   ['a Wi-Fi sign-in page', 'unreachable', (_request, response) => response.end('<html>Sign in</html>')],
 ])('%s rejects with %s', async (_name, code, handleRequest) => {
@@ -46,7 +46,7 @@ test('an aborted request rejects with cancelled', async () => {
 test('a 429 with a short Retry-After is retried', async () => {
   const statusCodes = [429, 200];
   const serverUrl = await startHttpServer((_request, response) => {
-    response.writeHead(statusCodes.shift()!, { 'retry-after': 0 }).end('{"text":"はい。"}');
+    response.writeHead(statusCodes.shift()!, { 'retry-after': '0' }).end('{"text":"はい。"}');
   });
   expect((await createServerApi(serverUrl).translateText('Oo.', 'tl-ja')).text).toBe('はい。');
 });

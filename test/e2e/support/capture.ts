@@ -14,8 +14,8 @@ async function scaleText(page: Page, textScale: number) {
         '[style*="font-size"]:not([data-scaled])',
       )) {
         if (element.style.fontFamily.includes('ionicons')) continue;
-        // The text of the share card and of a ring does not follow the font setting.
-        if (element.closest('[role=img]')) continue;
+        // The share card sets allowFontScaling to false.
+        if (element.closest('[data-testid=share-card]')) continue;
         // These are the caps that Typography and the tab bar set with maxFontSizeMultiplier.
         const maxFactor = element.closest('[role=tablist]')
           ? 1.15
