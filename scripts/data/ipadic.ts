@@ -14,6 +14,15 @@ export const IPADIC_DIRECTORY = resolveProjectPath('node_modules/mecab-ipadic-se
 /** Numbers and Latin words are read as whole runs, which IPADIC's entries (１月, Ａ) would split. */
 const EXCLUDED_SURFACE = /[0-9\s]|^[A-Za-z]+$/;
 
+/**
+ * IPADIC learnt its costs from newspapers, and so splits these conversational words into unrelated
+ * ones: いただけ into い, た and だけ.
+ */
+const CONVERSATIONAL_WORDS = new Set(
+  'いただけ いつ いくら いくつ だれ どれ なに なぜ おいしい たくさん ごめん やめ'.split(' '),
+);
+const CONVERSATIONAL_DISCOUNT = 3000;
+
 function readLines(fileName: string): string[] {
   return readFileSync(path.join(IPADIC_DIRECTORY, fileName), 'utf8').split('\n').filter(Boolean);
 }
@@ -39,7 +48,12 @@ function createRowParser(tags: Tag[]): (line: string) => { surface: string; morp
     const reading = /[々㐀-鿿A-Za-z]/.test(surface) ? convertToHiragana(rawReading) : '';
     return {
       surface,
-      morpheme: { tagId, cost: Number(cost), reading, lemma: lemma === surface ? '' : lemma },
+      morpheme: {
+        tagId,
+        cost: Number(cost) - (CONVERSATIONAL_WORDS.has(surface) ? CONVERSATIONAL_DISCOUNT : 0),
+        reading,
+        lemma: lemma === surface ? '' : lemma,
+      },
     };
   };
 }

@@ -116,7 +116,7 @@ function listSenseLexemes(entry: Entry): (KeyedLexeme & { cost: number })[] {
   return entry.senses.flatMap((sense, senseIndex) => {
     // The grammar translates 酒を飲む plainly, which is better than a slang or rare word for the whole.
     if (
-      isMarked(entry) &&
+      (isMarked(entry) || entry.frequencyBand >= 4) &&
       (kind === 'verb' || kind === 'adjective') &&
       /[一-鿿][がをに][^ぁ-ん]/.test(sense.ja)
     )

@@ -74,6 +74,8 @@ export type PredicateFeature =
   // An infinitive that shares the auxiliary and the subject of the clause before it.
   | 'governed'
   | 'conjecture'
+  // ね: the listener knows it too.
+  | 'shared'
   | 'confirmation';
 
 /** A bunsetsu (content words and their function words) and the phrases that depend on it. */
@@ -120,6 +122,11 @@ export function findSuffix({ lexemes }: Word): Lexeme | undefined {
 export function findNominalizedClause(phrase: Phrase): Phrase | undefined {
   if (phrase.words.length > 1 || !['の', 'こと'].includes(phrase.words[0].lastToken.key)) return undefined;
   return phrase.dependents.filter((dependent) => dependent.predicate && dependent.isAdnominal).pop();
+}
+
+/** Whether `phrase` is a quoted statement or an indirect question. */
+export function isComplement({ link }: Phrase): boolean {
+  return link?.type === 'quotation' || link?.type === 'question';
 }
 
 /** Whether `phrase` asks or tells the listener something. */

@@ -1,8 +1,10 @@
+import { hasClass, isAnimatePhrase } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
   hasFocus,
+  isComplement,
   isPlainTopic,
   isTemporal,
   type Phrase,
@@ -188,7 +190,17 @@ const ARGUMENT_PENALTIES: Penalty[] = [
 
 const TOPIC_PENALTIES: Penalty[] = [
   [14, ({ head }) => isRelative(head)],
-  [7, ({ head }) => head.link !== null && head.link.type !== 'coordinate'],
+  [7, ({ head }) => head.link?.type === 'adverbial'],
+  // A person or a report says or thinks what is quoted; another topic is what the quotation is about.
+  [
+    7,
+    ({ dependent, head }) =>
+      isComplement(head) &&
+      (isAnimatePhrase(dependent) ||
+        isTemporal(dependent) ||
+        dependent.marker !== null ||
+        hasClass(getHeadLexeme(dependent), 'document', 'place')),
+  ],
   [
     3,
     ({ head }) =>

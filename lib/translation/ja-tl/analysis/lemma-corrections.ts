@@ -8,7 +8,7 @@ const CONTEXT_LENGTH = 12;
 /** The verb that an ambiguous form stands for, after text that matches `context`. The first row wins. */
 const AMBIGUOUS_FORMS: { surface: string; context?: RegExp; lemma: string; reading?: string }[] = [
   { surface: '降り', context: /[雨雪雹].{0,7}$/, lemma: '降る', reading: 'ふり' },
-  { surface: '行っ', context: /(?:[^道]を|[^にへ]も)$/, lemma: '行う', reading: 'おこなっ' },
+  { surface: '行っ', context: /[^道]を$/, lemma: '行う', reading: 'おこなっ' },
   { surface: '行っ', lemma: '行く', reading: 'いっ' },
   { surface: '通っ', context: /(?:に|へ)$/, lemma: '通う', reading: 'かよっ' },
   { surface: '開い', context: /[がは]$/, lemma: 'あく', reading: 'あい' },
@@ -71,21 +71,19 @@ function mergeNameFragments(tokens: Token[]): Token[] {
   return result;
 }
 
-/** Words that IPADIC splits into unrelated ones after は: いつ as いる and つ. */
-const SPLIT_WORDS = ['いつ', 'いくら', 'いくつ', 'だれ'];
 const ADDRESS_START = /^(?:https?:|www\.|[\w.+-]+@)/;
 
-function isSplitWord(previous: Token, token: Token): boolean {
+function continuesAddress(previous: Token, token: Token): boolean {
   const surface = previous.surface + token.surface;
-  return SPLIT_WORDS.includes(surface) || (ADDRESS_START.test(surface) && /^[!-'*-~]+$/.test(surface));
+  return ADDRESS_START.test(surface) && /^[!-'*-~]+$/.test(surface);
 }
 
-/** Rejoins those words, and web and e-mail addresses, whose ? and . end no sentence. */
-function mergeSplitWords(tokens: Token[]): Token[] {
+/** Joins the parts of web and e-mail addresses, whose ? and . end no sentence. */
+function mergeAddresses(tokens: Token[]): Token[] {
   const result: Token[] = [];
   for (const token of tokens) {
     const previous = result[result.length - 1];
-    if (!previous || !isSplitWord(previous, token)) {
+    if (!previous || !continuesAddress(previous, token)) {
       result.push(token);
       continue;
     }
@@ -123,5 +121,5 @@ export function correctTokens(tokens: Token[]): Token[] {
     precedingText = (precedingText + token.surface).slice(-CONTEXT_LENGTH);
     return correctedToken;
   });
-  return mergeNameFragments(mergeSplitWords(correctedTokens)).map(tagDottedName);
+  return mergeNameFragments(mergeAddresses(correctedTokens)).map(tagDottedName);
 }

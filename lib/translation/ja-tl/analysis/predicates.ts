@@ -1,7 +1,8 @@
 import { ENDINGS, type Ending } from '../grammar/endings';
 import { LINK_RULES, LINKS, type Link } from '../grammar/links';
+import { MODALS } from '../grammar/modals';
 import { matchRule } from '../grammar/rule-table';
-import { getOuterLayer, type Predicate, type SourceToken, type Word } from '../tree';
+import { getOuterLayer, hasModal, type Predicate, type SourceToken, type Word } from '../tree';
 
 export interface PredicateReading {
   predicate: Predicate;
@@ -62,14 +63,26 @@ function refineLink(
   word: Word,
   predicate: Predicate,
   linkTokens: SourceToken[],
-  next?: SourceToken,
+  following: SourceToken[],
 ): Link {
   const [firstToken] = linkTokens;
   if (firstToken?.key === 'ため' && isReason(word, predicate, linkTokens)) return LINKS.cause;
   const isPlainTo = linkTokens.length === 1 && firstToken?.key === 'と';
   const isConditional = firstToken?.pos === '助詞,接続助詞' && !getOuterLayer(predicate).isPast;
-  if (isPlainTo && isConditional && !SPEECH_VERBS.test(next?.surface ?? '')) return LINKS.consequence;
+  const nextWord = following.find(
+    ({ pos, key }) => /^(動詞|形容詞)/.test(pos) || key === 'を' || key === 'が',
+  );
+  if (isPlainTo && isConditional && !SPEECH_VERBS.test(nextWord?.surface ?? '')) return LINKS.consequence;
   return link;
+}
+
+/** In 話したいことがある, こと is a thing, where 話すことがある is "sometimes speaks". */
+function startsNoun({ isNoun, modal }: Ending, predicate: Predicate): boolean {
+  return (
+    isNoun === true ||
+    (modal === MODALS.occasion &&
+      hasModal(predicate, MODALS.desire, MODALS.obligation, MODALS.advice, MODALS.wishOfOther))
+  );
 }
 
 /** Returns the link that the last inflected form implies when no conjunction follows. */
@@ -105,8 +118,8 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
     } else if (linkMatch && linkMatch.tokenCount >= (ending?.tokenCount ?? 0)) {
       const linkTokens = tokens.slice(end, end + linkMatch.tokenCount);
       end += linkMatch.tokenCount;
-      link = refineLink(linkMatch.rule, word, predicate, linkTokens, tokens[end]);
-    } else if (ending && !ending.rule.isNoun) {
+      link = refineLink(linkMatch.rule, word, predicate, linkTokens, tokens.slice(end));
+    } else if (ending && !startsNoun(ending.rule, predicate)) {
       applyEnding(predicate, ending.rule);
       end += ending.tokenCount;
     } else {

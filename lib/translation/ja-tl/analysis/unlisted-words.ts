@@ -11,7 +11,7 @@ import { listDerivations, listSplits, type Derivation } from './word-keys';
 
 export interface DerivedWord {
   lemma: string;
-  lexemes: Lexeme[];
+  lexemes: Word['lexemes'];
   isPotential: boolean;
   isGuessed: boolean;
 }
@@ -62,10 +62,11 @@ export function deriveWord(token: SourceToken, lexicon: Lexicon): DerivedWord | 
     const lexemes = (lexicon.get(key) ?? []).flatMap((lexeme) => deriveLexeme(type, lexeme, token) ?? []);
     const isPotential = type === 'potential';
     const lemma = isPotential || type === 'spelling' ? key : (lexemes[0]?.spelling ?? token.lemma);
-    if (lexemes.length > 0)
+    const [first, ...others] = lexemes;
+    if (first)
       return {
         lemma,
-        lexemes,
+        lexemes: [first, ...others],
         isPotential,
         isGuessed: type === 'reading' && new Set(lexemes.map(({ spelling }) => spelling)).size > 1,
       };

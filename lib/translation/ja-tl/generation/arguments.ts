@@ -2,7 +2,7 @@ import type { NounPhrase } from '../context';
 import { CLITIC_ORDER, type NounCase } from '../grammar/pronouns';
 import { isAnimate } from '../semantics';
 import { findArgument, type Argument, type Clause, type ClausePlan } from '../transfer/clause-model';
-import { ADVERBIAL, OBJECT, SUBJECT } from '../transfer/role-map';
+import { ADVERBIAL, OBJECT, SUBJECT, VOCATIVE } from '../transfer/role-map';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords } from './text';
 
@@ -47,6 +47,7 @@ export function markOblique({ role, marker, nounPhrase }: Argument, clause: Clau
   const isPointInTime = kind === 'date' || kind === 'time';
   if (template?.includes('{') && template !== '{}' && !isPointInTime)
     return applyTemplate(template, nounPhrase);
+  if (role === VOCATIVE) return markNounPhrase(nounPhrase, null);
   if (role === 'へ') return applyTemplate('papunta {sa}', nounPhrase);
   // AをBとする: と names what the object is taken for.
   if (

@@ -8,10 +8,16 @@ export function createNegator(clause: Clause, index: number): Head {
   return isOrder ? { text: 'huwag', attachment: 'linked' } : { text: 'hindi', attachment: 'host' };
 }
 
-function listLayerHeads(clause: Clause, layer: PredicateLayer, index: number): Head[] {
+function listLayerHeads(
+  clause: Clause,
+  layer: PredicateLayer,
+  index: number,
+  isObjectVoice: boolean,
+): Head[] {
   const { modal, isNegative } = layer;
   if (!modal) return [];
-  const { tl, negative, attachment } = modal;
+  const { negative, attachment } = modal;
+  const tl = (isObjectVoice && modal.objectVoice) || modal.tl;
   if (clause.predicate.isQuestion && modal.question && !isNegative)
     return [{ text: modal.question, attachment }];
   if (isNegative && negative) return [{ text: negative, attachment }];
@@ -20,10 +26,10 @@ function listLayerHeads(clause: Clause, layer: PredicateLayer, index: number): H
 }
 
 /** Returns the words that govern the main predicate, the outermost first: baka, hindi, puwede. */
-export function listAuxiliaryHeads(clause: Clause): Head[] {
+export function listAuxiliaryHeads(clause: Clause, isObjectVoice = false): Head[] {
   const { layers, mood, isQuestion } = clause.predicate;
   const heads = layers
-    .map((layer, index) => listLayerHeads(clause, layer, index))
+    .map((layer, index) => listLayerHeads(clause, layer, index, isObjectVoice))
     .reverse()
     .flat();
   return mood === 'request' && isQuestion ? [{ text: 'puwede', attachment: 'linked' }, ...heads] : heads;

@@ -19,7 +19,8 @@ function markItem(
   if (!nounCase || isClause || text === '') return text;
   if (pronoun) return text.replace(pronoun.ang, pronoun[nounCase]);
   if (isPersonalName) return `${NAME_MARKERS[nounCase]} ${text}`;
-  if (head.kind === 'time' && nounCase !== 'ang') return text;
+  if ((head.kind === 'time' && nounCase !== 'ang') || (nounCase === 'sa' && text.startsWith('malapit sa ')))
+    return text;
   return joinWords(nounCase, nounCase === 'sa' ? text.replace(/^sa /, '') : text);
 }
 

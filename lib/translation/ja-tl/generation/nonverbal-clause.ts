@@ -16,7 +16,7 @@ import { applyDegree, applyDegrees } from './degree';
 import { createLocativePredicate } from './existence';
 import { applyMarker, applyTemplate, createPronounPhrase, markNounPhrase } from './marking';
 import { generateNounPhrase } from './noun-phrase';
-import { countWords } from './text';
+import { countWords, splitPredicate } from './text';
 
 /** A nominal predicate of more words than this follows its subject, after ay. */
 const MAX_LEADING_PREDICATE_LENGTH = 3;
@@ -79,12 +79,6 @@ function translateNoun(
   )
     return `isang ${text}`;
   return markNounPhrase(nounPhrase, isPersonalName && !isNaming ? 'ang' : null);
-}
-
-/** Splits a predicate after the words that take the clitics: "kaibigan | ni Ana", "masama | ang pakiramdam". */
-function splitPredicate(text: string): [head: string, tail: string] {
-  const [, head = text, tail = ''] = /^((?:\S+ )??\S+) ((?:ang|ng|ni|sa) .*)$/.exec(text) ?? [];
-  return [head, tail];
 }
 
 function listHeads(clause: Clause, head: string): Head[] {
@@ -150,7 +144,7 @@ function addSubject(
   ) {
     plan.frontedSubject = markNounPhrase(subject.nounPhrase, 'ang');
   } else {
-    const isExclamation = !nounPhrase && text.startsWith('napaka') && !clause.predicate.layers[0].isNegative;
+    const isExclamation = !nounPhrase && text.startsWith('napaka') && plan.heads.length === 1;
     addCoreArgument(plan, subject, isExclamation || hasGenitiveAuxiliary(clause) ? 'ng' : 'ang');
   }
 }

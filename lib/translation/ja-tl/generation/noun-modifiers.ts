@@ -1,5 +1,6 @@
 import type { Context, NounPhrase } from '../context';
 import { hasFlag, type Lexeme } from '../lexicon';
+import { hasClass } from '../semantics';
 import { getHeadLexeme, getParticle, type Phrase } from '../tree';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords, fillTemplate, joinLinked, joinWords } from './text';
@@ -48,6 +49,16 @@ export function addQuantity(modifiers: NounModifiers, quantity: NounPhrase): voi
   modifiers.isDefinite ||= hasFlag(head, 'definite');
 }
 
+/** 銀のスプーン, 男の子供 and 友達の田中さん describe, and take the linker. */
+function isAttribute({ head: genitive, text }: NounPhrase, head: Lexeme): boolean {
+  if (genitive.kind !== 'noun') return false;
+  if (hasClass(genitive, 'substance')) return hasClass(head, 'thing', 'clothing') && text === genitive.tl;
+  return (
+    hasClass(genitive, 'person') &&
+    (head.kind === 'name' || (hasClass(head, 'person') && ['lalaki', 'babae'].includes(text)))
+  );
+}
+
 export function addGenitive(
   modifiers: NounModifiers,
   genitive: NounPhrase,
@@ -83,7 +94,7 @@ export function addGenitive(
     );
   } else if (head.tl.endsWith(' bago')) {
     modifiers.complements.unshift(markNounPhrase(genitive, 'ang'));
-  } else if (head.kind === 'name' && semanticClass === 'person' && kind === 'noun') {
+  } else if (isAttribute(genitive, head)) {
     modifiers.relatives.push(markNounPhrase(genitive, null));
   } else {
     const isInNamedPlace =

@@ -170,7 +170,10 @@ export function generateNounPhrase(
   return {
     text: applyFocusParticles(phrase, head, text),
     head: dependents.degrees.length > 0 ? { ...head, tl: noun, template: undefined } : head,
-    pronoun: head.kind === 'pronoun' && !dependents.relatum ? PRONOUNS.get(head.tl) : undefined,
+    pronoun:
+      head.kind === 'pronoun' && !dependents.relatum
+        ? PRONOUNS.get(head.tl.replace(/ lahat$/, ''))
+        : undefined,
     isPersonalName: head.kind === 'name' && hasClass(head, 'person') && text.startsWith(head.tl),
     isDefinite: isInherentlyDefinite(head) || modifiers.isDefinite || modifiers.possessor !== null,
     isQuestion: hasFlag(head, 'question') || modifiers.isQuestion,

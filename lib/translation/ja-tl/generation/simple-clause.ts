@@ -1,8 +1,8 @@
 import { hasFlag } from '../lexicon';
-import { isExistential } from '../semantics';
-import type { Argument, Clause, ClausePlan, Head } from '../transfer/clause-model';
-import { ADVERBIAL, OBJECT, SETTING, SUBJECT } from '../transfer/role-map';
-import type { Phrase } from '../tree';
+import { hasClass, isExistential } from '../semantics';
+import { markAsGap, type Argument, type Clause, type ClausePlan, type Head } from '../transfer/clause-model';
+import { ADVERBIAL, OBJECT, SETTING, SUBJECT, VOCATIVE } from '../transfer/role-map';
+import { hasFeature, type Phrase } from '../tree';
 import { translateAdverbs, type Adverbs } from './adverbs';
 import { markOblique } from './arguments';
 import { placeClitics } from './clitics';
@@ -18,6 +18,16 @@ export interface ClauseText {
   text: string;
 }
 
+/** The arguments that the predicate leaves over, by their place in the clause. */
+interface Obliques {
+  questions: string[];
+  scenes: string[];
+  /** Precede the adverbs of manner: the recipient, the place. */
+  near: string[];
+  /** Follow them: the time, a quoted clause. */
+  far: string[];
+}
+
 function holdsQuestionWord(phrase: Phrase): boolean {
   const isOwnQuestion = phrase.words.some((word) => hasFlag(word.lexemes[0], 'question'));
   return (
@@ -26,21 +36,23 @@ function holdsQuestionWord(phrase: Phrase): boolean {
   );
 }
 
-function listClitics(clause: Clause, adverbs: Adverbs): string[] {
-  const { predicate, options, phrase } = clause;
-  const hasQuestionModal = predicate.layers.some(({ modal, isNegative }) => modal?.question && !isNegative);
-  const asksYesOrNo =
-    predicate.isQuestion && !hasQuestionModal && !options.isEmbeddedQuestion && !holdsQuestionWord(phrase);
-  const experience = predicate.features.includes('experiential')
+function listClitics({ predicate, options, phrase }: Clause, adverbs: Adverbs): string[] {
+  const experience = hasFeature(predicate, 'experiential')
     ? [predicate.layers[0].isNegative ? 'pa' : 'na']
     : [];
   const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience];
-  return asksYesOrNo && !clitics.includes('kaya') ? [...clitics, 'ba'] : clitics;
+  const isMarkedOtherwise =
+    clitics.includes('kaya') ||
+    holdsQuestionWord(phrase) ||
+    predicate.layers.some(({ modal, isNegative }) => modal?.question && !isNegative);
+  return predicate.isQuestion && !options.isEmbeddedQuestion && !isMarkedOtherwise
+    ? [...clitics, 'ba']
+    : clitics;
 }
 
-function planClause(clause: Clause, hasClitics: boolean): [ClausePlan, Argument[]] {
+function planClause(clause: Clause, adverbs: Adverbs, hasClitics: boolean): [ClausePlan, Argument[]] {
   if (isExistential(clause.lexemes)) return planExistence(clause, hasClitics);
-  return clause.lexemes[0].verb ? planVerbalClause(clause) : planNonverbalClause(clause);
+  return clause.lexemes[0].verb ? planVerbalClause(clause, adverbs.results) : planNonverbalClause(clause);
 }
 
 /** A subject or an object that is asked about or singled out is a cleft: "Sino ang dumating?", "Tubig lang ang iniinom ko". */
@@ -51,120 +63,115 @@ function findCleftArgument({
   lexemes,
 }: Clause): Argument | undefined {
   if (options.antecedent) return undefined;
-  const isExclusive = ({ role, nounPhrase }: Argument): boolean =>
-    (role === SUBJECT || role === OBJECT) &&
-    nounPhrase.text.endsWith(' lang') &&
-    nounPhrase.head.kind !== 'quantity';
+  const candidates = clauseArguments.filter(
+    ({ role }) => role === SUBJECT || role === OBJECT || lexemes[0].roles?.[role] === '{}',
+  );
+  if (predicate.isQuestion || options.isEmbeddedQuestion) {
+    return candidates.find(({ nounPhrase }) => nounPhrase.isQuestion && nounPhrase.head.kind !== 'time');
+  }
   const isPlainStatement =
-    predicate.mood === 'statement' &&
-    !predicate.isQuestion &&
-    options.position === 'main' &&
-    !isExistential(lexemes);
-  if (isPlainStatement && !options.isEmbeddedQuestion) return clauseArguments.find(isExclusive);
-  if (!predicate.isQuestion && !options.isEmbeddedQuestion) return undefined;
-  return clauseArguments.find(
-    ({ role, nounPhrase }) =>
-      (role === SUBJECT || role === OBJECT || lexemes[0].roles?.[role] === '{}') &&
-      nounPhrase.isQuestion &&
-      nounPhrase.head.kind !== 'time',
+    predicate.mood === 'statement' && options.position === 'main' && !isExistential(lexemes);
+  return candidates.find(
+    ({ nounPhrase }) =>
+      isPlainStatement && nounPhrase.text.endsWith(' lang') && nounPhrase.head.kind !== 'quantity',
   );
 }
 
 /** A scene that the source sets off as a topic opens the Tagalog clause too. */
-function isScene({ marker, isTopic, role, nounPhrase }: Argument, { options, context }: Clause): boolean {
-  if (options.position === 'relative' || nounPhrase.isQuestion) return false;
+function isScene({ marker, isTopic, role }: Argument, { options, context }: Clause): boolean {
+  if (options.position === 'relative') return false;
   return (
+    role === VOCATIVE ||
     marker?.isFronted === true ||
     (context.isImpersonal && (role === SETTING || (isTopic && role !== ADVERBIAL)))
   );
 }
 
-/** Relative to the other phrases: the recipient and the place come first, the time and a clause last. */
-function getBodyRank({ role, nounPhrase }: Argument): number {
-  if (nounPhrase.isClause) return 4;
-  if (role === 'の代わりに') return 3;
-  if (role === 'から' && nounPhrase.head.kind === 'noun' && nounPhrase.head.semanticClass === 'time')
-    return 3;
-  if (role === ADVERBIAL) return nounPhrase.head.kind === 'quantity' ? 0 : 2;
-  return nounPhrase.head.kind === 'date' || nounPhrase.head.kind === 'time' ? 2 : 1;
+function getBodyRank({ role, nounPhrase: { head, isClause } }: Argument): number {
+  if (isClause) return 4;
+  // "sa loob ng 14 araw mula sa araw ng paglipat", and "dito sa halip na doon".
+  if (role === 'の代わりに' || (role === 'から' && head.kind === 'noun' && hasClass(head, 'time'))) return 3;
+  if (role === ADVERBIAL) return head.kind === 'quantity' ? 0 : 2;
+  return head.kind === 'date' || head.kind === 'time' ? 2 : 1;
+}
+
+function arrangeObliques(remaining: Argument[], clause: Clause): Obliques {
+  const obliques: Obliques = { questions: [], scenes: [], near: [], far: [] };
+  for (const argument of remaining
+    .filter(({ isGap }) => !isGap)
+    .sort((left, right) => getBodyRank(left) - getBodyRank(right))) {
+    const { isClause, isQuestion } = argument.nounPhrase;
+    const text = isClause ? argument.nounPhrase.text : markOblique(argument, clause);
+    if (isQuestion && !isClause)
+      obliques.questions.push(text.replace(/^(?:nang|sa loob ng) (?=ilan|gaano)/, ''));
+    else if (isScene(argument, clause) && !isClause) obliques.scenes.push(`${text},`);
+    else (getBodyRank(argument) < 2 ? obliques.near : obliques.far).push(text);
+  }
+  return obliques;
 }
 
 /** Such adverbs stand before the last head, which is the predicate, or before the may or wala that introduces it. */
 function insertLinkedAdverbs(heads: Head[], adverbs: string[]): Head[] {
-  const existenceIndex = heads.findIndex(({ text }) => /^(may|mayroon|wala|marami)$/.test(text));
+  const existenceIndex = heads.findIndex(({ text }) => ['may', 'mayroon', 'wala', 'marami'].includes(text));
   const index = existenceIndex >= 0 ? existenceIndex : Math.max(0, heads.length - 1);
-  return [
-    ...heads.slice(0, index),
-    ...adverbs.map((text): Head => ({ text, attachment: 'linked' })),
-    ...heads.slice(index),
-  ];
+  const adverbHeads = adverbs
+    .filter((text) => !heads.some((head) => head.text === text))
+    .map((text): Head => ({ text, attachment: 'linked' }));
+  return [...heads.slice(0, index), ...adverbHeads, ...heads.slice(index)];
+}
+
+/** Returns the subject with ay, or the cleft with ang, and the clitics that remain for the predicate. */
+function generatePreposedPhrase(
+  plan: ClausePlan,
+  cleft: Argument | undefined,
+  clitics: string[],
+): [string, string[]] {
+  const cleftText =
+    cleft && `${markNounPhrase(cleft.nounPhrase, cleft.nounPhrase.isPersonalName ? 'ang' : null)} ang`;
+  if (!plan.frontedSubject) return [cleftText ?? '', clitics];
+  const text = joinWords(plan.frontedSubject, clitics.includes('ba') && 'ba', 'ay', cleftText);
+  return [text, clitics.filter((clitic) => clitic !== 'ba')];
 }
 
 /** Translates one clause without the clauses that conjunctions join to it. */
 export function generateSimpleClause(source: Clause): ClauseText {
   const cleft = findCleftArgument(source);
-  const clause = {
-    ...source,
-    arguments: source.arguments.map((argument) =>
-      argument === cleft ? { ...argument, isGap: true } : argument,
-    ),
-  };
+  const clause = markAsGap(source, cleft);
+  const { predicate, context, options } = clause;
   const adverbs = translateAdverbs(clause);
-  const clitics = listClitics(clause, adverbs);
-  const [plan, remaining] = planClause(clause, clitics.length > 0);
+  const clauseClitics = listClitics(clause, adverbs);
+  const [plan, remaining] = planClause(clause, adverbs, clauseClitics.length > 0);
+  const obliques = arrangeObliques(remaining, clause);
+  const [preposed, clitics] = generatePreposedPhrase(plan, cleft, [...plan.clitics, ...clauseClitics]);
 
-  const obliques = remaining
-    .filter((argument) => !argument.isGap)
-    .sort((left, right) => getBodyRank(left) - getBodyRank(right));
-  const questions = obliques.filter(({ nounPhrase }) => nounPhrase.isQuestion && !nounPhrase.isClause);
-  const scenes = obliques.filter((argument) => isScene(argument, clause) && !argument.nounPhrase.isClause);
-  const others = obliques.filter((argument) => !questions.includes(argument) && !scenes.includes(argument));
-  const mark = (argument: Argument): string =>
-    argument.nounPhrase.isClause ? markNounPhrase(argument.nounPhrase, null) : markOblique(argument, clause);
-  const questionHeads = [...questions.map(mark), ...adverbs.questions].map((text): Head => ({
-    text: text.replace(/^(nang|sa loob ng) (?=ilan|gaano)/, ''),
-    attachment: 'host',
-  }));
-
+  const leadingHeads = [options.host ?? '', ...obliques.questions, ...adverbs.questions].map(
+    (text): Head => ({ text, attachment: 'host' }),
+  );
   const body = joinWords(
     clause.infinitive,
-    ...adverbs.results,
     ...plan.body,
-    ...others.filter((argument) => getBodyRank(argument) < 2).map(mark),
+    ...obliques.near,
     ...adverbs.trailing,
-    ...others.filter((argument) => getBodyRank(argument) >= 2).map(mark),
+    ...obliques.far,
   );
-  const heads: Head[] = [
-    { text: clause.options.host ?? '', attachment: 'host' },
-    ...questionHeads,
-    ...insertLinkedAdverbs(plan.heads, adverbs.linked),
-  ];
-  const allClitics = [...plan.clitics, ...clitics];
-  const asksAfterSubject = plan.frontedSubject !== undefined && allClitics.includes('ba');
   const predicateText = placeClitics(
-    heads,
-    asksAfterSubject ? allClitics.filter((clitic) => clitic !== 'ba') : allClitics,
+    [...leadingHeads, ...insertLinkedAdverbs(plan.heads, adverbs.linked)],
+    clitics,
     body,
   );
-  const annotation = clause.context.generateSentences(clause.phrase.annotation, clause.context.collocations);
-  const cleftText =
-    cleft && `${markNounPhrase(cleft.nounPhrase, cleft.nounPhrase.isPersonalName ? 'ang' : null)} ang`;
-  const subject = plan.frontedSubject && joinWords(plan.frontedSubject, asksAfterSubject && 'ba', 'ay');
-  const isConjecture =
-    clause.predicate.features.includes('conjecture') &&
-    !clause.predicate.isQuestion &&
-    !adverbs.openers.length;
+  const annotation = context.generateSentences(clause.phrase.annotation, context.collocations);
+  const isGuess =
+    hasFeature(predicate, 'conjecture') && !predicate.isQuestion && adverbs.openers.length === 0;
+  const text = joinWords(
+    ...adverbs.openers,
+    ...obliques.scenes,
+    isGuess && 'marahil',
+    preposed,
+    predicateText,
+    annotation && `(${annotation})`,
+  );
   return {
-    opening: joinWords(...adverbs.connectives, clause.predicate.opener),
-    text:
-      joinWords(
-        ...adverbs.openers,
-        ...scenes.map((scene) => `${mark(scene)},`),
-        isConjecture && 'marahil',
-        subject,
-        cleftText,
-        predicateText,
-        annotation && `(${annotation})`,
-      ) + (clause.predicate.features.includes('confirmation') ? ', hindi ba' : ''),
+    opening: joinWords(...adverbs.connectives, predicate.opener),
+    text: hasFeature(predicate, 'confirmation') ? `${text}, hindi ba` : text,
   };
 }

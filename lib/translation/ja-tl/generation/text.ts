@@ -28,3 +28,9 @@ export function fillTemplate(template: string, text: string): string {
   if (after.startsWith('~')) return before + joinLinked(text, after.slice(1).trimStart());
   return `${before}${text}${after}`.trim();
 }
+
+/** Splits a predicate after the words that take the clitics: "kaibigan | ni Ana", "masama | ang pakiramdam". */
+export function splitPredicate(text: string): [head: string, tail: string] {
+  const [, head = text, tail = ''] = /^((?:\S+ )??\S+) ((?:ang|ng|ni|sa|tulad) .*)$/.exec(text) ?? [];
+  return [head, tail];
+}

@@ -114,6 +114,7 @@ const MODALITY: [string, Ending][] = [
   ['こと が 可能|こと も 可能|こと は 可能|える|うる|かねる ない', { modal: MODALS.possibility }],
   ['つもり|う と 思う|う と 思う て いる|う と 考える て いる', { modal: MODALS.intention }],
   ['つもり は ない|つもり は ある ない|気 は ない|気 が ない', { modal: MODALS.intention, isNegative: true }],
+  ['気 が する ない|気 に なれる ない|気 に なる ない', { modal: MODALS.desire, isNegative: true }],
   ['予定 だ|予定 で ある', { modal: MODALS.schedule }],
   ['やすい|やすい なる', { modal: MODALS.ease }],
   ['にくい|にくい なる|づらい|がたい', { modal: MODALS.difficulty }],
@@ -207,7 +208,8 @@ const MOOD: [string, Ending][] = [
   ['か|の か|かい|だい|の かい|っけ|だろう か|の だろう か', { isQuestion: true }],
   ['かな|かしら|の かな|か なあ|か ね', { isQuestion: true, clitic: 'kaya' }],
   ['よ ね|だろう ?|だろ ?|だろ 。', { feature: 'confirmation' }],
-  ['よ|ね|わ|ぞ|ぜ|さ|なあ|なぁ|ねえ|の 。|の ?|の よ|の ね|もん|とも|ー', {}],
+  ['ね', { feature: 'shared' }],
+  ['よ|わ|ぞ|ぜ|さ|なあ|なぁ|ねえ|の 。|の ?|の よ|の ね|もん|とも|ー', {}],
 ];
 
 /** A sentence that stops at a conjunction implies its rest. */

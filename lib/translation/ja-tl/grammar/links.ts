@@ -43,7 +43,7 @@ export const LINKS = {
   contrast: defineLeadingLink('{}, pero', { formalTemplate: '{}, ngunit', type: 'coordinate', strength: 3 }),
   reason: defineLeadingLink('{} kaya', { type: 'coordinate', strength: 3 }),
   cause: defineLeadingLink('dahil {},'),
-  condition: defineLeadingLink('kung {},', { pastTemplate: 'nang {},' }),
+  condition: defineLeadingLink('kung {},'),
   consequence: defineLeadingLink('kapag {},', { pastTemplate: 'nang {},', aspect: 'completed' }),
   concession: defineLeadingLink('kahit {},', { formalTemplate: 'kahit na {},' }),
   purpose: defineTrailingLink('upang {}', { omitsSubject: true, strength: 2 }),
@@ -59,7 +59,7 @@ export const LINKS = {
 export const LINK_RULES = createRuleTable<Link>([
   ['て|で|たり', LINKS.sequence],
   ['し|だけ で なく|だけ で は なく|とともに|と ともに|と 同時に|ほか|上 に', LINKS.addition],
-  ['が|けど|の だ が|の だ けど|ものの', LINKS.contrast],
+  ['が|けど|の だ が|の だ けど|ものの 、', LINKS.contrast],
   [
     '一方|一方 で|の に対し|の に対して',
     defineLeadingLink('{}, samantalang', { type: 'coordinate', strength: 3 }),

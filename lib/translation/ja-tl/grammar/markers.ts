@@ -29,6 +29,8 @@ export interface FocusParticle {
 }
 
 export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal: true };
+/** An adjective that tells the manner or the result behaves like a noun with に. */
+export const MANNER: Marker = { particle: 'に', template: 'nang {}' };
 export const OWNER: Marker = { particle: 'のもの', template: '{sa}' };
 export const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
 export const RANGE_START: Marker = { particle: 'や', template: '{}', conjunction: 'hanggang' };

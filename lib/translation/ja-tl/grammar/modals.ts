@@ -4,6 +4,8 @@ import type { Aspect } from '../lexicon';
 export interface Modal {
   /** A fixed word, or the forms of a verb. */
   tl: string | Record<Aspect, string>;
+  /** Replaces `tl` before a verb in an object voice: "sinimulan niyang basahin". */
+  objectVoice?: Record<Aspect, string>;
   /** Replaces "hindi" and `tl`. */
   negative?: string;
   /** Replaces `tl` and the question particle in a question. */
@@ -20,14 +22,13 @@ export interface Modal {
   impliedSubject?: 'reversed' | 'none';
 }
 
-function defineVerb(forms: string, hasGenitiveSubject = false): Modal {
+function parseForms(forms: string): Record<Aspect, string> {
   const [infinitive = '', completed = '', ongoing = '', future = ''] = forms.split(' ');
-  return {
-    tl: { infinitive, completed, ongoing, future },
-    attachment: 'linked',
-    aspect: 'infinitive',
-    hasGenitiveSubject,
-  };
+  return { infinitive, completed, ongoing, future };
+}
+
+function defineVerb(forms: string, hasGenitiveSubject = false): Modal {
+  return { tl: parseForms(forms), attachment: 'linked', aspect: 'infinitive', hasGenitiveSubject };
 }
 
 function definePseudoVerb(tl: string, hasGenitiveSubject = false, negative?: string): Modal {
@@ -57,8 +58,14 @@ export const MODALS = {
   compulsion: defineVerb('mapilitan napilitan napipilitan mapipilitan'),
   tendency: definePseudoVerb('madalas'),
   attempt: defineVerb('subukan sinubukan sinusubukan susubukan', true),
-  decision: defineVerb('magpasya nagpasya nagpapasya magpapasya'),
-  beginning: defineVerb('magsimula nagsimula nagsisimula magsisimula'),
+  decision: {
+    ...defineVerb('magpasya nagpasya nagpapasya magpapasya'),
+    objectVoice: parseForms('pagpasyahan napagpasyahan pinagpapasyahan pagpapasyahan'),
+  },
+  beginning: {
+    ...defineVerb('magsimula nagsimula nagsisimula magsisimula'),
+    objectVoice: parseForms('simulan sinimulan sinisimulan sisimulan'),
+  },
   completion: defineVerb('matapos natapos natatapos matatapos'),
   forgetting: defineVerb('kalimutan nakalimutan nakakalimutan makakalimutan', true),
   care: defineVerb('siguraduhin siniguro sinisiguro sisiguraduhin', true),

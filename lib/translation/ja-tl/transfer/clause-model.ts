@@ -68,3 +68,11 @@ export function getMood({ predicate, options, lexemes, phrase }: Clause): Mood {
   const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
   return lexemes[0].verb || phrase.category === 'verb' ? mood : 'statement';
 }
+
+/** Returns `clause` with `argument` standing outside it. */
+export function markAsGap(clause: Clause, argument: Argument | undefined): Clause {
+  return {
+    ...clause,
+    arguments: clause.arguments.map((each) => (each === argument ? { ...each, isGap: true } : each)),
+  };
+}

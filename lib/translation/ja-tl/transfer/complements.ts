@@ -2,13 +2,9 @@ import type { Context, NounPhrase } from '../context';
 import { isFactual } from '../generation/nominalization';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { isExistential, isPseudoVerb } from '../semantics';
-import { findNominalizedClause, hasParticle, type Phrase } from '../tree';
+import { findNominalizedClause, hasArgument, hasParticle, type Phrase } from '../tree';
 import type { Argument } from './clause-model';
 import { OBJECT } from './role-map';
-
-export function isComplement({ link }: Phrase): boolean {
-  return link?.type === 'quotation' || link?.type === 'question';
-}
 
 /** A quoted statement or an indirect question is the object of its verb, and shares that verb's subject. */
 export function createComplement(
@@ -44,6 +40,7 @@ export function findInfinitivePhrase(nominals: Phrase[], lexeme: Lexeme): Phrase
     return (
       clause !== undefined &&
       !isFactual(clause) &&
+      !hasArgument(clause, 'の') &&
       phrase.dependents.length === 1 &&
       hasParticle(phrase, '', 'が', 'を', 'に')
     );

@@ -90,6 +90,12 @@ function isReported({ predicate }: Clause): boolean {
 function isAboutSpeaker(clause: Clause): boolean {
   const { predicate, context, lexemes, options } = clause;
   if (hasModal(predicate, MODALS.desire, MODALS.intention) && options.position === 'main') return true;
+  // この店では古本を売っている is about the shop.
+  if (
+    clause.arguments.some(({ role, isTopic }) => role === 'で' && isTopic) &&
+    predicate.layers[0].isProgressive
+  )
+    return false;
   const isPlain =
     predicate.layers.length === 1 && !hasFeature(predicate, 'potential') && lexemes[0].tl !== 'kailangan';
   const isOwnActivity = isPlain && (hasFlag(lexemes[0], 'personal') || predicate.layers[0].isProgressive);
@@ -107,7 +113,10 @@ function inferParticipant(clause: Clause): string | null {
   const impliedSubject = predicate.layers.map(({ modal }) => modal?.impliedSubject).find(Boolean);
   if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : LISTENER;
   if (impliedSubject === 'none' || statesRule(clause)) return null;
-  if (predicate.isQuestion || hasFeature(predicate, 'confirmation')) return LISTENER;
+  // 疲れているね observes the listener, where もう寝るね announces the speaker's plan.
+  const isObservation =
+    hasFeature(predicate, 'shared') && (predicate.layers[0].isProgressive || !clause.lexemes[0].verb);
+  if (predicate.isQuestion || hasFeature(predicate, 'confirmation') || isObservation) return LISTENER;
   return !hasFeature(predicate, 'favourGiven', 'favourReceived') && isAboutSpeaker(clause) ? SPEAKER : null;
 }
 

@@ -19,6 +19,7 @@ import {
   OBJECT,
   SUBJECT,
   UNMARKED,
+  VOCATIVE,
   type RoleInput,
   type RoleMap,
 } from './role-map';
@@ -35,6 +36,12 @@ function isAdverbial(phrase: Phrase, { head, nominals }: RoleInput): boolean {
 
 function getInitialRole(phrase: Phrase, input: RoleInput): string {
   if (hasParticle(phrase, 'の')) return SUBJECT;
+  const lexeme = getHeadLexeme(phrase);
+  const isCalled =
+    hasParticle(phrase, '、') &&
+    (lexeme.kind === 'name' || hasClass(lexeme, 'person')) &&
+    lexeme.kind !== 'pronoun';
+  if (isCalled && input.predicate.mood !== 'statement') return VOCATIVE;
   if (hasParticle(phrase, 'へ') && !input.nominals.some((nominal) => hasParticle(nominal, 'から')))
     return 'に';
   if (!hasParticle(phrase, '', '、', 'や')) return getParticle(phrase);

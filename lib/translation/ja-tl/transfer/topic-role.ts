@@ -38,6 +38,16 @@ function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   if (!lexemes[0].verb || isFilled(roles, OBJECT, input)) return false;
   const isPotential = hasFeature(predicate, 'potential');
   const isThing = !isAnimatePhrase(topic) || (isPotential && lexeme.kind === 'name' && !lexeme.semanticClass);
+  // お姉さんも連れて来て and 嘘つきは嫌いだ are not about what the sister or the liar does.
+  const isOrder = predicate.mood === 'request' || predicate.mood === 'command';
+  const isDisliked =
+    lexemes[0].roles?.[SUBJECT] === OBJECT &&
+    lexeme.kind === 'noun' &&
+    topic.isTopic &&
+    roles.size === 1 &&
+    !input.head.isAdnominal;
+  if (lacksObject(roles, input) && ((isOrder && lexeme.kind !== 'pronoun' && !topic.isTopic) || isDisliked))
+    return true;
   const isAffected = isPotential && !hasClass(lexeme, 'vehicle', 'place');
   return isThing && (lacksObject(roles, input) || predicate.mood !== 'statement' || isAffected);
 }

@@ -132,6 +132,12 @@ export const QUANTITY_RULES: ValueRule[] = [
       duration && { kind: 'time', tl: `nang hindi bababa sa ${duration.tl} bago nito`, semanticClass: 'time' }
     );
   }),
+  defineValueRule(`もう[1一](${COUNTER})`, ([counter = '']) => {
+    const count = convertCount(['1', counter]);
+    return count?.kind === 'quantity' && !count.flags?.includes('measure')
+      ? { ...count, tl: 'isa pa', template: 'isa pang {}' }
+      : null;
+  }),
   defineValueRule(`何(${COUNTER})も`, ([counter = '']) => convertCount(['多', counter])),
   defineValueRule(`(${RANGE}|数[十百千万億]{1,2})`, ([amount = '']) => {
     const tl = formatAmount(amount, formatDigits);

@@ -1,0 +1,125 @@
+import { COPULAS } from '../grammar/copulas';
+import { FOCUS_PARTICLES, GENITIVE, MANNER, MARKERS, OWNER, type Marker } from '../grammar/markers';
+import { matchRule, type RuleMatch } from '../grammar/rule-table';
+import { findSuffix, getHeadLexeme, getHeadWord, hasParticle, type Phrase, type SourceToken } from '../tree';
+import { readPredicate } from './predicates';
+
+/** A phrase that is being read. */
+export interface PhraseReading {
+  phrase: Phrase;
+  /** The index after the last token read. */
+  end: number;
+}
+
+/** The words that continue an adjective's く form: 高くない, 高くても. */
+const ADJECTIVE_ENDINGS = ['て', 'ては', 'ない', 'なく', 'は', 'も', 'ある', '、'];
+
+/** Whether the function word at `tokens[index]` makes the noun before it a predicate. */
+export function startsCopula(tokens: SourceToken[], index: number): boolean {
+  const [token, next] = tokens.slice(index, index + 2);
+  if (!token || token.key === '' || token.pos === '動詞,自立') return false;
+  if (matchRule(COPULAS, tokens, index)) return true;
+  // なら marks a topic (明日なら), unless the noun has a subject (僕が君なら).
+  if (token.key === 'なら')
+    return tokens.slice(Math.max(0, index - 3), index).some(({ key }) => key === 'が' || key === 'もし');
+  if (token.key === 'か') return !next?.pos.startsWith('名詞') && next?.key !== '、';
+  return token.key === 'で' && token.pos === '助動詞' && next?.key === '、';
+}
+
+/** A postposition made of a verb (に基づき) is the verb itself when it inflects further (に基づかない). */
+function matchMarker(tokens: SourceToken[], start: number): RuleMatch<Marker> | null {
+  const match = matchRule(MARKERS, tokens, start);
+  const matchedTokens = tokens.slice(start, start + (match?.tokenCount ?? 0));
+  const lastToken = matchedTokens[matchedTokens.length - 1];
+  if (!match || !lastToken || !matchedTokens.some(({ pos }) => pos.startsWith('動詞'))) return match;
+  const nextPos = tokens[start + match.tokenCount]?.pos ?? '';
+  const inflectsFurther =
+    lastToken.key === '' || /^(助動詞|動詞,(非自立|接尾)|名詞,非自立|助詞,接続助詞|記号,句点)/.test(nextPos);
+  if (inflectsFurther) return matchRule(MARKERS, tokens.slice(start, start + 1), 0);
+  return lastToken.form === '基本形' ? { ...match, rule: { ...match.rule, isAdnominal: true } } : match;
+}
+
+export function startsFunctionWord(tokens: SourceToken[], index: number): boolean {
+  return (
+    (matchMarker(tokens, index) ?? matchRule(FOCUS_PARTICLES, tokens, index)) !== null ||
+    startsCopula(tokens, index)
+  );
+}
+
+function readMarkers({ phrase: source, end: start }: PhraseReading, tokens: SourceToken[]): PhraseReading {
+  const phrase = { ...source, focusParticles: [...source.focusParticles] };
+  let end = start;
+  while (!phrase.isAdnominal && !startsCopula(tokens, end)) {
+    const marker = phrase.marker ? null : matchMarker(tokens, end);
+    const focus = matchRule(FOCUS_PARTICLES, tokens, end);
+    if (marker && marker.tokenCount >= (focus?.tokenCount ?? 0)) {
+      phrase.marker = marker.rule;
+      phrase.isAdnominal = marker.rule.isAdnominal ?? false;
+      end += marker.tokenCount;
+    } else if (focus) {
+      if (focus.rule.key === 'は') phrase.isTopic = true;
+      else phrase.focusParticles.push(focus.rule);
+      end += focus.tokenCount;
+    } else if (tokens[end]?.key === 'の') {
+      phrase.marker ??= GENITIVE;
+      phrase.isAdnominal = true;
+      end++;
+    } else {
+      break;
+    }
+  }
+  return { phrase, end };
+}
+
+/** Whether `phrase` is an adjectival noun, such as 静か or 好き. */
+function isDescriptive(phrase: Phrase): boolean {
+  const hasSuffix = phrase.words.slice(1).some(findSuffix);
+  return !phrase.marker && !hasSuffix && ['adjective', 'verb'].includes(getHeadLexeme(phrase).kind);
+}
+
+function readEndings({ phrase, end: start }: PhraseReading, tokens: SourceToken[]): PhraseReading {
+  const { end, ...reading } = readPredicate(getHeadWord(phrase), tokens, start);
+  const category = phrase.category !== 'verb' && isDescriptive(phrase) ? 'adjective' : phrase.category;
+  return { phrase: { ...phrase, ...reading, category }, end };
+}
+
+/** 早く in 早く寝る, as opposed to 早くない and 早く、安い. */
+function isAdverbialAdjective({ phrase, end }: PhraseReading, tokens: SourceToken[]): boolean {
+  const { category, surface, lemma } = getHeadWord(phrase);
+  return (
+    category === 'adjective' &&
+    surface.endsWith('く') &&
+    lemma !== 'ない' &&
+    !ADJECTIVE_ENDINGS.includes(tokens[end]?.key ?? '')
+  );
+}
+
+function readNounFunctionWords(reading: PhraseReading, tokens: SourceToken[]): PhraseReading {
+  const isAdjectival = isDescriptive(reading.phrase);
+  const nextKey = tokens[reading.end]?.key;
+  if (isAdjectival && (nextKey === 'で' || nextKey === 'なら')) return readEndings(reading, tokens);
+  const { phrase, end } = readMarkers(reading, tokens);
+  if (startsCopula(tokens, end)) {
+    // 私のです: the genitive is the predicate.
+    return readEndings(
+      { phrase: { ...phrase, marker: phrase.marker === GENITIVE ? OWNER : phrase.marker }, end },
+      tokens,
+    );
+  }
+  const isManner = isAdjectival && hasParticle(phrase, 'に') && getHeadLexeme(phrase).kind === 'adjective';
+  return { phrase: isManner ? { ...phrase, category: 'adverb', marker: MANNER } : phrase, end };
+}
+
+/** Reads the particles or the endings that follow the content words of `reading`. */
+export function readFunctionWords(reading: PhraseReading, tokens: SourceToken[]): PhraseReading {
+  const { phrase, end } = reading;
+  if (isAdverbialAdjective(reading, tokens)) {
+    const marker = tokens[end]?.key === 'の' ? null : MANNER;
+    return readMarkers({ phrase: { ...phrase, category: 'adverb', marker }, end }, tokens);
+  }
+  if (phrase.category === 'verb' || phrase.category === 'adjective') return readEndings(reading, tokens);
+  if (phrase.category === 'conjunction' || phrase.category === 'interjection') return reading;
+  if (phrase.category === 'determiner' && !startsCopula(tokens, end))
+    return { phrase: { ...phrase, isAdnominal: true }, end };
+  return readNounFunctionWords(reading, tokens);
+}
