@@ -85,6 +85,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   pong: 'hong',
   opo: 'oho',
   talaga: 'tlga tlaga',
+  'ani niya': 'aniya',
   kasi: 'kc kse kase ksi',
   kapag: "pag 'pag kpag pagka",
   kung: 'kng',

@@ -10,6 +10,7 @@ import {
   AUXILIARY_VERBS,
   EVALUATIVE_ADJECTIVES,
   INFINITIVE_ENDINGS,
+  LANGUAGE_VERBS,
   POSTURES,
   QUOTING_VERBS,
 } from '../grammar/verbs';
@@ -39,7 +40,11 @@ export function isCopular(verb: Lexeme | undefined): boolean {
 }
 
 export function isQuoting(verb: Lexeme | undefined): boolean {
-  return verb?.entry.senses.some((sense) => QUOTING_VERBS.has(sense.ja) || sense.ja === '知る') ?? false;
+  return (
+    verb?.entry.senses.some(
+      (sense) => QUOTING_VERBS.has(sense.ja) || /^(知る|不思議に思う|覚える|思い出す|気づく)$/.test(sense.ja),
+    ) ?? false
+  );
 }
 
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
@@ -50,7 +55,8 @@ function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, n
   const followsSubject = listArguments(clause, 'ang').some(
     (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',
   );
-  if (!followsSubject) return verb.entry.senses.some((sense) => sense.isTransitive) ? 0 : 0.3;
+  if (!followsSubject)
+    return verb.entry.senses.some((sense) => sense.isTransitive) ? 0 : isAnimate(phrase) ? 1 : 0.3;
   return verb.entry.senses[0].isTransitive && !isAnimate(phrase) ? 0.2 : 1.5;
 }
 
@@ -117,7 +123,7 @@ function endsWithOwnableNoun({ dependents }: Clause): boolean {
 }
 
 /** Returns what it costs for the predicate to be said of `subject`. */
-function getSubjectCost({ predicate }: Clause, subject: NounPhrase): number {
+export function getSubjectCost({ predicate }: Clause, subject: NounPhrase): number {
   if (predicate.type === 'verb')
     return REPORTING_PSEUDO_VERBS.includes(predicate.lexeme.entry.tl) && !getPronoun(subject) ? 2 : 0;
   if (predicate.type !== 'nominal') return 0;
@@ -149,7 +155,16 @@ export function hasComparative(clause: Clause): boolean {
 
 function getObliqueCost(clause: Clause, oblique: Oblique): number {
   const { predicate, dependents } = clause;
-  if (hasClass(oblique.phrase, 'time')) return 0.4;
+  if (hasClass(oblique.phrase, 'time')) {
+    // "Katapusan ng Hunyo" is one time, not two.
+    const last = dependents[dependents.length - 1];
+    return last?.type === 'oblique' &&
+      last.phrase.head.type === 'word' &&
+      oblique.preposition === SA &&
+      oblique.phrase.head.type === 'date'
+      ? 1.6
+      : 0.4;
+  }
   const similarCount = listDependents(clause, 'oblique').filter(
     (other) => other.preposition === oblique.preposition && !hasClass(other.phrase, 'time'),
   ).length;
@@ -209,14 +224,29 @@ function followsClause({ dependents }: Clause): boolean {
   return last?.type === 'complement' || (last?.type === 'subordinate' && !last.isFronted);
 }
 
+/** Aleman is the language rather than a German when it is spoken, written or learnt. */
+function getLanguageBonus(clause: Clause, phrase: NounPhrase): number {
+  return hasClass(phrase, 'language') && LANGUAGE_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '')
+    ? -0.6
+    : 0;
+}
+
 export function getDependentCost(clause: Clause, dependent: Dependent): number {
   const lastType = clause.dependents[clause.dependents.length - 1]?.type;
   if (lastType === 'coordinate') return Infinity;
   switch (dependent.type) {
     case 'argument':
-      return getArgumentCost(clause, dependent) + (followsClause(clause) ? 1 : 0);
+      return (
+        getArgumentCost(clause, dependent) +
+        getLanguageBonus(clause, dependent.phrase) +
+        (followsClause(clause) ? 1 : 0)
+      );
     case 'oblique':
-      return getObliqueCost(clause, dependent) + (followsClause(clause) ? 0.4 : 0);
+      return (
+        getObliqueCost(clause, dependent) +
+        getLanguageBonus(clause, dependent.phrase) +
+        (followsClause(clause) ? 0.4 : 0)
+      );
     case 'complement':
       return getComplementCost(clause, dependent.clause);
     case 'coordinate':

@@ -128,7 +128,7 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
     ...mapParses(
       skip(adjuncts, (next) => [...matchComma(chart, next), ...matchAy(chart, next)]),
       (adjunct) => add(false, adjunct.type === 'oblique' ? { ...adjunct, isSetOff: true } : adjunct),
-      0.2,
+      opening.isHost ? 0.7 : 0.2,
     ),
     ...mapParses(
       skip(parseQuotation(chart, position), (next) => matchOptionalComma(chart, next)),

@@ -2,7 +2,7 @@ import { ADVERBS } from '../grammar/adverbs';
 import { AND, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { isAdjective, parseAdjunct, parseAdverb } from './adjuncts';
+import { isAdjective, parseAdjunct } from './adjuncts';
 import {
   addCost,
   chain,
@@ -24,7 +24,7 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { getDependentCost, isCopular, isQuoting } from './clause-costs';
+import { getDependentCost, getSubjectCost, isCopular, isQuoting } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
 import { parseAside, parseQuotation } from './enclosures';
 import {
@@ -69,7 +69,9 @@ function getPredicateCost(opening: Opening, { predicate, subject }: PredicatePar
     const aspect = getAspect(predicate.lexeme);
     const isMismatched = modals.length > 0 && (aspect === 'completed' || aspect === 'stative');
     const hasStrayAgent =
-      predicate.lexeme.entry.voice === 'actor' && agents.some(({ phrase }) => getPronoun(phrase)?.person);
+      predicate.lexeme.entry.voice === 'actor' &&
+      opening.dependents[0] !== agents[0] &&
+      agents.some(({ phrase }) => getPronoun(phrase)?.person);
     const hasAbstractTopic = listArguments(opening, 'ang').some(
       ({ isTopic, phrase }) => isTopic && hasClass(phrase, 'abstract', 'event'),
     );
@@ -78,10 +80,15 @@ function getPredicateCost(opening: Opening, { predicate, subject }: PredicatePar
   }
   if (predicate.type === 'modal') return 0;
   const isProhibition = listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
+  const openingSubject = getSubject(opening);
+  const subjectCost = openingSubject
+    ? getSubjectCost({ predicate, dependents: [], enclitics: [] }, openingSubject)
+    : 0;
   const agentCost = predicate.type === 'nominal' ? 1.5 : 3;
   return (
+    subjectCost +
     agents.length * agentCost +
-    (modals.some((modal) => modal.hasExperiencer) ? 2.5 : modals.length) +
+    (modals.some((modal) => modal.hasExperiencer) ? 4 : modals.length) +
     (isProhibition ? 1.5 : 0)
   );
 }
@@ -121,7 +128,7 @@ const parseDependent = memoize<Dependent>((chart, position) => [
   ),
   ...chain(matchLinker(chart, position), (next) => [
     ...mapParses(parseClause(chart, next), (clause): Dependent => ({ type: 'complement', clause })),
-    ...addCost(parseAdverb(chart, next), 0.3),
+    ...addCost(parseAdjunct(chart, next), ({ type }) => (type === 'adverb' || type === 'manner' ? 0.3 : 0.6)),
   ]),
   ...chain(
     chain(matchOptionalComma(chart, position), (next) => matchTable(chart, next, COORDINATORS)),
@@ -218,7 +225,8 @@ function getCompletionCost(clause: Clause): number {
   const isReported =
     listDependents(clause, 'complement').length + listDependents(clause, 'quotation').length > 0 ||
     hasQuestionWord(clause);
-  if (verb && REPORTING_PSEUDO_VERBS.includes(verb.entry.tl) && !isReported) return 1.5;
+  if (verb && REPORTING_PSEUDO_VERBS.includes(verb.entry.tl) && !isReported)
+    return verb.span.key === 'sabi' ? 1.5 : 3;
   if (verb && verb.entry.voice !== 'actor' && listArguments(clause, 'ng').length === 0)
     return verb.entry.affixClass === 'none' ? 1 : 0.15;
   if (predicate.type === 'oblique' && !getSubject(clause)) return 0.3;
@@ -279,7 +287,11 @@ export const parsePrenominalClause = memoize<Clause>((chart, position) => {
       lexeme,
     })),
     ...mapParses(
-      matchLexemes(chart, next, isFiniteVerb),
+      matchLexemes(
+        chart,
+        next,
+        (lexeme) => isFiniteVerb(lexeme) && !REPORTING_PSEUDO_VERBS.includes(lexeme.entry.tl),
+      ),
       (lexeme): Predicate => ({ type: 'verb', lexeme }),
       (lexeme) => (getAspect(lexeme) === 'infinitive' ? 1.5 : 0),
     ),

@@ -9,6 +9,7 @@ import {
   matchOptionalLinker,
   matchTable,
   matchWords,
+  skip,
   succeed,
   type Chart,
   type Parse,
@@ -60,6 +61,11 @@ function parseDate(chart: Chart, position: number): Parse<CalendarDate>[] {
   );
   return [
     ...dates,
+    ...mapParses(
+      skip(matchDay(chart, position), (next) => matchWords(chart, next, 'ng buwan', 'ng bawat buwan')),
+      (day) => ({ day }),
+      -0.5,
+    ),
     ...chain(dates, (next, date) =>
       chain(matchOptionalComma(chart, next), (yearPosition) =>
         mapParses(matchYear(chart, yearPosition), (year) => ({ ...date, year }), -0.3),
@@ -68,6 +74,13 @@ function parseDate(chart: Chart, position: number): Parse<CalendarDate>[] {
     ...mapParses(isAfterTimeWord ? matchYear(chart, position) : [], (year) => ({ year })),
     ...chain(matchWords(chart, position, 'taong'), (next) =>
       mapParses(matchYear(chart, next), (year) => ({ year })),
+    ),
+    ...chain(matchWords(chart, position, 'dekada', 'dekadang', 'dekada ng'), (next) =>
+      mapParses(matchDigits(chart, next), (year) => ({ year, isDecade: true })),
+    ),
+    ...mapParses(
+      skip(matchYear(chart, position), (next) => matchWords(chart, next, 's')),
+      (year) => ({ year, isDecade: true }),
     ),
     // Lower-case linggo is more often "week".
     ...mapParses(

@@ -2,7 +2,7 @@
 import type { SemanticClass } from '@/lib/dictionary/entry';
 
 import type { Pronoun } from '../grammar/pronouns';
-import { INVOLUNTARY_VERBS } from '../grammar/verbs';
+import { HUMAN_EVENT_VERBS, INVOLUNTARY_VERBS } from '../grammar/verbs';
 import type { Lexeme } from './lexemes';
 import type { Argument, Clause, Dependent, Head, Modifier, NounPhrase } from './tree';
 
@@ -68,7 +68,8 @@ export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass 
       return predicate.type === 'existential' ||
         (predicate.type === 'verb' &&
           predicate.lexeme.entry.voice === 'actor' &&
-          !INVOLUNTARY_VERBS.has(predicate.lexeme.entry.senses[0].ja)) ||
+          (!INVOLUNTARY_VERBS.has(predicate.lexeme.entry.senses[0].ja) ||
+            HUMAN_EVENT_VERBS.has(predicate.lexeme.entry.senses[0].ja))) ||
         listDependents(head.clause, 'modal').some(({ modal }) => modal.span.key === 'marunong')
         ? 'person'
         : undefined;

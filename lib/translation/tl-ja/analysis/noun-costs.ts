@@ -1,8 +1,10 @@
 // What it costs to attach a modifier to the noun before it. Compare with clause-costs.ts: the cheaper site wins.
+import { CLASSIFIER_NOUNS } from '../grammar/nouns';
 import { HANGGANG, KAYSA, MULA, NOONG, PARA, SA } from '../grammar/prepositions';
 import {
   getHeadLexeme,
   getPronoun,
+  getSemanticClass,
   getSubject,
   getVerb,
   hasClass,
@@ -78,7 +80,11 @@ function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
         ? 1.2
         : 0;
   // A clause with its own subject states the content of an abstract noun: balita na umalis siya.
-  const gapCost = getSubject(clause) ? (hasClass(phrase, 'abstract', 'time', 'document') ? 1 : 2.2) : 0.4;
+  const gapCost = getSubject(clause)
+    ? hasClass(phrase, 'abstract', 'time', 'document') || clause.predicate.type === 'adjective'
+      ? 0.9
+      : 2.2
+    : 0.4;
   const infinitiveCost =
     isInfinitiveClause(clause) && isAnimate(phrase)
       ? getVerb(clause)?.entry.affixClass === 'um'
@@ -86,6 +92,15 @@ function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
         : 1
       : 0;
   return gapCost + headCost + linkedClauseCost + infinitiveCost + (hasQuestionWord(clause) ? 2 : 0);
+}
+
+/** Whether the head only names the class of the noun after it: wikang Hapon, bansang Hapon. */
+function isClassifiedBy(phrase: NounPhrase, member: NounPhrase): boolean {
+  return (
+    CLASSIFIER_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') &&
+    hasClass(member, 'language', 'place') &&
+    getSemanticClass(member) === getSemanticClass(phrase)
+  );
 }
 
 export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number {
@@ -101,6 +116,7 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
     case 'relative':
       return distanceCost + getRelativeCost(phrase, modifier.clause);
     case 'attribute':
+      if (isClassifiedBy(phrase, modifier.phrase)) return 0.2;
       return (
         distanceCost +
         (phrase.head.type === 'pronoun' && !modifier.phrase.isPlural && modifier.phrase.head.type === 'word'

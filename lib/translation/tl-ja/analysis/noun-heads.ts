@@ -109,7 +109,11 @@ export const parseHeadlessRelative = memoize<NounPhrase>((chart, position) =>
     prune(filterParses(chart.parseClause(chart, position), hasGap), (clause) => clause.predicate.type),
     (clause) => createNounPhrase({ type: 'relative', clause }),
     (clause) =>
-      (clause.predicate.type === 'verb' || clause.predicate.type === 'modal' ? 0.8 : 1.5) +
+      (clause.predicate.type === 'modal' ||
+      ('lexeme' in clause.predicate &&
+        (clause.predicate.type === 'verb' || clause.predicate.lexeme.span.key.startsWith('naka')))
+        ? 0.8
+        : 1.5) +
       (clause.dependents.some(({ type }) => type === 'coordinate' || type === 'subordinate') ? 0.6 : 0),
   ),
 );

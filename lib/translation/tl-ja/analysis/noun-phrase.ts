@@ -162,7 +162,7 @@ function parseList(
   const getCost = (rest: NounPhrase): number =>
     (getSemanticClass(first) === getSemanticClass(rest) ? 0.2 : 0.6) +
     first.modifiers.length * 0.03 +
-    (rest.head.type === 'relative' && first.head.type !== 'relative' ? 2 : 0);
+    ((rest.head.type === 'relative') !== (first.head.type === 'relative') ? 2.5 : 0);
   const conjunctions = chain(matchOptionalComma(chart, position, 0.3), (next) =>
     matchTable(chart, next, LIST_CONJUNCTIONS),
   );
@@ -182,6 +182,18 @@ function parseList(
   ];
 }
 
+/** In "kami ni Ana" the plural pronoun includes the companion: Ana and I. */
+function parseCompanion(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
+  const member = phrase.modifiers.length === 0 ? getPronoun(phrase)?.member : undefined;
+  if (!member) return [];
+  return mapParses(
+    parseCase(chart, position, 'ng'),
+    (companion) =>
+      createNounPhrase({ type: 'list', items: [createPronounPhrase(member), companion], conjunction: 'と' }),
+    (companion) => (hasClass(companion, 'person') && !getPronoun(companion) ? 0.6 : Infinity),
+  );
+}
+
 function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
   const attach = (base: NounPhrase, parses: readonly Parse<Modifier>[]): Parse<NounPhrase>[] =>
     mapParses(
@@ -199,6 +211,7 @@ function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse
     ...chain(subjects, (next, displacedSubject) =>
       attach({ ...phrase, displacedSubject }, parseLinkedModifier(chart, next)),
     ),
+    ...parseCompanion(chart, position, phrase),
     ...(isPronoun
       ? []
       : parseList(chart, position, phrase, (next) =>
@@ -242,7 +255,7 @@ function parsePersonalPhrase(chart: Chart, position: number): Parse<NounPhrase>[
     parseModifiedHead(chart, position),
     (phrase) => getHeadLexeme(phrase)?.entry.pos === 'noun' && hasClass(phrase, 'person'),
   );
-  return growPhrases(chart, [...names, ...addCost(titles, -0.6)]);
+  return growPhrases(chart, [...names, ...addCost(titles, -1.2)]);
 }
 
 function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[] {
@@ -319,6 +332,7 @@ function parsePrepositionObject(
   );
   return addCost(objects, (phrase) => {
     if (preposition.needsTime && !hasClass(phrase, 'time')) return Infinity;
+    if (preposition.needsAbstract && hasClass(phrase, 'place', 'thing', 'organization')) return Infinity;
     // After a word that is also a conjunction, a pronoun or a verb starts a clause: bago ka umalis.
     const startsClause =
       preposition.cases.includes('ang') &&

@@ -1,7 +1,7 @@
 import { MODALS } from '../grammar/modals';
 import { EXISTENTIALS, WHERE, type Existential } from '../grammar/nouns';
 import { NASA, SA } from '../grammar/prepositions';
-import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS } from '../grammar/pronouns';
+import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
 import { isAdjective } from './adjuncts';
 import {
   addCost,
@@ -55,7 +55,12 @@ function parseExistential(chart: Chart, position: number, existential: Existenti
       mapParses(parseObject(next), (phrase) => extractSubject(phrase, createPredicate)),
     );
   }
-  const subjects = [...succeed(undefined, position), ...matchSubjectPronoun(chart, position)];
+  // An exclamation marks its subject with ng: ang dami kong trabaho.
+  const owners = mapParses(
+    existential.isExclamatory ? matchTable(chart, position, PRONOUNS) : [],
+    ({ rule }) => createPronounPhrase(rule.pronoun),
+  );
+  const subjects = [...succeed(undefined, position), ...matchSubjectPronoun(chart, position), ...owners];
   const objects = chain(subjects, (next, subject) =>
     chain(matchOptionalLinker(chart, next, 1.5), (objectPosition) =>
       mapParses(

@@ -1,4 +1,5 @@
 import {
+  AMOUNT_SUFFIXES,
   APPROXIMATORS,
   CURRENCY_SIGNS,
   MULTIPLIERS,
@@ -120,7 +121,7 @@ function parseRange(chart: Chart, position: number): Parse<Quantity>[] {
     ...succeed({ digits, isWrittenInDigits: getToken(chart, position)?.type === 'number' }, next),
     ...chain(matchWords(chart, next, 'hanggang', 'o', '-', '~'), (upperPosition, { key }) =>
       mapParses(parseCardinal(chart, upperPosition), (upper) => ({
-        digits: `${digits}${key === 'o' ? 'か' : '～'}${upper}`,
+        digits: `${digits}${key === 'o' && Number(upper) - Number(digits) !== 1 ? 'か' : '～'}${upper}`,
       })),
     ),
     ...mapParses(/^\d+$/.test(digits) ? matchWords(chart, next, 'at kalahati') : [], () => ({
@@ -133,7 +134,7 @@ export const parseQuantity = memoize<Quantity>((chart, position) => [
   ...parseRange(chart, position),
   ...chain(matchTable(chart, position, APPROXIMATORS), (next, { rule }) =>
     chain(matchOptionalLinker(chart, next, 0), (numberPosition) =>
-      mapParses(parseRange(chart, numberPosition), (quantity) => ({ ...quantity, approximator: rule }), -0.2),
+      mapParses(parseRange(chart, numberPosition), (quantity) => ({ ...quantity, approximator: rule }), -0.6),
     ),
   ),
   ...mapParses(matchTable(chart, position, ORDINAL_WORDS), ({ rule }) => ({
@@ -170,6 +171,15 @@ export function parseAmount(chart: Chart, position: number): Parse<Head>[] {
       chain(matchOptionalLinker(chart, next, 0), (unitPosition) =>
         chain(matchTable(chart, unitPosition, UNITS), (end, { rule: unit }) => [
           ...succeed<Head>({ type: 'amount', quantity, unit }, end),
+          ...mapParses(
+            matchTable(chart, end, AMOUNT_SUFFIXES),
+            ({ rule }): Head => ({
+              type: 'amount',
+              quantity: { ...quantity, approximator: { ...quantity.approximator, ...rule } },
+              unit,
+            }),
+            ({ rule }) => rule.cost ?? 0,
+          ),
           ...mapParses(parseRate(chart, end), (perUnit): Head => ({
             type: 'amount',
             quantity,

@@ -22,7 +22,7 @@ const TOKEN_PATTERNS: readonly [Token['type'], string][] = [
   ['number', '\\d+(?:[.,:/~–-]\\d+)*'],
   [
     'word',
-    `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-alas?[- ]))(?=-(?:[A-Z0-9]|alas?[- ]))|[Aa]las?(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
+    `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-(?:alas?[- ]|\\d)))(?=-(?:[A-Z0-9]|alas?[- ]))|[Aa]las?(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
   ],
   [
     'word',

@@ -27,6 +27,7 @@ export interface Quantity {
 
 export interface CalendarDate {
   year?: string;
+  isDecade?: boolean;
   month?: number;
   day?: number;
   weekday?: Notation;

@@ -24,7 +24,7 @@ import {
   inflect,
   join,
   makeInflectable,
-  translateLexeme,
+  translateInStyle,
   type Inflectable,
   type Phrase,
 } from './phrase';
@@ -74,11 +74,16 @@ export function createAdjectiveFrame(
   const [sense] = adjective.entry.senses;
   const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
   // An intensive adjective marks its subject with ng: napakaganda ng bahay.
+  const agent = ngPhrases.find((phrase) => getPronoun(phrase)?.person);
   const ngSubject =
-    getSubject(clause) || context.antecedent
+    agent ??
+    (getSubject(clause) || context.antecedent || !adjective.steps.includes('intensive')
       ? undefined
-      : ngPhrases.find((phrase) => adjective.steps.includes('intensive') || getPronoun(phrase));
-  const { subject, part } = splitBodyPart(getSubject(clause) ?? ngSubject);
+      : ngPhrases[0]);
+  const patients = agent
+    ? listArguments(clause, 'ang').map(({ phrase }) => ({ phrase, particle: 'が' }))
+    : [];
+  const { subject, part } = splitBodyPart(ngSubject ?? getSubject(clause));
   const complements = ngPhrases
     .filter((phrase) => phrase !== ngSubject)
     .map((phrase) => ({
@@ -101,13 +106,21 @@ export function createAdjectiveFrame(
   return {
     subject,
     omitsSubject: isExperienced,
-    complements: [...complements, ...(part ? [part] : []), ...(constituent ? [constituent] : [])],
+    complements: [
+      ...patients,
+      ...complements,
+      ...(part ? [part] : []),
+      ...(constituent ? [constituent] : []),
+    ],
     obliques: listDependents(clause, 'oblique'),
     preverbal: join(
       completeAdjective(clause, adjective, { ...context, topic: getPronoun(subject) ?? context.topic }),
       translateDegree(adjective, context),
     ),
-    predicate: applyExcess(translateLexeme(adjective, selectAdjectiveSense(clause, sense)), clause),
+    predicate: applyExcess(
+      translateInStyle(adjective, selectAdjectiveSense(clause, sense), context.isFormal),
+      clause,
+    ),
     governor: particle ? { verb: sense.ja, particle, hasObject: true } : undefined,
     isPast: hasPastAdverbial(clause),
   };

@@ -1,5 +1,5 @@
 import { isQuoting } from '../analysis/clause-costs';
-import { getPronoun, getVerb, hasClass, hasQuestionWord, listDependents } from '../analysis/features';
+import { getPronoun, getVerb, hasClass, hasQuestionWord } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
 import { EXCESSIVELY, MORE } from '../grammar/adverbs';
@@ -41,11 +41,16 @@ export function translateAdverb(
   const { rule, span } = dependent.adverb;
   if (rule === EXCESSIVELY && clause && isExcessive(clause))
     return { ...translateSpan(span, 'すぎる'), text: '', reading: '' };
-  if (rule !== MORE) return translateSpan(span, (isNegated && rule.negative) || rule.ja);
+  if (rule !== MORE)
+    return translateSpan(span, (isNegated && rule.negative) || (context.isFormal && rule.formal) || rule.ja);
   // より already says "more".
   const hasStandard =
     clause !== undefined &&
-    listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+    clause.dependents.some((each) =>
+      each.type === 'oblique'
+        ? each.preposition === KAYSA
+        : each.type === 'subordinate' && each.conjunction.suffix === 'より',
+    );
   return hasStandard
     ? EMPTY_PHRASE
     : translateSpan(span, context.isFormal || context.level === 'relative' ? 'より' : rule.ja);
@@ -64,7 +69,7 @@ export function getAspectualAdverb(
   if (has('rin') && !has('pa') && isAdditive(clause, context)) return 'また';
   if (has('muna')) return isNegated ? '今=いま は' : 'まず';
   if (has('pa') && has('lang')) return 'まだ';
-  if (has('pa')) {
+  if (has('pa') && !(has('na') && isNegated)) {
     const isState =
       (clause.predicate.type !== 'verb' && !hasQuestionWord(clause)) ||
       /いる$/.test(frame.predicate.text) ||

@@ -11,8 +11,17 @@ import {
   listDependents,
 } from '../analysis/features';
 import type { Clause, Dependent, LinkedClause, NounPhrase } from '../analysis/tree';
-import { AND, EVEN_IF, IN_ORDER_TO, ON_DOING, OR, WHEN, type Conjunction } from '../grammar/conjunctions';
-import { KAYSA, SA } from '../grammar/prepositions';
+import {
+  AND,
+  EVEN_IF,
+  IN_ORDER_TO,
+  ON_DOING,
+  OR,
+  RESULT,
+  WHEN,
+  type Conjunction,
+} from '../grammar/conjunctions';
+import { BODY_PART, KAYSA, SA } from '../grammar/prepositions';
 import { LISTENER } from '../grammar/pronouns';
 import { createAdjectiveFrame } from './adjective-frame';
 import { getAspectualAdverb, isAdditive, translateAdverb } from './adverbs';
@@ -76,7 +85,9 @@ function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, con
       context.isFormal ||
       context.level === 'subordinate'
     );
-  return pronoun.person === 1 && context.level === 'main' && isUnderstood === true;
+  const isUncontested =
+    context.level === 'subordinate' && context.isPunctual && !context.topic && !context.hasNounTopic;
+  return pronoun.person === 1 && (context.level === 'main' ? isUnderstood === true : isUncontested === true);
 }
 
 function translateSubject(clause: Clause, frame: Frame, isNegated: boolean, context: Context): Phrase {
@@ -110,7 +121,7 @@ export function translateSubordinateClause({ conjunction, clause }: LinkedClause
 
 function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction, context: Context): Phrase {
   const isPossibility =
-    /(できる|られる|分かる|見える|なる)$/.test(clause.predicate.text) && conjunction === IN_ORDER_TO;
+    /(できる|られる|分かる|見える|くなる)$/.test(clause.predicate.text) && conjunction === IN_ORDER_TO;
   const ending =
     ((clause.isNegated || isPossibility) && conjunction.negative) ||
     (context.isFormal && conjunction.formal) ||
@@ -235,10 +246,12 @@ function translateBody(clause: Clause, frame: Frame, isNegated: boolean, outerCo
     hasOwnSubject ? join(leadingClauses, subject) : join(subject, leadingClauses),
     ...listDependents(clause, 'modal').map(({ modal }) => modal.rule.adverb),
     translateObliques((each) => isTime(each) && !isSource(each)),
+    clause.enclitics.includes('talaga') ? '本当に=ほんとうに' : '',
     getAspectualAdverb(clause, frame, isNegated, context),
     translateAdverbs(clause.dependents.filter((dependent) => !isDegree(dependent))),
-    translateObliques((each) => !isTime(each) && !isSource(each)),
+    translateObliques((each) => !isTime(each) && !isSource(each) && each.oblique.preposition !== BODY_PART),
     translate(frame.complements),
+    translateObliques((each) => each.oblique.preposition === BODY_PART),
     ...clause.dependents.map((dependent) => translateLooseDependent(dependent, clause, context)),
     ...listDependents(clause, 'aside').map(({ utterance }) =>
       join('（', context.translateUtterance(utterance, context), '）'),
@@ -284,5 +297,18 @@ export function translateClause(originalClause: Clause, context: Context): Japan
     precedingFrame: frame,
     continuesSeries: isSeries,
   });
-  return { ...next, body: join(endLinkedClause(result, coordinate.conjunction, context), next.body) };
+  // "Kumanan ka at makikita mo" promises a result: 右に曲がると、見えます.
+  const isPromise =
+    result.mood === 'request' &&
+    next.mood === 'statement' &&
+    coordinate.conjunction === AND &&
+    !result.isNegated &&
+    !hasGoverningModal(coordinate.clause);
+  const link = isPromise
+    ? getPronoun(frame.subject) ===
+      getPronoun(getSubject(coordinate.clause) ?? listArguments(coordinate.clause, 'ng')[0]?.phrase)
+      ? applyEnding(result, RESULT)
+      : join(endClause(result, 'polite'), '。')
+    : endLinkedClause(result, coordinate.conjunction, context);
+  return { ...next, body: join(link, next.body) };
 }

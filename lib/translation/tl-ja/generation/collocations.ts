@@ -103,7 +103,10 @@ function replaceSense(clause: Clause, lexeme: Lexeme, sense: LexiconSense, id = 
 function applyConditionalSense(clause: Clause, lexeme: Lexeme, candidates: readonly Candidate[]): Clause {
   const fitsClass = (phrase: NounPhrase, nounClass: string): boolean =>
     getSemanticClass(phrase) === nounClass || (nounClass === 'any' && !hasClass(phrase, 'time'));
-  const selected = lexeme.entry.conditionalSenses?.find(({ marker, nounClass }) =>
+  const senses = [...(lexeme.entry.conditionalSenses ?? [])].sort(
+    (first, second) => Number(first.nounClass === 'time') - Number(second.nounClass === 'time'),
+  );
+  const selected = senses.find(({ marker, nounClass }) =>
     candidates.some((candidate) => candidate.marker === marker && fitsClass(candidate.phrase, nounClass)),
   );
   return selected ? replaceSense(clause, lexeme, selected.sense) : clause;

@@ -92,7 +92,12 @@ export function completeVerb(
   const complement = listDependents(clause, 'complement')[0]?.clause;
   if (!complement) return {};
   if (hasQuestionWord(complement)) return { preverbal: translateIndirectQuestion(complement, context) };
-  const auxiliary = AUXILIARY_VERBS.get(sense.ja);
+  // A past attempt says only that it was tried, where てみた would say that it was done.
+  const auxiliary = AUXILIARY_VERBS.get(
+    sense.ja === '試す' && getAspect(verb) !== 'infinitive' && getAspect(verb) !== 'future'
+      ? '試みる'
+      : sense.ja,
+  );
   const isInfinitive =
     isInfinitiveComplement(complement) || (auxiliary !== undefined && isInfinitiveClause(complement));
   const inner = context.translateClause(complement, createInnerContext(context, { isInfinitive }));

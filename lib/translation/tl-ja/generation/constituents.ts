@@ -9,7 +9,7 @@ import {
 } from '../analysis/features';
 import type { NounPhrase, Oblique } from '../analysis/tree';
 import { ANY, MANY } from '../grammar/nouns';
-import { BY_MEANS_OF, NOONG, PARA, SA } from '../grammar/prepositions';
+import { BY_MEANS_OF, EVERY, NOONG, PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
   ADJECTIVE_PARTICLES,
@@ -62,8 +62,17 @@ function getFocusedParticle({ enclitics = [] }: NounPhrase, particle: Notation):
   return `${restriction}${CORE_PARTICLES.includes(particle) ? '' : particle} も`;
 }
 
+/** Whether the phrase has "kahit anong", which takes も when it is denied. */
+function hasFreeChoice(phrase: NounPhrase): boolean {
+  return phrase.modifiers.some((each) =>
+    each.type === 'determiner'
+      ? each.determiner.span.key.startsWith('kahit a')
+      : 'phrase' in each && hasFreeChoice(each.phrase),
+  );
+}
+
 export function translateConstituent(
-  { phrase, particle }: Constituent,
+  { phrase, particle, prefix }: Constituent,
   isNegated: boolean,
   context: Context,
 ): Phrase {
@@ -77,7 +86,7 @@ export function translateConstituent(
           ? rule.negative.replace(/も=(.*)も/, `${particle}も=$1${particle}も`)
           : rule.negative,
       );
-    if (rule.omitsParticle && !rule.isAdverbial) return translateSpan(span, rule.ja);
+    if (rule.omitsParticle && (!rule.isAdverbial || particle === 'を')) return translateSpan(span, rule.ja);
   }
   const takesNoParticle =
     particle === 'を' &&
@@ -92,9 +101,11 @@ export function translateConstituent(
     context.isFormal &&
     listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === MANY);
   const { noun, amount } = floats && !isWritten ? floatQuantity(phrase) : { noun: phrase, amount: undefined };
+  const focused = isNegated && hasFreeChoice(phrase) ? { ...phrase, enclitics: ['rin'] } : phrase;
   return join(
+    prefix,
     translateNounPhrase(noun, context),
-    getFocusedParticle(phrase, takesNoParticle ? '' : particle),
+    getFocusedParticle(focused, takesNoParticle ? '' : particle),
     amount,
   );
 }
@@ -103,7 +114,7 @@ function getTimeParticle(phrase: NounPhrase): Notation {
   const { head } = phrase;
   if (head.type === 'grammatical') return head.noun.rule.omitsParticle ? '' : 'に';
   if (head.type === 'amount')
-    return head.quantity.isOrdinal
+    return head.quantity.isOrdinal || head.quantity.approximator?.isAgo
       ? 'に'
       : !head.perUnit &&
           /^(日|年)=/.test(head.unit?.counter ?? '') &&
@@ -150,7 +161,18 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   if (placeParticle && !(hasObject && placeParticle === 'を')) return placeParticle;
   if (isPlace || hasClass(phrase, 'vehicle', 'language')) return 'で';
   if (!hasObject && governor.isTransitive && isFirst) return 'を';
-  return hasClass(phrase, 'thing', 'event') ? 'で' : 'に';
+  return hasClass(phrase, 'thing', 'event', 'document', 'body') &&
+    !(hasObject && QUOTING_VERBS.has(verb) && hasClass(phrase, 'document')) &&
+    !isGerund(phrase)
+    ? 'で'
+    : 'に';
+}
+
+function getRecurrence({ head }: NounPhrase): Notation {
+  if (head.type === 'list' && head.items[0]) return getRecurrence(head.items[0]);
+  if (head.type !== 'date') return '';
+  if (head.date.weekday) return '毎週=まいしゅう';
+  return head.date.month ? '毎年=まいとし' : '毎月=まいつき';
 }
 
 function getParticleConstituent(
@@ -160,19 +182,17 @@ function getParticleConstituent(
 ): Constituent {
   if (preposition === SA || preposition === NOONG)
     return { phrase, particle: getSaParticle(phrase, governor, isFirst) };
-  const isDuration =
-    phrase.head.type === 'amount' || phrase.head.type === 'clock' || phrase.head.type === 'date';
-  const isTemporal =
-    preposition.temporal !== undefined &&
-    isDuration &&
-    (phrase.head.type === 'amount') === preposition.temporal.startsWith('後');
-  if (isTemporal) return { phrase, particle: preposition.temporal ?? '' };
+  if (preposition.temporal && phrase.head.type === 'amount')
+    return { phrase, particle: preposition.temporal };
+  if (preposition === EVERY && phrase.head.type === 'word') return { phrase, particle: 'に は' };
+  if (preposition === EVERY) return { phrase, particle: 'に', prefix: getRecurrence(phrase) };
   if (preposition.deadline && hasClass(phrase, 'time') && DEADLINE_VERBS.has(governor?.verb ?? ''))
     return { phrase, particle: preposition.deadline };
   if (preposition.needsTime && preposition.deadline && phrase.head.type === 'grammatical')
     return { phrase, particle: '' };
   if (preposition.needsTime && preposition.deadline && phrase.head.type === 'amount')
     return { phrase, particle: /間=/.test(phrase.head.unit?.counter ?? '') ? '' : '間=かん' };
+  if (preposition === BY_MEANS_OF && hasClass(phrase, 'place')) return { phrase, particle: '経由=けいゆ で' };
   if (preposition === BY_MEANS_OF && hasClass(phrase, 'vehicle', 'thing', 'document', 'language'))
     return { phrase, particle: 'で' };
   const isBeneficiary =
@@ -186,13 +206,13 @@ export function getObliqueConstituent(
   governor: Frame['governor'],
   isFirst: boolean,
 ): Constituent {
-  const { phrase, particle } = getParticleConstituent(oblique, governor, isFirst && !oblique.isSetOff);
-  if (!oblique.isSetOff || particle.endsWith('、') || phrase.head.type === 'grammatical')
-    return { phrase, particle };
+  const constituent = getParticleConstituent(oblique, governor, isFirst && !oblique.isSetOff);
+  const { phrase, particle } = constituent;
+  if (!oblique.isSetOff || particle.endsWith('、') || phrase.head.type === 'grammatical') return constituent;
   if (oblique.preposition === PARA && !isGerund(phrase))
     return { phrase, particle: isAnimate(phrase) ? (governor ? 'は 、' : 'に とって 、') : 'について は 、' };
   return {
-    phrase,
+    ...constituent,
     particle: particle === 'で' && oblique.preposition === SA ? 'で は 、' : `${particle} 、`,
   };
 }

@@ -22,6 +22,7 @@ export interface JapaneseClause {
 export interface Constituent {
   phrase: NounPhrase;
   particle: Notation;
+  prefix?: Notation;
 }
 
 /** A clause's predicate and roles in Japanese terms, before adverbs, modals and linked clauses are added. */

@@ -61,6 +61,8 @@ function endPredicate(clause: JapaneseClause, form: ClauseForm): Phrase {
   const word = clause.isNegated ? negate(clause.predicate) : clause.predicate;
   const precedesNoun = form === 'nonPast' || (form === 'attributive' && !clause.isPast);
   if (precedesNoun && word.isPrenominal) return word;
+  if (form === 'attributive' && precedesNoun && clause.body.text === '' && /^(大き|小さ)い$/.test(word.text))
+    return replaceEnding(word, /い$/, 'な');
   switch (form) {
     case 'polite':
       return endPolitely(clause);

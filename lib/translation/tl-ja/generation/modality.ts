@@ -77,6 +77,18 @@ function selectAuxiliary(modal: Modal, isInnerNegated: boolean, frame: Frame, co
         modal.generic) ||
       modal.involuntary
     );
+  const isAboutOther =
+    frame.subject !== undefined &&
+    (getPronoun(frame.subject)?.person ?? 3) === 3 &&
+    !isQuestionPhrase(frame.subject);
+  if (
+    isAboutOther &&
+    modal.thirdPerson &&
+    context.level === 'main' &&
+    !isInnerNegated &&
+    isJapaneseVerb(frame.predicate)
+  )
+    return modal.thirdPerson;
   if (!context.isQuestion || context.level !== 'main' || isInnerNegated) return modal.affirmative;
   const person = getPronoun(frame.subject)?.person;
   if (person === 2) return modal.request ?? modal.affirmative;
@@ -100,6 +112,8 @@ function applyModal(
     return addAuxiliary({ ...clause, isNegated: false }, modal.negativeRequest);
   if (clause.isNegated && modal.beforeNegation && isPlain && !isOuterNegated)
     return addAuxiliary({ ...clause, isNegated: false }, modal.beforeNegation);
+  if (isOuterNegated && clause.isNegated && modal.betweenNegations)
+    return addAuxiliary({ ...clause, isNegated: false }, modal.betweenNegations);
   if (isOuterNegated && modal.negated && isPlain) return addAuxiliary(clause, modal.negated);
   const result = addAuxiliary(clause, auxiliary);
   return { ...result, isNegated: result.isNegated !== isOuterNegated };
@@ -159,7 +173,7 @@ export function applyModality(
       operator === innermostModal ? frame : { ...frame, isVolitional: false },
       context,
     );
-    const { glosses } = translateSpan(span, rule.predicate?.ja ?? rule.affirmative.suffix);
+    const { glosses } = translateSpan(span, rule.gloss ?? rule.affirmative.suffix);
     result.predicate = { ...result.predicate, glosses: [...result.predicate.glosses, ...glosses] };
   }
   if (clause.dependents.some(isHope) || clause.enclitics.includes('sana'))

@@ -78,6 +78,15 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
       predicate: makeInflectable(translateNounPhrase(subject, context), 'noun'),
     };
   const noun = translateNounPhrase(phrase, context);
+  // "Video call tayo" proposes the activity.
+  if (
+    getPronoun(subject)?.isInclusive &&
+    hasClass(phrase, 'event') &&
+    context.level === 'main' &&
+    !isNegated(clause)
+  ) {
+    return { ...frame, subject, predicate: makeInflectable(join(noun, 'する'), 'suru'), mood: 'invitation' };
+  }
   const isWhat = phrase.head.type === 'grammatical' && phrase.head.noun.rule === WHAT;
   const restriction =
     [...clause.enclitics, ...(phrase.enclitics ?? [])].includes('lang') &&

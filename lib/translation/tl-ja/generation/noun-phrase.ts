@@ -23,7 +23,15 @@ import { ABSTRACT_OBJECT_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
-import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import {
+  createLiteral,
+  EMPTY_PHRASE,
+  join,
+  translateInStyle,
+  translateLexeme,
+  translateSpan,
+  type Phrase,
+} from './phrase';
 import { getGeneralCounter, translateClockTime, translateDate, translateQuantity } from './values';
 
 /** Japanese puts long modifiers first and the closest in meaning last. */
@@ -83,7 +91,7 @@ function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Context):
   );
 }
 
-function translateWord(lexeme: Lexeme, phrase: NounPhrase): Phrase {
+function translateWord(lexeme: Lexeme, phrase: NounPhrase, context: Context): Phrase {
   const kinshipTerm = KINSHIP_TERMS.get(lexeme.entry.tl);
   const [possessor] = listModifiers(phrase, 'possessor');
   const modifierClass = getSemanticClass(
@@ -94,7 +102,7 @@ function translateWord(lexeme: Lexeme, phrase: NounPhrase): Phrase {
     possessor &&
     (getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
   const notation = kinshipNotation ?? (modifierClass && NOUN_SENSES.get(lexeme.entry.tl)?.[modifierClass]);
-  if (!notation) return translateLexeme(lexeme);
+  if (!notation) return translateInStyle(lexeme, lexeme.entry.senses[0], context.isFormal);
   const { text, reading } = join(notation);
   return translateLexeme(lexeme, { ja: text, reading, wordClass: 'noun' });
 }
@@ -137,7 +145,7 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
   const { head } = phrase;
   switch (head.type) {
     case 'word':
-      return translateWord(head.lexeme, phrase);
+      return translateWord(head.lexeme, phrase, context);
     case 'pronoun':
       return join(head.pronoun.ja, phrase.isPlural && head.pronoun.attributive ? 'ら' : '');
     case 'grammatical':
@@ -368,7 +376,7 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
   if (head.type === 'word' && isGerund(phrase)) return translateGerund(phrase, head.lexeme, context);
   if (head.type === 'pronoun') return translateModifiedPronoun(phrase, context);
   const [member] = [...listModifiers(phrase, 'attribute'), ...listModifiers(phrase, 'label')];
-  if (member && CLASSIFIER_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '')) {
+  if (member && CLASSIFIER_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') && !isAnimate(member.phrase)) {
     const modifiers = phrase.modifiers.filter((modifier) => modifier !== member);
     return applyModifiers(translateNounPhrase(member.phrase, context), { ...phrase, modifiers }, context);
   }

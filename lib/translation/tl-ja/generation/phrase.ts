@@ -6,6 +6,7 @@ import type { JapaneseWord } from '@/lib/japanese/verb-stems';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Span } from '../analysis/spans';
 import type { Notation } from '../grammar/table';
+import { WRITTEN_WORDS } from '../grammar/written-style';
 
 export interface SpanGloss {
   span: Span;
@@ -116,4 +117,9 @@ export function formatReading(reading: string): string {
     .replace(/ (?=[、。！？」）])/g, '')
     .replace(/([「（]) /g, '$1')
     .trim();
+}
+
+/** Translates a word in the style of its sentence. */
+export function translateInStyle(lexeme: Lexeme, sense: JapaneseWord, isFormal: boolean): Inflectable {
+  return translateLexeme(lexeme, (isFormal && WRITTEN_WORDS.get(sense.ja)) || sense);
 }

@@ -9,6 +9,7 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  hasQuestionWord,
   isAnimate,
   isInfinitiveClause,
   isQuestionPhrase,
@@ -17,13 +18,16 @@ import {
   listModifiers,
   namesAction,
 } from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
 import type { Span } from '../analysis/spans';
 import type { Clause, Dependent, Modifier, NounPhrase } from '../analysis/tree';
-import { AND, BUT_RATHER, EVEN_IF, IF, NOT_ONLY, OR } from '../grammar/conjunctions';
-import type { Modal } from '../grammar/modals';
+import { AND, BEFORE, BUT_RATHER, EVEN_IF, IF, NOT_ONLY, OR, UNTIL } from '../grammar/conjunctions';
+import { AVERSION, DESIRE, type Modal } from '../grammar/modals';
 import { MANY, SOMEONE, SOMETHING } from '../grammar/nouns';
-import { KAYSA, SA } from '../grammar/prepositions';
+import { BODY_PART, KAYSA, SA } from '../grammar/prepositions';
+import { TAKE_TIME } from '../grammar/pseudo-verbs';
 import { ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES, INVOLUNTARY_VERBS } from '../grammar/verbs';
+import { isNegated } from './negation';
 
 type Rewrite = (clause: Clause) => Clause | undefined;
 
@@ -39,6 +43,10 @@ const NO_SPAN: Span = {
 
 function createArgument(argumentCase: 'ang' | 'ng', phrase: NounPhrase): Dependent {
   return { type: 'argument', case: argumentCase, phrase };
+}
+
+function replaceDependent(clause: Clause, old: Dependent, replacement: Dependent): Clause {
+  return { ...clause, dependents: clause.dependents.map((each) => (each === old ? replacement : each)) };
 }
 
 function withoutSubject(clause: Clause): Dependent[] {
@@ -111,15 +119,14 @@ const undoExistentialRelative: Rewrite = (clause) => {
   const isHeadless = phrase.head.type === 'relative';
   const isEvent =
     ['completed', 'unmarked', 'ongoing', 'stative'].includes(getAspect(verb)) ||
-    (isHeadless && existential.isNegative);
+    (isHeadless && (existential.isNegative || (!hasClass(phrase, 'person') && isActorVoice)));
   if (
     !isEvent ||
-    (isActorVoice ? owner || !isHeadless : !owner) ||
+    (isActorVoice ? owner || (!isHeadless && existential.isNegative) : !owner) ||
     listArguments(inner, 'ng').some((argument) => !isActorVoice && getPronoun(argument.phrase))
   )
     return undefined;
-  const isThing =
-    !isActorVoice || /^(起こる|起きる|変わる|残る|なくなる|壊れる|落ちる)$/.test(verb.entry.senses[0].ja);
+  const isThing = !isActorVoice || !hasClass(phrase, 'person');
   const indefinite = createNounPhrase({
     type: 'grammatical',
     noun: { rule: isThing ? SOMETHING : SOMEONE, span: NO_SPAN },
@@ -173,7 +180,13 @@ const readAdjectiveAsManner: Rewrite = (clause) => {
     (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja)) &&
     (isInfinitiveClause(complement.clause) ||
       (getSubject(complement.clause) !== undefined && getSubject(clause) !== undefined));
-  if (isEvaluation || (getSubject(clause) && getSubject(complement.clause))) return undefined;
+  if (
+    isEvaluation ||
+    isNegated(complement.clause) ||
+    listDependents(complement.clause, 'modal').length > 0 ||
+    (getSubject(clause) && getSubject(complement.clause))
+  )
+    return undefined;
   const dependents = clause.dependents.map((dependent): Dependent =>
     dependent === complement ? { type: 'manner', lexeme: predicate.lexeme } : dependent,
   );
@@ -203,35 +216,104 @@ const raiseSubject: Rewrite = (clause) => {
   };
 };
 
-/** A modal or huwag governs every infinitive of a series, and Japanese says it on the last. */
-const distributeModals: Rewrite = (clause) => {
+/** A modal or a negator governs every verb of a series: "Huwag kumain o uminom" forbids both. */
+const distributeOperators: Rewrite = (clause) => {
   const [coordinate] = listDependents(clause, 'coordinate');
   if (!coordinate || (coordinate.conjunction !== AND && coordinate.conjunction !== OR)) return undefined;
   const next = coordinate.clause;
+  const [verb, nextVerb] = [getVerb(clause), getVerb(next)];
+  const hasOwnOperator = next.dependents.some(({ type }) => type === 'modal' || type === 'negator');
+  const isParallel =
+    verb && nextVerb
+      ? isInfinitiveClause(next) || getAspect(verb) === getAspect(nextVerb)
+      : clause.predicate.type === next.predicate.type;
+  const hasOwnActor =
+    (nextVerb?.entry.voice ?? 'actor') === 'actor' &&
+    getSubject(next) !== undefined &&
+    getSubject(clause) !== undefined;
+  if (hasOwnOperator || !isParallel || hasOwnActor) return undefined;
+  const modals = listDependents(clause, 'modal');
+  const isGoverned =
+    isInfinitiveClause(next) && (modals.length > 0 || listDependents(clause, 'request').length > 0);
+  const isDenied = isNegated(clause) && coordinate.conjunction === OR;
+  if (!isGoverned && !isDenied) return undefined;
   const operators = clause.dependents.filter(
     ({ type }) => type === 'modal' || type === 'negator' || type === 'request',
   );
-  const isGoverned =
-    isInfinitiveClause(next) &&
-    listDependents(next, 'negator').length === 0 &&
-    !(getVerb(next)?.entry.voice === 'actor' && getSubject(next));
-  const isProhibition = listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
-  const governs =
-    listDependents(clause, 'modal').length > 0 ||
-    listDependents(clause, 'request').length > 0 ||
-    (isProhibition && coordinate.conjunction === OR);
-  if (!governs || !isGoverned || !getVerb(clause)) return undefined;
-  const keepsOperators =
-    listDependents(clause, 'negator').length > 0 ||
-    listDependents(clause, 'modal').some(({ modal }) => modal.rule.affirmative.isNegative);
-  const longerNext: Dependent = {
+  // Japanese says a modal once, on the last verb, unless it is negative.
+  const repeatsModals = isNegated(clause) || modals.some(({ modal }) => modal.rule.affirmative.isNegative);
+  const governedNext: Dependent = {
     ...coordinate,
+    conjunction: isDenied ? AND : coordinate.conjunction,
     clause: { ...next, dependents: [...operators, ...next.dependents] },
   };
-  const dependents = clause.dependents
-    .filter((dependent) => keepsOperators || dependent.type !== 'modal')
-    .map((dependent) => (dependent === coordinate ? longerNext : dependent));
-  return { ...clause, dependents };
+  return replaceDependent(
+    { ...clause, dependents: clause.dependents.filter((each) => repeatsModals || each.type !== 'modal') },
+    coordinate,
+    governedNext,
+  );
+};
+
+/** "Nakagat ang bata sa kamay": the person owns the body part, which is the real target. */
+const mergeBodyPart: Rewrite = (clause) => {
+  const [subject] = listArguments(clause, 'ang');
+  const part = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) => preposition === SA && hasClass(phrase, 'body'),
+  );
+  const verb = getVerb(clause);
+  if (
+    !verb ||
+    verb.entry.voice === 'actor' ||
+    !part ||
+    !isAnimate(subject?.phrase) ||
+    listArguments(clause, 'ng').some(({ phrase }) => !isAnimate(phrase))
+  )
+    return undefined;
+  if (!['completed', 'ongoing'].includes(getAspect(verb)) || !verb.entry.senses[0].isTransitive)
+    return undefined;
+  return replaceDependent(clause, part, { ...part, preposition: BODY_PART });
+};
+
+/** "Ilang araw bago dumating?" asks how long it takes: 着くまで何日かかりますか. */
+const readAsDuration: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const limit = listDependents(clause, 'subordinate').find(({ conjunction }) => conjunction === BEFORE);
+  const amount =
+    predicate.type === 'nominal' &&
+    predicate.phrase.head.type === 'amount' &&
+    hasClass(predicate.phrase, 'time')
+      ? predicate.phrase
+      : undefined;
+  const isLong = predicate.type === 'adjective' && predicate.lexeme.entry.tl === 'matagal';
+  if (!limit || getSubject(clause) || !(amount || isLong)) return undefined;
+  const lexeme: Lexeme = { span: NO_SPAN, entry: TAKE_TIME, steps: ['future'], cost: 0 };
+  const durations: Dependent[] = amount
+    ? [{ type: 'oblique', preposition: SA, phrase: amount }]
+    : hasQuestionWord(clause)
+      ? []
+      : [{ type: 'adverb', adverb: { rule: { ja: '長く=ながく' }, span: NO_SPAN } }];
+  const rewritten = replaceDependent(clause, limit, { ...limit, conjunction: UNTIL });
+  return {
+    ...rewritten,
+    predicate: { type: 'verb', lexeme },
+    dependents: [...durations, ...rewritten.dependents],
+  };
+};
+
+/** In "Ayaw gumana ng makina", the modal's own ng phrase follows the verb. */
+const findExperiencer: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const ngArguments = listArguments(clause, 'ng');
+  const lacksExperiencer =
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule === DESIRE || modal.rule === AVERSION) &&
+    !ngArguments.some((each) => each.isExperiencer);
+  const experiencer = ngArguments.find(
+    ({ phrase }) =>
+      isAnimate(phrase) || !(verb?.entry.senses[0].isTransitive || verb?.entry.senses[0].particle),
+  );
+  if (verb?.entry.voice !== 'actor' || !lacksExperiencer || !experiencer || getSubject(clause))
+    return undefined;
+  return replaceDependent(clause, experiencer, { ...experiencer, isExperiencer: true });
 };
 
 /** "Madaling mabasag" is one word in Japanese: 割れやすい. */
@@ -370,7 +452,10 @@ const REWRITES = [
   undoExistentialRelative,
   readAdjectiveAsManner,
   raiseSubject,
-  distributeModals,
+  distributeOperators,
+  mergeBodyPart,
+  readAsDuration,
+  findExperiencer,
 ];
 
 export function rewriteClause(clause: Clause): Clause {

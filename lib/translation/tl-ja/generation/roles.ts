@@ -26,6 +26,7 @@ function findAgent(
 ): NounPhrase | undefined {
   const agent = phrases.find(isPersonalPronoun) ?? phrases.find(isAnimate);
   if (agent || phrases.length > 1) return agent ?? phrases[0];
+  if (verb.steps.includes('request') || (getAspect(verb) === 'infinitive' && !undergoer)) return undefined;
   // In "binigyan ako ng gamot" the ng phrase is what is given.
   const takesTheme =
     verb.entry.voice !== 'object' || (isAnimate(undergoer) && verb.entry.senses[0].particle === 'に');

@@ -1,7 +1,9 @@
 // Joins the chunks of a sentence, and ends it.
-import { getPronoun, hasQuestionWord, listDependents } from '../analysis/features';
+import { getHeadLexeme, getPronoun, hasQuestionWord, listDependents } from '../analysis/features';
 import type { Chunk, Clause, Dependent, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
+import { ENDEARMENTS } from '../grammar/nouns';
+import { AMONG } from '../grammar/prepositions';
 import { translateAdverb } from './adverbs';
 import { translateSubordinateClause } from './clause';
 import { getObliqueConstituent, translateConstituent } from './constituents';
@@ -87,6 +89,12 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
     case 'clause':
       return translateMainClause(chunk.clause, index, chunks, context);
     case 'phrase':
+      if (
+        isVocative(chunk) &&
+        ENDEARMENTS.has(getHeadLexeme(chunk.phrase)?.entry.tl ?? '') &&
+        chunks.some(({ type }) => type === 'clause')
+      )
+        return EMPTY_PHRASE;
       return join(
         translateNounPhrase(chunk.phrase, context),
         getPronoun(chunk.phrase)?.person &&
@@ -112,8 +120,9 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
 /** Appends `next`, with one punctuation mark between the two at most. */
 function appendChunk(text: Phrase, next: Phrase, needsComma: boolean): Phrase {
   if (next.text === '') return join(text, next);
-  const isPause = /^[、。！？]$/.test(next.text);
-  if (isPause && (text.text === '' || /[。！？]$/.test(text.text)) && next.text !== '！') return text;
+  const isPause = /^([、。！？]|\.{2,}|…)$/.test(next.text);
+  if (isPause && (text.text === '' || /[。！？]$/.test(text.text)) && /^[、。？]$/.test(next.text))
+    return text;
   if (isPause || /^[）」]/.test(next.text)) return join(removeFinalMark(text), next);
   return join(text, needsComma && /[^、。！？（「]$/.test(text.text) ? '、' : '', next);
 }
@@ -135,8 +144,27 @@ function frontVocative(chunks: readonly Chunk[]): readonly Chunk[] {
     : chunks;
 }
 
+/** Moves the choices of "Alin ang gusto mo, kape o tsaa?" before the question. */
+function frontAlternatives(chunks: readonly Chunk[]): readonly Chunk[] {
+  const [question, choices, ...rest] = chunks.filter((chunk) => chunk.type !== 'punctuation');
+  if (
+    question?.type !== 'clause' ||
+    !hasQuestionWord(question.clause) ||
+    choices?.type !== 'phrase' ||
+    rest.length > 0
+  )
+    return chunks;
+  const { head } = choices.phrase;
+  if (head.type !== 'list') return chunks;
+  const phrase = { ...choices.phrase, head: { ...head, conjunction: 'と' } };
+  return [
+    { type: 'adjunct', dependent: { type: 'oblique', preposition: AMONG, phrase } },
+    ...chunks.filter((chunk) => chunk !== choices),
+  ];
+}
+
 export function translateUtterance(utterance: Utterance, context: Context): Phrase {
-  const chunks = frontVocative(utterance.chunks);
+  const chunks = frontAlternatives(frontVocative(utterance.chunks));
   const text = chunks.reduce((result, chunk, index) => {
     const needsComma = index > 0 && chunk.type !== 'punctuation' && chunks[index - 1]?.type !== 'punctuation';
     return appendChunk(result, translateChunk(chunk, index, chunks, context), needsComma);

@@ -73,10 +73,10 @@ export function translateQuantity(quantity: Quantity, counter: Notation): Phrase
   return join(approximator?.prefix, amount, approximator?.suffix);
 }
 
-export function translateDate({ year, month, day, weekday }: CalendarDate): Phrase {
+export function translateDate({ year, isDecade, month, day, weekday }: CalendarDate): Phrase {
   const dayPhrase = day === 1 ? parseNotation('1日=ついたち') : countWith(String(day), '日=にち');
   return join(
-    year && countWith(year, '年=ねん'),
+    year && countWith(year, isDecade ? '年代=ねんだい' : '年=ねん'),
     month === undefined ? undefined : countWith(String(month), '月=がつ'),
     day === undefined ? undefined : dayPhrase,
     weekday,

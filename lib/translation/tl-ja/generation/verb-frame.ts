@@ -14,7 +14,7 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { EVERYONE, EVERYTHING } from '../grammar/nouns';
-import { SA } from '../grammar/prepositions';
+import { BODY_PART, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import { GOAL_VERBS, INVOLUNTARY_VERBS, VOLITIONAL_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
@@ -23,7 +23,7 @@ import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
 import type { Constituent, Context, Frame } from './context';
 import { isNegated } from './negation';
-import { deriveVerb, join, translateLexeme, type Inflectable } from './phrase';
+import { deriveVerb, join, translateInStyle, type Inflectable } from './phrase';
 import { assignRoles, type Roles } from './roles';
 import { applyAspect, expressesAbility, getVerbTense, hasGoverningModal, type VerbTense } from './tense';
 
@@ -60,6 +60,12 @@ function selectSense(
     : verb.entry.voice === 'actor';
   const [firstSense] = senses;
   const sense = (hasObject && !firstSense.particle && senses.find((each) => each.isTransitive)) || firstSense;
+  const isMeeting =
+    sense.ja === '見える' &&
+    hasClass(roles.undergoer, 'person') &&
+    roles.actor &&
+    (hasGoverningModal(clause) || getAspect(verb) === 'future');
+  if (isMeeting) return createSense('会う=あう', 'godan', 'に');
   const volitionalVerb = VOLITIONAL_VERBS.get(sense.ja);
   const isPerceived =
     /^(見える|聞こえる)$/.test(sense.ja) &&
@@ -144,7 +150,20 @@ function needsPassive(
     (isAccident &&
       roles.undergoer !== undefined &&
       (hasGoverningModal(clause) || isAnimate(roles.undergoer)));
-  if (roles.isActorVoice || roles.actor || !isEvent || sense.particle === 'が' || !isJapaneseVerb(sense))
+  const hasBodyPart = listDependents(clause, 'oblique').some(({ preposition }) => preposition === BODY_PART);
+  // Japanese tells what an animal or a thing did to a person from the person's side: 犬に噛まれた.
+  const isAdversative =
+    hasClass(roles.undergoer, 'person') &&
+    roles.themes.length === 0 &&
+    !roles.experiencer &&
+    (hasBodyPart || hasClass(roles.actor, 'animal', 'vehicle'));
+  if (
+    roles.isActorVoice ||
+    (roles.actor && !isAdversative) ||
+    !isEvent ||
+    sense.particle === 'が' ||
+    !isJapaneseVerb(sense)
+  )
     return false;
   // "How is it taken?" and "what to do" ask about the speaker's own action.
   if (
@@ -178,7 +197,12 @@ function listComplements(
     : [];
   return [
     ...(roles.experiencer && roles.actor
-      ? [{ phrase: roles.actor, particle: isAnimate(roles.actor) ? 'に' : 'が' }]
+      ? [
+          {
+            phrase: roles.actor,
+            particle: isAnimate(roles.actor) || hasClass(roles.actor, 'vehicle') ? 'に' : 'が',
+          },
+        ]
       : []),
     ...(roles.undergoer
       ? [{ phrase: roles.undergoer, particle: getUndergoerParticle(verb, sense, hasTheme) }]
@@ -223,7 +247,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     ...context,
     topic: getPronoun(subject) ?? context.topic,
   });
-  const translation = translateLexeme(verb, sense);
+  const translation = translateInStyle(verb, sense, context.isFormal);
   const base: Inflectable = completion.predicate
     ? { ...completion.predicate, glosses: [...completion.predicate.glosses, ...translation.glosses] }
     : translation;
@@ -237,7 +261,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     clause,
     verb,
     sense,
-    isPassive ? { ...roles, undergoer: undefined } : roles,
+    isPassive ? { ...roles, undergoer: undefined, experiencer: roles.actor } : roles,
     hasTheme,
   ).map((complement) =>
     completion.takesObjectAsSubject && complement.phrase === roles.undergoer

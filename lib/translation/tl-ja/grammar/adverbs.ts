@@ -2,6 +2,8 @@ import { createTable, createWordSet, type Notation } from './table';
 
 export interface Adverb {
   ja: Notation;
+  /** Replaces `ja` in a notice or a report. */
+  formal?: Notation;
   /** Replaces `ja` in a negated clause. */
   negative?: Notation;
   /** Whether it makes an ongoing verb a habit (食べます) rather than progressive (食べています). */
@@ -22,16 +24,26 @@ export const EVER: Adverb = { ja: '今まで=いままで に', negative: '一�
 export const ADVERBS = createTable<Adverb>({
   mas: MORE,
   'masyado|labis': EXCESSIVELY,
-  'sobra|ubod ng|lubha|lubos|very|super': { ja: 'とても', negative: 'あまり', isDegree: true },
+  'sobra|ubod ng|lubha|lubos|very|super': {
+    ja: 'とても',
+    formal: '非常に=ひじょうに',
+    negative: 'あまり',
+    isDegree: true,
+  },
   'medyo|bahagya': { ja: '少し=すこし', isDegree: true },
   'higit|lalo|mas lalo': { ja: 'さらに', isDegree: true },
-  talaga: { ja: '本当に=ほんとうに', negative: '全然=ぜんぜん' },
+  talaga: { ja: '本当に=ほんとうに', formal: '実際に=じっさいに', negative: '全然=ぜんぜん' },
   halos: { ja: 'ほとんど', isDegree: true },
   gaano: { ja: 'どのくらい', negative: 'あまり', isDegree: true, isQuestion: true },
   'lagi|palagi|parati|lagi-lagi': { ja: 'いつも', isHabitual: true },
-  'madalas|malimit|kadalasan': { ja: 'よく', negative: 'あまり', isHabitual: true },
+  'madalas|malimit|kadalasan': {
+    ja: 'よく',
+    formal: '多く=おおく の 場合=ばあい 、',
+    negative: 'あまり',
+    isHabitual: true,
+  },
   'karaniwan|kalimitan|usually': { ja: '通常=つうじょう', isHabitual: true },
-  'minsan|paminsan-minsan|kung minsan': { ja: '時々=ときどき', isHabitual: true },
+  'minsan|paminsan-minsan|kung minsan': { ja: '時々=ときどき', formal: 'とき に は', isHabitual: true },
   'bihira|madalang': { ja: 'まれに', isHabitual: true },
   'araw-araw|bawat araw|kada araw|everyday': { ja: '毎日=まいにち', isHabitual: true },
   'gabi-gabi|tuwing gabi': { ja: '毎晩=まいばん', isHabitual: true },
@@ -41,14 +53,14 @@ export const ADVERBS = createTable<Adverb>({
   'taon-taon|taun-taon|kada taon|bawat taon': { ja: '毎年=まいとし', isHabitual: true },
   'kailanman|kahit kailan|kahit minsan|ni minsan': EVER,
   'dati|noon|dati-rati|noong araw': { ja: '以前=いぜん', isPast: true },
-  'ulit|uli|muli': { ja: 'また', negative: '二度と=にどと' },
+  'ulit|uli|muli': { ja: 'また', formal: '再び=ふたたび', negative: '二度と=にどと' },
   'agad|kaagad|agad-agad': { ja: 'すぐ に' },
   bigla: { ja: '突然=とつぜん' },
   'kasalukuyan|sa kasalukuyan': { ja: '現在=げんざい' },
   'sa ngayon': { ja: '今=いま の ところ' },
   'hanggang ngayon': { ja: '今=いま でも' },
   'malapit nang|malapit na': { ja: 'もうすぐ' },
-  'matagal nang': { ja: '長い=ながい 間=あいだ' },
+  'matagal nang|matagal na': { ja: '長い=ながい 間=あいだ', cost: 0.3 },
   'mag-isa|nang mag-isa|ng mag-isa': { ja: '一人=ひとり で' },
   'sabay|sabay-sabay|magkasama|sama-sama|nang sabay|nang magkasama': { ja: '一緒=いっしょ に' },
   'dahan-dahan': { ja: 'ゆっくり' },
@@ -59,11 +71,12 @@ export const ADVERBS = createTable<Adverb>({
   'kaya|kaya pala': { ja: 'だから', cost: 2 },
   ganito: { ja: 'この よう に', cost: 1 },
   'ganiyan|ganyan|ganoon|ganon|ganun': { ja: 'そんなに', cost: 1 },
+  'pareho|kapwa': { ja: 'どちらも', cost: 1.5 },
   lahat: { ja: '全部=ぜんぶ', cost: 1.5 },
   'nang kaunti|ng kaunti': { ja: '少し=すこし', cost: 0.3 },
   'kung ako ikaw|kung ako sa iyo|kung ako ang nasa lugar mo': { ja: '私=わたし が あなた だったら 、' },
-  bakit: { ja: 'どうして', isQuestion: true },
-  paano: { ja: 'どうやって', isQuestion: true },
+  bakit: { ja: 'どうして', formal: 'なぜ', isQuestion: true },
+  paano: { ja: 'どうやって', formal: 'どの よう に', isQuestion: true },
   'gaano katagal': { ja: 'どのくらい', isQuestion: true },
   'gaano kadalas': { ja: 'どのくらい の 頻度=ひんど で', isQuestion: true, isHabitual: true },
 });

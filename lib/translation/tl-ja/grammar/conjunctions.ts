@@ -57,6 +57,13 @@ export const IN_ORDER_TO: Conjunction = {
   takesInfinitive: true,
   isPunctual: true,
 };
+export const BEFORE: Conjunction = {
+  form: 'nonPast',
+  suffix: '前=まえ に 、',
+  takesInfinitive: true,
+  isPunctual: true,
+};
+export const UNTIL: Conjunction = { ...BEFORE, suffix: 'まで' };
 export const AFTER: Conjunction = {
   form: 'past',
   suffix: '後=あと 、',
@@ -81,9 +88,9 @@ export const SUBORDINATORS = createTable<Conjunction>({
   'noong|nang': WHEN,
   'tuwing|sa tuwing': { form: 'nonPast', suffix: 'たび に 、', isPunctual: true },
   'habang|samantalang|habang ang': { form: 'nonPast', suffix: '間=あいだ 、' },
-  bago: { form: 'nonPast', suffix: '前=まえ に 、', takesInfinitive: true, isPunctual: true },
+  bago: BEFORE,
   'pagkatapos|matapos|pagkaraan|makaraan|pagkaraang|matapos na|pagkatapos na': AFTER,
-  'hanggang|hanggang sa': { form: 'nonPast', suffix: 'まで 、', takesInfinitive: true, isPunctual: true },
+  'hanggang|hanggang sa': UNTIL,
   "hangga't|hanggat|basta|basta't": { form: 'nonPast', suffix: '限り=かぎり 、' },
   'mula nang|mula noong|simula nang|simula noong|magmula nang|buhat nang|mula ng': {
     form: 'te',
@@ -111,6 +118,7 @@ export const AND: Conjunction = {
 };
 export const BUT_RATHER: Conjunction = { form: 'continuative', suffix: '、' };
 export const NOT_ONLY: Conjunction = { form: 'bare', suffix: 'だけ で なく 、' };
+export const RESULT: ClauseEnding = { form: 'nonPast', suffix: 'と 、' };
 export const OR: Conjunction = { form: 'bare', suffix: 'か 、' };
 
 /** The ending goes on the first clause. */
@@ -165,7 +173,7 @@ export const INTERJECTIONS = createTable<Notation>({
   'hi|hello': 'こんにちは',
   'uy|oy|hoy': 'ねえ',
   'ay|naku|hala|aba|oh|ah': 'あら',
-  'halika|halikayo|tara': 'さあ',
+  'halika|halikayo|tara|halika at|sige at': 'さあ',
   // Japanese has no term of address that these would not make too stiff.
   "sir|ma'am|maam|mam|eh|e": '',
 });
@@ -179,5 +187,5 @@ export const TAGS = createTable<Notation>({
 
 /** Conjunctions that the pronouns of their clause may follow directly: bago ka umalis. */
 export const HOSTING_CONJUNCTIONS = createWordSet(
-  'bago kaya saka hanggang habang tapos para kung kapag nang saan',
+  'bago kaya saka hanggang habang tapos para kung kapag nang saan pagkatapos matapos',
 );

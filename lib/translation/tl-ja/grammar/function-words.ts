@@ -49,5 +49,7 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
   ...'bagay sunog gamit pasok tuloy dala butas gawa sakay lamang bayad kulay hirap bukod'
     .split(' ')
     .map((word) => `${word} adjective`),
-  ...'gawi tuyo gaya ayos alis balik punta pito dali sama buti'.split(' ').map((word) => `${word} noun`),
+  ...'pagpasok akala sabi gawi tuyo gaya ayos alis balik punta pito dali sama buti'
+    .split(' ')
+    .map((word) => `${word} noun`),
 ]);

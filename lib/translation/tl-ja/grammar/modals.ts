@@ -27,6 +27,10 @@ export interface Modal {
   negativeRequest?: Auxiliary;
   /** For an actor other than the modal's own: gusto kong kumain ka. */
   otherActor?: Auxiliary;
+  /** For a statement about somebody else's feelings, which Japanese reports as behaviour. */
+  thirdPerson?: Auxiliary;
+  /** For hindi on both sides of the modal. */
+  betweenNegations?: Auxiliary;
   /** For a predicate that nobody controls, such as an adjective or mahulog. */
   involuntary?: Auxiliary;
   /** Replaces `involuntary` for a verb in a notice, which says what sometimes happens. */
@@ -38,6 +42,8 @@ export interface Modal {
   /** Whether it comments on a whole clause, which keeps its own tense, rather than govern an infinitive. */
   isEvidential?: boolean;
   adverb?: Notation;
+  /** For the word-by-word view, where the suffix of `affirmative` would not say it. */
+  gloss?: Notation;
   cost?: number;
 }
 
@@ -66,6 +72,7 @@ function report(verb: Notation): Modal {
 const WANT = afterVerb('continuative', 'たい', 'i-adjective');
 const WANT_OTHER = afterVerb('te', ' ほしい', 'i-adjective');
 const MUST_NOT = afterVerb('te', 'は いける', 'ichidan', true);
+const MUST = afterVerb('negativeStem', 'なければ なる', 'godan', true);
 const MAY = afterVerb('te', 'も いい', 'i-adjective');
 const CAN = afterVerb('dictionary', ' こと が できる', 'ichidan');
 const POSSIBLY = afterClause('attributive', ' 可能性=かのうせい が ある', 'godan');
@@ -81,16 +88,20 @@ export const DESIRE: Modal = {
   affirmative: WANT,
   beforeNegation: { ...WANT, isNegative: true },
   otherActor: WANT_OTHER,
+  thirdPerson: afterVerb('continuative', 'たがっている', 'ichidan'),
   predicate: { ja: '好き=すき', wordClass: 'na-adjective', particle: 'が' },
   hasExperiencer: true,
 };
 export const AVERSION: Modal = {
+  gloss: 'たくない',
   affirmative: { ...WANT, isNegative: true },
   otherActor: { ...WANT_OTHER, isNegative: true },
+  thirdPerson: afterVerb('volitional', ' と する', 'suru', true),
   predicate: { ja: '嫌い=きらい', wordClass: 'na-adjective', particle: 'が' },
   hasExperiencer: true,
 };
 export const HOPE: Modal = {
+  gloss: 'といいな',
   affirmative: afterClause('plain', ' と いい', 'i-adjective'),
   isEvidential: true,
 };
@@ -106,6 +117,7 @@ const PERMISSION: Modal = {
   affirmative: CAN,
   beforeNegation: afterVerb('negativeStem', 'なくても いい', 'i-adjective'),
   permission: MAY,
+  betweenNegations: MUST,
   request: afterVerb('te', ' もらえる', 'ichidan'),
   negativeRequest: afterVerb('negative', 'で もらえる', 'ichidan'),
   involuntary: POSSIBLY,
@@ -124,12 +136,14 @@ export const MODALS = createTable<Modal>({
     hasExperiencer: true,
   },
   kinailangan: {
-    affirmative: { ...afterVerb('negativeStem', 'なければ なる', 'godan', true), isPast: true },
+    gloss: '必要=ひつよう だった',
+    affirmative: { ...MUST, isPast: true },
     negated: { ...afterVerb('dictionary', ' 必要=ひつよう は ある', 'godan', true), isPast: true },
     hasExperiencer: true,
   },
   'dapat|nararapat|marapat': {
-    affirmative: afterVerb('negativeStem', 'なければ なる', 'godan', true),
+    affirmative: MUST,
+    gloss: 'べき',
     negated: MUST_NOT,
     beforeNegation: MUST_NOT,
     permission: afterVerb('dictionary', ' べき', 'noun'),
@@ -141,6 +155,7 @@ export const MODALS = createTable<Modal>({
     beforeNegation: afterVerb('negative', ' 場合=ばあい が ある', 'godan'),
   },
   bawal: {
+    gloss: '禁止=きんし',
     affirmative: MUST_NOT,
     negated: MAY,
     predicate: { ja: '禁止=きんし', wordClass: 'noun', particle: 'は' },
@@ -152,11 +167,20 @@ export const MODALS = createTable<Modal>({
     cost: 0.8,
   },
   marunong: { affirmative: CAN, predicate: { ja: 'できる', wordClass: 'ichidan', particle: 'が' } },
+  'mas mabuti|mas maganda|mas mainam|mas maigi|mabuti pa|mas makabubuti': {
+    affirmative: afterVerb('past', ' ほう が いい', 'i-adjective'),
+    beforeNegation: afterVerb('negative', ' ほう が いい', 'i-adjective'),
+    cost: 0.5,
+  },
   'balak|plano': { affirmative: afterVerb('dictionary', ' つもり', 'noun'), hasExperiencer: true, cost: 0.5 },
   'muntik|muntikan|kamuntik': {
     affirmative: { ...afterVerb('dictionary', ' ところ', 'noun'), isPast: true },
   },
-  baka: { affirmative: afterClause('bare', ' かも しれる', 'ichidan', true), isEvidential: true },
+  baka: {
+    gloss: 'かもしれない',
+    affirmative: afterClause('bare', ' かも しれる', 'ichidan', true),
+    isEvidential: true,
+  },
   posible: { affirmative: POSSIBLY, isEvidential: true, cost: 0.3 },
   'parang|tila|mukha|para bang|animo': APPEARANCE,
   'siguro|marahil|malamang|maybe': { affirmative: THINK, adverb: 'たぶん', isEvidential: true },

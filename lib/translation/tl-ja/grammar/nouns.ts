@@ -64,6 +64,7 @@ export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({
   'anong araw': { ja: '何曜日=なんようび', semanticClass: 'time', isQuestion: true, isAdverbial: true },
   'anong petsa': { ja: '何日=なんにち', semanticClass: 'time', isQuestion: true, isAdverbial: true },
   magkano: { ja: 'いくら', isQuestion: true, isAdverbial: true, omitsParticle: true },
+  'para saan': { ja: '何=なん の ため', isQuestion: true, isAdverbial: true },
   kumusta: { ja: 'どう', isQuestion: true },
   lahat: EVERYTHING,
   sarili: ONESELF,
@@ -172,6 +173,7 @@ export const DETERMINERS = createTable<Determiner>({
   'pareho|iisa': { ja: '同じ=おなじ' },
   'susunod|sumunod|sunod': { ja: '次=つぎ の' },
   sumusunod: { ja: '以下=いか の' },
+  'kanina|mamaya': { ja: '今日=きょう の' },
   kabila: { ja: '隣=となり の' },
   ngayon: { ja: 'この' },
   'lahat ng klase ng|lahat ng uri ng': { ja: 'あらゆる', isComplete: true },
@@ -185,6 +187,7 @@ export const DETERMINERS = createTable<Determiner>({
 export const KINSHIP_TERMS = createTable<{ own: Notation; other: Notation }>({
   'nanay|ina|mama|inay|nay|mommy': { own: '母=はは', other: 'お母さん=おかあさん' },
   'tatay|ama|papa|itay|tay|daddy': { own: '父=ちち', other: 'お父さん=おとうさん' },
+  magulang: { own: '両親=りょうしん', other: '両親=りょうしん' },
   kuya: { own: '兄=あに', other: 'お兄さん=おにいさん' },
   ate: { own: '姉=あね', other: 'お姉さん=おねえさん' },
   lolo: { own: '祖父=そふ', other: 'おじいさん' },
@@ -211,6 +214,7 @@ export const TITLES = createTable<Notation>({
 export interface Existential {
   isNegative?: boolean;
   amount?: Notation;
+  isExclamatory?: boolean;
   /** Whether a linker precedes its noun; may takes none. */
   takesLinker: boolean;
 }
@@ -220,7 +224,7 @@ export const EXISTENTIALS = createTable<Existential>({
   mayroon: { takesLinker: true },
   wala: { takesLinker: true, isNegative: true },
   'marami|madami': { takesLinker: true, amount: 'たくさん' },
-  'napakarami|napakadami|ang dami': { takesLinker: true, amount: 'とても たくさん' },
+  'napakarami|napakadami|ang dami': { takesLinker: true, amount: 'とても たくさん', isExclamatory: true },
 });
 
 /** Nouns that describe the noun after their linker, although Tagalog usually puts the head first. */
@@ -240,3 +244,6 @@ export const NOUN_SENSES = createTable<Partial<Record<SemanticClass, Notation>>>
   buhay: { animal: '命=いのち' },
   'pinuno|ulo': { organization: '長=ちょう' },
 });
+
+/** Terms of address that Japanese leaves unsaid, since it calls these people by name. */
+export const ENDEARMENTS = createWordSet('anak iho iha pare mare');

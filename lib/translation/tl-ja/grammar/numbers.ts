@@ -114,6 +114,9 @@ export const ORDINAL_WORDS = createTable<number>({
 export interface Approximator {
   prefix?: Notation;
   suffix?: Notation;
+  /** Whether the amount names a time in the past: 3年前. */
+  isAgo?: boolean;
+  cost?: number;
 }
 
 export const APPROXIMATORS = createTable<Approximator>({
@@ -125,6 +128,17 @@ export const APPROXIMATORS = createTable<Approximator>({
   },
   'wala pang|kulang sa|mas mababa sa|mababa sa': { suffix: '未満=みまん' },
   'hindi hihigit sa|hindi lalampas sa': { suffix: '以下=いか' },
+});
+
+/** Words after an amount and its unit. */
+export const AMOUNT_SUFFIXES = createTable<Approximator>({
+  'pataas|o higit pa|o mahigit|o mahigit pa|mahigit': { suffix: '以上=いじょう' },
+  'pababa|o mas mababa': { suffix: '以下=いか' },
+  'ang nakalipas|ang nakaraan|ang nakakaraan|ang nakararaan|ang nakalilipas|ang nakakalipas|ago': {
+    suffix: '前=まえ',
+    isAgo: true,
+    cost: 0.8,
+  },
 });
 
 export interface Unit {
@@ -225,6 +239,7 @@ export const COUNTERS_BY_NOUN = createTable<Notation>({
   '靴|靴下': '足=そく',
   手紙: '通=つう',
   'テレビ|パソコン|コンピューター|携帯電話|カメラ|機械': '台=だい',
+  家族: '組=くみ',
   国: 'か国=かこく',
 });
 

@@ -12,6 +12,8 @@ export interface Preposition {
   temporal?: Notation;
   /** Whether the object must be a time. */
   needsTime?: boolean;
+  /** Whether the object must not be a place or a thing, of which the words are said literally. */
+  needsAbstract?: boolean;
   /** Whether a number after it counts years of age. */
   isAge?: boolean;
   /** Whether it modifies the preceding noun more often than the predicate. */
@@ -25,6 +27,9 @@ export interface Preposition {
 }
 
 export const SA: Preposition = { cases: ['sa'], attributive: 'の' };
+/** Stands in for sa before the part of the body that an action affects. */
+export const BODY_PART: Preposition = { cases: ['sa'], adverbial: 'を', attributive: 'の' };
+export const AMONG: Preposition = { cases: ['sa'], adverbial: 'で は', attributive: 'の' };
 export const NASA: Preposition = { cases: ['bare'], attributive: 'に ある' };
 export const KAYSA: Preposition = { cases: ['sa', 'bare', 'ang'], adverbial: 'より', attributive: 'より' };
 export const NOONG: Preposition = { cases: ['bare'], attributive: 'の', needsTime: true };
@@ -44,11 +49,12 @@ function withNg(adverbial: Notation, attributive: Notation, options?: Partial<Pr
   return { cases: ['ng'], adverbial, attributive, ...options };
 }
 
+export const EVERY = withNg('に', 'ごと の', { cases: ['bare'], needsTime: true, temporal: 'ごと に' });
 export const PARA = withSa('の ため に', 'の ため の', { prefersNoun: true });
 export const BY_MEANS_OF = withNg('に よって', 'に よる');
 
 export const PREPOSITIONS = createTable<Preposition>({
-  'kaysa|kesa|keysa': KAYSA,
+  'kaysa|kesa|keysa|kaysa sa|kaysa noong|kesa noong': KAYSA,
   'noong|nitong|nang': NOONG,
   'mula|magmula|simula|buhat|mula noong|simula noong|magmula noong': MULA,
   'hanggang|hangang|gang': HANGGANG,
@@ -65,7 +71,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     prefersNoun: true,
     predicate: 'に 関係している=かんけいしている',
   }),
-  dahil: withSa('の ため', 'に よる', { predicate: 'の ため' }),
+  dahil: withSa('の ため', 'に よる', { cases: ['sa', 'ng'], predicate: 'の ため' }),
   'dulot|sanhi|bunga': withNg('に より', 'に よる', {
     prefersNoun: true,
     predicate: 'が 原因=げんいん',
@@ -92,7 +98,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   }),
   'sa halip|imbes|imbis': withNg('の 代わり=かわり に', 'の 代わり=かわり の', { cases: ['ng', 'sa'] }),
   'sa pamamagitan': BY_MEANS_OF,
-  'sa kabila': withNg('にも かかわらず', 'の 反対側=はんたいがわ の'),
+  'sa kabila': withNg('にも かかわらず', 'にも かかわらず', { needsAbstract: true }),
   'sa panahon|during': withNg('中=ちゅう に', '中=ちゅう の'),
   'sa oras': withNg('の 時=とき に', 'の 時=とき の'),
   'sa kaso': withNg('の 場合=ばあい', 'の 場合=ばあい の'),
@@ -102,10 +108,10 @@ export const PREPOSITIONS = createTable<Preposition>({
     cases: ['ng', 'ang', 'bare'],
     temporal: '後=ご に',
   }),
-  bago: withNg('の 前=まえ に', 'の 前=まえ の', { cases: ['ang', 'ng', 'sa'], temporal: 'まで に' }),
+  bago: withNg('の 前=まえ に', 'の 前=まえ の', { cases: ['ang', 'ng', 'sa'] }),
   'bago mag|bago sumapit ang': withNg('まで に', 'まで の', { cases: ['bare'], needsTime: true }),
   'pagdating|pagsapit': withNg('に', 'の', { needsTime: true }),
-  'tuwing|kapag': withNg('に は', 'ごと の', { cases: ['bare'], needsTime: true }),
+  'tuwing|kapag': EVERY,
   'kada|bawat|sa bawat': withNg('ごと に', 'ごと の', { cases: ['bare'], needsTime: true }),
   'tulad|katulad|gaya|kagaya': withNg('の よう に', 'など の', {
     cases: ['ng', 'sa'],
@@ -125,6 +131,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'に 含まれる=ふくまれる',
   }),
   kasunod: withNg('に 続いて=つづいて', 'に 続く=つづく', { predicate: 'に 続く=つづく もの' }),
+  malapit: withSa('の 近く=ちかく で', 'の 近く=ちかく の', { prefersNoun: true, cost: 1.2 }),
   gamit: withNg('を 使って=つかって', 'を 使った=つかった', { cases: ['ang'] }),
   'dala-dala|bitbit': withNg('を 持って=もって', 'を 持った=もった', { cases: ['ang'] }),
   sakay: withNg('で', 'に 乗った=のった', { predicate: 'に 乗っている=のっている' }),

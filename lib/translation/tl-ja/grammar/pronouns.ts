@@ -11,14 +11,16 @@ export interface Pronoun {
   /** A demonstrative's form before a noun. */
   attributive?: Notation;
   isPlace?: boolean;
+  /** The singular that a plural pronoun stands for when its other member is named. */
+  member?: Pronoun;
 }
 
 export const SPEAKER: Pronoun = { ja: '私=わたし', person: 1 };
 export const LISTENER: Pronoun = { ja: 'あなた', person: 2 };
-const SPEAKERS: Pronoun = { ja: '私たち=わたしたち', person: 1 };
-const SPEAKER_AND_LISTENER: Pronoun = { ...SPEAKERS, isInclusive: true };
+const SPEAKERS: Pronoun = { ja: '私たち=わたしたち', person: 1, member: SPEAKER };
+const SPEAKER_AND_LISTENER: Pronoun = { ja: SPEAKERS.ja, person: 1, isInclusive: true };
 const THIRD_PERSON: Pronoun = { ja: '彼=かれ', person: 3 };
-const THIRD_PERSONS: Pronoun = { ja: '彼ら=かれら', person: 3 };
+const THIRD_PERSONS: Pronoun = { ja: '彼ら=かれら', person: 3, member: THIRD_PERSON };
 const THIS: Pronoun = { ja: 'これ', attributive: 'この' };
 const THAT: Pronoun = { ja: 'それ', attributive: 'その' };
 

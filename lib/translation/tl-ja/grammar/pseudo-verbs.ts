@@ -32,6 +32,10 @@ export const PSEUDO_VERBS = createTable<LexiconEntry>({
   sabi: createPseudoVerb('sabi', '言う', 'いう', 'godan'),
   akala: createPseudoVerb('akala', '思っている', 'おもっている', 'ichidan'),
   'isip|tingin|palagay': createPseudoVerb('isip', '思う', 'おもう', 'godan'),
+  'ani|saad': createPseudoVerb('sabi', '言う', 'いう', 'godan'),
+  tanong: createPseudoVerb('sabi', '尋ねる', 'たずねる', 'ichidan'),
+  sagot: createPseudoVerb('sabi', '答える', 'こたえる', 'ichidan'),
+  dagdag: createPseudoVerb('sabi', '付け加える', 'つけくわえる', 'ichidan'),
   alam: createPseudoVerb('alam', '知る', 'しる', 'godan'),
   suot: createPseudoVerb('isuot', '着る', 'きる', 'ichidan'),
   'dala|hawak|bitbit': createPseudoVerb('dala', '持つ', 'もつ', 'godan'),
@@ -54,3 +58,5 @@ export const PAST_PSEUDO_VERBS = ['sabi', 'akala', 'galing'];
 
 /** The pseudo-verbs that need a clause, and are nouns without one. */
 export const REPORTING_PSEUDO_VERBS = ['sabi', 'akala', 'isip'];
+
+export const TAKE_TIME = createPseudoVerb('tumagal', 'かかる', 'かかる', 'godan', 'が', 'actor');

@@ -41,7 +41,7 @@ export const RESULT_VERBS = createWordSet(
 export const INVOLUNTARY_VERBS = createWordSet(`
   ある 分かる わかる 見える 聞こえる できる 感じる 経験する 気づく 気付く 知る 役に立つ 役立つ 失う なくす 思いつく 起こる 起きる 発生する
   なる 落ちる 死ぬ 亡くなる 壊れる なくなる 引き起こす もたらす 傷つける 気に入る 増える 減る 変わる 異なる 違う かかる 続く 上がる 下がる
-  助かる 影響を受ける 影響を与える つながる 溶ける 割れる 折れる 消える 枯れる 沈む 達する 揺れる 腫れる 痛む 治る 燃える 腐る 漏れる 切れる 濡れる 凍る 光る 鳴る 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
+  助かる 垂れる 流れる 影響を受ける 影響を与える つながる 溶ける 割れる 折れる 消える 枯れる 沈む 達する 揺れる 腫れる 痛む 治る 燃える 腐る 漏れる 切れる 濡れる 凍る 光る 鳴る 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
 `);
 
 /** What a verb of perception or ability becomes when somebody does it on purpose. */
@@ -56,7 +56,7 @@ export const VOLITIONAL_VERBS = createTable<{ ja: Notation; wordClass: 'ichidan'
 export const QUOTING_VERBS = createWordSet(`
   言う 思う 考える 信じる 伝える 答える 書く 話す 述べる 叫ぶ 聞く 聞こえる 感じる 約束する 説明する 発表する 報告する 主張する 期待する
   予想する 予測する 判断する 見なす みなす 推定する 認める 知らせる 警告する 提案する 想像する 望む 願う 疑う 付け加える 言及する 宣言する
-  思い込む 表明する 明らかにする 結論づける 非難する 告げる 報じる 推測する 確信する 強調する 教える 頼む 決める 分かる わかる 語る 証言する 指摘する 思っている 言っている
+  思い込む 尋ねる 表明する 明らかにする 結論づける 非難する 告げる 報じる 推測する 確信する 強調する 教える 頼む 決める 分かる わかる 語る 証言する 指摘する 思っている 言っている
 `);
 
 /** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
@@ -64,7 +64,8 @@ export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'continuative', suffix: 'に' },
   '言う|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
     { form: 'nonPast', suffix: 'よう に' },
-  '忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
+  '禁じる|禁止する|許可する|許す|拒否する|断る|認める': { form: 'nonPast', suffix: 'こと を' },
+  '防ぐ|止める|避ける|妨げる|忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
   '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
   '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
   約束する: { form: 'nonPast', suffix: 'と' },
@@ -97,6 +98,7 @@ export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
   '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },
   'いい|良い|よい|きれい': { form: 'nonPast', suffix: 'の が' },
   '本当|明らか|確か|確実': { form: 'explanatory', suffix: 'の は' },
+  'もったいない|おかしい|不思議': { form: 'explanatory', suffix: 'の は' },
   '嬉しい|うれしい|幸せ|悲しい|残念|心配|寂しい': { form: 'te', suffix: '' },
   '準備ができた|慣れた|疲れた|飽きた': { form: 'nonPast', suffix: 'の に' },
 });
@@ -173,4 +175,14 @@ export const DIRECT_OBJECT_VERBS = createWordSet(
 /** Transitive verbs whose sa phrase of person receives the object, even when that is unsaid. */
 export const RECIPIENT_VERBS = createWordSet(
   '質問する 貸す 売る 見せる 示す 任せる 勧める 紹介する 求める する 読む 歌う 送金する 提供する 申請する 感謝する 謝る',
+);
+
+/** The involuntary verbs that happen to people rather than to things. */
+export const HUMAN_EVENT_VERBS = createWordSet(
+  '分かる 感じる 経験する 気づく 知る 失う なくす 死ぬ 亡くなる 助かる 遅れる 倒れる 治る 影響を受ける 見える 聞こえる',
+);
+
+/** What people do with a language. */
+export const LANGUAGE_VERBS = createWordSet(
+  '言う 話す 書く 読む 訳す 翻訳する 勉強する 学ぶ 覚える 教える 分かる 説明する 答える',
 );

@@ -174,7 +174,8 @@ function addConditionalSenses(entries: readonly LexiconEntry[], collocations: re
         otherVoices.includes(entry.tl) &&
         (marker === 'ng' ? entry.voice === 'object' : marker === 'sa' && entry.voice === 'location');
       const isSameVoice =
-        predicate === entry.tl || (otherVoices.includes(entry.tl) && entry.affixClass === 'maka');
+        predicate === entry.tl ||
+        (otherVoices.includes(entry.tl) && entry.affixClass === 'maka' && marker !== 'ang');
       if (!isSameVoice && !isOtherVoice) continue;
       const isSubject = marker === 'ang' && (entry.voice ?? 'actor') === 'actor';
       const particle =

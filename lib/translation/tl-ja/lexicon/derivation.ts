@@ -126,6 +126,8 @@ function getRootRank({ entry }: LexiconForm, analysis: AffixAnalysis): number {
   );
   if (entry.pos !== 'verb') return entry.pos === 'adjective' ? 2 : 3;
   if (!needsVerb) return 4;
+  const needsObject = analysis.voice !== 'actor' && !analysis.steps.includes('ability');
+  if (needsObject && !entry.senses[0].isTransitive && entry.senses[0].ja.endsWith('なる')) return 2.5;
   return (entry.voice === 'actor') === (analysis.voice === 'actor') ? 0 : 1;
 }
 

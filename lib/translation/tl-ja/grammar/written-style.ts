@@ -1,0 +1,43 @@
+import type { JapaneseWord } from '@/lib/japanese/verb-stems';
+
+import { createTable } from './table';
+
+/** The words that notices and reports use for those of everyday talk. */
+export const WRITTEN_WORDS = createTable<JapaneseWord>({
+  朝ご飯: { ja: '朝食', reading: 'ちょうしょく', wordClass: 'noun' },
+  昼ご飯: { ja: '昼食', reading: 'ちゅうしょく', wordClass: 'noun' },
+  値段: { ja: '価格', reading: 'かかく', wordClass: 'noun' },
+  真ん中: { ja: '中央', reading: 'ちゅうおう', wordClass: 'noun' },
+  医者: { ja: '医師', reading: 'いし', wordClass: 'noun' },
+  血: { ja: '血液', reading: 'けつえき', wordClass: 'noun' },
+  助け: { ja: '支援', reading: 'しえん', wordClass: 'noun' },
+  勉強: { ja: '学習', reading: 'がくしゅう', wordClass: 'noun' },
+  旅: { ja: '旅行', reading: 'りょこう', wordClass: 'noun' },
+  答え: { ja: '回答', reading: 'かいとう', wordClass: 'noun' },
+  お酒: { ja: 'アルコール', reading: 'アルコール', wordClass: 'noun' },
+  アメリカ合衆国: { ja: '米国', reading: 'べいこく', wordClass: 'noun' },
+  田舎: { ja: '地方', reading: 'ちほう', wordClass: 'noun' },
+  泥棒: { ja: '窃盗犯', reading: 'せっとうはん', wordClass: 'noun' },
+  大切: { ja: '重要', reading: 'じゅうよう', wordClass: 'na-adjective' },
+  いろいろ: { ja: 'さまざま', reading: 'さまざま', wordClass: 'na-adjective' },
+  危ない: { ja: '危険', reading: 'きけん', wordClass: 'na-adjective' },
+  違う: { ja: '異なる', reading: 'ことなる', wordClass: 'godan' },
+  建てる: { ja: '建設する', reading: 'けんせつする', wordClass: 'suru' },
+  使う: { ja: '使用する', reading: 'しようする', wordClass: 'suru' },
+  買う: { ja: '購入する', reading: 'こうにゅうする', wordClass: 'suru' },
+  払う: { ja: '支払う', reading: 'しはらう', wordClass: 'godan' },
+  見つける: { ja: '発見する', reading: 'はっけんする', wordClass: 'suru' },
+  起こる: { ja: '発生する', reading: 'はっせいする', wordClass: 'suru' },
+  調べる: { ja: '調査する', reading: 'ちょうさする', wordClass: 'suru' },
+  減る: { ja: '減少する', reading: 'げんしょうする', wordClass: 'suru' },
+  増える: { ja: '増加する', reading: 'ぞうかする', wordClass: 'suru' },
+  下がる: { ja: '低下する', reading: 'ていかする', wordClass: 'suru' },
+  上がる: { ja: '上昇する', reading: 'じょうしょうする', wordClass: 'suru' },
+  死ぬ: { ja: '死亡する', reading: 'しぼうする', wordClass: 'suru' },
+  壊す: { ja: '破壊する', reading: 'はかいする', wordClass: 'suru' },
+  あげる: { ja: '与える', reading: 'あたえる', wordClass: 'ichidan' },
+  着く: { ja: '到着する', reading: 'とうちゃくする', wordClass: 'suru' },
+  取り除く: { ja: '除去する', reading: 'じょきょする', wordClass: 'suru' },
+  持ってくる: { ja: '持参する', reading: 'じさんする', wordClass: 'suru' },
+  捕まえる: { ja: '捕らえる', reading: 'とらえる', wordClass: 'ichidan' },
+});
