@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { convertToHiragana } from '@/lib/japanese/kana';
 import { encodeMorphemes, MORPHEME_SCHEMA } from '@/lib/japanese/tokenization/morpheme-store';
-import { MAX_SURFACE_LENGTH } from '@/lib/japanese/tokenization/tokenize';
+import { isSearchableSurface } from '@/lib/japanese/tokenization/tokenize';
 import type { Morpheme, Tag, TokenizerModel } from '@/lib/japanese/tokenization/types';
 import type { SqlDatabase } from '@/lib/services/database';
 
@@ -105,7 +105,7 @@ export async function writeIpadicTables(database: SqlDatabase): Promise<void> {
   const parseRow = createRowParser(tags);
   const fileNames = readdirSync(IPADIC_DIRECTORY).filter((fileName) => fileName.endsWith('.csv'));
   const rows = [...groupMorphemes(fileNames.sort().flatMap(readLines), parseRow)]
-    .filter(([surface]) => surface.length <= MAX_SURFACE_LENGTH && !EXCLUDED_SURFACE.test(surface))
+    .filter(([surface]) => isSearchableSurface(surface) && !EXCLUDED_SURFACE.test(surface))
     .map(([surface, morphemes]) => [surface, encodeMorphemes(morphemes)]);
   const unknownMorphemes = readUnknownMorphemes(parseRow);
   const { contextCount, connectionCosts } = readConnectionCosts();

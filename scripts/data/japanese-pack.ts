@@ -1,7 +1,7 @@
 import { openNodeDatabase, openNodeDatabaseCopy } from '@/adapters/node/sqlite';
 import type { Entry } from '@/lib/dictionary/entry';
 import { encodeMorphemes, MORPHEME_SCHEMA } from '@/lib/japanese/tokenization/morpheme-store';
-import { MAX_SURFACE_LENGTH } from '@/lib/japanese/tokenization/tokenize';
+import { isSearchableSurface } from '@/lib/japanese/tokenization/tokenize';
 import type { Tag } from '@/lib/japanese/tokenization/types';
 import type { SqlDatabase } from '@/lib/services/database';
 import type { WordPair } from '@/lib/translation/collocations';
@@ -66,7 +66,7 @@ async function copyIpadicTables(database: SqlDatabase): Promise<number> {
 /** IPADIC dates from 2007. It splits a loanword that it lacks (スマホ) wrongly, unless the word is added. */
 async function addLoanwords(database: SqlDatabase, lexicon: Lexicon, tagId: number): Promise<void> {
   const loanwords = [...lexicon.keys()].filter(
-    (key) => /^[ァ-ヺー]{3,}$/.test(key) && key.length <= MAX_SURFACE_LENGTH,
+    (key) => /^[ァ-ヺー]{3,}$/.test(key) && isSearchableSurface(key),
   );
   await database.runStatement('INSERT OR IGNORE INTO morphemes SELECT value, ? FROM json_each(?)', [
     encodeMorphemes([{ tagId, cost: ADDED_NOUN_COST, reading: '', lemma: '' }]),

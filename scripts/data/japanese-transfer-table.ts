@@ -24,7 +24,7 @@ const AFFIX_PATTERNS: [AffixClass, RegExp][] = [
   ['in', /^(.+?)h?in$/],
 ];
 
-const OPTION = new RegExp(`^(${LEXEME_FLAGS.join('|')}|([a-z]+|[ぁ-ん]+)=.+)$`);
+const OPTION = new RegExp(`^(${LEXEME_FLAGS.join('|')}|[a-zぁ-ん]+=.+)$`);
 
 const rowSchema = z.object({
   ja: z.string().min(1),

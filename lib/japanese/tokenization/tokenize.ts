@@ -1,8 +1,10 @@
 import { getCharacterClass, listUnknownWordLengths } from './character-class';
 import type { Morpheme, MorphemesBySurface, Token, TokenizerModel } from './types';
 
-/** The pack omits longer IPADIC words, which are names that shorter words spell out. */
-export const MAX_SURFACE_LENGTH = 12;
+/** The pack omits longer IPADIC words, which are names that shorter words spell out. Only loanwords run long. */
+const MAX_WORD_LENGTH = 7;
+const MAX_LOANWORD_LENGTH = 14;
+const KATAKANA_RUN = /[ァ-ヺー]*/y;
 
 /** IPADIC's context of the start and the end of a sentence. */
 const BOUNDARY_CONTEXT_ID = 0;
@@ -19,12 +21,24 @@ interface LatticeNode {
 
 type Candidate = Pick<LatticeNode, 'surface' | 'isKnown'> & { morpheme: Morpheme };
 
+/** Returns the index after the longest word that the pack can hold at `start`. */
+function findLastEnd(text: string, start: number): number {
+  KATAKANA_RUN.lastIndex = start;
+  const loanwordLength = Math.min(KATAKANA_RUN.exec(text)?.[0].length ?? 0, MAX_LOANWORD_LENGTH);
+  return Math.min(text.length, start + Math.max(MAX_WORD_LENGTH, loanwordLength));
+}
+
+/** Whether `tokenizeText` would ever look up `surface`. */
+export function isSearchableSurface(surface: string): boolean {
+  return findLastEnd(surface, 0) === surface.length;
+}
+
 /** Returns every substring of `text` that could be a word: the keys that `tokenizeText` looks up. */
 export function listSurfaceCandidates(text: string): string[] {
   const surfaces = new Set<string>();
   for (const segment of text.split(/([、。\s0-9「」()!?])/)) {
     for (let start = 0; start < segment.length; start++) {
-      const lastEnd = Math.min(segment.length, start + MAX_SURFACE_LENGTH);
+      const lastEnd = findLastEnd(segment, start);
       for (let end = start + 1; end <= lastEnd; end++) surfaces.add(segment.slice(start, end));
     }
   }
@@ -38,7 +52,8 @@ function listCandidates(
   morphemes: MorphemesBySurface,
 ): Candidate[] {
   const candidates: Candidate[] = [];
-  for (let end = start + 1; end <= Math.min(text.length, start + MAX_SURFACE_LENGTH); end++) {
+  const lastEnd = findLastEnd(text, start);
+  for (let end = start + 1; end <= lastEnd; end++) {
     const surface = text.slice(start, end);
     for (const morpheme of morphemes.get(surface) ?? [])
       candidates.push({ surface, morpheme, isKnown: true });

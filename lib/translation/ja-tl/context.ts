@@ -44,6 +44,8 @@ export interface Context {
   isOfficial: boolean;
   /** Whether the sentence states something in general, as opposed to reporting an event or giving an order. */
   isGeneral: boolean;
+  /** Whether someone other than the speaker and the listener acts in the sentence. */
+  hasThirdPerson: boolean;
   /** Whether the sentence asks or tells the listener something. */
   isAddressed: boolean;
   /** Whether the enclosing clause is in the past. */

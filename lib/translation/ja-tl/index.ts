@@ -6,7 +6,11 @@ import type { SentenceTranslator } from '../sentence-translator';
 import { createSqlLexiconStore } from './lexicon';
 import { createSentenceTranslator } from './sentence-translator';
 
+/** A sentence looks up hundreds of keys across the pack, which SQLite's default 2 MB cache would keep rereading. */
+const PAGE_CACHE_KIBIBYTES = 8192;
+
 export async function createJapaneseSentenceTranslator(pack: SqlDatabase): Promise<SentenceTranslator> {
+  await pack.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
   return createSentenceTranslator({
     morphemes: createSqlMorphemeStore(pack),
     findLexemes: createSqlLexiconStore(pack),

@@ -24,7 +24,7 @@ export const LEXEME_KINDS = [
 ] as const;
 export type LexemeKind = (typeof LEXEME_KINDS)[number];
 
-/** docs/translator.md describes each flag. */
+/** docs/translator.md describes each flag, except `marked`: a slang, literary or rare word of the dictionary. */
 export const LEXEME_FLAGS = [
   'question',
   'indefinite',
@@ -32,7 +32,6 @@ export const LEXEME_FLAGS = [
   'clitic',
   'front',
   'initial',
-  'past',
   'future',
   'habitual',
   'clock',

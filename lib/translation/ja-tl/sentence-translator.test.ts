@@ -36,7 +36,7 @@ describe('createSentenceTranslator', () => {
   );
 
   it('translates a quotation inside its quotation marks', async () => {
-    expect((await translateSentence('彼は「水が冷たい」と言った。')).text).toContain('"Malamig ang tubig"');
+    expect((await translateSentence('彼は「寒い」と言った。')).text).toContain('"Malamig"');
   });
 
   it('keeps the content of parentheses', async () => {

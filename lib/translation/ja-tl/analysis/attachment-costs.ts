@@ -1,9 +1,11 @@
+import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
   hasFocus,
+  hasParticle,
   isComplement,
   isPlainTopic,
   isTemporal,
@@ -255,6 +257,9 @@ function sumPenalties(penalties: Penalty[], attachment: Attachment): number {
 /** Whether `dependent` is an earlier item of the list that `head` continues. */
 export function isListItem(dependent: Phrase, head: Phrase): boolean {
   if (!isNoun(head) || dependent.predicate || dependent.isAdnominal || dependent.isTopic) return false;
+  if (hasFlag(getHeadLexeme(head), 'question') && !hasFlag(getHeadLexeme(dependent), 'question'))
+    return false;
+  if (hasParticle(dependent, '、') && head.predicate && isPronoun(dependent)) return false;
   const isPaired =
     hasFocus(dependent, 'も') &&
     hasFocus(head, 'も') &&
@@ -281,7 +286,13 @@ export function getAttachmentCost(attachment: Attachment): number {
   const isGradable =
     ['adjective', 'quantity'].includes(getHeadLexeme(head).kind) ||
     (head.category === 'adverb' && getHeadLexeme(head).tl.startsWith('nang '));
-  if (isDegree && isAdjacent && isGradable) return 0;
+  // ほとんど and あまり go with the negation at the end, past an attributive adjective.
+  const awaitsNegation =
+    /^(ほとんど|あまり|あんまり)$/.test(getHeadWord(dependent).surface) &&
+    head.isAdnominal &&
+    !head.predicate?.layers[0].isNegative &&
+    !isRoot;
+  if (isDegree && isAdjacent && isGradable && !awaitsNegation) return 0;
   const isRangeStart =
     getParticle(dependent) === 'から' && /^(まで|へ)$/.test(getParticle(head)) && head.isAdnominal;
   if (isRangeStart) return 0;

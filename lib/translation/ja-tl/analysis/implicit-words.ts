@@ -52,6 +52,10 @@ function silenceToken(token: SourceToken): SourceToken {
   return { ...token, key: '', pos: '助動詞' };
 }
 
+export function isHonorificPrefix(token: SourceToken | undefined): boolean {
+  return token !== undefined && token.pos.startsWith('接頭詞') && /^[おご御]$/.test(token.surface);
+}
+
 function isVerbalNoun(token: SourceToken | undefined): token is SourceToken {
   return token?.pos === '名詞,サ変接続';
 }
@@ -59,6 +63,10 @@ function isVerbalNoun(token: SourceToken | undefined): token is SourceToken {
 /** お待ちください, お送りします, お読みになる and ご確認ください, around the plain verb. */
 const expandHonorificVerb: Expansion = (tokens, index) => {
   const [previous, token, next, afterNext] = [-1, 0, 1, 2].map((offset) => tokens[index + offset]);
+  if (isHonorificPrefix(token)) {
+    const expansion = expandHonorificVerb(tokens, index + 1);
+    return expansion && { ...expansion, tokenCount: expansion.tokenCount + 1 };
+  }
   if (
     !token ||
     !next ||
@@ -67,8 +75,7 @@ const expandHonorificVerb: Expansion = (tokens, index) => {
   )
     return null;
   const hasOwnPrefix = /^お(?:[^ぁ-ん]|かけ)/.test(token.surface);
-  const hasPrefix =
-    hasOwnPrefix || (/^[おご御]$/.test(previous?.surface ?? '') && previous?.pos.startsWith('接頭詞'));
+  const hasPrefix = hasOwnPrefix || isHonorificPrefix(previous);
   const isRespectful = next.key === 'に' && afterNext?.key === 'なる';
   const carriers = !hasPrefix ? [] : isRespectful ? [next, afterNext] : next.key === 'する' ? [next] : [];
   if (carriers.length === 0 && !HONORIFIC_AUXILIARIES.includes(next.key)) return null;
@@ -135,6 +142,16 @@ const expandHonorificState: Expansion = (tokens, index) => {
   };
 };
 
+/** The prefix of 再検査する is an adverb in Tagalog. */
+const expandRepetition: Expansion = (tokens, index) => {
+  const [token, noun, verb] = tokens.slice(index, index + 3);
+  if (token?.surface !== '再' || !isVerbalNoun(noun) || verb?.key !== 'する') return null;
+  return {
+    replacement: [{ ...token, surface: '再び', lemma: '再び', key: '再び', pos: '副詞,一般' }],
+    tokenCount: 1,
+  };
+};
+
 /** Notices say 変更になる for 変更される. */
 const expandResultingNoun: Expansion = (tokens, index) => {
   const [token, particle, verb] = tokens.slice(index, index + 3);
@@ -143,6 +160,19 @@ const expandResultingNoun: Expansion = (tokens, index) => {
   );
   if (!token || !isResult || !/^[にと]$/.test(particle?.key ?? '') || verb?.key !== 'なる') return null;
   return { replacement: [token, SURU, { ...verb, key: 'れる' }], tokenCount: 3 };
+};
+
+/** どちら is "which" as a subject or an object, and いくら "however much" before ても. */
+const replaceQuestionWord: Expansion = (tokens, index) => {
+  const [token, next] = tokens.slice(index, index + 2);
+  const isChoice = token?.surface === 'どちら' && /^[がをの]$/.test(next?.key ?? '');
+  const isConcessive =
+    token?.surface === 'いくら' &&
+    tokens.slice(index + 2, index + 5).some(({ key }) => key === 'も') &&
+    next?.key !== 'でも';
+  if (!token || !(isChoice || isConcessive)) return null;
+  const word = isChoice ? 'どっち' : 'どんなに';
+  return { replacement: [{ ...token, surface: word, lemma: word, key: word }], tokenCount: 1 };
 };
 
 /** どうする, どうなる and 何と言う ask "what", where どう is otherwise "how". */
@@ -162,11 +192,13 @@ const EXPANSIONS = [
   expandHonorificVerb,
   expandHonorificState,
   expandPriorAction,
+  expandRepetition,
   expandResultingNoun,
   expandPurposeNoun,
   expandOngoingNoun,
   expandBareVerbalNoun,
   expandWhatQuestion,
+  replaceQuestionWord,
 ];
 
 /** Spells out the verbs that honorific and elliptical constructions leave implicit. */

@@ -3,6 +3,7 @@ import type { LexemeKind, Lexicon } from '../lexicon';
 import { hasClass } from '../semantics';
 import { findSuffix, getHeadWord, isTemporal, type Phrase, type SourceToken, type Word } from '../tree';
 import { readFunctionWords, startsFunctionWord, type PhraseReading } from './function-words';
+import { isHonorificPrefix } from './implicit-words';
 import { isInflected } from './word-keys';
 import { readWord } from './words';
 
@@ -24,10 +25,6 @@ function createPhrase(words: Phrase['words']): Phrase {
     dependents: [],
     ...flags,
   };
-}
-
-function isHonorificPrefix({ lastToken, surface }: Word): boolean {
-  return lastToken.pos.startsWith('接頭詞') && /^[おご御]$/.test(surface);
 }
 
 /** After いつ or たくさん, 家 and 人 are words of their own. */
@@ -85,9 +82,10 @@ function readContentWords(
     const token = tokens[index];
     if (!token || !isContentToken(token) || startsFunctionWord(tokens, index)) break;
     const word = readWord(tokens, index, token, lexicon);
-    if (isHonorificPrefix(previous) && words.length === 1 && previous === words[0]) words = [word];
+    if (isHonorificPrefix(previous.lastToken) && previous === words[0])
+      words = [{ ...word, surface: previous.surface + word.surface }];
     else if (!extendsCompound(previous, word)) break;
-    else if (!isHonorificPrefix(word)) words.push(word);
+    else if (!isHonorificPrefix(word.lastToken)) words.push(word);
     previous = word;
     end = index + word.tokenCount;
   }

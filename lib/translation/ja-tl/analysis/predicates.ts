@@ -67,6 +67,12 @@ function refineLink(
 ): Link {
   const [firstToken] = linkTokens;
   if (firstToken?.key === 'ため' && isReason(word, predicate, linkTokens)) return LINKS.cause;
+  // 母がそうであるように compares, where 分かるように gives a purpose.
+  if (
+    link === LINKS.intent &&
+    (word.category !== 'verb' || getOuterLayer(predicate).isPast || getOuterLayer(predicate).isProgressive)
+  )
+    return LINKS.similarity;
   const isPlainTo = linkTokens.length === 1 && firstToken?.key === 'と';
   const isConditional = firstToken?.pos === '助詞,接続助詞' && !getOuterLayer(predicate).isPast;
   const nextWord = following.find(

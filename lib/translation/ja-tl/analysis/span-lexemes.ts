@@ -69,6 +69,7 @@ function fitsAsAdverbial(span: Span, { previous, next }: Neighbours): boolean {
     (isBoundToPrevious(span, previous) || (previous?.key === 'の' && hasPos(tokens[0], /^名詞/)))
   )
     return false;
+  if (isInflected(lastToken) && lastToken.form === '基本形') return false;
   // In 相談は無料で、 the で is the copula.
   if (lastToken.key === 'で' && previous?.key === 'は' && next?.key === '、') return false;
   if (!hasPos(tokens[0], /^(動詞|形容詞|名詞,サ変)/) || !tokens.some(isInflected)) return true;
@@ -83,8 +84,15 @@ function fitsSurface(kind: LexemeKind, span: Span, neighbours: Neighbours): bool
   const { previous, next } = neighbours;
   if (kind === 'verb') return span.tokens.length === 1 && !isInflected(span.lastToken);
   if (kind === 'interjection')
-    return isBoundary(previous) && (isBoundary(next) || span.lastToken.pos === '感動詞');
-  if (kind === 'conjunction') return isBoundary(previous) || span.lastToken.pos === '接続詞';
+    return hasPos(span.tokens[0], /^感動詞/) || (isBoundary(previous) && isBoundary(next));
+  // そこで is "there" unless IPADIC or a comma shows it to be "therefore".
+  const isAmbiguous =
+    span.tokens.length > 1 &&
+    hasPos(span.tokens[0], /代名詞/) &&
+    span.lastToken.key === 'で' &&
+    next?.key !== '、';
+  if (kind === 'conjunction')
+    return (isBoundary(previous) && !isAmbiguous) || span.lastToken.pos === '接続詞';
   if (kind === 'determiner') return fitsAsDeterminer(span, neighbours);
   return NOMINAL_KINDS.includes(kind) ? fitsAsNominal(span, neighbours) : fitsAsAdverbial(span, neighbours);
 }
@@ -139,6 +147,7 @@ function findPredicateLexemes(span: Span, { next }: Neighbours, lexicon: Lexicon
 function getRank({ kind }: Lexeme, { lastToken }: Span, { next }: Neighbours): number {
   if (kind === 'prefix' || kind === 'suffix')
     return kind === 'prefix' && hasPos(lastToken, /^接頭詞/) ? 0 : 4;
+  if (kind === 'determiner') return 0;
   if (isInflected(lastToken)) return 1;
   const isBeforeWord = hasPos(next, /^(名詞|動詞,自立|形容詞|副詞)/);
   const isBeforeCase = /^[がをのはへもや]$/.test(next?.key ?? '');

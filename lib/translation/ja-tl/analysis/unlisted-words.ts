@@ -38,6 +38,8 @@ function deriveLexeme(type: Derivation['type'], lexeme: Lexeme, token: SourceTok
       return lexeme.verb ? lexeme : null;
     case 'verbalNoun':
       return lexeme.verb ? { kind: 'noun', tl: getGerund(lexeme), entryId, semanticClass: 'event' } : null;
+    case 'absence':
+      return lexeme.kind === 'noun' ? { kind: 'adjective', tl: `walang ${lexeme.tl}`, entryId } : null;
     case 'quality':
       return lexeme.kind === 'adjective' ? { kind: 'noun', tl: `pagiging ${lexeme.tl}`, entryId } : null;
   }

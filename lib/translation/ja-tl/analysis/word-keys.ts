@@ -28,7 +28,7 @@ export interface Span {
 
 /** Another way to find a token that the lexicon does not list. */
 export interface Derivation {
-  type: 'spelling' | 'reading' | 'potential' | 'verbalNoun' | 'lightVerb' | 'quality';
+  type: 'spelling' | 'reading' | 'potential' | 'verbalNoun' | 'lightVerb' | 'quality' | 'absence';
   key: string;
 }
 
@@ -45,7 +45,7 @@ export function listSpans(tokens: SourceToken[], start: number): Span[] {
   const spans: Span[] = [];
   let prefix = '';
   for (const [index, lastToken] of tokens.slice(start, start + MAX_SPAN_TOKEN_COUNT).entries()) {
-    if (index > 0 && (lastToken.quotation || lastToken.key === '。')) break;
+    if (index > 0 && (lastToken.quotation || lastToken.key === '。' || prefix.endsWith('、'))) break;
     const surface = prefix + lastToken.surface;
     spans.push({
       tokens: tokens.slice(start, start + index + 1),
@@ -89,10 +89,11 @@ export function listDerivations(token: SourceToken): Derivation[] {
   const { lemma, pos } = token;
   const isNoun = pos.startsWith('名詞');
   const candidates: [Derivation['type'], string | null | false][] = [
+    ['potential', getPlainVerb(token)],
     ['spelling', token.key !== lemma && token.key],
     ['spelling', isNoun && lemma.replace(/^[おご御](?=..|[一-鿿])/, '')],
     ['spelling', /^[ァ-ー]{3,}$/.test(lemma) && (lemma.endsWith('ー') ? lemma.slice(0, -1) : `${lemma}ー`)],
-    ['potential', getPlainVerb(token)],
+
     ['verbalNoun', isNoun && `${lemma}する`],
     [
       'lightVerb',
@@ -102,6 +103,7 @@ export function listDerivations(token: SourceToken): Derivation[] {
     ['verbalNoun', isNoun && convertStemToVerb(lemma)],
     ['lightVerb', pos.startsWith('動詞') && getMainVerb(lemma)],
     ['quality', isNoun && /.[さみ]$/.test(lemma) && `${lemma.slice(0, -1)}い`],
+    ['absence', pos.startsWith('形容詞') && lemma.replace(/(?:ない|無い)$/, '')],
     ['spelling', isNoun && /..的$/.test(lemma) && lemma.slice(0, -1)],
   ];
   return candidates.flatMap(([type, key]) => (key && key !== lemma ? [{ type, key }] : []));
@@ -122,7 +124,7 @@ export function listSplits({ surface, pos }: SourceToken): [string, string][] {
 export function listWordKeys(tokens: SourceToken[]): string[] {
   return tokens.flatMap((token, index) => {
     const nestedKeys = listWordKeys([...(token.quotation ?? []), ...(token.annotation ?? [])]);
-    if (/^(記号|助詞)/.test(token.pos) && index > 0 && tokens[index - 1]?.key !== '、') return nestedKeys;
+    if (/^(記号|助詞|助動詞)/.test(token.pos) && token.key !== 'ない' && index > 0) return nestedKeys;
     const spanKeys = listSpans(tokens, index).flatMap((span) =>
       span.lastToken.pos.startsWith('動詞')
         ? [span.surface, span.lemma, getStateKey(span)]

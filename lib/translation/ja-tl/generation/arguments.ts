@@ -1,8 +1,10 @@
 import type { NounPhrase } from '../context';
 import { CLITIC_ORDER, type NounCase } from '../grammar/pronouns';
-import { isAnimate } from '../semantics';
+import { hasFlag } from '../lexicon';
+import { hasClass, isAnimate, isPseudoVerb } from '../semantics';
 import { findArgument, type Argument, type Clause, type ClausePlan } from '../transfer/clause-model';
 import { ADVERBIAL, OBJECT, SUBJECT, VOCATIVE } from '../transfer/role-map';
+import { hasFeature } from '../tree';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords } from './text';
 
@@ -40,7 +42,7 @@ export function isFrontedSubject({ options, predicate }: Clause, argument: Argum
 }
 
 /** Translates an argument that is neither subject nor object, with its preposition. */
-export function markOblique({ role, marker, nounPhrase }: Argument, clause: Clause): string {
+export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, clause: Clause): string {
   const { lexemes, context } = clause;
   const { kind } = nounPhrase.head;
   const template = lexemes[0].roles?.[role];
@@ -48,6 +50,16 @@ export function markOblique({ role, marker, nounPhrase }: Argument, clause: Clau
   if (template?.includes('{') && template !== '{}' && !isPointInTime)
     return applyTemplate(template, nounPhrase);
   if (role === VOCATIVE) return markNounPhrase(nounPhrase, null);
+  if (role === 'より' && (!lexemes[0].verb || isPseudoVerb(lexemes[0])))
+    return applyTemplate('kaysa {sa}', nounPhrase);
+  const isBeneficiary =
+    role === 'に' &&
+    hasFeature(clause.predicate, 'favourOffered', 'favourGiven') &&
+    hasClass(nounPhrase.head, 'person');
+  if (isBeneficiary && !hasFlag(lexemes[0], 'speaker') && !hasFlag(lexemes[0], 'speech'))
+    return applyTemplate('para {sa}', nounPhrase);
+  // A topic with で is a place, never a means.
+  if (role === 'で' && isTopic && !isPointInTime) return markNounPhrase(nounPhrase, 'sa');
   if (role === 'へ') return applyTemplate('papunta {sa}', nounPhrase);
   // AをBとする: と names what the object is taken for.
   if (

@@ -1,6 +1,6 @@
 import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
-import { SUBJECT } from '../transfer/role-map';
+import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { hasFocus, type PredicateLayer } from '../tree';
 
 function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
@@ -18,13 +18,15 @@ function isPlanned(clause: Clause): boolean {
   const isPrediction =
     predicate.features.includes('conjecture') ||
     predicate.layers.some(({ modal }) => modal?.attachment === 'opener');
-  if (hasModifier(clause, 'future') || isPrediction) return true;
+  if (hasFlag(lexemes[0], 'future') || hasModifier(clause, 'future') || isPrediction) return true;
   if (options.position === 'relative' || predicate.features.includes('potential')) return false;
   if (clause.subordinates.some(({ link }) => link?.template.startsWith('kung'))) return true;
   const subject = findArgument(clause, SUBJECT)?.nounPhrase;
   const isSpecificPerson = subject?.pronoun !== undefined || subject?.isPersonalName === true;
+  // 酒は飲まない is a habit, and 行かない a decision.
+  const isAbstention = predicate.layers[0].isNegative && findArgument(clause, OBJECT) !== undefined;
   return (
-    (isSpecificPerson && !predicate.layers[0].isNegative) ||
+    (isSpecificPerson && !isAbstention) ||
     (!subject && !context.isImpersonal) ||
     predicate.features.includes('humble')
   );

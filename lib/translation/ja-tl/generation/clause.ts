@@ -2,6 +2,7 @@ import { createPredicate } from '../analysis/predicates';
 import type { ClauseOptions, Context, NounPhrase } from '../context';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
+import { hasClass } from '../semantics';
 import { buildClause } from '../transfer/build-clause';
 import { findArgument, getMood, type Argument, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
@@ -19,6 +20,8 @@ function getSharedSubject(clause: Clause, link: Link): NounPhrase | null | undef
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
   // A clause joined by "but" or "so" is as independent as a sentence.
   if (link.strength === 3 || link === LINKS.since) return undefined;
+  // In 薬を飲んでも熱が下がらない, whoever has the fever takes the medicine.
+  if (subject && hasClass(subject.nounPhrase.head, 'illness', 'body')) return undefined;
   return subject ? createAnaphor(subject.nounPhrase) : null;
 }
 
@@ -53,12 +56,15 @@ function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): s
       { position: 'main', impliedSubject },
     );
   }
+  // The question word of 何をしても comes first, as in a question: "kahit ano ang gawin".
+  const isEmbeddedQuestion = link === LINKS.concession;
   const form = context.isPast && link.pastTemplate ? 'completed' : link.aspect;
   return generateClause(subordinate, context, {
     position: 'subordinate',
     form,
     impliedSubject,
     host: link.host,
+    isEmbeddedQuestion,
   });
 }
 

@@ -71,7 +71,8 @@ function combineWithTime(time: Lexeme, head: Lexeme): Lexeme {
 
 function modifyHead(modifier: Lexeme, head: Lexeme): Lexeme {
   if (head.kind === 'suffix') return applySuffix(modifier, head);
-  if (modifier.kind === 'prefix') return extendLexeme(head, fillTemplate(modifier.tl, head.tl));
+  if (modifier.kind === 'prefix')
+    return extendLexeme(head, fillTemplate(modifier.roles?.[head.kind] ?? modifier.tl, head.tl));
   if (modifier.kind === 'date' || modifier.kind === 'time') return combineWithTime(modifier, head);
   if (head.kind === 'time') return { ...head, tl: joinWords(head.tl, 'ng', modifier.tl) };
   if (head.kind === 'quantity') {

@@ -3,7 +3,7 @@ import type { Context, NounPhrase } from '../context';
 import { PRONOUNS } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass } from '../semantics';
-import { findNominalizedClause, getHeadLexeme, hasParticle, type Phrase } from '../tree';
+import { findNominalizedClause, getHeadLexeme, hasParticle, isTemporal, type Phrase } from '../tree';
 import { applyDegrees, findDegree } from './degree';
 import { applyMarker, applyTemplate, createPronounPhrase } from './marking';
 import { translateNominalization } from './nominalization';
@@ -58,10 +58,12 @@ function groupDependents(phrase: Phrase, head: Lexeme): NounDependents {
   const degrees = others.filter(
     (dependent) => findDegree(dependent) && !dependent.isAdnominal && dependent.dependents.length === 0,
   );
-  const relatum =
-    head.kind !== 'quantity' && head.template
-      ? others.filter((dependent) => hasParticle(dependent, 'の')).pop()
-      : undefined;
+  // 写真ありがとう thanks for the noun before it.
+  const isRelatum = (dependent: Phrase): boolean =>
+    head.kind === 'interjection'
+      ? dependent.category === 'noun' && !dependent.predicate && !isTemporal(dependent)
+      : hasParticle(dependent, 'の');
+  const relatum = head.kind !== 'quantity' && head.template ? others.filter(isRelatum).pop() : undefined;
   return {
     listItems,
     degrees,
@@ -90,14 +92,20 @@ function addModifier(modifiers: NounModifiers, dependent: Phrase, head: Lexeme, 
   }
 }
 
-/** 母 and 頭 without a possessor are the speaker's; a body part is the listener's in a question or request. */
-function inferPossessor(head: Lexeme, context: Context): NounPhrase | null {
+/** 母 and 頭 without a possessor are the speaker's; ご住所, and a body part in a question or a request, the listener's. */
+function inferPossessor({ words: [{ surface }] }: Phrase, head: Lexeme, context: Context): NounPhrase | null {
+  const isRespected =
+    /^ご(?!飯)[一-鿿]/.test(surface) || (/^お[一-鿿]/.test(surface) && hasFlag(head, 'owned'));
+  if (isRespected)
+    return head.kind === 'noun' && !hasClass(head, 'event') ? createPronounPhrase('ikaw') : null;
   if (context.isImpersonal || !hasFlag(head, 'owned') || (context.isOfficial && !context.isAddressed))
     return null;
+  if (context.hasThirdPerson && !hasClass(head, 'person')) return null;
   return createPronounPhrase(context.isAddressed && !hasClass(head, 'person') ? 'ikaw' : 'ako');
 }
 
 function collectModifiers(
+  phrase: Phrase,
   dependents: NounDependents,
   head: Lexeme,
   context: Context,
@@ -108,7 +116,7 @@ function collectModifiers(
     addModifier(modifiers, dependent, head, context);
   const isBare = dependents.modifiers.length === 0 && !dependents.relatum;
   const possessor =
-    options.possessor === undefined && isBare ? inferPossessor(head, context) : options.possessor;
+    options.possessor === undefined && isBare ? inferPossessor(phrase, head, context) : options.possessor;
   if (possessor) addGenitive(modifiers, possessor, head, context);
   return modifiers;
 }
@@ -153,7 +161,7 @@ export function generateNounPhrase(
     ? translateNominalization(phrase, clause, options.isIdentified ?? false, context)
     : { head: translateNounWords(phrase, context), isClause: false };
   const dependents = groupDependents(phrase, head);
-  const modifiers = collectModifiers(dependents, head, context, options);
+  const modifiers = collectModifiers(phrase, dependents, head, context, options);
   const isOwned = options.isOwned === true || modifiers.possessor !== null;
   const noun = applyDegrees(
     dependents.degrees,

@@ -55,12 +55,12 @@ function generateSentence(sentence: Sentence, collocations: Lexicon): string {
 /** Translates `sentences`. One that ends with punctuation starts with a capital letter. */
 export function generateSentences(sentences: Sentence[], collocations: Lexicon): string {
   return sentences
-    .map((sentence) => {
+    .map((sentence, index) => {
       const text = generateSentence(sentence, collocations)
         .replace(/ {2,}/g, ' ')
         .replace(/,([,.?!]|$)/g, '$1')
         .trim();
-      return sentence.punctuation === '' ? text : capitalize(text);
+      return sentence.punctuation === '' && index === 0 ? text : capitalize(text);
     })
     .join(' ');
 }

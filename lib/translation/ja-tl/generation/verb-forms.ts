@@ -112,6 +112,13 @@ export function deriveCausativeVerb(lexeme: Lexeme): Lexeme {
   return deriveVerb(lexeme, `ipa${stem}`, { affixClass: 'ipa', pivot: 'を', irregularForms });
 }
 
+/** "Kakarating ko lang": the recently completed form does not inflect, and has no ang phrase. */
+export function deriveRecentVerb(lexeme: Lexeme): Lexeme {
+  if (!['um', 'mag', 'in'].includes(getParadigm(lexeme)) || lexeme.tl === 'maging') return lexeme;
+  const stem = getStem(lexeme).replace(/^d(?=ating)/, 'r');
+  return deriveVerb(lexeme, `kaka${stem}`, { affixClass: 'none', pivot: 'none' });
+}
+
 /** Returns the polite request of an object-voice verb (pakisulat), or null when the verb has none. */
 export function getRequestForm(lexeme: Lexeme): string | null {
   const stem = getStem(lexeme);

@@ -4,6 +4,7 @@ import { hasClass, isPseudoVerb } from '../semantics';
 import {
   findArgument,
   getMood,
+  isComparative,
   markAsGap,
   type Argument,
   type Clause,
@@ -93,7 +94,8 @@ function addAngArgument(plan: ClausePlan, argument: Argument, clause: Clause, ve
   const isIndefiniteWish =
     argument.role === OBJECT &&
     ['gusto', 'kailangan', 'ayaw'].includes(verb.tl) &&
-    !argument.nounPhrase.isDefinite;
+    !argument.nounPhrase.isDefinite &&
+    !isComparative(clause);
   if (!isIndefiniteWish && isFrontedSubject(clause, argument))
     plan.frontedSubject = markNounPhrase(argument.nounPhrase, 'ang');
   else addCoreArgument(plan, argument, isIndefiniteWish ? 'ng' : 'ang');

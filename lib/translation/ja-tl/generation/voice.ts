@@ -1,7 +1,13 @@
 import { hasFlag, type Lexeme } from '../lexicon';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { deriveAbilityVerb, deriveActorVerb, deriveCausativeVerb, deriveObjectVerb } from './verb-forms';
+import {
+  deriveAbilityVerb,
+  deriveActorVerb,
+  deriveCausativeVerb,
+  deriveObjectVerb,
+  deriveRecentVerb,
+} from './verb-forms';
 
 /** The cost of the wrong voice, and of a verb with another root, which may be another sense. */
 const VOICE_MISMATCH_COST = 5;
@@ -67,6 +73,8 @@ export function selectVerb(clause: Clause): Lexeme {
   if (features.includes('causative')) verb = deriveCausativeVerb(verb);
   if (requiredPivot === OBJECT && !hasFlag(verb, 'impersonal')) verb = deriveObjectVerb(verb);
   if (requiredPivot === SUBJECT) verb = deriveActorVerb(verb);
+  if (features.includes('recent') && !requiredPivot && clause.predicate.layers.length === 1)
+    return deriveRecentVerb(verb);
   // 割ってしまった was not on purpose: nabasag, as opposed to binasag.
   if (features.includes('unintended') && clause.predicate.layers[0].isPast && verb.verb?.pivot)
     return deriveAbilityVerb(verb);

@@ -67,9 +67,10 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['て ある', { isPast: true, feature: 'passive' }],
   ['て しまう', { feature: 'unintended' }],
   [
-    'て おく|て いく|て くる|て まいる|て みせる|て あげる|て やる|て さしあげる|きる|込む|こむ|がる|たり する|こと に なる|こと と なる|こと と する|もの と する',
+    'て おく|て いく|て くる|て まいる|て みせる|きる|込む|こむ|がる|たり する|こと に なる|こと と なる|こと と する|もの と する',
     {},
   ],
+  ['て あげる|て やる|て さしあげる', { feature: 'favourOffered' }],
   ['て くれる|て くださる', { feature: 'favourGiven' }],
   ['て もらう', { feature: 'favourReceived' }],
   ['て いただく|いただく', { feature: 'honorific' }],
@@ -83,7 +84,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
     'た こと が ない|た こと ない|た こと は ない|た こと も ない',
     { isPast: true, isNegative: true, feature: 'experiential' },
   ],
-  ['た ばかり|た ところ だ', { isPast: true, clitic: 'lang' }],
+  ['た ばかり|た ところ だ', { isPast: true, clitic: 'lang', feature: 'recent' }],
   ['だけ|のみ|に すぎる ない|に すぎない', { clitic: 'lang' }],
   ['と いう|という|と の|って いう|といった', { feature: 'appositive' }],
   ['すぎる', { feature: 'excessive' }],
@@ -101,7 +102,7 @@ const MODALITY: [string, Ending][] = [
   ['必要 が ある|必要 は ある|必要 も ある|必要 ある|こと が 必要', { modal: MODALS.necessity }],
   [
     'ない て も いい|ない て いい|ない て も かまう ない|ない て も 大丈夫|必要 は ない|必要 が ない|必要 ない|必要 も ない',
-    { modal: MODALS.obligation, isNegative: true },
+    { modal: MODALS.exemption, isNegative: true },
   ],
   ['べし|こと に なる て いる', { modal: MODALS.advice }],
   [
@@ -115,7 +116,7 @@ const MODALITY: [string, Ending][] = [
   ['つもり|う と 思う|う と 思う て いる|う と 考える て いる', { modal: MODALS.intention }],
   ['つもり は ない|つもり は ある ない|気 は ない|気 が ない', { modal: MODALS.intention, isNegative: true }],
   ['気 が する ない|気 に なれる ない|気 に なる ない', { modal: MODALS.desire, isNegative: true }],
-  ['予定 だ|予定 で ある', { modal: MODALS.schedule }],
+  ['予定 だ|予定 で ある|予定 。', { modal: MODALS.schedule }],
   ['やすい|やすい なる', { modal: MODALS.ease }],
   ['にくい|にくい なる|づらい|がたい', { modal: MODALS.difficulty }],
   [
@@ -145,7 +146,7 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.apology },
   ],
   ['て いい た', { modal: MODALS.relief }],
-  ['ば いい た|たら いい た', { modal: MODALS.regret }],
+  ['ば いい た|たら いい た|ば いい た のに|たら いい た のに', { modal: MODALS.regret }],
   ['ござる|ありがとう', {}],
   ['に 違いない|に ちがいない|に 違い ある ない|に 決まる て いる', { modal: MODALS.certainty }],
   ['はず|の はず|見込み だ', { modal: MODALS.expectation }],
@@ -180,8 +181,14 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.generalisation, isNegative: true },
   ],
   ['から だ|ため だ|から で ある|ため で ある', { modal: MODALS.reason }],
-  ['と 言う れる|と いう れる|と する れる|と も 言う れる', { modal: MODALS.report }],
-  ['と 考える れる|と 思う れる|と 見る れる|と みる れる', { modal: MODALS.belief }],
+  [
+    'と 言う れる|と いう れる|と する れる|と も 言う れる|と 言える|と いえる|と 伝える れる',
+    { modal: MODALS.report },
+  ],
+  [
+    'と 考える れる|と 考える こと が できる|と 思う れる|と 見る れる|と みる れる',
+    { modal: MODALS.belief },
+  ],
 ];
 
 const MOOD: [string, Ending][] = [

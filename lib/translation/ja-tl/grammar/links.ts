@@ -45,9 +45,11 @@ export const LINKS = {
   cause: defineLeadingLink('dahil {},'),
   condition: defineLeadingLink('kung {},'),
   consequence: defineLeadingLink('kapag {},', { pastTemplate: 'nang {},', aspect: 'completed' }),
-  concession: defineLeadingLink('kahit {},', { formalTemplate: 'kahit na {},' }),
+  concession: defineLeadingLink('kahit {},', { aspect: 'infinitive', formalTemplate: 'kahit na {},' }),
   purpose: defineTrailingLink('upang {}', { omitsSubject: true, strength: 2 }),
   intent: defineTrailingLink('upang {}', { strength: 2 }),
+  omission: defineTrailingLink('nang hindi {}', { aspect: 'ongoing', omitsSubject: true }),
+  similarity: defineTrailingLink('gaya ng kung paanong {}', { strength: 2, aspect: undefined }),
   goal: defineTrailingLink('para {}', { omitsSubject: true, isGoal: true }),
   explanation: defineTrailingLink('dahil {}', { strength: 2, aspect: undefined }),
   after: defineLeadingLink('pagkatapos {},', { aspect: 'infinitive', omitsSubject: true }),
@@ -96,10 +98,7 @@ export const LINK_RULES = createRuleTable<Link>([
   ['よう に|よう', LINKS.intent],
   ['ほう が', defineTrailingLink('kung {}', { isComparison: true, aspect: 'future', omitsSubject: true })],
   ['に', LINKS.goal],
-  [
-    'ない で|ない に|こと なく',
-    defineTrailingLink('nang hindi {}', { aspect: 'ongoing', omitsSubject: true }),
-  ],
+  ['ない で|ない に|こと なく', LINKS.omission],
   [
     'より|より も|より は|くらい なら',
     defineTrailingLink('kaysa {}', { isComparison: true, omitsSubject: true }),
@@ -112,6 +111,7 @@ export const LINK_RULES = createRuleTable<Link>([
     'と|と は|と も|って|なんて|と いう こと を|と いう こと が|と いう こと は|と いう こと に',
     LINKS.quotation,
   ],
+  ['で は ない か と|の で は ない か と', { ...LINKS.quotation, template: 'na baka {}' }],
   [
     'か どう か|か どう か を|か どう か は|か どう か が|か を|か は|か が|か について|の か を|か で',
     LINKS.question,

@@ -46,6 +46,7 @@ export const MODALS = {
   desire: definePseudoVerb('gusto', true, 'ayaw'),
   obligation: definePseudoVerb('kailangan', true),
   necessity: { ...definePseudoVerb('kailangan', true), impliedSubject: 'none' },
+  exemption: { ...definePseudoVerb('kailangan', true), impliedSubject: 'reversed' },
   advice: { ...definePseudoVerb('dapat'), impliedSubject: 'reversed' },
   permission: { ...definePseudoVerb('puwede'), impliedSubject: 'reversed' },
   prohibition: { ...definePseudoVerb('bawal'), impliedSubject: 'none' },
@@ -101,7 +102,7 @@ export const MODALS = {
   },
   thanks: { tl: 'salamat at', attachment: 'opener', aspect: 'completed', impliedSubject: 'reversed' },
   apology: { tl: 'pasensiya na at', attachment: 'opener', aspect: 'completed' },
-  relief: { tl: 'mabuti at', attachment: 'opener', aspect: 'completed', impliedSubject: 'none' },
+  relief: { tl: 'mabuti at', attachment: 'opener', aspect: 'completed' },
   regret: { tl: 'sana', attachment: 'opener', aspect: 'completed' },
   chance: { tl: 'baka', attachment: 'opener' },
   risk: {

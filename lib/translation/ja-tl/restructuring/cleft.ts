@@ -21,6 +21,7 @@ function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
   const isAdverbial =
     (focus.marker !== null && focus.marker.particle !== 'のもの') ||
     isTemporal(focus) ||
+    (focus.category === 'adverb' && hasFlag(lexeme, 'front')) ||
     (hasFlag(lexeme, 'question') && (lexeme.kind === 'adverb' || lexeme.semanticClass === 'place'));
   if (!isAdverbial || predicate.layers.length > 1 || predicate.layers[0].isNegative) return null;
   const marker = getParticle(focus) === 'のために' ? REASON_MARKER : focus.marker;

@@ -1,5 +1,5 @@
 import { LINKS } from '../grammar/links';
-import { getHeadLexeme, getParticle, isPlainTopic, type Phrase } from '../tree';
+import { getHeadLexeme, getParticle, isPlainTopic, type Phrase, type Predicate } from '../tree';
 
 function isSequenced(phrase: Phrase): boolean {
   return phrase.link?.aspect === 'inherited';
@@ -74,4 +74,15 @@ export function subordinateSequenceOfQuestion(phrase: Phrase): Phrase | null {
     phrase.predicate.layers.length === 1;
   if (!isAsked || first?.category !== 'verb' || first.predicate?.layers[0].isProgressive) return null;
   return replaceDependent(phrase, first, { ...first, link: { ...LINKS.after, position: 'after' } });
+}
+
+/** 無理しないで、休んで gives two orders, where 傘を持たないで出かけた tells how. */
+export function separateNegativeOrder(phrase: Phrase): Phrase | null {
+  const first = phrase.dependents.find(({ link, hasComma }) => link === LINKS.omission && hasComma);
+  if (!first?.predicate || !phrase.predicate || phrase.predicate.mood === 'statement') return null;
+  const layers: Predicate['layers'] = [{ ...first.predicate.layers[0], isNegative: true }];
+  const predicate = { ...first.predicate, layers, mood: phrase.predicate.mood };
+  return first.predicate.layers.length === 1
+    ? replaceDependent(phrase, first, { ...first, predicate, link: LINKS.juxtaposition })
+    : null;
 }

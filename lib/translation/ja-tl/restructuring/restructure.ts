@@ -4,6 +4,7 @@ import { restructureCleft } from './cleft';
 import {
   moveAuxiliaryToFirstClause,
   moveTopicToFirstClause,
+  separateNegativeOrder,
   subordinateSequenceOfQuestion,
 } from './coordination';
 import { restructureElapsedTime } from './elapsed-time';
@@ -25,6 +26,7 @@ const RESTRUCTURINGS = [
   restructureRange,
   moveAuxiliaryToFirstClause,
   subordinateSequenceOfQuestion,
+  separateNegativeOrder,
   moveTopicToFirstClause,
 ];
 

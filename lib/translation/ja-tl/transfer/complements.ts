@@ -1,5 +1,7 @@
 import type { Context, NounPhrase } from '../context';
 import { isFactual } from '../generation/nominalization';
+import { fillTemplate } from '../generation/text';
+import { LINKS } from '../grammar/links';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { isExistential, isPseudoVerb } from '../semantics';
 import { findNominalizedClause, hasArgument, hasParticle, type Phrase } from '../tree';
@@ -19,7 +21,10 @@ export function createComplement(
     isEmbeddedQuestion: isQuestion,
     impliedSubject,
   });
-  const text = `${isQuestion ? 'kung' : 'na'} ${clauseText}`;
+  const text = fillTemplate(
+    (isQuestion ? LINKS.question : (complement.link ?? LINKS.quotation)).template,
+    clauseText,
+  );
   const nounPhrase: NounPhrase = {
     text,
     head: { kind: 'noun', tl: text },

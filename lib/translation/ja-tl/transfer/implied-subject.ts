@@ -58,7 +58,10 @@ function canHavePersonalSubject(clause: Clause): boolean {
   if (hasModal(predicate, MODALS.desire, MODALS.intention) || getMood(clause) !== 'statement') return true;
   // 申請には書類が必要だ says what the application needs.
   if (lexeme.tl === 'kailangan') return !findArgument(clause, 'に') && !hasFlag(lexeme, 'impersonal');
-  if (hasFlag(lexeme, 'personal')) return true;
+  const isAge = [lexeme.tl, ...clause.arguments.map(({ nounPhrase }) => nounPhrase.text)].some((text) =>
+    text.endsWith(' taong gulang'),
+  );
+  if (isAge || (hasFlag(lexeme, 'personal') && lexeme.kind !== 'noun')) return true;
   if (clause.includesSubject || hasFlag(lexeme, 'impersonal')) return false;
   return isExistential(lexemes) ? isPossession(clause) : lexeme.verb !== undefined;
 }
@@ -98,7 +101,11 @@ function isAboutSpeaker(clause: Clause): boolean {
     return false;
   const isPlain =
     predicate.layers.length === 1 && !hasFeature(predicate, 'potential') && lexemes[0].tl !== 'kailangan';
-  const isOwnActivity = isPlain && (hasFlag(lexemes[0], 'personal') || predicate.layers[0].isProgressive);
+  const isOwnActivity =
+    isPlain &&
+    (hasFlag(lexemes[0], 'personal') ||
+      predicate.layers[0].isProgressive ||
+      clause.subordinates.some(({ link }) => link?.omitsSubject));
   return !context.isImpersonal && !isReported(clause) && (!context.isOfficial || isOwnActivity);
 }
 

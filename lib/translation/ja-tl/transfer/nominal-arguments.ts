@@ -35,9 +35,7 @@ function findPossessor(
   const [owner] = listByRole(roles, POSSESSOR);
   if (owner && phrase === subject) return generateNounPhrase(owner, context);
   if (isExistential(sense.lexemes) && roles.get(phrase) === OBJECT) return null;
-  // The hand in 彼は手を洗った is not the speaker's.
-  const hasOtherSubject = subject !== undefined && subject !== phrase && getHeadLexeme(subject).tl !== 'ako';
-  return hasOtherSubject && !hasClass(getHeadLexeme(phrase), 'person') ? null : undefined;
+  return undefined;
 }
 
 function createArgument(phrase: Phrase, role: string, nounPhrase: NounPhrase, roles: RoleMap): Argument {
@@ -67,7 +65,7 @@ export function createNominalArguments(roles: RoleMap, sense: PredicateSense, co
         quantities: quantities.filter((quantity) => findCountedPhrase(quantity, roles) === phrase),
         possessor: findPossessor(phrase, roles, sense, context),
         noun: phrase === sense.partner ? lexeme.noun : undefined,
-        isIdentified: role === SUBJECT && isConcrete(lexeme),
+        isIdentified: role === SUBJECT && (isConcrete(lexeme) || (lexeme.kind === 'noun' && !phrase.isTopic)),
         isOwned: isExistential(sense.lexemes) && role === OBJECT && listByRole(roles, 'に').length === 0,
       });
       return createArgument(phrase, role, nounPhrase, roles);

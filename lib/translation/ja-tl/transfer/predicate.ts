@@ -69,7 +69,9 @@ function findStateAdjective(lexemes: Lexemes, phrase: Phrase, predicate: Predica
   const [{ isProgressive, isPast }] = predicate.layers;
   const isState = isProgressive || (phrase.isAdnominal && isPast && phrase.dependents.length === 0);
   const isPlain =
-    predicate.mood === 'statement' && predicate.features.every((feature) => feature === 'honorific');
+    predicate.mood === 'statement' &&
+    predicate.layers[1]?.modal?.attachment !== 'linked' &&
+    predicate.features.every((feature) => feature === 'honorific');
   const fitsArguments =
     adjective.roles !== undefined || (!isTransitive(lexemes) && !hasArgument(phrase, 'を'));
   return phrase.category === 'verb' && isState && isPlain && fitsArguments ? adjective : undefined;

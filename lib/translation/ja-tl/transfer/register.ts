@@ -1,6 +1,15 @@
 import type { Context } from '../context';
 import { hasFlag } from '../lexicon';
-import { isAddressed, type Sentence, type Word } from '../tree';
+import { isAnimatePhrase } from '../semantics';
+import {
+  getHeadLexeme,
+  hasParticle,
+  isAddressed,
+  isPlainTopic,
+  type Phrase,
+  type Sentence,
+  type Word,
+} from '../tree';
 
 /** Sentences with more phrases or more Sino-Japanese terms than these are notices or reports. */
 const MAX_CONVERSATIONAL_PHRASE_COUNT = 7;
@@ -17,12 +26,20 @@ function refersToSpeaker({ lexemes: [lexeme] }: Word): boolean {
   return lexeme.tl === 'ako' || (lexeme.semanticClass === 'person' && hasFlag(lexeme, 'owned'));
 }
 
+function isThirdPersonSubject(phrase: Phrase): boolean {
+  return (
+    (hasParticle(phrase, 'が') || isPlainTopic(phrase)) &&
+    isAnimatePhrase(phrase) &&
+    !['ako', 'ikaw'].includes(getHeadLexeme(phrase).tl)
+  );
+}
+
 /** Infers from its length, vocabulary and endings whom a sentence is about, which Japanese leaves unsaid. */
 export function inferRegister({
   root,
   phrases,
   punctuation,
-}: Sentence): Pick<Context, 'isImpersonal' | 'isOfficial' | 'isGeneral' | 'isAddressed'> {
+}: Sentence): Pick<Context, 'isImpersonal' | 'isOfficial' | 'isGeneral' | 'isAddressed' | 'hasThirdPerson'> {
   const words = phrases.flatMap((phrase) => phrase.words);
   const predicate = root?.predicate;
   const isPast = predicate?.layers.some((layer) => layer.isPast) ?? false;
@@ -46,5 +63,6 @@ export function inferRegister({
     isGeneral:
       phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT && !!predicate && !isAddressedSentence && !isPast,
     isAddressed: isAddressedSentence,
+    hasThirdPerson: phrases.some(isThirdPersonSubject),
   };
 }

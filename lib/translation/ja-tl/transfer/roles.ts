@@ -92,6 +92,21 @@ function resolveNominativeObject(roles: RoleMap, input: RoleInput): void {
     roles.set(candidate, OBJECT);
 }
 
+/** The に of 私には分からない and 彼には読めない marks the one who understands or can. */
+function resolveDativeSubject(roles: RoleMap, input: RoleInput): void {
+  const isExperience =
+    input.lexemes[0].roles?.[SUBJECT] === OBJECT || hasFeature(input.predicate, 'potential');
+  const experiencer = listByRole(roles, 'に').find(
+    (phrase) => phrase.isTopic && hasClass(getHeadLexeme(phrase), 'person'),
+  );
+  const isAddressee =
+    hasFlag(input.lexemes[0], 'speech') ||
+    hasFlag(input.lexemes[0], 'speaker') ||
+    input.lexemes[0].roles?.['と'] !== undefined;
+  if (isExperience && experiencer && !isAddressee && !isFilled(roles, SUBJECT, input))
+    roles.set(experiencer, SUBJECT);
+}
+
 /** Makes `agent` the subject, and the subject of the Japanese clause the one who is affected. */
 function promoteAgent(agent: Phrase | undefined, roles: RoleMap, input: RoleInput): void {
   for (const affected of listByRole(roles, SUBJECT))
@@ -109,7 +124,8 @@ function isPassiveAgent(phrase: Phrase, roles: RoleMap, { lexemes }: RoleInput):
   const isRecipient =
     hasClass(lexeme, 'organization') &&
     listByRole(roles, SUBJECT).some((patient) => !isAnimatePhrase(patient));
-  return hasParticle(phrase, 'に', 'から') && canAct && !isRecipient;
+  const isRangeStart = hasParticle(phrase, 'から') && listByRole(roles, 'まで').length > 0;
+  return hasParticle(phrase, 'に', 'から') && canAct && !isRecipient && !isRangeStart;
 }
 
 /** The friend helps in 友達に手伝ってもらう, but the police are called in 警察に電話してほしい. */
@@ -136,6 +152,7 @@ export function resolveRoles(input: RoleInput): RoleMap {
   else resolveNominativeObject(roles, input);
   for (const topic of listByRole(roles, UNMARKED)) roles.set(topic, resolveTopicRole(topic, roles, input));
 
+  resolveDativeSubject(roles, input);
   const isFavour = hasFeature(predicate, 'favourReceived') || hasModal(predicate, MODALS.wishOfOther);
   const benefactor = isFavour ? nominals.find((phrase) => isBenefactor(phrase, input)) : undefined;
   if (hasFeature(predicate, 'passive'))

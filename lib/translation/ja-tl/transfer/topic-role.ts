@@ -35,7 +35,8 @@ function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
 function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const { lexemes, predicate } = input;
   const lexeme = getHeadLexeme(topic);
-  if (!lexemes[0].verb || isFilled(roles, OBJECT, input)) return false;
+  if (isFilled(roles, OBJECT, input)) return false;
+  if (!lexemes[0].verb) return lacksObject(roles, input) && !isAnimatePhrase(topic);
   const isPotential = hasFeature(predicate, 'potential');
   const isThing = !isAnimatePhrase(topic) || (isPotential && lexeme.kind === 'name' && !lexeme.semanticClass);
   // お姉さんも連れて来て and 嘘つきは嫌いだ are not about what the sister or the liar does.
@@ -62,7 +63,7 @@ export function resolveTopicRole(topic: Phrase, roles: RoleMap, input: RoleInput
 
   const [subject] = listByRole(roles, SUBJECT);
   if (!subject && isLast) return SUBJECT;
-  if (!subject) return !isAnimate ? SETTING : isVerb ? SUBJECT : POSSESSOR;
+  if (!subject) return !isAnimate ? SETTING : isVerb || lacksObject(roles, input) ? SUBJECT : POSSESSOR;
   if (lacksObject(roles, input)) return OBJECT;
   const canOwn = getHeadLexeme(subject).kind === 'noun' && !hasClass(getHeadLexeme(topic), 'place', 'time');
   return canOwn && (isAnimate || !isVerb) ? POSSESSOR : SETTING;

@@ -87,6 +87,16 @@ export const QUANTITY_RULES: ValueRule[] = [
       dose && { kind: 'quantity', tl: `${dose.tl} sa bawat pagkakataon`, flags: ['measure', 'habitual'] }
     );
   }),
+  defineValueRule(`(時|秒)速(${AMOUNT})(${COUNTER})`, ([period, ...groups]) => {
+    const distance = convertCount(groups);
+    return (
+      distance && {
+        kind: 'quantity',
+        tl: `${distance.tl.replace(/kilo$/, 'kilometro')} bawat ${period === '時' ? 'oras' : 'segundo'}`,
+        flags: ['measure'],
+      }
+    );
+  }),
   defineValueRule(`(${NUMBER})分の(${NUMBER})`, ([denominator = '', numerator = '']) => {
     const tl = `${formatDigits(numerator)}/${formatDigits(denominator)}`;
     return { kind: 'quantity', tl, template: `${tl} ng {}`, flags: ['measure'] };
