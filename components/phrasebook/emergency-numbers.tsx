@@ -26,7 +26,7 @@ export function EmergencyNumbers(): ReactElement {
           key={number}
           aria-label={t('phrasebook.call', { number, service: t(`phrasebook.${service}`) })}
           onPress={() => dialNumber(number)}
-          className="grow basis-[45%] rounded-option bg-red-soft px-4 py-2.5"
+          className="min-w-[45%] max-w-full grow rounded-option bg-red-soft px-4 py-2.5"
         >
           <View className="flex-row items-center justify-between">
             <Typography variant="title">{number}</Typography>
