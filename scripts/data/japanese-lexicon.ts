@@ -1,4 +1,5 @@
 import type { Entry, PartOfSpeech, Sense, UsageLabel } from '@/lib/dictionary/entry';
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import { convertToHiragana } from '@/lib/japanese/kana';
 import { getGlossEntryId, type WordPair } from '@/lib/translation/collocations';
 import { getGerund } from '@/lib/translation/ja-tl/generation/verb-forms';
@@ -10,6 +11,8 @@ import {
   type LexemeKind,
   type TagalogVerb,
 } from '@/lib/translation/ja-tl/lexicon';
+
+import { guessVerb } from './guess-verb';
 
 export interface KeyedLexeme {
   key: string;
@@ -51,6 +54,10 @@ const FLAG_RULES: [LexemeFlag, (entry: Entry) => boolean][] = [
   [
     'personal',
     ({ pos, categoryId, tl }) => pos === 'adjective' && categoryId === 'feelings' && !tl.startsWith('naka'),
+  ],
+  [
+    'impersonal',
+    ({ pos, categoryId }) => pos === 'verb' && (categoryId === 'nature' || categoryId === 'plants'),
   ],
   ['marked', isMarked],
   ['owned', ({ semanticClass, frequencyBand }) => semanticClass === 'body' && frequencyBand <= 3],
@@ -141,12 +148,16 @@ export function listDictionaryLexemes(entries: Entry[]): KeyedLexeme[] {
   return entries.flatMap(listSenseLexemes).sort((left, right) => left.cost - right.cost);
 }
 
+/** Returns the one-word verbs, the commonest first. */
+function listSimpleVerbs(entries: Entry[]): Entry[] {
+  return entries
+    .filter(({ verb, tl }) => verb && !tl.includes(' '))
+    .sort((left, right) => left.frequencyBand - right.frequencyBand);
+}
+
 /** Finds the verb for noun + する from a noun that is its gerund: 発達 is pag-unlad, so 発達する is umunlad. */
 export function listLightVerbLexemes(entries: Entry[]): KeyedLexeme[] {
-  const verbs = entries
-    .filter((entry) => entry.verb && !entry.tl.includes(' '))
-    .sort((left, right) => left.frequencyBand - right.frequencyBand);
-  const lexemes = verbs.map((entry): Lexeme => ({
+  const lexemes = listSimpleVerbs(entries).map((entry): Lexeme => ({
     kind: 'verb',
     tl: entry.tl,
     entryId: getGlossEntryId(entry) ?? undefined,
@@ -160,51 +171,42 @@ export function listLightVerbLexemes(entries: Entry[]): KeyedLexeme[] {
     );
 }
 
-function listPairLexemes(
-  pair: WordPair,
-  entriesByRoot: Map<string, Entry[]>,
-  predicate: Entry | undefined,
-): Lexeme[] {
-  const common = { flags: ['keep' as const], noun: pair.tlNoun };
-  const role = { ang: 'が', ng: 'を', sa: '{sa}' }[pair.tlMarker];
-  if (!predicate?.verb)
-    return pair.jaParticle === 'が' && role === 'が'
-      ? [{ ...common, kind: 'adjective', tl: pair.tlPredicate }]
-      : [];
+/** Returns the verb of `pair` in its own voice. The engine adds the other voice from the verb's own lexemes. */
+function createPairVerb(pair: WordPair, entry: Entry | undefined): Lexeme | null {
+  const verb = (entry && createVerb(entry, null)) ?? guessVerb(pair.tlPredicate.replace(/ .*/, ''));
+  const role = { ang: verb.pivot ? 'を' : 'が', ng: 'を', sa: '{sa}' }[pair.tlMarker];
   // In "sumakit ang ulo" for 頭を痛める the noun would be a second subject.
-  if (role === 'が' && pair.jaParticle !== 'が' && predicate.verb.voice === 'actor') return [];
-  const isObject = predicate.verb.voice !== 'actor' || role === 'を';
-  const roles = { [pair.jaParticle]: isObject && role !== '{sa}' ? 'を' : role };
-  const sharesSense = (entry: Entry): boolean =>
-    entry.senses.some(
-      ({ ja, particle }) => particle === null && predicate.senses.some((sense) => sense.ja === ja),
-    );
-  const otherVoices = isObject
-    ? (entriesByRoot.get(predicate.root ?? '') ?? []).filter(
-        (entry) => entry.verb?.voice === 'object' && entry !== predicate && sharesSense(entry),
-      )
-    : [];
-  return [predicate, ...otherVoices.slice(0, 1)].map((entry) => ({
-    ...common,
+  if (role === 'が' && pair.jaParticle !== 'が') return null;
+  // 穴が開く is "magkaroon ng butas", which has no other subject.
+  const isImpersonal = pair.jaParticle === 'が' && role === 'を' && !verb.pivot;
+  return {
     kind: 'verb',
-    tl: entry.tl,
-    entryId: getGlossEntryId(entry) ?? undefined,
-    verb: createVerb(entry, null),
-    roles,
-  }));
+    tl: pair.tlPredicate,
+    entryId: (entry && getGlossEntryId(entry)) ?? undefined,
+    verb,
+    roles: { [pair.jaParticle]: role },
+    flags: isImpersonal ? ['keep', 'impersonal'] : ['keep'],
+    noun: pair.tlNoun,
+  };
+}
+
+function createPairAdjective({ jaParticle, tlMarker, tlPredicate, tlNoun }: WordPair): Lexeme | null {
+  if ((jaParticle === 'が') !== (tlMarker === 'ang')) return null;
+  const roles = jaParticle === 'が' ? undefined : { [jaParticle]: `{${tlMarker}}` };
+  return { kind: 'adjective', tl: tlPredicate, flags: ['keep'], noun: tlNoun, roles };
 }
 
 export function listWordPairLexemes(wordPairs: WordPair[], entries: Entry[]): KeyedLexeme[] {
-  const verbs = entries
-    .filter((entry) => entry.verb && !entry.tl.includes(' '))
-    .sort((left, right) => left.frequencyBand - right.frequencyBand);
-  const verbsByRoot = groupItems(verbs, (entry) => entry.root ?? '');
-  const verbsByHeadword = groupItems(verbs, (entry) => entry.tl);
+  const verbsByHeadword = groupItems(listSimpleVerbs(entries), (entry) => entry.tl);
+  const adjectives = new Set(entries.filter(({ pos }) => pos === 'adjective').map(({ tl }) => tl));
   return wordPairs.flatMap((pair) => {
-    const key = createCollocationKey(pair.jaNoun.ja, pair.jaParticle, pair.jaPredicate.ja);
-    const [verb] = verbsByHeadword.get(pair.tlPredicate) ?? [];
-    const isUnlistedVerb = !verb && /^(godan|ichidan|suru|kuru)$/.test(pair.jaPredicate.wordClass);
-    return isUnlistedVerb ? [] : listPairLexemes(pair, verbsByRoot, verb).map((lexeme) => ({ key, lexeme }));
+    const [entry] = verbsByHeadword.get(pair.tlPredicate) ?? [];
+    const isVerb =
+      isJapaneseVerb(pair.jaPredicate) && (entry !== undefined || !adjectives.has(pair.tlPredicate));
+    const lexeme = isVerb ? createPairVerb(pair, entry) : createPairAdjective(pair);
+    return lexeme
+      ? [{ key: createCollocationKey(pair.jaNoun.ja, pair.jaParticle, pair.jaPredicate.ja), lexeme }]
+      : [];
   });
 }
 

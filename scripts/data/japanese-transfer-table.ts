@@ -1,28 +1,16 @@
 import { z } from 'zod';
 
-import { SEMANTIC_CLASSES, type AffixClass, type Entry } from '@/lib/dictionary/entry';
+import { SEMANTIC_CLASSES, type Entry } from '@/lib/dictionary/entry';
 import { getGlossEntryId } from '@/lib/translation/collocations';
-import { LEXEME_FLAGS, LEXEME_KINDS, type Lexeme, type TagalogVerb } from '@/lib/translation/ja-tl/lexicon';
+import { LEXEME_FLAGS, LEXEME_KINDS, type Lexeme } from '@/lib/translation/ja-tl/lexicon';
 
+import { guessVerb } from './guess-verb';
 import { createVerb, groupItems, type KeyedLexeme } from './japanese-lexicon';
 import { resolveProjectPath } from './paths';
 import { readDirectoryRows } from './read-directory-rows';
 import { splitList } from './read-table';
 
 export const TRANSFER_TABLE_DIRECTORY = resolveProjectPath('data/translation/ja-tl');
-
-/** For a verb that is no headword: its affix class, and its root as the captures joined. */
-const AFFIX_PATTERNS: [AffixClass, RegExp][] = [
-  ['maka', /^maka(?:pag-?)?(.{4,})/],
-  ['maki', /^maki(?:pag-?)?(.{4,})/],
-  ['mag', /^mag-?(.+)/],
-  ['um', /^([^aeiou]?)um-?(.+)/],
-  ['mang', /^ma(?:ng-?|n(?=[dlst])|m(?=[bp]))(.+)/],
-  ['ma', /^ma-?(.+)/],
-  ['i', /^i-?(.+)/],
-  ['an', /^(.+?)h?an$/],
-  ['in', /^(.+?)h?in$/],
-];
 
 const OPTION = new RegExp(`^(${LEXEME_FLAGS.join('|')}|[a-zぁ-ん]+=.+)$`);
 
@@ -39,14 +27,6 @@ const rowSchema = z.object({
     .pipe(z.array(z.string().regex(OPTION, 'expected a flag or name=value'))),
 });
 type Row = z.infer<typeof rowSchema>;
-
-function guessVerb(infinitive: string): TagalogVerb {
-  for (const [affixClass, pattern] of AFFIX_PATTERNS) {
-    const root = pattern.exec(infinitive)?.slice(1).join('');
-    if (root) return { affixClass, root, pivot: ['i', 'an', 'in'].includes(affixClass) ? 'を' : null };
-  }
-  return { affixClass: 'none', root: infinitive, pivot: null };
-}
 
 /** Parses "infinitive" or "infinitive/particle", where the particle marks the argument that takes ang. */
 function parseVerb(text: string, entries: Map<string, Entry[]>): Pick<Lexeme, 'tl' | 'verb'> {

@@ -18,6 +18,14 @@ async function tokenize(text: string): Promise<Token[]> {
   return tokenizeText(text, model, morphemes);
 }
 
+describe('listSurfaceCandidates', () => {
+  it('never splits a surrogate pair', () => {
+    expect(listSurfaceCandidates('いいね😊𠮷').filter((surface) => /[\ud800-\udfff]/.test(surface))).toEqual(
+      [],
+    );
+  });
+});
+
 describe('tokenizeText', () => {
   it.each([
     ['chooses the cheapest split', 'すもももももももものうち', 'すもも|も|もも|も|もも|の|うち'],

@@ -36,7 +36,8 @@ export function isSearchableSurface(surface: string): boolean {
 /** Returns every substring of `text` that could be a word: the keys that `tokenizeText` looks up. */
 export function listSurfaceCandidates(text: string): string[] {
   const surfaces = new Set<string>();
-  for (const segment of text.split(/([、。\s0-9「」()!?])/)) {
+  // IPADIC has no surrogate pairs, and half of one is not valid text for SQLite.
+  for (const segment of text.replace(/[\ud800-\udfff]/g, ' ').split(/([、。\s0-9「」()!?])/)) {
     for (let start = 0; start < segment.length; start++) {
       const lastEnd = findLastEnd(segment, start);
       for (let end = start + 1; end <= lastEnd; end++) surfaces.add(segment.slice(start, end));

@@ -28,7 +28,7 @@ export function isPseudoVerb({ verb }: Lexeme): boolean {
 }
 
 export function isTransitive(lexemes: Lexeme[]): boolean {
-  return lexemes.some((lexeme) => lexeme.verb?.pivot === 'を');
+  return lexemes.some((lexeme) => lexeme.verb?.pivot === 'を' || lexeme.roles?.['を'] === 'を');
 }
 
 export function isExistential([lexeme]: Lexeme[]): boolean {

@@ -28,6 +28,19 @@ const U_ROW_BY_I_ROW: Record<string, string> = {
   み: 'む',
   り: 'る',
 };
+const HONORIFIC_STATES = [
+  '持ち',
+  '待ち',
+  '探し',
+  '使い',
+  '呼び',
+  '急ぎ',
+  '困り',
+  '分かり',
+  '済み',
+  '住まい',
+  '忘れ',
+];
 const ICHIDAN_I_STEMS = ['借り', '降り', '起き', '浴び'];
 
 export function createImplicitToken(lemma: string, pos: string, form = ''): SourceToken {
@@ -70,7 +83,7 @@ const expandHonorificVerb: Expansion = (tokens, index) => {
   if (
     !token ||
     !next ||
-    !/^(名詞,(サ変|一般)|動詞,自立)/.test(token.pos) ||
+    !/^(名詞,(サ変|一般|接尾,一般)|動詞,自立)/.test(token.pos) ||
     FIXED_HONORIFICS.test(token.surface)
   )
     return null;
@@ -127,18 +140,20 @@ const expandPriorAction: Expansion = (tokens, index) => {
     : null;
 };
 
-/** お持ちですか is the respectful 持っていますか. */
+/** お持ちですか is the respectful 持っていますか, and 口座振替をご希望の方 means 希望している方. */
 const expandHonorificState: Expansion = (tokens, index) => {
-  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
-  const stem = /^お?(持ち|待ち|探し|使い|呼び|急ぎ|困り|分かり|済み|住まい)$/.exec(token?.surface ?? '')?.[1];
-  const isPredicate =
-    next?.key === 'だ' || (next?.key === 'の' && /^(方|人|場合)$/.test(tokens[index + 2]?.surface ?? ''));
-  if (!token || !stem || !isPredicate || !(token.surface.startsWith('お') || previous?.surface === 'お'))
-    return null;
-  const verb = createStemVerb(token, stem === '住まい' ? '住む' : (convertStemToVerb(stem) ?? stem));
+  const prefixCount = isHonorificPrefix(tokens[index]) ? 1 : 0;
+  const [token, next, noun] = tokens.slice(index + prefixCount, index + prefixCount + 3);
+  if (!token || (prefixCount === 0 && !/^お[一-鿿]/.test(token.surface))) return null;
+  const stem = token.surface.slice(1 - prefixCount);
+  const isRelative = next?.key === 'の' && /^(方|人|場合|際)$/.test(noun?.surface ?? '');
+  const isVerbal = HONORIFIC_STATES.includes(stem) || tokens[index - 1]?.key === 'を';
+  const lemma = stem === '住まい' ? '住む' : convertStemToVerb(stem);
+  if (!isVerbal || !(isRelative || next?.key === 'だ') || !(lemma || isVerbalNoun(token))) return null;
+  const verb = lemma ? [createStemVerb(token, lemma)] : [token, SURU];
   return {
-    replacement: [verb, createImplicitToken('ている', '動詞,非自立', '基本形')],
-    tokenCount: next.key === 'の' ? 2 : 1,
+    replacement: [...verb, createImplicitToken('ている', '動詞,非自立', '基本形')],
+    tokenCount: prefixCount + (isRelative ? 2 : 1),
   };
 };
 
@@ -182,6 +197,13 @@ const expandWhatQuestion: Expansion = (tokens, index) => {
   const what = { ...token, surface: '何', lemma: '何', key: '何', pos: '名詞,代名詞,一般' };
   if (/^(何と|なんと|何て|なんて)$/.test(token.surface) && /^(言う|いう|読む|書く|呼ぶ)$/.test(next.key))
     return { replacement: [what], tokenCount: 1 };
+  const isEvent =
+    token.surface === '何' &&
+    next.key === 'が' &&
+    afterNext?.key === 'ある' &&
+    tokens[index + 3]?.key === 'た';
+  if (isEvent)
+    return { replacement: [token, next, { ...afterNext, lemma: '起こる', key: '起こる' }], tokenCount: 3 };
   if (token.surface !== 'どう' || afterNext?.key === 'て') return null;
   if (next.key === 'なる')
     return { replacement: [what, { ...next, lemma: '起こる', key: '起こる' }], tokenCount: 2 };

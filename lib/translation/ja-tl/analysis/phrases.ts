@@ -1,7 +1,15 @@
 import { LIST_ITEM } from '../grammar/markers';
-import type { LexemeKind, Lexicon } from '../lexicon';
+import { hasFlag, type LexemeKind, type Lexicon } from '../lexicon';
 import { hasClass } from '../semantics';
-import { findSuffix, getHeadWord, isTemporal, type Phrase, type SourceToken, type Word } from '../tree';
+import {
+  findSuffix,
+  getHeadLexeme,
+  getHeadWord,
+  isTemporal,
+  type Phrase,
+  type SourceToken,
+  type Word,
+} from '../tree';
 import { readFunctionWords, startsFunctionWord, type PhraseReading } from './function-words';
 import { isHonorificPrefix } from './implicit-words';
 import { isInflected } from './word-keys';
@@ -122,7 +130,9 @@ function addComma(phrase: Phrase, next: SourceToken | undefined): void {
   const isListOfDays =
     /曜日?$/.test(getHeadWord(phrase).surface) && /曜日?$|^祝日$/.test(next?.surface ?? '');
   phrase.hasComma = true;
-  if (isBareNoun && (!isTemporal(phrase) || isListOfDays)) phrase.marker = LIST_ITEM;
+  const isAmount =
+    hasFlag(getHeadLexeme(phrase), 'measure') && !/^[0-9一二三四五六七八九十週月]/.test(next?.surface ?? '');
+  if (isBareNoun && !isAmount && (!isTemporal(phrase) || isListOfDays)) phrase.marker = LIST_ITEM;
 }
 
 /** Groups the tokens of one sentence into phrases. `attachBrackets` receives the tokens of each phrase. */

@@ -13,7 +13,8 @@ export interface PredicateReading {
 }
 
 const STATIVE_VERBS = ['なる', 'できる', '異なる', 'かかる'];
-const SPEECH_VERBS = /^(思|言|い[うわいっ]|考|述|話|聞|感|信|伝|答)/;
+const SPEECH_VERBS =
+  /^(思|言|い[うわいっ]|考|述|話|聞|感|信|伝|答|分か|わか|知|書|語|決め|認め|見|み[らなて]|教|告げ|気づ|願|誓|叫|示|訴)/;
 
 export function createPredicate(): Predicate {
   const layer = { modal: null, isNegative: false, isPast: false, isProgressive: false };
@@ -74,21 +75,28 @@ function refineLink(
   )
     return LINKS.similarity;
   const isPlainTo = linkTokens.length === 1 && firstToken?.key === 'と';
-  const isConditional = firstToken?.pos === '助詞,接続助詞' && !getOuterLayer(predicate).isPast;
   const nextWord = following.find(
     ({ pos, key }) => /^(動詞|形容詞)/.test(pos) || key === 'を' || key === 'が',
   );
+  // IPADIC often tags a conditional と as a quotation. The verbs that report are few, or are nouns with する.
+  const mayQuote =
+    firstToken?.pos !== '助詞,接続助詞' &&
+    (word.category !== 'verb' ||
+      predicate.mood !== 'statement' ||
+      nextWord?.key === 'する' ||
+      !nextWord?.pos.startsWith('動詞'));
+  const isConditional = !mayQuote && !getOuterLayer(predicate).isPast;
   if (isPlainTo && isConditional && !SPEECH_VERBS.test(nextWord?.surface ?? '')) return LINKS.consequence;
   return link;
 }
 
-/** In 話したいことがある, こと is a thing, where 話すことがある is "sometimes speaks". */
-function startsNoun({ isNoun, modal }: Ending, predicate: Predicate): boolean {
-  return (
-    isNoun === true ||
-    (modal === MODALS.occasion &&
-      hasModal(predicate, MODALS.desire, MODALS.obligation, MODALS.advice, MODALS.wishOfOther))
-  );
+function appliesTo({ isNoun, modal }: Ending, word: Word, predicate: Predicate): boolean {
+  // In 話したいことがある, こと is a thing, where 話すことがある is "sometimes speaks".
+  if (modal === MODALS.occasion)
+    return !hasModal(predicate, MODALS.desire, MODALS.obligation, MODALS.advice, MODALS.wishOfOther);
+  // 小さくても大丈夫 concedes, where 座っても大丈夫 permits.
+  if (modal === MODALS.permission) return word.category === 'verb';
+  return !isNoun;
 }
 
 /** Returns the link that the last inflected form implies when no conjunction follows. */
@@ -117,7 +125,8 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
   let end = start;
   let link: Link | null = null;
   while (end < tokens.length && !link) {
-    const ending = matchRule(ENDINGS, tokens, end);
+    const match = matchRule(ENDINGS, tokens, end);
+    const ending = match && appliesTo(match.rule, word, predicate) ? match : null;
     const linkMatch = matchRule(LINK_RULES, tokens, end);
     if (tokens[end]?.key === '') {
       end++;
@@ -125,7 +134,7 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
       const linkTokens = tokens.slice(end, end + linkMatch.tokenCount);
       end += linkMatch.tokenCount;
       link = refineLink(linkMatch.rule, word, predicate, linkTokens, tokens.slice(end));
-    } else if (ending && !startsNoun(ending.rule, predicate)) {
+    } else if (ending) {
       applyEnding(predicate, ending.rule);
       end += ending.tokenCount;
     } else {

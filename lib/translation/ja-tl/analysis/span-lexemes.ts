@@ -76,7 +76,7 @@ function fitsAsAdverbial(span: Span, { previous, next }: Neighbours): boolean {
   // 急いで and 早く are no adverbs in 急いでください and 早くなる.
   const inflectsFurther =
     hasPos(next, /^(助動詞|動詞,非自立|助詞,接続助詞)/) || ['なる', 'ない', 'する'].includes(next?.key ?? '');
-  return !inflectsFurther && !(lastToken.key === 'て' && governsArgument(span, previous));
+  return !inflectsFurther && !(governsArgument(span, previous) && hasPos(lastToken, /^助/));
 }
 
 /** Whether `span`, as it is written, may be a word of this kind where it stands. */

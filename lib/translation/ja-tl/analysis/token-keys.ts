@@ -106,6 +106,7 @@ export function getTokenKey(token: Token, previous?: Token, next?: Token): strin
   if (token.surface === 'ん' && token.pos.startsWith('名詞')) return 'の';
   if (/^[!.…]$/.test(token.surface)) return '。';
   if (token.surface === ',') return '、';
+  if (token.surface === 'せ' && previous?.pos.startsWith('動詞') && previous.form === '未然形') return 'せる';
   if (/^(すぎ|過ぎ)$/.test(token.surface) && /^(形容詞|動詞)/.test(previous?.pos ?? '')) return 'すぎる';
   if (token.surface === '方' && token.reading === 'かた') return '方';
   return getParticleKey(token, previous, next) ?? STANDARD_SPELLINGS.get(token.lemma) ?? token.lemma;

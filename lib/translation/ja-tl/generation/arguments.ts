@@ -1,7 +1,7 @@
 import type { NounPhrase } from '../context';
 import { CLITIC_ORDER, type NounCase } from '../grammar/pronouns';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimate, isPseudoVerb } from '../semantics';
+import { hasClass, isAnimate, isPseudoVerb, isTransitive } from '../semantics';
 import { findArgument, type Argument, type Clause, type ClausePlan } from '../transfer/clause-model';
 import { ADVERBIAL, OBJECT, SUBJECT, VOCATIVE } from '../transfer/role-map';
 import { hasFeature } from '../tree';
@@ -58,6 +58,12 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
     hasClass(nounPhrase.head, 'person');
   if (isBeneficiary && !hasFlag(lexemes[0], 'speaker') && !hasFlag(lexemes[0], 'speech'))
     return applyTemplate('para {sa}', nounPhrase);
+  // What happens to someone has a cause, not a means: 薬で気分が悪くなる.
+  const isUndergone =
+    !isTransitive(lexemes) &&
+    (lexemes[0].verb?.affixClass === 'ma' || clause.includesSubject || lexemes[0].tl.includes(' ang '));
+  if (role === 'で' && !template && isUndergone && hasClass(nounPhrase.head, 'thing', 'substance'))
+    return applyTemplate('dahil {sa}', nounPhrase);
   // A topic with で is a place, never a means.
   if (role === 'で' && isTopic && !isPointInTime) return markNounPhrase(nounPhrase, 'sa');
   if (role === 'へ') return applyTemplate('papunta {sa}', nounPhrase);

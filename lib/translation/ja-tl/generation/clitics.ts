@@ -22,9 +22,9 @@ function appendClitic(text: string, clitic: string): string {
 export function placeClitics(heads: Head[], clitics: string[], rest: string): string {
   const [first, ...others] = heads.filter((head) => head.text !== '');
   // An opener that is a clause of its own takes the question particle: "may posibilidad ba na".
-  if (first?.attachment === 'opener' && first.text.endsWith(' na') && clitics.includes('ba')) {
+  if (first?.attachment === 'opener' && /^(may|walang) .* na$/.test(first.text) && clitics.includes('ba')) {
     return joinWords(
-      first.text.replace(/ na$/, ' ba na'),
+      first.text.replace(/^walang (.*) na$/, 'wala bang $1 na').replace(/^(may .*) na$/, '$1 ba na'),
       placeClitics(
         others,
         clitics.filter((clitic) => clitic !== 'ba'),

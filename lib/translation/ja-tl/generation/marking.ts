@@ -57,7 +57,9 @@ export function markTime(nounPhrase: NounPhrase, { isPast }: Context): string {
 export function applyMarker(marker: Marker, nounPhrase: NounPhrase, context: Context): string {
   const { kind, semanticClass } = nounPhrase.head;
   // The variant `time` is for the lexeme kind (kahapon), not for a noun such as araw.
+  const clockVariant = hasFlag(nounPhrase.head, 'clock') ? marker.variants?.clock : undefined;
   const variant =
+    clockVariant ??
     marker.variants?.[kind] ??
     (semanticClass && semanticClass !== 'time' ? marker.variants?.[semanticClass] : undefined);
   const isPointInTime = (kind === 'date' || kind === 'time') && marker.template === '{sa}';

@@ -127,7 +127,19 @@ function addSubject(
 ): void {
   const [tail = ''] = plan.body;
   const canLead = !subject.isGap && !subject.nounPhrase.isClause && clause.options.position !== 'relative';
-  if (tail.startsWith('ang ') && !subject.isGap) {
+  const { isNegative } = clause.predicate.layers[0];
+  const isIndefinite =
+    !nounPhrase &&
+    clause.predicate.layers.length === 1 &&
+    subject.nounPhrase.text === subject.nounPhrase.head.tl &&
+    hasFlag(subject.nounPhrase.head, isNegative ? 'negative' : 'indefinite');
+  if (isIndefinite) {
+    // 誰も住んでいない is "walang nakatira".
+    plan.heads = [
+      { text: isNegative ? 'wala' : 'mayroon', attachment: 'linked' },
+      ...plan.heads.slice(Number(isNegative)),
+    ];
+  } else if (tail.startsWith('ang ') && !subject.isGap) {
     // The subject of "masama ang pakiramdam" owns the feeling.
     plan.body[0] = `${tail} ${markNounPhrase(subject.nounPhrase, 'ng')}`;
   } else if (nounPhrase && canLead && isIdentifying(clause, subject, nounPhrase)) {

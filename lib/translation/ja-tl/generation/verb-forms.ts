@@ -79,6 +79,14 @@ export function deriveAbilityVerb(lexeme: Lexeme): Lexeme {
 
 /** For an actor verb with no listed object voice. The begun aspects are the same for -in and i- verbs. */
 export function deriveObjectVerb(lexeme: Lexeme): Lexeme {
+  // 改定される is "undergoes a revision".
+  if (lexeme.tl.startsWith('magsagawa ng ')) {
+    return {
+      ...lexeme,
+      tl: lexeme.tl.replace('magsagawa ng', 'sumailalim sa'),
+      verb: { affixClass: 'um', root: 'ilalim', pivot: 'を' },
+    };
+  }
   if (lexeme.verb?.affixClass === 'maka')
     return deriveVerb(lexeme, `ma${lexeme.verb.root}`, { affixClass: 'ma', pivot: 'を' });
   if (

@@ -129,7 +129,11 @@ export function planVerbalClause(source: Clause, resultAdverbs: string[]): [Clau
     findPivot(clause, verb),
   ];
   const isAgentInAng = (pivot === agent && !hasGenitiveAuxiliary(clause)) || indefinite?.role === OBJECT;
-  const printedAgent = isPrinted(agent) && !requestHeads ? agent : undefined;
+  // The subject of "sumama ang pakiramdam" owns the feeling.
+  const isOwner =
+    getVerbTail(verb).startsWith('ang ') && !verb.verb?.pivot && isPrinted(agent) && !requestHeads;
+  if (isOwner) plan.body[0] = joinWords(getVerbTail(verb), markNounPhrase(agent.nounPhrase, 'ng'));
+  const printedAgent = isPrinted(agent) && !requestHeads && !isOwner ? agent : undefined;
   const angArgument = isAgentInAng ? printedAgent : pivot === agent ? undefined : pivot;
   const objectText = isPrinted(object) && object !== pivot ? markObject(object, verb) : '';
   const isObjectFirst = countWords(objectText) <= MAX_LEADING_OBJECT_LENGTH + 1;

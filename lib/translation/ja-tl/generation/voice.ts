@@ -41,6 +41,7 @@ function suitsArguments({ verb }: Lexeme, clause: Clause): boolean {
     nounPhrase.isDefinite ||
     (isTopic && !predicate.features.includes('potential')) ||
     ['person', 'animal'].includes(semanticClass);
+  if (hasFlag(nounPhrase.head, 'negative') || hasFlag(nounPhrase.head, 'indefinite')) return pivot === null;
   const isHandled = isOrder && !['food', 'drink'].includes(semanticClass);
   return (isKnown || isAgentless || isHandled || favoursObjectVoice) === (pivot !== null);
 }
@@ -78,7 +79,10 @@ export function selectVerb(clause: Clause): Lexeme {
   // 割ってしまった was not on purpose: nabasag, as opposed to binasag.
   if (features.includes('unintended') && clause.predicate.layers[0].isPast && verb.verb?.pivot)
     return deriveAbilityVerb(verb);
-  return features.includes('experiential') && !verb.tl.includes(' ') && !hasFlag(verb, 'impersonal')
+  return features.includes('experiential') &&
+    !verb.tl.includes(' ') &&
+    verb.verb?.affixClass !== 'ma' &&
+    !hasFlag(verb, 'impersonal')
     ? deriveAbilityVerb(verb)
     : verb;
 }

@@ -56,7 +56,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ],
   ['た', { isPast: true }],
   [
-    'だ|な|と なる て いる|と なる て おる|よう な|で ある|で も ある|で は ある|で ござる|で いらっしゃる|の だ|の で ある|もの だ|もの で ある|わけ だ|だけ の こと だ',
+    'だ|な|と なる|と なる て いる|と なる て おる|よう な|で ある|で も ある|で は ある|で ござる|で いらっしゃる|の だ|の で ある|もの だ|もの で ある|わけ だ|だけ の こと だ',
     {},
   ],
   [
@@ -87,7 +87,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['た ばかり|た ところ だ', { isPast: true, clitic: 'lang', feature: 'recent' }],
   ['だけ|のみ|に すぎる ない|に すぎない', { clitic: 'lang' }],
   ['と いう|という|と の|って いう|といった', { feature: 'appositive' }],
-  ['すぎる', { feature: 'excessive' }],
+  ['すぎる|て たまる ない|て 仕方 が ない|て しかた が ない', { feature: 'excessive' }],
   ['よう に なる', { clitic: 'na' }],
   ['ない なる', { isNegative: true, clitic: 'na' }],
   ['た まま だ', { isPast: true, clitic: 'pa rin' }],

@@ -9,7 +9,7 @@ export interface Marker {
   particle: string;
   template: string;
   /** Replaces `template` for a noun of this semantic class or lexeme kind. */
-  variants?: Partial<Record<SemanticClass | LexemeKind, string>>;
+  variants?: Partial<Record<SemanticClass | LexemeKind | 'clock', string>>;
   /** Replaces `template` before a noun: 東京への道. */
   adnominalTemplate?: string;
   /** The conjunction when the phrase is an item of a list. */
@@ -96,7 +96,9 @@ export const MARKERS = createRuleTable<Marker>([
   defineConjunction('か|または|又は|あるいは|もしくは|ないし', 'o'),
   ['~|〜', RANGE_START],
   defineConjunction('だけ で なく|だけ で は なく|のみ なら ない', 'pati na rin'),
-  definePostposition('まで に', 'hanggang {sa}', { variants: { time: 'hanggang {}', date: 'hanggang {}' } }),
+  definePostposition('まで に', 'bago {ang}', {
+    variants: { time: 'nang hindi lalampas {}', date: 'bago matapos {ang}', clock: 'bago {ang}' },
+  }),
   definePostposition('にて', '{sa}'),
   definePostposition('において|に おく て|にあたって|にあたり|に際して|に際し', '{sa}'),
   definePostposition('における|に対する', '{sa}', ADNOMINAL),
@@ -114,11 +116,12 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('によると|によれば|に よる と|に よる ば|の 話 で は', 'ayon {sa}', FRONTED),
   definePostposition('にとって|に とる て', 'para {sa}'),
   definePostposition('として|と する て', 'bilang {}'),
-  definePostposition('の ため に|の ため|に向けて|に 向ける て', 'para {sa}', {
+  definePostposition('の ため に|に向けて|に 向ける て', 'para {sa}', {
     variants: { illness: 'dahil {sa}' },
   }),
   ['の せい で|が 原因 で|の 影響 で|に伴い|に 伴う|に 伴う て', REASON_MARKER],
-  definePostposition('の ため 、', 'dahil {sa}', {
+  definePostposition('の ため の', 'para {sa}', ADNOMINAL),
+  definePostposition('の ため', 'dahil {sa}', {
     variants: { abstract: 'para {sa}', person: 'para {sa}' },
   }),
   definePostposition('につき|に つく', 'dahil {sa}', {
@@ -142,7 +145,7 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('の よう に|みたい に|と 同様 に|と 同じ よう に|の とおり|の 通り', 'tulad {ng}'),
   definePostposition('の よう な|みたい な|と いった|といった', 'tulad {ng}', ADNOMINAL),
   definePostposition('という|と いう|って いう|と 呼ぶ れる', '{}', { ...ADNOMINAL, particle: 'という' }),
-  definePostposition('の 前 に|の 前 で', 'sa harap {ng}', {
+  definePostposition('の 前 に|の 前 で|の 前 は', 'sa harap {ng}', {
     variants: {
       event: 'bago {ang}',
       abstract: 'bago {ang}',
@@ -194,7 +197,7 @@ export const FOCUS_PARTICLES = createRuleTable<FocusParticle>([
   ['でも|さえ|すら|だって|で さえ', { key: 'でも', template: '{}' }],
   ['など|等|なんか|なんて', { key: 'など', template: '{} at iba pa' }],
   ['くらい|ほど|ころ|程度', { key: 'くらい', template: 'mga {}' }],
-  ['ずつ', { key: 'ずつ', template: '{} bawat isa' }],
+  ['ずつ', { key: 'ずつ', template: 'tig-{}' }],
   ['こそ', { key: 'こそ', template: '{} mismo' }],
   ['の こと', { key: 'こと', template: '{}' }],
   ['の ほう', { key: 'ほう', template: '{}' }],

@@ -1,8 +1,7 @@
 import { LINKS } from '../grammar/links';
-import { REASON_MARKER } from '../grammar/markers';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { findNominalizedClause, getHeadLexeme, getParticle, isTemporal, type Phrase } from '../tree';
+import { findNominalizedClause, getHeadLexeme, getHeadWord, isTemporal, type Phrase } from '../tree';
 
 /** Returns the predicate of a cleft as a dependent of the clefted clause, or null when it is no adverbial. */
 function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
@@ -18,14 +17,24 @@ function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
     };
   }
   const lexeme = getHeadLexeme(focus);
+  // 来たのは初めてだ is 初めて来た.
+  const adverb = getHeadWord(focus).lexemes.find((each) => hasFlag(each, 'front'));
+  if (adverb && predicate.layers.length === 1 && !predicate.layers[0].isNegative) {
+    return {
+      ...focus,
+      category: 'adverb',
+      words: [{ ...getHeadWord(focus), lexemes: [adverb] }],
+      dependents,
+      predicate: null,
+      link: null,
+    };
+  }
   const isAdverbial =
     (focus.marker !== null && focus.marker.particle !== 'のもの') ||
     isTemporal(focus) ||
-    (focus.category === 'adverb' && hasFlag(lexeme, 'front')) ||
     (hasFlag(lexeme, 'question') && (lexeme.kind === 'adverb' || lexeme.semanticClass === 'place'));
   if (!isAdverbial || predicate.layers.length > 1 || predicate.layers[0].isNegative) return null;
-  const marker = getParticle(focus) === 'のために' ? REASON_MARKER : focus.marker;
-  return { ...focus, dependents, marker, predicate: null, link: null };
+  return { ...focus, dependents, predicate: null, link: null };
 }
 
 /** 来たのはなぜですか asks the same as なぜ来たのですか, and 着いたのは昨日だ says 昨日着いた. */

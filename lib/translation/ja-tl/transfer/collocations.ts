@@ -101,7 +101,13 @@ function fitsCandidate(lexeme: Lexeme, { key, argument, isLexical }: Candidate, 
       getHeadLexeme(dependent).noun !== undefined &&
       !dependent.marker,
   );
-  return isLexical && !isCounted && argument.dependents.length === 0 && argument.annotation.length === 0;
+  return (
+    isLexical &&
+    !isCounted &&
+    getHeadLexeme(argument).kind !== 'pronoun' &&
+    argument.dependents.length === 0 &&
+    argument.annotation.length === 0
+  );
 }
 
 /** `isOrder` says that the clause inherits the mood of a request or a command. */
@@ -130,7 +136,11 @@ export function selectSense(head: Phrase, collocations: Lexicon, isOrder = false
       isPotential,
     };
   }
-  const available = word.lexemes.filter((lexeme) => isNegative || !hasFlag(lexeme, 'negative'));
+  const negatives = isNegative
+    ? word.lexemes.filter((lexeme) => hasFlag(lexeme, 'negative') && lexeme.kind !== 'adverb')
+    : [];
+  const available =
+    negatives.length > 0 ? negatives : word.lexemes.filter((lexeme) => !hasFlag(lexeme, 'negative'));
   const isDeliberate =
     isOrder ||
     (head.predicate !== null &&

@@ -100,7 +100,10 @@ function isAboutSpeaker(clause: Clause): boolean {
   )
     return false;
   const isPlain =
-    predicate.layers.length === 1 && !hasFeature(predicate, 'potential') && lexemes[0].tl !== 'kailangan';
+    predicate.layers.length === 1 &&
+    !hasFeature(predicate, 'potential') &&
+    lexemes[0].tl !== 'kailangan' &&
+    !findArgument(clause, OBJECT)?.isTopic;
   const isOwnActivity =
     isPlain &&
     (hasFlag(lexemes[0], 'personal') ||
@@ -116,7 +119,8 @@ function inferParticipant(clause: Clause): string | null {
   const isHumble = hasFeature(predicate, 'humble');
   if (mood === 'hortative') return isHumble ? SPEAKER : 'tayo';
   if (mood !== 'statement' || hasFeature(predicate, 'honorific')) return LISTENER;
-  if (isHumble) return context.isImpersonal ? 'kami' : SPEAKER;
+  if (isHumble)
+    return context.isImpersonal || (context.isOfficial && !predicate.isQuestion) ? 'kami' : SPEAKER;
   const impliedSubject = predicate.layers.map(({ modal }) => modal?.impliedSubject).find(Boolean);
   if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : LISTENER;
   if (impliedSubject === 'none' || statesRule(clause)) return null;

@@ -7,6 +7,7 @@ import {
   getParticle,
   hasArgument,
   hasFeature,
+  hasFocus,
   hasModal,
   hasParticle,
   isTemporal,
@@ -44,7 +45,9 @@ function getInitialRole(phrase: Phrase, input: RoleInput): string {
   if (isCalled && input.predicate.mood !== 'statement') return VOCATIVE;
   if (hasParticle(phrase, 'へ') && !input.nominals.some((nominal) => hasParticle(nominal, 'から')))
     return 'に';
+  if (hasParticle(phrase, 'と') && lexeme.tl === 'ano' && !hasArgument(input.head, 'を')) return OBJECT;
   if (!hasParticle(phrase, '', '、', 'や')) return getParticle(phrase);
+  if (hasFocus(phrase, 'でも') && hasClass(lexeme, 'place', 'organization')) return 'で';
   if (getHeadWord(phrase).quotation && !phrase.isTopic) return 'と';
   return isAdverbial(phrase, input) ? ADVERBIAL : UNMARKED;
 }

@@ -51,7 +51,9 @@ function convertCount([amount = '', counterText = '', half]: string[]): Lexeme |
   const template =
     counter.type === 'classifier'
       ? joinLinked(formatAmount(amount, formatCardinal), '{}')
-      : joinLinked(tl, '{}');
+      : counter.type === 'container'
+        ? `${tl} ng {}`
+        : joinLinked(tl, '{}');
   const noun = counter.type === 'classifier' ? formatAmount(amount, formatCardinal) : undefined;
   return { kind: 'quantity', tl, template, noun, flags, semanticClass: counter.semanticClass };
 }
@@ -78,7 +80,7 @@ function createNoun(tl: string): Lexeme {
 
 export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule(
-    `(${NUMBER})?(週間?|[かヶカ]?月|年|日|時間)(?:に|あたり|につき)?(${AMOUNT})(回|度|錠|時間|日|本|杯)`,
+    `(${NUMBER})?(週間?|[かヶカ]?月|年|日|時間)(?:に|あたり|につき)?(${AMOUNT})(回|度|錠|時間|日|本|杯|円)`,
     convertRate,
   ),
   defineValueRule(`[1一]回に?(${AMOUNT})(錠|包|滴|個|粒|本)`, (groups) => {
