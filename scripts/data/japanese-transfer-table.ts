@@ -12,7 +12,7 @@ import { splitList } from './read-table';
 
 export const TRANSFER_TABLE_DIRECTORY = resolveProjectPath('data/translation/ja-tl');
 
-const OPTION = new RegExp(`^(${LEXEME_FLAGS.join('|')}|[a-zぁ-ん]+=.+)$`);
+const OPTION = new RegExp(`^(${LEXEME_FLAGS.join('|')}|[a-zぁ-ん一-鿿]+=.+)$`);
 
 const rowSchema = z.object({
   ja: z.string().min(1),
