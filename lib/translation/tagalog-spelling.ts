@@ -86,6 +86,26 @@ const SPELLING_VARIANTS: Record<string, string> = {
   opo: 'oho',
   talaga: 'tlga tlaga',
   'ani niya': 'aniya',
+  na: 'n',
+  ka: 'k',
+  ba: 'b',
+  pa: 'p',
+  sa: 's',
+  nasa: 'nsa',
+  ng: 'nq',
+  may: 'mai',
+  muna: 'mna',
+  sana: 'sna',
+  dapat: 'dpat dpt',
+  bahay: 'bhay bhy',
+  trabaho: 'trbho trbaho',
+  kanina: 'knina',
+  pala: 'pla',
+  kaya: 'kya',
+  lahat: 'lhat',
+  para: 'pra',
+  baka: 'bka',
+  alam: 'alm',
   kasi: 'kc kse kase ksi',
   kapag: "pag 'pag kpag pagka",
   kung: 'kng',
@@ -111,19 +131,7 @@ const STANDARD_SPELLINGS = new Map(
 );
 
 /** Capitalised, these are names (San Juan, Ryan) rather than chat spellings. */
-const NAME_HOMOGRAPHS = new Set([
-  'Don',
-  'Jan',
-  'Ron',
-  'Ryan',
-  'Q',
-  'Pro',
-  'UN',
-  'Tong',
-  'Yang',
-  'Ho',
-  'Hong',
-]);
+const NAME_HOMOGRAPHS = new Set(['Don', 'Jan', 'Ron', 'Ryan', 'Pro', 'UN', 'Tong', 'Yang', 'Ho', 'Hong']);
 /** Words that lose their last consonant before 'y or 't. */
 const CONTRACTED_STEMS: Partial<Record<string, string>> = {
   ika: 'ikaw',
@@ -138,8 +146,9 @@ const STRESS_MARK = /[\u0300-\u0302]/g;
 
 function standardizeWord(word: string, precedingText: string, followingText: string): string {
   const spelling = word.toLowerCase().replace(/’/g, "'");
-  const isName = NAME_HOMOGRAPHS.has(word) || (word === 'San' && /^ [A-Z]/.test(followingText));
-  const isUnit = /\d ?$/.test(precedingText) && (spelling === 'mg' || spelling === 'to');
+  const isLetter = word.length === 1 && (word !== spelling || /^[.)]/.test(followingText));
+  const isName = isLetter || NAME_HOMOGRAPHS.has(word) || (word === 'San' && /^ [A-Z]/.test(followingText));
+  const isUnit = /\d ?$/.test(precedingText) && /^(mg|to|s|k)$/.test(spelling);
   if (isName || isUnit) return word;
   const standard = STANDARD_SPELLINGS.get(spelling);
   if (standard) return standard;

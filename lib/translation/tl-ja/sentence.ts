@@ -3,6 +3,7 @@ import type { SentenceTranslator } from '@/lib/translation/sentence-translator';
 
 import type { Parse } from './analysis/chart';
 import { buildLattice, isHeading, loadVocabulary, type Lattice } from './analysis/lexemes';
+import { listSpans } from './analysis/spans';
 import { tokenizeSentence, type Token } from './analysis/tokens';
 import type { Utterance } from './analysis/tree';
 import { analyzeSentence, createChart } from './analysis/utterance';
@@ -54,8 +55,9 @@ export function createSentenceTranslator(
 ): SentenceTranslator {
   return async (source) => {
     const tokens = tokenizeSentence(source);
-    const vocabulary = await loadVocabulary(tokens, store);
-    const lattice = buildLattice(tokens, vocabulary);
+    const spans = listSpans(tokens);
+    const vocabulary = await loadVocabulary(tokens, spans, store);
+    const lattice = buildLattice(tokens, vocabulary, spans);
     const analysis = analyzeSentence(lattice);
     const translation = translateUtterance(analysis.node, createContext(lattice));
     const formula = applyPatterns(patterns, source, 'tl', (type, text) => {

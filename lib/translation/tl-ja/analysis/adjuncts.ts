@@ -18,7 +18,8 @@ import {
 } from './chart';
 import { getHeadLexeme, getSubject, hasClass, isGerund, listDependents } from './features';
 import type { Lexeme } from './lexemes';
-import { parseNounPhrase, parseOblique } from './noun-phrase';
+import { parseNounPhrase } from './noun-phrase';
+import { parseOblique } from './obliques';
 import type { Clause, Dependent, NounPhrase } from './tree';
 
 export function isAdjective({ entry, steps }: Lexeme): boolean {

@@ -3,7 +3,7 @@ import type { Table } from '../grammar/table';
 import type { Lattice, Lexeme } from './lexemes';
 import type { Span } from './spans';
 import type { Token } from './tokens';
-import type { Clause, Match, Utterance } from './tree';
+import type { Clause, Match, Oblique, Utterance } from './tree';
 
 export interface Parse<Node> {
   node: Node;
@@ -19,6 +19,7 @@ export type Parser<Node> = (chart: Chart, position: number) => readonly Parse<No
 export interface RecursiveParsers {
   parseClause: Parser<Clause>;
   parsePrenominalClause: Parser<Clause>;
+  parseOblique: Parser<Oblique>;
   parseUtterance: (chart: Chart, start: number, end: number) => Parse<Utterance>;
 }
 
@@ -32,10 +33,11 @@ export interface Chart extends Lattice, RecursiveParsers {
 }
 
 /** The most analyses kept for one stretch of the sentence. */
-const BEAM_WIDTH = 4;
+const BEAM_WIDTH = 3;
 /** An analysis that costs this much more than the best one of the same stretch is dropped. */
-const BEAM_MARGIN = 4;
-const MAX_COST_PER_POSITION = 1.3;
+const BEAM_MARGIN = 3;
+const MAX_COST_PER_POSITION = 1.1;
+const MAX_WORD_COST = 7;
 const FUNCTION_WORD_COST = 0.5;
 const NO_ENCLITICS: readonly string[] = [];
 
@@ -46,11 +48,11 @@ export function succeed<Node>(node: Node, position: number, cost = 0): Parse<Nod
 /** Continues each of `parses` with `parseNext`, adding up costs and enclitics. */
 export function chain<First, Next>(
   parses: readonly Parse<First>[],
-  parseNext: (position: number, node: First) => readonly Parse<Next>[],
+  parseNext: (position: number, node: First, cost: number) => readonly Parse<Next>[],
 ): Parse<Next>[] {
   const results: Parse<Next>[] = [];
   for (const first of parses) {
-    for (const next of parseNext(first.end, first.node)) {
+    for (const next of parseNext(first.end, first.node, first.cost)) {
       const enclitics =
         next.enclitics.length === 0 ? first.enclitics : first.enclitics.concat(next.enclitics);
       results.push({ node: next.node, end: next.end, cost: first.cost + next.cost, enclitics });
@@ -107,31 +109,33 @@ function selectBest<Node>(parses: Parse<Node>[], getSignature: (node: Node) => s
   return [...bestBySignature.values()];
 }
 
+/** Files each parse under its end, unless one there is already far cheaper. */
+function addParses<Node>(parsesByEnd: Parse<Node>[][], parses: readonly Parse<Node>[]): void {
+  for (const parse of parses) {
+    const rivals = (parsesByEnd[parse.end] ??= []);
+    if (parse.cost <= (rivals[0]?.cost ?? Infinity) + BEAM_MARGIN) rivals.push(parse);
+  }
+}
+
 /**
  * Returns `seeds` and everything that repeated `extend` steps make of them. Nodes with the same end and
  * signature behave alike from there on, so only the cheapest is kept. Every step must consume input.
  */
 export function grow<Node>(
   seeds: readonly Parse<Node>[],
-  extend: (position: number, node: Node) => readonly Parse<Node>[],
+  extend: (position: number, node: Node, cost: number) => readonly Parse<Node>[],
   getSignature: (node: Node) => string,
 ): Parse<Node>[] {
   const parsesByEnd: Parse<Node>[][] = [];
-  const lowestCosts: number[] = [];
-  function addParse(parse: Parse<Node>): void {
-    const lowestCost = lowestCosts[parse.end] ?? Infinity;
-    if (parse.cost > lowestCost + BEAM_MARGIN) return;
-    lowestCosts[parse.end] = Math.min(lowestCost, parse.cost);
-    (parsesByEnd[parse.end] ??= []).push(parse);
-  }
-  seeds.forEach(addParse);
+  if (seeds.length === 0) return [];
+  addParses(parsesByEnd, seeds);
   const results: Parse<Node>[] = [];
   for (let end = 0; end < parsesByEnd.length; end++) {
     const parses = parsesByEnd[end];
     if (!parses) continue;
     const bestParses = selectBest(parses, getSignature);
     results.push(...bestParses);
-    chain(bestParses, extend).forEach(addParse);
+    addParses(parsesByEnd, chain(bestParses, extend));
   }
   return results;
 }
@@ -149,20 +153,21 @@ function dropHopelessParses<Node>(
   position: number,
   maxLength: number,
 ): Parse<Node>[] {
+  if (parses.length === 0) return [];
   const lowestCosts: number[] = [];
   for (const { end, cost } of parses) lowestCosts[end] = Math.min(lowestCosts[end] ?? Infinity, cost);
   return parses.filter(
     ({ end, cost }) =>
       end - position <= maxLength &&
       cost <= (lowestCosts[end] ?? 0) + BEAM_MARGIN &&
-      cost <= 2 * BEAM_MARGIN + MAX_COST_PER_POSITION * (end - position),
+      cost <= MAX_WORD_COST + MAX_COST_PER_POSITION * (end - position),
   );
 }
 
 /** Runs `parser` at most once for each position of a chart, within the chart's limits. */
 export function memoize<Node>(parser: Parser<Node>): Parser<Node> {
   return (chart, position) => {
-    if (chart.remainingWork <= 0) return [];
+    if (chart.remainingWork <= 0 || position >= 2 * chart.tokens.length) return [];
     const parsesByPosition = chart.cache.get(parser) ?? [];
     if (parsesByPosition.length === 0) chart.cache.set(parser, parsesByPosition);
     const parses = (parsesByPosition[position] ??= dropHopelessParses(
@@ -249,4 +254,9 @@ export function skip<Node>(
   parseNext: (position: number) => readonly Parse<unknown>[],
 ): Parse<Node>[] {
   return chain(parses, (position, node) => mapParses(parseNext(position), () => node));
+}
+
+/** Whether a full stop, a closing mark or the end of the sentence is at `position`, so that nothing can continue. */
+export function isStop(chart: Chart, position: number): boolean {
+  return position % 2 === 0 && '.!?;)”'.includes(getToken(chart, position)?.key ?? '.');
 }

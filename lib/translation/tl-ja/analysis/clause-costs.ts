@@ -1,51 +1,30 @@
 // What it costs to attach a dependent to the predicate before it. Compare with noun-costs.ts: the cheaper site wins.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { MORE } from '../grammar/adverbs';
+import { ADJECTIVE_PARTICLES, EVALUATIVE_ADJECTIVES, POSTURES } from '../grammar/adjectives';
 import { AND, OR } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import {
-  ADJECTIVE_PARTICLES,
-  AUXILIARY_VERBS,
-  EVALUATIVE_ADJECTIVES,
-  INFINITIVE_ENDINGS,
-  LANGUAGE_VERBS,
-  POSTURES,
-  QUOTING_VERBS,
-} from '../grammar/verbs';
+import { AUXILIARY_VERBS, INFINITIVE_ENDINGS, LANGUAGE_VERBS } from '../grammar/verbs';
 import {
   getAspect,
   getPronoun,
   getSubject,
   getVerb,
   hasClass,
+  hasComparative,
   hasQuestionWord,
   isAnimate,
+  isCopular,
   isGerund,
   isInfinitiveClause,
   isQuestionPhrase,
+  isQuoting,
   listArguments,
   listDependents,
 } from './features';
 import type { Lexeme } from './lexemes';
 import type { Argument, Clause, Dependent, LinkedClause, NounPhrase, Oblique } from './tree';
-
-/** Verbs whose complement has no marker: maging doktor. */
-export function isCopular(verb: Lexeme | undefined): boolean {
-  return (
-    verb !== undefined &&
-    /^(maging|magmukha|magsilbi|manatili|magmistula|gawin|tawagin|ituring|ipanganak)$/.test(verb.entry.tl)
-  );
-}
-
-export function isQuoting(verb: Lexeme | undefined): boolean {
-  return (
-    verb?.entry.senses.some(
-      (sense) => QUOTING_VERBS.has(sense.ja) || /^(知る|不思議に思う|覚える|思い出す|気づく)$/.test(sense.ja),
-    ) ?? false
-  );
-}
 
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
@@ -147,10 +126,6 @@ function getArgumentCost(clause: Clause, argument: Argument): number {
   if (argument.case === 'ang') return getSubject(clause) ? Infinity : getSubjectCost(clause, argument.phrase);
   if (isGerund(argument.phrase)) return 0.5;
   return isCopular(getVerb(clause)) && listArguments(clause, 'bare').length === 0 ? 0 : Infinity;
-}
-
-export function hasComparative(clause: Clause): boolean {
-  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === MORE);
 }
 
 function getObliqueCost(clause: Clause, oblique: Oblique): number {

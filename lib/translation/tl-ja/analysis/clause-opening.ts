@@ -10,6 +10,7 @@ import {
   filterParses,
   getToken,
   grow,
+  isStop,
   mapParses,
   matchComma,
   matchLinker,
@@ -57,7 +58,7 @@ function matchAy(chart: Chart, position: number): Parse<unknown>[] {
   return chain(matchOptionalComma(chart, position), (next) => addCost(matchWords(chart, next, 'ay'), -0.5));
 }
 
-function parseTopic(chart: Chart, position: number): Parse<Dependent>[] {
+const parseTopic = memoize<Dependent>((chart, position) => {
   const createTopic = (phrase: NounPhrase): Dependent => ({
     type: 'argument',
     case: 'ang',
@@ -77,7 +78,7 @@ function parseTopic(chart: Chart, position: number): Parse<Dependent>[] {
     ],
     createTopic,
   );
-}
+});
 
 function getFrontingCost(dependent: Dependent): number {
   if (dependent.type === 'adverb') return POSTPOSED_ADVERBS.includes(dependent.adverb.span.key) ? 2 : 0;
@@ -107,7 +108,7 @@ function canAddArguments(opening: Opening, added: readonly Argument[]): boolean 
 }
 
 function extendOpening(chart: Chart, position: number, opening: Opening): Parse<Opening>[] {
-  if (opening.dependents.length >= MAX_OPENING_LENGTH) return [];
+  if (isStop(chart, position) || opening.dependents.length >= MAX_OPENING_LENGTH) return [];
   const add = (isHost: boolean, ...added: Dependent[]): Opening => ({
     dependents: markExperiencer([...opening.dependents, ...added]),
     isHost,

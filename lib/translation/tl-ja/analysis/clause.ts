@@ -1,48 +1,45 @@
-import { ADVERBS } from '../grammar/adverbs';
-import { AND, COORDINATORS } from '../grammar/conjunctions';
-import { MODALS, NEGATORS } from '../grammar/modals';
-import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { isAdjective, parseAdjunct } from './adjuncts';
+import { COORDINATORS } from '../grammar/conjunctions';
+import { MODALS } from '../grammar/modals';
+import { parseAdjunct } from './adjuncts';
 import {
   addCost,
   chain,
   filterParses,
   getToken,
   grow,
+  isStop,
   mapParses,
   matchComma,
-  matchLexemes,
   matchLinker,
   matchOptionalComma,
   matchOptionalLinker,
   matchTable,
   matchWords,
   memoize,
-  prune,
-  skip,
   succeed,
   type Chart,
   type Parse,
 } from './chart';
-import { getDependentCost, getSubjectCost, isCopular, isQuoting } from './clause-costs';
+import { getDependentCost } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
 import { parseAside, parseQuotation } from './enclosures';
 import {
+  addDependents,
   createNounPhrase,
-  getAspect,
-  getPronoun,
   getSubject,
   getVerb,
   hasClass,
   hasQuestionWord,
+  isCopular,
   isInfinitiveClause,
-  isQuestionPhrase,
+  isQuoting,
   listArguments,
   listDependents,
 } from './features';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
-import { isFiniteVerb, parsePredicate, type PredicateParse } from './predicates';
-import type { Clause, Dependent, Predicate } from './tree';
+import { getCompletionCost, getPredicateCost } from './predicate-costs';
+import { parsePredicate, type PredicateParse } from './predicates';
+import type { Clause, Dependent } from './tree';
 
 /** Makes a dependent attach to the nearest predicate that takes it equally well. */
 const DISTANCE_COST = 0.004;
@@ -52,45 +49,6 @@ function getClauseSignature(clause: Clause): string {
   const lastType = clause.dependents[clause.dependents.length - 1]?.type;
   const kind = verb ? `${verb.entry.voice === 'actor'} ${isInfinitiveClause(clause)}` : clause.predicate.type;
   return `${kind} ${getSubject(clause) !== undefined} ${listArguments(clause, 'ng').length} ${lastType === 'coordinate'}`;
-}
-
-function addDependents(clause: Clause, ...dependents: Dependent[]): Clause {
-  return { ...clause, dependents: [...clause.dependents, ...dependents] };
-}
-
-/** Returns what it costs for `predicate` to follow `opening`. */
-function getPredicateCost(opening: Opening, { predicate, subject }: PredicateParse): number {
-  if (subject && getSubject(opening)) return Infinity;
-  const modals = listDependents(opening, 'modal')
-    .map(({ modal }) => modal.rule)
-    .filter((modal) => !modal.isEvidential);
-  const agents = listArguments(opening, 'ng').filter((argument) => !argument.isExperiencer);
-  if (predicate.type === 'verb') {
-    const aspect = getAspect(predicate.lexeme);
-    const isMismatched = modals.length > 0 && (aspect === 'completed' || aspect === 'stative');
-    const hasStrayAgent =
-      predicate.lexeme.entry.voice === 'actor' &&
-      opening.dependents[0] !== agents[0] &&
-      agents.some(({ phrase }) => getPronoun(phrase)?.person);
-    const hasAbstractTopic = listArguments(opening, 'ang').some(
-      ({ isTopic, phrase }) => isTopic && hasClass(phrase, 'abstract', 'event'),
-    );
-    const topicCost = hasAbstractTopic && aspect === 'infinitive' && opening.dependents.length === 1 ? 2 : 0;
-    return topicCost + (isMismatched ? 1 : 0) + (hasStrayAgent ? 1.5 : 0);
-  }
-  if (predicate.type === 'modal') return 0;
-  const isProhibition = listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
-  const openingSubject = getSubject(opening);
-  const subjectCost = openingSubject
-    ? getSubjectCost({ predicate, dependents: [], enclitics: [] }, openingSubject)
-    : 0;
-  const agentCost = predicate.type === 'nominal' ? 1.5 : 3;
-  return (
-    subjectCost +
-    agents.length * agentCost +
-    (modals.some((modal) => modal.hasExperiencer) ? 4 : modals.length) +
-    (isProhibition ? 1.5 : 0)
-  );
 }
 
 function createClause(opening: Opening, { predicate, subject }: PredicateParse): Clause {
@@ -196,7 +154,8 @@ function parseSeriesClause(chart: Chart, position: number): Parse<Dependent>[] {
 }
 
 function extendClause(chart: Chart, start: number, position: number, clause: Clause): Parse<Clause>[] {
-  if (clause.dependents[clause.dependents.length - 1]?.type === 'coordinate') return [];
+  if (isStop(chart, position) || clause.dependents[clause.dependents.length - 1]?.type === 'coordinate')
+    return [];
   const dependents = [
     ...parseDependent(chart, position),
     ...parseUnlinkedComplement(chart, position, clause),
@@ -215,23 +174,6 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
     ),
     ...mapParses(pronounPairs, (pair) => addDependents(clause, ...pair)),
   ];
-}
-
-/** Returns what it costs to end the clause as it is. */
-function getCompletionCost(clause: Clause): number {
-  const { predicate } = clause;
-  const verb = getVerb(clause);
-  // Without its agent, mahal is the adjective, and mahuli "be late" rather than "catch".
-  const isReported =
-    listDependents(clause, 'complement').length + listDependents(clause, 'quotation').length > 0 ||
-    hasQuestionWord(clause);
-  if (verb && REPORTING_PSEUDO_VERBS.includes(verb.entry.tl) && !isReported)
-    return verb.span.key === 'sabi' ? 1.5 : 3;
-  if (verb && verb.entry.voice !== 'actor' && listArguments(clause, 'ng').length === 0)
-    return verb.entry.affixClass === 'none' ? 1 : 0.15;
-  if (predicate.type === 'oblique' && !getSubject(clause)) return 0.3;
-  if (predicate.type !== 'nominal' || getSubject(clause)) return 0;
-  return isQuestionPhrase(predicate.phrase) && predicate.phrase.modifiers.length === 0 ? 0.3 : 1.2;
 }
 
 export const parseClause: (chart: Chart, position: number) => readonly Parse<Clause>[] = memoize<Clause>(
@@ -256,72 +198,3 @@ export const parseClause: (chart: Chart, position: number) => readonly Parse<Cla
     }));
   },
 );
-
-/** Parses the short clause that can precede its noun: hindi masarap (na ulam), binili ko(ng libro). */
-export const parsePrenominalClause = memoize<Clause>((chart, position) => {
-  const openings = grow<readonly Dependent[]>(
-    succeed([], position),
-    (next, dependents) =>
-      dependents.length > 1
-        ? []
-        : skip(
-            [
-              ...mapParses(
-                matchTable(chart, next, NEGATORS),
-                ({ rule }): Dependent[] => [...dependents, { type: 'negator', negation: rule }],
-                ({ rule }) => (rule === 'plain' ? 0.3 : Infinity),
-              ),
-              ...mapParses(
-                matchTable(chart, next, ADVERBS),
-                (adverb): Dependent[] => [...dependents, { type: 'adverb', adverb }],
-                ({ rule }) => (rule.isDegree && !rule.isQuestion ? 0 : 1),
-              ),
-            ],
-            (linkerPosition) => matchOptionalLinker(chart, linkerPosition, 0),
-          ),
-    () => '',
-  );
-  const parseHead = (next: number): Parse<Predicate>[] => [
-    ...mapParses(matchLexemes(chart, next, isAdjective), (lexeme): Predicate => ({
-      type: 'adjective',
-      lexeme,
-    })),
-    ...mapParses(
-      matchLexemes(
-        chart,
-        next,
-        (lexeme) => isFiniteVerb(lexeme) && !REPORTING_PSEUDO_VERBS.includes(lexeme.entry.tl),
-      ),
-      (lexeme): Predicate => ({ type: 'verb', lexeme }),
-      (lexeme) => (getAspect(lexeme) === 'infinitive' ? 1.5 : 0),
-    ),
-    ...mapParses(
-      filterParses(matchTable(chart, next, MODALS), ({ rule }) => rule.predicate !== undefined),
-      (modal): Predicate => ({ type: 'modal', modal }),
-      0.8,
-    ),
-  ];
-  const clauses = chain(openings, (next, dependents) =>
-    mapParses(parseHead(next), (predicate): Clause => ({ predicate, dependents, enclitics: [] })),
-  );
-  const extensions = chain(clauses, (next, clause) => {
-    if (clause.predicate.type === 'adjective') {
-      const adjectives = chain(matchWords(chart, next, 'at', 'o'), (adjectivePosition, { key }) =>
-        mapParses(matchLexemes(chart, adjectivePosition, isAdjective), (lexeme): Dependent => ({
-          type: 'coordinate',
-          conjunction: COORDINATORS.get(key) ?? AND,
-          clause: { predicate: { type: 'adjective', lexeme }, dependents: [], enclitics: [] },
-        })),
-      );
-      return mapParses(adjectives, (coordinate) => addDependents(clause, coordinate));
-    }
-    const agents = filterParses(
-      parsePronounArguments(chart, next),
-      ([agent, patient]) => agent?.case === 'ng' && !patient,
-    );
-    return mapParses(getVerb(clause)?.entry.voice === 'actor' ? [] : agents, (agent) =>
-      addDependents(clause, ...agent),
-    );
-  });
-  return prune([...clauses, ...extensions], (clause) => clause.predicate.type);
-});

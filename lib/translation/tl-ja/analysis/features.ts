@@ -1,8 +1,10 @@
 // Questions about the clause tree that analysis and generation both ask.
 import type { SemanticClass } from '@/lib/dictionary/entry';
 
+import { MORE } from '../grammar/adverbs';
 import type { Pronoun } from '../grammar/pronouns';
-import { HUMAN_EVENT_VERBS, INVOLUNTARY_VERBS } from '../grammar/verbs';
+import { COPULAR_VERBS } from '../grammar/pseudo-verbs';
+import { HUMAN_EVENT_VERBS, INVOLUNTARY_VERBS, KNOWING_VERBS, QUOTING_VERBS } from '../grammar/verbs';
 import type { Lexeme } from './lexemes';
 import type { Argument, Clause, Dependent, Head, Modifier, NounPhrase } from './tree';
 
@@ -161,4 +163,28 @@ export function namesAction(clause: Clause): boolean {
     listDependents(clause, 'modal').length === 0 &&
     listDependents(clause, 'negator').length === 0
   );
+}
+
+export function addDependents(clause: Clause, ...dependents: Dependent[]): Clause {
+  return { ...clause, dependents: [...clause.dependents, ...dependents] };
+}
+
+/** Verbs whose complement has no marker: maging doktor. */
+export function isCopular(verb: Lexeme | undefined): boolean {
+  return verb !== undefined && COPULAR_VERBS.has(verb.entry.tl);
+}
+
+export function isQuoting(verb: Lexeme | undefined): boolean {
+  return (
+    verb?.entry.senses.some((sense) => QUOTING_VERBS.has(sense.ja) || KNOWING_VERBS.has(sense.ja)) ?? false
+  );
+}
+
+export function hasComparative(clause: Clause): boolean {
+  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === MORE);
+}
+
+/** Whether a modal governs the verb as its infinitive. */
+export function hasGoverningModal(clause: Clause): boolean {
+  return listDependents(clause, 'modal').some(({ modal }) => !modal.rule.isEvidential);
 }

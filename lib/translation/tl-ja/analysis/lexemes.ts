@@ -142,8 +142,11 @@ function listUnknownSpans(token: Token | undefined, spans: readonly Span[], find
 }
 
 /** Loads what the lexicon has for `tokens`, with one call to `store` and a second if some word is not found. */
-export async function loadVocabulary(tokens: readonly Token[], store: LexiconStore): Promise<Lexicon> {
-  const spans = listSpans(tokens);
+export async function loadVocabulary(
+  tokens: readonly Token[],
+  spans: readonly Span[][],
+  store: LexiconStore,
+): Promise<Lexicon> {
   const keys = new Set([...spans, ...listSplitSpans(tokens, spans)].flat().map((span) => span.key));
   const { forms, collocations } = await store([...keys]);
   const findForms = createFormFinder(forms);
@@ -159,8 +162,11 @@ export async function loadVocabulary(tokens: readonly Token[], store: LexiconSto
   };
 }
 
-export function buildLattice(tokens: readonly Token[], { forms, collocations }: Lexicon): Lattice {
-  const spans = listSpans(tokens);
+export function buildLattice(
+  tokens: readonly Token[],
+  { forms, collocations }: Lexicon,
+  spans = listSpans(tokens),
+): Lattice {
   const findForms = createFormFinder(forms);
   const lexemes = spans.map((tokenSpans, index) => [
     ...tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),

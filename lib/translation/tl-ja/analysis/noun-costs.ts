@@ -56,6 +56,7 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object }: Obl
   if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
   if (isGerund(phrase)) return 0.3;
   if (hasClass(phrase, 'time') && phrase.head.type !== 'word') return 2;
+  if (preposition === PARA && hasClass(object, 'time')) return 0.2;
   if (preposition === NOONG || hasClass(object, 'time'))
     return preposition === HANGGANG || preposition === MULA ? 1.2 : 1.6;
   if (preposition === PARA && isAnimate(object)) return 0.7;

@@ -9,6 +9,7 @@ import {
   filterParses,
   getToken,
   grow,
+  isStop,
   mapParses,
   matchLexemes,
   matchLinker,
@@ -191,7 +192,7 @@ function isEnglishAdjective({ predicate }: Clause): boolean {
 }
 
 function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
-  if (prefix.modifiers.length >= MAX_PREFIX_MODIFIER_COUNT) return [];
+  if (isStop(chart, position) || prefix.modifiers.length >= MAX_PREFIX_MODIFIER_COUNT) return [];
   const linked = <Node>(parses: Parse<Node>[]): Parse<Node>[] =>
     skip(parses, (next) => matchLinker(chart, next));
   const hasUnit = (next: number): boolean =>

@@ -1,20 +1,16 @@
 // Noun phrases with their following modifiers, their case markers and their prepositions. These nest in each other.
-import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
-import { YEARS_OF_AGE } from '../grammar/numbers';
-import { PREPOSITIONS, SA, type Preposition } from '../grammar/prepositions';
 import { DEMONSTRATIVES, MARKERS, OBLIQUE_PRONOUNS, PRONOUNS, type Case } from '../grammar/pronouns';
-import type { Notation } from '../grammar/table';
 import {
   addCost,
   chain,
   filterParses,
   getToken,
   grow,
+  isStop,
   mapParses,
   matchComma,
   matchLinker,
   matchOptionalComma,
-  matchOptionalLinker,
   matchTable,
   matchWords,
   memoize,
@@ -29,11 +25,11 @@ import {
   createPronounPhrase,
   getHeadLexeme,
   getPronoun,
-  getSemanticClass,
   getSubject,
   hasClass,
   hasQuestionWord,
 } from './features';
+import { isSelfContained, parseList } from './lists';
 import { parsePersonalName } from './names';
 import { getModifierCost } from './noun-costs';
 import {
@@ -42,7 +38,7 @@ import {
   parseHeadlessRelative,
   parseModifiedHead,
 } from './noun-heads';
-import type { Modifier, NounPhrase, Oblique } from './tree';
+import type { Modifier, NounPhrase } from './tree';
 
 export interface MarkedPhrase {
   case: Case;
@@ -50,10 +46,6 @@ export interface MarkedPhrase {
 }
 
 const FOCUS_ENCLITICS = ['rin', 'lang'];
-
-function isSelfContained(phrase: NounPhrase): boolean {
-  return phrase.displacedSubject === undefined;
-}
 
 export function parseCase(chart: Chart, position: number, expectedCase: Case): Parse<NounPhrase>[] {
   return mapParses(
@@ -106,7 +98,7 @@ const parseModifier = memoize<Modifier>((chart, position) => [
     (next) => parseLinkedModifier(chart, next),
   ),
   ...mapParses(parseCase(chart, position, 'ng'), (phrase): Modifier => ({ type: 'possessor', phrase })),
-  ...chain(matchOptionalComma(chart, position, 1.2), (next) => parseOblique(chart, next)),
+  ...chain(matchOptionalComma(chart, position, 1.2), (next) => chart.parseOblique(chart, next)),
   ...parseAside(chart, position),
   ...parseApposition(chart, position),
   ...chain(matchOptionalComma(chart, position), (next) =>
@@ -137,51 +129,6 @@ const parseModifier = memoize<Modifier>((chart, position) => [
   ),
 ]);
 
-function createList(first: NounPhrase, rest: NounPhrase, conjunction: Notation): NounPhrase {
-  if (rest.head.type === 'list' && rest.head.conjunction === conjunction) {
-    return { ...rest, head: { ...rest.head, items: [first, ...rest.head.items] } };
-  }
-  // In "pangalan at tirahan ng bata", the possessor of the last noun owns both.
-  const isShared =
-    first.modifiers.length === 0 &&
-    first.head.type === 'word' &&
-    rest.modifiers.length === 1 &&
-    rest.modifiers[0]?.type === 'possessor';
-  const items = [first, isShared ? { ...rest, modifiers: [] } : rest];
-  return { head: { type: 'list', items, conjunction }, modifiers: isShared ? rest.modifiers : [] };
-}
-
-/** Continues `first` as a list whose other items `parseItem` parses. */
-function parseList(
-  chart: Chart,
-  position: number,
-  first: NounPhrase,
-  parseItem: (position: number) => Parse<NounPhrase>[],
-): Parse<NounPhrase>[] {
-  if (first.head.type === 'list' || !isSelfContained(first)) return [];
-  const getCost = (rest: NounPhrase): number =>
-    (getSemanticClass(first) === getSemanticClass(rest) ? 0.2 : 0.6) +
-    first.modifiers.length * 0.03 +
-    ((rest.head.type === 'relative') !== (first.head.type === 'relative') ? 2.5 : 0);
-  const conjunctions = chain(matchOptionalComma(chart, position, 0.3), (next) =>
-    matchTable(chart, next, LIST_CONJUNCTIONS),
-  );
-  return [
-    ...chain(conjunctions, (next, { rule }) =>
-      mapParses(parseItem(next), (rest) => createList(first, rest, rule), getCost),
-    ),
-    ...chain(matchComma(chart, position), (next) =>
-      mapParses(
-        parseItem(next),
-        (rest) => createList(first, rest, rest.head.type === 'list' ? rest.head.conjunction : '、'),
-        (rest) =>
-          getCost(rest) +
-          (rest.head.type === 'list' || rest.modifiers.some(({ type }) => type === 'etcetera') ? 0 : 3),
-      ),
-    ),
-  ];
-}
-
 /** In "kami ni Ana" the plural pronoun includes the companion: Ana and I. */
 function parseCompanion(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
   const member = phrase.modifiers.length === 0 ? getPronoun(phrase)?.member : undefined;
@@ -195,6 +142,7 @@ function parseCompanion(chart: Chart, position: number, phrase: NounPhrase): Par
 }
 
 function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
+  if (isStop(chart, position)) return [];
   const attach = (base: NounPhrase, parses: readonly Parse<Modifier>[]): Parse<NounPhrase>[] =>
     mapParses(
       parses,
@@ -317,47 +265,3 @@ export const parseMarkedPhrase: (chart: Chart, position: number) => readonly Par
     );
     return prune([...phrases, ...lists], (marked) => `${marked.case} ${getPhraseSignature(marked.phrase)}`);
   });
-
-function parsePrepositionObject(
-  chart: Chart,
-  position: number,
-  preposition: Preposition,
-): Parse<NounPhrase>[] {
-  const objects = preposition.cases.flatMap((objectCase) =>
-    objectCase === 'bare'
-      ? chain(matchOptionalLinker(chart, position, 0), (next) =>
-          addCost(filterParses(parseNounPhrase(chart, next), isSelfContained), 0.2),
-        )
-      : parseCase(chart, position, objectCase),
-  );
-  return addCost(objects, (phrase) => {
-    if (preposition.needsTime && !hasClass(phrase, 'time')) return Infinity;
-    if (preposition.needsAbstract && hasClass(phrase, 'place', 'thing', 'organization')) return Infinity;
-    // After a word that is also a conjunction, a pronoun or a verb starts a clause: bago ka umalis.
-    const startsClause =
-      preposition.cases.includes('ang') &&
-      (getPronoun(phrase)?.person !== undefined || phrase.head.type === 'relative');
-    return (preposition.cost ?? 0) + (startsClause ? 1.5 : 0);
-  });
-}
-
-/** Parses a sa phrase or a preposition with its object. */
-export const parseOblique: (chart: Chart, position: number) => readonly Parse<Oblique>[] = memoize<Oblique>(
-  (chart, position) => [
-    ...mapParses(parseCase(chart, position, 'sa'), (phrase): Oblique => ({
-      type: 'oblique',
-      preposition: SA,
-      phrase,
-    })),
-    ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
-      mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
-        type: 'oblique',
-        preposition: rule,
-        phrase:
-          rule.isAge && phrase.head.type === 'amount'
-            ? { ...phrase, head: { ...phrase.head, unit: YEARS_OF_AGE } }
-            : phrase,
-      })),
-    ),
-  ],
-);

@@ -21,7 +21,8 @@ import {
 import { createNounPhrase, createPronounPhrase, isQuestionPhrase } from './features';
 import type { Lexeme } from './lexemes';
 import { matchSubjectPronoun, parseHeadlessRelative } from './noun-heads';
-import { parseCase, parseNounPhrase, parseOblique } from './noun-phrase';
+import { parseCase, parseNounPhrase } from './noun-phrase';
+import { parseOblique } from './obliques';
 import type { NounPhrase, Predicate } from './tree';
 
 /** A predicate, and the subject pronoun if that stands inside it. */

@@ -19,15 +19,19 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { parseClause, parsePrenominalClause } from './clause';
+import { parseClause } from './clause';
 import { getPronoun } from './features';
 import { isHeading, type Lattice } from './lexemes';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
+import { parseOblique } from './obliques';
+import { parsePrenominalClause } from './prenominal-clause';
 import type { Chunk, NounPhrase, Utterance } from './tree';
 
 /** Keeps the time to analyse a sentence proportional to its length. */
 const WORK_PER_TOKEN = 2000;
 const FALLBACK_MAX_LENGTH = 12;
+const MIN_COST_PER_WORD = 0.5;
+const ROUNDING_MARGIN = 0.001;
 
 const COSTS = {
   /** For two chunks with nothing between them. */
@@ -167,6 +171,21 @@ function extendUtterance(
   });
 }
 
+/** Returns the least that the words from `position` to `end` can add to `utterance`. */
+function estimateRemainingCost(chart: Chart, position: number, end: number, { chunks }: Utterance): number {
+  const wordCount = chart.tokens
+    .slice(Math.ceil(position / 2), end / 2)
+    .filter(({ type }) => type !== 'punctuation').length;
+  // Up to two words may be a tag, which needs no pause.
+  const breakCost =
+    wordCount <= 2 || !chunks.some(isContent)
+      ? 0
+      : isContent(chunks[chunks.length - 1]) && !isBoundary(chart, position)
+        ? COSTS.gap - 1
+        : COSTS.pause;
+  return breakCost + MIN_COST_PER_WORD * wordCount;
+}
+
 function parseUtterance(chart: Chart, start: number, end: number): Parse<Utterance> {
   const empty: Parse<Utterance> = {
     node: { chunks: [], isFragmented: false },
@@ -174,9 +193,27 @@ function parseUtterance(chart: Chart, start: number, end: number): Parse<Utteran
     cost: 0,
     enclitics: [],
   };
+  // Most sentences are one clause. Once that is found, no chunk needs to be parsed at any later word.
+  let lowestCompleteCost = Infinity;
   const parses = grow(
     [empty],
-    (position, utterance) => (position < end ? extendUtterance(chart, position, end, utterance) : []),
+    (position, utterance, cost) => {
+      if (
+        position === end ||
+        cost + estimateRemainingCost(chart, position, end, utterance) > lowestCompleteCost
+      )
+        return [];
+      const extensions = extendUtterance(chart, position, end, utterance);
+      const completeCosts = extensions
+        .filter(
+          (parse) =>
+            parse.end === end ||
+            (parse.end === end - 2 && /^[.!?]/.test(getToken(chart, parse.end)?.key ?? '')),
+        )
+        .map((parse) => cost + parse.cost + ROUNDING_MARGIN);
+      lowestCompleteCost = Math.min(lowestCompleteCost, ...completeCosts);
+      return extensions;
+    },
     ({ chunks }) => `${isContent(chunks[chunks.length - 1])} ${isVocative(chunks[chunks.length - 1])}`,
   );
   return parses.find((parse) => parse.end === end) ?? empty;
@@ -192,6 +229,7 @@ export function createChart(lattice: Lattice): Chart {
     cache: new Map(),
     parseClause,
     parsePrenominalClause,
+    parseOblique,
     parseUtterance,
   };
 }

@@ -11,14 +11,14 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { ACTION_ADJECTIVES, ADJECTIVE_PARTICLES, POSTURES } from '../grammar/adjectives';
 import { EXCESSIVELY } from '../grammar/adverbs';
-import { ACTION_ADJECTIVES, ADJECTIVE_PARTICLES, POSTURES } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
-import { isNegated } from './negation';
 import {
   attach,
   inflect,

@@ -1,16 +1,21 @@
-import { isQuoting } from '../analysis/clause-costs';
-import { getPronoun, getVerb, hasClass, hasQuestionWord } from '../analysis/features';
+import {
+  getPronoun,
+  getVerb,
+  hasClass,
+  hasGoverningModal,
+  hasQuestionWord,
+  isQuoting,
+} from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
+import { IRREGULAR_ADVERBS } from '../grammar/adjectives';
 import { EXCESSIVELY, MORE } from '../grammar/adverbs';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
-import { IRREGULAR_ADVERBS } from '../grammar/verbs';
 import { isExcessive, translateDegree } from './adjective-frame';
 import type { Context, Frame } from './context';
-import { isNegated } from './negation';
 import { EMPTY_PHRASE, inflect, join, translateLexeme, translateSpan, type Phrase } from './phrase';
-import { hasGoverningModal } from './tense';
 
 function translateManner(lexeme: Lexeme, context: Context): Phrase {
   const word = translateLexeme(lexeme);

@@ -1,23 +1,23 @@
 // A clause that completes a verb or an adjective: gustong sabihin na…, mahirap gawin, alam kung saan…
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { isCopular } from '../analysis/clause-costs';
 import {
   getAspect,
   getSubject,
   getVerb,
   hasQuestionWord,
+  isCopular,
   isInfinitiveClause,
   listArguments,
   listDependents,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, LinkedClause } from '../analysis/tree';
+import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, type ClauseEnding } from '../grammar/conjunctions';
 import {
   ASKING_VERBS,
   AUXILIARY_VERBS,
-  EVALUATIVE_ADJECTIVES,
   INFINITIVE_ENDINGS,
   PERCEPTION_VERBS,
   QUOTING_VERBS,

@@ -8,21 +8,23 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { NounPhrase, Oblique } from '../analysis/tree';
+import { ADJECTIVE_PARTICLES } from '../grammar/adjectives';
 import { ANY, MANY } from '../grammar/nouns';
 import { BY_MEANS_OF, EVERY, NOONG, PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
-  ADJECTIVE_PARTICLES,
   DEADLINE_VERBS,
   DIRECT_OBJECT_VERBS,
   GOAL_VERBS,
   PLACE_PARTICLES,
   QUOTING_VERBS,
   RECIPIENT_VERBS,
+  SETTING_PREDICATES,
   SOURCE_VERBS,
 } from '../grammar/verbs';
 import type { Constituent, Context, Frame } from './context';
-import { getCounter, isArticle, translateNounPhrase } from './noun-phrase';
+import { translateNounPhrase } from './noun-phrase';
+import { getCounter, isArticle } from './nouns';
 import { join, translateSpan, type Phrase } from './phrase';
 import { translateQuantity } from './values';
 
@@ -139,10 +141,7 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   const { verb, particle, hasObject } = governor;
   const isGoalVerb = GOAL_VERBS.has(verb);
   const isSetting =
-    isPlace &&
-    !isGoalVerb &&
-    (!isFirst || /^(会う|話す|結婚する|出会う|遊ぶ|勝つ|負ける|好き|上手|危険|必要|大切)$/.test(verb)) &&
-    !hasClass(phrase, 'organization');
+    isPlace && !isGoalVerb && (!isFirst || SETTING_PREDICATES.has(verb)) && !hasClass(phrase, 'organization');
   const isMeans = hasClass(phrase, 'language') && particle !== 'が';
   if (isMeans) return 'で';
   if (particle && (particle !== 'が' || ADJECTIVE_PARTICLES.has(verb)) && !isSetting) return particle;

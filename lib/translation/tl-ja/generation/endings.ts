@@ -1,10 +1,12 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
+import { isNegated } from '../analysis/negation';
 import type { ClauseEnding, ClauseForm } from '../grammar/conjunctions';
 import type { Auxiliary } from '../grammar/modals';
 import type { JapaneseClause } from './context';
-import { isNegated } from './negation';
 import { attach, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
+
+const NEGATIVE_ICHIDAN_VERB = /([えけせてねべめれ]|でき|足り|[てで]い|出)ない$/;
 
 function takesCopula({ wordClass }: Inflectable): boolean {
   return wordClass === 'noun' || wordClass === 'na-adjective' || wordClass === 'no-adjective';
@@ -27,6 +29,9 @@ function endPolitely({ predicate, isNegated, isPast, mood }: JapaneseClause): Ph
       ? join(inflect(predicate, 'negative'), 'よう に しましょう')
       : inflect(predicate, 'politeVolitional');
   }
+  // A dictionary adjective that is a negative verb conjugates as that verb: 眠れない, 眠れません.
+  if (!isNegated && predicate.wordClass === 'i-adjective' && NEGATIVE_ICHIDAN_VERB.test(predicate.text))
+    return replaceEnding(predicate, /ない$/, isPast ? 'ませんでした' : 'ません');
   // The copula is a word of its own in the reading.
   const word = takesCopula(predicate) ? { ...predicate, reading: `${predicate.reading} ` } : predicate;
   if (isNegated) return inflect(word, isPast ? 'politePastNegative' : 'politeNegative');

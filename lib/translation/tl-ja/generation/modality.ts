@@ -4,11 +4,13 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import {
   getPronoun,
   getSubject,
+  hasGoverningModal,
   isAnimate,
   isQuestionPhrase,
   listArguments,
   listDependents,
 } from '../analysis/features';
+import { isPartialNegation } from '../analysis/negation';
 import type { Clause, Dependent, Match } from '../analysis/tree';
 import { IF, WHEN } from '../grammar/conjunctions';
 import {
@@ -25,9 +27,8 @@ import {
 } from '../grammar/modals';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
-import { isPartialNegation } from './negation';
 import { join, makeInflectable, translateSpan } from './phrase';
-import { hasGoverningModal, hasPastAdverbial } from './tense';
+import { hasPastAdverbial } from './tense';
 
 /** Builds the frame of a modal that has a noun and no verb: gusto ko ng kape, bawal ang aso. */
 export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, context: Context): Frame {

@@ -8,13 +8,14 @@ import {
   listArguments,
   listDependents,
 } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { WHAT, WHERE } from '../grammar/nouns';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import { NASA, SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
-import { isNegated } from './negation';
-import { getCounter, translateNounPhrase } from './noun-phrase';
+import { translateNounPhrase } from './noun-phrase';
+import { getCounter } from './nouns';
 import { join, makeInflectable } from './phrase';
 import { hasPastAdverbial } from './tense';
 

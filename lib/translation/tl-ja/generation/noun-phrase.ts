@@ -3,36 +3,24 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import {
   getHeadLexeme,
   getPronoun,
-  getSemanticClass,
   getSubject,
-  getVerb,
   hasClass,
   isAnimate,
   isGerund,
   isInfinitiveClause,
   listModifiers,
-  namesAction,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import type { Clause, Dependent, Head, Modifier, NounPhrase, Oblique, Quantity } from '../analysis/tree';
-import { CLASSIFIER_NOUNS, KINSHIP_TERMS, NOUN_SENSES } from '../grammar/nouns';
-import { COUNTERS_BY_CLASS, COUNTERS_BY_NOUN } from '../grammar/numbers';
+import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
+import { CLASSIFIER_NOUNS, PLURALIZED_NOUNS } from '../grammar/nouns';
 import { PARA, SA } from '../grammar/prepositions';
-import type { Notation } from '../grammar/table';
-import { ABSTRACT_OBJECT_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
+import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
-import {
-  createLiteral,
-  EMPTY_PHRASE,
-  join,
-  translateInStyle,
-  translateLexeme,
-  translateSpan,
-  type Phrase,
-} from './phrase';
-import { getGeneralCounter, translateClockTime, translateDate, translateQuantity } from './values';
+import { getCounter, getImpliedNoun, isArticle, isImplied, translateName, translateWord } from './nouns';
+import { EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { translateClockTime, translateDate, translateQuantity } from './values';
 
 /** Japanese puts long modifiers first and the closest in meaning last. */
 const MODIFIER_RANKS: Record<Modifier['type'], number> = {
@@ -51,69 +39,6 @@ const MODIFIER_RANKS: Record<Modifier['type'], number> = {
 };
 const SHORT_ADJECTIVE_RANK = 7;
 
-export function getCounter(phrase: NounPhrase, quantity: Quantity): Notation {
-  const semanticClass = getSemanticClass(phrase);
-  const noun = getHeadLexeme(phrase)?.entry.senses[0].ja ?? '';
-  // Only things are counted with 個: 20の理由.
-  if (
-    getGeneralCounter(quantity) !== 'つ' &&
-    !COUNTERS_BY_NOUN.has(noun) &&
-    !hasClass(phrase, 'thing') &&
-    !(semanticClass && COUNTERS_BY_CLASS[semanticClass])
-  )
-    return '';
-  return (
-    COUNTERS_BY_NOUN.get(noun) ??
-    (semanticClass && COUNTERS_BY_CLASS[semanticClass]) ??
-    getGeneralCounter(quantity)
-  );
-}
-
-/** isang is usually the indefinite article, which Japanese lacks. */
-export function isArticle({ digits, approximator, isOrdinal, isWrittenInDigits }: Quantity): boolean {
-  return digits === '1' && !approximator && !isOrdinal && !isWrittenInDigits;
-}
-
-/** Whether Japanese leaves the possessor unsaid: it is the subject, or the speaker's own body or family. */
-function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Context): boolean {
-  const pronoun = getPronoun(possessor);
-  if (!pronoun?.person || possessor.modifiers.length > 0) return false;
-  const isKin = KINSHIP_TERMS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
-  const isOwn = pronoun.person === 1 && (isKin || hasClass(phrase, 'body'));
-  return (
-    isOwn ||
-    pronoun === context.topic ||
-    (pronoun.person === 3 && context.hasNounTopic === true) ||
-    (pronoun.person === 2 &&
-      (context.isQuestion || context.isFormal) &&
-      context.level !== 'relative' &&
-      hasClass(phrase, 'body', 'illness'))
-  );
-}
-
-function translateWord(lexeme: Lexeme, phrase: NounPhrase, context: Context): Phrase {
-  const kinshipTerm = KINSHIP_TERMS.get(lexeme.entry.tl);
-  const [possessor] = listModifiers(phrase, 'possessor');
-  const modifierClass = getSemanticClass(
-    (possessor && !getPronoun(possessor.phrase) ? possessor : listModifiers(phrase, 'oblique')[0])?.phrase,
-  );
-  const kinshipNotation =
-    kinshipTerm &&
-    possessor &&
-    (getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
-  const notation = kinshipNotation ?? (modifierClass && NOUN_SENSES.get(lexeme.entry.tl)?.[modifierClass]);
-  if (!notation) return translateInStyle(lexeme, lexeme.entry.senses[0], context.isFormal);
-  const { text, reading } = join(notation);
-  return translateLexeme(lexeme, { ja: text, reading, wordClass: 'noun' });
-}
-
-/** Returns the noun that a relative clause without one implies. */
-function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
-  if (hasClass(phrase, 'person')) return '人=ひと';
-  if (namesAction(clause)) return 'こと';
-  return ABSTRACT_OBJECT_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ? 'こと' : 'もの';
-}
-
 function translateRelativeClause(clause: Clause, antecedent: NounPhrase, context: Context): Phrase {
   return endClause(
     context.translateClause(
@@ -127,18 +52,6 @@ function translateRelativeClause(clause: Clause, antecedent: NounPhrase, context
     ),
     'attributive',
   );
-}
-
-/** さん marks a name in Latin letters as a person's, and follows any name when the speaker says po. */
-function translateName(
-  { text, parts, isPersonal, title }: Head & { type: 'name' },
-  context: Context,
-): Phrase {
-  const name = parts
-    ? join(...parts.flatMap((part, index) => [index > 0 ? '・' : '', translateLexeme(part)]))
-    : createLiteral(text);
-  const needsHonorific = isPersonal && (context.isRespectful || (!parts && !context.isFormal));
-  return join(name, title ?? (needsHonorific ? 'さん' : ''));
 }
 
 function translateHead(phrase: NounPhrase, context: Context): Phrase {
@@ -270,30 +183,6 @@ function getModifierRank(modifier: Modifier): number {
   return isShortAdjective ? SHORT_ADJECTIVE_RANK : MODIFIER_RANKS[modifier.type];
 }
 
-/** Returns the clause that a gerund and its modifiers stand for: pag-inom ng gamot is uminom ng gamot. */
-export function createGerundClause(phrase: NounPhrase, lexeme: Lexeme): Clause {
-  const isTransitive = lexeme.entry.senses.some((sense) => sense.isTransitive);
-  const dependents = phrase.modifiers.flatMap((modifier, index): Dependent[] => {
-    if (modifier.type === 'oblique' || modifier.type === 'aside') return [modifier];
-    if (modifier.type === 'relative' && modifier.clause.predicate.type === 'adjective')
-      return [{ type: 'manner', lexeme: modifier.clause.predicate.lexeme }];
-    if (modifier.type !== 'possessor') return [];
-    const hasLaterPossessor = phrase.modifiers.slice(index + 1).some(({ type }) => type === 'possessor');
-    const isActor =
-      hasLaterPossessor ||
-      getPronoun(modifier.phrase)?.person !== undefined ||
-      (!isTransitive && !hasClass(modifier.phrase, 'place'));
-    return [{ type: 'argument', case: isActor ? 'ang' : 'ng', phrase: modifier.phrase }];
-  });
-  return { predicate: { type: 'verb', lexeme: { ...lexeme, steps: [] } }, dependents, enclitics: [] };
-}
-
-function isClausalModifier(modifier: Modifier): boolean {
-  if (modifier.type === 'relative')
-    return modifier.clause.predicate.type === 'adjective' && modifier.clause.dependents.length === 0;
-  return modifier.type === 'oblique' || modifier.type === 'aside' || modifier.type === 'possessor';
-}
-
 /** A する verb becomes its noun (薬の服用), and any other a clause with こと. */
 function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): Phrase {
   const hasVerbalNoun = (each: LexiconSense): boolean =>
@@ -329,7 +218,7 @@ function applyModifiers(head: Phrase, phrase: NounPhrase, context: Context): Phr
     hasClass(phrase, 'person') &&
     !context.isFormal &&
     phrase.modifiers.length === 0 &&
-    /^(子供|子ども|男の子|女の子|学生|生徒|少年|少女)$/.test(head.text);
+    PLURALIZED_NOUNS.has(head.text);
   return join(
     ...modifiers.map((modifier) => translatePremodifier(modifier, phrase, context)),
     labelledHead,

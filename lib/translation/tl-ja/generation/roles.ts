@@ -41,7 +41,8 @@ function findAgent(
 /** Whether Japanese makes the undergoer its subject: inuubo ako is 咳をする, binu-bully siya is いじめられる. */
 function isExperienced(verb: Lexeme): boolean {
   const { ja } = verb.entry.senses[0];
-  return getAspect(verb) !== 'infinitive' && /咳|熱|風邪|眠|([めけ]られる|される)$/.test(ja);
+  const isImpersonal = ja.includes('が') && !ja.endsWith('がる');
+  return getAspect(verb) !== 'infinitive' && (isImpersonal || /咳|風邪|出血|([めけ]られる|される)$/.test(ja));
 }
 
 export function assignRoles(clause: Clause, verb: Lexeme): Roles {

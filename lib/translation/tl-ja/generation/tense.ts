@@ -1,15 +1,15 @@
 // Tense, aspect and mood: Tagalog marks aspect on the verb, and leaves tense and commands to the context.
-import { getAspect, getPronoun, isAnimate, listDependents } from '../analysis/features';
+import { getAspect, getPronoun, hasGoverningModal, isAnimate, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
+import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVER } from '../grammar/adverbs';
 import { IN_ORDER_TO, WHEN } from '../grammar/conjunctions';
 import { NOONG, SA } from '../grammar/prepositions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { INVOLUNTARY_VERBS, RESULT_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
+import { INVOLUNTARY_VERBS, RESULT_VERBS, ROUTINE_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { Context, Mood } from './context';
-import { isNegated, isPartialNegation } from './negation';
 import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
 import type { Roles } from './roles';
 
@@ -20,11 +20,6 @@ export interface VerbTense {
   isFinite: boolean;
   /** Whether it asks or says that something has ever happened. */
   isExperience?: boolean;
-}
-
-/** Whether a modal governs the verb as its infinitive. */
-export function hasGoverningModal(clause: Clause): boolean {
-  return listDependents(clause, 'modal').some(({ modal }) => !modal.rule.isEvidential);
 }
 
 /** Whether a word such as kahapon or dati places the clause in the past. */
@@ -154,7 +149,7 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
   const isOpenEnded =
     clause.enclitics.includes(isNegated(clause) ? 'pa' : 'na') &&
     (context.isQuestion || isNegated(clause)) &&
-    !/^(食べる|寝る|眠る|払う|帰る|着く|たどり着く|受け取る|買う|決める)$/.test(verb.entry.senses[0].ja);
+    !ROUTINE_VERBS.has(verb.entry.senses[0].ja);
   const saysEver = listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === EVER);
   if (tense.time === 'past' && (saysEver || (isAttainment && isOpenEnded)))
     return { ...tense, isExperience: true };

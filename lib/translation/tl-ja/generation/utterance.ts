@@ -5,10 +5,10 @@ import { isVocative } from '../analysis/utterance';
 import { ENDEARMENTS } from '../grammar/nouns';
 import { AMONG } from '../grammar/prepositions';
 import { translateAdverb } from './adverbs';
-import { translateSubordinateClause } from './clause';
 import { getObliqueConstituent, translateConstituent } from './constituents';
 import type { Context } from './context';
 import { addAuxiliary, endClause } from './endings';
+import { translateSubordinateClause } from './linked-clauses';
 import { translateNounPhrase } from './noun-phrase';
 import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
 

@@ -1,10 +1,6 @@
-import { isJapaneseVerb } from '@/lib/japanese/conjugation';
-
-import { isCopular } from '../analysis/clause-costs';
 import {
-  getAspect,
-  getHeadLexeme,
   getPronoun,
+  getVerb,
   hasClass,
   isAnimate,
   isGerund,
@@ -12,103 +8,21 @@ import {
   listDependents,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { EVERYONE, EVERYTHING } from '../grammar/nouns';
-import { BODY_PART, SA } from '../grammar/prepositions';
+import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
-import { GOAL_VERBS, INVOLUNTARY_VERBS, VOLITIONAL_VERBS } from '../grammar/verbs';
-import { isPotentive } from '../lexicon/senses';
+import { DELIBERATE_MA_VERBS, EXPERIENCE_VERBS, GOAL_VERBS, INVOLUNTARY_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
 import type { Constituent, Context, Frame } from './context';
-import { isNegated } from './negation';
-import { deriveVerb, join, translateInStyle, type Inflectable } from './phrase';
+import { needsPassive } from './passive';
+import { deriveVerb, join, translateInStyle } from './phrase';
 import { assignRoles, type Roles } from './roles';
-import { applyAspect, expressesAbility, getVerbTense, hasGoverningModal, type VerbTense } from './tense';
-
-function createSense(
-  notation: Notation,
-  wordClass: LexiconSense['wordClass'],
-  particle: string | null = null,
-): LexiconSense {
-  const { text, reading } = join(notation);
-  return { ja: text, reading, wordClass, particle, isTransitive: particle === null };
-}
-
-/** magkaroon is "there comes to be", "come to have" or "fall ill with", by its object. */
-function selectAcquisitionSense({ actor, themes: [theme] }: Roles): LexiconSense {
-  if (hasClass(theme, 'illness') && actor) return createSense('なる', 'godan', 'に');
-  if (isAnimate(theme)) return createSense('できる', 'ichidan', 'が');
-  return actor && hasClass(theme, 'thing', 'vehicle', 'place', 'money')
-    ? createSense('持つ=もつ', 'godan')
-    : createSense('ある', 'godan', 'が');
-}
-
-/** Selects the first sense that fits the clause's roles. */
-function selectSense(
-  clause: Clause,
-  verb: Lexeme,
-  roles: Roles,
-  tense: VerbTense,
-  context: Context,
-): LexiconSense {
-  const { senses, tl } = verb.entry;
-  if (tl === 'magkaroon' && senses.length > 1) return selectAcquisitionSense(roles);
-  const hasObject = roles.isActorVoice
-    ? roles.themes.some((theme) => !hasClass(theme, 'place', 'time'))
-    : verb.entry.voice === 'actor';
-  const [firstSense] = senses;
-  const sense = (hasObject && !firstSense.particle && senses.find((each) => each.isTransitive)) || firstSense;
-  const isMeeting =
-    sense.ja === '見える' &&
-    hasClass(roles.undergoer, 'person') &&
-    roles.actor &&
-    (hasGoverningModal(clause) || getAspect(verb) === 'future');
-  if (isMeeting) return createSense('会う=あう', 'godan', 'に');
-  const volitionalVerb = VOLITIONAL_VERBS.get(sense.ja);
-  const isPerceived =
-    /^(見える|聞こえる)$/.test(sense.ja) &&
-    (tense.time === 'past' || context.isPunctual) &&
-    roles.actor !== undefined &&
-    !isNegated(clause);
-  if (volitionalVerb && (isPerceived || hasGoverningModal(clause) || tense.mood !== 'statement'))
-    return createSense(volitionalVerb.ja, volitionalVerb.wordClass);
-  const isToSpeaker = listDependents(clause, 'oblique').some(
-    ({ preposition, phrase }) => preposition === SA && getPronoun(phrase)?.ja === 'ここ',
-  );
-  if (isToSpeaker && /^(行く|着く)$/.test(sense.ja)) return createSense('来る=くる', 'kuru', 'に');
-  const recipients = [roles.undergoer, ...listDependents(clause, 'oblique').map(({ phrase }) => phrase)];
-  const isGivenToSpeaker =
-    /^(あげる|与える)$/.test(sense.ja) &&
-    roles.actor &&
-    recipients.some((phrase) => getPronoun(phrase)?.person === 1);
-  if (isGivenToSpeaker)
-    return {
-      ...createSense(
-        tense.mood === 'request' ? '渡す=わたす' : 'くれる',
-        tense.mood === 'request' ? 'godan' : 'ichidan',
-      ),
-      particle: sense.particle,
-    };
-  if (
-    sense.ja === '言う' &&
-    context.isFormal &&
-    tense.time === 'past' &&
-    roles.actor &&
-    !getPronoun(roles.actor)
-  )
-    return createSense('述べる=のべる', 'ichidan');
-  if (
-    sense.ja === '言う' &&
-    tense.mood === 'request' &&
-    recipients.some((phrase) => getPronoun(phrase)?.person === 1)
-  )
-    return createSense('教える=おしえる', 'ichidan');
-  if (sense.ja === '知る' && getAspect(verb) === 'stative' && isNegated(clause) && !roles.undergoer)
-    return createSense('分かる=わかる', 'godan', 'が');
-  return sense;
-}
+import { applyAspect, expressesAbility, getVerbTense } from './tense';
+import { selectVerbSense, type VerbUse } from './verb-senses';
 
 function getThemeParticle(
   theme: NounPhrase,
@@ -122,9 +36,7 @@ function getThemeParticle(
   if (sense.particle === 'が' || (sense.particle && !hasSaPhrase && !sense.isTransitive))
     return sense.particle;
   // The ng phrase of an involuntary intransitive verb is its cause: nabasa ng ulan.
-  return !sense.isTransitive &&
-    INVOLUNTARY_VERBS.has(sense.ja) &&
-    !/^(失う|なくす|感じる|経験する)$/.test(sense.ja)
+  return !sense.isTransitive && INVOLUNTARY_VERBS.has(sense.ja) && !EXPERIENCE_VERBS.has(sense.ja)
     ? 'で'
     : 'を';
 }
@@ -133,86 +45,6 @@ function getUndergoerParticle(verb: Lexeme, sense: LexiconSense, hasTheme: boole
   if (verb.entry.voice === 'beneficiary') return sense.particle ?? 'に';
   if (hasTheme) return sense.particle ?? 'に';
   return sense.particle ?? (verb.entry.voice === 'actor' && !sense.isTransitive ? 'が' : 'を');
-}
-
-/** With no actor named or implied, Japanese uses the passive: ibinigay ang gamot. */
-function needsPassive(
-  clause: Clause,
-  verb: Lexeme,
-  roles: Roles,
-  sense: LexiconSense,
-  tense: VerbTense,
-  context: Context,
-): boolean {
-  const isAccident = isPotentive(verb.entry) || verb.steps.includes('ability');
-  const isEvent =
-    tense.isFinite ||
-    (isAccident &&
-      roles.undergoer !== undefined &&
-      (hasGoverningModal(clause) || isAnimate(roles.undergoer)));
-  const hasBodyPart = listDependents(clause, 'oblique').some(({ preposition }) => preposition === BODY_PART);
-  // Japanese tells what an animal or a thing did to a person from the person's side: 犬に噛まれた.
-  const isAdversative =
-    hasClass(roles.undergoer, 'person') &&
-    roles.themes.length === 0 &&
-    !roles.experiencer &&
-    (hasBodyPart || hasClass(roles.actor, 'animal', 'vehicle'));
-  if (
-    roles.isActorVoice ||
-    (roles.actor && !isAdversative) ||
-    !isEvent ||
-    sense.particle === 'が' ||
-    !isJapaneseVerb(sense)
-  )
-    return false;
-  // "How is it taken?" and "what to do" ask about the speaker's own action.
-  if (
-    tense.time === 'nonPast' &&
-    !context.isFormal &&
-    (context.isQuestion || (context.antecedent && !getHeadLexeme(context.antecedent)))
-  )
-    return false;
-  const sharesActor =
-    context.precedingFrame?.subject !== undefined && isAnimate(context.precedingFrame.subject);
-  return (
-    !sharesActor &&
-    !/を|(もらう|しまう|いる|おく|できる|分かる|知る|忘れる|[めけ]られる|される)$/.test(sense.ja) &&
-    (sense.isTransitive === true ||
-      (sense.particle === 'に' && !GOAL_VERBS.has(sense.ja) && roles.themes.length === 0))
-  );
-}
-
-function listComplements(
-  clause: Clause,
-  verb: Lexeme,
-  sense: LexiconSense,
-  roles: Roles,
-  hasTheme: boolean,
-): Constituent[] {
-  const hasSaPhrase = listDependents(clause, 'oblique').some(
-    ({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'),
-  );
-  const bareNouns = isCopular(verb)
-    ? listArguments(clause, 'bare').filter(({ phrase }) => !isGerund(phrase))
-    : [];
-  return [
-    ...(roles.experiencer && roles.actor
-      ? [
-          {
-            phrase: roles.actor,
-            particle: isAnimate(roles.actor) || hasClass(roles.actor, 'vehicle') ? 'に' : 'が',
-          },
-        ]
-      : []),
-    ...(roles.undergoer
-      ? [{ phrase: roles.undergoer, particle: getUndergoerParticle(verb, sense, hasTheme) }]
-      : []),
-    ...roles.themes.map((phrase, index) => ({
-      phrase,
-      particle: index > 0 ? 'で' : getThemeParticle(phrase, sense, roles, hasSaPhrase),
-    })),
-    ...bareNouns.map(({ phrase }) => ({ phrase, particle: /^(なる|する)$/.test(sense.ja) ? 'に' : 'と' })),
-  ];
 }
 
 /** lahat is "everyone" when it does something. */
@@ -228,67 +60,108 @@ function readAsPeople(subject: NounPhrase | undefined, sense: LexiconSense): Nou
   return { ...subject, head: { ...head, noun: { ...head.noun, rule: EVERYONE } } };
 }
 
+/** Lists the roles other than the subject, with their particles. */
+function listComplements(
+  { clause, verb, roles }: VerbUse,
+  sense: LexiconSense,
+  isPassive: boolean,
+  hasTheme: boolean,
+): Constituent[] {
+  const hasSaPhrase = listDependents(clause, 'oblique').some(
+    ({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'),
+  );
+  const complements: Constituent[] = [];
+  if (roles.actor && (isPassive || roles.experiencer)) {
+    complements.push({ phrase: roles.actor, particle: isPassive || isAnimate(roles.actor) ? 'に' : 'が' });
+  }
+  if (roles.undergoer && !isPassive)
+    complements.push({ phrase: roles.undergoer, particle: getUndergoerParticle(verb, sense, hasTheme) });
+  roles.themes.forEach((phrase, index) =>
+    complements.push({
+      phrase,
+      particle: index > 0 ? 'で' : getThemeParticle(phrase, sense, roles, hasSaPhrase),
+    }),
+  );
+  for (const { phrase } of listArguments(clause, 'bare')) {
+    if (!isGerund(phrase))
+      complements.push({ phrase, particle: sense.ja === 'なる' || sense.ja === 'する' ? 'に' : 'と' });
+  }
+  // A verb that has its own を takes no second one: 車の先を越す.
+  return complements.map((each) =>
+    each.particle === 'を' && sense.ja.includes('を') ? { ...each, particle: 'の' } : each,
+  );
+}
+
+/** Whether the subject can choose to do it, so that puwede is "can" rather than "might". */
+function isVolitional({ verb, roles, tense }: VerbUse, sense: LexiconSense): boolean {
+  const { affixClass } = verb.entry;
+  const isAccident =
+    affixClass === 'magka' ||
+    (affixClass === 'ma' && roles.isActorVoice && !DELIBERATE_MA_VERBS.has(sense.ja));
+  const hasAgent = !roles.isActorVoice || !roles.actor || isAnimate(roles.actor);
+  return hasAgent && !isAccident && tense.time !== 'past' && !INVOLUNTARY_VERBS.has(sense.ja);
+}
+
+/** Whether the clause announces that something happened to a thing, which then takes が. */
+function isAnnouncement({ clause, tense, context }: VerbUse, subject: NounPhrase | undefined): boolean {
+  return (
+    !isAnimate(subject) &&
+    !getPronoun(subject) &&
+    !isNegated(clause) &&
+    !context.isQuestion &&
+    tense.time !== 'nonPast'
+  );
+}
+
+/** "Iyak nang iyak" goes on and on, and "miss na miss" is intense. */
+function getRepetitionAdverb({ span }: Lexeme): Notation {
+  if (!span.isRepeated) return '';
+  return / n(an)?g /.test(span.text) ? 'ずっと' : 'とても';
+}
+
 export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, context: Context): Frame {
   const { clause, constituent, usesSubject } = applyCollocation(originalClause, originalVerb, context);
-  const verb = clause.predicate.type === 'verb' ? clause.predicate.lexeme : originalVerb;
+  const verb = getVerb(clause) ?? originalVerb;
   const roles = assignRoles(clause, verb);
-  const isCollocatedSubject = usesSubject && roles.isActorVoice;
+  const hasCollocatedSubject = usesSubject && roles.isActorVoice;
   const tense = getVerbTense(
     clause,
     verb,
-    isCollocatedSubject ? assignRoles(originalClause, verb) : roles,
+    hasCollocatedSubject ? assignRoles(originalClause, verb) : roles,
     context,
   );
-  const sense = selectSense(clause, verb, roles, tense, context);
+  const use: VerbUse = { clause, verb, roles, tense, context };
+  const sense = selectVerbSense(use);
   const hasTheme = roles.themes.length > 0 || (constituent !== undefined && !usesSubject);
   const hasObject = hasTheme || roles.undergoer !== undefined || constituent !== undefined;
-  const subject = roles.experiencer ?? roles.actor;
+  const actor = roles.experiencer ?? roles.actor;
+
   const completion = completeVerb(clause, verb, sense, hasObject, {
     ...context,
-    topic: getPronoun(subject) ?? context.topic,
+    topic: getPronoun(actor) ?? context.topic,
   });
   const translation = translateInStyle(verb, sense, context.isFormal);
-  const base: Inflectable = completion.predicate
+  const base = completion.predicate
     ? { ...completion.predicate, glosses: [...completion.predicate.glosses, ...translation.glosses] }
     : translation;
   const isAbility = expressesAbility(clause, verb, tense, sense.ja, roles.actor !== undefined, context);
-  const isPassive = !isAbility && needsPassive(clause, verb, roles, sense, tense, context);
-  const voiced = isAbility || isPassive ? deriveVerb(base, isAbility ? 'potential' : 'passive') : base;
-  const collocated = constituent && [
-    isPassive && usesSubject ? { ...constituent, particle: 'が' } : constituent,
-  ];
-  const complements = listComplements(
-    clause,
-    verb,
-    sense,
-    isPassive ? { ...roles, undergoer: undefined, experiencer: roles.actor } : roles,
-    hasTheme,
-  ).map((complement) =>
-    completion.takesObjectAsSubject && complement.phrase === roles.undergoer
-      ? { ...complement, particle: 'が' }
-      : complement,
+  const isPassive = !isAbility && needsPassive(use, sense);
+  const predicate = isAbility || isPassive ? deriveVerb(base, isAbility ? 'potential' : 'passive') : base;
+
+  const complements = listComplements(use, sense, isPassive, hasTheme).map((each) =>
+    completion.takesObjectAsSubject && each.phrase === roles.undergoer ? { ...each, particle: 'が' } : each,
   );
-  const frameSubject = isPassive ? roles.undergoer : readAsPeople(subject, sense);
+  if (constituent)
+    complements.push(isPassive && usesSubject ? { ...constituent, particle: 'が' } : constituent);
+  const subject = isPassive ? roles.undergoer : readAsPeople(actor, sense);
   return {
-    subject: frameSubject,
-    isPresentational:
-      !isAnimate(frameSubject) &&
-      !getPronoun(frameSubject) &&
-      !hasObject === !isPassive &&
-      !isNegated(clause) &&
-      !context.isQuestion &&
-      tense.time !== 'nonPast',
-    omitsSubject: isCollocatedSubject || /^(分かる|わかる)$/.test(sense.ja),
-    // A verb that has its own を takes no second one: 車の先を越す.
-    complements: [...complements, ...(collocated ?? [])].map((each) =>
-      each.particle === 'を' && sense.ja.includes('を') ? { ...each, particle: 'の' } : each,
-    ),
+    ...applyAspect(predicate, isAbility ? 'できる' : sense.ja, clause, verb, tense),
+    subject,
+    isPresentational: (isPassive || !hasObject) && isAnnouncement(use, subject),
+    omitsSubject: hasCollocatedSubject || sense.ja === '分かる',
+    complements,
     obliques: listDependents(clause, 'oblique'),
-    preverbal: join(
-      completion.preverbal,
-      verb.span.isRepeated ? (/ n(an)?g /.test(verb.span.text) ? 'ずっと' : 'とても') : '',
-    ),
-    ...applyAspect(voiced, isAbility ? 'できる' : sense.ja, clause, verb, tense),
+    preverbal: join(completion.preverbal, getRepetitionAdverb(verb)),
     governor: {
       verb: sense.ja,
       particle: roles.isActorVoice ? sense.particle : null,
@@ -296,19 +169,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
       isTransitive: sense.isTransitive,
     },
     mood: tense.mood,
-    isVolitional:
-      !INVOLUNTARY_VERBS.has(sense.ja) &&
-      verb.entry.affixClass !== 'magka' &&
-      !isPassive &&
-      tense.time !== 'past' &&
-      !(
-        verb.entry.affixClass === 'ma' &&
-        roles.isActorVoice &&
-        !/(寝る|座る|聞く|浴びる|学ぶ|入る|行く)$/.test(sense.ja)
-      ) &&
-      !sense.ja.startsWith('影響') &&
-      (!roles.isActorVoice || !subject || isAnimate(subject)) &&
-      !isCollocatedSubject,
+    isVolitional: !isPassive && !hasCollocatedSubject && isVolitional(use, sense),
     hasOtherActor: roles.experiencer !== undefined,
   };
 }

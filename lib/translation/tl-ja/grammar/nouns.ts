@@ -247,3 +247,6 @@ export const NOUN_SENSES = createTable<Partial<Record<SemanticClass, Notation>>>
 
 /** Terms of address that Japanese leaves unsaid, since it calls these people by name. */
 export const ENDEARMENTS = createWordSet('anak iho iha pare mare');
+
+/** The Japanese nouns that take たち for mga; others leave the plural unsaid. */
+export const PLURALIZED_NOUNS = createWordSet('子供 子ども 男の子 女の子 学生 生徒 少年 少女');

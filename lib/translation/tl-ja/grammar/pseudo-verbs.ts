@@ -1,7 +1,7 @@
 import type { Voice, WordClass } from '@/lib/dictionary/entry';
 
 import type { LexiconEntry } from '../lexicon/store';
-import { createTable } from './table';
+import { createTable, createWordSet } from './table';
 
 function createPseudoVerb(
   tl: string,
@@ -60,3 +60,8 @@ export const PAST_PSEUDO_VERBS = ['sabi', 'akala', 'galing'];
 export const REPORTING_PSEUDO_VERBS = ['sabi', 'akala', 'isip'];
 
 export const TAKE_TIME = createPseudoVerb('tumagal', 'かかる', 'かかる', 'godan', 'が', 'actor');
+
+/** Verbs whose complement has no marker: maging doktor. */
+export const COPULAR_VERBS = createWordSet(
+  'maging magmukha magsilbi manatili magmistula gawin tawagin ituring ipanganak',
+);

@@ -1,6 +1,4 @@
-// Rules keyed by the Japanese verb or adjective, which covers every Tagalog word that translates to it.
-import type { JapaneseWord } from '@/lib/japanese/verb-stems';
-
+// Rules keyed by the Japanese verb, which covers every Tagalog word that translates to it.
 import type { ClauseEnding } from './conjunctions';
 import type { Auxiliary } from './modals';
 import { createTable, createWordSet, type Notation } from './table';
@@ -44,14 +42,6 @@ export const INVOLUNTARY_VERBS = createWordSet(`
   助かる 垂れる 流れる 影響を受ける 影響を与える つながる 溶ける 割れる 折れる 消える 枯れる 沈む 達する 揺れる 腫れる 痛む 治る 燃える 腐る 漏れる 切れる 濡れる 凍る 光る 鳴る 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
 `);
 
-/** What a verb of perception or ability becomes when somebody does it on purpose. */
-export const VOLITIONAL_VERBS = createTable<{ ja: Notation; wordClass: 'ichidan' | 'godan' | 'suru' }>({
-  見える: { ja: '見る=みる', wordClass: 'ichidan' },
-  聞こえる: { ja: '聞く=きく', wordClass: 'godan' },
-  できる: { ja: 'する', wordClass: 'suru' },
-  '分かる|わかる': { ja: '理解する=りかいする', wordClass: 'suru' },
-});
-
 /** These report their complement clause with と. */
 export const QUOTING_VERBS = createWordSet(`
   言う 思う 考える 信じる 伝える 答える 書く 話す 述べる 叫ぶ 聞く 聞こえる 感じる 約束する 説明する 発表する 報告する 主張する 期待する
@@ -90,31 +80,6 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
   },
 });
 
-/** Adjectives that evaluate their complement, which is then their subject. Others describe its manner. */
-export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
-  '難しい|簡単|易しい|やさしい|大変|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
-    { form: 'nonPast', suffix: 'の は' },
-  '上手|優れた|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
-  '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },
-  'いい|良い|よい|きれい': { form: 'nonPast', suffix: 'の が' },
-  '本当|明らか|確か|確実': { form: 'explanatory', suffix: 'の は' },
-  'もったいない|おかしい|不思議': { form: 'explanatory', suffix: 'の は' },
-  '嬉しい|うれしい|幸せ|悲しい|残念|心配|寂しい': { form: 'te', suffix: '' },
-  '準備ができた|慣れた|疲れた|飽きた': { form: 'nonPast', suffix: 'の に' },
-});
-
-/** The adverb of an adjective, where it is not the regular く or に form. */
-export const IRREGULAR_ADVERBS = createTable<Notation>({
-  多い: 'たくさん',
-  少ない: '少し=すこし',
-  長い: '長く=ながく',
-  同じ: '同じ=おなじ よう に',
-  きちんとした: 'きちんと',
-  直接: '直接=ちょくせつ',
-  無料: '無料=むりょう で',
-  大丈夫: '無事=ぶじ に',
-});
-
 /** After these, a kung clause means "whether". */
 export const ASKING_VERBS = createWordSet(`
   知る 分かる わかる 聞く 尋ねる 質問する 確かめる 確認する 調べる 見る チェックする 決める 判断する 考える 不思議に思う 覚える 思い出す 検査する
@@ -122,23 +87,6 @@ export const ASKING_VERBS = createWordSet(`
 
 /** Their complement is an event that is perceived: 泳いでいるのを見る. */
 export const PERCEPTION_VERBS = createWordSet('見る 見える 聞こえる 見つける 気づく 待つ');
-
-/** The particle of an adjective's sa phrase, where the dictionary gives none. */
-export const ADJECTIVE_PARTICLES = createTable<Notation>({
-  '好き|上手|得意|下手|苦手|怖い|嫌い|うまい|心配|大好き': 'が',
-  '怖がっている|心配している|担当している': 'を',
-  遠い: 'から',
-  '違う|同じ|異なる|反対|仲がいい': 'と',
-  '近い|似た|似ている|優しい|親切|厳しい|悪い|いい|良い|必要|大切|重要|便利|十分|有効|適切|弱い|強い|夢中|熱心|真剣|危険':
-    'に',
-  'いっぱい|忙しい|有名': 'で',
-});
-
-/** Adjectives that become a suffix of their verb: madaling mabasag, 割れやすい. */
-export const ADJECTIVE_SUFFIXES = createTable<Notation>({
-  '簡単|易しい|やさしい': 'やすい',
-  難しい: 'にくい',
-});
 
 /** With maka-, these name a skill, so the ongoing aspect means "can" too. */
 export const SKILL_VERBS = createWordSet(
@@ -150,22 +98,10 @@ export const DEADLINE_VERBS = createWordSet(
   '提出する 払う 支払う 返す 出す 送る 終える 終わる 申し込む 申請する 連絡する 戻る 帰る 来る 着く 渡す 持ってくる 更新する 予約する 答える 知らせる',
 );
 
-/** States whose sa phrase of place takes に. */
-export const POSTURES = createWordSet(
-  '住んでいる 座っている 立っている 書いてある 置いてある 記載されている 向かっている 隠れている 入っている 位置した 乗っている 横になっている 付いている',
-);
-
 /** What these say, do or concern is a matter (こと) rather than a thing (もの). */
 export const ABSTRACT_OBJECT_VERBS = createWordSet(
   '言う する 思う 考える 知る 話す 聞く 学ぶ 感じる 頼む できる 起こる 起きる 意味する 分かる 経験する',
 );
-
-/** What an adjective becomes when it evaluates an action. */
-export const ACTION_ADJECTIVES = createTable<JapaneseWord>({
-  'おいしい|美味しい': { ja: '楽しい', reading: 'たのしい', wordClass: 'i-adjective' },
-  優れた: { ja: '上手', reading: 'じょうず', wordClass: 'na-adjective' },
-  きれい: { ja: 'いい', reading: 'いい', wordClass: 'i-adjective' },
-});
 
 /** Tagalog marks the person with sa, and Japanese with を. */
 export const DIRECT_OBJECT_VERBS = createWordSet(
@@ -186,3 +122,27 @@ export const HUMAN_EVENT_VERBS = createWordSet(
 export const LANGUAGE_VERBS = createWordSet(
   '言う 話す 書く 読む 訳す 翻訳する 勉強する 学ぶ 覚える 教える 分かる 説明する 答える',
 );
+
+/** These take a clause as their object, without quoting it. */
+export const KNOWING_VERBS = createWordSet('知る 不思議に思う 覚える 思い出す 気づく');
+
+/** Their particle is for a person or a thing, so a sa phrase of place only says where. */
+export const SETTING_PREDICATES = createWordSet(
+  '会う 話す 結婚する 出会う 遊ぶ 勝つ 負ける 好き 上手 危険 必要 大切',
+);
+
+/** Done every day, so that "already?" asks about today rather than about ever. */
+export const ROUTINE_VERBS = createWordSet(
+  '食べる 寝る 眠る 払う 帰る 着く たどり着く 受け取る もらう 買う 決める 送る 送金する',
+);
+
+/** The actions that people choose although Tagalog gives them the ma- of accidents: matulog, maupo. */
+export const DELIBERATE_MA_VERBS = createWordSet(
+  '寝る 座る 聞く シャワーを浴びる 学ぶ 覚える 先に行く 横になる',
+);
+
+/** Involuntary verbs that still take an object. */
+export const EXPERIENCE_VERBS = createWordSet('失う なくす 感じる 経験する');
+
+/** A request to do these is for the speaker, who then goes unsaid. */
+export const FAVOUR_VERBS = createWordSet('手伝う 助ける 待つ');

@@ -1,5 +1,5 @@
-import { getHeadLexeme, getPronoun, listDependents, listModifiers } from '../analysis/features';
-import type { Clause, NounPhrase } from '../analysis/tree';
+import { getHeadLexeme, getPronoun, listDependents, listModifiers } from './features';
+import type { Clause, NounPhrase } from './tree';
 
 export function isNegated(clause: Clause): boolean {
   return listDependents(clause, 'negator').length > 0;

@@ -1,0 +1,69 @@
+// What it costs for a predicate to follow its opening, and for a clause to end.
+import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { getSubjectCost } from './clause-costs';
+import type { Opening } from './clause-opening';
+import {
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  hasQuestionWord,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+} from './features';
+import type { PredicateParse } from './predicates';
+import type { Clause } from './tree';
+
+/** Returns what it costs for `predicate` to follow `opening`. */
+export function getPredicateCost(opening: Opening, { predicate, subject }: PredicateParse): number {
+  if (subject && getSubject(opening)) return Infinity;
+  const modals = listDependents(opening, 'modal')
+    .map(({ modal }) => modal.rule)
+    .filter((modal) => !modal.isEvidential);
+  const agents = listArguments(opening, 'ng').filter((argument) => !argument.isExperiencer);
+  if (predicate.type === 'verb') {
+    const aspect = getAspect(predicate.lexeme);
+    const isMismatched = modals.length > 0 && (aspect === 'completed' || aspect === 'stative');
+    const hasStrayAgent =
+      predicate.lexeme.entry.voice === 'actor' &&
+      opening.dependents[0] !== agents[0] &&
+      agents.some(({ phrase }) => getPronoun(phrase)?.person);
+    const hasAbstractTopic = listArguments(opening, 'ang').some(
+      ({ isTopic, phrase }) => isTopic && hasClass(phrase, 'abstract', 'event'),
+    );
+    const topicCost = hasAbstractTopic && aspect === 'infinitive' && opening.dependents.length === 1 ? 2 : 0;
+    return topicCost + (isMismatched ? 1 : 0) + (hasStrayAgent ? 1.5 : 0);
+  }
+  if (predicate.type === 'modal') return 0;
+  const isProhibition = listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
+  const openingSubject = getSubject(opening);
+  const subjectCost = openingSubject
+    ? getSubjectCost({ predicate, dependents: [], enclitics: [] }, openingSubject)
+    : 0;
+  const agentCost = predicate.type === 'nominal' ? 1.5 : 3;
+  return (
+    subjectCost +
+    agents.length * agentCost +
+    (modals.some((modal) => modal.hasExperiencer) ? 4 : modals.length) +
+    (isProhibition ? 1.5 : 0)
+  );
+}
+
+/** Returns what it costs to end the clause as it is. */
+export function getCompletionCost(clause: Clause): number {
+  const { predicate } = clause;
+  const verb = getVerb(clause);
+  // Without its agent, mahal is the adjective, and mahuli "be late" rather than "catch".
+  const isReported =
+    listDependents(clause, 'complement').length + listDependents(clause, 'quotation').length > 0 ||
+    hasQuestionWord(clause);
+  if (verb && REPORTING_PSEUDO_VERBS.includes(verb.entry.tl) && !isReported)
+    return verb.span.key === 'sabi' ? 1.5 : 3;
+  if (verb && verb.entry.voice !== 'actor' && listArguments(clause, 'ng').length === 0)
+    return verb.entry.affixClass === 'none' ? 1 : 0.15;
+  if (predicate.type === 'oblique' && !getSubject(clause)) return 0.3;
+  if (predicate.type !== 'nominal' || getSubject(clause)) return 0;
+  return isQuestionPhrase(predicate.phrase) && predicate.phrase.modifiers.length === 0 ? 0.3 : 1.2;
+}

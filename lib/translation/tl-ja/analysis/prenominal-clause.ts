@@ -1,0 +1,93 @@
+import { ADVERBS } from '../grammar/adverbs';
+import { AND, COORDINATORS } from '../grammar/conjunctions';
+import { MODALS, NEGATORS } from '../grammar/modals';
+import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { isAdjective } from './adjuncts';
+import {
+  chain,
+  filterParses,
+  grow,
+  mapParses,
+  matchLexemes,
+  matchOptionalLinker,
+  matchTable,
+  matchWords,
+  memoize,
+  prune,
+  skip,
+  succeed,
+  type Parse,
+} from './chart';
+import { parsePronounArguments } from './clause-opening';
+import { addDependents, getAspect, getVerb } from './features';
+import { isFiniteVerb } from './predicates';
+import type { Clause, Dependent, Predicate } from './tree';
+
+/** Parses the short clause that can precede its noun: hindi masarap (na ulam), binili ko(ng libro). */
+export const parsePrenominalClause = memoize<Clause>((chart, position) => {
+  const openings = grow<Clause['dependents']>(
+    succeed([], position),
+    (next, dependents) =>
+      dependents.length > 1
+        ? []
+        : skip(
+            [
+              ...mapParses(
+                matchTable(chart, next, NEGATORS),
+                ({ rule }): Dependent[] => [...dependents, { type: 'negator', negation: rule }],
+                ({ rule }) => (rule === 'plain' ? 0.3 : Infinity),
+              ),
+              ...mapParses(
+                matchTable(chart, next, ADVERBS),
+                (adverb): Dependent[] => [...dependents, { type: 'adverb', adverb }],
+                ({ rule }) => (rule.isDegree && !rule.isQuestion ? 0 : 1),
+              ),
+            ],
+            (linkerPosition) => matchOptionalLinker(chart, linkerPosition, 0),
+          ),
+    () => '',
+  );
+  const parseHead = (next: number): Parse<Predicate>[] => [
+    ...mapParses(matchLexemes(chart, next, isAdjective), (lexeme): Predicate => ({
+      type: 'adjective',
+      lexeme,
+    })),
+    ...mapParses(
+      matchLexemes(
+        chart,
+        next,
+        (lexeme) => isFiniteVerb(lexeme) && !REPORTING_PSEUDO_VERBS.includes(lexeme.entry.tl),
+      ),
+      (lexeme): Predicate => ({ type: 'verb', lexeme }),
+      (lexeme) => (getAspect(lexeme) === 'infinitive' ? 1.5 : 0),
+    ),
+    ...mapParses(
+      filterParses(matchTable(chart, next, MODALS), ({ rule }) => rule.predicate !== undefined),
+      (modal): Predicate => ({ type: 'modal', modal }),
+      0.8,
+    ),
+  ];
+  const clauses = chain(openings, (next, dependents) =>
+    mapParses(parseHead(next), (predicate): Clause => ({ predicate, dependents, enclitics: [] })),
+  );
+  const extensions = chain(clauses, (next, clause) => {
+    if (clause.predicate.type === 'adjective') {
+      const adjectives = chain(matchWords(chart, next, 'at', 'o'), (adjectivePosition, { key }) =>
+        mapParses(matchLexemes(chart, adjectivePosition, isAdjective), (lexeme): Dependent => ({
+          type: 'coordinate',
+          conjunction: COORDINATORS.get(key) ?? AND,
+          clause: { predicate: { type: 'adjective', lexeme }, dependents: [], enclitics: [] },
+        })),
+      );
+      return mapParses(adjectives, (coordinate) => addDependents(clause, coordinate));
+    }
+    const agents = filterParses(
+      parsePronounArguments(chart, next),
+      ([agent, patient]) => agent?.case === 'ng' && !patient,
+    );
+    return mapParses(getVerb(clause)?.entry.voice === 'actor' ? [] : agents, (agent) =>
+      addDependents(clause, ...agent),
+    );
+  });
+  return prune([...clauses, ...extensions], (clause) => clause.predicate.type);
+});

@@ -1,0 +1,104 @@
+// Subordinate and coordinate clauses, with the endings that join them.
+import {
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  hasGoverningModal,
+  isGerund,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
+import type { Clause, LinkedClause } from '../analysis/tree';
+import {
+  EVEN_IF,
+  IN_ORDER_TO,
+  ON_DOING,
+  RESULT,
+  WHEN,
+  type ClauseForm,
+  type Conjunction,
+} from '../grammar/conjunctions';
+import { LISTENER } from '../grammar/pronouns';
+import { createGerundClause } from '../restructuring/gerunds';
+import { isIndirectQuestion } from './complements';
+import { createInnerContext, type Context, type JapaneseClause } from './context';
+import { applyEnding, endClause } from './endings';
+import { deriveVerb, join, type Phrase } from './phrase';
+
+/** ために is for what one does, and ように for what becomes possible. */
+const POSSIBILITY = /(できる|られる|分かる|見える|くなる)$/;
+const SERIES_FORMS: readonly ClauseForm[] = ['te', 'continuative', 'bare'];
+
+export function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction, context: Context): Phrase {
+  const isPossibility = conjunction === IN_ORDER_TO && POSSIBILITY.test(clause.predicate.text);
+  const ending =
+    ((clause.isNegated || isPossibility) && conjunction.negative) ||
+    (context.isFormal && conjunction.formal) ||
+    conjunction;
+  // A request ends its sentence, unless "and" or "or" continues it.
+  const endsSentence =
+    clause.mood !== 'statement' && (clause.isNegated || !SERIES_FORMS.includes(ending.form));
+  if (endsSentence) return join(endClause(clause, 'polite'), '。');
+  // "Even if tired" is the state 疲れていても.
+  const isState = conjunction === EVEN_IF && clause.predicate.wordClass === 'past-verb';
+  return applyEnding(
+    isState ? { ...clause, predicate: deriveVerb(clause.predicate, 'progressive') } : clause,
+    ending,
+  );
+}
+
+export function translateSubordinateClause({ conjunction, clause }: LinkedClause, context: Context): Phrase {
+  const innerContext = createInnerContext(context, {
+    isInfinitive: conjunction.takesInfinitive,
+    isPunctual: conjunction.isPunctual,
+  });
+  return endLinkedClause(context.translateClause(clause, innerContext), conjunction, context);
+}
+
+/** A gerund with no marker says when: pagdating ko sa bahay. */
+function listTemporalGerunds(clause: Clause): LinkedClause[] {
+  return listArguments(clause, 'bare').flatMap(({ phrase }) => {
+    const lexeme = getHeadLexeme(phrase);
+    return lexeme && isGerund(phrase)
+      ? [{ type: 'subordinate', conjunction: ON_DOING, clause: createGerundClause(phrase, lexeme) }]
+      : [];
+  });
+}
+
+export function listSubordinates(clause: Clause): LinkedClause[] {
+  const subordinates = listDependents(clause, 'subordinate').filter(
+    (each) => !isIndirectQuestion(each, clause),
+  );
+  return [...subordinates, ...listTemporalGerunds(clause)];
+}
+
+function sharesSubject({ conjunction, clause }: LinkedClause, context: Context): boolean {
+  const subject = getSubject(clause);
+  const mentionsTopic = listDependents(clause, 'argument').some(
+    ({ phrase }) => context.topic !== undefined && getPronoun(phrase) === context.topic,
+  );
+  const isControlled = conjunction.takesInfinitive === true && conjunction !== WHEN && !subject;
+  return (
+    mentionsTopic || isControlled || (context.hasNounTopic === true && getPronoun(subject)?.person === 3)
+  );
+}
+
+/** The subject precedes the subordinate clauses that share it, and in a notice those that it precedes in Tagalog. */
+export function isSubjectFirst(clause: Clause, context: Context): boolean {
+  const first = clause.dependents.find(
+    (each) => each.type === 'subordinate' || (each.type === 'argument' && each.isTopic),
+  );
+  return (
+    (context.isFormal && first?.type === 'argument') ||
+    listSubordinates(clause).every((each) => sharesSubject(each, context))
+  );
+}
+
+/** Ends a request that "at" joins to a statement. "Kumanan ka at makikita mo" promises a result: 曲がると、見えます. */
+export function endRequest(request: JapaneseClause, next: Clause): Phrase {
+  const isPromise =
+    !request.isNegated &&
+    !hasGoverningModal(next) &&
+    listDependents(next, 'argument').some(({ phrase }) => getPronoun(phrase) === LISTENER);
+  return isPromise ? applyEnding(request, RESULT) : join(endClause(request, 'polite'), '。');
+}

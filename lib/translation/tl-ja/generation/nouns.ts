@@ -1,0 +1,94 @@
+// The choice of word, counter and honorific for the head of a noun phrase.
+import {
+  getHeadLexeme,
+  getPronoun,
+  getSemanticClass,
+  getVerb,
+  hasClass,
+  listModifiers,
+  namesAction,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause, Head, NounPhrase, Quantity } from '../analysis/tree';
+import { KINSHIP_TERMS, NOUN_SENSES } from '../grammar/nouns';
+import { COUNTERS_BY_CLASS, COUNTERS_BY_NOUN } from '../grammar/numbers';
+import type { Notation } from '../grammar/table';
+import { ABSTRACT_OBJECT_VERBS } from '../grammar/verbs';
+import type { Context } from './context';
+import { createLiteral, join, translateInStyle, translateLexeme, type Phrase } from './phrase';
+import { getGeneralCounter } from './values';
+
+export function getCounter(phrase: NounPhrase, quantity: Quantity): Notation {
+  const semanticClass = getSemanticClass(phrase);
+  const noun = getHeadLexeme(phrase)?.entry.senses[0].ja ?? '';
+  // Only things are counted with 個: 20の理由.
+  if (
+    getGeneralCounter(quantity) !== 'つ' &&
+    !COUNTERS_BY_NOUN.has(noun) &&
+    !hasClass(phrase, 'thing') &&
+    !(semanticClass && COUNTERS_BY_CLASS[semanticClass])
+  )
+    return '';
+  return (
+    COUNTERS_BY_NOUN.get(noun) ??
+    (semanticClass && COUNTERS_BY_CLASS[semanticClass]) ??
+    getGeneralCounter(quantity)
+  );
+}
+
+/** isang is usually the indefinite article, which Japanese lacks. */
+export function isArticle({ digits, approximator, isOrdinal, isWrittenInDigits }: Quantity): boolean {
+  return digits === '1' && !approximator && !isOrdinal && !isWrittenInDigits;
+}
+
+/** Whether Japanese leaves the possessor unsaid: it is the subject, or the speaker's own body or family. */
+export function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Context): boolean {
+  const pronoun = getPronoun(possessor);
+  if (!pronoun?.person || possessor.modifiers.length > 0) return false;
+  const isKin = KINSHIP_TERMS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
+  const isOwn = pronoun.person === 1 && (isKin || hasClass(phrase, 'body'));
+  return (
+    isOwn ||
+    pronoun === context.topic ||
+    (pronoun.person === 3 && context.hasNounTopic === true) ||
+    (pronoun.person === 2 &&
+      (context.isQuestion || context.isFormal) &&
+      context.level !== 'relative' &&
+      hasClass(phrase, 'body', 'illness'))
+  );
+}
+
+export function translateWord(lexeme: Lexeme, phrase: NounPhrase, context: Context): Phrase {
+  const kinshipTerm = KINSHIP_TERMS.get(lexeme.entry.tl);
+  const [possessor] = listModifiers(phrase, 'possessor');
+  const modifierClass = getSemanticClass(
+    (possessor && !getPronoun(possessor.phrase) ? possessor : listModifiers(phrase, 'oblique')[0])?.phrase,
+  );
+  const kinshipNotation =
+    kinshipTerm &&
+    possessor &&
+    (getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
+  const notation = kinshipNotation ?? (modifierClass && NOUN_SENSES.get(lexeme.entry.tl)?.[modifierClass]);
+  if (!notation) return translateInStyle(lexeme, lexeme.entry.senses[0], context.isFormal);
+  const { text, reading } = join(notation);
+  return translateLexeme(lexeme, { ja: text, reading, wordClass: 'noun' });
+}
+
+/** Returns the noun that a relative clause without one implies. */
+export function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
+  if (hasClass(phrase, 'person')) return '人=ひと';
+  if (namesAction(clause)) return 'こと';
+  return ABSTRACT_OBJECT_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ? 'こと' : 'もの';
+}
+
+/** さん marks a name in Latin letters as a person's, and follows any name when the speaker says po. */
+export function translateName(
+  { text, parts, isPersonal, title }: Head & { type: 'name' },
+  context: Context,
+): Phrase {
+  const name = parts
+    ? join(...parts.flatMap((part, index) => [index > 0 ? '・' : '', translateLexeme(part)]))
+    : createLiteral(text);
+  const needsHonorific = isPersonal && (context.isRespectful || (!parts && !context.isFormal));
+  return join(name, title ?? (needsHonorific ? 'さん' : ''));
+}

@@ -1,0 +1,50 @@
+// When a verb that is not in the actor voice becomes a Japanese passive.
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
+import { getHeadLexeme, hasClass, hasGoverningModal, isAnimate, listDependents } from '../analysis/features';
+import { BODY_PART } from '../grammar/prepositions';
+import { GOAL_VERBS } from '../grammar/verbs';
+import { isPotentive } from '../lexicon/senses';
+import type { LexiconSense } from '../lexicon/store';
+import type { Roles } from './roles';
+import type { VerbUse } from './verb-senses';
+
+/** A verb with its own を, an auxiliary or a passive ending takes no passive. */
+const UNPASSIVIZABLE_VERB = /を|(もらう|しまう|いる|おく|できる|分かる|知る|忘れる|[めけ]られる|される)$/;
+
+function canBePassive(sense: LexiconSense, roles: Roles): boolean {
+  if (!isJapaneseVerb(sense) || sense.particle === 'が' || UNPASSIVIZABLE_VERB.test(sense.ja)) return false;
+  return (
+    sense.isTransitive === true ||
+    (sense.particle === 'に' && !GOAL_VERBS.has(sense.ja) && roles.themes.length === 0)
+  );
+}
+
+/** Japanese tells what an animal or a vehicle did to a person from the person's side: 犬に噛まれた. */
+function isAdversative({ clause, roles }: VerbUse): boolean {
+  const hasBodyPart = listDependents(clause, 'oblique').some(({ preposition }) => preposition === BODY_PART);
+  const isPersonAffected =
+    hasClass(roles.undergoer, 'person') && roles.themes.length === 0 && !roles.experiencer;
+  return isPersonAffected && (hasBodyPart || hasClass(roles.actor, 'animal', 'vehicle'));
+}
+
+/** Whether the actor is unsaid only because it is obvious: the speaker asking how, or the actor of the clause before. */
+function hasImpliedActor({ tense, context }: VerbUse): boolean {
+  const isHeadless = context.antecedent !== undefined && !getHeadLexeme(context.antecedent);
+  const isOwnAction = tense.time === 'nonPast' && !context.isFormal && (context.isQuestion || isHeadless);
+  return isOwnAction || isAnimate(context.precedingFrame?.subject);
+}
+
+/** An infinitive is something to do, unless its affix says that it befalls somebody. */
+function isEvent({ clause, verb, roles, tense }: VerbUse): boolean {
+  const isAccident = isPotentive(verb.entry) || verb.steps.includes('ability');
+  return (
+    tense.isFinite ||
+    (isAccident && roles.undergoer !== undefined && (hasGoverningModal(clause) || isAnimate(roles.undergoer)))
+  );
+}
+
+export function needsPassive(use: VerbUse, sense: LexiconSense): boolean {
+  if (use.roles.isActorVoice || !isEvent(use) || !canBePassive(sense, use.roles)) return false;
+  return use.roles.actor ? isAdversative(use) : !hasImpliedActor(use);
+}

@@ -1,0 +1,105 @@
+// The subject: whether Japanese says it, and with which particle.
+import {
+  getPronoun,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+  isQuestionPhrase,
+  listArguments,
+} from '../analysis/features';
+import { isPartialNegation } from '../analysis/negation';
+import type { Clause, NounPhrase } from '../analysis/tree';
+import { LISTENER, SPEAKER, type Pronoun } from '../grammar/pronouns';
+import type { Notation } from '../grammar/table';
+import { isAdditive } from './adverbs';
+import { translateConstituent } from './constituents';
+import type { Context, Frame } from './context';
+import { EMPTY_PHRASE, join, type Phrase } from './phrase';
+
+/** A topic of this many characters is followed by a comma. */
+const LONG_TOPIC_LENGTH = 6;
+
+function isUnderstood(clause: Clause, frame: Frame, context: Context): boolean {
+  return frame.omitsSubject === true || hasGoverningModal(clause) || context.isQuestion;
+}
+
+function isListenerOmitted(clause: Clause, frame: Frame, context: Context): boolean {
+  if (context.isFormal || context.level === 'subordinate') return true;
+  // A casual question about what somebody is needs its あなたは, having no verb to imply it.
+  const isDescription = clause.predicate.type !== 'verb' && !frame.omitsSubject && !hasGoverningModal(clause);
+  return isUnderstood(clause, frame, context) && (context.isRespectful || !isDescription);
+}
+
+function isSpeakerOmitted(pronoun: Pronoun, clause: Clause, frame: Frame, context: Context): boolean {
+  if (context.level !== 'main')
+    return (
+      context.level === 'subordinate' &&
+      context.isPunctual === true &&
+      !context.topic &&
+      !context.hasNounTopic
+    );
+  const hasOtherPerson = [...frame.complements, ...frame.obliques].some(({ phrase }) =>
+    hasClass(phrase, 'person'),
+  );
+  const isAlone = pronoun === SPEAKER && !hasOtherPerson && clause.predicate.type !== 'nominal';
+  return isUnderstood(clause, frame, context) || (isAlone && context.isRespectful);
+}
+
+function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, context: Context): boolean {
+  const pronoun = getPronoun(subject);
+  if (!pronoun?.person || subject.isFocused || subject.modifiers.length > 0 || subject.enclitics?.length)
+    return false;
+  if ((frame.mood ?? 'statement') !== 'statement') return pronoun.person !== 3;
+  if (pronoun === context.topic) return true;
+  if (pronoun.person === 3) return context.hasNounTopic === true;
+  return pronoun.person === 2
+    ? isListenerOmitted(clause, frame, context)
+    : isSpeakerOmitted(pronoun, clause, frame, context);
+}
+
+function getSubjectParticle(subject: NounPhrase, clause: Clause, frame: Frame, context: Context): Notation {
+  const isFronted = listArguments(clause, 'ang')[0]?.isTopic;
+  const isKnown = isFronted ? !isPartialNegation(clause) : !frame.isPresentational;
+  if (context.level === 'main' && isKnown && !subject.isFocused && !isQuestionPhrase(subject)) return 'は';
+  // An owner takes に where が would come twice: 子供に熱がある.
+  const isOwner =
+    frame.complements.some(({ particle }) => particle === 'が') &&
+    ['ある', 'いる'].includes(frame.predicate.text);
+  return isOwner ? 'に' : 'が';
+}
+
+export function translateSubject(
+  clause: Clause,
+  frame: Frame,
+  isNegative: boolean,
+  context: Context,
+): Phrase {
+  if (!frame.subject) return EMPTY_PHRASE;
+  const { enclitics } = clause;
+  const isAlso =
+    enclitics.includes('rin') &&
+    !enclitics.includes('pa') &&
+    !enclitics.includes('na') &&
+    !isAdditive(clause, context);
+  const phrase = isAlso ? { ...frame.subject, enclitics: ['rin'] } : frame.subject;
+  if (isSubjectOmitted(phrase, clause, frame, context)) return EMPTY_PHRASE;
+  const particle = getSubjectParticle(phrase, clause, frame, context);
+  const subject = translateConstituent({ phrase, particle }, isNegative, context);
+  return join(
+    subject,
+    particle === 'は' && context.isFormal && subject.text.length >= LONG_TOPIC_LENGTH ? '、' : '',
+  );
+}
+
+/** Returns the context in which the frame's subject is known, and need not be repeated. */
+export function adoptTopic({ subject, mood }: Frame, context: Context): Context {
+  const pronoun = getPronoun(subject);
+  if (pronoun?.person) return { ...context, topic: pronoun };
+  const topic = mood === 'request' ? LISTENER : context.topic;
+  if (!subject || pronoun) return { ...context, topic };
+  return {
+    ...context,
+    topic,
+    hasNounTopic: isAnimate(subject) || hasClass(subject, 'organization') || subject.isPlural === true,
+  };
+}

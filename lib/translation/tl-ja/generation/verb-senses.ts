@@ -1,0 +1,124 @@
+// Selects a verb's sense from its roles, and from who speaks to whom.
+import {
+  getAspect,
+  getPronoun,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+  listDependents,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
+import type { Clause } from '../analysis/tree';
+import { SA } from '../grammar/prepositions';
+import type { Notation } from '../grammar/table';
+import type { LexiconSense } from '../lexicon/store';
+import type { Context } from './context';
+import { join } from './phrase';
+import type { Roles } from './roles';
+import type { VerbTense } from './tense';
+
+function createSense(
+  notation: Notation,
+  wordClass: LexiconSense['wordClass'],
+  particle: string | null = null,
+): LexiconSense {
+  const { text, reading } = join(notation);
+  return { ja: text, reading, wordClass, particle, isTransitive: particle === null };
+}
+
+/** magkaroon is "there comes to be", "come to have" or "fall ill with", by its object. */
+function selectAcquisitionSense({ actor, themes: [theme] }: Roles): LexiconSense {
+  if (hasClass(theme, 'illness') && actor) return createSense('なる', 'godan', 'に');
+  if (isAnimate(theme)) return createSense('できる', 'ichidan', 'が');
+  return actor && hasClass(theme, 'thing', 'vehicle', 'place', 'money')
+    ? createSense('持つ=もつ', 'godan')
+    : createSense('ある', 'godan', 'が');
+}
+
+export interface VerbUse {
+  clause: Clause;
+  verb: Lexeme;
+  roles: Roles;
+  tense: VerbTense;
+  context: Context;
+}
+
+/** Replaces a Japanese verb where its Tagalog counterpart covers more than it does. */
+interface SenseRule {
+  verbs: readonly string[];
+  applies: (use: VerbUse) => boolean;
+  sense: LexiconSense;
+}
+
+function isForSpeaker({ clause, roles }: VerbUse): boolean {
+  const recipients = [roles.undergoer, ...listDependents(clause, 'oblique').map(({ phrase }) => phrase)];
+  return recipients.some((phrase) => getPronoun(phrase)?.person === 1);
+}
+
+function isRequestForSpeaker(use: VerbUse): boolean {
+  return use.tense.mood === 'request' && isForSpeaker(use);
+}
+
+function isDeliberate({ clause, tense }: VerbUse): boolean {
+  return hasGoverningModal(clause) || tense.mood !== 'statement';
+}
+
+function isAttentive(use: VerbUse): boolean {
+  const isEvent = use.tense.time === 'past' || use.context.isPunctual === true;
+  return isDeliberate(use) || (isEvent && use.roles.actor !== undefined && !isNegated(use.clause));
+}
+
+function isMeeting({ clause, verb, roles }: VerbUse): boolean {
+  const isPlanned = hasGoverningModal(clause) || getAspect(verb) === 'future';
+  return isPlanned && roles.actor !== undefined && hasClass(roles.undergoer, 'person');
+}
+
+function isTowardSpeaker({ clause }: VerbUse): boolean {
+  return listDependents(clause, 'oblique').some(
+    ({ preposition, phrase }) => preposition === SA && getPronoun(phrase)?.ja === 'ここ',
+  );
+}
+
+function isReported({ roles, tense, context }: VerbUse): boolean {
+  return context.isFormal && tense.time === 'past' && roles.actor !== undefined && !getPronoun(roles.actor);
+}
+
+function isUncertainty({ clause, verb, roles }: VerbUse): boolean {
+  return getAspect(verb) === 'stative' && isNegated(clause) && !roles.undergoer;
+}
+
+/** The first rule that applies wins. */
+const SENSE_RULES: readonly SenseRule[] = [
+  { verbs: ['見える'], applies: isMeeting, sense: createSense('会う=あう', 'godan', 'に') },
+  { verbs: ['見える'], applies: isAttentive, sense: createSense('見る=みる', 'ichidan') },
+  { verbs: ['聞こえる'], applies: isAttentive, sense: createSense('聞く=きく', 'godan') },
+  { verbs: ['できる'], applies: isDeliberate, sense: createSense('する', 'suru') },
+  { verbs: ['分かる', 'わかる'], applies: isDeliberate, sense: createSense('理解する=りかいする', 'suru') },
+  { verbs: ['行く', '着く'], applies: isTowardSpeaker, sense: createSense('来る=くる', 'kuru', 'に') },
+  { verbs: ['あげる', '与える'], applies: isRequestForSpeaker, sense: createSense('渡す=わたす', 'godan') },
+  {
+    verbs: ['あげる', '与える'],
+    applies: (use) => isForSpeaker(use) && use.roles.actor !== undefined,
+    sense: createSense('くれる', 'ichidan'),
+  },
+  { verbs: ['あげる'], applies: isForSpeaker, sense: createSense('渡す=わたす', 'godan') },
+  { verbs: ['言う'], applies: isRequestForSpeaker, sense: createSense('教える=おしえる', 'ichidan') },
+  { verbs: ['言う'], applies: isReported, sense: createSense('述べる=のべる', 'ichidan') },
+  { verbs: ['知る'], applies: isUncertainty, sense: createSense('分かる=わかる', 'godan', 'が') },
+];
+
+export function selectVerbSense(use: VerbUse): LexiconSense {
+  const { roles } = use;
+  const { senses, tl, voice } = use.verb.entry;
+  // A collocation leaves the verb with one sense, which then stands.
+  if (tl === 'magkaroon' && senses.length > 1) return selectAcquisitionSense(roles);
+  const hasObject = roles.isActorVoice
+    ? roles.themes.some((theme) => !hasClass(theme, 'place', 'time'))
+    : voice === 'actor';
+  const sense = (hasObject && !senses[0].particle && senses.find((each) => each.isTransitive)) || senses[0];
+  const rule = SENSE_RULES.find(({ verbs, applies }) => verbs.includes(sense.ja) && applies(use));
+  if (!rule) return sense;
+  // The particle of a recipient stays, as in bigyan; the が of perception does not.
+  return sense.particle === 'に' ? { ...rule.sense, particle: 'に' } : rule.sense;
+}

@@ -1,0 +1,59 @@
+// Rules keyed by the Japanese adjective.
+import type { JapaneseWord } from '@/lib/japanese/verb-stems';
+
+import type { ClauseEnding } from './conjunctions';
+import { createTable, createWordSet, type Notation } from './table';
+
+/** Adjectives that evaluate their complement, which is then their subject. Others describe its manner. */
+export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
+  '難しい|簡単|易しい|やさしい|大変|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
+    { form: 'nonPast', suffix: 'の は' },
+  '上手|優れた|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
+  '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },
+  'いい|良い|よい|きれい': { form: 'nonPast', suffix: 'の が' },
+  '本当|明らか|確か|確実': { form: 'explanatory', suffix: 'の は' },
+  'もったいない|おかしい|不思議': { form: 'explanatory', suffix: 'の は' },
+  '嬉しい|うれしい|幸せ|悲しい|残念|心配|寂しい': { form: 'te', suffix: '' },
+  '準備ができた|慣れた|疲れた|飽きた': { form: 'nonPast', suffix: 'の に' },
+});
+
+/** The adverb of an adjective, where it is not the regular く or に form. */
+export const IRREGULAR_ADVERBS = createTable<Notation>({
+  多い: 'たくさん',
+  少ない: '少し=すこし',
+  長い: '長く=ながく',
+  同じ: '同じ=おなじ よう に',
+  きちんとした: 'きちんと',
+  直接: '直接=ちょくせつ',
+  無料: '無料=むりょう で',
+  大丈夫: '無事=ぶじ に',
+});
+
+/** The particle of an adjective's sa phrase, where the dictionary gives none. */
+export const ADJECTIVE_PARTICLES = createTable<Notation>({
+  '好き|上手|得意|下手|苦手|怖い|嫌い|うまい|心配|大好き': 'が',
+  '怖がっている|心配している|担当している': 'を',
+  遠い: 'から',
+  '違う|同じ|異なる|反対|仲がいい': 'と',
+  '近い|似た|似ている|優しい|親切|厳しい|悪い|いい|良い|必要|大切|重要|便利|十分|有効|適切|弱い|強い|夢中|熱心|真剣|危険':
+    'に',
+  'いっぱい|忙しい|有名': 'で',
+});
+
+/** Adjectives that become a suffix of their verb: madaling mabasag, 割れやすい. */
+export const ADJECTIVE_SUFFIXES = createTable<Notation>({
+  '簡単|易しい|やさしい': 'やすい',
+  難しい: 'にくい',
+});
+
+/** States whose sa phrase of place takes に. */
+export const POSTURES = createWordSet(
+  '住んでいる 座っている 立っている 書いてある 置いてある 記載されている 向かっている 隠れている 入っている 位置した 乗っている 横になっている 付いている',
+);
+
+/** What an adjective becomes when it evaluates an action. */
+export const ACTION_ADJECTIVES = createTable<JapaneseWord>({
+  'おいしい|美味しい': { ja: '楽しい', reading: 'たのしい', wordClass: 'i-adjective' },
+  優れた: { ja: '上手', reading: 'じょうず', wordClass: 'na-adjective' },
+  きれい: { ja: 'いい', reading: 'いい', wordClass: 'i-adjective' },
+});

@@ -1,0 +1,153 @@
+// Adjectives that Japanese turns into adverbs, suffixes, comparisons or verbs.
+import {
+  getSemanticClass,
+  getSubject,
+  getVerb,
+  hasClass,
+  hasComparative,
+  hasQuestionWord,
+  isInfinitiveClause,
+  listDependents,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
+import type { Dependent } from '../analysis/tree';
+import { ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
+import { BEFORE, EVEN_IF, IF, UNTIL } from '../grammar/conjunctions';
+import type { Modal } from '../grammar/modals';
+import { KAYSA, SA } from '../grammar/prepositions';
+import { TAKE_TIME } from '../grammar/pseudo-verbs';
+import { INVOLUNTARY_VERBS } from '../grammar/verbs';
+import { mergeClauses, NO_SPAN, replaceDependent, type Rewrite } from './editing';
+
+/** "Mabilis siyang tumakbo" describes how: the adjective is an adverb of its complement. */
+export const readAdjectiveAsManner: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  if (predicate.type !== 'adjective' || !complement) return undefined;
+  if (
+    !getVerb(complement.clause) &&
+    (getSubject(complement.clause) || complement.clause.predicate.type === 'nominal')
+  )
+    return undefined;
+  const [sense] = predicate.lexeme.entry.senses;
+  const isSkill =
+    isInfinitiveClause(complement.clause) &&
+    /^(速い|遅い)$/.test(sense.ja) &&
+    listDependents(complement.clause, 'oblique').length === 0 &&
+    getSubject(clause) === undefined;
+  const isEvaluation =
+    (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja)) &&
+    (isInfinitiveClause(complement.clause) ||
+      (getSubject(complement.clause) !== undefined && getSubject(clause) !== undefined));
+  if (
+    isEvaluation ||
+    isNegated(complement.clause) ||
+    listDependents(complement.clause, 'modal').length > 0 ||
+    (getSubject(clause) && getSubject(complement.clause))
+  )
+    return undefined;
+  const dependents = clause.dependents.map((dependent): Dependent =>
+    dependent === complement ? { type: 'manner', lexeme: predicate.lexeme } : dependent,
+  );
+  return mergeClauses(clause, dependents, complement.clause);
+};
+
+/** "Madaling mabasag" is one word in Japanese: 割れやすい. */
+export const readAdjectiveAsSuffix: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  const verb = complement && getVerb(complement.clause);
+  const suffix =
+    predicate.type === 'adjective' && ADJECTIVE_SUFFIXES.get(predicate.lexeme.entry.senses[0].ja);
+  if (
+    !suffix ||
+    !verb ||
+    !isInfinitiveClause(complement.clause) ||
+    (getSubject(clause) && getSubject(complement.clause))
+  )
+    return undefined;
+  if (
+    !INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
+    !/^(ma|magka|ma-an)$/.test(verb.entry.affixClass ?? '')
+  )
+    return undefined;
+  const rule: Modal = {
+    affirmative: { after: { verbForm: 'continuative' }, suffix, wordClass: 'i-adjective' },
+  };
+  const dependents = clause.dependents.map((dependent): Dependent =>
+    dependent === complement ? { type: 'modal', modal: { rule, span: predicate.lexeme.span } } : dependent,
+  );
+  return mergeClauses(clause, dependents, complement.clause);
+};
+
+/** After mas, a sa phrase is the standard of comparison: mas matanda sa akin. */
+export const readSaAsStandard: Rewrite = (clause) => {
+  const obliques = listDependents(clause, 'oblique');
+  if (
+    clause.predicate.type !== 'adjective' ||
+    !hasComparative(clause) ||
+    obliques.some(({ preposition }) => preposition === KAYSA)
+  )
+    return undefined;
+  const subjectClass = getSemanticClass(getSubject(clause));
+  const standard = obliques.find(
+    ({ preposition, phrase }) =>
+      preposition === SA &&
+      (phrase.head.type === 'amount' || (subjectClass !== undefined && hasClass(phrase, subjectClass))),
+  );
+  if (!standard || /^(近い|遠い)$/.test(clause.predicate.lexeme.entry.senses[0].ja)) return undefined;
+  return {
+    ...clause,
+    dependents: clause.dependents.map((each) =>
+      each === standard ? { ...standard, preposition: KAYSA } : each,
+    ),
+  };
+};
+
+/** "Ilang araw bago dumating?" asks how long it takes: 着くまで何日かかりますか. */
+export const readAsDuration: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const limit = listDependents(clause, 'subordinate').find(({ conjunction }) => conjunction === BEFORE);
+  const amount =
+    predicate.type === 'nominal' &&
+    predicate.phrase.head.type === 'amount' &&
+    hasClass(predicate.phrase, 'time')
+      ? predicate.phrase
+      : undefined;
+  const isLong = predicate.type === 'adjective' && predicate.lexeme.entry.tl === 'matagal';
+  if (!limit || getSubject(clause) || !(amount || isLong)) return undefined;
+  const lexeme: Lexeme = { span: NO_SPAN, entry: TAKE_TIME, steps: ['future'], cost: 0 };
+  const durations: Dependent[] = amount
+    ? [{ type: 'oblique', preposition: SA, phrase: amount }]
+    : hasQuestionWord(clause)
+      ? []
+      : [{ type: 'adverb', adverb: { rule: { ja: '長く=ながく' }, span: NO_SPAN } }];
+  const rewritten = replaceDependent(clause, limit, { ...limit, conjunction: UNTIL });
+  return {
+    ...rewritten,
+    predicate: { type: 'verb', lexeme },
+    dependents: [...durations, ...rewritten.dependents],
+  };
+};
+
+/** "Okay lang ba kung umalis ako?" asks permission: 帰っても大丈夫ですか. */
+export const readConditionAsPermission: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const isAcceptable =
+    predicate.type === 'modal'
+      ? predicate.modal.rule.request !== undefined
+      : predicate.type === 'adjective' && predicate.lexeme.entry.senses[0].ja === '大丈夫';
+  const condition = clause.dependents.find(
+    (each) =>
+      each.type === 'complement' ||
+      (each.type === 'subordinate' && each.conjunction === IF && !each.isFronted),
+  );
+  if (!isAcceptable || !condition || !('clause' in condition)) return undefined;
+  const concession: Dependent = {
+    type: 'subordinate',
+    conjunction: { ...EVEN_IF, suffix: 'も', takesInfinitive: true },
+    clause: condition.clause,
+  };
+  return { ...clause, dependents: clause.dependents.map((each) => (each === condition ? concession : each)) };
+};

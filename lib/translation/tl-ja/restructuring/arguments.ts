@@ -1,0 +1,85 @@
+// Phrases that belong to another role than their position suggests.
+import {
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isAnimate,
+  isInfinitiveClause,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
+import type { Dependent } from '../analysis/tree';
+import { AVERSION, DESIRE } from '../grammar/modals';
+import { BODY_PART, SA } from '../grammar/prepositions';
+import { createArgument, replaceDependent, withoutSubject, type Rewrite } from './editing';
+
+/** In "Nagsimulang umiyak ang bata", the subject at the end belongs to the first verb. */
+export const raiseSubject: Rewrite = (clause) => {
+  const [complement] = listDependents(clause, 'complement');
+  const subject = complement && getSubject(complement.clause);
+  if (!complement || !subject || getSubject(clause) || !isInfinitiveClause(complement.clause))
+    return undefined;
+  const isOuterIntransitive =
+    clause.predicate.type === 'adjective' || getVerb(clause)?.entry.voice === 'actor';
+  if (!isOuterIntransitive || getVerb(complement.clause)?.entry.voice !== 'actor') return undefined;
+  if (clause.predicate.type === 'adjective' && !isAnimate(subject)) return undefined;
+  const inner: Dependent = {
+    type: 'complement',
+    clause: { ...complement.clause, dependents: withoutSubject(complement.clause) },
+  };
+  return {
+    ...clause,
+    dependents: [
+      createArgument('ang', subject),
+      ...clause.dependents.map((dependent) => (dependent === complement ? inner : dependent)),
+    ],
+  };
+};
+
+/** "Nakagat ang bata sa kamay": the person owns the body part, which is the real target. */
+export const mergeBodyPart: Rewrite = (clause) => {
+  const [subject] = listArguments(clause, 'ang');
+  const part = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) => preposition === SA && hasClass(phrase, 'body'),
+  );
+  const verb = getVerb(clause);
+  if (
+    !verb ||
+    verb.entry.voice === 'actor' ||
+    !part ||
+    !isAnimate(subject?.phrase) ||
+    listArguments(clause, 'ng').some(({ phrase }) => !isAnimate(phrase))
+  )
+    return undefined;
+  if (!['completed', 'ongoing'].includes(getAspect(verb)) || !verb.entry.senses[0].isTransitive)
+    return undefined;
+  return replaceDependent(clause, part, { ...part, preposition: BODY_PART });
+};
+
+/** In "Ayaw gumana ng makina", the modal's own ng phrase follows the verb. */
+export const findExperiencer: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const ngArguments = listArguments(clause, 'ng');
+  const lacksExperiencer =
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule === DESIRE || modal.rule === AVERSION) &&
+    !ngArguments.some((each) => each.isExperiencer);
+  const experiencer = ngArguments.find(
+    ({ phrase }) =>
+      isAnimate(phrase) || !(verb?.entry.senses[0].isTransitive || verb?.entry.senses[0].particle),
+  );
+  if (verb?.entry.voice !== 'actor' || !lacksExperiencer || !experiencer || getSubject(clause))
+    return undefined;
+  return replaceDependent(clause, experiencer, { ...experiencer, isExperiencer: true });
+};
+
+/** In "dito sa Japan" the noun says where here is, and Japanese needs no pronoun. */
+export const dropPlacePronoun: Rewrite = (clause) => {
+  const places = listDependents(clause, 'oblique').filter(({ preposition }) => preposition === SA);
+  const [first, second] = places.filter(
+    ({ phrase }) => hasClass(phrase, 'place', 'organization') || phrase.head.type === 'name',
+  );
+  if (!getPronoun(first?.phrase)?.isPlace || !second) return undefined;
+  return { ...clause, dependents: clause.dependents.filter((each) => each !== first) };
+};

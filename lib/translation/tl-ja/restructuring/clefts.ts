@@ -1,0 +1,141 @@
+// Clefts and existentials whose relative clause is the real statement.
+import {
+  createNounPhrase,
+  getAspect,
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isAnimate,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+  listModifiers,
+  namesAction,
+} from '../analysis/features';
+import type { Dependent, Modifier } from '../analysis/tree';
+import { MANY, SOMEONE, SOMETHING } from '../grammar/nouns';
+import { createArgument, mergeClauses, NO_SPAN, withoutSubject, type Rewrite } from './editing';
+
+/** "Ano ang binili mo?" and "Ako ang bumili" → 何を買いましたか, 私が買いました. */
+export const undoCleft: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [subject] = listArguments(clause, 'ang');
+  if (
+    predicate.type !== 'nominal' ||
+    subject?.phrase.head.type !== 'relative' ||
+    subject.isTopic ||
+    namesAction(subject.phrase.head.clause)
+  )
+    return undefined;
+  if (subject.phrase.modifiers.length > 0 || listDependents(clause, 'negator').length > 0) return undefined;
+  const { phrase } = predicate;
+
+  const inner = subject.phrase.head.clause;
+  // "Ito ang binili ko" keeps its form, since it points at something.
+  if (
+    getPronoun(phrase)?.attributive ||
+    (inner.predicate.type === 'adjective' && !isQuestionPhrase(phrase) && !isAnimate(phrase))
+  )
+    return undefined;
+  const enclitics = clause.enclitics.filter(
+    (enclitic) => enclitic === 'lang' && !clause.enclitics.includes('na'),
+  );
+  return mergeClauses(
+    clause,
+    [
+      ...withoutSubject(clause),
+      createArgument('ang', {
+        ...phrase,
+        isFocused: true,
+        enclitics: [...(phrase.enclitics ?? []), ...enclitics],
+      }),
+    ],
+    inner,
+  );
+};
+
+/** "Maraming bata ang dumating" and "Walang bata ang dumating" count the subject of their relative clause. */
+export const undoExistentialCleft: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const subject = getSubject(clause);
+  if (
+    predicate.type !== 'existential' ||
+    !predicate.phrase ||
+    subject?.head.type !== 'relative' ||
+    subject.modifiers.length > 0
+  )
+    return undefined;
+  if (
+    listArguments(clause, 'ang')[0]?.isTopic ||
+    !(predicate.existential.amount || predicate.existential.isNegative)
+  )
+    return undefined;
+  const { phrase, existential } = predicate;
+  const amounts: Modifier[] = existential.amount
+    ? [{ type: 'determiner', determiner: { rule: MANY, span: NO_SPAN } }]
+    : [];
+  const negators: Dependent[] = existential.isNegative ? [{ type: 'negator', negation: 'plain' }] : [];
+  const counted = createArgument('ang', {
+    ...phrase,
+    modifiers: [...amounts, ...phrase.modifiers],
+    isFocused: !existential.isNegative,
+  });
+  return mergeClauses(clause, [...withoutSubject(clause), ...negators, counted], subject.head.clause);
+};
+
+/** "May binili akong libro" and "Walang dumating" → 本を買いました, 誰も来ませんでした. */
+export const undoExistentialRelative: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'existential' || !predicate.phrase) return undefined;
+  const { existential, phrase } = predicate;
+  const relative = listModifiers(phrase, 'relative').find((modifier) => getVerb(modifier.clause));
+  const inner = phrase.head.type === 'relative' ? phrase.head.clause : relative?.clause;
+  const verb = inner && getVerb(inner);
+  const owner = getSubject(clause);
+  if (!inner || !verb || getSubject(inner) || listDependents(inner, 'negator').length > 0) return undefined;
+  const isActorVoice = verb.entry.voice === 'actor';
+  const isHeadless = phrase.head.type === 'relative';
+  const isEvent =
+    ['completed', 'unmarked', 'ongoing', 'stative'].includes(getAspect(verb)) ||
+    (isHeadless && (existential.isNegative || (!hasClass(phrase, 'person') && isActorVoice)));
+  if (
+    !isEvent ||
+    (isActorVoice ? owner || (!isHeadless && existential.isNegative) : !owner) ||
+    listArguments(inner, 'ng').some((argument) => !isActorVoice && getPronoun(argument.phrase))
+  )
+    return undefined;
+  const isThing = !isActorVoice || !hasClass(phrase, 'person');
+  const indefinite = createNounPhrase({
+    type: 'grammatical',
+    noun: { rule: isThing ? SOMETHING : SOMEONE, span: NO_SPAN },
+  });
+  if (isHeadless && (phrase.modifiers.length > 0 || (existential.amount && isActorVoice))) return undefined;
+  const noun = isHeadless
+    ? indefinite
+    : { ...phrase, modifiers: phrase.modifiers.filter((modifier) => modifier !== relative) };
+  const amounts: Dependent[] = existential.amount
+    ? [{ type: 'adverb', adverb: { rule: { ja: existential.amount }, span: NO_SPAN } }]
+    : [];
+  const dependents: Dependent[] = [
+    ...withoutSubject(clause),
+    ...(existential.isNegative ? [{ type: 'negator', negation: 'plain' } as const] : []),
+    ...(owner ? [createArgument('ng', owner)] : []),
+    ...(existential.amount && isHeadless
+      ? []
+      : [createArgument('ang', { ...noun, isFocused: isActorVoice })]),
+    ...amounts,
+  ];
+  return mergeClauses(clause, dependents, inner);
+};
+
+/** "Marami ang dumating" → 多くの人が来ました. */
+export const undoQuantifierCleft: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const subject = getSubject(clause);
+  if (predicate.type !== 'existential' || !predicate.existential.amount || predicate.phrase || !subject)
+    return undefined;
+  if (getHeadLexeme(subject) === undefined && subject.head.type !== 'relative') return undefined;
+  return { ...clause, predicate: { ...predicate, phrase: subject }, dependents: withoutSubject(clause) };
+};

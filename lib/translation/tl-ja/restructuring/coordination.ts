@@ -1,0 +1,56 @@
+// The scope of negators and modals over joined clauses.
+import { getAspect, getSubject, getVerb, isInfinitiveClause, listDependents } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import type { Dependent } from '../analysis/tree';
+import { AND, BUT_RATHER, NOT_ONLY, OR } from '../grammar/conjunctions';
+import { replaceDependent, type Rewrite } from './editing';
+
+/** A modal or a negator governs every verb of a series: "Huwag kumain o uminom" forbids both. */
+export const distributeOperators: Rewrite = (clause) => {
+  const [coordinate] = listDependents(clause, 'coordinate');
+  if (!coordinate || (coordinate.conjunction !== AND && coordinate.conjunction !== OR)) return undefined;
+  const next = coordinate.clause;
+  const [verb, nextVerb] = [getVerb(clause), getVerb(next)];
+  const hasOwnOperator = next.dependents.some(({ type }) => type === 'modal' || type === 'negator');
+  const isParallel =
+    verb && nextVerb
+      ? isInfinitiveClause(next) || getAspect(verb) === getAspect(nextVerb)
+      : clause.predicate.type === next.predicate.type;
+  const hasOwnActor =
+    (nextVerb?.entry.voice ?? 'actor') === 'actor' &&
+    getSubject(next) !== undefined &&
+    getSubject(clause) !== undefined;
+  if (hasOwnOperator || !isParallel || hasOwnActor) return undefined;
+  const modals = listDependents(clause, 'modal');
+  const isGoverned =
+    isInfinitiveClause(next) && (modals.length > 0 || listDependents(clause, 'request').length > 0);
+  const isDenied = isNegated(clause) && coordinate.conjunction === OR;
+  if (!isGoverned && !isDenied) return undefined;
+  const operators = clause.dependents.filter(
+    ({ type }) => type === 'modal' || type === 'negator' || type === 'request',
+  );
+  // Japanese says a modal once, on the last verb, unless it is negative.
+  const repeatsModals = isNegated(clause) || modals.some(({ modal }) => modal.rule.affirmative.isNegative);
+  const governedNext: Dependent = {
+    ...coordinate,
+    conjunction: isDenied ? AND : coordinate.conjunction,
+    clause: { ...next, dependents: [...operators, ...next.dependents] },
+  };
+  return replaceDependent(
+    { ...clause, dependents: clause.dependents.filter((each) => repeatsModals || each.type !== 'modal') },
+    coordinate,
+    governedNext,
+  );
+};
+
+/** "Hindi lang A kundi B" affirms both: AだけでなくB. */
+export const readNotOnly: Rewrite = (clause) => {
+  const [coordinate] = listDependents(clause, 'coordinate');
+  const [negator] = listDependents(clause, 'negator');
+  if (coordinate?.conjunction !== BUT_RATHER || !negator || !clause.enclitics.includes('lang'))
+    return undefined;
+  const dependents = clause.dependents
+    .filter((dependent) => dependent !== negator)
+    .map((dependent) => (dependent === coordinate ? { ...coordinate, conjunction: NOT_ONLY } : dependent));
+  return { ...clause, dependents, enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'lang') };
+};

@@ -1,0 +1,43 @@
+// What every rewrite uses to edit a clause.
+import type { Span } from '../analysis/spans';
+import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+
+/** Returns the restructured clause, or undefined when `clause` is not its construction. */
+export type Rewrite = (clause: Clause) => Clause | undefined;
+
+/** The span of a word that a rewrite adds. */
+export const NO_SPAN: Span = {
+  key: '',
+  text: '',
+  firstTokenIndex: -1,
+  lastTokenIndex: -1,
+  end: 0,
+  enclitics: [],
+  cost: 0,
+};
+
+export function createArgument(argumentCase: 'ang' | 'ng', phrase: NounPhrase): Dependent {
+  return { type: 'argument', case: argumentCase, phrase };
+}
+
+export function replaceDependent(clause: Clause, old: Dependent, replacement: Dependent): Clause {
+  return { ...clause, dependents: clause.dependents.map((each) => (each === old ? replacement : each)) };
+}
+
+export function withoutSubject(clause: Clause): Dependent[] {
+  return clause.dependents.filter((dependent) => dependent.type !== 'argument' || dependent.case !== 'ang');
+}
+
+/** Makes `inner` the clause, with the dependents of the one that contained it. */
+export function mergeClauses(outer: Clause, outerDependents: readonly Dependent[], inner: Clause): Clause {
+  const isLinked = ({ type }: Dependent): boolean => type === 'coordinate';
+  return {
+    predicate: inner.predicate,
+    dependents: [
+      ...outerDependents.filter((dependent) => !isLinked(dependent)),
+      ...inner.dependents,
+      ...outerDependents.filter(isLinked),
+    ],
+    enclitics: [...outer.enclitics, ...inner.enclitics],
+  };
+}

@@ -1,0 +1,35 @@
+// Restructures Tagalog constructions that Japanese builds differently.
+import type { Clause } from '../analysis/tree';
+import {
+  readAdjectiveAsManner,
+  readAdjectiveAsSuffix,
+  readAsDuration,
+  readConditionAsPermission,
+  readSaAsStandard,
+} from './adjectives';
+import { dropPlacePronoun, findExperiencer, mergeBodyPart, raiseSubject } from './arguments';
+import { undoCleft, undoExistentialCleft, undoExistentialRelative, undoQuantifierCleft } from './clefts';
+import { distributeOperators, readNotOnly } from './coordination';
+
+/** Applied in this order, each to the result of the one before. */
+const REWRITES = [
+  undoExistentialCleft,
+  readSaAsStandard,
+  dropPlacePronoun,
+  readConditionAsPermission,
+  readNotOnly,
+  readAdjectiveAsSuffix,
+  undoCleft,
+  undoQuantifierCleft,
+  undoExistentialRelative,
+  readAdjectiveAsManner,
+  raiseSubject,
+  distributeOperators,
+  mergeBodyPart,
+  readAsDuration,
+  findExperiencer,
+];
+
+export function rewriteClause(clause: Clause): Clause {
+  return REWRITES.reduce((current, rewrite) => rewrite(current) ?? current, clause);
+}
