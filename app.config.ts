@@ -113,6 +113,7 @@ const config: ExpoConfig = {
     // Plugins change a file in reverse order, so this has to precede expo-notifications.
     './plugins/without-remote-push.ts',
     './plugins/with-backup-rules.ts',
+    './plugins/with-pack-backup-exclusion.ts',
     './plugins/with-japanese-glyphs.ts',
     ['./plugins/with-android-strings.ts', LOCALES.en.android],
     '@react-native-community/datetimepicker',

@@ -6,7 +6,10 @@ import type { PackStore } from '@/lib/translation/client/pack-store';
 
 import { wrapExpoDatabase } from './sqlite';
 
-/** In the document directory: the system may evict a cache just when the user has no connection. */
+/**
+ * In the document directory: the system may evict a cache just when the user has no connection.
+ * plugins/with-pack-backup-exclusion.ts names this directory too.
+ */
 function getDirectory(): Directory {
   const directory = new Directory(Paths.document, 'packs');
   directory.create({ idempotent: true });

@@ -1,17 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { readTemplateFile } from '@/test/fixtures/expo-template';
 
 import { addJapaneseLocale } from './with-japanese-glyphs';
 
-/** The file that `expo prebuild` starts from, so an SDK upgrade that changes it fails here. */
-const TEMPLATE_SOURCE = execFileSync(
-  'tar',
-  [
-    '-xzOf',
-    'node_modules/expo/template.tgz',
-    'package/android/app/src/main/java/com/helloworld/MainApplication.kt',
-  ],
-  { encoding: 'utf8' },
-);
+const TEMPLATE_SOURCE = readTemplateFile('android/app/src/main/java/com/helloworld/MainApplication.kt');
 
 test.each(['super.onCreate()', 'super.onConfigurationChanged(newConfig)'])(
   'appends Japanese right after %s',
