@@ -1,6 +1,7 @@
 import { Gunzip } from 'fflate';
 
 import { CodedError } from '@/lib/errors';
+import { yieldToEventLoop } from '@/lib/event-loop';
 
 import type { PackRelease } from '../manifest';
 import { assertPackFormat, PACK_FORMAT_VERSION } from '../pack-format';
@@ -82,7 +83,7 @@ function inflateArchive(
       const endOffset = Math.min(archive.length, offset + INFLATE_CHUNK_BYTES);
       gunzip.push(archive.subarray(offset, endOffset), endOffset === archive.length);
       onProgress(DOWNLOAD_SHARE + ((1 - DOWNLOAD_SHARE) * endOffset) / archive.length);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       assertNotAborted(signal);
     }
     if (writtenBytes !== release.installedSizeBytes) {
