@@ -16,6 +16,14 @@ it('prefers a voice that works offline', async () => {
   expect(speech.utterances).toMatchObject([{ voice: 'fil-ph-x-local' }]);
 });
 
+it('prefers a natural iOS voice to an Eloquence voice', async () => {
+  const identifiers = ['com.apple.eloquence.ja-JP.Eddy', 'com.apple.voice.compact.ja-JP.Kyoko'];
+  const speech = createFakeSpeech();
+  speech.getVoices = async () => identifiers.map((identifier) => ({ identifier, language: 'ja-JP' }));
+  await createSpeaker(speech).speakText({ ...REQUEST, language: 'ja' });
+  expect(speech.utterances).toMatchObject([{ voice: 'com.apple.voice.compact.ja-JP.Kyoko' }]);
+});
+
 it('reports a substitute voice once', async () => {
   const speaker = createSpeaker(createFakeSpeech(['id-ID']));
   const onSubstituteVoice = jest.fn();

@@ -6,6 +6,9 @@ const NATIVE_CODES: Record<Language, string[]> = { tl: ['fil', 'tl', 'tgl'], ja:
 /** Indonesian ("in" on older Android) and Spanish voices read Tagalog vowels nearly correctly. */
 const SUBSTITUTE_CODES: Record<Language, string[]> = { tl: ['id', 'in', 'ind', 'es', 'spa'], ja: [] };
 
+/** Android's "-network" voices are silent offline, and iOS's Eloquence voices are too robotic to learn from. */
+const LAST_RESORT_PATTERN = /-network$|^com\.apple\.eloquence\./;
+
 export interface VoiceSelection {
   voice: SpeechVoice;
   isSubstitute: boolean;
@@ -20,8 +23,7 @@ function findVoice(voices: SpeechVoice[], languageCodes: string[]): SpeechVoice 
   const candidates = languageCodes.flatMap((code) =>
     voices.filter((voice) => getVoiceLanguageCode(voice) === code),
   );
-  // Android lists a "-network" twin of each voice, which is silent offline.
-  return candidates.find((voice) => !voice.identifier.endsWith('-network')) ?? candidates[0];
+  return candidates.find((voice) => !LAST_RESORT_PATTERN.test(voice.identifier)) ?? candidates[0];
 }
 
 export function selectVoice(voices: SpeechVoice[], language: Language): VoiceSelection | null {
