@@ -8,7 +8,6 @@ import { SituationGrid } from '@/components/phrasebook/situation-grid';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
-import { containsJapanese } from '@/lib/japanese/kana';
 
 export default function PhrasebookRoute(): ReactElement {
   const { t } = useTranslation();
@@ -18,12 +17,7 @@ export default function PhrasebookRoute(): ReactElement {
     <Screen>
       <ScreenHeader title={t('translate.phrasebook')} />
       <View className="px-5 pb-2 pt-1">
-        <SearchField
-          placeholder={t('phrasebook.search')}
-          value={input}
-          isJapanese={containsJapanese(input)}
-          onChangeText={setInput}
-        />
+        <SearchField placeholder={t('phrasebook.search')} value={input} onChangeText={setInput} />
       </View>
       {query === '' ? <SituationGrid /> : <PhraseSearchResults query={query} />}
       <AdSlot />

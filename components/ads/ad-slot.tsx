@@ -8,7 +8,7 @@ import { Tag } from '@/components/ui/tag';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { openLink } from '@/hooks/navigation';
-import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visibility';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-settings';
 
@@ -18,7 +18,7 @@ function BannerStrip(): ReactElement | null {
   const language = useSetting('interfaceLanguage');
   const currentPath = usePathname();
   const [banner] = useState(() => ads.getNextBanner(currentPath));
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   if (!banner || isKeyboardVisible) return null;
   return (
     <View

@@ -25,7 +25,6 @@ const MatchList = memo(function MatchList({ query, direction, matches }: SearchR
   });
   return (
     <>
-      {' '}
       <CardList
         items={matches}
         scrollResetKey={`${direction} ${query}`}

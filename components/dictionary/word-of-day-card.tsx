@@ -5,14 +5,13 @@ import { View } from 'react-native';
 
 import { FuriganaText } from '@/components/ui/furigana-text';
 import { HeroPanel } from '@/components/ui/hero-panel';
-import { IconButton } from '@/components/ui/icon-button';
 import { SpeakButton } from '@/components/ui/speak-button';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
+import { FavouriteButton } from '@/components/word/favourite-button';
 import { getHeadwordVariant } from '@/components/word/headword-variant';
 import { openWord } from '@/hooks/navigation';
 import { useAppData } from '@/hooks/use-app-data';
-import { useFavourite } from '@/hooks/use-favourite';
 import { useReadingAids } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import type { Entry } from '@/lib/dictionary/entry';
@@ -24,7 +23,6 @@ function WordOfDayContent({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const { showsJapaneseAids, showsTagalogAids } = useReadingAids();
   const reference = { entryId: entry.id, japaneseWord: null };
-  const { isFavourite, toggleFavourite } = useFavourite(reference);
   const [sense] = entry.senses;
   return (
     <>
@@ -36,13 +34,7 @@ function WordOfDayContent({ entry }: { entry: Entry }): ReactElement {
             </Typography>
           </View>
         </View>
-        <IconButton
-          icon={isFavourite ? 'heart' : 'heart-outline'}
-          variant="onHeroSubtle"
-          label={t('word.favourite')}
-          isSelected={isFavourite}
-          onPress={toggleFavourite}
-        />
+        <FavouriteButton word={reference} variant="onHeroSubtle" />
         <SpeakButton
           variant="onHero"
           {...(showsJapaneseAids

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { AdSlot } from '@/components/ads/ad-slot';
 import { Card } from '@/components/ui/card';
+import { LIST_PROPS } from '@/components/ui/card-list';
 import { QueryView } from '@/components/ui/query-view';
 import { SwipeRow } from '@/components/ui/swipe-row';
 import { Tag } from '@/components/ui/tag';
@@ -23,8 +24,6 @@ const ORIGIN_ICONS = {
   scan: 'camera-outline',
   phrase: 'chatbubbles-outline',
 } as const;
-const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 8 };
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface BookmarkCardProps {
   bookmark: BookmarkPreview;
@@ -87,12 +86,10 @@ export function BookmarkList(): ReactElement {
           />
         ) : (
           <>
-            {' '}
             <FlashList
+              {...LIST_PROPS}
               data={bookmarks}
               keyExtractor={({ id }) => id}
-              contentContainerStyle={CONTENT_STYLE}
-              maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
               renderItem={({ item }) => (
                 <BookmarkCard
                   bookmark={item}

@@ -26,7 +26,6 @@ export function FavouriteList(): ReactElement {
           />
         ) : (
           <>
-            {' '}
             <CardList
               items={favourites}
               getKey={({ entryId }) => entryId}

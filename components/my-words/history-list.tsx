@@ -33,7 +33,6 @@ export function HistoryList(): ReactElement {
           />
         ) : (
           <>
-            {' '}
             <CardList
               items={items}
               getKey={({ entryId }) => entryId}

@@ -28,7 +28,6 @@ export function UserWordList(): ReactElement {
           />
         ) : (
           <>
-            {' '}
             <CardList
               items={entries}
               getKey={({ id }) => id}

@@ -9,30 +9,15 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SpeakButton } from '@/components/ui/speak-button';
 import { Tag } from '@/components/ui/tag';
 import { Typography } from '@/components/ui/typography';
+import { FavouriteButton } from '@/components/word/favourite-button';
 import { TranslationRow } from '@/components/word/japanese-word';
 import { SenseList } from '@/components/word/sense-list';
-import { useFavourite } from '@/hooks/use-favourite';
 import { getKanaReading, getSpokenText } from '@/lib/dictionary/sense-text';
 import type { SearchMatch } from '@/lib/dictionary/types';
-import { findSense, getMatchReference, type WordReference } from '@/lib/dictionary/word-reference';
+import { findSense, getMatchReference } from '@/lib/dictionary/word-reference';
 import { getSenseRomaji } from '@/lib/japanese/romaji';
 import { getDirectionFrom, type Language } from '@/lib/language';
 import type { ScannedWord } from '@/lib/scan/scanned-page';
-
-function FavouriteButton({ reference }: { reference: WordReference }): ReactElement {
-  const { t } = useTranslation();
-  const { isFavourite, toggleFavourite } = useFavourite(reference);
-  return (
-    <IconButton
-      variant="raised"
-      icon={isFavourite ? 'heart' : 'heart-outline'}
-      color={isFavourite ? 'pink' : undefined}
-      label={t('word.favourite')}
-      isSelected={isFavourite}
-      onPress={toggleFavourite}
-    />
-  );
-}
 
 function HeadingRow({ heading, children }: { heading: ReactNode; children: ReactNode }): ReactElement {
   return (
@@ -69,7 +54,7 @@ function MatchedWord({ match, language, closeButton }: MatchedWordProps): ReactE
   return (
     <>
       <HeadingRow heading={heading}>
-        <FavouriteButton reference={reference} />
+        <FavouriteButton word={reference} variant="raised" />
         <SpeakButton
           text={isJapanese ? getSpokenText(sense) : entry.tl}
           language={language}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/button';
 import { mergeClassNames } from '@/components/ui/class-names';
@@ -10,6 +11,7 @@ import { TextField } from '@/components/ui/text-field';
 import { Typography } from '@/components/ui/typography';
 import { showToast } from '@/hooks/toast';
 import { useDictation } from '@/hooks/use-dictation';
+import { useShakeStyle } from '@/hooks/use-motion';
 import { useServices } from '@/hooks/use-services';
 import type { TranslateForm } from '@/hooks/use-translate-form';
 import { getSourceLanguage } from '@/lib/language';
@@ -24,6 +26,7 @@ export function TranslateInput({ form }: { form: TranslateForm }): ReactElement 
   const language = getSourceLanguage(form.direction);
   const dictation = useDictation(language);
   const [isFocused, setIsFocused] = useState(false);
+  const shakeStyle = useShakeStyle(inputError !== null);
   const errorMessage = inputError && t(`translate.${inputError}`, { limit: MAX_TEXT_LENGTH });
 
   function appendText(addition: string): void {
@@ -39,7 +42,7 @@ export function TranslateInput({ form }: { form: TranslateForm }): ReactElement 
   }
 
   return (
-    <View className="gap-2">
+    <Animated.View style={[{ gap: 8 }, shakeStyle]}>
       <View
         className={mergeClassNames(
           'rounded-card border border-outline bg-surface p-px',
@@ -120,6 +123,6 @@ export function TranslateInput({ form }: { form: TranslateForm }): ReactElement 
         </View>
       </View>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
-    </View>
+    </Animated.View>
   );
 }

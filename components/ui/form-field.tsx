@@ -1,5 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { useShakeStyle } from '@/hooks/use-motion';
 
 import { mergeClassNames } from './class-names';
 import { GroupLabel } from './group-label';
@@ -29,6 +32,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
 
 export function FormField({ label, hint, counter, error, ...fieldProps }: FormFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const shakeStyle = useShakeStyle(Boolean(error));
   return (
     <View className="gap-2">
       <GroupLabel label={label}>
@@ -36,32 +40,34 @@ export function FormField({ label, hint, counter, error, ...fieldProps }: FormFi
           {hint}
         </Typography>
       </GroupLabel>
-      <View
-        className={mergeClassNames(
-          'rounded-control border border-outline bg-surface p-px',
-          isFocused && 'border-2 border-blue p-0',
-          error && 'border-2 border-red p-0',
-        )}
-      >
-        <TextField
-          {...fieldProps}
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          className={mergeClassNames('px-3.5 py-3', fieldProps.multiline ? 'min-h-40' : 'min-h-[50px]')}
-        />
-        {counter ? (
-          <Typography
-            variant="micro"
-            weight={400}
-            color={error ? 'red' : 'muted'}
-            className="px-3.5 pb-2.5 text-right"
-          >
-            {counter}
-          </Typography>
-        ) : null}
-      </View>
+      <Animated.View style={shakeStyle}>
+        <View
+          className={mergeClassNames(
+            'rounded-control border border-outline bg-surface p-px',
+            isFocused && 'border-2 border-blue p-0',
+            error && 'border-2 border-red p-0',
+          )}
+        >
+          <TextField
+            {...fieldProps}
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            className={mergeClassNames('px-3.5 py-3', fieldProps.multiline ? 'min-h-40' : 'min-h-[50px]')}
+          />
+          {counter ? (
+            <Typography
+              variant="micro"
+              weight={400}
+              color={error ? 'red' : 'muted'}
+              className="px-3.5 pb-2.5 text-right"
+            >
+              {counter}
+            </Typography>
+          ) : null}
+        </View>
+      </Animated.View>
       {error ? <FieldError message={error} /> : null}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 
 import { useThemeName } from '@/hooks/use-theme';
 
@@ -35,6 +35,8 @@ export function ModalLayer({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
+      // An open keyboard would cover a sheet, and consume the first tap on a button.
+      onShow={() => Keyboard.dismiss()}
     >
       <ThemeScope theme={useThemeName()}>
         <View className={mergeClassNames('flex-1 items-center', className)} onAccessibilityEscape={onClose}>

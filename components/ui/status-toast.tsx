@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastContent } from '@/hooks/toast';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 
 import { Button } from './button';
 import { Icon } from './icon';
@@ -18,13 +19,16 @@ const ICONS = {
 /** Clears the tab bar and the action bar. */
 const BOTTOM_OFFSET = 76;
 
-function renderToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactElement | null {
+function ToastBody({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactElement | null {
+  // The library avoids the keyboard only on iOS, and Android does not resize an edge-to-edge window.
+  const keyboardHeight = useKeyboardHeight();
   if (!isVisible) return null;
   const { kind, message, action } = props;
   return (
     <View
       role="status"
       className="mx-5 min-h-[50px] max-w-[90%] flex-row items-center gap-2 rounded-[25px] border border-outline bg-raised px-4"
+      style={{ marginBottom: keyboardHeight }}
     >
       <Icon {...ICONS[kind]} />
       <Typography weight={500} className="min-w-0 shrink py-3">
@@ -46,10 +50,17 @@ function renderToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { status: renderToast };
+const TOAST_CONFIG: ToastConfig = { status: (parameters) => <ToastBody {...parameters} /> };
 
 /** Renders what `showToast` shows. */
 export function StatusToast(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette, useThemeName } from '@/hooks/use-theme';
@@ -9,15 +10,20 @@ import { getFontStyle } from './fonts';
 /** There is no `maxLength`, because it breaks Japanese composition: show a counter and validate instead. */
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   value: string;
-  /** Selects the Japanese font before any text is typed, so that it does not change during composition. */
+  /**
+   * Selects the Japanese font before any text is typed, so that it does not change during composition.
+   * The default is whether the interface is in Japanese.
+   */
   isJapanese?: boolean;
   ref?: Ref<TextInput>;
 }
 
 /** A borderless text input in the app's font and colours. Pass `value` back exactly as it was typed. */
-export function TextField({ isJapanese = false, style, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({ isJapanese, style, ...inputProps }: TextFieldProps): ReactElement {
   const palette = usePalette();
-  const fontStyle = getFontStyle(400, isJapanese || containsJapanese(inputProps.value));
+  const { i18n } = useTranslation();
+  const expectsJapanese = isJapanese ?? i18n.language === 'ja';
+  const fontStyle = getFontStyle(400, expectsJapanese || containsJapanese(inputProps.value));
   return (
     <TextInput
       placeholderTextColor={palette.muted}

@@ -1,11 +1,16 @@
 // Renders the routes with React Native's own components, which the browser preview replaces.
-import { configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
+import { DeviceEventEmitter } from 'react-native';
 
 import { AppProviders } from '@/components/app/app-providers';
+import { showToast } from '@/hooks/toast';
+import { parseBackup } from '@/lib/storage/backup/format';
+import { importBackup } from '@/lib/storage/backup/transfer';
 import { writeSettings } from '@/lib/storage/settings';
 import { prepareUserDatabase } from '@/lib/storage/user-database';
 import { createTestServices } from '@/test/fakes/services';
+import { BACKUP_V1_TEXT } from '@/test/fixtures/formats';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -24,29 +29,33 @@ configure({ asyncUtilTimeout: 20_000 });
 let closeDatabases: () => Promise<unknown>;
 afterEach(() => closeDatabases());
 
-async function openRoute(initialUrl: string) {
+async function openRoute(initialUrl: string, { hasRecords = false } = {}) {
   const testServices = await createTestServices();
   closeDatabases = testServices.closeDatabases;
   const userDatabase = await prepareUserDatabase(testServices.userDatabase);
-  await userDatabase.runTransaction((transaction) =>
-    writeSettings(transaction, { isFirstRunComplete: true }),
-  );
+  await userDatabase.runTransaction(async (transaction) => {
+    if (hasRecords) await importBackup(transaction, parseBackup(BACKUP_V1_TEXT), new Date());
+    await writeSettings(transaction, { isFirstRunComplete: true, interfaceLanguage: 'en' });
+  });
   const wrapper = ({ children }: { children: ReactNode }) => (
     <AppProviders services={testServices.services}>{children}</AppProviders>
   );
   renderRouter('./app', { initialUrl, wrapper });
+  return testServices.services;
 }
 
-/** A string outside <Text> crashes a phone and is harmless in a browser. */
-function listStringsOutsideText() {
-  const views = screen.UNSAFE_root.findAll(
-    (node) => typeof node.type === 'string' && String(node.type) !== 'Text',
-  );
-  return views.flatMap((view) => view.children.filter((child) => typeof child === 'string'));
+type HostNode = { type: string; children: HostNode[] | null } | string;
+
+/** A string outside <Text> is an error on a phone and harmless in a browser. */
+function listStringsOutsideText(nodes: HostNode | HostNode[] | null = screen.toJSON()): string[] {
+  return [nodes ?? []].flat().flatMap((node) => {
+    if (typeof node === 'string') return [node];
+    return node.type === 'Text' ? [] : listStringsOutsideText(node.children);
+  });
 }
 
-async function expectScreenText(text: string | RegExp) {
-  expect(await screen.findAllByText(text)).not.toHaveLength(0);
+async function expectScreenText(text: string | RegExp, options?: { includeHiddenElements: boolean }) {
+  expect(await screen.findAllByText(text, options)).not.toHaveLength(0);
   expect(listStringsOutsideText()).toEqual([]);
 }
 
@@ -77,6 +86,49 @@ it.each([
 ])('renders %s', async (url, expectedText) => {
   await openRoute(url);
   await expectScreenText(expectedText);
+});
+
+it.each(['favourites', 'history', 'words', 'bookmarks'])(
+  'renders the %s list with records',
+  async (segment) => {
+    await openRoute(`/my-words?segment=${segment}`, { hasRecords: true });
+    await expectScreenText('Delete', { includeHiddenElements: true });
+  },
+);
+
+it('renders search results', async () => {
+  await openRoute('/');
+  fireEvent.changeText(await screen.findByLabelText('Search in Tagalog'), 'kumakain');
+  await expectScreenText('kumáin');
+});
+
+it('speaks the displayed reading of a word whose kanji has several', async () => {
+  const { speech } = await openRoute('/');
+  const speakUtterance = jest.spyOn(speech, 'speakUtterance');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Japanese to Tagalog' }));
+  fireEvent.changeText(await screen.findByLabelText('Search in Japanese or romaji'), '辛い');
+  fireEvent.press(await screen.findByLabelText(/つらい$/));
+  await waitFor(() => expect(speakUtterance).toHaveBeenCalledWith('つらい', expect.anything(), 1));
+});
+
+it('stops speaking when the user leaves the screen', async () => {
+  const { speech } = await openRoute('/');
+  const learnTab = await screen.findByRole('tab', { name: 'Learn' });
+  const stopSpeaking = jest.spyOn(speech, 'stopSpeaking');
+  fireEvent.press(learnTab);
+  await waitFor(() => expect(stopSpeaking).toHaveBeenCalled());
+});
+
+it('shows a toast above the keyboard', async () => {
+  await openRoute('/');
+  await screen.findByText('Try searching');
+  act(() => {
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } });
+    showToast({ kind: 'info', message: 'Nothing to paste' });
+  });
+  const { style } = screen.UNSAFE_getByProps({ role: 'status' }).props;
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(style).toEqual({ marginBottom: 300 });
 });
 
 it('opens Word Detail from a search result', async () => {

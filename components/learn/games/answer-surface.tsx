@@ -1,11 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useShakeStyle } from '@/hooks/use-motion';
 import { usePalette } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/theme';
 
@@ -19,8 +15,6 @@ const COLORS: Record<AnswerStatus, { fill: ColorToken; border: ColorToken }> = {
   matched: { fill: 'green-soft', border: 'green-soft' },
 };
 const FILL_DURATION_MS = 150;
-const SHAKE_OFFSETS = [-6, 6, -6, 0];
-const SHAKE_STEP_MS = 60;
 
 /** The background of an option, a tile or a graded answer. It fills with the colour of `status`, and shakes when incorrect. */
 export function AnswerSurface({
@@ -32,18 +26,11 @@ export function AnswerSurface({
 }): ReactElement {
   const palette = usePalette();
   const fillColor = palette[COLORS[status].fill];
-  const offset = useSharedValue(0);
-  useEffect(() => {
-    if (status === 'incorrect')
-      offset.set(
-        withSequence(...SHAKE_OFFSETS.map((value) => withTiming(value, { duration: SHAKE_STEP_MS }))),
-      );
-  }, [status, offset]);
   const fillStyle = useAnimatedStyle(
     () => ({ backgroundColor: withTiming(fillColor, { duration: FILL_DURATION_MS }) }),
     [fillColor],
   );
-  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const shakeStyle = useShakeStyle(status === 'incorrect');
   const borderWidth = status === 'idle' ? 1 : 2;
   const borderStyle = {
     borderWidth,

@@ -6,13 +6,12 @@ import Animated, { FadeIn, FlipInEasyY, ReduceMotion, useReducedMotion } from 'r
 import { Card } from '@/components/ui/card';
 import { HeroPanel } from '@/components/ui/hero-panel';
 import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
 import { SpeakButton } from '@/components/ui/speak-button';
 import { Tag } from '@/components/ui/tag';
 import { Typography } from '@/components/ui/typography';
 import { ExampleCard } from '@/components/word/example-card';
+import { FavouriteButton } from '@/components/word/favourite-button';
 import { getHeadwordVariant } from '@/components/word/headword-variant';
-import { useFavourite } from '@/hooks/use-favourite';
 import { useSetting } from '@/hooks/use-settings';
 import { findExampleForm } from '@/lib/dictionary/word-details';
 import type { Flashcard } from '@/lib/study/flashcards';
@@ -90,10 +89,7 @@ export function FlashcardBack({ card: { entry, state } }: { card: Flashcard }): 
   const { t } = useTranslation();
   const language = useSetting('studyLanguage');
   const meaningLanguage = getMeaningLanguage(language);
-  const { isFavourite, toggleFavourite } = useFavourite({
-    entryId: entry.id,
-    japaneseWord: language === 'ja' ? entry.senses[0].ja : null,
-  });
+  const word = { entryId: entry.id, japaneseWord: language === 'ja' ? entry.senses[0].ja : null };
   const otherSenses = language === 'tl' ? entry.senses.slice(1, 1 + OTHER_SENSE_COUNT) : [];
   return (
     <AnimatedFace isFlip>
@@ -104,14 +100,7 @@ export function FlashcardBack({ card: { entry, state } }: { card: Flashcard }): 
             icon={state ? 'albums' : 'sparkles'}
             label={t(state ? 'games.reviewCard' : 'games.newCard')}
           />
-          <IconButton
-            icon={isFavourite ? 'heart' : 'heart-outline'}
-            label={t('word.favourite')}
-            variant="plain"
-            color={isFavourite ? 'pink' : 'muted'}
-            isSelected={isFavourite}
-            onPress={toggleFavourite}
-          />
+          <FavouriteButton word={word} variant="plain" />
         </View>
         <View className="grow items-center justify-center gap-3 pb-2">
           <WordText

@@ -9,6 +9,11 @@ function subscribeToKeyboard(listener: () => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+function getKeyboardHeight(): number {
+  return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
+/** In dp; 0 while the keyboard is closed. */
+export function useKeyboardHeight(): number {
+  return useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
 }
