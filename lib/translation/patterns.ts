@@ -31,6 +31,9 @@ export type SlotTranslator = (type: SlotType, text: string) => PhraseTranslation
 type SlotValues = Record<string, PhraseTranslation>;
 
 const MAX_PATTERN_SENTENCE_LENGTH = 160;
+/** "sa {date}" fits Lunes, but bukas and its like take no sa. */
+const SA_BEFORE_RELATIVE_DAY =
+  /\b(?:sa|noong) (?=(?:bukas|ngayon|ngayong|kahapon|kagabi|noong|mamaya|mamayang|kanina|kaninang|sa)\b)/gi;
 
 /** Compiles one side of a formula row. Throws on an unknown slot type. */
 export function compilePattern(source: string, language: Language, target: string, reading: string): Pattern {
@@ -92,7 +95,7 @@ export function applyPatterns(
     if (!values) continue;
     const target = pattern.target.replace(SLOT, (slot, name: string) => values[name]?.text ?? slot);
     return {
-      text: pattern.target.startsWith('{') && language === 'ja' ? capitalize(target) : target,
+      text: language === 'ja' ? capitalize(target.replace(SA_BEFORE_RELATIVE_DAY, '')) : target,
       reading: pattern.reading.replace(SLOT, (slot, name: string) => values[name]?.reading ?? slot),
     };
   }

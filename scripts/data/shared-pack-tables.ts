@@ -45,6 +45,8 @@ function listSentencePairs(
     );
   const examplePairs = examples
     .flatMap((example) => splitExample(example, language))
+    // A lone Tagalog word (Para, Bayad) has its phrasebook meaning only in the phrasebook's setting.
+    .filter((example) => language === 'ja' || createMemoryKey(example.tl, language).includes(' '))
     .map((example) => ({
       source: example[language],
       target: example[targetLanguage],

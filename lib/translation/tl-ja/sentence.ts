@@ -1,12 +1,11 @@
 import { applyPatterns, type Pattern } from '@/lib/translation/patterns';
 import type { SentenceTranslator } from '@/lib/translation/sentence-translator';
 
-import type { Parse } from './analysis/chart';
 import { buildLattice, isHeading, loadVocabulary, type Lattice } from './analysis/lexemes';
 import { listSpans } from './analysis/spans';
-import { tokenizeSentence, type Token } from './analysis/tokens';
-import type { Utterance } from './analysis/tree';
+import { tokenizeSentence } from './analysis/tokens';
 import { analyzeSentence, createChart } from './analysis/utterance';
+import { isRisky } from './confidence';
 import { translateClause } from './generation/clause';
 import type { Context } from './generation/context';
 import { createLiteral, formatReading } from './generation/phrase';
@@ -17,20 +16,6 @@ import { translateSlot } from './slots';
 
 /** From this many tokens on, a sentence without "I" is usually a notice or a report, and takes the written style. */
 const FORMAL_TOKEN_COUNT = 13;
-
-/** Above these limits, an analysis with no gap is still wrong too often to go unmarked. */
-const MAX_RELIABLE_WORD_COUNT = 24;
-const MAX_RELIABLE_COST_PER_WORD = 1.45;
-const COST_ALLOWANCE = 1.5;
-
-function isStrained({ cost }: Parse<Utterance>, tokens: readonly Token[]): boolean {
-  const wordCount = tokens.filter(({ type }) => type !== 'punctuation').length;
-  const pauseCount = tokens.filter(({ key }) => key === ',').length;
-  return (
-    wordCount > MAX_RELIABLE_WORD_COUNT ||
-    cost > MAX_RELIABLE_COST_PER_WORD * wordCount + COST_ALLOWANCE * (1 + pauseCount)
-  );
-}
 
 function createContext(lattice: Lattice): Context {
   return {
@@ -67,7 +52,7 @@ export function createSentenceTranslator(
     // A sentence of nothing but particles has no translation, and is copied.
     const { text, reading } = formula ?? (translation.text ? translation : createLiteral(source));
     const isApproximate =
-      !formula && (translation.isApproximate || !translation.text || isStrained(analysis, tokens));
+      !formula && (translation.isApproximate || !translation.text || isRisky(analysis, lattice));
     return {
       source,
       text,

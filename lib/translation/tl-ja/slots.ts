@@ -1,7 +1,15 @@
 // Fills the typed slots of a formula pattern.
 import type { SlotType } from '@/lib/translation/patterns';
 
-import { filterParses, mapParses, matchOptionalLinker, skip, type Chart, type Parse } from './analysis/chart';
+import {
+  filterParses,
+  mapParses,
+  matchOptionalLinker,
+  skip,
+  succeed,
+  type Chart,
+  type Parse,
+} from './analysis/chart';
 import { parseClause } from './analysis/clause';
 import { getPronoun, getSubject, hasClass, hasQuestionWord, isQuestionPhrase } from './analysis/features';
 import { parsePersonalName } from './analysis/names';
@@ -13,6 +21,7 @@ import { endClause } from './generation/endings';
 import { translateNounPhrase } from './generation/noun-phrase';
 import { createLiteral, type Phrase } from './generation/phrase';
 import { translateQuantity } from './generation/values';
+import { TITLES } from './grammar/nouns';
 
 /** Translation waits until the cheapest parse is known. */
 type PendingTranslation = () => Phrase;
@@ -38,7 +47,13 @@ function parseSlot(type: SlotType, chart: Chart, context: Context): Parse<Pendin
       return mapParses(
         parsePersonalName(chart, 0),
         (head) => () => createLiteral(head.type === 'name' ? head.text : ''),
-        (head) => (head.type === 'name' && !head.title && /^[A-Z]/.test(head.text) ? 0 : Infinity),
+        (head) =>
+          head.type === 'name' &&
+          !head.title &&
+          !TITLES.has(head.text.toLowerCase()) &&
+          /^[A-Z]/.test(head.text)
+            ? 0
+            : Infinity,
       );
     case 'number':
       return mapParses(
@@ -76,7 +91,9 @@ const MAX_COST_PER_TOKEN = 2.2;
 
 /** Translates the whole of `chart` as a phrase of `type`, or returns null when it is not one. */
 export function translateSlot(type: SlotType, chart: Chart, context: Context): Phrase | null {
-  const [best] = skip(parseSlot(type, chart, context), (position) => matchOptionalLinker(chart, position, 0))
+  const [best] = skip(parseSlot(type, chart, context), (position) =>
+    type === 'number' ? matchOptionalLinker(chart, position, 0) : succeed(null, position),
+  )
     .filter(
       ({ end, cost }) =>
         end === 2 * chart.tokens.length && cost <= MAX_COST_PER_TOKEN * chart.tokens.length + 1,

@@ -124,7 +124,7 @@ export function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] 
     ...mapParses(
       matchTable(chart, position, ADVERBS),
       (adverb): Dependent => ({ type: 'adverb', adverb }),
-      ({ rule }) => rule.cost ?? 0,
+      ({ rule, span }) => (rule.cost ?? 0) + (span.key === 'noon' && span.end % 2 === 1 ? 2.5 : 0),
     ),
     ...mapParses(
       matchLexemes(chart, position, ({ entry }) => entry.pos === 'adverb'),

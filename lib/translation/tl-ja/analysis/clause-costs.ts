@@ -30,7 +30,10 @@ function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, n
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
   const mayHaveAgent = verb.entry.affixClass === 'ma' || verb.entry.affixClass === 'ma-an';
   if (getPronoun(phrase)?.person) return mayHaveAgent && ngCount === 0 ? 0.8 : 3.5;
-  if (ngCount > 0) return 2;
+  const awaitsExperiencer =
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule.hasExperiencer) &&
+    !listArguments(clause, 'ng').some((each) => each.isExperiencer);
+  if (ngCount > 0) return awaitsExperiencer && ngCount === 1 ? 0.6 : 2;
   const followsSubject = listArguments(clause, 'ang').some(
     (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',
   );
@@ -61,6 +64,13 @@ function getOtherVoiceNgCost(
   }
   const subject = listArguments(clause, 'ang').find((argument) => !argument.isTopic)?.phrase;
   if (!subject || subject.head.type === 'pronoun') return 0;
+  // What is given or fed follows its recipient: painumin ang bata ng gatas.
+  if (
+    isAnimate(subject) &&
+    !isAnimate(phrase) &&
+    (verb.entry.voice === 'location' || verb.entry.senses[0].particle === 'に')
+  )
+    return 0.3;
   return isAnimate(subject) && isAnimate(phrase) && !getPronoun(phrase) ? 0.8 : 1.2;
 }
 
@@ -114,7 +124,8 @@ export function getSubjectCost({ predicate }: Clause, subject: NounPhrase): numb
   }
   // With a person as its subject, a root is a verb (sayaw tayo) rather than a noun.
   return getPronoun(subject)?.person &&
-    hasClass(predicate.phrase, 'abstract', 'event', 'thing') &&
+    hasClass(predicate.phrase, 'abstract', 'event', 'thing', 'money', 'document', 'substance') &&
+    predicate.phrase.head.type === 'word' &&
     !isQuestionPhrase(predicate.phrase)
     ? 2
     : 0;
@@ -155,6 +166,12 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
       (!hasClass(oblique.phrase, 'place') && (isJapaneseVerb(sense) || sense.wordClass === 'past-verb')) ||
       POSTURES.has(sense.ja) ||
       hasComparative(clause));
+  const awaitsSaPhrase =
+    similarCount === 0 &&
+    oblique.preposition === SA &&
+    getVerb(clause)?.entry.voice === 'actor' &&
+    Boolean(getVerb(clause)?.entry.senses[0].particle);
+  if (awaitsSaPhrase) return 0.3;
   const baseCost =
     isGoverned || predicate.type === 'verb' || predicate.type === 'existential' || isAdjacent ? 0.5 : 0.95;
   return (
@@ -185,6 +202,8 @@ function getCoordinateCost(clause: Clause, { conjunction, clause: next }: Linked
   const isLoneNoun = (each: Clause): boolean => each.predicate.type === 'nominal' && !getSubject(each);
   if (conjunction !== AND && conjunction !== OR) return 0.3;
   if (isLoneNoun(next) || isLoneNoun(clause)) return 3;
+  // After an object, a lone infinitive that is also a noun is a second object: baon at inumin.
+  if (next.dependents.length === 0 && getVerb(next) && listArguments(clause, 'ng').length > 0) return 1.2;
   const [verb, nextVerb] = [getVerb(clause), getVerb(next)];
   const isParallel =
     verb && nextVerb

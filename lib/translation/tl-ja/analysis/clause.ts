@@ -26,6 +26,7 @@ import { parseAside, parseQuotation } from './enclosures';
 import {
   addDependents,
   createNounPhrase,
+  getPronoun,
   getSubject,
   getVerb,
   hasClass,
@@ -39,7 +40,7 @@ import {
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { getCompletionCost, getPredicateCost } from './predicate-costs';
 import { parsePredicate, type PredicateParse } from './predicates';
-import type { Clause, Dependent } from './tree';
+import type { Clause, Dependent, NounPhrase } from './tree';
 
 /** Makes a dependent attach to the nearest predicate that takes it equally well. */
 const DISTANCE_COST = 0.004;
@@ -67,6 +68,16 @@ function parseClausalPredicate(chart: Chart, position: number, opening: Opening)
       predicate: { type: 'nominal', phrase: createNounPhrase({ type: 'statement', clause }) },
     }),
     (clause) => (getSubject(clause) ? 1.5 : isInfinitiveClause(clause) ? 1 : Infinity),
+  );
+}
+
+function isOwnedNoun(phrase: NounPhrase): boolean {
+  const [first] = phrase.modifiers;
+  return (
+    phrase.head.type === 'word' &&
+    !phrase.displacedSubject &&
+    first?.type === 'possessor' &&
+    getPronoun(first.phrase) !== undefined
   );
 }
 
@@ -108,6 +119,12 @@ const parseDependent = memoize<Dependent>((chart, position) => [
     ({ span }) => (span.key === 'siguro' || span.key === 'dapat' ? 0.5 : Infinity),
   ),
   ...addCost(parseAside(chart, position), 0.2),
+  // Chat omits ang before an owned noun: nabasa ko message mo.
+  ...mapParses(
+    parseNounPhrase(chart, position),
+    (phrase): Dependent => ({ type: 'argument', case: 'ang', phrase }),
+    (phrase) => (isOwnedNoun(phrase) ? 2.2 : Infinity),
+  ),
 ]);
 
 /** Parses a complement that has no linker: sabi niya uuwi siya, mabilis tumakbo, maging masaya. */
@@ -126,7 +143,9 @@ function parseUnlinkedComplement(chart: Chart, position: number, clause: Clause)
       )
     : addCost(parseClause(chart, position), (complement) => {
         if (isCopular(verb) && complement.predicate.type === 'adjective') return 0;
-        return isInfinitiveClause(complement) ? 1.2 : Infinity;
+        return isInfinitiveClause(complement) && !getVerb(complement)?.steps.includes('root')
+          ? 1.2
+          : Infinity;
       });
   const nouns = isCopular(verb)
     ? chain(matchOptionalLinker(chart, position, 0), (next) =>
@@ -163,7 +182,9 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
   ];
   const distanceCost = DISTANCE_COST * (position - start);
   const pronounPairs =
-    getToken(chart, position)?.key.startsWith('kita') && !getSubject(clause)
+    getToken(chart, position)?.key.startsWith('kita') &&
+    !getSubject(clause) &&
+    (getVerb(clause) || clause.predicate.type === 'modal')
       ? parsePronounArguments(chart, position)
       : [];
   return [
@@ -172,6 +193,8 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
       (dependent) => addDependents(clause, dependent),
       (dependent) => distanceCost + getDependentCost(clause, dependent),
     ),
+    // "O hindi" makes the clause a question, as ba does.
+    ...matchWords(chart, position, 'o hindi').map((parse) => ({ ...parse, node: clause, enclitics: ['ba'] })),
     ...mapParses(pronounPairs, (pair) => addDependents(clause, ...pair)),
   ];
 }
@@ -193,7 +216,7 @@ export const parseClause: (chart: Chart, position: number) => readonly Parse<Cla
     return clauses.map(({ node, end, cost, enclitics }) => ({
       node: { ...node, enclitics },
       end,
-      cost: cost + getCompletionCost(node),
+      cost: cost + getCompletionCost(node, enclitics),
       enclitics: [],
     }));
   },

@@ -2,6 +2,7 @@
 import type { SemanticClass } from '@/lib/dictionary/entry';
 
 import { MORE } from '../grammar/adverbs';
+import { HUMAN_ADJECTIVES } from '../grammar/nouns';
 import type { Pronoun } from '../grammar/pronouns';
 import { COPULAR_VERBS } from '../grammar/pseudo-verbs';
 import { HUMAN_EVENT_VERBS, INVOLUNTARY_VERBS, KNOWING_VERBS, QUOTING_VERBS } from '../grammar/verbs';
@@ -67,6 +68,11 @@ export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass 
     case 'relative': {
       const { predicate } = head.clause;
       if (namesAction(head.clause)) return 'event';
+      if (
+        predicate.type === 'adjective' &&
+        (HUMAN_ADJECTIVES.has(predicate.lexeme.entry.tl) || predicate.lexeme.entry.tl.startsWith('may '))
+      )
+        return 'person';
       return predicate.type === 'existential' ||
         (predicate.type === 'verb' &&
           predicate.lexeme.entry.voice === 'actor' &&

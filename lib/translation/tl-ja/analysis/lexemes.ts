@@ -52,6 +52,7 @@ const COSTS = {
   rareReading: 1.3,
   /** Decides between hapon "afternoon" and Hapon "Japan". */
   capitalisedWord: 0.4,
+  stemOfWord: 0.7,
   unknownWord: 4,
 };
 const STEP_COSTS: Partial<Record<FormStep, number>> = {
@@ -64,6 +65,8 @@ const STEP_COSTS: Partial<Record<FormStep, number>> = {
 };
 
 function getFunctionWordCost(key: string, { pos }: LexiconEntry): number {
+  const isTableAdverb = pos === 'adverb' && GRAMMATICAL_NOUNS.has(key.replace(/^(sa|noong) /, ''));
+  if (isTableAdverb) return COSTS.functionWord;
   if (!FUNCTION_WORDS.has(key)) return 0;
   const isTableNoun =
     [GRAMMATICAL_NOUNS, MONTHS, WEEKDAYS, NUMBER_WORDS].some((table) => table.has(key)) && key !== 'linggo';
@@ -71,7 +74,7 @@ function getFunctionWordCost(key: string, { pos }: LexiconEntry): number {
     pos === 'verb'
       ? !MODALS.has(key)
       : pos === 'adjective'
-        ? !DETERMINERS.has(key) && !MODALS.has(key)
+        ? !DETERMINERS.has(key) && !MODALS.get(key)?.predicate && !MODALS.get(key)?.isEvidential
         : pos === 'noun' && !isTableNoun;
   return isHomograph ? COSTS.functionWordHomograph : COSTS.functionWord;
 }
@@ -162,6 +165,18 @@ export async function loadVocabulary(
   };
 }
 
+/** A word that ends in -ng (tulong) is more likely itself than another word (tulo) with a linker. */
+function penalizeStems(lexemes: readonly Lexeme[]): Lexeme[] {
+  const wholeKeys = new Set(
+    lexemes
+      .filter(({ entry, steps }) => entry.frequencyBand <= 3 && !steps.includes('root'))
+      .map(({ span }) => span.key),
+  );
+  return lexemes.map((lexeme) =>
+    wholeKeys.has(`${lexeme.span.key}ng`) ? { ...lexeme, cost: lexeme.cost + COSTS.stemOfWord } : lexeme,
+  );
+}
+
 export function buildLattice(
   tokens: readonly Token[],
   { forms, collocations }: Lexicon,
@@ -169,7 +184,9 @@ export function buildLattice(
 ): Lattice {
   const findForms = createFormFinder(forms);
   const lexemes = spans.map((tokenSpans, index) => [
-    ...tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
+    ...penalizeStems(
+      tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
+    ),
     ...guessLexemes(listUnknownSpans(tokens[index], tokenSpans, findForms), findForms),
   ]);
   const splitLexemes = listSplitSpans(tokens, spans).map((tokenSpans) =>

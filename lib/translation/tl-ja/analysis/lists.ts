@@ -24,7 +24,7 @@ function createList(first: NounPhrase, rest: NounPhrase, conjunction: Notation):
   // In "pangalan at tirahan ng bata", the possessor of the last noun owns both.
   const isShared =
     first.modifiers.length === 0 &&
-    first.head.type === 'word' &&
+    (first.head.type === 'word' || first.head.type === 'date') &&
     rest.modifiers.length === 1 &&
     rest.modifiers[0]?.type === 'possessor';
   const items = [first, isShared ? { ...rest, modifiers: [] } : rest];
@@ -42,7 +42,10 @@ export function parseList(
   const getCost = (rest: NounPhrase): number =>
     (getSemanticClass(first) === getSemanticClass(rest) ? 0.2 : 0.6) +
     first.modifiers.length * 0.03 +
-    ((rest.head.type === 'relative') !== (first.head.type === 'relative') ? 2.5 : 0);
+    ((rest.head.type === 'relative') !== (first.head.type === 'relative') &&
+    getSemanticClass(first) !== getSemanticClass(rest)
+      ? 2.5
+      : 0);
   const conjunctions = chain(matchOptionalComma(chart, position, 0.3), (next) =>
     matchTable(chart, next, LIST_CONJUNCTIONS),
   );
@@ -56,6 +59,7 @@ export function parseList(
         (rest) => createList(first, rest, rest.head.type === 'list' ? rest.head.conjunction : '、'),
         (rest) =>
           getCost(rest) +
+          (first.head.type === 'relative' ? 3 : 0) +
           (rest.head.type === 'list' || rest.modifiers.some(({ type }) => type === 'etcetera') ? 0 : 3),
       ),
     ),

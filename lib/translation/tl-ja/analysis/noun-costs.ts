@@ -1,6 +1,6 @@
 // What it costs to attach a modifier to the noun before it. Compare with clause-costs.ts: the cheaper site wins.
 import { CLASSIFIER_NOUNS } from '../grammar/nouns';
-import { HANGGANG, KAYSA, MULA, NOONG, PARA, SA } from '../grammar/prepositions';
+import { HANGGANG, KAYSA, MULA, NOONG, PARA, SA, TOWARD } from '../grammar/prepositions';
 import {
   getHeadLexeme,
   getPronoun,
@@ -35,13 +35,16 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
     (other) => !getPronoun(other.phrase) || getPronoun(possessor),
   ).length;
   if (phrase.head.type === 'pronoun' || phrase.head.type === 'relative') return Infinity;
+  if (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isAdverbial && !hasClass(possessor, 'time'))
+    return Infinity;
   if (isGerund(phrase)) return possessorCount * 0.6;
   const baseCost = getPronoun(possessor) ? 0.1 : 0.7;
   const isRestricted =
     isProper(phrase) || (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isQuestion);
   const ownerCost =
-    isAnimate(phrase) && hasClass(possessor, 'animal', 'food', 'drink', 'money', 'clothing', 'substance')
-      ? 1
+    isAnimate(phrase) &&
+    hasClass(possessor, 'animal', 'food', 'drink', 'money', 'clothing', 'substance', 'unit')
+      ? 2
       : 0;
   return (
     ownerCost +
@@ -51,11 +54,15 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
   );
 }
 
-function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object }: Oblique): number {
+function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offset }: Oblique): number {
+  if (offset) return Infinity;
   if (preposition === KAYSA || phrase.head.type === 'relative') return 3;
   if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
   if (isGerund(phrase)) return 0.3;
   if (hasClass(phrase, 'time') && phrase.head.type !== 'word') return 2;
+  if (preposition === HANGGANG && !hasClass(phrase, 'abstract', 'event', 'money', 'document')) return 2.5;
+  if (preposition === TOWARD) return isAnimate(phrase) ? 1.5 : 0.4;
+  if (preposition === SA && isAnimate(phrase) && listModifiers(phrase, 'possessor').length > 0) return 1.6;
   if (preposition === PARA && hasClass(object, 'time')) return 0.2;
   if (preposition === NOONG || hasClass(object, 'time'))
     return preposition === HANGGANG || preposition === MULA ? 1.2 : 1.6;

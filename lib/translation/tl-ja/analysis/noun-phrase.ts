@@ -26,6 +26,7 @@ import {
   getHeadLexeme,
   getPronoun,
   getSubject,
+  getVerb,
   hasClass,
   hasQuestionWord,
 } from './features';
@@ -141,6 +142,10 @@ function parseCompanion(chart: Chart, position: number, phrase: NounPhrase): Par
   );
 }
 
+function isPersonDescription(phrase: NounPhrase): boolean {
+  return phrase.head.type === 'relative' && !getVerb(phrase.head.clause) && hasClass(phrase, 'person');
+}
+
 function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
   if (isStop(chart, position)) return [];
   const attach = (base: NounPhrase, parses: readonly Parse<Modifier>[]): Parse<NounPhrase>[] =>
@@ -162,9 +167,12 @@ function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse
     ...parseCompanion(chart, position, phrase),
     ...(isPronoun
       ? []
-      : parseList(chart, position, phrase, (next) =>
-          filterParses(parseNounPhrase(chart, next), isSelfContained),
-        )),
+      : parseList(chart, position, phrase, (next) => [
+          ...filterParses(parseNounPhrase(chart, next), isSelfContained),
+          ...(hasClass(phrase, 'person')
+            ? filterParses(parseHeadlessRelative(chart, next), isPersonDescription)
+            : []),
+        ])),
   ];
 }
 

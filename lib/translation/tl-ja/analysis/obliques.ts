@@ -8,13 +8,16 @@ import {
   mapParses,
   matchOptionalLinker,
   matchTable,
+  matchWords,
   memoize,
+  succeed,
   type Chart,
   type Parse,
 } from './chart';
-import { getPronoun, hasClass } from './features';
+import { createNounPhrase, getPronoun, hasClass } from './features';
 import { isSelfContained } from './lists';
 import { parseCase, parseNounPhrase } from './noun-phrase';
+import { parseAmount } from './quantities';
 import type { NounPhrase, Oblique } from './tree';
 
 function parsePrepositionObject(
@@ -40,6 +43,30 @@ function parsePrepositionObject(
   });
 }
 
+/** Parses a duration before bago or pagkatapos: walong oras bago ang pagsusuri. */
+function parseOffset(chart: Chart, position: number): Parse<Oblique>[] {
+  const starts = [
+    ...succeed(null, position),
+    ...mapParses(matchWords(chart, position, 'nang', 'sa loob ng'), () => null),
+  ];
+  const durations = filterParses(
+    chain(starts, (next) => parseAmount(chart, next)),
+    (head) => head.type === 'amount' && head.unit?.semanticClass === 'time',
+  );
+  return chain(durations, (next, head) =>
+    chain(
+      filterParses(matchTable(chart, next, PREPOSITIONS), ({ rule }) => rule.afterOffset !== undefined),
+      (objectPosition, { rule }) =>
+        mapParses(parsePrepositionObject(chart, objectPosition, rule), (phrase): Oblique => ({
+          type: 'oblique',
+          preposition: rule,
+          phrase,
+          offset: createNounPhrase(head),
+        })),
+    ),
+  );
+}
+
 /** Parses a sa phrase or a preposition with its object. */
 export const parseOblique: (chart: Chart, position: number) => readonly Parse<Oblique>[] = memoize<Oblique>(
   (chart, position) => [
@@ -48,6 +75,7 @@ export const parseOblique: (chart: Chart, position: number) => readonly Parse<Ob
       preposition: SA,
       phrase,
     })),
+    ...parseOffset(chart, position),
     ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
       mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
         type: 'oblique',

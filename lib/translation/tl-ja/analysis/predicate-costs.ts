@@ -1,4 +1,5 @@
 // What it costs for a predicate to follow its opening, and for a clause to end.
+import { COMPLETION } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { getSubjectCost } from './clause-costs';
 import type { Opening } from './clause-opening';
@@ -52,10 +53,16 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
 }
 
 /** Returns what it costs to end the clause as it is. */
-export function getCompletionCost(clause: Clause): number {
+export function getCompletionCost(clause: Clause, enclitics: readonly string[]): number {
   const { predicate } = clause;
   const verb = getVerb(clause);
   // Without its agent, mahal is the adjective, and mahuli "be late" rather than "catch".
+  // Without na or pa, tapos is "and then".
+  const isThen =
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule === COMPLETION) &&
+    !enclitics.includes('na') &&
+    !enclitics.includes('pa');
+  if (isThen) return 3;
   const isReported =
     listDependents(clause, 'complement').length + listDependents(clause, 'quotation').length > 0 ||
     hasQuestionWord(clause);

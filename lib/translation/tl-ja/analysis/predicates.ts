@@ -150,7 +150,7 @@ export const parsePredicate = memoize<PredicateParse>((chart, position) => [
   ...mapParses(
     parseOblique(chart, position),
     (predicate) => ({ predicate }),
-    ({ preposition }) => (preposition === SA ? 1.5 : 0.6),
+    ({ preposition, offset }) => (offset ? Infinity : preposition === SA ? 1.5 : 0.6),
   ),
   ...parseLocation(chart, position),
   ...parseExclamation(chart, position),

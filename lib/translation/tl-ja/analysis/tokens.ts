@@ -33,6 +33,10 @@ const TOKEN_PATTERNS: readonly [Token['type'], string][] = [
 const TOKEN = new RegExp(TOKEN_PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'g');
 /** Chat writes a verb's prefix as a word: mag text. */
 const DETACHED_PREFIX = /(^|\s)([mn]ag|[mn]agpa|[mn]akapag|pinag|ipag|paki|ipa) (?=[a-z]{3})/gi;
+/** With a capital inside a sentence, Linggo is Sunday and never "week". */
+const SUNDAY_KEY = 'sunday';
+/** At the start of a predicate, kasing is "as … as" rather than kasi and a linker. */
+const DETACHED_EQUATIVE = /(^|\b(?:ay|hindi|halos) )((?:mag)?kasing) (?=[a-z]{3})/gi;
 const SPLIT_PREFIX = /^(taga|alas?|ika|mag)$/;
 const ABBREVIATION =
   /^([a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|prof|hal|atbp|etc|(?:[a-z]\.)+[a-z])$/;
@@ -68,7 +72,9 @@ function attachEnclitic(token: Token, host: Token): boolean {
 }
 
 export function tokenizeSentence(sentence: string): Token[] {
-  const scannedTokens = scanTokens(standardizeTagalog(sentence).replace(DETACHED_PREFIX, '$1$2-'));
+  const scannedTokens = scanTokens(
+    standardizeTagalog(sentence).replace(DETACHED_PREFIX, '$1$2-').replace(DETACHED_EQUATIVE, '$1$2-'),
+  );
   const tokens: Token[] = [];
   scannedTokens.forEach((token, index) => {
     // An enclitic may be set off by a comma: salamat, po.
@@ -81,7 +87,7 @@ export function tokenizeSentence(sentence: string): Token[] {
     const previous = tokens[tokens.length - 1];
     const isLast = index === scannedTokens.length - 1;
     if (!previous || !(isPartOfWord(token, previous, isLast) || attachEnclitic(token, previous)))
-      tokens.push(token);
+      tokens.push(previous && token.text === 'Linggo' ? { ...token, key: SUNDAY_KEY } : token);
   });
   return tokens;
 }

@@ -60,6 +60,8 @@ export interface Oblique {
   type: 'oblique';
   preposition: Preposition;
   phrase: NounPhrase;
+  /** How long before or after `phrase`. */
+  offset?: NounPhrase;
   /** Whether it precedes the clause with a comma or ay. */
   isSetOff?: boolean;
 }

@@ -74,7 +74,7 @@ export function createAdjectiveFrame(
   const [sense] = adjective.entry.senses;
   const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
   // An intensive adjective marks its subject with ng: napakaganda ng bahay.
-  const agent = ngPhrases.find((phrase) => getPronoun(phrase)?.person);
+  const agent = sense.particle === 'と' ? undefined : ngPhrases.find((phrase) => getPronoun(phrase)?.person);
   const ngSubject =
     agent ??
     (getSubject(clause) || context.antecedent || !adjective.steps.includes('intensive')

@@ -7,9 +7,9 @@ import {
   isQuestionPhrase,
   listModifiers,
 } from '../analysis/features';
-import type { NounPhrase, Oblique } from '../analysis/tree';
+import type { Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { ADJECTIVE_PARTICLES } from '../grammar/adjectives';
-import { ANY, MANY } from '../grammar/nouns';
+import { ANY, MANY, MEANS_NOUNS } from '../grammar/nouns';
 import { BY_MEANS_OF, EVERY, NOONG, PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
@@ -84,7 +84,7 @@ export function translateConstituent(
     if (isNegated && rule.negative)
       return translateSpan(
         span,
-        particle === 'に' || particle === 'と'
+        (particle === 'に' || particle === 'と') && !rule.isAdverbial
           ? rule.negative.replace(/も=(.*)も/, `${particle}も=$1${particle}も`)
           : rule.negative,
       );
@@ -159,6 +159,7 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   const placeParticle = PLACE_PARTICLES.get(verb);
   if (placeParticle && !(hasObject && placeParticle === 'を')) return placeParticle;
   if (isPlace || hasClass(phrase, 'vehicle', 'language')) return 'で';
+  if (MEANS_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')) return 'で';
   if (!hasObject && governor.isTransitive && isFirst) return 'を';
   return hasClass(phrase, 'thing', 'event', 'document', 'body') &&
     !(hasObject && QUOTING_VERBS.has(verb) && hasClass(phrase, 'document')) &&
@@ -204,7 +205,9 @@ export function getObliqueConstituent(
   oblique: Oblique,
   governor: Frame['governor'],
   isFirst: boolean,
+  isNegative = false,
 ): Constituent {
+  if (oblique.offset) return createOffsetConstituent(oblique, oblique.offset, isNegative);
   const constituent = getParticleConstituent(oblique, governor, isFirst && !oblique.isSetOff);
   const { phrase, particle } = constituent;
   if (!oblique.isSetOff || particle.endsWith('、') || phrase.head.type === 'grammatical') return constituent;
@@ -213,5 +216,19 @@ export function getObliqueConstituent(
   return {
     ...constituent,
     particle: particle === 'で' && oblique.preposition === SA ? 'で は 、' : `${particle} 、`,
+  };
+}
+
+/** 検査の8時間前に; what is forbidden is so from that time on. */
+function createOffsetConstituent(
+  { preposition, phrase }: Oblique,
+  offset: NounPhrase,
+  isNegative: boolean,
+): Constituent {
+  const modifiers: Modifier[] = [{ type: 'oblique', preposition: SA, phrase }];
+  const isBan = isNegative && preposition.afterOffset?.startsWith('前');
+  return {
+    phrase: { ...offset, modifiers },
+    particle: `${preposition.afterOffset} ${isBan ? 'から' : 'に'}`,
   };
 }

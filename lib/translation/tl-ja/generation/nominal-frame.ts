@@ -89,6 +89,7 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     return { ...frame, subject, predicate: makeInflectable(join(noun, 'する'), 'suru'), mood: 'invitation' };
   }
   const isWhat = phrase.head.type === 'grammatical' && phrase.head.noun.rule === WHAT;
+  const isWhose = phrase.head.type === 'grammatical' && phrase.head.noun.span.key === 'kanino';
   const restriction =
     [...clause.enclitics, ...(phrase.enclitics ?? [])].includes('lang') &&
     !clause.enclitics.includes('na') &&
@@ -98,7 +99,7 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
       : '';
   const predicate = join(
     isWhat ? { ...noun, reading: noun.reading.replace(/なに$/, 'なん') } : noun,
-    restriction,
+    isWhose ? 'の' : restriction,
   );
   return {
     ...frame,

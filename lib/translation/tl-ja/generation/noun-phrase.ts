@@ -13,12 +13,20 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { CLASSIFIER_NOUNS, PLURALIZED_NOUNS } from '../grammar/nouns';
-import { PARA, SA } from '../grammar/prepositions';
+import { PARA, SA, TOWARD } from '../grammar/prepositions';
 import type { LexiconSense } from '../lexicon/store';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
-import { getCounter, getImpliedNoun, isArticle, isImplied, translateName, translateWord } from './nouns';
+import {
+  getCounter,
+  getImpliedNoun,
+  isArticle,
+  isImplied,
+  isTimeOfDay,
+  translateName,
+  translateWord,
+} from './nouns';
 import { EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
 import { translateClockTime, translateDate, translateQuantity } from './values';
 
@@ -121,6 +129,9 @@ function translateObliqueModifier(
   context: Context,
 ): Phrase {
   const object = translateNounPhrase(phrase, context);
+  if (preposition === TOWARD && hasClass(noun, 'vehicle', 'document')) return join(object, '行き=ゆき の');
+  if (preposition === PARA && phrase.head.type === 'amount' && hasClass(phrase, 'time'))
+    return join(object, '分=ぶん の');
   if (preposition === PARA && !isGerund(phrase) && !isAnimate(phrase)) return join(object, 'の');
   if (preposition !== SA) return join(object, preposition.attributive);
   const isTarget = isAnimate(phrase) && hasClass(noun, 'abstract', 'event', 'document');
@@ -270,6 +281,18 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
     return applyModifiers(translateNounPhrase(member.phrase, context), { ...phrase, modifiers }, context);
   }
   const [possessor] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
+  // A day precedes its hour: Martes ng hapon is 火曜日の午後.
+  const [hour] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'oblique')].filter((each) =>
+    isTimeOfDay(each.phrase),
+  );
+  if (
+    hour &&
+    (head.type === 'date' || head.type === 'grammatical' || head.type === 'list') &&
+    hasClass(phrase, 'time')
+  ) {
+    const day = { ...phrase, modifiers: phrase.modifiers.filter((modifier) => modifier !== hour) };
+    return join(translateNounPhrase(day, context), 'の', translateNounPhrase(hour.phrase, context));
+  }
   const isMeasure =
     head.type === 'amount' &&
     head.unit !== undefined &&

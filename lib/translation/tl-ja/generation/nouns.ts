@@ -92,3 +92,10 @@ export function translateName(
   const needsHonorific = isPersonal && (context.isRespectful || (!parts && !context.isFormal));
   return join(name, title ?? (needsHonorific ? 'さん' : ''));
 }
+
+export function isTimeOfDay(phrase: NounPhrase): boolean {
+  return (
+    phrase.head.type === 'clock' ||
+    /^(umaga|tanghali|hapon|gabi|madaling-araw)$/.test(getHeadLexeme(phrase)?.entry.tl ?? '')
+  );
+}

@@ -36,15 +36,24 @@ function hasImpliedActor({ tense, context }: VerbUse): boolean {
 }
 
 /** An infinitive is something to do, unless its affix says that it befalls somebody. */
-function isEvent({ clause, verb, roles, tense }: VerbUse): boolean {
+function isEvent({ clause, verb, roles, tense, context }: VerbUse): boolean {
   const isAccident = isPotentive(verb.entry) || verb.steps.includes('ability');
   return (
     tense.isFinite ||
+    (context.isPunctual === true && getPronoun(roles.undergoer)?.person !== undefined) ||
     (isAccident && roles.undergoer !== undefined && (hasGoverningModal(clause) || isAnimate(roles.undergoer)))
   );
 }
 
+/** The dictionary translates a few verbs from the side of their victim: いじめられる. */
+export function isInherentlyPassive({ ja }: LexiconSense): boolean {
+  return (
+    /([めけ]られる|される|[かまた]れる)$/.test(ja) && !/(生まれる|含まれる|疲れる|分かれる|別れる)$/.test(ja)
+  );
+}
+
 export function needsPassive(use: VerbUse, sense: LexiconSense): boolean {
+  if (!use.roles.isActorVoice && isInherentlyPassive(sense)) return true;
   if (use.roles.isActorVoice || !isEvent(use) || !canBePassive(sense, use.roles)) return false;
   return use.roles.actor ? isAdversative(use) : !hasImpliedActor(use);
 }

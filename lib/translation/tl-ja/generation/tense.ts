@@ -1,4 +1,6 @@
 // Tense, aspect and mood: Tagalog marks aspect on the verb, and leaves tense and commands to the context.
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
 import { getAspect, getPronoun, hasGoverningModal, isAnimate, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
@@ -175,7 +177,7 @@ export function expressesAbility(
     return false;
   if (
     INVOLUNTARY_VERBS.has(japaneseVerb) ||
-    /(できる|られる|忘れる|しまう|なる|聞く|邪魔する)$/.test(japaneseVerb)
+    /が(?!る)|(できる|られる|忘れる|しまう|なる|聞く|邪魔する)$/.test(japaneseVerb)
   )
     return false;
   if (tense.isExperience) return false;
@@ -213,7 +215,8 @@ export function applyAspect(
     RESULT_VERBS.has(japaneseVerb) &&
     ['stative', 'ongoing'].includes(getAspect(verb)) &&
     !(japaneseVerb === '知る' && isNegated(clause));
-  const isProgressive = isState || (tense.time === 'progressive' && !isStative);
+  const isProgressive =
+    isJapaneseVerb(predicate) && (isState || (tense.time === 'progressive' && !isStative));
   const isPast =
     tense.time === 'past' ||
     (tense.mood === 'statement' && getAspect(verb) !== 'future' && hasPastAdverbial(clause));

@@ -35,6 +35,8 @@ const IRREGULAR_READINGS: Record<string, string> = {
   '20日': 'はつか',
   '24日': 'にじゅうよっか',
 };
+const EXACT_BOUND_LIMIT = 10;
+const DURATION_COUNTER = /^(年|か月|週間|日|時間|分|秒|歳)=/;
 const NUMERAL_READINGS: Record<string, string> = { 万: 'まん', 億: 'おく', 何: 'なん', 数: 'すう' };
 
 function countWith(numeral: string, counter: Notation): Phrase {
@@ -70,7 +72,14 @@ export function translateQuantity(quantity: Quantity, counter: Notation): Phrase
   const amount = isOrdinal
     ? join(countWith(numeral, ordinalCounter), isInherentlyOrdinal ? '' : '目=め')
     : countWith(numeral, counter);
-  return join(approximator?.prefix, amount, approximator?.suffix);
+  // For a dose or a small count, "more than 4" and 4以上 differ by too much.
+  if (approximator?.isExclusive && Number(digits) < EXACT_BOUND_LIMIT && !DURATION_COUNTER.test(counter))
+    return join(amount, 'より 多く=おおく');
+  return join(
+    approximator?.suffix && !approximator.isAgo ? '' : approximator?.prefix,
+    amount,
+    approximator?.suffix,
+  );
 }
 
 export function translateDate({ year, isDecade, month, day, weekday }: CalendarDate): Phrase {

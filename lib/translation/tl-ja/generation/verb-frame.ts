@@ -18,7 +18,7 @@ import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
 import type { Constituent, Context, Frame } from './context';
-import { needsPassive } from './passive';
+import { isInherentlyPassive, needsPassive } from './passive';
 import { deriveVerb, join, translateInStyle } from './phrase';
 import { assignRoles, type Roles } from './roles';
 import { applyAspect, expressesAbility, getVerbTense } from './tense';
@@ -30,6 +30,7 @@ function getThemeParticle(
   roles: Roles,
   hasSaPhrase: boolean,
 ): Notation {
+  if (theme.head.type === 'clock' || theme.head.type === 'date') return 'に';
   if (!roles.isActorVoice) return 'を';
   if (theme.head.type === 'amount' && !sense.isTransitive && !hasClass(theme, 'money')) return '';
   if (hasClass(theme, 'place') && GOAL_VERBS.has(sense.ja) && !sense.isTransitive) return 'に';
@@ -98,7 +99,11 @@ function isVolitional({ verb, roles, tense }: VerbUse, sense: LexiconSense): boo
   const isAccident =
     affixClass === 'magka' ||
     (affixClass === 'ma' && roles.isActorVoice && !DELIBERATE_MA_VERBS.has(sense.ja));
-  const hasAgent = !roles.isActorVoice || !roles.actor || isAnimate(roles.actor);
+  const hasAgent =
+    !roles.isActorVoice ||
+    !roles.actor ||
+    isAnimate(roles.actor) ||
+    hasClass(roles.actor, 'organization', 'unit');
   return hasAgent && !isAccident && tense.time !== 'past' && !INVOLUNTARY_VERBS.has(sense.ja);
 }
 
@@ -146,7 +151,10 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     : translation;
   const isAbility = expressesAbility(clause, verb, tense, sense.ja, roles.actor !== undefined, context);
   const isPassive = !isAbility && needsPassive(use, sense);
-  const predicate = isAbility || isPassive ? deriveVerb(base, isAbility ? 'potential' : 'passive') : base;
+  const predicate =
+    isAbility || (isPassive && !isInherentlyPassive(sense))
+      ? deriveVerb(base, isAbility ? 'potential' : 'passive')
+      : base;
 
   const complements = listComplements(use, sense, isPassive, hasTheme).map((each) =>
     completion.takesObjectAsSubject && each.phrase === roles.undergoer ? { ...each, particle: 'が' } : each,
@@ -164,7 +172,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     preverbal: join(completion.preverbal, getRepetitionAdverb(verb)),
     governor: {
       verb: sense.ja,
-      particle: roles.isActorVoice ? sense.particle : null,
+      particle: roles.isActorVoice ? sense.particle : (sense.saParticle ?? null),
       hasObject: hasObject || !roles.isActorVoice,
       isTransitive: sense.isTransitive,
     },

@@ -88,6 +88,15 @@ function isUncertainty({ clause, verb, roles }: VerbUse): boolean {
   return getAspect(verb) === 'stative' && isNegated(clause) && !roles.undergoer;
 }
 
+function isMislaid({ verb, roles }: VerbUse): boolean {
+  return (
+    verb.span.key.startsWith('naiwa') &&
+    isAnimate(roles.actor) &&
+    roles.undergoer !== undefined &&
+    !isAnimate(roles.undergoer)
+  );
+}
+
 /** The first rule that applies wins. */
 const SENSE_RULES: readonly SenseRule[] = [
   { verbs: ['見える'], applies: isMeeting, sense: createSense('会う=あう', 'godan', 'に') },
@@ -105,6 +114,11 @@ const SENSE_RULES: readonly SenseRule[] = [
   { verbs: ['あげる'], applies: isForSpeaker, sense: createSense('渡す=わたす', 'godan') },
   { verbs: ['言う'], applies: isRequestForSpeaker, sense: createSense('教える=おしえる', 'ichidan') },
   { verbs: ['言う'], applies: isReported, sense: createSense('述べる=のべる', 'ichidan') },
+  {
+    verbs: ['置いていく', '残す', '残る'],
+    applies: isMislaid,
+    sense: createSense('忘れる=わすれる', 'ichidan'),
+  },
   { verbs: ['知る'], applies: isUncertainty, sense: createSense('分かる=わかる', 'godan', 'が') },
 ];
 

@@ -53,7 +53,7 @@ function placeConstituents(frame: Frame, isNegative: boolean, context: Context):
     ({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'),
   );
   const obliques = frame.obliques.map((oblique) => {
-    const constituent = getObliqueConstituent(oblique, frame.governor, oblique === firstSaPhrase);
+    const constituent = getObliqueConstituent(oblique, frame.governor, oblique === firstSaPhrase, isNegative);
     return { constituent, position: getObliquePosition(oblique, constituent) };
   });
   return [

@@ -100,6 +100,11 @@ export const AVERSION: Modal = {
   predicate: { ja: '嫌い=きらい', wordClass: 'na-adjective', particle: 'が' },
   hasExperiencer: true,
 };
+export const COMPLETION: Modal = {
+  affirmative: { ...afterVerb('continuative', '終える=おえる', 'ichidan'), isPast: true },
+  negated: afterVerb('continuative', '終えている=おえている', 'ichidan', true),
+  hasExperiencer: true,
+};
 export const HOPE: Modal = {
   gloss: 'といいな',
   affirmative: afterClause('plain', ' と いい', 'i-adjective'),
@@ -172,6 +177,7 @@ export const MODALS = createTable<Modal>({
     beforeNegation: afterVerb('negative', ' ほう が いい', 'i-adjective'),
     cost: 0.5,
   },
+  tapos: COMPLETION,
   'balak|plano': { affirmative: afterVerb('dictionary', ' つもり', 'noun'), hasExperiencer: true, cost: 0.5 },
   'muntik|muntikan|kamuntik': {
     affirmative: { ...afterVerb('dictionary', ' ところ', 'noun'), isPast: true },

@@ -36,6 +36,7 @@ function listPeriods(
   };
 }
 
+export const TODAY = relativeTime('今日=きょう');
 export const WHERE: GrammaticalNoun = {
   ja: 'どこ',
   semanticClass: 'place',
@@ -83,12 +84,20 @@ export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({
     negative: '何も=なにも',
     omitsParticle: true,
   },
-  'kahit sino|sinuman|sino man|kahit na sino|kaninuman|kahit kanino|ninuman': {
+  'kahit sino|sinuman|sino man|kahit na sino|ninuman': {
     ja: '誰でも=だれでも',
     negative: '誰も=だれも',
     semanticClass: 'person',
     omitsParticle: true,
   },
+  'kaninuman|kahit kanino|kanino man': {
+    ja: '誰にでも=だれにでも',
+    negative: '誰にも=だれにも',
+    semanticClass: 'person',
+    isAdverbial: true,
+    omitsParticle: true,
+  },
+  'gaano katagal': { ja: 'どのくらい', isQuestion: true },
   'kahit saan|saanman|saan man': {
     ja: 'どこでも',
     negative: 'どこにも',
@@ -100,7 +109,7 @@ export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({
   ganito: { ja: 'こんな 感じ=かんじ' },
   'ganiyan|ganyan|ganoon|ganon|ganun|gayon': { ja: 'そんな 感じ=かんじ' },
   'ngayon|now': relativeTime('今=いま'),
-  'ngayong araw|ngayong araw na ito|araw na ito|today': relativeTime('今日=きょう'),
+  'ngayong araw|ngayong araw na ito|araw na ito|today': TODAY,
   'bukas|tomorrow': relativeTime('明日=あした'),
   'kahapon|yesterday': relativeTime('昨日=きのう', true),
   kagabi: relativeTime('昨夜=ゆうべ', true),
@@ -174,6 +183,7 @@ export const DETERMINERS = createTable<Determiner>({
   'susunod|sumunod|sunod': { ja: '次=つぎ の' },
   sumusunod: { ja: '以下=いか の' },
   'kanina|mamaya': { ja: '今日=きょう の' },
+  'nakaraan|nakalipas': { ja: '過去=かこ の' },
   kabila: { ja: '隣=となり の' },
   ngayon: { ja: 'この' },
   'lahat ng klase ng|lahat ng uri ng': { ja: 'あらゆる', isComplete: true },
@@ -250,3 +260,13 @@ export const ENDEARMENTS = createWordSet('anak iho iha pare mare');
 
 /** The Japanese nouns that take たち for mga; others leave the plural unsaid. */
 export const PLURALIZED_NOUNS = createWordSet('子供 子ども 男の子 女の子 学生 生徒 少年 少女');
+
+/** Adjectives that name people when they stand for a noun: ang matatanda. */
+export const HUMAN_ADJECTIVES = createWordSet(
+  'matanda mayaman buntis lasing bulag bingi nakatira nakatatanda masipag tamad mabait matalino patay sugatan apektado interesado',
+);
+
+/** After sa, these Japanese nouns are the means of an action rather than its object. */
+export const MEANS_NOUNS = createWordSet(
+  '電話 携帯電話 メール インターネット ネット テレビ ラジオ アプリ ウェブサイト',
+);

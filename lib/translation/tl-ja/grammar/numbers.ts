@@ -114,6 +114,8 @@ export const ORDINAL_WORDS = createTable<number>({
 export interface Approximator {
   prefix?: Notation;
   suffix?: Notation;
+  /** Whether the number itself is outside the range, which 以上 does not say. */
+  isExclusive?: boolean;
   /** Whether the amount names a time in the past: 3年前. */
   isAgo?: boolean;
   cost?: number;
@@ -123,9 +125,11 @@ export const APPROXIMATORS = createTable<Approximator>({
   'mga|humigit-kumulang|humigit kumulang|halos|bandang|around|humigit-kumulang sa|tinatayang': {
     prefix: '約=やく',
   },
-  'mahigit|higit sa|mahigit sa|higit|lampas|lagpas|lampas sa|lagpas sa|hindi bababa sa|at least': {
+  'mahigit|higit sa|mahigit sa|higit|lampas|lagpas|lampas sa|lagpas sa|sobra sa': {
     suffix: '以上=いじょう',
+    isExclusive: true,
   },
+  'hindi bababa sa|at least': { suffix: '以上=いじょう' },
   'wala pang|kulang sa|mas mababa sa|mababa sa': { suffix: '未満=みまん' },
   'hindi hihigit sa|hindi lalampas sa': { suffix: '以下=いか' },
 });

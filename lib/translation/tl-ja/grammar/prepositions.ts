@@ -18,6 +18,8 @@ export interface Preposition {
   isAge?: boolean;
   /** Whether it modifies the preceding noun more often than the predicate. */
   prefersNoun?: boolean;
+  /** What follows the duration in "two hours before". */
+  afterOffset?: Notation;
   /** Replaces `adverbial` when the clause sets a deadline. */
   deadline?: Notation;
   /** An extra parsing cost for a word that is more often something else. */
@@ -50,6 +52,10 @@ function withNg(adverbial: Notation, attributive: Notation, options?: Partial<Pr
 }
 
 export const EVERY = withNg('に', 'ごと の', { cases: ['bare'], needsTime: true, temporal: 'ごと に' });
+export const TOWARD = withSa('へ', 'へ の', {
+  cases: ['sa', 'bare', 'ng'],
+  predicate: 'に 向かっている=むかっている',
+});
 export const PARA = withSa('の ため に', 'の ため の', { prefersNoun: true });
 export const BY_MEANS_OF = withNg('に よって', 'に よる');
 
@@ -82,7 +88,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   'batay|base|nakabatay|nakabase': withSa('に 基づいて=もとづいて', 'に 基づく=もとづく', {
     predicate: 'に 基づいている=もとづいている',
   }),
-  'depende|nakadepende': withSa('に よって', 'に よる', { predicate: '次第=しだい' }),
+  depende: withSa('に よって', 'に よる', { predicate: '次第=しだい' }),
   'laban|kontra': withSa('に 対して=たいして', 'に 対する=たいする', {
     prefersNoun: true,
     predicate: 'に 反対=はんたい',
@@ -92,10 +98,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   'sa may': withSa('の 近く=ちかく で', 'の 近く=ちかく の', { cases: ['bare'], cost: 1 }),
   'bukod|dagdag|bilang karagdagan': withSa('の ほか に', '以外=いがい の'),
   'kumpara|kung ikukumpara|kung ihahambing|kompara': withSa('に 比べて=くらべて', 'に 比べた=くらべた'),
-  'tungo|patungo|papunta|patungong|papuntang|pabalik': withSa('へ', 'へ の', {
-    cases: ['sa', 'bare', 'ng'],
-    predicate: 'に 向かっている=むかっている',
-  }),
+  'tungo|patungo|papunta|patungong|papuntang|pabalik': TOWARD,
   'sa halip|imbes|imbis': withNg('の 代わり=かわり に', 'の 代わり=かわり の', { cases: ['ng', 'sa'] }),
   'sa pamamagitan': BY_MEANS_OF,
   'sa kabila': withNg('にも かかわらず', 'にも かかわらず', { needsAbstract: true }),
@@ -107,8 +110,9 @@ export const PREPOSITIONS = createTable<Preposition>({
   'pagkatapos|matapos|pagkaraan|makalipas|pagkalipas|makaraan': withNg('の 後=あと で', 'の 後=あと の', {
     cases: ['ng', 'ang', 'bare'],
     temporal: '後=ご に',
+    afterOffset: '後=ご',
   }),
-  bago: withNg('の 前=まえ に', 'の 前=まえ の', { cases: ['ang', 'ng', 'sa'] }),
+  bago: withNg('の 前=まえ に', 'の 前=まえ の', { cases: ['ang', 'ng', 'sa'], afterOffset: '前=まえ' }),
   'bago mag|bago sumapit ang': withNg('まで に', 'まで の', { cases: ['bare'], needsTime: true }),
   'pagdating|pagsapit': withNg('に', 'の', { needsTime: true }),
   'tuwing|kapag': EVERY,

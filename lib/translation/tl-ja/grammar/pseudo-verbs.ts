@@ -50,6 +50,14 @@ export const PSEUDO_VERBS = createTable<LexiconEntry>({
     'actor',
   ),
   matatagpuan: createPseudoVerb('matatagpuan', 'ある', 'ある', 'godan', 'に', 'actor'),
+  'nakadepende|nakasalalay|dumedepende': createPseudoVerb(
+    'depende',
+    '決まる',
+    'きまる',
+    'godan',
+    'によって',
+    'actor',
+  ),
   galing: createPseudoVerb('galing', '来る', 'くる', 'kuru', 'から', 'actor'),
 });
 

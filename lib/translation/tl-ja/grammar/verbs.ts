@@ -72,6 +72,16 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
   '終わる|終える': { after: { verbForm: 'continuative' }, suffix: '終える=おえる', wordClass: 'ichidan' },
   '試みる|努力する': { after: { verbForm: 'volitional' }, suffix: ' と する', wordClass: 'suru' },
   '試す|挑戦する': { after: { verbForm: 'te' }, suffix: 'みる', wordClass: 'ichidan' },
+  恥ずかしがる: {
+    after: { verbForm: 'dictionary' },
+    suffix: ' の が 恥ずかしい=はずかしい',
+    wordClass: 'i-adjective',
+  },
+  '怖がる|恐れる': {
+    after: { verbForm: 'dictionary' },
+    suffix: ' の が 怖い=こわい',
+    wordClass: 'i-adjective',
+  },
   できる: { after: { verbForm: 'dictionary' }, suffix: ' こと が できる', wordClass: 'ichidan' },
   '確かめる|確認する|保証する': {
     after: { verbForm: 'dictionary' },
@@ -146,3 +156,8 @@ export const EXPERIENCE_VERBS = createWordSet('失う なくす 感じる 経験
 
 /** A request to do these is for the speaker, who then goes unsaid. */
 export const FAVOUR_VERBS = createWordSet('手伝う 助ける 待つ');
+
+/** What is said of a whole day. */
+export const DAILY_EVENTS = createWordSet(
+  '欠席 欠席する 休む 休み 欠勤する 遅刻する 遅刻した 残業する 残業 出勤 出勤する 早退する 授業 予約 誕生日 給料日 会議',
+);

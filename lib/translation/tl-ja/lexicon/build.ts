@@ -185,7 +185,10 @@ function addConditionalSenses(entries: readonly LexiconEntry[], collocations: re
       (entry.conditionalSenses ??= []).push({
         marker: isOtherVoice ? 'ang' : marker,
         nounClass: noun.slice(1),
-        sense: { ...jaPredicate, particle },
+        sense:
+          marker === 'sa' && !isOtherVoice && entry.voice && entry.voice !== 'actor'
+            ? { ...jaPredicate, isTransitive: true, saParticle: particle }
+            : { ...jaPredicate, particle },
       });
     }
   }

@@ -142,6 +142,9 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
       (root.voice === 'actor' && analysis.voice === 'object' && !derived.sense.isTransitive));
   const entry: LexiconEntry = {
     ...root,
+    // Only a verb in the same voice shares the collocations of its root.
+    tl: isVerb && analysis.voice === root.voice && analysis.derivation === 'verb' ? root.tl : key,
+    conditionalSenses: undefined,
     pos: derived.pos,
     root: analysis.root,
     affixClass: isVerb ? (/^[^aeiou]*um/.test(key) ? 'um' : 'mag') : null,

@@ -7,6 +7,8 @@ import { WHERE } from '../grammar/nouns';
 
 export interface LexiconSense extends JapaneseWord {
   particle: string | null;
+  /** The particle of the sa phrase of a verb that is not in the actor voice. */
+  saParticle?: string | null;
   /** Whether the verb takes を. */
   isTransitive?: boolean;
 }

@@ -1,6 +1,8 @@
 // Phrases that belong to another role than their position suggests.
 import {
+  createNounPhrase,
   getAspect,
+  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -10,9 +12,11 @@ import {
   listArguments,
   listDependents,
 } from '../analysis/features';
-import type { Dependent } from '../analysis/tree';
+import type { Dependent, NounPhrase } from '../analysis/tree';
 import { AVERSION, DESIRE } from '../grammar/modals';
+import { TODAY } from '../grammar/nouns';
 import { BODY_PART, SA } from '../grammar/prepositions';
+import { DAILY_EVENTS, LANGUAGE_VERBS } from '../grammar/verbs';
 import { createArgument, replaceDependent, withoutSubject, type Rewrite } from './editing';
 
 /** In "Nagsimulang umiyak ang bata", the subject at the end belongs to the first verb. */
@@ -82,4 +86,63 @@ export const dropPlacePronoun: Rewrite = (clause) => {
   );
   if (!getPronoun(first?.phrase)?.isPlace || !second) return undefined;
   return { ...clause, dependents: clause.dependents.filter((each) => each !== first) };
+};
+
+function selectSense(phrase: NounPhrase, isSuitable: (ja: string) => boolean): NounPhrase {
+  const lexeme = getHeadLexeme(phrase);
+  const sense =
+    lexeme?.entry.senses[0].ja.endsWith('人') && lexeme.entry.senses.find(({ ja }) => isSuitable(ja));
+  if (!lexeme || !sense) return phrase;
+  const semanticClass = sense.ja.endsWith('語') ? 'language' : 'place';
+  return {
+    ...phrase,
+    head: { type: 'word', lexeme: { ...lexeme, entry: { ...lexeme.entry, semanticClass, senses: [sense] } } },
+  };
+}
+
+/** Hapon is the language when it is spoken or learnt, and the country after sa. */
+export const selectNationalitySense: Rewrite = (clause) => {
+  const isLanguageUse =
+    LANGUAGE_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ||
+    (clause.predicate.type === 'modal' && clause.predicate.modal.span.key === 'marunong');
+  const objectCase = (getVerb(clause)?.entry.voice ?? 'actor') === 'actor' ? 'ng' : 'ang';
+  const dependents = clause.dependents.map((each): Dependent => {
+    const isSaPhrase = each.type === 'oblique' && each.preposition === SA;
+    if (
+      !(isSaPhrase || (each.type === 'argument' && each.case === objectCase)) ||
+      each.phrase.isPlural ||
+      getHeadLexeme(each.phrase)?.entry.pos !== 'name'
+    )
+      return each;
+    return {
+      ...each,
+      phrase: selectSense(each.phrase, (ja) =>
+        isLanguageUse ? ja.endsWith('語') : isSaPhrase && !/[人語の]$/.test(ja),
+      ),
+    };
+  });
+  return { ...clause, dependents };
+};
+
+/** ngayon is "today" rather than "now" with what happens once a day, such as being absent. */
+export const readNgayonAsToday: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const isEarly = listDependents(clause, 'manner').some(({ lexeme }) => lexeme.span.key.includes('maaga'));
+  const word =
+    'lexeme' in predicate
+      ? predicate.lexeme
+      : getHeadLexeme('phrase' in predicate ? predicate.phrase : undefined);
+  const now = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase: { head } }) =>
+      preposition === SA && head.type === 'grammatical' && head.noun.span.key === 'ngayon',
+  );
+  if (
+    now?.phrase.head.type !== 'grammatical' ||
+    !(isEarly || DAILY_EVENTS.has(word?.entry.senses[0].ja ?? ''))
+  )
+    return undefined;
+  return replaceDependent(clause, now, {
+    ...now,
+    phrase: createNounPhrase({ type: 'grammatical', noun: { ...now.phrase.head.noun, rule: TODAY } }),
+  });
 };

@@ -16,7 +16,14 @@ import {
 } from '../analysis/features';
 import type { Dependent, Modifier } from '../analysis/tree';
 import { MANY, SOMEONE, SOMETHING } from '../grammar/nouns';
-import { createArgument, mergeClauses, NO_SPAN, withoutSubject, type Rewrite } from './editing';
+import {
+  createArgument,
+  mergeClauses,
+  NO_SPAN,
+  replaceDependent,
+  withoutSubject,
+  type Rewrite,
+} from './editing';
 
 /** "Ano ang binili mo?" and "Ako ang bumili" → 何を買いましたか, 私が買いました. */
 export const undoCleft: Rewrite = (clause) => {
@@ -26,7 +33,9 @@ export const undoCleft: Rewrite = (clause) => {
     predicate.type !== 'nominal' ||
     subject?.phrase.head.type !== 'relative' ||
     subject.isTopic ||
-    namesAction(subject.phrase.head.clause)
+    (namesAction(subject.phrase.head.clause) &&
+      !isAnimate(predicate.phrase) &&
+      !isQuestionPhrase(predicate.phrase))
   )
     return undefined;
   if (subject.phrase.modifiers.length > 0 || listDependents(clause, 'negator').length > 0) return undefined;
@@ -138,4 +147,22 @@ export const undoQuantifierCleft: Rewrite = (clause) => {
     return undefined;
   if (getHeadLexeme(subject) === undefined && subject.head.type !== 'relative') return undefined;
   return { ...clause, predicate: { ...predicate, phrase: subject }, dependents: withoutSubject(clause) };
+};
+
+/** After a conjunction, the pronoun of "kaya kayo ang magbabayad" is parsed as the subject, but is the focus. */
+export const refocusPronoun: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [subject] = listArguments(clause, 'ang');
+  if (
+    predicate.type !== 'nominal' ||
+    predicate.phrase.head.type !== 'relative' ||
+    !subject ||
+    subject.isTopic ||
+    !getPronoun(subject.phrase)?.person
+  )
+    return undefined;
+  return {
+    ...replaceDependent(clause, subject, { ...subject, phrase: predicate.phrase }),
+    predicate: { ...predicate, phrase: subject.phrase },
+  };
 };

@@ -1,8 +1,16 @@
 // The scope of negators and modals over joined clauses.
-import { getAspect, getSubject, getVerb, isInfinitiveClause, listDependents } from '../analysis/features';
+import {
+  getAspect,
+  getSubject,
+  getVerb,
+  hasClass,
+  isInfinitiveClause,
+  listDependents,
+} from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
 import { AND, BUT_RATHER, NOT_ONLY, OR } from '../grammar/conjunctions';
+import { SA } from '../grammar/prepositions';
 import { replaceDependent, type Rewrite } from './editing';
 
 /** A modal or a negator governs every verb of a series: "Huwag kumain o uminom" forbids both. */
@@ -36,8 +44,21 @@ export const distributeOperators: Rewrite = (clause) => {
     conjunction: isDenied ? AND : coordinate.conjunction,
     clause: { ...next, dependents: [...operators, ...next.dependents] },
   };
+  // A time or a condition after the last verb limits a bare first verb too.
+  const isBare = clause.dependents.every((each) => each.type !== 'oblique' && each.type !== 'subordinate');
+  const limits =
+    isDenied && isBare
+      ? next.dependents.filter(
+          (each) =>
+            each.type === 'subordinate' ||
+            (each.type === 'oblique' && (each.preposition !== SA || hasClass(each.phrase, 'time', 'place'))),
+        )
+      : [];
   return replaceDependent(
-    { ...clause, dependents: clause.dependents.filter((each) => repeatsModals || each.type !== 'modal') },
+    {
+      ...clause,
+      dependents: [...limits, ...clause.dependents.filter((each) => repeatsModals || each.type !== 'modal')],
+    },
     coordinate,
     governedNext,
   );

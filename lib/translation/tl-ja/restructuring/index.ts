@@ -7,12 +7,28 @@ import {
   readConditionAsPermission,
   readSaAsStandard,
 } from './adjectives';
-import { dropPlacePronoun, findExperiencer, mergeBodyPart, raiseSubject } from './arguments';
-import { undoCleft, undoExistentialCleft, undoExistentialRelative, undoQuantifierCleft } from './clefts';
+import {
+  dropPlacePronoun,
+  findExperiencer,
+  mergeBodyPart,
+  raiseSubject,
+  readNgayonAsToday,
+  selectNationalitySense,
+} from './arguments';
+import {
+  refocusPronoun,
+  undoCleft,
+  undoExistentialCleft,
+  undoExistentialRelative,
+  undoQuantifierCleft,
+} from './clefts';
 import { distributeOperators, readNotOnly } from './coordination';
 
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
+  refocusPronoun,
+  selectNationalitySense,
+  readNgayonAsToday,
   undoExistentialCleft,
   readSaAsStandard,
   dropPlacePronoun,
