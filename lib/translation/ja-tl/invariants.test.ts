@@ -66,6 +66,31 @@ describe('Japanese to Tagalog invariants', () => {
       }),
     ));
 
+  it('negates the lack of something once', () => {
+    const states = fc.constantFrom('食欲', '意識', '熱', '元気', '時間', '興味', 'お金', '自信');
+    const endings = fc.constantFrom('がない', 'がないんだ', 'はありません', 'がなかった');
+    return assertProperty(
+      fc.asyncProperty(states, endings, async (state, ending) => {
+        const negations = (await translateText(`彼は${state}${ending}。`)).match(
+          new RegExp(`${NEGATION.source}|matamlay`, 'gi'),
+        );
+        expect(negations).toHaveLength(1);
+      }),
+    );
+  });
+
+  it('adds no negation for the explanatory ん', () =>
+    assertProperty(
+      fc.asyncProperty(
+        things,
+        stems,
+        fc.constantFrom('るんだ', 'るんだって', 'たんです', 'るんですか'),
+        async ([thing], stem, ending) => {
+          expect(await translateText(`${thing}を${stem}${ending}。`)).not.toMatch(NEGATION);
+        },
+      ),
+    ));
+
   it('keeps an amount of money', () =>
     assertProperty(
       fc.asyncProperty(

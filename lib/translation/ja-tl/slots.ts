@@ -32,6 +32,6 @@ export function fitsSlot(type: SlotType, sentences: Sentence[]): boolean {
     case 'date':
       return (lexeme.kind === 'date' || lexeme.kind === 'time') && !hasFlag(lexeme, 'clock');
     case 'time':
-      return hasFlag(lexeme, 'clock');
+      return hasFlag(lexeme, 'clock') && root.words.length === 1;
   }
 }

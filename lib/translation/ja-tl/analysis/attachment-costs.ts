@@ -73,7 +73,11 @@ function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean
     return false;
   const { lemma } = getHeadWord(head);
   if (head.category === 'verb')
-    return isPerson(dependent) || /^(ある|いる|かかる|つく|入る|出る)$/.test(lemma);
+    return (
+      isPerson(dependent) ||
+      hasClass(getHeadLexeme(dependent), 'body') ||
+      /^(ある|いる|かかる|つく|入る|出る)$/.test(lemma)
+    );
   const isAttribute =
     !isSpecific(dependent) && !isPerson(dependent) && /^(高い|低い|長い|短い|強い|弱い)$/.test(lemma);
   return GENITIVE_SUBJECT_ADJECTIVES.test(lemma) || isAttribute;
@@ -110,6 +114,19 @@ const LIST_ITEM_PENALTIES: Penalty[] = [
   [2, ({ previous, head }) => isGenitive(previous) && isGenitive(head)],
   [2, ({ dependent, head }) => isGenitive(head) && isSpecific(head) && !isSpecific(dependent)],
   [8, ({ dependent, head }) => isTime(head) !== isTime(dependent)],
+  [
+    8,
+    ({ dependent, head }) =>
+      hasParticle(dependent, 'と') &&
+      isAnimatePhrase(dependent) &&
+      hasClass(getHeadLexeme(head), 'place', 'event', 'abstract') &&
+      !head.isAdnominal,
+  ],
+  [
+    8,
+    ({ dependent, previous, head }) =>
+      hasParticle(dependent, '、') && previous?.category === 'determiner' && hasParticle(head, 'が', 'を'),
+  ],
   // In それ、どこで買ったの the comma follows a topic.
   [
     8,

@@ -2,6 +2,8 @@ import type { Phrase } from '../tree';
 import { getAttachmentCost, UNGRAMMATICAL_COST } from './attachment-costs';
 
 const BEAM_WIDTH = 4;
+/** Even the best tree needed a penalty this high, so the sentence has a shape that the rules do not expect. */
+const DOUBTFUL_COST = 8;
 
 /** A phrase that can still take dependents: the next phrase, its head, and so on to the root. */
 interface OpenHead {
@@ -66,7 +68,9 @@ export function attachDependents(phrases: Phrase[]): Phrase | null {
   }
   for (let dependency = beam[0]?.firstDependency; dependency; dependency = dependency.next) {
     dependency.head.dependents.push(dependency.dependent);
-    dependency.dependent.isIrregular ||= dependency.cost >= UNGRAMMATICAL_COST;
+    dependency.dependent.isIrregular ||=
+      (dependency.cost >= DOUBTFUL_COST && dependency.head.predicate !== null) ||
+      dependency.cost >= UNGRAMMATICAL_COST;
   }
   return root;
 }

@@ -1,7 +1,16 @@
 import { COPULAS } from '../grammar/copulas';
-import { FOCUS_PARTICLES, GENITIVE, MANNER, MARKERS, OWNER, type Marker } from '../grammar/markers';
+import { FOCUS_PARTICLES, GENITIVE, LIKENESS, MANNER, MARKERS, OWNER, type Marker } from '../grammar/markers';
 import { matchRule, type RuleMatch } from '../grammar/rule-table';
-import { findSuffix, getHeadLexeme, getHeadWord, hasParticle, type Phrase, type SourceToken } from '../tree';
+import {
+  findSuffix,
+  getHeadLexeme,
+  getHeadWord,
+  hasFocus,
+  hasParticle,
+  isTemporal,
+  type Phrase,
+  type SourceToken,
+} from '../tree';
 import { readPredicate } from './predicates';
 
 /** A phrase that is being read. */
@@ -17,7 +26,7 @@ const ADJECTIVE_ENDINGS = ['て', 'ては', 'ない', 'なく', 'は', 'も', '�
 /** Whether the function word at `tokens[index]` makes the noun before it a predicate. */
 export function startsCopula(tokens: SourceToken[], index: number): boolean {
   const [token, next] = tokens.slice(index, index + 2);
-  if (!token || token.key === '' || token.pos === '動詞,自立') return false;
+  if (!token || token.key === '' || /^(動詞,自立|副詞)/.test(token.pos)) return false;
   if (matchRule(COPULAS, tokens, index)) return true;
   // なら marks a topic (明日なら), unless the noun has a subject (僕が君なら).
   if (token.key === 'なら')
@@ -105,6 +114,15 @@ function readNounFunctionWords(reading: PhraseReading, tokens: SourceToken[]): P
       { phrase: { ...phrase, marker: phrase.marker === GENITIVE ? OWNER : phrase.marker }, end },
       tokens,
     );
+  }
+  // ほど is "about" after a number, and "as" after a noun: 私ほど高くない.
+  if (
+    hasFocus(phrase, 'くらい') &&
+    !phrase.marker &&
+    ['noun', 'name', 'pronoun'].includes(getHeadLexeme(phrase).kind) &&
+    !isTemporal(phrase)
+  ) {
+    return { phrase: { ...phrase, focusParticles: [], isTopic: false, marker: LIKENESS }, end };
   }
   const isManner = isAdjectival && hasParticle(phrase, 'に') && getHeadLexeme(phrase).kind === 'adjective';
   return { phrase: isManner ? { ...phrase, category: 'adverb', marker: MANNER } : phrase, end };

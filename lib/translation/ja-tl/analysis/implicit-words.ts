@@ -17,7 +17,7 @@ const HONORIFIC_AUXILIARIES = [
   'できる',
 ];
 /** These are nouns or verbs of their own, although they look like お and a verb stem. */
-const FIXED_HONORIFICS = /願い|世話|すすめ|勧め|しゃれ|休み|かげ|祝い|見舞い|茶|金|腹/;
+const FIXED_HONORIFICS = /願い|世話|すすめ|勧め|しゃれ|かげ|祝い|見舞い|茶|金|腹/;
 const U_ROW_BY_I_ROW: Record<string, string> = {
   い: 'う',
   き: 'く',
@@ -105,7 +105,8 @@ const expandPurposeNoun: Expansion = (tokens, index) => {
     previous?.key === 'を' && next?.key === 'に' && /^(いく|くる|出かける|帰る)$/.test(verb?.key ?? '');
   if (!isPurpose || !token?.pos.startsWith('名詞')) return null;
   const lemma = convertStemToVerb(token.surface);
-  return { replacement: lemma ? [createStemVerb(token, lemma)] : [token, SURU], tokenCount: 1 };
+  if (lemma) return { replacement: [createStemVerb(token, lemma)], tokenCount: 1 };
+  return isVerbalNoun(token) ? { replacement: [token, SURU], tokenCount: 1 } : null;
 };
 
 /** 授乳中です and 治療中の病気 mean 授乳している and 治療している. */
@@ -167,6 +168,17 @@ const expandRepetition: Expansion = (tokens, index) => {
   };
 };
 
+/** The verb stem of ごみの出し方 is a noun. */
+const expandMannerNoun: Expansion = (tokens, index) => {
+  const [token, next] = tokens.slice(index, index + 2);
+  if (token?.pos !== '動詞,自立' || token.form !== '連用形' || next?.surface !== '方' || token.key === 'する')
+    return null;
+  return {
+    replacement: [{ ...token, lemma: token.surface, key: token.surface, pos: '名詞,一般', form: '' }],
+    tokenCount: 1,
+  };
+};
+
 /** Notices say 変更になる for 変更される. */
 const expandResultingNoun: Expansion = (tokens, index) => {
   const [token, particle, verb] = tokens.slice(index, index + 3);
@@ -188,6 +200,20 @@ const replaceQuestionWord: Expansion = (tokens, index) => {
   if (!token || !(isChoice || isConcessive)) return null;
   const word = isChoice ? 'どっち' : 'どんなに';
   return { replacement: [{ ...token, surface: word, lemma: word, key: word }], tokenCount: 1 };
+};
+
+/** ずっと is "far" in a comparison, and otherwise "all along". */
+const replaceIntensifier: Expansion = (tokens, index) => {
+  const token = tokens[index];
+  if (
+    token?.surface !== 'ずっと' ||
+    !tokens.slice(0, index).some(({ key }) => key === 'より' || key === 'ほう')
+  )
+    return null;
+  return {
+    replacement: [{ ...token, surface: 'はるかに', lemma: 'はるかに', key: 'はるかに' }],
+    tokenCount: 1,
+  };
 };
 
 /** どうする, どうなる and 何と言う ask "what", where どう is otherwise "how". */
@@ -215,12 +241,14 @@ const EXPANSIONS = [
   expandHonorificState,
   expandPriorAction,
   expandRepetition,
+  expandMannerNoun,
   expandResultingNoun,
   expandPurposeNoun,
   expandOngoingNoun,
   expandBareVerbalNoun,
   expandWhatQuestion,
   replaceQuestionWord,
+  replaceIntensifier,
 ];
 
 /** Spells out the verbs that honorific and elliptical constructions leave implicit. */

@@ -11,11 +11,13 @@ const AMBIGUOUS_FORMS: { surface: string; context?: RegExp; lemma: string; readi
   { surface: '行っ', context: /[^道]を$/, lemma: '行う', reading: 'おこなっ' },
   { surface: '行っ', lemma: '行く', reading: 'いっ' },
   { surface: '通っ', context: /(?:に|へ)$/, lemma: '通う', reading: 'かよっ' },
-  { surface: '開い', context: /[がは]$/, lemma: 'あく', reading: 'あい' },
+  { surface: '開い', context: /(?:[がは]|まで|から|もう|まだ)$/, lemma: 'あく', reading: 'あい' },
   { surface: 'いっ', context: /(?:と|って|を|そう)$/, lemma: '言う' },
   { surface: 'いっ', lemma: '行く' },
   { surface: 'あっ', context: /(?:[人達彼女]に|と)$/, lemma: '会う' },
   { surface: 'あっ', lemma: 'ある' },
+  { surface: 'いり', lemma: '要る' },
+  { surface: 'いら', lemma: '要る' },
   { surface: 'まっ', lemma: '待つ' },
   { surface: 'もっ', lemma: '持つ' },
   { surface: 'かっ', lemma: '買う' },
@@ -31,7 +33,11 @@ function isKatakana(token: Token | undefined): token is Token {
 }
 
 /** IPADIC has no context to choose between verbs that share an inflected form. */
-function correctLemma(token: Token, precedingText: string): Token {
+function correctLemma(token: Token, precedingText: string, next: Token | undefined): Token {
+  if (token.surface === 'いい' && next?.lemma === 'です')
+    return { ...token, lemma: 'いい', pos: '形容詞,自立', form: '基本形' };
+  // The particle やら is rare, and the verb of やらない and やらなきゃ common.
+  if (token.surface === 'やら') return { ...token, lemma: 'やる', pos: '動詞,自立', form: '未然形' };
   if (token.pos !== '動詞,自立') return token;
   const form = AMBIGUOUS_FORMS.find(
     ({ surface, context }) => surface === token.surface && context?.test(precedingText) !== false,
@@ -116,8 +122,8 @@ function tagDottedName(token: Token, index: number, tokens: Token[]): Token {
 /** Corrects the mistakes that IPADIC is known to make. */
 export function correctTokens(tokens: Token[]): Token[] {
   let precedingText = '';
-  const correctedTokens = tokens.map((token) => {
-    const correctedToken = correctLemma(token, precedingText);
+  const correctedTokens = tokens.map((token, index) => {
+    const correctedToken = correctLemma(token, precedingText, tokens[index + 1]);
     precedingText = (precedingText + token.surface).slice(-CONTEXT_LENGTH);
     return correctedToken;
   });

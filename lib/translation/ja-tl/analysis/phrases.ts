@@ -46,7 +46,7 @@ function isSuffixOf(previous: Word, word: Word): boolean {
 
 function extendsCompound(previous: Word, word: Word): boolean {
   const [previousKind, kind] = [previous.lexemes[0].kind, word.lexemes[0].kind];
-  if (previousKind === 'prefix' || previous.lastToken.pos.startsWith('接頭詞'))
+  if (previousKind === 'prefix' || (previous.lastToken.pos.startsWith('接頭詞') && previousKind !== 'time'))
     return word.category === 'noun';
   const endsQuotation =
     previous.lastToken.quotation && (word.lastToken.quotation || /[。?!]」$|^[(【]/.test(previous.surface));
@@ -149,6 +149,9 @@ export function readPhrases(
     if (word) {
       const { phrase, end } = readFunctionWords(readContentWords(word, tokens, index, lexicon), tokens);
       phrase.hasComma = tokens[end - 1]?.key === '、';
+      // The auxiliary ない starts a phrase only when its verb was misread.
+      phrase.isIrregular =
+        token.key === 'ない' && token.pos === '助動詞' && !/^[がはも]$/.test(tokens[index - 1]?.key ?? '');
       attachBrackets(phrase, tokens.slice(index, end));
       phrases.push(phrase);
       index = end;
@@ -157,7 +160,7 @@ export function readPhrases(
     if (previous) {
       attachBrackets(previous, [token]);
       if (/^[、\s;:]/.test(token.key)) addComma(previous, tokens[index + 1]);
-      previous.isIrregular ||= token.key !== '' && /^助(動詞|詞,(格|接続))/.test(token.pos);
+      previous.isIrregular ||= token.key !== '' && /^助(動詞|詞,(格|接続|並立))/.test(token.pos);
     }
     index++;
   }

@@ -81,13 +81,17 @@ function refineLink(
   // IPADIC often tags a conditional と as a quotation. The verbs that report are few, or are nouns with する.
   const mayQuote =
     firstToken?.pos !== '助詞,接続助詞' &&
-    (word.category !== 'verb' ||
-      predicate.mood !== 'statement' ||
-      nextWord?.key === 'する' ||
-      !nextWord?.pos.startsWith('動詞'));
+    (word.category !== 'verb' || predicate.mood !== 'statement' || nextWord?.key === 'する' || !nextWord);
   const isConditional = !mayQuote && !getOuterLayer(predicate).isPast;
   if (isPlainTo && isConditional && !SPEECH_VERBS.test(nextWord?.surface ?? '')) return LINKS.consequence;
   return link;
+}
+
+/** 行く and 来る are auxiliaries after an action (歩いて行く), but verbs after a state (用事があって行かない). */
+function isSeparateMotion({ lemma, category }: Word, token: SourceToken | undefined): boolean {
+  return (
+    /^[行来]/.test(token?.surface ?? '') && (category !== 'verb' || lemma === 'ある' || lemma === 'いる')
+  );
 }
 
 function appliesTo({ isNoun, modal }: Ending, word: Word, predicate: Predicate): boolean {
@@ -126,7 +130,10 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
   let link: Link | null = null;
   while (end < tokens.length && !link) {
     const match = matchRule(ENDINGS, tokens, end);
-    const ending = match && appliesTo(match.rule, word, predicate) ? match : null;
+    const ending =
+      match && appliesTo(match.rule, word, predicate) && !isSeparateMotion(word, tokens[end + 1])
+        ? match
+        : null;
     const linkMatch = matchRule(LINK_RULES, tokens, end);
     if (tokens[end]?.key === '') {
       end++;

@@ -12,7 +12,7 @@ export interface Neighbours {
 const NOMINAL_KINDS: LexemeKind[] = ['noun', 'name', 'date', 'suffix', 'prefix', 'adjective'];
 /** After these, 下記の and 次の are a noun and the start of a postposition. */
 const FORMAL_NOUNS = ['とおり', '通り', 'ため', 'よう', 'ほう', '場合', '際', 'うち', 'せい', 'おかげ'];
-const GRAMMATICAL_VERBS = ['れる', 'できる', 'もらう', 'くれる', 'あげる', 'しまう'];
+const GRAMMATICAL_VERBS = ['れる', 'せる', 'できる', 'もらう', 'くれる', 'あげる', 'しまう'];
 
 function hasPos(token: SourceToken | undefined, pattern: RegExp): boolean {
   return token !== undefined && pattern.test(token.pos);
@@ -23,7 +23,7 @@ function isBoundary(token: SourceToken | undefined): boolean {
 }
 
 function isCaseParticle(token: SourceToken | undefined): boolean {
-  return token?.pos === '助詞,格助詞,一般' || token?.key === 'は';
+  return (token?.pos === '助詞,格助詞,一般' && token.key !== 'の') || token?.key === 'は';
 }
 
 /** Whether the span starts with a noun that belongs to the word before it: 3日|前から, 18歳|以下の. */
@@ -70,6 +70,13 @@ function fitsAsAdverbial(span: Span, { previous, next }: Neighbours): boolean {
   )
     return false;
   if (isInflected(lastToken) && lastToken.form === '基本形') return false;
+  // At the end of a sentence 気をつけて is a request.
+  if (
+    lastToken.key === 'て' &&
+    tokens.some(isInflected) &&
+    (next?.key === '。' || hasPos(next, /終助詞|^動詞,非自立/))
+  )
+    return false;
   // In 相談は無料で、 the で is the copula.
   if (lastToken.key === 'で' && previous?.key === 'は' && next?.key === '、') return false;
   if (!hasPos(tokens[0], /^(動詞|形容詞|名詞,サ変)/) || !tokens.some(isInflected)) return true;
@@ -117,9 +124,7 @@ function isGrammaticalForm({ tokens, lastToken }: Span, lexeme: Lexeme, lexicon:
     const plainVerb = listDerivations(lastToken).find(({ type }) => type === 'potential');
     return plainVerb !== undefined && lexicon.has(plainVerb.key) && expressesAbility(lexeme);
   }
-  const isCausative =
-    lastToken.key === 'せる' && lexicon.get(tokens[0]?.lemma ?? '')?.[0]?.isCurated === true;
-  return isCausative || GRAMMATICAL_VERBS.includes(lastToken.key);
+  return GRAMMATICAL_VERBS.includes(lastToken.key);
 }
 
 function findPredicateLexemes(span: Span, { next }: Neighbours, lexicon: Lexicon): Lexeme[] {

@@ -23,7 +23,7 @@ const STANDARD_SPELLINGS = new Map(
     ある: '有る 在る',
     いる: '居る',
     いく: '行く ゆく',
-    いける: '行ける',
+
     くる: '来る',
     すぎる: '過ぎる',
     える: '得る',
@@ -79,6 +79,8 @@ function getParticleKey({ surface, pos }: Token, previous?: Token, next?: Token)
   const isBeforeEnd = !next || /^(記号|助詞,終助詞)/.test(next.pos);
   if (surface === 'で' && isConjunctive) return previous?.lemma === 'ない' ? 'で' : 'て';
   if (surface === 'ちゃ') return 'ては';
+  // After a finished predicate じゃない is a tag question, not a negation: いいじゃない.
+  if (surface === 'じゃ' && previous?.form === '基本形') return 'じゃ(確認)';
   if (surface === 'じゃ') return isConjunctive ? 'ては' : 'では';
   if (surface === 'な' && isPlainVerb(previous) && isBeforeEnd && previous?.lemma !== 'ある')
     return 'な(禁止)';
@@ -93,6 +95,8 @@ function isContrastiveNegation({ surface }: Token, previous?: Token, next?: Toke
 
 /** Returns the key by which the grammar tables match `token`. The polite ます has the empty key. */
 export function getTokenKey(token: Token, previous?: Token, next?: Token): string {
+  // ん negates only after ませ or a negative stem; in するんだ it is の.
+  if (token.surface === 'ん' && !previous?.form.startsWith('未然')) return 'の';
   if (token.pos.startsWith('助動詞')) {
     const key = getAuxiliaryKey(token);
     if (key !== undefined) return key;
@@ -103,7 +107,7 @@ export function getTokenKey(token: Token, previous?: Token, next?: Token): strin
   if (token.surface === 'くれ' && token.form.startsWith('命令')) return 'くれ';
   // Hearsay そう shares its spelling with "looks like", and its meaning with とのこと.
   if (token.pos === '名詞,特殊,助動詞語幹') return 'とのこと';
-  if (token.surface === 'ん' && token.pos.startsWith('名詞')) return 'の';
+
   if (/^[!.…]$/.test(token.surface)) return '。';
   if (token.surface === ',') return '、';
   if (token.surface === 'せ' && previous?.pos.startsWith('動詞') && previous.form === '未然形') return 'せる';

@@ -9,6 +9,9 @@ import { createVerbatimLexeme, deriveLightVerb, deriveWord } from './unlisted-wo
 import { isInflected, listSpans, type Span } from './word-keys';
 
 const MAX_VALUE_TOKEN_COUNT = 20;
+/** Before these words 十分 is "ten minutes", not "enough". */
+const MINUTE_CONTEXTS =
+  'ほど くらい 程度 後 前 間 おき ごと 以内 以上 遅れる 遅刻 かかる 待つ 歩く 休憩'.split(' ');
 const NAME_TITLES = ['さん', '様', 'さま', '氏', '君', 'くん', 'ちゃん', '先生'];
 const CATEGORIES_BY_KIND: Partial<Record<LexemeKind, Category>> = {
   adverb: 'adverb',
@@ -110,8 +113,11 @@ function readSimpleWord(tokens: SourceToken[], start: number, token: SourceToken
   const listedWord = readListedWord(tokens, start, lexicon, onlyNames);
   const value = readValue(tokens, start);
   // 十分 and 一番 are words when IPADIC reads them as one token; 二つ and 三月 never are.
+  const isTenMinutes = token.surface === '十分' && MINUTE_CONTEXTS.includes(tokens[start + 1]?.key ?? '');
   const winsTie =
-    (value?.tokenCount ?? 0) > 1 || /[つ人月]$|^[〇一二三四五六七八九十百千]$/.test(token.surface);
+    isTenMinutes ||
+    (value?.tokenCount ?? 0) > 1 ||
+    /[つ人月]$|^[〇一二三四五六七八九十百千]$/.test(token.surface);
   if (value && value.tokenCount + Number(winsTie) > (listedWord?.tokenCount ?? 0)) return value;
   return listedWord ?? readUnlistedWord(token, lexicon, onlyNames);
 }
@@ -128,5 +134,6 @@ export function readWord(tokens: SourceToken[], start: number, token: SourceToke
     lastToken: next,
     tokenCount: word.tokenCount + 1,
     lexemes: deriveLightVerb(word),
+    isGuessed: true,
   };
 }

@@ -16,6 +16,8 @@ export interface Adverbs {
   questions: string[];
   /** Precede the predicate with a linker: palagi, bigla. */
   linked: string[];
+  /** Precede the negation too: いつも守らない is "palaging hindi", not "hindi palaging". */
+  frequencies: string[];
   clitics: string[];
   /** Follow the verb directly: the "malaki" of "naging malaki". */
   results: string[];
@@ -31,6 +33,7 @@ function selectAdverbLexeme(phrase: Phrase, clause: Clause): Lexeme {
   // よく is "often", but "well" with an order, a potential or a verb of knowing.
   const isManner =
     isOrder ||
+    getHeadWord(clause.phrase).lemma.startsWith('似') ||
     clause.predicate.features.includes('potential') ||
     clause.lexemes[0].verb?.affixClass === 'none' ||
     hasFlag(clause.lexemes[0], 'stative');
@@ -61,7 +64,8 @@ function addAdverb(adverbs: Adverbs, phrase: Phrase, clause: Clause): void {
     adverbs.trailing.push(applyMarker(phrase.marker, nounPhrase, clause.context));
   } else if (hasFlag(lexeme, 'question')) adverbs.questions.push(text);
   else if (hasFlag(lexeme, 'clitic')) adverbs.clitics.push(text);
-  else if (hasFlag(lexeme, 'front')) adverbs.linked.push(text);
+  else if (hasFlag(lexeme, 'front'))
+    (hasFlag(lexeme, 'habitual') ? adverbs.frequencies : adverbs.linked).push(text);
   else if (hasFlag(lexeme, 'initial')) adverbs.openers.push(text);
   else adverbs.trailing.push(text);
 }
@@ -73,6 +77,7 @@ export function translateAdverbs(clause: Clause): Adverbs {
     openers: [],
     questions: [],
     linked: [],
+    frequencies: [],
     clitics: [],
     results: [],
     trailing: [],

@@ -1,12 +1,13 @@
 import type { NounPhrase } from '../context';
+import { MODALS } from '../grammar/modals';
 import { CLITIC_ORDER, type NounCase } from '../grammar/pronouns';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimate, isPseudoVerb, isTransitive } from '../semantics';
 import { findArgument, type Argument, type Clause, type ClausePlan } from '../transfer/clause-model';
 import { ADVERBIAL, OBJECT, SUBJECT, VOCATIVE } from '../transfer/role-map';
-import { hasFeature } from '../tree';
+import { hasFeature, hasModal } from '../tree';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
-import { countWords } from './text';
+import { countWords, joinLinked } from './text';
 
 /** A subject of more words than this precedes the predicate, so that the reader meets the topic early. */
 const MAX_POSTPOSED_SUBJECT_LENGTH = 4;
@@ -52,6 +53,8 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
   if (role === VOCATIVE) return markNounPhrase(nounPhrase, null);
   if (role === 'より' && (!lexemes[0].verb || isPseudoVerb(lexemes[0])))
     return applyTemplate('kaysa {sa}', nounPhrase);
+  if (role === 'に' && hasModal(clause.predicate, MODALS.compulsion) && isAnimate(nounPhrase.head))
+    return applyTemplate('dahil {sa}', nounPhrase);
   const isBeneficiary =
     role === 'に' &&
     hasFeature(clause.predicate, 'favourOffered', 'favourGiven') &&
@@ -61,7 +64,10 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
   // What happens to someone has a cause, not a means: 薬で気分が悪くなる.
   const isUndergone =
     !isTransitive(lexemes) &&
-    (lexemes[0].verb?.affixClass === 'ma' || clause.includesSubject || lexemes[0].tl.includes(' ang '));
+    (lexemes[0].verb?.affixClass === 'ma' ||
+      hasFlag(lexemes[0], 'impersonal') ||
+      clause.includesSubject ||
+      lexemes[0].tl.includes(' ang '));
   if (role === 'で' && !template && isUndergone && hasClass(nounPhrase.head, 'thing', 'substance'))
     return applyTemplate('dahil {sa}', nounPhrase);
   // A topic with で is a place, never a means.
@@ -80,6 +86,8 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
     // A difference in age is "tatlong taon", without gulang.
     if (!lexemes[0].verb && nounPhrase.text.endsWith(' taong gulang'))
       return `nang ${nounPhrase.text.replace(/g gulang$/, '')}`;
+    if (kind === 'quantity' && /^mas (matanda|bata)$/.test(lexemes[0].tl))
+      return `nang ${joinLinked(nounPhrase.text, 'taon')}`;
     if (kind === 'quantity')
       return applyTemplate(
         nounPhrase.isQuestion || /^(kahit|lahat)/.test(nounPhrase.text) ? '{}' : 'nang {}',

@@ -24,7 +24,8 @@ function isPlanned(clause: Clause): boolean {
   const subject = findArgument(clause, SUBJECT)?.nounPhrase;
   const isSpecificPerson = subject?.pronoun !== undefined || subject?.isPersonalName === true;
   // 酒は飲まない is a habit, and 行かない a decision.
-  const isAbstention = predicate.layers[0].isNegative && findArgument(clause, OBJECT) !== undefined;
+  const isAbstention =
+    predicate.layers[0].isNegative && (predicate.isQuestion || findArgument(clause, OBJECT) !== undefined);
   return (
     (isSpecificPerson && !isAbstention) ||
     (!subject && !context.isImpersonal) ||

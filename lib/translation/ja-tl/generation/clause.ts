@@ -6,7 +6,7 @@ import { hasClass } from '../semantics';
 import { buildClause } from '../transfer/build-clause';
 import { findArgument, getMood, type Argument, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { getHeadLexeme, getOuterLayer, getParticle, isAddressed, type Phrase } from '../tree';
+import { getHeadLexeme, getOuterLayer, getParticle, hasFeature, isAddressed, type Phrase } from '../tree';
 import { selectAspect } from './aspect';
 import { createAnaphor } from './marking';
 import { generateSimpleClause } from './simple-clause';
@@ -16,7 +16,9 @@ import { fillTemplate, joinWords } from './text';
 function getSharedSubject(clause: Clause, link: Link): NounPhrase | null | undefined {
   const subject = findArgument(clause, SUBJECT);
   if (clause.predicate.features.includes('governed')) return clause.options.impliedSubject;
-  if (link.omitsSubject || subject?.isGap || clause.options.impliedSubject === null) return null;
+  const isReportedOrder = link === LINKS.intent && hasFlag(clause.lexemes[0], 'speech');
+  if (isReportedOrder || link.omitsSubject || subject?.isGap || clause.options.impliedSubject === null)
+    return null;
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
   // A clause joined by "but" or "so" is as independent as a sentence.
   if (link.strength === 3 || link === LINKS.since) return undefined;
@@ -26,14 +28,20 @@ function getSharedSubject(clause: Clause, link: Link): NounPhrase | null | undef
 }
 
 /** A て clause has the tense and the mood of the clause that it leads to. */
-function getSequenceOptions(clause: Clause): Pick<ClauseOptions, 'form' | 'mood'> {
+function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOptions, 'form' | 'mood'> {
   const { predicate, options, context } = clause;
   const mood = getMood(clause);
   if (mood !== 'statement' && !getOuterLayer(predicate).isNegative && !predicate.isQuestion) return { mood };
   if (options.form === 'gerund') return { form: 'gerund' };
   // What makes someone glad or sorry has happened.
   const isFeeling = !clause.lexemes[0].verb && hasFlag(clause.lexemes[0], 'personal');
-  const aspect = context.isPast || isFeeling ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
+  // So has the cause of a present state: かまれて腫れている.
+  const isCause =
+    predicate.layers[0].isProgressive &&
+    subordinate.predicate !== null &&
+    hasFeature(subordinate.predicate, 'passive', 'unintended');
+  const aspect =
+    context.isPast || isFeeling || isCause ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
   return { form: aspect === 'infinitive' && options.form !== 'infinitive' ? undefined : aspect };
 }
 
@@ -46,7 +54,7 @@ function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): s
       position,
       antecedent,
       impliedSubject,
-      ...getSequenceOptions(clause),
+      ...getSequenceOptions(subordinate, clause),
     });
   }
   if (link.strength === 3) {

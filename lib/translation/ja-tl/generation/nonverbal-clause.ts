@@ -83,6 +83,14 @@ function translateNoun(
 
 function listHeads(clause: Clause, head: string): Head[] {
   const [layer, governor] = clause.predicate.layers;
+  // "May lagnat" is negated as "walang lagnat".
+  if (layer.isNegative && head.startsWith('may ')) {
+    return [
+      ...listAuxiliaryHeads(clause),
+      { text: 'wala', attachment: 'linked' },
+      { text: head.slice('may '.length), attachment: 'host' },
+    ];
+  }
   const heads = [...listAuxiliaryHeads(clause), ...(layer.isNegative ? [createNegator(clause, 0)] : [])];
   const needsVerb =
     governor?.modal?.aspect === 'infinitive' &&

@@ -51,6 +51,8 @@ export function addQuantity(modifiers: NounModifiers, quantity: NounPhrase): voi
 
 /** 銀のスプーン, 男の子供 and 友達の田中さん describe, and take the linker. */
 function isAttribute({ head: genitive, text }: NounPhrase, head: Lexeme): boolean {
+  // 新宿行きの and 子供用の bring their own preposition.
+  if (/^(?:papuntang |para sa |mula sa |gawa sa |galing |may |walang |taga-)/.test(text)) return true;
   if (genitive.kind !== 'noun') return false;
   if (hasClass(genitive, 'substance')) return hasClass(head, 'thing', 'clothing') && text === genitive.tl;
   return (

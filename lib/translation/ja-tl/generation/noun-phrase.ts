@@ -61,7 +61,10 @@ function groupDependents(phrase: Phrase, head: Lexeme): NounDependents {
   // 写真ありがとう thanks for the noun before it.
   const isRelatum = (dependent: Phrase): boolean =>
     head.kind === 'interjection'
-      ? dependent.category === 'noun' && !dependent.predicate && !isTemporal(dependent)
+      ? dependent.category === 'noun' &&
+        !dependent.predicate &&
+        hasParticle(dependent, '', 'を', '、') &&
+        !isTemporal(dependent)
       : hasParticle(dependent, 'の');
   const relatum = head.kind !== 'quantity' && head.template ? others.filter(isRelatum).pop() : undefined;
   return {
@@ -95,7 +98,7 @@ function addModifier(modifiers: NounModifiers, dependent: Phrase, head: Lexeme, 
 /** 母 and 頭 without a possessor are the speaker's; ご住所, and a body part in a question or a request, the listener's. */
 function inferPossessor({ words: [{ surface }] }: Phrase, head: Lexeme, context: Context): NounPhrase | null {
   const isRespected =
-    /^ご(?!飯)[一-鿿]/.test(surface) || (/^お[一-鿿]/.test(surface) && hasFlag(head, 'owned'));
+    /^ご(?!飯)[一-鿿]/.test(surface) || (/^お(?![腹尻])[一-鿿]/.test(surface) && hasFlag(head, 'owned'));
   if (isRespected)
     return head.kind === 'noun' && !hasClass(head, 'event') ? createPronounPhrase('ikaw') : null;
   if (context.isImpersonal || !hasFlag(head, 'owned') || (context.isOfficial && !context.isAddressed))

@@ -111,13 +111,21 @@ function arrangeObliques(remaining: Argument[], clause: Clause): Obliques {
 }
 
 /** Such adverbs stand before the last head, which is the predicate, or before the may or wala that introduces it. */
-function insertLinkedAdverbs(heads: Head[], adverbs: string[]): Head[] {
+function insertLinkedAdverbs(heads: Head[], { linked, frequencies }: Adverbs): Head[] {
   const existenceIndex = heads.findIndex(({ text }) => ['may', 'mayroon', 'wala', 'marami'].includes(text));
   const index = existenceIndex >= 0 ? existenceIndex : Math.max(0, heads.length - 1);
-  const adverbHeads = adverbs
-    .filter((text) => !heads.some((head) => head.text === text))
-    .map((text): Head => ({ text, attachment: 'linked' }));
-  return [...heads.slice(0, index), ...adverbHeads, ...heads.slice(index)];
+  const negatorIndex = heads[index - 1]?.text === 'hindi' ? index - 1 : index;
+  const createHeads = (adverbs: string[]): Head[] =>
+    adverbs
+      .filter((text) => !heads.some((head) => head.text === text))
+      .map((text) => ({ text, attachment: 'linked' }));
+  return [
+    ...heads.slice(0, negatorIndex),
+    ...createHeads(frequencies),
+    ...heads.slice(negatorIndex, index),
+    ...createHeads(linked),
+    ...heads.slice(index),
+  ];
 }
 
 /** Returns the subject with ay, or the cleft with ang, and the clitics that remain for the predicate. */
@@ -155,7 +163,7 @@ export function generateSimpleClause(source: Clause): ClauseText {
     ...obliques.far,
   );
   const predicateText = placeClitics(
-    [...leadingHeads, ...insertLinkedAdverbs(plan.heads, adverbs.linked)],
+    [...leadingHeads, ...insertLinkedAdverbs(plan.heads, adverbs)],
     clitics,
     body,
   );

@@ -1,6 +1,6 @@
 import { PARADIGMS, splitVerb } from '@/lib/tagalog/aspect';
 import { inflectVerb } from '@/lib/tagalog/inflection';
-import { attachPrefix, markBegun, reduplicate } from '@/lib/tagalog/sound-changes';
+import { attachPrefix, listSuffixStems, markBegun, reduplicate } from '@/lib/tagalog/sound-changes';
 
 import { hasFlag, type Aspect, type Lexeme, type TagalogVerb } from '../lexicon';
 
@@ -113,11 +113,21 @@ export function deriveActorVerb(lexeme: Lexeme): Lexeme {
   return deriveVerb(lexeme, attachPrefix('mag', stem), { affixClass: 'mag', pivot: null });
 }
 
-/** pinakain, pinapakain, ipapakain. */
-export function deriveCausativeVerb(lexeme: Lexeme): Lexeme {
-  const stem = getParadigm(lexeme) === 'an' ? (lexeme.verb?.root ?? '') : getStem(lexeme);
-  const irregularForms = { completed: `pina${stem}`, ongoing: `pinapa${stem}`, future: `ipapa${stem}` };
-  return deriveVerb(lexeme, `ipa${stem}`, { affixClass: 'ipa', pivot: 'を', irregularForms });
+/** The ang phrase of ipa- is what is acted on (ipabasa), and that of pa-…-in is who is made to act (patakbuhin). */
+export function deriveCausativeVerb(lexeme: Lexeme, isTransitive: boolean): Lexeme {
+  const bareStem = getParadigm(lexeme) === 'an' ? (lexeme.verb?.root ?? '') : getStem(lexeme);
+  const stem = !isTransitive && getParadigm(lexeme) === 'mag' ? attachPrefix('g', bareStem) : bareStem;
+  const infinitive = isTransitive ? `ipa${stem}` : `pa${listSuffixStems(stem)[0] ?? stem}in`;
+  const future = isTransitive ? `ipapa${stem}` : `pa${infinitive}`;
+  const irregularForms = { completed: `pina${stem}`, ongoing: `pinapa${stem}`, future };
+  return {
+    ...deriveVerb(lexeme, infinitive, {
+      affixClass: isTransitive ? 'ipa' : 'pa-in',
+      pivot: 'を',
+      irregularForms,
+    }),
+    roles: undefined,
+  };
 }
 
 /** "Kakarating ko lang": the recently completed form does not inflect, and has no ang phrase. */

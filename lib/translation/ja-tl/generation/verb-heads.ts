@@ -25,8 +25,9 @@ export function listVerbHeads(clause: Clause, verb: Lexeme, hasIndefinite: boole
   const { predicate, phrase, infinitive } = clause;
   const { isNegative } = predicate.layers[0];
   const verbHead: Head = { text: getVerbForm(clause, verb), attachment: infinitive ? 'linked' : 'host' };
-  if (hasIndefinite) return [{ text: isNegative ? 'wala' : 'mayroon', attachment: 'linked' }, verbHead];
   const auxiliaries = listAuxiliaryHeads(clause, Boolean(verb.verb?.pivot));
+  if (hasIndefinite)
+    return [...auxiliaries, { text: isNegative ? 'wala' : 'mayroon', attachment: 'linked' }, verbHead];
   if (isNegative && /^(欲|ほ)しい$/.test(getHeadWord(phrase).lemma))
     return [...auxiliaries, { ...verbHead, text: 'ayaw' }];
   const excess: Head[] = hasFeature(predicate, 'excessive')

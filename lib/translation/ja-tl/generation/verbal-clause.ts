@@ -26,7 +26,11 @@ const MAX_LEADING_OBJECT_LENGTH = 2;
 /** 誰も来ない is "walang dumarating", and 何か食べた is "may kinain". */
 function findIndefinite(clause: Clause): Argument | undefined {
   const { layers } = clause.predicate;
-  if (getMood(clause) !== 'statement' || layers.length > 1 || clause.arguments.some(({ isGap }) => isGap))
+  if (
+    getMood(clause) !== 'statement' ||
+    layers.some(({ modal }) => modal?.attachment === 'linked') ||
+    clause.arguments.some(({ isGap }) => isGap)
+  )
     return undefined;
   return clause.arguments.find(({ role, nounPhrase }) => {
     const isBare = (role === SUBJECT || role === OBJECT) && nounPhrase.text === nounPhrase.head.tl;
@@ -41,9 +45,15 @@ function expressPotential(clause: Clause, verb: Lexeme, hasIndefinite: boolean):
   if (!hasFeature(predicate, 'potential') || isPseudoVerb(verb)) return [clause, verb];
   const subject = findArgument(clause, SUBJECT)?.nounPhrase;
   const isParticular = subject !== undefined && subject.isDefinite && hasClass(subject.head, 'person');
-  if (isParticular || hasIndefinite || layer.isPast || outerLayers.length > 0 || options.form)
+  // A maki- verb has no ability form.
+  const hasAbilityForm = verb.verb?.affixClass !== 'maki';
+  if (
+    hasIndefinite ||
+    outerLayers.length > 0 ||
+    (hasAbilityForm && (isParticular || layer.isPast || options.form))
+  )
     return [clause, deriveAbilityVerb(verb)];
-  const modal = predicate.isQuestion ? MODALS.permission : MODALS.possibility;
+  const modal = predicate.isQuestion || isParticular ? MODALS.permission : MODALS.possibility;
   return [
     {
       ...clause,

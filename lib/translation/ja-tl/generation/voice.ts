@@ -1,4 +1,5 @@
 import { hasFlag, type Lexeme } from '../lexicon';
+import { isTransitive } from '../semantics';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import {
@@ -71,7 +72,7 @@ export function selectVerb(clause: Clause): Lexeme {
   const { features } = clause.predicate;
   const requiredPivot = findRequiredPivot(clause);
   let verb = selectListedVerb(clause, requiredPivot);
-  if (features.includes('causative')) verb = deriveCausativeVerb(verb);
+  if (features.includes('causative')) verb = deriveCausativeVerb(verb, isTransitive(clause.lexemes));
   if (requiredPivot === OBJECT && !hasFlag(verb, 'impersonal')) verb = deriveObjectVerb(verb);
   if (requiredPivot === SUBJECT) verb = deriveActorVerb(verb);
   if (features.includes('recent') && !requiredPivot && clause.predicate.layers.length === 1)
@@ -81,7 +82,7 @@ export function selectVerb(clause: Clause): Lexeme {
     return deriveAbilityVerb(verb);
   return features.includes('experiential') &&
     !verb.tl.includes(' ') &&
-    verb.verb?.affixClass !== 'ma' &&
+    !['ma', 'magka'].includes(verb.verb?.affixClass ?? '') &&
     !hasFlag(verb, 'impersonal')
     ? deriveAbilityVerb(verb)
     : verb;

@@ -84,7 +84,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
     'た こと が ない|た こと ない|た こと は ない|た こと も ない',
     { isPast: true, isNegative: true, feature: 'experiential' },
   ],
-  ['た ばかり|た ところ だ', { isPast: true, clitic: 'lang', feature: 'recent' }],
+  ['た ばかり|た ところ だ|た ところ 。', { isPast: true, clitic: 'lang', feature: 'recent' }],
   ['だけ|のみ|に すぎる ない|に すぎない', { clitic: 'lang' }],
   ['と いう|という|と の|って いう|といった', { feature: 'appositive' }],
   ['すぎる|て たまる ない|て 仕方 が ない|て しかた が ない', { feature: 'excessive' }],
@@ -109,11 +109,15 @@ const MODALITY: [string, Ending][] = [
     'て も いい|て いい|て も かまう ない|て かまう ない|て も 大丈夫|て も 結構|て も よろしい|て よろしい|て もらう て も いい',
     { modal: MODALS.permission },
   ],
+  ['で も いい|で も かまう ない|で も 大丈夫|で も 結構', { modal: MODALS.acceptance }],
   ['せる て いただける|せる て もらえる', { modal: MODALS.permission }],
   [listRefusals('て は'), { modal: MODALS.prohibition }],
   ['わけ に は いく ない|かねる', { modal: MODALS.permission, isNegative: true }],
   ['こと が 可能|こと も 可能|こと は 可能|える|うる|かねる ない', { modal: MODALS.possibility }],
-  ['つもり|う と 思う|う と 思う て いる|う と 考える て いる', { modal: MODALS.intention }],
+  [
+    'つもり|う と 思う|う と 思う て いる|う と 考える て いる|う か と 思う|う か と 思う て いる',
+    { modal: MODALS.intention },
+  ],
   ['つもり は ない|つもり は ある ない|気 は ない|気 が ない', { modal: MODALS.intention, isNegative: true }],
   ['気 が する ない|気 に なれる ない|気 に なる ない', { modal: MODALS.desire, isNegative: true }],
   ['予定 だ|予定 で ある|予定 。', { modal: MODALS.schedule }],
@@ -162,8 +166,14 @@ const MODALITY: [string, Ending][] = [
   ],
   ['ば いい|たら いい', { modal: MODALS.advice }],
   [
-    'ば いい のに|たら いい のに|ば いい の だ が|と いい の だ が|たら いい な|と いい な|と いい ね|と いい だ ね|ば いい な',
+    'ば いい のに|たら いい のに|ば いい の だ が|と いい の だ が|たら いい な|と いい な|ば いい な',
     { modal: MODALS.wish },
+  ],
+  ['と いい ね|と いい だ ね|たら いい ね', { modal: MODALS.goodWish }],
+  ['こと に なる た', { modal: MODALS.schedule }],
+  [
+    'こと は 絶対 に ない|こと は 絶対 に ある ない|こと は 決して ない|こと は 決して ある ない',
+    { isNegative: true, clitic: 'kailanman' },
   ],
   ['かも しれる ない|かも|の かも しれる ない', { modal: MODALS.chance }],
   ['可能性 が ある|可能性 も ある|可能性 は ある', { modal: MODALS.risk }],
@@ -214,7 +224,10 @@ const MOOD: [string, Ending][] = [
   ['の で は ない か|の で は ない だろう か|の で は ある ない か', { modal: MODALS.chance }],
   ['か|の か|かい|だい|の かい|っけ|だろう か|の だろう か', { isQuestion: true }],
   ['かな|かしら|の かな|か なあ|か ね', { isQuestion: true, clitic: 'kaya' }],
-  ['よ ね|だろう ?|だろ ?|だろ 。', { feature: 'confirmation' }],
+  [
+    'じゃ(確認) ない|じゃ(確認) ない か|じゃ(確認) ない だ か|じゃ(確認) ある ない か|じゃん|の で は ない ?|よ ね|だろう ?|だろ ?|だろ 。',
+    { feature: 'confirmation' },
+  ],
   ['ね', { feature: 'shared' }],
   ['よ|わ|ぞ|ぜ|さ|なあ|なぁ|ねえ|の 。|の ?|の よ|の ね|もん|とも|ー', {}],
 ];
@@ -227,7 +240,7 @@ const ELLIPSES: [string, Ending][] = [
   ['が 。|けど 。|の だ が 。|の だ けど 。|し 。|けど ね 。', {}],
   ['から 。|ので 。|から ね 。|の だ から 。', { clitic: 'kasi' }],
   ['のに 。', { clitic: 'sana' }],
-  ['って 。|と いう 。|という 。', { clitic: 'raw' }],
+  ['って 。|だって 。|の だって 。|の だって ね|と いう 。|という 。', { clitic: 'raw' }],
 ];
 
 export const ENDINGS = createRuleTable([...TENSE_AND_VOICE, ...MODALITY, ...MOOD, ...ELLIPSES]);

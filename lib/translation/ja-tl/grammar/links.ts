@@ -37,7 +37,8 @@ function defineTrailingLink(template: string, details: Partial<Link> = {}): Link
 
 export const LINKS = {
   sequence: defineLeadingLink('{} at', { type: 'coordinate', aspect: 'inherited' }),
-  alternative: defineLeadingLink('{} o', { type: 'coordinate', aspect: 'inherited', strength: 1 }),
+  example: defineLeadingLink('{} at', { type: 'coordinate', aspect: 'inherited' }),
+  alternative: defineLeadingLink('{} o', { type: 'coordinate', aspect: 'inherited' }),
   juxtaposition: defineLeadingLink('{},', { type: 'coordinate', strength: 3 }),
   addition: defineLeadingLink('{}, at', { type: 'coordinate', strength: 3 }),
   contrast: defineLeadingLink('{}, pero', { formalTemplate: '{}, ngunit', type: 'coordinate', strength: 3 }),
@@ -59,7 +60,9 @@ export const LINKS = {
 } satisfies Record<string, Link>;
 
 export const LINK_RULES = createRuleTable<Link>([
-  ['て|で|たり', LINKS.sequence],
+  ['て|で', LINKS.sequence],
+  ['たり', LINKS.example],
+  ['中 で', defineTrailingLink('sa lahat ng {}', { aspect: 'completed' })],
   ['し|だけ で なく|だけ で は なく|とともに|と ともに|と 同時に|ほか|上 に', LINKS.addition],
   ['が|けど|の だ が|の だ けど|ものの 、', LINKS.contrast],
   [

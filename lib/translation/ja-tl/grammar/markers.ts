@@ -31,6 +31,7 @@ export interface FocusParticle {
 export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal: true };
 /** An adjective that tells the manner or the result behaves like a noun with に. */
 export const MANNER: Marker = { particle: 'に', template: 'nang {}' };
+export const LIKENESS: Marker = { particle: 'ほど', template: 'tulad {ng}' };
 export const OWNER: Marker = { particle: 'のもの', template: '{sa}' };
 export const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
 export const RANGE_START: Marker = { particle: 'や', template: '{}', conjunction: 'hanggang' };
@@ -55,7 +56,7 @@ const CASE_PARTICLES: Marker[] = [
   {
     particle: 'と',
     template: '{sa}',
-    variants: { person: 'kasama {ng}' },
+    variants: { person: 'kasama {ng}', organization: 'kasama {ng}' },
     conjunction: 'at',
     adnominalTemplate: '{sa}',
   },
@@ -165,7 +166,8 @@ export const MARKERS = createRuleTable<Marker>([
     },
   }),
   definePostposition('の 場合|の 場合 に', 'sa kaso {ng}', FRONTED),
-  definePostposition('の 代わり に|の かわり に|で は なく|で なく|で は なく て', 'sa halip na {sa}'),
+  definePostposition('の 代わり に|の かわり に', 'sa halip {ng}'),
+  definePostposition('で は なく|で なく|で は ない て', 'at hindi {}', { particle: 'の代わりに' }),
   definePostposition(
     'の ほか に|の ほか|の 他 に|に加えて|に加え|に 加える|に 加える て',
     'bukod {sa}',

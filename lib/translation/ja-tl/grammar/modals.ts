@@ -49,6 +49,7 @@ export const MODALS = {
   exemption: { ...definePseudoVerb('kailangan', true), impliedSubject: 'reversed' },
   advice: { ...definePseudoVerb('dapat'), impliedSubject: 'reversed' },
   permission: { ...definePseudoVerb('puwede'), impliedSubject: 'reversed' },
+  acceptance: { tl: 'puwede', attachment: 'linked', impliedSubject: 'none' },
   prohibition: { ...definePseudoVerb('bawal'), impliedSubject: 'none' },
   possibility: definePseudoVerb('maaari'),
   capability: definePseudoVerb('kaya', true),
@@ -92,6 +93,7 @@ export const MODALS = {
     impliedSubject: 'reversed',
   },
   wish: { tl: 'sana', attachment: 'opener', aspect: 'infinitive' },
+  goodWish: { tl: 'sana', attachment: 'opener', aspect: 'infinitive', impliedSubject: 'reversed' },
   wishOfOther: {
     tl: 'gusto kong',
     question: 'gusto mo bang',

@@ -70,5 +70,5 @@ export const CLITIC_ORDER = [
     'iyan',
     'iyon',
   ],
-  ...['agad', 'ulit'],
+  ...['agad', 'ulit', 'kailanman'],
 ];

@@ -3,10 +3,14 @@ import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { findNominalizedClause, getHeadLexeme, getHeadWord, isTemporal, type Phrase } from '../tree';
 
+function isOpener({ category }: Phrase): boolean {
+  return category === 'conjunction' || category === 'interjection';
+}
+
 /** Returns the predicate of a cleft as a dependent of the clefted clause, or null when it is no adverbial. */
 function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
   const { predicate } = focus;
-  const dependents = focus.dependents.filter((dependent) => dependent !== topic);
+  const dependents = focus.dependents.filter((dependent) => dependent !== topic && !isOpener(dependent));
   if (!predicate) return null;
   if (predicate.layers.length === 2 && predicate.layers[1]?.modal === MODALS.reason) {
     return {
@@ -49,6 +53,6 @@ export function restructureCleft(phrase: Phrase): Phrase | null {
     isAdnominal: phrase.isAdnominal,
     link: phrase.link,
     predicate,
-    dependents: [...clause.dependents, adverbial],
+    dependents: [...phrase.dependents.filter(isOpener), ...clause.dependents, adverbial],
   };
 }

@@ -73,7 +73,17 @@ export function subordinateSequenceOfQuestion(phrase: Phrase): Phrase | null {
     phrase.predicate.mood === 'statement' &&
     phrase.predicate.layers.length === 1;
   if (!isAsked || first?.category !== 'verb' || first.predicate?.layers[0].isProgressive) return null;
-  return replaceDependent(phrase, first, { ...first, link: { ...LINKS.after, position: 'after' } });
+  if (first.link !== LINKS.example || !phrase.predicate)
+    return replaceDependent(phrase, first, { ...first, link: { ...LINKS.after, position: 'after' } });
+  // たり lists alternatives, each of which is asked about.
+  return replaceDependent(phrase, first, {
+    ...first,
+    link: LINKS.alternative,
+    predicate: {
+      ...phrase.predicate,
+      features: [...phrase.predicate.features, ...(first.predicate?.features ?? [])],
+    },
+  });
 }
 
 /** 無理しないで、休んで gives two orders, where 傘を持たないで出かけた tells how. */

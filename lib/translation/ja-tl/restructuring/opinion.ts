@@ -15,8 +15,17 @@ export function restructureOpinion(phrase: Phrase): Phrase | null {
   )
     return null;
   const [{ isNegative, isPast, isProgressive }, ...outerLayers] = predicate.layers;
+  // 思っていた is a belief that proved wrong.
+  const isMistaken =
+    isPast &&
+    isProgressive &&
+    !predicate.isQuestion &&
+    !dependents.some((dependent) => dependent.isTopic && getHeadLexeme(dependent).tl !== 'ako');
   const isPlain =
-    outerLayers.length === 0 && !isNegative && !isPast && !isProgressive && predicate.features.length === 0;
+    outerLayers.length === 0 &&
+    !isNegative &&
+    (isMistaken || (!isPast && !isProgressive)) &&
+    predicate.features.length === 0;
   if (!isPlain || phrase.isAdnominal || phrase.link?.type === 'adverbial' || phrase.annotation.length > 0)
     return null;
   const thinker = predicate.isQuestion ? 'ikaw' : 'ako';
@@ -28,7 +37,7 @@ export function restructureOpinion(phrase: Phrase): Phrase | null {
     predicate: {
       ...quoted.predicate,
       isQuestion: predicate.isQuestion,
-      opener: predicate.isQuestion ? 'sa tingin mo,' : 'sa tingin ko,',
+      opener: predicate.isQuestion ? 'sa tingin mo,' : isMistaken ? 'akala ko,' : 'sa tingin ko,',
     },
     dependents: [
       ...dependents.slice(0, -1).filter((dependent) => !isThinker(dependent)),

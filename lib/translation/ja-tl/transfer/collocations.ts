@@ -1,6 +1,17 @@
 import { MODALS } from '../grammar/modals';
 import { createCollocationKey, hasFlag, type Lexeme, type Lexicon } from '../lexicon';
-import { getHeadLexeme, getHeadWord, getParticle, type Phrase } from '../tree';
+import { isExistential } from '../semantics';
+import {
+  findSuffix,
+  getHeadLexeme,
+  getHeadWord,
+  getParticle,
+  hasModal,
+  hasParticle,
+  isComplement,
+  type Phrase,
+  type Word,
+} from '../tree';
 
 /** The translation of a predicate, after its arguments have selected the sense. */
 export interface PredicateSense {
@@ -10,6 +21,8 @@ export interface PredicateSense {
   isAbsorbed: boolean;
   /** Whether the sense stands for できる: 運転ができる is "can drive". */
   isPotential: boolean;
+  /** Whether the translation includes the negation: kulang for 足りない, "walang gana" for 食欲がない. */
+  holdsNegation: boolean;
 }
 
 interface Candidate {
@@ -35,51 +48,61 @@ function listParticles(argument: Phrase, head: Phrase): string[] {
   return [particle];
 }
 
-function listCandidates(head: Phrase): Candidate[] {
+/** Returns the spellings under which the predicate of `head` may be listed. 食欲がない is also 食欲がある, negated. */
+function listPredicateNames(head: Phrase): string[] {
   const { lemma, lastToken } = getHeadWord(head);
-  const predicates =
-    lemma === 'ない'
-      ? ['ない', 'ある']
-      : [...new Set([lemma, lastToken.lemma === lemma ? lastToken.key : lemma])];
-  const lexicalCandidates: Candidate[] = [];
-  const classCandidates: Candidate[] = [];
-  for (const clause of head.dependents.filter(
-    ({ link }) => link?.type === 'quotation' || link?.type === 'question',
-  )) {
-    const particle = clause.link?.type === 'question' ? 'か' : 'と';
-    classCandidates.push(
-      ...predicates.map((predicate) => ({
-        key: createCollocationKey('@clause', particle, predicate),
-        argument: clause,
-        isLexical: false,
-      })),
+  if (lemma === 'ない') return ['ない', 'ある'];
+  return [...new Set([lemma, lastToken.lemma === lemma ? lastToken.key : lemma])];
+}
+
+/** 勉強をする and 運転ができる are the verbs 勉強する and 運転する. */
+function listLightVerbKeys(noun: string, particle: string, { lemma, lastToken }: Word): string[] {
+  const isLightVerb = lemma === lastToken.lemma && LIGHT_VERBS.includes(lastToken.key);
+  return isLightVerb && particle === (lastToken.key === 'できる' ? 'が' : 'を')
+    ? [`${noun}する`, `${noun}をする`]
+    : [];
+}
+
+function listArgumentCandidates(argument: Phrase, head: Phrase): Candidate[] {
+  const listKeys = (names: string[], particle: string): string[] =>
+    [...new Set(names)].flatMap((name) =>
+      listPredicateNames(head).map((predicate) => createCollocationKey(name, particle, predicate)),
     );
+  if (argument.predicate) {
+    const keys = isComplement(argument)
+      ? listKeys(['@clause'], argument.link?.type === 'question' ? 'か' : 'と')
+      : [];
+    return keys.map((key) => ({ key, argument, isLexical: false }));
   }
-  for (const argument of [...head.dependents].reverse().filter((dependent) => !dependent.predicate)) {
-    const { semanticClass, kind } = getHeadLexeme(argument);
-    const noun = argument.words.map((word) => word.lemma).join('');
-    for (const particle of listParticles(argument, head)) {
-      const listKeys = (name: string): string[] =>
-        predicates.map((predicate) => createCollocationKey(name, particle, predicate));
-      const lightVerbKeys =
-        LIGHT_VERBS.includes(lastToken.key) &&
-        lemma.length <= 3 &&
-        particle === (lastToken.key === 'できる' ? 'が' : 'を')
-          ? [`${noun}する`, `${noun}をする`]
-          : [];
-      lexicalCandidates.push(
-        ...[...listKeys(noun), ...listKeys(noun.replace(/^[おご]/, '')), ...lightVerbKeys].map((key) => ({
-          key,
-          argument,
-          isLexical: true,
-        })),
-      );
-      // The last word of a compound selects the verb, but is not absorbed by it.
-      const classKeys = [getHeadWord(argument).lemma, `@${kind}`, `@${semanticClass}`].flatMap(listKeys);
-      classCandidates.push(...classKeys.map((key) => ({ key, argument, isLexical: false })));
-    }
-  }
-  return [...lexicalCandidates, ...classCandidates];
+  const noun = argument.words.map((word) => word.lemma).join('');
+  // A suffix (6時間以上) leaves the class to the word before it.
+  const lastWord = getHeadWord(argument);
+  const { semanticClass, kind } = (
+    findSuffix(lastWord) && !findSuffix(lastWord)?.semanticClass ? argument.words[0] : lastWord
+  ).lexemes[0];
+  return listParticles(argument, head).flatMap((particle) => {
+    const lexicalKeys = [
+      ...listKeys([noun, noun.replace(/^[おご]/, '')], particle),
+      ...listLightVerbKeys(noun, particle, getHeadWord(head)),
+    ];
+    // The last word of a compound selects the verb, but is not absorbed by it.
+    const classKeys = listKeys([lastWord.lemma, `@${kind}`, `@${semanticClass ?? kind}`], particle);
+    return [
+      ...lexicalKeys.map((key) => ({ key, argument, isLexical: true })),
+      ...classKeys.map((key) => ({ key, argument, isLexical: false })),
+    ];
+  });
+}
+
+/** Returns the collocations that `head` may be part of: words before classes, and the nearest argument first. */
+function listCandidates(head: Phrase): Candidate[] {
+  const candidates = [...head.dependents]
+    .reverse()
+    .flatMap((argument) => listArgumentCandidates(argument, head));
+  return [
+    ...candidates.filter(({ isLexical }) => isLexical),
+    ...candidates.filter(({ isLexical }) => !isLexical),
+  ];
 }
 
 /** Returns every lexicon key that `selectSense` may look up for `phrases`. */
@@ -110,42 +133,69 @@ function fitsCandidate(lexeme: Lexeme, { key, argument, isLexical }: Candidate, 
   );
 }
 
-/** `isOrder` says that the clause inherits the mood of a request or a command. */
-export function selectSense(head: Phrase, collocations: Lexicon, isOrder = false): PredicateSense {
-  const word = getHeadWord(head);
-  const isNegative = head.predicate?.layers[0].isNegative ?? false;
-  for (const candidate of listCandidates(head)) {
-    const fitting = (collocations.get(candidate.key) ?? []).filter((lexeme) =>
-      fitsCandidate(lexeme, candidate, head),
-    );
-    const [first] = fitting;
-    if (!first) continue;
-    const keepsNoun = hasFlag(first, 'keep');
-    const isAbsorbed = !keepsNoun && !candidate.key.startsWith('@');
-    const others = fitting.slice(1).filter((lexeme) => hasFlag(lexeme, 'keep') === keepsNoun);
-    // A pair lists one voice, and the verb's own row may have the other.
-    const otherVoices =
-      keepsNoun && !first.isCurated
-        ? word.lexemes.filter(({ verb }) => verb && verb.root === first.verb?.root && verb.pivot === 'を')
-        : [];
-    const isPotential = word.lastToken.key === 'できる' && candidate.key.endsWith('する');
-    return {
-      lexemes: [first, ...others, ...otherVoices],
-      partner: candidate.isLexical ? candidate.argument : null,
-      isAbsorbed,
-      isPotential,
-    };
-  }
-  const negatives = isNegative
-    ? word.lexemes.filter((lexeme) => hasFlag(lexeme, 'negative') && lexeme.kind !== 'adverb')
+/** A collocation from the shared data lists one form, and the verb's own row may have the other voice or a verb for may. */
+function listOwnAlternatives(first: Lexeme, word: Word): Lexeme[] {
+  if (first.isCurated) return [];
+  if (isExistential([first])) return word.lexemes;
+  return hasFlag(first, 'keep')
+    ? word.lexemes.filter(({ verb }) => verb?.pivot === 'を' && verb.root === first.verb?.root)
     : [];
+}
+
+function createCollocationSense(
+  [first, ...others]: Word['lexemes'],
+  { key, argument, isLexical }: Candidate,
+  word: Word,
+): PredicateSense {
+  const keepsNoun = hasFlag(first, 'keep');
+  // 教会へ行く is as much someone's own activity as 行く is.
+  const isPersonal =
+    !first.isCurated && hasFlag(word.lexemes[0], 'personal') && !hasParticle(argument, 'が', '');
+  const lexeme: Lexeme = isPersonal ? { ...first, flags: [...(first.flags ?? []), 'personal'] } : first;
+  return {
+    lexemes: [
+      lexeme,
+      ...others.filter((other) => hasFlag(other, 'keep') === keepsNoun),
+      ...listOwnAlternatives(first, word),
+    ],
+    partner: isLexical ? argument : null,
+    isAbsorbed: !keepsNoun && !key.startsWith('@'),
+    isPotential: word.lastToken.key === 'できる' && key.endsWith('する'),
+    holdsNegation: hasFlag(first, 'negative') || (word.lemma === 'ない' && key.endsWith('ない')),
+  };
+}
+
+/** Returns the word's own translations that suit its negation and its mood. */
+function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
+  const { lexemes } = getHeadWord(head);
+  const { predicate } = head;
+  const negatives = lexemes.filter((lexeme) => hasFlag(lexeme, 'negative') && lexeme.kind !== 'adverb');
   const available =
-    negatives.length > 0 ? negatives : word.lexemes.filter((lexeme) => !hasFlag(lexeme, 'negative'));
+    predicate?.layers[0].isNegative && negatives.length > 0
+      ? negatives
+      : lexemes.filter((lexeme) => !hasFlag(lexeme, 'negative'));
   const isDeliberate =
     isOrder ||
-    (head.predicate !== null &&
-      (head.predicate.mood !== 'statement' || head.predicate.layers[1]?.modal === MODALS.attempt));
+    (predicate !== null && (predicate.mood !== 'statement' || hasModal(predicate, MODALS.attempt)));
   const suited = available.filter((lexeme) => hasFlag(lexeme, 'imperative') === isDeliberate);
-  const [first = word.lexemes[0], ...others] = suited.length > 0 ? suited : available;
-  return { lexemes: [first, ...others], partner: null, isAbsorbed: false, isPotential: false };
+  const [first = lexemes[0], ...others] = suited.length > 0 ? suited : available;
+  return [first, ...others];
+}
+
+/** `isOrder` says that the clause inherits the mood of a request or a command. */
+export function selectSense(head: Phrase, collocations: Lexicon, isOrder = false): PredicateSense {
+  for (const candidate of listCandidates(head)) {
+    const [first, ...others] = (collocations.get(candidate.key) ?? []).filter((lexeme) =>
+      fitsCandidate(lexeme, candidate, head),
+    );
+    if (first) return createCollocationSense([first, ...others], candidate, getHeadWord(head));
+  }
+  const lexemes = selectWordLexemes(head, isOrder);
+  return {
+    lexemes,
+    partner: null,
+    isAbsorbed: false,
+    isPotential: false,
+    holdsNegation: hasFlag(lexemes[0], 'negative'),
+  };
 }

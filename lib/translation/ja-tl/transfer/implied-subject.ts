@@ -124,9 +124,8 @@ function inferParticipant(clause: Clause): string | null {
   const impliedSubject = predicate.layers.map(({ modal }) => modal?.impliedSubject).find(Boolean);
   if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : LISTENER;
   if (impliedSubject === 'none' || statesRule(clause)) return null;
-  // 疲れているね observes the listener, where もう寝るね announces the speaker's plan.
-  const isObservation =
-    hasFeature(predicate, 'shared') && (predicate.layers[0].isProgressive || !clause.lexemes[0].verb);
+  // 疲れているね observes the listener's state, where 待っているね tells what the speaker does.
+  const isObservation = hasFeature(predicate, 'shared') && !clause.lexemes[0].verb;
   if (predicate.isQuestion || hasFeature(predicate, 'confirmation') || isObservation) return LISTENER;
   return !hasFeature(predicate, 'favourGiven', 'favourReceived') && isAboutSpeaker(clause) ? SPEAKER : null;
 }

@@ -36,7 +36,12 @@ function listRelativeArguments(clause: Clause, antecedent: Lexeme): Argument[] {
   if (role !== OBJECT || !isOwnAction(clause)) return [gap];
   return [
     gap,
-    createImpliedArgument(SUBJECT, createPronounPhrase(clause.context.isAddressed ? 'ikaw' : 'ako')),
+    createImpliedArgument(
+      SUBJECT,
+      createPronounPhrase(
+        clause.context.isAddressed || hasFeature(clause.predicate, 'honorific') ? 'ikaw' : 'ako',
+      ),
+    ),
   ];
 }
 
@@ -58,6 +63,9 @@ function inferAffectedPerson(clause: Clause, agent: NounPhrase | null): string |
 /** Returns the role of the affected person, or null when the clause already fills it. */
 function findAffectedRole(clause: Clause): string | null {
   const hasObject = findArgument(clause, OBJECT) !== undefined;
+  // Whoever is told something (休むように言われた) is its recipient.
+  if (hasFeature(clause.predicate, 'passive') && hasFlag(clause.lexemes[0], 'speech'))
+    return findArgument(clause, 'に') ? null : 'に';
   if (hasFeature(clause.predicate, 'passive')) return hasObject ? null : OBJECT;
   const takesRecipient = clause.lexemes.some(
     ({ verb, roles }) => verb?.pivot === 'に' || roles?.['に'] === '{sa}',

@@ -1,4 +1,4 @@
-import { hasFlag, type Lexeme } from '../lexicon';
+import type { Lexeme } from '../lexicon';
 import { isExistential, isPseudoVerb, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
@@ -46,10 +46,9 @@ function listFocusClitics({ dependents }: Phrase): string[] {
 
 /** Applies what the sense and the arguments of `phrase` contribute to the grammar of `source`. */
 export function completePredicate(phrase: Phrase, source: Predicate, sense: PredicateSense): Predicate {
-  // A sense such as kulang for 足りない, and しか, which becomes lang, each hold one negation.
+  // しか becomes lang, and so holds the negation too.
   const holdsNegation =
-    hasFlag(sense.lexemes[0], 'negative') ||
-    phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
+    sense.holdsNegation || phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
   const heldLayer = holdsNegation ? source.layers.find((layer) => layer.isNegative) : undefined;
   const [verbLayer = source.layers[0], ...outerLayers] = source.layers.map((layer) =>
     layer === heldLayer ? { ...layer, isNegative: false } : layer,

@@ -45,6 +45,8 @@ function getInitialRole(phrase: Phrase, input: RoleInput): string {
   if (isCalled && input.predicate.mood !== 'statement') return VOCATIVE;
   if (hasParticle(phrase, 'へ') && !input.nominals.some((nominal) => hasParticle(nominal, 'から')))
     return 'に';
+  const isPointInTime = isTemporal(phrase) && (lexeme.kind !== 'duration' || phrase.words.length > 1);
+  if (hasParticle(phrase, 'に') && isPointInTime && input.lexemes[0].roles?.['に'] !== '{}') return ADVERBIAL;
   if (hasParticle(phrase, 'と') && lexeme.tl === 'ano' && !hasArgument(input.head, 'を')) return OBJECT;
   if (!hasParticle(phrase, '', '、', 'や')) return getParticle(phrase);
   if (hasFocus(phrase, 'でも') && hasClass(lexeme, 'place', 'organization')) return 'で';
@@ -71,7 +73,7 @@ function isNominativeObject(
   if (lexemes[0].roles?.[SUBJECT] === OBJECT)
     return !(isAnimate && (hasParticle(candidate, 'の') || hasFlag(lexeme, 'question')));
   if (hasClass(lexeme, 'language'))
-    return listByRole(roles, UNMARKED).some(isAnimatePhrase) || isTransitive(lexemes);
+    return listByRole(roles, UNMARKED).some(isAnimatePhrase) || hasFeature(predicate, 'potential');
   const hasExperiencer = listByRole(roles, UNMARKED).some((topic) =>
     hasClass(getHeadLexeme(topic), 'person'),
   );
@@ -93,6 +95,14 @@ function resolveNominativeObject(roles: RoleMap, input: RoleInput): void {
   const candidate = listByRole(roles, SUBJECT).pop();
   if (candidate && !isFilled(roles, OBJECT, input) && isNominativeObject(candidate, roles, input))
     roles.set(candidate, OBJECT);
+}
+
+/** The sum in 3万円送る and 300円しか持っていない is the object. */
+function resolveAmount(roles: RoleMap, input: RoleInput): void {
+  const amount = listByRole(roles, ADVERBIAL).find((phrase) => hasClass(getHeadLexeme(phrase), 'money'));
+  const takesObject = isTransitive(input.lexemes) || isExistential(input.lexemes);
+  if (amount && takesObject && !isFilled(roles, OBJECT, input) && !hasFeature(input.predicate, 'passive'))
+    roles.set(amount, OBJECT);
 }
 
 /** The に of 私には分からない and 彼には読めない marks the one who understands or can. */
@@ -155,6 +165,7 @@ export function resolveRoles(input: RoleInput): RoleMap {
   else resolveNominativeObject(roles, input);
   for (const topic of listByRole(roles, UNMARKED)) roles.set(topic, resolveTopicRole(topic, roles, input));
 
+  resolveAmount(roles, input);
   resolveDativeSubject(roles, input);
   const isFavour = hasFeature(predicate, 'favourReceived') || hasModal(predicate, MODALS.wishOfOther);
   const benefactor = isFavour ? nominals.find((phrase) => isBenefactor(phrase, input)) : undefined;

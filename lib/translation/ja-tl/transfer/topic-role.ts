@@ -26,6 +26,9 @@ function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   if (!lexemes[0].verb || lacksObject(roles, input)) return false;
   if (hasClass(lexeme, 'organization'))
     return hasFeature(predicate, 'potential') && !predicate.layers[0].isPast;
+  // その件は返事します: a matter does not answer.
+  const needsPerson = lexemes.some(({ verb }) => verb?.pivot === 'に') && !hasFeature(predicate, 'passive');
+  if (needsPerson && hasClass(lexeme, 'abstract', 'event', 'document')) return true;
   const isActivity =
     hasFlag(lexemes[0], 'personal') || (isFilled(roles, OBJECT, input) && !hasFlag(lexemes[0], 'stative'));
   return hasClass(lexeme, 'time') && isActivity && !hasFlag(lexemes[0], 'impersonal');

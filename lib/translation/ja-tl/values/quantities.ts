@@ -53,7 +53,9 @@ function convertCount([amount = '', counterText = '', half]: string[]): Lexeme |
       ? joinLinked(formatAmount(amount, formatCardinal), '{}')
       : counter.type === 'container'
         ? `${tl} ng {}`
-        : joinLinked(tl, '{}');
+        : tl.endsWith(' yen')
+          ? `${tl} na {}`
+          : joinLinked(tl, '{}');
   const noun = counter.type === 'classifier' ? formatAmount(amount, formatCardinal) : undefined;
   return { kind: 'quantity', tl, template, noun, flags, semanticClass: counter.semanticClass };
 }
@@ -98,6 +100,10 @@ export const QUANTITY_RULES: ValueRule[] = [
         flags: ['measure'],
       }
     );
+  }),
+  defineValueRule(`[1一](?:通|個|本|枚|つ|人|回|件)(${AMOUNT})(円|ペソ)`, (groups) => {
+    const price = convertCount(groups);
+    return price && { ...price, tl: `${price.tl} bawat isa`, template: undefined };
   }),
   defineValueRule(`(${NUMBER})分の(${NUMBER})`, ([denominator = '', numerator = '']) => {
     const tl = `${formatDigits(numerator)}/${formatDigits(denominator)}`;
