@@ -17,9 +17,9 @@ import { readDirectoryRows } from './read-directory-rows';
 import { directionsSchema, readingSchema } from './read-formulas';
 import { createPredicateClassifier, type PredicateClassifier } from './word-class';
 
-export const COLLOCATION_DIRECTORY = resolveProjectPath('data/translation/collocations');
+const COLLOCATION_DIRECTORY = resolveProjectPath('data/translation/collocations');
 
-export const LOANWORD_DIRECTORY = resolveProjectPath('data/translation/loanwords');
+const LOANWORD_DIRECTORY = resolveProjectPath('data/translation/loanwords');
 
 export interface Collocations {
   wordPairs: WordPair[];

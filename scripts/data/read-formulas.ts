@@ -8,7 +8,7 @@ import { segmentText } from '@/lib/translation/segmentation';
 import { resolveProjectPath } from './paths';
 import { readDirectoryRows } from './read-directory-rows';
 
-export const FORMULA_DIRECTORY = resolveProjectPath('data/translation/formulas');
+const FORMULA_DIRECTORY = resolveProjectPath('data/translation/formulas');
 
 /** The `direction` column of the translation tables, as the directions in which a row applies. */
 export const directionsSchema = z

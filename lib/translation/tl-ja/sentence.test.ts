@@ -60,6 +60,11 @@ describe('the result', () => {
     expect((await translateSentence('ng ng libro ang ay bahay sa')).isApproximate).toBe(true);
   });
 
+  it('is approximate when it has more than three clauses', async () => {
+    const sentence = 'Sinabi ng guro na umuwi ang bata dahil may lagnat siya pero kumain siya.';
+    expect((await translateSentence(sentence)).isApproximate).toBe(true);
+  });
+
   it('falls back to short phrases for a sentence that is too ambiguous', async () => {
     const { text, isApproximate } = await translateSentence('bata ng '.repeat(48));
     expect({ count: text.match(/子供/g)?.length, isApproximate }).toEqual({ count: 48, isApproximate: true });
@@ -180,7 +185,11 @@ describe('invariants', () => {
         ),
         async ([[actor, actorJa] = ['', ''], [target, targetJa] = ['', '']], template) => {
           const { text } = await translateSentence(template.replace(/\bA\b/, actor).replace(/\bB\b/, target));
-          expect(text).toMatch(new RegExp(`^${actorJa}[はが]${targetJa}を追いかけ`));
+          expect(text).toMatch(
+            new RegExp(
+              `^${actorJa}[はが]${targetJa}を追いかけ(?!られ)|^${targetJa}は${actorJa}に追いかけられ`,
+            ),
+          );
         },
       ),
       PROPERTY_OPTIONS,

@@ -11,7 +11,14 @@ import {
   type Parse,
 } from './analysis/chart';
 import { parseClause } from './analysis/clause';
-import { getPronoun, getSubject, hasClass, hasQuestionWord, isQuestionPhrase } from './analysis/features';
+import {
+  getPronoun,
+  getSubject,
+  hasClass,
+  hasQuestionWord,
+  isGerund,
+  isQuestionPhrase,
+} from './analysis/features';
 import { parsePersonalName } from './analysis/names';
 import { parseNounPhrase } from './analysis/noun-phrase';
 import { parseQuantity } from './analysis/quantities';
@@ -29,6 +36,7 @@ type PendingTranslation = () => Phrase;
 const NOUN_SLOT_TESTS: Record<'noun' | 'date' | 'time', (phrase: NounPhrase) => boolean> = {
   // A sa phrase or a relative clause after the noun may belong to the pattern's verb instead.
   noun: (phrase) =>
+    !isGerund(phrase) &&
     phrase.head.type !== 'relative' &&
     !getPronoun(phrase) &&
     !phrase.modifiers.some(

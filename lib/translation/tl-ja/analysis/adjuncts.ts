@@ -119,7 +119,7 @@ function parseSubordinateClause(chart: Chart, position: number): Parse<Dependent
 }
 
 /** Parses an adverb of the grammar tables or of the dictionary. */
-export function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
+function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
   return [
     ...mapParses(
       matchTable(chart, position, ADVERBS),

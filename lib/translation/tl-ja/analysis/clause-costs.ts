@@ -29,6 +29,8 @@ import type { Argument, Clause, Dependent, LinkedClause, NounPhrase, Oblique } f
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
   const mayHaveAgent = verb.entry.affixClass === 'ma' || verb.entry.affixClass === 'ma-an';
+  // The recent past has no ang phrase: kakauwi ko lang.
+  if (getAspect(verb) === 'recent' && ngCount === 0 && !getSubject(clause)) return 0;
   if (getPronoun(phrase)?.person) return mayHaveAgent && ngCount === 0 ? 0.8 : 3.5;
   const awaitsExperiencer =
     listDependents(clause, 'modal').some(({ modal }) => modal.rule.hasExperiencer) &&
@@ -38,7 +40,11 @@ function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, n
     (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',
   );
   if (!followsSubject)
-    return verb.entry.senses.some((sense) => sense.isTransitive) ? 0 : isAnimate(phrase) ? 1 : 0.3;
+    return verb.entry.affixClass === 'ma-an' || verb.entry.senses.some((sense) => sense.isTransitive)
+      ? 0
+      : isAnimate(phrase)
+        ? 1
+        : 0.3;
   return verb.entry.senses[0].isTransitive && !isAnimate(phrase) ? 0.2 : 1.5;
 }
 
@@ -59,6 +65,14 @@ function getOtherVoiceNgCost(
         argument.phrase.head.type === 'word' &&
         hasClass(argument.phrase, 'abstract', 'event', 'time'),
     );
+    // After a thing, a person is the agent: hiniraman ako ng pera ng kaibigan ko.
+    if (
+      takesTheme &&
+      isAnimate(phrase) &&
+      !isAnimate(ngArguments[0]?.phrase) &&
+      isAnimate(getSubject(clause))
+    )
+      return 0.4;
     if (verb.entry.voice === 'object') return takesTheme ? 1.2 : 2;
     return isAnimate(phrase) || followsThing ? 1 : 0.1;
   }

@@ -59,7 +59,7 @@ export function parseList(
         (rest) => createList(first, rest, rest.head.type === 'list' ? rest.head.conjunction : '、'),
         (rest) =>
           getCost(rest) +
-          (first.head.type === 'relative' ? 3 : 0) +
+          (first.head.type === 'relative' ? Infinity : 0) +
           (rest.head.type === 'list' || rest.modifiers.some(({ type }) => type === 'etcetera') ? 0 : 3),
       ),
     ),

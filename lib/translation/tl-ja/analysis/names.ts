@@ -56,7 +56,15 @@ function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Notat
     wordLexemes.find(({ entry }) => entry.pos === 'name' && entry.semanticClass === 'person'),
   );
   const parts = lexemes.every((lexeme) => lexeme !== undefined) ? lexemes : undefined;
-  return { type: 'name', text: span.text, parts, isPersonal: isPersonal || parts !== undefined, title };
+  const text = span.text.replace(/-san$/, '');
+  const hasHonorific = text !== span.text;
+  return {
+    type: 'name',
+    text,
+    parts,
+    isPersonal: isPersonal || hasHonorific || parts !== undefined,
+    title: hasHonorific ? 'さん' : title,
+  };
 }
 
 /** Parses a title and a name: Dr. Santos. */

@@ -33,6 +33,7 @@ import {
   hasClass,
   isGerund,
 } from './features';
+import { parseHeadlessRelative } from './headless';
 import type { Lexeme } from './lexemes';
 import { parseName } from './names';
 import { parseAmount, parseQuantity } from './quantities';
@@ -98,26 +99,6 @@ const parseHead = memoize<Head>((chart, position) => [
   ...parseAmount(chart, position),
   ...parseDateOrTime(chart, position),
 ]);
-
-/** Whether the clause lacks an ang phrase, which a noun outside it can then supply. */
-export function hasGap(clause: Clause): boolean {
-  return getSubject(clause) === undefined && clause.predicate.type !== 'nominal';
-}
-
-/** Parses a relative clause that stands for a noun: (ang) binili ko. */
-export const parseHeadlessRelative = memoize<NounPhrase>((chart, position) =>
-  mapParses(
-    prune(filterParses(chart.parseClause(chart, position), hasGap), (clause) => clause.predicate.type),
-    (clause) => createNounPhrase({ type: 'relative', clause }),
-    (clause) =>
-      (clause.predicate.type === 'modal' ||
-      ('lexeme' in clause.predicate &&
-        (clause.predicate.type === 'verb' || clause.predicate.lexeme.span.key.startsWith('naka')))
-        ? 0.8
-        : 1.5) +
-      (clause.dependents.some(({ type }) => type === 'coordinate' || type === 'subordinate') ? 0.6 : 0),
-  ),
-);
 
 function addModifier(prefix: Prefix, modifier: Modifier): Prefix {
   return { ...prefix, modifiers: [...prefix.modifiers, modifier] };

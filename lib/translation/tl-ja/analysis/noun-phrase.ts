@@ -30,15 +30,11 @@ import {
   hasClass,
   hasQuestionWord,
 } from './features';
+import { parseHeadlessRelative } from './headless';
 import { isSelfContained, parseList } from './lists';
 import { parsePersonalName } from './names';
 import { getModifierCost } from './noun-costs';
-import {
-  getPhraseSignature,
-  matchSubjectPronoun,
-  parseHeadlessRelative,
-  parseModifiedHead,
-} from './noun-heads';
+import { getPhraseSignature, matchSubjectPronoun, parseModifiedHead } from './noun-heads';
 import type { Modifier, NounPhrase } from './tree';
 
 export interface MarkedPhrase {
@@ -186,7 +182,7 @@ export const parseNounPhrase = memoize<NounPhrase>((chart, position) =>
 );
 
 /** Parses what a common case marker introduces. */
-export const parseMarkerObject = memoize<NounPhrase>((chart, position) => {
+const parseMarkerObject = memoize<NounPhrase>((chart, position) => {
   const questions = chain(matchWords(chart, position, 'kung'), (next) =>
     filterParses(chart.parseClause(chart, next), hasQuestionWord),
   );

@@ -19,8 +19,9 @@ import {
   type Parse,
 } from './chart';
 import { createNounPhrase, createPronounPhrase, isQuestionPhrase } from './features';
+import { parseHeadlessRelative } from './headless';
 import type { Lexeme } from './lexemes';
-import { matchSubjectPronoun, parseHeadlessRelative } from './noun-heads';
+import { matchSubjectPronoun } from './noun-heads';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
 import type { NounPhrase, Predicate } from './tree';
@@ -128,7 +129,7 @@ function parseNominalPredicate(chart: Chart, position: number): Parse<PredicateP
       (phrase): PredicateParse => ({ predicate: { type: 'nominal', phrase, isDefinite: true } }),
       1,
     ),
-    ...addCost(possessives, 1),
+    ...addCost(possessives, getToken(chart, position - 2)?.key === 'sa' ? Infinity : 1),
   ];
 }
 

@@ -22,7 +22,7 @@ const TOKEN_PATTERNS: readonly [Token['type'], string][] = [
   ['number', '\\d+(?:[.,:/~–-]\\d+)*'],
   [
     'word',
-    `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-(?:alas?[- ]|\\d)))(?=-(?:[A-Z0-9]|alas?[- ]))|[Aa]las?(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
+    `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-(?:alas?[- ]|\\d)))(?=-(?:[A-Z0-9]|alas?[- ]))|(?:[Aa]las?|[Tt]ig)(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
   ],
   [
     'word',
@@ -37,7 +37,7 @@ const DETACHED_PREFIX = /(^|\s)([mn]ag|[mn]agpa|[mn]akapag|pinag|ipag|paki|ipa) 
 const SUNDAY_KEY = 'sunday';
 /** At the start of a predicate, kasing is "as … as" rather than kasi and a linker. */
 const DETACHED_EQUATIVE = /(^|\b(?:ay|hindi|halos) )((?:mag)?kasing) (?=[a-z]{3})/gi;
-const SPLIT_PREFIX = /^(taga|alas?|ika|mag)$/;
+const SPLIT_PREFIX = /^(taga|alas?|ika|mag|tig)$/;
 const ABBREVIATION =
   /^([a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|prof|hal|atbp|etc|(?:[a-z]\.)+[a-z])$/;
 

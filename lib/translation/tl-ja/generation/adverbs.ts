@@ -7,7 +7,6 @@ import {
   isQuoting,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
 import { IRREGULAR_ADVERBS } from '../grammar/adjectives';
 import { EXCESSIVELY, MORE } from '../grammar/adverbs';

@@ -1,6 +1,5 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { isNegated } from '../analysis/negation';
 import type { ClauseEnding, ClauseForm } from '../grammar/conjunctions';
 import type { Auxiliary } from '../grammar/modals';
 import type { JapaneseClause } from './context';

@@ -25,6 +25,7 @@ import {
   type Auxiliary,
   type Modal,
 } from '../grammar/modals';
+import { SA } from '../grammar/prepositions';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
 import { join, makeInflectable, translateSpan } from './phrase';
@@ -35,12 +36,19 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
   const angPhrase = getSubject(clause);
   const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
   const hasObjectElsewhere =
-    angPhrase !== undefined || context.antecedent !== undefined || ngPhrases.length > 1;
+    angPhrase !== undefined ||
+    context.antecedent !== undefined ||
+    ngPhrases.length > 1 ||
+    (rule === AVERSION && listDependents(clause, 'oblique').some(({ phrase }) => isAnimate(phrase)));
   const experiencer = rule.hasExperiencer
     ? (ngPhrases.find((phrase) => getPronoun(phrase)?.person) ??
       (hasObjectElsewhere ? (ngPhrases.find(isAnimate) ?? ngPhrases[0]) : undefined))
     : angPhrase;
+  const targets = listDependents(clause, 'oblique').filter(
+    ({ preposition, phrase }) => rule === AVERSION && preposition === SA && !angPhrase && isAnimate(phrase),
+  );
   const objects = [
+    ...targets.map(({ phrase }) => phrase),
     ...(rule.hasExperiencer && angPhrase ? [angPhrase] : []),
     ...ngPhrases.filter((phrase) => phrase !== experiencer),
   ];
@@ -57,7 +65,7 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
     subject: experiencer,
     omitsSubject: (rule !== DESIRE && rule !== AVERSION) || isWanted,
     complements: objects.map((phrase) => ({ phrase, particle })),
-    obliques: listDependents(clause, 'oblique'),
+    obliques: listDependents(clause, 'oblique').filter((oblique) => !targets.includes(oblique)),
     preverbal: join(rule.adverb),
     predicate: makeInflectable(
       translateSpan(span, isWanted ? '欲しい=ほしい' : ja),

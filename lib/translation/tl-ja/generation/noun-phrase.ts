@@ -18,6 +18,7 @@ import type { LexiconSense } from '../lexicon/store';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
+import { getModifierRank } from './modifier-order';
 import {
   getCounter,
   getImpliedNoun,
@@ -29,23 +30,6 @@ import {
 } from './nouns';
 import { EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
 import { translateClockTime, translateDate, translateQuantity } from './values';
-
-/** Japanese puts long modifiers first and the closest in meaning last. */
-const MODIFIER_RANKS: Record<Modifier['type'], number> = {
-  apposition: 0,
-  oblique: 1,
-  relative: 2,
-  possessor: 3,
-  demonstrative: 4,
-  determiner: 5,
-  quantity: 6,
-  attribute: 8,
-  label: 9,
-  compound: 10,
-  etcetera: 11,
-  aside: 12,
-};
-const SHORT_ADJECTIVE_RANK = 7;
 
 function translateRelativeClause(clause: Clause, antecedent: NounPhrase, context: Context): Phrase {
   return endClause(
@@ -186,14 +170,6 @@ function addLabel(noun: Phrase, label: NounPhrase, phrase: NounPhrase, context: 
   return join(text, label.head.type === 'name' ? '' : 'の', noun);
 }
 
-function getModifierRank(modifier: Modifier): number {
-  const isShortAdjective =
-    modifier.type === 'relative' &&
-    modifier.clause.predicate.type === 'adjective' &&
-    modifier.clause.dependents.every(({ type }) => type === 'adverb');
-  return isShortAdjective ? SHORT_ADJECTIVE_RANK : MODIFIER_RANKS[modifier.type];
-}
-
 /** A する verb becomes its noun (薬の服用), and any other a clause with こと. */
 function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): Phrase {
   const hasVerbalNoun = (each: LexiconSense): boolean =>
@@ -282,9 +258,9 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
   }
   const [possessor] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
   // A day precedes its hour: Martes ng hapon is 火曜日の午後.
-  const [hour] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'oblique')].filter((each) =>
-    isTimeOfDay(each.phrase),
-  );
+  const [hour] = phrase.modifiers
+    .filter((each) => 'phrase' in each)
+    .filter((each) => isTimeOfDay(each.phrase));
   if (
     hour &&
     (head.type === 'date' || head.type === 'grammatical' || head.type === 'list') &&

@@ -1,7 +1,14 @@
 // When a verb that is not in the actor voice becomes a Japanese passive.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { getHeadLexeme, hasClass, hasGoverningModal, isAnimate, listDependents } from '../analysis/features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+  listDependents,
+} from '../analysis/features';
 import { BODY_PART } from '../grammar/prepositions';
 import { GOAL_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';

@@ -1,5 +1,5 @@
 // Who does what to whom, from the verb's voice and the case of each phrase.
-import { getAspect, getPronoun, getSubject, isAnimate, listArguments } from '../analysis/features';
+import { getAspect, getPronoun, getSubject, hasClass, isAnimate, listArguments } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
 
@@ -16,6 +16,11 @@ export interface Roles {
 
 function isPersonalPronoun(phrase: NounPhrase): boolean {
   return getPronoun(phrase)?.person !== undefined;
+}
+
+/** The recent past marks its actor with ng: kakaalis lang ng tren. */
+function isRecentActor(phrase: NounPhrase): boolean {
+  return isAnimate(phrase) || hasClass(phrase, 'vehicle', 'event');
 }
 
 /** Returns the ng phrase that is the actor of a verb in another voice. */
@@ -58,7 +63,7 @@ export function assignRoles(clause: Clause, verb: Lexeme): Roles {
       ? !(subject && phrases.some(isPersonalPronoun))
       : ngArguments.length === 0 && isAnimate(subject) && isExperienced(verb);
   const ownActor = isActorVoice
-    ? (subject ?? phrases.find(isPersonalPronoun))
+    ? (subject ?? phrases.find(getAspect(verb) === 'recent' ? isRecentActor : isPersonalPronoun))
     : findAgent(verb, phrases, subject);
   const isOwnActorDistinct =
     ownActor &&

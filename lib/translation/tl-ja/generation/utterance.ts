@@ -1,6 +1,6 @@
 // Joins the chunks of a sentence, and ends it.
 import { getHeadLexeme, getPronoun, hasQuestionWord, listDependents } from '../analysis/features';
-import type { Chunk, Clause, Dependent, Utterance } from '../analysis/tree';
+import type { Chunk, Clause, Dependent, NounPhrase, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
 import { ENDEARMENTS } from '../grammar/nouns';
 import { AMONG } from '../grammar/prepositions';
@@ -84,6 +84,16 @@ function translateAdjunct(dependent: Dependent, context: Context): Phrase {
   return translateAdverb(dependent, undefined, false, context);
 }
 
+/** An amount, a date or a time that is a whole sentence answers or asks: Singkuwenta pesos po. */
+function isAnswer({ head }: NounPhrase, chunks: readonly Chunk[]): boolean {
+  const isSentence =
+    chunks.length === 2 && chunks[1]?.type === 'punctuation' && FINAL_MARK.test(chunks[1].text);
+  return (
+    isSentence &&
+    ((head.type === 'amount' && head.unit !== undefined) || head.type === 'date' || head.type === 'clock')
+  );
+}
+
 function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], context: Context): Phrase {
   switch (chunk.type) {
     case 'clause':
@@ -95,6 +105,11 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
         chunks.some(({ type }) => type === 'clause')
       )
         return EMPTY_PHRASE;
+      if (isAnswer(chunk.phrase, chunks))
+        return join(
+          translateNounPhrase(chunk.phrase, context),
+          chunks.some((each) => each.type === 'punctuation' && each.text === '?') ? 'ですか 。' : 'です 。',
+        );
       return join(
         translateNounPhrase(chunk.phrase, context),
         getPronoun(chunk.phrase)?.person &&

@@ -13,7 +13,13 @@ import type { Clause, NounPhrase } from '../analysis/tree';
 import { EVERYONE, EVERYTHING } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
-import { DELIBERATE_MA_VERBS, EXPERIENCE_VERBS, GOAL_VERBS, INVOLUNTARY_VERBS } from '../grammar/verbs';
+import {
+  DELIBERATE_MA_VERBS,
+  EXPERIENCE_VERBS,
+  GOAL_VERBS,
+  INVOLUNTARY_VERBS,
+  SOURCE_VERBS,
+} from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
@@ -44,7 +50,8 @@ function getThemeParticle(
 
 function getUndergoerParticle(verb: Lexeme, sense: LexiconSense, hasTheme: boolean): Notation {
   if (verb.entry.voice === 'beneficiary') return sense.particle ?? 'に';
-  if (hasTheme) return sense.particle ?? 'に';
+  if (hasTheme)
+    return sense.particle ?? (SOURCE_VERBS.has(sense.ja) && verb.entry.tl !== 'bilhan' ? 'から' : 'に');
   return sense.particle ?? (verb.entry.voice === 'actor' && !sense.isTransitive ? 'が' : 'を');
 }
 

@@ -45,7 +45,7 @@ export const IF: Conjunction = {
   formal: { form: 'attributive', suffix: '場合=ばあい は 、' },
   isPunctual: true,
 };
-export const BECAUSE: Conjunction = {
+const BECAUSE: Conjunction = {
   form: 'explanatory',
   suffix: 'ので 、',
   formal: { form: 'attributive', suffix: 'ため 、' },
@@ -64,7 +64,7 @@ export const BEFORE: Conjunction = {
   isPunctual: true,
 };
 export const UNTIL: Conjunction = { ...BEFORE, suffix: 'まで' };
-export const AFTER: Conjunction = {
+const AFTER: Conjunction = {
   form: 'past',
   suffix: '後=あと 、',
   takesInfinitive: true,

@@ -110,11 +110,11 @@ export const HOPE: Modal = {
   affirmative: afterClause('plain', ' と いい', 'i-adjective'),
   isEvidential: true,
 };
-export const HEARSAY: Modal = {
+const HEARSAY: Modal = {
   affirmative: afterClause('plain', ' そう', 'na-adjective'),
   isEvidential: true,
 };
-export const APPEARANCE: Modal = {
+const APPEARANCE: Modal = {
   affirmative: afterClause('attributive', ' よう', 'na-adjective'),
   isEvidential: true,
 };

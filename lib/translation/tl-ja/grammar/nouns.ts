@@ -51,7 +51,7 @@ export const SOMEONE: GrammaticalNoun = {
 export const SOMETHING: GrammaticalNoun = { ja: '何か=なにか', negative: '何も=なにも' };
 export const EVERYTHING: GrammaticalNoun = { ja: 'すべて' };
 export const EVERYONE: GrammaticalNoun = { ja: 'みんな', semanticClass: 'person' };
-export const ONESELF: GrammaticalNoun = { ja: '自分=じぶん', semanticClass: 'person' };
+const ONESELF: GrammaticalNoun = { ja: '自分=じぶん', semanticClass: 'person' };
 export const WHAT: GrammaticalNoun = { ja: '何=なに', isQuestion: true };
 
 export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({

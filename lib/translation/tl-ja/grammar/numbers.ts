@@ -84,6 +84,7 @@ export const NUMBER_WORDS = createTable<number>({
   ...numberWords(ENGLISH_WORDS, 1),
   'sero|zero': 0,
   uno: 1,
+  "isa't kalahati": 1.5,
   'sandaan|siyento': 100,
   sanlibo: 1000,
 });
@@ -129,6 +130,7 @@ export const APPROXIMATORS = createTable<Approximator>({
     suffix: '以上=いじょう',
     isExclusive: true,
   },
+  tig: { suffix: 'ずつ' },
   'hindi bababa sa|at least': { suffix: '以上=いじょう' },
   'wala pang|kulang sa|mas mababa sa|mababa sa': { suffix: '未満=みまん' },
   'hindi hihigit sa|hindi lalampas sa': { suffix: '以下=いか' },
@@ -160,7 +162,7 @@ function measure(counter: Notation, semanticClass: SemanticClass = 'unit'): Unit
 
 export const YEARS = duration('年=ねん');
 export const YEARS_OF_AGE = measure('歳=さい');
-export const TIMES = duration('回=かい');
+const TIMES = duration('回=かい');
 
 /** Nouns that become the counter of the number before them. */
 export const UNITS = createTable<Unit>({

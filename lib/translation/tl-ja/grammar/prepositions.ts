@@ -32,6 +32,7 @@ export const SA: Preposition = { cases: ['sa'], attributive: 'の' };
 /** Stands in for sa before the part of the body that an action affects. */
 export const BODY_PART: Preposition = { cases: ['sa'], adverbial: 'を', attributive: 'の' };
 export const AMONG: Preposition = { cases: ['sa'], adverbial: 'で は', attributive: 'の' };
+export const INTERVAL: Preposition = { cases: ['bare'], adverbial: 'まで', attributive: 'まで の' };
 export const NASA: Preposition = { cases: ['bare'], attributive: 'に ある' };
 export const KAYSA: Preposition = { cases: ['sa', 'bare', 'ang'], adverbial: 'より', attributive: 'より' };
 export const NOONG: Preposition = { cases: ['bare'], attributive: 'の', needsTime: true };
@@ -94,7 +95,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'に 反対=はんたい',
   }),
   'maliban|liban': withSa('以外=いがい', '以外=いがい の'),
-  kundi: withSa('以外=いがい', '以外=いがい の', { cases: ['ang', 'bare'], cost: 0.5 }),
+  kundi: withSa('以外=いがい', '以外=いがい の', { cases: ['ang', 'bare'], cost: 2 }),
   'sa may': withSa('の 近く=ちかく で', 'の 近く=ちかく の', { cases: ['bare'], cost: 1 }),
   'bukod|dagdag|bilang karagdagan': withSa('の ほか に', '以外=いがい の'),
   'kumpara|kung ikukumpara|kung ihahambing|kompara': withSa('に 比べて=くらべて', 'に 比べた=くらべた'),

@@ -31,7 +31,8 @@ function createVerbSense(
   analysis: AffixAnalysis,
 ): LexiconSense {
   if (isJapaneseVerb(sense)) return sense;
-  if (semanticClass === 'language') return extendSense(sense, 'dictionary', 'を話す', ' を はなす', 'godan');
+  if (semanticClass === 'language' || sense.ja.endsWith('語'))
+    return extendSense(sense, 'dictionary', 'を話す', ' を はなす', 'godan');
   if (semanticClass === 'vehicle') return extendSense(sense, 'dictionary', 'で行く', ' で いく', 'godan');
   if (pos !== 'adjective') return extendSense(sense, 'dictionary', 'する', 'する', 'suru');
   const isChange = analysis.voice === 'actor' || analysis.steps.includes('ability');

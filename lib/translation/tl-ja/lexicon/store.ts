@@ -3,8 +3,6 @@ import type { DerivationStep } from '@/lib/dictionary/types';
 import type { JapaneseWord } from '@/lib/japanese/verb-stems';
 import type { SqlDatabase } from '@/lib/services/database';
 
-import { WHERE } from '../grammar/nouns';
-
 export interface LexiconSense extends JapaneseWord {
   particle: string | null;
   /** The particle of the sa phrase of a verb that is not in the actor voice. */

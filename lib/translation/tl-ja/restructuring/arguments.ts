@@ -127,7 +127,9 @@ export const selectNationalitySense: Rewrite = (clause) => {
 /** ngayon is "today" rather than "now" with what happens once a day, such as being absent. */
 export const readNgayonAsToday: Rewrite = (clause) => {
   const { predicate } = clause;
-  const isEarly = listDependents(clause, 'manner').some(({ lexeme }) => lexeme.span.key.includes('maaga'));
+  const isEarly = [predicate, ...clause.dependents].some(
+    (each) => 'lexeme' in each && each.lexeme.span.key.includes('maaga'),
+  );
   const word =
     'lexeme' in predicate
       ? predicate.lexeme
