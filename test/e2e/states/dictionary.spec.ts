@@ -45,6 +45,7 @@ test('Add Word', async ({ app, capture }) => {
   await app.getButton(app.t('word.save')).click();
   await capture('word-form-duplicate');
   await app.getButton(app.t('word.saveAnyway')).click();
+  await app.getButton(app.t('word.deleteWord')).waitFor();
   await capture('word-user');
 });
 
