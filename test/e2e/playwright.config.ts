@@ -15,6 +15,7 @@ function defineVariant(name: string, width: number, height: number, options: Par
 export default defineConfig<VariantOptions>({
   outputDir: '../../test-results',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -34,6 +34,7 @@ async function scaleText(page: Page, textScale: number) {
 async function listSeriousViolations(page: Page) {
   // A phone scrolls by touch, so a scroll view needs no keyboard focus.
   const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
     .include('body')
     .disableRules('scrollable-region-focusable')
     .analyze();
