@@ -49,6 +49,10 @@ describe('plain text', () => {
     expect(await extract('notice.txt', bytes)).toEqual(JAPANESE_NOTICE);
   });
 
+  test('reads a Shift_JIS file of one word', async () => {
+    expect(await extract('note.txt', Uint8Array.of(0x93, 0xfa, 0x96, 0x7b))).toEqual(['日本']);
+  });
+
   test('reads Windows-1252', async () => {
     const lines = ['Kumusta ka na, Señora?', 'Kami’y darating sa Las Piñas sa Lunes ng umaga.'];
     expect(await extract('letter.txt', iconv.encode(lines.join('\n'), 'windows-1252'))).toEqual(lines);
