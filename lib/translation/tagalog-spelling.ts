@@ -43,7 +43,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   nandito: 'andito nand2 narito naririto',
   nandiyan: 'andyan andiyan nandyan anjan nanjan nariyan',
   nandoon: 'andun nandun andoon naroon naroroon',
-  hindi: "di 'di hnd hndi hinde indi",
+  hindi: "d di 'di hnd hndi hinde indi",
   'hindi ba': 'diba dba',
   huwag: "wag 'wag hwag",
   wala: 'wla',
@@ -161,11 +161,13 @@ function standardizeWord(word: string, precedingText: string, followingText: str
 /** Expands chat spellings and contractions (aq, d2, ako'y), and removes stress marks and width variants. */
 export function standardizeTagalog(text: string): string {
   const plainText = text.normalize('NFKD').replace(STRESS_MARK, '').normalize('NFC');
-  return plainText.replace(WORD, (word: string, index: number) =>
+  const standardText = plainText.replace(WORD, (word: string, index: number) =>
     standardizeWord(
       word,
       plainText.slice(Math.max(0, index - 2), index),
       plainText.slice(index + word.length, index + word.length + 2),
     ),
   );
+  // ko precedes na and pa, so after them it is a clipped ako.
+  return standardText.replace(/\b(na|pa) ko\b/g, '$1 ako');
 }

@@ -12,7 +12,7 @@ import { createLiteral, formatReading } from './generation/phrase';
 import { translateEnclosedUtterance, translateUtterance } from './generation/utterance';
 import { listGlosses, translateStrayWord } from './glosses';
 import type { LexiconStore } from './lexicon/store';
-import { translateSlot } from './slots';
+import { fixCopula, translateSlot } from './slots';
 
 /** From this many tokens on, a sentence without "I" is usually a notice or a report, and takes the written style. */
 const FORMAL_TOKEN_COUNT = 13;
@@ -50,7 +50,8 @@ export function createSentenceTranslator(
       return translateSlot(type, createChart(slotLattice), createContext(slotLattice));
     });
     // A sentence of nothing but particles has no translation, and is copied.
-    const { text, reading } = formula ?? (translation.text ? translation : createLiteral(source));
+    const { text, reading } =
+      (formula && fixCopula(formula)) ?? (translation.text ? translation : createLiteral(source));
     const isApproximate =
       !formula && (translation.isApproximate || !translation.text || isRisky(analysis, lattice));
     return {

@@ -1,5 +1,5 @@
 // Fills the typed slots of a formula pattern.
-import type { SlotType } from '@/lib/translation/patterns';
+import type { PhraseTranslation, SlotType } from '@/lib/translation/patterns';
 
 import {
   filterParses,
@@ -28,22 +28,36 @@ import { endClause } from './generation/endings';
 import { translateNounPhrase } from './generation/noun-phrase';
 import { createLiteral, type Phrase } from './generation/phrase';
 import { translateQuantity } from './generation/values';
-import { TITLES } from './grammar/nouns';
+import { KINSHIP_TERMS, TITLES } from './grammar/nouns';
 
 /** Translation waits until the cheapest parse is known. */
 type PendingTranslation = () => Phrase;
 
+/** A sa phrase, a verb or a second noun with modifiers may belong to the pattern's verb rather than to the slot. */
+function isPlainNoun(phrase: NounPhrase): boolean {
+  const { head, modifiers } = phrase;
+  if (head.type === 'relative' || isGerund(phrase) || getPronoun(phrase)) return false;
+  if (head.type === 'list')
+    return (
+      modifiers.length === 0 && head.items.every((item) => item.modifiers.length === 0 && isPlainNoun(item))
+    );
+  return modifiers.every((modifier) => {
+    if (modifier.type === 'oblique')
+      return (
+        hasClass(modifier.phrase, 'abstract', 'event', 'illness', 'body', 'substance') &&
+        isPlainNoun(modifier.phrase)
+      );
+    if (modifier.type === 'relative')
+      return modifier.clause.predicate.type === 'adjective' && modifier.clause.dependents.length === 0;
+    return (
+      !('phrase' in modifier) || getPronoun(modifier.phrase) !== undefined || isPlainNoun(modifier.phrase)
+    );
+  });
+}
+
 const NOUN_SLOT_TESTS: Record<'noun' | 'date' | 'time', (phrase: NounPhrase) => boolean> = {
   // A sa phrase or a relative clause after the noun may belong to the pattern's verb instead.
-  noun: (phrase) =>
-    !isGerund(phrase) &&
-    phrase.head.type !== 'relative' &&
-    !getPronoun(phrase) &&
-    !phrase.modifiers.some(
-      (modifier) =>
-        modifier.type === 'oblique' &&
-        (hasClass(modifier.phrase, 'time', 'place') || getPronoun(modifier.phrase)),
-    ),
+  noun: isPlainNoun,
   date: (phrase) =>
     phrase.head.type === 'date' || (phrase.head.type === 'grammatical' && hasClass(phrase, 'time')),
   time: (phrase) => phrase.head.type === 'clock',
@@ -58,7 +72,7 @@ function parseSlot(type: SlotType, chart: Chart, context: Context): Parse<Pendin
         (head) =>
           head.type === 'name' &&
           !head.title &&
-          !TITLES.has(head.text.toLowerCase()) &&
+          ![TITLES, KINSHIP_TERMS].some((table) => table.has(head.text.toLowerCase())) &&
           /^[A-Z]/.test(head.text)
             ? 0
             : Infinity,
@@ -109,4 +123,12 @@ export function translateSlot(type: SlotType, chart: Chart, context: Context): P
     .sort((first, second) => first.cost - second.cost);
   const translation = best?.node();
   return translation && !translation.isApproximate ? translation : null;
+}
+
+/** A {clause} ends in だ, as before と. Before a noun of its pattern, such as 場合, it needs である. */
+export function fixCopula({ text, reading }: PhraseTranslation): PhraseTranslation {
+  return {
+    text: text.replace(/(?<![んい])だ(?=場合|とき|こと|わけ|ので)/, 'である'),
+    reading: reading.replace(/(?<![んい])だ(?= (?:ばあい|とき|こと|わけ|ので))/, 'である'),
+  };
 }

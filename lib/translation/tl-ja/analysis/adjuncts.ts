@@ -16,7 +16,7 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { getHeadLexeme, getSubject, hasClass, isGerund, listDependents } from './features';
+import { getHeadLexeme, getPronoun, getSubject, hasClass, isGerund, listDependents } from './features';
 import type { Lexeme } from './lexemes';
 import { parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
@@ -32,7 +32,13 @@ function getBareAdverbialCost(phrase: NounPhrase): number {
   if (phrase.displacedSubject) return Infinity;
   if (head.type === 'grammatical') return head.noun.rule.isAdverbial ? 0 : Infinity;
   if (isGerund(phrase))
-    return phrase.modifiers.length > 0 && getHeadLexeme(phrase)?.span.firstTokenIndex === 0 ? 0.3 : 1.5;
+    return phrase.modifiers.some(
+      (each) =>
+        (each.type === 'possessor' && getPronoun(each.phrase)) ||
+        getHeadLexeme(phrase)?.span.firstTokenIndex === 0,
+    )
+      ? 0.2
+      : 1.5;
   if (
     phrase.modifiers.some(
       (modifier) => modifier.type === 'determiner' && modifier.determiner.span.key === 'saan',
@@ -61,7 +67,8 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
       parseNounPhrase(chart, next),
       (phrase): Dependent => ({ type: 'oblique', preposition: SA, phrase }),
       (phrase) =>
-        hasClass(phrase, 'time') && !phrase.displacedSubject
+        (hasClass(phrase, 'time') || (key === 'nang' && phrase.head.type === 'amount')) &&
+        !phrase.displacedSubject
           ? phrase.head.type === 'word'
             ? 0.8
             : -0.7

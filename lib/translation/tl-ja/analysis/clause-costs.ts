@@ -29,6 +29,8 @@ import type { Argument, Clause, Dependent, LinkedClause, NounPhrase, Oblique } f
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
   const mayHaveAgent = verb.entry.affixClass === 'ma' || verb.entry.affixClass === 'ma-an';
+  // A bare English verb has no voice: check mo.
+  if (verb.entry.isEnglish && verb.entry.affixClass === 'none' && ngCount === 0) return 0;
   // The recent past has no ang phrase: kakauwi ko lang.
   if (getAspect(verb) === 'recent' && ngCount === 0 && !getSubject(clause)) return 0;
   if (getPronoun(phrase)?.person) return mayHaveAgent && ngCount === 0 ? 0.8 : 3.5;
@@ -201,6 +203,14 @@ function getComplementCost(clause: Clause, complement: Clause): number {
   if (complement.predicate.type === 'nominal' && !getSubject(complement)) return Infinity;
   const word =
     predicate.type === 'verb' || predicate.type === 'adjective' ? predicate.lexeme.entry.senses[0].ja : '';
+  // A command that is reported takes huwag, so hindi after a noun starts a relative clause.
+  const followsNoun = clause.dependents.some(
+    (each) => each.type === 'argument' && !each.isTopic && each.phrase.head.type === 'word',
+  );
+  const isDenial =
+    isInfinitiveClause(complement) &&
+    listDependents(complement, 'negator').some(({ negation }) => negation === 'plain');
+  if (followsNoun && isDenial && !getSubject(complement)) return 1.5;
   if (isQuoting(verb)) return getSubject(clause) && !getPronoun(getSubject(clause)) ? 0.8 : 0.2;
   if (isInfinitiveClause(complement)) {
     const isGoverning =

@@ -1,4 +1,4 @@
-import { COORDINATORS } from '../grammar/conjunctions';
+import { BUT_RATHER, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
 import { parseAdjunct } from './adjuncts';
 import {
@@ -172,6 +172,24 @@ function parseSeriesClause(chart: Chart, position: number): Parse<Dependent>[] {
   );
 }
 
+/** Parses what "hindi lang …," leads up to when kundi is left out: hindi lang mabait, masipag pa. */
+function parseAddition(chart: Chart, start: number, position: number): Parse<Dependent>[] {
+  const isPromised = chart.tokens
+    .slice(start / 2, position / 2)
+    .some(({ key, enclitics }) => key === 'hindi' && enclitics.includes('lang'));
+  const additions = chain(isPromised ? matchComma(chart, position) : [], (next) =>
+    filterParses(
+      parseClause(chart, next),
+      ({ enclitics }) => enclitics.includes('pa') || enclitics.includes('rin'),
+    ),
+  );
+  return mapParses(additions, (clause) => ({
+    type: 'coordinate',
+    conjunction: BUT_RATHER,
+    clause: { ...clause, enclitics: clause.enclitics.filter((each) => each !== 'pa') },
+  }));
+}
+
 function extendClause(chart: Chart, start: number, position: number, clause: Clause): Parse<Clause>[] {
   if (isStop(chart, position) || clause.dependents[clause.dependents.length - 1]?.type === 'coordinate')
     return [];
@@ -179,6 +197,7 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
     ...parseDependent(chart, position),
     ...parseUnlinkedComplement(chart, position, clause),
     ...parseSeriesClause(chart, position),
+    ...parseAddition(chart, start, position),
   ];
   const distanceCost = DISTANCE_COST * (position - start);
   const pronounPairs =

@@ -1,4 +1,5 @@
-import { DAY_PERIODS, HOUR_WORDS, MONTHS, NUMBER_WORDS, WEEKDAYS } from '../grammar/numbers';
+import { DAY_PERIODS, MONTHS, WEEKDAYS } from '../grammar/calendar';
+import { HOUR_WORDS, NUMBER_WORDS } from '../grammar/numbers';
 import {
   addCost,
   chain,
@@ -55,7 +56,9 @@ function parseMonthAndDay(chart: Chart, position: number): Parse<CalendarDate>[]
 }
 
 function parseDate(chart: Chart, position: number): Parse<CalendarDate>[] {
-  const dates = parseMonthAndDay(chart, position);
+  const dates = chain([...succeed(null, position), ...matchWords(chart, position, 'buwan ng')], (next) =>
+    parseMonthAndDay(chart, next),
+  );
   const isAfterTimeWord = ['noong', 'taong', 'mula', 'hanggang', 'sa'].includes(
     getToken(chart, position - 2)?.key ?? '',
   );

@@ -1,7 +1,8 @@
+import { MONTHS, WEEKDAYS } from '../grammar/calendar';
 import { FUNCTION_WORDS, RARE_READINGS, STRUCTURAL_WORDS } from '../grammar/function-words';
 import { MODALS } from '../grammar/modals';
 import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
-import { MONTHS, NUMBER_WORDS, WEEKDAYS } from '../grammar/numbers';
+import { NUMBER_WORDS } from '../grammar/numbers';
 import { PRONOUNS } from '../grammar/pronouns';
 import { PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createUnknownEntry, deriveForms, listDerivationKeys, type FormFinder } from '../lexicon/derivation';

@@ -10,7 +10,7 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { getSemanticClass } from './features';
+import { getSemanticClass, hasClass, listModifiers } from './features';
 import type { NounPhrase } from './tree';
 
 export function isSelfContained(phrase: NounPhrase): boolean {
@@ -24,7 +24,8 @@ function createList(first: NounPhrase, rest: NounPhrase, conjunction: Notation):
   // In "pangalan at tirahan ng bata", the possessor of the last noun owns both.
   const isShared =
     first.modifiers.length === 0 &&
-    (first.head.type === 'word' || first.head.type === 'date') &&
+    first.head.type !== 'name' &&
+    hasClass(first, 'abstract', 'time', 'body', 'place') &&
     rest.modifiers.length === 1 &&
     rest.modifiers[0]?.type === 'possessor';
   const items = [first, isShared ? { ...rest, modifiers: [] } : rest];
@@ -42,6 +43,7 @@ export function parseList(
   const getCost = (rest: NounPhrase): number =>
     (getSemanticClass(first) === getSemanticClass(rest) ? 0.2 : 0.6) +
     first.modifiers.length * 0.03 +
+    (listModifiers(rest, 'relative').some(({ clause }) => clause.predicate.type === 'modal') ? 1.5 : 0) +
     ((rest.head.type === 'relative') !== (first.head.type === 'relative') &&
     getSemanticClass(first) !== getSemanticClass(rest)
       ? 2.5

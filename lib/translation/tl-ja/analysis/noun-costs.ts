@@ -56,7 +56,8 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
 
 function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offset }: Oblique): number {
   if (offset) return Infinity;
-  if (preposition === KAYSA || phrase.head.type === 'relative') return 3;
+  if (preposition === KAYSA) return Infinity;
+  if (phrase.head.type === 'relative') return 3;
   if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
   if (isGerund(phrase)) return 0.3;
   if (hasClass(phrase, 'time') && phrase.head.type !== 'word') return 2;
@@ -67,7 +68,10 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offse
   if (preposition === NOONG || hasClass(object, 'time'))
     return preposition === HANGGANG || preposition === MULA ? 1.2 : 1.6;
   if (preposition === PARA && isAnimate(object)) return 0.7;
-  if (preposition !== SA) return preposition.prefersNoun && !getPronoun(object) ? 0.4 : 1.2;
+  if (preposition !== SA)
+    return preposition.prefersNoun && (!isAnimate(phrase) || isAnimate(object)) && !getPronoun(object)
+      ? 0.4
+      : 1.2;
   if (getPronoun(object)) return 1.6;
   return isAbstract(phrase) && (isAbstract(object) || hasClass(object, 'body', 'substance')) ? 0.4 : 0.9;
 }

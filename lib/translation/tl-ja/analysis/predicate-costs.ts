@@ -35,7 +35,16 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
       ({ isTopic, phrase }) => isTopic && hasClass(phrase, 'abstract', 'event'),
     );
     const topicCost = hasAbstractTopic && aspect === 'infinitive' && opening.dependents.length === 1 ? 2 : 0;
-    return topicCost + (isMismatched ? 1 : 0) + (hasStrayAgent ? 1.5 : 0);
+    // papasukin is both the future of pasukin and the infinitive "let in".
+    const isGoverned =
+      modals.length > 0 ||
+      listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
+    return (
+      topicCost +
+      (isGoverned && aspect === 'future' ? 0.6 : 0) +
+      (isMismatched ? 1 : 0) +
+      (hasStrayAgent ? 1.5 : 0)
+    );
   }
   if (predicate.type === 'modal') return 0;
   const isProhibition = listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');

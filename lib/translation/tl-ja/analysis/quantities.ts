@@ -6,6 +6,7 @@ import {
   NUMBER_WORDS,
   ORDINAL_WORDS,
   UNITS,
+  YEARS_OF_AGE,
   type Unit,
 } from '../grammar/numbers';
 import {
@@ -162,6 +163,28 @@ function parseRate(chart: Chart, position: number): Parse<Unit>[] {
   return mapParses(units, ({ rule }) => rule, -0.6);
 }
 
+/** Completes an amount after its unit, with a bound (pataas), a rate (kada araw) or nothing. */
+function parseUnitSuffix(chart: Chart, position: number, quantity: Quantity, unit: Unit): Parse<Head>[] {
+  return [
+    ...succeed<Head>({ type: 'amount', quantity, unit }, position),
+    ...mapParses(
+      matchTable(chart, position, AMOUNT_SUFFIXES),
+      ({ rule }): Head => ({
+        type: 'amount',
+        quantity: { ...quantity, approximator: { ...quantity.approximator, ...rule } },
+        unit,
+      }),
+      ({ rule }) => rule.cost ?? 0,
+    ),
+    ...mapParses(parseRate(chart, position), (perUnit): Head => ({
+      type: 'amount',
+      quantity,
+      unit,
+      perUnit,
+    })),
+  ];
+}
+
 /** Parses a number with its unit (tatlong araw, ¥500), or alone. */
 export function parseAmount(chart: Chart, position: number): Parse<Head>[] {
   const quantities = parseQuantity(chart, position);
@@ -169,24 +192,14 @@ export function parseAmount(chart: Chart, position: number): Parse<Head>[] {
     ...mapParses(quantities, (quantity): Head => ({ type: 'amount', quantity }), 1),
     ...chain(quantities, (next, quantity) =>
       chain(matchOptionalLinker(chart, next, 0), (unitPosition) =>
-        chain(matchTable(chart, unitPosition, UNITS), (end, { rule: unit }) => [
-          ...succeed<Head>({ type: 'amount', quantity, unit }, end),
-          ...mapParses(
-            matchTable(chart, end, AMOUNT_SUFFIXES),
-            ({ rule }): Head => ({
-              type: 'amount',
-              quantity: { ...quantity, approximator: { ...quantity.approximator, ...rule } },
-              unit,
-            }),
-            ({ rule }) => rule.cost ?? 0,
-          ),
-          ...mapParses(parseRate(chart, end), (perUnit): Head => ({
-            type: 'amount',
-            quantity,
-            unit,
-            perUnit,
-          })),
-        ]),
+        chain(matchTable(chart, unitPosition, UNITS), (end, { rule }) =>
+          parseUnitSuffix(chart, end, quantity, rule),
+        ),
+      ),
+    ),
+    ...chain(matchWords(chart, position, 'edad', 'edad na'), (next) =>
+      chain(parseQuantity(chart, next), (end, quantity) =>
+        parseUnitSuffix(chart, end, quantity, YEARS_OF_AGE),
       ),
     ),
     ...chain(matchTable(chart, position, CURRENCY_SIGNS), (next, { rule }) =>

@@ -16,13 +16,14 @@ export interface Token {
 }
 
 const LETTER = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f';
+const WEEKDAY = 'Lunes|Martes|Miy|Huwebes|Biyernes|Sabado|Linggo';
 const TOKEN_PATTERNS: readonly [Token['type'], string][] = [
   ['literal', '(?:https?://|www\\.)[^\\s]*[^\\s.,!?)]|[\\w.+-]{1,64}@[\\w-]+(?:\\.[\\w-]+)+'],
   ['literal', '\\+?\\d+(?:[-/]\\d+){2,}|\\+\\d+|0\\d+-\\d+|0\\d{3,}|[\\u3040-\\u30ff\\u3400-\\u9fff]+'],
   ['number', '\\d+(?:[.,:/~–-]\\d+)*'],
   [
     'word',
-    `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-(?:alas?[- ]|\\d)))(?=-(?:[A-Z0-9]|alas?[- ]))|(?:[Aa]las?|[Tt]ig)(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
+    `(?:[Tt]aga|[Aa]las?|[Ii]ka|[Mm]ag(?=-(?:alas?[- ]|\\d|${WEEKDAY})))(?=-(?:[A-Z0-9]|alas?[- ]))|(?:[Aa]las?|[Tt]ig)(?=-)|[Tt]aga(?=-(?:saan|dito|rito))`,
   ],
   [
     'word',

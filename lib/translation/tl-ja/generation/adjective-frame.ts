@@ -12,9 +12,10 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause, NounPhrase } from '../analysis/tree';
+import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
 import { ACTION_ADJECTIVES, ADJECTIVE_PARTICLES, POSTURES } from '../grammar/adjectives';
 import { EXCESSIVELY } from '../grammar/adverbs';
+import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
@@ -56,6 +57,16 @@ export function isExcessive(clause: Clause): boolean {
 /** Said of an action, masarap is "pleasant" and mahusay "skilled". */
 function selectAdjectiveSense(clause: Clause, sense: LexiconSense): JapaneseWord {
   return (listDependents(clause, 'complement').length > 0 && ACTION_ADJECTIVES.get(sense.ja)) || sense;
+}
+
+/** In "mas matanda nang dalawang taon" the years are a difference in age. */
+function readAsAgeGap(oblique: Oblique): Oblique {
+  const { head } = oblique.phrase;
+  if (head.type !== 'amount' || head.unit !== YEARS) return oblique;
+  return {
+    ...oblique,
+    phrase: { ...oblique.phrase, head: { ...head, unit: { ...YEARS_OF_AGE, semanticClass: 'time' } } },
+  };
 }
 
 function applyExcess(adjective: Inflectable, clause: Clause): Inflectable {
@@ -112,7 +123,9 @@ export function createAdjectiveFrame(
       ...(part ? [part] : []),
       ...(constituent ? [constituent] : []),
     ],
-    obliques: listDependents(clause, 'oblique'),
+    obliques: listDependents(clause, 'oblique').map((oblique) =>
+      /^年[上下]/.test(sense.ja) || sense.ja === '年を取った' ? readAsAgeGap(oblique) : oblique,
+    ),
     preverbal: join(
       completeAdjective(clause, adjective, { ...context, topic: getPronoun(subject) ?? context.topic }),
       translateDegree(adjective, context),

@@ -25,7 +25,7 @@ function listCandidates(clause: Clause, antecedent: NounPhrase | undefined): Can
   const candidates = clause.dependents.flatMap((dependent): Candidate[] => {
     if (dependent.type === 'oblique' && dependent.preposition === SA)
       return [{ dependent, marker: 'sa', phrase: dependent.phrase }];
-    return dependent.type === 'argument' && dependent.case !== 'bare'
+    return dependent.type === 'argument' && dependent.case !== 'bare' && !dependent.isExperiencer
       ? [{ dependent, marker: dependent.case, phrase: dependent.phrase }]
       : [];
   });

@@ -13,8 +13,10 @@ import { ANY, MANY, MEANS_NOUNS } from '../grammar/nouns';
 import { BY_MEANS_OF, EVERY, NOONG, PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
+  CHANGE_VERBS,
   DEADLINE_VERBS,
   DIRECT_OBJECT_VERBS,
+  DURATIVE_VERBS,
   GOAL_VERBS,
   PLACE_PARTICLES,
   QUOTING_VERBS,
@@ -133,6 +135,13 @@ function getTimeParticle(phrase: NounPhrase): Notation {
 function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst: boolean): Notation {
   const { head } = phrase;
   if (head.type === 'grammatical' && head.noun.rule.omitsParticle) return '';
+  if (
+    head.type === 'amount' &&
+    head.unit &&
+    hasClass(phrase, 'unit', 'money') &&
+    CHANGE_VERBS.has(governor?.verb ?? '')
+  )
+    return '';
   if (hasClass(phrase, 'time')) return getTimeParticle(phrase);
   const isPlace =
     hasClass(phrase, 'place', 'organization') ||
@@ -160,7 +169,7 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   if (placeParticle && !(hasObject && placeParticle === 'を')) return placeParticle;
   if (isPlace || hasClass(phrase, 'vehicle', 'language')) return 'で';
   if (MEANS_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')) return 'で';
-  if (!hasObject && governor.isTransitive && isFirst) return 'を';
+  if (!hasObject && (governor.isTransitive || DIRECT_OBJECT_VERBS.has(verb)) && isFirst) return 'を';
   return hasClass(phrase, 'thing', 'event', 'document', 'body') &&
     !(hasObject && QUOTING_VERBS.has(verb) && hasClass(phrase, 'document')) &&
     !isGerund(phrase)
@@ -190,6 +199,15 @@ function getParticleConstituent(
     return { phrase, particle: preposition.deadline };
   if (preposition.needsTime && preposition.deadline && phrase.head.type === 'grammatical')
     return { phrase, particle: '' };
+  if (
+    preposition.needsTime &&
+    preposition.deadline &&
+    phrase.head.type === 'amount' &&
+    governor &&
+    !DURATIVE_VERBS.has(governor.verb)
+  ) {
+    return { phrase, particle: CHANGE_VERBS.has(governor.verb) ? 'で' : preposition.deadline };
+  }
   if (preposition.needsTime && preposition.deadline && phrase.head.type === 'amount')
     return { phrase, particle: /間=/.test(phrase.head.unit?.counter ?? '') ? '' : '間=かん' };
   if (preposition === BY_MEANS_OF && hasClass(phrase, 'place')) return { phrase, particle: '経由=けいゆ で' };

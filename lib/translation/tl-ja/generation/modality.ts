@@ -76,6 +76,7 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
 }
 
 function selectAuxiliary(modal: Modal, isInnerNegated: boolean, frame: Frame, context: Context): Auxiliary {
+  if (frame.isPast && modal.unfulfilled && !isInnerNegated) return modal.unfulfilled;
   if (frame.hasOtherActor && modal.otherActor) return modal.otherActor;
   if (!frame.isVolitional && modal.involuntary)
     return (

@@ -114,7 +114,11 @@ function translateObliqueModifier(
 ): Phrase {
   const object = translateNounPhrase(phrase, context);
   if (preposition === TOWARD && hasClass(noun, 'vehicle', 'document')) return join(object, '行き=ゆき の');
-  if (preposition === PARA && phrase.head.type === 'amount' && hasClass(phrase, 'time'))
+  if (
+    preposition === PARA &&
+    hasClass(phrase, 'time') &&
+    (phrase.head.type === 'amount' || hasClass(noun, 'money'))
+  )
     return join(object, '分=ぶん の');
   if (preposition === PARA && !isGerund(phrase) && !isAnimate(phrase)) return join(object, 'の');
   if (preposition !== SA) return join(object, preposition.attributive);

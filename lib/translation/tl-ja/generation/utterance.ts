@@ -56,7 +56,7 @@ function translateMainClause(
 ): Phrase {
   const following = chunks.slice(index + 1);
   const tag = following.find((chunk) => chunk.type === 'tag');
-  const isLast = !following.some((chunk) => chunk.type === 'clause');
+  const isLast = !following.some((chunk) => chunk.type === 'clause' || chunk.type === 'interjection');
   const hasQuestionMark =
     isLast && following.some((chunk) => chunk.type === 'punctuation' && chunk.text === '?');
   const hasFullStop = following.some((chunk) => chunk.type === 'punctuation' && chunk.text === '.');

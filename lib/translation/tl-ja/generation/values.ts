@@ -72,6 +72,7 @@ export function translateQuantity(quantity: Quantity, counter: Notation): Phrase
   const amount = isOrdinal
     ? join(countWith(numeral, ordinalCounter), isInherentlyOrdinal ? '' : '目=め')
     : countWith(numeral, counter);
+  if (approximator?.isExclusive && digits?.includes('.')) return join(amount, 'より 上=うえ');
   // For a dose or a small count, "more than 4" and 4以上 differ by too much.
   if (approximator?.isExclusive && Number(digits) < EXACT_BOUND_LIMIT && !DURATION_COUNTER.test(counter))
     return join(amount, 'より 多く=おおく');

@@ -122,15 +122,31 @@ const SENSE_RULES: readonly SenseRule[] = [
   { verbs: ['知る'], applies: isUncertainty, sense: createSense('分かる=わかる', 'godan', 'が') },
 ];
 
-export function selectVerbSense(use: VerbUse): LexiconSense {
-  const { roles } = use;
-  const { senses, tl, voice } = use.verb.entry;
-  // A collocation leaves the verb with one sense, which then stands.
-  if (tl === 'magkaroon' && senses.length > 1) return selectAcquisitionSense(roles);
+/** Selects among the dictionary's senses by what the verb acts on. */
+function selectListedSense({ verb, roles }: VerbUse): LexiconSense {
+  const { senses, voice } = verb.entry;
+  const [firstSense] = senses;
+  // A thing is had done (直してもらう), and a person is made to do (署名させる).
+  const causesPerson = firstSense.ja.endsWith('もらう') && hasClass(roles.undergoer, 'person');
+  if (causesPerson) return senses.find(({ ja }) => ja.endsWith('せる')) ?? firstSense;
   const hasObject = roles.isActorVoice
     ? roles.themes.some((theme) => !hasClass(theme, 'place', 'time'))
     : voice === 'actor';
-  const sense = (hasObject && !senses[0].particle && senses.find((each) => each.isTransitive)) || senses[0];
+  return (hasObject && !firstSense.particle && senses.find((each) => each.isTransitive)) || firstSense;
+}
+
+export function selectVerbSense(use: VerbUse): LexiconSense {
+  const { senses, tl } = use.verb.entry;
+  // A collocation leaves the verb with one sense, which then stands.
+  if (tl === 'magkaroon' && senses.length > 1) return selectAcquisitionSense(use.roles);
+  const sense = selectListedSense(use);
+  if (/[てで]あげる$/.test(sense.ja) && isForSpeaker(use)) {
+    return {
+      ...sense,
+      ja: sense.ja.replace(/あげる$/, 'くれる'),
+      reading: sense.reading.replace(/あげる$/, 'くれる'),
+    };
+  }
   const rule = SENSE_RULES.find(({ verbs, applies }) => verbs.includes(sense.ja) && applies(use));
   if (!rule) return sense;
   // The particle of a recipient stays, as in bigyan; the が of perception does not.

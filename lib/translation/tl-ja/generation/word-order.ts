@@ -1,5 +1,5 @@
 // Puts everything before the predicate in Japanese order.
-import { getPronoun, hasClass, listDependents } from '../analysis/features';
+import { getPronoun, getVerb, hasClass, isCopular, listDependents } from '../analysis/features';
 import type { Clause, Dependent, Oblique } from '../analysis/tree';
 import { BODY_PART, KAYSA, SA } from '../grammar/prepositions';
 import { SPEAKER } from '../grammar/pronouns';
@@ -77,7 +77,9 @@ function placeDependent(
   switch (dependent.type) {
     case 'adverb':
     case 'manner': {
-      const isClose = dependent.type === 'manner' || dependent.adverb.rule.isDegree;
+      // A degree adverb grades the complement of maging: mas naging madali.
+      const gradesComplement = isCopular(getVerb(clause)) && listDependents(clause, 'complement').length > 0;
+      const isClose = (dependent.type === 'manner' || dependent.adverb.rule.isDegree) && !gradesComplement;
       return {
         position: isClose ? 'manner' : 'adverb',
         phrase: translateAdverb(dependent, clause, isNegative, context),

@@ -153,7 +153,8 @@ export const OPENERS = createTable<Notation>({
   'o|o kaya': 'または',
   'kung hindi': 'そう で なければ',
   samantala: '一方=いっぽう',
-  'bukod dito|bukod pa rito|bukod pa dito|dagdag pa dito|dagdag pa|isa pa|gayundin|bilang karagdagan': 'また',
+  'maliban dito|bukod dito|bukod pa rito|bukod pa dito|dagdag pa dito|dagdag pa|isa pa|gayundin|bilang karagdagan':
+    'また',
   'halimbawa|bilang halimbawa': '例えば=たとえば',
   'siyanga pala|siya nga pala|nga pala|maiba ako': 'ところで',
   'sa totoo lang|sa katunayan|ang totoo|actually': '実は=じつは',

@@ -1,9 +1,10 @@
 import { ADVERBS } from './adverbs';
+import { MONTHS, WEEKDAYS } from './calendar';
 import { COORDINATORS, INTERJECTIONS, OPENERS, SUBORDINATORS, TAGS } from './conjunctions';
 import { AMBIGUOUS_ENCLITICS, ENCLITICS } from './enclitics';
 import { MODALS, NEGATORS, REQUEST_WORDS } from './modals';
 import { DETERMINERS, EXISTENTIALS, GRAMMATICAL_NOUNS } from './nouns';
-import { HOUR_WORDS, MONTHS, NUMBER_WORDS, ORDINAL_WORDS, WEEKDAYS } from './numbers';
+import { HOUR_WORDS, NUMBER_WORDS, ORDINAL_WORDS } from './numbers';
 import { PREPOSITIONS } from './prepositions';
 import { LOCATIVE_PRONOUNS, MARKERS, OBLIQUE_PRONOUNS, PRONOUNS } from './pronouns';
 import { createWordSet } from './table';
@@ -49,7 +50,7 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
   ...'bagay sunog gamit pasok tuloy dala butas gawa sakay lamang bayad kulay hirap bukod'
     .split(' ')
     .map((word) => `${word} adjective`),
-  ...'pagpasok akala sabi gawi tuyo gaya ayos alis balik punta pito dali sama buti'
+  ...'tuluyan pagpasok akala sabi gawi tuyo gaya ayos alis balik punta pito dali sama buti'
     .split(' ')
     .map((word) => `${word} noun`),
 ]);

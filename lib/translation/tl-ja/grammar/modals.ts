@@ -29,6 +29,8 @@ export interface Modal {
   otherActor?: Auxiliary;
   /** For a statement about somebody else's feelings, which Japanese reports as behaviour. */
   thirdPerson?: Auxiliary;
+  /** For a completed verb: dapat nagdala ka. */
+  unfulfilled?: Auxiliary;
   /** For hindi on both sides of the modal. */
   betweenNegations?: Auxiliary;
   /** For a predicate that nobody controls, such as an adjective or mahulog. */
@@ -148,6 +150,7 @@ export const MODALS = createTable<Modal>({
   },
   'dapat|nararapat|marapat': {
     affirmative: MUST,
+    unfulfilled: afterVerb('dictionary', ' べき', 'noun'),
     gloss: 'べき',
     negated: MUST_NOT,
     beforeNegation: MUST_NOT,

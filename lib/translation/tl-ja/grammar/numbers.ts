@@ -25,6 +25,10 @@ const TEN_WORDS = [
   'walumpu',
   'siyamnapu',
 ];
+const HUNDRED_WORDS =
+  'sandaan|isandaan|siyento dalawandaan tatlundaan apatnaraan limandaan animnaraan pitundaan walundaan siyamnaraan'.split(
+    ' ',
+  );
 const SPANISH_WORDS = [
   'uno|una',
   'dos',
@@ -71,7 +75,7 @@ const ENGLISH_WORDS = [
   'twelve',
 ];
 
-function numberWords(words: readonly string[], firstValue: number, step = 1): Record<string, number> {
+export function numberWords(words: readonly string[], firstValue: number, step = 1): Record<string, number> {
   return Object.fromEntries(words.map((word, index) => [word, firstValue + index * step]));
 }
 
@@ -85,7 +89,7 @@ export const NUMBER_WORDS = createTable<number>({
   'sero|zero': 0,
   uno: 1,
   "isa't kalahati": 1.5,
-  'sandaan|siyento': 100,
+  ...numberWords(HUNDRED_WORDS, 100, 100),
   sanlibo: 1000,
 });
 
@@ -214,8 +218,8 @@ export const UNITS = createTable<Unit>({
   'milya|miles': measure('マイル'),
   'talampakan|feet': measure('フィート'),
   'digri|degree|degrees|grado|° c|°': measure('度=ど'),
-  mg: measure('mg'),
-  ml: measure('ml'),
+  'mg|miligramo': measure('mg'),
+  'ml|mililitro': measure('ml'),
 });
 
 export const CURRENCY_SIGNS = createTable<Unit>({
@@ -247,41 +251,4 @@ export const COUNTERS_BY_NOUN = createTable<Notation>({
   'テレビ|パソコン|コンピューター|携帯電話|カメラ|機械': '台=だい',
   家族: '組=くみ',
   国: 'か国=かこく',
-});
-
-export const MONTHS = createTable<number>(
-  numberWords(
-    [
-      'enero|january',
-      'pebrero|february',
-      'marso|march',
-      'abril|april',
-      'mayo',
-      'hunyo|june',
-      'hulyo|july',
-      'agosto|august',
-      'setyembre|septiyembre|september',
-      'oktubre|october',
-      'nobyembre|nobiyembre|november',
-      'disyembre|december',
-    ],
-    1,
-  ),
-);
-
-export const WEEKDAYS = createTable<Notation>({
-  'lunes|monday': '月曜日=げつようび',
-  'martes|tuesday': '火曜日=かようび',
-  'miyerkules|miyerkoles|myerkules|wednesday': '水曜日=すいようび',
-  'huwebes|hwebes|thursday': '木曜日=もくようび',
-  'biyernes|byernes|friday': '金曜日=きんようび',
-  'sabado|saturday': '土曜日=どようび',
-  'linggo|sunday': '日曜日=にちようび',
-});
-
-export const DAY_PERIODS = createTable<Notation>({
-  'ng umaga|ng madaling-araw|ng madaling araw|am|a.m|n.u': '午前=ごぜん',
-  'ng hapon|pm|p.m|n.h': '午後=ごご',
-  'ng tanghali': '昼=ひる の',
-  'ng gabi|n.g': '夜=よる',
 });

@@ -5,7 +5,7 @@ import { createTable, createWordSet, type Notation } from './table';
 
 /** A sa phrase of place marks where these end up (に), not where they happen (で). */
 export const GOAL_VERBS = createWordSet(`
-  行く 来る 帰る 戻る 着く 到着する 入る 住む 泊まる 座る 乗る 置く 入れる 送る 運ぶ 持っていく 持って行く 持ってくる 持って来る
+  行かせる 来させる 帰らせる 入らせる 行く 来る 帰る 戻る 着く 到着する 入る 住む 泊まる 座る 乗る 置く 入れる 送る 運ぶ 持っていく 持って行く 持ってくる 持って来る
   連れて行く 連れていく 連れてくる 届く 届ける 引っ越す 移る 移す 書く 記入する 貼る 付ける つける 掛ける かける 戻す 返す 提出する
   出す 捨てる 残る 残す 置いていく 隠す 隠れる 寄る 立ち寄る 向かう 通う 登る 上る 上がる 落ちる 落とす 避難する 逃げる 滞在する とどまる
   いる ある 存在する 入院する 入学する 出かける 旅行する 投げる 注ぐ 塗る 保存する 保管する しまう 植える 載せる 乗せる 招待する 近づく
@@ -57,6 +57,7 @@ export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '禁じる|禁止する|許可する|許す|拒否する|断る|認める': { form: 'nonPast', suffix: 'こと を' },
   '防ぐ|止める|避ける|妨げる|忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
   '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
+  '学ぶ|覚える|習う|教える': { form: 'nonPast', suffix: '方法=ほうほう を' },
   '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
   約束する: { form: 'nonPast', suffix: 'と' },
 });
@@ -115,7 +116,7 @@ export const ABSTRACT_OBJECT_VERBS = createWordSet(
 
 /** Tagalog marks the person with sa, and Japanese with を. */
 export const DIRECT_OBJECT_VERBS = createWordSet(
-  '手伝う 助ける 待つ 見る 愛する 信じる 信頼する 訪ねる 心配する 怖がる 世話する 支える 笑う 殺す 探す 尊敬する',
+  '受ける 手伝う 助ける 待つ 見る 愛する 信じる 信頼する 訪ねる 心配する 怖がる 世話する 支える 笑う 殺す 探す 尊敬する',
 );
 
 /** Transitive verbs whose sa phrase of person receives the object, even when that is unsaid. */
@@ -160,4 +161,14 @@ export const FAVOUR_VERBS = createWordSet('手伝う 助ける 待つ');
 /** What is said of a whole day. */
 export const DAILY_EVENTS = createWordSet(
   '欠席 欠席する 休む 休み 欠勤する 遅刻する 遅刻した 残業する 残業 出勤 出勤する 早退する 授業 予約 誕生日 給料日 会議',
+);
+
+/** These take the amount of the change with no particle, and the time that it took with で. */
+export const CHANGE_VERBS = createWordSet(
+  '上がる 下がる 増える 減る 伸びる 太る 痩せる やせる 変わる なる 上げる 下げる 増やす 減らす',
+);
+
+/** These last for the time in "sa loob ng" (間); with any other verb that time is a limit (以内に). */
+export const DURATIVE_VERBS = createWordSet(
+  '働く 住む 待つ 休む 続く 続ける 寝る とどまる 滞在する 勉強する 飲む 食べる 使う ある いる 避ける 保管する 保つ 押さえる 冷やす 煮る 有効 入院する 暮らす',
 );

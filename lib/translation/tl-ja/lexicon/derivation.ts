@@ -60,6 +60,7 @@ function deriveSense(
     case 'verb':
       return { pos: 'verb', sense: verb };
     case 'causative':
+      if (root.pos === 'noun' && root.semanticClass !== 'event' && !root.isEnglish) return null;
       return {
         pos: 'verb',
         sense: root.pos === 'adjective' ? verb : createCausativeSense(verb),
@@ -162,6 +163,12 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
       },
     ],
   };
+  if (analysis.derivation === 'causative' && entry.senses[0].ja.endsWith('もらう')) {
+    entry.senses.push({
+      ...extendSense(createVerbSense(root, analysis), 'causative', '', '', 'ichidan'),
+      particle: 'に',
+    });
+  }
   return [
     { key, entry, steps: [...analysis.steps.filter((step) => !isChange || step !== 'ability'), 'affixed'] },
   ];

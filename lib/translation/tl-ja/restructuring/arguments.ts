@@ -9,6 +9,7 @@ import {
   hasClass,
   isAnimate,
   isInfinitiveClause,
+  isQuestionPhrase,
   listArguments,
   listDependents,
 } from '../analysis/features';
@@ -147,4 +148,20 @@ export const readNgayonAsToday: Rewrite = (clause) => {
     ...now,
     phrase: createNounPhrase({ type: 'grammatical', noun: { ...now.phrase.head.noun, rule: TODAY } }),
   });
+};
+
+/** "Birthday ni Nanay sa Lunes" says what Monday is: 月曜日は母の誕生日です. */
+export const makeDateTheSubject: Rewrite = (clause) => {
+  const date = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) => preposition === SA && hasClass(phrase, 'time'),
+  );
+  if (
+    clause.predicate.type !== 'nominal' ||
+    getSubject(clause) ||
+    !date ||
+    date.phrase.head.type === 'amount' ||
+    isQuestionPhrase(clause.predicate.phrase)
+  )
+    return undefined;
+  return replaceDependent(clause, date, createArgument('ang', date.phrase));
 };

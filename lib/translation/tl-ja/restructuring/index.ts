@@ -10,6 +10,7 @@ import {
 import {
   dropPlacePronoun,
   findExperiencer,
+  makeDateTheSubject,
   mergeBodyPart,
   raiseSubject,
   readNgayonAsToday,
@@ -26,6 +27,7 @@ import { distributeOperators, readNotOnly } from './coordination';
 
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
+  makeDateTheSubject,
   refocusPronoun,
   selectNationalitySense,
   readNgayonAsToday,

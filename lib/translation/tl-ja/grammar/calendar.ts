@@ -1,0 +1,40 @@
+// The words of dates and clock times.
+import { numberWords } from './numbers';
+import { createTable, type Notation } from './table';
+
+export const MONTHS = createTable<number>(
+  numberWords(
+    [
+      'enero|january',
+      'pebrero|february',
+      'marso|march',
+      'abril|april',
+      'mayo',
+      'hunyo|june',
+      'hulyo|july',
+      'agosto|august',
+      'setyembre|septiyembre|september',
+      'oktubre|october',
+      'nobyembre|nobiyembre|november',
+      'disyembre|december',
+    ],
+    1,
+  ),
+);
+
+export const WEEKDAYS = createTable<Notation>({
+  'lunes|monday': '月曜日=げつようび',
+  'martes|tuesday': '火曜日=かようび',
+  'miyerkules|miyerkoles|myerkules|wednesday': '水曜日=すいようび',
+  'huwebes|hwebes|thursday': '木曜日=もくようび',
+  'biyernes|byernes|friday': '金曜日=きんようび',
+  'sabado|saturday': '土曜日=どようび',
+  'linggo|sunday': '日曜日=にちようび',
+});
+
+export const DAY_PERIODS = createTable<Notation>({
+  'ng umaga|ng madaling-araw|ng madaling araw|am|a.m|n.u': '午前=ごぜん',
+  'ng hapon|pm|p.m|n.h': '午後=ごご',
+  'ng tanghali': '昼=ひる の',
+  'ng gabi|n.g': '夜=よる',
+});
