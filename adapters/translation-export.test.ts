@@ -21,12 +21,10 @@ function getSharedFile() {
 }
 
 beforeEach(() => {
-  jest
-    .mocked(printToFileAsync)
-    .mockImplementation(async (options) => ({
-      uri: writeTemporaryFile(options?.html ?? ''),
-      numberOfPages: 1,
-    }));
+  jest.mocked(printToFileAsync).mockImplementation(async (options) => ({
+    uri: writeTemporaryFile(options?.html ?? ''),
+    numberOfPages: 1,
+  }));
   jest.mocked(captureRef).mockImplementation(async () => writeTemporaryFile('image').replace('file://', ''));
 });
 
