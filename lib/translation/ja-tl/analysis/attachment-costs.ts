@@ -1,35 +1,26 @@
-import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
-  hasFocus,
+  hasFeature,
   hasParticle,
   isComplement,
   isPlainTopic,
   isTemporal,
   type Phrase,
 } from '../tree';
-
-/** A possible dependency. */
-export interface Attachment {
-  dependent: Phrase;
-  head: Phrase;
-  /** The phrase before `dependent`. */
-  previous: Phrase | undefined;
-  /** The phrase that `head` depends on. */
-  following: Phrase | undefined;
-  /** The phrases between the two that already depend on `head`. */
-  siblings: Phrase[];
-  isAdjacent: boolean;
-  isRoot: boolean;
-}
-
-/** The cost of a dependency that the grammar does not allow. Each skipped candidate head costs 1. */
-export const UNGRAMMATICAL_COST = 100;
-
-type Penalty = [cost: number, applies: (attachment: Attachment) => boolean];
+import {
+  isGenitive,
+  isNoun,
+  isPerson,
+  isQuantityPhrase,
+  isSpecific,
+  UNGRAMMATICAL_COST,
+  type Attachment,
+  type Penalty,
+} from './attachment';
+import { isListItem, LIST_ITEM_PENALTIES } from './list-items';
 
 /** Adjectives whose subject takes の inside a relative clause: 私の好きな本. */
 const GENITIVE_SUBJECT_ADJECTIVES =
@@ -38,18 +29,9 @@ const GENITIVE_SUBJECT_ADJECTIVES =
 const DATIVE_ADJECTIVES =
   /^(近い|必要|いい|良い|悪い|強い|弱い|詳しい|便利|有害|有効|最適|不可欠|重要|十分|ふさわしい|優しい|やさしい|ない|適切|特有)$/;
 
-const isNoun = (phrase: Phrase): boolean => phrase.category === 'noun';
 const isRelative = (phrase: Phrase): boolean => phrase.predicate !== null && phrase.isAdnominal;
 const isAttributiveAdjective = (phrase: Phrase): boolean =>
   isRelative(phrase) && phrase.category === 'adjective';
-const isGenitive = (phrase: Phrase | undefined): boolean =>
-  phrase !== undefined && phrase.isAdnominal && !phrase.predicate;
-const isPerson = (phrase: Phrase): boolean => getHeadLexeme(phrase).semanticClass === 'person';
-
-const isTime = (phrase: Phrase): boolean =>
-  isTemporal(phrase) || getHeadLexeme(phrase).semanticClass === 'time';
-const isPronoun = (phrase: Phrase): boolean => getHeadLexeme(phrase).kind === 'pronoun';
-
 /** Whether the adjective `head` takes an argument with the particle of `dependent`: 駅に近い, 私より若い. */
 function takesArgument(head: Phrase, dependent: Phrase): boolean {
   const particle = getParticle(dependent);
@@ -61,11 +43,6 @@ function takesArgument(head: Phrase, dependent: Phrase): boolean {
     getHeadLexeme(head).roles?.[particle] !== undefined ||
     (particle === 'に' && DATIVE_ADJECTIVES.test(lemma))
   );
-}
-
-function isSpecific(phrase: Phrase): boolean {
-  const { kind, semanticClass } = getHeadLexeme(phrase);
-  return (kind !== 'noun' && kind !== 'suffix') || semanticClass === 'language';
 }
 
 function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean {
@@ -100,64 +77,13 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
   [
     3,
     ({ dependent, head }) =>
-      isSpecificQuantity(dependent) && isGenitive(head) && isSpecific(head) && !isSpecificQuantity(head),
+      isQuantityPhrase(dependent) && isGenitive(head) && isSpecific(head) && !isQuantityPhrase(head),
   ],
   [
     4,
     ({ dependent, head }) =>
       getHeadLexeme(head).kind === 'time' && ((!head.marker && !head.isTopic) || isPerson(dependent)),
   ],
-];
-
-const LIST_ITEM_PENALTIES: Penalty[] = [
-  // In AのBとCのD, B pairs with D.
-  [2, ({ previous, head }) => isGenitive(previous) && isGenitive(head)],
-  [2, ({ dependent, head }) => isGenitive(head) && isSpecific(head) && !isSpecific(dependent)],
-  [8, ({ dependent, head }) => isTime(head) !== isTime(dependent)],
-  [
-    8,
-    ({ dependent, head }) =>
-      hasParticle(dependent, 'と') &&
-      isAnimatePhrase(dependent) &&
-      hasClass(getHeadLexeme(head), 'place', 'event', 'abstract') &&
-      !head.isAdnominal,
-  ],
-  [
-    8,
-    ({ dependent, previous, head }) =>
-      hasParticle(dependent, '、') && previous?.category === 'determiner' && hasParticle(head, 'が', 'を'),
-  ],
-  // In それ、どこで買ったの the comma follows a topic.
-  [
-    8,
-    ({ dependent, head }) =>
-      getParticle(dependent) === '、' &&
-      (isPronoun(dependent) ||
-        isPronoun(head) ||
-        (isPerson(dependent) && !isPerson(head) && !isSpecific(head))),
-  ],
-  [
-    6,
-    ({ dependent, head, isAdjacent }) =>
-      getParticle(dependent) === '、' &&
-      !isAdjacent &&
-      getHeadLexeme(dependent).semanticClass !== getHeadLexeme(head).semanticClass &&
-      !head.marker?.conjunction &&
-      head.focusParticles.length === 0,
-  ],
-  [
-    5,
-    ({ dependent, head, isAdjacent }) =>
-      getParticle(dependent) === 'と' &&
-      isPerson(dependent) !== isPerson(head) &&
-      !(isAdjacent && getHeadWord(dependent).isUnknown),
-  ],
-  [
-    4,
-    ({ dependent, siblings }) =>
-      getParticle(dependent) === 'と' && siblings.some((sibling) => sibling.category === 'verb'),
-  ],
-  [UNGRAMMATICAL_COST, ({ dependent }) => getParticle(dependent) === 'と' && !isNoun(dependent)],
 ];
 
 const ARGUMENT_PENALTIES: Penalty[] = [
@@ -181,6 +107,16 @@ const ARGUMENT_PENALTIES: Penalty[] = [
         dependent.category === 'adverb' ||
         /^(へ|まで|から|と|が)$/.test(getParticle(dependent)) ||
         getHeadLexeme(dependent).semanticClass === 'place'),
+  ],
+  // The doctor speaks in 医者に休めと言われた.
+  [
+    6,
+    ({ dependent, head, following }) =>
+      isComplement(head) &&
+      hasParticle(dependent, 'に', 'から') &&
+      isAnimatePhrase(dependent) &&
+      !!following?.predicate &&
+      hasFeature(following.predicate, 'passive'),
   ],
   // これが is the subject of the copula in これが買った本です.
   [
@@ -269,28 +205,6 @@ const CLAUSE_PENALTIES: Penalty[] = [
 
 function sumPenalties(penalties: Penalty[], attachment: Attachment): number {
   return penalties.reduce((sum, [cost, applies]) => (applies(attachment) ? sum + cost : sum), 0);
-}
-
-/** Whether `dependent` is an earlier item of the list that `head` continues. */
-export function isListItem(dependent: Phrase, head: Phrase): boolean {
-  if (!isNoun(head) || dependent.predicate || dependent.isAdnominal || dependent.isTopic) return false;
-  if (hasFlag(getHeadLexeme(head), 'question') && !hasFlag(getHeadLexeme(dependent), 'question'))
-    return false;
-  if (hasParticle(dependent, '、') && head.predicate && isPronoun(dependent)) return false;
-  const isPaired =
-    hasFocus(dependent, 'も') &&
-    hasFocus(head, 'も') &&
-    dependent.marker === head.marker &&
-    !isSpecificQuantity(head);
-  return (
-    isPaired ||
-    (dependent.marker?.conjunction !== undefined &&
-      !(head.predicate && getParticle(dependent) === 'と' && getHeadLexeme(head).kind === 'adjective'))
-  );
-}
-
-function isSpecificQuantity(phrase: Phrase): boolean {
-  return getHeadLexeme(phrase).kind === 'quantity';
 }
 
 export function getAttachmentCost(attachment: Attachment): number {

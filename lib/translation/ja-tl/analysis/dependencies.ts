@@ -1,5 +1,6 @@
 import type { Phrase } from '../tree';
-import { getAttachmentCost, UNGRAMMATICAL_COST } from './attachment-costs';
+import { UNGRAMMATICAL_COST } from './attachment';
+import { getAttachmentCost } from './attachment-costs';
 
 const BEAM_WIDTH = 4;
 /** Even the best tree needed a penalty this high, so the sentence has a shape that the rules do not expect. */

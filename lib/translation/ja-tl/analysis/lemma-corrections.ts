@@ -39,6 +39,11 @@ function correctLemma(token: Token, precedingText: string, next: Token | undefin
   // The particle やら is rare, and the verb of やらない and やらなきゃ common.
   if (token.surface === 'やら') return { ...token, lemma: 'やる', pos: '動詞,自立', form: '未然形' };
   if (token.pos !== '動詞,自立') return token;
+  // Without an object, 中に入れない is the potential of 入る, not the verb 入れる.
+  const isEntry =
+    /^[^を]*(?:[中室場屋家内店国]に[はも]?|[車人]は|しか)$/.test(precedingText) &&
+    /^(ない|ませ)/.test(next?.surface ?? '');
+  if (token.surface === '入れ' && isEntry) return { ...token, lemma: 'はいれる', reading: 'はいれ' };
   const form = AMBIGUOUS_FORMS.find(
     ({ surface, context }) => surface === token.surface && context?.test(precedingText) !== false,
   );

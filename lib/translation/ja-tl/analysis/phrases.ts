@@ -11,7 +11,7 @@ import {
   type Word,
 } from '../tree';
 import { readFunctionWords, startsFunctionWord, type PhraseReading } from './function-words';
-import { isHonorificPrefix } from './implicit-words';
+import { isHonorificPrefix } from './honorific-verbs';
 import { isInflected } from './word-keys';
 import { readWord } from './words';
 

@@ -94,13 +94,13 @@ function isSeparateMotion({ lemma, category }: Word, token: SourceToken | undefi
   );
 }
 
-function appliesTo({ isNoun, modal }: Ending, word: Word, predicate: Predicate): boolean {
+function appliesTo({ isLookalike, modal }: Ending, word: Word, predicate: Predicate): boolean {
   // In 話したいことがある, こと is a thing, where 話すことがある is "sometimes speaks".
   if (modal === MODALS.occasion)
     return !hasModal(predicate, MODALS.desire, MODALS.obligation, MODALS.advice, MODALS.wishOfOther);
   // 小さくても大丈夫 concedes, where 座っても大丈夫 permits.
   if (modal === MODALS.permission) return word.category === 'verb';
-  return !isNoun;
+  return !isLookalike;
 }
 
 /** Returns the link that the last inflected form implies when no conjunction follows. */
@@ -114,7 +114,10 @@ function inferLink(
     return next.key === '、' && predicate.isPolite ? LINKS.juxtaposition : LINKS.question;
   if (lastToken?.form.startsWith('連用')) return LINKS.sequence;
   const isComplete =
-    predicate.isPolite || predicate.mood !== 'statement' || lastToken?.pos.includes('終助詞');
+    predicate.isPolite ||
+    predicate.mood !== 'statement' ||
+    hasModal(predicate, MODALS.thanks, MODALS.apology) ||
+    lastToken?.pos.includes('終助詞');
   const isBeforeBreak = /^(記号|副詞|接続詞)/.test(next.pos) && next.key !== '、';
   return isComplete || isBeforeBreak || (lastToken?.key === 'だ' && next.key === '、')
     ? LINKS.juxtaposition

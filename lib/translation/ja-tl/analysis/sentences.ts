@@ -9,9 +9,9 @@ import {
   type SourceToken,
 } from '../tree';
 import { attachDependents } from './dependencies';
-import { createImplicitToken } from './implicit-words';
 import { readPhrases } from './phrases';
 import { createPredicate } from './predicates';
+import { createImplicitToken } from './token-expansion';
 
 const IMPLICIT_FULL_STOP = createImplicitToken('。', '記号,句点');
 

@@ -12,7 +12,18 @@ export interface Neighbours {
 const NOMINAL_KINDS: LexemeKind[] = ['noun', 'name', 'date', 'suffix', 'prefix', 'adjective'];
 /** After these, 下記の and 次の are a noun and the start of a postposition. */
 const FORMAL_NOUNS = ['とおり', '通り', 'ため', 'よう', 'ほう', '場合', '際', 'うち', 'せい', 'おかげ'];
-const GRAMMATICAL_VERBS = ['れる', 'せる', 'できる', 'もらう', 'くれる', 'あげる', 'しまう'];
+const GRAMMATICAL_VERBS = [
+  'れる',
+  'せる',
+  'できる',
+  'もらう',
+  'くれる',
+  'あげる',
+  'しまう',
+  '忘れる',
+  '始める',
+  '続ける',
+];
 
 function hasPos(token: SourceToken | undefined, pattern: RegExp): boolean {
   return token !== undefined && pattern.test(token.pos);
@@ -63,7 +74,10 @@ function fitsAsDeterminer(span: Span, { previous, next }: Neighbours): boolean {
 function fitsAsAdverbial(span: Span, { previous, next }: Neighbours): boolean {
   const { tokens, lastToken } = span;
   const isPostpositional =
-    tokens.length > 1 && hasPos(lastToken, /^助詞/) && !/^(一緒|いっしょ)/.test(span.surface);
+    tokens.length > 1 &&
+    hasPos(lastToken, /^助詞/) &&
+    lastToken.key !== 'か' &&
+    !/^(一緒|いっしょ)/.test(span.surface);
   if (
     isPostpositional &&
     (isBoundToPrevious(span, previous) || (previous?.key === 'の' && hasPos(tokens[0], /^名詞/)))

@@ -38,6 +38,10 @@ function deriveLexeme(type: Derivation['type'], lexeme: Lexeme, token: SourceTok
       return lexeme.verb ? lexeme : null;
     case 'verbalNoun':
       return lexeme.verb ? { kind: 'noun', tl: getGerund(lexeme), entryId, semanticClass: 'event' } : null;
+    case 'manner':
+      return lexeme.verb
+        ? { kind: 'noun', tl: `paraan ng ${getGerund(lexeme)}`, entryId, flags: ['definite'] }
+        : null;
     case 'absence':
       return lexeme.kind === 'noun' ? { kind: 'adjective', tl: `walang ${lexeme.tl}`, entryId } : null;
     case 'quality':

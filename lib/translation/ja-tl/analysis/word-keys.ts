@@ -2,7 +2,7 @@ import { containsKanji, convertToHiragana } from '@/lib/japanese/kana';
 
 import { createReadingKey } from '../lexicon';
 import type { SourceToken } from '../tree';
-import { convertStemToVerb } from './implicit-words';
+import { convertStemToVerb } from './token-expansion';
 
 const MAX_SPAN_TOKEN_COUNT = 6;
 const U_ROW_BY_E_ROW: Record<string, string> = {
@@ -28,7 +28,7 @@ export interface Span {
 
 /** Another way to find a token that the lexicon does not list. */
 export interface Derivation {
-  type: 'spelling' | 'reading' | 'potential' | 'verbalNoun' | 'lightVerb' | 'quality' | 'absence';
+  type: 'spelling' | 'reading' | 'potential' | 'verbalNoun' | 'lightVerb' | 'quality' | 'manner' | 'absence';
   key: string;
 }
 
@@ -94,6 +94,7 @@ export function listDerivations(token: SourceToken): Derivation[] {
     ['spelling', isNoun && lemma.replace(/^[おご御](?=..|[一-鿿])/, '')],
     ['spelling', /^[ァ-ー]{3,}$/.test(lemma) && (lemma.endsWith('ー') ? lemma.slice(0, -1) : `${lemma}ー`)],
 
+    ['manner', isNoun && lemma.endsWith('方') && convertStemToVerb(lemma.slice(0, -1))],
     ['verbalNoun', isNoun && `${lemma}する`],
     [
       'lightVerb',

@@ -5,7 +5,7 @@ const translateSentence = openJapaneseTranslator();
 describe('noun phrases', () => {
   it.each([
     ['an adjective takes the linker', 'これは新しい靴です。', 'Bagong sapatos ito.'],
-    ['a demonstrative follows its noun', 'この部屋は広い。', 'Malawak ang kuwartong ito.'],
+    ['a demonstrative follows its noun', 'この町は静かだ。', 'Tahimik ang bayang ito.'],
     [
       'a personal name takes si, ni and kay',
       '山田さんは佐藤さんの本を鈴木さんに貸した。',

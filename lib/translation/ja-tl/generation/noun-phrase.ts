@@ -1,4 +1,4 @@
-import { isListItem } from '../analysis/attachment-costs';
+import { isListItem } from '../analysis/list-items';
 import type { Context, NounPhrase } from '../context';
 import { PRONOUNS } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';

@@ -43,8 +43,16 @@ function expressPotential(clause: Clause, verb: Lexeme, hasIndefinite: boolean):
   const { predicate, options } = clause;
   const [layer, ...outerLayers] = predicate.layers;
   if (!hasFeature(predicate, 'potential') || isPseudoVerb(verb)) return [clause, verb];
-  const subject = findArgument(clause, SUBJECT)?.nounPhrase;
-  const isParticular = subject !== undefined && subject.isDefinite && hasClass(subject.head, 'person');
+  const subject = findArgument(clause, SUBJECT);
+  // この届は郵送で出せます tells what anyone can do with its topic.
+  const topic = clause.arguments.find(({ isTopic }) => isTopic)?.nounPhrase.head;
+  const isAboutTopic =
+    subject?.isImplied && !layer.isNegative && topic && hasClass(topic, 'document', 'money');
+  const isParticular =
+    subject !== undefined &&
+    subject.nounPhrase.isDefinite &&
+    hasClass(subject.nounPhrase.head, 'person') &&
+    !isAboutTopic;
   // A maki- verb has no ability form.
   const hasAbilityForm = verb.verb?.affixClass !== 'maki';
   if (

@@ -13,8 +13,8 @@ export interface Ending {
   mood?: Mood;
   feature?: PredicateFeature;
   clitic?: string;
-  /** Whether the pattern only looks like an ending, and starts with a noun of its own. */
-  isNoun?: boolean;
+  /** Whether the pattern only looks like an ending, and holds a noun or a verb of its own. */
+  isLookalike?: boolean;
 }
 
 /** Expands the verbs that follow ては and ないと in prohibitions and obligations. */
@@ -140,7 +140,10 @@ const MODALITY: [string, Ending][] = [
   ['て ばかり いる', { modal: MODALS.habit }],
   ['こと が ある|こと も ある|場合 が ある|場合 も ある|とき が ある', { modal: MODALS.occasion }],
   ['こと は ない|こと は ある ない|こと が ない', { isNegative: true }],
-  ['こと が ある たら|こと が ある ば|こと が ある 場合|こと が ある とき|こと は ある か', { isNoun: true }],
+  [
+    'こと が ある たら|こと が ある ば|こと が ある 場合|こと が ある とき|こと は ある か',
+    { isLookalike: true },
+  ],
   [
     'て くれる て ありがとう|て くださる て ありがとう|て いただく ありがとう|て いただく て ありがとう|いただく ありがとう|て くれる て 助かる|て くれる て どうも ありがとう',
     { modal: MODALS.thanks },
@@ -195,6 +198,8 @@ const MODALITY: [string, Ending][] = [
     'と 言う れる|と いう れる|と する れる|と も 言う れる|と 言える|と いえる|と 伝える れる',
     { modal: MODALS.report },
   ],
+  // と言われた is "was told", a clause of its own.
+  ['と 言う れる た|と いう れる た|と 言う れる て しまう', { isLookalike: true }],
   [
     'と 考える れる|と 考える こと が できる|と 思う れる|と 見る れる|と みる れる',
     { modal: MODALS.belief },

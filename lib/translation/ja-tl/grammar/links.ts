@@ -42,6 +42,7 @@ export const LINKS = {
   juxtaposition: defineLeadingLink('{},', { type: 'coordinate', strength: 3 }),
   addition: defineLeadingLink('{}, at', { type: 'coordinate', strength: 3 }),
   contrast: defineLeadingLink('{}, pero', { formalTemplate: '{}, ngunit', type: 'coordinate', strength: 3 }),
+  correction: defineLeadingLink('{}, kundi', { type: 'coordinate', strength: 3 }),
   reason: defineLeadingLink('{} kaya', { type: 'coordinate', strength: 3 }),
   cause: defineLeadingLink('dahil {},'),
   condition: defineLeadingLink('kung {},'),

@@ -86,6 +86,18 @@ export function subordinateSequenceOfQuestion(phrase: Phrase): Phrase | null {
   });
 }
 
+/** 水曜ではなく木曜です corrects its first part: "hindi Miyerkules, kundi Huwebes". */
+export function restructureCorrection(phrase: Phrase): Phrase | null {
+  const first = phrase.dependents.find(isSequenced);
+  const isDenial =
+    first?.category === 'noun' &&
+    first.predicate?.layers[0].isNegative &&
+    getHeadLexeme(first).kind !== 'adjective';
+  return isDenial && !phrase.predicate?.layers[0].isNegative
+    ? replaceDependent(phrase, first, { ...first, link: LINKS.correction })
+    : null;
+}
+
 /** 無理しないで、休んで gives two orders, where 傘を持たないで出かけた tells how. */
 export function separateNegativeOrder(phrase: Phrase): Phrase | null {
   const first = phrase.dependents.find(({ link, hasComma }) => link === LINKS.omission && hasComma);

@@ -4,6 +4,7 @@ import { restructureCleft } from './cleft';
 import {
   moveAuxiliaryToFirstClause,
   moveTopicToFirstClause,
+  restructureCorrection,
   separateNegativeOrder,
   subordinateSequenceOfQuestion,
 } from './coordination';
@@ -24,6 +25,7 @@ const RESTRUCTURINGS = [
   restructureOffer,
   restructureAddressee,
   restructureRange,
+  restructureCorrection,
   moveAuxiliaryToFirstClause,
   subordinateSequenceOfQuestion,
   separateNegativeOrder,

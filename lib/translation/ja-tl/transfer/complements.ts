@@ -15,7 +15,12 @@ export function createComplement(
   context: Context,
 ): Argument {
   const isQuestion = complement.link?.type === 'question' || complement.predicate?.isQuestion === true;
-  const impliedSubject = complement.predicate?.mood === 'statement' ? matrixSubject : null;
+  // Advice and permission concern the listener, not the one who gives them.
+  const concernsListener = complement.predicate?.layers.some(
+    ({ modal }) => modal?.impliedSubject === 'reversed',
+  );
+  const impliedSubject =
+    complement.predicate?.mood === 'statement' && !concernsListener ? matrixSubject : null;
   const clauseText = context.generateClause(complement, context, {
     position: 'subordinate',
     isEmbeddedQuestion: isQuestion,

@@ -48,8 +48,11 @@ function listRelativeArguments(clause: Clause, antecedent: Lexeme): Argument[] {
 /** Returns whom 手伝ってください, 手伝いましょうか or 殴られた concerns, which Japanese leaves unsaid. */
 function inferAffectedPerson(clause: Clause, agent: NounPhrase | null): string | null {
   const { predicate, context, lexemes, options } = clause;
+  const isTold =
+    hasFeature(predicate, 'passive') && predicate.layers[0].isPast && hasFlag(lexemes[0], 'speech');
   if (options.position !== 'main' || context.isImpersonal || context.isOfficial) return null;
-  if (hasFeature(predicate, 'passive')) return agent && isAnimate(agent.head) ? 'ako' : null;
+  if (hasFeature(predicate, 'passive'))
+    return (agent ? isAnimate(agent.head) : isTold && !findArgument(clause, OBJECT)) ? 'ako' : null;
   if (!hasFlag(lexemes[0], 'speaker')) return null;
   if (agent?.head.tl === 'ako')
     return predicate.isQuestion && hasModal(predicate, MODALS.wishOfOther) ? 'ikaw' : null;

@@ -128,6 +128,9 @@ export const QUANTITY_RULES: ValueRule[] = [
     kind: 'prefix',
     tl: joinLinked(formatOrdinal(number), '{}'),
   })),
+  defineValueRule(`(${NUMBER})回分`, ([number = '']) =>
+    createNoun(joinLinked(formatCardinal(number), 'dosis')),
+  ),
   defineValueRule(`(${NUMBER})階`, ([number = '']) => ({
     ...createOrdinal(number, 'palapag'),
     semanticClass: 'place',

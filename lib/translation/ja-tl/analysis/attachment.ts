@@ -1,0 +1,34 @@
+import { getHeadLexeme, type Phrase } from '../tree';
+
+/** A possible dependency. */
+export interface Attachment {
+  dependent: Phrase;
+  head: Phrase;
+  /** The phrase before `dependent`. */
+  previous: Phrase | undefined;
+  /** The phrase that `head` depends on. */
+  following: Phrase | undefined;
+  /** The phrases between the two that already depend on `head`. */
+  siblings: Phrase[];
+  isAdjacent: boolean;
+  isRoot: boolean;
+}
+
+/** The cost of a dependency that the grammar does not allow. Each skipped candidate head costs 1. */
+export const UNGRAMMATICAL_COST = 100;
+
+export type Penalty = [cost: number, applies: (attachment: Attachment) => boolean];
+
+export const isNoun = (phrase: Phrase): boolean => phrase.category === 'noun';
+export const isGenitive = (phrase: Phrase | undefined): boolean =>
+  phrase !== undefined && phrase.isAdnominal && !phrase.predicate;
+export const isPerson = (phrase: Phrase): boolean => getHeadLexeme(phrase).semanticClass === 'person';
+
+export function isSpecific(phrase: Phrase): boolean {
+  const { kind, semanticClass } = getHeadLexeme(phrase);
+  return (kind !== 'noun' && kind !== 'suffix') || semanticClass === 'language';
+}
+
+export function isQuantityPhrase(phrase: Phrase): boolean {
+  return getHeadLexeme(phrase).kind === 'quantity';
+}

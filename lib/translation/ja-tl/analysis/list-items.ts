@@ -1,0 +1,93 @@
+import { hasFlag } from '../lexicon';
+import { hasClass, isAnimatePhrase } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getParticle,
+  hasFocus,
+  hasParticle,
+  isTemporal,
+  type Phrase,
+} from '../tree';
+import {
+  isGenitive,
+  isNoun,
+  isPerson,
+  isQuantityPhrase,
+  isSpecific,
+  UNGRAMMATICAL_COST,
+  type Penalty,
+} from './attachment';
+
+const isTime = (phrase: Phrase): boolean =>
+  isTemporal(phrase) || getHeadLexeme(phrase).semanticClass === 'time';
+const isPronoun = (phrase: Phrase): boolean => getHeadLexeme(phrase).kind === 'pronoun';
+
+export const LIST_ITEM_PENALTIES: Penalty[] = [
+  // In AのBとCのD, B pairs with D.
+  [2, ({ previous, head }) => isGenitive(previous) && isGenitive(head)],
+  [2, ({ dependent, head }) => isGenitive(head) && isSpecific(head) && !isSpecific(dependent)],
+  [8, ({ dependent, head }) => isTime(head) !== isTime(dependent)],
+  [
+    8,
+    ({ dependent, head }) =>
+      hasParticle(dependent, 'と') &&
+      isAnimatePhrase(dependent) &&
+      hasClass(getHeadLexeme(head), 'place', 'event', 'abstract') &&
+      !head.isAdnominal,
+  ],
+  [
+    8,
+    ({ dependent, previous, head }) =>
+      hasParticle(dependent, '、') && previous?.category === 'determiner' && hasParticle(head, 'が', 'を'),
+  ],
+  // In それ、どこで買ったの the comma follows a topic.
+  [
+    8,
+    ({ dependent, head }) =>
+      getParticle(dependent) === '、' &&
+      (isPronoun(dependent) ||
+        isPronoun(head) ||
+        (isPerson(dependent) && !isPerson(head) && !isSpecific(head))),
+  ],
+  [
+    6,
+    ({ dependent, head, isAdjacent }) =>
+      getParticle(dependent) === '、' &&
+      !isAdjacent &&
+      getHeadLexeme(dependent).semanticClass !== getHeadLexeme(head).semanticClass &&
+      !head.marker?.conjunction &&
+      head.focusParticles.length === 0,
+  ],
+  [
+    5,
+    ({ dependent, head, isAdjacent }) =>
+      getParticle(dependent) === 'と' &&
+      isPerson(dependent) !== isPerson(head) &&
+      !(isAdjacent && getHeadWord(dependent).isUnknown),
+  ],
+  [
+    4,
+    ({ dependent, siblings }) =>
+      getParticle(dependent) === 'と' && siblings.some((sibling) => sibling.category === 'verb'),
+  ],
+  [UNGRAMMATICAL_COST, ({ dependent }) => getParticle(dependent) === 'と' && !isNoun(dependent)],
+];
+
+/** Whether `dependent` is an earlier item of the list that `head` continues. */
+export function isListItem(dependent: Phrase, head: Phrase): boolean {
+  if (!isNoun(head) || dependent.predicate || dependent.isAdnominal || dependent.isTopic) return false;
+  if (hasFlag(getHeadLexeme(head), 'question') && !hasFlag(getHeadLexeme(dependent), 'question'))
+    return false;
+  if (hasParticle(dependent, '、') && head.predicate && isPronoun(dependent)) return false;
+  const isPaired =
+    hasFocus(dependent, 'も') &&
+    hasFocus(head, 'も') &&
+    dependent.marker === head.marker &&
+    !isQuantityPhrase(head);
+  return (
+    isPaired ||
+    (dependent.marker?.conjunction !== undefined &&
+      !(head.predicate && getParticle(dependent) === 'と' && getHeadLexeme(head).kind === 'adjective'))
+  );
+}
