@@ -10,7 +10,8 @@ export interface TextPair {
   /** Its meaning, for the phone's owner. */
   sourceText: string;
   romaji?: string;
-  isApproximate?: boolean;
+  /** Adds a caution for the reader: a translation can be wrong even when it is not marked approximate. */
+  isMachineTranslation?: boolean;
 }
 
 interface Presentation {

@@ -74,12 +74,12 @@ function PairText({ pair, area }: { pair: TextPair; area: { width: number; heigh
           {romaji}
         </Typography>
       )}
-      {pair.isApproximate && (
+      {pair.isMachineTranslation && (
         <View className="flex-row items-center gap-1.5">
           <Icon name="alert-circle" size={18} color="amber" />
           {/* In the reader's language, which is not the owner's. */}
           <Typography variant="small" color="amber" className="flex-1">
-            {t('translate.approximateNotice', { lng: pair.language })}
+            {t('translate.machineNotice', { lng: pair.language })}
           </Typography>
         </View>
       )}

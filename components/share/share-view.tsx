@@ -58,7 +58,7 @@ function usePdfLabels({ direction, fileName }: TranslationRecord): PdfLabels {
     title: fileName ?? t('share.pdfTitle'),
     tl: t('common.tl'),
     ja: t('common.ja'),
-    footer: `${t('common.appName')} · ${t('translate.approximateNotice')}`,
+    footer: `${t('common.appName')} · ${t('translate.machineNotice')}`,
   };
 }
 

@@ -81,7 +81,13 @@ function ResultActions({ record }: ResultProps): ReactElement {
           icon: 'expand-outline',
           label: t('translate.show'),
           onPress: () =>
-            openFullScreen({ text, language, sourceText, romaji, isApproximate: isApproximate(record) }),
+            openFullScreen({
+              text,
+              language,
+              sourceText,
+              romaji,
+              isMachineTranslation: record.origin !== 'phrase',
+            }),
         },
       ]}
     />

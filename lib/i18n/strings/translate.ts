@@ -103,9 +103,9 @@ export const translate = {
   online: { en: 'online', tl: 'online', ja: 'オンライン' },
   approximate: { en: 'approximate', tl: 'tantiya', ja: 'おおよその訳' },
   approximateMessage: {
-    en: 'Part of this was translated piece by piece, so the meaning may be off. Check the words below, or try shorter sentences.',
-    tl: 'May bahaging isinalin nang paisa-isa, kaya maaaring iba ang kahulugan. Tingnan ang mga salita sa ibaba, o paikliin ang pangungusap.',
-    ja: '一部を語句ごとに訳したため、意味が違う場合があります。下の単語を確認するか、短い文でお試しください。',
+    en: 'Tulay is unsure of part of this, so the meaning may be off. Check the words below, or try shorter sentences.',
+    tl: 'May bahaging hindi tiyak ang Tulay, kaya maaaring iba ang kahulugan. Tingnan ang mga salita sa ibaba, o paikliin ang pangungusap.',
+    ja: '確実に訳せない部分があり、意味が違う場合があります。下の単語を確認するか、短い文でお試しください。',
   },
   bookmark: { en: 'Bookmark', tl: 'I-save', ja: '保存' },
   show: { en: 'Show', tl: 'Ipakita', ja: '見せる' },
@@ -191,7 +191,7 @@ export const translate = {
     tl: 'I-tap kahit saan para iikot',
     ja: '画面をタップすると回転します',
   },
-  approximateNotice: {
+  machineNotice: {
     en: 'This machine translation may not be exact.',
     tl: 'Maaaring hindi eksakto ang saling ito ng makina.',
     ja: '機械翻訳のため、正確でない場合があります。',
