@@ -1,3 +1,4 @@
+import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase } from '../semantics';
 import {
   getHeadLexeme,
@@ -42,6 +43,20 @@ function takesArgument(head: Phrase, dependent: Phrase): boolean {
     particle === 'より' ||
     getHeadLexeme(head).roles?.[particle] !== undefined ||
     (particle === 'に' && DATIVE_ADJECTIVES.test(lemma))
+  );
+}
+
+function takesDative(head: Phrase): boolean {
+  const { lexemes } = getHeadWord(head);
+  return (
+    !!head.predicate?.features.length ||
+    lexemes.some(
+      (lexeme) =>
+        lexeme.roles?.['に'] ||
+        lexeme.verb?.pivot === 'に' ||
+        hasFlag(lexeme, 'speaker') ||
+        hasFlag(lexeme, 'speech'),
+    )
   );
 }
 
@@ -117,6 +132,25 @@ const ARGUMENT_PENALTIES: Penalty[] = [
       isAnimatePhrase(dependent) &&
       !!following?.predicate &&
       hasFeature(following.predicate, 'passive'),
+  ],
+  // The doctor has no role in the relative clause of 医師に熱を下げる薬を出された.
+  [
+    3,
+    ({ dependent, head, isAdjacent }) =>
+      !isAdjacent &&
+      isRelative(head) &&
+      hasParticle(dependent, 'に') &&
+      isPerson(dependent) &&
+      !takesDative(head),
+  ],
+  // A thing is never the subject of a request.
+  [
+    8,
+    ({ dependent, head }) =>
+      hasParticle(dependent, 'が') &&
+      head.predicate?.mood === 'request' &&
+      !head.predicate.isQuestion &&
+      !isAnimatePhrase(dependent),
   ],
   // これが is the subject of the copula in これが買った本です.
   [

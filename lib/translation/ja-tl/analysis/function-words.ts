@@ -116,12 +116,11 @@ function readNounFunctionWords(reading: PhraseReading, tokens: SourceToken[]): P
     );
   }
   // ほど is "about" after a number, and "as" after a noun: 私ほど高くない.
-  if (
-    hasFocus(phrase, 'くらい') &&
-    !phrase.marker &&
-    ['noun', 'name', 'pronoun'].includes(getHeadLexeme(phrase).kind) &&
-    !isTemporal(phrase)
-  ) {
+  const { kind } = getHeadLexeme(phrase);
+  const isStandard = isTemporal(phrase)
+    ? kind === 'time' && tokens[reading.end]?.key === 'ほど'
+    : ['noun', 'name', 'pronoun'].includes(kind);
+  if (hasFocus(phrase, 'くらい') && !phrase.marker && isStandard) {
     return { phrase: { ...phrase, focusParticles: [], isTopic: false, marker: LIKENESS }, end };
   }
   const isManner = isAdjectival && hasParticle(phrase, 'に') && getHeadLexeme(phrase).kind === 'adjective';

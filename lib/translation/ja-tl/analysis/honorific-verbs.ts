@@ -60,7 +60,9 @@ export const expandHonorificVerb: Expansion = (tokens, index) => {
   const isRespectful = next.key === 'に' && afterNext?.key === 'なる';
   const carriers = !hasPrefix ? [] : isRespectful ? [next, afterNext] : next.key === 'する' ? [next] : [];
   if (carriers.length === 0 && !HONORIFIC_AUXILIARIES.includes(next.key)) return null;
-  const lemma = hasPrefix ? convertStemToVerb(token.surface.slice(hasOwnPrefix ? 1 : 0)) : null;
+  const stem = token.surface.slice(hasOwnPrefix ? 1 : 0);
+  // お持ちください asks to bring something, not to have it.
+  const lemma = hasPrefix ? (stem === '持ち' ? '持ってくる' : convertStemToVerb(stem)) : null;
   if (!lemma && !isVerbalNoun(token)) return null;
   const verb = lemma ? [createStemVerb(token, lemma)] : [token, SURU];
   return { replacement: [...verb, ...carriers.map(silenceToken)], tokenCount: 1 + carriers.length };

@@ -1,6 +1,28 @@
 import type { SourceToken } from '../tree';
 import { expandHonorificState, expandHonorificVerb, expandRequestedAction } from './honorific-verbs';
-import { convertStemToVerb, createStemVerb, isVerbalNoun, SURU, type Expansion } from './token-expansion';
+import {
+  convertStemToVerb,
+  createImplicitToken,
+  createStemVerb,
+  isVerbalNoun,
+  SURU,
+  type Expansion,
+} from './token-expansion';
+
+const SHORT_CAUSATIVES = new Map(
+  Object.entries({
+    働かす: '働く',
+    待たす: '待つ',
+    飲ます: '飲む',
+    書かす: '書く',
+    払わす: '払う',
+    歩かす: '歩く',
+    立たす: '立つ',
+    買わす: '買う',
+    行かす: '行く',
+    読ます: '読む',
+  }),
+);
 
 /** In 彼を助けに来る and 書類を提出に行く, the noun before に is a verb with its own object. */
 const expandPurposeNoun: Expansion = (tokens, index) => {
@@ -89,6 +111,17 @@ const expandResultingNoun: Expansion = (tokens, index) => {
   return { replacement: [token, SURU, { ...verb, key: 'れる' }], tokenCount: 3 };
 };
 
+/** 待たされる is short for 待たせられる. */
+const expandShortCausative: Expansion = (tokens, index) => {
+  const [token, next] = tokens.slice(index, index + 2);
+  const lemma = token && next?.key === 'れる' ? SHORT_CAUSATIVES.get(token.lemma) : undefined;
+  if (!token || !lemma) return null;
+  return {
+    replacement: [createStemVerb(token, lemma), createImplicitToken('せる', '動詞,接尾', '未然形')],
+    tokenCount: 1,
+  };
+};
+
 /** どちら is "which" as a subject or an object, and いくら "however much" before ても. */
 const replaceQuestionWord: Expansion = (tokens, index) => {
   const [token, next] = tokens.slice(index, index + 2);
@@ -141,6 +174,7 @@ const EXPANSIONS = [
   expandHonorificVerb,
   expandHonorificState,
   expandPriorAction,
+  expandShortCausative,
   expandRepetition,
   expandMannerNoun,
   expandResultingNoun,

@@ -27,7 +27,12 @@ export const LIST_ITEM_PENALTIES: Penalty[] = [
   // In AのBとCのD, B pairs with D.
   [2, ({ previous, head }) => isGenitive(previous) && isGenitive(head)],
   [2, ({ dependent, head }) => isGenitive(head) && isSpecific(head) && !isSpecific(dependent)],
-  [8, ({ dependent, head }) => isTime(head) !== isTime(dependent)],
+  [
+    8,
+    ({ dependent, head }) =>
+      isTime(head) !== isTime(dependent) &&
+      (isTemporal(head) || isTemporal(dependent) || isPerson(dependent)),
+  ],
   [
     8,
     ({ dependent, head }) =>

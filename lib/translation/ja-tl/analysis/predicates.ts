@@ -29,6 +29,7 @@ export function createPredicate(): Predicate {
 }
 
 function applyEnding(predicate: Predicate, ending: Ending): void {
+  if (ending.negatesVerb) getOuterLayer(predicate).isNegative = true;
   if (ending.modal) predicate.layers.push({ ...createPredicate().layers[0], modal: ending.modal });
   const layer = getOuterLayer(predicate);
   if (ending.isNegative) layer.isNegative = !layer.isNegative;

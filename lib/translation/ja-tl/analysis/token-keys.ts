@@ -101,7 +101,9 @@ export function getTokenKey(token: Token, previous?: Token, next?: Token): strin
     const key = getAuxiliaryKey(token);
     if (key !== undefined) return key;
   }
-  const fixedForm = FIXED_FORMS.get(token.surface);
+  // くださいました reports a favour, where ください and くださいませ ask for one.
+  const isStem = next?.lemma === 'ます' && !next.form.startsWith('命令');
+  const fixedForm = isStem ? undefined : FIXED_FORMS.get(token.surface);
   if (fixedForm) return fixedForm;
   if (isContrastiveNegation(token, previous, next)) return 'なく';
   if (token.surface === 'くれ' && token.form.startsWith('命令')) return 'くれ';

@@ -99,7 +99,10 @@ function listHeads(clause: Clause, head: string): Head[] {
   if (needsVerb) heads.push({ text: 'maging', attachment: 'host' });
   const attachment = clause.infinitive ? 'linked' : 'host';
   // The hindi of a translation such as "hindi magaling" takes the clitics too.
-  const words = /^hindi \S+$/.test(head) ? head.split(' ') : [head];
+  // "Tapos na" is negated as "hindi pa tapos".
+  const words = /^hindi \S+$/.test(head)
+    ? head.split(' ')
+    : [layer.isNegative ? head.replace(/^(\S+) na$/, '$1') : head];
   return [
     ...heads,
     ...words.map((text, index): Head => ({

@@ -7,6 +7,8 @@ export interface Ending {
   /** Opens a new layer, to which the other fields and later endings apply. */
   modal?: Modal;
   isNegative?: boolean;
+  /** Negates the layer that `modal` governs, where `isNegative` negates the modal. */
+  negatesVerb?: boolean;
   isPast?: boolean;
   isProgressive?: boolean;
   isQuestion?: boolean;
@@ -64,6 +66,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
     { isProgressive: true },
   ],
   ['て いらっしゃる|て らっしゃる|て らする', { isProgressive: true, feature: 'honorific' }],
+  ['て ない', { isProgressive: true, isNegative: true }],
   ['て ある', { isPast: true, feature: 'passive' }],
   ['て しまう', { feature: 'unintended' }],
   [
@@ -106,7 +109,7 @@ const MODALITY: [string, Ending][] = [
   ],
   ['べし|こと に なる て いる', { modal: MODALS.advice }],
   [
-    'て も いい|て いい|て も かまう ない|て かまう ない|て も 大丈夫|て も 結構|て も よろしい|て よろしい|て もらう て も いい',
+    'て も いい|て いい|て も かまう ない|て かまう ない|て も 大丈夫|て も 結構|て も よろしい|て よろしい',
     { modal: MODALS.permission },
   ],
   ['で も いい|で も かまう ない|で も 大丈夫|で も 結構', { modal: MODALS.acceptance }],
@@ -153,6 +156,8 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.apology },
   ],
   ['て いい た', { modal: MODALS.relief }],
+  ['ない て いい た', { modal: MODALS.relief, negatesVerb: true }],
+  ['ない て すみません|ない て ごめん|ない て ごめんなさい', { modal: MODALS.apology, negatesVerb: true }],
   ['ば いい た|たら いい た|ば いい た のに|たら いい た のに', { modal: MODALS.regret }],
   ['ござる|ありがとう', {}],
   ['に 違いない|に ちがいない|に 違い ある ない|に 決まる て いる', { modal: MODALS.certainty }],
@@ -221,6 +226,10 @@ const MOOD: [string, Ending][] = [
     { modal: MODALS.permission, feature: 'humble', isQuestion: true },
   ],
   [listRequests('て|'), { mood: 'request', isQuestion: true }],
+  [
+    'て もらう て も いい|て もらう て いい|て いただく て も いい|て いただく て も よろしい',
+    { mood: 'request', isQuestion: true },
+  ],
   ['なさい', { mood: 'command' }],
   ['な(禁止)', { mood: 'command', isNegative: true }],
   ['う', { mood: 'hortative' }],
@@ -234,7 +243,7 @@ const MOOD: [string, Ending][] = [
     { feature: 'confirmation' },
   ],
   ['ね', { feature: 'shared' }],
-  ['よ|わ|ぞ|ぜ|さ|なあ|なぁ|ねえ|の 。|の ?|の よ|の ね|もん|とも|ー', {}],
+  ['よ|わ|ぞ|ぜ|さ|なあ|なぁ|ねえ|の 。|の ?|の よ|の ね|もん|とも|ー|や 。', {}],
 ];
 
 /** A sentence that stops at a conjunction implies its rest. */
@@ -245,6 +254,7 @@ const ELLIPSES: [string, Ending][] = [
   ['が 。|けど 。|の だ が 。|の だ けど 。|し 。|けど ね 。', {}],
   ['から 。|ので 。|から ね 。|の だ から 。', { clitic: 'kasi' }],
   ['のに 。', { clitic: 'sana' }],
+  ['たら ?|たら どう ?', { mood: 'request', isQuestion: true }],
   ['って 。|だって 。|の だって 。|の だって ね|と いう 。|という 。', { clitic: 'raw' }],
 ];
 

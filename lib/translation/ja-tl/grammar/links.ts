@@ -92,6 +92,10 @@ export const LINK_RULES = createRuleTable<Link>([
     defineLeadingLink('sa sandaling {},', { aspect: 'infinitive' }),
   ],
   ['たび に|たび|度 に', defineLeadingLink('tuwing {},', { aspect: 'ongoing' })],
+  [
+    'て から で ない と|て から で ない ば',
+    defineLeadingLink("hangga't hindi {},", { aspect: 'ongoing', omitsSubject: true }),
+  ],
   ['限り|かぎり', defineLeadingLink("hangga't {},", { aspect: 'ongoing' })],
   ['につれて|につれ|に つれる て|に従って', defineLeadingLink('habang {},', { aspect: 'ongoing' })],
   ['間|間 に|間 は|うち に|あいだ', defineTrailingLink('habang {}', { aspect: 'ongoing', strength: 2 })],

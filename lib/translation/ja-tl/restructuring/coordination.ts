@@ -1,5 +1,5 @@
 import { LINKS } from '../grammar/links';
-import { getHeadLexeme, getParticle, isPlainTopic, type Phrase, type Predicate } from '../tree';
+import { getHeadLexeme, getParticle, hasFeature, isPlainTopic, type Phrase, type Predicate } from '../tree';
 
 function isSequenced(phrase: Phrase): boolean {
   return phrase.link?.aspect === 'inherited';
@@ -45,6 +45,7 @@ export function moveAuxiliaryToFirstClause(phrase: Phrase): Phrase | null {
   if (
     !coversBoth ||
     hasOwnSubject ||
+    hasFeature(first.predicate, 'passive') ||
     first.predicate.layers.length > 1 ||
     first.predicate.layers[0].isProgressive
   )
@@ -101,9 +102,11 @@ export function restructureCorrection(phrase: Phrase): Phrase | null {
 /** 無理しないで、休んで gives two orders, where 傘を持たないで出かけた tells how. */
 export function separateNegativeOrder(phrase: Phrase): Phrase | null {
   const first = phrase.dependents.find(({ link, hasComma }) => link === LINKS.omission && hasComma);
-  if (!first?.predicate || !phrase.predicate || phrase.predicate.mood === 'statement') return null;
+  if (!first?.predicate || !phrase.predicate) return null;
+  const isStatement = phrase.predicate.mood === 'statement';
+  if (isStatement && phrase.category === 'verb') return null;
   const layers: Predicate['layers'] = [{ ...first.predicate.layers[0], isNegative: true }];
-  const predicate = { ...first.predicate, layers, mood: phrase.predicate.mood };
+  const predicate = { ...first.predicate, layers, mood: isStatement ? 'command' : phrase.predicate.mood };
   return first.predicate.layers.length === 1
     ? replaceDependent(phrase, first, { ...first, predicate, link: LINKS.juxtaposition })
     : null;

@@ -1,4 +1,4 @@
-import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import { getHeadLexeme, getHeadWord, isTemporal, type Phrase } from '../tree';
 
 /**
  * 〜と思う in the present gives the speaker's opinion, or asks the listener's. The quoted clause becomes
@@ -20,7 +20,9 @@ export function restructureOpinion(phrase: Phrase): Phrase | null {
     isPast &&
     isProgressive &&
     !predicate.isQuestion &&
-    !dependents.some((dependent) => dependent.isTopic && getHeadLexeme(dependent).tl !== 'ako');
+    !dependents.some(
+      (dependent) => dependent.isTopic && !isTemporal(dependent) && getHeadLexeme(dependent).tl !== 'ako',
+    );
   const isPlain =
     outerLayers.length === 0 &&
     !isNegative &&

@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { createCollocationKey, hasFlag, type Lexeme, type Lexicon } from '../lexicon';
-import { isExistential } from '../semantics';
+import { isAnimatePhrase, isExistential } from '../semantics';
 import {
   findSuffix,
   getHeadLexeme,
@@ -9,6 +9,7 @@ import {
   hasModal,
   hasParticle,
   isComplement,
+  isPlainTopic,
   type Phrase,
   type Word,
 } from '../tree';
@@ -80,7 +81,12 @@ function listArgumentCandidates(argument: Phrase, head: Phrase): Candidate[] {
   const { semanticClass, kind } = (
     findSuffix(lastWord) && !findSuffix(lastWord)?.semanticClass ? argument.words[0] : lastWord
   ).lexemes[0];
-  return listParticles(argument, head).flatMap((particle) => {
+  // は also stands for に: 風呂は入る.
+  const topicKeys =
+    isPlainTopic(argument) && !isAnimatePhrase(argument)
+      ? listKeys([noun, noun.replace(/^[おご]/, '')], 'に')
+      : [];
+  const candidates = listParticles(argument, head).flatMap((particle) => {
     const lexicalKeys = [
       ...listKeys([noun, noun.replace(/^[おご]/, '')], particle),
       ...listLightVerbKeys(noun, particle, getHeadWord(head)),
@@ -92,6 +98,7 @@ function listArgumentCandidates(argument: Phrase, head: Phrase): Candidate[] {
       ...classKeys.map((key) => ({ key, argument, isLexical: false })),
     ];
   });
+  return [...candidates, ...topicKeys.map((key) => ({ key, argument, isLexical: true }))];
 }
 
 /** Returns the collocations that `head` may be part of: words before classes, and the nearest argument first. */

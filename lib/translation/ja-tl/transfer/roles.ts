@@ -18,6 +18,7 @@ import {
   isFilled,
   listByRole,
   OBJECT,
+  SETTING,
   SUBJECT,
   UNMARKED,
   VOCATIVE,
@@ -30,8 +31,12 @@ function isAdverbial(phrase: Phrase, { head, nominals }: RoleInput): boolean {
   const { kind } = getHeadLexeme(phrase);
   // 月曜日は休みだ has a date as its subject.
   const isOnlyTopic = phrase.isTopic && kind !== 'time' && head.category === 'noun' && nominals.length === 1;
+  const isBound =
+    phrase.words[0].lexemes[0].kind === 'quantity' && /^(以上|以下|未満)$/.test(getHeadWord(phrase).surface);
   const isBareQuantity =
-    kind === 'quantity' && !phrase.isTopic && phrase.dependents.every(({ category }) => category !== 'noun');
+    (kind === 'quantity' || isBound) &&
+    !phrase.isTopic &&
+    phrase.dependents.every(({ category }) => category !== 'noun');
   return !isOnlyTopic && (isTemporal(phrase) || isBareQuantity);
 }
 
@@ -47,6 +52,9 @@ function getInitialRole(phrase: Phrase, input: RoleInput): string {
     return 'に';
   const isPointInTime = isTemporal(phrase) && (lexeme.kind !== 'duration' || phrase.words.length > 1);
   if (hasParticle(phrase, 'に') && isPointInTime && input.lexemes[0].roles?.['に'] !== '{}') return ADVERBIAL;
+  // The に of もらう names the giver, which 誕生日に is not.
+  const namesGiver = input.lexemes[0].roles?.['に']?.startsWith('mula');
+  if (hasParticle(phrase, 'に') && namesGiver && hasClass(lexeme, 'time', 'event')) return SETTING;
   if (hasParticle(phrase, 'と') && lexeme.tl === 'ano' && !hasArgument(input.head, 'を')) return OBJECT;
   if (!hasParticle(phrase, '', '、', 'や')) return getParticle(phrase);
   if (hasFocus(phrase, 'でも') && hasClass(lexeme, 'place', 'organization')) return 'で';

@@ -1,6 +1,6 @@
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
-import { getHeadLexeme, hasFeature, type Phrase } from '../tree';
+import { getHeadLexeme, getHeadWord, hasArgument, hasFeature, type Phrase } from '../tree';
 import {
   isFilled,
   listByRole,
@@ -24,6 +24,12 @@ function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const { lexemes, predicate } = input;
   const lexeme = getHeadLexeme(topic);
   if (!lexemes[0].verb || lacksObject(roles, input)) return false;
+  const isDestination =
+    hasClass(lexeme, 'place', 'organization') && /^(行く|通う)$/.test(getHeadWord(input.head).lemma);
+  if (isDestination && !isFilled(roles, 'に', input)) return true;
+  // In 外は雪が降る the verb's translation already holds the subject.
+  if (hasClass(lexeme, 'place') && hasArgument(input.head, 'が') && !isFilled(roles, OBJECT, input))
+    return true;
   if (hasClass(lexeme, 'organization'))
     return hasFeature(predicate, 'potential') && !predicate.layers[0].isPast;
   // その件は返事します: a matter does not answer.

@@ -115,11 +115,14 @@ export const QUANTITY_RULES: ValueRule[] = [
     tl: `${joinLinked(formatCardinal(hours), 'oras')} at ${joinLinked(formatCardinal(minutes), 'minuto')}`,
   })),
   // 度 counts times up to a few, and degrees beyond that.
-  defineValueRule('([0-9]{2,3}(?:\\.[0-9])?)度(?:([0-9])分)?', ([degrees, tenths]) => ({
-    kind: 'quantity',
-    tl: `${degrees}${tenths ? `.${tenths}` : ''} degrees`,
-    flags: ['measure'],
-  })),
+  defineValueRule(
+    '([0-9]{2,3}(?:\\.[0-9])?|[二三四]十[一二三四五六七八九]?)度(?:([0-9一二三四五六七八九])分)?',
+    ([degrees = '', tenths]) => ({
+      kind: 'quantity',
+      tl: `${formatDigits(degrees)}${tenths ? `.${formatDigits(tenths)}` : ''} degrees`,
+      flags: ['measure'],
+    }),
+  ),
   defineValueRule(`(${NUMBER})(?:番目|つ目|人目|個目)`, ([number = '']) => createOrdinal(number)),
   defineValueRule(`(${NUMBER})(${COUNTER})目`, ([number = '', counter = '']) =>
     createOrdinal(number, COUNTERS.get(counter)?.tl),
@@ -131,6 +134,10 @@ export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule(`(${NUMBER})回分`, ([number = '']) =>
     createNoun(joinLinked(formatCardinal(number), 'dosis')),
   ),
+  defineValueRule(`(${NUMBER})人(?:兄弟|姉妹|きょうだい)`, ([number = '']) => ({
+    kind: 'noun',
+    tl: joinLinked(formatCardinal(number), 'magkakapatid'),
+  })),
   defineValueRule(`(${NUMBER})階`, ([number = '']) => ({
     ...createOrdinal(number, 'palapag'),
     semanticClass: 'place',
