@@ -11,6 +11,8 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['no agent as a passive', 'Kinain ang tinapay.', 'パンが食べられました。'],
     ['an animal agent as a passive', 'Hinabol ng aso ang guro.', '先生は犬に追いかけられました。'],
     ['ay inversion', 'Ang guro ay bumili ng tinapay.', '先生はパンを買いました。'],
+    ['a beneficiary', 'Ipinagbayad ko ang guro.', '私は先生のために払いました。'],
+    ['an age as an attribute', 'Natutulog ang batang wala pang anim na taon.', '6歳未満の子供は寝ています。'],
     ['kita', 'Hahabulin kita.', '私はあなたを追いかけます。'],
   ],
   'aspect and mood': [
@@ -22,6 +24,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['inability', 'Hindi ako makakain.', '私は食べられません。'],
     ['a command', 'Bumili ka ng tubig.', '水を買ってください。'],
     ['a request with paki-', 'Pakibili ang gamot.', '薬を買ってください。'],
+    ['an emphatic negator', 'Hinding-hindi ako uuwi.', '私は帰りません。'],
     ['a prohibition', 'Huwag kang tumakbo.', '走らないでください。'],
     ['an invitation', 'Umuwi na tayo.', '帰りましょう。'],
     ['a bare root', 'Kain tayo.', '食べましょう。'],
@@ -36,6 +39,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a favour', 'Puwede ka bang magbayad?', '払ってもらえますか。'],
     ['negation before a modal', 'Hindi mo kailangang magbayad.', '払う必要はありません。'],
     ['negation after a modal', 'Puwede kang hindi magbayad.', '払わなくてもいいです。'],
+    ['a ban on two verbs', 'Bawal kumain o matulog.', '食べてはいけず、寝てはいけません。'],
     ['a ban', 'Bawal kumain dito.', 'ここで食べてはいけません。'],
     ['a modal over two verbs', 'Kailangan mong umuwi at matulog.', '帰って、寝る必要があります。'],
     [

@@ -1,5 +1,6 @@
 // Noun phrases joined by at, o or commas.
 import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
+import { ATTRIBUTE_NOUNS } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
 import {
   chain,
@@ -10,7 +11,7 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { getSemanticClass, hasClass, listModifiers } from './features';
+import { getHeadLexeme, getSemanticClass, listModifiers } from './features';
 import type { NounPhrase } from './tree';
 
 export function isSelfContained(phrase: NounPhrase): boolean {
@@ -24,8 +25,7 @@ function createList(first: NounPhrase, rest: NounPhrase, conjunction: Notation):
   // In "pangalan at tirahan ng bata", the possessor of the last noun owns both.
   const isShared =
     first.modifiers.length === 0 &&
-    first.head.type !== 'name' &&
-    hasClass(first, 'abstract', 'time', 'body', 'place') &&
+    (first.head.type === 'date' || ATTRIBUTE_NOUNS.has(getHeadLexeme(first)?.entry.tl ?? '')) &&
     rest.modifiers.length === 1 &&
     rest.modifiers[0]?.type === 'possessor';
   const items = [first, isShared ? { ...rest, modifiers: [] } : rest];

@@ -105,6 +105,11 @@ function getNameCost(chart: Chart, span: Span): number {
   if (wordLexemes.length > 1 && wordLexemes[0]?.some(isPersonalName))
     return COSTS.laterWord * wordLexemes.length;
   const knownWordCount = wordLexemes.filter((lexemes) => lexemes.length > 0).length;
+  // A heading capitalises its gerunds too: Pagkumpirma.
+  const isGerundForm = chart.lexemes[span.firstTokenIndex]?.some(
+    ({ entry, span: word }) => word.key.startsWith('pag') && !entry.isUnknown,
+  );
+  if (isGerundForm) return Infinity;
   const initialCost = span.firstTokenIndex === 0 ? COSTS.sentenceInitial : 0;
   return (
     COSTS.firstWord +

@@ -180,10 +180,13 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
     chain(matchOptionalLinker(chart, next, 0), (unitPosition) => matchTable(chart, unitPosition, UNITS))
       .length > 0;
   return [
-    ...mapParses(prefix.isPlural ? [] : matchWords(chart, position, 'mga'), () => ({
-      ...prefix,
-      isPlural: true,
-    })),
+    ...mapParses(
+      prefix.isPlural && prefix.modifiers.length === 0 ? [] : matchWords(chart, position, 'mga'),
+      () => ({
+        ...prefix,
+        isPlural: true,
+      }),
+    ),
     ...mapParses(linked(matchTable(chart, position, OBLIQUE_PRONOUNS)), ({ rule }) =>
       addModifier(prefix, { type: 'possessor', phrase: createPronounPhrase(rule) }),
     ),

@@ -72,9 +72,20 @@ function attachEnclitic(token: Token, host: Token): boolean {
   return true;
 }
 
+/** Whether the text is Tagalog in capitals, where a capital no longer marks a name. */
+function isShouted(sentence: string): boolean {
+  return (
+    !/[a-z]/.test(sentence) &&
+    /\b(ANG|NG|SA|MGA|AY|BAWAL|HUWAG|WALANG|PO|AKO|HINDI)\b/.test(sentence) &&
+    !/\b(SI|NI|KAY)\b/.test(sentence)
+  );
+}
+
 export function tokenizeSentence(sentence: string): Token[] {
   const scannedTokens = scanTokens(
-    standardizeTagalog(sentence).replace(DETACHED_PREFIX, '$1$2-').replace(DETACHED_EQUATIVE, '$1$2-'),
+    standardizeTagalog(isShouted(sentence) ? sentence.toLowerCase() : sentence)
+      .replace(DETACHED_PREFIX, '$1$2-')
+      .replace(DETACHED_EQUATIVE, '$1$2-'),
   );
   const tokens: Token[] = [];
   scannedTokens.forEach((token, index) => {

@@ -82,6 +82,8 @@ export function getAspectualAdverb(
   }
   if (!has('na') || has('lang')) return '';
   if (has('naman')) return 'また';
+  // With a duration, na says "by now" rather than "no longer".
+  if (frame.obliques.some(({ phrase }) => phrase.head.type === 'amount')) return '';
   if (isNegated) return 'もう';
   const isCounted = clause.predicate.type === 'nominal' && clause.predicate.phrase.head.type !== 'word';
   const hasTime = frame.obliques.some(({ phrase }) => hasClass(phrase, 'time')) || frame.subject?.isFocused;

@@ -61,6 +61,7 @@ export function translateIndirectQuestion(clause: Clause, context: Context): Phr
 /** An -um- verb with a subject of its own is completed rather than an infinitive. */
 function isInfinitiveComplement(complement: Clause): boolean {
   const verb = getVerb(complement);
+  if (listDependents(complement, 'negator').some(({ negation }) => negation === 'prohibitive')) return true;
   return (
     isInfinitiveClause(complement) && !(verb && getAspect(verb) === 'unmarked' && getSubject(complement))
   );

@@ -15,6 +15,7 @@ import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { CLASSIFIER_NOUNS, PLURALIZED_NOUNS } from '../grammar/nouns';
 import { PARA, SA, TOWARD } from '../grammar/prepositions';
 import type { LexiconSense } from '../lexicon/store';
+import { readAgeAttributes } from '../restructuring/ages';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
@@ -113,6 +114,8 @@ function translateObliqueModifier(
   context: Context,
 ): Phrase {
   const object = translateNounPhrase(phrase, context);
+  if (preposition.attributive === 'について の' && (context.isFormal || context.isHeading))
+    return join(object, 'に 関する=かんする');
   if (preposition === TOWARD && hasClass(noun, 'vehicle', 'document')) return join(object, '行き=ゆき の');
   if (
     preposition === PARA &&
@@ -280,5 +283,5 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
     !head.quantity.isOrdinal;
   if (isMeasure && possessor && !getPronoun(possessor.phrase))
     return translateMeasure(phrase, possessor.phrase, context);
-  return applyModifiers(translateHead(phrase, context), phrase, context);
+  return applyModifiers(translateHead(phrase, context), readAgeAttributes(phrase), context);
 }

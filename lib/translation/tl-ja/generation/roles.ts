@@ -31,6 +31,7 @@ function findAgent(
 ): NounPhrase | undefined {
   const agent = phrases.find(isPersonalPronoun) ?? phrases.find(isAnimate);
   if (agent || phrases.length > 1) return agent ?? phrases[0];
+  if (phrases[0]?.head.type === 'amount' && phrases[0].head.unit) return undefined;
   if (verb.steps.includes('request') || (getAspect(verb) === 'infinitive' && !undergoer)) return undefined;
   // In "binigyan ako ng gamot" the ng phrase is what is given.
   const takesTheme =

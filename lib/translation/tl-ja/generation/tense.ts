@@ -1,7 +1,14 @@
 // Tense, aspect and mood: Tagalog marks aspect on the verb, and leaves tense and commands to the context.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { getAspect, getPronoun, hasGoverningModal, isAnimate, listDependents } from '../analysis/features';
+import {
+  getAspect,
+  getPronoun,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+  listDependents,
+} from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
@@ -126,7 +133,10 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
         context.level !== 'main' &&
         !listDependents(clause, 'adverb').length &&
         !RESULT_VERBS.has(verb.entry.senses[0].ja);
+      const isTimetable =
+        context.isQuestion && hasClass(roles.actor, 'vehicle') && !clause.enclitics.includes('pa');
       const isGeneral =
+        isTimetable ||
         isGeneric ||
         isHabitual(clause) ||
         context.isPunctual ||

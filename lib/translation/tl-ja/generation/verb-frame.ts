@@ -48,8 +48,13 @@ function getThemeParticle(
     : 'を';
 }
 
-function getUndergoerParticle(verb: Lexeme, sense: LexiconSense, hasTheme: boolean): Notation {
-  if (verb.entry.voice === 'beneficiary') return sense.particle ?? 'に';
+function getUndergoerParticle(
+  undergoer: NounPhrase,
+  verb: Lexeme,
+  sense: LexiconSense,
+  hasTheme: boolean,
+): Notation {
+  if (verb.entry.voice === 'beneficiary' && isAnimate(undergoer)) return sense.particle ?? 'の ため に';
   if (hasTheme)
     return sense.particle ?? (SOURCE_VERBS.has(sense.ja) && verb.entry.tl !== 'bilhan' ? 'から' : 'に');
   return sense.particle ?? (verb.entry.voice === 'actor' && !sense.isTransitive ? 'が' : 'を');
@@ -83,7 +88,10 @@ function listComplements(
     complements.push({ phrase: roles.actor, particle: isPassive || isAnimate(roles.actor) ? 'に' : 'が' });
   }
   if (roles.undergoer && !isPassive)
-    complements.push({ phrase: roles.undergoer, particle: getUndergoerParticle(verb, sense, hasTheme) });
+    complements.push({
+      phrase: roles.undergoer,
+      particle: getUndergoerParticle(roles.undergoer, verb, sense, hasTheme),
+    });
   roles.themes.forEach((phrase, index) =>
     complements.push({
       phrase,

@@ -6,7 +6,7 @@ import { createTable, createWordSet, type Notation } from './table';
 
 /** Adjectives that evaluate their complement, which is then their subject. Others describe its manner. */
 export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
-  '難しい|簡単|易しい|やさしい|大変|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
+  '難しい|簡単|易しい|やさしい|大変|安全|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
     { form: 'nonPast', suffix: 'の は' },
   '上手|優れた|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
   '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },

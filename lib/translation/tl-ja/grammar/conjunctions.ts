@@ -48,11 +48,11 @@ export const IF: Conjunction = {
 const BECAUSE: Conjunction = {
   form: 'explanatory',
   suffix: 'ので 、',
-  formal: { form: 'attributive', suffix: 'ため 、' },
 };
 export const IN_ORDER_TO: Conjunction = {
   form: 'nonPast',
   suffix: 'ため に',
+  formal: { form: 'nonPast', suffix: 'ため に 、' },
   negative: { form: 'nonPast', suffix: 'よう に' },
   takesInfinitive: true,
   isPunctual: true,
@@ -83,6 +83,7 @@ export const SUBORDINATORS = createTable<Conjunction>({
     ...IF,
     formal: { form: 'attributive', suffix: 'とき は 、' },
   },
+  'hindi sa|hindi naman sa': { form: 'attributive', suffix: 'わけ で は なく 、', cost: 0.5 },
   'dahil|kasi|sapagkat|dahil sa|palibhasa|gawa ng|because|porke|yamang': BECAUSE,
   'para|upang|nang sa gayon|para sa': IN_ORDER_TO,
   'noong|nang': WHEN,
@@ -148,7 +149,7 @@ export const OPENERS = createTable<Notation>({
   'pero|kaso|kaya lang|but': 'でも',
   "ngunit|subalit|datapwat|gayunpaman|gayunman|gayon pa man|gayon man|nguni't": 'しかし',
   "kaya|kaya't|kaya naman|so|kung kaya": 'だから',
-  'samakatuwid|samakatwid|dahil dito|sa gayon|bunga nito': 'その ため',
+  'samakatuwid|samakatwid|dahil dito|dahil doon|sa gayon|bunga nito': 'その ため',
   'kung gayon|kung ganoon|kung ganon|kung ganun|edi': 'それでは',
   'o|o kaya': 'または',
   'kung hindi': 'そう で なければ',

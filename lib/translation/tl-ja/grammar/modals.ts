@@ -220,7 +220,10 @@ export const ENCLITIC_MODALS = createTable<Modal>({ raw: HEARSAY, 'yata|ata': AP
 
 export type Negation = 'plain' | 'prohibitive';
 
-export const NEGATORS = createTable<Negation>({ hindi: 'plain', huwag: 'prohibitive' });
+export const NEGATORS = createTable<Negation>({
+  'hindi|hinding-hindi|hinding hindi': 'plain',
+  huwag: 'prohibitive',
+});
 
 /** Words that make the clause a request. */
 export const REQUEST_WORDS = createTable<true>({

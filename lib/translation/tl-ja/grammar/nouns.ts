@@ -123,7 +123,7 @@ export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({
   'ngayong hapon|mamayang hapon': relativeTime('今日=きょう の 午後=ごご'),
   'bukas ng umaga': relativeTime('明日=あした の 朝=あさ'),
   'makalawa|samakalawa': relativeTime('あさって'),
-  kamakalawa: relativeTime('おととい', true),
+  'kamakalawa|noong makalawa': relativeTime('おととい', true),
   'noong isang araw': relativeTime('先日=せんじつ', true),
   'kamakailan|nitong mga nakaraang araw|lately': relativeTime('最近=さいきん'),
   'kinabukasan|susunod na araw|sumunod na araw': relativeTime('翌日=よくじつ'),
@@ -269,4 +269,9 @@ export const HUMAN_ADJECTIVES = createWordSet(
 /** After sa, these Japanese nouns are the means of an action rather than its object. */
 export const MEANS_NOUNS = createWordSet(
   '電話 携帯電話 メール インターネット ネット テレビ ラジオ アプリ ウェブサイト',
+);
+
+/** Nouns that are always somebody's or something's, and so share the possessor of the next noun in a list. */
+export const ATTRIBUTE_NOUNS = createWordSet(
+  'pangalan apelyido address tirahan edad lagda pirma numero petsa oras lugar uri laki taas bigat timbang haba dami kulay hugis lakas sanhi ama ina magulang loob labas harap simula',
 );

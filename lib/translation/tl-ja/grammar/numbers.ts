@@ -51,7 +51,7 @@ const SPANISH_WORDS = [
   'disinuwebe|disenuwebe',
 ];
 const SPANISH_TEN_WORDS = [
-  'beynte|bente',
+  'beynte|beinte|bente',
   'treynta|trenta',
   'kuwarenta|kwarenta',
   'singkuwenta|singkwenta',
@@ -97,7 +97,7 @@ export const HOUR_WORDS = createTable<number>(numberWords(SPANISH_WORDS.slice(0,
 
 export const MULTIPLIERS = createTable<number>({
   'daan|raan|hundred': 100,
-  'libo|thousand': 1e3,
+  'libo|mil|thousand': 1e3,
   lapad: 1e4,
   'milyon|million': 1e6,
   'bilyon|billion': 1e9,

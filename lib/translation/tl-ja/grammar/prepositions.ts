@@ -86,9 +86,13 @@ export const PREPOSITIONS = createTable<Preposition>({
   }),
   'ayon|sang-ayon': withSa('に よると 、', 'に よる'),
   alinsunod: withSa('に 従って=したがって', 'に 従った=したがった'),
-  'batay|base|nakabatay|nakabase': withSa('に 基づいて=もとづいて', 'に 基づく=もとづく', {
-    predicate: 'に 基づいている=もとづいている',
-  }),
+  'batay|base|nakabatay|nakabase|nababatay|binabase|ibinabatay': withSa(
+    'に 基づいて=もとづいて',
+    'に 基づく=もとづく',
+    {
+      predicate: 'に 基づいている=もとづいている',
+    },
+  ),
   depende: withSa('に よって', 'に よる', { predicate: '次第=しだい' }),
   'laban|kontra': withSa('に 対して=たいして', 'に 対する=たいする', {
     prefersNoun: true,

@@ -14,6 +14,7 @@ import {
   listModifiers,
   namesAction,
 } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Dependent, Modifier } from '../analysis/tree';
 import { MANY, SOMEONE, SOMETHING } from '../grammar/nouns';
 import {
@@ -165,4 +166,33 @@ export const refocusPronoun: Rewrite = (clause) => {
     ...replaceDependent(clause, subject, { ...subject, phrase: predicate.phrase }),
     predicate: { ...predicate, phrase: subject.phrase },
   };
+};
+
+/** "May nakasulat na pangalan" says that a name is written: 名前が書いてあります. */
+export const undoExistentialState: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (
+    predicate.type !== 'existential' ||
+    !predicate.phrase ||
+    predicate.existential.amount ||
+    getSubject(clause)
+  )
+    return undefined;
+  const { phrase, existential } = predicate;
+  const state = listModifiers(phrase, 'relative').find(
+    ({ clause: inner }) =>
+      inner.predicate.type === 'adjective' &&
+      inner.predicate.lexeme.span.key.startsWith('naka') &&
+      !inner.predicate.lexeme.span.key.startsWith('nakaka') &&
+      !isNegated(inner) &&
+      !getSubject(inner),
+  );
+  if (!state) return undefined;
+  const subject = createArgument('ang', {
+    ...phrase,
+    modifiers: phrase.modifiers.filter((each) => each !== state),
+    isFocused: !existential.isNegative,
+  });
+  const negators: Dependent[] = existential.isNegative ? [{ type: 'negator', negation: 'plain' }] : [];
+  return mergeClauses(clause, [...clause.dependents, ...negators, subject], state.clause);
 };

@@ -32,13 +32,12 @@ export const distributeOperators: Rewrite = (clause) => {
   const modals = listDependents(clause, 'modal');
   const isGoverned =
     isInfinitiveClause(next) && (modals.length > 0 || listDependents(clause, 'request').length > 0);
-  const isDenied = isNegated(clause) && coordinate.conjunction === OR;
+  const isNegative = isNegated(clause) || modals.some(({ modal }) => modal.rule.affirmative.isNegative);
+  const isDenied = isNegative && coordinate.conjunction === OR;
   if (!isGoverned && !isDenied) return undefined;
   const operators = clause.dependents.filter(
     ({ type }) => type === 'modal' || type === 'negator' || type === 'request',
   );
-  // Japanese says a modal once, on the last verb, unless it is negative.
-  const repeatsModals = isNegated(clause) || modals.some(({ modal }) => modal.rule.affirmative.isNegative);
   const governedNext: Dependent = {
     ...coordinate,
     conjunction: isDenied ? AND : coordinate.conjunction,
@@ -57,7 +56,8 @@ export const distributeOperators: Rewrite = (clause) => {
   return replaceDependent(
     {
       ...clause,
-      dependents: [...limits, ...clause.dependents.filter((each) => repeatsModals || each.type !== 'modal')],
+      // Japanese says a modal once, on the last verb, unless it is negative.
+      dependents: [...limits, ...clause.dependents.filter((each) => isNegative || each.type !== 'modal')],
     },
     coordinate,
     governedNext,
@@ -74,4 +74,17 @@ export const readNotOnly: Rewrite = (clause) => {
     .filter((dependent) => dependent !== negator)
     .map((dependent) => (dependent === coordinate ? { ...coordinate, conjunction: NOT_ONLY } : dependent));
   return { ...clause, dependents, enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'lang') };
+};
+
+/** "Iwasang tumakbo at lumangoy" avoids both, where the te form would ask for the first. */
+export const listAvoidedActions: Rewrite = (clause) => {
+  const [complement] = listDependents(clause, 'complement');
+  if (!complement || getVerb(clause)?.entry.senses[0].ja !== '避ける') return undefined;
+  const [coordinate] = listDependents(complement.clause, 'coordinate');
+  if (coordinate?.conjunction !== AND) return undefined;
+  const actions = replaceDependent(complement.clause, coordinate, {
+    ...coordinate,
+    conjunction: { form: 'past', suffix: 'り 、' },
+  });
+  return replaceDependent(clause, complement, { ...complement, clause: actions });
 };

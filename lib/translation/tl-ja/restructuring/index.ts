@@ -21,12 +21,15 @@ import {
   undoCleft,
   undoExistentialCleft,
   undoExistentialRelative,
+  undoExistentialState,
   undoQuantifierCleft,
 } from './clefts';
-import { distributeOperators, readNotOnly } from './coordination';
+import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
+import { readAsAccident, selectDurationSense } from './verbs';
 
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
+  undoExistentialState,
   makeDateTheSubject,
   refocusPronoun,
   selectNationalitySense,
@@ -42,6 +45,9 @@ const REWRITES = [
   undoExistentialRelative,
   readAdjectiveAsManner,
   raiseSubject,
+  readAsAccident,
+  selectDurationSense,
+  listAvoidedActions,
   distributeOperators,
   mergeBodyPart,
   readAsDuration,
