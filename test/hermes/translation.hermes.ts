@@ -24,7 +24,7 @@ function createReplayingPack({ rowsByQuery }: TranslationFixture): SqlDatabase {
       );
     },
     runStatement: rejectWrite,
-    executeScript: rejectWrite,
+    executeScript: (sql) => (sql.startsWith('PRAGMA cache_size') ? Promise.resolve() : rejectWrite()),
     close: () => Promise.resolve(),
   };
 }
