@@ -1,3 +1,4 @@
+import { LINKS } from '../grammar/links';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase } from '../semantics';
 import {
@@ -127,7 +128,7 @@ const ARGUMENT_PENALTIES: Penalty[] = [
   [
     6,
     ({ dependent, head, following }) =>
-      isComplement(head) &&
+      (isComplement(head) || head.link === LINKS.intent) &&
       hasParticle(dependent, 'に', 'から') &&
       isAnimatePhrase(dependent) &&
       !!following?.predicate &&
@@ -136,8 +137,8 @@ const ARGUMENT_PENALTIES: Penalty[] = [
   // The doctor has no role in the relative clause of 医師に熱を下げる薬を出された.
   [
     3,
-    ({ dependent, head, isAdjacent }) =>
-      !isAdjacent &&
+    ({ dependent, head, following, isAdjacent }) =>
+      (!isAdjacent || (following !== undefined && hasParticle(following, 'を') && !isPerson(following))) &&
       isRelative(head) &&
       hasParticle(dependent, 'に') &&
       isPerson(dependent) &&

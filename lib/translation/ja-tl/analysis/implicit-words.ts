@@ -122,6 +122,22 @@ const expandShortCausative: Expansion = (tokens, index) => {
   };
 };
 
+/** The final ない of 暑くも寒くもない negates both adjectives. */
+const expandSharedNegation: Expansion = (tokens, index) => {
+  const [token, particle] = tokens.slice(index, index + 2);
+  if (!token?.pos.startsWith('形容詞') || !token.surface.endsWith('く') || particle?.key !== 'も')
+    return null;
+  const followingText = tokens
+    .slice(index + 2, index + 8)
+    .map(({ surface }) => surface)
+    .join('');
+  if (!/くも(?:な|ありませ)/.test(followingText)) return null;
+  return {
+    replacement: [token, createImplicitToken('ない', '助動詞'), createImplicitToken('て', '助詞,接続助詞')],
+    tokenCount: 2,
+  };
+};
+
 /** どちら is "which" as a subject or an object, and いくら "however much" before ても. */
 const replaceQuestionWord: Expansion = (tokens, index) => {
   const [token, next] = tokens.slice(index, index + 2);
@@ -175,6 +191,7 @@ const EXPANSIONS = [
   expandHonorificState,
   expandPriorAction,
   expandShortCausative,
+  expandSharedNegation,
   expandRepetition,
   expandMannerNoun,
   expandResultingNoun,

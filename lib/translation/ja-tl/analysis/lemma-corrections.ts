@@ -33,7 +33,7 @@ function isKatakana(token: Token | undefined): token is Token {
 }
 
 /** IPADIC has no context to choose between verbs that share an inflected form. */
-function correctLemma(token: Token, precedingText: string, next: Token | undefined): Token {
+function correctLemma(token: Token, precedingText: string, [next, afterNext]: Token[]): Token {
   if (token.surface === 'いい' && next?.lemma === 'です')
     return { ...token, lemma: 'いい', pos: '形容詞,自立', form: '基本形' };
   // The particle やら is rare, and the verb of やらない and やらなきゃ common.
@@ -41,8 +41,9 @@ function correctLemma(token: Token, precedingText: string, next: Token | undefin
   if (token.pos !== '動詞,自立') return token;
   // Without an object, 中に入れない is the potential of 入る, not the verb 入れる.
   const isEntry =
-    /^[^を]*(?:[中室場屋家内店国]に[はも]?|[車人]は|しか)$/.test(precedingText) &&
-    /^(ない|ませ)/.test(next?.surface ?? '');
+    /^[^を]*(?:[中室場屋家内店国]に[はも]?|には|[車人]は|しか)$/.test(precedingText) &&
+    /^(ない|ませ)/.test(next?.surface ?? '') &&
+    !/^(で|よう|こと)/.test(afterNext?.surface ?? '');
   if (token.surface === '入れ' && isEntry) return { ...token, lemma: 'はいれる', reading: 'はいれ' };
   const form = AMBIGUOUS_FORMS.find(
     ({ surface, context }) => surface === token.surface && context?.test(precedingText) !== false,
@@ -128,7 +129,7 @@ function tagDottedName(token: Token, index: number, tokens: Token[]): Token {
 export function correctTokens(tokens: Token[]): Token[] {
   let precedingText = '';
   const correctedTokens = tokens.map((token, index) => {
-    const correctedToken = correctLemma(token, precedingText, tokens[index + 1]);
+    const correctedToken = correctLemma(token, precedingText, tokens.slice(index + 1, index + 3));
     precedingText = (precedingText + token.surface).slice(-CONTEXT_LENGTH);
     return correctedToken;
   });

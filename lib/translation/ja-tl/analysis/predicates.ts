@@ -156,9 +156,11 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
   predicate.isPolite = inflectedTokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
   const [verbToken, ...auxiliaryTokens] = inflectedTokens;
   const lastInflected = auxiliaryTokens.filter(({ form }) => form !== '').pop();
+  // Before と, IPADIC tags the imperative いけ as the conditional form that it shares its spelling with.
+  const imperativeForm = link === LINKS.quotation ? /^(命令|仮定)/ : /^命令/;
   const isImperative = lastInflected
-    ? lastInflected.form.startsWith('命令') && !['', 'ください'].includes(lastInflected.key)
-    : verbToken?.form.startsWith('命令');
+    ? imperativeForm.test(lastInflected.form) && !['', 'ください'].includes(lastInflected.key)
+    : imperativeForm.test(verbToken?.form ?? '');
   if (isImperative && predicate.mood === 'statement') predicate.mood = 'command';
   if (link && tokens[end]?.key === 'の') return { predicate, link, isAdnominal: true, end: end + 1 };
   link ??= inferLink(predicate, tokens[end - 1], tokens[end]);

@@ -69,7 +69,7 @@ export function translateNominalization(
   if (isHeadless(phrase, clause, isIdentified)) {
     const text = context.generateClause(clause, context, {
       position: 'relative',
-      antecedent: { kind: 'noun', tl: '' },
+      antecedent: { kind: 'noun', tl: '', semanticClass: isAnimatePhrase(phrase) ? 'person' : undefined },
     });
     const isMatter = getHeadWord(phrase).lastToken.key === 'こと' && isBareAdjective(clause);
     return { head: createHead(isMatter ? `bagay na ${text}` : text), isClause: false };

@@ -53,7 +53,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['ない|なく|で は なく|で なく', { isNegative: true }],
   ['まい', { isNegative: true, feature: 'conjecture' }],
   [
-    'で は ない|で ない|で は ある ない|で ある ない|で も ない|で も ある ない|で は ござる ない|は ない|も ない|ある ない|は ある ない|は する ない|も する ない',
+    'で は ない|で ない|で は ある ない|で ある ない|で も ない|で も ある ない|で は ござる ない|は ない|も ない|ある ない|は ある ない|も ある ない|は する ない|も する ない',
     { isNegative: true },
   ],
   ['た', { isPast: true }],
@@ -66,7 +66,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
     { isProgressive: true },
   ],
   ['て いらっしゃる|て らっしゃる|て らする', { isProgressive: true, feature: 'honorific' }],
-  ['て ない', { isProgressive: true, isNegative: true }],
+  ['て ない|て なんか いる ない|て など いる ない|ない で いる', { isProgressive: true, isNegative: true }],
   ['て ある', { isPast: true, feature: 'passive' }],
   ['て しまう', { feature: 'unintended' }],
   [
@@ -115,7 +115,12 @@ const MODALITY: [string, Ending][] = [
   ['で も いい|で も かまう ない|で も 大丈夫|で も 結構', { modal: MODALS.acceptance }],
   ['せる て いただける|せる て もらえる', { modal: MODALS.permission }],
   [listRefusals('て は'), { modal: MODALS.prohibition }],
-  ['わけ に は いく ない|かねる', { modal: MODALS.permission, isNegative: true }],
+  ['わけ に は いく ない', { modal: MODALS.permission, isNegative: true }],
+  ['かねる', { modal: MODALS.possibility, isNegative: true, feature: 'humble' }],
+  [
+    'ない ば だめ だ よ|ない て は だめ だ よ|ない と だめ だ よ|ない ば だめ よ|ない と だめ よ',
+    { modal: MODALS.exemption },
+  ],
   ['こと が 可能|こと も 可能|こと は 可能|える|うる|かねる ない', { modal: MODALS.possibility }],
   [
     'つもり|う と 思う|う と 思う て いる|う と 考える て いる|う か と 思う|う か と 思う て いる',
@@ -189,13 +194,16 @@ const MODALITY: [string, Ending][] = [
   ['おそれ が ある|おそれ も ある|危険性 が ある|危険 が ある', { modal: MODALS.danger }],
   ['おそれ は ない|心配 は ない|心配 は ある ない', { modal: MODALS.danger, isNegative: true }],
   ['そう|の よう に 見える|よう に 見える|そう に 見える|よう に は 見える', { modal: MODALS.appearance }],
-  ['そう に ない|そう も ない|そう に も ない', { modal: MODALS.appearance, isNegative: true }],
+  [
+    'そう に ない|そう も ない|そう に も ない|そう に ある ない|そう も ある ない',
+    { modal: MODALS.appearance, isNegative: true },
+  ],
   [
     'よう だ|の よう だ|よう で ある|みたい|気 が する|よう な 気 が する|よう に 思える|よう に 思う れる',
     { modal: MODALS.resemblance },
   ],
   [
-    'わけ で は ない|わけ で は ある ない|と は 限る ない|と いう わけ で は ない',
+    'わけ で は ない|わけ で は ある ない|と は 限る ない|と は 言う 切れる ない|と は 言い切れる ない|と いう わけ で は ない|という わけ で は ない|という わけ で は ある ない|と いう わけ で は ある ない',
     { modal: MODALS.generalisation, isNegative: true },
   ],
   ['から だ|ため だ|から で ある|ため で ある', { modal: MODALS.reason }],

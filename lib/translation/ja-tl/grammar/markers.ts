@@ -166,7 +166,9 @@ export const MARKERS = createRuleTable<Marker>([
     },
   }),
   definePostposition('の 場合|の 場合 に', 'sa kaso {ng}', FRONTED),
-  definePostposition('の 代わり に|の かわり に', 'sa halip {ng}'),
+  definePostposition('の 代わり に|の かわり に|に 代わる て|に かわる て', 'sa halip {ng}', {
+    variants: { person: 'kapalit {ng}' },
+  }),
   definePostposition('で は なく|で なく|で は ない て', 'at hindi {}', { particle: 'の代わりに' }),
   definePostposition(
     'の ほか に|の ほか|の 他 に|に加えて|に加え|に 加える|に 加える て',

@@ -1,7 +1,15 @@
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { findNominalizedClause, getHeadLexeme, getHeadWord, isTemporal, type Phrase } from '../tree';
+import { hasClass } from '../semantics';
+import {
+  findNominalizedClause,
+  getHeadLexeme,
+  getHeadWord,
+  isTemporal,
+  type Phrase,
+  type Word,
+} from '../tree';
 
 function isOpener({ category }: Phrase): boolean {
   return category === 'conjunction' || category === 'interjection';
@@ -39,6 +47,22 @@ function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
     (hasFlag(lexeme, 'question') && (lexeme.kind === 'adverb' || lexeme.semanticClass === 'place'));
   if (!isAdverbial || predicate.layers.length > 1 || predicate.layers[0].isNegative) return null;
   return { ...focus, dependents, predicate: null, link: null };
+}
+
+/** In 払ったのは私だ the の stands for a person, who is then the one who pays. */
+export function markPersonalCleft(phrase: Phrase): Phrase | null {
+  const topic = phrase.dependents.find((dependent) => dependent.isTopic && findNominalizedClause(dependent));
+  if (!topic || phrase.category !== 'noun' || !hasClass(getHeadLexeme(phrase), 'person')) return null;
+  const person: Word = {
+    ...getHeadWord(topic),
+    lexemes: [{ ...getHeadLexeme(topic), semanticClass: 'person' }],
+  };
+  return {
+    ...phrase,
+    dependents: phrase.dependents.map((dependent): Phrase =>
+      dependent === topic ? { ...topic, words: [person] } : dependent,
+    ),
+  };
 }
 
 /** 来たのはなぜですか asks the same as なぜ来たのですか, and 着いたのは昨日だ says 昨日着いた. */

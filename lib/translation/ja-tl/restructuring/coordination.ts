@@ -1,5 +1,21 @@
 import { LINKS } from '../grammar/links';
-import { getHeadLexeme, getParticle, hasFeature, isPlainTopic, type Phrase, type Predicate } from '../tree';
+import { MODALS } from '../grammar/modals';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getParticle,
+  hasFeature,
+  hasModal,
+  isPlainTopic,
+  type Phrase,
+  type Predicate,
+} from '../tree';
+
+const CIRCUMSTANCE_VERBS = ['連れる', '持つ', '着る', 'はく', '履く', 'つける', '乗る', '使う', 'さす'];
+
+function isDenied(predicate: Predicate): boolean {
+  return predicate.layers.some(({ isNegative }) => isNegative) || hasModal(predicate, MODALS.prohibition);
+}
 
 function isSequenced(phrase: Phrase): boolean {
   return phrase.link?.aspect === 'inherited';
@@ -97,6 +113,32 @@ export function restructureCorrection(phrase: Phrase): Phrase | null {
   return isDenial && !phrase.predicate?.layers[0].isNegative
     ? replaceDependent(phrase, first, { ...first, link: LINKS.correction })
     : null;
+}
+
+/** The negation of 触ったり近づいたりしない covers each listed verb. */
+export function distributeNegation(phrase: Phrase): Phrase | null {
+  const { predicate } = phrase;
+  const first = phrase.dependents.find(({ link }) => link === LINKS.example);
+  if (!first?.predicate || !predicate || !isDenied(predicate) || isDenied(first.predicate)) return null;
+  const features = [...predicate.features, ...first.predicate.features];
+  return replaceDependent(phrase, first, {
+    ...first,
+    link: LINKS.addition,
+    predicate: { ...predicate, features },
+  });
+}
+
+/** 靴をはいて入らないで forbids the two together, so the first verb is a circumstance. */
+export function subordinateCircumstance(phrase: Phrase): Phrase | null {
+  const first = phrase.dependents.find(({ link, hasComma }) => link === LINKS.sequence && !hasComma);
+  if (
+    !first ||
+    !phrase.predicate ||
+    !isDenied(phrase.predicate) ||
+    !CIRCUMSTANCE_VERBS.includes(getHeadWord(first).lemma)
+  )
+    return null;
+  return replaceDependent(phrase, first, { ...first, link: LINKS.simultaneity });
 }
 
 /** 無理しないで、休んで gives two orders, where 傘を持たないで出かけた tells how. */

@@ -17,7 +17,7 @@ describe('restructuring', () => {
     ],
     ['a range', '授業は月曜日から金曜日までです。', 'Ang klase ay mula Lunes hanggang Biyernes.'],
     ['an auxiliary covers both verbs', '私は家に帰って寝たい。', 'Gusto kong umuwi sa bahay at matulog.'],
-    ['potential られる', '私は魚が食べられない。', 'Hindi ko makain ang isda.'],
+    ['potential られる', '私は魚が食べられない。', 'Hindi ako makakain ng isda.'],
   ])('%s', async (_, source, expected) => {
     expect((await translateSentence(source)).text).toBe(expected);
   });

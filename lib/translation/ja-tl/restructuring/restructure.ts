@@ -1,11 +1,13 @@
 import type { Phrase } from '../tree';
 import { restructureAddressee } from './addressee';
-import { restructureCleft } from './cleft';
+import { markPersonalCleft, restructureCleft } from './cleft';
 import {
+  distributeNegation,
   moveAuxiliaryToFirstClause,
   moveTopicToFirstClause,
   restructureCorrection,
   separateNegativeOrder,
+  subordinateCircumstance,
   subordinateSequenceOfQuestion,
 } from './coordination';
 import { restructureElapsedTime } from './elapsed-time';
@@ -18,6 +20,7 @@ import { restructureRange } from './range';
 const RESTRUCTURINGS = [
   restructureOpinion,
   restructureCleft,
+  markPersonalCleft,
   restructureElapsedTime,
   reinterpretPassive,
   reinterpretCausativeRequest,
@@ -28,6 +31,8 @@ const RESTRUCTURINGS = [
   restructureCorrection,
   moveAuxiliaryToFirstClause,
   subordinateSequenceOfQuestion,
+  distributeNegation,
+  subordinateCircumstance,
   separateNegativeOrder,
   moveTopicToFirstClause,
 ];

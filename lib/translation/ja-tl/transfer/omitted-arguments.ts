@@ -3,7 +3,7 @@ import { createPronounPhrase } from '../generation/marking';
 import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { isAnimate, isExistential, isPseudoVerb } from '../semantics';
-import { hasFeature, hasModal } from '../tree';
+import { getHeadWord, hasFeature, hasModal } from '../tree';
 import { findArgument, type Argument, type Clause } from './clause-model';
 import { inferSubject } from './implied-subject';
 import { findGapRole } from './relative-gap';
@@ -45,6 +45,14 @@ function listRelativeArguments(clause: Clause, antecedent: Lexeme): Argument[] {
   ];
 }
 
+/** The object that 送ってもらった and 起こしてくれた omit is a person. */
+function isPersonalFavour({ phrase, predicate }: Clause): boolean {
+  return (
+    hasFeature(predicate, 'favourGiven', 'favourReceived') &&
+    /^(送る|起こす|付き添う|迎える|誘う|診る)$/.test(getHeadWord(phrase).lemma)
+  );
+}
+
 /** Returns whom 手伝ってください, 手伝いましょうか or 殴られた concerns, which Japanese leaves unsaid. */
 function inferAffectedPerson(clause: Clause, agent: NounPhrase | null): string | null {
   const { predicate, context, lexemes, options } = clause;
@@ -53,6 +61,7 @@ function inferAffectedPerson(clause: Clause, agent: NounPhrase | null): string |
   if (options.position !== 'main' || context.isImpersonal || context.isOfficial) return null;
   if (hasFeature(predicate, 'passive'))
     return (agent ? isAnimate(agent.head) : isTold && !findArgument(clause, OBJECT)) ? 'ako' : null;
+  if (isPersonalFavour(clause) && agent?.head.tl !== 'ako') return 'ako';
   if (!hasFlag(lexemes[0], 'speaker')) return null;
   if (agent?.head.tl === 'ako')
     return predicate.isQuestion && hasModal(predicate, MODALS.wishOfOther) ? 'ikaw' : null;

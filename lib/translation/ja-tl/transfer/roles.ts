@@ -79,7 +79,12 @@ function isNominativeObject(
   const lexeme = getHeadLexeme(candidate);
   const isAnimate = isAnimatePhrase(candidate);
   if (lexemes[0].roles?.[SUBJECT] === OBJECT)
-    return !(isAnimate && (hasParticle(candidate, 'の') || hasFlag(lexeme, 'question')));
+    return !(
+      isAnimate &&
+      (hasParticle(candidate, 'の') ||
+        hasFlag(lexeme, 'question') ||
+        (head.isAdnominal && lexeme.kind === 'pronoun'))
+    );
   if (hasClass(lexeme, 'language'))
     return listByRole(roles, UNMARKED).some(isAnimatePhrase) || hasFeature(predicate, 'potential');
   const hasExperiencer = listByRole(roles, UNMARKED).some((topic) =>

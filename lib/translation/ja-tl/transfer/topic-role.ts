@@ -71,6 +71,8 @@ export function resolveTopicRole(topic: Phrase, roles: RoleMap, input: RoleInput
   if (isLast && isObject(topic, roles, input)) return OBJECT;
 
   const [subject] = listByRole(roles, SUBJECT);
+  // A thing takes no orders: 水は3日分を用意してください.
+  if (!subject && isVerb && !isAnimate && input.predicate.mood !== 'statement') return SETTING;
   if (!subject && isLast) return SUBJECT;
   if (!subject) return !isAnimate ? SETTING : isVerb || lacksObject(roles, input) ? SUBJECT : POSSESSOR;
   if (lacksObject(roles, input)) return OBJECT;

@@ -28,6 +28,7 @@ export const COUNTERS = new Map([
     枚: 'piraso',
     冊: 'libro',
     件: 'kaso',
+    世帯: 'sambahayan',
     'か所|カ所|ヶ所|箇所|ヵ所': 'lugar',
     'か国|カ国|ヶ国|ヵ国': 'bansa',
   }),

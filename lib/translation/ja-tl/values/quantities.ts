@@ -110,6 +110,14 @@ export const QUANTITY_RULES: ValueRule[] = [
     return { kind: 'quantity', tl, template: `${tl} ng {}`, flags: ['measure'] };
   }),
   defineValueRule(`(${NUMBER})割`, ([tenths = '']) => convertCount([`${parseNumber(tenths) * 10}`, '%'])),
+  defineValueRule(`(${NUMBER})(割|%|円)(?:引き?|オフ)`, ([number = '', unit = '']) => {
+    const amount =
+      unit === '割' ? convertCount([`${parseNumber(number) * 10}`, '%']) : convertCount([number, unit]);
+    return amount && { kind: 'adjective', tl: `may ${amount.tl} na diskuwento` };
+  }),
+  defineValueRule(`先着(${NUMBER})(?:名様?|人)`, ([number = '']) =>
+    createNoun(`unang ${joinLinked(formatCardinal(number), 'tao')}`),
+  ),
   defineValueRule(`(${NUMBER})時間(${NUMBER})分`, ([hours = '', minutes = '']) => ({
     kind: 'duration',
     tl: `${joinLinked(formatCardinal(hours), 'oras')} at ${joinLinked(formatCardinal(minutes), 'minuto')}`,
@@ -138,6 +146,39 @@ export const QUANTITY_RULES: ValueRule[] = [
     kind: 'noun',
     tl: joinLinked(formatCardinal(number), 'magkakapatid'),
   })),
+  defineValueRule(`(${NUMBER})(?:人|名)分`, ([number = '']) => {
+    const tl = `para sa ${joinLinked(formatCardinal(number), 'tao')}`;
+    return { kind: 'quantity', tl, template: `{} ${tl}` };
+  }),
+  defineValueRule('[1一]日おきに?', () => ({
+    kind: 'adverb',
+    tl: 'tuwing makalawang araw',
+    flags: ['habitual'],
+  })),
+  defineValueRule(
+    `(${NUMBER})(${COUNTER})以上(${NUMBER})(${COUNTER})(未満|以下)`,
+    ([low = '', lowCounter = '', high = '', highCounter = '', bound]) => {
+      const [minimum, maximum] = [convertCount([low, lowCounter]), convertCount([high, highCounter])];
+      if (!minimum || !maximum) return null;
+      const tl = `${minimum.tl} hanggang ${bound === '未満' ? 'wala pang ' : ''}${maximum.tl}`;
+      return { ...maximum, tl, template: `{} na ${tl}` };
+    },
+  ),
+  defineValueRule(
+    `(${NUMBER})(週間|[かヶカ]月|時間|分)から(${NUMBER})(日|週間|[かヶカ]月|時間|年)`,
+    ([low = '', lowCounter = '', high = '', highCounter = '']) => {
+      const [minimum, maximum] = [convertCount([low, lowCounter]), convertCount([high, highCounter])];
+      return minimum && maximum && { ...maximum, tl: `${minimum.tl} hanggang ${maximum.tl}` };
+    },
+  ),
+  defineValueRule(`第(${NUMBER})[、・と]第?(${NUMBER})`, ([first = '', second = '']) => ({
+    kind: 'prefix',
+    tl: `${formatOrdinal(first)} at ${joinLinked(formatOrdinal(second), '{}')}`,
+  })),
+  defineValueRule(`第(${NUMBER})期分?`, ([number = '']) => createOrdinal(number, 'hulog')),
+  defineValueRule('震度([1-7])(強|弱)?', ([grade, half]) =>
+    createNoun(`intensity ${half ? (half === '強' ? 'upper ' : 'lower ') : ''}${grade}`),
+  ),
   defineValueRule(`(${NUMBER})階`, ([number = '']) => ({
     ...createOrdinal(number, 'palapag'),
     semanticClass: 'place',
