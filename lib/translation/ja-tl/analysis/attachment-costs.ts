@@ -47,6 +47,11 @@ function takesArgument(head: Phrase, dependent: Phrase): boolean {
   );
 }
 
+function isReporting(phrase: Phrase | undefined): boolean {
+  if (!phrase?.predicate || hasFeature(phrase.predicate, 'passive')) return false;
+  return getHeadWord(phrase).lemma === '言う' && phrase.predicate.layers[0].isProgressive;
+}
+
 function takesDative(head: Phrase): boolean {
   const { lexemes } = getHeadWord(head);
   return (
@@ -152,6 +157,12 @@ const ARGUMENT_PENALTIES: Penalty[] = [
       head.predicate?.mood === 'request' &&
       !head.predicate.isQuestion &&
       !isAnimatePhrase(dependent),
+  ],
+  // と言っている reports someone else's words, so the person with が is the one who speaks.
+  [
+    3,
+    ({ dependent, head, following }) =>
+      isComplement(head) && hasParticle(dependent, 'が') && isPerson(dependent) && isReporting(following),
   ],
   // これが is the subject of the copula in これが買った本です.
   [

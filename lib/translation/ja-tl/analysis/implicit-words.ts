@@ -138,6 +138,42 @@ const expandSharedNegation: Expansion = (tokens, index) => {
   };
 };
 
+/** 大きいほう is "the big one", as 大きいの is, and 大きいほうの箱 is 大きい箱. */
+const replaceAlternativeNoun: Expansion = (tokens, index) => {
+  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+  if (token?.surface !== 'ほう' || !/[いな]$/.test(previous?.surface ?? '')) return null;
+  if (next?.key === 'の') return { replacement: [], tokenCount: 2 };
+  return next?.key === 'を'
+    ? { replacement: [{ ...token, surface: 'の', lemma: 'の', key: 'の' }], tokenCount: 1 }
+    : null;
+};
+
+/** つけっぱなし means つけたまま. */
+const expandUnchangedState: Expansion = (tokens, index) => {
+  const [token, suffix] = tokens.slice(index, index + 2);
+  const lemma = token && suffix?.surface === 'っぱなし' ? convertStemToVerb(token.surface) : null;
+  if (!token || !lemma) return null;
+  return {
+    replacement: [
+      createStemVerb(token, lemma),
+      createImplicitToken('た', '助動詞'),
+      createImplicitToken('まま', '名詞,非自立'),
+    ],
+    tokenCount: 2,
+  };
+};
+
+/** 2名までに限ります means 2名までだけです. */
+const replaceRestriction: Expansion = (tokens, index) => {
+  const [particle, verb, ending, next] = tokens.slice(index, index + 4);
+  const isFinal = ending?.surface === 'ます' && (!next || next.key === '。');
+  if (particle?.key !== 'に' || verb?.key !== '限る' || !isFinal) return null;
+  return {
+    replacement: [createImplicitToken('だけ', '助詞,副助詞'), createImplicitToken('だ', '助動詞')],
+    tokenCount: 2,
+  };
+};
+
 /** どちら is "which" as a subject or an object, and いくら "however much" before ても. */
 const replaceQuestionWord: Expansion = (tokens, index) => {
   const [token, next] = tokens.slice(index, index + 2);
@@ -199,6 +235,9 @@ const EXPANSIONS = [
   expandOngoingNoun,
   expandBareVerbalNoun,
   expandWhatQuestion,
+  expandUnchangedState,
+  replaceAlternativeNoun,
+  replaceRestriction,
   replaceQuestionWord,
   replaceIntensifier,
 ];

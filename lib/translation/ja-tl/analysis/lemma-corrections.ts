@@ -41,7 +41,7 @@ function correctLemma(token: Token, precedingText: string, [next, afterNext]: To
   if (token.pos !== '動詞,自立') return token;
   // Without an object, 中に入れない is the potential of 入る, not the verb 入れる.
   const isEntry =
-    /^[^を]*(?:[中室場屋家内店国]に[はも]?|には|[車人]は|しか)$/.test(precedingText) &&
+    /^[^を]*(?:[中室場屋家内店国]に[はも]?|[車人]は|しか)$/.test(precedingText) &&
     /^(ない|ませ)/.test(next?.surface ?? '') &&
     !/^(で|よう|こと)/.test(afterNext?.surface ?? '');
   if (token.surface === '入れ' && isEntry) return { ...token, lemma: 'はいれる', reading: 'はいれ' };

@@ -142,6 +142,7 @@ const MODALITY: [string, Ending][] = [
   ['始める|はじめる|出す|だす', { modal: MODALS.beginning }],
   ['終わる|終える', { modal: MODALS.completion }],
   ['忘れる', { modal: MODALS.forgetting }],
+  ['た まま に する', { modal: MODALS.neglect }],
   ['よう に する|よう 心がける', { modal: MODALS.care }],
   ['続ける|つづける', { modal: MODALS.continuation }],
   ['直す|なおす', { modal: MODALS.repetition }],

@@ -71,6 +71,7 @@ export const MODALS = {
   completion: defineVerb('matapos natapos natatapos matatapos'),
   forgetting: defineVerb('kalimutan nakalimutan nakakalimutan makakalimutan', true),
   care: defineVerb('siguraduhin siniguro sinisiguro sisiguraduhin', true),
+  neglect: { ...defineVerb('hayaan hinayaan hinahayaan hahayaan', true), aspect: 'ongoing' },
   continuation: { tl: 'patuloy', attachment: 'linked' },
   repetition: { tl: 'muli', attachment: 'linked' },
   habit: { tl: 'palagi', attachment: 'linked', aspect: 'ongoing' },

@@ -135,7 +135,10 @@ export function inferSubject(clause: Clause): NounPhrase | null {
   const { options, predicate, subordinates, lexemes } = clause;
   if (options.impliedSubject === null || hasFeature(predicate, 'governed')) return null;
   const topic = predicate.mood === 'statement' ? findEarlierTopic(subordinates) : undefined;
-  if (topic && (isAnimatePhrase(topic) || !isTransitive(lexemes))) return referToTopic(topic, clause);
+  // In 熱はあるが、せきはない the patient has or lacks both, so the first symptom is no subject.
+  const isSymptom = topic && isExistential(lexemes) && hasClass(getHeadLexeme(topic), 'illness');
+  if (topic && !isSymptom && (isAnimatePhrase(topic) || !isTransitive(lexemes)))
+    return referToTopic(topic, clause);
   if (!canHavePersonalSubject(clause)) return null;
   // Whoever does the speaker a favour is not the speaker.
   const isSelfFavour =

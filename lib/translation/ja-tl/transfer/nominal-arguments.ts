@@ -5,7 +5,7 @@ import { hasClass, isAnimatePhrase, isExistential } from '../semantics';
 import { findNominalizedClause, getHeadLexeme, getHeadWord, type Phrase } from '../tree';
 import type { Argument } from './clause-model';
 import type { PredicateSense } from './collocations';
-import { ADVERBIAL, listByRole, OBJECT, POSSESSOR, SUBJECT, type RoleMap } from './role-map';
+import { ADVERBIAL, findBodyObject, listByRole, OBJECT, POSSESSOR, SUBJECT, type RoleMap } from './role-map';
 
 /** 本を3冊 counts the object, and 学生が3人 the subject. */
 function findCountedPhrase(quantity: Phrase, roles: RoleMap): Phrase | undefined {
@@ -33,7 +33,8 @@ function findPossessor(
 ): NounPhrase | null | undefined {
   const [subject] = listByRole(roles, SUBJECT);
   const [owner] = listByRole(roles, POSSESSOR);
-  if (owner && phrase === subject) return generateNounPhrase(owner, context);
+  const possessed = (subject && isAnimatePhrase(subject) && findBodyObject(roles)) || subject;
+  if (owner && phrase === possessed) return generateNounPhrase(owner, context);
   if (isExistential(sense.lexemes) && roles.get(phrase) === OBJECT) return null;
   return undefined;
 }

@@ -1,5 +1,6 @@
 import type { Lexeme } from '../lexicon';
-import type { Phrase, Predicate } from '../tree';
+import { hasClass } from '../semantics';
+import { getHeadLexeme, type Phrase, type Predicate } from '../tree';
 
 /** The two core roles are named by the particles that mark them in an active clause. */
 export const SUBJECT = 'が';
@@ -33,4 +34,8 @@ export function listByRole(roles: RoleMap, role: string): Phrase[] {
 
 export function isFilled(roles: RoleMap, role: string, { hasClausalObject }: RoleInput): boolean {
   return (role === OBJECT && hasClausalObject) || listByRole(roles, role).length > 0;
+}
+
+export function findBodyObject(roles: RoleMap): Phrase | undefined {
+  return listByRole(roles, OBJECT).find((phrase) => hasClass(getHeadLexeme(phrase), 'body'));
 }

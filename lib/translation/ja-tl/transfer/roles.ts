@@ -15,9 +15,11 @@ import {
 } from '../tree';
 import {
   ADVERBIAL,
+  findBodyObject,
   isFilled,
   listByRole,
   OBJECT,
+  POSSESSOR,
   SETTING,
   SUBJECT,
   UNMARKED,
@@ -135,8 +137,10 @@ function resolveDativeSubject(roles: RoleMap, input: RoleInput): void {
 
 /** Makes `agent` the subject, and the subject of the Japanese clause the one who is affected. */
 function promoteAgent(agent: Phrase | undefined, roles: RoleMap, input: RoleInput): void {
-  for (const affected of listByRole(roles, SUBJECT))
-    roles.set(affected, isFilled(roles, OBJECT, input) ? 'に' : OBJECT);
+  // The child owns the foot in 子どもが犬に足をかまれた.
+  const isBodyPart = agent && hasFeature(input.predicate, 'passive') && findBodyObject(roles);
+  const role = isBodyPart ? POSSESSOR : isFilled(roles, OBJECT, input) ? 'に' : OBJECT;
+  for (const affected of listByRole(roles, SUBJECT)) roles.set(affected, role);
   if (agent) roles.set(agent, SUBJECT);
 }
 

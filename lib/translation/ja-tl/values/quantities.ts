@@ -165,7 +165,7 @@ export const QUANTITY_RULES: ValueRule[] = [
     },
   ),
   defineValueRule(
-    `(${NUMBER})(週間|[かヶカ]月|時間|分)から(${NUMBER})(日|週間|[かヶカ]月|時間|年)`,
+    `(${NUMBER})(週間|[かヶカ]月|時間|分)から(${NUMBER})(日|週間|[かヶカ]月|時間|年|分)`,
     ([low = '', lowCounter = '', high = '', highCounter = '']) => {
       const [minimum, maximum] = [convertCount([low, lowCounter]), convertCount([high, highCounter])];
       return minimum && maximum && { ...maximum, tl: `${minimum.tl} hanggang ${maximum.tl}` };
