@@ -6,7 +6,7 @@ import type { Direction } from '@/lib/language';
 import { useAppData } from './use-app-data';
 import { useUserEntries } from './use-entries';
 
-export const SEARCH_DEBOUNCE_MS = 150;
+const SEARCH_DEBOUNCE_MS = 150;
 export const SEARCH_LIMIT = 50;
 
 /** The matches with the request that they answer, since earlier ones stay on screen while the next load. */
@@ -16,19 +16,24 @@ export interface SearchResults {
   matches: SearchMatch[];
 }
 
-/** Each request has its own cache key, so a slow response never replaces a newer one. */
+/**
+ * Returns new results once `query` has stayed the same for the debounce interval; the search runs during
+ * that wait. Each request has its own cache key, so a superseded response is never shown.
+ */
 export function useSearch(query: string, direction: Direction): UseQueryResult<SearchResults> {
   const { dictionary } = useAppData();
   const { data: userEntries, dataUpdatedAt, isPending } = useUserEntries();
   return useQuery({
     queryKey: ['search', direction, query, dataUpdatedAt],
-    queryFn: async () => ({
-      query,
-      direction,
-      matches: await dictionary.searchEntries({ query, direction, limit: SEARCH_LIMIT, userEntries }),
-    }),
+    async queryFn() {
+      const debounce = new Promise((resolve) => setTimeout(resolve, query === '' ? 0 : SEARCH_DEBOUNCE_MS));
+      const matches = await dictionary.searchEntries({ query, direction, limit: SEARCH_LIMIT, userEntries });
+      await debounce;
+      return { query, direction, matches };
+    },
     enabled: !isPending,
     placeholderData: keepPreviousData,
+    structuralSharing: false,
     gcTime: 0,
   });
 }

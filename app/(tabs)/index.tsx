@@ -3,17 +3,14 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
+import { DictionaryContent } from '@/components/dictionary/dictionary-content';
 import { DictionaryHeader } from '@/components/dictionary/dictionary-header';
-import { DictionaryHome } from '@/components/dictionary/dictionary-home';
-import { SearchResultsView } from '@/components/dictionary/search-results';
 import { DirectionToggle } from '@/components/ui/direction-toggle';
 import { IconButton } from '@/components/ui/icon-button';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useBackButton } from '@/hooks/use-back-button';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { SEARCH_DEBOUNCE_MS } from '@/hooks/use-search';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import { containsJapanese } from '@/lib/japanese/kana';
 
@@ -24,7 +21,6 @@ export default function DictionaryRoute(): ReactElement {
   const fieldRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [hasOpenedSearch, setHasOpenedSearch] = useState(false);
-  const query = useDebouncedValue(text.trim(), SEARCH_DEBOUNCE_MS);
   const isSearching = hasOpenedSearch || text !== '';
 
   const closeSearch = useCallback(() => {
@@ -73,11 +69,12 @@ export default function DictionaryRoute(): ReactElement {
           />
         )}
       </View>
-      {query !== '' && text !== '' ? (
-        <SearchResultsView query={query} direction={direction} />
-      ) : (
-        <DictionaryHome direction={direction} showsWordOfDay={!isSearching} onSearch={setText} />
-      )}
+      <DictionaryContent
+        query={text.trim()}
+        direction={direction}
+        showsWordOfDay={!isSearching}
+        onSearch={setText}
+      />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ const SUGGESTED_QUERIES: Record<Direction, string[]> = {
   'ja-tl': ['いえ', 'byouin', '食べました', '在留カード'],
 };
 
-interface DictionaryHomeProps {
+export interface DictionaryHomeProps {
   direction: Direction;
   showsWordOfDay: boolean;
   onSearch(query: string): void;

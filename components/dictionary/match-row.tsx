@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { SearchMatch } from '@/lib/dictionary/types';
@@ -16,7 +16,12 @@ interface MatchRowProps {
 }
 
 /** A search result, with its derivation when an inflected form found it. */
-export function MatchRow({ match, direction, query, showsDerivation = true }: MatchRowProps): ReactElement {
+export const MatchRow = memo(function MatchRow({
+  match,
+  direction,
+  query,
+  showsDerivation = true,
+}: MatchRowProps): ReactElement {
   const { entry, synonyms, derivation } = match;
   const { japaneseWord } = getMatchReference(match, direction);
   return (
@@ -40,4 +45,4 @@ export function MatchRow({ match, direction, query, showsDerivation = true }: Ma
       )}
     </View>
   );
-}
+});

@@ -153,3 +153,13 @@ test('an unknown entry id shows the not-found screen', async ({ app }) => {
   await app.open('/word/no-such-id');
   await expect(app.getText(app.t('app.wordMissing'))).toBeVisible();
 });
+
+test('scrolling the results reaches all 50', async ({ app, page }) => {
+  await app.open();
+  await app.search('ma');
+  await app.getText('Top 50 matches').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await app.getButton(/^Speak /).count()).toBe(50);
+  }).toPass();
+});
