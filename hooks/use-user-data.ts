@@ -16,7 +16,7 @@ import { useAppData } from './use-app-data';
 import { useServices } from './use-services';
 
 /** Every query whose key starts with this is refetched after a write to user.db. */
-export const USER_DATA_KEY = 'user';
+const USER_DATA_KEY = 'user';
 
 /** With `keepsPreviousData`, the last result stays on screen while that of a changed `key` loads. */
 export function useUserQuery<Result>(

@@ -22,10 +22,6 @@ export function convertToHiragana(text: string): string {
   return text.replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 }
 
-export function convertToKatakana(text: string): string {
-  return text.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));
-}
-
 /** Folds width, case, katakana, accents on Latin letters and runs of white space. */
 export function normalizeJapanese(text: string): string {
   return convertToHiragana(removeLatinAccents(text.normalize('NFKC').toLowerCase()))

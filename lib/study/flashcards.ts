@@ -13,9 +13,9 @@ import { getDueTime, gradeCard, type CardState, type Grade } from './scheduler';
 import { pickVariedEntries } from './synonyms';
 import { openWordPool, type WordPool } from './word-pool';
 
-export const NEW_CARDS_PER_DAY = 10;
+const NEW_CARDS_PER_DAY = 10;
 /** A longer backlog is split into rounds. */
-export const MAXIMUM_DUE_CARDS_PER_ROUND = 50;
+const MAXIMUM_DUE_CARDS_PER_ROUND = 50;
 /** A card graded Again returns after this many others. */
 const AGAIN_OFFSET = 4;
 

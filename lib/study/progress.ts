@@ -8,7 +8,7 @@ import type { SqlReader } from '@/lib/storage/user-database';
 import { BADGE_IDS, BADGE_TARGETS, type Badge } from './badges';
 import { getStreaks, type Streaks } from './streaks';
 
-export const CHART_DAY_COUNT = 30;
+const CHART_DAY_COUNT = 30;
 
 export interface DailySummary {
   wordsStudied: number;

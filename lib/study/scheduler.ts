@@ -14,8 +14,8 @@ export interface CardState {
   lapses: number;
 }
 
-export const MINIMUM_EASE = 1.3;
-export const MAXIMUM_INTERVAL_DAYS = 3650;
+const MINIMUM_EASE = 1.3;
+const MAXIMUM_INTERVAL_DAYS = 3650;
 
 const NEW_CARD = { ease: 2.5, intervalDays: 0, reps: 0, lapses: 0 };
 const EASE_CHANGES: Record<Grade, number> = { again: -0.2, hard: -0.15, good: 0, easy: 0.15 };

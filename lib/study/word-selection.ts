@@ -37,7 +37,7 @@ export async function listCandidates(
 }
 
 /** Returns `count` items. With at least two `items`, each appears before any repeats, and none twice in a row. */
-export function repeatItems<Item>(items: readonly Item[], count: number, random: RandomSource): Item[] {
+function repeatItems<Item>(items: readonly Item[], count: number, random: RandomSource): Item[] {
   const sequence: Item[] = [];
   while (items.length > 0 && sequence.length < count) {
     const cycle = shuffleItems(items, random);

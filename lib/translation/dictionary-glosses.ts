@@ -6,7 +6,7 @@ import { getSourceLanguage, type Direction } from '@/lib/language';
 import type { Gloss } from './types';
 
 /** Bounds the lookups and the chips for a long text. */
-export const MAX_GLOSSED_LENGTH = 600;
+const MAX_GLOSSED_LENGTH = 600;
 const CANDIDATE_LIMIT = 10;
 
 function convertToGloss({ text, match }: TextSegment, direction: Direction): Gloss {

@@ -1,7 +1,7 @@
 import { selectBestRanks } from '@/lib/dictionary/search/store';
 
 /** The most ranks that a prefix search reads from the key table. */
-export const MAXIMUM_SCANNED_RANK_COUNT = 150;
+const MAXIMUM_SCANNED_RANK_COUNT = 150;
 
 type KeyRow = readonly [key: string, ranks: readonly number[]];
 

@@ -10,7 +10,7 @@ import { resolveProjectPath } from './paths';
 import { readDirectoryRows } from './read-directory-rows';
 import { splitList } from './read-table';
 
-export const TRANSFER_TABLE_DIRECTORY = resolveProjectPath('data/translation/ja-tl');
+const TRANSFER_TABLE_DIRECTORY = resolveProjectPath('data/translation/ja-tl');
 
 const OPTION = new RegExp(`^(${LEXEME_FLAGS.join('|')}|[a-zぁ-ん一-鿿]+=.+)$`);
 

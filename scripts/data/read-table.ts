@@ -43,11 +43,6 @@ export function readLocatedRows<Row>(filePath: string, schema: z.ZodType<Row>): 
   });
 }
 
-/** Like `readLocatedRows`, for callers that check nothing across rows. */
-export function readTable<Row>(filePath: string, schema: z.ZodType<Row>): Row[] {
-  return readLocatedRows(filePath, schema).map(({ row }) => row);
-}
-
 /** Throws at the second row that has the same `getKey` value, naming both locations. */
 export function assertUniqueRows<Row>(
   rows: readonly LocatedRow<Row>[],

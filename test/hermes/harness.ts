@@ -21,7 +21,10 @@ export function assertEqual(actual: unknown, expected: unknown): void {
   if (actualJson !== expectedJson) throw new Error(`expected ${expectedJson}, received ${actualJson}`);
 }
 
-/** Prints a PASS or FAIL line per test, then DONE, by which the runner knows that nothing hung. */
+/**
+ * Prints a PASS or FAIL line per test, then DONE, by which the runner knows that nothing hung.
+ * @public The entry module that run.ts generates calls it.
+ */
 export async function runTests(): Promise<void> {
   for (const { name, runTest } of tests) {
     try {

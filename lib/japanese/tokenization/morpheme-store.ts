@@ -21,7 +21,7 @@ export function encodeMorphemes(morphemes: Morpheme[]): string {
     .join('\n');
 }
 
-export function decodeMorphemes(records: string): Morpheme[] {
+function decodeMorphemes(records: string): Morpheme[] {
   return records.split('\n').map((record) => {
     const [tagId, cost, reading = '', lemma = ''] = record.split('\t');
     return { tagId: Number(tagId), cost: Number(cost), reading, lemma };
