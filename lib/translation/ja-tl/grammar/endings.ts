@@ -107,6 +107,7 @@ const MODALITY: [string, Ending][] = [
     'ない て も いい|ない て いい|ない て も かまう ない|ない て も 大丈夫|必要 は ない|必要 が ない|必要 ない|必要 も ない',
     { modal: MODALS.exemption, isNegative: true },
   ],
+  ['ない て 済む|ない で 済む|ない に 済む|ない て すむ', { modal: MODALS.obligation, isNegative: true }],
   ['べし|こと に なる て いる', { modal: MODALS.advice }],
   [
     'て も いい|て いい|て も かまう ない|て かまう ない|て も 大丈夫|て も 結構|て も よろしい|て よろしい',

@@ -169,7 +169,9 @@ function applyListedRoles(roles: RoleMap, input: RoleInput): void {
   for (const [phrase, role] of roles) {
     const listedRole =
       role !== SUBJECT && hasParticle(phrase, role, 'へ') ? input.lexemes[0].roles?.[role] : undefined;
-    if (listedRole && !listedRole.includes('{') && !isFilled(roles, listedRole, input))
+    // The child is the one who touches in 子どもに触らせる.
+    const isCausee = hasFeature(input.predicate, 'causative') && role === 'に' && isAnimatePhrase(phrase);
+    if (listedRole && !isCausee && !listedRole.includes('{') && !isFilled(roles, listedRole, input))
       roles.set(phrase, listedRole);
   }
 }

@@ -46,6 +46,13 @@ function convertDate([year, month = '', day, shortWeekday, longWeekday]: string[
   return createDate(weekday ? `${date} (${weekday})` : date);
 }
 
+const RELATIVE_MONTHS: Record<string, string> = {
+  今月: 'buwang ito',
+  来月: 'susunod na buwan',
+  先月: 'nakaraang buwan',
+  翌月: 'kasunod na buwan',
+};
+
 function getDayPeriod(period: string, hour: number): string | undefined {
   if (hour === 12 && DAY_PERIODS[period] === 'hapon') return 'tanghali';
   if (hour === 0 || (hour === 12 && period === '夜')) return 'hatinggabi';
@@ -70,6 +77,9 @@ function createRecurrence(date: Lexeme | null): Lexeme | null {
 export const DATE_RULES: ValueRule[] = [
   defineValueRule(`毎月(${NUMBER})日`, ([day = '']) =>
     createRecurrence(createDate(`ika-${formatDigits(day)} ng buwan`)),
+  ),
+  defineValueRule(`(今月|来月|先月|翌月)の?(${NUMBER})日(?![間分以])`, ([month = '', day = '']) =>
+    createDate(`ika-${formatDigits(day)} ng ${RELATIVE_MONTHS[month]}`),
   ),
   defineValueRule(`毎年(${NUMBER})月(?:(${NUMBER})日)?`, ([month = '', day = '']) =>
     createRecurrence(convertDate(['', month, day])),
