@@ -24,7 +24,7 @@ export interface PhraseReading {
 const ADJECTIVE_ENDINGS = ['て', 'ては', 'ない', 'なく', 'は', 'も', 'ある', '、'];
 
 /** Whether the function word at `tokens[index]` makes the noun before it a predicate. */
-export function startsCopula(tokens: SourceToken[], index: number): boolean {
+function startsCopula(tokens: SourceToken[], index: number): boolean {
   const [token, next] = tokens.slice(index, index + 2);
   if (!token || token.key === '' || /^(動詞,自立|副詞)/.test(token.pos)) return false;
   if (matchRule(COPULAS, tokens, index)) return true;

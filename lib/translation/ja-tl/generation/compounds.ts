@@ -94,7 +94,7 @@ function modifyHead(modifier: Lexeme, head: Lexeme): Lexeme {
 }
 
 /** An affix that stands alone has nothing to fill its template. */
-export function detachAffix(lexeme: Lexeme): Lexeme {
+function detachAffix(lexeme: Lexeme): Lexeme {
   if (!lexeme.tl.includes('{}')) return lexeme;
   const tl = lexeme.tl.replace(/(?: ng| sa| na| ang)? ?\{\}~?/, '').trim();
   return { ...lexeme, tl, kind: lexeme.kind === 'suffix' || lexeme.kind === 'prefix' ? 'noun' : lexeme.kind };

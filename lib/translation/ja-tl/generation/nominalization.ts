@@ -16,7 +16,7 @@ export function isBareAdjective(clause: Phrase): boolean {
 }
 
 /** Whether a clause can become a gerund, which has a subject and a negation but no tense: "ang hindi pagpasok mo". */
-export function isTenseless(clause: Phrase): boolean {
+function isTenseless(clause: Phrase): boolean {
   const { predicate, category } = clause;
   if (!predicate || category !== 'verb' || isPseudoVerb(getHeadLexeme(clause))) return false;
   const [{ isPast, isProgressive }, ...outerLayers] = predicate.layers;

@@ -33,7 +33,7 @@ export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal
 export const MANNER: Marker = { particle: 'に', template: 'nang {}' };
 export const LIKENESS: Marker = { particle: 'ほど', template: 'tulad {ng}' };
 export const OWNER: Marker = { particle: 'のもの', template: '{sa}' };
-export const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
+const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
 export const RANGE_START: Marker = { particle: 'や', template: '{}', conjunction: 'hanggang' };
 export const LIST_ITEM: Marker = { particle: '、', template: '{}', conjunction: 'at' };
 
