@@ -17,16 +17,21 @@ export interface SearchResults {
 }
 
 /**
- * Returns new results once `query` has stayed the same for the debounce interval; the search runs during
- * that wait. Each request has its own cache key, so a superseded response is never shown.
+ * Returns new results one debounce interval after `inputTime` (a `performance.now()` value); the search runs
+ * during that wait. Each request has its own cache key, so a superseded response is never shown.
  */
-export function useSearch(query: string, direction: Direction): UseQueryResult<SearchResults> {
+export function useSearch(
+  query: string,
+  direction: Direction,
+  inputTime: number,
+): UseQueryResult<SearchResults> {
   const { dictionary } = useAppData();
   const { data: userEntries, dataUpdatedAt, isPending } = useUserEntries();
   return useQuery({
     queryKey: ['search', direction, query, dataUpdatedAt],
     async queryFn() {
-      const debounce = new Promise((resolve) => setTimeout(resolve, query === '' ? 0 : SEARCH_DEBOUNCE_MS));
+      const remainingMs = query === '' ? 0 : inputTime + SEARCH_DEBOUNCE_MS - performance.now();
+      const debounce = new Promise((resolve) => setTimeout(resolve, Math.max(0, remainingMs)));
       const matches = await dictionary.searchEntries({ query, direction, limit: SEARCH_LIMIT, userEntries });
       await debounce;
       return { query, direction, matches };

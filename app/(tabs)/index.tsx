@@ -19,7 +19,11 @@ export default function DictionaryRoute(): ReactElement {
   const direction = useSetting('lastDirection');
   const updateSettings = useUpdateSettings();
   const fieldRef = useRef<TextInput>(null);
-  const [text, setText] = useState('');
+  const [{ text, inputTime }, setInput] = useState({ text: '', inputTime: 0 });
+  const setText = useCallback(
+    (newText: string) => setInput({ text: newText, inputTime: performance.now() }),
+    [],
+  );
   const [hasOpenedSearch, setHasOpenedSearch] = useState(false);
   const isSearching = hasOpenedSearch || text !== '';
 
@@ -27,7 +31,7 @@ export default function DictionaryRoute(): ReactElement {
     fieldRef.current?.blur();
     setText('');
     setHasOpenedSearch(false);
-  }, []);
+  }, [setText]);
   useBackButton(isSearching, closeSearch);
 
   // The Search shortcut opens /?focus=search.
@@ -71,6 +75,7 @@ export default function DictionaryRoute(): ReactElement {
       </View>
       <DictionaryContent
         query={text.trim()}
+        inputTime={inputTime}
         direction={direction}
         showsWordOfDay={!isSearching}
         onSearch={setText}

@@ -50,18 +50,22 @@ export const MatchList = memo(function MatchList({
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
       >
-        <GroupLabel label={t(countKey, { count: matches.length })} className="pt-0" />
-        <ListCard>
-          {matches.slice(0, rowCount).map((match, index) => (
-            <MatchRow
-              key={index}
-              match={match}
-              direction={direction}
-              query={query}
-              showsDerivation={index === 0 || !isRootMatch(match)}
-            />
-          ))}
-        </ListCard>
+        {matches.length > 0 && (
+          <>
+            <GroupLabel label={t(countKey, { count: matches.length })} className="pt-0" />
+            <ListCard>
+              {matches.slice(0, rowCount).map((match, index) => (
+                <MatchRow
+                  key={index}
+                  match={match}
+                  direction={direction}
+                  query={query}
+                  showsDerivation={index === 0 || !isRootMatch(match)}
+                />
+              ))}
+            </ListCard>
+          </>
+        )}
       </ScreenScrollView>
       <AdSlot />
     </>

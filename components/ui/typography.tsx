@@ -41,6 +41,7 @@ function isEntirelyJapanese(children: ReactNode): boolean {
 
 /** Puts the Japanese runs of mixed text in the Japanese font, so that the rest stays in Lexend. */
 function wrapJapaneseRuns(children: ReactNode, weight: FontWeight): ReactNode {
+  if (typeof children === 'string' && !JAPANESE_RUN_PATTERN.test(children)) return children;
   return Children.map(children, (child) => {
     if (typeof child !== 'string') return child;
     return child.split(JAPANESE_RUN_PATTERN).map((run, index) =>
@@ -73,21 +74,21 @@ export function Typography({
     weight: weight ?? (variant ? variantWeight : parent.weight),
   };
   const isJapanese = isEntirelyJapanese(children);
-  return (
-    <ParentTextContext.Provider value={appearance}>
-      <Text
-        accessibilityLanguage={isJapanese ? 'ja' : undefined}
-        maxFontSizeMultiplier={getMaxTextScale(variantStyle.fontSize)}
-        {...textProps}
-        style={[
-          variantStyle,
-          getFontStyle(appearance.weight, isJapanese),
-          { color: palette[appearance.color] },
-          style,
-        ]}
-      >
-        {isJapanese ? children : wrapJapaneseRuns(children, appearance.weight)}
-      </Text>
-    </ParentTextContext.Provider>
+  const text = (
+    <Text
+      accessibilityLanguage={isJapanese ? 'ja' : undefined}
+      maxFontSizeMultiplier={getMaxTextScale(variantStyle.fontSize)}
+      {...textProps}
+      style={[
+        variantStyle,
+        getFontStyle(appearance.weight, isJapanese),
+        { color: palette[appearance.color] },
+        style,
+      ]}
+    >
+      {isJapanese ? children : wrapJapaneseRuns(children, appearance.weight)}
+    </Text>
   );
+  if (typeof children === 'string') return text;
+  return <ParentTextContext.Provider value={appearance}>{text}</ParentTextContext.Provider>;
 }
