@@ -12,6 +12,7 @@ import type { SearchMatch } from '@/lib/dictionary/types';
 import { MatchRow } from './match-row';
 
 const MIN_ROW_HEIGHT = 60;
+const MIN_LABEL_HEIGHT = 24;
 /** Rows are added this many times faster than they scroll into view. */
 const LOOKAHEAD_FACTOR = 3;
 
@@ -38,9 +39,8 @@ export const MatchList = memo(function MatchList({
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [query, direction]);
 
-  const rowCount = Math.ceil(
-    (viewportHeight + LOOKAHEAD_FACTOR * Math.max(0, scrollOffset)) / MIN_ROW_HEIGHT,
-  );
+  const filledHeight = viewportHeight - MIN_LABEL_HEIGHT + LOOKAHEAD_FACTOR * Math.max(0, scrollOffset);
+  const rowCount = Math.max(1, Math.ceil(filledHeight / MIN_ROW_HEIGHT));
   const countKey = matches.length < SEARCH_LIMIT ? 'dictionary.matchCount' : 'dictionary.topMatches';
   return (
     <>

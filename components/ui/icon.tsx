@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { usePalette } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/theme';
@@ -13,6 +13,6 @@ interface IconProps {
 }
 
 /** A decorative icon; the control around it carries the label. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />;
-}
+});

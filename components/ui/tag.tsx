@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken, Tone } from '@/lib/theme';
@@ -21,7 +21,7 @@ function getAppearance(tone: TagTone): { fill: string; color: ColorToken } {
   return { fill: SOFT_FILLS[tone], color: tone };
 }
 
-export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
+export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   const { fill, color } = getAppearance(tone);
   return (
     <View
@@ -36,4 +36,4 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
       </Typography>
     </View>
   );
-}
+});
