@@ -1,7 +1,7 @@
 import { containsJapanese } from '@/lib/japanese/kana';
 import type { MorphemeStore } from '@/lib/japanese/tokenization/morpheme-store';
 import { listSurfaceCandidates, tokenizeText } from '@/lib/japanese/tokenization/tokenize';
-import type { TokenizerModel } from '@/lib/japanese/tokenization/types';
+import type { Token, TokenizerModel } from '@/lib/japanese/tokenization/types';
 
 import { applyPatterns, type Pattern, type PhraseTranslation, type SlotType } from '../patterns';
 import type { SentenceTranslator } from '../sentence-translator';
@@ -13,6 +13,7 @@ import { isApproximate } from './confidence';
 import { generateSentences } from './generation/sentence';
 import { capitalize, fillTemplate } from './generation/text';
 import type { Lexicon, LexiconStore } from './lexicon';
+import { standardizeText } from './normalization/standardize-text';
 import { formatReading } from './reading';
 import { fitsSlot } from './slots';
 import { listCollocationKeys, selectSense } from './transfer/collocations';
@@ -30,18 +31,32 @@ interface Analysis {
   phrases: Phrase[];
   collocations: Lexicon;
   reading: string;
+  isApproximate: boolean;
+}
+
+async function readTokens(text: string, model: TokenizerModel, stores: JapaneseStores): Promise<Token[]> {
+  return tokenizeText(text, model, await stores.morphemes.findMorphemes(listSurfaceCandidates(text)));
 }
 
 /** Three queries: the morphemes, the words, and the collocations of the dependency tree. */
 async function analyzeText(text: string, model: TokenizerModel, stores: JapaneseStores): Promise<Analysis> {
   const normalizedText = text.replace(/・{2,}/g, '…').normalize('NFKC');
-  const morphemes = await stores.morphemes.findMorphemes(listSurfaceCandidates(normalizedText));
-  const tokens = tokenizeText(normalizedText, model, morphemes);
+  const standardized = await standardizeText(normalizedText, stores.findLexemes);
+  const tokens = await readTokens(standardized.text, model, stores);
   const sourceTokens = prepareTokens(tokens);
   const sentences = analyzeSentences(sourceTokens, await stores.findLexemes(listWordKeys(sourceTokens)));
   const phrases = listPhrases(sentences);
   const collocations = await stores.findLexemes(listCollocationKeys(listRestructuredPhrases(sentences)));
-  return { sentences, phrases, collocations, reading: formatReading(tokens) };
+  // The reading is that of the text as the user wrote it.
+  const writtenTokens =
+    standardized.text === normalizedText ? tokens : await readTokens(normalizedText, model, stores);
+  return {
+    sentences,
+    phrases,
+    collocations,
+    reading: formatReading(writtenTokens),
+    isApproximate: standardized.isAmbiguous || isApproximate(phrases),
+  };
 }
 
 function listGlosses({ phrases, collocations }: Analysis): Gloss[] {
@@ -72,7 +87,7 @@ async function translateByPattern(
       (type: SlotType, text): PhraseTranslation | null => {
         const analysis = analyses.get(text);
         if (!analysis) missingTexts.add(text);
-        if (!analysis || isApproximate(analysis.phrases) || !fitsSlot(type, analysis.sentences)) return null;
+        if (!analysis || analysis.isApproximate || !fitsSlot(type, analysis.sentences)) return null;
         return {
           text: generateSentences(analysis.sentences, analysis.collocations),
           reading: analysis.reading,
@@ -95,7 +110,7 @@ export async function createSentenceTranslator(stores: JapaneseStores): Promise<
       text: containsJapanese(source) ? capitalize(generatedText) : source.normalize('NFKC'),
       reading: analysis.reading,
       glosses: listGlosses(analysis),
-      isApproximate: patternText === null && isApproximate(analysis.phrases),
+      isApproximate: patternText === null && analysis.isApproximate,
     };
   };
 }

@@ -11,6 +11,8 @@ export interface SourceToken extends Token {
   /** The content of a quotation, or of the parentheses after the word. */
   quotation?: SourceToken[];
   annotation?: SourceToken[];
+  /** Set on the verb of an honorific construction: お送りする is humble, and お読みになる honorific. */
+  politeness?: 'humble' | 'honorific';
 }
 
 export type Category =
@@ -72,6 +74,8 @@ export type PredicateFeature =
   | 'favourReceived'
   | 'humble'
   | 'honorific'
+  // がる: the feeling is someone else's.
+  | 'thirdPerson'
   | 'appositive'
   // An infinitive that shares the auxiliary and the subject of the clause before it.
   | 'governed'
@@ -185,4 +189,11 @@ export function hasFeature({ features }: Predicate, ...candidates: PredicateFeat
 
 export function hasModal({ layers }: Predicate, ...modals: Modal[]): boolean {
   return layers.some(({ modal }) => modal !== null && modals.includes(modal));
+}
+
+export function replaceDependent(phrase: Phrase, dependent: Phrase, replacement: Phrase): Phrase {
+  return {
+    ...phrase,
+    dependents: phrase.dependents.map((each) => (each === dependent ? replacement : each)),
+  };
 }

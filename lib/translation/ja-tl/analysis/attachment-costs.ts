@@ -1,11 +1,12 @@
 import { LINKS } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase } from '../semantics';
+import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
   hasFeature,
+  hasFocus,
   hasParticle,
   isComplement,
   isPlainTopic,
@@ -13,14 +14,14 @@ import {
   type Phrase,
 } from '../tree';
 import {
+  type Attachment,
   isGenitive,
   isNoun,
   isPerson,
   isQuantityPhrase,
   isSpecific,
-  UNGRAMMATICAL_COST,
-  type Attachment,
   type Penalty,
+  UNGRAMMATICAL_COST,
 } from './attachment';
 import { isListItem, LIST_ITEM_PENALTIES } from './list-items';
 
@@ -66,6 +67,28 @@ function takesDative(head: Phrase): boolean {
   );
 }
 
+/** Whether `phrase` is grammatical only with a negation: しか, 誰も, めったに. */
+function requiresNegation(phrase: Phrase): boolean {
+  return (
+    hasFocus(phrase, 'しか') ||
+    /^(誰も|何も|全然|めったに|滅多に|決して|一度も|二度と|少しも|必ずしも)$/.test(
+      getHeadWord(phrase).surface,
+    )
+  );
+}
+
+/** The breakfast of 朝食は食べずに来てください is the object of the first verb, since the second takes none. */
+function isSubordinateObject({ dependent, head, following, siblings }: Attachment): boolean {
+  if (!isPlainTopic(dependent) || isAnimatePhrase(dependent) || !following?.predicate) return false;
+  const lacksObject =
+    isTransitive(getHeadWord(head).lexemes) && !siblings.some((sibling) => hasParticle(sibling, 'を'));
+  return (
+    lacksObject &&
+    following.predicate.mood !== 'statement' &&
+    /^(来る|くる|行く|つける|注意する|待つ|寝る)$/.test(getHeadWord(following).lemma)
+  );
+}
+
 function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean {
   if (getParticle(dependent) !== 'の' || !isAdjacent || !isRelative(head) || isTemporal(dependent))
     return false;
@@ -108,6 +131,30 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
 ];
 
 const ARGUMENT_PENALTIES: Penalty[] = [
+  [
+    7,
+    ({ dependent, head }) =>
+      requiresNegation(dependent) &&
+      !head.predicate?.layers.some(({ isNegative }) => isNegative) &&
+      head.link !== LINKS.omission,
+  ],
+  // A verb has one goal or recipient: 家族の中に belongs to いる in 家族の中にがんにかかった人がいる.
+  [
+    3,
+    ({ dependent, head, siblings }) =>
+      isRelative(head) &&
+      [dependent, siblings[0]].every(
+        (phrase) => phrase && hasParticle(phrase, 'に') && isNoun(phrase) && !isTemporal(phrase),
+      ),
+  ],
+  // Only time passes in 痛みが3日たっても引かない.
+  [
+    4,
+    ({ dependent, head, siblings }) =>
+      hasParticle(dependent, 'が') &&
+      /^(たつ|経つ|過ぎる)$/.test(getHeadWord(head).lemma) &&
+      siblings.some(isTemporal),
+  ],
   [
     20,
     ({ dependent, head }) =>
@@ -191,7 +238,7 @@ const ARGUMENT_PENALTIES: Penalty[] = [
 
 const TOPIC_PENALTIES: Penalty[] = [
   [14, ({ head }) => isRelative(head)],
-  [7, ({ head }) => head.link?.type === 'adverbial'],
+  [7, (attachment) => attachment.head.link?.type === 'adverbial' && !isSubordinateObject(attachment)],
   // A person or a report says or thinks what is quoted; another topic is what the quotation is about.
   [
     7,
@@ -227,6 +274,15 @@ const TOPIC_PENALTIES: Penalty[] = [
 ];
 
 const CLAUSE_PENALTIES: Penalty[] = [
+  // The condition of 痛かったら、痛いと言ってください is on the request.
+  [
+    3,
+    ({ dependent, head, following }) =>
+      dependent.link?.type === 'adverbial' &&
+      dependent.link.strength === 2 &&
+      isComplement(head) &&
+      following?.predicate?.mood === 'request',
+  ],
   [
     15,
     ({ dependent, head }) =>

@@ -1,5 +1,6 @@
 import { COPULAS } from '../grammar/copulas';
-import { FOCUS_PARTICLES, GENITIVE, LIKENESS, MANNER, MARKERS, OWNER, type Marker } from '../grammar/markers';
+import { ENDINGS } from '../grammar/endings';
+import { FOCUS_PARTICLES, GENITIVE, LIKENESS, MANNER, type Marker, MARKERS, OWNER } from '../grammar/markers';
 import { matchRule, type RuleMatch } from '../grammar/rule-table';
 import {
   findSuffix,
@@ -23,6 +24,17 @@ export interface PhraseReading {
 /** The words that continue an adjective's く form: 高くない, 高くても. */
 const ADJECTIVE_ENDINGS = ['て', 'ては', 'ない', 'なく', 'は', 'も', 'ある', '、'];
 
+/** The で at `tokens[index]` is the copula after a topic and its value: 熱は37度で、せきはない. */
+function endsEquation(tokens: SourceToken[], index: number): boolean {
+  const [next, afterNext] = tokens.slice(index + 1, index + 3);
+  const precedingText = tokens
+    .slice(Math.max(0, index - 6), index)
+    .map(({ surface }) => surface)
+    .join('');
+  const isValue = /[はが](?:[0-9][0-9.,]*[^ぁ-ん]{0,3}|私|僕|あなた|彼女?)$/.test(precedingText);
+  return isValue && (next?.key === '、' || /^[はが]$/.test(afterNext?.key ?? ''));
+}
+
 /** Whether the function word at `tokens[index]` makes the noun before it a predicate. */
 function startsCopula(tokens: SourceToken[], index: number): boolean {
   const [token, next] = tokens.slice(index, index + 2);
@@ -32,7 +44,9 @@ function startsCopula(tokens: SourceToken[], index: number): boolean {
   if (token.key === 'なら')
     return tokens.slice(Math.max(0, index - 3), index).some(({ key }) => key === 'が' || key === 'もし');
   if (token.key === 'か') return !next?.pos.startsWith('名詞') && next?.key !== '、';
-  return token.key === 'で' && token.pos === '助動詞' && next?.key === '、';
+  return (
+    token.key === 'で' && ((token.pos === '助動詞' && next?.key === '、') || endsEquation(tokens, index))
+  );
 }
 
 /** A postposition made of a verb (に基づき) is the verb itself when it inflects further (に基づかない). */
@@ -42,8 +56,12 @@ function matchMarker(tokens: SourceToken[], start: number): RuleMatch<Marker> | 
   const lastToken = matchedTokens[matchedTokens.length - 1];
   if (!match || !lastToken || !matchedTokens.some(({ pos }) => pos.startsWith('動詞'))) return match;
   const nextPos = tokens[start + match.tokenCount]?.pos ?? '';
+  // The て of を超えてはならない starts an ending.
+  const endingTokenCount = matchRule(ENDINGS, tokens, start + match.tokenCount - 1)?.tokenCount ?? 0;
   const inflectsFurther =
-    lastToken.key === '' || /^(助動詞|動詞,(非自立|接尾)|名詞,非自立|助詞,接続助詞|記号,句点)/.test(nextPos);
+    lastToken.key === '' ||
+    (lastToken.key === 'て' && endingTokenCount > 1) ||
+    /^(助動詞|動詞,(非自立|接尾)|名詞,非自立|助詞,接続助詞|記号,句点)/.test(nextPos);
   if (inflectsFurther) return matchRule(MARKERS, tokens.slice(start, start + 1), 0);
   return lastToken.form === '基本形' ? { ...match, rule: { ...match.rule, isAdnominal: true } } : match;
 }

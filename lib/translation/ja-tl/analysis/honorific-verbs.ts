@@ -3,10 +3,10 @@ import {
   convertStemToVerb,
   createImplicitToken,
   createStemVerb,
+  type Expansion,
   isVerbalNoun,
   silenceToken,
   SURU,
-  type Expansion,
 } from './token-expansion';
 
 /** The words after which a noun or a verb stem is a verb: ご確認ください, お待ちいただく. */
@@ -41,6 +41,15 @@ export function isHonorificPrefix(token: SourceToken | undefined): boolean {
   return token !== undefined && token.pos.startsWith('接頭詞') && /^[おご御]$/.test(token.surface);
 }
 
+/** Returns the verb `lemma` for the stem `token`, or `token` and する when `lemma` is null. */
+function createVerbTokens(
+  token: SourceToken,
+  lemma: string | null,
+  politeness: SourceToken['politeness'],
+): SourceToken[] {
+  return lemma ? [{ ...createStemVerb(token, lemma), politeness }] : [token, { ...SURU, politeness }];
+}
+
 /** お待ちください, お送りします, お読みになる and ご確認ください, around the plain verb. */
 export const expandHonorificVerb: Expansion = (tokens, index) => {
   const [previous, token, next, afterNext] = [-1, 0, 1, 2].map((offset) => tokens[index + offset]);
@@ -64,7 +73,12 @@ export const expandHonorificVerb: Expansion = (tokens, index) => {
   // お持ちください asks to bring something, not to have it.
   const lemma = hasPrefix ? (stem === '持ち' ? '持ってくる' : convertStemToVerb(stem)) : null;
   if (!lemma && !isVerbalNoun(token)) return null;
-  const verb = lemma ? [createStemVerb(token, lemma)] : [token, SURU];
+  const isHumble = hasPrefix && (next.key === 'する' || next.key === 'できる');
+  const verb = createVerbTokens(
+    token,
+    lemma,
+    isHumble ? 'humble' : hasPrefix && isRespectful ? 'honorific' : undefined,
+  );
   return { replacement: [...verb, ...carriers.map(silenceToken)], tokenCount: 1 + carriers.length };
 };
 
@@ -78,7 +92,7 @@ export const expandHonorificState: Expansion = (tokens, index) => {
   const isVerbal = HONORIFIC_STATES.includes(stem) || tokens[index - 1]?.key === 'を';
   const lemma = stem === '住まい' ? '住む' : convertStemToVerb(stem);
   if (!isVerbal || !(isRelative || next?.key === 'だ') || !(lemma || isVerbalNoun(token))) return null;
-  const verb = lemma ? [createStemVerb(token, lemma)] : [token, SURU];
+  const verb = createVerbTokens(token, lemma, 'honorific');
   return {
     replacement: [...verb, createImplicitToken('ている', '動詞,非自立', '基本形')],
     tokenCount: prefixCount + (isRelative ? 2 : 1),

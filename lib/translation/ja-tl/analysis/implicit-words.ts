@@ -4,9 +4,9 @@ import {
   convertStemToVerb,
   createImplicitToken,
   createStemVerb,
+  type Expansion,
   isVerbalNoun,
   SURU,
-  type Expansion,
 } from './token-expansion';
 
 const SHORT_CAUSATIVES = new Map(
@@ -42,7 +42,7 @@ const expandOngoingNoun: Expansion = (tokens, index) => {
   const isRelative =
     next.key === 'の' && /^(人|方|病気|薬|場合|女性|建物|車)$/.test(tokens[index + 3]?.surface ?? '');
   const isReason = next.key === 'の' && tokens[index + 3]?.key === 'ため';
-  if (!isRelative && !isReason && next.key !== 'だ' && next.key !== 'な') return null;
+  if (!isRelative && !isReason && !['だ', 'な', 'でも'].includes(next.key)) return null;
   const progressive = { ...suffix, key: 'ている', pos: '動詞,非自立', form: '基本形' };
   return { replacement: [token, SURU, progressive], tokenCount: isRelative || isReason ? 3 : 2 };
 };
@@ -221,6 +221,22 @@ const expandWhatQuestion: Expansion = (tokens, index) => {
   return /^(する|思う)$/.test(next.key) ? { replacement: [what], tokenCount: 1 } : null;
 };
 
+/** The の of 所得が100万円以下の場合 is the copula, because the noun before it has a subject. */
+const replaceCopularNo: Expansion = (tokens, index) => {
+  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+  if (token?.key !== 'の' || !previous || !/^(場合|とき|際|方|ほう|人|世帯|ため)$/.test(next?.key ?? ''))
+    return null;
+  const isValue =
+    /^(以上|以下|未満|以内)$/.test(previous.surface) || /助数詞|形容動詞語幹/.test(previous.pos);
+  const lastFunctionWord = tokens
+    .slice(Math.max(0, index - 8), index)
+    .filter(({ pos }) => !/^(名詞|接頭詞)/.test(pos))
+    .pop();
+  return isValue && lastFunctionWord?.key === 'が'
+    ? { replacement: [{ ...token, key: 'な', pos: '助動詞' }], tokenCount: 1 }
+    : null;
+};
+
 const EXPANSIONS = [
   expandRequestedAction,
   expandHonorificVerb,
@@ -238,6 +254,7 @@ const EXPANSIONS = [
   expandUnchangedState,
   replaceAlternativeNoun,
   replaceRestriction,
+  replaceCopularNo,
   replaceQuestionWord,
   replaceIntensifier,
 ];

@@ -41,10 +41,14 @@ function correctLemma(token: Token, precedingText: string, [next, afterNext]: To
     return { ...token, reading: 'かた' };
   // The particle やら is rare, and the verb of やらない and やらなきゃ common.
   if (token.surface === 'やら') return { ...token, lemma: 'やる', pos: '動詞,自立', form: '未然形' };
+  if (token.surface === '手続き')
+    return { ...token, lemma: '手続き', pos: '名詞,サ変接続', conjugation: '', form: '' };
   if (token.pos !== '動詞,自立') return token;
   // Without an object, 中に入れない is the potential of 入る, not the verb 入れる.
   const isEntry =
-    /^[^を]*(?:[中室場屋家内店国]に[はも]?|[車人]は|しか)$/.test(precedingText) &&
+    /(?:^[^を]*(?:(?:[中室場屋家内店国校園館所呂険]|プール|建物|会社)に[はも]?|しか)|[車人方者]は)$/.test(
+      precedingText,
+    ) &&
     /^(ない|ませ)/.test(next?.surface ?? '') &&
     !/^(で|よう|こと)/.test(afterNext?.surface ?? '');
   if (token.surface === '入れ' && isEntry) return { ...token, lemma: 'はいれる', reading: 'はいれ' };

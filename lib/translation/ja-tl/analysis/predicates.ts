@@ -1,5 +1,5 @@
-import { ENDINGS, type Ending } from '../grammar/endings';
-import { LINK_RULES, LINKS, type Link } from '../grammar/links';
+import { type Ending, ENDINGS } from '../grammar/endings';
+import { type Link, LINK_RULES, LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { matchRule } from '../grammar/rule-table';
 import { getOuterLayer, hasModal, type Predicate, type SourceToken, type Word } from '../tree';
@@ -69,9 +69,13 @@ function refineLink(
 ): Link {
   const [firstToken] = linkTokens;
   if (firstToken?.key === 'ため' && isReason(word, predicate, linkTokens)) return LINKS.cause;
+  const { isNegative } = getOuterLayer(predicate);
+  // 読めないどころか adds something worse, where 治るどころか names what did not happen.
+  if (link === LINKS.replacement && isNegative) return LINKS.escalation;
   // 母がそうであるように compares, where 分かるように gives a purpose.
   if (
     link === LINKS.intent &&
+    !isNegative &&
     (word.category !== 'verb' || getOuterLayer(predicate).isPast || getOuterLayer(predicate).isProgressive)
   )
     return LINKS.similarity;
@@ -80,11 +84,15 @@ function refineLink(
     ({ pos, key }) => /^(動詞|形容詞)/.test(pos) || key === 'を' || key === 'が',
   );
   // IPADIC often tags a conditional と as a quotation. The verbs that report are few, or are nouns with する.
+  // ないと before another negation states a requirement: 本人でないと申請できない.
+  const isRequirement = isNegative && following.some(({ key }) => key === 'ない');
   const mayQuote =
     firstToken?.pos !== '助詞,接続助詞' &&
+    !isRequirement &&
     (word.category !== 'verb' || predicate.mood !== 'statement' || nextWord?.key === 'する' || !nextWord);
   const isConditional = !mayQuote && !getOuterLayer(predicate).isPast;
-  if (isPlainTo && isConditional && !SPEECH_VERBS.test(nextWord?.surface ?? '')) return LINKS.consequence;
+  if (isPlainTo && isConditional && !SPEECH_VERBS.test(nextWord?.surface ?? ''))
+    return LINKS.generalCondition;
   return link;
 }
 
@@ -129,6 +137,7 @@ function inferLink(
 export function readPredicate(word: Word, tokens: SourceToken[], start: number): PredicateReading {
   const predicate = createPredicate();
   if (word.isPotential) predicate.features.push('potential');
+  if (word.lastToken.politeness) predicate.features.push(word.lastToken.politeness);
   if (word.lemma === 'ない') predicate.layers[0].isNegative = true;
   let end = start;
   let link: Link | null = null;

@@ -105,6 +105,7 @@ export function getTokenKey(token: Token, previous?: Token, next?: Token): strin
   const isStem = next?.lemma === 'ます' && !next.form.startsWith('命令');
   const fixedForm = isStem ? undefined : FIXED_FORMS.get(token.surface);
   if (fixedForm) return fixedForm;
+  if (token.surface === 'なし' && /^[でに]$/.test(next?.surface ?? '')) return 'なし';
   if (isContrastiveNegation(token, previous, next)) return 'なく';
   if (token.surface === 'くれ' && token.form.startsWith('命令')) return 'くれ';
   // Hearsay そう shares its spelling with "looks like", and its meaning with とのこと.

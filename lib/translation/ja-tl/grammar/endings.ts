@@ -1,5 +1,5 @@
 import type { Mood, PredicateFeature } from '../tree';
-import { MODALS, type Modal } from './modals';
+import { type Modal, MODALS } from './modals';
 import { createRuleTable } from './rule-table';
 
 /** What an auxiliary or a sentence-final particle adds to a predicate. An empty ending adds nothing. */
@@ -70,9 +70,10 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['て ある', { isPast: true, feature: 'passive' }],
   ['て しまう', { feature: 'unintended' }],
   [
-    'て おく|て いく|て くる|て まいる|て みせる|きる|込む|こむ|がる|たり する|こと に なる|こと と なる|こと と する|もの と する',
+    'て おく|て いく|て くる|て まいる|て みせる|きる|切る|込む|こむ|たり する|こと に なる|こと と なる|こと と する|もの と する',
     {},
   ],
+  ['がる', { feature: 'thirdPerson' }],
   ['て あげる|て やる|て さしあげる', { feature: 'favourOffered' }],
   ['て くれる|て くださる', { feature: 'favourGiven' }],
   ['て もらう', { feature: 'favourReceived' }],
@@ -99,23 +100,50 @@ const TENSE_AND_VOICE: [string, Ending][] = [
 const MODALITY: [string, Ending][] = [
   ['たい|たい と 思う|たい と 思う て いる|たい なる', { modal: MODALS.desire }],
   ['て ほしい|て もらう たい|て いただく たい|いただく たい', { modal: MODALS.wishOfOther }],
-  ['ない で ほしい', { modal: MODALS.wishOfOther, isNegative: true }],
+  [
+    'ない で ほしい|ない で いただく たい|ない で もらう たい',
+    { modal: MODALS.wishOfOther, isNegative: true },
+  ],
   [listRefusals('ない ば|ない て は|ない と'), { modal: MODALS.obligation }],
-  ['ない を える ない|ざる を える ない|しか ない', { modal: MODALS.obligation }],
+  [
+    'ない を える ない|ざる を える ない|しか ない|しか ある ない|ほか ない|ほか ある ない|ない わけ に は いく ない|ない わけ に も いく ない',
+    { modal: MODALS.obligation },
+  ],
   ['必要 が ある|必要 は ある|必要 も ある|必要 ある|こと が 必要', { modal: MODALS.necessity }],
   [
-    'ない て も いい|ない て いい|ない て も かまう ない|ない て も 大丈夫|必要 は ない|必要 が ない|必要 ない|必要 も ない',
+    'ない て も いい|ない て いい|ない て も かまう ない|ない て も 大丈夫|ない て 大丈夫|ない て も 結構|ない て 結構|ない て かまう ない|ない て も 問題 ある ない|に は 及ぶ ない|必要 は ない|必要 が ない|必要 ない|必要 も ない',
     { modal: MODALS.exemption, isNegative: true },
   ],
   ['ない て 済む|ない で 済む|ない に 済む|ない て すむ', { modal: MODALS.obligation, isNegative: true }],
   ['べし|こと に なる て いる', { modal: MODALS.advice }],
   [
-    'て も いい|て いい|て も かまう ない|て かまう ない|て も 大丈夫|て も 結構|て も よろしい|て よろしい',
+    'て も いい|て いい|て も かまう ない|て かまう ない|て も 大丈夫|て も 結構|て も よろしい|て よろしい|て も 問題 ない|て も 問題 ある ない|て も 問題 は ある ない|て も 差し支える ない|て も 差し支え ない|て も 差し支え ある ない|て 大丈夫|て 結構|の は かまう ない',
     { modal: MODALS.permission },
   ],
   ['で も いい|で も かまう ない|で も 大丈夫|で も 結構', { modal: MODALS.acceptance }],
   ['せる て いただける|せる て もらえる', { modal: MODALS.permission }],
   [listRefusals('て は'), { modal: MODALS.prohibition }],
+  [
+    'たら だめ|の は だめ|て は 困る|の は 困る|て もらう て は 困る|こと を 禁じる|こと を 禁ずる|こと を 禁止 する|こと は 禁止|の は 禁止|こと は 禁止 する れる て いる|こと は 禁じる れる て いる',
+    { modal: MODALS.prohibition },
+  ],
+  [
+    'ない こと は ない|ない こと は ある ない|ない こと も ない|ない こと も ある ない|ない は ない|ない も ない|ない は ある ない|ない も ある ない|ない で も ない',
+    { modal: MODALS.doubleNegation, negatesVerb: true },
+  ],
+  [
+    'ほど で は ない|ほど で は ある ない|ほど で も ない|ほど の こと で は ない|ほど の こと で は ある ない',
+    { modal: MODALS.extent, isNegative: true },
+  ],
+  [
+    'て も 仕方 が ない|て も 仕方 が ある ない|て も 仕方 ない|て も 無駄|て も 意味 が ない|て も 意味 が ある ない',
+    { modal: MODALS.futility },
+  ],
+  [
+    'と は 言う 切れる ない|と は 言い切れる ない|と は 言える ない|と も 言える ない',
+    { modal: MODALS.uncertainty, isNegative: true },
+  ],
+  ['ない ば いい た', { modal: MODALS.regret, negatesVerb: true }],
   ['わけ に は いく ない', { modal: MODALS.permission, isNegative: true }],
   ['かねる', { modal: MODALS.possibility, isNegative: true, feature: 'humble' }],
   [
@@ -205,7 +233,7 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.resemblance },
   ],
   [
-    'わけ で は ない|わけ で は ある ない|と は 限る ない|と は 言う 切れる ない|と は 言い切れる ない|と いう わけ で は ない|という わけ で は ない|という わけ で は ある ない|と いう わけ で は ある ない',
+    'わけ で は ない|わけ で は ある ない|と は 限る ない|と も 限る ない|と いう わけ で は ない|という わけ で は ない|という わけ で は ある ない|と いう わけ で は ある ない',
     { modal: MODALS.generalisation, isNegative: true },
   ],
   ['から だ|ため だ|から で ある|ため で ある', { modal: MODALS.reason }],
@@ -236,6 +264,7 @@ const MOOD: [string, Ending][] = [
     { modal: MODALS.permission, feature: 'humble', isQuestion: true },
   ],
   [listRequests('て|'), { mood: 'request', isQuestion: true }],
+  [listRequests('ない で'), { mood: 'request', isQuestion: true, isNegative: true }],
   [
     'て もらう て も いい|て もらう て いい|て いただく て も いい|て いただく て も よろしい',
     { mood: 'request', isQuestion: true },
@@ -249,7 +278,7 @@ const MOOD: [string, Ending][] = [
   ['か|の か|かい|だい|の かい|っけ|だろう か|の だろう か', { isQuestion: true }],
   ['かな|かしら|の かな|か なあ|か ね', { isQuestion: true, clitic: 'kaya' }],
   [
-    'じゃ(確認) ない|じゃ(確認) ない か|じゃ(確認) ない だ か|じゃ(確認) ある ない か|じゃん|の で は ない ?|よ ね|だろう ?|だろ ?|だろ 。',
+    'じゃ(確認) ない|じゃ(確認) ない か|じゃ(確認) ない だ か|じゃ(確認) ある ない か|じゃん|の で は ない ?|の で は ない だ か|よ ね|だろう ?|だろ ?|だろ 。',
     { feature: 'confirmation' },
   ],
   ['ね', { feature: 'shared' }],

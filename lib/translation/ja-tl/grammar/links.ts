@@ -47,6 +47,10 @@ export const LINKS = {
   cause: defineLeadingLink('dahil {},'),
   condition: defineLeadingLink('kung {},'),
   consequence: defineLeadingLink('kapag {},', { pastTemplate: 'nang {},', aspect: 'completed' }),
+  /** と states what always follows. */
+  generalCondition: defineLeadingLink('kapag {},', { pastTemplate: 'nang {},', aspect: 'completed' }),
+  replacement: defineLeadingLink('sa halip na {},', { aspect: 'infinitive', omitsSubject: true }),
+  escalation: defineLeadingLink('hindi lang sa {},', { type: 'coordinate', strength: 3 }),
   concession: defineLeadingLink('kahit {},', { aspect: 'infinitive', formalTemplate: 'kahit na {},' }),
   purpose: defineTrailingLink('upang {}', { omitsSubject: true, strength: 2 }),
   intent: defineTrailingLink('upang {}', { strength: 2 }),
@@ -55,6 +59,7 @@ export const LINKS = {
   similarity: defineTrailingLink('gaya ng kung paanong {}', { strength: 2, aspect: undefined }),
   goal: defineTrailingLink('para {}', { omitsSubject: true, isGoal: true }),
   explanation: defineTrailingLink('dahil {}', { strength: 2, aspect: undefined }),
+  before: defineTrailingLink('{}', { strength: 2, host: 'bago' }),
   after: defineLeadingLink('pagkatapos {},', { aspect: 'infinitive', omitsSubject: true }),
   since: defineTrailingLink('mula nang {}', { strength: 2, aspect: 'completed' }),
   quotation: defineTrailingLink('na {}', { type: 'quotation', strength: 3, aspect: undefined }),
@@ -63,6 +68,11 @@ export const LINKS = {
 
 export const LINK_RULES = createRuleTable<Link>([
   ['て|で', LINKS.sequence],
+  ['どころか|どころ か', LINKS.replacement],
+  [
+    'の で は ない て|わけ で は ない て|わけ で は なく',
+    defineLeadingLink('hindi sa {}, kundi', { type: 'coordinate', strength: 3 }),
+  ],
   ['たり', LINKS.example],
   ['中 で', defineTrailingLink('sa lahat ng {}', { aspect: 'completed' })],
   ['し|だけ で なく|だけ で は なく|とともに|と ともに|と 同時に|ほか|上 に', LINKS.addition],
@@ -101,7 +111,7 @@ export const LINK_RULES = createRuleTable<Link>([
   ['につれて|につれ|に つれる て|に従って', defineLeadingLink('habang {},', { aspect: 'ongoing' })],
   ['間|間 に|間 は|うち に|あいだ', defineTrailingLink('habang {}', { aspect: 'ongoing', strength: 2 })],
   ['ながら|つつ|まま|まま で', LINKS.simultaneity],
-  ['前|前 に|前 は|前 まで に|まで に', defineTrailingLink('{}', { strength: 2, host: 'bago' })],
+  ['前|前 に|前 は|前 まで に|まで に', LINKS.before],
   ['まで|まで は', defineTrailingLink('hanggang sa {}', { strength: 2 })],
   ['ため|ため に|ため に は|に は|の に は', LINKS.purpose],
   ['よう に|よう', LINKS.intent],

@@ -9,6 +9,7 @@ import {
   isPlainTopic,
   type Phrase,
   type Predicate,
+  replaceDependent,
 } from '../tree';
 
 const CIRCUMSTANCE_VERBS = ['連れる', '持つ', '着る', 'はく', '履く', 'つける', '乗る', '使う', 'さす'];
@@ -28,13 +29,6 @@ function hasSubject({ dependents }: Phrase): boolean {
     (dependent) =>
       isPlainTopic(dependent) || isSubject(dependent) || (isSequenced(dependent) && hasSubject(dependent)),
   );
-}
-
-function replaceDependent(phrase: Phrase, dependent: Phrase, replacement: Phrase): Phrase {
-  return {
-    ...phrase,
-    dependents: phrase.dependents.map((each) => (each === dependent ? replacement : each)),
-  };
 }
 
 /** Tagalog names a shared subject in the first clause: "Kumain si Ana at umuwi". */

@@ -1,14 +1,10 @@
 import { RANGE_START } from '../grammar/markers';
-import { getParticle, type Phrase } from '../tree';
+import { hasArgument, hasParticle, type Phrase, replaceDependent } from '../tree';
 
-/** The predicate of 休みは1日から5日までです is one range: "mula ika-1 hanggang ika-5". */
+/** The predicate of 休みは1日から5日までです is one range: "mula ika-1 hanggang ika-5". So is a modifier. */
 export function restructureRange(phrase: Phrase): Phrase | null {
-  const start = phrase.dependents.find(
-    (dependent) => getParticle(dependent) === 'から' && !dependent.predicate,
-  );
-  if (!start || getParticle(phrase) !== 'まで' || phrase.category !== 'noun') return null;
-  const dependents = phrase.dependents.map((dependent) =>
-    dependent === start ? { ...start, marker: RANGE_START } : dependent,
-  );
-  return { ...phrase, marker: start.marker, dependents };
+  const start = phrase.dependents.find((dependent) => hasParticle(dependent, 'から') && !dependent.predicate);
+  if (!start || !hasParticle(phrase, 'まで') || phrase.category !== 'noun' || hasArgument(phrase, 'まで'))
+    return null;
+  return { ...replaceDependent(phrase, start, { ...start, marker: RANGE_START }), marker: start.marker };
 }

@@ -1,5 +1,6 @@
 import type { Phrase } from '../tree';
 import { restructureAddressee } from './addressee';
+import { demoteAmountObject, markCountedList, markTargetValue, restructureLeadTime } from './amounts';
 import { markPersonalCleft, restructureCleft } from './cleft';
 import {
   distributeNegation,
@@ -12,12 +13,13 @@ import {
 } from './coordination';
 import { restructureElapsedTime } from './elapsed-time';
 import { restructureInvitation, restructureOffer } from './invitation';
+import { markUnreachedAmount, restructureException, restructureRarity } from './negation';
 import { restructureOpinion } from './opinion';
 import { reinterpretCausativeRequest, reinterpretPassive } from './passive-forms';
 import { restructureRange } from './range';
 
 /** Each returns the clause in the shape that Tagalog gives it, or null when it does not apply. */
-const RESTRUCTURINGS = [
+const CLAUSE_RESTRUCTURINGS = [
   restructureOpinion,
   restructureCleft,
   markPersonalCleft,
@@ -27,7 +29,11 @@ const RESTRUCTURINGS = [
   restructureInvitation,
   restructureOffer,
   restructureAddressee,
-  restructureRange,
+  restructureRarity,
+  restructureException,
+  markUnreachedAmount,
+  demoteAmountObject,
+  markTargetValue,
   restructureCorrection,
   moveAuxiliaryToFirstClause,
   subordinateSequenceOfQuestion,
@@ -37,10 +43,14 @@ const RESTRUCTURINGS = [
   moveTopicToFirstClause,
 ];
 
+/** These apply to a noun whether or not it is a predicate. */
+const NOUN_RESTRUCTURINGS = [restructureRange, markCountedList, restructureLeadTime];
+
 /** Reshapes the constructions in the tree of `phrase` that Tagalog builds differently, from the root down. */
 export function restructureTree(phrase: Phrase): Phrase {
-  const reshaped = phrase.predicate
-    ? RESTRUCTURINGS.reduce((current, restructure) => restructure(current) ?? current, phrase)
-    : phrase;
+  const restructurings = phrase.predicate
+    ? [...CLAUSE_RESTRUCTURINGS, ...NOUN_RESTRUCTURINGS]
+    : NOUN_RESTRUCTURINGS;
+  const reshaped = restructurings.reduce((current, restructure) => restructure(current) ?? current, phrase);
   return { ...reshaped, dependents: reshaped.dependents.map(restructureTree) };
 }

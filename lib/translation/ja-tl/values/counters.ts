@@ -24,11 +24,12 @@ function listCounters(
 export const COUNTERS = new Map([
   ...listCounters('classifier', { '人|名|名様': 'tao' }, 'person'),
   ...listCounters('classifier', {
-    'つ|個|本|匹|頭|羽|台|機|隻|両|着|足|通|部|軒|棟|基|校|社|曲|問': '',
+    'つ|個|本|匹|頭|羽|台|機|隻|両|着|足|通|部|軒|棟|基|校|社|曲|問|点': '',
     枚: 'piraso',
     冊: 'libro',
     件: 'kaso',
     世帯: 'sambahayan',
+    '家庭|家族': 'pamilya',
     'か所|カ所|ヶ所|箇所|ヵ所': 'lugar',
     'か国|カ国|ヶ国|ヵ国': 'bansa',
   }),
@@ -70,7 +71,7 @@ export const COUNTERS = new Map([
     フィート: 'talampakan',
     インチ: 'pulgada',
     ヘクタール: 'ektarya',
-    'ポイント|点': 'puntos',
+    ポイント: 'puntos',
     ...Object.fromEntries('km m cm mm kg g mg ml mL L cc kcal mph'.split(' ').map((unit) => [unit, unit])),
   }),
   ...listCounters('duration', {

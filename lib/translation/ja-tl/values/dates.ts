@@ -1,5 +1,6 @@
+import { joinLinked } from '../generation/text';
 import type { Lexeme } from '../lexicon';
-import { formatDigits, NUMBER, parseNumber } from './numbers';
+import { formatCardinal, formatDigits, NUMBER, parseNumber } from './numbers';
 import { defineValueRule, type ValueRule } from './value-rule';
 
 const MONTHS =
@@ -70,6 +71,19 @@ function convertClockTime([period = '', hourText = '', minuteText, half]: string
   return { ...createDate(dayPeriod ? `${time} ng ${dayPeriod}` : time), flags: ['clock', 'future'] };
 }
 
+/** 9時10分前 is ten to nine. */
+function convertTimeBeforeHour([period = '', hour = '', minutes = '']: string[]): Lexeme | null {
+  const time = convertClockTime([period, hour]);
+  return (
+    time && {
+      kind: 'time',
+      tl: `${joinLinked(formatCardinal(minutes), 'minuto')} bago mag-${time.tl}`,
+      semanticClass: 'time',
+      flags: ['future'],
+    }
+  );
+}
+
 function createRecurrence(date: Lexeme | null): Lexeme | null {
   return date && { kind: 'time', tl: `tuwing ${date.tl}`, semanticClass: 'time', flags: ['habitual'] };
 }
@@ -100,6 +114,10 @@ export const DATE_RULES: ValueRule[] = [
   defineValueRule(
     `(?:(${Object.keys(DAY_PERIODS).join('|')})の?)?(${NUMBER})(?:時(?!間)(?:(${NUMBER})分|(半))?)`,
     convertClockTime,
+  ),
+  defineValueRule(
+    `(?:(${Object.keys(DAY_PERIODS).join('|')})の?)?(${NUMBER})時の?(1[0-5]|[1-9]|十五?|五)分前`,
+    convertTimeBeforeHour,
   ),
   defineValueRule('(午前|午後)?([0-9]{1,2}):([0-9]{2})(?![0-9:])', convertClockTime),
 ];

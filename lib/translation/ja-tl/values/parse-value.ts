@@ -1,6 +1,8 @@
 import type { Lexeme } from '../lexicon';
+import { BOUND_RULES } from './bounds';
 import { DATE_RULES } from './dates';
 import { QUANTITY_RULES } from './quantities';
+import { RATE_RULES } from './rates';
 import { defineValueRule } from './value-rule';
 
 export interface Value {
@@ -15,9 +17,9 @@ const VERBATIM_RULE = defineValueRule(
   ([tl = '']) => ({ kind: 'name', tl }),
 );
 
-const VALUE_RULES = [VERBATIM_RULE, ...DATE_RULES, ...QUANTITY_RULES];
+const VALUE_RULES = [VERBATIM_RULE, ...DATE_RULES, ...RATE_RULES, ...BOUND_RULES, ...QUANTITY_RULES];
 const VALUE_START =
-  /^[\w+〇一二三四五六七八九十百千数何半第令平昭大明紀午朝昼夕夜週月年日毎も時秒震先今来翌]/;
+  /^[\w+〇一二三四五六七八九十百千数何半第令平昭大明紀午朝昼夕夜週月年日毎も時秒震先今来翌食生体お]/;
 
 /** Returns every number, date or time that starts `text`: the longest first, then in rule order. */
 export function parseValues(text: string): Value[] {

@@ -1,0 +1,144 @@
+import { deinflectJapanese } from '@/lib/japanese/deinflection';
+import { containsKanji } from '@/lib/japanese/kana';
+
+import { isInflected } from '../analysis/word-keys';
+import { createReadingKey, type Lexicon, type LexiconStore } from '../lexicon';
+import { applyRewrites, type Rewrite } from './rewrite';
+
+export interface Respelling {
+  text: string;
+  /** Whether a word had several spellings, of which the most common was taken. */
+  isAmbiguous: boolean;
+}
+
+/** One way to read the kana at the start of a phrase. */
+interface Candidate {
+  /** The dictionary form, in kana. */
+  word: string;
+  isInflected: boolean;
+}
+
+/** Easy Japanese puts a space after each particle or ending, where other text has none. */
+const PHRASE_SPACE = /[はがをにでとへものて] +[ぁ-んァ-ー一-鿿0-9]/;
+const HIRAGANA_PHRASE = /(^|[ 、。「(])([ぁ-んー]{2,20})(?=[ 、。!?」)ァ-ー]|$)/g;
+const NOUN_ENDING =
+  /^(?:だけ|など|しか|ごろ|ぐらい|くらい)?(?:から|まで|より)?[がをにでとへのや]?[はもの]?(?:な|だ|です[かねよ]?|でした|じゃ|し[てまな].*|する|でき.*)?$/;
+const INFLECTED_ENDING =
+  /(?:[てで][はも]?|ま(?:す|せん|した|しょう)(?:でした)?[かがねよ]?|ない(?:で|と)?|なければ|なくても|たら?|んだら?|たい|たいです)$/;
+
+/** The tables of the grammar name these words in kana. */
+const GRAMMATICAL_WORD =
+  /^(?:ください|くれ|もら[いえっ]|いただ|いけません|なりません|あり|ある|あっ|い(?:ます|ません|ました|る|ない|て|い)|でき|して|します|しま[しせ]|しな[いけく]|する|したら?$|ない|こと(?!ば|し)|とき|ため|ほう[がの]|よう[にで]|かも|だめ|です|もの|ひと[はがにのをも]|みて|おいて)/;
+
+/** Homophones and forms that several verbs share, with the word that notices and clinics mean. */
+const COMMON_SPELLINGS: Rewrite[] = [
+  [/かぜ(?=を ?ひ|です|の ?くすり|で )/g, '風邪'],
+  [/(^| )は(?=が ?いた|を ?みが)/g, '$1歯'],
+  [/((?:ふく|うわぎ|シャツ|服)を )き(?=て|ま)/g, '$1着'],
+  [/(^|[ 、。])き(?=て|ま[すせし]|たら|た )/g, '$1来'],
+  [/(^|[ 、。])こ(?=な[いく]|られ)/g, '$1来'],
+  [/([をと] )い(?=って|いま|わな)/g, '$1言'],
+  [/(^|[ 、。])い(?=って|きま|かな|きたい|ったら)/g, '$1行'],
+  [/(^|[ 、。])い(?=りま|らな)/g, '$1要'],
+  [/((?:しゃ|いしゃ|ひと|[ー車者人])を )よ(?=んで|びま)/g, '$1呼'],
+  [/(^|[ 、。])よ(?=んで)/g, '$1読'],
+  [/(^|[ 、。])か(?=って|いま)/g, '$1買'],
+  [/(^|[ 、。])か(?=いて|きま)/g, '$1書'],
+  [/(^|[ 、。])ま(?=って)/g, '$1待'],
+  [/(^|[ 、。])も(?=って)/g, '$1持'],
+  [/(^|[ 、。])かえ(?=って|りま|らな)/g, '$1帰'],
+];
+
+const COUNTER_SPELLINGS: Record<string, string> = {
+  しゅうかん: '週間',
+  かげつ: 'か月',
+  じかん: '時間',
+  じはん: '時半',
+  じょう: '錠',
+  まんえん: '万円',
+  ねん: '年',
+  がつ: '月',
+  にち: '日',
+  かい: '回',
+  かかん: '日間',
+  えん: '円',
+  さい: '歳',
+  にん: '人',
+  まい: '枚',
+  ばん: '番',
+  ふん: '分',
+  ぷん: '分',
+  じ: '時',
+  ど: '度',
+};
+const KANA_COUNTER = new RegExp(`([0-9]) ?(${Object.keys(COUNTER_SPELLINGS).join('|')})`, 'g');
+
+function respellCounters(text: string): string {
+  return text
+    .replace(KANA_COUNTER, (_, digit: string, counter: string) => `${digit}${COUNTER_SPELLINGS[counter]}`)
+    .replace(/([0-9])か(?=[ にはでまのか、。])/g, '$1日');
+}
+
+/** Returns the readings of `phrase` as an inflected verb, and then as a word with particles, the longest first. */
+function listCandidates(phrase: string): Candidate[] {
+  if (GRAMMATICAL_WORD.test(phrase)) return [];
+  const verbs = INFLECTED_ENDING.test(phrase)
+    ? deinflectJapanese(phrase.replace(/(?:[かがねよとはも]|です)$/, ''))
+    : [];
+  const words = Array.from({ length: phrase.length - 1 }, (_, index) =>
+    phrase.slice(0, phrase.length - index),
+  )
+    .filter((word) => NOUN_ENDING.test(phrase.slice(word.length)))
+    .map((word) => ({ word, isInflected: false }));
+  const inflectedWords = verbs.map(({ text }) => ({ word: text, isInflected: true }));
+  // あした is a word of its own before it is the past of a verb.
+  return [...words.slice(0, 1), ...inflectedWords, ...words.slice(1)];
+}
+
+/** Replaces the kana of `word` at the start of `phrase` with the kanji of `spelling`, and keeps the inflection. */
+function replaceStem(phrase: string, word: string, spelling: string): string {
+  const stem = spelling.replace(/[ぁ-ん]+$/, '');
+  const stemLength = word.length - (spelling.length - stem.length);
+  return stem + phrase.slice(stemLength);
+}
+
+function respellPhrase(phrase: string, lexicon: Lexicon): Respelling {
+  for (const { word, isInflected } of listCandidates(phrase)) {
+    if (
+      !isInflected &&
+      lexicon.get(word)?.some(({ isCurated, kind }) => isCurated && kind !== 'verb' && kind !== 'suffix')
+    )
+      break;
+    const spellings = new Set(
+      (lexicon.get(createReadingKey(word)) ?? [])
+        .filter(({ kind }) => !isInflected || kind === 'verb' || kind === 'adjective')
+        .flatMap(({ spelling }) => spelling ?? []),
+    );
+    const [spelling] = spellings;
+    if (!spelling) continue;
+    const text = containsKanji(spelling) ? replaceStem(phrase, word, spelling) : phrase;
+    return { text, isAmbiguous: spellings.size > 1 };
+  }
+  return { text: phrase, isAmbiguous: false };
+}
+
+/**
+ * Rewrites easy Japanese, which has kana for kanji and spaces between phrases, in standard spelling.
+ * IPADIC was trained on standard spelling, and cuts がっこう into が, っ and こう. Other text is unchanged.
+ */
+export async function restoreKanji(text: string, findLexemes: LexiconStore): Promise<Respelling> {
+  if (!PHRASE_SPACE.test(text)) return { text, isAmbiguous: false };
+  const spacedText = applyRewrites(respellCounters(text), COMMON_SPELLINGS);
+  const phrases = [...spacedText.matchAll(HIRAGANA_PHRASE)].map(([, , phrase = '']) => phrase);
+  const lexicon = await findLexemes(
+    phrases.flatMap(listCandidates).flatMap(({ word }) => [word, createReadingKey(word)]),
+  );
+  const respelledText = spacedText.replace(
+    HIRAGANA_PHRASE,
+    (_, separator: string, phrase: string) => separator + respellPhrase(phrase, lexicon).text,
+  );
+  return {
+    text: respelledText.replace(/([ぁ-んァ-ー一-鿿、]) +/g, '$1'),
+    isAmbiguous: phrases.some((phrase) => respellPhrase(phrase, lexicon).isAmbiguous),
+  };
+}

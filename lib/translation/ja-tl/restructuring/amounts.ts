@@ -1,0 +1,72 @@
+import { joinWords } from '../generation/text';
+import { LINKS } from '../grammar/links';
+import type { Marker } from '../grammar/markers';
+import { hasClass } from '../semantics';
+import {
+  findSuffix,
+  getHeadLexeme,
+  getHeadWord,
+  hasParticle,
+  isPlainTopic,
+  type Phrase,
+  replaceDependent,
+} from '../tree';
+
+const APPOSITION: Marker = { particle: '同格', template: '({})', isAdnominal: true };
+const TARGET_VALUE: Marker = { particle: 'まで', template: 'tungo {sa}' };
+
+function isAmount(phrase: Phrase): boolean {
+  return ['quantity', 'duration'].includes(phrase.words[0].lexemes[0].kind) && !phrase.predicate;
+}
+
+/** In この薬は2錠を飲む the topic is the object, and the を phrase tells how much of it. */
+export function demoteAmountObject(phrase: Phrase): Phrase | null {
+  const amount = phrase.dependents.find(
+    (dependent) =>
+      hasParticle(dependent, 'を') &&
+      isAmount(dependent) &&
+      dependent.words.slice(1).every(findSuffix) &&
+      dependent.dependents.length === 0,
+  );
+  const hasThingTopic = phrase.dependents.some(
+    (dependent) =>
+      isPlainTopic(dependent) && hasClass(getHeadLexeme(dependent), 'thing', 'substance', 'food', 'drink'),
+  );
+  return amount && hasThingTopic ? replaceDependent(phrase, amount, { ...amount, marker: null }) : null;
+}
+
+/** The に of 900円から1000円に上がる marks the new value. */
+export function markTargetValue(phrase: Phrase): Phrase | null {
+  const amounts = phrase.dependents.filter(isAmount);
+  const target = amounts.find((amount) => hasParticle(amount, 'に'));
+  const isResult = getHeadLexeme(phrase).roles?.['に'] === '{}';
+  if (!target || isResult || !amounts.some((amount) => hasParticle(amount, 'から'))) return null;
+  return replaceDependent(phrase, target, { ...target, marker: TARGET_VALUE });
+}
+
+/** 妻と息子の2人 counts the listed people, where 学生の2人 selects among them. */
+export function markCountedList(phrase: Phrase): Phrase | null {
+  const list = phrase.dependents.find(
+    (dependent) =>
+      hasParticle(dependent, 'の') && dependent.dependents.some((item) => hasParticle(item, 'と', '、')),
+  );
+  const { kind, noun } = getHeadLexeme(phrase);
+  return list && kind === 'quantity' && noun
+    ? replaceDependent(phrase, list, { ...list, marker: APPOSITION })
+    : null;
+}
+
+/** 寝る30分前に is a clause of time: "30 minuto bago matulog". */
+export function restructureLeadTime(phrase: Phrase): Phrase | null {
+  const [clause, ...others] = phrase.dependents;
+  const [{ kind, tl, template }] = phrase.words[0].lexemes;
+  const isLeadTime = kind === 'duration' && getHeadWord(phrase).surface === '前';
+  const leadTime = isLeadTime ? tl : template?.match(/^(.+) bago \{ang\}$/)?.[1];
+  if (!leadTime || clause?.category !== 'verb' || others.length > 0 || phrase.predicate || phrase.isAdnominal)
+    return null;
+  const link = {
+    ...LINKS.before,
+    template: joinWords(hasParticle(phrase, 'から') && 'mula', leadTime, '{}'),
+  };
+  return { ...clause, isAdnominal: false, link };
+}

@@ -1,0 +1,85 @@
+import { joinLinked, joinWords } from '../generation/text';
+import { hasFlag, type Lexeme } from '../lexicon';
+import { COUNTER, COUNTERS } from './counters';
+import { AMOUNT, convertCount } from './counts';
+import { formatCardinal, NUMBER, parseNumber } from './numbers';
+import { defineValueRule, type ValueRule } from './value-rule';
+
+const PERIODS: Record<string, string> = { 週: 'linggo', 月: 'buwan', 年: 'taon', 日: 'araw' };
+
+const PERIOD = '週間?|[かヶカ]?月|年|日|時間';
+const PER = '(?:に|あたり|当たり|につき)';
+
+/** The durations that fit into each period. 1年3か月 and 1時間30分 are sums, not rates. */
+const DURATIONS_BY_PERIOD: Record<string, RegExp> = {
+  araw: /^(時間|分)/,
+  linggo: /^(日|時間)/,
+  buwan: /^(日|時間)/,
+  taon: /^(日|時間)/,
+};
+
+function createRate(tl: string, count: Lexeme): Lexeme {
+  return { kind: 'quantity', tl, flags: [...(count.flags ?? []), 'measure', 'habitual'] };
+}
+
+/** 1日3回, 週に2日 and 1日6グラム. */
+function convertRate([
+  periodCount = '',
+  periodText = '',
+  connector,
+  amount = '',
+  counterText = '',
+]: string[]): Lexeme | null {
+  const period = PERIODS[periodText] ?? COUNTERS.get(periodText)?.tl;
+  const count = convertCount([amount, counterText]);
+  // 4月 is April, and the 15日 of 15日500円 a date.
+  const isDate =
+    periodCount !== '' &&
+    (periodText === '月' || (parseNumber(periodCount) > 1 && !connector && !/^[回度]$/.test(counterText)));
+  if (!period || !count || isDate) return null;
+  if (count.kind === 'duration' && !connector && !DURATIONS_BY_PERIOD[period]?.test(counterText)) return null;
+  return createRate(`${count.tl} sa ${joinLinked(formatCardinal(periodCount || '1'), period)}`, count);
+}
+
+/** 1通300円, 1世帯につき2枚 and 1人1日3リットル. */
+function convertUnitRate([unitText = '', day, amount = '', counterText = '']: string[]): Lexeme | null {
+  const count = convertCount([amount, counterText]);
+  if (!count || unitText === counterText) return null;
+  const unit = unitText === '枚' ? '' : COUNTERS.get(unitText)?.tl;
+  const rate = joinWords('bawat', unitText === '回' ? 'pagkakataon' : unit || 'isa', day && 'sa isang araw');
+  const template = hasFlag(count, 'measure') ? undefined : `${count.template ?? `${count.tl} na {}`} ${rate}`;
+  return { ...count, tl: `${count.tl} ${rate}`, template };
+}
+
+export const RATE_RULES: ValueRule[] = [
+  defineValueRule(`(${NUMBER})?(${PERIOD})(${PER})?(${AMOUNT})(${COUNTER})(?![目分前後])`, convertRate),
+  defineValueRule(`[1一]回に?(${AMOUNT})(錠|包|滴|個|粒|本)`, (groups) => {
+    const dose = convertCount(groups);
+    return (
+      dose && { kind: 'quantity', tl: `${dose.tl} sa bawat pagkakataon`, flags: ['measure', 'habitual'] }
+    );
+  }),
+  defineValueRule(`(時|秒)速(${AMOUNT})(${COUNTER})`, ([period, ...groups]) => {
+    const distance = convertCount(groups);
+    return (
+      distance && {
+        kind: 'quantity',
+        tl: `${distance.tl.replace(/kilo$/, 'kilometro')} bawat ${period === '時' ? 'oras' : 'segundo'}`,
+        flags: ['measure'],
+      }
+    );
+  }),
+  defineValueRule('[1一]日おきに?', () => ({
+    kind: 'adverb',
+    tl: 'tuwing makalawang araw',
+    flags: ['habitual'],
+  })),
+  defineValueRule(
+    `(?:お?[1一]|体重[1一])(通|個|本|枚|つ|人|名|回|件|台|泊|世帯|家庭|家族|キロ|kg)様?${PER}?([1一]日)?(${AMOUNT})(${COUNTER})`,
+    convertUnitRate,
+  ),
+  defineValueRule(`(${NUMBER})(?:人|名)[1一]組で?`, ([size = '']) => ({
+    kind: 'adverb',
+    tl: `nang tig-${joinLinked(formatCardinal(size), 'tao')} bawat grupo`,
+  })),
+];
