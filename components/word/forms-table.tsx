@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { ListCard } from '@/components/ui/card';
 import { mergeClassNames } from '@/components/ui/class-names';
 import { Typography } from '@/components/ui/typography';
+import { removeStressMarks } from '@/lib/tagalog/normalize';
 
 interface FormsTableProps {
   headings?: string[];
   rows: { label: string; cells: { text: string; note?: string }[] }[];
-  /** The cell with this text, and its row, are highlighted. */
+  /** The cell with this text, stress marks aside, and its row, are highlighted. */
   searchedForm?: string;
 }
 
@@ -16,6 +17,7 @@ const LABEL_CLASS_NAME = 'w-[27%]';
 
 /** Tagalog aspects by voice, or Japanese conjugations. */
 export function FormsTable({ headings, rows, searchedForm }: FormsTableProps): ReactElement {
+  const isSearched = (text: string): boolean => removeStressMarks(text) === searchedForm;
   return (
     <ListCard>
       {headings && (
@@ -38,7 +40,7 @@ export function FormsTable({ headings, rows, searchedForm }: FormsTableProps): R
           accessible
           className={mergeClassNames(
             'flex-row items-center gap-2 px-4 py-2',
-            cells.some(({ text }) => text === searchedForm) && 'bg-blue-soft',
+            cells.some(({ text }) => isSearched(text)) && 'bg-blue-soft',
           )}
         >
           <Typography variant="small" color="secondary" className={LABEL_CLASS_NAME}>
@@ -46,7 +48,7 @@ export function FormsTable({ headings, rows, searchedForm }: FormsTableProps): R
           </Typography>
           {cells.map(({ text, note }, index) => (
             <View key={index} className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-              <Typography weight={500} color={text === searchedForm ? 'blue' : 'text'} className="max-w-full">
+              <Typography weight={500} color={isSearched(text) ? 'blue' : 'text'} className="max-w-full">
                 {text}
               </Typography>
               {note ? (

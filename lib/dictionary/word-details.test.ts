@@ -70,8 +70,8 @@ describe('word details', () => {
   it('pairs a verb with its opposite voice', async () => {
     const details = await loadWordDetails(dictionary, [], { entryId: '3', japaneseWord: null });
     expect(getVerbColumns(details as TagalogWordDetails).map(({ forms }) => forms.ongoing)).toEqual([
-      'kumakain',
-      'kinakain',
+      'kumakáin',
+      'kinakáin',
     ]);
   });
 });

@@ -1,4 +1,5 @@
 import { inflectVerb, listWordForms, type VerbForms } from '@/lib/tagalog/inflection';
+import { inflectStressedVerb } from '@/lib/tagalog/stress';
 
 import type { Entry, Example, Sense, Voice } from './entry';
 import type { Dictionary } from './types';
@@ -56,6 +57,7 @@ export async function loadWordDetails(
 
 export interface VerbColumn {
   voice: Voice;
+  /** With stress marks. */
   forms: VerbForms;
 }
 
@@ -71,8 +73,9 @@ export function getVerbColumns({ entry, relatedEntries }: TagalogWordDetails): V
   );
   if (!inflectVerb(entry)) return [];
   const verbs = counterpart && !entry.tl.includes(' ') ? [entry, counterpart] : [entry];
+  const relatedWords = [entry, ...relatedEntries].map(({ stressedTl }) => stressedTl);
   return verbs.flatMap((verbEntry) => {
-    const forms = inflectVerb(verbEntry);
+    const forms = inflectStressedVerb(verbEntry, relatedWords);
     return forms && verbEntry.verb ? [{ voice: verbEntry.verb.voice, forms }] : [];
   });
 }

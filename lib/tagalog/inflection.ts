@@ -88,7 +88,8 @@ function getFirstWord(phrase: string): string {
   return phrase.replace(/\s.*/, '').toLowerCase();
 }
 
-function getVerb({ tl, root, verb }: InflectableEntry): Verb | null {
+/** Returns the first word of a verb entry, or null unless it has an affix class. */
+export function getVerb({ tl, root, verb }: InflectableEntry): Verb | null {
   if (!verb || verb.affixClass === 'none') return null;
   const infinitive = getFirstWord(tl);
   return { infinitive, affixClass: verb.affixClass, root: root ?? infinitive };
