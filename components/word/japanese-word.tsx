@@ -63,7 +63,7 @@ export function JapaneseWord({
   const { showsJapaneseAids } = useReadingAids();
   const { entry, sense, translations, example } = details;
   const conjugationRows = getConjugationTable(sense).map(({ form, text, reading }) => ({
-    label: t(`grammar.${form === 'te' ? 'teForm' : form}`),
+    label: t(`grammar.${form}`),
     cells: [{ text, note: showsJapaneseAids ? convertToRomaji(reading) : undefined }],
   }));
   return (

@@ -1,4 +1,6 @@
+import type { JapaneseInflection } from '@/lib/japanese/conjugation';
 import type { Direction, Language } from '@/lib/language';
+import type { Aspect } from '@/lib/tagalog/aspect';
 
 import type { CategoryId } from './categories';
 import type { Entry, PartOfSpeech } from './entry';
@@ -8,9 +10,7 @@ export type MatchType = 'exact' | 'inflected' | 'prefix' | 'substring' | 'sugges
 /** One step from a dictionary form to the typed form. */
 export type DerivationStep =
   // Tagalog
-  | 'completed'
-  | 'ongoing'
-  | 'future'
+  | Aspect
   | 'recentlyCompleted'
   | 'gerund'
   | 'request'
@@ -23,21 +23,8 @@ export type DerivationStep =
   | 'contraction'
   | 'variant'
   // Japanese
-  | 'polite'
-  | 'negative'
-  | 'past'
-  | 'teForm'
-  | 'progressive'
-  | 'desire'
-  | 'potential'
-  | 'passive'
-  | 'causative'
-  | 'volitional'
-  | 'imperative'
-  | 'conditional'
+  | JapaneseInflection
   | 'stem'
-  | 'adverbial'
-  | 'attributive'
   | 'auxiliary';
 
 export interface Derivation {

@@ -1,19 +1,10 @@
 import { getVerbStem, isAruVerb, type JapaneseWord, type VerbStems } from './verb-stems';
 
-export type ConjugationForm =
-  | 'dictionary'
-  /** What precedes ます and たい (食べ), or the bare stem of an adjective (高). */
-  | 'continuative'
-  /** What precedes ない: 行か, 高く, 静かでは. */
-  | 'negativeStem'
+/** The forms that are both generated and recognised, and that a derivation shows by name. */
+export type JapaneseInflection =
   | 'polite'
-  | 'politeNegative'
-  | 'politePast'
-  | 'politePastNegative'
-  | 'politeVolitional'
   | 'negative'
   | 'past'
-  | 'pastNegative'
   | 'te'
   | 'progressive'
   | 'desire'
@@ -26,6 +17,19 @@ export type ConjugationForm =
   | 'conditional'
   | 'attributive'
   | 'adverbial';
+
+export type ConjugationForm =
+  | JapaneseInflection
+  | 'dictionary'
+  /** What precedes ます and たい (食べ), or the bare stem of an adjective (高). */
+  | 'continuative'
+  /** What precedes ない: 行か, 高く, 静かでは. */
+  | 'negativeStem'
+  | 'politeNegative'
+  | 'politePast'
+  | 'politePastNegative'
+  | 'politeVolitional'
+  | 'pastNegative';
 
 export interface ConjugatedWord {
   text: string;

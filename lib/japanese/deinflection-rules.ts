@@ -93,7 +93,7 @@ const VERB_ENDING_RULES = [
   ...defineRules('polite', 'masu', 'continuative', 'ます>'),
   ...defineRules('negative', 'masu', 'masu', 'ません>ます'),
   ...defineRules('past', 'surface', 'masu', 'ました>ます ませんでした>ません'),
-  ...defineRules('teForm', 'surface', 'masu', 'まして>ます'),
+  ...defineRules('te', 'surface', 'masu', 'まして>ます'),
   ...defineRules('volitional', 'surface', 'masu', 'ましょう>ます'),
   ...defineRules('desire', 'i-adjective', 'continuative', 'たい>'),
   ...defineRules('imperative', 'surface', 'continuative', 'なさい>'),
@@ -104,7 +104,7 @@ const VERB_ENDING_RULES = [
   ...defineRules('negative', 'surface', 'irrealis', 'ないで> ないでください> ず> ずに> なきゃ>'),
   ...defineRules('auxiliary', 'i-adjective', 'irrealis', 'なければならない> なければいけない>'),
   ...defineRules('auxiliary', 'masu', 'irrealis', 'なければなりません> なければいけません>'),
-  ...defineRules('teForm', 'surface', 'te', 'て>て で>で'),
+  ...defineRules('te', 'surface', 'te', 'て>て で>で'),
   ...defineRules('past', 'surface', 'te', 'た>て だ>で'),
   ...defineRules('conditional', 'surface', 'te', 'たら>て だら>で'),
   ...defineRules('auxiliary', 'surface', 'te', 'たり>て だり>で'),
@@ -123,7 +123,7 @@ const I_ADJECTIVE_RULES = [
   ...defineRules('negative', 'i-adjective', 'i-adjective', `${stem}くない>${base}`),
   ...defineRules('negative', 'masu', 'i-adjective', `${stem}くありません>${base}`),
   ...defineRules('past', 'surface', 'i-adjective', `${stem}かった>${base} ${stem}かったです>${base}`),
-  ...defineRules('teForm', 'surface', 'i-adjective', `${stem}くて>${base}`),
+  ...defineRules('te', 'surface', 'i-adjective', `${stem}くて>${base}`),
   ...defineRules('adverbial', 'surface', 'i-adjective', `${stem}く>${base}`),
   ...defineRules('conditional', 'surface', 'i-adjective', `${stem}ければ>${base} ${stem}かったら>${base}`),
   ...defineRules('auxiliary', 'surface', 'i-adjective', `${stem}さ>${base} ${stem}そう>${base}`),
@@ -141,7 +141,7 @@ const COPULA_RULES = (['na-adjective', 'no-adjective', 'noun'] as const).flatMap
 const NOMINAL_ADJECTIVE_RULES = (['na-adjective', 'no-adjective'] as const).flatMap((wordClass) => [
   ...defineRules('attributive', 'surface', wordClass, 'な> の>'),
   ...defineRules('adverbial', 'surface', wordClass, 'に>'),
-  ...defineRules('teForm', 'surface', wordClass, 'で>'),
+  ...defineRules('te', 'surface', wordClass, 'で>'),
   ...defineRules('conditional', 'surface', wordClass, 'なら>'),
 ]);
 

@@ -50,7 +50,7 @@ export const grammar = {
   polite: { en: 'Polite', tl: 'Magalang', ja: '丁寧形' },
   negative: { en: 'Negative', tl: 'Pananggi', ja: '否定形' },
   past: { en: 'Past', tl: 'Nakaraan', ja: '過去形' },
-  teForm: { en: 'Te form', tl: 'Anyong te', ja: 'て形' },
+  te: { en: 'Te form', tl: 'Anyong te', ja: 'て形' },
   progressive: { en: 'Ongoing', tl: 'Nagaganap', ja: '進行形' },
   desire: { en: 'Wish', tl: 'Pagnanais', ja: '希望形' },
   potential: { en: 'Potential', tl: 'Kakayahan', ja: '可能形' },
