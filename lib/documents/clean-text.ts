@@ -5,6 +5,8 @@ const PRESENTATION_FORMS = /[\u2f00-\u2fd5\ufb00-\ufb06\ufe10-\ufe19\ufe30-\ufe4
 /** The radicals that fonts report for a kanji of the same shape, and that NFKC leaves alone. */
 const SUPPLEMENTARY_RADICALS = '⺟⺠⻁⻄⻑⻘⻝⻤⻨⻩⻫⻭⻯⻲';
 const RADICAL_KANJI = '母民虎西長青食鬼麦黄斉歯竜亀';
+/** Noto's Japanese fonts report it for the middle dot, which has the same glyph. */
+const HYPHENATION_POINT = /\u2027/g;
 /** Word's Symbol and Wingdings bullets are private-use characters. */
 const SYMBOL_FONT_CHARACTERS = /[\uf020-\uf0ff]/g;
 
@@ -17,6 +19,7 @@ export function cleanText(text: string): string {
       /[\u2e80-\u2ef3]/g,
       (radical) => RADICAL_KANJI[SUPPLEMENTARY_RADICALS.indexOf(radical)] ?? radical,
     )
+    .replace(HYPHENATION_POINT, '・')
     .replace(SYMBOL_FONT_CHARACTERS, '•')
     .replace(/[ \u00a0\u2000-\u200a\u202f]+/g, ' ')
     .normalize('NFC')

@@ -52,6 +52,11 @@ function getLength(line: TextLine): number {
   return (line.end - line.start) / line.fontSize;
 }
 
+/** Whether `line` is a label or a value, and neither running text nor the end of a sentence. */
+export function isTableCell(line: TextLine): boolean {
+  return getLength(line) < MIN_COLUMN_LENGTH && !SENTENCE_END.test(line.text);
+}
+
 function startsItem({ text }: TextLine): boolean {
   return LIST_ITEM.test(text) || LABELLED_LINE.test(text);
 }
@@ -100,7 +105,7 @@ export function splitIntoParagraphs<Line extends TextLine>(block: readonly Line[
 export function continuesInNextColumn(paragraph: readonly TextLine[], next: TextLine): boolean {
   const lastLine = paragraph[paragraph.length - 1];
   if (!lastLine || SENTENCE_END.test(lastLine.text) || startsItem(next)) return false;
-  if (getLength(lastLine) < MIN_COLUMN_LENGTH) return false;
+  if (isTableCell(lastLine) || isTableCell(next)) return false;
   if (MID_SENTENCE_START.test(next.text)) return true;
   return paragraph.length > 1 && reachesMargin(lastLine, next, getMargin(paragraph));
 }

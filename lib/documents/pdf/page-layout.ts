@@ -1,11 +1,12 @@
-import { continuesInNextColumn, joinLineTexts, splitIntoParagraphs } from '../wrapped-lines';
+import { continuesInNextColumn, isTableCell, joinLineTexts, splitIntoParagraphs } from '../wrapped-lines';
+import { areInSameColumn } from './table-cells';
 import type { PageLine } from './text-lines';
 
 /** In ems. Japanese documents are often set at twice the font size. */
 const MAX_LINE_PITCH = 2.5;
 const MAX_PITCH_GROWTH = 1.3;
 const MAX_FONT_SIZE_DIFFERENCE = 0.15;
-/** How many of the latest blocks a line can continue: enough for the columns of a page or a table. */
+/** How many of the latest blocks a line can continue: enough for the columns of a page. */
 const OPEN_BLOCK_COUNT = 12;
 
 function hasSameStyle(first: PageLine, second: PageLine): boolean {
@@ -20,21 +21,32 @@ function isNextLineOfBlock(block: readonly PageLine[], line: PageLine): boolean 
   const maxPitch = beforeLast ? MAX_PITCH_GROWTH * (last.offset - beforeLast.offset) : Infinity;
   return (
     hasSameStyle(last, line) &&
-    line.start < last.end &&
-    last.start < line.end &&
+    areInSameColumn(last, line) &&
     pitch > line.fontSize / 2 &&
     pitch < Math.min(maxPitch, MAX_LINE_PITCH * line.fontSize)
   );
 }
 
-/** Groups evenly spaced lines that lie under one another, also when two columns are drawn row by row. */
+function endsWithCell(block: readonly PageLine[]): boolean {
+  return block.slice(-1).some(isTableCell);
+}
+
+/**
+ * Groups evenly spaced lines that lie under one another, also when two columns of running text are
+ * drawn row by row. The lines of one table cell are drawn consecutively, so a block ends when a cell
+ * is drawn outside it.
+ */
 function groupIntoBlocks(lines: readonly PageLine[]): PageLine[][] {
   const blocks: PageLine[][] = [];
+  let openBlocks: PageLine[][] = [];
   for (const line of lines) {
-    const openBlocks = blocks.slice(-OPEN_BLOCK_COUNT).reverse();
-    const block = openBlocks.find((candidate) => isNextLineOfBlock(candidate, line));
-    if (block) block.push(line);
-    else blocks.push([line]);
+    const block = openBlocks.find((candidate) => isNextLineOfBlock(candidate, line)) ?? [];
+    if (block.length === 0) blocks.push(block);
+    block.push(line);
+    const otherBlocks = isTableCell(line)
+      ? []
+      : openBlocks.filter((other) => other !== block && !endsWithCell(other));
+    openBlocks = [block, ...otherBlocks].slice(0, OPEN_BLOCK_COUNT);
   }
   return blocks;
 }

@@ -1,14 +1,13 @@
 import { isJapaneseBoundary, isListMarker } from '../wrapped-lines';
+import { areSpacedLetters, MAX_WORD_GAP, startsTableCell } from './table-cells';
 import type { TextRun } from './text-runs';
 
 export type PageLine = TextRun;
 
 // Distances in ems.
 const MIN_WORD_GAP = 0.12;
-/** More than the quarter em that word processors put around digits. */
-const MIN_JAPANESE_WORD_GAP = 0.35;
-/** A wider gap separates columns or table cells. */
-const MAX_WORD_GAP = 1.3;
+/** More than a Latin space, and than the quarter em that word processors put around digits in Japanese. */
+const MAX_SPACE_WIDTH = 0.29;
 /** The indent after a list marker, and the spacing of a label such as 氏　　名. */
 const MAX_LABEL_GAP = 4;
 /** Consecutive Japanese punctuation marks share one cell. */
@@ -17,24 +16,33 @@ const MAX_BASELINE_SHIFT = 0.6;
 
 /** pdf.js reports letter spacing and the padding of digits as spaces: 遠 足, 5 月 14 日. */
 const PADDING_SPACE = /([\u3040-\u9fff]) (?=[\u3040-\u9fff\d０-９])|([\d０-９]) (?=[年月日時分円人])/g;
-const SPACED_LETTERS = /^(?:[\u3040-\u9fff] )*[\u3040-\u9fff]$/;
 const IDEOGRAPHIC_SPACE = '\u3000';
 
-/** Returns what joins `run` to `line`, which ends with `previous`; null when they stay apart. */
-type SeparatorRule = (gap: number, previous: TextRun, run: TextRun, line: TextRun) => string | null;
+/** The point where `run`, at `index` in drawing order, follows `line`, which ends with `previous`. */
+interface Junction {
+  line: TextRun;
+  previous: TextRun;
+  run: TextRun;
+  index: number;
+  gap: number;
+}
 
-const getLetterSeparator: SeparatorRule = (gap, previous, run) => {
-  const minWordGap = isJapaneseBoundary(previous.text, run.text) ? MIN_JAPANESE_WORD_GAP : MIN_WORD_GAP;
-  return gap < minWordGap ? '' : null;
-};
+/** Returns the text that joins the two sides of a junction; null when they stay apart. */
+type SeparatorRule = (junction: Junction) => string | null;
 
-const getWordSeparator: SeparatorRule = (gap, previous, run, line) => {
-  if (SPACED_LETTERS.test(previous.text) && SPACED_LETTERS.test(run.text)) {
-    return gap < MAX_LABEL_GAP ? '' : null;
-  }
-  if (gap >= (isListMarker(line.text) ? MAX_LABEL_GAP : MAX_WORD_GAP)) return null;
-  return isJapaneseBoundary(previous.text, run.text) ? IDEOGRAPHIC_SPACE : ' ';
-};
+function getNarrowSeparator({ gap, previous, run }: Junction): string | null {
+  if (gap >= MAX_SPACE_WIDTH) return null;
+  return gap < MIN_WORD_GAP || isJapaneseBoundary(previous.text, run.text) ? '' : ' ';
+}
+
+function getWideSeparator(junction: Junction, phrases: readonly TextRun[]): string | null {
+  const { gap, line, previous, run, index } = junction;
+  const space = isJapaneseBoundary(previous.text, run.text) ? IDEOGRAPHIC_SPACE : ' ';
+  if (isListMarker(line.text)) return gap < MAX_LABEL_GAP ? space : null;
+  const isSpacedLabel = areSpacedLetters(previous, run);
+  if (gap >= (isSpacedLabel ? MAX_LABEL_GAP : MAX_WORD_GAP) || startsTableCell(phrases, index)) return null;
+  return isSpacedLabel ? '' : space;
+}
 
 /** Returns the distance in ems from the end of `line` to `run`; Infinity when `run` does not follow it. */
 function getGap(line: TextRun, run: TextRun): number {
@@ -50,7 +58,8 @@ function joinRuns(runs: readonly TextRun[], getSeparator: SeparatorRule): TextRu
   runs.forEach((run, index) => {
     const line = lines[lines.length - 1];
     const previous = runs[index - 1];
-    const separator = line && previous ? getSeparator(getGap(line, run), previous, run, line) : null;
+    const separator =
+      line && previous ? getSeparator({ line, previous, run, index, gap: getGap(line, run) }) : null;
     if (!line || separator === null) {
       lines.push(run);
       return;
@@ -62,10 +71,10 @@ function joinRuns(runs: readonly TextRun[], getSeparator: SeparatorRule): TextRu
   return lines;
 }
 
-/** Joins touching runs into words, and then words into lines. */
+/** Joins runs that are at most a space apart into phrases, and then phrases into lines or table cells. */
 export function joinRunsIntoLines(runs: readonly TextRun[]): PageLine[] {
-  const words = joinRuns(runs, getLetterSeparator);
-  return joinRuns(words, getWordSeparator).map((line) => ({
+  const phrases = joinRuns(runs, getNarrowSeparator);
+  return joinRuns(phrases, (junction) => getWideSeparator(junction, phrases)).map((line) => ({
     ...line,
     text: line.text.replace(PADDING_SPACE, '$1$2'),
   }));

@@ -1,0 +1,85 @@
+import { createPdf, type PdfText } from '@/scripts/sample-files/pdf-builder';
+
+import { readPdf } from './read-pdf';
+
+/** Draws `rows` cell by cell in 10-point type, with each column at its x in `columnStarts`. */
+function layOutTable(rows: string[][], columnStarts: number[]): PdfText[] {
+  return rows.flatMap((cells, rowIndex) =>
+    cells.map((text, columnIndex) => ({ text, x: columnStarts[columnIndex]!, y: 780 - 14 * rowIndex })),
+  );
+}
+
+test.each<[string, string[][], number[]]>([
+  [
+    'a payslip with an amount 0.4 em before the next label',
+    [
+      ['基本給', '２１００００円', '健康保険料', '１３９７２円'],
+      ['残業代', '３２４５０円', '厚生年金保険料', '２５６２０円'],
+    ],
+    [50, 84, 158, 232],
+  ],
+  [
+    'a Tagalog payslip with a label 0.4 em before its amount',
+    [
+      ['Batayang sahod', '18,000.00', 'Kontribusyon sa SSS', '810.00'],
+      ['Sobrang oras', '2,450.50', 'Buwis', '1,125.75'],
+    ],
+    [50, 126.3, 175, 273.5],
+  ],
+  [
+    'a fee table with long labels of equal length',
+    [
+      ['住民票の写し（世帯全員）', '３００円'],
+      ['住民票記載事項証明書一式', '３５０円'],
+    ],
+    [50, 300],
+  ],
+  [
+    'a table in lower case',
+    [
+      ['paracetamol', '2 tableta', 'umaga'],
+      ['amoxicillin', '1 kapsula', 'gabi'],
+    ],
+    [50, 150, 250],
+  ],
+  [
+    'a calendar with one-letter headings',
+    [
+      ['月', '火', '水'],
+      ['可燃', '資源', '不燃'],
+    ],
+    [50, 75, 100],
+  ],
+])('reads %s cell by cell', async (_name, rows, columnStarts) => {
+  expect(await readPdf(createPdf(layOutTable(rows, columnStarts)))).toEqual(rows.flat());
+});
+
+test('keeps an amount apart from the wrapped cell before it', async () => {
+  const bytes = createPdf([
+    { text: '在留カードまたはマイナ', x: 50, y: 780 },
+    { text: 'ンバーカードの再発行料', x: 50, y: 766 },
+    { text: '８００円', x: 200, y: 780 },
+  ]);
+  expect(await readPdf(bytes)).toEqual(['在留カードまたはマイナンバーカードの再発行料', '８００円']);
+});
+
+test.each<[string, string[][], string[]]>([
+  [
+    'letter-spaced labels',
+    [
+      ['氏', '名'],
+      ['住', '所'],
+    ],
+    ['氏名', '住所'],
+  ],
+  [
+    'list items',
+    [
+      ['1.', 'Pasaporte'],
+      ['2.', 'Litrato'],
+    ],
+    ['1. Pasaporte', '2. Litrato'],
+  ],
+])('does not read aligned %s as a table', async (_name, rows, expectedParagraphs) => {
+  expect(await readPdf(createPdf(layOutTable(rows, [50, 70])))).toEqual(expectedParagraphs);
+});
