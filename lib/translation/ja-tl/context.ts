@@ -31,6 +31,8 @@ export interface ClauseOptions {
   isEmbeddedQuestion?: boolean;
   /** A conjunction that opens the clause and takes its clitics. */
   host?: string;
+  /** Whether the clause carries the sentence's po. */
+  takesPo?: boolean;
 }
 
 export interface Context {
@@ -46,6 +48,10 @@ export interface Context {
   hasThirdPerson: boolean;
   /** Whether the sentence asks or tells the listener something. */
   isAddressed: boolean;
+  /** The pronoun for the listener: kayo when the sentence is honorific, humble or a polite request. */
+  listener: 'ikaw' | 'kayo';
+  /** Whether the sentence mentions illness, the body or treatment. */
+  isMedical: boolean;
   /** Whether the enclosing clause is in the past. */
   isPast: boolean;
   /** Noun phrases hold clauses and quotations, and these functions let them without an import cycle. */

@@ -43,7 +43,7 @@ export const LEXEME_FLAGS = [
   'resultative',
   'speaker',
   'speech',
-
+  'interpersonal',
   'purpose',
   'title',
   'definite',

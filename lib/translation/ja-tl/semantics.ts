@@ -31,6 +31,11 @@ export function isTransitive(lexemes: Lexeme[]): boolean {
   return lexemes.some((lexeme) => lexeme.verb?.pivot === 'を' || lexeme.roles?.['を'] === 'を');
 }
 
+/** Whether the verb passes something on to the person in its に phrase. */
+export function takesRecipient(lexemes: Lexeme[]): boolean {
+  return lexemes.some(({ verb, roles }) => verb?.pivot === 'に' || roles?.['に'] === '{sa}');
+}
+
 export function isExistential([lexeme]: Lexeme[]): boolean {
   return lexeme?.tl === 'mayroon';
 }

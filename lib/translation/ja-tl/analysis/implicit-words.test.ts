@@ -4,16 +4,16 @@ const translateSentence = openJapaneseTranslator();
 
 describe('honorific and elliptical verbs', () => {
   it.each([
-    ['お and a stem before ください', 'こちらにお座りください。', 'Mangyaring umupo dito.'],
-    ['お and a stem before する', '私が書類をお送りします。', 'Magpapadala ako ng dokumento.'],
-    ['お持ちですか is a state', '鍵をお持ちですか。', 'May susi ka ba?'],
+    ['お and a stem before ください', 'こちらにお座りください。', 'Umupo po kayo dito.'],
+    ['お and a stem before する', '私が書類をお送りします。', 'Magpapadala po ako ng dokumento.'],
+    ['お持ちですか is a state', '鍵をお持ちですか。', 'May susi po ba kayo?'],
     ['中 after a verbal noun is ongoing', '母は買い物中です。', 'Namimili ang nanay ko.'],
     ['a verbal noun with an object is a verb', '警察が住所を確認。', 'Tinitiyak ng pulis ang address.'],
     ['どうする asks what', 'あなたはどうしますか。', 'Ano ang gagawin mo?'],
     [
       'a verbal noun before お願いします is a request',
       '写真の提出をお願いします。',
-      'Mangyaring ipasa ang litrato.',
+      'Ipasa po ninyo ang litrato.',
     ],
     [
       '方 after a stem is a manner',

@@ -12,7 +12,7 @@ describe('endings that look alike', () => {
     [
       '行けない after a state is a verb of its own',
       '私は仕事があって行けない。',
-      'May trabaho at hindi ako makapunta.',
+      'May trabaho kaya hindi ako makapunta.',
     ],
     [
       'ため after a state gives a reason',

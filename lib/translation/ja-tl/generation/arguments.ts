@@ -2,9 +2,9 @@ import type { NounPhrase } from '../context';
 import { MODALS } from '../grammar/modals';
 import { CLITIC_ORDER, type NounCase } from '../grammar/pronouns';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimate, isPseudoVerb, isTransitive } from '../semantics';
+import { hasClass, isAnimate, isPseudoVerb, isTransitive, takesRecipient } from '../semantics';
 import { findArgument, type Argument, type Clause, type ClausePlan } from '../transfer/clause-model';
-import { ADVERBIAL, OBJECT, SUBJECT, VOCATIVE } from '../transfer/role-map';
+import { ADVERBIAL, BENEFICIARY, OBJECT, SUBJECT, VOCATIVE } from '../transfer/role-map';
 import { hasFeature, hasModal } from '../tree';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords, joinLinked } from './text';
@@ -50,6 +50,7 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
   const isPointInTime = kind === 'date' || kind === 'time';
   if (template?.includes('{') && template !== '{}' && !isPointInTime)
     return applyTemplate(template, nounPhrase);
+  if (role === BENEFICIARY) return applyTemplate('para {sa}', nounPhrase);
   if (role === VOCATIVE) return markNounPhrase(nounPhrase, null);
   if (role === 'より' && (!lexemes[0].verb || isPseudoVerb(lexemes[0])))
     return applyTemplate('kaysa {sa}', nounPhrase);
@@ -59,7 +60,13 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
     role === 'に' &&
     hasFeature(clause.predicate, 'favourOffered', 'favourGiven') &&
     hasClass(nounPhrase.head, 'person');
-  if (isBeneficiary && !hasFlag(lexemes[0], 'speaker') && !hasFlag(lexemes[0], 'speech'))
+  if (
+    isBeneficiary &&
+    !hasFlag(lexemes[0], 'speaker') &&
+    !hasFlag(lexemes[0], 'speech') &&
+    !takesRecipient(lexemes) &&
+    !hasFeature(clause.predicate, 'causative')
+  )
     return applyTemplate('para {sa}', nounPhrase);
   // What happens to someone has a cause, not a means: 薬で気分が悪くなる.
   const isUndergone =
@@ -70,8 +77,11 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
       lexemes[0].tl.includes(' ang '));
   if (role === 'で' && !template && isUndergone && hasClass(nounPhrase.head, 'thing', 'substance'))
     return applyTemplate('dahil {sa}', nounPhrase);
-  // A topic with で is a place, never a means.
-  if (role === 'で' && isTopic && !isPointInTime) return markNounPhrase(nounPhrase, 'sa');
+  // A topic with で is a place, never a means, and so is the vehicle of 電車で財布を盗まれた.
+  const isInVehicle =
+    hasClass(nounPhrase.head, 'vehicle') &&
+    (hasFeature(clause.predicate, 'passive') || lexemes[0].verb?.affixClass === 'ma');
+  if (role === 'で' && (isTopic || isInVehicle) && !isPointInTime) return markNounPhrase(nounPhrase, 'sa');
   if (role === 'へ') return applyTemplate('papunta {sa}', nounPhrase);
   // AをBとする: と names what the object is taken for.
   if (

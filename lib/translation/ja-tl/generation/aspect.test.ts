@@ -5,7 +5,7 @@ const translateSentence = openJapaneseTranslator();
 describe('aspect and modality', () => {
   it.each([
     ['the past is completed', '私は手紙を書いた。', 'Sumulat ako ng liham.'],
-    ['ている is ongoing', '弟は寝ている。', 'Natutulog ang aking kapatid na lalaki.'],
+    ['ている is ongoing', '弟は寝ている。', 'Natutulog ang kapatid kong lalaki.'],
     ['a plan is future', '私は明日出かける。', 'Aalis ako bukas.'],
     ['a habit is ongoing', '私は毎朝走る。', 'Tumatakbo ako tuwing umaga.'],
     ['a resulting state is an adjective', 'エレベーターは壊れている。', 'Sira ang elevator.'],

@@ -1,7 +1,10 @@
 import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { hasFocus, type PredicateLayer } from '../tree';
+import { getHeadWord, hasFocus, type PredicateLayer } from '../tree';
+import { findDegree } from './degree';
+
+const HABIT_NOUN = /^(たばこ|タバコ|煙草|お?酒|アルコール|運動|スポーツ|運転|料理)$/;
 
 function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
   return phrase.dependents.some((dependent) =>
@@ -25,7 +28,17 @@ function isPlanned(clause: Clause): boolean {
   const isSpecificPerson = subject?.pronoun !== undefined || subject?.isPersonalName === true;
   // 酒は飲まない is a habit, and 行かない a decision.
   const isAbstention =
-    predicate.layers[0].isNegative && (predicate.isQuestion || findArgument(clause, OBJECT) !== undefined);
+    predicate.layers[0].isNegative &&
+    (predicate.isQuestion ||
+      findArgument(clause, OBJECT) !== undefined ||
+      clause.phrase.dependents.some(findDegree));
+  // たばこは吸いますか asks about a habit.
+  const asksHabit =
+    predicate.isQuestion &&
+    clause.phrase.dependents.some(
+      (dependent) => dependent.isTopic && HABIT_NOUN.test(getHeadWord(dependent).lemma),
+    );
+  if (asksHabit) return false;
   return (
     (isSpecificPerson && !isAbstention) ||
     (!subject && !context.isImpersonal) ||

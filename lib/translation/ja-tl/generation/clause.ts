@@ -4,7 +4,13 @@ import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
 import { hasClass } from '../semantics';
 import { buildClause } from '../transfer/build-clause';
-import { findArgument, getMood, type Argument, type Clause } from '../transfer/clause-model';
+import {
+  findArgument,
+  findFirstSequenced,
+  getMood,
+  type Argument,
+  type Clause,
+} from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { getHeadLexeme, getOuterLayer, getParticle, hasFeature, isAddressed, type Phrase } from '../tree';
 import { selectAspect } from './aspect';
@@ -54,6 +60,7 @@ function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): s
       position,
       antecedent,
       impliedSubject,
+      takesPo: options.takesPo && subordinate === findFirstSequenced(clause),
       ...getSequenceOptions(subordinate, clause),
     });
   }
@@ -80,6 +87,8 @@ function getTemplate(clause: Clause, link: Link): string {
   const { context, lexemes } = clause;
   // 早く寝るように言う reports an order, where ように otherwise gives a purpose.
   if (link === LINKS.intent && hasFlag(lexemes[0], 'speech') && !findArgument(clause, OBJECT)) return 'na {}';
+  // The が of 壊れたんですが、見てもらえますか introduces the question and contrasts nothing.
+  if (link === LINKS.contrast && clause.predicate.isQuestion) return LINKS.juxtaposition.template;
   return (
     (context.isPast && link.pastTemplate) || (context.isImpersonal && link.formalTemplate) || link.template
   );
@@ -110,8 +119,14 @@ function adjustOptions({ predicate, category }: Phrase, options: ClauseOptions):
 function elideRepeatedSubject(clause: Clause): Clause {
   const previous = clause.subordinates.filter(({ link }) => link?.aspect === 'inherited').pop();
   const hasOwnSubject = previous?.dependents.some((dependent) => getParticle(dependent) === SUBJECT);
+  // After a passive or a favour the last agent named is someone else.
+  const hasOtherAgent =
+    !!previous?.predicate && hasFeature(previous.predicate, 'passive', 'favourGiven', 'favourReceived');
   const isAction =
-    previous?.category === 'verb' && !hasFlag(getHeadLexeme(previous), 'impersonal') && !hasOwnSubject;
+    previous?.category === 'verb' &&
+    !hasFlag(getHeadLexeme(previous), 'impersonal') &&
+    !hasOwnSubject &&
+    !hasOtherAgent;
   const isPlain = clause.predicate.layers.length === 1 && !clause.predicate.layers[0].isNegative;
   if (!isAction || !isPlain) return clause;
   const elide = (argument: Argument): Argument =>

@@ -1,4 +1,5 @@
 import type { Context, NounPhrase } from '../context';
+import type { Pronoun } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass } from '../semantics';
 import { getHeadLexeme, getParticle, type Phrase } from '../tree';
@@ -159,6 +160,17 @@ function appendRelative(text: string, relative: string): string {
     : joinLinked(text, relative);
 }
 
+/** A pronoun follows the head of its noun (anak kong babae, guro ko sa Ingles), or precedes a long one. */
+function attachPossessor(text: string, noun: string, { ng, possessive }: Pronoun): string {
+  if (!possessive) return text;
+  const [, connector, rest] = /^\S+ (na|sa) (.+)$/.exec(noun) ?? [];
+  if (connector && rest) {
+    const head = joinWords(text.slice(0, -` ${connector} ${rest}`.length), ng);
+    return connector === 'na' ? joinLinked(head, rest) : joinWords(head, connector, rest);
+  }
+  return countWords(noun) > 2 || text === '' ? joinLinked(possessive, text) : joinWords(text, ng);
+}
+
 /** Arranges `modifiers` around `noun`. */
 export function arrangeModifiers(noun: string, modifiers: NounModifiers): string {
   const { possessor, adjectives, demonstratives, complements, relatives, quantifiers } = modifiers;
@@ -169,12 +181,7 @@ export function arrangeModifiers(noun: string, modifiers: NounModifiers): string
   const trailingAdjectives = adjectives.filter((adjective) => !leadingAdjectives.includes(adjective));
   let text =
     plural + leadingAdjectives.reduceRight((head, adjective) => joinLinked(adjective, head), bareNoun);
-  if (possessor?.pronoun?.possessive) {
-    const isCompound = countWords(bareNoun) > 1 || text === '';
-    text = isCompound
-      ? joinLinked(possessor.pronoun.possessive, text)
-      : joinWords(text, possessor.pronoun.ng);
-  }
+  if (possessor?.pronoun) text = attachPossessor(text, bareNoun, possessor.pronoun);
   text = demonstratives.reduce((head, template) => fillTemplate(template, head), text);
   text = trailingAdjectives.reduce(appendRelative, text);
   text = relatives.reduce(appendRelative, joinWords(text, ...complements));

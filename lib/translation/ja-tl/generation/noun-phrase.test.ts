@@ -19,7 +19,7 @@ describe('noun phrases', () => {
       'Nakita ko ang damit na ginawa ng nanay ko.',
     ],
     ['an activity is an infinitive after gusto', '私は歌うのが好きです。', 'Gusto kong kumanta.'],
-    ['a comparison takes mas', '私は弟より若い。', 'Mas bata ako kaysa sa aking kapatid na lalaki.'],
+    ['a comparison takes mas', '私は弟より若い。', 'Mas bata ako kaysa sa kapatid kong lalaki.'],
     ['a superlative', 'この店が一番安い。', 'Pinakamura ang tindahang ito.'],
     ['a topic that owns the subject', '彼女は髪が長い。', 'Mahaba ang buhok niya.'],
   ])('%s', async (_, source, expected) => {

@@ -3,6 +3,7 @@ import type { Context, NounPhrase } from '../context';
 import { PRONOUNS } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass } from '../semantics';
+import { hasHonorificPrefix } from '../transfer/register';
 import { findNominalizedClause, getHeadLexeme, hasParticle, isTemporal, type Phrase } from '../tree';
 import { applyDegrees, findDegree } from './degree';
 import { applyMarker, applyTemplate, createPronounPhrase } from './marking';
@@ -96,15 +97,13 @@ function addModifier(modifiers: NounModifiers, dependent: Phrase, head: Lexeme, 
 }
 
 /** 母 and 頭 without a possessor are the speaker's; ご住所, and a body part in a question or a request, the listener's. */
-function inferPossessor({ words: [{ surface }] }: Phrase, head: Lexeme, context: Context): NounPhrase | null {
-  const isRespected =
-    /^ご(?!飯)[一-鿿]/.test(surface) || (/^お(?![腹尻])[一-鿿]/.test(surface) && hasFlag(head, 'owned'));
-  if (isRespected)
-    return head.kind === 'noun' && !hasClass(head, 'event') ? createPronounPhrase('ikaw') : null;
+function inferPossessor({ words: [word] }: Phrase, head: Lexeme, context: Context): NounPhrase | null {
+  if (hasHonorificPrefix(word))
+    return head.kind === 'noun' && !hasClass(head, 'event') ? createPronounPhrase(context.listener) : null;
   if (context.isImpersonal || !hasFlag(head, 'owned') || (context.isOfficial && !context.isAddressed))
     return null;
   if (context.hasThirdPerson && !hasClass(head, 'person')) return null;
-  return createPronounPhrase(context.isAddressed && !hasClass(head, 'person') ? 'ikaw' : 'ako');
+  return createPronounPhrase(context.isAddressed && !hasClass(head, 'person') ? context.listener : 'ako');
 }
 
 function collectModifiers(

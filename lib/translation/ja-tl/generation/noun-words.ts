@@ -34,6 +34,12 @@ function findPositionalLexeme(word: Word, next: Word | undefined, phrase: Phrase
   return word.lexemes.find((lexeme) => lexeme.kind === kind);
 }
 
+/** あなた follows the politeness of its sentence, and 先生 is a doctor where the subject is health. */
+function adaptToRegister(lexeme: Lexeme, { surface }: Word, context: Context): Lexeme {
+  if (lexeme.tl === 'ikaw') return { ...lexeme, tl: context.listener };
+  return surface === '先生' && context.isMedical ? { ...lexeme, tl: 'doktor', entryId: undefined } : lexeme;
+}
+
 function selectLexeme(word: Word, index: number, phrase: Phrase, context: Context): Lexeme {
   if (word.quotation) return translateQuotation(word, word.quotation, context);
   const next = phrase.words[index + 1];
@@ -42,7 +48,7 @@ function selectLexeme(word: Word, index: number, phrase: Phrase, context: Contex
   const lexeme = suffix ?? prefix ?? findPositionalLexeme(word, next, phrase) ?? word.lexemes[0];
   return lexeme.verb
     ? { kind: 'noun', tl: getGerund(lexeme), entryId: lexeme.entryId, semanticClass: 'event' }
-    : lexeme;
+    : adaptToRegister(lexeme, word, context);
 }
 
 /** A foreign name that no table lists is a person's when it acts, or in conversation when it owns or undergoes. */

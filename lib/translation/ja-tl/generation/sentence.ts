@@ -45,6 +45,8 @@ function generateSentence(sentence: Sentence, collocations: Lexicon): string {
     position: 'main',
     form: root.link?.aspect === 'inherited' ? undefined : root.link?.aspect,
     host: root.link?.host,
+    // A written notice addresses its reader as kayo, but without po.
+    takesPo: context.listener === 'kayo' && !context.isImpersonal,
   });
   const isDependent = root.link?.type === 'adverbial';
   return (

@@ -1,6 +1,13 @@
 import { hasFlag } from '../lexicon';
 import { hasClass, isExistential } from '../semantics';
-import { markAsGap, type Argument, type Clause, type ClausePlan, type Head } from '../transfer/clause-model';
+import {
+  findFirstSequenced,
+  markAsGap,
+  type Argument,
+  type Clause,
+  type ClausePlan,
+  type Head,
+} from '../transfer/clause-model';
 import { ADVERBIAL, OBJECT, SETTING, SUBJECT, VOCATIVE } from '../transfer/role-map';
 import { hasFeature, type Phrase } from '../tree';
 import { translateAdverbs, type Adverbs } from './adverbs';
@@ -36,11 +43,13 @@ function holdsQuestionWord(phrase: Phrase): boolean {
   );
 }
 
-function listClitics({ predicate, options, phrase }: Clause, adverbs: Adverbs): string[] {
+function listClitics(clause: Clause, adverbs: Adverbs): string[] {
+  const { predicate, options, phrase } = clause;
+  const respect = options.takesPo && !findFirstSequenced(clause) ? ['po'] : [];
   const experience = hasFeature(predicate, 'experiential')
     ? [predicate.layers[0].isNegative ? 'pa' : 'na']
     : [];
-  const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience];
+  const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience, ...respect];
   const isMarkedOtherwise =
     clitics.includes('kaya') ||
     holdsQuestionWord(phrase) ||

@@ -42,7 +42,10 @@ function hasAdverb({ adverbs }: Clause, flag: LexemeFlag): boolean {
   );
 }
 
-/** A request takes paki- or mangyaring, and then needs no pronoun. Returns null for any other clause. */
+/**
+ * A request takes paki-, or in a notice mangyaring, and then needs no pronoun.
+ * Returns null for any other clause, and for a verb without a paki- form: "Umupo po kayo".
+ */
 export function listRequestHeads(clause: Clause, verb: Lexeme): Head[] | null {
   const { predicate, options, subordinates, context } = clause;
   const isRequest =
@@ -54,13 +57,10 @@ export function listRequestHeads(clause: Clause, verb: Lexeme): Head[] | null {
   const isIntroduced =
     subordinates.some(({ link }) => link?.aspect === 'inherited') || hasAdverb(clause, 'imperative');
   if (isIntroduced) return [infinitive];
-  const requestForm =
-    options.position === 'main' && !context.isImpersonal && !hasAdverb(clause, 'front')
-      ? getRequestForm(verb)
-      : null;
-  return requestForm
-    ? [{ text: requestForm, attachment: 'host' }]
-    : [{ text: 'mangyaring', attachment: 'opener' }, infinitive];
+  const isSpoken = options.position === 'main' && !context.isImpersonal;
+  if (!isSpoken) return [{ text: 'mangyaring', attachment: 'opener' }, infinitive];
+  const requestForm = hasAdverb(clause, 'front') ? null : getRequestForm(verb);
+  return requestForm ? [{ text: requestForm, attachment: 'host' }] : null;
 }
 
 /** A noun that is the subject of gusto or kailangan follows that word: "gusto ni Ana na kumain". */

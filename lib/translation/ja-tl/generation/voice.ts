@@ -1,5 +1,5 @@
 import { hasFlag, type Lexeme } from '../lexicon';
-import { isTransitive } from '../semantics';
+import { hasClass, isTransitive } from '../semantics';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import {
@@ -18,7 +18,8 @@ const ROOT_MISMATCH_COST = 3;
 function findRequiredPivot(clause: Clause): string | null {
   const gap = clause.arguments.find((argument) => argument.isGap);
   if (gap) return gap.role;
-  return clause.predicate.features.includes('passive') ? OBJECT : null;
+  if (!clause.predicate.features.includes('passive')) return null;
+  return favoursRecipient(clause) ? 'に' : OBJECT;
 }
 
 /** Tagalog makes a known undergoer the ang phrase, and keeps the actor voice for an indefinite one. */
@@ -47,6 +48,18 @@ function suitsArguments({ verb }: Lexeme, clause: Clause): boolean {
   return (isKnown || isAgentless || isHandled || favoursObjectVoice) === (pivot !== null);
 }
 
+/** The person who gets an indefinite thing takes ang: "Binigyan ako ng sweater". */
+function favoursRecipient(clause: Clause): boolean {
+  const recipient = findArgument(clause, 'に')?.nounPhrase;
+  const object = findArgument(clause, OBJECT);
+  const hasRecipientVoice = clause.lexemes.some(({ verb }) => verb?.pivot === 'に');
+  if (!hasRecipientVoice || !recipient || !hasClass(recipient.head, 'person')) return false;
+  const isKnownObject = object !== undefined && (object.isTopic || object.nounPhrase.isDefinite);
+  return (
+    !isKnownObject && clause.options.form !== 'gerund' && !clause.predicate.features.includes('causative')
+  );
+}
+
 function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme {
   const [first] = clause.lexemes;
   const getCost = (lexeme: Lexeme, rank: number): number => {
@@ -71,7 +84,7 @@ function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme 
 export function selectVerb(clause: Clause): Lexeme {
   const { features } = clause.predicate;
   const requiredPivot = findRequiredPivot(clause);
-  let verb = selectListedVerb(clause, requiredPivot);
+  let verb = selectListedVerb(clause, requiredPivot ?? (favoursRecipient(clause) ? 'に' : null));
   if (features.includes('causative')) verb = deriveCausativeVerb(verb, isTransitive(clause.lexemes));
   if (requiredPivot === OBJECT && !hasFlag(verb, 'impersonal')) verb = deriveObjectVerb(verb);
   if (requiredPivot === SUBJECT) verb = deriveActorVerb(verb);

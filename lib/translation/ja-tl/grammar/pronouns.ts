@@ -44,6 +44,7 @@ export const CLITIC_ORDER = [
     'lang',
     'naman',
     'raw',
+    'po',
     'ba',
     'muna',
     'kasi',

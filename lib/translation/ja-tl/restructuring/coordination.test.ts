@@ -7,12 +7,12 @@ describe('the scope of a negation', () => {
     [
       'たり shares the negation',
       'ここで走ったり泳いだりしないでください。',
-      'Huwag kang tumakbo dito, at huwag kang lumangoy.',
+      'Huwag kayong tumakbo dito, at huwag po kayong lumangoy.',
     ],
     [
       'a circumstance is forbidden with its verb',
       '靴をはいて入らないでください。',
-      'Huwag kang pumasok habang isinusuot ang sapatos.',
+      'Huwag po kayong pumasok habang isinusuot ang sapatos.',
     ],
     ['くも shares the negation', '今日は暑くも寒くもない。', 'Hindi mainit ngayong araw at hindi malamig.'],
     ['ないで before a comma is an order', '走らないで、危ないよ。', 'Huwag kang tumakbo, mapanganib.'],

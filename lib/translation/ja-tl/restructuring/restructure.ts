@@ -1,6 +1,8 @@
 import type { Phrase } from '../tree';
 import { restructureAddressee } from './addressee';
 import { demoteAmountObject, markCountedList, markTargetValue, restructureLeadTime } from './amounts';
+import { restructureAdversative } from './adversative';
+import { restructureCausalSequence } from './causal-sequence';
 import { markPersonalCleft, restructureCleft } from './cleft';
 import {
   distributeNegation,
@@ -24,6 +26,7 @@ const CLAUSE_RESTRUCTURINGS = [
   restructureCleft,
   markPersonalCleft,
   restructureElapsedTime,
+  restructureAdversative,
   reinterpretPassive,
   reinterpretCausativeRequest,
   restructureInvitation,
@@ -40,6 +43,7 @@ const CLAUSE_RESTRUCTURINGS = [
   distributeNegation,
   subordinateCircumstance,
   separateNegativeOrder,
+  restructureCausalSequence,
   moveTopicToFirstClause,
 ];
 

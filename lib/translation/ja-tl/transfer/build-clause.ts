@@ -63,7 +63,7 @@ export function buildClause(
   const hasClausalObject = complements.length > 0 || infinitivePhrase !== undefined;
 
   const roles = resolveRoles({ head: phrase, predicate, lexemes, nominals, hasClausalObject });
-  const nominalArguments = createNominalArguments(roles, { ...sense, lexemes }, context);
+  const nominalArguments = createNominalArguments(roles, { ...sense, lexemes, predicate }, context);
   const matrixSubject = findMatrixSubject(nominalArguments, predicate, context);
   const clause: Clause = {
     phrase,

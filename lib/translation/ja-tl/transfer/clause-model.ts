@@ -54,6 +54,11 @@ export function findArgument(clause: Pick<Clause, 'arguments'>, role: string): A
   return clause.arguments.find((argument) => argument.role === role);
 }
 
+/** Returns the て clause that opens `clause`, if one does. */
+export function findFirstSequenced({ subordinates }: Clause): Phrase | undefined {
+  return subordinates.find(({ link }) => link?.aspect === 'inherited');
+}
+
 export function isComparative({ arguments: clauseArguments, phrase, subordinates }: Clause): boolean {
   const isChoice = (dependent: Phrase): boolean =>
     dependent.focusParticles.some(({ key }) => key === 'ほう') || getHeadLexeme(dependent).tl === 'alin';

@@ -24,6 +24,8 @@ export interface PredicateSense {
   isPotential: boolean;
   /** Whether the translation includes the negation: kulang for 足りない, "walang gana" for 食欲がない. */
   holdsNegation: boolean;
+  /** Whether the translation includes the causative: masaktan for けがをさせる. */
+  holdsCausative?: boolean;
 }
 
 interface Candidate {
@@ -53,6 +55,7 @@ function listParticles(argument: Phrase, head: Phrase): string[] {
 function listPredicateNames(head: Phrase): string[] {
   const { lemma, lastToken } = getHeadWord(head);
   if (lemma === 'ない') return ['ない', 'ある'];
+  if (lemma === 'する' && head.predicate?.features.includes('causative')) return ['させる', 'する'];
   return [...new Set([lemma, lastToken.lemma === lemma ? lastToken.key : lemma])];
 }
 
@@ -169,6 +172,7 @@ function createCollocationSense(
     isAbsorbed: !keepsNoun && !key.startsWith('@'),
     isPotential: word.lastToken.key === 'できる' && key.endsWith('する'),
     holdsNegation: hasFlag(first, 'negative') || (word.lemma === 'ない' && key.endsWith('ない')),
+    holdsCausative: key.endsWith('させる'),
   };
 }
 

@@ -17,7 +17,6 @@ import { findArgument, getMood, type Clause } from './clause-model';
 import { OBJECT } from './role-map';
 
 const SPEAKER = 'ako';
-const LISTENER = 'ikaw';
 
 /** The topic of an earlier clause stays the subject of the clauses that follow it. */
 function findEarlierTopic(subordinates: Phrase[]): Phrase | undefined {
@@ -118,16 +117,18 @@ function inferParticipant(clause: Clause): string | null {
   const mood = getMood(clause);
   const isHumble = hasFeature(predicate, 'humble');
   if (mood === 'hortative') return isHumble ? SPEAKER : 'tayo';
-  if (mood !== 'statement' || hasFeature(predicate, 'honorific')) return LISTENER;
+  if (mood !== 'statement' || hasFeature(predicate, 'honorific')) return context.listener;
   if (isHumble)
     return context.isImpersonal || (context.isOfficial && !predicate.isQuestion) ? 'kami' : SPEAKER;
   const impliedSubject = predicate.layers.map(({ modal }) => modal?.impliedSubject).find(Boolean);
-  if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : LISTENER;
+  if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : context.listener;
   if (impliedSubject === 'none' || statesRule(clause)) return null;
   // 疲れているね observes the listener's state, where 待っているね tells what the speaker does.
   const isObservation = hasFeature(predicate, 'shared') && !clause.lexemes[0].verb;
-  if (predicate.isQuestion || hasFeature(predicate, 'confirmation') || isObservation) return LISTENER;
-  return !hasFeature(predicate, 'favourGiven', 'favourReceived') && isAboutSpeaker(clause) ? SPEAKER : null;
+  // The listener receives the favour of 見てもらいましたか, so someone else acts.
+  if (hasFeature(predicate, 'favourReceived')) return null;
+  if (predicate.isQuestion || hasFeature(predicate, 'confirmation') || isObservation) return context.listener;
+  return !hasFeature(predicate, 'favourGiven') && isAboutSpeaker(clause) ? SPEAKER : null;
 }
 
 /** Returns the subject that `clause` omits, or null when Tagalog can omit it too or it is unknown. */
@@ -140,9 +141,10 @@ export function inferSubject(clause: Clause): NounPhrase | null {
   if (topic && !isSymptom && (isAnimatePhrase(topic) || !isTransitive(lexemes)))
     return referToTopic(topic, clause);
   if (!canHavePersonalSubject(clause)) return null;
-  // Whoever does the speaker a favour is not the speaker.
+  // Whoever does someone a favour is not that person.
   const isSelfFavour =
-    options.impliedSubject?.text === SPEAKER && hasFeature(predicate, 'favourGiven', 'favourReceived');
+    hasFeature(predicate, 'favourReceived') ||
+    (options.impliedSubject?.text === SPEAKER && hasFeature(predicate, 'favourGiven'));
   if (options.impliedSubject && !isSelfFavour) return options.impliedSubject;
   const participant = inferParticipant(clause);
   return participant ? createPronounPhrase(participant) : null;

@@ -1,11 +1,24 @@
 import type { Context, NounPhrase } from '../context';
+import { createPronounPhrase } from '../generation/marking';
 import { generateNounPhrase } from '../generation/noun-phrase';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { hasClass, isAnimatePhrase, isExistential } from '../semantics';
-import { findNominalizedClause, getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import { hasClass, isAnimatePhrase, isExistential, takesRecipient } from '../semantics';
+import {
+  findNominalizedClause,
+  getHeadLexeme,
+  getHeadWord,
+  hasFeature,
+  hasParticle,
+  type Phrase,
+  type Predicate,
+} from '../tree';
 import type { Argument } from './clause-model';
 import type { PredicateSense } from './collocations';
 import { ADVERBIAL, findBodyObject, listByRole, OBJECT, POSSESSOR, SUBJECT, type RoleMap } from './role-map';
+
+interface ArgumentInput extends PredicateSense {
+  predicate: Predicate;
+}
 
 /** 本を3冊 counts the object, and 学生が3人 the subject. */
 function findCountedPhrase(quantity: Phrase, roles: RoleMap): Phrase | undefined {
@@ -24,19 +37,39 @@ function isConcrete(lexeme: Lexeme): boolean {
   return ['name', 'pronoun', 'quantity'].includes(lexeme.kind);
 }
 
+/** Whose wallet 財布を盗まれた means goes without saying: the speaker's, or in a question the listener's. */
+function inferVictim(
+  object: Phrase,
+  roles: RoleMap,
+  { predicate, lexemes }: ArgumentInput,
+  context: Context,
+): NounPhrase | undefined {
+  const isVictimNamed = [...roles].some(([phrase, role]) => role === 'に' && isAnimatePhrase(phrase));
+  const isTransfer = takesRecipient(lexemes) || hasFlag(lexemes[0], 'speech');
+  const isLoss =
+    hasFeature(predicate, 'passive') &&
+    hasParticle(object, 'を') &&
+    object.dependents.length === 0 &&
+    getHeadLexeme(object).kind === 'noun';
+  if (!isLoss || isVictimNamed || isTransfer || context.isImpersonal) return undefined;
+  return createPronounPhrase(predicate.isQuestion ? context.listener : 'ako');
+}
+
 /** Returns the owner that the clause names for `phrase`; null rules one out, and undefined lets it be inferred. */
 function findPossessor(
   phrase: Phrase,
   roles: RoleMap,
-  sense: PredicateSense,
+  input: ArgumentInput,
   context: Context,
 ): NounPhrase | null | undefined {
   const [subject] = listByRole(roles, SUBJECT);
+  const [object] = listByRole(roles, OBJECT);
   const [owner] = listByRole(roles, POSSESSOR);
-  const possessed = (subject && isAnimatePhrase(subject) && findBodyObject(roles)) || subject;
-  if (owner && phrase === possessed) return generateNounPhrase(owner, context);
-  if (isExistential(sense.lexemes) && roles.get(phrase) === OBJECT) return null;
-  return undefined;
+  const ownedObject = hasFeature(input.predicate, 'passive') ? object : findBodyObject(roles);
+  const possessed = (subject && isAnimatePhrase(subject) && ownedObject) || subject;
+  if (owner) return phrase === possessed ? generateNounPhrase(owner, context) : undefined;
+  if (phrase !== object) return undefined;
+  return isExistential(input.lexemes) ? null : inferVictim(phrase, roles, input, context);
 }
 
 function createArgument(phrase: Phrase, role: string, nounPhrase: NounPhrase, roles: RoleMap): Argument {
@@ -53,7 +86,7 @@ function createArgument(phrase: Phrase, role: string, nounPhrase: NounPhrase, ro
 }
 
 /** Translates the nominal dependents. A quantity joins the noun that it counts, and a possessor the subject. */
-export function createNominalArguments(roles: RoleMap, sense: PredicateSense, context: Context): Argument[] {
+export function createNominalArguments(roles: RoleMap, sense: ArgumentInput, context: Context): Argument[] {
   const [lexeme] = sense.lexemes;
   const quantities = lexeme.verb
     ? listByRole(roles, ADVERBIAL).filter((phrase) => findCountedPhrase(phrase, roles))

@@ -1,13 +1,16 @@
+import { MODALS } from '../grammar/modals';
 import type { Lexeme } from '../lexicon';
 import { isExistential, isPseudoVerb, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   hasArgument,
+  hasFeature,
   hasFocus,
   type Phrase,
   type Predicate,
   type PredicateFeature,
+  type PredicateLayer,
 } from '../tree';
 import type { PredicateSense } from './collocations';
 
@@ -27,14 +30,25 @@ const HUMBLE_VERBS = [
 ];
 const HONORIFIC_VERBS = ['なさる', 'いらっしゃる', 'おっしゃる', '召し上がる', 'ご存知', 'ご存じ'];
 
-function listLexicalFeatures(phrase: Phrase, sense: PredicateSense): PredicateFeature[] {
+/** The recipient of these is the speaker, and that of the outward ones someone else. */
+const INWARD_GIVING_VERBS = ['くれる', 'くださる', '下さる'];
+const OUTWARD_GIVING_VERBS = ['あげる', '差し上げる'];
+
+/** Returns the politeness that the verb has by itself, without an ending. */
+export function listSpeechLevels(phrase: Phrase): PredicateFeature[] {
   const { lemma } = getHeadWord(phrase).lastToken;
+  if (HUMBLE_VERBS.includes(lemma)) return ['humble'];
+  return HONORIFIC_VERBS.includes(lemma) ? ['honorific'] : [];
+}
+
+function listLexicalFeatures(phrase: Phrase, sense: PredicateSense): PredicateFeature[] {
+  const { lemma } = getHeadWord(phrase);
   const features: (PredicateFeature | false)[] = [
     sense.isPotential && 'potential',
-    HUMBLE_VERBS.includes(lemma) && 'humble',
-    HONORIFIC_VERBS.includes(lemma) && 'honorific',
+    INWARD_GIVING_VERBS.includes(lemma) && 'favourGiven',
+    OUTWARD_GIVING_VERBS.includes(lemma) && 'favourOffered',
   ];
-  return features.filter((feature) => feature !== false);
+  return [...features.filter((feature) => feature !== false), ...listSpeechLevels(phrase)];
 }
 
 /** も is "also" on a noun, but only stresses a number (3時間も) or a negation (一人も). */
@@ -42,6 +56,12 @@ function listFocusClitics({ dependents }: Phrase): string[] {
   return dependents
     .filter((dependent) => !['quantity', 'duration'].includes(getHeadLexeme(dependent).kind))
     .flatMap((dependent) => dependent.focusParticles.flatMap(({ clitic }) => clitic ?? []));
+}
+
+/** The speaker has the wish of 夫に知られたくない, although the agent is the subject of the Tagalog verb. */
+function reassignDesire(layer: PredicateLayer, phrase: Phrase, predicate: Predicate): PredicateLayer {
+  const isAgentOther = hasFeature(predicate, 'passive') && hasArgument(phrase, 'に');
+  return layer.modal === MODALS.desire && isAgentOther ? { ...layer, modal: MODALS.wishOfOther } : layer;
 }
 
 /** Applies what the sense and the arguments of `phrase` contribute to the grammar of `source`. */
@@ -55,8 +75,11 @@ export function completePredicate(phrase: Phrase, source: Predicate, sense: Pred
   );
   return {
     ...source,
-    layers: [verbLayer, ...outerLayers],
-    features: [...source.features, ...listLexicalFeatures(phrase, sense)],
+    layers: [verbLayer, ...outerLayers.map((layer) => reassignDesire(layer, phrase, source))],
+    features: [
+      ...source.features.filter((feature) => feature !== 'causative' || !sense.holdsCausative),
+      ...listLexicalFeatures(phrase, sense),
+    ],
     clitics: [...source.clitics, ...listFocusClitics(phrase)],
   };
 }

@@ -1,8 +1,9 @@
 import type { Context } from '../context';
 import { hasFlag } from '../lexicon';
-import { isAnimatePhrase } from '../semantics';
+import { hasClass, isAnimatePhrase } from '../semantics';
 import {
   getHeadLexeme,
+  hasFeature,
   hasParticle,
   isAddressed,
   isPlainTopic,
@@ -10,12 +11,17 @@ import {
   type Sentence,
   type Word,
 } from '../tree';
+import { listSpeechLevels } from './predicate';
 
 /** Sentences with more phrases or more Sino-Japanese terms than these are notices or reports. */
 const MAX_CONVERSATIONAL_PHRASE_COUNT = 7;
 const MAX_CONVERSATIONAL_TERM_COUNT = 3;
 /** A story about the speaker runs longer than other conversation. */
 const MAX_NARRATIVE_PHRASE_COUNT = 11;
+
+const MEDICAL_WORD = /薬|病院|医|診|検査|手術|注射|治療|入院|退院|看護|処方|運動|安静|点滴|血|痛|妊娠/;
+
+type Register = Omit<Context, 'collocations' | 'isPast' | 'generateClause' | 'generateSentences'>;
 
 function isTerm({ lemma, lexemes: [{ kind, semanticClass }] }: Word): boolean {
   const isSinoJapanese = kind === 'noun' ? /^[一-鿿]{2}/.test(lemma) : /^[一-鿿]{2}する$/.test(lemma);
@@ -34,12 +40,26 @@ function isThirdPersonSubject(phrase: Phrase): boolean {
   );
 }
 
+function isRespectful({ predicate }: Phrase): boolean {
+  if (!predicate) return false;
+  // てくれる? is a casual request, and てくれますか a polite one.
+  if (predicate.mood === 'request') return predicate.isPolite || !predicate.isQuestion;
+  return hasFeature(predicate, 'honorific', 'humble');
+}
+
+/** ご住所 and お名前 are the listener's, where ご飯 and お金 are plain words. */
+export function hasHonorificPrefix({ surface, lexemes: [lexeme] }: Word): boolean {
+  return (
+    /^ご(?!飯)[一-鿿]/.test(surface) || (/^お(?![腹尻])[一-鿿]/.test(surface) && hasFlag(lexeme, 'owned'))
+  );
+}
+
+function isMedicalWord({ surface, lexemes: [lexeme] }: Word): boolean {
+  return hasClass(lexeme, 'illness', 'body') || MEDICAL_WORD.test(surface);
+}
+
 /** Infers from its length, vocabulary and endings whom a sentence is about, which Japanese leaves unsaid. */
-export function inferRegister({
-  root,
-  phrases,
-  punctuation,
-}: Sentence): Pick<Context, 'isImpersonal' | 'isOfficial' | 'isGeneral' | 'isAddressed' | 'hasThirdPerson'> {
+export function inferRegister({ root, phrases, punctuation }: Sentence): Register {
   const words = phrases.flatMap((phrase) => phrase.words);
   const predicate = root?.predicate;
   const isPast = predicate?.layers.some((layer) => layer.isPast) ?? false;
@@ -57,6 +77,9 @@ export function inferRegister({
   const isLong =
     phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT || termCount > MAX_CONVERSATIONAL_TERM_COUNT;
   const isPersonal = words.some(refersToSpeaker);
+  const showsRespect =
+    phrases.some((phrase) => isRespectful(phrase) || listSpeechLevels(phrase).length > 0) ||
+    (isPolite && words.some(hasHonorificPrefix));
   return {
     isImpersonal: !isPersonal && (isLabel || isRule || (isLong && !isNarrative)),
     isOfficial: !isPersonal && isPolite && !isPast && termCount >= 2,
@@ -64,5 +87,7 @@ export function inferRegister({
       phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT && !!predicate && !isAddressedSentence && !isPast,
     isAddressed: isAddressedSentence,
     hasThirdPerson: phrases.some(isThirdPersonSubject),
+    listener: showsRespect ? 'kayo' : 'ikaw',
+    isMedical: words.some(isMedicalWord),
   };
 }

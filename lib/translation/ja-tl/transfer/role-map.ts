@@ -11,6 +11,8 @@ export const POSSESSOR = 'possessor';
 export const ADVERBIAL = 'adverbial';
 /** A topic that only sets the scene. */
 export const SETTING = 'setting';
+/** The person for whom something is done: the speaker of 作ってくれた. */
+export const BENEFICIARY = 'beneficiary';
 /** The person whom a question or an order addresses. */
 export const VOCATIVE = 'vocative';
 /** A topic or a bare noun whose role is not decided yet. */

@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
+import { hasClass, isAnimatePhrase, isExistential, isTransitive, takesRecipient } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -15,7 +15,6 @@ import {
 } from '../tree';
 import {
   ADVERBIAL,
-  findBodyObject,
   isFilled,
   listByRole,
   OBJECT,
@@ -137,9 +136,14 @@ function resolveDativeSubject(roles: RoleMap, input: RoleInput): void {
 
 /** Makes `agent` the subject, and the subject of the Japanese clause the one who is affected. */
 function promoteAgent(agent: Phrase | undefined, roles: RoleMap, input: RoleInput): void {
-  // The child owns the foot in 子どもが犬に足をかまれた.
-  const isBodyPart = agent && hasFeature(input.predicate, 'passive') && findBodyObject(roles);
-  const role = isBodyPart ? POSSESSOR : isFilled(roles, OBJECT, input) ? 'に' : OBJECT;
+  // The child owns the foot in 子どもが犬に足をかまれた, but receives the letter in 手紙を渡された.
+  const isOwner =
+    agent !== undefined &&
+    hasFeature(input.predicate, 'passive') &&
+    listByRole(roles, OBJECT).length > 0 &&
+    !takesRecipient(input.lexemes) &&
+    !hasFlag(input.lexemes[0], 'speech');
+  const role = isOwner ? POSSESSOR : isFilled(roles, OBJECT, input) ? 'に' : OBJECT;
   for (const affected of listByRole(roles, SUBJECT)) roles.set(affected, role);
   if (agent) roles.set(agent, SUBJECT);
 }
@@ -176,6 +180,13 @@ function applyListedRoles(roles: RoleMap, input: RoleInput): void {
   }
 }
 
+/** The child in 子どもに行かせる is the one made to go, as in 子どもを行かせる. */
+function resolveCausee(roles: RoleMap, input: RoleInput): void {
+  if (!hasFeature(input.predicate, 'causative') || isTransitive(input.lexemes)) return;
+  const causee = listByRole(roles, 'に').find((phrase) => hasClass(getHeadLexeme(phrase), 'person'));
+  if (causee && !isFilled(roles, OBJECT, input)) roles.set(causee, OBJECT);
+}
+
 /** Decides who does what to whom. A passive is undone, because the Tagalog voice is chosen afresh. */
 export function resolveRoles(input: RoleInput): RoleMap {
   const { predicate, lexemes, nominals } = input;
@@ -195,6 +206,7 @@ export function resolveRoles(input: RoleInput): RoleMap {
       input,
     );
   else if (benefactor) promoteAgent(benefactor, roles, input);
+  resolveCausee(roles, input);
   applyListedRoles(roles, input);
   return roles;
 }

@@ -32,6 +32,9 @@ function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
     return true;
   if (hasClass(lexeme, 'organization'))
     return hasFeature(predicate, 'potential') && !predicate.layers[0].isPast;
+  // この薬は眠くなる names the cause of what someone feels.
+  const isFelt = hasFlag(lexemes[0], 'personal') && ['ma', 'in', 'an'].includes(lexemes[0].verb.affixClass);
+  if (isFelt && hasClass(lexeme, 'substance', 'food', 'drink', 'thing')) return true;
   // その件は返事します: a matter does not answer.
   const needsPerson = lexemes.some(({ verb }) => verb?.pivot === 'に') && !hasFeature(predicate, 'passive');
   if (needsPerson && hasClass(lexeme, 'abstract', 'event', 'document')) return true;

@@ -1,0 +1,20 @@
+import { isAnimatePhrase } from '../semantics';
+import { getHeadWord, hasFeature, hasParticle, type Phrase } from '../tree';
+
+/** Intransitive verbs whose passive tells that the speaker suffered from what someone did. */
+const ADVERSATIVE_VERBS =
+  '泣く 死ぬ 寝る 来る 帰る 休む 騒ぐ 辞める 倒れる 出て行く 出ていく 居座る 座る 立つ 遅刻する'.split(' ');
+
+/** 子どもに泣かれた has no Tagalog passive, and says that the child cried. */
+export function restructureAdversative(phrase: Phrase): Phrase | null {
+  const { predicate, dependents } = phrase;
+  if (!predicate || !hasFeature(predicate, 'passive')) return null;
+  const agent = dependents.find((dependent) => hasParticle(dependent, 'に') && isAnimatePhrase(dependent));
+  if (!agent || !ADVERSATIVE_VERBS.includes(getHeadWord(phrase).lemma)) return null;
+  const subject = { ...agent, marker: { particle: 'が', template: '{ang}' } };
+  return {
+    ...phrase,
+    predicate: { ...predicate, features: predicate.features.filter((feature) => feature !== 'passive') },
+    dependents: dependents.map((dependent) => (dependent === agent ? subject : dependent)),
+  };
+}

@@ -1,0 +1,52 @@
+import { LINKS } from '../grammar/links';
+import { isExistential } from '../semantics';
+import { getHeadWord, hasArgument, hasFeature, type Phrase, type Predicate } from '../tree';
+
+/** These tell the effect of the て clause before them. */
+const EFFECT_VERBS = [
+  '困る',
+  '遅れる',
+  '遅刻する',
+  '間に合う',
+  '休む',
+  '驚く',
+  'びっくりする',
+  '安心する',
+  '助かる',
+];
+
+function isEffect(phrase: Phrase, predicate: Predicate): boolean {
+  const isInability = hasFeature(predicate, 'potential') && predicate.layers[0].isNegative;
+  return predicate.mood === 'statement' && (isInability || EFFECT_VERBS.includes(getHeadWord(phrase).lemma));
+}
+
+/** A cause is a state or something that happened, not the first of two deliberate acts. */
+function isCause(phrase: Phrase, predicate: Predicate): boolean {
+  const { isNegative } = predicate.layers[0];
+  return (
+    phrase.category !== 'verb' ||
+    isNegative ||
+    hasArgument(phrase, 'が') ||
+    hasFeature(predicate, 'passive', 'excessive')
+  );
+}
+
+/** The て of うるさくて眠れない gives a reason: kaya, not at. */
+export function restructureCausalSequence(phrase: Phrase): Phrase | null {
+  const first = phrase.dependents.find(({ link }) => link === LINKS.sequence);
+  if (!phrase.predicate || !first?.predicate || phrase.isAdnominal) return null;
+  if (!isEffect(phrase, phrase.predicate) || !isCause(first, first.predicate)) return null;
+  const [layer, ...outerLayers] = first.predicate.layers;
+  const isEvent =
+    first.category === 'verb' && !layer.isNegative && !isExistential(getHeadWord(first).lexemes);
+  const isPast = isEvent || phrase.predicate.layers[0].isPast;
+  const reason: Phrase = {
+    ...first,
+    link: LINKS.reason,
+    predicate: { ...first.predicate, layers: [{ ...layer, isPast }, ...outerLayers] },
+  };
+  return {
+    ...phrase,
+    dependents: phrase.dependents.map((dependent) => (dependent === first ? reason : dependent)),
+  };
+}

@@ -1,0 +1,96 @@
+import type { NounPhrase } from '../context';
+import { createPronounPhrase } from '../generation/marking';
+import { MODALS } from '../grammar/modals';
+import { hasFlag } from '../lexicon';
+import { hasClass, isAnimate, isTransitive, takesRecipient } from '../semantics';
+import { hasFeature, hasModal } from '../tree';
+import { findArgument, getMood, type Clause } from './clause-model';
+import { BENEFICIARY, OBJECT, SUBJECT } from './role-map';
+
+export interface AffectedPerson {
+  role: string;
+  nounPhrase: NounPhrase;
+}
+
+/** A statement is about the speaker and a question about the listener, unless the main clause names someone. */
+function getExperiencer({ options, context, predicate }: Clause): NounPhrase {
+  const { impliedSubject } = options;
+  if (impliedSubject?.pronoun?.possessive) return impliedSubject;
+  const isAsked = predicate.isQuestion && predicate.layers.length === 1;
+  return createPronounPhrase(isAsked ? context.listener : 'ako');
+}
+
+function isDirectedAtPerson({ lexemes: [lexeme] }: Clause): boolean {
+  return hasFlag(lexeme, 'speaker') || hasFlag(lexeme, 'interpersonal');
+}
+
+/** 夫に殴られた, 叱られた and 休むように言われた happen to someone, where 中止された happens to something. */
+function isPersonalPassive(clause: Clause, agent: NounPhrase | undefined): boolean {
+  const { predicate, lexemes, context } = clause;
+  if (context.isImpersonal) return false;
+  if (agent) return isAnimate(agent.head) || hasClass(agent.head, 'vehicle');
+  const isTold = hasFlag(lexemes[0], 'speech') && context.isPast && !findArgument(clause, OBJECT)?.isTopic;
+  return isTold || (hasFlag(lexemes[0], 'interpersonal') && !context.isOfficial);
+}
+
+function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): NounPhrase | null {
+  const { predicate, context } = clause;
+  if (context.isImpersonal) return null;
+  if (agent?.head.tl === 'ako' || agent?.head.tl === 'kami') {
+    const isOffer =
+      hasFeature(predicate, 'favourOffered') ||
+      (predicate.isQuestion && hasModal(predicate, MODALS.wishOfOther));
+    return isOffer && isDirectedAtPerson(clause) ? createPronounPhrase(context.listener) : null;
+  }
+  if (hasFeature(predicate, 'favourReceived')) return getExperiencer(clause);
+  if (hasFeature(predicate, 'favourGiven')) return createPronounPhrase('ako');
+  const isAsked =
+    ['request', 'command'].includes(getMood(clause)) ||
+    hasModal(predicate, MODALS.thanks, MODALS.wishOfOther);
+  const concernsSpeaker = hasFlag(clause.lexemes[0], 'speaker') && clause.options.position === 'main';
+  return isAsked && concernsSpeaker && !context.isOfficial ? createPronounPhrase('ako') : null;
+}
+
+function findRecipientRole(clause: Clause): string | null {
+  return findArgument(clause, 'に') || findArgument(clause, 'まで') ? null : 'に';
+}
+
+function findPassiveRole(clause: Clause): string | null {
+  const object = findArgument(clause, OBJECT);
+  // Whoever is told or given something is its recipient, where 手紙が送られた names no one.
+  if (object?.marker?.particle === 'が' || object?.isTopic) return null;
+  if (hasFlag(clause.lexemes[0], 'speech') || (object && takesRecipient(clause.lexemes)))
+    return findRecipientRole(clause);
+  return object ? null : OBJECT;
+}
+
+function findFavouredRole(clause: Clause): string | null {
+  const { predicate, lexemes } = clause;
+  const object = findArgument(clause, OBJECT);
+  // The one who is let do something: 帰らせてくれない.
+  if (hasFeature(predicate, 'causative'))
+    return isTransitive(lexemes) ? findRecipientRole(clause) : object ? null : OBJECT;
+  if (takesRecipient(lexemes) || hasFlag(lexemes[0], 'speech')) return findRecipientRole(clause);
+  if (!object) return isDirectedAtPerson(clause) ? OBJECT : null;
+  const isService =
+    hasFeature(predicate, 'favourGiven', 'favourReceived') &&
+    findArgument(clause, SUBJECT) !== undefined &&
+    !predicate.layers.some(({ isNegative }) => isNegative) &&
+    !findArgument(clause, 'に') &&
+    !object.nounPhrase.isDefinite &&
+    !isAnimate(object.nounPhrase.head);
+  return isService ? BENEFICIARY : null;
+}
+
+/** Returns whom 手伝ってください, 貸してくれた or 殴られた concerns, which Japanese leaves unsaid. */
+export function inferAffectedPerson(clause: Clause, agent: NounPhrase | undefined): AffectedPerson | null {
+  const isPassive = hasFeature(clause.predicate, 'passive');
+  const patient = isPassive && isPersonalPassive(clause, agent) ? getExperiencer(clause) : null;
+  const nounPhrase = isPassive ? patient : inferFavouredPerson(clause, agent);
+  const isNamed = [agent, ...clause.arguments.map((argument) => argument.nounPhrase)].some(
+    (named) => named?.head.tl === nounPhrase?.head.tl,
+  );
+  if (!nounPhrase || isNamed) return null;
+  const role = isPassive ? findPassiveRole(clause) : findFavouredRole(clause);
+  return role ? { role, nounPhrase } : null;
+}
