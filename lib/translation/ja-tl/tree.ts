@@ -53,6 +53,8 @@ export interface Predicate {
   mood: Mood;
   isQuestion: boolean;
   isPolite: boolean;
+  /** Whether the predicate ends with the の of 行かないんですか, which asks about or gives a reason. */
+  isExplanatory?: boolean;
   /** Grammatical features that do not nest. */
   features: PredicateFeature[];
   /** Words that introduce the clause: "sa tingin ko,". */

@@ -71,7 +71,8 @@ export const expandHonorificVerb: Expansion = (tokens, index) => {
   if (carriers.length === 0 && !HONORIFIC_AUXILIARIES.includes(next.key)) return null;
   const stem = token.surface.slice(hasOwnPrefix ? 1 : 0);
   // お持ちください asks to bring something, not to have it.
-  const lemma = hasPrefix ? (stem === '持ち' ? '持ってくる' : convertStemToVerb(stem)) : null;
+  const lemma =
+    hasPrefix && stem !== '手続き' ? (stem === '持ち' ? '持ってくる' : convertStemToVerb(stem)) : null;
   if (!lemma && !isVerbalNoun(token)) return null;
   const isHumble = hasPrefix && (next.key === 'する' || next.key === 'できる');
   const verb = createVerbTokens(

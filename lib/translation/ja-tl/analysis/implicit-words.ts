@@ -8,6 +8,7 @@ import {
   isVerbalNoun,
   SURU,
 } from './token-expansion';
+import { WORD_REPLACEMENTS } from './word-replacements';
 
 const SHORT_CAUSATIVES = new Map(
   Object.entries({
@@ -138,16 +139,6 @@ const expandSharedNegation: Expansion = (tokens, index) => {
   };
 };
 
-/** 大きいほう is "the big one", as 大きいの is, and 大きいほうの箱 is 大きい箱. */
-const replaceAlternativeNoun: Expansion = (tokens, index) => {
-  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
-  if (token?.surface !== 'ほう' || !/[いな]$/.test(previous?.surface ?? '')) return null;
-  if (next?.key === 'の') return { replacement: [], tokenCount: 2 };
-  return next?.key === 'を'
-    ? { replacement: [{ ...token, surface: 'の', lemma: 'の', key: 'の' }], tokenCount: 1 }
-    : null;
-};
-
 /** つけっぱなし means つけたまま. */
 const expandUnchangedState: Expansion = (tokens, index) => {
   const [token, suffix] = tokens.slice(index, index + 2);
@@ -163,80 +154,6 @@ const expandUnchangedState: Expansion = (tokens, index) => {
   };
 };
 
-/** 2名までに限ります means 2名までだけです. */
-const replaceRestriction: Expansion = (tokens, index) => {
-  const [particle, verb, ending, next] = tokens.slice(index, index + 4);
-  const isFinal = ending?.surface === 'ます' && (!next || next.key === '。');
-  if (particle?.key !== 'に' || verb?.key !== '限る' || !isFinal) return null;
-  return {
-    replacement: [createImplicitToken('だけ', '助詞,副助詞'), createImplicitToken('だ', '助動詞')],
-    tokenCount: 2,
-  };
-};
-
-/** どちら is "which" as a subject or an object, and いくら "however much" before ても. */
-const replaceQuestionWord: Expansion = (tokens, index) => {
-  const [token, next] = tokens.slice(index, index + 2);
-  const isChoice = token?.surface === 'どちら' && /^[がをの]$/.test(next?.key ?? '');
-  const isConcessive =
-    token?.surface === 'いくら' &&
-    tokens.slice(index + 2, index + 5).some(({ key }) => key === 'も') &&
-    next?.key !== 'でも';
-  if (!token || !(isChoice || isConcessive)) return null;
-  const word = isChoice ? 'どっち' : 'どんなに';
-  return { replacement: [{ ...token, surface: word, lemma: word, key: word }], tokenCount: 1 };
-};
-
-/** ずっと is "far" in a comparison, and otherwise "all along". */
-const replaceIntensifier: Expansion = (tokens, index) => {
-  const token = tokens[index];
-  if (
-    token?.surface !== 'ずっと' ||
-    !tokens.slice(0, index).some(({ key }) => key === 'より' || key === 'ほう')
-  )
-    return null;
-  return {
-    replacement: [{ ...token, surface: 'はるかに', lemma: 'はるかに', key: 'はるかに' }],
-    tokenCount: 1,
-  };
-};
-
-/** どうする, どうなる and 何と言う ask "what", where どう is otherwise "how". */
-const expandWhatQuestion: Expansion = (tokens, index) => {
-  const [token, next, afterNext] = tokens.slice(index, index + 3);
-  if (!token || !next) return null;
-  const what = { ...token, surface: '何', lemma: '何', key: '何', pos: '名詞,代名詞,一般' };
-  if (/^(何と|なんと|何て|なんて)$/.test(token.surface) && /^(言う|いう|読む|書く|呼ぶ)$/.test(next.key))
-    return { replacement: [what], tokenCount: 1 };
-  const isEvent =
-    token.surface === '何' &&
-    next.key === 'が' &&
-    afterNext?.key === 'ある' &&
-    tokens[index + 3]?.key === 'た';
-  if (isEvent)
-    return { replacement: [token, next, { ...afterNext, lemma: '起こる', key: '起こる' }], tokenCount: 3 };
-  if (token.surface !== 'どう' || afterNext?.key === 'て') return null;
-  if (next.key === 'なる')
-    return { replacement: [what, { ...next, lemma: '起こる', key: '起こる' }], tokenCount: 2 };
-  return /^(する|思う)$/.test(next.key) ? { replacement: [what], tokenCount: 1 } : null;
-};
-
-/** The の of 所得が100万円以下の場合 is the copula, because the noun before it has a subject. */
-const replaceCopularNo: Expansion = (tokens, index) => {
-  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
-  if (token?.key !== 'の' || !previous || !/^(場合|とき|際|方|ほう|人|世帯|ため)$/.test(next?.key ?? ''))
-    return null;
-  const isValue =
-    /^(以上|以下|未満|以内)$/.test(previous.surface) || /助数詞|形容動詞語幹/.test(previous.pos);
-  const lastFunctionWord = tokens
-    .slice(Math.max(0, index - 8), index)
-    .filter(({ pos }) => !/^(名詞|接頭詞)/.test(pos))
-    .pop();
-  return isValue && lastFunctionWord?.key === 'が'
-    ? { replacement: [{ ...token, key: 'な', pos: '助動詞' }], tokenCount: 1 }
-    : null;
-};
-
 const EXPANSIONS = [
   expandRequestedAction,
   expandHonorificVerb,
@@ -250,13 +167,8 @@ const EXPANSIONS = [
   expandPurposeNoun,
   expandOngoingNoun,
   expandBareVerbalNoun,
-  expandWhatQuestion,
   expandUnchangedState,
-  replaceAlternativeNoun,
-  replaceRestriction,
-  replaceCopularNo,
-  replaceQuestionWord,
-  replaceIntensifier,
+  ...WORD_REPLACEMENTS,
 ];
 
 /** Spells out the verbs that honorific and elliptical constructions leave implicit. */

@@ -41,12 +41,13 @@ function correctLemma(token: Token, precedingText: string, [next, afterNext]: To
     return { ...token, reading: 'かた' };
   // The particle やら is rare, and the verb of やらない and やらなきゃ common.
   if (token.surface === 'やら') return { ...token, lemma: 'やる', pos: '動詞,自立', form: '未然形' };
-  if (token.surface === '手続き')
-    return { ...token, lemma: '手続き', pos: '名詞,サ変接続', conjugation: '', form: '' };
+  // ございます is the polite ある, except in the copula でございます.
+  if (token.surface === 'ござい' && /(?:[^で][はも]|[がに])$/.test(precedingText))
+    return { ...token, lemma: 'ある', pos: '動詞,自立' };
   if (token.pos !== '動詞,自立') return token;
   // Without an object, 中に入れない is the potential of 入る, not the verb 入れる.
   const isEntry =
-    /(?:^[^を]*(?:(?:[中室場屋家内店国校園館所呂険]|プール|建物|会社)に[はも]?|しか)|[車人方者]は)$/.test(
+    /(?:^[^を]*(?:(?:[中室場屋家内店国校園館所呂険]|プール|建物|会社)に[はも]?|しか)|[車人方者員]は)$/.test(
       precedingText,
     ) &&
     /^(ない|ませ)/.test(next?.surface ?? '') &&

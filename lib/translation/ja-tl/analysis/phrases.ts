@@ -10,7 +10,7 @@ import {
   type SourceToken,
   type Word,
 } from '../tree';
-import { readFunctionWords, startsFunctionWord, type PhraseReading } from './function-words';
+import { type PhraseReading, readFunctionWords, startsFunctionWord } from './function-words';
 import { isHonorificPrefix } from './honorific-verbs';
 import { isInflected } from './word-keys';
 import { readWord } from './words';
@@ -41,7 +41,11 @@ function isSuffixOf(previous: Word, word: Word): boolean {
   const isTagged = word.lastToken.pos.startsWith('名詞,接尾');
   if (!findSuffix(word) && !isTagged) return false;
   const takesAnySuffix = !SELF_CONTAINED_KINDS.includes(kind) || previous.lastToken.pos === '名詞,数';
-  return takesAnySuffix || (isTagged && kind !== 'quantity') || /^(?:..+|[中前後])$/.test(word.surface);
+  return (
+    takesAnySuffix ||
+    (isTagged && kind !== 'quantity' && word.surface !== '家') ||
+    /^(?:..+|[中前後])$/.test(word.surface)
+  );
 }
 
 function extendsCompound(previous: Word, word: Word): boolean {
@@ -151,7 +155,10 @@ export function readPhrases(
       phrase.hasComma = tokens[end - 1]?.key === '、';
       // The auxiliary ない starts a phrase only when its verb was misread.
       phrase.isIrregular =
-        token.key === 'ない' && token.pos === '助動詞' && !/^[がはも]$/.test(tokens[index - 1]?.key ?? '');
+        token.key === 'ない' &&
+        token.pos === '助動詞' &&
+        !/^[がはも]$/.test(tokens[index - 1]?.key ?? '') &&
+        !tokens[index - 1]?.pos.startsWith('名詞');
       attachBrackets(phrase, tokens.slice(index, end));
       phrases.push(phrase);
       index = end;

@@ -16,6 +16,8 @@ const STATIVE_VERBS = ['なる', 'できる', '異なる', 'かかる'];
 const SPEECH_VERBS =
   /^(思|言|い[うわいっ]|考|述|話|聞|感|信|伝|答|分か|わか|知|書|語|決め|認め|見|み[らなて]|教|告げ|気づ|願|誓|叫|示|訴)/;
 
+const SPEECH_NOUNS = /^(苦情|連絡|電話|説明|診断|返事|注意|通知|報告|メール|判断|判定)$/;
+
 export function createPredicate(): Predicate {
   const layer = { modal: null, isNegative: false, isPast: false, isProgressive: false };
   return {
@@ -91,7 +93,8 @@ function refineLink(
     !isRequirement &&
     (word.category !== 'verb' || predicate.mood !== 'statement' || nextWord?.key === 'する' || !nextWord);
   const isConditional = !mayQuote && !getOuterLayer(predicate).isPast;
-  if (isPlainTo && isConditional && !SPEECH_VERBS.test(nextWord?.surface ?? ''))
+  const isReported = SPEECH_NOUNS.test(following[0]?.surface ?? '') && word.category !== 'verb';
+  if (isPlainTo && isConditional && !isReported && !SPEECH_VERBS.test(nextWord?.surface ?? ''))
     return LINKS.generalCondition;
   return link;
 }
@@ -163,6 +166,7 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
   }
   const inflectedTokens = tokens.slice(start - 1, end);
   predicate.isPolite = inflectedTokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
+  predicate.isExplanatory = inflectedTokens.some(({ key }) => key === 'の');
   const [verbToken, ...auxiliaryTokens] = inflectedTokens;
   const lastInflected = auxiliaryTokens.filter(({ form }) => form !== '').pop();
   // Before と, IPADIC tags the imperative いけ as the conditional form that it shares its spelling with.

@@ -76,7 +76,8 @@ function isPlainVerb(token: Token | undefined): boolean {
 
 function getParticleKey({ surface, pos }: Token, previous?: Token, next?: Token): string | undefined {
   const isConjunctive = pos === '助詞,接続助詞';
-  const isBeforeEnd = !next || /^(記号|助詞,終助詞)/.test(next.pos);
+  const isBeforeEnd =
+    !next || /^(と|って|なんて)$/.test(next.surface) || /^(記号|助詞,終助詞)/.test(next.pos);
   if (surface === 'で' && isConjunctive) return previous?.lemma === 'ない' ? 'で' : 'て';
   if (surface === 'ちゃ') return 'ては';
   // After a finished predicate じゃない is a tag question, not a negation: いいじゃない.
@@ -107,7 +108,8 @@ export function getTokenKey(token: Token, previous?: Token, next?: Token): strin
   if (fixedForm) return fixedForm;
   if (token.surface === 'なし' && /^[でに]$/.test(next?.surface ?? '')) return 'なし';
   if (isContrastiveNegation(token, previous, next)) return 'なく';
-  if (token.surface === 'くれ' && token.form.startsWith('命令')) return 'くれ';
+  if (token.surface === 'くれ' && (token.form.startsWith('命令') || /^[。!よ]?$/.test(next?.surface ?? '')))
+    return 'くれ';
   // Hearsay そう shares its spelling with "looks like", and its meaning with とのこと.
   if (token.pos === '名詞,特殊,助動詞語幹') return 'とのこと';
 

@@ -50,7 +50,7 @@ function listRequests(connectors: string): string {
 }
 
 const TENSE_AND_VOICE: [string, Ending][] = [
-  ['ない|なく|で は なく|で なく', { isNegative: true }],
+  ['ない|なく|ない で おく|で は なく|で なく', { isNegative: true }],
   ['まい', { isNegative: true, feature: 'conjecture' }],
   [
     'で は ない|で ない|で は ある ない|で ある ない|で も ない|で も ある ない|で は ござる ない|は ない|も ない|ある ない|は ある ない|も ある ない|は する ない|も する ない',
@@ -79,6 +79,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['て もらう', { feature: 'favourReceived' }],
   ['て いただく|いただく', { feature: 'honorific' }],
   ['て もらえる|て いただける|いただける', { modal: MODALS.possibility, feature: 'favourReceived' }],
+  ['て もらえる ない', { isNegative: true, feature: 'favourReceived' }],
   ['せる て いただく|せる て もらう|申し上げる', { feature: 'humble' }],
   ['れる', { feature: 'passive' }],
   ['せる', { feature: 'causative' }],
@@ -143,6 +144,7 @@ const MODALITY: [string, Ending][] = [
     'と は 言う 切れる ない|と は 言い切れる ない|と は 言える ない|と も 言える ない',
     { modal: MODALS.uncertainty, isNegative: true },
   ],
+  ['てもなくても いい|てもなくても かまう ない|てもなくても 大丈夫', { modal: MODALS.option }],
   ['ない ば いい た', { modal: MODALS.regret, negatesVerb: true }],
   ['わけ に は いく ない', { modal: MODALS.permission, isNegative: true }],
   ['かねる', { modal: MODALS.possibility, isNegative: true, feature: 'humble' }],
@@ -198,13 +200,13 @@ const MODALITY: [string, Ending][] = [
   ['に 違いない|に ちがいない|に 違い ある ない|に 決まる て いる', { modal: MODALS.certainty }],
   ['はず|の はず|見込み だ', { modal: MODALS.expectation }],
   [
-    'はず が ない|はず は ない|わけ が ない|はず が ある ない',
+    'はず が ない|はず は ない|わけ が ない|はず が ある ない|はず ない|わけ ない|わけ が ある ない|はず は ある ない',
     { modal: MODALS.expectation, isNegative: true },
   ],
   ['ふり を する|の ふり を する', { modal: MODALS.pretence }],
   ['ところ だ|そう に なる', { modal: MODALS.imminence }],
   [
-    'た ほう が いい|ほう が いい|ほう が まし|た ほう が まし|と いい|たら どう だ か|こと を おすすめ する',
+    'た ほう が いい|ほう が いい|ほう が まし|た ほう が まし|と いい|に 越す た こと は ない|に 越す た こと は ある ない|たら どう だ か|こと を おすすめ する',
     { modal: MODALS.recommendation },
   ],
   ['ば いい|たら いい', { modal: MODALS.advice }],
@@ -236,6 +238,8 @@ const MODALITY: [string, Ending][] = [
     'わけ で は ない|わけ で は ある ない|と は 限る ない|と も 限る ない|と いう わけ で は ない|という わけ で は ない|という わけ で は ある ない|と いう わけ で は ある ない',
     { modal: MODALS.generalisation, isNegative: true },
   ],
+  ['の で は ない|の で は ある ない', { modal: MODALS.explanation, isNegative: true }],
+  ['の まま だ|まま だ', { clitic: 'pa rin' }],
   ['から だ|ため だ|から で ある|ため で ある', { modal: MODALS.reason }],
   [
     'と 言う れる|と いう れる|と する れる|と も 言う れる|と 言える|と いえる|と 伝える れる',
@@ -250,13 +254,15 @@ const MODALITY: [string, Ending][] = [
 ];
 
 const MOOD: [string, Ending][] = [
-  ['て ください|ください|て ちょうだい|て おくれ|願う|て くれ', { mood: 'request' }],
+  ['て ください|ください|願う', { mood: 'request' }],
+  ['て ちょうだい|て おくれ|て くれ', { mood: 'command' }],
+  ['ない で くれ|ない で ちょうだい', { mood: 'command', isNegative: true }],
   [
     'よう お願い する|よう に お願い する|よう お願い 申し上げる|いただく よう お願い する|ください よう お願い する|くださる よう お願い する|くださる よう お願い 申し上げる|いただく よう お願い 申し上げる',
     { mood: 'request' },
   ],
   [
-    'ない で ください|ない よう に する て ください|ない よう お願い する|ない よう に お願い する|ない で くれ',
+    'ない で ください|ない よう に する て ください|ない よう お願い する|ない よう に お願い する',
     { isNegative: true, mood: 'request' },
   ],
   [

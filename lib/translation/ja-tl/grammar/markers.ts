@@ -100,7 +100,7 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('まで に', 'bago {ang}', {
     variants: { time: 'nang hindi lalampas {}', date: 'bago matapos {ang}', clock: 'bago {ang}' },
   }),
-  definePostposition('にて', '{sa}'),
+  definePostposition('にて|をもって|をもちまして', '{sa}'),
   definePostposition('において|に おく て|にあたって|にあたり|に際して|に際し', '{sa}'),
   definePostposition('における|に対する', '{sa}', ADNOMINAL),
   definePostposition('に対して|に対し|宛 に', '{sa}'),
@@ -126,7 +126,12 @@ export const MARKERS = createRuleTable<Marker>([
     variants: { abstract: 'para {sa}', person: 'para {sa}' },
   }),
   definePostposition('につき|に つく', 'dahil {sa}', {
-    variants: { quantity: 'sa bawat {}', duration: 'sa bawat {}' },
+    variants: Object.fromEntries(
+      ['quantity', 'duration', 'person', 'animal', 'document', 'thing', 'vehicle'].map((name) => [
+        name,
+        'sa bawat {}',
+      ]),
+    ),
   }),
   definePostposition('の うち|の うち で|の 中 で も|の 中 から', '{sa}'),
   definePostposition('の 中 で', '{sa}', {
@@ -191,6 +196,7 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('に も かかわる ない|に も 関わる ない', 'sa kabila {ng}', FRONTED),
   definePostposition('に かかわる ない|に 関わる ない|を 問う ない', 'anuman {ang}'),
   definePostposition('なし で|なし に|抜き で|なく', 'nang walang {}'),
+  definePostposition('の まま|の まま で', 'habang {}'),
   definePostposition('ぶり に', 'pagkalipas {ng}'),
 ]);
 

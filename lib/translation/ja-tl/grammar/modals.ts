@@ -49,6 +49,7 @@ export const MODALS = {
   exemption: { ...definePseudoVerb('kailangan', true), impliedSubject: 'reversed' },
   advice: { ...definePseudoVerb('dapat'), impliedSubject: 'reversed' },
   permission: { ...definePseudoVerb('puwede'), impliedSubject: 'reversed' },
+  option: { ...definePseudoVerb('hindi sapilitan pero puwede'), impliedSubject: 'reversed' },
   acceptance: { tl: 'puwede', attachment: 'linked', impliedSubject: 'none' },
   prohibition: { ...definePseudoVerb('bawal'), impliedSubject: 'none' },
   possibility: definePseudoVerb('maaari'),
@@ -123,6 +124,7 @@ export const MODALS = {
   appearance: { tl: 'mukhang', attachment: 'opener' },
   resemblance: { tl: 'parang', attachment: 'opener' },
   generalisation: { tl: 'ibig sabihin ay', negative: 'hindi ibig sabihin na', attachment: 'opener' },
+  explanation: { tl: 'dahil', negative: 'hindi naman sa', attachment: 'opener' },
   doubleNegation: { tl: 'hindi naman sa', attachment: 'opener' },
   extent: {
     tl: 'umaabot sa puntong',

@@ -18,8 +18,8 @@ interface Candidate {
   isInflected: boolean;
 }
 
-/** Easy Japanese puts a space after each particle or ending, where other text has none. */
-const PHRASE_SPACE = /[はがをにでとへものて] +[ぁ-んァ-ー一-鿿0-9]/;
+/** Easy Japanese puts a space after each particle or ending, where other text has none. One noun needs none: じしんです. */
+const EASY_JAPANESE = /[はがをにでとへものて] +[ぁ-んァ-ー一-鿿0-9]|^[ぁ-ん]{3,7}です[。!]?$/;
 const HIRAGANA_PHRASE = /(^|[ 、。「(])([ぁ-んー]{2,20})(?=[ 、。!?」)ァ-ー]|$)/g;
 const NOUN_ENDING =
   /^(?:だけ|など|しか|ごろ|ぐらい|くらい)?(?:から|まで|より)?[がをにでとへのや]?[はもの]?(?:な|だ|です[かねよ]?|でした|じゃ|し[てまな].*|する|でき.*)?$/;
@@ -33,6 +33,17 @@ const GRAMMATICAL_WORD =
 /** Homophones and forms that several verbs share, with the word that notices and clinics mean. */
 const COMMON_SPELLINGS: Rewrite[] = [
   [/かぜ(?=を ?ひ|です|の ?くすり|で )/g, '風邪'],
+  [/(^|[ 、。])きょう(?=[はのも 、]|から|まで)/g, '$1今日'],
+  [/(^|[ 、。])じしん/g, '$1地震'],
+  [/(^|[ 、。])あさ(?=[はのに 、]|から|と)/g, '$1朝'],
+  [/(^|[ 、。])ちかく/g, '$1近く'],
+  [/(^|[ 、。])ひ(?=を|が ?[でつき])/g, '$1火'],
+  [/(^|[ 、。])ひ(?=[はに] )/g, '$1日'],
+  [/(^|[ 、。])きゅうきゅうしゃ/g, '$1救急車'],
+  [/(^|[ 、。])いた(?=い|く|かっ)/g, '$1痛'],
+  [/(^|[ 、。])たか(?=い|く|かっ)/g, '$1高'],
+  [/(^|[ 、。])なく(?=し)/g, '$1無く'],
+  [/(^|[ 、。])き(?=いて|きま)/g, '$1聞'],
   [/(^| )は(?=が ?いた|を ?みが)/g, '$1歯'],
   [/((?:ふく|うわぎ|シャツ|服)を )き(?=て|ま)/g, '$1着'],
   [/(^|[ 、。])き(?=て|ま[すせし]|たら|た )/g, '$1来'],
@@ -127,7 +138,7 @@ function respellPhrase(phrase: string, lexicon: Lexicon): Respelling {
  * IPADIC was trained on standard spelling, and cuts がっこう into が, っ and こう. Other text is unchanged.
  */
 export async function restoreKanji(text: string, findLexemes: LexiconStore): Promise<Respelling> {
-  if (!PHRASE_SPACE.test(text)) return { text, isAmbiguous: false };
+  if (!EASY_JAPANESE.test(text)) return { text, isAmbiguous: false };
   const spacedText = applyRewrites(respellCounters(text), COMMON_SPELLINGS);
   const phrases = [...spacedText.matchAll(HIRAGANA_PHRASE)].map(([, , phrase = '']) => phrase);
   const lexicon = await findLexemes(

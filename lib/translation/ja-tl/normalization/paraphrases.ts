@@ -16,9 +16,14 @@ const HONORIFICS: Rewrite[] = [
   [/お?忘れ物の?ない(?=よう)/g, '忘れ物をしない'],
   [/お忘れ(?:の)?ない(?=よう)/g, '忘れない'],
   [/お忘れなく/g, '忘れないでください'],
-  [/お困りの(?=こと|方|点)/g, '困っている'],
+  [/お困りの(?=方)/g, '困っている'],
+  [/お困りの(?:こと|点)/g, '問題'],
+  [/お変わり(?=ありません|ございません|ない)/g, '変化は'],
   [/(まで|のみ|[人名円日])とさせていただきます/g, '$1です'],
   [/円を?(?:いただき|頂き|頂戴し|頂戴いたし|申し受け)ます/g, '円かかります'],
+  [/[はを](?:固く)?お断り(?:して(?:おり|い)|し|いたし|させていただき)ます/g, 'を受け付けておりません'],
+  [/ご本人様?/g, '本人'],
+  [/私から(?=ご?(?:説明|連絡|電話|報告)(?:し|いたし)ま|お?(?:話|伝え|渡し))/g, '私が'],
   [/こちらで(?=負担|手配|対応|処分)/g, '私どもが'],
 ];
 
@@ -30,7 +35,36 @@ const BLOOD_PRESSURE: Rewrite[] = [
   [/(?:血圧の|(^|[は、]))下(?=[がは][0-9]{2,3}(?:以上|以下|未満|[あ-ん、]))/g, '$1最低血圧'],
 ];
 
+/** The wording of laws and contracts. */
+const LEGAL_PHRASES: Rewrite[] = [
+  [/し、(?:又は|または|若しくは|もしくは)/g, 'したり'],
+  [/は、?この限りで(?:はない|ない|はありません)/g, 'は例外です'],
+  [/のいずれも/g, 'は'],
+  [/のいかん(?=を問わず|にかかわらず)/g, ''],
+  [/ものとする(?=。|$)/g, 'べきだ'],
+];
+
+const AMOUNTS: Rewrite[] = [
+  [/半年/g, '6か月'],
+  [/(最大|最高|最低|最長|最短)で(?=[0-9])/g, '$1'],
+  [/最[大高長](?=[0-9][^ぁ-ん]{1,8}まで)/g, ''],
+  // Parallel statements share the final copula: 大人は500円、子どもは200円です.
+  [
+    /([はが](?:[0-9][0-9.,]*[^ぁ-ん、]{0,3}|無料|半額))、(?=[^、。]{1,12}[はが](?:[0-9]|無料|半額))/g,
+    '$1で、',
+  ],
+];
+
 const CONSTRUCTIONS: Rewrite[] = [
+  // 取れる is "come off", but the potential of 取る for what one applies for.
+  [/((?:[票証書]|証明|写し|資格|免許|ビザ|許可)[がはも])取れ(?=ま|な|る)/g, '$1取ることができ'],
+  [/チク[ッっリ]とします/g, '少し痛いです'],
+  // A rule is no advice, although ことになっている alone is.
+  [/(いけない|ならない|できない)ことになって(?:います|おります|いる(?=。|$))/g, '$1です'],
+  [/(?:そんな|その)(?:わけ|はず)[はが]?ない/g, 'それは不可能'],
+  [/(納付|申請|提出|接種|登録|予約|手続き|入金)済みの(?=場合|方)/g, '$1した'],
+  [/(飲み|払い|出し|書き|消し)忘れ(?=に気|[をは][^ぁ-ん])/g, '$1忘れたこと'],
+  [/がいた(?=い|く|かっ)/g, 'が痛'],
   // A quoted prohibition is a reported order.
   [/ないで(?:ください|くれ|ね)?(?:と|って)(?=言|頼|お願い|伝|注意)/g, 'ないように'],
   // The exception applies to the whole range, not to its first time.
@@ -41,4 +75,4 @@ const CONSTRUCTIONS: Rewrite[] = [
 ];
 
 /** Wordings that IPADIC or the grammar would misread, with an equivalent that they read correctly. */
-export const PARAPHRASES = [...HONORIFICS, ...BLOOD_PRESSURE, ...CONSTRUCTIONS];
+export const PARAPHRASES = [...HONORIFICS, ...BLOOD_PRESSURE, ...LEGAL_PHRASES, ...AMOUNTS, ...CONSTRUCTIONS];

@@ -1,5 +1,5 @@
 import { LINKS } from '../grammar/links';
-import { getHeadWord, isAddressed, type Phrase } from '../tree';
+import { getHeadWord, isAddressed, isPlainTopic, type Phrase, replaceDependent } from '../tree';
 
 /** In 参加する方は申し込んでください the topic is a condition on the reader: "Kung sasali ka, mag-apply". */
 export function restructureAddressee(phrase: Phrase): Phrase | null {
@@ -32,4 +32,23 @@ export function restructureAddressee(phrase: Phrase): Phrase | null {
     ...phrase,
     dependents: phrase.dependents.map((dependent) => (dependent === topic ? condition : dependent)),
   };
+}
+
+/** 熱のあるお子さんはご連絡ください asks the parent: "Kung may lagnat ang anak mo, makipag-ugnayan". */
+export function restructureChildCondition(phrase: Phrase): Phrase | null {
+  const child = phrase.dependents.find(
+    (dependent) =>
+      isPlainTopic(dependent) &&
+      /^お子(さん|様|さま)$/.test(dependent.words.map(({ surface }) => surface).join('')),
+  );
+  const [description, ...others] = child?.dependents ?? [];
+  const isForParent = /知らせ|連絡|申し出|相談|問い合わせ/.test(getHeadWord(phrase).lemma);
+  if (!child || !description?.predicate || others.length > 0 || !isForParent || !isAddressed(phrase))
+    return null;
+  return replaceDependent(phrase, child, {
+    ...description,
+    isAdnominal: false,
+    link: LINKS.condition,
+    dependents: [{ ...child, dependents: [] }, ...description.dependents],
+  });
 }

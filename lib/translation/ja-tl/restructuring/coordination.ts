@@ -1,9 +1,11 @@
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
+import { isAnimatePhrase, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
+  hasArgument,
   hasFeature,
   hasModal,
   isPlainTopic,
@@ -37,6 +39,13 @@ export function moveTopicToFirstClause(phrase: Phrase): Phrase | null {
   const topic = phrase.dependents[topicIndex];
   const first = phrase.dependents.find((dependent) => dependent.link?.type === 'coordinate');
   if (!topic || !first || phrase.dependents.indexOf(first) < topicIndex || hasSubject(first)) return null;
+  // The deposit of 敷金は修理代を引いて返す is the object of the last verb.
+  const isLastObject =
+    !isAnimatePhrase(topic) &&
+    hasArgument(first, 'を') &&
+    !hasArgument(phrase, 'を') &&
+    isTransitive(getHeadWord(phrase).lexemes);
+  if (isLastObject && !(phrase.predicate && hasFeature(phrase.predicate, 'passive'))) return null;
   const moved = replaceDependent(phrase, first, { ...first, dependents: [topic, ...first.dependents] });
   return { ...moved, dependents: moved.dependents.filter((dependent) => dependent !== topic) };
 }

@@ -1,7 +1,9 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { isTransitive } from '../semantics';
-import { getHeadLexeme, getHeadWord, getParticle, type Phrase } from '../tree';
+import { getHeadLexeme, getHeadWord, getOuterLayer, getParticle, hasModal, type Phrase } from '../tree';
+
+const INVITATION_VERBS = /^(?:遊び|(?:座る|休む|休憩する|遊ぶ|会う|踊る|参加する|始める|寄る)$)/;
 
 function suggestsInvitation(dependent: Phrase): boolean {
   const isTogether =
@@ -15,12 +17,13 @@ export function restructureInvitation(phrase: Phrase): Phrase | null {
   const { predicate, dependents } = phrase;
   if (
     !predicate?.isQuestion ||
+    predicate.isExplanatory ||
     phrase.category !== 'verb' ||
-    predicate.layers.length > 1 ||
+    predicate.layers.length > 1 + Number(hasModal(predicate, MODALS.attempt)) ||
     predicate.features.length > 0
   )
     return null;
-  const [layer] = predicate.layers;
+  const layer = getOuterLayer(predicate);
   const isAboutOthers = dependents.some(
     (dependent) =>
       getParticle(dependent) === 'が' ||
@@ -31,10 +34,13 @@ export function restructureInvitation(phrase: Phrase): Phrase | null {
     getHeadLexeme(phrase).tl !== 'mayroon' &&
     !hasFlag(getHeadLexeme(phrase), 'impersonal') &&
     !hasFlag(getHeadLexeme(phrase), 'stative');
-  const hasSign = dependents.some(suggestsInvitation) || getHeadWord(phrase).lemma.startsWith('遊び');
+  const hasSign =
+    dependents.some(suggestsInvitation) ||
+    layer.modal === MODALS.attempt ||
+    INVITATION_VERBS.test(getHeadWord(phrase).lemma);
   if (!layer.isNegative || layer.isPast || layer.isProgressive || isAboutOthers || !isAction || !hasSign)
     return null;
-  const affirmative = { ...layer, isNegative: false };
+  const affirmative = { ...predicate.layers[0], isNegative: false };
   return {
     ...phrase,
     predicate: { ...predicate, layers: [affirmative, { ...affirmative, modal: MODALS.desire }] },

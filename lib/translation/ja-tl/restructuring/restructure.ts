@@ -1,5 +1,5 @@
 import type { Phrase } from '../tree';
-import { restructureAddressee } from './addressee';
+import { restructureAddressee, restructureChildCondition } from './addressee';
 import { demoteAmountObject, markCountedList, markTargetValue, restructureLeadTime } from './amounts';
 import { restructureAdversative } from './adversative';
 import { restructureCausalSequence } from './causal-sequence';
@@ -14,6 +14,7 @@ import {
   subordinateSequenceOfQuestion,
 } from './coordination';
 import { restructureElapsedTime } from './elapsed-time';
+import { dropAnnouncingIndefinite } from './indefinites';
 import { restructureInvitation, restructureOffer } from './invitation';
 import { markUnreachedAmount, restructureException, restructureRarity } from './negation';
 import { restructureOpinion } from './opinion';
@@ -32,6 +33,7 @@ const CLAUSE_RESTRUCTURINGS = [
   restructureInvitation,
   restructureOffer,
   restructureAddressee,
+  restructureChildCondition,
   restructureRarity,
   restructureException,
   markUnreachedAmount,
@@ -48,7 +50,12 @@ const CLAUSE_RESTRUCTURINGS = [
 ];
 
 /** These apply to a noun whether or not it is a predicate. */
-const NOUN_RESTRUCTURINGS = [restructureRange, markCountedList, restructureLeadTime];
+const NOUN_RESTRUCTURINGS = [
+  restructureRange,
+  markCountedList,
+  restructureLeadTime,
+  dropAnnouncingIndefinite,
+];
 
 /** Reshapes the constructions in the tree of `phrase` that Tagalog builds differently, from the root down. */
 export function restructureTree(phrase: Phrase): Phrase {

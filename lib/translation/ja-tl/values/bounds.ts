@@ -1,9 +1,11 @@
-import { joinWords } from '../generation/text';
+import { fillTemplate, joinWords } from '../generation/text';
 import type { Lexeme } from '../lexicon';
 import { COUNTER } from './counters';
 import { AMOUNT, convertCount } from './counts';
-import { NUMBER } from './numbers';
+import { formatDigits, NUMBER } from './numbers';
 import { defineValueRule, type ValueRule } from './value-rule';
+
+const AGE_BOUNDS: Record<string, string> = { 以上: '{} pataas', 以下: '{} pababa', 未満: 'wala pang {}' };
 
 function createTime(tl: string, template?: string): Lexeme {
   return { kind: 'time', tl, template, semanticClass: 'time' };
@@ -31,6 +33,10 @@ export const BOUND_RULES: ValueRule[] = [
     const limit = convertCount(groups);
     if (limit?.kind !== 'quantity') return null;
     return { ...limit, tl: `hindi hihigit sa ${limit.tl}`, template: `hindi hihigit sa ${limit.template}` };
+  }),
+  defineValueRule(`(${NUMBER})[歳才](以上|以下|未満)(?=の)`, ([age = '', bound = '']) => {
+    const tl = fillTemplate(AGE_BOUNDS[bound] ?? '', `${formatDigits(age)} taong gulang`);
+    return { kind: 'quantity', tl, template: `{}~ ${tl}`, flags: ['measure'] };
   }),
   defineValueRule('([34][0-9])度台', ([degrees]) => ({
     kind: 'quantity',

@@ -72,6 +72,7 @@ export const COUNTERS = new Map([
     インチ: 'pulgada',
     ヘクタール: 'ektarya',
     ポイント: 'puntos',
+    単位: 'yunit',
     ...Object.fromEntries('km m cm mm kg g mg ml mL L cc kcal mph'.split(' ').map((unit) => [unit, unit])),
   }),
   ...listCounters('duration', {

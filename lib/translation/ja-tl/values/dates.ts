@@ -24,6 +24,10 @@ const DAY_PERIODS: Record<string, string> = {
   午後: 'hapon',
   夕方: 'hapon',
   夜: 'gabi',
+  晩: 'gabi',
+  早朝: 'umaga',
+  深夜: 'gabi',
+  夜中: 'gabi',
 };
 
 const YEAR = `(?:(?:${Object.keys(ERA_OFFSETS).join('|')})(?:${NUMBER}|元)|[12][0-9]{3}|[一二][〇一二三四五六七八九]{3})`;
@@ -56,7 +60,8 @@ const RELATIVE_MONTHS: Record<string, string> = {
 
 function getDayPeriod(period: string, hour: number): string | undefined {
   if (hour === 12 && DAY_PERIODS[period] === 'hapon') return 'tanghali';
-  if (hour === 0 || (hour === 12 && period === '夜')) return 'hatinggabi';
+  if (hour === 0 || (hour === 12 && DAY_PERIODS[period] === 'gabi')) return 'hatinggabi';
+  if (hour < 5 && DAY_PERIODS[period] === 'gabi') return 'madaling-araw';
   if (hour >= 18 || (period === '午後' && hour >= 6 && hour < 12)) return 'gabi';
   return hour > 12 ? 'hapon' : DAY_PERIODS[period];
 }
@@ -88,7 +93,20 @@ function createRecurrence(date: Lexeme | null): Lexeme | null {
   return date && { kind: 'time', tl: `tuwing ${date.tl}`, semanticClass: 'time', flags: ['habitual'] };
 }
 
+/** 月・水・金 lists weekdays, and 月~金 spans them. */
+function convertWeekdays([weekly, days = '']: string[]): Lexeme | null {
+  const names = [...days].flatMap((day) => WEEKDAYS[day] ?? []);
+  const date = createDate(
+    `${names.slice(0, -1).join(', ')} ${/[~〜]/.test(days) ? 'hanggang' : 'at'} ${names[names.length - 1]}`,
+  );
+  return weekly ? createRecurrence(date) : date;
+}
+
 export const DATE_RULES: ValueRule[] = [
+  defineValueRule(
+    '(毎週)?([月火水木金土日](?:[・、~〜][月火水木金土日])+|月水金|火木土)(?:曜日?)?',
+    convertWeekdays,
+  ),
   defineValueRule(`毎月(${NUMBER})日`, ([day = '']) =>
     createRecurrence(createDate(`ika-${formatDigits(day)} ng buwan`)),
   ),
@@ -106,10 +124,12 @@ export const DATE_RULES: ValueRule[] = [
   defineValueRule(`(${NUMBER})世紀(?![間前])`, ([century = '']) =>
     createDate(`ika-${formatDigits(century)} siglo`),
   ),
-  defineValueRule(`(${NUMBER})日(?=まで|から|(に)[^0-9一二]|付)`, ([day = '', particle]) =>
-    parseNumber(day) > 31 || (particle && parseNumber(day) === 1)
-      ? null
-      : createDate(`ika-${formatDigits(day)} ng buwan`),
+  defineValueRule(
+    `(${NUMBER})日(?=まで|から|(に)[^0-9一二]|付|以降|以前|締め|払い|現在|の(?:朝|夜|午[前後]))`,
+    ([day = '', particle]) =>
+      parseNumber(day) > 31 || (particle && parseNumber(day) === 1)
+        ? null
+        : createDate(`ika-${formatDigits(day)} ng buwan`),
   ),
   defineValueRule(
     `(?:(${Object.keys(DAY_PERIODS).join('|')})の?)?(${NUMBER})(?:時(?!間)(?:(${NUMBER})分|(半))?)`,

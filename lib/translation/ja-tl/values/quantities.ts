@@ -16,6 +16,19 @@ function createNoun(tl: string): Lexeme {
   return { kind: 'noun', tl, flags: ['definite'] };
 }
 
+/** The units that add up to one duration: 1時間30分, 2泊3日. */
+const DURATION_PAIRS = [
+  ['時間', '分'],
+  ['年', '[かヶカヵケ]月'],
+  ['泊', '日'],
+  ['分', '秒'],
+];
+
+function convertDurationPair(groups: string[]): Lexeme | null {
+  const [larger, smaller] = [convertCount(groups.slice(0, 2)), convertCount(groups.slice(2))];
+  return larger && smaller && { ...larger, tl: `${larger.tl} at ${smaller.tl}` };
+}
+
 export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule(`(${NUMBER})分の(${NUMBER})`, ([denominator = '', numerator = '']) => {
     const tl = `${formatDigits(numerator)}/${formatDigits(denominator)}`;
@@ -30,9 +43,17 @@ export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule(`先着(${NUMBER})(?:名様?|人)`, ([number = '']) =>
     createNoun(`unang ${joinLinked(formatCardinal(number), 'tao')}`),
   ),
-  defineValueRule(`(${NUMBER})時間(${NUMBER})分`, ([hours = '', minutes = '']) => ({
-    kind: 'duration',
-    tl: `${joinLinked(formatCardinal(hours), 'oras')} at ${joinLinked(formatCardinal(minutes), 'minuto')}`,
+  ...DURATION_PAIRS.map(([larger, smaller]) =>
+    defineValueRule(`(${NUMBER})(${larger})(${NUMBER})(${smaller})`, convertDurationPair),
+  ),
+  defineValueRule('([23二三])倍', ([factor = '']) => ({
+    kind: 'adjective',
+    tl: parseNumber(factor) === 2 ? 'doble' : 'triple',
+  })),
+  defineValueRule(`(?:マイナス|氷点下|零下)(${NUMBER})(?:度|°C)`, ([degrees = '']) => ({
+    kind: 'quantity',
+    tl: `-${formatDigits(degrees)} degrees`,
+    flags: ['measure'],
   })),
   // 度 counts times up to a few, and degrees beyond that.
   defineValueRule(

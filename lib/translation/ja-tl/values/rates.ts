@@ -1,7 +1,7 @@
 import { joinLinked, joinWords } from '../generation/text';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { COUNTER, COUNTERS } from './counters';
-import { AMOUNT, convertCount } from './counts';
+import { AMOUNT, convertCount, formatAmount } from './counts';
 import { formatCardinal, NUMBER, parseNumber } from './numbers';
 import { defineValueRule, type ValueRule } from './value-rule';
 
@@ -51,7 +51,51 @@ function convertUnitRate([unitText = '', day, amount = '', counterText = '']: st
   return { ...count, tl: `${count.tl} ${rate}`, template };
 }
 
+/** What each amount of a series applies to: 朝2錠、夜1錠. */
+const AMOUNT_LABELS: Record<string, string> = {
+  朝: 'sa umaga',
+  昼: 'sa tanghali',
+  夕: 'sa hapon',
+  夕方: 'sa hapon',
+  夜: 'sa gabi',
+  晩: 'sa gabi',
+  寝る前: 'bago matulog',
+  縦: 'ang haba',
+  横: 'ang lapad',
+  幅: 'ang lapad',
+  高さ: 'ang taas',
+  右: 'sa kanan',
+  左: 'sa kaliwa',
+  大人: 'para sa matanda',
+  子ども: 'para sa bata',
+  子供: 'para sa bata',
+};
+const LABELED_AMOUNT = `(${Object.keys(AMOUNT_LABELS).join('|')})[には]?(${AMOUNT})(${COUNTER})`;
+
+function convertLabeledAmounts([series = '']: string[]): Lexeme {
+  const tl = [...series.matchAll(new RegExp(LABELED_AMOUNT, 'g'))]
+    .map(([, label = '', ...groups]) => joinWords(convertCount(groups)?.tl, AMOUNT_LABELS[label]))
+    .join(' at ');
+  return { kind: 'quantity', tl, template: `{} na ${tl}`, flags: ['measure'] };
+}
+
 export const RATE_RULES: ValueRule[] = [
+  defineValueRule(`(${LABELED_AMOUNT}(?:[、と×]?${LABELED_AMOUNT})+)`, convertLabeledAmounts),
+  defineValueRule(
+    `(${NUMBER})(?:人|名)(に|中|のうち)(${AMOUNT})(?:人|名)`,
+    ([total = '', connector, part = '']) => {
+      const tl = joinWords(
+        formatAmount(part, formatCardinal),
+        connector === 'に' ? 'sa bawat' : 'sa',
+        joinLinked(formatCardinal(total), 'tao'),
+      );
+      return { kind: 'noun', tl, semanticClass: 'person' };
+    },
+  ),
+  defineValueRule(`(${AMOUNT})回に分けて`, ([count = '']) => ({
+    kind: 'adverb',
+    tl: `nang hinati sa ${joinLinked(formatAmount(count, formatCardinal), 'beses')}`,
+  })),
   defineValueRule(`(${NUMBER})?(${PERIOD})(${PER})?(${AMOUNT})(${COUNTER})(?![目分前後])`, convertRate),
   defineValueRule(`[1一]回に?(${AMOUNT})(錠|包|滴|個|粒|本)`, (groups) => {
     const dose = convertCount(groups);
