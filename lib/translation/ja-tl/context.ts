@@ -54,6 +54,10 @@ export interface Context {
   isMedical: boolean;
   /** Whether the enclosing clause is in the past. */
   isPast: boolean;
+  /** Whether the enclosing clause is negated. */
+  isNegative: boolean;
+  /** Whether the enclosing clause names the owner of the noun, who is then the subject of its relative clause. */
+  namesOwner?: boolean;
   /** Noun phrases hold clauses and quotations, and these functions let them without an import cycle. */
   generateClause(phrase: Phrase, context: Context, options: ClauseOptions): string;
   generateSentences(sentences: Sentence[], collocations: Lexicon): string;

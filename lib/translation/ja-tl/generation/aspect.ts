@@ -20,6 +20,7 @@ function isPlanned(clause: Clause): boolean {
 
   const isPrediction =
     predicate.features.includes('conjecture') ||
+    (predicate.opener !== undefined && predicate.features.includes('potential')) ||
     predicate.layers.some(({ modal }) => modal?.attachment === 'opener');
   if (hasFlag(lexemes[0], 'future') || hasModifier(clause, 'future') || isPrediction) return true;
   if (options.position === 'relative' || predicate.features.includes('potential')) return false;
@@ -59,7 +60,8 @@ export function selectAspect(clause: Clause, layer: PredicateLayer, index: numbe
   if (layer.isProgressive) {
     const isResult =
       hasFlag(lexemes[0], 'resultative') || (predicate.features.includes('passive') && clause.context.isPast);
-    return isResult && index === 0 ? 'completed' : 'ongoing';
+    // 届いていない is "hindi dumarating": the event is still awaited.
+    return isResult && index === 0 && !layer.isNegative ? 'completed' : 'ongoing';
   }
   if (layer.isPast || (governor?.isPast && governor.modal?.attachment === 'linked')) return 'completed';
   if (governor?.isProgressive) return 'ongoing';

@@ -18,8 +18,8 @@ function listLayerHeads(
   if (!modal) return [];
   const { negative, attachment } = modal;
   const tl = (isObjectVoice && modal.objectVoice) || modal.tl;
-  if (clause.predicate.isQuestion && modal.question && !isNegative)
-    return [{ text: modal.question, attachment }];
+  const question = (clause.context.listener === 'kayo' && modal.respectfulQuestion) || modal.question;
+  if (clause.predicate.isQuestion && question && !isNegative) return [{ text: question, attachment }];
   if (isNegative && negative) return [{ text: negative, attachment }];
   const head = { text: typeof tl === 'string' ? tl : tl[selectAspect(clause, layer, index)], attachment };
   return isNegative ? [createNegator(clause, index), head] : [head];

@@ -2,7 +2,7 @@ import { createPredicate } from '../analysis/predicates';
 import type { ClauseOptions, Context, NounPhrase } from '../context';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { hasClass } from '../semantics';
+import { hasClass, isExistential } from '../semantics';
 import { buildClause } from '../transfer/build-clause';
 import {
   findArgument,
@@ -29,7 +29,8 @@ function getSharedSubject(clause: Clause, link: Link): NounPhrase | null | undef
   // A clause joined by "but" or "so" is as independent as a sentence.
   if (link.strength === 3 || link === LINKS.since) return undefined;
   // In 薬を飲んでも熱が下がらない, whoever has the fever takes the medicine.
-  if (subject && hasClass(subject.nounPhrase.head, 'illness', 'body')) return undefined;
+  const undergoer = subject ?? findArgument(clause, OBJECT);
+  if (undergoer && hasClass(undergoer.nounPhrase.head, 'illness', 'body')) return undefined;
   return subject ? createAnaphor(subject.nounPhrase) : null;
 }
 
@@ -39,15 +40,16 @@ function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOpt
   const mood = getMood(clause);
   if (mood !== 'statement' && !getOuterLayer(predicate).isNegative && !predicate.isQuestion) return { mood };
   if (options.form === 'gerund') return { form: 'gerund' };
-  // What makes someone glad or sorry has happened.
-  const isFeeling = !clause.lexemes[0].verb && hasFlag(clause.lexemes[0], 'personal');
+  // What makes someone glad or sorry has happened, and so has the fall in 倒れて意識がない.
+  const isState = clause.lexemes[0].kind === 'adjective' || isExistential(clause.lexemes);
+  const isAftermath = isState && predicate.layers.length === 1 && !context.isImpersonal;
   // So has the cause of a present state: かまれて腫れている.
   const isCause =
     predicate.layers[0].isProgressive &&
     subordinate.predicate !== null &&
-    hasFeature(subordinate.predicate, 'passive', 'unintended');
+    (hasFeature(subordinate.predicate, 'passive', 'unintended') || hasFlag(clause.lexemes[0], 'impersonal'));
   const aspect =
-    context.isPast || isFeeling || isCause ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
+    context.isPast || isAftermath || isCause ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
   return { form: aspect === 'infinitive' && options.form !== 'infinitive' ? undefined : aspect };
 }
 

@@ -91,6 +91,13 @@ function listHeads(clause: Clause, head: string): Head[] {
       { text: head.slice('may '.length), attachment: 'host' },
     ];
   }
+  // Clitics split "walang pera": "wala akong pera".
+  if (!layer.isNegative && !governor && head.startsWith('walang ') && !clause.infinitive) {
+    return [
+      { text: 'wala', attachment: 'linked' },
+      { text: head.slice('walang '.length), attachment: 'host' },
+    ];
+  }
   const heads = [...listAuxiliaryHeads(clause), ...(layer.isNegative ? [createNegator(clause, 0)] : [])];
   const needsVerb =
     governor?.modal?.aspect === 'infinitive' &&

@@ -133,8 +133,13 @@ function selectNoun(head: Lexeme, dependents: NounDependents, isOwned: boolean, 
 }
 
 /** In 一人も来ない, も is "not even". */
-function applyFocusParticles({ focusParticles }: Phrase, head: Lexeme, text: string): string {
-  const isMinimum = head.kind !== 'noun' && /^isa(ng)?\b/.test(text);
+function applyFocusParticles(
+  { focusParticles }: Phrase,
+  head: Lexeme,
+  text: string,
+  { isNegative }: Context,
+): string {
+  const isMinimum = isNegative && head.kind !== 'noun' && /^isa(ng)?\b/.test(text);
   return focusParticles.reduce(
     (focused, { key, template }) => fillTemplate(key === 'も' && isMinimum ? 'kahit {}' : template, focused),
     text,
@@ -178,7 +183,7 @@ export function generateNounPhrase(
     annotation && `(${annotation})`,
   );
   return {
-    text: applyFocusParticles(phrase, head, text),
+    text: applyFocusParticles(phrase, head, text, context),
     head: dependents.degrees.length > 0 ? { ...head, tl: noun, template: undefined } : head,
     pronoun:
       head.kind === 'pronoun' && !dependents.relatum

@@ -9,7 +9,14 @@ import { capitalize, fillTemplate, joinWords } from './text';
 function createContext(sentence: Sentence, collocations: Lexicon): Context {
   const predicate = sentence.root?.predicate;
   const isPast = !!predicate && getOuterLayer(predicate).isPast;
-  return { ...inferRegister(sentence), collocations, isPast, generateClause, generateSentences };
+  return {
+    ...inferRegister(sentence),
+    collocations,
+    isPast,
+    isNegative: false,
+    generateClause,
+    generateSentences,
+  };
 }
 
 /** A label, an answer or a greeting: the phrases that precede the noun without modifying it stay before it. */
@@ -20,7 +27,10 @@ function generateVerblessSentence(root: Phrase, context: Context): string {
     (root.category !== 'noun' && phrase.hasComma) ||
     (phrase.words[0].quotation !== undefined && !phrase.marker);
   const openings = root.dependents.filter(isSeparate).map((phrase) => {
-    const text = generateFragment(phrase, context);
+    const text =
+      phrase.link?.strength === 3 && phrase.link.type === 'coordinate'
+        ? generateClause(phrase, context, { position: 'main' })
+        : generateFragment(phrase, context);
     return phrase.link?.position === 'before'
       ? fillTemplate(phrase.link.template, text)
       : phrase.words[0].quotation

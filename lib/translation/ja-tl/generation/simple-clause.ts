@@ -45,15 +45,14 @@ function holdsQuestionWord(phrase: Phrase): boolean {
 
 function listClitics(clause: Clause, adverbs: Adverbs): string[] {
   const { predicate, options, phrase } = clause;
-  const respect = options.takesPo && !findFirstSequenced(clause) ? ['po'] : [];
+  const hasQuestionOpener =
+    predicate.isQuestion && predicate.layers.some(({ modal, isNegative }) => modal?.question && !isNegative);
+  const respect = options.takesPo && !findFirstSequenced(clause) && !hasQuestionOpener ? ['po'] : [];
   const experience = hasFeature(predicate, 'experiential')
     ? [predicate.layers[0].isNegative ? 'pa' : 'na']
     : [];
   const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience, ...respect];
-  const isMarkedOtherwise =
-    clitics.includes('kaya') ||
-    holdsQuestionWord(phrase) ||
-    predicate.layers.some(({ modal, isNegative }) => modal?.question && !isNegative);
+  const isMarkedOtherwise = clitics.includes('kaya') || holdsQuestionWord(phrase) || hasQuestionOpener;
   return predicate.isQuestion && !options.isEmbeddedQuestion && !isMarkedOtherwise
     ? [...clitics, 'ba']
     : clitics;

@@ -50,7 +50,7 @@ function expressPotential(clause: Clause, verb: Lexeme, hasIndefinite: boolean):
     subject?.isImplied && !layer.isNegative && topic && hasClass(topic, 'document', 'money');
   const isParticular =
     subject !== undefined &&
-    subject.nounPhrase.isDefinite &&
+    (subject.nounPhrase.isDefinite || !(subject.isTopic || clause.context.isImpersonal)) &&
     hasClass(subject.nounPhrase.head, 'person') &&
     !isAboutTopic;
   // A maki- verb has no ability form.
@@ -82,7 +82,11 @@ function findPivot(clause: Clause, verb: Lexeme): Argument | undefined {
   if (clause.options.form === 'gerund') return undefined;
   const pivotRole = verb.verb?.pivot;
   // A verb without an object voice, such as masugatan, makes the patient of a passive its ang phrase.
-  const patient = hasFeature(clause.predicate, 'passive') ? findArgument(clause, OBJECT) : undefined;
+  // An actor verb does not, because its ang phrase would be read as the agent.
+  const hasActor =
+    !pivotRole && verb.verb?.affixClass !== 'ma' && findArgument(clause, SUBJECT) !== undefined;
+  const patient =
+    hasFeature(clause.predicate, 'passive') && !hasActor ? findArgument(clause, OBJECT) : undefined;
   return pivotRole
     ? (findArgument(clause, pivotRole) ?? patient)
     : (patient ?? findArgument(clause, SUBJECT));

@@ -13,6 +13,7 @@ import {
 /** The cost of the wrong voice, and of a verb with another root, which may be another sense. */
 const VOICE_MISMATCH_COST = 5;
 const ROOT_MISMATCH_COST = 3;
+const INVOLUNTARY_ORDER_COST = 10;
 
 /** Returns the role that must take ang: the gap of a relative clause or a question, or a passive's patient. */
 function findRequiredPivot(clause: Clause): string | null {
@@ -66,12 +67,16 @@ function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme 
     const pivot = lexeme.verb?.pivot ?? SUBJECT;
     const isSuitable = requiredPivot ? pivot === requiredPivot : suitsArguments(lexeme, clause);
     const isOtherRoot = lexeme.verb?.root !== first.verb?.root && !lexeme.isCurated;
+    // An order needs a deliberate verb: makinig, not marinig.
+    const isInvoluntaryOrder =
+      getMood(clause) !== 'statement' && lexeme.verb?.affixClass === 'ma' && pivot !== SUBJECT;
     const lacksPivot = pivot !== SUBJECT && pivot !== OBJECT && !findArgument(clause, pivot);
     return (
       rank +
       Number(!isSuitable) * VOICE_MISMATCH_COST +
       Number(isOtherRoot) * ROOT_MISMATCH_COST +
-      Number(lacksPivot) * VOICE_MISMATCH_COST
+      Number(lacksPivot) * VOICE_MISMATCH_COST +
+      Number(isInvoluntaryOrder) * INVOLUNTARY_ORDER_COST
     );
   };
   const candidates = clause.lexemes

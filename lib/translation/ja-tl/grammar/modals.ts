@@ -10,6 +10,8 @@ export interface Modal {
   negative?: string;
   /** Replaces `tl` and the question particle in a question. */
   question?: string;
+  /** Replaces `question` when the listener is kayo. It holds the po. */
+  respectfulQuestion?: string;
   /** A `linked` word takes the clitics and a linker (gusto kong kumain); an `opener` takes neither. */
   attachment: 'linked' | 'opener';
   /** The aspect of the governed verb; its own tense when absent. */
@@ -99,6 +101,7 @@ export const MODALS = {
   wishOfOther: {
     tl: 'gusto kong',
     question: 'gusto mo bang',
+    respectfulQuestion: 'gusto po ba ninyong',
     negative: 'ayaw kong',
     attachment: 'opener',
     aspect: 'infinitive',

@@ -1,6 +1,7 @@
 import { LINKS } from '../grammar/links';
+import { hasFlag } from '../lexicon';
 import { isExistential } from '../semantics';
-import { getHeadWord, hasArgument, hasFeature, type Phrase, type Predicate } from '../tree';
+import { getHeadLexeme, getHeadWord, hasArgument, hasFeature, type Phrase, type Predicate } from '../tree';
 
 /** These tell the effect of the て clause before them. */
 const EFFECT_VERBS = [
@@ -17,7 +18,11 @@ const EFFECT_VERBS = [
 
 function isEffect(phrase: Phrase, predicate: Predicate): boolean {
   const isInability = hasFeature(predicate, 'potential') && predicate.layers[0].isNegative;
-  return predicate.mood === 'statement' && (isInability || EFFECT_VERBS.includes(getHeadWord(phrase).lemma));
+  const isFeeling = phrase.category === 'adjective' && hasFlag(getHeadLexeme(phrase), 'personal');
+  return (
+    predicate.mood === 'statement' &&
+    (isInability || isFeeling || EFFECT_VERBS.includes(getHeadWord(phrase).lemma))
+  );
 }
 
 /** A cause is a state or something that happened, not the first of two deliberate acts. */
@@ -25,6 +30,7 @@ function isCause(phrase: Phrase, predicate: Predicate): boolean {
   const { isNegative } = predicate.layers[0];
   return (
     phrase.category !== 'verb' ||
+    phrase.hasComma ||
     isNegative ||
     hasArgument(phrase, 'が') ||
     hasFeature(predicate, 'passive', 'excessive')
@@ -35,10 +41,15 @@ function isCause(phrase: Phrase, predicate: Predicate): boolean {
 export function restructureCausalSequence(phrase: Phrase): Phrase | null {
   const first = phrase.dependents.find(({ link }) => link === LINKS.sequence);
   if (!phrase.predicate || !first?.predicate || phrase.isAdnominal) return null;
+  // 若くて元気だ lists two qualities.
+  if (phrase.category === 'adjective' && first.category !== 'verb') return null;
   if (!isEffect(phrase, phrase.predicate) || !isCause(first, first.predicate)) return null;
   const [layer, ...outerLayers] = first.predicate.layers;
   const isEvent =
-    first.category === 'verb' && !layer.isNegative && !isExistential(getHeadWord(first).lexemes);
+    first.category === 'verb' &&
+    !layer.isProgressive &&
+    !layer.isNegative &&
+    !isExistential(getHeadWord(first).lexemes);
   const isPast = isEvent || phrase.predicate.layers[0].isPast;
   const reason: Phrase = {
     ...first,

@@ -38,7 +38,7 @@ function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): Nou
   if (context.isImpersonal) return null;
   if (agent?.head.tl === 'ako' || agent?.head.tl === 'kami') {
     const isOffer =
-      hasFeature(predicate, 'favourOffered') ||
+      (hasFeature(predicate, 'favourOffered', 'humble') && !hasModal(predicate, MODALS.permission)) ||
       (predicate.isQuestion && hasModal(predicate, MODALS.wishOfOther));
     return isOffer && isDirectedAtPerson(clause) ? createPronounPhrase(context.listener) : null;
   }
@@ -48,7 +48,13 @@ function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): Nou
     ['request', 'command'].includes(getMood(clause)) ||
     hasModal(predicate, MODALS.thanks, MODALS.wishOfOther);
   const concernsSpeaker = hasFlag(clause.lexemes[0], 'speaker') && clause.options.position === 'main';
-  return isAsked && concernsSpeaker && !context.isOfficial ? createPronounPhrase('ako') : null;
+  // In 娘が熱を出したので迎えに来て the request concerns the daughter.
+  return isAsked &&
+    concernsSpeaker &&
+    !context.isOfficial &&
+    !(context.hasThirdPerson && !takesRecipient(clause.lexemes))
+    ? createPronounPhrase('ako')
+    : null;
 }
 
 function findRecipientRole(clause: Clause): string | null {

@@ -9,7 +9,7 @@ import { selectSense, type PredicateSense } from './collocations';
 import { createComplement, findInfinitivePhrase, generateInfinitive } from './complements';
 import { createNominalArguments } from './nominal-arguments';
 import { listOmittedArguments } from './omitted-arguments';
-import { completePredicate, selectWordClass } from './predicate';
+import { completePredicate, findImminenceAdverb, selectWordClass } from './predicate';
 import { SUBJECT } from './role-map';
 import { resolveRoles } from './roles';
 
@@ -46,10 +46,17 @@ export function buildClause(
   const sense = selectSense(phrase, outerContext.collocations, options.mood !== undefined);
   const predicate = completePredicate(phrase, source, sense);
   const lexemes = selectWordClass(sense.lexemes, phrase, predicate);
-  const context = { ...outerContext, isPast: isInPast(phrase, predicate, outerContext) };
+  const context = {
+    ...outerContext,
+    isPast: isInPast(phrase, predicate, outerContext),
+    isNegative: source.layers.some((layer) => layer.isNegative),
+  };
 
   const dependents = phrase.dependents.filter(
-    (dependent) => !(sense.isAbsorbed && dependent === sense.partner) && !isNounModifier(dependent, phrase),
+    (dependent) =>
+      !(sense.isAbsorbed && dependent === sense.partner) &&
+      !isNounModifier(dependent, phrase) &&
+      dependent !== findImminenceAdverb(phrase, source),
   );
   const clauses = dependents.filter((dependent) => dependent.predicate);
   const complements = clauses.filter(isComplement);

@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { createCollocationKey, hasFlag, type Lexeme, type Lexicon } from '../lexicon';
-import { isAnimatePhrase, isExistential } from '../semantics';
+import { hasClass, isAnimatePhrase, isExistential } from '../semantics';
 import {
   findSuffix,
   getHeadLexeme,
@@ -72,6 +72,10 @@ function listArgumentCandidates(argument: Phrase, head: Phrase): Candidate[] {
     [...new Set(names)].flatMap((name) =>
       listPredicateNames(head).map((predicate) => createCollocationKey(name, particle, predicate)),
     );
+  if (argument.link?.isGoal) {
+    const createCandidate = (key: string): Candidate => ({ key, argument, isLexical: !key.startsWith('@') });
+    return listKeys([getHeadWord(argument).surface, '@clause'], 'に').map(createCandidate);
+  }
   if (argument.predicate) {
     const keys = isComplement(argument)
       ? listKeys(['@clause'], argument.link?.type === 'question' ? 'か' : 'と')
@@ -159,8 +163,10 @@ function createCollocationSense(
 ): PredicateSense {
   const keepsNoun = hasFlag(first, 'keep');
   // 教会へ行く is as much someone's own activity as 行く is.
-  const isPersonal =
-    !first.isCurated && hasFlag(word.lexemes[0], 'personal') && !hasParticle(argument, 'が', '');
+  const isActivity = hasFlag(word.lexemes[0], 'personal') && !hasParticle(argument, 'が', '');
+  // "Malabo ang mata" for 目がかすむ still needs the owner of the eyes.
+  const isSymptom = !keepsNoun && hasClass(getHeadLexeme(argument), 'body') && first.tl.includes(' ang ');
+  const isPersonal = !first.isCurated && (isActivity || isSymptom);
   const lexeme: Lexeme = isPersonal ? { ...first, flags: [...(first.flags ?? []), 'personal'] } : first;
   return {
     lexemes: [

@@ -1,5 +1,6 @@
 import type { NounPhrase } from '../context';
 import { createAnaphor, createPronounPhrase } from '../generation/marking';
+import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
@@ -46,6 +47,7 @@ function isPossession(clause: Clause): boolean {
   );
   if (entity?.kind !== 'noun' || hasLocation) return false;
   if (hasClass(entity, 'abstract')) return clause.predicate.isQuestion || !clause.context.isOfficial;
+  if (/^(trabaho|lakad|appointment|pasok)$/.test(entity.tl)) return true;
   const isRelative = hasFlag(entity, 'owned') || hasFlag(entity, 'personal') || entity.noun !== undefined;
   return isRelative || hasClass(entity, 'illness', 'money', 'time', 'document', 'body');
 }
@@ -60,7 +62,9 @@ function canHavePersonalSubject(clause: Clause): boolean {
   const isAge = [lexeme.tl, ...clause.arguments.map(({ nounPhrase }) => nounPhrase.text)].some((text) =>
     text.endsWith(' taong gulang'),
   );
-  if (isAge || (hasFlag(lexeme, 'personal') && lexeme.kind !== 'noun')) return true;
+  // The translation of 食欲がない holds its noun, and still needs the one who lacks it.
+  const isLack = clause.includesSubject && /^walang (gana|pera|oras|malay|trabaho|lakas)$/.test(lexeme.tl);
+  if (isAge || isLack || (hasFlag(lexeme, 'personal') && lexeme.kind !== 'noun')) return true;
   if (clause.includesSubject || hasFlag(lexeme, 'impersonal')) return false;
   return isExistential(lexemes) ? isPossession(clause) : lexeme.verb !== undefined;
 }
@@ -81,10 +85,12 @@ function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
 }
 
 /** Hearsay and guesses are about other people. */
-function isReported({ predicate }: Clause): boolean {
+function isReported({ predicate, lexemes }: Clause): boolean {
+  // 帰れないと思う is about the speaker, and 元気そうだ never is.
   const isGuess =
     hasFeature(predicate, 'conjecture') ||
-    predicate.opener !== undefined ||
+    (predicate.opener !== undefined && !hasFeature(predicate, 'potential')) ||
+    (hasModal(predicate, MODALS.appearance) && !lexemes[0].verb) ||
     hasModal(predicate, MODALS.resemblance, MODALS.report, MODALS.belief, MODALS.risk, MODALS.danger);
   return isGuess || predicate.clitics.includes('raw');
 }
@@ -103,10 +109,13 @@ function isAboutSpeaker(clause: Clause): boolean {
     !hasFeature(predicate, 'potential') &&
     lexemes[0].tl !== 'kailangan' &&
     !findArgument(clause, OBJECT)?.isTopic;
+  // 紹介状を書きますので tells what the speaker is about to do.
+  const announcesAction = predicate.isPolite && clause.phrase.link === LINKS.reason && isTransitive(lexemes);
   const isOwnActivity =
     isPlain &&
     (hasFlag(lexemes[0], 'personal') ||
       predicate.layers[0].isProgressive ||
+      announcesAction ||
       clause.subordinates.some(({ link }) => link?.omitsSubject));
   return !context.isImpersonal && !isReported(clause) && (!context.isOfficial || isOwnActivity);
 }

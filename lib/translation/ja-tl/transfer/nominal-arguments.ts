@@ -95,13 +95,20 @@ export function createNominalArguments(roles: RoleMap, sense: ArgumentInput, con
   return [...roles]
     .filter(([phrase]) => !quantities.includes(phrase) && !possessors.includes(phrase))
     .map(([phrase, role]) => {
-      const nounPhrase = generateNounPhrase(phrase, context, {
-        quantities: quantities.filter((quantity) => findCountedPhrase(quantity, roles) === phrase),
-        possessor: findPossessor(phrase, roles, sense, context),
-        noun: phrase === sense.partner ? lexeme.noun : undefined,
-        isIdentified: role === SUBJECT && (isConcrete(lexeme) || (lexeme.kind === 'noun' && !phrase.isTopic)),
-        isOwned: isExistential(sense.lexemes) && role === OBJECT && listByRole(roles, 'に').length === 0,
-      });
+      const isOwned = isExistential(sense.lexemes) && role === OBJECT && listByRole(roles, 'に').length === 0;
+      const namesOwner = isExistential(sense.lexemes) && role === OBJECT;
+      const nounPhrase = generateNounPhrase(
+        phrase,
+        { ...context, namesOwner },
+        {
+          quantities: quantities.filter((quantity) => findCountedPhrase(quantity, roles) === phrase),
+          possessor: findPossessor(phrase, roles, sense, context),
+          noun: phrase === sense.partner ? lexeme.noun : undefined,
+          isIdentified:
+            role === SUBJECT && (isConcrete(lexeme) || (lexeme.kind === 'noun' && !phrase.isTopic)),
+          isOwned,
+        },
+      );
       return createArgument(phrase, role, nounPhrase, roles);
     });
 }

@@ -19,6 +19,7 @@ function isOwnAction(clause: Clause): boolean {
   if (
     findArgument(clause, SUBJECT) ||
     context.isImpersonal ||
+    context.namesOwner ||
     hasFeature(predicate, 'passive', 'favourGiven', 'favourReceived') ||
     isExistential(lexemes)
   )

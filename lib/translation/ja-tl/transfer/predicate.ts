@@ -64,6 +64,14 @@ function reassignDesire(layer: PredicateLayer, phrase: Phrase, predicate: Predic
   return layer.modal === MODALS.desire && isAgentOther ? { ...layer, modal: MODALS.wishOfOther } : layer;
 }
 
+/** もうすぐ着く is "malapit nang dumating", whose adverb governs the verb as an auxiliary does. */
+export function findImminenceAdverb(phrase: Phrase, { layers, mood }: Predicate): Phrase | undefined {
+  const [{ isNegative, isPast, isProgressive }, governor] = layers;
+  if (phrase.category !== 'verb' || mood !== 'statement' || governor || isNegative || isPast || isProgressive)
+    return undefined;
+  return phrase.dependents.find((dependent) => getHeadLexeme(dependent).tl === 'malapit nang');
+}
+
 /** Applies what the sense and the arguments of `phrase` contribute to the grammar of `source`. */
 export function completePredicate(phrase: Phrase, source: Predicate, sense: PredicateSense): Predicate {
   // しか becomes lang, and so holds the negation too.
@@ -73,9 +81,10 @@ export function completePredicate(phrase: Phrase, source: Predicate, sense: Pred
   const [verbLayer = source.layers[0], ...outerLayers] = source.layers.map((layer) =>
     layer === heldLayer ? { ...layer, isNegative: false } : layer,
   );
+  const imminence = findImminenceAdverb(phrase, source) ? [{ ...verbLayer, modal: MODALS.imminence }] : [];
   return {
     ...source,
-    layers: [verbLayer, ...outerLayers.map((layer) => reassignDesire(layer, phrase, source))],
+    layers: [verbLayer, ...outerLayers.map((layer) => reassignDesire(layer, phrase, source)), ...imminence],
     features: [
       ...source.features.filter((feature) => feature !== 'causative' || !sense.holdsCausative),
       ...listLexicalFeatures(phrase, sense),

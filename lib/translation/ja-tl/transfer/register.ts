@@ -21,7 +21,10 @@ const MAX_NARRATIVE_PHRASE_COUNT = 11;
 
 const MEDICAL_WORD = /薬|病院|医|診|検査|手術|注射|治療|入院|退院|看護|処方|運動|安静|点滴|血|痛|妊娠/;
 
-type Register = Omit<Context, 'collocations' | 'isPast' | 'generateClause' | 'generateSentences'>;
+type Register = Omit<
+  Context,
+  'collocations' | 'isPast' | 'isNegative' | 'generateClause' | 'generateSentences'
+>;
 
 function isTerm({ lemma, lexemes: [{ kind, semanticClass }] }: Word): boolean {
   const isSinoJapanese = kind === 'noun' ? /^[一-鿿]{2}/.test(lemma) : /^[一-鿿]{2}する$/.test(lemma);
