@@ -50,6 +50,8 @@ export interface Context {
   isAddressed: boolean;
   /** The pronoun for the listener: kayo when the sentence is honorific, humble or a polite request. */
   listener: 'ikaw' | 'kayo';
+  /** Whose relatives 息子 and 妻 are: the speaker's, or those of the 彼 that the sentence is about. */
+  kinOwner: 'ako' | 'siya';
   /** Whether the sentence mentions illness, the body or treatment. */
   isMedical: boolean;
   /** Whether the enclosing clause is in the past. */

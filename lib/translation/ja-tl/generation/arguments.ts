@@ -5,12 +5,15 @@ import { hasFlag } from '../lexicon';
 import { hasClass, isAnimate, isPseudoVerb, isTransitive, takesRecipient } from '../semantics';
 import { findArgument, type Argument, type Clause, type ClausePlan } from '../transfer/clause-model';
 import { ADVERBIAL, BENEFICIARY, OBJECT, SUBJECT, VOCATIVE } from '../transfer/role-map';
-import { hasFeature, hasModal } from '../tree';
+import { getHeadWord, hasFeature, hasModal } from '../tree';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords, joinLinked } from './text';
 
 /** A subject of more words than this precedes the predicate, so that the reader meets the topic early. */
 const MAX_POSTPOSED_SUBJECT_LENGTH = 4;
+
+/** The person in the に phrase of these verbs is the one for whom the thing is got. */
+const PROCURING_VERBS = ['買う', '買ってくる', '作る', '取る', '用意する'];
 
 /** Returns the clitic form of a lone pronoun, or null for any other noun phrase. */
 export function getClitic({ pronoun, text, listItems }: NounPhrase, nounCase: NounCase): string | null {
@@ -58,7 +61,8 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
     return applyTemplate('dahil {sa}', nounPhrase);
   const isBeneficiary =
     role === 'に' &&
-    hasFeature(clause.predicate, 'favourOffered', 'favourGiven') &&
+    (hasFeature(clause.predicate, 'favourOffered', 'favourGiven') ||
+      PROCURING_VERBS.includes(getHeadWord(clause.phrase).lemma)) &&
     hasClass(nounPhrase.head, 'person');
   if (
     isBeneficiary &&

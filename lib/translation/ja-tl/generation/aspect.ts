@@ -1,7 +1,7 @@
 import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { getHeadWord, hasFocus, type PredicateLayer } from '../tree';
+import { getHeadWord, hasFeature, hasFocus, type PredicateLayer } from '../tree';
 import { findDegree } from './degree';
 
 const HABIT_NOUN = /^(たばこ|タバコ|煙草|お?酒|アルコール|運動|スポーツ|運転|料理)$/;
@@ -17,6 +17,12 @@ function isPlanned(clause: Clause): boolean {
   const { predicate, options, context, lexemes } = clause;
   const isExclusive = clause.phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
   if (hasFlag(lexemes[0], 'stative') || isExclusive || hasModifier(clause, 'habitual')) return false;
+
+  // 払ってもらえない and 開かない tell what keeps failing to happen.
+  const isFailure =
+    predicate.layers[0].isNegative &&
+    (hasFeature(predicate, 'favourGiven', 'favourReceived') || hasFlag(lexemes[0], 'impersonal'));
+  if (isFailure && !hasModifier(clause, 'future') && predicate.layers.length === 1) return false;
 
   const isPrediction =
     predicate.features.includes('conjecture') ||

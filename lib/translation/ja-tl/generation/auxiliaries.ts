@@ -14,11 +14,11 @@ function listLayerHeads(
   index: number,
   isObjectVoice: boolean,
 ): Head[] {
-  const { modal, isNegative } = layer;
-  if (!modal) return [];
-  const { negative, attachment } = modal;
+  const { isNegative } = layer;
+  if (!layer.modal) return [];
+  const modal = clause.options.takesPo ? { ...layer.modal, ...layer.modal.respectful } : layer.modal;
+  const { negative, attachment, question } = modal;
   const tl = (isObjectVoice && modal.objectVoice) || modal.tl;
-  const question = (clause.context.listener === 'kayo' && modal.respectfulQuestion) || modal.question;
   if (clause.predicate.isQuestion && question && !isNegative) return [{ text: question, attachment }];
   if (isNegative && negative) return [{ text: negative, attachment }];
   const head = { text: typeof tl === 'string' ? tl : tl[selectAspect(clause, layer, index)], attachment };

@@ -44,10 +44,10 @@ function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOpt
   const isState = clause.lexemes[0].kind === 'adjective' || isExistential(clause.lexemes);
   const isAftermath = isState && predicate.layers.length === 1 && !context.isImpersonal;
   // So has the cause of a present state: かまれて腫れている.
-  const isCause =
-    predicate.layers[0].isProgressive &&
-    subordinate.predicate !== null &&
-    (hasFeature(subordinate.predicate, 'passive', 'unintended') || hasFlag(clause.lexemes[0], 'impersonal'));
+  const isMishap = !!subordinate.predicate && hasFeature(subordinate.predicate, 'passive', 'unintended');
+  const isCause = predicate.layers[0].isProgressive
+    ? isMishap || hasFlag(clause.lexemes[0], 'impersonal')
+    : isMishap && !context.isImpersonal;
   const aspect =
     context.isPast || isAftermath || isCause ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
   return { form: aspect === 'infinitive' && options.form !== 'infinitive' ? undefined : aspect };

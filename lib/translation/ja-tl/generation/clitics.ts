@@ -40,7 +40,7 @@ export function placeClitics(heads: Head[], clitics: string[], rest: string): st
     const hosted = index === hostIndex ? sortClitics(clitics).reduce(appendClitic, text) : text;
     // These words take the linker only on a clitic: "huwag kumain", but "huwag kang kumain".
     if (hosted === 'mayroon' && attachment === 'linked' && following) return joinWords('may', following);
-    const dropsLinker = /^(huwag|dapat|bawal|ayaw|madalas|mahirap)$/.test(hosted);
+    const dropsLinker = /^(huwag|dapat|bawal|ayaw|madalas|mahirap|hirap|magaling)$/.test(hosted);
     return attachment === 'linked' && !dropsLinker
       ? joinLinked(hosted, following)
       : joinWords(hosted, following);

@@ -104,6 +104,10 @@ function listHeads(clause: Clause, head: string): Head[] {
     governor.modal.attachment === 'linked' &&
     !head.startsWith('naka');
   if (needsVerb) heads.push({ text: 'maging', attachment: 'host' });
+  const [, quality, activity] = /^(madalas|hirap|magaling) (\S+)$/.exec(head) ?? [];
+  // Clitics precede the verb of "hirap huminga": "hirap akong huminga".
+  if (quality && activity)
+    return [...heads, { text: quality, attachment: 'linked' }, { text: activity, attachment: 'host' }];
   const attachment = clause.infinitive ? 'linked' : 'host';
   // The hindi of a translation such as "hindi magaling" takes the clitics too.
   // "Tapos na" is negated as "hindi pa tapos".

@@ -163,7 +163,7 @@ function appendRelative(text: string, relative: string): string {
 /** A pronoun follows the head of its noun (anak kong babae, guro ko sa Ingles), or precedes a long one. */
 function attachPossessor(text: string, noun: string, { ng, possessive }: Pronoun): string {
   if (!possessive) return text;
-  const [, connector, rest] = /^\S+ (na|sa) (.+)$/.exec(noun) ?? [];
+  const [, connector, rest] = /^(?!depende|tungkol|para)\S+ (na|sa) (.+)$/.exec(noun) ?? [];
   if (connector && rest) {
     const head = joinWords(text.slice(0, -` ${connector} ${rest}`.length), ng);
     return connector === 'na' ? joinLinked(head, rest) : joinWords(head, connector, rest);

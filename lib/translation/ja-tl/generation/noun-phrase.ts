@@ -102,8 +102,9 @@ function inferPossessor({ words: [word] }: Phrase, head: Lexeme, context: Contex
     return head.kind === 'noun' && !hasClass(head, 'event') ? createPronounPhrase(context.listener) : null;
   if (context.isImpersonal || !hasFlag(head, 'owned') || (context.isOfficial && !context.isAddressed))
     return null;
-  if (context.hasThirdPerson && !hasClass(head, 'person')) return null;
-  return createPronounPhrase(context.isAddressed && !hasClass(head, 'person') ? context.listener : 'ako');
+  if (hasClass(head, 'person')) return createPronounPhrase(context.kinOwner);
+  if (context.hasThirdPerson) return context.kinOwner === 'siya' ? createPronounPhrase('siya') : null;
+  return createPronounPhrase(context.isAddressed ? context.listener : 'ako');
 }
 
 function collectModifiers(

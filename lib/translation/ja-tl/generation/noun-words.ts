@@ -34,10 +34,16 @@ function findPositionalLexeme(word: Word, next: Word | undefined, phrase: Phrase
   return word.lexemes.find((lexeme) => lexeme.kind === kind);
 }
 
+function isSchool({ words }: Phrase): boolean {
+  return words.some(({ surface }) => /学|校|園|担任/.test(surface));
+}
+
 /** あなた follows the politeness of its sentence, and 先生 is a doctor where the subject is health. */
-function adaptToRegister(lexeme: Lexeme, { surface }: Word, context: Context): Lexeme {
+function adaptToRegister(lexeme: Lexeme, { words, dependents }: Phrase, context: Context): Lexeme {
   if (lexeme.tl === 'ikaw') return { ...lexeme, tl: context.listener };
-  return surface === '先生' && context.isMedical ? { ...lexeme, tl: 'doktor', entryId: undefined } : lexeme;
+  const isDoctor =
+    context.isMedical && lexeme.tl === 'guro' && words.some(({ surface }) => surface === '先生');
+  return isDoctor && !dependents.some(isSchool) ? { ...lexeme, tl: 'doktor', entryId: undefined } : lexeme;
 }
 
 function selectLexeme(word: Word, index: number, phrase: Phrase, context: Context): Lexeme {
@@ -48,7 +54,7 @@ function selectLexeme(word: Word, index: number, phrase: Phrase, context: Contex
   const lexeme = suffix ?? prefix ?? findPositionalLexeme(word, next, phrase) ?? word.lexemes[0];
   return lexeme.verb
     ? { kind: 'noun', tl: getGerund(lexeme), entryId: lexeme.entryId, semanticClass: 'event' }
-    : adaptToRegister(lexeme, word, context);
+    : adaptToRegister(lexeme, phrase, context);
 }
 
 /** A foreign name that no table lists is a person's when it acts, or in conversation when it owns or undergoes. */

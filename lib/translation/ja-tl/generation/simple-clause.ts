@@ -12,6 +12,7 @@ import { ADVERBIAL, OBJECT, SETTING, SUBJECT, VOCATIVE } from '../transfer/role-
 import { hasFeature, type Phrase } from '../tree';
 import { translateAdverbs, type Adverbs } from './adverbs';
 import { markOblique } from './arguments';
+import { listAuxiliaryHeads } from './auxiliaries';
 import { placeClitics } from './clitics';
 import { planExistence } from './existence';
 import { markNounPhrase } from './marking';
@@ -47,7 +48,8 @@ function listClitics(clause: Clause, adverbs: Adverbs): string[] {
   const { predicate, options, phrase } = clause;
   const hasQuestionOpener =
     predicate.isQuestion && predicate.layers.some(({ modal, isNegative }) => modal?.question && !isNegative);
-  const respect = options.takesPo && !findFirstSequenced(clause) && !hasQuestionOpener ? ['po'] : [];
+  const hasPo = listAuxiliaryHeads(clause).some(({ text }) => text.includes(' po '));
+  const respect = options.takesPo && !findFirstSequenced(clause) && !hasPo ? ['po'] : [];
   const experience = hasFeature(predicate, 'experiential')
     ? [predicate.layers[0].isNegative ? 'pa' : 'na']
     : [];

@@ -10,8 +10,8 @@ export interface Modal {
   negative?: string;
   /** Replaces `tl` and the question particle in a question. */
   question?: string;
-  /** Replaces `question` when the listener is kayo. It holds the po. */
-  respectfulQuestion?: string;
+  /** The wordings that hold a po, for a sentence that takes one. */
+  respectful?: { tl?: string; question?: string };
   /** A `linked` word takes the clitics and a linker (gusto kong kumain); an `opener` takes neither. */
   attachment: 'linked' | 'opener';
   /** The aspect of the governed verb; its own tense when absent. */
@@ -101,14 +101,25 @@ export const MODALS = {
   wishOfOther: {
     tl: 'gusto kong',
     question: 'gusto mo bang',
-    respectfulQuestion: 'gusto po ba ninyong',
+    respectful: { question: 'gusto po ba ninyong' },
     negative: 'ayaw kong',
     attachment: 'opener',
     aspect: 'infinitive',
     impliedSubject: 'reversed',
   },
-  thanks: { tl: 'salamat at', attachment: 'opener', aspect: 'completed', impliedSubject: 'reversed' },
-  apology: { tl: 'pasensiya na at', attachment: 'opener', aspect: 'completed' },
+  thanks: {
+    tl: 'salamat at',
+    respectful: { tl: 'salamat po at' },
+    attachment: 'opener',
+    aspect: 'completed',
+    impliedSubject: 'reversed',
+  },
+  apology: {
+    tl: 'pasensiya na at',
+    respectful: { tl: 'pasensiya na po at' },
+    attachment: 'opener',
+    aspect: 'completed',
+  },
   relief: { tl: 'mabuti at', attachment: 'opener', aspect: 'completed' },
   regret: { tl: 'sana', attachment: 'opener', aspect: 'completed' },
   chance: { tl: 'baka', attachment: 'opener' },

@@ -44,7 +44,9 @@ function inferVictim(
   { predicate, lexemes }: ArgumentInput,
   context: Context,
 ): NounPhrase | undefined {
-  const isVictimNamed = [...roles].some(([phrase, role]) => role === 'に' && isAnimatePhrase(phrase));
+  const isVictimNamed = [...roles].some(
+    ([phrase, role]) => role === 'に' && (phrase.isTopic || isAnimatePhrase(phrase)),
+  );
   const isTransfer = takesRecipient(lexemes) || hasFlag(lexemes[0], 'speech');
   const isLoss =
     hasFeature(predicate, 'passive') &&

@@ -82,8 +82,11 @@ export function completePredicate(phrase: Phrase, source: Predicate, sense: Pred
     layer === heldLayer ? { ...layer, isNegative: false } : layer,
   );
   const imminence = findImminenceAdverb(phrase, source) ? [{ ...verbLayer, modal: MODALS.imminence }] : [];
+  // 貸してあげよう is the speaker's offer, not a proposal to act together.
+  const isOffer = source.mood === 'hortative' && !source.isQuestion && hasFeature(source, 'favourOffered');
   return {
     ...source,
+    mood: isOffer ? 'statement' : source.mood,
     layers: [verbLayer, ...outerLayers.map((layer) => reassignDesire(layer, phrase, source)), ...imminence],
     features: [
       ...source.features.filter((feature) => feature !== 'causative' || !sense.holdsCausative),

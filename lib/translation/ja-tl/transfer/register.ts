@@ -43,6 +43,11 @@ function isThirdPersonSubject(phrase: Phrase): boolean {
   );
 }
 
+function isThirdPersonTopic(phrase: Phrase): boolean {
+  const [lexeme] = phrase.words[0].lexemes;
+  return isPlainTopic(phrase) && isAnimatePhrase(phrase) && (lexeme.tl === 'siya' || lexeme.kind === 'name');
+}
+
 function isRespectful({ predicate }: Phrase): boolean {
   if (!predicate) return false;
   // てくれる? is a casual request, and てくれますか a polite one.
@@ -91,6 +96,7 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
     isAddressed: isAddressedSentence,
     hasThirdPerson: phrases.some(isThirdPersonSubject),
     listener: showsRespect ? 'kayo' : 'ikaw',
+    kinOwner: phrases.some(isThirdPersonTopic) ? 'siya' : 'ako',
     isMedical: words.some(isMedicalWord),
   };
 }
