@@ -24,7 +24,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['inability', 'Hindi ako makakain.', '私は食べられません。'],
     ['a command', 'Bumili ka ng tubig.', '水を買ってください。'],
     ['a request with paki-', 'Pakibili ang gamot.', '薬を買ってください。'],
-    ['an emphatic negator', 'Hinding-hindi ako uuwi.', '私は帰りません。'],
+    ['an emphatic negator', 'Hinding-hindi ako uuwi.', '私は決して帰りません。'],
     ['a prohibition', 'Huwag kang tumakbo.', '走らないでください。'],
     ['an invitation', 'Umuwi na tayo.', '帰りましょう。'],
     ['a bare root', 'Kain tayo.', '食べましょう。'],
@@ -41,7 +41,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['negation after a modal', 'Puwede kang hindi magbayad.', '払わなくてもいいです。'],
     ['a ban on two verbs', 'Bawal kumain o matulog.', '食べてはいけず、寝てはいけません。'],
     ['a ban', 'Bawal kumain dito.', 'ここで食べてはいけません。'],
-    ['a modal over two verbs', 'Kailangan mong umuwi at matulog.', '帰って、寝る必要があります。'],
+    ['a modal over two verbs', 'Kailangan mong umuwi at matulog.', '帰って、寝なければなりません。'],
     [
       'a prohibition of two verbs',
       'Huwag kang kakain o tatakbo bukas.',
@@ -110,7 +110,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a deadline', 'Magbayad ka hanggang Lunes.', '月曜日までに払ってください。'],
   ],
   'linked clauses': [
-    ['a condition', 'Kung uulan, uuwi siya.', '雨が降ったら、彼は帰ります。'],
+    ['a condition', 'Kung uulan, uuwi siya.', 'もし雨が降ったら、彼は帰ります。'],
     ['a cause', 'Umuwi siya dahil may lagnat siya.', '彼は熱があるので、帰りました。'],
     ['a sequence', 'Kumain ka bago ka matulog.', '寝る前に、食べてください。'],
     ['a contrast', 'Mura ang tinapay pero masarap.', 'パンは安いですが、おいしいです。'],

@@ -5,7 +5,8 @@ import { ADJECTIVE_PARTICLES, EVALUATIVE_ADJECTIVES, POSTURES } from '../grammar
 import { AND, OR } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { AUXILIARY_VERBS, INFINITIVE_ENDINGS, LANGUAGE_VERBS } from '../grammar/verbs';
+import { AUXILIARY_VERBS, INFINITIVE_ENDINGS } from '../grammar/verb-complements';
+import { LANGUAGE_VERBS } from '../grammar/verbs';
 import {
   getAspect,
   getPronoun,

@@ -1,40 +1,22 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
-import type { JapaneseWord } from '@/lib/japanese/verb-stems';
 
-import {
-  getPronoun,
-  getSubject,
-  hasClass,
-  isAnimate,
-  listArguments,
-  listDependents,
-  listModifiers,
-} from '../analysis/features';
+
+import { getPronoun, getSubject, hasClass, hasComparative, isAnimate, listArguments, listDependents, listModifiers } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
-import { ACTION_ADJECTIVES, ADJECTIVE_PARTICLES, POSTURES } from '../grammar/adjectives';
-import { EXCESSIVELY } from '../grammar/adverbs';
+import { ACTION_ADJECTIVES, ADJECTIVE_PARTICLES, FIRST_PERSON_ADJECTIVES, PERSONAL_ADJECTIVES, POSTURES } from '../grammar/adjectives';
+import { KAYSA } from '../grammar/prepositions';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
+import { applyExcess, translateDegree } from './degree';
 import {
-  attach,
-  inflect,
-  join,
-  makeInflectable,
-  translateInStyle,
-  type Inflectable,
-  type Phrase,
+  inflect, join, makeInflectable, translateInStyle
 } from './phrase';
 import { hasPastAdverbial } from './tense';
-
-export function translateDegree({ steps }: Lexeme, context: Context): Phrase {
-  if (steps.includes('superlative')) return join(context.isFormal ? '最も=もっとも' : '一番=いちばん');
-  return join(steps.includes('intensive') ? (context.isFormal ? '非常に=ひじょうに' : 'とても') : '');
-}
 
 /** A body part's owner becomes the topic: 彼は目が大きい. */
 function splitBodyPart(subject: NounPhrase | undefined): { subject?: NounPhrase; part?: Constituent } {
@@ -46,17 +28,35 @@ function splitBodyPart(subject: NounPhrase | undefined): { subject?: NounPhrase;
     : { subject };
 }
 
-/** Whether masyado becomes the suffix すぎる. */
-export function isExcessive(clause: Clause): boolean {
-  const wordClass =
-    clause.predicate.type === 'adjective' ? clause.predicate.lexeme.entry.senses[0].wordClass : undefined;
-  const hasAdverb = listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === EXCESSIVELY);
-  return hasAdverb && !isNegated(clause) && (wordClass === 'i-adjective' || wordClass === 'na-adjective');
+/** Said of an action, masarap is "pleasant"; said of the speaker, takot is a feeling rather than behaviour. */
+function selectAdjectiveSense(clause: Clause, sense: LexiconSense, context: Context): LexiconSense {
+  const subject = getSubject(clause);
+  const isOwnFeeling = getPronoun(subject)?.person === (context.isQuestion ? 2 : 1);
+  const hasComplement = listDependents(clause, 'complement').length > 0;
+  const word =
+    (hasComplement && ACTION_ADJECTIVES.get(sense.ja)) ||
+    (isOwnFeeling && FIRST_PERSON_ADJECTIVES.get(sense.ja)) ||
+    (hasComplement && isAnimate(subject) && PERSONAL_ADJECTIVES.get(sense.ja));
+  return word ? { ...word, particle: null } : respellAsPredicate(sense, context);
 }
 
-/** Said of an action, masarap is "pleasant" and mahusay "skilled". */
-function selectAdjectiveSense(clause: Clause, sense: LexiconSense): JapaneseWord {
-  return (listDependents(clause, 'complement').length > 0 && ACTION_ADJECTIVES.get(sense.ja)) || sense;
+/** The dictionary's 雨の多い precedes a noun; as a predicate it is 雨が多い. */
+function respellAsPredicate(sense: LexiconSense, context: Context): LexiconSense {
+  const ending = /の(ある|ない|いい|よい|多い|少ない|高い|低い|強い|弱い|悪い)$/;
+  if (context.level === 'relative' || !ending.test(sense.ja)) return sense;
+  const reading = sense.reading.replace(/の(?!.*の)/, 'が');
+  return { ...sense, ja: sense.ja.replace(ending, 'が$1'), reading };
+}
+
+/** "Mas mainit na" reports a change: 暑くなりました. */
+function isChange(clause: Clause, { wordClass }: LexiconSense): boolean {
+  return (
+    hasComparative(clause) &&
+    clause.enclitics.includes('na') &&
+    (wordClass === 'i-adjective' || wordClass === 'na-adjective') &&
+    !isNegated(clause) &&
+    !listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA)
+  );
 }
 
 /** In "mas matanda nang dalawang taon" the years are a difference in age. */
@@ -69,12 +69,6 @@ function readAsAgeGap(oblique: Oblique): Oblique {
   };
 }
 
-function applyExcess(adjective: Inflectable, clause: Clause): Inflectable {
-  return isExcessive(clause)
-    ? makeInflectable(attach(inflect(adjective, 'continuative'), 'すぎる'), 'ichidan')
-    : adjective;
-}
-
 export function createAdjectiveFrame(
   originalClause: Clause,
   originalAdjective: Lexeme,
@@ -82,7 +76,9 @@ export function createAdjectiveFrame(
 ): Frame {
   const { clause, constituent, usesSubject } = applyCollocation(originalClause, originalAdjective, context);
   const adjective = clause.predicate.type === 'adjective' ? clause.predicate.lexeme : originalAdjective;
-  const [sense] = adjective.entry.senses;
+  const sense = selectAdjectiveSense(clause, adjective.entry.senses[0], context);
+  const word = translateInStyle(adjective, sense, context.isFormal);
+  const hasChanged = isChange(clause, sense);
   const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
   // An intensive adjective marks its subject with ng: napakaganda ng bahay.
   const agent = sense.particle === 'と' ? undefined : ngPhrases.find((phrase) => getPronoun(phrase)?.person);
@@ -109,7 +105,7 @@ export function createAdjectiveFrame(
   const particle =
     sense.particle ??
     ADJECTIVE_PARTICLES.get(sense.ja) ??
-    (POSTURES.has(sense.ja) ||
+    (POSTURES.has(sense.ja) || /[がに](いる|ある)$/.test(sense.ja) ||
     (isVerbal && !listDependents(clause, 'oblique').some(({ phrase }) => hasClass(phrase, 'place')))
       ? 'に'
       : null);
@@ -127,14 +123,11 @@ export function createAdjectiveFrame(
       /^年[上下]/.test(sense.ja) || sense.ja === '年を取った' ? readAsAgeGap(oblique) : oblique,
     ),
     preverbal: join(
-      completeAdjective(clause, adjective, { ...context, topic: getPronoun(subject) ?? context.topic }),
+      completeAdjective(clause, sense.ja, { ...context, topic: getPronoun(subject) ?? context.topic }),
       translateDegree(adjective, context),
     ),
-    predicate: applyExcess(
-      translateInStyle(adjective, selectAdjectiveSense(clause, sense), context.isFormal),
-      clause,
-    ),
+    predicate: hasChanged ? makeInflectable(join(inflect(word, 'adverbial'), 'なる'), 'godan') : applyExcess(word, clause),
     governor: particle ? { verb: sense.ja, particle, hasObject: true } : undefined,
-    isPast: hasPastAdverbial(clause),
+    isPast: hasChanged || hasPastAdverbial(clause),
   };
 }

@@ -1,20 +1,27 @@
 import {
+  getAspect,
   getPronoun,
   getVerb,
   hasClass,
+  hasComparative,
   hasGoverningModal,
   hasQuestionWord,
+  isAnimate,
   isQuoting,
+  listDependents,
+  listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
 import { IRREGULAR_ADVERBS } from '../grammar/adjectives';
-import { EXCESSIVELY, MORE } from '../grammar/adverbs';
+import { EXCESSIVELY, MORE, type Adverb } from '../grammar/adverbs';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
-import { isExcessive, translateDegree } from './adjective-frame';
+
 import type { Context, Frame } from './context';
+import { isExcessive, translateDegree } from './degree';
 import { EMPTY_PHRASE, inflect, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { hasPastAdverbial } from './tense';
 
 function translateManner(lexeme: Lexeme, context: Context): Phrase {
   const word = translateLexeme(lexeme);
@@ -27,6 +34,28 @@ function translateManner(lexeme: Lexeme, context: Context): Phrase {
       ? inflect(word, 'adverbial')
       : word;
   return join(translateDegree(lexeme, context), adverb);
+}
+
+function getComparativeAdverb(clause: Clause | undefined, context: Context): Notation {
+  if (context.isFormal || context.level === 'relative') return 'より';
+  return clause?.predicate.type === 'adjective' && clause.enclitics.includes('na') ? '前=まえ より' : MORE.ja;
+}
+
+function selectAdverbForm(
+  rule: Adverb,
+  clause: Clause | undefined,
+  isNegated: boolean,
+  context: Context,
+): Notation {
+  const verb = clause && getVerb(clause);
+  const aspect = verb && getAspect(verb);
+  const isProhibited =
+    clause && listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
+  const isRequested = aspect === 'infinitive' || (clause && hasGoverningModal(clause));
+  if (isNegated && rule.negative)
+    return ((aspect === 'future' || isProhibited) && rule.futureNegative) || rule.negative;
+  if (clause?.predicate.type === 'adjective' && rule.descriptive) return rule.descriptive;
+  return (isRequested && rule.requested) || (context.isFormal && rule.formal) || rule.ja;
 }
 
 export function translateAdverb(
@@ -45,8 +74,7 @@ export function translateAdverb(
   const { rule, span } = dependent.adverb;
   if (rule === EXCESSIVELY && clause && isExcessive(clause))
     return { ...translateSpan(span, 'すぎる'), text: '', reading: '' };
-  if (rule !== MORE)
-    return translateSpan(span, (isNegated && rule.negative) || (context.isFormal && rule.formal) || rule.ja);
+  if (rule !== MORE) return translateSpan(span, selectAdverbForm(rule, clause, isNegated, context));
   // より already says "more".
   const hasStandard =
     clause !== undefined &&
@@ -55,9 +83,7 @@ export function translateAdverb(
         ? each.preposition === KAYSA
         : each.type === 'subordinate' && each.conjunction.suffix === 'より',
     );
-  return hasStandard
-    ? EMPTY_PHRASE
-    : translateSpan(span, context.isFormal || context.level === 'relative' ? 'より' : rule.ja);
+  return hasStandard ? EMPTY_PHRASE : translateSpan(span, getComparativeAdverb(clause, context));
 }
 
 /** Returns the adverb for na, pa, muna and their combinations. */
@@ -73,6 +99,13 @@ export function getAspectualAdverb(
   if (has('rin') && !has('pa') && isAdditive(clause, context)) return 'また';
   if (has('muna')) return isNegated ? '今=いま は' : 'まず';
   if (has('pa') && has('lang')) return 'まだ';
+  if (has('pa') && !has('rin') && !isNegated) {
+    const amount = clause.predicate.type === 'nominal' ? clause.predicate.phrase : undefined;
+    if (amount?.head.type === 'amount' && hasClass(amount, 'time') && !isAnimate(frame.subject))
+      return 'あと';
+    const hasAmount = frame.complements.some(({ phrase }) => listModifiers(phrase, 'quantity').length > 0);
+    if (frame.mood === 'request') return hasAmount ? 'あと' : 'もっと';
+  }
   if (has('pa') && !(has('na') && isNegated)) {
     const isState =
       (clause.predicate.type !== 'verb' && !hasQuestionWord(clause)) ||
@@ -85,6 +118,7 @@ export function getAspectualAdverb(
   // With a duration, na says "by now" rather than "no longer".
   if (frame.obliques.some(({ phrase }) => phrase.head.type === 'amount')) return '';
   if (isNegated) return 'もう';
+  if (hasComparative(clause) || hasPastAdverbial(clause) || /ところ$/.test(frame.predicate.text)) return '';
   const isCounted = clause.predicate.type === 'nominal' && clause.predicate.phrase.head.type !== 'word';
   const hasTime = frame.obliques.some(({ phrase }) => hasClass(phrase, 'time')) || frame.subject?.isFocused;
   const isNews = clause.predicate.type === 'verb' && !context.isQuestion && !getPronoun(frame.subject);

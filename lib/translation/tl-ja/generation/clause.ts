@@ -6,6 +6,7 @@ import { rewriteClause } from '../restructuring';
 import { createAdjectiveFrame } from './adjective-frame';
 import type { Context, Frame, JapaneseClause } from './context';
 import { createExistentialFrame } from './existential-frame';
+import { applyAdditiveFocus } from './focus';
 import { endLinkedClause, endRequest } from './linked-clauses';
 import { applyModality, createModalFrame } from './modality';
 import { createNominalFrame, createObliqueFrame } from './nominal-frame';
@@ -34,7 +35,7 @@ function createFrame(clause: Clause, context: Context): Frame {
 
 function translateSingleClause(clause: Clause, frame: Frame, context: Context): JapaneseClause {
   const { predicate, isNegated: isInherentlyNegated = false, isPast = false, mood = 'statement' } = frame;
-  const body = translateBody(clause, frame, isInherentlyNegated || isNegated(clause), context);
+  const body = translateBody(clause, applyAdditiveFocus(clause, frame, context), isInherentlyNegated || isNegated(clause), context);
   return applyModality(
     { body, predicate, isNegated: isInherentlyNegated, isPast, mood },
     clause,

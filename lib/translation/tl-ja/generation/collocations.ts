@@ -5,6 +5,7 @@ import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
 import { SA } from '../grammar/prepositions';
 import type { Collocation, LexiconSense } from '../lexicon/store';
 import type { Constituent, Context } from './context';
+import { isInherentlyPassive } from './passive';
 
 export interface CollocationResult {
   /** The clause with the selected sense as its predicate's only one, and without the collocated noun. */
@@ -52,7 +53,9 @@ function isMatch(
   // In another voice, the ang phrase is what the actor voice marks with ng or sa.
   if (entry.voice === 'actor' || (entry.voice !== 'object' && marker === 'ng'))
     return collocation.marker === marker;
-  return marker === 'ang' && collocation.marker !== 'ang';
+  // "mabangga ng kotse" is はねられる only when the car is the agent.
+  const namesAgent = collocation.marker === 'ng' && isInherentlyPassive(collocation.jaPredicate);
+  return marker === 'ang' && collocation.marker !== 'ang' && !namesAgent;
 }
 
 /** The owner of a collocated ang noun is the clause's real subject: masakit ang ulo ko. */
@@ -89,6 +92,7 @@ export function replaceNoun(phrase: NounPhrase, { jaArgument }: Collocation): Co
   return {
     phrase: { ...phrase, head: { type: 'word', lexeme: { ...lexeme, entry, steps: [] } } },
     particle: jaArgument.particle,
+    isCollocated: true,
   };
 }
 

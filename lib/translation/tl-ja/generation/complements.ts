@@ -15,11 +15,9 @@ import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, type ClauseEnding } from '../grammar/conjunctions';
+import { AUXILIARY_VERBS, INFINITIVE_ENDINGS } from '../grammar/verb-complements';
 import {
-  ASKING_VERBS,
-  AUXILIARY_VERBS,
-  INFINITIVE_ENDINGS,
-  PERCEPTION_VERBS,
+  ASKING_VERBS, PERCEPTION_VERBS,
   QUOTING_VERBS,
 } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
@@ -125,10 +123,10 @@ export function completeVerb(
   if (isInfinitive && auxiliary && !inner.isNegated)
     return { preverbal: inner.body, predicate: addAuxiliary(inner, auxiliary).predicate };
   const ending = isInfinitive ? getInfinitiveEnding(sense, hasObject) : getFiniteEnding(sense, hasObject);
-  return { preverbal: applyEnding(inner, ending), takesObjectAsSubject: ending.suffix.startsWith('の を') };
+  return { preverbal: applyEnding(inner, ending), takesObjectAsSubject: /^(の|こと) を/.test(ending.suffix) && sense.particle !== 'に' };
 }
 
-export function completeAdjective(clause: Clause, adjective: Lexeme, context: Context): Phrase | undefined {
+export function completeAdjective(clause: Clause, japaneseAdjective: string, context: Context): Phrase | undefined {
   const complement = listDependents(clause, 'complement')[0]?.clause;
   if (!complement) return undefined;
   const isInfinitive = isInfinitiveClause(complement);
@@ -142,5 +140,5 @@ export function completeAdjective(clause: Clause, adjective: Lexeme, context: Co
   const defaultEnding: ClauseEnding = isInfinitive
     ? { form: 'nonPast', suffix: 'の が' }
     : { form: 'explanatory', suffix: 'の は' };
-  return applyEnding(inner, EVALUATIVE_ADJECTIVES.get(adjective.entry.senses[0].ja) ?? defaultEnding);
+  return applyEnding(inner, EVALUATIVE_ADJECTIVES.get(japaneseAdjective) ?? defaultEnding);
 }

@@ -1,29 +1,12 @@
 // Noun phrases with their particles.
-import {
-  getHeadLexeme,
-  hasClass,
-  isAnimate,
-  isGerund,
-  isQuestionPhrase,
-  listModifiers,
-} from '../analysis/features';
+import { getHeadLexeme, getPronoun, hasClass, isAnimate, isGerund, isQuestionPhrase, listModifiers } from '../analysis/features';
 import type { Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { ADJECTIVE_PARTICLES } from '../grammar/adjectives';
 import { ANY, MANY, MEANS_NOUNS } from '../grammar/nouns';
 import { BY_MEANS_OF, EVERY, NOONG, PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
-import {
-  CHANGE_VERBS,
-  DEADLINE_VERBS,
-  DIRECT_OBJECT_VERBS,
-  DURATIVE_VERBS,
-  GOAL_VERBS,
-  PLACE_PARTICLES,
-  QUOTING_VERBS,
-  RECIPIENT_VERBS,
-  SETTING_PREDICATES,
-  SOURCE_VERBS,
-} from '../grammar/verbs';
+import { MOTION_VERBS } from '../grammar/verb-complements';
+import { ATTITUDE_VERBS, CHANGE_VERBS, DEADLINE_VERBS, DIRECT_OBJECT_VERBS, DURATIVE_VERBS, GOAL_VERBS, PLACE_PARTICLES, QUOTING_VERBS, RECIPIENT_VERBS, SETTING_PREDICATES, SOURCE_VERBS } from '../grammar/verbs';
 import type { Constituent, Context, Frame } from './context';
 import { translateNounPhrase } from './noun-phrase';
 import { getCounter, isArticle } from './nouns';
@@ -38,6 +21,11 @@ function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase 
     ...phrase,
     modifiers: phrase.modifiers.filter((modifier) => modifier !== removed),
   });
+  const { head } = phrase;
+  const [measured] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
+  const isMeasure = head.type === 'amount' && hasClass(phrase, 'unit') && !head.quantity.isOrdinal;
+  if (isMeasure && head.unit && measured && phrase.modifiers.length === 1 && !getPronoun(measured.phrase) && head.unit.counter !== '%')
+    return { noun: measured.phrase, amount: translateQuantity(head.quantity, head.unit.counter) };
   const quantity = listModifiers(phrase, 'quantity').find(
     (modifier) =>
       getCounter(phrase, modifier.quantity) !== '' &&
@@ -59,8 +47,25 @@ function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase 
   };
 }
 
-/** Adds だけ for lang and も for rin; も replaces は, が and を. */
+/** Splits off lahat, which follows the particle too: 私たちはみんな, 生徒は全員. */
+function floatUniversal(phrase: NounPhrase): { noun: NounPhrase; amount: Phrase } | undefined {
+  const isPeople = hasClass(phrase, 'person');
+  for (const modifier of phrase.modifiers) {
+    const head = modifier.type === 'attribute' ? modifier.phrase.head : undefined;
+    const span = modifier.type === 'determiner' ? modifier.determiner.span : head?.type === 'grammatical' && head.noun.span;
+    if (!span || !/^lahat( ng| na)?$/.test(span.key)) continue;
+    return {
+      noun: { ...phrase, isPlural: false, modifiers: phrase.modifiers.filter((each) => each !== modifier) },
+      amount: translateSpan(span, isPeople ? (getPronoun(phrase) ? 'みんな' : '全員=ぜんいん') : 'すべて'),
+    };
+  }
+  return undefined;
+}
+
+/** Adds の方が for mas, しか for kundi, だけ for lang and も for rin. しか and も replace は, が and を. */
 function getFocusedParticle({ enclitics = [] }: NounPhrase, particle: Notation): Notation {
+  if (enclitics.includes('mas')) return 'の 方=ほう が';
+  if (enclitics.includes('kundi')) return `${CORE_PARTICLES.includes(particle) ? '' : particle} しか`;
   const restriction = enclitics.includes('lang') ? 'だけ ' : '';
   if (!enclitics.includes('rin')) return restriction + particle;
   return `${restriction}${CORE_PARTICLES.includes(particle) ? '' : particle} も`;
@@ -92,8 +97,10 @@ export function translateConstituent(
       );
     if (rule.omitsParticle && (!rule.isAdverbial || particle === 'を')) return translateSpan(span, rule.ja);
   }
-  const takesNoParticle =
-    particle === 'を' &&
+  // 誰も already ends in a particle, and takes が where a noun would take は.
+  if (particle === 'は' && getHeadLexeme(phrase)?.entry.senses[0].ja === '誰も')
+    return join(translateNounPhrase(phrase, context), 'が');
+  const takesNoParticle = particle === 'を' &&
     (head.type === 'question' ||
       (head.type === 'amount' && phrase.modifiers.length === 0 && !hasClass(phrase, 'money')));
   const floats =
@@ -101,10 +108,12 @@ export function translateConstituent(
     (particle === 'が' && !phrase.isFocused) ||
     (particle === 'は' && isQuestionPhrase(phrase)) ||
     listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === ANY);
+  const universal = CORE_PARTICLES.includes(particle) && !isNegated ? floatUniversal(phrase) : undefined;
   const isWritten =
     context.isFormal &&
     listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === MANY);
-  const { noun, amount } = floats && !isWritten ? floatQuantity(phrase) : { noun: phrase, amount: undefined };
+  const { noun, amount } =
+    universal ?? (floats && !isWritten ? floatQuantity(phrase) : { noun: phrase, amount: undefined });
   const focused = isNegated && hasFreeChoice(phrase) ? { ...phrase, enclitics: ['rin'] } : phrase;
   return join(
     prefix,
@@ -151,7 +160,8 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   const isGoalVerb = GOAL_VERBS.has(verb);
   const isSetting =
     isPlace && !isGoalVerb && (!isFirst || SETTING_PREDICATES.has(verb)) && !hasClass(phrase, 'organization');
-  const isMeans = hasClass(phrase, 'language') && particle !== 'が';
+  if (hasClass(phrase, 'language') && /(訳す|翻訳する)$/.test(verb)) return 'に';
+  const isMeans = hasClass(phrase, 'language') && particle !== 'が' && !verb.endsWith('がある');
   if (isMeans) return 'で';
   if (particle && (particle !== 'が' || ADJECTIVE_PARTICLES.has(verb)) && !isSetting) return particle;
   if (
@@ -218,6 +228,20 @@ function getParticleConstituent(
   return { phrase, particle: isBeneficiary ? 'に とって' : (preposition.adverbial ?? 'に') };
 }
 
+/** dito and doon also stand for things (これより), and a person is no destination (私のところに来る). */
+function adaptToPlace(constituent: Constituent, governor: Frame['governor']): Constituent {
+  const { phrase, particle } = constituent;
+  const pronoun = getPronoun(phrase);
+  const verb = governor?.verb ?? '';
+  if (pronoun?.isPlace && (/^(について|より|の ため|に 関して)/.test(particle) || ATTITUDE_VERBS.has(verb))) {
+    const thing = { ja: pronoun.ja === 'ここ' ? 'これ' : 'それ' };
+    return { ...constituent, phrase: { ...phrase, head: { type: 'pronoun', pronoun: thing } } };
+  }
+  const isVisited = pronoun?.person !== undefined || (phrase.head.type === 'name' && phrase.head.isPersonal);
+  const isDestination = particle === 'へ' || (particle === 'に' && MOTION_VERBS.has(verb));
+  return isVisited && isDestination ? { ...constituent, particle: `の ところ ${particle}` } : constituent;
+}
+
 /** A phrase that is set off keeps its comma, and "para sa" then names who or what the sentence is about. */
 export function getObliqueConstituent(
   oblique: Oblique,
@@ -226,7 +250,10 @@ export function getObliqueConstituent(
   isNegative = false,
 ): Constituent {
   if (oblique.offset) return createOffsetConstituent(oblique, oblique.offset, isNegative);
-  const constituent = getParticleConstituent(oblique, governor, isFirst && !oblique.isSetOff);
+  const constituent = adaptToPlace(
+    getParticleConstituent(oblique, governor, isFirst && !oblique.isSetOff),
+    governor,
+  );
   const { phrase, particle } = constituent;
   if (!oblique.isSetOff || particle.endsWith('、') || phrase.head.type === 'grammatical') return constituent;
   if (oblique.preposition === PARA && !isGerund(phrase))

@@ -5,7 +5,7 @@ import type { Notation } from '../grammar/table';
 import type { Collocation } from '../lexicon/store';
 import type { Inflectable, Phrase } from './phrase';
 
-export type Mood = 'statement' | 'request' | 'invitation';
+export type Mood = 'statement' | 'request' | 'invitation' | 'conjecture';
 
 /** A translated clause whose ending is still open. */
 export interface JapaneseClause {
@@ -23,6 +23,8 @@ export interface Constituent {
   phrase: NounPhrase;
   particle: Notation;
   prefix?: Notation;
+  /** Whether it forms one expression with the predicate, so that no clause may come between them. */
+  isCollocated?: boolean;
 }
 
 /** A clause's predicate and roles in Japanese terms, before adverbs, modals and linked clauses are added. */
@@ -30,6 +32,8 @@ export interface Frame {
   subject?: NounPhrase;
   /** Whether a main clause marks its subject with が, as news, rather than with は. */
   isPresentational?: boolean;
+  /** Replaces the は of the subject. */
+  topicParticle?: Notation;
   /** Whether "I" or "you" as the subject goes without saying. */
   omitsSubject?: boolean;
   complements: readonly Constituent[];
@@ -64,6 +68,10 @@ export interface Context {
   topic?: Pronoun;
   /** Whether the subject so far is a noun that a following niya or nila refers to. */
   hasNounTopic?: boolean;
+  /** Whether that noun is plural, so that siya is somebody else. */
+  isTopicPlural?: boolean;
+  /** Whether that noun's clause names a second person, to whom siya may refer instead. */
+  hasRivalTopic?: boolean;
   /** Whether a governing word makes the verb an infinitive. */
   isInfinitive?: boolean;
   /** Whether the clause names a point in time, so that its verb is not progressive. */
@@ -90,4 +98,12 @@ export function createInnerContext(context: Context, overrides: Partial<Context>
     antecedent: undefined,
   };
   return { ...context, ...clauseState, level: 'subordinate', ...overrides };
+}
+
+/** Whether `pronoun` stands for the subject so far. */
+export function refersToTopic(pronoun: Pronoun | undefined, context: Context): boolean {
+  if (!pronoun?.person) return false;
+  if (pronoun === context.topic) return true;
+  const agrees = pronoun.member !== undefined || !context.isTopicPlural;
+  return pronoun.person === 3 && context.hasNounTopic === true && agrees;
 }

@@ -3,7 +3,7 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import type { ClauseEnding, ClauseForm } from '../grammar/conjunctions';
 import type { Auxiliary } from '../grammar/modals';
 import type { JapaneseClause } from './context';
-import { attach, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
+import { attach, EMPTY_PHRASE, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
 
 const NEGATIVE_ICHIDAN_VERB = /([えけせてねべめれ]|でき|足り|[てで]い|出)ない$/;
 
@@ -23,6 +23,8 @@ function endPolitely({ predicate, isNegated, isPast, mood }: JapaneseClause): Ph
       : makeInflectable(join(inflect(predicate, 'adverbial'), 'する'), 'suru');
     return join(isNegated ? attach(inflect(verb, 'negative'), 'で') : inflect(verb, 'te'), 'ください');
   }
+  if (mood === 'conjecture')
+    return join(endPredicate({ body: EMPTY_PHRASE, predicate, isNegated, isPast, mood }, 'bare'), 'でしょう');
   if (mood === 'invitation') {
     return isNegated
       ? join(inflect(predicate, 'negative'), 'よう に しましょう')
@@ -102,7 +104,7 @@ function getAuxiliaryBase(clause: JapaneseClause, { after, suffix }: Auxiliary):
   const word = clause.isNegated ? negate(clause.predicate) : clause.predicate;
   const state =
     word.wordClass === 'past-verb' ? makeInflectable(inflect(word, 'progressive'), 'ichidan') : word;
-  if (isJapaneseVerb(state) || after.verbForm === 'te') return inflect(state, after.verbForm);
+  if (isJapaneseVerb(state) || after.verbForm === 'te' || after.verbForm === 'conditional') return inflect(state, after.verbForm);
   if (after.verbForm === 'negativeStem')
     return takesCopula(state) ? attach(state, 'で') : inflect(state, 'negativeStem');
   // An auxiliary that needs a verb gets ある: 静かでありたい.

@@ -1,18 +1,10 @@
 // may, mayroon, wala and marami: existence and possession.
-import {
-  getHeadLexeme,
-  getPronoun,
-  getSubject,
-  hasClass,
-  isAnimate,
-  isQuestionPhrase,
-  listArguments,
-  listDependents,
-} from '../analysis/features';
+import { getAspect, getHeadLexeme, getPronoun, getSubject, getVerb, hasClass, isAnimate, isQuestionPhrase, listArguments, listDependents, listModifiers } from '../analysis/features';
 import type { Clause, Modifier, NounPhrase } from '../analysis/tree';
 import type { Existential } from '../grammar/nouns';
 import { replaceNoun } from './collocations';
 import type { Context, Frame } from './context';
+import { isExcessive } from './degree';
 import { createLiteral, join, makeInflectable, type Inflectable } from './phrase';
 import { hasPastAdverbial } from './tense';
 
@@ -51,8 +43,12 @@ function translatePossession(
     !isAsked &&
     hasClass(owner ?? context.antecedent, 'person') &&
     hasClass(phrase, 'thing', 'vehicle', 'clothing', 'document', 'place');
-  if (isOwned)
+  if (owner && hasClass(owner, 'person') && hasClass(phrase, 'animal'))
     return {
+      predicate: makeInflectable('飼っている=かっている', 'ichidan'),
+      complements: [{ phrase, particle: 'を' }],
+    };
+  if (isOwned) return {
       predicate: makeInflectable('持っている=もっている', 'ichidan'),
       complements: [{ phrase, particle: 'を' }],
     };
@@ -60,6 +56,15 @@ function translatePossession(
     predicate: createBeVerb(isAnimate(phrase)),
     complements: [{ phrase, particle: isAsked && !isQuestionPhrase(phrase) ? 'は' : 'が' }],
   };
+}
+
+/** "Walang batang umiyak" denies a past event: 泣いた子供はいませんでした. */
+function deniesPastEvent(existential: Existential, phrase: NounPhrase | undefined): boolean {
+  const relatives = existential.isNegative && isAnimate(phrase) && phrase ? listModifiers(phrase, 'relative') : [];
+  return relatives.some(({ clause }) => {
+    const verb = getVerb(clause);
+    return verb !== undefined && ['completed', 'unmarked'].includes(getAspect(verb));
+  });
 }
 
 export function createExistentialFrame(
@@ -78,8 +83,13 @@ export function createExistentialFrame(
     ? (translateCollocation(phrase, context) ?? translatePossession(phrase, subject, context))
     : { predicate: createBeVerb(isAbsentee && isAnimate(subject ?? context.antecedent)), complements: [] };
   const isSetting = context.level === 'main' && !subject && !context.isQuestion;
+  const isExcess = isExcessive(clause);
+  const isPastDenial = !subject && deniesPastEvent(existential, phrase);
   return {
-    ...possession,
+    predicate: isExcess ? makeInflectable('多すぎる=おおすぎる', 'ichidan') : possession.predicate,
+    complements: possession.complements.map((each) =>
+      isExcess || isPastDenial ? { ...each, particle: isExcess ? 'が' : 'は' } : each,
+    ),
     subject,
     omitsSubject:
       (!isAbsentee &&
@@ -88,9 +98,9 @@ export function createExistentialFrame(
         )) ||
       (!isAbsentee && context.isQuestion),
     obliques: listDependents(clause, 'oblique'),
-    preverbal: join(existential.amount),
+    preverbal: join(isExcess ? '' : existential.amount),
     governor: { verb: 'ある', particle: isSetting ? 'に は' : 'に', hasObject: true },
     isNegated: existential.isNegative,
-    isPast: hasPastAdverbial(clause),
+    isPast: isPastDenial || hasPastAdverbial(clause),
   };
 }

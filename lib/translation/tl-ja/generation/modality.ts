@@ -14,10 +14,10 @@ import { isPartialNegation } from '../analysis/negation';
 import type { Clause, Dependent, Match } from '../analysis/tree';
 import { IF, WHEN } from '../grammar/conjunctions';
 import {
+  ABOUT_TO,
   AVERSION,
   DESIRE,
   ENCLITIC_MODALS,
-  EXPECTATION,
   HOPE,
   NOT_NECESSARILY,
   REGRET,
@@ -75,7 +75,20 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
   };
 }
 
-function selectAuxiliary(modal: Modal, isInnerNegated: boolean, frame: Frame, context: Context): Auxiliary {
+function selectStatementAuxiliary(modal: Modal, frame: Frame, context: Context): Auxiliary {
+  const isListener = getPronoun(frame.subject)?.person === 2;
+  const isSpoken = !context.isFormal && !context.isQuestion && context.level === 'main';
+  return (isSpoken && ((isListener && modal.listener) || modal.spoken)) || modal.affirmative;
+}
+
+function selectAuxiliary(
+  modal: Modal,
+  hasNegation: { inner: boolean; outer: boolean },
+  frame: Frame,
+  context: Context,
+): Auxiliary {
+  const isInnerNegated = hasNegation.inner;
+  if (modal.descriptive && !isJapaneseVerb(frame.predicate)) return modal.descriptive;
   if (frame.isPast && modal.unfulfilled && !isInnerNegated) return modal.unfulfilled;
   if (frame.hasOtherActor && modal.otherActor) return modal.otherActor;
   if (!frame.isVolitional && modal.involuntary)
@@ -99,7 +112,8 @@ function selectAuxiliary(modal: Modal, isInnerNegated: boolean, frame: Frame, co
     isJapaneseVerb(frame.predicate)
   )
     return modal.thirdPerson;
-  if (!context.isQuestion || context.level !== 'main' || isInnerNegated) return modal.affirmative;
+  if (isInnerNegated || (hasNegation.outer && !context.isQuestion)) return modal.affirmative;
+  if (!context.isQuestion || context.level !== 'main') return selectStatementAuxiliary(modal, frame, context);
   const person = getPronoun(frame.subject)?.person;
   if (person === 2) return modal.request ?? modal.affirmative;
   const asksWhere =
@@ -114,7 +128,12 @@ function applyModal(
   frame: Frame,
   context: Context,
 ): JapaneseClause {
-  const auxiliary = selectAuxiliary(modal, clause.isNegated, frame, context);
+  const auxiliary = selectAuxiliary(
+    modal,
+    { inner: clause.isNegated, outer: isOuterNegated },
+    frame,
+    context,
+  );
   const isPlain = auxiliary === modal.affirmative;
   const asksListener =
     context.isQuestion && context.level === 'main' && getPronoun(frame.subject)?.person === 2;
@@ -129,25 +148,43 @@ function applyModal(
   return { ...result, isNegated: result.isNegated !== isOuterNegated };
 }
 
-/** sana softens a wish (…たいのですが), regrets a past event, and otherwise hopes. */
-function applyHope(result: JapaneseClause, clause: Clause, context: Context): JapaneseClause {
+/** What would have happened: 行ったのですが for the speaker, and 行ったでしょう for anybody else. */
+function applyCounterfactual(result: JapaneseClause, isSpeaker: boolean): JapaneseClause {
+  const past = { ...result, isPast: true };
+  return isSpeaker
+    ? { ...addAuxiliary(past, SOFTENER), finalParticle: 'が' }
+    : { ...past, mood: 'conjecture' };
+}
+
+/** sana softens a wish (…たいのですが), says what did not come about, regrets a past event, and otherwise hopes. */
+function applyHope(result: JapaneseClause, clause: Clause, frame: Frame, context: Context): JapaneseClause {
   if (result.mood !== 'statement' || context.level !== 'main' || context.isQuestion) return result;
-  if (hasGoverningModal(clause) || clause.predicate.type === 'modal')
+  const isSpeaker = getPronoun(frame.subject)?.person === 1;
+  const isEnclitic = clause.enclitics.includes('sana');
+  const isRequest = isEnclitic && clause.predicate.type === 'existential' && isSpeaker;
+  if (hasGoverningModal(clause) || clause.predicate.type === 'modal' || isRequest)
     return { ...addAuxiliary(result, SOFTENER), finalParticle: 'が' };
-  const isCounterfactual = listDependents(clause, 'subordinate').some(
-    ({ conjunction }) => conjunction === IF || conjunction === WHEN,
-  );
-  if (isCounterfactual) return addAuxiliary(result, EXPECTATION);
-  return result.isPast
-    ? addAuxiliary(result, REGRET)
-    : { ...addAuxiliary(result, HOPE.affirmative), finalParticle: 'ね' };
+  const conjunctions = listDependents(clause, 'subordinate').map(({ conjunction }) => conjunction);
+  if (isEnclitic && conjunctions.includes(WHEN))
+    return isJapaneseVerb(result.predicate) && !result.isNegated
+      ? addAuxiliary(result, ABOUT_TO)
+      : { ...result, isPast: true };
+  if (isEnclitic && conjunctions.includes(IF)) return applyCounterfactual(result, isSpeaker);
+  if (result.isPast) return addAuxiliary(result, REGRET);
+  const hope = addAuxiliary(result, HOPE.affirmative);
+  // ね shares a hope with the listener, so the speaker's own takes のですが.
+  return isSpeaker
+    ? { ...addAuxiliary(hope, SOFTENER), finalParticle: 'が' }
+    : { ...hope, finalParticle: 'ね' };
 }
 
 function listEncliticModals(clause: Clause, context: Context): Modal[] {
   const isQuoted = context.level !== 'main' && !context.precedingFrame;
   return isQuoted || context.isQuestion
     ? []
-    : [...new Set(clause.enclitics)].flatMap((enclitic) => ENCLITIC_MODALS.get(enclitic) ?? []);
+    : [...new Set(clause.enclitics)]
+        .flatMap((enclitic) => ENCLITIC_MODALS.get(enclitic) ?? [])
+        .filter((rule) => !listDependents(clause, 'modal').some(({ modal }) => modal.rule === rule));
 }
 
 /** Adds the clause's negators and modals to its predicate. */
@@ -187,7 +224,7 @@ export function applyModality(
     result.predicate = { ...result.predicate, glosses: [...result.predicate.glosses, ...glosses] };
   }
   if (clause.dependents.some(isHope) || clause.enclitics.includes('sana'))
-    result = applyHope(result, clause, context);
+    result = applyHope(result, clause, frame, context);
   const evidentials =
     result.mood === 'statement' && !result.finalParticle ? listEncliticModals(clause, context) : [];
   return evidentials.reduce((current, modal) => addAuxiliary(current, modal.affirmative), result);

@@ -106,6 +106,7 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     subject,
     predicate: makeInflectable(predicate, 'noun'),
     omitsSubject: phrase.head.type === 'amount',
+    topicParticle: isWhat && subject?.head.type === 'quotation' ? 'と は' : undefined,
   };
 }
 

@@ -20,15 +20,7 @@ import { createGerundClause, isClausalModifier } from '../restructuring/gerunds'
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
 import { getModifierRank } from './modifier-order';
-import {
-  getCounter,
-  getImpliedNoun,
-  isArticle,
-  isImplied,
-  isTimeOfDay,
-  translateName,
-  translateWord,
-} from './nouns';
+import { getCounter, getImpliedNoun, isArticle, isImplied, isReflexive, isTimeOfDay, translateName, translateWord } from './nouns';
 import { EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
 import { translateClockTime, translateDate, translateQuantity } from './values';
 
@@ -107,6 +99,12 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
   }
 }
 
+function hasSuperlative(phrase: NounPhrase): boolean {
+  return listModifiers(phrase, 'relative').some(
+    ({ clause: { predicate } }) => predicate.type === 'adjective' && predicate.lexeme.steps.includes('superlative'),
+  );
+}
+
 /** Translates a sa or prepositional phrase that modifies a noun. */
 function translateObliqueModifier(
   { preposition, phrase }: Oblique,
@@ -125,6 +123,7 @@ function translateObliqueModifier(
     return join(object, '分=ぶん の');
   if (preposition === PARA && !isGerund(phrase) && !isAnimate(phrase)) return join(object, 'の');
   if (preposition !== SA) return join(object, preposition.attributive);
+  if (hasClass(phrase, 'place', 'organization') && hasSuperlative(noun)) return join(object, 'で');
   const isTarget = isAnimate(phrase) && hasClass(noun, 'abstract', 'event', 'document');
   return join(object, isTarget ? 'へ の' : 'の');
 }
@@ -132,6 +131,7 @@ function translateObliqueModifier(
 function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: Context): Phrase {
   switch (modifier.type) {
     case 'possessor':
+      if (isReflexive(modifier.phrase, phrase, context)) return join('自分=じぶん の');
       if (isImplied(modifier.phrase, phrase, context)) return EMPTY_PHRASE;
       return join(
         getPronoun(modifier.phrase)?.attributive
@@ -152,7 +152,7 @@ function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: C
       return translateObliqueModifier(modifier, phrase, context);
     case 'demonstrative':
       return join(
-        phrase.isPlural && context.isFormal ? `${modifier.pronoun.ja}ら の` : modifier.pronoun.attributive,
+        phrase.isPlural && (context.isFormal || !isAnimate(phrase)) ? `${modifier.pronoun.ja}ら の` : modifier.pronoun.attributive,
       );
     case 'determiner': {
       const { span, rule } = modifier.determiner;

@@ -14,7 +14,7 @@ import { KINSHIP_TERMS, NOUN_SENSES } from '../grammar/nouns';
 import { COUNTERS_BY_CLASS, COUNTERS_BY_NOUN } from '../grammar/numbers';
 import type { Notation } from '../grammar/table';
 import { ABSTRACT_OBJECT_VERBS } from '../grammar/verbs';
-import type { Context } from './context';
+import { refersToTopic, type Context } from './context';
 import { createLiteral, join, translateInStyle, translateLexeme, type Phrase } from './phrase';
 import { getGeneralCounter } from './values';
 
@@ -49,12 +49,23 @@ export function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Co
   const isOwn = pronoun.person === 1 && (isKin || hasClass(phrase, 'body'));
   return (
     isOwn ||
-    pronoun === context.topic ||
-    (pronoun.person === 3 && context.hasNounTopic === true) ||
+    refersToTopic(pronoun, context) ||
     (pronoun.person === 2 &&
       (context.isQuestion || context.isFormal) &&
       context.level !== 'relative' &&
       hasClass(phrase, 'body', 'illness'))
+  );
+}
+
+/** Whether the subject owns something that could as well be another's, which Japanese marks with 自分の. */
+export function isReflexive(possessor: NounPhrase, phrase: NounPhrase, context: Context): boolean {
+  const pronoun = getPronoun(possessor);
+  const isSubject = pronoun?.person === 3 && refersToTopic(pronoun, context);
+  return (
+    isSubject &&
+    !context.hasRivalTopic &&
+    phrase.modifiers.length === 1 &&
+    hasClass(phrase, 'thing', 'document', 'vehicle', 'abstract')
   );
 }
 

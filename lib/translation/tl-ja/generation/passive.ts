@@ -1,28 +1,22 @@
 // When a verb that is not in the actor voice becomes a Japanese passive.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import {
-  getHeadLexeme,
-  getPronoun,
-  hasClass,
-  hasGoverningModal,
-  isAnimate,
-  listDependents,
-} from '../analysis/features';
+import { getHeadLexeme, getPronoun, hasClass, hasGoverningModal, isAnimate, listDependents, listModifiers } from '../analysis/features';
 import { BODY_PART } from '../grammar/prepositions';
 import { GOAL_VERBS } from '../grammar/verbs';
+import { HARMFUL_VERBS } from '../grammar/viewpoint-verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
 import type { Roles } from './roles';
 import type { VerbUse } from './verb-senses';
 
 /** A verb with its own を, an auxiliary or a passive ending takes no passive. */
-const UNPASSIVIZABLE_VERB = /を|(もらう|しまう|いる|おく|できる|分かる|知る|忘れる|[めけ]られる|される)$/;
+const UNPASSIVIZABLE_VERB = /を|(もらう|しまう|いる|おく|できる|分かる|知る|会う|忘れる|[めけ]られる|される)$/;
 
 function canBePassive(sense: LexiconSense, roles: Roles): boolean {
   if (!isJapaneseVerb(sense) || sense.particle === 'が' || UNPASSIVIZABLE_VERB.test(sense.ja)) return false;
   return (
-    sense.isTransitive === true ||
+    sense.isTransitive === true || HARMFUL_VERBS.has(sense.ja) ||
     (sense.particle === 'に' && !GOAL_VERBS.has(sense.ja) && roles.themes.length === 0)
   );
 }
@@ -30,9 +24,17 @@ function canBePassive(sense: LexiconSense, roles: Roles): boolean {
 /** Japanese tells what an animal or a vehicle did to a person from the person's side: 犬に噛まれた. */
 function isAdversative({ clause, roles }: VerbUse): boolean {
   const hasBodyPart = listDependents(clause, 'oblique').some(({ preposition }) => preposition === BODY_PART);
-  const isPersonAffected =
-    hasClass(roles.undergoer, 'person') && roles.themes.length === 0 && !roles.experiencer;
-  return isPersonAffected && (hasBodyPart || hasClass(roles.actor, 'animal', 'vehicle'));
+  const isPersonAffected = isAnimate(roles.undergoer) && roles.themes.length === 0 && !roles.experiencer;
+  return isPersonAffected && (hasBodyPart || hasClass(roles.actor, 'vehicle') || (hasClass(roles.actor, 'animal') && hasClass(roles.undergoer, 'person')));
+}
+
+/** Harm is told from the side of a victim who is closer to the speaker than the actor: 上司に叱られた. */
+function isSuffered({ roles: { actor, undergoer, experiencer } }: VerbUse, sense: LexiconSense): boolean {
+  if (!undergoer || experiencer || !HARMFUL_VERBS.has(sense.ja)) return false;
+  const owners = isAnimate(undergoer) ? listModifiers(undergoer, 'possessor').map(({ phrase }) => phrase) : [];
+  const victimPerson = [undergoer, ...owners].map((phrase) => getPronoun(phrase)?.person).find(Boolean);
+  const actorPerson = getPronoun(actor)?.person;
+  return actorPerson ? victimPerson === 1 && actorPerson === 3 : victimPerson !== undefined;
 }
 
 /** Whether the actor is unsaid only because it is obvious: the speaker asking how, or the actor of the clause before. */
@@ -55,12 +57,12 @@ function isEvent({ clause, verb, roles, tense, context }: VerbUse): boolean {
 /** The dictionary translates a few verbs from the side of their victim: いじめられる. */
 export function isInherentlyPassive({ ja }: LexiconSense): boolean {
   return (
-    /([めけ]られる|される|[かまた]れる)$/.test(ja) && !/(生まれる|含まれる|疲れる|分かれる|別れる)$/.test(ja)
+    /([めけね]られる|される|[かまた]れる)$/.test(ja) && !/(生まれる|含まれる|疲れる|分かれる|別れる)$/.test(ja)
   );
 }
 
 export function needsPassive(use: VerbUse, sense: LexiconSense): boolean {
   if (!use.roles.isActorVoice && isInherentlyPassive(sense)) return true;
   if (use.roles.isActorVoice || !isEvent(use) || !canBePassive(sense, use.roles)) return false;
-  return use.roles.actor ? isAdversative(use) : !hasImpliedActor(use);
+  return use.roles.actor ? isAdversative(use) || isSuffered(use, sense) : !hasImpliedActor(use);
 }

@@ -1,19 +1,13 @@
 // The subject: whether Japanese says it, and with which particle.
-import {
-  getPronoun,
-  hasClass,
-  hasGoverningModal,
-  isAnimate,
-  isQuestionPhrase,
-  listArguments,
-} from '../analysis/features';
+import { getPronoun, hasClass, hasGoverningModal, isAnimate, isQuestionPhrase, listArguments, listDependents } from '../analysis/features';
 import { isPartialNegation } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { IF_I_WERE_YOU } from '../grammar/adverbs';
 import { LISTENER, SPEAKER, type Pronoun } from '../grammar/pronouns';
 import type { Notation } from '../grammar/table';
-import { isAdditive } from './adverbs';
+import { focusesComplement, hasAdditiveFocus } from './focus';
 import { translateConstituent } from './constituents';
-import type { Context, Frame } from './context';
+import { refersToTopic, type Context, type Frame } from './context';
 import { EMPTY_PHRASE, join, type Phrase } from './phrase';
 
 /** A topic of this many characters is followed by a comma. */
@@ -23,8 +17,14 @@ function isUnderstood(clause: Clause, frame: Frame, context: Context): boolean {
   return frame.omitsSubject === true || hasGoverningModal(clause) || context.isQuestion;
 }
 
+function namesOtherPerson({ complements, obliques }: Frame): boolean {
+  return [...complements, ...obliques].some(({ phrase }) => hasClass(phrase, 'person'));
+}
+
 function isListenerOmitted(clause: Clause, frame: Frame, context: Context): boolean {
-  if (context.isFormal || context.level === 'subordinate') return true;
+  // Left unsaid, it would be taken for the subject of the main clause.
+  if (context.level === 'subordinate') return context.topic === undefined && !context.hasNounTopic;
+  if (context.isFormal) return true;
   // A casual question about what somebody is needs its あなたは, having no verb to imply it.
   const isDescription = clause.predicate.type !== 'verb' && !frame.omitsSubject && !hasGoverningModal(clause);
   return isUnderstood(clause, frame, context) && (context.isRespectful || !isDescription);
@@ -38,9 +38,8 @@ function isSpeakerOmitted(pronoun: Pronoun, clause: Clause, frame: Frame, contex
       !context.topic &&
       !context.hasNounTopic
     );
-  const hasOtherPerson = [...frame.complements, ...frame.obliques].some(({ phrase }) =>
-    hasClass(phrase, 'person'),
-  );
+  if (listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === IF_I_WERE_YOU)) return true;
+  const hasOtherPerson = namesOtherPerson(frame);
   const isAlone = pronoun === SPEAKER && !hasOtherPerson && clause.predicate.type !== 'nominal';
   return isUnderstood(clause, frame, context) || (isAlone && context.isRespectful);
 }
@@ -51,7 +50,7 @@ function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, con
     return false;
   if ((frame.mood ?? 'statement') !== 'statement') return pronoun.person !== 3;
   if (pronoun === context.topic) return true;
-  if (pronoun.person === 3) return context.hasNounTopic === true;
+  if (pronoun.person === 3) return refersToTopic(pronoun, context) && !context.hasRivalTopic;
   return pronoun.person === 2
     ? isListenerOmitted(clause, frame, context)
     : isSpeakerOmitted(pronoun, clause, frame, context);
@@ -60,11 +59,12 @@ function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, con
 function getSubjectParticle(subject: NounPhrase, clause: Clause, frame: Frame, context: Context): Notation {
   const isFronted = listArguments(clause, 'ang')[0]?.isTopic;
   const isKnown = isFronted ? !isPartialNegation(clause) : !frame.isPresentational;
-  if (context.level === 'main' && isKnown && !subject.isFocused && !isQuestionPhrase(subject)) return 'は';
+  const isTopic = context.level === 'main' && isKnown && !subject.isFocused && !isQuestionPhrase(subject);
   // An owner takes に where が would come twice: 子供に熱がある.
   const isOwner =
-    frame.complements.some(({ particle }) => particle === 'が') &&
-    ['ある', 'いる'].includes(frame.predicate.text);
+    frame.complements.some(({ particle }) => particle === 'が') && ['ある', 'いる'].includes(frame.predicate.text);
+  const ownsPerson = isOwner && frame.predicate.text === 'いる';
+  if (isTopic) return frame.topicParticle ?? (ownsPerson ? 'に は' : 'は');
   return isOwner ? 'に' : 'が';
 }
 
@@ -75,12 +75,8 @@ export function translateSubject(
   context: Context,
 ): Phrase {
   if (!frame.subject) return EMPTY_PHRASE;
-  const { enclitics } = clause;
-  const isAlso =
-    enclitics.includes('rin') &&
-    !enclitics.includes('pa') &&
-    !enclitics.includes('na') &&
-    !isAdditive(clause, context);
+  
+  const isAlso = hasAdditiveFocus(clause, context) && !focusesComplement(clause, frame);
   const phrase = isAlso ? { ...frame.subject, enclitics: ['rin'] } : frame.subject;
   if (isSubjectOmitted(phrase, clause, frame, context)) return EMPTY_PHRASE;
   const particle = getSubjectParticle(phrase, clause, frame, context);
@@ -92,7 +88,7 @@ export function translateSubject(
 }
 
 /** Returns the context in which the frame's subject is known, and need not be repeated. */
-export function adoptTopic({ subject, mood }: Frame, context: Context): Context {
+export function adoptTopic({ subject, mood, complements = [] }: Partial<Frame>, context: Context): Context {
   const pronoun = getPronoun(subject);
   if (pronoun?.person) return { ...context, topic: pronoun };
   const topic = mood === 'request' ? LISTENER : context.topic;
@@ -101,5 +97,7 @@ export function adoptTopic({ subject, mood }: Frame, context: Context): Context 
     ...context,
     topic,
     hasNounTopic: isAnimate(subject) || hasClass(subject, 'organization') || subject.isPlural === true,
+    isTopicPlural: subject.isPlural,
+    hasRivalTopic: complements.some(({ phrase }) => hasClass(phrase, 'person') && !getPronoun(phrase)),
   };
 }

@@ -14,9 +14,9 @@ import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVER } from '../grammar/adverbs';
 import { IN_ORDER_TO, WHEN } from '../grammar/conjunctions';
-import { NOONG, SA } from '../grammar/prepositions';
+import { MULA, NOONG, SA } from '../grammar/prepositions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { INVOLUNTARY_VERBS, RESULT_VERBS, ROUTINE_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
+import { INVOLUNTARY_VERBS, LIFE_EVENT_VERBS, RESULT_VERBS, ROUTINE_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { Context, Mood } from './context';
 import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
@@ -143,6 +143,7 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
         (isNegated(clause) &&
           !isPartialNegation(clause) &&
           !context.isFormal &&
+          !listDependents(clause, 'oblique').some(({ preposition }) => preposition === MULA) &&
           !clause.enclitics.includes('na'));
       return createTense(isGeneral ? 'nonPast' : 'progressive');
     }
@@ -157,12 +158,16 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
     verb.entry.affixClass === 'maka' ||
     verb.entry.affixClass === 'magka' ||
     (verb.steps.includes('ability') && verb.entry.voice === 'actor') ||
-    /^(maranasan|masubukan|matikman)$/.test(verb.entry.tl);
+    /^(maranasan|masubukan|matikman)$/.test(verb.entry.tl) ||
+    LIFE_EVENT_VERBS.has(verb.entry.senses[0].ja);
   const isOpenEnded =
     clause.enclitics.includes(isNegated(clause) ? 'pa' : 'na') &&
     (context.isQuestion || isNegated(clause)) &&
     !ROUTINE_VERBS.has(verb.entry.senses[0].ja);
-  const saysEver = listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === EVER);
+  // "Nakita ko na noon" has happened at some time, rather than at a named one.
+  const saysEver = listDependents(clause, 'adverb').some(
+    ({ adverb }) => adverb.rule === EVER || (adverb.rule.isPast && clause.enclitics.includes('na')),
+  );
   if (tense.time === 'past' && (saysEver || (isAttainment && isOpenEnded)))
     return { ...tense, isExperience: true };
   // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".

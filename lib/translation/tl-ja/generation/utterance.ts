@@ -1,16 +1,19 @@
 // Joins the chunks of a sentence, and ends it.
-import { getHeadLexeme, getPronoun, hasQuestionWord, listDependents } from '../analysis/features';
+import { getHeadLexeme, getPronoun, hasClass, hasQuestionWord, listDependents, listModifiers } from '../analysis/features';
 import type { Chunk, Clause, Dependent, NounPhrase, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
 import { ENDEARMENTS } from '../grammar/nouns';
 import { AMONG } from '../grammar/prepositions';
+import type { Pronoun } from '../grammar/pronouns';
+import { askWhichOfTwo } from '../restructuring/comparison';
 import { translateAdverb } from './adverbs';
 import { getObliqueConstituent, translateConstituent } from './constituents';
 import type { Context } from './context';
-import { addAuxiliary, endClause } from './endings';
+import { endClause } from './endings';
 import { translateSubordinateClause } from './linked-clauses';
 import { translateNounPhrase } from './noun-phrase';
 import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { applySentenceEnding } from './sentence-endings';
 
 const JAPANESE_PUNCTUATION: Record<string, string> = {
   ',': '、',
@@ -64,16 +67,19 @@ function translateMainClause(
     !tag && (hasQuestionMark || (isAsking(clause) && !(hasFullStop && outerContext.isFormal)));
   const translation = outerContext.translateClause(clause, { ...outerContext, level: 'main', isQuestion });
   if (isLabel(clause, chunks)) return endClause(translation, 'bare');
-  const isExplanation = clause.enclitics.includes('kasi') && translation.mood === 'statement' && !isQuestion;
-  const explained = isExplanation
-    ? addAuxiliary(translation, { after: { clauseForm: 'explanatory' }, suffix: ' ん', wordClass: 'noun' })
-    : translation;
+  const ended = applySentenceEnding(translation, clause, isQuestion);
   const questionParticle = isQuestion && translation.mood !== 'request' ? 'か' : '';
   return join(
-    endClause(explained, 'polite'),
-    tag?.type === 'tag' && isLast ? tag.words.rule : (translation.finalParticle ?? questionParticle),
+    endClause(ended, 'polite'),
+    tag?.type === 'tag' && isLast ? tag.words.rule : (ended.finalParticle ?? questionParticle),
     '。',
   );
+}
+
+/** Returns the pronoun of "Ikaw, ano ang pangalan mo?", which the clause after it does not repeat. */
+function findTopic([first]: readonly Chunk[]): Pronoun | undefined {
+  const pronoun = first?.type === 'phrase' ? getPronoun(first.phrase) : undefined;
+  return pronoun?.person ? pronoun : undefined;
 }
 
 function translateAdjunct(dependent: Dependent, context: Context): Phrase {
@@ -94,10 +100,21 @@ function isAnswer({ head }: NounPhrase, chunks: readonly Chunk[]): boolean {
   );
 }
 
+/** A measure of food or drink with po is an order: Isang baso ng tubig po. */
+function isOrder(phrase: NounPhrase, chunks: readonly Chunk[], context: Context): boolean {
+  const measured = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
+  return (
+    context.isRespectful &&
+    phrase.head.type === 'amount' &&
+    measured.some((each) => hasClass(each.phrase, 'food', 'drink')) &&
+    chunks.every((chunk) => (chunk.type === 'punctuation' ? chunk.text !== '?' : chunk.type === 'phrase'))
+  );
+}
+
 function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], context: Context): Phrase {
   switch (chunk.type) {
     case 'clause':
-      return translateMainClause(chunk.clause, index, chunks, context);
+      return translateMainClause(chunk.clause, index, chunks, { ...context, topic: findTopic(chunks) ?? context.topic });
     case 'phrase':
       if (
         isVocative(chunk) &&
@@ -105,6 +122,11 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
         chunks.some(({ type }) => type === 'clause')
       )
         return EMPTY_PHRASE;
+      if (isOrder(chunk.phrase, chunks, context))
+        return join(
+          translateConstituent({ phrase: chunk.phrase, particle: 'を' }, false, context),
+          'お願い=おねがい します 。',
+        );
       if (isAnswer(chunk.phrase, chunks))
         return join(
           translateNounPhrase(chunk.phrase, context),
@@ -159,22 +181,28 @@ function frontVocative(chunks: readonly Chunk[]): readonly Chunk[] {
     : chunks;
 }
 
+/** Returns the list that is all of `chunk`. */
+function getChoices(chunk: Chunk | undefined): NounPhrase | undefined {
+  if (chunk?.type === 'phrase') return chunk.phrase;
+  const isLoneNoun = chunk?.type === 'clause' && chunk.clause.dependents.length === 0;
+  return isLoneNoun && chunk.clause.predicate.type === 'nominal' ? chunk.clause.predicate.phrase : undefined;
+}
+
 /** Moves the choices of "Alin ang gusto mo, kape o tsaa?" before the question. */
 function frontAlternatives(chunks: readonly Chunk[]): readonly Chunk[] {
-  const [question, choices, ...rest] = chunks.filter((chunk) => chunk.type !== 'punctuation');
-  if (
-    question?.type !== 'clause' ||
-    !hasQuestionWord(question.clause) ||
-    choices?.type !== 'phrase' ||
-    rest.length > 0
-  )
-    return chunks;
-  const { head } = choices.phrase;
-  if (head.type !== 'list') return chunks;
-  const phrase = { ...choices.phrase, head: { ...head, conjunction: 'と' } };
+  const [question, last, ...rest] = chunks.filter((chunk) => chunk.type !== 'punctuation');
+  const choices = getChoices(last);
+  if (question?.type !== 'clause' || !hasQuestionWord(question.clause) || rest.length > 0) return chunks;
+  if (choices?.head.type !== 'list') return chunks;
+  const phrase = { ...choices, head: { ...choices.head, conjunction: 'と' } };
+  const { predicate } = question.clause;
+  const clause: Clause =
+    predicate.type === 'nominal' && choices.head.items.length === 2
+      ? { ...question.clause, predicate: { ...predicate, phrase: askWhichOfTwo(predicate.phrase) } }
+      : question.clause;
   return [
     { type: 'adjunct', dependent: { type: 'oblique', preposition: AMONG, phrase } },
-    ...chunks.filter((chunk) => chunk !== choices),
+    ...chunks.filter((chunk) => chunk !== last).map((chunk) => (chunk === question ? { ...question, clause } : chunk)),
   ];
 }
 

@@ -13,22 +13,25 @@ import type { Clause, NounPhrase } from '../analysis/tree';
 import { EVERYONE, EVERYTHING } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
-import {
-  DELIBERATE_MA_VERBS,
-  EXPERIENCE_VERBS,
-  GOAL_VERBS,
-  INVOLUNTARY_VERBS,
-  SOURCE_VERBS,
-} from '../grammar/verbs';
+import { SELF_REPORTING_VERBS } from '../grammar/verb-complements';
+import { CHANGE_VERBS, DELIBERATE_MA_VERBS, EXPERIENCE_VERBS, GOAL_VERBS, INVOLUNTARY_VERBS, SOURCE_VERBS } from '../grammar/verbs';
+import { REGARDING_VERBS } from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
 import type { Constituent, Context, Frame } from './context';
+import { applyExcess } from './degree';
 import { isInherentlyPassive, needsPassive } from './passive';
 import { deriveVerb, join, translateInStyle } from './phrase';
 import { assignRoles, type Roles } from './roles';
+import { adoptTopic } from './subject';
 import { applyAspect, expressesAbility, getVerbTense } from './tense';
 import { selectVerbSense, type VerbUse } from './verb-senses';
+import { applyViewpoint } from './viewpoint';
+
+function isAmountOfChange({ head }: NounPhrase, sense: LexiconSense): boolean {
+  return head.type === 'amount' && CHANGE_VERBS.has(sense.ja) && sense.ja !== 'なる';
+}
 
 function getThemeParticle(
   theme: NounPhrase,
@@ -37,6 +40,7 @@ function getThemeParticle(
   hasSaPhrase: boolean,
 ): Notation {
   if (theme.head.type === 'clock' || theme.head.type === 'date') return 'に';
+  if (isAmountOfChange(theme, sense)) return '';
   if (!roles.isActorVoice) return 'を';
   if (theme.head.type === 'amount' && !sense.isTransitive && !hasClass(theme, 'money')) return '';
   if (hasClass(theme, 'place') && GOAL_VERBS.has(sense.ja) && !sense.isTransitive) return 'に';
@@ -55,8 +59,10 @@ function getUndergoerParticle(
   hasTheme: boolean,
 ): Notation {
   if (verb.entry.voice === 'beneficiary' && isAnimate(undergoer)) return sense.particle ?? 'の ため に';
-  if (hasTheme)
-    return sense.particle ?? (SOURCE_VERBS.has(sense.ja) && verb.entry.tl !== 'bilhan' ? 'から' : 'に');
+  if (hasTheme && sense.ja === '撮る') return 'の';
+  if (REGARDING_VERBS.has(sense.ja) && hasClass(undergoer, 'person') && getPronoun(undergoer))
+    return `の こと ${sense.particle ?? 'を'}`;
+  if (hasTheme) return sense.particle ?? (SOURCE_VERBS.has(sense.ja) && verb.entry.tl !== 'bilhan' ? 'から' : 'に');
   return sense.particle ?? (verb.entry.voice === 'actor' && !sense.isTransitive ? 'が' : 'を');
 }
 
@@ -139,6 +145,17 @@ function getRepetitionAdverb({ span }: Lexeme): Notation {
   return / n(an)?g /.test(span.text) ? 'ずっと' : 'とても';
 }
 
+/** In what somebody says or promises, siya is usually that person, and goes unsaid. */
+function getComplementContext({ clause, roles, context }: VerbUse, sense: LexiconSense): Context {
+  const actor = roles.experiencer ?? roles.actor;
+  const hasAddressee = [roles.undergoer, ...listDependents(clause, 'oblique').map(({ phrase }) => phrase)].some(
+    (phrase) => isAnimate(phrase) && (getPronoun(phrase)?.person ?? 3) === 3,
+  );
+  return SELF_REPORTING_VERBS.has(sense.ja) && !hasAddressee
+    ? adoptTopic({ subject: actor }, context)
+    : { ...context, topic: getPronoun(actor) ?? context.topic };
+}
+
 export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, context: Context): Frame {
   const { clause, constituent, usesSubject } = applyCollocation(originalClause, originalVerb, context);
   const verb = getVerb(clause) ?? originalVerb;
@@ -152,14 +169,11 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
   );
   const use: VerbUse = { clause, verb, roles, tense, context };
   const sense = selectVerbSense(use);
-  const hasTheme = roles.themes.length > 0 || (constituent !== undefined && !usesSubject);
+  const hasTheme = roles.themes.some((theme) => !isAmountOfChange(theme, sense)) || (constituent !== undefined && !usesSubject);
   const hasObject = hasTheme || roles.undergoer !== undefined || constituent !== undefined;
   const actor = roles.experiencer ?? roles.actor;
 
-  const completion = completeVerb(clause, verb, sense, hasObject, {
-    ...context,
-    topic: getPronoun(actor) ?? context.topic,
-  });
+  const completion = completeVerb(clause, verb, sense, hasObject, getComplementContext(use, sense));
   const translation = translateInStyle(verb, sense, context.isFormal);
   const base = completion.predicate
     ? { ...completion.predicate, glosses: [...completion.predicate.glosses, ...translation.glosses] }
@@ -168,8 +182,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
   const isPassive = !isAbility && needsPassive(use, sense);
   const predicate =
     isAbility || (isPassive && !isInherentlyPassive(sense))
-      ? deriveVerb(base, isAbility ? 'potential' : 'passive')
-      : base;
+      ? deriveVerb(base, isAbility ? 'potential' : 'passive') : applyViewpoint(applyExcess(base, clause), use, sense.ja);
 
   const complements = listComplements(use, sense, isPassive, hasTheme).map((each) =>
     completion.takesObjectAsSubject && each.phrase === roles.undergoer ? { ...each, particle: 'が' } : each,

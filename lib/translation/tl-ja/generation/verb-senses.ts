@@ -1,15 +1,8 @@
 // Selects a verb's sense from its roles, and from who speaks to whom.
-import {
-  getAspect,
-  getPronoun,
-  hasClass,
-  hasGoverningModal,
-  isAnimate,
-  listDependents,
-} from '../analysis/features';
+import { getAspect, getPronoun, hasClass, hasGoverningModal, isAnimate, listDependents, listModifiers } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause } from '../analysis/tree';
+import type { Clause, NounPhrase } from '../analysis/tree';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import type { LexiconSense } from '../lexicon/store';
@@ -74,10 +67,54 @@ function isMeeting({ clause, verb, roles }: VerbUse): boolean {
   return isPlanned && roles.actor !== undefined && hasClass(roles.undergoer, 'person');
 }
 
-function isTowardSpeaker({ clause }: VerbUse): boolean {
-  return listDependents(clause, 'oblique').some(
-    ({ preposition, phrase }) => preposition === SA && getPronoun(phrase)?.ja === 'ここ',
-  );
+function listPlaces({ clause }: VerbUse): NounPhrase[] {
+  return listDependents(clause, 'oblique')
+    .filter(({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'))
+    .map(({ phrase }) => phrase);
+}
+
+/** Whether the destination is here, or the speaker's own place when somebody else goes there. */
+function isTowardSpeaker(use: VerbUse): boolean {
+  const isVisitor = getPronoun(use.roles.actor)?.person !== 1;
+  return listPlaces(use).some((place) => {
+    const owners = [place, ...listModifiers(place, 'possessor').map(({ phrase }) => phrase)];
+    const isSpeakerPlace = !isAnimate(place) || getPronoun(place) !== undefined;
+    return (
+      getPronoun(place)?.ja === 'ここ' ||
+      (isVisitor && isSpeakerPlace && owners.some((owner) => getPronoun(owner)?.person === 1))
+    );
+  });
+}
+
+function isTakenElsewhere(use: VerbUse): boolean {
+  const isCarriedBySpeaker = getPronoun(use.roles.actor)?.person === 1;
+  return isCarriedBySpeaker && listPlaces(use).length > 0 && !isTowardSpeaker(use);
+}
+
+function hasComplement({ clause }: VerbUse): boolean {
+  return listDependents(clause, 'complement').length > 0;
+}
+
+function isManufacture(use: VerbUse): boolean {
+  const { actor, undergoer } = use.roles;
+  const isOrigin = !actor && use.tense.time === 'past' && getPronoun(undergoer) && listPlaces(use).length > 0;
+  return Boolean(isOrigin) && !use.context.isFormal;
+}
+
+function hasIndefiniteObject({ roles }: VerbUse): boolean {
+  return roles.themes.some(({ head }) => head.type === 'grammatical');
+}
+
+function isCaughtFromPerson(use: VerbUse): boolean {
+  return use.roles.isActorVoice && listPlaces(use).some(isAnimate);
+}
+
+function isPassedOn({ roles }: VerbUse): boolean {
+  return isAnimate(roles.actor) && isAnimate(roles.undergoer);
+}
+
+function isFoundOut({ roles, context }: VerbUse): boolean {
+  return context.isPunctual === true && !roles.undergoer && getPronoun(roles.actor)?.person !== 3;
 }
 
 function isReported({ roles, tense, context }: VerbUse): boolean {
@@ -119,6 +156,19 @@ const SENSE_RULES: readonly SenseRule[] = [
     applies: isMislaid,
     sense: createSense('忘れる=わすれる', 'ichidan'),
   },
+  { verbs: ['残す'], applies: ({ roles }) => isAnimate(roles.undergoer), sense: createSense('置いていく=おいていく', 'godan') },
+  { verbs: ['遊びに行く'], applies: isTowardSpeaker, sense: createSense('遊び=あそび に 来る=くる', 'kuru', 'に') },
+  { verbs: ['連れて行く', '連れていく'], applies: isTowardSpeaker, sense: createSense('連れてくる=つれてくる', 'kuru') },
+  { verbs: ['ついていく'], applies: isForSpeaker, sense: createSense('ついてくる', 'kuru', 'に') },
+  { verbs: ['持ってくる'], applies: isTakenElsewhere, sense: createSense('持っていく=もっていく', 'godan') },
+  { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },
+  { verbs: ['する'], applies: isManufacture, sense: createSense('作る=つくる', 'godan') },
+  { verbs: ['作る'], applies: hasIndefiniteObject, sense: createSense('する', 'suru') },
+  { verbs: ['始まる'], applies: ({ roles }) => isAnimate(roles.actor), sense: createSense('始める=はじめる', 'ichidan') },
+  { verbs: ['試す'], applies: (use) => isDeliberate(use) && !hasComplement(use), sense: createSense('試してみる=ためしてみる', 'ichidan') },
+  { verbs: ['感染する'], applies: isCaughtFromPerson, sense: createSense('うつされる', 'ichidan') },
+  { verbs: ['感染する'], applies: isPassedOn, sense: createSense('うつす', 'godan', 'に') },
+  { verbs: ['知る'], applies: isFoundOut, sense: createSense('分かる=わかる', 'godan', 'が') },
   { verbs: ['知る'], applies: isUncertainty, sense: createSense('分かる=わかる', 'godan', 'が') },
 ];
 

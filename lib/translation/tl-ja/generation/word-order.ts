@@ -1,6 +1,8 @@
 // Puts everything before the predicate in Japanese order.
 import { getPronoun, getVerb, hasClass, isCopular, listDependents } from '../analysis/features';
-import type { Clause, Dependent, Oblique } from '../analysis/tree';
+import type { Clause, Dependent, LinkedClause, Oblique } from '../analysis/tree';
+import { SENTENCE_ADVERBS } from '../grammar/adverbs';
+import { IF } from '../grammar/conjunctions';
 import { BODY_PART, KAYSA, SA } from '../grammar/prepositions';
 import { SPEAKER } from '../grammar/pronouns';
 import { FAVOUR_VERBS } from '../grammar/verbs';
@@ -11,19 +13,13 @@ import { createInnerContext, type Constituent, type Context, type Frame } from '
 import { endClause } from './endings';
 import { isSubjectFirst, listSubordinates, translateSubordinateClause } from './linked-clauses';
 import { join, type Phrase } from './phrase';
+import { findSettingTopic, markAsTopic } from './setting-topic';
 import { adoptTopic, translateSubject } from './subject';
 
 /** The places in a clause, from left to right. */
 const POSITIONS = [
   'setOff',
-  'subject',
-  'time',
-  'adverb',
-  'oblique',
-  'complement',
-  'bodyPart',
-  'clause',
-  'manner',
+  'subject', 'time', 'adverb', 'indefiniteSubject', 'oblique', 'newSubject', 'complement', 'bodyPart', 'clause', 'collocation', 'manner',
   'preverbal',
 ] as const;
 
@@ -48,23 +44,32 @@ function getObliquePosition(
   return hasClass(phrase, 'time') && preposition !== KAYSA ? 'time' : 'oblique';
 }
 
-function placeConstituents(frame: Frame, isNegative: boolean, context: Context): PlacedPhrase[] {
+function placeConstituents(frame: Frame, topic: Oblique | undefined, isNegative: boolean, context: Context): PlacedPhrase[] {
   const firstSaPhrase = frame.obliques.find(
     ({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'),
   );
   const obliques = frame.obliques.map((oblique) => {
     const constituent = getObliqueConstituent(oblique, frame.governor, oblique === firstSaPhrase, isNegative);
-    return { constituent, position: getObliquePosition(oblique, constituent) };
+    const position = getObliquePosition(oblique, constituent);
+    return oblique === topic && position !== 'setOff'
+      ? { constituent: markAsTopic(constituent), position: 'subject' as const }
+      : { constituent, position };
   });
   return [
     ...obliques,
-    ...frame.complements.map((constituent) => ({ constituent, position: 'complement' as const })),
+    ...frame.complements.map((constituent) => ({ constituent, position: constituent.isCollocated ? ('collocation' as const) : ('complement' as const) })),
   ]
     .filter(({ constituent }) => !isImpliedSpeaker(constituent, frame))
     .map(({ constituent, position }) => ({
       position,
       phrase: translateConstituent(constituent, isNegative, context),
     }));
+}
+
+/** Manner and degree stand by the predicate, and time and attitude early in the clause. */
+function isCloseAdverb(dependent: Dependent & { type: 'adverb' | 'manner' }): boolean {
+  if (dependent.type === 'adverb') return dependent.adverb.rule.isDegree === true;
+  return !SENTENCE_ADVERBS.has(dependent.lexeme.entry.senses[0].ja);
 }
 
 /** Places a dependent that the frame has no role for. */
@@ -79,14 +84,15 @@ function placeDependent(
     case 'manner': {
       // A degree adverb grades the complement of maging: mas naging madali.
       const gradesComplement = isCopular(getVerb(clause)) && listDependents(clause, 'complement').length > 0;
-      const isClose = (dependent.type === 'manner' || dependent.adverb.rule.isDegree) && !gradesComplement;
+      const isClose = isCloseAdverb(dependent) && !gradesComplement;
       return {
         position: isClose ? 'manner' : 'adverb',
         phrase: translateAdverb(dependent, clause, isNegative, context),
       };
     }
-    case 'modal':
-      return { position: 'subject', phrase: join(dependent.modal.rule.adverb) };
+    case 'negator':
+      return { position: 'adverb', phrase: join(dependent.negation === 'emphatic' ? '決して=けっして' : '') };
+    case 'modal': return { position: 'subject', phrase: join(dependent.modal.rule.adverb) };
     case 'quotation':
       return {
         position: 'clause',
@@ -114,6 +120,20 @@ function placeDependent(
   }
 }
 
+/** What is news follows its setting (台所でコップが割れた), and 誰も follows もう and まだ. */
+function getSubjectPosition(frame: Frame, hasTopic: boolean, context: Context): PlacedPhrase['position'] {
+  const head = frame.subject?.head;
+  if (head?.type === 'grammatical' && head.noun.rule.negative) return 'indefiniteSubject';
+  const isNews = frame.isPresentational && !hasTopic && !frame.subject?.isFocused && context.level === 'main';
+  return isNews && !context.isFormal && frame.subject?.modifiers.length === 0 ? 'newSubject' : 'subject';
+}
+
+/** もし announces a supposition that opens the sentence. */
+function translateSubordinate(subordinate: LinkedClause, context: Context): Phrase {
+  const isSupposition = subordinate.conjunction === IF && context.level === 'main' && !context.isFormal;
+  return join(isSupposition ? 'もし' : '', translateSubordinateClause(subordinate, context));
+}
+
 export function translateBody(
   clause: Clause,
   frame: Frame,
@@ -123,20 +143,24 @@ export function translateBody(
   const context = adoptTopic(frame, outerContext);
   const subject = translateSubject(clause, frame, isNegative, outerContext);
   const subordinates = join(
-    ...listSubordinates(clause).map((each) => translateSubordinateClause(each, context)),
+    ...listSubordinates(clause).map((each) => translateSubordinate(each, context)),
   );
+  const hasTopic = /は、?$/.test(subject.text);
   const encliticAdverbs = join(
     clause.enclitics.includes('talaga') ? '本当に=ほんとうに' : '',
     getAspectualAdverb(clause, frame, isNegative, context),
   );
   const hasComplement = listDependents(clause, 'complement').length > 0;
+  const opensWithCondition = subordinates.text.startsWith('もし');
   const phrases: PlacedPhrase[] = [
-    {
-      position: 'subject',
-      phrase: isSubjectFirst(clause, context) ? join(subject, subordinates) : join(subordinates, subject),
-    },
+    ...(subordinates.text && isSubjectFirst(clause, context) && !opensWithCondition
+      ? [{ position: 'subject' as const, phrase: join(subject, subordinates) }]
+      : [
+          { position: 'subject' as const, phrase: subordinates },
+          { position: getSubjectPosition(frame, hasTopic, context), phrase: subject },
+        ]),
     { position: 'adverb', phrase: encliticAdverbs },
-    ...placeConstituents(frame, isNegative, context),
+    ...placeConstituents(frame, findSettingTopic(clause, frame, hasTopic, context), isNegative, context),
     ...clause.dependents.flatMap((dependent) => placeDependent(dependent, clause, isNegative, context) ?? []),
     { position: hasComplement ? 'clause' : 'preverbal', phrase: join(frame.preverbal) },
   ];

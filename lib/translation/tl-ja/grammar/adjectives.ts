@@ -8,13 +8,17 @@ import { createTable, createWordSet, type Notation } from './table';
 export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
   '難しい|簡単|易しい|やさしい|大変|安全|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
     { form: 'nonPast', suffix: 'の は' },
-  '上手|優れた|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
+  '上手|優れた|素晴らしい|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
   '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },
   'いい|良い|よい|きれい': { form: 'nonPast', suffix: 'の が' },
   '本当|明らか|確か|確実': { form: 'explanatory', suffix: 'の は' },
   'もったいない|おかしい|不思議': { form: 'explanatory', suffix: 'の は' },
   '嬉しい|うれしい|幸せ|悲しい|残念|心配|寂しい': { form: 'te', suffix: '' },
-  '準備ができた|慣れた|疲れた|飽きた': { form: 'nonPast', suffix: 'の に' },
+  '慣れた|慣れている|疲れた|飽きた|飽きている|忙しい': { form: 'nonPast', suffix: 'の に' },
+  '準備ができた|準備ができている': { form: 'nonPast', suffix: '' },
+  '怖がっている|楽しみにしている|恥ずかしがっている': { form: 'nonPast', suffix: 'の を' },
+  '待ち遠しい|待ちきれない|楽しみ': { form: 'nonPast', suffix: 'の が' },
+  確信している: { form: 'plain', suffix: 'と' },
 });
 
 /** The adverb of an adjective, where it is not the regular く or に form. */
@@ -38,6 +42,7 @@ export const ADJECTIVE_PARTICLES = createTable<Notation>({
   '近い|似た|似ている|優しい|親切|厳しい|悪い|いい|良い|必要|大切|重要|便利|十分|有効|適切|弱い|強い|夢中|熱心|真剣|危険':
     'に',
   'いっぱい|忙しい|有名': 'で',
+  '簡単|難しい|大変|無理|つらい': 'に は',
 });
 
 /** Adjectives that become a suffix of their verb: madaling mabasag, 割れやすい. */
@@ -54,6 +59,17 @@ export const POSTURES = createWordSet(
 /** What an adjective becomes when it evaluates an action. */
 export const ACTION_ADJECTIVES = createTable<JapaneseWord>({
   'おいしい|美味しい': { ja: '楽しい', reading: 'たのしい', wordClass: 'i-adjective' },
-  優れた: { ja: '上手', reading: 'じょうず', wordClass: 'na-adjective' },
+  もったいない: { ja: '残念', reading: 'ざんねん', wordClass: 'na-adjective' },
+  '優れた|素晴らしい|優秀': { ja: '上手', reading: 'じょうず', wordClass: 'na-adjective' },
   きれい: { ja: 'いい', reading: 'いい', wordClass: 'i-adjective' },
+});
+
+/** What an adjective becomes when it is said of the speaker, or asked of the listener. */
+export const FIRST_PERSON_ADJECTIVES = createTable<JapaneseWord>({
+  怖がっている: { ja: '怖い', reading: 'こわい', wordClass: 'i-adjective' },
+});
+
+/** What an adjective becomes when it is said of a person. */
+export const PERSONAL_ADJECTIVES = createTable<JapaneseWord>({
+  確か: { ja: '確信している', reading: 'かくしんしている', wordClass: 'ichidan' },
 });

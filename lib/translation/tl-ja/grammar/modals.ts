@@ -29,6 +29,12 @@ export interface Modal {
   otherActor?: Auxiliary;
   /** For a statement about somebody else's feelings, which Japanese reports as behaviour. */
   thirdPerson?: Auxiliary;
+  /** For a statement in talk, as opposed to a notice. */
+  spoken?: Auxiliary;
+  /** For a statement in talk whose actor is the listener. */
+  listener?: Auxiliary;
+  /** For a noun or an adjective. */
+  descriptive?: Auxiliary;
   /** For a completed verb: dapat nagdala ka. */
   unfulfilled?: Auxiliary;
   /** For hindi on both sides of the modal. */
@@ -83,8 +89,9 @@ const THINK = afterClause('plain', ' と 思う=おもう', 'godan');
 export const NOT_NECESSARILY = afterClause('attributive', ' わけ', 'noun', true);
 
 export const SOFTENER = afterClause('explanatory', ' の', 'noun');
-export const EXPECTATION: Auxiliary = { ...afterClause('attributive', ' はず', 'noun'), isPast: true };
-export const REGRET: Auxiliary = { ...afterClause('conditional', ' よい', 'i-adjective'), isPast: true };
+export const REGRET: Auxiliary = { ...afterVerb('conditional', ' よい', 'i-adjective'), isPast: true };
+export const ABOUT_TO: Auxiliary = { ...afterVerb('dictionary', ' ところ', 'noun'), isPast: true };
+export const SUGGESTION: Modal = { affirmative: afterClause('conditional', ' どう', 'noun') };
 
 export const DESIRE: Modal = {
   affirmative: WANT,
@@ -92,6 +99,10 @@ export const DESIRE: Modal = {
   otherActor: WANT_OTHER,
   thirdPerson: afterVerb('continuative', 'たがっている', 'ichidan'),
   predicate: { ja: '好き=すき', wordClass: 'na-adjective', particle: 'が' },
+  hasExperiencer: true,
+};
+export const PREFERENCE: Modal = {
+  affirmative: afterVerb('dictionary', ' 方=ほう が いい', 'i-adjective'),
   hasExperiencer: true,
 };
 export const AVERSION: Modal = {
@@ -124,6 +135,7 @@ const PERMISSION: Modal = {
   affirmative: CAN,
   beforeNegation: afterVerb('negativeStem', 'なくても いい', 'i-adjective'),
   permission: MAY,
+  listener: MAY,
   betweenNegations: MUST,
   request: afterVerb('te', ' もらえる', 'ichidan'),
   negativeRequest: afterVerb('negative', 'で もらえる', 'ichidan'),
@@ -137,6 +149,7 @@ export const MODALS = createTable<Modal>({
   'ayaw|ayaw na ayaw': AVERSION,
   'kailangan|kinakailangan|kakailanganin|kailanganin|need': {
     affirmative: afterVerb('dictionary', ' 必要=ひつよう が ある', 'godan'),
+    spoken: MUST,
     negated: afterVerb('dictionary', ' 必要=ひつよう は ある', 'godan', true),
     beforeNegation: MUST_NOT,
     predicate: { ja: '必要=ひつよう', wordClass: 'na-adjective', particle: 'が' },
@@ -183,7 +196,7 @@ export const MODALS = createTable<Modal>({
   tapos: COMPLETION,
   'balak|plano': { affirmative: afterVerb('dictionary', ' つもり', 'noun'), hasExperiencer: true, cost: 0.5 },
   'muntik|muntikan|kamuntik': {
-    affirmative: { ...afterVerb('dictionary', ' ところ', 'noun'), isPast: true },
+    affirmative: ABOUT_TO,
   },
   baka: {
     gloss: 'かもしれない',
@@ -191,7 +204,8 @@ export const MODALS = createTable<Modal>({
     isEvidential: true,
   },
   posible: { affirmative: POSSIBLY, isEvidential: true, cost: 0.3 },
-  'parang|tila|mukha|para bang|animo': APPEARANCE,
+  'parang|tila|para bang|animo': APPEARANCE,
+  mukha: { ...APPEARANCE, descriptive: afterClause('attributive', ' よう に 見える=みえる', 'ichidan') },
   'siguro|marahil|malamang|maybe': { affirmative: THINK, adverb: 'たぶん', isEvidential: true },
   'sa tingin ko|sa palagay ko|tingin ko|palagay ko|sa aking palagay|i think|sa opinyon ko': {
     affirmative: THINK,
@@ -218,10 +232,11 @@ export const MODALS = createTable<Modal>({
 /** Enclitics that act as modals. */
 export const ENCLITIC_MODALS = createTable<Modal>({ raw: HEARSAY, 'yata|ata': APPEARANCE });
 
-export type Negation = 'plain' | 'prohibitive';
+export type Negation = 'plain' | 'emphatic' | 'prohibitive';
 
 export const NEGATORS = createTable<Negation>({
-  'hindi|hinding-hindi|hinding hindi': 'plain',
+  hindi: 'plain',
+  'hinding-hindi|hinding hindi': 'emphatic',
   huwag: 'prohibitive',
 });
 

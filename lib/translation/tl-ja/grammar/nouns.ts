@@ -52,6 +52,7 @@ export const SOMETHING: GrammaticalNoun = { ja: '何か=なにか', negative: '�
 export const EVERYTHING: GrammaticalNoun = { ja: 'すべて' };
 export const EVERYONE: GrammaticalNoun = { ja: 'みんな', semanticClass: 'person' };
 const ONESELF: GrammaticalNoun = { ja: '自分=じぶん', semanticClass: 'person' };
+export const WHICH_OF_TWO: GrammaticalNoun = { ja: 'どちら', isQuestion: true };
 export const WHAT: GrammaticalNoun = { ja: '何=なに', isQuestion: true };
 
 export const GRAMMATICAL_NOUNS = createTable<GrammaticalNoun>({

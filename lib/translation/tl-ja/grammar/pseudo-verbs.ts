@@ -67,6 +67,7 @@ export const PAST_PSEUDO_VERBS = ['sabi', 'akala', 'galing'];
 /** The pseudo-verbs that need a clause, and are nouns without one. */
 export const REPORTING_PSEUDO_VERBS = ['sabi', 'akala', 'isip'];
 
+export const BECOME = createPseudoVerb('maging', 'なる', 'なる', 'godan', 'に', 'actor');
 export const TAKE_TIME = createPseudoVerb('tumagal', 'かかる', 'かかる', 'godan', 'が', 'actor');
 
 /** Verbs whose complement has no marker: maging doktor. */

@@ -1,6 +1,4 @@
 // Rules keyed by the Japanese verb, which covers every Tagalog word that translates to it.
-import type { ClauseEnding } from './conjunctions';
-import type { Auxiliary } from './modals';
 import { createTable, createWordSet, type Notation } from './table';
 
 /** A sa phrase of place marks where these end up (に), not where they happen (で). */
@@ -21,7 +19,7 @@ export const PLACE_PARTICLES = createTable<Notation>({
 
 /** A sa phrase of person is the source of these. */
 export const SOURCE_VERBS = createWordSet(
-  'もらう 受け取る 借りる 買う 盗む 受ける 学ぶ 習う 取る 手に入れる 得る',
+  'もらう 受け取る 借りる 買う 盗む 受ける 学ぶ 習う 取る 採る 奪う 手に入れる 得る',
 );
 
 /** These state a lasting fact in the plain present, and take no ている. */
@@ -48,48 +46,6 @@ export const QUOTING_VERBS = createWordSet(`
   予想する 予測する 判断する 見なす みなす 推定する 認める 知らせる 警告する 提案する 想像する 望む 願う 疑う 付け加える 言及する 宣言する
   思い込む 尋ねる 表明する 明らかにする 結論づける 非難する 告げる 報じる 推測する 確信する 強調する 教える 頼む 決める 分かる わかる 語る 証言する 指摘する 思っている 言っている
 `);
-
-/** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
-export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
-  '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'continuative', suffix: 'に' },
-  '言う|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
-    { form: 'nonPast', suffix: 'よう に' },
-  '禁じる|禁止する|許可する|許す|拒否する|断る|認める': { form: 'nonPast', suffix: 'こと を' },
-  '防ぐ|止める|避ける|妨げる|忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
-  '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
-  '学ぶ|覚える|習う|教える': { form: 'nonPast', suffix: '方法=ほうほう を' },
-  '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
-  約束する: { form: 'nonPast', suffix: 'と' },
-});
-
-/** Verbs that become an auxiliary of their complement: nagsimulang umulan, 降り始めた. */
-export const AUXILIARY_VERBS = createTable<Auxiliary>({
-  '始まる|始める|開始する': {
-    after: { verbForm: 'continuative' },
-    suffix: '始める=はじめる',
-    wordClass: 'ichidan',
-  },
-  '続く|続ける': { after: { verbForm: 'continuative' }, suffix: '続ける=つづける', wordClass: 'ichidan' },
-  '終わる|終える': { after: { verbForm: 'continuative' }, suffix: '終える=おえる', wordClass: 'ichidan' },
-  '試みる|努力する': { after: { verbForm: 'volitional' }, suffix: ' と する', wordClass: 'suru' },
-  '試す|挑戦する': { after: { verbForm: 'te' }, suffix: 'みる', wordClass: 'ichidan' },
-  恥ずかしがる: {
-    after: { verbForm: 'dictionary' },
-    suffix: ' の が 恥ずかしい=はずかしい',
-    wordClass: 'i-adjective',
-  },
-  '怖がる|恐れる': {
-    after: { verbForm: 'dictionary' },
-    suffix: ' の が 怖い=こわい',
-    wordClass: 'i-adjective',
-  },
-  できる: { after: { verbForm: 'dictionary' }, suffix: ' こと が できる', wordClass: 'ichidan' },
-  '確かめる|確認する|保証する': {
-    after: { verbForm: 'dictionary' },
-    suffix: ' よう に する',
-    wordClass: 'suru',
-  },
-});
 
 /** After these, a kung clause means "whether". */
 export const ASKING_VERBS = createWordSet(`
@@ -126,7 +82,7 @@ export const RECIPIENT_VERBS = createWordSet(
 
 /** The involuntary verbs that happen to people rather than to things. */
 export const HUMAN_EVENT_VERBS = createWordSet(
-  '分かる 感じる 経験する 気づく 知る 失う なくす 死ぬ 亡くなる 助かる 遅れる 倒れる 治る 影響を受ける 見える 聞こえる',
+  '分かる 感じる 経験する 気づく 知る 失う なくす 死ぬ 亡くなる 助かる 遅れる 倒れる 治る 影響を受ける 見える 聞こえる 傷つく けがをする 感染する 病気になる',
 );
 
 /** What people do with a language. */
@@ -172,3 +128,9 @@ export const CHANGE_VERBS = createWordSet(
 export const DURATIVE_VERBS = createWordSet(
   '働く 住む 待つ 休む 続く 続ける 寝る とどまる 滞在する 勉強する 飲む 食べる 使う ある いる 避ける 保管する 保つ 押さえる 冷やす 煮る 有効 入院する 暮らす',
 );
+
+/** "Already?" with these asks whether it has ever happened. */
+export const LIFE_EVENT_VERBS = createWordSet('診断する 診断される 入院する 手術する 手術を受ける 輸血する 妊娠する 外国に行く');
+
+/** Their sa phrase is a matter rather than a place, even when it is dito or doon. */
+export const ATTITUDE_VERBS = createWordSet('慣れる 賛成する 同意する 反対する 満足する 驚く 飽きる 気づく 答える');

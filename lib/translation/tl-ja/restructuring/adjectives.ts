@@ -1,4 +1,5 @@
 // Adjectives that Japanese turns into adverbs, suffixes, comparisons or verbs.
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import {
   getSemanticClass,
   getSubject,
@@ -40,8 +41,9 @@ export const readAdjectiveAsManner: Rewrite = (clause) => {
     (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja)) &&
     (isInfinitiveClause(complement.clause) ||
       (getSubject(complement.clause) !== undefined && getSubject(clause) !== undefined));
-  if (
-    isEvaluation ||
+  // A state such as takot is no manner, so its negation must not move to the verb.
+  const isDeniedState = isNegated(clause) && (isJapaneseVerb(sense) || sense.wordClass === 'past-verb');
+  if ( isEvaluation || isDeniedState ||
     isNegated(complement.clause) ||
     listDependents(complement.clause, 'modal').length > 0 ||
     (getSubject(clause) && getSubject(complement.clause))

@@ -1,4 +1,5 @@
 // What every rewrite uses to edit a clause.
+import type { Lexeme } from '../analysis/lexemes';
 import type { Span } from '../analysis/spans';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
 
@@ -22,6 +23,14 @@ export function createArgument(argumentCase: 'ang' | 'ng', phrase: NounPhrase): 
 
 export function replaceDependent(clause: Clause, old: Dependent, replacement: Dependent): Clause {
   return { ...clause, dependents: clause.dependents.map((each) => (each === old ? replacement : each)) };
+}
+
+export function removeDependents(clause: Clause, ...removed: Dependent[]): Clause {
+  return { ...clause, dependents: clause.dependents.filter((each) => !removed.includes(each)) };
+}
+
+export function replaceVerb(clause: Clause, lexeme: Lexeme): Clause {
+  return { ...clause, predicate: { type: 'verb', lexeme } };
 }
 
 export function withoutSubject(clause: Clause): Dependent[] {

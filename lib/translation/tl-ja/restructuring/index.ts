@@ -24,11 +24,18 @@ import {
   undoExistentialState,
   undoQuantifierCleft,
 } from './clefts';
+import { markFavouredSide, readAsInferiority, readAsPreference, readAsSlightlyMore } from './comparison';
 import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
-import { readAsAccident, selectDurationSense } from './verbs';
+import { readAsElapsedTime, readPaAsSince } from './elapsed-time';
+import { readAsOnly } from './exceptions';
+import { linkExcess, linkPurpose, linkResult } from './links';
+import { dropRepeatedAddressee, lowerObject, readBareVerbAsObjectVoice, readSaAsPartitive, releaseTheme } from './participants';
+import { readAsAccident, readAsSuggestion, readVerbAsManner, selectDurationSense } from './verbs';
 
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
+  readAsOnly,
+  readSaAsPartitive,
   undoExistentialState,
   makeDateTheSubject,
   refocusPronoun,
@@ -45,8 +52,22 @@ const REWRITES = [
   undoExistentialRelative,
   readAdjectiveAsManner,
   raiseSubject,
-  readAsAccident,
-  selectDurationSense,
+  // A cleft or an existential hides these constructions until it is undone.
+  readSaAsPartitive,
+  readBareVerbAsObjectVoice,
+  releaseTheme,
+  lowerObject,
+  dropRepeatedAddressee,
+  readAsSlightlyMore,
+  readAsPreference,
+  markFavouredSide,
+  readAsInferiority,
+  readAsElapsedTime,
+  readPaAsSince,
+  linkExcess,
+  linkPurpose,
+  linkResult,
+  readVerbAsManner, readAsSuggestion, readAsAccident, selectDurationSense,
   listAvoidedActions,
   distributeOperators,
   mergeBodyPart,

@@ -1,9 +1,13 @@
 // Verbs that Japanese replaces in one construction.
-import { getVerb, hasClass, listArguments, listDependents } from '../analysis/features';
+import { getAspect, getPronoun, getSubject, getVerb, hasClass, isInfinitiveClause, listArguments, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
+import { SUGGESTION } from '../grammar/modals';
+import { ADVERBIAL_VERBS } from '../grammar/verb-complements';
+import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
-import { mergeClauses, type Rewrite } from './editing';
+import { mergeClauses, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
 
 const INTRANSITIVE = { particle: null, isTransitive: false };
 /** The sense that a root has with a duration. */
@@ -30,7 +34,7 @@ export const readAsAccident: Rewrite = (clause) => {
   const [negator] = listDependents(clause, 'negator');
   const [complement] = listDependents(clause, 'complement');
   const action = complement && getVerb(complement.clause);
-  if (verb?.entry.root !== 'sadya' || negator?.negation !== 'plain' || !complement || !action)
+  if (verb?.entry.root !== 'sadya' || !negator || negator.negation === 'prohibitive' || !complement || !action)
     return undefined;
   const manner: Dependent = {
     type: 'manner',
@@ -41,4 +45,37 @@ export const readAsAccident: Rewrite = (clause) => {
     ...complement.clause,
     predicate: { type: 'verb', lexeme: { ...action, steps: ['completed'] } },
   });
+};
+
+/** In "Nagmadali siyang umuwi", the first verb says how the second is done, and gives it its aspect. */
+export const readVerbAsManner: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const adverb = ADVERBIAL_VERBS.get(verb?.entry.senses[0].ja ?? '');
+  const [complement] = listDependents(clause, 'complement');
+  const action = complement && getVerb(complement.clause);
+  if (!verb || !adverb || !action || !isInfinitiveClause(complement.clause)) return undefined;
+  if (isNegated(clause) || isNegated(complement.clause)) return undefined;
+  const hasActorSubject = verb.entry.voice === 'actor' && action.entry.voice !== 'actor';
+  const dependents = clause.dependents.map((each): Dependent => {
+    if (each === complement) return { type: 'adverb', adverb: { rule: { ja: adverb }, span: verb.span } };
+    const isActor = each.type === 'argument' && each.phrase === getSubject(clause) && hasActorSubject;
+    return isActor ? { ...each, case: 'ng' } : each;
+  });
+  const steps = verb.steps.filter((step) => step === 'completed' || step === 'ongoing' || step === 'future');
+  return mergeClauses(clause, dependents, replaceVerb(complement.clause, { ...action, steps }));
+};
+
+/** "Bakit hindi mo tawagan?" suggests doing it, where the completed aspect would ask for a reason. */
+export const readAsSuggestion: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const why = listDependents(clause, 'adverb').find(({ adverb }) => adverb.span.key === 'bakit');
+  const [negator] = listDependents(clause, 'negator');
+  if (!verb || !why || !negator || listDependents(clause, 'modal').length > 0) return undefined;
+  const isDeliberate = getAspect(verb) === 'infinitive' && !isPotentive(verb.entry) && !verb.steps.includes('ability');
+  const isListener = listArguments(clause, verb.entry.voice === 'actor' ? 'ang' : 'ng').some(
+    ({ phrase }) => getPronoun(phrase)?.person === 2,
+  );
+  if (!isDeliberate || !isListener || verb.entry.affixClass === 'ma') return undefined;
+  const suggestion: Dependent = { type: 'modal', modal: { rule: SUGGESTION, span: why.adverb.span } };
+  return removeDependents(replaceDependent(clause, why, suggestion), negator);
 };

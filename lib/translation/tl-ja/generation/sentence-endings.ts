@@ -1,0 +1,80 @@
+// What a main clause adds to its predicate for the listener: のです, でしょう, か and ね.
+import { getAspect, getPronoun, getVerb, listDependents } from '../analysis/features';
+import type { Clause } from '../analysis/tree';
+import type { Auxiliary } from '../grammar/modals';
+import { INVOLUNTARY_VERBS } from '../grammar/verbs';
+import type { JapaneseClause } from './context';
+import { addAuxiliary } from './endings';
+
+interface SentenceEnding {
+  applies: (clause: Clause, isQuestion: boolean) => boolean;
+  end: (translation: JapaneseClause) => JapaneseClause;
+}
+
+const SPOKEN_EXPLANATION: Auxiliary = { after: { clauseForm: 'explanatory' }, suffix: ' ん', wordClass: 'noun' };
+const EXPLANATION: Auxiliary = { ...SPOKEN_EXPLANATION, suffix: ' の' };
+
+function hasAdverb(clause: Clause, spelling: RegExp): boolean {
+  return clause.dependents.some(
+    (each) =>
+      (each.type === 'adverb' && spelling.test(each.adverb.span.key)) ||
+      (each.type === 'manner' && spelling.test(each.lexeme.span.key)),
+  );
+}
+
+function isPlainFuture(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  return verb !== undefined && getAspect(verb) === 'future' && listDependents(clause, 'modal').length === 0;
+}
+
+/** "Saan tayo kakain?" asks what the two of them shall do. */
+function asksForProposal(clause: Clause, isQuestion: boolean): boolean {
+  const verb = getVerb(clause);
+  const actorCase = verb?.entry.voice === 'actor' ? 'ang' : 'ng';
+  return (
+    isQuestion &&
+    isPlainFuture(clause) &&
+    listDependents(clause, 'negator').length === 0 &&
+    /^(um|mag|in|i)$/.test(verb?.entry.affixClass ?? '') &&
+    !INVOLUNTARY_VERBS.has(verb?.entry.senses[0].ja ?? '') &&
+    !hasAdverb(clause, /^bakit$/) &&
+    listDependents(clause, 'argument').some((each) => each.case === actorCase && getPronoun(each.phrase)?.isInclusive)
+  );
+}
+
+/** The speaker is sure of, or foresees, what somebody or something else will do. */
+function isPrediction(clause: Clause, isQuestion: boolean): boolean {
+  const hasSpeaker = listDependents(clause, 'argument').some(({ phrase }) => getPronoun(phrase)?.person === 1);
+  return !isQuestion && !hasSpeaker && isPlainFuture(clause) && hasAdverb(clause, /^(tiyak|sigurado)/);
+}
+
+/** The first ending that applies wins. */
+const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
+  {
+    applies: (clause, isQuestion) => isQuestion && clause.enclitics.includes('kaya'),
+    end: (translation) => ({ ...translation, mood: 'conjecture' }),
+  },
+  { applies: isPrediction, end: (translation) => ({ ...translation, mood: 'conjecture' }) },
+  { applies: asksForProposal, end: (translation) => ({ ...translation, mood: 'invitation' }) },
+  {
+    applies: (clause, isQuestion) => isQuestion && hasAdverb(clause, /^(bakit|ba't)$/),
+    // A suggestion, which ends in どう, asks for no reason.
+    end: (translation) => translation.predicate.text.endsWith('どう') ? translation : addAuxiliary(translation, EXPLANATION),
+  },
+  {
+    applies: (clause, isQuestion) => !isQuestion && clause.enclitics.includes('pala'),
+    end: (translation) => ({ ...addAuxiliary(translation, SPOKEN_EXPLANATION), finalParticle: 'ね' }),
+  },
+  {
+    applies: (clause, isQuestion) => !isQuestion && clause.enclitics.includes('kasi'),
+    end: (translation) => addAuxiliary(translation, SPOKEN_EXPLANATION),
+  },
+];
+
+export function applySentenceEnding(translation: JapaneseClause, clause: Clause, isQuestion: boolean): JapaneseClause {
+  if (translation.mood !== 'statement' || translation.finalParticle) return translation;
+  // The sentence ends with the last coordinated clause.
+  const [coordinate] = listDependents(clause, 'coordinate');
+  if (coordinate) return applySentenceEnding(translation, coordinate.clause, isQuestion);
+  return SENTENCE_ENDINGS.find(({ applies }) => applies(clause, isQuestion))?.end(translation) ?? translation;
+}

@@ -1,0 +1,64 @@
+// The auxiliaries with which Japanese says how an event concerns the speaker.
+import { getPronoun, hasGoverningModal, listDependents } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import { PARA, SA } from '../grammar/prepositions';
+import { HELPFUL_VERBS, MISHAP_VERBS } from '../grammar/viewpoint-verbs';
+import type { LexiconSense } from '../lexicon/store';
+import { attach, inflect, makeInflectable, type Inflectable } from './phrase';
+import type { VerbUse } from './verb-senses';
+
+interface ViewpointRule {
+  applies: (use: VerbUse, japaneseVerb: string) => boolean;
+  suffix: string;
+  wordClass: LexiconSense['wordClass'];
+}
+
+function isFavour({ clause, verb, roles, tense, context }: VerbUse, japaneseVerb: string): boolean {
+  const recipients = listDependents(clause, 'oblique')
+    .filter(({ preposition }) => preposition === SA || preposition === PARA)
+    .map(({ phrase }) => phrase);
+  return (
+    (HELPFUL_VERBS.has(japaneseVerb) || (verb.entry.voice === 'beneficiary' && !japaneseVerb.endsWith('くれる'))) &&
+    [roles.undergoer, ...recipients].some((phrase) => getPronoun(phrase)?.person === 1) &&
+    (roles.actor !== undefined || (roles.isActorVoice && context.antecedent !== undefined)) &&
+    getPronoun(roles.actor)?.person !== 1 &&
+    tense.isFinite &&
+    !hasGoverningModal(clause)
+  );
+}
+
+function isNews({ clause, tense, context }: VerbUse): boolean {
+  return tense.time === 'past' && context.level === 'main' && !context.isFormal && !isNegated(clause);
+}
+
+/** The na- and ma- forms say that it was not intended. */
+function isMishap(use: VerbUse, japaneseVerb: string): boolean {
+  const isUnintended = use.verb.steps.includes('ability') || /^ma($|-|i)/.test(use.verb.entry.affixClass ?? '');
+  return isNews(use) && !use.context.isQuestion && isUnintended && MISHAP_VERBS.has(japaneseVerb);
+}
+
+/** With no destination named, somebody else returns to where the speaker is. */
+function isArrival(use: VerbUse, japaneseVerb: string): boolean {
+  const hasDestination = listDependents(use.clause, 'oblique').some(({ preposition }) => preposition === SA);
+  return japaneseVerb === '戻る' && !hasDestination && getPronoun(use.roles.actor)?.person !== 1;
+}
+
+function isOnset(use: VerbUse, japaneseVerb: string): boolean {
+  const isSudden = listDependents(use.clause, 'adverb').some(({ adverb }) => adverb.span.key === 'bigla');
+  return japaneseVerb.endsWith('が降る') && isNews(use) && isSudden;
+}
+
+/** The first rule that applies wins. */
+const VIEWPOINT_RULES: readonly ViewpointRule[] = [
+  { applies: isFavour, suffix: 'くれる', wordClass: 'ichidan' },
+  { applies: isMishap, suffix: 'しまう', wordClass: 'godan' },
+  { applies: isArrival, suffix: 'くる', wordClass: 'kuru' },
+  { applies: isOnset, suffix: 'くる', wordClass: 'kuru' },
+];
+
+export function applyViewpoint(predicate: Inflectable, use: VerbUse, japaneseVerb: string): Inflectable {
+  const rule = VIEWPOINT_RULES.find(({ applies }) => applies(use, japaneseVerb));
+  return rule && !use.tense.isExperience
+    ? makeInflectable(attach(inflect(predicate, 'te'), rule.suffix), rule.wordClass)
+    : predicate;
+}

@@ -1,0 +1,69 @@
+// How a Japanese verb takes a clause as its complement.
+import type { ClauseEnding } from './conjunctions';
+import type { Auxiliary } from './modals';
+import { createTable, createWordSet, type Notation } from './table';
+
+/** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
+export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
+  '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'continuative', suffix: 'に' },
+  '言う|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
+    { form: 'nonPast', suffix: 'よう に' },
+  '禁じる|禁止する|許可する|許す|拒否する|断る|認める': { form: 'nonPast', suffix: 'こと を' },
+  '防ぐ|止める|避ける|妨げる|忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
+  '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
+  '学ぶ|覚える|習う|教える': { form: 'nonPast', suffix: '方法=ほうほう を' },
+  '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
+  約束する: { form: 'nonPast', suffix: 'と' },
+'うれしく思う|喜ぶ|疲れる|驚く|感謝する|楽しむ|安心する': { form: 'te', suffix: '' },
+'飽きる|慣れている': { form: 'nonPast', suffix: 'の に' },
+});
+
+/** Verbs that become an auxiliary of their complement: nagsimulang umulan, 降り始めた. */
+export const AUXILIARY_VERBS = createTable<Auxiliary>({
+  '始まる|始める|開始する': {
+    after: { verbForm: 'continuative' },
+    suffix: '始める=はじめる',
+    wordClass: 'ichidan',
+  },
+  '続く|続ける': { after: { verbForm: 'continuative' }, suffix: '続ける=つづける', wordClass: 'ichidan' },
+  '終わる|終える': { after: { verbForm: 'continuative' }, suffix: '終える=おえる', wordClass: 'ichidan' },
+  '試みる|努力する': { after: { verbForm: 'volitional' }, suffix: ' と する', wordClass: 'suru' },
+  '試す|挑戦する': { after: { verbForm: 'te' }, suffix: 'みる', wordClass: 'ichidan' },
+  恥ずかしがる: {
+    after: { verbForm: 'dictionary' },
+    suffix: ' の が 恥ずかしい=はずかしい',
+    wordClass: 'i-adjective',
+  },
+  '怖がる|恐れる': {
+    after: { verbForm: 'dictionary' },
+    suffix: ' の が 怖い=こわい',
+    wordClass: 'i-adjective',
+  },
+  できる: { after: { verbForm: 'dictionary' }, suffix: ' こと が できる', wordClass: 'ichidan' },
+  '確かめる|確認する|保証する': {
+    after: { verbForm: 'dictionary' },
+    suffix: ' よう に する',
+    wordClass: 'suru',
+  },
+});
+
+/** Verbs that become an adverb of their complement: nagmadaling umuwi, 急いで帰った. */
+export const ADVERBIAL_VERBS = createTable<Notation>({
+  急ぐ: '急いで=いそいで',
+  '間違える|間違う': '間違えて=まちがえて',
+  覚えておく: '忘れず=わすれず に',
+});
+
+/** Their complement is an errand, and takes に: 買いに行く. */
+export const MOTION_VERBS = createWordSet('行く 来る 帰る 戻る 出かける 寄る');
+
+/** Their infinitive complement is what the addressee is to do. */
+export const COMMANDING_VERBS = createWordSet('言う 伝える 頼む お願いする 助言する 命じる 指示する 求める 勧める 注意する');
+
+/** Their ang phrase is the object of a complement that lacks one. */
+export const OBJECT_SHARING_VERBS = createWordSet(
+  '試す 試みる 忘れる 始める 続ける 決める うれしく思う 見える 見る 聞こえる 拒否する 避ける',
+);
+
+/** People usually say these of themselves. */
+export const SELF_REPORTING_VERBS = createWordSet('言う 述べる 約束する 認める 答える 決める 後悔する');

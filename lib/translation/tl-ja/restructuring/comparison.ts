@@ -1,0 +1,94 @@
+// mas and kasing-: Japanese marks the favoured side or the standard, and leaves the adjective as it is.
+import { getPronoun, getSubject, hasClass, isQuestionPhrase, listDependents } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import { MORE } from '../grammar/adverbs';
+import { DESIRE, PREFERENCE } from '../grammar/modals';
+import { WHICH_OF_TWO } from '../grammar/nouns';
+import { KAYSA } from '../grammar/prepositions';
+import { removeDependents, replaceDependent, type Rewrite } from './editing';
+
+const EQUATIVE_PREFIX = /^(同じくらい|おなじ ?くらい ?)/;
+
+function findComparative(clause: Clause): Dependent | undefined {
+  return listDependents(clause, 'adverb').find(({ adverb }) => adverb.rule === MORE);
+}
+
+/** Makes sino or alin ask about two things. Any other phrase is returned as it is. */
+export function askWhichOfTwo(phrase: NounPhrase): NounPhrase {
+  const { head } = phrase;
+  if (head.type !== 'grammatical' || !/^(sino|alin)$/.test(head.noun.span.key)) return phrase;
+  const rule = { ...WHICH_OF_TWO, semanticClass: head.noun.rule.semanticClass };
+  return { ...phrase, head: { ...head, noun: { ...head.noun, rule } } };
+}
+
+/** Whether the subject is compared with another thing, rather than with itself at another time or place. */
+function comparesSubject(clause: Clause, subject: NounPhrase): boolean {
+  if (isQuestionPhrase(subject)) return true;
+  const hasSetting = clause.dependents.some(
+    (each) =>
+      each.type === 'subordinate' ||
+      each.type === 'modal' ||
+      each.type === 'coordinate' ||
+      (each.type === 'oblique' && !hasClass(each.phrase, 'person')),
+  );
+  const changes = clause.enclitics.some((enclitic) => /^(na|pa|sana)$/.test(enclitic));
+  return !hasSetting && !changes && !getPronoun(subject)?.person && !hasClass(subject, 'body', 'illness');
+}
+
+/** "Mas mura ito" and "Mas gusto ko ang tsaa" → これの方が安い, お茶の方が好き. */
+export const markFavouredSide: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const comparative = findComparative(clause);
+  const subject = listDependents(clause, 'argument').find((each) => each.phrase === getSubject(clause));
+  if (!comparative || !subject || isNegated(clause)) return undefined;
+  const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  const isPreference = predicate.type === 'modal' && predicate.modal.rule === DESIRE;
+  const isComparison = predicate.type === 'adjective' && !hasStandard && comparesSubject(clause, subject.phrase);
+  if (!isPreference && !isComparison) return undefined;
+  const phrase = isQuestionPhrase(subject.phrase)
+    ? askWhichOfTwo(subject.phrase)
+    : { ...subject.phrase, isFocused: true, enclitics: ['mas'] };
+  return removeDependents(replaceDependent(clause, subject, { ...subject, phrase }), comparative);
+};
+
+/** "Mas gusto kong maglakad" prefers the action, and does not want more of it. */
+export const readAsPreference: Rewrite = (clause) => {
+  const comparative = findComparative(clause);
+  const desire = comparative && clause.dependents[clause.dependents.indexOf(comparative) + 1];
+  if (!comparative || desire?.type !== 'modal' || desire.modal.rule !== DESIRE) return undefined;
+  const preference: Dependent = { ...desire, modal: { ...desire.modal, rule: PREFERENCE } };
+  return removeDependents(replaceDependent(clause, desire, preference), comparative);
+};
+
+/** "Mas malaki nang kaunti" is もう少し大きい. */
+export const readAsSlightlyMore: Rewrite = (clause) => {
+  const comparative = findComparative(clause);
+  const slightly = listDependents(clause, 'adverb').find(({ adverb }) => adverb.span.key.endsWith('kaunti'));
+  const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  if (!comparative || !slightly || hasStandard) return undefined;
+  const adverb = { ...slightly.adverb, rule: { ja: 'もう 少し=すこし', isDegree: true } };
+  return removeDependents(replaceDependent(clause, comparative, { type: 'adverb', adverb }), slightly);
+};
+
+/** "Hindi kasinglaki ng aso" says that it is smaller: 犬ほど大きくない. */
+export const readAsInferiority: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'adjective' || !isNegated(clause)) return undefined;
+  const { entry } = predicate.lexeme;
+  const [{ ja, reading, wordClass }] = entry.senses;
+  if (!EQUATIVE_PREFIX.test(ja)) return undefined;
+  const sense = {
+    ja: ja.replace(EQUATIVE_PREFIX, ''),
+    reading: reading.replace(EQUATIVE_PREFIX, ''),
+    wordClass,
+    particle: null,
+  };
+  const dependents = clause.dependents.map((each): Dependent => {
+    const isStandard =
+      (each.type === 'argument' && each.case === 'ng') || (each.type === 'oblique' && each.preposition === KAYSA);
+    return isStandard ? { type: 'oblique', preposition: { ...KAYSA, adverbial: 'ほど' }, phrase: each.phrase } : each;
+  });
+  const lexeme = { ...predicate.lexeme, entry: { ...entry, senses: [sense] as [typeof sense] } };
+  return { ...clause, predicate: { ...predicate, lexeme }, dependents };
+};

@@ -1,0 +1,37 @@
+// How long something has lasted, and since when.
+import { getSubject, getVerb, hasClass, listDependents } from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Dependent, NounPhrase } from '../analysis/tree';
+import { MULA, SA } from '../grammar/prepositions';
+import { BECOME } from '../grammar/pseudo-verbs';
+import { NO_SPAN, replaceDependent, type Rewrite } from './editing';
+
+/** "Tatlong taon na mula nang dumating ako" → 来てから3年になります. */
+export const readAsElapsedTime: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const hasStart = listDependents(clause, 'subordinate').some(({ conjunction }) => conjunction.suffix.startsWith('から'));
+  if (!hasStart || predicate.type !== 'nominal' || getSubject(clause)) return undefined;
+  const { head } = predicate.phrase;
+  if (head.type !== 'amount' || !hasClass(predicate.phrase, 'time')) return undefined;
+  const { approximator } = head.quantity;
+  const quantity = { ...head.quantity, approximator: approximator?.isAgo ? undefined : approximator };
+  const phrase: NounPhrase = { ...predicate.phrase, head: { ...head, quantity } };
+  const lexeme: Lexeme = { span: NO_SPAN, entry: BECOME, steps: ['future'], cost: 0 };
+  const duration: Dependent = { type: 'argument', case: 'bare', phrase };
+  return { ...clause, predicate: { type: 'verb', lexeme }, dependents: [...clause.dependents, duration] };
+};
+
+/** "Kahapon pa masakit" has lasted since then: 昨日から痛いです. */
+export const readPaAsSince: Rewrite = (clause) => {
+  const start = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase: { head } }) => preposition === SA && head.type === 'grammatical' && head.noun.rule.isPast,
+  );
+  const isLasting = getVerb(clause)?.steps.includes('ongoing') ?? clause.predicate.type !== 'nominal';
+  const isFirst = start !== undefined && clause.dependents[0] === start;
+  if (!isFirst || !isLasting || !clause.enclitics.includes('pa') || clause.enclitics.includes('rin'))
+    return undefined;
+  return {
+    ...replaceDependent(clause, start, { ...start, preposition: MULA }),
+    enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'pa'),
+  };
+};

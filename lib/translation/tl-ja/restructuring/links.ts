@@ -1,0 +1,101 @@
+// Subordinate clauses whose Japanese ending depends on the main clause.
+import {
+  addDependents,
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasGoverningModal,
+  isAnimate,
+  isInfinitiveClause,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import type { Clause } from '../analysis/tree';
+import { IN_ORDER_TO, ON_DOING, RESULT, SUBORDINATORS, WHEN } from '../grammar/conjunctions';
+import { MOTION_VERBS } from '../grammar/verb-complements';
+import { INVOLUNTARY_VERBS } from '../grammar/verbs';
+import { isPotentive } from '../lexicon/senses';
+import { replaceDependent, type Rewrite } from './editing';
+
+const WHENEVER = SUBORDINATORS.get('kapag');
+
+function isCompleted(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  return verb !== undefined && getAspect(verb) === 'completed';
+}
+
+/** Whether the clause says what always follows, rather than what somebody will or should do. */
+function isGeneralResult(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  if (hasGoverningModal(clause)) return false;
+  if (!verb) return clause.predicate.type === 'adjective';
+  const aspect = getAspect(verb);
+  return aspect === 'ongoing' || (aspect === 'future' && INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja));
+}
+
+function isImmediate(clause: Clause): boolean {
+  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.endsWith('agad'));
+}
+
+/** What always follows, or followed at once, takes と: 氷が溶けると、水になります. */
+export const linkResult: Rewrite = (clause) => {
+  const cause = listDependents(clause, 'subordinate').find(
+    ({ conjunction }) =>
+      (conjunction === WHENEVER && isGeneralResult(clause)) ||
+      (conjunction === ON_DOING && isCompleted(clause)) ||
+      (conjunction === WHEN && isImmediate(clause) && !isNegated(clause)),
+  );
+  if (!cause || !getVerb(cause.clause) || listDependents(cause.clause, 'modal').length > 0) return undefined;
+  const conjunction = { ...RESULT, takesInfinitive: true, isPunctual: true };
+  return replaceDependent(clause, cause, { ...cause, conjunction });
+};
+
+/** A purpose is an errand (助けに行く), an act of the same actor (ために), or an outcome (ように). */
+export const linkPurpose: Rewrite = (clause) => {
+  const purpose = listDependents(clause, 'subordinate').find(({ conjunction }) => conjunction === IN_ORDER_TO);
+  const verb = purpose && getVerb(purpose.clause);
+  if (!verb || isNegated(purpose.clause)) return undefined;
+  const subject = getSubject(purpose.clause);
+  const isActorVoice = verb.entry.voice === 'actor';
+  const isOutcome =
+    subject !== undefined &&
+    (isActorVoice
+      ? !isAnimate(subject) || getPronoun(subject)?.person === 2
+      : isPotentive(verb.entry) && isAnimate(subject));
+  if (isOutcome)
+    return replaceDependent(clause, purpose, {
+      ...purpose,
+      conjunction: { ...IN_ORDER_TO, suffix: 'よう に', formal: { form: 'nonPast', suffix: 'よう に 、' } },
+    });
+  const hasOwnActor = isActorVoice ? subject !== undefined : listArguments(purpose.clause, 'ng').length > 0;
+  if (hasOwnActor || !isInfinitiveClause(purpose.clause)) return undefined;
+  const isErrand =
+    MOTION_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') &&
+    !isPotentive(verb.entry) &&
+    !INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
+    purpose.clause.dependents.length <= 1;
+  if (isErrand) return replaceDependent(clause, purpose, { type: 'complement', clause: purpose.clause });
+  // Without `isPunctual`, the verb is not taken for an event that befalls its object.
+  return replaceDependent(clause, purpose, { ...purpose, conjunction: { ...IN_ORDER_TO, isPunctual: isActorVoice } });
+};
+
+/** "Masyadong mabigat para buhatin" denies the second verb: 重すぎて、持ち上げられません. */
+export const linkExcess: Rewrite = (clause) => {
+  const purpose = listDependents(clause, 'subordinate').find(({ conjunction }) => conjunction === IN_ORDER_TO);
+  const verb = purpose && getVerb(purpose.clause);
+  const isExcessive = listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key === 'masyado');
+  if (!verb || !isExcessive || clause.predicate.type !== 'adjective') return undefined;
+  if (isNegated(clause) || isNegated(purpose.clause) || listDependents(clause, 'coordinate').length > 0)
+    return undefined;
+  const inability = addDependents(
+    { ...purpose.clause, predicate: { type: 'verb', lexeme: { ...verb, steps: ['ability', 'future'] } } },
+    { type: 'negator', negation: 'plain' },
+  );
+  return replaceDependent(clause, purpose, {
+    type: 'coordinate',
+    conjunction: { form: 'te', suffix: '、' },
+    clause: inability,
+  });
+};

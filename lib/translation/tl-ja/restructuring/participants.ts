@@ -1,0 +1,132 @@
+// Phrases that belong to another verb or noun than the one that they follow.
+import {
+  addDependents,
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isAnimate,
+  isInfinitiveClause,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import { WHAT } from '../grammar/nouns';
+import { SA, type Preposition } from '../grammar/prepositions';
+import { COMMANDING_VERBS, OBJECT_SHARING_VERBS } from '../grammar/verb-complements';
+import { CHANGE_VERBS, HUMAN_EVENT_VERBS } from '../grammar/verbs';
+import { createArgument, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
+
+const OUT_OF: Preposition = { cases: ['sa'], adverbial: 'の 中=なか で', attributive: 'の 中=なか の' };
+
+function takesTwoObjects({ entry }: Lexeme): boolean {
+  return (
+    entry.voice === 'location' ||
+    entry.voice === 'beneficiary' ||
+    entry.senses.some(({ particle }) => particle === 'に')
+  );
+}
+
+/** Whether `possessor`, which follows `owner`, is what `verb` transfers or the amount by which it changes. */
+function isTheme(possessor: NounPhrase, owner: NounPhrase, verb: Lexeme): boolean {
+  const isAmount = possessor.head.type === 'amount' && !hasClass(possessor, 'time');
+  if (CHANGE_VERBS.has(verb.entry.senses[0].ja)) return isAmount && owner.head.type !== 'amount';
+  const hasOtherPossessor = listModifiers(owner, 'possessor').some(({ phrase }) => getPronoun(phrase));
+  const isTransferable = hasClass(possessor, 'money', 'food', 'drink', 'substance', 'thing', 'document', 'clothing');
+  return (
+    takesTwoObjects(verb) &&
+    hasClass(owner, 'person', 'organization') &&
+    (isAmount || (hasOtherPossessor && isTransferable))
+  );
+}
+
+/** In "Pinapirma ako ng amo ko ng kontrata", the last ng phrase is the verb's object, not a possessor. */
+export const releaseTheme: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const last = listDependents(clause, 'argument').pop();
+  if (!verb || !last) return undefined;
+  const theme = listModifiers(last.phrase, 'possessor').find(({ phrase }) => isTheme(phrase, last.phrase, verb));
+  if (!theme) return undefined;
+  const phrase = { ...last.phrase, modifiers: last.phrase.modifiers.filter((each) => each !== theme) };
+  return addDependents(replaceDependent(clause, last, { ...last, phrase }), createArgument('ng', theme.phrase));
+};
+
+/** In "Miss ka ng mga bata", the uninflected verb is in the object voice, as mahal and gusto are. */
+export const readBareVerbAsObjectVoice: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const hasAgent = listArguments(clause, 'ng').some(({ phrase }) => hasClass(phrase, 'person'));
+  if (verb?.entry.tl !== 'miss' || !hasAgent) return undefined;
+  return replaceVerb(clause, { ...verb, steps: ['ongoing'], entry: { ...verb.entry, voice: 'object' } });
+};
+
+function isWhat({ head }: NounPhrase): boolean {
+  return head.type === 'grammatical' && head.noun.rule === WHAT;
+}
+
+/** "Sino sa inyo" and "walang nasaktan sa amin" name the group that somebody is selected from. */
+export const readSaAsPartitive: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const verb = getVerb(clause);
+  const subject = getSubject(clause);
+  const asksWho =
+    predicate.type === 'nominal' && isQuestionPhrase(predicate.phrase) && !isWhat(predicate.phrase) && subject?.head.type === 'relative';
+  const befallsAnybody =
+    verb?.entry.voice === 'actor' &&
+    HUMAN_EVENT_VERBS.has(verb.entry.senses[0].ja) &&
+    subject?.head.type === 'grammatical' &&
+    isAnimate(subject);
+  const group = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) => preposition === SA && (phrase.isPlural || getPronoun(phrase)?.person),
+  );
+  if (!group || !(asksWho || befallsAnybody)) return undefined;
+  const pronoun = getPronoun(group.phrase);
+  const phrase: NounPhrase =
+    pronoun?.person === 2
+      ? { ...group.phrase, head: { type: 'pronoun', pronoun: { ...pronoun, ja: 'あなたたち' } } }
+      : group.phrase;
+  return replaceDependent(clause, group, { ...group, phrase, preposition: OUT_OF, isSetOff: true });
+};
+
+/** In "Sinubukan ko siyang tawagan", the ang phrase is the object of the second verb. */
+export const lowerObject: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [object] = listArguments(clause, 'ang');
+  const [complement] = listDependents(clause, 'complement');
+  const innerVerb = complement && getVerb(complement.clause);
+  if (!verb || !object || !innerVerb || getSubject(complement.clause)) return undefined;
+  if (verb.entry.voice === 'actor' || innerVerb.entry.voice === 'actor') return undefined;
+  if (!OBJECT_SHARING_VERBS.has(verb.entry.senses[0].ja)) return undefined;
+  const inner: Dependent = { ...complement, clause: addDependents(complement.clause, object) };
+  return removeDependents(replaceDependent(clause, complement, inner), object);
+};
+
+function findAddressee(clause: Clause): NounPhrase | undefined {
+  const recipient = listDependents(clause, 'oblique').find(({ preposition }) => preposition === SA)?.phrase;
+  return [recipient, getSubject(clause)].find((phrase) => hasClass(phrase, 'person'));
+}
+
+/** "Sinabi sa akin na uminom ako" is an order, whose pronoun only repeats the addressee. */
+export const dropRepeatedAddressee: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [complement] = listDependents(clause, 'complement');
+  if (!verb || !complement || !COMMANDING_VERBS.has(verb.entry.senses[0].ja)) return undefined;
+  const addressee = findAddressee(clause);
+  const innerVerb = getVerb(complement.clause);
+  if (!addressee || !innerVerb || verb.entry.voice === 'actor' || !isInfinitiveClause(complement.clause))
+    return undefined;
+  const person = getPronoun(addressee)?.person ?? 3;
+  const actor = listArguments(complement.clause, innerVerb.entry.voice === 'actor' ? 'ang' : 'ng').find(
+    ({ phrase }) => getPronoun(phrase)?.person === person,
+  );
+  // "Sinabi niya sa guro na umalis siya" may report what the speaker of those words did.
+  const isAmbiguous = getAspect(innerVerb) === 'unmarked' && person === 3 && !addressee.isPlural;
+  if (!actor || isAmbiguous) return undefined;
+  return replaceDependent(clause, complement, {
+    ...complement,
+    clause: removeDependents(complement.clause, actor),
+  });
+};
