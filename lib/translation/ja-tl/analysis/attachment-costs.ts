@@ -1,13 +1,16 @@
 import { LINKS } from '../grammar/links';
+import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
+import { hasClass, isAnimatePhrase } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
   hasFeature,
   hasFocus,
+  hasModal,
   hasParticle,
+  isAddressed,
   isComplement,
   isPlainTopic,
   isTemporal,
@@ -19,11 +22,13 @@ import {
   isNoun,
   isPerson,
   isQuantityPhrase,
+  isRelative,
   isSpecific,
   type Penalty,
   UNGRAMMATICAL_COST,
 } from './attachment';
 import { isListItem, LIST_ITEM_PENALTIES } from './list-items';
+import { TOPIC_PENALTIES } from './topic-costs';
 
 /** Adjectives whose subject takes の inside a relative clause: 私の好きな本. */
 const GENITIVE_SUBJECT_ADJECTIVES =
@@ -32,7 +37,8 @@ const GENITIVE_SUBJECT_ADJECTIVES =
 const DATIVE_ADJECTIVES =
   /^(近い|必要|いい|良い|悪い|強い|弱い|詳しい|便利|有害|有効|最適|不可欠|重要|十分|ふさわしい|優しい|やさしい|ない|適切|特有)$/;
 
-const isRelative = (phrase: Phrase): boolean => phrase.predicate !== null && phrase.isAdnominal;
+const DATIVE_VERBS = /^(借りる|貸す|もらう|あげる|渡す|送る|頼む|教わる|習う|預ける|払う|返す)$/;
+
 const isAttributiveAdjective = (phrase: Phrase): boolean =>
   isRelative(phrase) && phrase.category === 'adjective';
 /** Whether the adjective `head` takes an argument with the particle of `dependent`: 駅に近い, 私より若い. */
@@ -57,6 +63,7 @@ function takesDative(head: Phrase): boolean {
   const { lexemes } = getHeadWord(head);
   return (
     !!head.predicate?.features.length ||
+    DATIVE_VERBS.test(getHeadWord(head).lemma) ||
     lexemes.some(
       (lexeme) =>
         lexeme.roles?.['に'] ||
@@ -77,15 +84,12 @@ function requiresNegation(phrase: Phrase): boolean {
   );
 }
 
-/** The breakfast of 朝食は食べずに来てください is the object of the first verb, since the second takes none. */
-function isSubordinateObject({ dependent, head, following, siblings }: Attachment): boolean {
-  if (!isPlainTopic(dependent) || isAnimatePhrase(dependent) || !following?.predicate) return false;
-  const lacksObject =
-    isTransitive(getHeadWord(head).lexemes) && !siblings.some((sibling) => hasParticle(sibling, 'を'));
+/** Whether the one who performs `phrase` takes に: 来てほしい, 来てもらう, 来させる. */
+function hasDativeAgent(phrase: Phrase | undefined): boolean {
+  const predicate = phrase?.predicate;
   return (
-    lacksObject &&
-    following.predicate.mood !== 'statement' &&
-    /^(来る|くる|行く|つける|注意する|待つ|寝る)$/.test(getHeadWord(following).lemma)
+    !!predicate &&
+    (hasFeature(predicate, 'favourReceived', 'causative') || hasModal(predicate, MODALS.wishOfOther))
   );
 }
 
@@ -131,6 +135,24 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
 ];
 
 const ARGUMENT_PENALTIES: Penalty[] = [
+  // The son is told in 息子に帰れと言った.
+  [
+    2,
+    ({ dependent, head, following }) =>
+      (head.link === LINKS.intent || (isComplement(head) && isAddressed(head))) &&
+      hasParticle(dependent, 'に') &&
+      isPerson(dependent) &&
+      /^(言う|頼む)$/.test(following ? getHeadWord(following).lemma : ''),
+  ],
+  // The husband comes in 夫に迎えに来てほしい.
+  [
+    3,
+    ({ dependent, head, following }) =>
+      head.link?.isGoal === true &&
+      hasParticle(dependent, 'に') &&
+      isPerson(dependent) &&
+      hasDativeAgent(following),
+  ],
   [
     7,
     ({ dependent, head }) =>
@@ -208,8 +230,12 @@ const ARGUMENT_PENALTIES: Penalty[] = [
   // と言っている reports someone else's words, so the person with が is the one who speaks.
   [
     3,
-    ({ dependent, head, following }) =>
-      isComplement(head) && hasParticle(dependent, 'が') && isPerson(dependent) && isReporting(following),
+    ({ dependent, head, previous, following }) =>
+      isComplement(head) &&
+      hasParticle(dependent, 'が') &&
+      isPerson(dependent) &&
+      !(previous && isPlainTopic(previous)) &&
+      isReporting(following),
   ],
   // これが is the subject of the copula in これが買った本です.
   [
@@ -233,43 +259,6 @@ const ARGUMENT_PENALTIES: Penalty[] = [
     2,
     ({ head, siblings }) =>
       siblings.some((sibling) => sibling.link !== null && sibling.hasComma) && !isRelative(head),
-  ],
-];
-
-const TOPIC_PENALTIES: Penalty[] = [
-  [14, ({ head }) => isRelative(head)],
-  [7, (attachment) => attachment.head.link?.type === 'adverbial' && !isSubordinateObject(attachment)],
-  // A person or a report says or thinks what is quoted; another topic is what the quotation is about.
-  [
-    7,
-    ({ dependent, head }) =>
-      isComplement(head) &&
-      (isAnimatePhrase(dependent) ||
-        isTemporal(dependent) ||
-        dependent.marker !== null ||
-        hasClass(getHeadLexeme(dependent), 'document', 'place')),
-  ],
-  [
-    3,
-    ({ head }) =>
-      head.link?.type === 'coordinate' &&
-      head.link.strength < 3 &&
-      !head.hasComma &&
-      head.category === 'verb',
-  ],
-  [
-    9,
-    ({ dependent, siblings }) =>
-      isPlainTopic(dependent) &&
-      siblings.some((sibling) => isPlainTopic(sibling) && isPerson(sibling) === isPerson(dependent)),
-  ],
-  [
-    4,
-    ({ head, siblings, isRoot }) =>
-      !isRoot &&
-      head.category === 'verb' &&
-      !/^(ある|いる|できる)$/.test(getHeadWord(head).lemma) &&
-      siblings.some((sibling) => getParticle(sibling) === 'が'),
   ],
 ];
 

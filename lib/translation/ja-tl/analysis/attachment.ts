@@ -6,6 +6,8 @@ export interface Attachment {
   head: Phrase;
   /** The phrase before `dependent`. */
   previous: Phrase | undefined;
+  /** The phrase after `dependent`. */
+  next: Phrase;
   /** The phrase that `head` depends on. */
   following: Phrase | undefined;
   /** The phrases between the two that already depend on `head`. */
@@ -32,3 +34,5 @@ export function isSpecific(phrase: Phrase): boolean {
 export function isQuantityPhrase(phrase: Phrase): boolean {
   return getHeadLexeme(phrase).kind === 'quantity';
 }
+
+export const isRelative = (phrase: Phrase): boolean => phrase.predicate !== null && phrase.isAdnominal;

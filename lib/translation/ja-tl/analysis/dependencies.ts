@@ -34,6 +34,7 @@ function extendAnalysis(analysis: Analysis, dependent: Phrase, previous: Phrase 
       dependent,
       head,
       previous,
+      next: openHeads[0]?.phrase ?? head,
       following: openHeads[rank + 1]?.phrase,
       siblings,
       isAdjacent: rank === 0,

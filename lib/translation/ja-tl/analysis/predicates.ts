@@ -86,8 +86,11 @@ function refineLink(
     ({ pos, key }) => /^(動詞|形容詞)/.test(pos) || key === 'を' || key === 'が',
   );
   // IPADIC often tags a conditional と as a quotation. The verbs that report are few, or are nouns with する.
-  // ないと before another negation states a requirement: 本人でないと申請できない.
-  const isRequirement = isNegative && following.some(({ key }) => key === 'ない');
+  // ないと states a requirement (本人でないと困る), unless a noun with する reports it (ないと主張する).
+  const isRequirement =
+    isNegative &&
+    nextWord !== undefined &&
+    (nextWord.key !== 'する' || following.some(({ key }) => key === 'ない'));
   const mayQuote =
     firstToken?.pos !== '助詞,接続助詞' &&
     !isRequirement &&

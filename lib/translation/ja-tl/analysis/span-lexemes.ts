@@ -96,7 +96,8 @@ function fitsAsAdverbial(span: Span, { previous, next }: Neighbours): boolean {
   if (!hasPos(tokens[0], /^(動詞|形容詞|名詞,サ変)/) || !tokens.some(isInflected)) return true;
   // 急いで and 早く are no adverbs in 急いでください and 早くなる.
   const inflectsFurther =
-    hasPos(next, /^(助動詞|動詞,非自立|助詞,接続助詞)/) || ['なる', 'ない', 'する'].includes(next?.key ?? '');
+    hasPos(next, /^(助動詞|動詞,非自立|助詞,接続助詞)/) ||
+    ['なる', 'ない', 'ある', 'する'].includes(next?.key ?? '');
   return !inflectsFurther && !(governsArgument(span, previous) && hasPos(lastToken, /^助/));
 }
 

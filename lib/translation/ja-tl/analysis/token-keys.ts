@@ -83,6 +83,9 @@ function getParticleKey({ surface, pos }: Token, previous?: Token, next?: Token)
   // After a finished predicate じゃない is a tag question, not a negation: いいじゃない.
   if (surface === 'じゃ' && previous?.form === '基本形') return 'じゃ(確認)';
   if (surface === 'じゃ') return isConjunctive ? 'ては' : 'では';
+  // 食べな is short for 食べなさい.
+  if (surface === 'な' && previous?.pos.startsWith('動詞') && previous.form === '連用形' && isBeforeEnd)
+    return 'なさい';
   if (surface === 'な' && isPlainVerb(previous) && isBeforeEnd && previous?.lemma !== 'ある')
     return 'な(禁止)';
   return undefined;

@@ -117,7 +117,7 @@ function readSimpleWord(tokens: SourceToken[], start: number, token: SourceToken
   const winsTie =
     isTenMinutes ||
     (value?.tokenCount ?? 0) > 1 ||
-    /[つ人月]$|^[〇一二三四五六七八九十百千]$/.test(token.surface);
+    /[つ人月0-9]$|^[〇一二三四五六七八九十百千]$/.test(token.surface);
   if (value && value.tokenCount + Number(winsTie) > (listedWord?.tokenCount ?? 0)) return value;
   return listedWord ?? readUnlistedWord(token, lexicon, onlyNames);
 }

@@ -70,7 +70,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['て ある', { isPast: true, feature: 'passive' }],
   ['て しまう', { feature: 'unintended' }],
   [
-    'て おく|て いく|て くる|て まいる|て みせる|きる|切る|込む|こむ|たり する|こと に なる|こと と なる|こと と する|もの と する',
+    'て おく|て いく|て くる|て まいる|て みせる|きる|切る|込む|こむ|たり する|たり は する|たり も する|こと に なる|こと と なる|こと と する|もの と する',
     {},
   ],
   ['がる', { feature: 'thirdPerson' }],
@@ -83,7 +83,10 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['せる て いただく|せる て もらう|申し上げる', { feature: 'humble' }],
   ['れる', { feature: 'passive' }],
   ['せる', { feature: 'causative' }],
-  ['こと が できる|こと は できる|こと も できる|できる|て いける|て こる れる', { feature: 'potential' }],
+  [
+    'こと が できる|こと は できる|こと も できる|できる|たり できる|たり は できる|たり も できる|て いける|て こる れる',
+    { feature: 'potential' },
+  ],
   ['た こと が ある|た こと ある|た こと は ある|た こと も ある', { isPast: true, feature: 'experiential' }],
   [
     'た こと が ない|た こと ない|た こと は ない|た こと も ない',
@@ -145,6 +148,16 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.uncertainty, isNegative: true },
   ],
   ['てもなくても いい|てもなくても かまう ない|てもなくても 大丈夫', { modal: MODALS.option }],
+  ['た つもり', { modal: MODALS.falseBelief }],
+  ['て から で は 遅い', { modal: MODALS.lateness }],
+  ['ところ だ た|そう に なる た', { modal: MODALS.nearMiss, isPast: true }],
+  ['う と する ない|う と は する ない|う と も する ない', { modal: MODALS.desire, isNegative: true }],
+  ['う と は 思う ない|う と 思う ない', { modal: MODALS.intention, isNegative: true }],
+  [
+    'で ない て も いい|で ない て も かまう ない|で ない て も 大丈夫|で ない て も 結構|で は ない て も いい|で は ない て も 大丈夫',
+    { modal: MODALS.exemption, isNegative: true },
+  ],
+  ['ない まま に する', { modal: MODALS.neglect, negatesVerb: true }],
   ['ない ば いい た', { modal: MODALS.regret, negatesVerb: true }],
   ['わけ に は いく ない', { modal: MODALS.permission, isNegative: true }],
   ['かねる', { modal: MODALS.possibility, isNegative: true, feature: 'humble' }],
@@ -159,7 +172,7 @@ const MODALITY: [string, Ending][] = [
   ],
   ['つもり は ない|つもり は ある ない|気 は ない|気 が ない', { modal: MODALS.intention, isNegative: true }],
   ['気 が する ない|気 に なれる ない|気 に なる ない', { modal: MODALS.desire, isNegative: true }],
-  ['予定 だ|予定 で ある|予定 。', { modal: MODALS.schedule }],
+  ['予定 だ|の 予定 だ|予定 で ある|予定 。', { modal: MODALS.schedule }],
   ['やすい|やすい なる', { modal: MODALS.ease }],
   ['にくい|にくい なる|づらい|がたい', { modal: MODALS.difficulty }],
   [
@@ -235,7 +248,7 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.resemblance },
   ],
   [
-    'わけ で は ない|わけ で は ある ない|と は 限る ない|と も 限る ない|と いう わけ で は ない|という わけ で は ない|という わけ で は ある ない|と いう わけ で は ある ない',
+    'わけ で は ない|わけ で は ある ない|と は 限る ない|と も 限る ない|という もの で は ない|という もの で は ある ない|と いう わけ で は ない|という わけ で は ない|という わけ で は ある ない|と いう わけ で は ある ない',
     { modal: MODALS.generalisation, isNegative: true },
   ],
   ['の で は ない|の で は ある ない', { modal: MODALS.explanation, isNegative: true }],
@@ -266,7 +279,7 @@ const MOOD: [string, Ending][] = [
     { isNegative: true, mood: 'request' },
   ],
   [
-    'せる て ください|せる て くれる ない か|せる て もらえる か|せる て もらえる ない か|せる て いただける か|せる て いただける ない か',
+    `せる て ください|${listRequests('せる て')}`,
     { modal: MODALS.permission, feature: 'humble', isQuestion: true },
   ],
   [listRequests('て|'), { mood: 'request', isQuestion: true }],

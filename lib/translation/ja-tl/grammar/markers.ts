@@ -181,6 +181,11 @@ export const MARKERS = createRuleTable<Marker>([
     FRONTED,
   ),
   definePostposition('を 除く て|を 除く|を 除く ば|を 除ける ば|以外 に|以外 は|以外 で は', 'maliban {sa}'),
+  definePostposition(
+    'の 場合 を 除く|の 場合 を 除く て|の 場合 以外|の とき 以外|の とき を 除く て',
+    'maliban sa kaso {ng}',
+    FRONTED,
+  ),
   definePostposition('以外 で も|以外 でも', 'kahit hindi {ang}'),
   definePostposition('を 含む|を 含める|を 含める て|を はじめ', 'kabilang {ang}'),
   definePostposition('を通じて|を通して|を 通す て|を 介する て|経由 で', 'sa pamamagitan {ng}'),
@@ -197,6 +202,11 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('に かかわる ない|に 関わる ない|を 問う ない', 'anuman {ang}'),
   definePostposition('なし で|なし に|抜き で|なく', 'nang walang {}'),
   definePostposition('の まま|の まま で', 'habang {}'),
+  definePostposition(
+    'を 限度 に|を 限度 として|を 限度 と する て|を 上限 に|を 上限 として|を 上限 と する て',
+    'nang hindi hihigit {sa}',
+  ),
+  definePostposition('を 目安 に|を 目安 として', 'nang humigit-kumulang {}'),
   definePostposition('ぶり に', 'pagkalipas {ng}'),
 ]);
 
@@ -205,7 +215,8 @@ export const FOCUS_PARTICLES = createRuleTable<FocusParticle>([
   ['も', { key: 'も', template: '{}', clitic: 'din' }],
   ['だけ|のみ|ばかり', { key: 'だけ', template: '{} lang' }],
   ['しか', { key: 'しか', template: '{} lang' }],
-  ['でも|さえ|すら|だって|で さえ', { key: 'でも', template: '{}' }],
+  ['でも|だって', { key: 'でも', template: '{}' }],
+  ['さえ|すら|で さえ', { key: 'さえ', template: '{}' }],
   ['など|等|なんか|なんて', { key: 'など', template: '{} at iba pa' }],
   ['くらい|ほど|ころ|程度', { key: 'くらい', template: 'mga {}' }],
   ['ずつ', { key: 'ずつ', template: 'tig-{}' }],

@@ -88,6 +88,7 @@ export const MODALS = {
   certainty: { tl: 'sigurado', attachment: 'linked' },
   expectation: { tl: 'malamang', negative: 'imposible', attachment: 'linked' },
   pretence: { ...defineVerb('magkunwari nagkunwari nagkukunwari magkukunwari'), aspect: undefined },
+  nearMiss: definePseudoVerb('muntik na'),
   imminence: definePseudoVerb('malapit na'),
   recommendation: {
     tl: 'mas mabuting',
@@ -139,6 +140,8 @@ export const MODALS = {
   resemblance: { tl: 'parang', attachment: 'opener' },
   generalisation: { tl: 'ibig sabihin ay', negative: 'hindi ibig sabihin na', attachment: 'opener' },
   explanation: { tl: 'dahil', negative: 'hindi naman sa', attachment: 'opener' },
+  falseBelief: { tl: 'akala ko,', attachment: 'opener', aspect: 'completed' },
+  lateness: { tl: 'huli na kapag', attachment: 'opener', aspect: 'completed', impliedSubject: 'none' },
   doubleNegation: { tl: 'hindi naman sa', attachment: 'opener' },
   extent: {
     tl: 'umaabot sa puntong',

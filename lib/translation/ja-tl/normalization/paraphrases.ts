@@ -24,6 +24,7 @@ const HONORIFICS: Rewrite[] = [
   [/[はを](?:固く)?お断り(?:して(?:おり|い)|し|いたし|させていただき)ます/g, 'を受け付けておりません'],
   [/ご本人様?/g, '本人'],
   [/私から(?=ご?(?:説明|連絡|電話|報告)(?:し|いたし)ま|お?(?:話|伝え|渡し))/g, '私が'],
+  [/(?:(?:本日|今日)は、?)?どう(?:され|なさい)ましたか/g, '何が起こりましたか'],
   [/こちらで(?=負担|手配|対応|処分)/g, '私どもが'],
 ];
 
@@ -46,6 +47,16 @@ const LEGAL_PHRASES: Rewrite[] = [
 
 const AMOUNTS: Rewrite[] = [
   [/半年/g, '6か月'],
+  [/満(?=[0-9]+歳)|コップ(?=[0-9]杯)/g, ''],
+  [/([0-9][^ぁ-ん、。]{0,4})を切(?=[っるり])/g, '$1を下回'],
+  [/を(?:限度|上限)(?:と|に)してください/g, 'を超えないでください'],
+  [/(から[^、。]{1,6}時半?)の間に?/g, '$1まで'],
+  [/の前の日/g, '前日'],
+  [/の次の日/g, '翌日'],
+  [/どちらか(?:[1一]つ|一方)/g, 'どちらか'],
+  [/ど[のれ][くぐ]らい(?=飲|食べ|吸|召し)/g, 'どれだけの量'],
+  [/(未満|以下|以上)(?=入場|入店|立ち?入|使用|利用)/g, '$1は'],
+  [/(は[^、。はがを]{1,8}曜日?)、(?=[^、。]{1,12}は[^、。]{1,8}曜)/g, '$1であり、'],
   [/(最大|最高|最低|最長|最短)で(?=[0-9])/g, '$1'],
   [/最[大高長](?=[0-9][^ぁ-ん]{1,8}まで)/g, ''],
   // Parallel statements share the final copula: 大人は500円、子どもは200円です.
@@ -55,7 +66,27 @@ const AMOUNTS: Rewrite[] = [
   ],
 ];
 
+const NEGATIONS: Rewrite[] = [
+  [/のどちらも/g, 'も'],
+  // A question word with も means "any".
+  [/ど(?:の|んな)([^ぁ-ん、。]{1,6}[にで]?)も/g, 'いずれの$1は'],
+  [/(?:どちらも|どっちも|両方とも)(?=[^。、]*(?:ません|ない|なかった))/g, 'どれも'],
+  [/(^|、)[1一]人も/g, '$1誰も'],
+  [/ないことには(?=、|[^。]*(?:ません|ない))/g, 'なければ'],
+  [/ないで(?=すみません|ごめん|申し訳)/g, 'なくて'],
+  // は only stresses the negation of 悪くはならない.
+  [/くは(?=な[らりっ])/g, 'く'],
+];
+
 const CONSTRUCTIONS: Rewrite[] = [
+  [/([^ぁ-ん、。]{1,6})でも、?(?=[^ぁ-ん、。]{1,6}でも(?:いい|構|かま|大丈夫|結構))/g, '$1か'],
+  // A reported wish is the reported speaker's request.
+  [/([てで])ほしいと(?=言|頼)/g, '$1くれと'],
+  // Before a noun with its particle, the denied noun is an alternative to it and no clause.
+  [/([^んのけ])(?:じゃ|では)なくて、?(?=[^ぁ-ん、。]{1,6}(?:さん)?[がをに])/g, '$1ではなく'],
+  // The ending already says "almost", and the verb "try".
+  [/(?:危うく|もう少しで)(?=[^。]*ところ(?:だっ|でし)た)/g, ''],
+  [/試してみ(?=ま|て|た)/g, '試し'],
   // 取れる is "come off", but the potential of 取る for what one applies for.
   [/((?:[票証書]|証明|写し|資格|免許|ビザ|許可)[がはも])取れ(?=ま|な|る)/g, '$1取ることができ'],
   [/チク[ッっリ]とします/g, '少し痛いです'],
@@ -75,4 +106,11 @@ const CONSTRUCTIONS: Rewrite[] = [
 ];
 
 /** Wordings that IPADIC or the grammar would misread, with an equivalent that they read correctly. */
-export const PARAPHRASES = [...HONORIFICS, ...BLOOD_PRESSURE, ...LEGAL_PHRASES, ...AMOUNTS, ...CONSTRUCTIONS];
+export const PARAPHRASES = [
+  ...HONORIFICS,
+  ...BLOOD_PRESSURE,
+  ...LEGAL_PHRASES,
+  ...AMOUNTS,
+  ...NEGATIONS,
+  ...CONSTRUCTIONS,
+];

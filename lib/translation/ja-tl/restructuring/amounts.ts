@@ -56,17 +56,39 @@ export function markCountedList(phrase: Phrase): Phrase | null {
     : null;
 }
 
+/** Returns the action from which the time `phrase` is measured. */
+function findAnchorClause({
+  dependents: [clause, ...others],
+  predicate,
+  isAdnominal,
+}: Phrase): Phrase | undefined {
+  return clause?.category === 'verb' && others.length === 0 && !predicate && !isAdnominal
+    ? clause
+    : undefined;
+}
+
 /** 寝る30分前に is a clause of time: "30 minuto bago matulog". */
 export function restructureLeadTime(phrase: Phrase): Phrase | null {
-  const [clause, ...others] = phrase.dependents;
+  const clause = findAnchorClause(phrase);
   const [{ kind, tl, template }] = phrase.words[0].lexemes;
   const isLeadTime = kind === 'duration' && getHeadWord(phrase).surface === '前';
   const leadTime = isLeadTime ? tl : template?.match(/^(.+) bago \{ang\}$/)?.[1];
-  if (!leadTime || clause?.category !== 'verb' || others.length > 0 || phrase.predicate || phrase.isAdnominal)
-    return null;
+  if (!leadTime || !clause) return null;
   const link = {
     ...LINKS.before,
     template: joinWords(hasParticle(phrase, 'から') && 'mula', leadTime, '{}'),
   };
   return { ...clause, isAdnominal: false, link };
+}
+
+/** 飲んだ30分後に is a clause of time too: "30 minuto pagkatapos uminom". */
+export function restructureDelay(phrase: Phrase): Phrase | null {
+  const clause = findAnchorClause(phrase);
+  const delay = getHeadLexeme(phrase).template?.match(/^(.+) pagkatapos \{ng\}$/)?.[1];
+  if (!clause || !delay) return null;
+  return {
+    ...clause,
+    isAdnominal: false,
+    link: { ...LINKS.after, position: 'after', template: `${delay} pagkatapos {}` },
+  };
 }

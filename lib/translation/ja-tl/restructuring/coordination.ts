@@ -1,5 +1,4 @@
 import { LINKS } from '../grammar/links';
-import { MODALS } from '../grammar/modals';
 import { isAnimatePhrase, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
@@ -7,18 +6,11 @@ import {
   getParticle,
   hasArgument,
   hasFeature,
-  hasModal,
   isPlainTopic,
   type Phrase,
-  type Predicate,
   replaceDependent,
 } from '../tree';
-
-const CIRCUMSTANCE_VERBS = ['連れる', '持つ', '着る', 'はく', '履く', 'つける', '乗る', '使う', 'さす'];
-
-function isDenied(predicate: Predicate): boolean {
-  return predicate.layers.some(({ isNegative }) => isNegative) || hasModal(predicate, MODALS.prohibition);
-}
+import { isDenied } from './negation-scope';
 
 function isSequenced(phrase: Phrase): boolean {
   return phrase.link?.aspect === 'inherited';
@@ -72,6 +64,8 @@ export function moveAuxiliaryToFirstClause(phrase: Phrase): Phrase | null {
   const firstPredicate = { ...first.predicate, isQuestion: predicate.isQuestion };
   const moved = replaceDependent(phrase, first, {
     ...first,
+    // Each of the listed actions is forbidden, not only their combination.
+    link: first.link === LINKS.example && isDenied(predicate) ? LINKS.alternative : first.link,
     predicate: { ...firstPredicate, layers: [first.predicate.layers[0], ...auxiliaryLayers] },
   });
   return {
@@ -118,41 +112,15 @@ export function restructureCorrection(phrase: Phrase): Phrase | null {
     : null;
 }
 
-/** The negation of 触ったり近づいたりしない covers each listed verb. */
-export function distributeNegation(phrase: Phrase): Phrase | null {
-  const { predicate } = phrase;
-  const first = phrase.dependents.find(({ link }) => link === LINKS.example);
-  if (!first?.predicate || !predicate || !isDenied(predicate) || isDenied(first.predicate)) return null;
-  const features = [...predicate.features, ...first.predicate.features];
-  return replaceDependent(phrase, first, {
-    ...first,
-    link: LINKS.addition,
-    predicate: { ...predicate, features },
-  });
-}
-
-/** 靴をはいて入らないで forbids the two together, so the first verb is a circumstance. */
-export function subordinateCircumstance(phrase: Phrase): Phrase | null {
-  const first = phrase.dependents.find(({ link, hasComma }) => link === LINKS.sequence && !hasComma);
-  if (
-    !first ||
-    !phrase.predicate ||
-    !isDenied(phrase.predicate) ||
-    !CIRCUMSTANCE_VERBS.includes(getHeadWord(first).lemma)
-  )
-    return null;
-  return replaceDependent(phrase, first, { ...first, link: LINKS.simultaneity });
-}
-
-/** 無理しないで、休んで gives two orders, where 傘を持たないで出かけた tells how. */
-export function separateNegativeOrder(phrase: Phrase): Phrase | null {
-  const first = phrase.dependents.find(({ link, hasComma }) => link === LINKS.omission && hasComma);
-  if (!first?.predicate || !phrase.predicate) return null;
-  const isStatement = phrase.predicate.mood === 'statement';
-  if (isStatement && phrase.category === 'verb') return null;
-  const layers: Predicate['layers'] = [{ ...first.predicate.layers[0], isNegative: true }];
-  const predicate = { ...first.predicate, layers, mood: isStatement ? 'command' : phrase.predicate.mood };
-  return first.predicate.layers.length === 1
-    ? replaceDependent(phrase, first, { ...first, predicate, link: LINKS.juxtaposition })
-    : null;
+/** 現金ですか、それともカードですか offers alternatives: "Cash ba o card ba?" */
+export function joinAlternativeQuestions(phrase: Phrase): Phrase | null {
+  const first = phrase.dependents.find(
+    ({ link, predicate }) => link === LINKS.juxtaposition && predicate?.isQuestion,
+  );
+  if (!first || !phrase.predicate?.isQuestion) return null;
+  const joined = replaceDependent(phrase, first, { ...first, link: LINKS.disjunction });
+  return {
+    ...joined,
+    dependents: joined.dependents.filter((dependent) => getHeadLexeme(dependent).tl !== 'o'),
+  };
 }

@@ -1,3 +1,4 @@
+import { LINKS } from '../grammar/links';
 import type { FocusParticle, Marker } from '../grammar/markers';
 import { isExistential } from '../semantics';
 import {
@@ -47,8 +48,8 @@ export function markUnreachedAmount(phrase: Phrase): Phrase | null {
       kind === 'quantity' ||
       (kind === 'duration' &&
         /^(かかる|続く|たつ|経つ|ある|ない|もつ|眠る)$/.test(getHeadWord(phrase).lemma));
-    return isAmount && hasFocus(dependent, 'も') && !dependent.marker;
+    return hasFocus(dependent, 'さえ') || (isAmount && hasFocus(dependent, 'も') && !dependent.marker);
   });
-  if (!layer?.isNegative || !amount) return null;
+  if (!layer?.isNegative || !amount || phrase.link === LINKS.condition) return null;
   return replaceDependent(phrase, amount, { ...amount, focusParticles: [MINIMUM] });
 }

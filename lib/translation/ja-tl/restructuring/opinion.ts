@@ -47,3 +47,27 @@ export function restructureOpinion(phrase: Phrase): Phrase | null {
     ],
   };
 }
+
+/** 来ないと言っていた without a subject passes on what someone else said: "Hindi raw darating". */
+export function restructureHearsay(phrase: Phrase): Phrase | null {
+  const { predicate, dependents } = phrase;
+  const quoted = dependents[dependents.length - 1];
+  if (
+    !predicate ||
+    getHeadWord(phrase).lemma !== '言う' ||
+    !quoted?.predicate ||
+    quoted.link?.type !== 'quotation'
+  )
+    return null;
+  const [{ isProgressive, isNegative }, ...outerLayers] = predicate.layers;
+  const isPlain =
+    !isNegative && outerLayers.length === 0 && predicate.features.length === 0 && !predicate.isQuestion;
+  const others = dependents.slice(0, -1);
+  if (!isProgressive || !isPlain || phrase.isAdnominal || !others.every(isTemporal)) return null;
+  return {
+    ...quoted,
+    link: phrase.link,
+    predicate: { ...quoted.predicate, clitics: [...quoted.predicate.clitics, 'raw'] },
+    dependents: [...others, ...quoted.dependents],
+  };
+}

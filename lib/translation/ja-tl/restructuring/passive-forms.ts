@@ -8,18 +8,37 @@ import {
   hasParticle,
   isPlainTopic,
   type Phrase,
+  type Predicate,
   type PredicateFeature,
 } from '../tree';
 
+/** Verbs of a visitor's own actions, whose れる is respectful: 転入された方, 書かれましたか. */
+const RESPECTED_INTRANSITIVES =
+  /^(来る|行く|帰る|戻る|住む|働く|引っ越す|(?:引っ?越し|転入|転出|転居|加入|参加|入院|退院|受診|来院|来庁|結婚|離婚|退職|帰国|出席|欠席|妊娠|出産)する)$/;
+const RESPECTED_TRANSITIVES =
+  /^(飲む|吸う|書く|読む|払う|持つ|受ける|(?:申請|希望|利用|記入|予約|服用|購入|紛失)する)$/;
+
 function hasAgent({ dependents }: Phrase): boolean {
   return dependents.some(
-    (dependent) => hasParticle(dependent, 'に', 'によって') && isAnimatePhrase(dependent),
+    (dependent) => hasParticle(dependent, 'に', 'によって', 'から') && isAnimatePhrase(dependent),
   );
+}
+
+function isRespectful(phrase: Phrase, { isQuestion, isPolite, layers }: Predicate): boolean {
+  const { lemma } = getHeadWord(phrase);
+  const isCondition = phrase.link?.type === 'adverbial';
+  // 来られますか and 来られない are about ability.
+  if (/^(来る|受ける)$/.test(lemma) && (layers[0].isNegative || (!layers[0].isPast && !isCondition)))
+    return false;
+  if (RESPECTED_INTRANSITIVES.test(lemma)) return true;
+  const isAboutListener = (isQuestion && isPolite) || isCondition || hasArgument(phrase, 'を');
+  return RESPECTED_TRANSITIVES.test(lemma) && isAboutListener && !hasArgument(phrase, 'が');
 }
 
 function findPassiveMeaning(phrase: Phrase): PredicateFeature | null {
   const { predicate } = phrase;
   if (!predicate || !hasFeature(predicate, 'passive') || hasAgent(phrase)) return null;
+  if (isRespectful(phrase, predicate)) return 'honorific';
   const [{ isPast, isNegative, isProgressive }] = predicate.layers;
   const sharesPotentialForm = /^(一段|カ変)/.test(getHeadWord(phrase).lastToken.conjugation);
   if (sharesPotentialForm && !isProgressive && (isNegative || !isPast)) return 'potential';

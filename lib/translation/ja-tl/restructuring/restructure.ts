@@ -1,29 +1,43 @@
 import type { Phrase } from '../tree';
 import { restructureAddressee, restructureChildCondition } from './addressee';
-import { demoteAmountObject, markCountedList, markTargetValue, restructureLeadTime } from './amounts';
 import { restructureAdversative } from './adversative';
+import {
+  demoteAmountObject,
+  markCountedList,
+  markTargetValue,
+  restructureDelay,
+  restructureLeadTime,
+} from './amounts';
 import { restructureCausalSequence } from './causal-sequence';
 import { markPersonalCleft, restructureCleft } from './cleft';
 import {
-  distributeNegation,
+  joinAlternativeQuestions,
   moveAuxiliaryToFirstClause,
   moveTopicToFirstClause,
   restructureCorrection,
-  separateNegativeOrder,
-  subordinateCircumstance,
   subordinateSequenceOfQuestion,
 } from './coordination';
 import { restructureElapsedTime } from './elapsed-time';
 import { dropAnnouncingIndefinite } from './indefinites';
 import { restructureInvitation, restructureOffer } from './invitation';
 import { markUnreachedAmount, restructureException, restructureRarity } from './negation';
-import { restructureOpinion } from './opinion';
+import {
+  distributeNegation,
+  moveNegativeOrderToFirstClause,
+  separateNegativeOrder,
+  subordinateCircumstance,
+} from './negation-scope';
+import { restructureHearsay, restructureOpinion } from './opinion';
 import { reinterpretCausativeRequest, reinterpretPassive } from './passive-forms';
+import { raiseSubject } from './raised-subject';
 import { restructureRange } from './range';
 
 /** Each returns the clause in the shape that Tagalog gives it, or null when it does not apply. */
 const CLAUSE_RESTRUCTURINGS = [
   restructureOpinion,
+  restructureHearsay,
+  raiseSubject,
+  joinAlternativeQuestions,
   restructureCleft,
   markPersonalCleft,
   restructureElapsedTime,
@@ -44,6 +58,7 @@ const CLAUSE_RESTRUCTURINGS = [
   subordinateSequenceOfQuestion,
   distributeNegation,
   subordinateCircumstance,
+  moveNegativeOrderToFirstClause,
   separateNegativeOrder,
   restructureCausalSequence,
   moveTopicToFirstClause,
@@ -54,6 +69,7 @@ const NOUN_RESTRUCTURINGS = [
   restructureRange,
   markCountedList,
   restructureLeadTime,
+  restructureDelay,
   dropAnnouncingIndefinite,
 ];
 

@@ -38,6 +38,12 @@ export const BOUND_RULES: ValueRule[] = [
     const tl = fillTemplate(AGE_BOUNDS[bound] ?? '', `${formatDigits(age)} taong gulang`);
     return { kind: 'quantity', tl, template: `{}~ ${tl}`, flags: ['measure'] };
   }),
+  defineValueRule(`(${AMOUNT})(${COUNTER})後`, (groups) => {
+    const delay = convertCount(groups);
+    return delay?.kind === 'duration'
+      ? { ...createTime(`pagkalipas ng ${delay.tl}`, `${delay.tl} pagkatapos {ng}`), flags: delay.flags }
+      : null;
+  }),
   defineValueRule('([34][0-9])度台', ([degrees]) => ({
     kind: 'quantity',
     tl: `${degrees}.0 hanggang ${degrees}.9 degrees`,

@@ -103,6 +103,9 @@ export const QUANTITY_RULES: ValueRule[] = [
   }),
   defineValueRule(`(${NUMBER})位`, ([number = '']) => createOrdinal(number, 'puwesto')),
   defineValueRule(`(${NUMBER})年生`, ([number = '']) => createOrdinal(number, 'baitang')),
+  defineValueRule('([0-9]+)丁目([0-9]+)番地?(?:([0-9]+)号)?', (numbers) =>
+    createNoun(numbers.filter(Boolean).join('-')),
+  ),
   defineValueRule(`(${NUMBER})番線`, ([number = '']) => createNoun(`platform ${formatDigits(number)}`)),
   defineValueRule(`(${NUMBER})号室`, ([number = '']) => createNoun(`kuwarto ${formatDigits(number)}`)),
   defineValueRule(`([0-9]+)[番号]`, ([number = '']) => ({

@@ -1,0 +1,74 @@
+import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getParticle,
+  hasParticle,
+  isComplement,
+  isPlainTopic,
+  isTemporal,
+} from '../tree';
+import { type Attachment, isPerson, isRelative, type Penalty } from './attachment';
+
+/** The breakfast of 朝食は食べずに来てください is the object of the first verb, since the second takes none. */
+function isSubordinateObject({ dependent, head, next, following, siblings }: Attachment): boolean {
+  // The child is fetched in 子どもは母が迎えに行く.
+  if (head.link?.isGoal && hasParticle(next, 'が')) return isPlainTopic(dependent);
+  if (!isPlainTopic(dependent) || isAnimatePhrase(dependent) || !following?.predicate) return false;
+  const lacksObject =
+    isTransitive(getHeadWord(head).lexemes) && !siblings.some((sibling) => hasParticle(sibling, 'を'));
+  return (
+    lacksObject &&
+    following.predicate.mood !== 'statement' &&
+    /^(来る|くる|行く|つける|注意する|待つ|寝る)$/.test(getHeadWord(following).lemma)
+  );
+}
+
+export const TOPIC_PENALTIES: Penalty[] = [
+  // The fever is the only subject that the first verb of 熱は下がったのに、せきが続く can have.
+  [
+    8,
+    ({ dependent, next, siblings }) =>
+      isPlainTopic(dependent) &&
+      !isAnimatePhrase(dependent) &&
+      next === siblings[0] &&
+      next.category === 'verb' &&
+      next.link?.type === 'adverbial' &&
+      !isTransitive(getHeadWord(next).lexemes) &&
+      siblings.some((sibling) => hasParticle(sibling, 'が')),
+  ],
+  [14, ({ head }) => isRelative(head)],
+  [7, (attachment) => attachment.head.link?.type === 'adverbial' && !isSubordinateObject(attachment)],
+  // A person or a report says or thinks what is quoted; another topic is what the quotation is about.
+  [
+    7,
+    ({ dependent, head }) =>
+      isComplement(head) &&
+      (isAnimatePhrase(dependent) ||
+        isTemporal(dependent) ||
+        dependent.marker !== null ||
+        hasClass(getHeadLexeme(dependent), 'document', 'place')),
+  ],
+  [
+    3,
+    ({ head }) =>
+      head.link?.type === 'coordinate' &&
+      head.link.strength < 3 &&
+      !head.hasComma &&
+      head.category === 'verb',
+  ],
+  [
+    9,
+    ({ dependent, siblings }) =>
+      isPlainTopic(dependent) &&
+      siblings.some((sibling) => isPlainTopic(sibling) && isPerson(sibling) === isPerson(dependent)),
+  ],
+  [
+    4,
+    ({ head, siblings, isRoot }) =>
+      !isRoot &&
+      head.category === 'verb' &&
+      !/^(ある|いる|できる)$/.test(getHeadWord(head).lemma) &&
+      siblings.some((sibling) => getParticle(sibling) === 'が'),
+  ],
+];
