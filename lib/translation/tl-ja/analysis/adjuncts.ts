@@ -1,12 +1,13 @@
 // What modifies a clause wherever it stands: adverbs, times, places and subordinate clauses.
 import { ADVERBS, MANNER_ADJECTIVES } from '../grammar/adverbs';
-import { NEGATING_SUBORDINATORS, SUBORDINATORS } from '../grammar/conjunctions';
+import { NEGATING_SUBORDINATORS, REPEATED_CONJUNCTIONS, SUBORDINATORS } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
 import {
   chain,
   filterParses,
   mapParses,
   matchLexemes,
+  matchOptionalComma,
   matchOptionalLinker,
   matchTable,
   matchWords,
@@ -16,11 +17,20 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { getHeadLexeme, getPronoun, getSubject, hasClass, isGerund, listDependents } from './features';
+import {
+  appendCoordinate,
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  hasClass,
+  hasQuestionWord,
+  hasSentenceCoordinate,
+  isGerund,
+} from './features';
 import type { Lexeme } from './lexemes';
 import { parseNounPhrase } from './noun-phrase';
-import { parseOblique } from './obliques';
-import type { Clause, Dependent, NounPhrase } from './tree';
+import { parseOblique, parseOffsetDuration } from './obliques';
+import type { Clause, Dependent, LinkedClause, NounPhrase } from './tree';
 
 export function isAdjective({ entry, steps }: Lexeme): boolean {
   return entry.pos === 'adjective' && !steps.includes('root');
@@ -50,6 +60,15 @@ function getBareAdverbialCost(phrase: NounPhrase): number {
   return head.type === 'word' && phrase.modifiers.length === 0 ? 2 : 0.6;
 }
 
+/** Returns what it costs for `phrase` to say when or by how much after `marker`, which is nang or ng. */
+function getMeasureCost(phrase: NounPhrase, marker: string): number {
+  const { type } = phrase.head;
+  const isMeasure = hasClass(phrase, 'time') || (marker === 'nang' && type === 'amount');
+  if (!isMeasure || phrase.displacedSubject) return Infinity;
+  // Other times more often belong to the noun before them: Marso ng taong ito.
+  return type === 'amount' || type === 'clock' ? -0.7 : 0.8;
+}
+
 /** Parses nang and an adjective, an adverb or an amount: nang mas maaga, nang dalawang oras. */
 function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
   return chain(matchWords(chart, position, 'nang', 'ng'), (next, { key }) => {
@@ -66,13 +85,7 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
     const amounts = mapParses(
       parseNounPhrase(chart, next),
       (phrase): Dependent => ({ type: 'oblique', preposition: SA, phrase }),
-      (phrase) =>
-        (hasClass(phrase, 'time') || (key === 'nang' && phrase.head.type === 'amount')) &&
-        !phrase.displacedSubject
-          ? phrase.head.type === 'word'
-            ? 0.8
-            : -0.7
-          : Infinity,
+      (phrase) => getMeasureCost(phrase, key),
     );
     const adverbs = mapParses(matchTable(chart, next, ADVERBS), (adverb): Dependent => ({
       type: 'adverb',
@@ -95,21 +108,18 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
 
 function getSubordinateClauseCost(clause: Clause): number {
   const isLoneNoun = clause.predicate.type === 'nominal' && !getSubject(clause);
-  return (
-    (isLoneNoun ? 1 : 0) +
-    listDependents(clause, 'coordinate').reduce(
-      (sum, { conjunction }) => sum + (conjunction.form === 'te' || conjunction.form === 'bare' ? 0 : 1.5),
-      0,
-    )
-  );
+  // In "noong Lunes, umalis siya", noong is a preposition and starts no clause.
+  const [first] = clause.dependents;
+  const startsWithTime = first?.type === 'oblique' && first.isSetOff && hasClass(first.phrase, 'time');
+  return (isLoneNoun ? 1 : 0) + (startsWithTime ? 2 : 0) + (hasSentenceCoordinate(clause) ? 1.5 : 0);
 }
 
-function parseSubordinateClause(chart: Chart, position: number): Parse<Dependent>[] {
+function parseSubordinateClause(chart: Chart, position: number): Parse<LinkedClause>[] {
   return chain(matchTable(chart, position, SUBORDINATORS), (next, { rule, span }) =>
     chain(matchOptionalLinker(chart, next, 0), (clausePosition) =>
       mapParses(
         prune(chart.parseClause(chart, clausePosition), () => ''),
-        (clause): Dependent => {
+        (clause): LinkedClause => {
           const negators: Dependent[] = NEGATING_SUBORDINATORS.includes(span.key)
             ? [{ type: 'negator', negation: 'plain' }]
             : [];
@@ -123,6 +133,25 @@ function parseSubordinateClause(chart: Chart, position: number): Parse<Dependent
       ),
     ),
   );
+}
+
+/** Parses a subordinate clause, and a second one that repeats its conjunction: kung A o kung B. */
+function parseSubordinateSeries(chart: Chart, position: number): Parse<LinkedClause>[] {
+  return chain(parseSubordinateClause(chart, position), (end, first) => {
+    const joiners = chain(matchOptionalComma(chart, end), (next) =>
+      matchTable(chart, next, REPEATED_CONJUNCTIONS),
+    );
+    const series = chain(joiners, (next, { rule }) =>
+      mapParses(
+        filterParses(
+          parseSubordinateClause(chart, next),
+          (second) => second.conjunction.form === first.conjunction.form && !hasQuestionWord(second.clause),
+        ),
+        (second) => ({ ...first, clause: appendCoordinate(first.clause, rule, second.clause) }),
+      ),
+    );
+    return [...succeed(first, end), ...series];
+  });
 }
 
 /** Parses an adverb of the grammar tables or of the dictionary. */
@@ -144,7 +173,16 @@ export const parseAdjunct = memoize<Dependent>((chart, position) => [
   ...parseOblique(chart, position),
   ...parseAdverb(chart, position),
   ...parseManner(chart, position),
-  ...parseSubordinateClause(chart, position),
+  ...parseSubordinateSeries(chart, position),
+  ...chain(parseOffsetDuration(chart, position), (next, offset) =>
+    mapParses(
+      filterParses(
+        parseSubordinateClause(chart, next),
+        ({ conjunction }) => conjunction.afterOffset !== undefined,
+      ),
+      (subordinate) => ({ ...subordinate, offset }),
+    ),
+  ),
   ...mapParses(
     parseNounPhrase(chart, position),
     (phrase): Dependent =>

@@ -1,9 +1,10 @@
 // The parsing toolkit. A parser returns every analysis that starts at a position, each with its cost.
+import type { Case } from '../grammar/pronouns';
 import type { Table } from '../grammar/table';
 import type { Lattice, Lexeme } from './lexemes';
 import type { Span } from './spans';
 import type { Token } from './tokens';
-import type { Clause, Match, Oblique, Utterance } from './tree';
+import type { Clause, Match, NounPhrase, Oblique, Utterance } from './tree';
 
 export interface Parse<Node> {
   node: Node;
@@ -20,6 +21,8 @@ export interface RecursiveParsers {
   parseClause: Parser<Clause>;
   parsePrenominalClause: Parser<Clause>;
   parseOblique: Parser<Oblique>;
+  parseNounPhrase: Parser<NounPhrase>;
+  parseCase: (chart: Chart, position: number, expectedCase: Case) => Parse<NounPhrase>[];
   parseUtterance: (chart: Chart, start: number, end: number) => Parse<Utterance>;
 }
 
@@ -206,6 +209,11 @@ export function matchWords(chart: Chart, position: number, ...keys: string[]): P
   return getSpans(chart, position)
     .filter((span) => keys.includes(span.key))
     .map((span) => createSpanParse(span, span));
+}
+
+/** Matches one of `keys`, or nothing. */
+export function matchOptionalWords(chart: Chart, position: number, ...keys: string[]): Parse<null>[] {
+  return [...succeed(null, position), ...mapParses(matchWords(chart, position, ...keys), () => null)];
 }
 
 export function matchLexemes(

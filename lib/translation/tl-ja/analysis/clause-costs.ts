@@ -3,10 +3,12 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import { ADJECTIVE_PARTICLES, EVALUATIVE_ADJECTIVES, POSTURES } from '../grammar/adjectives';
 import { AND, OR } from '../grammar/conjunctions';
-import { SA } from '../grammar/prepositions';
-import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { DESIRE } from '../grammar/modals';
+import { NOONG, RATHER_THAN, SA } from '../grammar/prepositions';
+import { createWordSet } from '../grammar/table';
 import { AUXILIARY_VERBS, INFINITIVE_ENDINGS } from '../grammar/verb-complements';
 import { LANGUAGE_VERBS } from '../grammar/verbs';
+import { getArgumentCost } from './argument-costs';
 import {
   getAspect,
   getPronoun,
@@ -15,149 +17,32 @@ import {
   hasClass,
   hasComparative,
   hasQuestionWord,
-  isAnimate,
+  hasSentenceCoordinate,
   isCopular,
-  isGerund,
   isInfinitiveClause,
-  isQuestionPhrase,
   isQuoting,
   listArguments,
   listDependents,
 } from './features';
-import type { Lexeme } from './lexemes';
-import type { Argument, Clause, Dependent, LinkedClause, NounPhrase, Oblique } from './tree';
+import { isNegated } from './negation';
+import type { Clause, Dependent, LinkedClause, NounPhrase, Oblique } from './tree';
 
-function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
-  // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
-  const mayHaveAgent = verb.entry.affixClass === 'ma' || verb.entry.affixClass === 'ma-an';
-  // A bare English verb has no voice: check mo.
-  if (verb.entry.isEnglish && verb.entry.affixClass === 'none' && ngCount === 0) return 0;
-  // The recent past has no ang phrase: kakauwi ko lang.
-  if (getAspect(verb) === 'recent' && ngCount === 0 && !getSubject(clause)) return 0;
-  if (getPronoun(phrase)?.person) return mayHaveAgent && ngCount === 0 ? 0.8 : 3.5;
-  const awaitsExperiencer =
-    listDependents(clause, 'modal').some(({ modal }) => modal.rule.hasExperiencer) &&
-    !listArguments(clause, 'ng').some((each) => each.isExperiencer);
-  if (ngCount > 0) return awaitsExperiencer && ngCount === 1 ? 0.6 : 2;
-  const followsSubject = listArguments(clause, 'ang').some(
-    (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',
-  );
-  if (!followsSubject)
-    return verb.entry.affixClass === 'ma-an' || verb.entry.senses.some((sense) => sense.isTransitive)
-      ? 0
-      : isAnimate(phrase)
-        ? 1
-        : 0.3;
-  return verb.entry.senses[0].isTransitive && !isAnimate(phrase) ? 0.2 : 1.5;
-}
+/** The roots of verbs that take a duration as their complement. */
+const DURATION_ROOTS = createWordSet('hintay antay tagal abot pahinga lipas babad gugol iwan palamig');
 
-function getOtherVoiceNgCost(
-  clause: Clause,
-  verb: Lexeme,
-  phrase: NounPhrase,
-  ngArguments: readonly Argument[],
-): number {
-  const takesTheme =
-    verb.entry.voice !== 'object' || (verb.entry.affixClass !== 'in' && verb.entry.affixClass !== 'i');
-  if (ngArguments.length > 1) return Infinity;
-  if (ngArguments.length === 1) {
-    if (getPronoun(phrase)?.person) return 3;
-    const followsThing = listArguments(clause, 'ang').some(
-      (argument) =>
-        !argument.isTopic &&
-        argument.phrase.head.type === 'word' &&
-        hasClass(argument.phrase, 'abstract', 'event', 'time'),
-    );
-    // After a thing, a person is the agent: hiniraman ako ng pera ng kaibigan ko.
-    if (
-      takesTheme &&
-      isAnimate(phrase) &&
-      !isAnimate(ngArguments[0]?.phrase) &&
-      isAnimate(getSubject(clause))
-    )
-      return 0.4;
-    if (verb.entry.voice === 'object') return takesTheme ? 1.2 : 2;
-    return isAnimate(phrase) || followsThing ? 1 : 0.1;
-  }
-  const subject = listArguments(clause, 'ang').find((argument) => !argument.isTopic)?.phrase;
-  if (!subject || subject.head.type === 'pronoun') return 0;
-  // What is given or fed follows its recipient: painumin ang bata ng gatas.
-  if (
-    isAnimate(subject) &&
-    !isAnimate(phrase) &&
-    (verb.entry.voice === 'location' || verb.entry.senses[0].particle === 'に')
-  )
-    return 0.3;
-  return isAnimate(subject) && isAnimate(phrase) && !getPronoun(phrase) ? 0.8 : 1.2;
-}
-
-function getNgCost(clause: Clause, phrase: NounPhrase): number {
-  const { predicate } = clause;
-  const ngArguments = listArguments(clause, 'ng').filter((argument) => !argument.isExperiencer);
-  switch (predicate.type) {
-    case 'verb':
-      return predicate.lexeme.entry.voice === 'actor'
-        ? getActorVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments.length)
-        : getOtherVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments);
-    case 'modal':
-      if (getSubject(clause)?.head.type === 'word') return ngArguments.length === 0 ? 1 : Infinity;
-      return ngArguments.length < 2
-        ? getPronoun(ngArguments[0]?.phrase)
-          ? 0
-          : 0.8 * ngArguments.length
-        : Infinity;
-    case 'adjective':
-      if (ngArguments.length > 0) return Infinity;
-      if (phrase.head.type === 'amount') return -0.3;
-      return predicate.lexeme.steps.includes('intensive') && !getSubject(clause) ? 0 : 1.8;
-    case 'nominal':
-      // The subject pronoun splits a noun from its possessor: anak siya ni Ana.
-      return getPronoun(getSubject(clause)) && ngArguments.length === 0 ? 0.8 : Infinity;
-    default:
-      return getPronoun(getSubject(clause)) && ngArguments.length === 0 ? 1.5 : Infinity;
-  }
-}
-
-/** Whether the clause so far ends in a sa phrase whose noun a following ng phrase more likely owns: sa loob ng bahay. */
-function endsWithOwnableNoun({ dependents }: Clause): boolean {
-  const last = dependents[dependents.length - 1];
-  if (last?.type !== 'oblique' || last.phrase.head.type !== 'word') return false;
+/** Whether the clause is about the present or the future, so that a past time describes one of its nouns. */
+function isNonPast(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  const isDesired = listDependents(clause, 'modal').some(({ modal }) => modal.rule === DESIRE);
   return (
-    !isAnimate(last.phrase) &&
-    !last.phrase.modifiers.some((modifier) => modifier.type === 'possessor' && getPronoun(modifier.phrase))
+    isDesired || (verb !== undefined && (getAspect(verb) === 'future' || verb.steps.includes('request')))
   );
-}
-
-/** Returns what it costs for the predicate to be said of `subject`. */
-export function getSubjectCost({ predicate }: Clause, subject: NounPhrase): number {
-  if (predicate.type === 'verb')
-    return REPORTING_PSEUDO_VERBS.includes(predicate.lexeme.entry.tl) && !getPronoun(subject) ? 2 : 0;
-  if (predicate.type !== 'nominal') return 0;
-  // A shop is open (bukas) rather than tomorrow.
-  if (predicate.phrase.head.type === 'grammatical' && hasClass(predicate.phrase, 'time')) {
-    return hasClass(subject, 'place', 'organization', 'thing', 'body') || getPronoun(subject)?.person
-      ? 1.5
-      : 0;
-  }
-  // With a person as its subject, a root is a verb (sayaw tayo) rather than a noun.
-  return getPronoun(subject)?.person &&
-    hasClass(predicate.phrase, 'abstract', 'event', 'thing', 'money', 'document', 'substance') &&
-    predicate.phrase.head.type === 'word' &&
-    !isQuestionPhrase(predicate.phrase)
-    ? 2
-    : 0;
-}
-
-function getArgumentCost(clause: Clause, argument: Argument): number {
-  if (argument.case === 'ng')
-    return getNgCost(clause, argument.phrase) + (endsWithOwnableNoun(clause) ? 1.2 : 0);
-  if (argument.case === 'ang') return getSubject(clause) ? Infinity : getSubjectCost(clause, argument.phrase);
-  if (isGerund(argument.phrase)) return 0.5;
-  return isCopular(getVerb(clause)) && listArguments(clause, 'bare').length === 0 ? 0 : Infinity;
 }
 
 function getObliqueCost(clause: Clause, oblique: Oblique): number {
   const { predicate, dependents } = clause;
+  if (oblique.preposition === RATHER_THAN) return isNegated(clause) ? Infinity : 0.3;
+  if (oblique.preposition === NOONG && oblique.phrase.head.type !== 'word' && isNonPast(clause)) return 2;
   if (hasClass(oblique.phrase, 'time')) {
     // "Katapusan ng Hunyo" is one time, not two.
     const last = dependents[dependents.length - 1];
@@ -223,6 +108,19 @@ function getComplementCost(clause: Clause, complement: Clause): number {
   return predicate.type === 'verb' ? 1.4 : 2.5;
 }
 
+/** A coordinate clause belongs to the outer clause, unless it continues the complement in kind. */
+function getEmbeddedCoordinateCost(clause: Clause, complement: Clause): number {
+  if (hasSentenceCoordinate(complement)) return getVerb(clause)?.entry.tl === 'sabi' ? 0 : 1;
+  const [next] = listDependents(complement, 'coordinate');
+  return next && isInfinitiveClause(complement) && !isInfinitiveClause(next.clause) ? 0.8 : 0;
+}
+
+/** In "maghintay ng isang oras bago kumain", the duration is that of the verb and no offset from the meal. */
+function getOffsetCost(clause: Clause, { offset }: Oblique | LinkedClause): number {
+  const verb = getVerb(clause);
+  return offset && verb && DURATION_ROOTS.has(verb.entry.root ?? '') ? 4 : 0;
+}
+
 function getCoordinateCost(clause: Clause, { conjunction, clause: next }: LinkedClause): number {
   const isLoneNoun = (each: Clause): boolean => each.predicate.type === 'nominal' && !getSubject(each);
   if (conjunction !== AND && conjunction !== OR) return 0.3;
@@ -263,11 +161,14 @@ export function getDependentCost(clause: Clause, dependent: Dependent): number {
     case 'oblique':
       return (
         getObliqueCost(clause, dependent) +
+        getOffsetCost(clause, dependent) +
         getLanguageBonus(clause, dependent.phrase) +
         (followsClause(clause) ? 0.4 : 0)
       );
     case 'complement':
-      return getComplementCost(clause, dependent.clause);
+      return (
+        getComplementCost(clause, dependent.clause) + getEmbeddedCoordinateCost(clause, dependent.clause)
+      );
     case 'coordinate':
       return getCoordinateCost(clause, dependent);
     case 'quotation':
@@ -275,6 +176,7 @@ export function getDependentCost(clause: Clause, dependent: Dependent): number {
     case 'adverb':
       return dependent.adverb.rule.isQuestion ? 3 : 0.3;
     case 'subordinate':
+      if (dependent.offset) return 0.3 + getOffsetCost(clause, dependent);
       return hasQuestionWord(dependent.clause) && !getVerb(clause) && clause.predicate.type !== 'adjective'
         ? 2
         : 0.3 + (hasQuestionWord(dependent.clause) && getSubject(clause)?.head.type === 'word' ? 0.6 : 0);

@@ -156,6 +156,10 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
         add(true, { type: 'argument', case: phraseCase === 'ng' ? 'ng' : 'ang', phrase }),
       0.3,
     ),
+    // After a topic, siyang only points back to it: ang guro ay siyang nagbayad.
+    ...mapParses(getSubject(opening) && !opening.isHost ? matchWords(chart, position, 'siyang') : [], () =>
+      add(false),
+    ),
     // A pronoun that precedes its verb: aking binili.
     ...mapParses(
       skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) => matchLinker(chart, next)),

@@ -1,4 +1,4 @@
-import { BUT_RATHER, COORDINATORS } from '../grammar/conjunctions';
+import { COORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
 import { parseAdjunct } from './adjuncts';
 import {
@@ -16,12 +16,12 @@ import {
   matchTable,
   matchWords,
   memoize,
-  succeed,
   type Chart,
   type Parse,
 } from './chart';
 import { getDependentCost } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
+import { parseCommaClause } from './comma-clauses';
 import { parseAside, parseQuotation } from './enclosures';
 import {
   addDependents,
@@ -35,11 +35,13 @@ import {
   isInfinitiveClause,
   isQuoting,
   listArguments,
-  listDependents,
 } from './features';
+import { parsePersonalName } from './names';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { getCompletionCost, getPredicateCost } from './predicate-costs';
 import { parsePredicate, type PredicateParse } from './predicates';
+import { parseRejectedAlternative } from './rejected-alternative';
+import { parseSecondSubject } from './second-subject';
 import type { Clause, Dependent, NounPhrase } from './tree';
 
 /** Makes a dependent attach to the nearest predicate that takes it equally well. */
@@ -119,6 +121,7 @@ const parseDependent = memoize<Dependent>((chart, position) => [
     ({ span }) => (span.key === 'siguro' || span.key === 'dapat' ? 0.5 : Infinity),
   ),
   ...addCost(parseAside(chart, position), 0.2),
+  ...parseRejectedAlternative(chart, position),
   // Chat omits ang before an owned noun: nabasa ko message mo.
   ...mapParses(
     parseNounPhrase(chart, position),
@@ -158,35 +161,13 @@ function parseUnlinkedComplement(chart: Chart, position: number, clause: Clause)
   ];
 }
 
-/** Parses a clause that follows a comma in a series that at or o ends: kumain, uminom, at natulog. */
-function parseSeriesClause(chart: Chart, position: number): Parse<Dependent>[] {
-  return chain(matchComma(chart, position), (next) =>
-    chain(parseClause(chart, next), (end, clause) => {
-      const [last] = listDependents(clause, 'coordinate');
-      const isSeries =
-        last !== undefined && (last.conjunction.form === 'te' || last.conjunction.form === 'bare');
-      return isSeries
-        ? succeed<Dependent>({ type: 'coordinate', conjunction: last.conjunction, clause }, end, 1)
-        : [];
-    }),
-  );
-}
-
-/** Parses what "hindi lang …," leads up to when kundi is left out: hindi lang mabait, masipag pa. */
-function parseAddition(chart: Chart, start: number, position: number): Parse<Dependent>[] {
-  const isPromised = chart.tokens
-    .slice(start / 2, position / 2)
-    .some(({ key, enclitics }) => key === 'hindi' && enclitics.includes('lang'));
-  const additions = chain(isPromised ? matchComma(chart, position) : [], (next) =>
-    filterParses(
-      parseClause(chart, next),
-      ({ enclitics }) => enclitics.includes('pa') || enclitics.includes('rin'),
-    ),
-  );
-  return mapParses(additions, (clause) => ({
-    type: 'coordinate',
-    conjunction: BUT_RATHER,
-    clause: { ...clause, enclitics: clause.enclitics.filter((each) => each !== 'pa') },
+/** Parses the name after ani, which contains its own ni: ani Reyes. */
+function parseSpeakerName(chart: Chart, position: number, clause: Clause): Parse<Dependent>[] {
+  if (getVerb(clause)?.span.key !== 'ani' || listArguments(clause, 'ng').length > 0) return [];
+  return mapParses(parsePersonalName(chart, position), (head) => ({
+    type: 'argument',
+    case: 'ng',
+    phrase: createNounPhrase(head),
   }));
 }
 
@@ -196,8 +177,8 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
   const dependents = [
     ...parseDependent(chart, position),
     ...parseUnlinkedComplement(chart, position, clause),
-    ...parseSeriesClause(chart, position),
-    ...parseAddition(chart, start, position),
+    ...parseCommaClause(chart, start, position, clause),
+    ...parseSpeakerName(chart, position, clause),
   ];
   const distanceCost = DISTANCE_COST * (position - start);
   const pronounPairs =
@@ -212,6 +193,7 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
       (dependent) => addDependents(clause, dependent),
       (dependent) => distanceCost + getDependentCost(clause, dependent),
     ),
+    ...addCost(parseSecondSubject(chart, position, clause), distanceCost),
     // "O hindi" makes the clause a question, as ba does.
     ...matchWords(chart, position, 'o hindi').map((parse) => ({ ...parse, node: clause, enclitics: ['ba'] })),
     ...mapParses(pronounPairs, (pair) => addDependents(clause, ...pair)),

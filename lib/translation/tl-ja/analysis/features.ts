@@ -2,6 +2,7 @@
 import type { SemanticClass } from '@/lib/dictionary/entry';
 
 import { MORE } from '../grammar/adverbs';
+import { AND, BUT_RATHER, OR, type Conjunction } from '../grammar/conjunctions';
 import { HUMAN_ADJECTIVES } from '../grammar/nouns';
 import type { Pronoun } from '../grammar/pronouns';
 import { COPULAR_VERBS } from '../grammar/pseudo-verbs';
@@ -193,4 +194,20 @@ export function hasComparative(clause: Clause): boolean {
 /** Whether a modal governs the verb as its infinitive. */
 export function hasGoverningModal(clause: Clause): boolean {
   return listDependents(clause, 'modal').some(({ modal }) => !modal.rule.isEvidential);
+}
+
+/** Whether pero, kaya or their like continues the clause. They join whole sentences more often than embedded clauses. */
+export function hasSentenceCoordinate(clause: Clause): boolean {
+  return listDependents(clause, 'coordinate').some(
+    ({ conjunction, clause: next }) =>
+      ![AND, OR, BUT_RATHER].includes(conjunction) || hasSentenceCoordinate(next),
+  );
+}
+
+/** Adds `next` after the last clause of the series that `clause` starts. */
+export function appendCoordinate(clause: Clause, conjunction: Conjunction, next: Clause): Clause {
+  const [coordinate] = listDependents(clause, 'coordinate');
+  if (!coordinate) return addDependents(clause, { type: 'coordinate', conjunction, clause: next });
+  const extended = { ...coordinate, clause: appendCoordinate(coordinate.clause, conjunction, next) };
+  return { ...clause, dependents: clause.dependents.map((each) => (each === coordinate ? extended : each)) };
 }

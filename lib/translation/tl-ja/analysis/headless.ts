@@ -1,6 +1,6 @@
 // Relative clauses that stand for a noun.
 import { filterParses, mapParses, memoize, prune } from './chart';
-import { createNounPhrase, getSubject } from './features';
+import { createNounPhrase, getSubject, hasSentenceCoordinate } from './features';
 import type { Clause, NounPhrase } from './tree';
 
 /** Whether the clause lacks an ang phrase, which a noun outside it can then supply. */
@@ -19,6 +19,7 @@ export const parseHeadlessRelative = memoize<NounPhrase>((chart, position) =>
         (clause.predicate.type === 'verb' || clause.predicate.lexeme.span.key.startsWith('naka')))
         ? 0.8
         : 1.5) +
-      (clause.dependents.some(({ type }) => type === 'coordinate' || type === 'subordinate') ? 0.6 : 0),
+      (clause.dependents.some(({ type }) => type === 'coordinate' || type === 'subordinate') ? 0.6 : 0) +
+      (hasSentenceCoordinate(clause) ? 1.5 : 0),
   ),
 );

@@ -1,8 +1,13 @@
 import { MONTHS, WEEKDAYS } from '../grammar/calendar';
-import { FUNCTION_WORDS, RARE_READINGS, STRUCTURAL_WORDS } from '../grammar/function-words';
+import {
+  FUNCTION_WORDS,
+  RARE_READINGS,
+  RARELY_LINKED_WORDS,
+  STRUCTURAL_WORDS,
+} from '../grammar/function-words';
 import { MODALS } from '../grammar/modals';
 import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
-import { NUMBER_WORDS } from '../grammar/numbers';
+import { NUMBER_WORDS } from '../grammar/numerals';
 import { PRONOUNS } from '../grammar/pronouns';
 import { PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createUnknownEntry, deriveForms, listDerivationKeys, type FormFinder } from '../lexicon/derivation';
@@ -49,6 +54,8 @@ const COSTS = {
   nominalizedVerb: 1.5,
   /** For a linker on a word that ends in n. The dictionary's bands follow spellings, so they miss that "taong" is rarely taon. */
   nasalStem: 0.15,
+  /** For a set phrase whose last word has a linker, which ties that word to the next: bilang isang guro. */
+  linkedSetPhrase: 0.8,
   uninflectedLoanVerb: 0.7,
   rareReading: 1.3,
   /** Decides between hapon "afternoon" and Hapon "Japan". */
@@ -85,6 +92,8 @@ function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): L
     entry.frequencyBand * COSTS.perFrequencyBand,
     getFunctionWordCost(span.key, entry),
     span.key.endsWith('n') && span.end % 2 === 1 ? COSTS.nasalStem : 0,
+    span.end % 2 === 1 && RARELY_LINKED_WORDS.has(span.key.replace(/^mga /, '')) ? COSTS.rareReading : 0,
+    span.end % 2 === 1 && entry.pos === 'adverb' && span.key.includes(' ') ? COSTS.linkedSetPhrase : 0,
     entry.isEnglish && entry.affixClass === 'none' ? COSTS.uninflectedLoanVerb : 0,
     entry.pos === 'name' && span.text === span.key
       ? COSTS.lowerCaseName * (entry.semanticClass === 'person' ? 2 : 1)
@@ -92,7 +101,7 @@ function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): L
     entry.senses[0].ja.endsWith('こと') && entry.root !== null ? COSTS.nominalizedVerb : 0,
     span.isRepeated && entry.pos === 'noun' ? COSTS.unknownWord : 0,
     span.isRepeated && steps.includes('root') ? -(STEP_COSTS.root ?? 0) : 0,
-    RARE_READINGS.has(`${entry.tl} ${entry.pos}`) ? COSTS.rareReading : 0,
+    [entry.tl, span.key].some((word) => RARE_READINGS.has(`${word} ${entry.pos}`)) ? COSTS.rareReading : 0,
     entry.pos !== 'name' &&
     span.firstTokenIndex > 0 &&
     /^[A-Z]/.test(span.text) &&

@@ -11,25 +11,82 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { getHeadLexeme, getSemanticClass, listModifiers } from './features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  getSemanticClass,
+  hasClass,
+  isAnimate,
+  isGerund,
+  listModifiers,
+} from './features';
 import type { NounPhrase } from './tree';
 
 export function isSelfContained(phrase: NounPhrase): boolean {
   return phrase.displacedSubject === undefined;
 }
 
+function isActionNoun(phrase: NounPhrase): boolean {
+  return getHeadLexeme(phrase)?.span.key.startsWith('pag') ?? false;
+}
+
+/** Whether what follows the last noun belongs to both: pangalan at tirahan ng bata, lakas at tibay ng bakal. */
+function sharesModifiers(first: NounPhrase, last: NounPhrase): boolean {
+  if (first.modifiers.length > 0 || last.modifiers.length === 0) return false;
+  if (!last.modifiers.every(({ type }) => type === 'possessor' || type === 'oblique')) return false;
+  const isRelational =
+    first.head.type === 'date' || ATTRIBUTE_NOUNS.has(getHeadLexeme(first)?.entry.tl ?? '');
+  const isAlike =
+    hasClass(first, 'event', 'abstract') &&
+    hasClass(last, 'event', 'abstract') &&
+    !isGerund(last) &&
+    isActionNoun(first) === isActionNoun(last);
+  return isAlike || (isRelational && last.modifiers.every(({ type }) => type === 'possessor'));
+}
+
 function createList(first: NounPhrase, rest: NounPhrase, conjunction: Notation): NounPhrase {
   if (rest.head.type === 'list' && rest.head.conjunction === conjunction) {
     return { ...rest, head: { ...rest.head, items: [first, ...rest.head.items] } };
   }
-  // In "pangalan at tirahan ng bata", the possessor of the last noun owns both.
-  const isShared =
-    first.modifiers.length === 0 &&
-    (first.head.type === 'date' || ATTRIBUTE_NOUNS.has(getHeadLexeme(first)?.entry.tl ?? '')) &&
-    rest.modifiers.length === 1 &&
-    rest.modifiers[0]?.type === 'possessor';
+  const isShared = sharesModifiers(first, rest);
   const items = [first, isShared ? { ...rest, modifiers: [] } : rest];
   return { head: { type: 'list', items, conjunction }, modifiers: isShared ? rest.modifiers : [] };
+}
+
+function hasComplement(phrase: NounPhrase): boolean {
+  return phrase.modifiers.some(
+    (each) => (each.type === 'possessor' || each.type === 'oblique') && !getPronoun(each.phrase),
+  );
+}
+
+/** Returns what it costs to list `first` with `next`. The items of a list tend to be alike in kind and in form. */
+function getItemCost(first: NounPhrase, rest: NounPhrase): number {
+  const next = rest.head.type === 'list' ? (rest.head.items[0] ?? rest) : rest;
+  const [firstLexeme, nextLexeme] = [getHeadLexeme(first), getHeadLexeme(next)];
+  const isSameClass = getSemanticClass(first) === getSemanticClass(next);
+  const differsIn = (hasProperty: (phrase: NounPhrase) => boolean): boolean =>
+    hasProperty(first) !== hasProperty(next);
+  const costs = [
+    isSameClass ? 0.2 : 0.6,
+    first.modifiers.length * 0.03,
+    firstLexeme !== undefined && firstLexeme.entry.tl === nextLexeme?.entry.tl ? -0.4 : 0,
+    hasComplement(first) && hasComplement(next) ? -0.25 : 0,
+    differsIn((phrase) => hasClass(phrase, 'time')) ? (firstLexeme && nextLexeme ? 0.3 : 0.8) : 0,
+    // A list after "tulad ng" or "sa pagitan ng" belongs to that preposition.
+    listModifiers(first, 'oblique').some(
+      ({ preposition, phrase }) => preposition.takesList && phrase.head.type !== 'list',
+    )
+      ? 1.2
+      : 0,
+    differsIn(isAnimate) ? 0.2 : 0,
+    differsIn((phrase) => getPronoun(phrase)?.attributive !== undefined) ? 0.8 : 0,
+    differsIn(isActionNoun) ? 0.25 : 0,
+    differsIn(({ head }) => head.type === 'relative') && !isSameClass ? 2.5 : 0,
+    // In "sakit sa buto o kalamnan", the list splits the dictionary's compound.
+    !isSameClass && / (sa|ng) /.test(firstLexeme?.span.key ?? '') && next.modifiers.length === 0 ? 2 : 0,
+    listModifiers(rest, 'relative').some(({ clause }) => clause.predicate.type === 'modal') ? 1.5 : 0,
+  ];
+  return costs.reduce((sum, cost) => sum + cost);
 }
 
 /** Continues `first` as a list whose other items `parseItem` parses. */
@@ -40,14 +97,7 @@ export function parseList(
   parseItem: (position: number) => Parse<NounPhrase>[],
 ): Parse<NounPhrase>[] {
   if (first.head.type === 'list' || !isSelfContained(first)) return [];
-  const getCost = (rest: NounPhrase): number =>
-    (getSemanticClass(first) === getSemanticClass(rest) ? 0.2 : 0.6) +
-    first.modifiers.length * 0.03 +
-    (listModifiers(rest, 'relative').some(({ clause }) => clause.predicate.type === 'modal') ? 1.5 : 0) +
-    ((rest.head.type === 'relative') !== (first.head.type === 'relative') &&
-    getSemanticClass(first) !== getSemanticClass(rest)
-      ? 2.5
-      : 0);
+  const getCost = (rest: NounPhrase): number => getItemCost(first, rest);
   const conjunctions = chain(matchOptionalComma(chart, position, 0.3), (next) =>
     matchTable(chart, next, LIST_CONJUNCTIONS),
   );

@@ -1,6 +1,6 @@
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { TITLES } from '../grammar/nouns';
-import type { Notation } from '../grammar/table';
+import { createWordSet, type Notation } from '../grammar/table';
 import {
   chain,
   createSpanParse,
@@ -18,6 +18,10 @@ import type { Span } from './spans';
 import type { Head } from './tree';
 
 const NAME = /^[A-ZÀ-Þ]\S*(?: (?:(?:de|del|dela|la|delos|los|of|the|van|von|for|&) )*[A-ZÀ-Þ0-9]\S*)*$/;
+const ABBREVIATED_TITLES = createWordSet('mr mrs ms dr dra gng bb');
+const PLACE_NAME_HEADS = createWordSet('ilog bundok lawa dagat karagatan isla pulo bulkan look timog hilaga');
+/** A shorter stem before -ng is usually part of a foreign name: Hong Kong. */
+const MIN_DESCRIPTIVE_LENGTH = 4;
 const COSTS = {
   /** Higher than a dictionary word, since headings capitalise ordinary words. */
   firstWord: 2.4,
@@ -25,12 +29,15 @@ const COSTS = {
   knownWord: 2,
   sentenceInitial: 1.5,
   lowerCase: 3,
+  /** For a Tagalog word that describes the rest of the name, and so is translated: Bagyong Rosa, Ilog Pasig. */
+  descriptiveWord: 2.6,
 };
 
 function listCapitalisedSpans(chart: Chart, position: number): Span[] {
   return getSpans(chart, position).filter((span) => {
     const keys = span.key.split(' ');
     const isWhole = keys.length === span.lastTokenIndex - span.firstTokenIndex + 1;
+    if (keys.length > 1 && ABBREVIATED_TITLES.has(keys[0] ?? '')) return false;
     return isWhole && NAME.test(span.text) && !keys.some((key) => STRUCTURAL_WORDS.has(key));
   });
 }
@@ -98,6 +105,18 @@ export function parsePersonalName(chart: Chart, position: number): Parse<Head>[]
   ];
 }
 
+function hasDescriptiveWord(chart: Chart, { firstTokenIndex, lastTokenIndex }: Span): boolean {
+  return chart.lexemes
+    .slice(firstTokenIndex, lastTokenIndex)
+    .flat()
+    .some(({ entry, span, steps }) => {
+      if (entry.isEnglish || entry.pos === 'name' || steps.includes('variant') || steps.includes('root'))
+        return false;
+      const hasLinker = span.end % 2 === 1 && span.key.length >= MIN_DESCRIPTIVE_LENGTH;
+      return hasLinker || (span.firstTokenIndex === firstTokenIndex && PLACE_NAME_HEADS.has(span.key));
+    });
+}
+
 function getNameCost(chart: Chart, span: Span): number {
   const wordLexemes = listWordLexemes(chart, span);
   const isPersonalName = (lexeme: Lexeme): boolean =>
@@ -115,7 +134,8 @@ function getNameCost(chart: Chart, span: Span): number {
     COSTS.firstWord +
     COSTS.laterWord * (wordLexemes.length - 1) +
     COSTS.knownWord * Math.max(0, knownWordCount - 1) +
-    initialCost
+    initialCost +
+    (hasDescriptiveWord(chart, span) ? COSTS.descriptiveWord : 0)
   );
 }
 

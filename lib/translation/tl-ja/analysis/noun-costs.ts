@@ -1,6 +1,6 @@
 // What it costs to attach a modifier to the noun before it. Compare with clause-costs.ts: the cheaper site wins.
 import { CLASSIFIER_NOUNS } from '../grammar/nouns';
-import { HANGGANG, KAYSA, MULA, NOONG, PARA, SA, TOWARD } from '../grammar/prepositions';
+import { HANGGANG, KAYSA, MULA, NOONG, PARA, PER_ITEM, PER_UNIT, SA, TOWARD } from '../grammar/prepositions';
 import {
   getHeadLexeme,
   getPronoun,
@@ -9,6 +9,7 @@ import {
   getVerb,
   hasClass,
   hasQuestionWord,
+  hasSentenceCoordinate,
   isAnimate,
   isGerund,
   isInfinitiveClause,
@@ -38,6 +39,13 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
   if (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isAdverbial && !hasClass(possessor, 'time'))
     return Infinity;
   if (isGerund(phrase)) return possessorCount * 0.6;
+  // A date or an hour narrows a day: bukas ng alas-otso, Marso ng taong ito.
+  if (
+    hasClass(phrase, 'time') &&
+    ['date', 'grammatical'].includes(phrase.head.type) &&
+    hasClass(possessor, 'time')
+  )
+    return possessor.head.type === 'amount' ? 0.7 : -0.4;
   const baseCost = getPronoun(possessor) ? 0.1 : 0.7;
   const isRestricted =
     isProper(phrase) || (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isQuestion);
@@ -50,13 +58,18 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
     ownerCost +
     baseCost +
     possessorCount * 0.9 +
-    (isRestricted ? (isAnimate(phrase) || phrase.head.type === 'grammatical' ? 3 : 0.6) : 0)
+    (isRestricted
+      ? isAnimate(phrase) || phrase.head.type === 'grammatical'
+        ? 3
+        : isProper(possessor)
+          ? 0.6
+          : 1.8
+      : 0)
   );
 }
 
 function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offset }: Oblique): number {
-  if (offset) return Infinity;
-  if (preposition === KAYSA) return Infinity;
+  if (offset || [KAYSA, PER_ITEM, PER_UNIT].includes(preposition)) return Infinity;
   if (phrase.head.type === 'relative') return 3;
   if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
   if (isGerund(phrase)) return 0.3;
@@ -83,6 +96,7 @@ function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
       (sum, { clause: next }) => sum + (getSubject(next) ? 2 : 0.1),
       0,
     ) +
+    (hasSentenceCoordinate(clause) ? 1.5 : 0) +
     listDependents(clause, 'subordinate').length * 0.5;
   if (listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive')) return 3;
   const headCost =
@@ -115,11 +129,20 @@ function isClassifiedBy(phrase: NounPhrase, member: NounPhrase): boolean {
   );
 }
 
+/** What follows another modifier belongs to that modifier more often than to the head. */
+function getSkippedModifierCost(phrase: NounPhrase, modifier: Modifier): number {
+  const last = phrase.modifiers[phrase.modifiers.length - 1];
+  if (last?.type === 'relative' && last.followsHead) {
+    const isBareAdjective = last.clause.predicate.type === 'adjective' && last.clause.dependents.length === 0;
+    return isBareAdjective && modifier.type !== 'oblique' ? 0 : 0.45;
+  }
+  if ((last?.type !== 'oblique' && last?.type !== 'possessor') || getPronoun(last.phrase)) return 0;
+  // A person ends the phrase that names the actor of a gerund: pag-inom ng bata ng gamot.
+  return modifier.type === 'possessor' && !isAnimate(last.phrase) ? 0.5 : 0.05;
+}
+
 export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number {
-  // What follows a relative clause belongs to that clause more often than to its noun.
-  const lastType = phrase.modifiers[phrase.modifiers.length - 1]?.type;
-  const distanceCost =
-    phrase.modifiers.length * 0.02 + (lastType === 'oblique' || lastType === 'possessor' ? 0.05 : 0);
+  const distanceCost = phrase.modifiers.length * 0.02 + getSkippedModifierCost(phrase, modifier);
   switch (modifier.type) {
     case 'possessor':
       return distanceCost + getPossessorCost(phrase, modifier.phrase);
@@ -136,16 +159,21 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
           : 0.9)
       );
     case 'label':
+      // A name labels a common noun rather than another name: probinsiya ng Tsina na Fujian.
+      if (isProper(phrase) && isProper(modifier.phrase)) return distanceCost + 1.2;
       return distanceCost + (isAnimate(modifier.phrase) && !isAnimate(phrase) ? 1.2 : 0);
     case 'apposition':
       return (
         distanceCost +
         (phrase.head.type === 'pronoun' || hasClass(phrase, 'time')
           ? 1.5
-          : isProper(phrase) || isProper(modifier.phrase)
+          : isProper(phrase) !== isProper(modifier.phrase)
             ? 0
             : 0.5)
       );
+    case 'demonstrative':
+      // In "empleyado ng kumpanyang ito", ito points to the company and splits the dictionary's compound.
+      return distanceCost + (isAnimate(phrase) && getHeadLexeme(phrase)?.span.key.includes(' ng ') ? 2.5 : 0);
     default:
       return distanceCost;
   }

@@ -1,7 +1,8 @@
 // The head of a noun phrase, with the modifiers that precede it.
-import { DESCRIPTIVE_NOUNS, DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
+import { DESCRIPTIVE_NOUNS, DETERMINERS, GRAMMATICAL_NOUNS, type Determiner } from '../grammar/nouns';
 import { UNITS } from '../grammar/numbers';
 import { DEMONSTRATIVES, OBLIQUE_PRONOUNS, PRONOUNS, type PronounForm } from '../grammar/pronouns';
+import { createTable, createWordSet } from '../grammar/table';
 import {
   addCost,
   chain,
@@ -23,11 +24,12 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { matchYear, parseDateOrTime } from './date-time';
+import { matchYear, parseDateOrTime } from './dates';
 import { parseQuotation } from './enclosures';
 import {
   createNounPhrase,
   createPronounPhrase,
+  getHeadLexeme,
   getSemanticClass,
   getSubject,
   hasClass,
@@ -41,6 +43,15 @@ import type { Clause, Head, Match, Modifier, NounPhrase } from './tree';
 
 type Prefix = Omit<NounPhrase, 'head'>;
 
+/** Adverbs that can also modify a noun: muling pagbabalik, kapwa mga bata at matatanda. */
+const ADVERBIAL_DETERMINERS = createTable<Determiner>({
+  muli: { ja: '再度=さいど の' },
+  kapwa: { ja: '', isComplete: true },
+});
+/** These form one word with a place name: Timog Asya. */
+const DIRECTIONS = createWordSet(
+  'hilaga timog silangan kanluran timog-silangan timog-kanluran hilagang-silangan hilagang-kanluran',
+);
 const EMPTY_PREFIX: Prefix = { modifiers: [] };
 const MAX_PREFIX_MODIFIER_COUNT = 5;
 
@@ -54,9 +65,11 @@ function isNominal({ entry, steps }: Lexeme): boolean {
     : ['noun', 'name', 'pronoun', 'numeral', 'root', 'other', null].includes(entry.pos);
 }
 
-function getNominalCost({ entry, span }: Lexeme): number {
+function getNominalCost(chart: Chart, { entry, span }: Lexeme): number {
+  // A noun inside a ng phrase is too far into its clause to host na, which is then a linker.
+  const isEmbedded = ['ng', 'mga'].includes(chart.tokens[span.firstTokenIndex - 1]?.key ?? '');
   // After a noun, nang is "when" far more often than na and a linker.
-  const encliticCost = span.enclitics.includes('na') ? (span.end % 2 === 1 ? 1.5 : 0.2) : 0;
+  const encliticCost = span.enclitics.includes('na') ? (span.end % 2 === 1 || isEmbedded ? 1.5 : 0.2) : 0;
   return encliticCost + (entry.pos === 'root' ? 1.5 : 0);
 }
 
@@ -80,7 +93,7 @@ const parseHead = memoize<Head>((chart, position) => [
   ...mapParses(
     matchLexemes(chart, position, isNominal),
     (lexeme): Head => ({ type: 'word', lexeme }),
-    getNominalCost,
+    (lexeme) => getNominalCost(chart, lexeme),
   ),
   ...mapParses(
     matchTable(chart, position, GRAMMATICAL_NOUNS),
@@ -150,8 +163,15 @@ function isForeign(head: Head): boolean {
 function parseModifyingNoun(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
   return chain(parseHead(chart, position), (next, head) => {
     const phrase = createNounPhrase(head);
+    const isDirection = DIRECTIONS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
+    const precedesName = /^[A-Z]/.test(getToken(chart, next + (next % 2))?.text ?? '');
+    if (isDirection && precedesName)
+      return mapParses(matchOptionalLinker(chart, next, 0), () =>
+        addModifier(prefix, { type: 'compound', phrase }),
+      );
     const isDescriptive =
       isForeign(head) ||
+      isDirection ||
       (head.type === 'word' && DESCRIPTIVE_NOUNS.has(head.lexeme.entry.tl)) ||
       hasClass(phrase, 'substance', 'language') ||
       (head.type === 'amount' && head.unit !== undefined);
@@ -187,20 +207,27 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
         isPlural: true,
       }),
     ),
-    ...mapParses(linked(matchTable(chart, position, OBLIQUE_PRONOUNS)), ({ rule }) =>
-      addModifier(prefix, { type: 'possessor', phrase: createPronounPhrase(rule) }),
+    ...mapParses(
+      skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) => matchOptionalLinker(chart, next, 3)),
+      ({ rule }) => addModifier(prefix, { type: 'possessor', phrase: createPronounPhrase(rule) }),
     ),
     ...mapParses(
       linked(matchTable(chart, position, DEMONSTRATIVES)),
       ({ rule }) => addModifier(prefix, { type: 'demonstrative', pronoun: rule }),
       0.5,
     ),
-    ...chain(matchTable(chart, position, DETERMINERS), (next, determiner) => {
-      const longerPrefix = addModifier(prefix, { type: 'determiner', determiner });
-      return determiner.rule.isComplete
-        ? succeed(longerPrefix, next)
-        : linkModifier(chart, next, longerPrefix, 3);
-    }),
+    ...chain(
+      [
+        ...matchTable(chart, position, DETERMINERS),
+        ...addCost(matchTable(chart, position, ADVERBIAL_DETERMINERS), 1),
+      ],
+      (next, determiner) => {
+        const longerPrefix = addModifier(prefix, { type: 'determiner', determiner });
+        return determiner.rule.isComplete
+          ? succeed(longerPrefix, next)
+          : linkModifier(chart, next, longerPrefix, 3);
+      },
+    ),
     ...chain(parseQuantity(chart, position), (next, quantity) =>
       addCost(
         linkModifier(chart, next, addModifier(prefix, { type: 'quantity', quantity }), 0.3),

@@ -1,5 +1,7 @@
 // Noun phrases with their following modifiers, their case markers and their prepositions. These nest in each other.
-import { DEMONSTRATIVES, MARKERS, OBLIQUE_PRONOUNS, PRONOUNS, type Case } from '../grammar/pronouns';
+import { OUT_OF, SA } from '../grammar/prepositions';
+import { MARKERS, OBLIQUE_PRONOUNS, PRONOUNS, type Case } from '../grammar/pronouns';
+import { createGerundClause } from '../restructuring/gerunds';
 import {
   addCost,
   chain,
@@ -8,33 +10,35 @@ import {
   grow,
   isStop,
   mapParses,
-  matchComma,
   matchLinker,
-  matchOptionalComma,
   matchTable,
   matchWords,
   memoize,
   prune,
   skip,
+  succeed,
   type Chart,
   type Parse,
+  type Parser,
 } from './chart';
-import { parseAside } from './enclosures';
 import {
+  addDependents,
   createNounPhrase,
   createPronounPhrase,
   getHeadLexeme,
   getPronoun,
-  getSubject,
   getVerb,
   hasClass,
   hasQuestionWord,
+  isGerund,
+  listModifiers,
 } from './features';
 import { parseHeadlessRelative } from './headless';
 import { isSelfContained, parseList } from './lists';
 import { parsePersonalName } from './names';
 import { getModifierCost } from './noun-costs';
 import { getPhraseSignature, matchSubjectPronoun, parseModifiedHead } from './noun-heads';
+import { isPlaceName, parseLinkedModifier, parseModifier, parseRegion } from './noun-modifiers';
 import type { Modifier, NounPhrase } from './tree';
 
 export interface MarkedPhrase {
@@ -52,80 +56,6 @@ export function parseCase(chart: Chart, position: number, expectedCase: Case): P
   );
 }
 
-/** Parses a modifier that a linker introduces. */
-const parseLinkedModifier = memoize<Modifier>((chart, position) => [
-  ...mapParses(matchTable(chart, position, DEMONSTRATIVES), ({ rule }): Modifier => ({
-    type: 'demonstrative',
-    pronoun: rule,
-  })),
-  ...mapParses(chart.parseClause(chart, position), (clause): Modifier => ({ type: 'relative', clause })),
-  ...mapParses(filterParses(parseNounPhrase(chart, position), isSelfContained), (phrase): Modifier => ({
-    type: phrase.head.type === 'name' ? 'label' : 'attribute',
-    phrase,
-  })),
-  ...mapParses(
-    filterParses(
-      parseCase(chart, position, 'ang'),
-      (phrase) => phrase.head.type === 'name' || phrase.head.type === 'list',
-    ),
-    (phrase): Modifier => ({ type: 'label', phrase }),
-    0.3,
-  ),
-]);
-
-function parseApposition(chart: Chart, position: number): Parse<Modifier>[] {
-  const phrases = chain(matchComma(chart, position), (next) => [
-    ...parseCase(chart, next, 'ang'),
-    ...(getToken(chart, next)?.key === 'isang'
-      ? filterParses(parseNounPhrase(chart, next), isSelfContained)
-      : []),
-  ]).filter(
-    ({ node, end }) =>
-      node.head.type !== 'pronoun' &&
-      node.head.type !== 'relative' &&
-      (getToken(chart, end)?.type ?? 'punctuation') === 'punctuation' &&
-      end % 2 === 0,
-  );
-  return mapParses(phrases, (phrase) => ({ type: 'apposition', phrase }), 1);
-}
-
-const parseModifier = memoize<Modifier>((chart, position) => [
-  ...chain(
-    chain(matchOptionalComma(chart, position, 0.6), (next) => matchLinker(chart, next)),
-    (next) => parseLinkedModifier(chart, next),
-  ),
-  ...mapParses(parseCase(chart, position, 'ng'), (phrase): Modifier => ({ type: 'possessor', phrase })),
-  ...chain(matchOptionalComma(chart, position, 1.2), (next) => chart.parseOblique(chart, next)),
-  ...parseAside(chart, position),
-  ...parseApposition(chart, position),
-  ...chain(matchOptionalComma(chart, position), (next) =>
-    mapParses(
-      matchWords(chart, next, 'atbp', 'etc', 'at iba pa'),
-      (): Modifier => ({ type: 'etcetera' }),
-      -0.3,
-    ),
-  ),
-  ...chain(matchOptionalComma(chart, position, 0.3), (next) =>
-    chain(matchWords(chart, next, 'kung saan', 'na kung saan', 'kung kailan'), (clausePosition) =>
-      mapParses(
-        chart.parseClause(chart, clausePosition),
-        (clause): Modifier => ({ type: 'relative', clause }),
-        (clause) => (getSubject(clause) ? -1.6 : 0),
-      ),
-    ),
-  ),
-  // A number, a name or another noun with no linker: Room 3, kulay berde.
-  ...mapParses(
-    filterParses(
-      parseModifiedHead(chart, position),
-      (phrase) => phrase.modifiers.length === 0 && !phrase.isPlural,
-    ),
-    (phrase): Modifier => ({ type: phrase.head.type === 'word' ? 'attribute' : 'label', phrase }),
-    ({ head }) =>
-      head.type === 'grammatical' || head.type === 'relative' ? Infinity : head.type === 'word' ? 3 : 1.8,
-  ),
-]);
-
 /** In "kami ni Ana" the plural pronoun includes the companion: Ana and I. */
 function parseCompanion(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
   const member = phrase.modifiers.length === 0 ? getPronoun(phrase)?.member : undefined;
@@ -142,12 +72,20 @@ function isPersonDescription(phrase: NounPhrase): boolean {
   return phrase.head.type === 'relative' && !getVerb(phrase.head.clause) && hasClass(phrase, 'person');
 }
 
+/** Between two amounts, sa introduces the whole: tatlo sa sampung tao. */
+function markWhole({ head }: NounPhrase, modifier: Modifier): Modifier {
+  if (head.type !== 'amount' || modifier.type !== 'oblique' || modifier.preposition !== SA) return modifier;
+  const isCounted =
+    modifier.phrase.head.type === 'amount' || listModifiers(modifier.phrase, 'quantity').length > 0;
+  return isCounted && !head.unit ? { ...modifier, preposition: OUT_OF } : modifier;
+}
+
 function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
   if (isStop(chart, position)) return [];
   const attach = (base: NounPhrase, parses: readonly Parse<Modifier>[]): Parse<NounPhrase>[] =>
     mapParses(
       parses,
-      (modifier) => ({ ...base, modifiers: [...base.modifiers, modifier] }),
+      (modifier) => ({ ...base, modifiers: [...base.modifiers, markWhole(base, modifier)] }),
       (modifier) => getModifierCost(base, modifier),
     );
   const isPronoun = phrase.head.type === 'pronoun';
@@ -157,6 +95,10 @@ function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse
       : [];
   return [
     ...attach(phrase, parseModifier(chart, position)),
+    ...attach(
+      phrase,
+      isPlaceName(phrase) && phrase.modifiers.length === 0 ? parseRegion(chart, position) : [],
+    ),
     ...chain(subjects, (next, displacedSubject) =>
       attach({ ...phrase, displacedSubject }, parseLinkedModifier(chart, next)),
     ),
@@ -176,10 +118,25 @@ function growPhrases(chart: Chart, heads: readonly Parse<NounPhrase>[]): Parse<N
   return grow(heads, (next, phrase) => extendPhrase(chart, next, phrase), getPhraseSignature);
 }
 
+/** Parses hindi and a gerund as the clause that they stand for: hindi pagbabayad ng buwis. */
+function parseNegatedGerund(chart: Chart, position: number): Parse<NounPhrase>[] {
+  const followsMarker = MARKERS.has(getToken(chart, position - 2)?.key ?? '');
+  const phrases = chain(followsMarker ? matchWords(chart, position, 'hindi') : [], (next) =>
+    parseNounPhrase(chart, next),
+  );
+  return chain(phrases, (end, phrase) => {
+    const lexeme = getHeadLexeme(phrase);
+    if (!lexeme || !isGerund(phrase)) return [];
+    const clause = addDependents(createGerundClause(phrase, lexeme), { type: 'negator', negation: 'plain' });
+    return succeed(createNounPhrase({ type: 'statement', clause }), end);
+  });
+}
+
 /** Parses a noun phrase with no case marker. */
-export const parseNounPhrase = memoize<NounPhrase>((chart, position) =>
-  growPhrases(chart, parseModifiedHead(chart, position)),
-);
+export const parseNounPhrase: Parser<NounPhrase> = memoize<NounPhrase>((chart, position) => [
+  ...growPhrases(chart, parseModifiedHead(chart, position)),
+  ...parseNegatedGerund(chart, position),
+]);
 
 /** Parses what a common case marker introduces. */
 const parseMarkerObject = memoize<NounPhrase>((chart, position) => {

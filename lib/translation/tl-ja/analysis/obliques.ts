@@ -1,27 +1,42 @@
 // sa phrases and prepositional phrases.
-import { YEARS_OF_AGE } from '../grammar/numbers';
-import { HANGGANG, INTERVAL, MULA, PREPOSITIONS, SA, type Preposition } from '../grammar/prepositions';
+import { TIMES, YEARS_OF_AGE } from '../grammar/numbers';
+import {
+  HANGGANG,
+  INTERVAL,
+  MULA,
+  PER_ITEM,
+  PER_UNIT,
+  PREPOSITIONS,
+  SA,
+  TOWARD,
+  TRANSITION,
+  type Preposition,
+} from '../grammar/prepositions';
 import type { Case } from '../grammar/pronouns';
+import { parseCardinal } from './cardinals';
 import {
   addCost,
   chain,
   filterParses,
   mapParses,
   matchOptionalLinker,
+  matchOptionalWords,
   matchTable,
   matchWords,
   memoize,
   skip,
-  succeed,
   type Chart,
   type Parse,
 } from './chart';
-import { parseDateOrTime } from './date-time';
+import { parseDateOrTime } from './dates';
 import { createNounPhrase, getPronoun, hasClass } from './features';
 import { isSelfContained } from './lists';
 import { parseCase, parseNounPhrase } from './noun-phrase';
-import { parseAmount } from './quantities';
+import { parseAmount, parseRate } from './quantities';
 import type { NounPhrase, Oblique } from './tree';
+
+/** Outweighs a dictionary phrase such as "bago kumain", which would leave the duration on its own. */
+const OFFSET_COST = -1.6;
 
 function getObjectCost(preposition: Preposition, objectCase: Case | 'bare', phrase: NounPhrase): number {
   if (preposition.needsTime && !hasClass(phrase, 'time')) return Infinity;
@@ -52,38 +67,56 @@ function parsePrepositionObject(
 
 /** Parses "mula A hanggang B" as one phrase, AからBまで. Between two times, mula may be left out. */
 function parseInterval(chart: Chart, position: number): Parse<Oblique>[] {
-  const starts = [
-    ...chain(matchWords(chart, position, 'mula', 'simula', 'magmula'), (next) =>
-      parsePrepositionObject(chart, next, MULA),
-    ),
-    ...mapParses(parseDateOrTime(chart, position), createNounPhrase),
-  ];
-  return chain(
-    skip(starts, (next) => matchWords(chart, next, 'hanggang', '-', '~')),
-    (next, start) =>
-      mapParses(
-        parsePrepositionObject(chart, next, HANGGANG),
-        (end): Oblique => ({
-          type: 'oblique',
-          preposition: INTERVAL,
-          phrase: createNounPhrase({ type: 'list', items: [start, end], conjunction: 'から' }),
-        }),
-        -0.3,
-      ),
+  const markedStarts = chain(
+    filterParses(matchTable(chart, position, PREPOSITIONS), ({ rule }) => rule === MULA),
+    (next) => parsePrepositionObject(chart, next, MULA),
   );
+  const starts = [...markedStarts, ...mapParses(parseDateOrTime(chart, position), createNounPhrase)];
+  const createInterval = (preposition: Preposition, items: NounPhrase[]): Oblique => ({
+    type: 'oblique',
+    preposition,
+    phrase: createNounPhrase({ type: 'list', items, conjunction: 'から' }),
+  });
+  return [
+    ...chain(
+      skip(starts, (next) => matchWords(chart, next, 'hanggang', 'hanggang noong', 'to', '-', '–', '~')),
+      (next, start) =>
+        mapParses(
+          parsePrepositionObject(chart, next, HANGGANG),
+          (end) => createInterval(INTERVAL, [start, end]),
+          -0.5,
+        ),
+    ),
+    ...chain(
+      skip(markedStarts, (next) =>
+        filterParses(matchTable(chart, next, PREPOSITIONS), ({ rule }) => rule === TOWARD),
+      ),
+      (next, start) =>
+        mapParses(
+          parsePrepositionObject(chart, next, TOWARD),
+          (end) => createInterval(TRANSITION, [start, end]),
+          -0.5,
+        ),
+    ),
+  ];
 }
 
-/** Parses a duration before bago or pagkatapos: walong oras bago ang pagsusuri. */
+/** Parses the duration before bago or pagkatapos: walong oras (bago ang pagsusuri). */
+export const parseOffsetDuration = memoize<NounPhrase>((chart, position) =>
+  mapParses(
+    chain(matchOptionalWords(chart, position, 'nang', 'ng', 'sa loob ng'), (next) =>
+      parseAmount(chart, next),
+    ),
+    createNounPhrase,
+    (head) =>
+      head.type === 'amount' && head.unit?.semanticClass === 'time' && head.unit !== TIMES && !head.perUnit
+        ? OFFSET_COST
+        : Infinity,
+  ),
+);
+
 function parseOffset(chart: Chart, position: number): Parse<Oblique>[] {
-  const starts = [
-    ...succeed(null, position),
-    ...mapParses(matchWords(chart, position, 'nang', 'sa loob ng'), () => null),
-  ];
-  const durations = filterParses(
-    chain(starts, (next) => parseAmount(chart, next)),
-    (head) => head.type === 'amount' && head.unit?.semanticClass === 'time',
-  );
-  return chain(durations, (next, head) =>
+  return chain(parseOffsetDuration(chart, position), (next, offset) =>
     chain(
       filterParses(matchTable(chart, next, PREPOSITIONS), ({ rule }) => rule.afterOffset !== undefined),
       (objectPosition, { rule }) =>
@@ -91,10 +124,37 @@ function parseOffset(chart: Chart, position: number): Parse<Oblique>[] {
           type: 'oblique',
           preposition: rule,
           phrase,
-          offset: createNounPhrase(head),
+          offset,
         })),
     ),
   );
+}
+
+/** Parses a rate that other words separate from its number: tatlong litrong tubig bawat tao. */
+function parseDetachedRate(chart: Chart, position: number): Parse<Oblique>[] {
+  const markers = matchWords(chart, position, 'bawat', 'kada', 'per');
+  const followsNumber =
+    markers.length > 0 &&
+    chart.tokens.slice(0, position / 2).some((_, index) => parseCardinal(chart, 2 * index).length > 0);
+  if (!followsNumber) return [];
+  return [
+    ...mapParses(
+      parseRate(chart, position),
+      (unit): Oblique => ({
+        type: 'oblique',
+        preposition: PER_UNIT,
+        phrase: createNounPhrase({ type: 'amount', quantity: { digits: '1' }, unit }),
+      }),
+      (unit) => (unit.semanticClass === 'time' ? 1 : 0),
+    ),
+    ...chain(markers, (next) =>
+      mapParses(
+        parsePrepositionObject(chart, next, PER_ITEM),
+        (phrase): Oblique => ({ type: 'oblique', preposition: PER_ITEM, phrase }),
+        (phrase) => (phrase.head.type === 'word' && !hasClass(phrase, 'time') ? 0 : Infinity),
+      ),
+    ),
+  ];
 }
 
 /** Parses a sa phrase or a preposition with its object. */
@@ -107,6 +167,7 @@ export const parseOblique: (chart: Chart, position: number) => readonly Parse<Ob
     })),
     ...parseOffset(chart, position),
     ...parseInterval(chart, position),
+    ...parseDetachedRate(chart, position),
     ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
       mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
         type: 'oblique',

@@ -1,7 +1,7 @@
 // What it costs for a predicate to follow its opening, and for a clause to end.
 import { COMPLETION } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { getSubjectCost } from './clause-costs';
+import { getSubjectCost } from './argument-costs';
 import type { Opening } from './clause-opening';
 import {
   getAspect,
@@ -52,9 +52,14 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
   const subjectCost = openingSubject
     ? getSubjectCost({ predicate, dependents: [], enclitics: [] }, openingSubject)
     : 0;
+  // A degree adverb grades an adjective rather than a noun: mas bagay sa iyo.
+  const isGraded = listDependents(opening, 'adverb').some(
+    ({ adverb }) => adverb.rule.isDegree && adverb.span.key !== 'halos',
+  );
   const agentCost = predicate.type === 'nominal' ? 1.5 : 3;
   return (
     subjectCost +
+    (isGraded && predicate.type === 'nominal' && predicate.phrase.head.type === 'word' ? 1.2 : 0) +
     agents.length * agentCost +
     (modals.some((modal) => modal.hasExperiencer) ? 4 : modals.length) +
     (isProhibition ? 1.5 : 0)

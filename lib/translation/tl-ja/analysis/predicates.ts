@@ -2,6 +2,7 @@ import { MODALS } from '../grammar/modals';
 import { EXISTENTIALS, WHERE, type Existential } from '../grammar/nouns';
 import { NASA, SA } from '../grammar/prepositions';
 import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
+import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { isAdjective } from './adjuncts';
 import {
   addCost,
@@ -18,13 +19,15 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { createNounPhrase, createPronounPhrase, isQuestionPhrase } from './features';
+import { createNounPhrase, createPronounPhrase, hasClass, isQuestionPhrase } from './features';
 import { parseHeadlessRelative } from './headless';
 import type { Lexeme } from './lexemes';
 import { matchSubjectPronoun } from './noun-heads';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
 import type { NounPhrase, Predicate } from './tree';
+
+const MAX_EXCLAMATION_INDEX = 1;
 
 /** A predicate, and the subject pronoun if that stands inside it. */
 export interface PredicateParse {
@@ -79,11 +82,20 @@ function parseExistential(chart: Chart, position: number, existential: Existenti
   return [...succeed({ predicate: createPredicate() }, position, 0.5), ...objects];
 }
 
+/** Whether nasa and `phrase` give a value rather than a place: nasa 38 degrees. */
+function isLevel(phrase: NounPhrase): boolean {
+  const { head } = phrase;
+  if (head.type !== 'amount' || head.quantity.isOrdinal || hasClass(phrase, 'place')) return false;
+  return head.unit !== undefined || phrase.modifiers.length === 0;
+}
+
 function parseLocation(chart: Chart, position: number): Parse<PredicateParse>[] {
   const locate = (phrase: NounPhrase): Predicate => ({ type: 'oblique', preposition: NASA, phrase });
   return [
     ...chain(matchWords(chart, position, 'nasa'), (next) => [
-      ...mapParses(parseNounPhrase(chart, next), (phrase) => extractSubject(phrase, locate)),
+      ...mapParses(parseNounPhrase(chart, next), (phrase) =>
+        extractSubject(phrase, isLevel(phrase) ? (level) => ({ type: 'nominal', phrase: level }) : locate),
+      ),
       ...mapParses(matchTable(chart, next, OBLIQUE_PRONOUNS), ({ rule }) => ({
         predicate: locate(createPronounPhrase(rule)),
       })),
@@ -99,11 +111,16 @@ function parseLocation(chart: Chart, position: number): Parse<PredicateParse>[] 
 
 /** Parses an adjective's bare root, which follows ang in an exclamation: Ang ganda! */
 function parseExclamation(chart: Chart, position: number): Parse<PredicateParse>[] {
+  // Far into a sentence, ang and a root are a noun phrase: ang haba ng pila.
+  const startsUtterance =
+    position <= 2 * MAX_EXCLAMATION_INDEX ||
+    getToken(chart, position)?.key !== 'ang' ||
+    ['kasi', 'pero', ','].includes(getToken(chart, position - 2)?.key ?? '');
   return chain(matchWords(chart, position, 'ang', 'sobrang', 'ubod ng', 'napaka'), (next) =>
     mapParses(
       matchLexemes(chart, next, ({ entry }) => entry.pos === 'adjective'),
       (lexeme) => ({ predicate: { type: 'adjective', lexeme: { ...lexeme, steps: ['intensive'] } } }),
-      ({ steps }) => (steps.includes('root') ? -1 : 1.5),
+      ({ steps }) => (steps.includes('root') ? -1 : 1.5) + (startsUtterance ? 0 : 1.5),
     ),
   );
 }
@@ -137,6 +154,17 @@ export const parsePredicate = memoize<PredicateParse>((chart, position) => [
   ...mapParses(matchLexemes(chart, position, isFiniteVerb), (lexeme): PredicateParse => ({
     predicate: { type: 'verb', lexeme },
   })),
+  // "Ang sabi niya, …" reports as "sabi niya" does.
+  ...mapParses(
+    chain(matchWords(chart, position, 'ang'), (next) =>
+      matchLexemes(
+        chart,
+        next,
+        ({ entry }) => entry.pos === 'verb' && REPORTING_PSEUDO_VERBS.includes(entry.tl),
+      ),
+    ),
+    (lexeme): PredicateParse => ({ predicate: { type: 'verb', lexeme } }),
+  ),
   ...mapParses(matchLexemes(chart, position, isAdjective), (lexeme): PredicateParse => ({
     predicate: { type: 'adjective', lexeme },
   })),

@@ -1,22 +1,20 @@
+// Numbers with their bounds, units and rates.
 import {
   AMOUNT_SUFFIXES,
   APPROXIMATORS,
   CURRENCY_SIGNS,
-  MULTIPLIERS,
-  NUMBER_WORDS,
-  ORDINAL_WORDS,
+  TIMES,
   UNITS,
   YEARS_OF_AGE,
   type Unit,
 } from '../grammar/numbers';
+import { createTable } from '../grammar/table';
+import { parseCardinal, parseOrdinal } from './cardinals';
 import {
   chain,
-  createSpanParse,
-  filterParses,
-  getSpans,
   getToken,
-  grow,
   mapParses,
+  matchLinker,
   matchOptionalLinker,
   matchTable,
   matchWords,
@@ -27,103 +25,30 @@ import {
 } from './chart';
 import type { Head, Quantity } from './tree';
 
-/** A number being read from left to right: 2,300 is `total` 2000 and `group` 300. */
-interface PartialNumber {
-  total: number;
-  group: number;
-  /** The next word must be worth less than this: after dalawampu, less than 10. */
-  limit: number;
-}
-
-const JAPANESE_MAGNITUDES = [
-  { value: 1e8, name: '億' },
-  { value: 1e4, name: '万' },
-];
-
-/** Writes large round numbers as Japanese does: 2,000,000 is 200万. */
-function formatNumber(value: number): string {
-  const magnitude = JAPANESE_MAGNITUDES.find(
-    (each) => value >= each.value && value % (each.value / 10) === 0,
-  );
-  return magnitude ? `${value / magnitude.value}${magnitude.name}` : String(value);
-}
-
-/** Writes an ascending pair as a range (3-5), and leaves a score or a code (7-2) as it is. */
-function formatDigits(text: string): string {
-  const [lower, upper] = text.split(/[-–~]/);
-  return Number(lower) < Number(upper) ? `${lower}～${upper}` : text;
-}
-
-/** Matches a token of digits. */
-export function matchDigits(chart: Chart, position: number): Parse<string>[] {
-  if (getToken(chart, position)?.type !== 'number') return [];
-  return getSpans(chart, position)
-    .filter((span) => !span.key.includes(' '))
-    .map((span) => createSpanParse(span.key, span));
-}
-
-function addWord(number: PartialNumber, value: number): PartialNumber {
-  const magnitude = value >= 100 ? value : 10;
-  return {
-    total: number.total,
-    group: number.group + value,
-    limit: value >= 10 && value % 10 === 0 ? magnitude : 0,
-  };
-}
-
-function multiply({ total, group }: PartialNumber, multiplier: number): PartialNumber {
-  if (multiplier === 100) return { total, group: group * multiplier, limit: multiplier };
-  return { total: total + Math.round(group * multiplier), group: 0, limit: multiplier };
-}
-
-function extendNumber(chart: Chart, position: number, number: PartialNumber): Parse<PartialNumber>[] {
-  const multipliers = chain(matchOptionalLinker(chart, position, 0), (next) =>
-    matchTable(chart, next, MULTIPLIERS),
-  );
-  const joiners = [
-    ...matchOptionalLinker(chart, position, 0),
-    ...mapParses(matchWords(chart, position, 'at', 'y'), () => null, -0.5),
-  ];
-  const words = chain(joiners, (next) => matchTable(chart, next, NUMBER_WORDS));
-  return [
-    ...mapParses(number.group > 0 ? multipliers : [], ({ rule }) => multiply(number, rule), -0.5),
-    ...mapParses(
-      filterParses(words, ({ rule }) => rule < number.limit),
-      ({ rule }) => addWord(number, rule),
-      -0.5,
-    ),
-  ];
-}
-
-/** Parses a cardinal number in digits, words or both, and returns it in digits. */
-const parseCardinal = memoize<string>((chart, position) => {
-  const digits = matchDigits(chart, position);
-  const seeds = [
-    ...mapParses(matchTable(chart, position, NUMBER_WORDS), ({ rule }) =>
-      addWord({ total: 0, group: 0, limit: 0 }, rule),
-    ),
-    ...chain(digits, (next, text) =>
-      extendNumber(chart, next, { total: 0, group: Number(text.replace(/,/g, '')), limit: 0 }),
-    ),
-  ];
-  const numbers = grow(
-    seeds,
-    (next, number) => extendNumber(chart, next, number),
-    () => '',
-  );
-  return [
-    ...mapParses(digits, formatDigits),
-    ...mapParses(numbers, ({ total, group }) => formatNumber(total + group)),
-  ];
+/** Words between two numbers that make one value of them, with their Japanese sign. */
+const NUMBER_JOINERS = createTable<string>({
+  'hanggang|-|~|–|to': '～',
+  o: 'か',
+  over: '/',
+  'punto|point|tuldok': '.',
+  'by|×': '×',
 });
+/** Words that count occasions without a number: minsan sa isang linggo. */
+const OCCASION_COUNTS = createTable<string>({ 'minsan|once': '1', 'makalawa|twice': '2', makaitlo: '3' });
 
 function parseRange(chart: Chart, position: number): Parse<Quantity>[] {
   return chain(parseCardinal(chart, position), (next, digits) => [
     ...succeed({ digits, isWrittenInDigits: getToken(chart, position)?.type === 'number' }, next),
-    ...chain(matchWords(chart, next, 'hanggang', 'o', '-', '~'), (upperPosition, { key }) =>
-      mapParses(parseCardinal(chart, upperPosition), (upper) => ({
-        digits: `${digits}${key === 'o' && Number(upper) - Number(digits) !== 1 ? 'か' : '～'}${upper}`,
-      })),
+    ...chain(matchTable(chart, next, NUMBER_JOINERS), (secondPosition, { rule: sign }) =>
+      mapParses(
+        parseCardinal(chart, secondPosition),
+        (second) => {
+          const isConsecutive = sign === 'か' && Number(second) - Number(digits) === 1;
+          return { digits: digits + (isConsecutive ? '～' : sign) + second };
+        },
+        // "Mula 5 hanggang 8" has a start and an end, and is no range.
+        getToken(chart, position - 2)?.key === 'mula' ? 2 : -0.3,
+      ),
     ),
     ...mapParses(/^\d+$/.test(digits) ? matchWords(chart, next, 'at kalahati') : [], () => ({
       digits: `${digits}.5`,
@@ -135,16 +60,14 @@ export const parseQuantity = memoize<Quantity>((chart, position) => [
   ...parseRange(chart, position),
   ...chain(matchTable(chart, position, APPROXIMATORS), (next, { rule }) =>
     chain(matchOptionalLinker(chart, next, 0), (numberPosition) =>
-      mapParses(parseRange(chart, numberPosition), (quantity) => ({ ...quantity, approximator: rule }), -0.6),
+      mapParses(
+        parseRange(chart, numberPosition),
+        (quantity) => ({ ...quantity, approximator: rule }),
+        (rule.cost ?? 0) - 0.6,
+      ),
     ),
   ),
-  ...mapParses(matchTable(chart, position, ORDINAL_WORDS), ({ rule }) => ({
-    digits: String(rule),
-    isOrdinal: true,
-  })),
-  ...chain(matchWords(chart, position, 'ika'), (next) =>
-    mapParses(matchDigits(chart, next), (digits) => ({ digits, isOrdinal: true })),
-  ),
+  ...mapParses(parseOrdinal(chart, position), (value) => ({ digits: String(value), isOrdinal: true })),
   // ilan asks "how many" at the start of a question or after kung, and is "some" elsewhere.
   ...mapParses(matchWords(chart, position, 'ilan'), () => {
     const previousKey = getToken(chart, position - 2)?.key;
@@ -155,9 +78,9 @@ export const parseQuantity = memoize<Quantity>((chart, position) => [
 ]);
 
 /** Parses the "per day" of a frequency or a price. */
-function parseRate(chart: Chart, position: number): Parse<Unit>[] {
+export function parseRate(chart: Chart, position: number): Parse<Unit>[] {
   const units = chain(
-    matchWords(chart, position, 'sa isang', 'kada', 'bawat', 'per', 'sa bawat', 'a'),
+    matchWords(chart, position, 'sa isang', 'kada', 'bawat', 'per', 'sa bawat', 'a', '/'),
     (next) => matchTable(chart, next, UNITS),
   );
   return mapParses(units, ({ rule }) => rule, -0.6);
@@ -165,6 +88,15 @@ function parseRate(chart: Chart, position: number): Parse<Unit>[] {
 
 /** Completes an amount after its unit, with a bound (pataas), a rate (kada araw) or nothing. */
 function parseUnitSuffix(chart: Chart, position: number, quantity: Quantity, unit: Unit): Parse<Head>[] {
+  // A frequency may omit sa: dalawang beses isang araw.
+  const bareRates = chain(unit === TIMES ? matchWords(chart, position, 'isang') : [], (next) =>
+    mapParses(
+      matchTable(chart, next, UNITS),
+      ({ rule }) => rule,
+      ({ rule }) => (rule.semanticClass === 'time' ? -0.6 : Infinity),
+    ),
+  );
+  const rates = [...parseRate(chart, position), ...bareRates];
   return [
     ...succeed<Head>({ type: 'amount', quantity, unit }, position),
     ...mapParses(
@@ -176,21 +108,46 @@ function parseUnitSuffix(chart: Chart, position: number, quantity: Quantity, uni
       }),
       ({ rule }) => rule.cost ?? 0,
     ),
-    ...mapParses(parseRate(chart, position), (perUnit): Head => ({
-      type: 'amount',
-      quantity,
-      unit,
-      perUnit,
-    })),
+    ...mapParses(rates, (perUnit): Head => ({ type: 'amount', quantity, unit, perUnit })),
+    ...mapParses(
+      /^\d+$/.test(quantity.digits ?? '') ? matchWords(chart, position, 'at kalahati') : [],
+      (): Head => ({ type: 'amount', quantity: { ...quantity, digits: `${quantity.digits}.5` }, unit }),
+    ),
+    ...mapParses(
+      matchWords(chart, position, 'bawat isa', 'kada isa', 'each'),
+      (): Head => ({
+        type: 'amount',
+        quantity,
+        unit,
+        perUnit: { counter: 'つ', semanticClass: 'unit' },
+      }),
+      -0.6,
+    ),
   ];
 }
 
 /** Parses a number with its unit (tatlong araw, ¥500), or alone. */
 export function parseAmount(chart: Chart, position: number): Parse<Head>[] {
   const quantities = parseQuantity(chart, position);
+  const halves = mapParses(matchWords(chart, position, 'kalahati'), (): Quantity => ({ digits: '0.5' }), 0.3);
   return [
     ...mapParses(quantities, (quantity): Head => ({ type: 'amount', quantity }), 1),
-    ...chain(quantities, (next, quantity) =>
+    ...chain(matchTable(chart, position, OCCASION_COUNTS), (next, { rule: digits }) => [
+      ...mapParses(parseRate(chart, next), (perUnit): Head => ({
+        type: 'amount',
+        quantity: { digits },
+        unit: TIMES,
+        perUnit,
+      })),
+      ...chain(matchLinker(chart, next), (unitPosition) =>
+        mapParses(matchWords(chart, unitPosition, 'beses', 'ulit'), (): Head => ({
+          type: 'amount',
+          quantity: { digits },
+          unit: TIMES,
+        })),
+      ),
+    ]),
+    ...chain([...quantities, ...halves], (next, quantity) =>
       chain(matchOptionalLinker(chart, next, 0), (unitPosition) =>
         chain(matchTable(chart, unitPosition, UNITS), (end, { rule }) =>
           parseUnitSuffix(chart, end, quantity, rule),

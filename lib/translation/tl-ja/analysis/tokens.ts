@@ -1,7 +1,7 @@
 import { attachLinker, stripLinker } from '@/lib/tagalog/linker';
-import { standardizeTagalog } from '@/lib/translation/tagalog-spelling';
 
 import { ENCLITICS, NON_HOSTS } from '../grammar/enclitics';
+import { normalizeSentence } from './normalization';
 
 export interface Token {
   text: string;
@@ -32,25 +32,34 @@ const TOKEN_PATTERNS: readonly [Token['type'], string][] = [
   ['punctuation', '\\.{2,}|[\\ud800-\\udbff][\\udc00-\\udfff]|\\S'],
 ];
 const TOKEN = new RegExp(TOKEN_PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'g');
-/** Chat writes a verb's prefix as a word: mag text. */
-const DETACHED_PREFIX = /(^|\s)([mn]ag|[mn]agpa|[mn]akapag|pinag|ipag|paki|ipa) (?=[a-z]{3})/gi;
 /** With a capital inside a sentence, Linggo is Sunday and never "week". */
 const SUNDAY_KEY = 'sunday';
-/** At the start of a predicate, kasing is "as … as" rather than kasi and a linker. */
-const DETACHED_EQUATIVE = /(^|\b(?:ay|hindi|halos) )((?:mag)?kasing) (?=[a-z]{3})/gi;
 const SPLIT_PREFIX = /^(taga|alas?|ika|mag|tig)$/;
 const ABBREVIATION =
   /^([a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|prof|hal|atbp|etc|(?:[a-z]\.)+[a-z])$/;
 
+function createToken(text: string, key: string, type: Token['type']): Token {
+  return { text, key, type, enclitics: [], hasDetachedLinker: false };
+}
+
 function scanTokens(text: string): Token[] {
-  let isInQuotation = false;
   return [...text.matchAll(TOKEN)].map((match) => {
     const [type = 'punctuation'] = TOKEN_PATTERNS[match.slice(1).findIndex(Boolean)] ?? [];
-    if (match[0] === '"') isInQuotation = !isInQuotation;
-    const quotationMark = isInQuotation ? '“' : '”';
-    const key = match[0] === '"' ? quotationMark : match[0].toLowerCase().replace(/’/g, "'");
-    return { text: match[0], key, type, enclitics: [], hasDetachedLinker: false };
+    if (match[0] !== '"') return createToken(match[0], match[0].toLowerCase().replace(/’/g, "'"), type);
+    const isOpening =
+      /^[\s(:,]?$/.test(text.charAt(match.index - 1)) && /[^\s,.]/.test(text.charAt(match.index + 1));
+    return createToken(match[0], isOpening ? '“' : '”', type);
   });
+}
+
+/** A quotation of several sentences has only one of its marks in the first and the last. Adds the other. */
+function balanceQuotationMarks(tokens: Token[]): Token[] {
+  const marks = tokens.filter(({ key }) => key === '“' || key === '”');
+  if (marks.length % 2 === 0 || tokens.length === 1) return tokens;
+  if (marks[marks.length - 1]?.key === '“') return [...tokens, createToken('"', '”', 'punctuation')];
+  const closingIndex = tokens.findIndex(({ key }) => key === '”');
+  const closesSentence = marks[0]?.key === '”' && tokens[closingIndex - 1]?.type === 'punctuation';
+  return closesSentence ? [createToken('"', '“', 'punctuation'), ...tokens] : tokens;
 }
 
 /** Whether `token` is the hyphen of taga-Cebu or the full stop of Dr. */
@@ -72,21 +81,8 @@ function attachEnclitic(token: Token, host: Token): boolean {
   return true;
 }
 
-/** Whether the text is Tagalog in capitals, where a capital no longer marks a name. */
-function isShouted(sentence: string): boolean {
-  return (
-    !/[a-z]/.test(sentence) &&
-    /\b(ANG|NG|SA|MGA|AY|BAWAL|HUWAG|WALANG|PO|AKO|HINDI)\b/.test(sentence) &&
-    !/\b(SI|NI|KAY)\b/.test(sentence)
-  );
-}
-
 export function tokenizeSentence(sentence: string): Token[] {
-  const scannedTokens = scanTokens(
-    standardizeTagalog(isShouted(sentence) ? sentence.toLowerCase() : sentence)
-      .replace(DETACHED_PREFIX, '$1$2-')
-      .replace(DETACHED_EQUATIVE, '$1$2-'),
-  );
+  const scannedTokens = balanceQuotationMarks(scanTokens(normalizeSentence(sentence)));
   const tokens: Token[] = [];
   scannedTokens.forEach((token, index) => {
     // An enclitic may be set off by a comma: salamat, po.

@@ -26,17 +26,26 @@ export interface Quantity {
 }
 
 export interface CalendarDate {
+  era?: Notation;
   year?: string;
   isDecade?: boolean;
   month?: number;
   day?: number;
+  /** The end of a range that starts on `day`. */
+  lastDay?: number;
   weekday?: Notation;
+  /** A weekday in some weeks of the month: una at ikatlong Lunes. */
+  monthlyWeekday?: { weeks: readonly number[]; weekday: Notation };
 }
 
 export interface ClockTime {
   hour: number;
   minute: number;
   period?: Notation;
+  /** How long before the hour: menos diyes. */
+  minutesBefore?: number;
+  /** Whether the time is a little later: pasado alas-tres. */
+  isJustAfter?: boolean;
 }
 
 export type Head =
@@ -77,7 +86,7 @@ export type Modifier =
   | { type: 'attribute' | 'compound' | 'label'; phrase: NounPhrase }
   /** A second description between commas: Madrid, ang kabisera ng Espanya. */
   | { type: 'apposition'; phrase: NounPhrase }
-  | { type: 'relative'; clause: Clause }
+  | { type: 'relative'; clause: Clause; followsHead?: boolean }
   | { type: 'determiner'; determiner: Match<Determiner> }
   | { type: 'demonstrative'; pronoun: Pronoun }
   | { type: 'quantity'; quantity: Quantity }
@@ -112,6 +121,8 @@ export interface LinkedClause {
   conjunction: Conjunction;
   /** Whether it precedes the predicate of the clause that it modifies. */
   isFronted?: boolean;
+  /** How long before or after `clause`. */
+  offset?: NounPhrase;
   clause: Clause;
 }
 

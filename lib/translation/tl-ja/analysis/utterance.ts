@@ -20,9 +20,10 @@ import {
   type Parse,
 } from './chart';
 import { parseClause } from './clause';
+import { parseAttribution } from './comma-clauses';
 import { getPronoun } from './features';
 import { isHeading, type Lattice } from './lexemes';
-import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
+import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
 import { parsePrenominalClause } from './prenominal-clause';
 import type { Chunk, NounPhrase, Utterance } from './tree';
@@ -70,9 +71,11 @@ const parseChunk = memoize<Chunk>((chart, position) => {
       ? []
       : addCost([parse], COSTS.pause);
   });
+  const clauses = parseClause(chart, position);
+  const reportedClauses = chain(clauses, (next, clause) => parseAttribution(chart, next, clause));
   const openers = [...matchTable(chart, position, OPENERS), ...interjections];
   return [
-    ...mapParses(parseClause(chart, position), (clause): Chunk => ({ type: 'clause', clause })),
+    ...mapParses([...clauses, ...reportedClauses], (clause): Chunk => ({ type: 'clause', clause })),
     ...mapParses(
       filterParses(parseNounPhrase(chart, position), (phrase) => !phrase.displacedSubject),
       createPhrase,
@@ -230,6 +233,8 @@ export function createChart(lattice: Lattice): Chart {
     parseClause,
     parsePrenominalClause,
     parseOblique,
+    parseNounPhrase,
+    parseCase,
     parseUtterance,
   };
 }

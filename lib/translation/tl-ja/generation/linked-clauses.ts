@@ -8,8 +8,10 @@ import {
   listArguments,
   listDependents,
 } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import {
+  BEFORE,
   EVEN_IF,
   IN_ORDER_TO,
   ON_DOING,
@@ -24,9 +26,11 @@ import { isIndirectQuestion } from './complements';
 import { createInnerContext, type Context, type JapaneseClause } from './context';
 import { applyEnding, endClause } from './endings';
 import { deriveVerb, join, type Phrase } from './phrase';
+import { translateQuantity } from './values';
 
 /** ために is for what one does, and ように for what becomes possible. */
 const POSSIBILITY = /(できる|られる|分かる|見える|くなる)$/;
+const FROM_BEFORE: Conjunction = { ...BEFORE, suffix: '前=まえ から' };
 const SERIES_FORMS: readonly ClauseForm[] = ['te', 'continuative', 'bare'];
 
 export function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction, context: Context): Phrase {
@@ -47,12 +51,20 @@ export function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction
   );
 }
 
-export function translateSubordinateClause({ conjunction, clause }: LinkedClause, context: Context): Phrase {
+export function translateSubordinateClause(
+  { conjunction, clause, offset }: LinkedClause,
+  context: Context,
+): Phrase {
   const innerContext = createInnerContext(context, {
     isInfinitive: conjunction.takesInfinitive,
     isPunctual: conjunction.isPunctual,
   });
-  return endLinkedClause(context.translateClause(clause, innerContext), conjunction, context);
+  const translation = context.translateClause(clause, innerContext);
+  if (offset?.head.type !== 'amount' || !conjunction.afterOffset)
+    return endLinkedClause(translation, conjunction, context);
+  const { form, suffix } = conjunction.afterOffset;
+  const duration = translateQuantity(offset.head.quantity, offset.head.unit?.counter ?? '');
+  return join(endClause(translation, form), duration, suffix, conjunction === FROM_BEFORE ? 'から' : 'に');
 }
 
 /** A gerund with no marker says when: pagdating ko sa bahay. */
@@ -65,11 +77,21 @@ function listTemporalGerunds(clause: Clause): LinkedClause[] {
   });
 }
 
+/** What is forbidden two hours before an event is so from that time on. */
+function extendBan(subordinate: LinkedClause, clause: Clause): LinkedClause {
+  const isBan =
+    isNegated(clause) ||
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule.affirmative.isNegative);
+  return isBan && subordinate.offset && subordinate.conjunction === BEFORE
+    ? { ...subordinate, conjunction: FROM_BEFORE }
+    : subordinate;
+}
+
 export function listSubordinates(clause: Clause): LinkedClause[] {
   const subordinates = listDependents(clause, 'subordinate').filter(
     (each) => !isIndirectQuestion(each, clause),
   );
-  return [...subordinates, ...listTemporalGerunds(clause)];
+  return [...subordinates.map((each) => extendBan(each, clause)), ...listTemporalGerunds(clause)];
 }
 
 function sharesSubject({ conjunction, clause }: LinkedClause, context: Context): boolean {

@@ -37,14 +37,22 @@ const IRREGULAR_READINGS: Record<string, string> = {
 };
 const EXACT_BOUND_LIMIT = 10;
 const DURATION_COUNTER = /^(年|か月|週間|日|時間|分|秒|歳)=/;
-const NUMERAL_READINGS: Record<string, string> = { 万: 'まん', 億: 'おく', 何: 'なん', 数: 'すう' };
+const NUMERAL_READINGS: Record<string, string> = {
+  万: 'まん',
+  億: 'おく',
+  何: 'なん',
+  数: 'すう',
+  兆: 'ちょう',
+};
 
 function countWith(numeral: string, counter: Notation): Phrase {
+  const [prefix, suffix] = counter.split(' {} ');
+  if (suffix) return join(prefix, countWith(numeral, suffix));
   const phrase = parseNotation(counter);
   const text = numeral + phrase.text;
   const soundChange = COUNTER_SOUND_CHANGES[phrase.reading]?.find(([pattern]) => pattern.test(numeral));
   const numeralReading = numeral.replace(
-    /[万億何数]/g,
+    /[万億兆何数]/g,
     (character) => NUMERAL_READINGS[character] ?? character,
   );
   return {
@@ -83,17 +91,33 @@ export function translateQuantity(quantity: Quantity, counter: Notation): Phrase
   );
 }
 
-export function translateDate({ year, isDecade, month, day, weekday }: CalendarDate): Phrase {
-  const dayPhrase = day === 1 ? parseNotation('1日=ついたち') : countWith(String(day), '日=にち');
+function translateDay(day: number): Phrase {
+  return day === 1 ? parseNotation('1日=ついたち') : countWith(String(day), '日=にち');
+}
+
+export function translateDate(date: CalendarDate): Phrase {
+  const { era, year, isDecade, month, day, lastDay, weekday, monthlyWeekday } = date;
   return join(
+    era,
     year && countWith(year, isDecade ? '年代=ねんだい' : '年=ねん'),
     month === undefined ? undefined : countWith(String(month), '月=がつ'),
-    day === undefined ? undefined : dayPhrase,
-    weekday,
+    day === undefined ? undefined : translateDay(day),
+    lastDay === undefined ? undefined : join('～', translateDay(lastDay)),
+    monthlyWeekday?.weeks.map((week) => `第=だい ${week}`).join(' ・ '),
+    monthlyWeekday?.weekday ?? weekday,
   );
 }
 
-export function translateClockTime({ hour, minute, period }: ClockTime): Phrase {
+export function translateClockTime({ hour, minute, period, minutesBefore, isJustAfter }: ClockTime): Phrase {
   const minutes = minute === 30 ? '半=はん' : countWith(String(minute), '分=ふん');
-  return join(period, countWith(String(hour), '時=じ'), minute === 0 ? undefined : minutes);
+  return join(
+    period,
+    countWith(String(hour), '時=じ'),
+    minute === 0 ? undefined : minutes,
+    // Without の, 9時10分前 is also read as "before 9:10".
+    minutesBefore === undefined
+      ? undefined
+      : join('の', countWith(String(minutesBefore), '分=ふん'), '前=まえ'),
+    isJustAfter ? '過ぎ=すぎ' : undefined,
+  );
 }

@@ -1,5 +1,5 @@
 // The words of dates and clock times.
-import { numberWords } from './numbers';
+import { numberWords } from './numerals';
 import { createTable, type Notation } from './table';
 
 export const MONTHS = createTable<number>(
@@ -37,4 +37,18 @@ export const DAY_PERIODS = createTable<Notation>({
   'ng hapon|pm|p.m|n.h': '午後=ごご',
   'ng tanghali': '昼=ひる の',
   'ng gabi|n.g': '夜=よる',
+  'ng hatinggabi|ng hating-gabi': '夜中=よなか の',
+});
+
+/** Words after a year. */
+export const ERAS = createTable<Notation>({
+  'bc|bce|b.c|b.c.e|bk': '紀元前=きげんぜん',
+  'ad|ce|a.d|c.e': '西暦=せいれき',
+});
+
+/** Words before a year. */
+export const JAPANESE_ERAS = createTable<Notation>({
+  reiwa: '令和=れいわ',
+  heisei: '平成=へいせい',
+  showa: '昭和=しょうわ',
 });

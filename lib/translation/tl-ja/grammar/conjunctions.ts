@@ -33,6 +33,8 @@ export interface Conjunction extends ClauseEnding {
   takesInfinitive?: boolean;
   /** Whether the clause names a point in time, so that its verb is not progressive. */
   isPunctual?: boolean;
+  /** Ends the clause before the duration in "two hours before", and follows that duration. */
+  afterOffset?: ClauseEnding;
   /** An extra parsing cost for a word that is more often something else. */
   cost?: number;
 }
@@ -60,13 +62,15 @@ export const IN_ORDER_TO: Conjunction = {
 export const BEFORE: Conjunction = {
   form: 'nonPast',
   suffix: '前=まえ に 、',
+  afterOffset: { form: 'nonPast', suffix: '前=まえ' },
   takesInfinitive: true,
   isPunctual: true,
 };
-export const UNTIL: Conjunction = { ...BEFORE, suffix: 'まで' };
+export const UNTIL: Conjunction = { ...BEFORE, suffix: 'まで', afterOffset: undefined };
 const AFTER: Conjunction = {
   form: 'past',
   suffix: '後=あと 、',
+  afterOffset: { form: 'past', suffix: '後=ご' },
   takesInfinitive: true,
   isPunctual: true,
 };
@@ -84,8 +88,8 @@ export const SUBORDINATORS = createTable<Conjunction>({
     formal: { form: 'attributive', suffix: 'とき は 、' },
   },
   'hindi sa|hindi naman sa': { form: 'attributive', suffix: 'わけ で は なく 、', cost: 0.5 },
-  'dahil|kasi|sapagkat|dahil sa|palibhasa|gawa ng|because|porke|yamang': BECAUSE,
-  'para|upang|nang sa gayon|para sa': IN_ORDER_TO,
+  'dahil|kasi|sapagkat|dahil sa|palibhasa|gawa ng|because|porke|yamang|yayamang': BECAUSE,
+  'para|upang|nang sa gayon|nang sa ganoon|nang sa ganon': IN_ORDER_TO,
   'noong|nang': WHEN,
   'tuwing|sa tuwing': { form: 'nonPast', suffix: 'たび に 、', isPunctual: true },
   'habang|samantalang|habang ang': { form: 'nonPast', suffix: '間=あいだ 、' },
@@ -122,16 +126,20 @@ export const NOT_ONLY: Conjunction = { form: 'bare', suffix: 'だけ で なく 
 export const RESULT: ClauseEnding = { form: 'nonPast', suffix: 'と 、' };
 export const OR: Conjunction = { form: 'bare', suffix: 'か 、' };
 
+/** Join two subordinate clauses that each have their conjunction, and so share no negator or modal: kung A o kung B. */
+export const REPEATED_CONJUNCTIONS = createTable<Conjunction>({ at: { ...AND }, o: { ...OR } });
+
 /** The ending goes on the first clause. */
 export const COORDINATORS = createTable<Conjunction>({
   'at|at saka|saka|tapos|at pagkatapos|and': AND,
   pagkatapos: { ...AND, cost: 2 },
-  'o|o kaya|or': OR,
+  'o|o kaya|o hindi kaya|or': OR,
   "pero|ngunit|subalit|kaso|datapwat|kaya lang|nguni't|subali't|but|kaso lang": {
     form: 'polite',
     suffix: 'が 、',
   },
-  "kaya|kaya't|kaya naman|kung kaya|kung kaya't|so|kayat|at kaya": BECAUSE,
+  "kaya|kaya't|kaya naman|kung kaya|kung kaya't|so|kayat|at kaya|sa gayon|at sa gayon|dahil dito|at dahil dito|samakatuwid":
+    BECAUSE,
   'kundi|bagkus|kundi pati|kundi pati na|kundi maging': BUT_RATHER,
   samantala: { form: 'attributive', suffix: '一方=いっぽう 、' },
 });
@@ -147,20 +155,22 @@ export const OPENERS = createTable<Notation>({
   'at|at saka|saka': 'そして',
   'tapos|pagkatapos|pagkatapos nito|pagkatapos noon|pagkatapos niyon': 'その後=そのご',
   'pero|kaso|kaya lang|but': 'でも',
-  "ngunit|subalit|datapwat|gayunpaman|gayunman|gayon pa man|gayon man|nguni't": 'しかし',
+  "ngunit|subalit|datapwat|gayunpaman|gayunman|gayon pa man|gayon man|nguni't|subali't": 'しかし',
   "kaya|kaya't|kaya naman|so|kung kaya": 'だから',
   'samakatuwid|samakatwid|dahil dito|dahil doon|sa gayon|bunga nito': 'その ため',
   'kung gayon|kung ganoon|kung ganon|kung ganun|edi': 'それでは',
-  'o|o kaya': 'または',
+  'o|o kaya|or': 'または',
   'kung hindi': 'そう で なければ',
   samantala: '一方=いっぽう',
   'maliban dito|bukod dito|bukod pa rito|bukod pa dito|dagdag pa dito|dagdag pa|isa pa|gayundin|bilang karagdagan':
     'また',
-  'halimbawa|bilang halimbawa': '例えば=たとえば',
+  'halimbawa|bilang halimbawa|hal': '例えば=たとえば',
   'siyanga pala|siya nga pala|nga pala|maiba ako': 'ところで',
   'sa totoo lang|sa katunayan|ang totoo|actually': '実は=じつは',
   'sa madaling salita|ibig sabihin': 'つまり',
   'una sa lahat': 'まず',
+  'sa kabilang dako|sa kabilang banda': '一方=いっぽう',
+  'bilang resulta|bilang bunga': 'その 結果=けっか',
   'sa halip': 'その 代わり=かわり に',
 });
 

@@ -4,7 +4,7 @@ import { COORDINATORS, INTERJECTIONS, OPENERS, SUBORDINATORS, TAGS } from './con
 import { AMBIGUOUS_ENCLITICS, ENCLITICS } from './enclitics';
 import { MODALS, NEGATORS, REQUEST_WORDS } from './modals';
 import { DETERMINERS, EXISTENTIALS, GRAMMATICAL_NOUNS } from './nouns';
-import { HOUR_WORDS, NUMBER_WORDS, ORDINAL_WORDS } from './numbers';
+import { HOUR_WORDS, NUMBER_WORDS, ORDINAL_WORDS } from './numerals';
 import { PREPOSITIONS } from './prepositions';
 import { LOCATIVE_PRONOUNS, MARKERS, OBLIQUE_PRONOUNS, PRONOUNS } from './pronouns';
 import { createWordSet } from './table';
@@ -45,12 +45,19 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
   ].flatMap((table) => [...table.keys()]),
 ]);
 
-/** Dictionary entries, as headword and part of speech, that are far rarer than a homograph in their frequency band. */
+/** Dictionary entries, as headword or form and part of speech, that are far rarer than a homograph in their frequency band. */
 export const RARE_READINGS: ReadonlySet<string> = new Set([
   ...'bagay sunog gamit pasok tuloy dala butas gawa sakay lamang bayad kulay hirap bukod'
     .split(' ')
     .map((word) => `${word} adjective`),
-  ...'tuluyan pagpasok akala sabi gawi tuyo gaya ayos alis balik punta pito dali sama buti'
+  ...'tuluyan pagpasok akala sabi gawi tuyo gaya ayos alis balik punta pito dali sama buti kapwa salat nakatira'
     .split(' ')
     .map((word) => `${word} noun`),
+  'magulang adjective',
+  'bilang isa adverb',
+  'pinuno verb',
+  'looban verb',
 ]);
+
+/** Words whose linked form is far more often that of another word: taong is tao, not taon. */
+export const RARELY_LINKED_WORDS = createWordSet('taon unan');

@@ -2,119 +2,6 @@ import type { SemanticClass } from '@/lib/dictionary/entry';
 
 import { createTable, type Notation } from './table';
 
-const UNIT_WORDS = ['isa', 'dalawa', 'tatlo', 'apat', 'lima', 'anim', 'pito', 'walo', 'siyam'];
-const TEEN_WORDS = [
-  'labing-isa|labingisa',
-  'labindalawa|labing-dalawa|labingdalawa',
-  'labintatlo|labing-tatlo|labingtatlo',
-  'labing-apat|labingapat',
-  'labinlima|labing-lima|labinglima',
-  'labing-anim|labinganim',
-  'labimpito|labing-pito|labingpito',
-  'labingwalo|labing-walo',
-  'labinsiyam|labing-siyam|labingsiyam',
-];
-const TEN_WORDS = [
-  'sampu',
-  'dalawampu',
-  'tatlumpu|tatlongpu',
-  'apatnapu',
-  'limampu',
-  'animnapu',
-  'pitumpu',
-  'walumpu',
-  'siyamnapu',
-];
-const HUNDRED_WORDS =
-  'sandaan|isandaan|siyento dalawandaan tatlundaan apatnaraan limandaan animnaraan pitundaan walundaan siyamnaraan'.split(
-    ' ',
-  );
-const SPANISH_WORDS = [
-  'uno|una',
-  'dos',
-  'tres',
-  'kuwatro|kwatro',
-  'singko',
-  'sais|seis',
-  'siyete|syete',
-  'otso',
-  'nuwebe|nwebe',
-  'diyes|dyes|dies|dyis',
-  'onse',
-  'dose',
-  'trese',
-  'katorse',
-  'kinse',
-  'disisais|disesais',
-  'disisiyete|disesiyete',
-  'disiotso|disiotso',
-  'disinuwebe|disenuwebe',
-];
-const SPANISH_TEN_WORDS = [
-  'beynte|beinte|bente',
-  'treynta|trenta',
-  'kuwarenta|kwarenta',
-  'singkuwenta|singkwenta',
-  'sisenta|sesenta',
-  'setenta|sitenta',
-  'otsenta',
-  'nobenta',
-];
-const ENGLISH_WORDS = [
-  'one',
-  'two',
-  'three',
-  'four',
-  'five',
-  'six',
-  'seven',
-  'eight',
-  'nine',
-  'ten',
-  'eleven',
-  'twelve',
-];
-
-export function numberWords(words: readonly string[], firstValue: number, step = 1): Record<string, number> {
-  return Object.fromEntries(words.map((word, index) => [word, firstValue + index * step]));
-}
-
-export const NUMBER_WORDS = createTable<number>({
-  ...numberWords(UNIT_WORDS, 1),
-  ...numberWords(TEEN_WORDS, 11),
-  ...numberWords(TEN_WORDS, 10, 10),
-  ...numberWords(SPANISH_WORDS.slice(1), 2),
-  ...numberWords(SPANISH_TEN_WORDS, 20, 10),
-  ...numberWords(ENGLISH_WORDS, 1),
-  'sero|zero': 0,
-  uno: 1,
-  "isa't kalahati": 1.5,
-  ...numberWords(HUNDRED_WORDS, 100, 100),
-  sanlibo: 1000,
-});
-
-export const HOUR_WORDS = createTable<number>(numberWords(SPANISH_WORDS.slice(0, 12), 1));
-
-export const MULTIPLIERS = createTable<number>({
-  'daan|raan|hundred': 100,
-  'libo|mil|thousand': 1e3,
-  lapad: 1e4,
-  'milyon|million': 1e6,
-  'bilyon|billion': 1e9,
-});
-
-export const ORDINAL_WORDS = createTable<number>({
-  'pangalawa|ikalawa': 2,
-  'pangatlo|ikatlo': 3,
-  'pang-apat|ikaapat|ika-apat': 4,
-  'panlima|panglima|ikalima': 5,
-  'pang-anim|ikaanim|ika-anim': 6,
-  'pampito|ikapito': 7,
-  'pangwalo|ikawalo': 8,
-  'pansiyam|ikasiyam': 9,
-  'pansampu|ikasampu': 10,
-});
-
 /** Words before a number, with what Japanese puts before and after the counted amount. */
 export interface Approximator {
   prefix?: Notation;
@@ -127,31 +14,42 @@ export interface Approximator {
 }
 
 export const APPROXIMATORS = createTable<Approximator>({
-  'mga|humigit-kumulang|humigit kumulang|halos|bandang|around|humigit-kumulang sa|tinatayang': {
-    prefix: '約=やく',
-  },
-  'mahigit|higit sa|mahigit sa|higit|lampas|lagpas|lampas sa|lagpas sa|sobra sa': {
-    suffix: '以上=いじょう',
-    isExclusive: true,
-  },
+  'mga|humigit-kumulang|humigit kumulang|halos|bandang|around|humigit-kumulang sa|humigit kumulang sa|tinatayang|nasa mga|about':
+    {
+      prefix: '約=やく',
+    },
+  'mahigit|higit sa|mahigit sa|higit|lampas|lagpas|lampas sa|lagpas sa|sobra sa|higit pa sa|mas mataas sa|more than':
+    {
+      suffix: '以上=いじょう',
+      isExclusive: true,
+    },
   tig: { suffix: 'ずつ' },
-  'hindi bababa sa|at least': { suffix: '以上=いじょう' },
-  'wala pang|kulang sa|mas mababa sa|mababa sa': { suffix: '未満=みまん' },
-  'hindi hihigit sa|hindi lalampas sa': { suffix: '以下=いか' },
+  'hindi bababa sa|hindi kukulangin sa|hindi kukulang sa|hindi baba sa|at least': { suffix: '以上=いじょう' },
+  'wala pang|kulang sa|mas mababa sa|mababa sa|wala pa sa|less than': { suffix: '未満=みまん' },
+  'hindi hihigit sa|hindi lalampas sa|hindi lalagpas sa|hindi sosobra sa': { suffix: '以下=いか' },
+  'hanggang|hanggang sa|up to': { prefix: '最大=さいだい', cost: 1.6 },
+  'eksakto|sakto': { prefix: 'ちょうど' },
+  'minus|negative': { prefix: 'マイナス' },
+  'nakaraan|nakalipas|nagdaan': { prefix: '過去=かこ' },
+  'noong nakaraan|noong nakalipas': { suffix: '前=まえ', isAgo: true },
 });
 
 /** Words after an amount and its unit. */
 export const AMOUNT_SUFFIXES = createTable<Approximator>({
-  'pataas|o higit pa|o mahigit|o mahigit pa|mahigit': { suffix: '以上=いじょう' },
-  'pababa|o mas mababa': { suffix: '以下=いか' },
-  'ang nakalipas|ang nakaraan|ang nakakaraan|ang nakararaan|ang nakalilipas|ang nakakalipas|ago': {
-    suffix: '前=まえ',
-    isAgo: true,
-    cost: 0.8,
+  'pataas|o higit pa|o mahigit|o mahigit pa|mahigit|o higit|at pataas|o pataas|o mas mataas|o mas matagal': {
+    suffix: '以上=いじょう',
   },
+  'pababa|o mas mababa|at pababa|o pababa': { suffix: '以下=いか' },
+  'ang nakalipas|ang nakaraan|ang nakakaraan|ang nakararaan|ang nakalilipas|ang nakakalipas|ang lumipas|ago':
+    {
+      suffix: '前=まえ',
+      isAgo: true,
+      cost: 0.8,
+    },
 });
 
 export interface Unit {
+  /** Follows the number, or surrounds it where it has `{}`. */
   counter: Notation;
   semanticClass: SemanticClass;
 }
@@ -166,25 +64,27 @@ function measure(counter: Notation, semanticClass: SemanticClass = 'unit'): Unit
 
 export const YEARS = duration('年=ねん');
 export const YEARS_OF_AGE = measure('歳=さい');
-const TIMES = duration('回=かい');
+export const PEOPLE = measure('人=にん', 'person');
+export const TIMES = duration('回=かい');
 
 /** Nouns that become the counter of the number before them. */
 export const UNITS = createTable<Unit>({
   'taon|year|years': YEARS,
   'taong gulang|taon gulang|anyos|years old': YEARS_OF_AGE,
   'buwan|month|months': duration('か月=かげつ'),
+  'buwang gulang|buwan gulang|months old': measure('生後=せいご {} か月=かげつ'),
   'linggo|week|weeks': duration('週間=しゅうかん'),
   'araw|day|days': duration('日=にち'),
   gabi: duration('晩=ばん'),
-  'oras|hour|hours|hrs': duration('時間=じかん'),
+  'oras|hour|hours|hrs|hr': duration('時間=じかん'),
   'minuto|minute|minutes|mins|min': duration('分=ふん'),
   'segundo|seconds': duration('秒=びょう'),
-  'beses|ulit|times': TIMES,
+  'beses|ulit|times|x': TIMES,
   'piso|peso|pesos|php': measure('ペソ', 'money'),
   'yen|en': measure('円=えん', 'money'),
   'dolyar|dollars|dollar': measure('ドル', 'money'),
   'porsiyento|porsyento|percent|%|bahagdan': measure('%'),
-  'tao|katao': measure('人=にん', 'person'),
+  'tao|katao': PEOPLE,
   'puntos|points': measure('点=てん'),
   'gol|goal|goals': measure('ゴール'),
   'pulgada|inch|inches': measure('インチ'),
@@ -192,10 +92,20 @@ export const UNITS = createTable<Unit>({
   'tonelada|tons': measure('トン'),
   'libra|pounds': measure('ポンド'),
   'yarda|yards': measure('ヤード'),
-  'mph|milya kada oras': measure('マイル 毎時=まいじ'),
-  'kph|km / h': measure('km/h'),
+  'mph|milya kada oras|milya bawat oras|milya / oras': measure('時速=じそく {} マイル'),
+  'kph|km / h|kilometro kada oras|kilometro bawat oras|km kada oras|km / oras': measure('時速=じそく {} km'),
+  'm / s|metro kada segundo|metro bawat segundo': measure('秒速=びょうそく {} メートル'),
+  'kilometro kuwadrado|kilometrong kuwadrado|kilometro kwadrado|sq km': measure('平方=へいほう キロメートル'),
+  'metro kuwadrado|metrong kuwadrado|metro kwadrado|sqm': measure('平方=へいほう メートル'),
+  'milya kuwadrado|milyang kuwadrado|sq mi': measure('平方=へいほう マイル'),
+  'onsa|oz': measure('オンス'),
+  'galon|gallons': measure('ガロン'),
+  bariles: measure('バレル'),
   'euro|euros': measure('ユーロ', 'money'),
-  kutsara: measure('さじ'),
+  'kutsara|tablespoon|tbsp': measure('大さじ=おおさじ {} 杯=はい'),
+  'kutsarita|teaspoon|tsp': measure('小さじ=こさじ {} 杯=はい'),
+  'kapsula|capsule|capsules': measure('カプセル'),
+  'sachet|sachets|pakete': measure('袋=ふくろ'),
   patak: measure('滴=てき'),
   piraso: measure('個=こ'),
   'baso|tasa|mangkok': measure('杯=はい'),
@@ -215,15 +125,18 @@ export const UNITS = createTable<Unit>({
   'milimetro|mm': measure('ミリ'),
   'gramo|g': measure('グラム'),
   'litro|l': measure('リットル'),
-  'milya|miles': measure('マイル'),
-  'talampakan|feet': measure('フィート'),
-  'digri|degree|degrees|grado|° c|°': measure('度=ど'),
+  'milya|miles|mi': measure('マイル'),
+  'talampakan|feet|ft': measure('フィート'),
+  'digri|degree|degrees|grado|° c|°|degrees celsius|digri selsiyus': measure('度=ど'),
+  '° f|degrees fahrenheit': measure('華氏=かし {} 度=ど'),
   'mg|miligramo': measure('mg'),
   'ml|mililitro': measure('ml'),
 });
 
 export const CURRENCY_SIGNS = createTable<Unit>({
   '₱|php': measure('ペソ', 'money'),
+  '£': measure('ポンド', 'money'),
+  '€': measure('ユーロ', 'money'),
   '¥': measure('円=えん', 'money'),
   '$|us $': measure('ドル', 'money'),
 });

@@ -18,6 +18,8 @@ export interface Preposition {
   isAge?: boolean;
   /** Whether it modifies the preceding noun more often than the predicate. */
   prefersNoun?: boolean;
+  /** Whether its object is usually a list. */
+  takesList?: boolean;
   /** What follows the duration in "two hours before". */
   afterOffset?: Notation;
   /** Replaces `adverbial` when the clause sets a deadline. */
@@ -33,6 +35,17 @@ export const SA: Preposition = { cases: ['sa'], attributive: 'の' };
 export const BODY_PART: Preposition = { cases: ['sa'], adverbial: 'を', attributive: 'の' };
 export const AMONG: Preposition = { cases: ['sa'], adverbial: 'で は', attributive: 'の' };
 export const INTERVAL: Preposition = { cases: ['bare'], adverbial: 'まで', attributive: 'まで の' };
+/** "Mula A hanggang B" as the old and the new value. */
+export const TRANSITION: Preposition = { cases: ['bare'], adverbial: 'に', attributive: 'へ の' };
+/** Stands in for sa between a part and its whole: tatlo sa sampu. */
+export const OUT_OF: Preposition = { cases: ['sa'], adverbial: 'の うち', attributive: 'の うち' };
+export const PER_UNIT: Preposition = { cases: ['bare'], adverbial: 'あたり', attributive: 'あたり' };
+export const PER_ITEM: Preposition = { cases: ['bare'], adverbial: 'ごと に', attributive: 'ごと の' };
+export const RATHER_THAN: Preposition = {
+  cases: ['sa', 'ang', 'ng', 'bare'],
+  adverbial: 'で は なく 、',
+  attributive: 'で は ない',
+};
 export const NASA: Preposition = { cases: ['bare'], attributive: 'に ある' };
 export const KAYSA: Preposition = { cases: ['sa', 'bare', 'ang'], adverbial: 'より', attributive: 'より' };
 export const NOONG: Preposition = { cases: ['bare'], attributive: 'の', needsTime: true };
@@ -125,6 +138,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   'tulad|katulad|gaya|kagaya': withNg('の よう に', 'など の', {
     cases: ['ng', 'sa'],
     prefersNoun: true,
+    takesList: true,
     predicate: 'に 似ている=にている',
   }),
   parang: withNg('の よう に', 'の よう な', { cases: ['ang'], predicate: 'の よう' }),
@@ -133,6 +147,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   'kabilang|kasama na|kabilang na': withNg('を 含めて=ふくめて', 'を 含む=ふくむ', {
     cases: ['ang'],
     prefersNoun: true,
+    takesList: true,
     predicate: 'が 含まれる=ふくまれる',
   }),
   'kasama sa|kabilang sa': withNg('に 含めて=ふくめて', 'に 含まれる=ふくまれる', {
@@ -148,7 +163,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   'kahit|kahit na': withNg('でも', 'でも', { cases: ['ang', 'sa', 'bare'] }),
   maging: withNg('も', 'も', { cases: ['ang', 'sa'], cost: 1.5 }),
   for: withSa('の ため に', 'の', { cases: ['bare'], prefersNoun: true }),
-  'sa pagitan': withNg('の 間=あいだ で', 'の 間=あいだ の', { prefersNoun: true }),
+  'sa pagitan': withNg('の 間=あいだ で', 'の 間=あいだ の', { prefersNoun: true, takesList: true }),
   'sa layunin': withNg('の ため に', 'の ため の'),
   'sa edad na|sa gulang na': withNg('で', 'の', { cases: ['bare'], isAge: true }),
   'gawa|yari': withSa('で', 'で できた', { prefersNoun: true, predicate: 'で できている' }),

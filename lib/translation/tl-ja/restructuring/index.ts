@@ -28,6 +28,7 @@ import { markFavouredSide, readAsInferiority, readAsPreference, readAsSlightlyMo
 import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
 import { readAsElapsedTime, readPaAsSince } from './elapsed-time';
 import { readAsOnly } from './exceptions';
+import { readIntervalAsChange } from './intervals';
 import { linkExcess, linkPurpose, linkResult } from './links';
 import { dropRepeatedAddressee, lowerObject, readBareVerbAsObjectVoice, readSaAsPartitive, releaseTheme } from './participants';
 import { readAsAccident, readAsSuggestion, readVerbAsManner, selectDurationSense } from './verbs';
@@ -68,6 +69,7 @@ const REWRITES = [
   linkPurpose,
   linkResult,
   readVerbAsManner, readAsSuggestion, readAsAccident, selectDurationSense,
+  readIntervalAsChange,
   listAvoidedActions,
   distributeOperators,
   mergeBodyPart,

@@ -1,0 +1,162 @@
+// What it costs to attach an ang, ng or bare phrase to the predicate before it.
+import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import {
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isAnimate,
+  isCopular,
+  isGerund,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from './features';
+import type { Lexeme } from './lexemes';
+import type { Argument, Clause, NounPhrase } from './tree';
+
+function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
+  // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
+  const mayHaveAgent = verb.entry.affixClass === 'ma' || verb.entry.affixClass === 'ma-an';
+  // A bare English verb has no voice: check mo.
+  if (verb.entry.isEnglish && verb.entry.affixClass === 'none' && ngCount === 0) return 0;
+  // The recent past has no ang phrase: kakauwi ko lang.
+  if (getAspect(verb) === 'recent' && ngCount === 0 && !getSubject(clause)) return 0;
+  if (getPronoun(phrase)?.person) return mayHaveAgent && ngCount === 0 ? 0.8 : 3.5;
+  const awaitsExperiencer =
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule.hasExperiencer) &&
+    !listArguments(clause, 'ng').some((each) => each.isExperiencer);
+  if (ngCount > 0) return awaitsExperiencer && ngCount === 1 ? 0.6 : 2;
+  const followsSubject = listArguments(clause, 'ang').some(
+    (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',
+  );
+  if (!followsSubject)
+    return verb.entry.affixClass === 'ma-an' || verb.entry.senses.some((sense) => sense.isTransitive)
+      ? 0
+      : isAnimate(phrase)
+        ? 1
+        : 0.3;
+  return verb.entry.senses[0].isTransitive && !isAnimate(phrase) ? 0.2 : 1.5;
+}
+
+function getOtherVoiceNgCost(
+  clause: Clause,
+  verb: Lexeme,
+  phrase: NounPhrase,
+  ngArguments: readonly Argument[],
+): number {
+  const takesTheme =
+    verb.entry.voice !== 'object' || (verb.entry.affixClass !== 'in' && verb.entry.affixClass !== 'i');
+  if (ngArguments.length > 1) return Infinity;
+  if (ngArguments.length === 1) {
+    if (getPronoun(phrase)?.person) return 3;
+    const followsThing = listArguments(clause, 'ang').some(
+      (argument) =>
+        !argument.isTopic &&
+        argument.phrase.head.type === 'word' &&
+        hasClass(argument.phrase, 'abstract', 'event', 'time'),
+    );
+    // After a thing, a person is the agent: hiniraman ako ng pera ng kaibigan ko.
+    if (
+      takesTheme &&
+      isAnimate(phrase) &&
+      !isAnimate(ngArguments[0]?.phrase) &&
+      isAnimate(getSubject(clause))
+    )
+      return 0.4;
+    if (verb.entry.voice === 'object') return takesTheme ? 1.2 : 2;
+    return isAnimate(phrase) || followsThing || hasClass(phrase, 'place') ? 1 : 0.1;
+  }
+  const subject = listArguments(clause, 'ang').find((argument) => !argument.isTopic)?.phrase;
+  if (!subject || subject.head.type === 'pronoun') return 0;
+  // What is given or fed follows its recipient: painumin ang bata ng gatas.
+  if (
+    isAnimate(subject) &&
+    !isAnimate(phrase) &&
+    (verb.entry.voice === 'location' || verb.entry.senses[0].particle === 'に')
+  )
+    return 0.3;
+  return isAnimate(subject) && isAnimate(phrase) && !getPronoun(phrase) ? 0.8 : 1.2;
+}
+
+function getNgCost(clause: Clause, phrase: NounPhrase): number {
+  const { predicate } = clause;
+  const ngArguments = listArguments(clause, 'ng').filter((argument) => !argument.isExperiencer);
+  switch (predicate.type) {
+    case 'verb':
+      return predicate.lexeme.entry.voice === 'actor'
+        ? getActorVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments.length)
+        : getOtherVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments);
+    case 'modal':
+      if (getSubject(clause)?.head.type === 'word') return ngArguments.length === 0 ? 1 : Infinity;
+      return ngArguments.length < 2
+        ? getPronoun(ngArguments[0]?.phrase)
+          ? 0
+          : 0.8 * ngArguments.length
+        : Infinity;
+    case 'adjective':
+      if (ngArguments.length > 0) return Infinity;
+      if (phrase.head.type === 'amount') return -0.3;
+      return predicate.lexeme.steps.includes('intensive') && !getSubject(clause) ? 0 : 1.8;
+    case 'nominal':
+      // The subject pronoun splits a noun from its possessor: anak siya ni Ana.
+      return getPronoun(getSubject(clause)) && ngArguments.length === 0 ? 0.8 : Infinity;
+    default:
+      return getPronoun(getSubject(clause)) && ngArguments.length === 0 ? 1.5 : Infinity;
+  }
+}
+
+/** Returns the noun that ends `phrase`: tubig in "pag-inom ng tubig". */
+function findLastNoun(phrase: NounPhrase): NounPhrase {
+  if (phrase.head.type === 'list' && phrase.modifiers.length === 0)
+    return findLastNoun(phrase.head.items[phrase.head.items.length - 1] ?? phrase);
+  const last = phrase.modifiers[phrase.modifiers.length - 1];
+  const isNested = (last?.type === 'possessor' || last?.type === 'oblique') && !getPronoun(last.phrase);
+  return isNested ? findLastNoun(last.phrase) : phrase;
+}
+
+/** Returns what it costs for the ng phrase `phrase` to skip the noun before it, which it more likely owns: sa loob ng bahay. */
+function getSkippedNounCost({ dependents }: Clause, phrase: NounPhrase): number {
+  const last = dependents[dependents.length - 1];
+  const isAdjacent = last?.type === 'oblique' || (last?.type === 'argument' && !last.isTopic);
+  if (!isAdjacent || getPronoun(last.phrase)) return 0;
+  if (last.type === 'argument' && last.case === 'bare') return 1.2;
+  const noun = findLastNoun(last.phrase);
+  const isPlace =
+    hasClass(phrase, 'place', 'organization') || (phrase.head.type === 'name' && !phrase.head.isPersonal);
+  if (isPlace && !isAnimate(noun)) return 1;
+  if (noun.head.type !== 'word' || isAnimate(noun)) return 0;
+  const isOwned = listModifiers(noun, 'possessor').length > 0 && !hasClass(noun, 'abstract', 'event', 'unit');
+  if (last.type === 'oblique') return isOwned ? 0 : 1.2;
+  return noun !== last.phrase && hasClass(noun, 'abstract', 'event') ? 1 : 0;
+}
+
+/** Returns what it costs for the predicate to be said of `subject`. */
+export function getSubjectCost({ predicate }: Clause, subject: NounPhrase): number {
+  if (predicate.type === 'verb')
+    return REPORTING_PSEUDO_VERBS.includes(predicate.lexeme.entry.tl) && !getPronoun(subject) ? 2 : 0;
+  if (predicate.type !== 'nominal') return 0;
+  // A shop is open (bukas) rather than tomorrow.
+  if (predicate.phrase.head.type === 'grammatical' && hasClass(predicate.phrase, 'time')) {
+    return hasClass(subject, 'place', 'organization', 'thing', 'body') || getPronoun(subject)?.person
+      ? 1.5
+      : 0;
+  }
+  // With a person as its subject, a root is a verb (sayaw tayo) rather than a noun.
+  return getPronoun(subject)?.person &&
+    hasClass(predicate.phrase, 'abstract', 'event', 'thing', 'money', 'document', 'substance') &&
+    predicate.phrase.head.type === 'word' &&
+    !isQuestionPhrase(predicate.phrase)
+    ? 2
+    : 0;
+}
+
+export function getArgumentCost(clause: Clause, argument: Argument): number {
+  if (argument.case === 'ng')
+    return getNgCost(clause, argument.phrase) + getSkippedNounCost(clause, argument.phrase);
+  if (argument.case === 'ang') return getSubject(clause) ? Infinity : getSubjectCost(clause, argument.phrase);
+  if (isGerund(argument.phrase)) return 0.5;
+  return isCopular(getVerb(clause)) && listArguments(clause, 'bare').length === 0 ? 0 : Infinity;
+}

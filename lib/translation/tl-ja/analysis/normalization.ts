@@ -1,0 +1,44 @@
+// Respells a sentence so that each word of the grammar is one token.
+import { standardizeTagalog } from '@/lib/translation/tagalog-spelling';
+
+import { separateNumerals } from './numeral-spelling';
+
+/** After si, ni or kay and a name, san is the Japanese honorific rather than a clipped saan. */
+const DETACHED_HONORIFIC = /\b((?:[Ss]i|ni|kay) [A-Z][a-z]*) san\b/g;
+
+/** Applied in this order to the standard spelling. */
+const RESPELLINGS: readonly [RegExp, string][] = [
+  // Chat writes a verb's prefix as a word: mag text.
+  [/(^|\s)([mn]ag|[mn]agpa|[mn]akapag|pinag|ipag|paki|ipa) (?=[a-z]{3})/gi, '$1$2-'],
+  // At the start of a predicate, kasing is "as … as" rather than kasi and a linker.
+  [/(^|\b(?:ay|hindi|halos) )((?:mag)?kasing) (?=[a-z]{3})/gi, '$1$2-'],
+  // After a marker, pag (standardised to kapag) is the prefix of a gerund: ang pag sulat.
+  [/\b([Aa]ng|ng|sa) kapag (?=[a-z]{3,}(?: ng| ko| mo|[.,?]|$))/g, '$1 pag-'],
+  [/\b(pinaka|napaka) (?=[a-z]{3})/gi, '$1-'],
+  // Forms write an optional plural in brackets.
+  [/\(mga\)/gi, 'mga'],
+  [/\bding\b/g, 'ring'],
+  [/\bsakani?yang\b/g, 'sa kaniyang'],
+  [/\bsa(kanila|kanilang|aking|aming|ating|inyong|labas|loob|bahay|trabaho)\b/g, 'sa $1'],
+  [/\bkaya['’]y\b/g, 'kaya'],
+  [/\bumano(?:y| ay)\b/g, 'umano'],
+  [/\u00ad/g, ''],
+];
+
+/** Whether the text is Tagalog in capitals, where a capital no longer marks a name. */
+function isShouted(sentence: string): boolean {
+  return (
+    !/[a-z]/.test(sentence) &&
+    /\b(ANG|NG|SA|MGA|AY|BAWAL|HUWAG|WALANG|PO|AKO|HINDI)\b/.test(sentence) &&
+    !/\b(SI|NI|KAY)\b/.test(sentence)
+  );
+}
+
+export function normalizeSentence(sentence: string): string {
+  const casedText = isShouted(sentence) ? sentence.toLowerCase() : sentence;
+  const standardText = standardizeTagalog(casedText.replace(DETACHED_HONORIFIC, '$1-san'));
+  return RESPELLINGS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    separateNumerals(standardText),
+  );
+}

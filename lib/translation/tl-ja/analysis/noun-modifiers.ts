@@ -1,0 +1,121 @@
+// The modifiers that follow a noun.
+import { DEMONSTRATIVES } from '../grammar/pronouns';
+import {
+  chain,
+  filterParses,
+  getToken,
+  mapParses,
+  matchComma,
+  matchLinker,
+  matchOptionalComma,
+  matchOptionalWords,
+  matchTable,
+  matchWords,
+  memoize,
+  type Chart,
+  type Parse,
+} from './chart';
+import { parseAside } from './enclosures';
+import { getHeadLexeme, getSubject, getVerb, hasClass, isInfinitiveClause } from './features';
+import { isSelfContained } from './lists';
+import { parseModifiedHead } from './noun-heads';
+import type { Clause, Modifier, NounPhrase } from './tree';
+
+function createRelative(clause: Clause): Modifier {
+  return { type: 'relative', clause, followsHead: true };
+}
+
+/** Parses a modifier that a linker introduces. */
+export const parseLinkedModifier = memoize<Modifier>((chart, position) => [
+  ...mapParses(matchTable(chart, position, DEMONSTRATIVES), ({ rule }): Modifier => ({
+    type: 'demonstrative',
+    pronoun: rule,
+  })),
+  // siyang only points back to the noun: ang puso na siyang nagbobomba.
+  ...mapParses(
+    chain(matchOptionalWords(chart, position, 'siyang'), (next) => chart.parseClause(chart, next)),
+    createRelative,
+  ),
+  ...mapParses(filterParses(chart.parseNounPhrase(chart, position), isSelfContained), (phrase): Modifier => ({
+    type: phrase.head.type === 'name' ? 'label' : 'attribute',
+    phrase,
+  })),
+  ...mapParses(
+    filterParses(
+      chart.parseCase(chart, position, 'ang'),
+      (phrase) => phrase.head.type === 'name' || phrase.head.type === 'list',
+    ),
+    (phrase): Modifier => ({ type: 'label', phrase }),
+    0.3,
+  ),
+]);
+
+function parseApposition(chart: Chart, position: number): Parse<Modifier>[] {
+  const phrases = chain(matchComma(chart, position), (next) => [
+    ...chart.parseCase(chart, next, 'ang'),
+    ...(getToken(chart, next)?.key === 'isang'
+      ? filterParses(chart.parseNounPhrase(chart, next), isSelfContained)
+      : []),
+  ]).filter(
+    ({ node, end }) =>
+      node.head.type !== 'pronoun' &&
+      node.head.type !== 'relative' &&
+      (getToken(chart, end)?.type ?? 'punctuation') === 'punctuation' &&
+      end % 2 === 0,
+  );
+  return mapParses(phrases, (phrase) => ({ type: 'apposition', phrase }), 1);
+}
+
+export const parseModifier = memoize<Modifier>((chart, position) => [
+  ...chain(
+    chain(matchOptionalComma(chart, position, 0.6), (next) => matchLinker(chart, next)),
+    (next) => parseLinkedModifier(chart, next),
+  ),
+  ...mapParses(chart.parseCase(chart, position, 'ng'), (phrase): Modifier => ({ type: 'possessor', phrase })),
+  ...chain(matchOptionalComma(chart, position, 1.2), (next) => chart.parseOblique(chart, next)),
+  ...parseAside(chart, position),
+  ...parseApposition(chart, position),
+  ...chain(matchOptionalComma(chart, position), (next) =>
+    mapParses(
+      matchWords(chart, next, 'atbp', 'etc', 'at iba pa'),
+      (): Modifier => ({ type: 'etcetera' }),
+      -0.3,
+    ),
+  ),
+  ...chain(matchOptionalComma(chart, position, 0.3), (next) =>
+    chain(matchWords(chart, next, 'kung saan', 'na kung saan', 'kung kailan'), (clausePosition) =>
+      mapParses(chart.parseClause(chart, clausePosition), createRelative, (clause) =>
+        getSubject(clause) ? -1.6 : 0,
+      ),
+    ),
+  ),
+  // Hasty writing omits the linker of a relative clause: mga tao nagtatrabaho dito.
+  ...mapParses(position % 2 === 0 ? chart.parseClause(chart, position) : [], createRelative, (clause) =>
+    getVerb(clause) && !getSubject(clause) && !isInfinitiveClause(clause) ? 3.8 : Infinity,
+  ),
+  // A number, a name or another noun with no linker: Room 3, kulay berde.
+  ...mapParses(
+    filterParses(
+      parseModifiedHead(chart, position),
+      (phrase) => phrase.modifiers.length === 0 && !phrase.isPlural,
+    ),
+    (phrase): Modifier => ({ type: phrase.head.type === 'word' ? 'attribute' : 'label', phrase }),
+    ({ head }) =>
+      head.type === 'grammatical' || head.type === 'relative' ? Infinity : head.type === 'word' ? 3 : 1.8,
+  ),
+]);
+
+export function isPlaceName(phrase: NounPhrase): boolean {
+  const { head } = phrase;
+  if (head.type === 'name') return !head.isPersonal;
+  return getHeadLexeme(phrase)?.entry.pos === 'name' && hasClass(phrase, 'place');
+}
+
+/** Parses the region after the name of a town: Toyota, Aichi. */
+export function parseRegion(chart: Chart, position: number): Parse<Modifier>[] {
+  const regions = filterParses(
+    chain(matchComma(chart, position), (next) => parseModifiedHead(chart, next)),
+    (phrase) => phrase.modifiers.length === 0 && isPlaceName(phrase),
+  );
+  return mapParses(regions, (phrase) => ({ type: 'possessor', phrase }), 0.3);
+}

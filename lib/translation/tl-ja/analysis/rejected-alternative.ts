@@ -1,0 +1,48 @@
+// What a sentence rules out at its end: sa kama ka matulog, hindi sa sahig.
+import type { GrammaticalNoun } from '../grammar/nouns';
+import { RATHER_THAN } from '../grammar/prepositions';
+import { createTable } from '../grammar/table';
+import {
+  chain,
+  filterParses,
+  isStop,
+  mapParses,
+  matchComma,
+  matchOptionalWords,
+  matchTable,
+  matchWords,
+  type Chart,
+  type Parse,
+} from './chart';
+import { createNounPhrase } from './features';
+import { isSelfContained } from './lists';
+import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
+import type { Oblique } from './tree';
+
+/** Prepositions whose object is understood from the clause: bago kumain, hindi pagkatapos. */
+const BARE_PREPOSITIONS = createTable<GrammaticalNoun>({ pagkatapos: { ja: '後=あと' } });
+
+export function parseRejectedAlternative(chart: Chart, position: number): Parse<Oblique>[] {
+  const negators = chain(
+    chain(matchComma(chart, position), (next) => matchOptionalWords(chart, next, 'at')),
+    (next) =>
+      matchWords(chart, next, 'hindi', 'huwag').filter(({ enclitics }) =>
+        enclitics.every((each) => each === 'po'),
+      ),
+  );
+  const phrases = chain(negators, (next) => [
+    ...mapParses(
+      parseMarkedPhrase(chart, next),
+      ({ phrase }) => phrase,
+      ({ phrase }) => (phrase.head.type === 'relative' ? 2 : 0),
+    ),
+    ...mapParses(filterParses(parseNounPhrase(chart, next), isSelfContained), (phrase) => phrase, 0.8),
+    ...mapParses(matchTable(chart, next, BARE_PREPOSITIONS), (noun) =>
+      createNounPhrase({ type: 'grammatical', noun }),
+    ),
+  ]);
+  return mapParses(
+    phrases.filter(({ end }) => isStop(chart, end)),
+    (phrase) => ({ type: 'oblique', preposition: RATHER_THAN, phrase }),
+  );
+}
