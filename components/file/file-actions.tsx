@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { SpeechToggleButton } from '@/components/ui/speech-toggle-button';
 import { openShare } from '@/hooks/navigation';
 import { useBookmark } from '@/hooks/use-bookmark';
 import { useSaveTranslation } from '@/hooks/use-save-translation';
+import { getTargetLanguage } from '@/lib/language';
 import type { TranslationRecord } from '@/lib/translation/result';
 
 /** Disabled while `record` is null, that is, until every paragraph is translated. */
@@ -23,15 +25,20 @@ export function FileActions({ record }: { record: TranslationRecord | null }): R
         onPress={() => record && saveTranslation(record)}
         className="flex-1"
       />
+      {record && (
+        <SpeechToggleButton
+          text={record.text}
+          language={getTargetLanguage(record.direction)}
+          label={t('common.speak')}
+        />
+      )}
       <IconButton
-        size={52}
         icon="share-social-outline"
         label={t('common.share')}
         isDisabled={!record}
         onPress={() => record && openShare(record)}
       />
       <IconButton
-        size={52}
         icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
         color={isBookmarked ? 'blue' : undefined}
         label={t('translate.bookmark')}

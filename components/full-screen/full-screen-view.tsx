@@ -7,13 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { SpeechToggleButton } from '@/components/ui/speech-toggle-button';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { goBack } from '@/hooks/navigation';
 import type { TextPair } from '@/hooks/presentation-store';
 import { useServices } from '@/hooks/use-services';
-import { useSpeech } from '@/hooks/use-speech';
 import { breakJapaneseLines, findFittingFontSize, LINE_HEIGHT_RATIO } from '@/lib/translation/text-fit';
 
 /** Text that does not fit at this size scrolls. */
@@ -94,7 +94,6 @@ function PairText({ pair, area }: { pair: TextPair; area: { width: number; heigh
 export function FullScreenView({ pair }: { pair: TextPair }): ReactElement {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const speakText = useSpeech();
   const rotateScreen = usePresentationMode();
   const [area, setArea] = useState<{ width: number; height: number } | null>(null);
   return (
@@ -106,11 +105,11 @@ export function FullScreenView({ pair }: { pair: TextPair }): ReactElement {
       >
         <View className="flex-row justify-between px-5 py-2">
           <IconButton icon="close" variant="raised" label={t('common.close')} onPress={goBack} />
-          <IconButton
-            icon="volume-high"
+          <SpeechToggleButton
+            text={pair.text}
+            language={pair.language}
             variant="primary"
             label={t('common.speak')}
-            onPress={() => speakText(pair.text, pair.language)}
           />
         </View>
         <ScrollView

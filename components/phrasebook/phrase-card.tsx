@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { mergeClassNames } from '@/components/ui/class-names';
 import { FuriganaText } from '@/components/ui/furigana-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { SpeakButton } from '@/components/ui/speak-button';
+import { SpeechToggleButton } from '@/components/ui/speech-toggle-button';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { openFullScreen } from '@/hooks/navigation';
@@ -70,7 +70,12 @@ function PhraseActions({ phrase, spokenLanguage }: PhraseProps): ReactElement {
         onPress={() => openFullScreen({ text, sourceText, romaji, language: spokenLanguage })}
         className="flex-1"
       />
-      <SpeakButton text={text} language={spokenLanguage} variant="raised" />
+      <SpeechToggleButton
+        text={text}
+        language={spokenLanguage}
+        label={t('common.speakText', { text })}
+        variant="raised"
+      />
       <IconButton
         variant="raised"
         icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
@@ -108,7 +113,12 @@ export function PhraseCard({ phrase, showsSituation, isExpanded, onPress }: Phra
         <PhraseActions phrase={phrase} spokenLanguage={spokenLanguage} />
       ) : (
         <View className="absolute right-1 top-1">
-          <SpeakButton text={phrase[spokenLanguage]} language={spokenLanguage} />
+          <SpeechToggleButton
+            text={phrase[spokenLanguage]}
+            language={spokenLanguage}
+            label={t('common.speakText', { text: phrase[spokenLanguage] })}
+            variant="plain"
+          />
         </View>
       )}
     </Card>

@@ -10,7 +10,7 @@ import { Typography } from '@/components/ui/typography';
 import { openFullScreen, openShare } from '@/hooks/navigation';
 import { useBookmark } from '@/hooks/use-bookmark';
 import { useReadingAids } from '@/hooks/use-settings';
-import { useSpeech } from '@/hooks/use-speech';
+import { useSpeechToggle } from '@/hooks/use-speech';
 import { useTextActions } from '@/hooks/use-text-actions';
 import { getTargetLanguage } from '@/lib/language';
 import { getRomaji, isApproximate, isLongResult, type TranslationRecord } from '@/lib/translation/result';
@@ -53,20 +53,20 @@ function ResultText({ record }: ResultProps): ReactElement {
 
 function ResultActions({ record }: ResultProps): ReactElement {
   const { t } = useTranslation();
-  const speakText = useSpeech();
   const { copyText } = useTextActions();
   const { isBookmarked, toggleBookmark } = useBookmark(record);
   const { text, sourceText, sentences } = record;
   const language = getTargetLanguage(record.direction);
+  const { isSpeaking, toggleSpeech } = useSpeechToggle(text, language);
   const romaji = useHasReadings(record) ? getRomaji(sentences) : undefined;
   return (
     <ActionBar
       actions={[
         {
-          icon: 'volume-high',
+          icon: isSpeaking ? 'stop' : 'volume-high',
           color: 'blue',
-          label: t('common.speak'),
-          onPress: () => speakText(text, language),
+          label: t(isSpeaking ? 'speech.stop' : 'common.speak'),
+          onPress: toggleSpeech,
         },
         { icon: 'copy-outline', label: t('common.copy'), onPress: () => copyText(text) },
         { icon: 'share-social-outline', label: t('common.share'), onPress: () => openShare(record) },

@@ -21,7 +21,7 @@ export function SpeakButton({ text, language, variant = 'plain', size }: SpeakBu
       label={t('common.speakText', { text })}
       variant={variant}
       size={size}
-      onPress={() => speakText(text, language)}
+      onPress={() => void speakText(text, language)}
     />
   );
 }

@@ -28,7 +28,7 @@ export function SpeechRateControl({
       value={useSetting('speechRate')}
       onChange={(speechRate) => {
         updateSettings({ speechRate });
-        speakText(sampleText, language);
+        void speakText(sampleText, language);
       }}
     />
   );

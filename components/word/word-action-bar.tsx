@@ -6,8 +6,12 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { useFavourite } from '@/hooks/use-favourite';
 import { useSetting } from '@/hooks/use-settings';
 import { useTextActions } from '@/hooks/use-text-actions';
-import { getSpokenText } from '@/lib/dictionary/sense-text';
-import { formatWordText, getDetailsReference, type WordDetails } from '@/lib/dictionary/word-details';
+import {
+  formatWordText,
+  getDetailsReference,
+  getSpokenHeadword,
+  type WordDetails,
+} from '@/lib/dictionary/word-details';
 
 import { SpeechRateControl } from './speech-rate-control';
 
@@ -46,10 +50,7 @@ export function WordActionBar({ details }: { details: WordDetails }): ReactEleme
         title={t('speech.speed')}
         onClose={() => setIsSpeedSheetVisible(false)}
       >
-        <SpeechRateControl
-          language={details.language}
-          sampleText={details.language === 'ja' ? getSpokenText(details.sense) : details.entry.tl}
-        />
+        <SpeechRateControl language={details.language} sampleText={getSpokenHeadword(details)} />
       </BottomSheet>
     </>
   );

@@ -6,8 +6,9 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { SpeakButton } from '@/components/ui/speak-button';
 import { useUserMutation } from '@/hooks/use-user-data';
-import { getDetailsReference, type WordDetails } from '@/lib/dictionary/word-details';
+import { getDetailsReference, getSpokenHeadword, type WordDetails } from '@/lib/dictionary/word-details';
 import { recordLookup } from '@/lib/storage/history';
 
 import { JapaneseWord } from './japanese-word';
@@ -42,6 +43,9 @@ export function WordDetail({
     <>
       <ScreenHeader {...(isHeroHidden ? headwordHeader : { title: t(`word.title-${details.language}`) })}>
         {entry.source === 'user' && <UserWordButtons entry={entry} />}
+        {isHeroHidden && entry.source === 'builtin' && (
+          <SpeakButton text={getSpokenHeadword(details)} language={details.language} variant="primary" />
+        )}
       </ScreenHeader>
       <ScreenScrollView
         scrollEventThrottle={100}

@@ -2,6 +2,7 @@ import { inflectVerb, listWordForms, type VerbForms } from '@/lib/tagalog/inflec
 import { inflectStressedVerb } from '@/lib/tagalog/stress';
 
 import type { Entry, Example, Sense, Voice } from './entry';
+import { getSpokenText } from './sense-text';
 import type { Dictionary } from './types';
 import { attachEntries, findSense, type WordReference } from './word-reference';
 
@@ -97,6 +98,10 @@ export function findExampleForm(entry: Entry): string | undefined {
     .map(({ form }) => form)
     .filter((form) => sentence.includes(form.toLowerCase()))
     .sort((first, second) => second.length - first.length)[0];
+}
+
+export function getSpokenHeadword(details: WordDetails): string {
+  return details.language === 'ja' ? getSpokenText(details.sense) : details.entry.tl;
 }
 
 export function getDetailsReference(details: WordDetails): WordReference {

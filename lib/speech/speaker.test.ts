@@ -58,3 +58,23 @@ it('speaks only the later of two overlapping requests', async () => {
   await Promise.all([speaker.speakText(REQUEST), speaker.speakText({ ...REQUEST, text: 'paalam' })]);
   expect(speech.utterances).toMatchObject([{ text: 'paalam' }]);
 });
+
+it('speaks nothing after the signal of the request aborts', async () => {
+  const speech = createFakeSpeech();
+  const controller = new AbortController();
+  const result = createSpeaker(speech).speakText({ ...REQUEST, signal: controller.signal });
+  controller.abort();
+  await result;
+  expect(speech.utterances).toEqual([]);
+});
+
+it('keeps speaking a later request when the signal of an earlier one aborts', async () => {
+  const speech = createFakeSpeech();
+  const speaker = createSpeaker(speech);
+  const controller = new AbortController();
+  await speaker.speakText({ ...REQUEST, signal: controller.signal });
+  const result = speaker.speakText({ ...REQUEST, text: 'paalam' });
+  controller.abort();
+  await result;
+  expect(speech.utterances.map(({ text }) => text)).toEqual(['salamat', 'paalam']);
+});

@@ -9,12 +9,17 @@ export interface SpeechRequest {
   text: string;
   language: Language;
   rate: number;
+  /** Stops this text, and leaves a later request's text playing. */
+  signal?: AbortSignal;
   /** Called the first time that another language's voice stands in for a missing one. */
   onSubstituteVoice(): void;
 }
 
 export interface Speaker {
-  /** Stops the previous text, then speaks. Rejects with `no_voice` when no suitable voice is installed. */
+  /**
+   * Stops the previous text, then speaks. Resolves when the text has ended or has been stopped, and
+   * rejects with `no_voice` when no suitable voice is installed.
+   */
   speakText(request: SpeechRequest): Promise<void>;
   stopSpeaking(): Promise<void>;
   hasVoice(language: Language): Promise<boolean>;
@@ -24,9 +29,18 @@ export function createSpeaker(speech: Speech): Speaker {
   let activeRequest: SpeechRequest | null = null;
   let hasReportedSubstitute = false;
 
+  async function stopSpeaking(): Promise<void> {
+    activeRequest = null;
+    await speech.stopSpeaking();
+  }
+
   return {
     async speakText(request) {
       activeRequest = request;
+      request.signal?.addEventListener('abort', () => {
+        // A speech engine that cannot stop is not speaking either.
+        if (activeRequest === request) void Promise.allSettled([stopSpeaking()]);
+      });
       await speech.stopSpeaking();
       const selection = selectVoice(await speech.getVoices(), request.language);
       if (!selection)
@@ -40,10 +54,7 @@ export function createSpeaker(speech: Speech): Speaker {
         await speech.speakUtterance(chunk, selection.voice, request.rate);
       }
     },
-    async stopSpeaking() {
-      activeRequest = null;
-      await speech.stopSpeaking();
-    },
+    stopSpeaking,
     async hasVoice(language) {
       return selectVoice(await speech.getVoices(), language) !== null;
     },

@@ -173,3 +173,12 @@ test('Undo restores a bookmark that was swiped away', async ({ app }) => {
   await app.getButton('Undo').click();
   await expect(app.getButton(/Masakit/)).toBeVisible();
 });
+
+test('Stop ends the speech of a long translation', async ({ app }) => {
+  await app.open('/translate');
+  await translateText(app, `${PARAGRAPH} `.repeat(20));
+  await app.getButton('Speak').click();
+  await app.getButton('Stop').click();
+  await expect.poll(() => app.getEvents('speech-stopped')).toHaveLength(1);
+  await expect(app.getButton('Speak')).toBeVisible();
+});

@@ -29,7 +29,8 @@ export function SpellingPrompt({
   const language = useSetting('studyLanguage');
   const speakText = useSpeech();
   const { entry, prompt, hasVoice } = question;
-  const playWord = (rate?: number): void => speakText(getPhoneticText(entry, language), language, rate);
+  const playWord = (rate?: number): void =>
+    void speakText(getPhoneticText(entry, language), language, { rate });
   const playPrompt = useEffectEvent(playWord);
   useEffect(() => {
     if (prompt === 'audio') playPrompt();

@@ -9,7 +9,7 @@ export const share = {
   'share-image': { en: 'Share image', tl: 'Ibahagi ang larawan', ja: '画像を共有' },
   'share-pdf': { en: 'Share PDF', tl: 'Ibahagi ang PDF', ja: 'PDFを共有' },
   pdfTitle: { en: 'Translation', tl: 'Salin', ja: '翻訳' },
-  saveText: { en: 'Save as .txt', tl: 'I-save bilang .txt', ja: '.txtで保存' },
+  saveText: { en: 'Save as .txt', tl: 'I-save (.txt)', ja: '.txtで保存' },
   saved: { en: 'Saved as a text file', tl: 'Na-save bilang text file', ja: 'テキストファイルに保存しました' },
   background: { en: 'Background', tl: 'Background', ja: '背景' },
   blue: { en: 'Blue', tl: 'Asul', ja: '青' },

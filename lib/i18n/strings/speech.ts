@@ -16,6 +16,7 @@ export const speech = {
     tl: 'Walang boses na Filipino ang phone na ito, kaya boses ng kahawig na wika ang gamit.',
     ja: 'フィリピン語の音声がないため、発音の近い言語の音声で読み上げます。',
   },
+  stop: { en: 'Stop', tl: 'Itigil', ja: '停止' },
   speed: { en: 'Speech speed', tl: 'Bilis ng pagbigkas', ja: '読み上げ速度' },
   speedValue: { en: 'Speed {{rate}}×', tl: 'Bilis {{rate}}×', ja: '速度 {{rate}}×' },
 } satisfies Messages;
