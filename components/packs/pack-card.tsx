@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,8 +27,6 @@ interface PackCardProps {
   onDelete(): void;
 }
 
-const SHORT_VERSION_LENGTH = 6;
-
 const TAG_APPEARANCES = {
   ready: { tone: 'green', icon: 'checkmark-circle' },
   updateAvailable: { tone: 'blue', icon: 'arrow-up-circle' },
@@ -40,6 +39,16 @@ function getTagName(state: PackState, release: PackRelease | undefined): keyof t
   if (state.status === 'downloading') return state.progress < DOWNLOAD_SHARE ? 'downloading' : 'installing';
   if (state.status === 'ready') return isUpdateAvailable(state, release) ? 'updateAvailable' : 'ready';
   return state.status === 'failed' ? 'failed' : null;
+}
+
+/** Before a download, its cost in data and storage; afterwards, the storage that deleting frees. */
+function describeSize({ installed }: PackState, release: PackRelease | undefined, t: TFunction): string {
+  if (installed) return t('packs.installedSize', { size: formatFileSize(installed.installedSizeBytes) });
+  if (!release) return t('packs.sizeUnknown');
+  return t('packs.downloadSize', {
+    size: formatFileSize(release.sizeBytes),
+    installedSize: formatFileSize(release.installedSizeBytes),
+  });
 }
 
 function FooterRow({ caption, children }: { caption: ReactNode; children: ReactNode }): ReactElement {
@@ -131,7 +140,6 @@ function IdleFooter({ state, release, onDownload, onDelete }: PackCardProps): Re
 export function PackCard(props: PackCardProps): ReactElement {
   const { t } = useTranslation();
   const { language, state, release } = props;
-  const shownRelease = state.installed ?? release;
   const tagName = getTagName(state, release);
   return (
     <Card role="group" aria-label={t(`common.${language}`)} className="gap-3">
@@ -145,12 +153,7 @@ export function PackCard(props: PackCardProps): ReactElement {
             {tagName && <Tag label={t(`packs.${tagName}`)} {...TAG_APPEARANCES[tagName]} />}
           </View>
           <Typography variant="small" color="muted">
-            {shownRelease
-              ? t('packs.details', {
-                  size: formatFileSize(shownRelease.sizeBytes),
-                  version: shownRelease.version.slice(0, SHORT_VERSION_LENGTH),
-                })
-              : t('packs.sizeUnknown')}
+            {describeSize(state, release, t)}
           </Typography>
         </View>
       </View>

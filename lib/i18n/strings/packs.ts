@@ -22,10 +22,15 @@ export const packs = {
   },
   available: { en: 'Available packs', tl: 'Mga makukuhang pack', ja: '入手できるパック' },
   onThisPhone: { en: 'On this phone', tl: 'Sa teleponong ito', ja: 'この端末' },
-  details: {
-    en: '{{size}} · version {{version}}',
-    tl: '{{size}} · bersiyon {{version}}',
-    ja: '{{size}}・バージョン {{version}}',
+  downloadSize: {
+    en: '{{size}} download · {{installedSize}} installed',
+    tl: '{{size}} data · {{installedSize}} storage',
+    ja: '通信量 {{size}}・保存容量 {{installedSize}}',
+  },
+  installedSize: {
+    en: 'Uses {{size}} of storage',
+    tl: 'Gumagamit ng {{size}} na storage',
+    ja: '保存容量 {{size}}',
   },
   sizeUnknown: {
     en: 'Connect to see the size',
