@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Direction } from '@/lib/language';
+import { resolveDirection } from '@/lib/translation/suggest-direction';
 import { MAX_TEXT_LENGTH } from '@/lib/translation/types';
 
 import { useTranslateRequestStore, type TranslateRequest } from './translate-request-store';
@@ -13,7 +14,10 @@ export interface TranslateForm extends TranslateRequest {
   inputError: 'emptyInput' | 'tooLong' | null;
   task: TranslationTask;
   changeText(text: string): void;
+  /** Adds pasted or dictated text. After a result it starts a new text, as the next message of a conversation. */
+  insertText(addition: string): void;
   changeDirection(direction: Direction): void;
+  /** Without `direction`, a text wholly in the target script switches the direction. */
   submitText(direction?: Direction): void;
 }
 
@@ -46,6 +50,13 @@ export function useTranslateForm(): TranslateForm {
     });
   }
 
+  function changeText(newText: string): void {
+    setText(newText);
+    setIsSubmittedEmpty(false);
+    if (newText === '') setOrigin('typed');
+    task.resetTranslation();
+  }
+
   const takeRequest = useEffectEvent(() => {
     const { request } = useTranslateRequestStore.getState();
     if (!request) return;
@@ -65,17 +76,22 @@ export function useTranslateForm(): TranslateForm {
     origin,
     inputError: isSubmittedEmpty ? 'emptyInput' : lengthError,
     task,
-    changeText(newText) {
-      setText(newText);
-      setIsSubmittedEmpty(false);
-      if (newText === '') setOrigin('typed');
-      task.resetTranslation();
+    changeText,
+    insertText(addition) {
+      if (task.state.status === 'done') {
+        setOrigin('typed');
+        changeText(addition);
+      } else {
+        const separator = /\S$/.test(text) && direction === 'tl-ja' ? ' ' : '';
+        changeText(text + separator + addition);
+      }
     },
     changeDirection(lastDirection) {
       if (lastDirection === direction) return;
       updateSettings({ lastDirection });
       task.resetTranslation();
     },
-    submitText: (newDirection = direction) => submitRequest({ text, direction: newDirection, origin }),
+    submitText: (newDirection = resolveDirection(text, direction)) =>
+      submitRequest({ text, direction: newDirection, origin }),
   };
 }

@@ -29,16 +29,11 @@ export function TranslateInput({ form }: { form: TranslateForm }): ReactElement 
   const shakeStyle = useShakeStyle(inputError !== null);
   const errorMessage = inputError && t(`translate.${inputError}`, { limit: MAX_TEXT_LENGTH });
 
-  function appendText(addition: string): void {
-    const separator = /\S$/.test(text) && language === 'tl' ? ' ' : '';
-    form.changeText(text + separator + addition);
-  }
-
   async function pasteText(): Promise<void> {
     // A refused paste permission reads as an empty clipboard.
     const clipboardText = await sharing.readClipboardText().catch(() => '');
     if (clipboardText.trim() === '') showToast({ kind: 'info', message: t('translate.clipboardEmpty') });
-    else appendText(clipboardText);
+    else form.insertText(clipboardText);
   }
 
   return (
@@ -96,7 +91,7 @@ export function TranslateInput({ form }: { form: TranslateForm }): ReactElement 
               icon="mic-outline"
               variant="raised"
               label={t('translate.dictate')}
-              onPress={() => dictation.startListening(appendText)}
+              onPress={() => dictation.startListening(form.insertText)}
             />
           )}
           {dictation.isListening ? (
