@@ -16,6 +16,8 @@ export function FirstRunScreen(): ReactElement {
   const { t } = useTranslation();
   const { dictionary } = useAppData();
   const studyLanguage = useSetting('studyLanguage');
+  // A learner of Tagalog thinks of the Japanese word first, and the reverse.
+  const lastDirection = studyLanguage === 'tl' ? 'ja-tl' : 'tl-ja';
   const updateSettings = useUpdateSettings();
   const { data: entryCount } = useQuery({
     queryKey: ['entry-count'],
@@ -44,7 +46,7 @@ export function FirstRunScreen(): ReactElement {
       <ScreenFooter>
         <Button
           label={t('app.getStarted')}
-          onPress={() => updateSettings({ studyLanguage, isFirstRunComplete: true })}
+          onPress={() => updateSettings({ studyLanguage, lastDirection, isFirstRunComplete: true })}
         />
       </ScreenFooter>
     </Screen>

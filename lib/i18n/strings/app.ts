@@ -21,8 +21,8 @@ export const app = {
   getStarted: { en: 'Get started', tl: 'Magsimula', ja: 'はじめる' },
   noAccount: {
     en: 'No account needed. Change these later in More.',
-    tl: 'Hindi kailangan ng account. Mababago ito sa Iba pa.',
-    ja: 'アカウントは不要です。あとで「その他」から変更できます。',
+    tl: 'Hindi kailangan ng account. Mababago mo ang mga ito sa tab na “Iba pa”.',
+    ja: 'アカウントは不要です。\nあとで「その他」から変更できます。',
   },
   recoveryTitle: {
     en: 'Tulay couldn’t open your words',

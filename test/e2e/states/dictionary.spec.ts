@@ -6,6 +6,7 @@ test('first run and the Dictionary', async ({ app, capture }) => {
   await capture('first-run');
   await app.getButton(app.t('app.getStarted')).click();
   await capture('dictionary-empty');
+  await app.getRadio(app.t('common.tl-ja')).click();
   await app.search('kumakain');
   await capture('search-inflected');
   await app.search('salamt');
