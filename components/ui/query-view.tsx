@@ -8,17 +8,23 @@ import { StateView } from './state-view';
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
+  /** In the shape of the content; a list by default. */
+  skeleton?: ReactElement;
   children(data: Data): ReactNode;
 }
 
 /** The body of a screen that loads data: skeletons, then the content or an error with a retry. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  children,
+}: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
   if (query.isSuccess) return <>{children(query.data)}</>;
   return (
     <ScreenScrollView>
       {query.isPending ? (
-        <SkeletonList />
+        skeleton
       ) : (
         <StateView
           icon="alert-circle"

@@ -32,7 +32,7 @@ export function ScreenHeader({
     <View
       className={mergeClassNames(
         'min-h-[62px] flex-row items-center gap-3 px-5 py-2',
-        isTab && 'flex-wrap gap-y-1',
+        isTab && 'flex-wrap content-center gap-y-1',
       )}
     >
       {leading !== 'none' && (

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -32,8 +32,8 @@ function SkeletonRow({ index }: { index: number }): ReactElement {
   );
 }
 
-/** Placeholder rows. They stay invisible at first, so that a quick load does not flash. */
-export function SkeletonList({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+/** Pulses placeholder shapes. They stay invisible at first, so that a quick load does not flash. */
+export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(0);
@@ -47,11 +47,19 @@ export function SkeletonList({ rowCount = 6 }: { rowCount?: number }): ReactElem
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={pulseStyle}>
+      {children}
+    </Animated.View>
+  );
+}
+
+export function SkeletonList({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+  return (
+    <Skeleton>
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <SkeletonRow key={index} index={index} />
         ))}
       </ListCard>
-    </Animated.View>
+    </Skeleton>
   );
 }

@@ -13,6 +13,8 @@ import type { StudyContext } from '@/lib/study/context';
 import { MINIMUM_WORD_COUNTS, type Game } from '@/lib/study/rounds';
 import { parseStudySource, type StudySource } from '@/lib/study/sources';
 
+import { RoundSkeleton } from './round-skeleton';
+
 export interface RoundProps<Round> {
   round: Round;
   source: StudySource;
@@ -77,7 +79,7 @@ export function GameScreen<Round>({ game, loadRound, RoundView }: GameScreenProp
   return (
     <Screen>
       {!roundQuery.data && <ScreenHeader leading="close" title={t(`learn.${game}`)} />}
-      <QueryView query={roundQuery}>
+      <QueryView query={roundQuery} skeleton={<RoundSkeleton game={game} />}>
         {(round) =>
           round ? (
             <RoundView

@@ -32,7 +32,7 @@ export const games = {
   useAllWords: { en: 'Use all words', tl: 'Gamitin ang lahat ng salita', ja: 'すべての単語で学ぶ' },
   chooseMeaning: { en: 'Choose the meaning', tl: 'Piliin ang kahulugan', ja: '意味を選びましょう' },
   correct: { en: 'Correct', tl: 'Tama', ja: '正解' },
-  incorrect: { en: 'Not quite', tl: 'Hindi tama', ja: 'おしい！' },
+  incorrect: { en: 'Not quite', tl: 'Hindi tama', ja: '不正解' },
   yourAnswer: { en: 'Your answer', tl: 'Sagot mo', ja: 'あなたの答え' },
   meaningSentence: {
     en: '{{word}} means {{meaning}}.',
