@@ -1,7 +1,8 @@
+import { LINKS } from '../grammar/links';
 import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { getHeadWord, hasFeature, hasFocus, type PredicateLayer } from '../tree';
+import { getHeadWord, hasArgument, hasFeature, hasFocus, type PredicateLayer } from '../tree';
 import { findDegree } from './degree';
 
 const HABIT_NOUN = /^(たばこ|タバコ|煙草|お?酒|アルコール|運動|スポーツ|運転|料理)$/;
@@ -16,7 +17,9 @@ function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
 function isPlanned(clause: Clause): boolean {
   const { predicate, options, context, lexemes } = clause;
   const isExclusive = clause.phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
-  if (hasFlag(lexemes[0], 'stative') || isExclusive || hasModifier(clause, 'habitual')) return false;
+  const isGeneralTruth = clause.subordinates.some(({ link }) => link === LINKS.generalCondition);
+  if (hasFlag(lexemes[0], 'stative') || isExclusive || isGeneralTruth || hasModifier(clause, 'habitual'))
+    return false;
 
   // 払ってもらえない and 開かない tell what keeps failing to happen.
   const isFailure =
@@ -64,8 +67,14 @@ export function selectAspect(clause: Clause, layer: PredicateLayer, index: numbe
   const form = options.form === 'gerund' ? 'infinitive' : options.form;
   if (form === 'infinitive' && !governor) return form;
   if (layer.isProgressive) {
+    // 2回受けている counts what has been done.
+    const isTally =
+      clause.arguments.some(({ nounPhrase }) => / beses( lang)?$/.test(nounPhrase.text)) &&
+      !hasModifier(clause, 'habitual');
     const isResult =
-      hasFlag(lexemes[0], 'resultative') || (predicate.features.includes('passive') && clause.context.isPast);
+      hasFlag(lexemes[0], 'resultative') ||
+      (isTally && !hasArgument(clause.phrase, 'に')) ||
+      (predicate.features.includes('passive') && clause.context.isPast);
     // 届いていない is "hindi dumarating": the event is still awaited.
     return isResult && index === 0 && !layer.isNegative ? 'completed' : 'ongoing';
   }

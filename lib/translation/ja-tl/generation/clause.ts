@@ -1,8 +1,8 @@
 import { createPredicate } from '../analysis/predicates';
-import type { ClauseOptions, Context, NounPhrase } from '../context';
+import type { ClauseOptions, Context } from '../context';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { hasClass, isExistential } from '../semantics';
+import { isExistential } from '../semantics';
 import { buildClause } from '../transfer/build-clause';
 import {
   findArgument,
@@ -12,27 +12,12 @@ import {
   type Clause,
 } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
+import { findSharedSubject } from '../transfer/shared-subject';
 import { getHeadLexeme, getOuterLayer, getParticle, hasFeature, isAddressed, type Phrase } from '../tree';
 import { selectAspect } from './aspect';
-import { createAnaphor } from './marking';
+
 import { generateSimpleClause } from './simple-clause';
 import { fillTemplate, joinWords } from './text';
-
-/** Returns what the omitted subject of a subordinate clause refers to; undefined lets the clause infer it. */
-function getSharedSubject(clause: Clause, link: Link): NounPhrase | null | undefined {
-  const subject = findArgument(clause, SUBJECT);
-  if (clause.predicate.features.includes('governed')) return clause.options.impliedSubject;
-  const isReportedOrder = link === LINKS.intent && hasFlag(clause.lexemes[0], 'speech');
-  if (isReportedOrder || link.omitsSubject || subject?.isGap || clause.options.impliedSubject === null)
-    return null;
-  if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
-  // A clause joined by "but" or "so" is as independent as a sentence.
-  if (link.strength === 3 || link === LINKS.since) return undefined;
-  // In 薬を飲んでも熱が下がらない, whoever has the fever takes the medicine.
-  const undergoer = subject ?? findArgument(clause, OBJECT);
-  if (undergoer && hasClass(undergoer.nounPhrase.head, 'illness', 'body')) return undefined;
-  return subject ? createAnaphor(subject.nounPhrase) : null;
-}
 
 /** A て clause has the tense and the mood of the clause that it leads to. */
 function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOptions, 'form' | 'mood'> {
@@ -55,7 +40,7 @@ function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOpt
 
 function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): string {
   const { context, options } = clause;
-  const impliedSubject = getSharedSubject(clause, link);
+  const impliedSubject = findSharedSubject(clause, subordinate, link);
   if (link.aspect === 'inherited') {
     const { position, antecedent } = options;
     return generateClause(subordinate, context, {

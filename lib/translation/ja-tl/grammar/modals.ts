@@ -89,6 +89,7 @@ export const MODALS = {
   expectation: { tl: 'malamang', negative: 'imposible', attachment: 'linked' },
   pretence: { ...defineVerb('magkunwari nagkunwari nagkukunwari magkukunwari'), aspect: undefined },
   nearMiss: definePseudoVerb('muntik na'),
+  companion: { tl: 'sino ang kasama', attachment: 'linked', hasGenitiveSubject: true },
   imminence: definePseudoVerb('malapit na'),
   recommendation: {
     tl: 'mas mabuting',

@@ -1,6 +1,8 @@
 import { MODALS } from '../grammar/modals';
-import { isAnimatePhrase } from '../semantics';
+import { hasFlag } from '../lexicon';
+import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
 import {
+  getHeadLexeme,
   getHeadWord,
   hasArgument,
   hasFeature,
@@ -18,9 +20,12 @@ const RESPECTED_INTRANSITIVES =
 const RESPECTED_TRANSITIVES =
   /^(飲む|吸う|書く|読む|払う|持つ|受ける|(?:申請|希望|利用|記入|予約|服用|購入|紛失)する)$/;
 
-function hasAgent({ dependents }: Phrase): boolean {
-  return dependents.some(
-    (dependent) => hasParticle(dependent, 'に', 'によって', 'から') && isAnimatePhrase(dependent),
+function hasAgent(phrase: Phrase): boolean {
+  return phrase.dependents.some(
+    (dependent) =>
+      hasParticle(dependent, 'に', 'によって', 'から') &&
+      (isAnimatePhrase(dependent) ||
+        (hasClass(getHeadLexeme(dependent), 'vehicle') && hasFlag(getHeadLexeme(phrase), 'interpersonal'))),
   );
 }
 
@@ -43,7 +48,17 @@ function findPassiveMeaning(phrase: Phrase): PredicateFeature | null {
   const sharesPotentialForm = /^(一段|カ変)/.test(getHeadWord(phrase).lastToken.conjugation);
   if (sharesPotentialForm && !isProgressive && (isNegative || !isPast)) return 'potential';
   const hasPatient = hasArgument(phrase, 'が') || phrase.dependents.some(isPlainTopic);
-  return predicate.isPolite && predicate.isQuestion && !hasPatient ? 'honorific' : null;
+  // 帰られました has no passive, and 財布をとられましたか no respectful reading.
+  const { lemma, lexemes } = getHeadWord(phrase);
+  if (
+    hasFlag(lexemes[0], 'personal') &&
+    !isTransitive(lexemes) &&
+    !hasArgument(phrase, 'に', 'を') &&
+    predicate.isPolite
+  )
+    return 'honorific';
+  const isHarm = hasFlag(lexemes[0], 'interpersonal') || /^(とる|盗む|盗る|奪う)$/.test(lemma);
+  return predicate.isPolite && predicate.isQuestion && !hasPatient && !isHarm ? 'honorific' : null;
 }
 
 /** Without an agent, られる is often the potential (食べられない) or respectful (受けられましたか). */
@@ -54,13 +69,20 @@ export function reinterpretPassive(phrase: Phrase): Phrase | null {
   return { ...phrase, predicate: { ...phrase.predicate, features } };
 }
 
-/** させてください asks "let me", except in a notice or about a child: 自宅で待機させてください. */
+/** させてください asks "let me", except in a notice or about someone else: 自宅で待機させてください. */
 export function reinterpretCausativeRequest(phrase: Phrase): Phrase | null {
   const { predicate, dependents } = phrase;
   if (!predicate || !hasModal(predicate, MODALS.permission) || !hasFeature(predicate, 'humble')) return null;
   const isChild = (dependent: Phrase): boolean =>
     hasParticle(dependent, 'を', 'に') && /子|児童|生徒/.test(getHeadWord(dependent).surface);
-  if (!dependents.some((dependent) => dependent.link?.isOfficial || isChild(dependent))) return null;
+  const isCausee = (dependent: Phrase): boolean =>
+    isChild(dependent) ||
+    (hasParticle(dependent, 'を') &&
+      isAnimatePhrase(dependent) &&
+      getHeadWord(dependent).lexemes[0].tl !== 'ako' &&
+      !isTransitive(getHeadWord(phrase).lexemes)) ||
+    (dependent.link?.aspect === 'inherited' && dependent.dependents.some(isCausee));
+  if (!dependents.some((dependent) => dependent.link?.isOfficial || isCausee(dependent))) return null;
   return {
     ...phrase,
     predicate: {

@@ -17,6 +17,7 @@ import {
   restructureCorrection,
   subordinateSequenceOfQuestion,
 } from './coordination';
+import { restructureDelegation } from './delegation';
 import { restructureElapsedTime } from './elapsed-time';
 import { dropAnnouncingIndefinite } from './indefinites';
 import { restructureInvitation, restructureOffer } from './invitation';
@@ -30,6 +31,7 @@ import {
 import { restructureHearsay, restructureOpinion } from './opinion';
 import { reinterpretCausativeRequest, reinterpretPassive } from './passive-forms';
 import { raiseSubject } from './raised-subject';
+import { raiseAddressee } from './raised-addressee';
 import { restructureRange } from './range';
 
 /** Each returns the clause in the shape that Tagalog gives it, or null when it does not apply. */
@@ -41,6 +43,8 @@ const CLAUSE_RESTRUCTURINGS = [
   restructureCleft,
   markPersonalCleft,
   restructureElapsedTime,
+  raiseAddressee,
+  restructureDelegation,
   restructureAdversative,
   reinterpretPassive,
   reinterpretCausativeRequest,

@@ -9,7 +9,7 @@ import { selectSense, type PredicateSense } from './collocations';
 import { createComplement, findInfinitivePhrase, generateInfinitive } from './complements';
 import { createNominalArguments } from './nominal-arguments';
 import { listOmittedArguments } from './omitted-arguments';
-import { completePredicate, findImminenceAdverb, selectWordClass } from './predicate';
+import { completePredicate, findGoverningPhrase, selectWordClass } from './predicate';
 import { SUBJECT } from './role-map';
 import { resolveRoles } from './roles';
 
@@ -52,11 +52,12 @@ export function buildClause(
     isNegative: source.layers.some((layer) => layer.isNegative),
   };
 
+  const [governingPhrase] = findGoverningPhrase(phrase, source);
   const dependents = phrase.dependents.filter(
     (dependent) =>
       !(sense.isAbsorbed && dependent === sense.partner) &&
       !isNounModifier(dependent, phrase) &&
-      dependent !== findImminenceAdverb(phrase, source),
+      dependent !== governingPhrase,
   );
   const clauses = dependents.filter((dependent) => dependent.predicate);
   const complements = clauses.filter(isComplement);

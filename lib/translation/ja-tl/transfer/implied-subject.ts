@@ -8,6 +8,7 @@ import {
   getHeadLexeme,
   getHeadWord,
   getOuterLayer,
+  hasArgument,
   hasFeature,
   hasModal,
   hasParticle,
@@ -84,6 +85,21 @@ function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
   return !isSkill && (predicate.isQuestion || /する$|^使う$|^入る$|^もらう$/.test(lemma));
 }
 
+/** 急げば間に合います holds for anyone, and is as often advice as a plan. */
+function isGeneralCondition({ predicate, subordinates, context }: Clause): boolean {
+  const isPlain =
+    predicate.layers.length === 1 &&
+    !predicate.isQuestion &&
+    !context.isPast &&
+    !predicate.layers[0].isNegative;
+  return (
+    isPlain &&
+    subordinates.some(
+      (subordinate) => subordinate.link === LINKS.condition && !hasArgument(subordinate, 'が'),
+    )
+  );
+}
+
 /** Hearsay and guesses are about other people. */
 function isReported({ predicate, lexemes }: Clause): boolean {
   // 帰れないと思う is about the speaker, and 元気そうだ never is.
@@ -131,7 +147,10 @@ function inferParticipant(clause: Clause): string | null {
     return context.isImpersonal || (context.isOfficial && !predicate.isQuestion) ? 'kami' : SPEAKER;
   const impliedSubject = predicate.layers.map(({ modal }) => modal?.impliedSubject).find(Boolean);
   if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : context.listener;
-  if (impliedSubject === 'none' || statesRule(clause)) return null;
+  if (impliedSubject === 'none' || statesRule(clause) || isGeneralCondition(clause)) return null;
+  if (hasFeature(predicate, 'thirdPerson')) return 'siya';
+  // 持ってこなければなりませんか asks what the speaker must do.
+  if (predicate.isQuestion && predicate.isPolite && hasModal(predicate, MODALS.obligation)) return SPEAKER;
   // 疲れているね observes the listener's state, where 待っているね tells what the speaker does.
   const isObservation = hasFeature(predicate, 'shared') && !clause.lexemes[0].verb;
   // The listener receives the favour of 見てもらいましたか, so someone else acts.

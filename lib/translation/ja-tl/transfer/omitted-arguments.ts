@@ -34,7 +34,7 @@ function listRelativeArguments(clause: Clause, antecedent: Lexeme): Argument[] {
     ...createImpliedArgument(role, { ...createPronounPhrase(''), head: antecedent }),
     isGap: true,
   };
-  if (role !== OBJECT || !isOwnAction(clause)) return [gap];
+  if (role === SUBJECT || !isOwnAction(clause)) return [gap];
   return [
     gap,
     createImpliedArgument(

@@ -1,4 +1,4 @@
-import { MODALS } from '../grammar/modals';
+import { MODALS, type Modal } from '../grammar/modals';
 import type { Lexeme } from '../lexicon';
 import { isExistential, isPseudoVerb, isTransitive } from '../semantics';
 import {
@@ -7,6 +7,7 @@ import {
   hasArgument,
   hasFeature,
   hasFocus,
+  hasParticle,
   type Phrase,
   type Predicate,
   type PredicateFeature,
@@ -25,6 +26,7 @@ const HUMBLE_VERBS = [
   '申し上げる',
   'おる',
   '拝見する',
+  '存じる',
   'いただく',
   '頂く',
 ];
@@ -36,8 +38,9 @@ const OUTWARD_GIVING_VERBS = ['あげる', '差し上げる'];
 
 /** Returns the politeness that the verb has by itself, without an ending. */
 export function listSpeechLevels(phrase: Phrase): PredicateFeature[] {
-  const { lemma } = getHeadWord(phrase).lastToken;
-  if (HUMBLE_VERBS.includes(lemma)) return ['humble'];
+  const word = getHeadWord(phrase);
+  const { lemma } = word.lastToken;
+  if (HUMBLE_VERBS.includes(lemma) || HUMBLE_VERBS.includes(word.lemma)) return ['humble'];
   return HONORIFIC_VERBS.includes(lemma) ? ['honorific'] : [];
 }
 
@@ -45,6 +48,7 @@ function listLexicalFeatures(phrase: Phrase, sense: PredicateSense): PredicateFe
   const { lemma } = getHeadWord(phrase);
   const features: (PredicateFeature | false)[] = [
     sense.isPotential && 'potential',
+
     INWARD_GIVING_VERBS.includes(lemma) && 'favourGiven',
     OUTWARD_GIVING_VERBS.includes(lemma) && 'favourOffered',
   ];
@@ -64,12 +68,27 @@ function reassignDesire(layer: PredicateLayer, phrase: Phrase, predicate: Predic
   return layer.modal === MODALS.desire && isAgentOther ? { ...layer, modal: MODALS.wishOfOther } : layer;
 }
 
-/** もうすぐ着く is "malapit nang dumating", whose adverb governs the verb as an auxiliary does. */
-export function findImminenceAdverb(phrase: Phrase, { layers, mood }: Predicate): Phrase | undefined {
+/** Returns the dependent that governs the Tagalog verb as an auxiliary does: もうすぐ and 誰と. */
+export function findGoverningPhrase(phrase: Phrase, { layers, mood }: Predicate): [Phrase, Modal] | [] {
   const [{ isNegative, isPast, isProgressive }, governor] = layers;
-  if (phrase.category !== 'verb' || mood !== 'statement' || governor || isNegative || isPast || isProgressive)
-    return undefined;
-  return phrase.dependents.find((dependent) => getHeadLexeme(dependent).tl === 'malapit nang');
+  if (phrase.category !== 'verb' || mood !== 'statement' || governor || isNegative) return [];
+  const findWord = (tl: string): Phrase | undefined =>
+    phrase.dependents.find((dependent) => getHeadLexeme(dependent).tl === tl);
+  const companion = findWord('sino');
+  if (companion && hasParticle(companion, 'と', 'と一緒に') && !getHeadLexeme(phrase).roles?.['と'])
+    return [companion, MODALS.companion];
+  const adverb = findWord('malapit nang');
+  return adverb && !isPast && !isProgressive ? [adverb, MODALS.imminence] : [];
+}
+
+function listFeatures(phrase: Phrase, source: Predicate, sense: PredicateSense): PredicateFeature[] {
+  const features = source.features.filter((feature) => feature !== 'causative' || !sense.holdsCausative);
+  // 書いてもらってください tells the listener to have it written.
+  const isDelegation = ['request', 'command'].includes(source.mood) && !source.isQuestion;
+  return [
+    ...features.map((feature) => (feature === 'favourReceived' && isDelegation ? 'causative' : feature)),
+    ...listLexicalFeatures(phrase, sense),
+  ];
 }
 
 /** Applies what the sense and the arguments of `phrase` contribute to the grammar of `source`. */
@@ -81,17 +100,18 @@ export function completePredicate(phrase: Phrase, source: Predicate, sense: Pred
   const [verbLayer = source.layers[0], ...outerLayers] = source.layers.map((layer) =>
     layer === heldLayer ? { ...layer, isNegative: false } : layer,
   );
-  const imminence = findImminenceAdverb(phrase, source) ? [{ ...verbLayer, modal: MODALS.imminence }] : [];
+  const [, modal] = findGoverningPhrase(phrase, source);
   // 貸してあげよう is the speaker's offer, not a proposal to act together.
   const isOffer = source.mood === 'hortative' && !source.isQuestion && hasFeature(source, 'favourOffered');
   return {
     ...source,
     mood: isOffer ? 'statement' : source.mood,
-    layers: [verbLayer, ...outerLayers.map((layer) => reassignDesire(layer, phrase, source)), ...imminence],
-    features: [
-      ...source.features.filter((feature) => feature !== 'causative' || !sense.holdsCausative),
-      ...listLexicalFeatures(phrase, sense),
+    layers: [
+      verbLayer,
+      ...outerLayers.map((layer) => reassignDesire(layer, phrase, source)),
+      ...(modal ? [{ ...verbLayer, modal }] : []),
     ],
+    features: listFeatures(phrase, source, sense),
     clitics: [...source.clitics, ...listFocusClitics(phrase)],
   };
 }

@@ -1,6 +1,6 @@
 import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass, isExistential, isTransitive } from '../semantics';
-import { hasFeature } from '../tree';
+import { getHeadWord, hasFeature } from '../tree';
 import { findArgument, type Clause } from './clause-model';
 import { OBJECT, SUBJECT } from './role-map';
 
@@ -27,6 +27,17 @@ export function findGapRole(clause: Clause, antecedent: Lexeme): string | null {
   if (isExistential(lexemes) && lacksObject) return OBJECT;
 
   const isActor = hasClass(antecedent, 'person', 'animal');
+  // The friend in お金を貸した友達 got the money, or the clause would say 貸してくれた.
+  const isRecipient =
+    isActor &&
+    lacksSubject &&
+    !findArgument(clause, 'に') &&
+    predicate.layers[0].isPast &&
+    !clause.context.isImpersonal &&
+    /^(貸す|あげる)$/.test(getHeadWord(clause.phrase).lemma) &&
+    !hasFeature(predicate, 'favourGiven', 'favourReceived') &&
+    lexemes.some(({ verb }) => verb?.pivot === 'に');
+  if (isRecipient) return 'に';
   const canBeObject =
     lacksObject && isTransitive(lexemes) && !(isSetting(clause, antecedent) && predicate.layers.length > 1);
   if (canBeObject && !(isActor && lacksSubject)) return OBJECT;

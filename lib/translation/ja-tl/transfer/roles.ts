@@ -44,6 +44,9 @@ function isAdverbial(phrase: Phrase, { head, nominals }: RoleInput): boolean {
 function getInitialRole(phrase: Phrase, input: RoleInput): string {
   if (hasParticle(phrase, 'の')) return SUBJECT;
   const lexeme = getHeadLexeme(phrase);
+  // 私に説明させてください asks that the speaker may explain.
+  const asksLeave = hasModal(input.predicate, MODALS.permission) && hasFeature(input.predicate, 'humble');
+  if (asksLeave && lexeme.tl === 'ako' && hasParticle(phrase, 'に', 'を')) return SUBJECT;
   const isCalled =
     hasParticle(phrase, '、') &&
     (lexeme.kind === 'name' || hasClass(lexeme, 'person')) &&
@@ -130,7 +133,11 @@ function resolveDativeSubject(roles: RoleMap, input: RoleInput): void {
     hasFlag(input.lexemes[0], 'speech') ||
     hasFlag(input.lexemes[0], 'speaker') ||
     input.lexemes[0].roles?.['と'] !== undefined;
-  if (isExperience && experiencer && !isAddressee && !isFilled(roles, SUBJECT, input))
+  // 子どもには使えません says on whom a medicine may be used.
+  const isTarget =
+    /^(使う|使える|使用する)$/.test(getHeadWord(input.head).lemma) &&
+    getHeadLexeme(experiencer ?? input.head).kind === 'noun';
+  if (isExperience && experiencer && !isAddressee && !isTarget && !isFilled(roles, SUBJECT, input))
     roles.set(experiencer, SUBJECT);
 }
 

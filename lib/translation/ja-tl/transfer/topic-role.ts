@@ -1,6 +1,7 @@
+import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
-import { getHeadLexeme, getHeadWord, hasArgument, hasFeature, type Phrase } from '../tree';
+import { getHeadLexeme, getHeadWord, hasArgument, hasFeature, hasModal, type Phrase } from '../tree';
 import {
   isFilled,
   listByRole,
@@ -50,7 +51,14 @@ function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   if (isFilled(roles, OBJECT, input)) return false;
   if (!lexemes[0].verb) return lacksObject(roles, input) && !isAnimatePhrase(topic);
   const isPotential = hasFeature(predicate, 'potential');
-  const isThing = !isAnimatePhrase(topic) || (isPotential && lexeme.kind === 'name' && !lexeme.semanticClass);
+  // ペットは飼えません is a rule about pets.
+  const isRuledAnimal =
+    hasClass(lexeme, 'animal') && hasModal(predicate, MODALS.prohibition, MODALS.permission);
+  const isThing =
+    !isAnimatePhrase(topic) ||
+    isRuledAnimal ||
+    (isPotential && getHeadWord(input.head).lemma.startsWith('飼')) ||
+    (isPotential && lexeme.kind === 'name' && !lexeme.semanticClass);
   // お姉さんも連れて来て and 嘘つきは嫌いだ are not about what the sister or the liar does.
   const isOrder = predicate.mood === 'request' || predicate.mood === 'command';
   const isDisliked =
