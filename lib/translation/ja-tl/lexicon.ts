@@ -49,6 +49,7 @@ export const LEXEME_FLAGS = [
   'definite',
   'keep',
   'imperative',
+  'favoured',
   'relational',
   'mass',
   'marked',

@@ -15,6 +15,19 @@ const MAX_POSTPOSED_SUBJECT_LENGTH = 4;
 /** The person in the に phrase of these verbs is the one for whom the thing is got. */
 const PROCURING_VERBS = ['買う', '買ってくる', '作る', '取る', '用意する'];
 
+const HINDERED_VERBS = [
+  '休む',
+  '遅れる',
+  '遅刻する',
+  '欠席する',
+  '止まる',
+  '中止する',
+  '遅くなる',
+  '早退する',
+];
+const HINDRANCE =
+  /^(trabaho|overtime|lakad|aksidente|ulan|bagyo|niyebe|trapik|lindol|baha|stress|ingay|init|lamig)\b/;
+
 /** Returns the clitic form of a lone pronoun, or null for any other noun phrase. */
 export function getClitic({ pronoun, text, listItems }: NounPhrase, nounCase: NounCase): string | null {
   if (!pronoun || listItems || text !== pronoun.ang) return null;
@@ -80,6 +93,12 @@ export function markOblique({ role, marker, nounPhrase, isTopic }: Argument, cla
       clause.includesSubject ||
       lexemes[0].tl.includes(' ang '));
   if (role === 'で' && !template && isUndergone && hasClass(nounPhrase.head, 'thing', 'substance'))
+    return applyTemplate('dahil {sa}', nounPhrase);
+  // 仕事で行けない and 雨で遅れた give a reason.
+  const isHindered =
+    (hasFeature(clause.predicate, 'potential') && clause.predicate.layers[0].isNegative) ||
+    HINDERED_VERBS.includes(getHeadWord(clause.phrase).lemma);
+  if (role === 'で' && isHindered && !isTopic && HINDRANCE.test(nounPhrase.head.tl))
     return applyTemplate('dahil {sa}', nounPhrase);
   // A topic with で is a place, never a means, and so is the vehicle of 電車で財布を盗まれた.
   const isInVehicle =

@@ -63,6 +63,7 @@ export function selectAspect(clause: Clause, layer: PredicateLayer, index: numbe
   const governedAspect = governor?.modal?.aspect;
   if (governedAspect && !(layer.isPast && governor.modal?.attachment === 'opener'))
     return layer.isProgressive && governor.modal?.attachment === 'opener' ? 'ongoing' : governedAspect;
+  if (predicate.mood === 'hortative' && predicate.isQuestion && !governor) return 'future';
   if (governor?.modal?.attachment !== 'opener' && getMood(clause) !== 'statement') return 'infinitive';
   const form = options.form === 'gerund' ? 'infinitive' : options.form;
   if (form === 'infinitive' && !governor) return form;

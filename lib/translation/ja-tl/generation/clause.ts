@@ -92,7 +92,9 @@ function getRelativeConjunction({ options, arguments: clauseArguments, predicate
     return '';
   if (antecedent.semanticClass === 'place' || antecedent.semanticClass === 'organization') return 'kung saan';
   if (antecedent.tl === 'dahilan') return 'kung bakit';
-  return antecedent.semanticClass === 'time' && !hasFlag(antecedent, 'purpose') ? 'kung kailan' : '';
+  if (antecedent.semanticClass !== 'time') return '';
+  if (!hasFlag(antecedent, 'purpose')) return 'kung kailan';
+  return options.form === 'infinitive' ? 'para' : '';
 }
 
 /** 行く予定, and the second verb of 行って聞きたい, are infinitives. */

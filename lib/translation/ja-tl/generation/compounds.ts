@@ -55,12 +55,27 @@ function combineWithName(name: Lexeme, head: Lexeme): Lexeme {
   return { ...extendLexeme(head, tl), flags: ['definite'] };
 }
 
+/** The genitive of these nouns tells what they are for: allergy sa gamot, bayad sa kuryente. */
+const SA_COMPLEMENT_NOUN =
+  /^(allergy|alerhiya|gamot|bakuna|bayad|gastos|aplikasyon|paghahanda|pag-iwas|solusyon|sagot|eksperto|karanasan|problema|suporta|tulong|pagsusulit|klase|insurance|pagsasanay|kontrata)$/;
+
+export function takesSaComplement(head: Lexeme, modifier: Pick<Lexeme, 'kind' | 'semanticClass'>): boolean {
+  const isOwner =
+    modifier.kind !== 'noun' || ['person', 'organization', 'animal'].includes(modifier.semanticClass ?? '');
+  return !isOwner && SA_COMPLEMENT_NOUN.test(head.tl);
+}
+
 function getConnector({ semanticClass = 'abstract', kind }: Lexeme, head: Lexeme): string {
   if (kind === 'name' && semanticClass === 'person') return 'ni';
   const isBodyIllness = semanticClass === 'body' && head.semanticClass === 'illness';
   const isLocation =
     LOCATIVE_CLASSES.includes(semanticClass) && !OWNED_BY_PLACE_CLASSES.includes(head.semanticClass ?? '');
-  return isBodyIllness || isLocation || head.kind === 'adjective' ? 'sa' : 'ng';
+  return isBodyIllness ||
+    isLocation ||
+    takesSaComplement(head, { semanticClass, kind }) ||
+    head.kind === 'adjective'
+    ? 'sa'
+    : 'ng';
 }
 
 function combineWithTime(time: Lexeme, head: Lexeme): Lexeme {

@@ -3,6 +3,7 @@ import type { Pronoun } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass } from '../semantics';
 import { getHeadLexeme, getParticle, type Phrase } from '../tree';
+import { takesSaComplement } from './compounds';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords, fillTemplate, joinLinked, joinWords } from './text';
 
@@ -111,6 +112,7 @@ export function addGenitive(
       (isInNamedPlace || LOCATED_CLASSES.includes(head.semanticClass ?? ''));
     const takesSa =
       isLocation ||
+      takesSaComplement(head, genitive.head) ||
       (semanticClass === 'body' && head.semanticClass === 'illness') ||
       semanticClass === 'language' ||
       head.kind === 'quantity';

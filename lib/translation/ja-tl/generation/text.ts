@@ -31,6 +31,6 @@ export function fillTemplate(template: string, text: string): string {
 
 /** Splits a predicate after the words that take the clitics: "kaibigan | ni Ana", "masama | ang pakiramdam". */
 export function splitPredicate(text: string): [head: string, tail: string] {
-  const [, head = text, tail = ''] = /^((?:\S+ )??\S+) ((?:ang|ng|ni|sa|tulad) .*)$/.exec(text) ?? [];
+  const [, head = text, tail = ''] = /^((?:\S+ )??\S+) ((?:ang|ng|ni|sa|para|tulad) .*)$/.exec(text) ?? [];
   return [head, tail];
 }

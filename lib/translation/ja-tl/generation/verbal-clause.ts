@@ -28,7 +28,7 @@ function findIndefinite(clause: Clause): Argument | undefined {
   const { layers } = clause.predicate;
   if (
     getMood(clause) !== 'statement' ||
-    layers.some(({ modal }) => modal?.attachment === 'linked') ||
+    layers.some(({ modal }) => modal?.attachment === 'linked' || modal === MODALS.wishOfOther) ||
     clause.arguments.some(({ isGap }) => isGap)
   )
     return undefined;
@@ -50,7 +50,13 @@ function expressPotential(clause: Clause, verb: Lexeme, hasIndefinite: boolean):
     subject?.isImplied && !layer.isNegative && topic && hasClass(topic, 'document', 'money');
   const isParticular =
     subject !== undefined &&
-    (subject.nounPhrase.isDefinite || !(subject.isTopic || clause.context.isImpersonal)) &&
+    (subject.nounPhrase.isDefinite ||
+      !(
+        subject.isTopic ||
+        predicate.isQuestion ||
+        clause.context.isImpersonal ||
+        clause.context.isOfficial
+      )) &&
     hasClass(subject.nounPhrase.head, 'person') &&
     !isAboutTopic;
   // A maki- verb has no ability form.

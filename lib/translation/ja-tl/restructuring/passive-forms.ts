@@ -1,3 +1,4 @@
+import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
@@ -48,15 +49,9 @@ function findPassiveMeaning(phrase: Phrase): PredicateFeature | null {
   const sharesPotentialForm = /^(一段|カ変)/.test(getHeadWord(phrase).lastToken.conjugation);
   if (sharesPotentialForm && !isProgressive && (isNegative || !isPast)) return 'potential';
   const hasPatient = hasArgument(phrase, 'が') || phrase.dependents.some(isPlainTopic);
-  // 帰られました has no passive, and 財布をとられましたか no respectful reading.
+  // 財布をとられましたか has no respectful reading.
   const { lemma, lexemes } = getHeadWord(phrase);
-  if (
-    hasFlag(lexemes[0], 'personal') &&
-    !isTransitive(lexemes) &&
-    !hasArgument(phrase, 'に', 'を') &&
-    predicate.isPolite
-  )
-    return 'honorific';
+
   const isHarm = hasFlag(lexemes[0], 'interpersonal') || /^(とる|盗む|盗る|奪う)$/.test(lemma);
   return predicate.isPolite && predicate.isQuestion && !hasPatient && !isHarm ? 'honorific' : null;
 }
@@ -82,7 +77,13 @@ export function reinterpretCausativeRequest(phrase: Phrase): Phrase | null {
       getHeadWord(dependent).lexemes[0].tl !== 'ako' &&
       !isTransitive(getHeadWord(phrase).lexemes)) ||
     (dependent.link?.aspect === 'inherited' && dependent.dependents.some(isCausee));
-  if (!dependents.some((dependent) => dependent.link?.isOfficial || isCausee(dependent))) return null;
+  if (
+    !dependents.some(
+      (dependent) =>
+        dependent.link?.isOfficial || dependent.link === LINKS.consequence || isCausee(dependent),
+    )
+  )
+    return null;
   return {
     ...phrase,
     predicate: {

@@ -70,7 +70,14 @@ export function buildClause(
   const nominals = nouns.filter((noun) => noun !== infinitivePhrase);
   const hasClausalObject = complements.length > 0 || infinitivePhrase !== undefined;
 
-  const roles = resolveRoles({ head: phrase, predicate, lexemes, nominals, hasClausalObject });
+  const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
+  const roles = resolveRoles({
+    head: phrase,
+    predicate: { ...predicate, mood },
+    lexemes,
+    nominals,
+    hasClausalObject,
+  });
   const nominalArguments = createNominalArguments(roles, { ...sense, lexemes, predicate }, context);
   const matrixSubject = findMatrixSubject(nominalArguments, predicate, context);
   const clause: Clause = {

@@ -6,6 +6,7 @@ import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
+  hasFeature,
   hasModal,
   hasParticle,
   isComplement,
@@ -182,10 +183,14 @@ function createCollocationSense(
   };
 }
 
-/** Returns the word's own translations that suit its negation and its mood. */
+/** Returns the word's own translations that suit its negation, its mood and a favour (聞いてくれる). */
 function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
-  const { lexemes } = getHeadWord(head);
   const { predicate } = head;
+  const { lexemes: listed } = getHeadWord(head);
+  const [favoured, ...otherFavoured] = listed.filter((lexeme) => hasFlag(lexeme, 'favoured'));
+  if (favoured && predicate && hasFeature(predicate, 'favourGiven', 'favourReceived'))
+    return [favoured, ...otherFavoured];
+  const lexemes = listed.filter((lexeme) => !hasFlag(lexeme, 'favoured'));
   const negatives = lexemes.filter((lexeme) => hasFlag(lexeme, 'negative') && lexeme.kind !== 'adverb');
   const available =
     predicate?.layers[0].isNegative && negatives.length > 0
@@ -195,7 +200,7 @@ function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
     isOrder ||
     (predicate !== null && (predicate.mood !== 'statement' || hasModal(predicate, MODALS.attempt)));
   const suited = available.filter((lexeme) => hasFlag(lexeme, 'imperative') === isDeliberate);
-  const [first = lexemes[0], ...others] = suited.length > 0 ? suited : available;
+  const [first = listed[0], ...others] = suited.length > 0 ? suited : available;
   return [first, ...others];
 }
 

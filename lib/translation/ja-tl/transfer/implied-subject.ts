@@ -59,7 +59,9 @@ function canHavePersonalSubject(clause: Clause): boolean {
   if (hasFeature(predicate, 'passive') || lexeme.tl === 'pahingi') return false;
   if (hasModal(predicate, MODALS.desire, MODALS.intention) || getMood(clause) !== 'statement') return true;
   // 申請には書類が必要だ says what the application needs.
-  if (lexeme.tl === 'kailangan') return !findArgument(clause, 'に') && !hasFlag(lexeme, 'impersonal');
+  // A polite お弁当が必要です is as often the listener's need as the speaker's.
+  if (lexeme.tl === 'kailangan')
+    return !predicate.isPolite && !findArgument(clause, 'に') && !hasFlag(lexeme, 'impersonal');
   const isAge = [lexeme.tl, ...clause.arguments.map(({ nounPhrase }) => nounPhrase.text)].some((text) =>
     text.endsWith(' taong gulang'),
   );
@@ -82,7 +84,7 @@ function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
   const isSkill =
     phrase.dependents.some((dependent) => hasClass(getHeadLexeme(dependent), 'language')) ||
     /^(泳ぐ|読む|書く|話す|弾く|来る|行く|眠る|歩く|運転する)$/.test(lemma);
-  return !isSkill && (predicate.isQuestion || /する$|^使う$|^入る$|^もらう$/.test(lemma));
+  return !isSkill && (predicate.isQuestion || /する$|^使う$|^入る$|^もらう$|^受け付ける$/.test(lemma));
 }
 
 /** 急げば間に合います holds for anyone, and is as often advice as a plan. */
@@ -95,7 +97,10 @@ function isGeneralCondition({ predicate, subordinates, context }: Clause): boole
   return (
     isPlain &&
     subordinates.some(
-      (subordinate) => subordinate.link === LINKS.condition && !hasArgument(subordinate, 'が'),
+      (subordinate) =>
+        (subordinate.link === LINKS.condition ||
+          (subordinate.link === LINKS.generalCondition && subordinate.predicate?.layers[0].isNegative)) &&
+        !hasArgument(subordinate, 'が'),
     )
   );
 }
@@ -120,9 +125,11 @@ function isAboutSpeaker(clause: Clause): boolean {
     predicate.layers[0].isProgressive
   )
     return false;
+  const isAbsence =
+    predicate.layers[0].isNegative && /^(行く|来る|出席する)$/.test(getHeadWord(clause.phrase).lemma);
   const isPlain =
     predicate.layers.length === 1 &&
-    !hasFeature(predicate, 'potential') &&
+    (isAbsence || !hasFeature(predicate, 'potential')) &&
     lexemes[0].tl !== 'kailangan' &&
     !findArgument(clause, OBJECT)?.isTopic;
   // 紹介状を書きますので tells what the speaker is about to do.
@@ -152,7 +159,8 @@ function inferParticipant(clause: Clause): string | null {
   // 持ってこなければなりませんか asks what the speaker must do.
   if (predicate.isQuestion && predicate.isPolite && hasModal(predicate, MODALS.obligation)) return SPEAKER;
   // 疲れているね observes the listener's state, where 待っているね tells what the speaker does.
-  const isObservation = hasFeature(predicate, 'shared') && !clause.lexemes[0].verb;
+  const isObservation =
+    hasFeature(predicate, 'shared') && (!clause.lexemes[0].verb || predicate.layers[0].isPast);
   // The listener receives the favour of 見てもらいましたか, so someone else acts.
   if (hasFeature(predicate, 'favourReceived')) return null;
   if (predicate.isQuestion || hasFeature(predicate, 'confirmation') || isObservation) return context.listener;

@@ -52,6 +52,13 @@ function getInitialRole(phrase: Phrase, input: RoleInput): string {
     (lexeme.kind === 'name' || hasClass(lexeme, 'person')) &&
     lexeme.kind !== 'pronoun';
   if (isCalled && input.predicate.mood !== 'statement') return VOCATIVE;
+  if (
+    hasParticle(phrase, 'が') &&
+    hasFlag(lexeme, 'question') &&
+    isTemporal(phrase) &&
+    !input.lexemes[0].verb
+  )
+    return ADVERBIAL;
   if (hasParticle(phrase, 'へ') && !input.nominals.some((nominal) => hasParticle(nominal, 'から')))
     return 'に';
   const isPointInTime = isTemporal(phrase) && (lexeme.kind !== 'duration' || phrase.words.length > 1);
@@ -190,6 +197,10 @@ function applyListedRoles(roles: RoleMap, input: RoleInput): void {
 /** The child in 子どもに行かせる is the one made to go, as in 子どもを行かせる. */
 function resolveCausee(roles: RoleMap, input: RoleInput): void {
   if (!hasFeature(input.predicate, 'causative') || isTransitive(input.lexemes)) return;
+  // The school in 学校を休ませる is not made to do anything.
+  for (const object of listByRole(roles, OBJECT))
+    if (input.lexemes[0].roles?.[OBJECT] === '{sa}' && !hasClass(getHeadLexeme(object), 'person', 'animal'))
+      roles.set(object, SETTING);
   const causee = listByRole(roles, 'に').find((phrase) => hasClass(getHeadLexeme(phrase), 'person'));
   if (causee && !isFilled(roles, OBJECT, input)) roles.set(causee, OBJECT);
 }

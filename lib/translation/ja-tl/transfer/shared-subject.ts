@@ -26,6 +26,8 @@ export function findSharedSubject(
   if (hasFeature(predicate, 'governed')) return options.impliedSubject;
   const isReportedOrder = link === LINKS.intent && hasFlag(lexemes[0], 'speech');
   if (isReportedOrder || link.omitsSubject || subject?.isGap || options.impliedSubject === null) return null;
+  // It is the one kept home, not the listener, who has the fever in 熱が出たら休ませてください.
+  if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return null;
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
   // A clause joined by "but" or "so" is as independent as a sentence.
   if (link.strength === 3 || link === LINKS.since) return undefined;
