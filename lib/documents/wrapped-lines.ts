@@ -16,6 +16,8 @@ const MIN_COLUMN_LENGTH = 8;
 const MIN_PROSE_LENGTH = 20;
 /** Japanese line-breaking rules move up to two characters to the next line. */
 const JAPANESE_MARGIN_TOLERANCE = 2.2;
+/** In a narrow cell, that tolerance would cover most of a line. */
+const JAPANESE_CELL_TOLERANCE = 0.9;
 const MIN_INDENT = 0.7;
 
 const JAPANESE_CHARACTER = /[\u3000-\u9fff\uf900-\ufaff\uff00-\uffef\ud840-\ud87f]/;
@@ -69,6 +71,15 @@ function reachesMargin(line: TextLine, next: TextLine, margin: number): boolean 
   return freeLength < (getLength(next) * (firstWordLength + 1)) / next.text.length + 1;
 }
 
+/** Whether a line of a table cell that ends at `cellMargin` wraps. Two values in one cell stay apart. */
+function isWrappedInCell(line: TextLine, next: TextLine, cellMargin: number): boolean {
+  const areValues = /[\d０-９]/.test(line.text) && /^[\d０-９¥￥₱]|^P\d/.test(next.text);
+  if (areValues || startsItem(next) || SENTENCE_END.test(line.text)) return false;
+  return isJapaneseBoundary(line.text, next.text)
+    ? cellMargin - line.end < JAPANESE_CELL_TOLERANCE * line.fontSize
+    : reachesMargin(line, next, cellMargin);
+}
+
 /** `nearbyLines` give the margin, which changes within a block around pictures and table cells. */
 function isWrapped(line: TextLine, next: TextLine, nearbyLines: readonly TextLine[]): boolean {
   if (startsItem(next)) return false;
@@ -85,17 +96,24 @@ function isWrapped(line: TextLine, next: TextLine, nearbyLines: readonly TextLin
   return getLength(line) >= minLength && reachesMargin(line, next, margin);
 }
 
-function getMargin(lines: readonly TextLine[]): number {
+export function getMargin(lines: readonly TextLine[]): number {
   return lines.reduce((margin, line) => Math.max(margin, line.end), -Infinity);
 }
 
-/** Splits a block of consecutive lines of one column into the lines of each paragraph. */
-export function splitIntoParagraphs<Line extends TextLine>(block: readonly Line[]): Line[][] {
+/**
+ * Splits a block of consecutive lines of one column into the lines of each paragraph. `cellMargin` is
+ * given for a table cell, whose lines can wrap however short they are.
+ */
+export function splitIntoParagraphs<Line extends TextLine>(
+  block: readonly Line[],
+  cellMargin?: number,
+): Line[][] {
   const paragraphs: Line[][] = [];
   block.forEach((line, index) => {
     const previous = block[index - 1];
     const nearbyLines = block.slice(Math.max(0, index - 2), index + 2);
-    if (!previous || !isWrapped(previous, line, nearbyLines)) paragraphs.push([]);
+    const continuesCell = previous && cellMargin !== undefined && isWrappedInCell(previous, line, cellMargin);
+    if (!previous || !(continuesCell || isWrapped(previous, line, nearbyLines))) paragraphs.push([]);
     paragraphs[paragraphs.length - 1]?.push(line);
   });
   return paragraphs;

@@ -1,5 +1,6 @@
 import { continuesInNextColumn, isTableCell, joinLineTexts, splitIntoParagraphs } from '../wrapped-lines';
 import { areInSameColumn } from './table-cells';
+import { findCellMargins } from './table-rows';
 import type { PageLine } from './text-lines';
 
 /** In ems. Japanese documents are often set at twice the font size. */
@@ -53,7 +54,9 @@ function groupIntoBlocks(lines: readonly PageLine[]): PageLine[][] {
 
 /** Paragraphs keep their drawing order, which is the order of a table's cells and of a page's columns. */
 function listParagraphs(lines: readonly PageLine[]): PageLine[][] {
-  const paragraphs = groupIntoBlocks(lines).flatMap(splitIntoParagraphs);
+  const blocks = groupIntoBlocks(lines);
+  const cellMargins = findCellMargins(blocks);
+  const paragraphs = blocks.flatMap((block) => splitIntoParagraphs(block, cellMargins.get(block)));
   const paragraphsByFirstLine = new Map(paragraphs.map((paragraph) => [paragraph[0], paragraph]));
   return lines.map((line) => paragraphsByFirstLine.get(line)).filter((paragraph) => paragraph !== undefined);
 }

@@ -1,4 +1,4 @@
-import { createPdf, type PdfText } from '@/scripts/sample-files/pdf-builder';
+import { createPdf, layOutLines, type PdfText } from '@/scripts/sample-files/pdf-builder';
 
 import { readPdf } from './read-pdf';
 
@@ -82,4 +82,42 @@ test.each<[string, string[][], string[]]>([
   ],
 ])('does not read aligned %s as a table', async (_name, rows, expectedParagraphs) => {
   expect(await readPdf(createPdf(layOutTable(rows, [50, 70])))).toEqual(expectedParagraphs);
+});
+
+/** Draws one row: the cell with `lines`, then an amount. */
+function layOutFeeRow(lines: string[], top: number): PdfText[] {
+  return [...layOutLines(lines, 50, top), { text: '３００円', x: 200, y: top }];
+}
+
+test.each([
+  ['joins a Japanese cell that wraps inside a word', ['厚生年金保', '険料'], ['厚生年金保険料']],
+  [
+    'joins a Tagalog cell that wraps before a name',
+    ['Kontribusyon sa', 'PhilHealth'],
+    ['Kontribusyon sa PhilHealth'],
+  ],
+  ['keeps the lines of a cell apart when the column is wider', ['印鑑', '通帳'], ['印鑑', '通帳']],
+  ['keeps two values in one cell apart', ['２１０００円', '５０００円'], ['２１０００円', '５０００円']],
+])('%s', async (_name, lines, expectedParagraphs) => {
+  const bytes = createPdf([...layOutFeeRow(['在留カード'], 780), ...layOutFeeRow(lines, 760)]);
+  expect(await readPdf(bytes)).toEqual(['在留カード', '３００円', ...expectedParagraphs, '３００円']);
+});
+
+test('does not join the labels of a table that is drawn column by column', async () => {
+  const [labels, amounts] = [
+    ['基本給', '残業代'],
+    ['200,000', '18,500'],
+  ];
+  const bytes = createPdf([...layOutLines(labels), ...layOutLines(amounts, 200)]);
+  expect(await readPdf(bytes)).toEqual([...labels, ...amounts]);
+});
+
+test('keeps two amounts apart under headings that are aligned differently', async () => {
+  const bytes = createPdf([
+    { text: '住民税', x: 50, y: 780 },
+    { text: '控除合計', x: 88, y: 780 },
+    { text: '9,800', x: 59, y: 766 },
+    { text: '56,821', x: 92, y: 766 },
+  ]);
+  expect((await readPdf(bytes)).slice(-2)).toEqual(['9,800', '56,821']);
 });

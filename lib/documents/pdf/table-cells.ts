@@ -12,6 +12,7 @@ const MAX_ALIGNMENT_ERROR = 0.1;
 const SEARCH_RADIUS = 60;
 
 const SPACED_LETTERS = /^(?:[\u3040-\u9fff] )*[\u3040-\u9fff]$/;
+const AMOUNT = /^[¥￥₱P]?[\d０-９][\d０-９,.，]*円?$/;
 
 const ROW_DIRECTIONS = [-1, 1];
 
@@ -58,6 +59,7 @@ export function startsTableCell(runs: readonly TextRun[], index: number): boolea
     if (areSpacedLetters(left, right) && areSpacedLetters(otherLeft, otherRight)) return false;
     if (areInSameColumn(otherLeft, right) || areInSameColumn(otherRight, left)) return false;
     const isWideGap = otherRight.start - otherLeft.end >= MAX_WORD_GAP * left.fontSize;
-    return isWideGap || (areAligned(left, otherLeft) && areAligned(right, otherRight));
+    const areAmounts = AMOUNT.test(left.text) && AMOUNT.test(right.text);
+    return isWideGap || areAmounts || (areAligned(left, otherLeft) && areAligned(right, otherRight));
   });
 }

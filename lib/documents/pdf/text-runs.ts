@@ -20,7 +20,7 @@ export interface TextRun extends TextLine {
   offset: number;
 }
 
-interface PlacedText {
+interface PositionedText {
   text: string;
   centerX: number;
   centerY: number;
@@ -34,7 +34,7 @@ const DOWNWARD_FLOW = 3;
 const GLYPH_CENTER_HEIGHT = 0.38;
 const MAX_FURIGANA_SIZE_RATIO = 0.62;
 
-function placeItem({ str, dir, transform, width, height }: TextItem): PlacedText {
+function measureItem({ str, dir, transform, width, height }: TextItem): PositionedText {
   const [scaleX = 1, skewY = 0, skewX = 0, scaleY = 1, x = 0, y = 0] = transform;
   const fontSize = Math.hypot(skewX, scaleY);
   const isVerticalFont = dir === 'ttb';
@@ -52,11 +52,12 @@ function placeItem({ str, dir, transform, width, height }: TextItem): PlacedText
 }
 
 /** Whether two pieces are consecutive characters of a vertical line. Two digits can share one cell. */
-function isStacked(upper: PlacedText | undefined, lower: PlacedText | undefined): boolean {
+function isStacked(upper: PositionedText | undefined, lower: PositionedText | undefined): boolean {
   if (!upper || !lower) return false;
   const em = Math.max(upper.fontSize, lower.fontSize);
-  const getHeight = (piece: PlacedText): number => (piece.flow === DOWNWARD_FLOW ? piece.length : em);
-  const fitsColumn = (piece: PlacedText): boolean => piece.flow === DOWNWARD_FLOW || piece.length < 1.3 * em;
+  const getHeight = (piece: PositionedText): number => (piece.flow === DOWNWARD_FLOW ? piece.length : em);
+  const fitsColumn = (piece: PositionedText): boolean =>
+    piece.flow === DOWNWARD_FLOW || piece.length < 1.3 * em;
   const gap = upper.centerY - lower.centerY - (getHeight(upper) + getHeight(lower)) / 2;
   const hasVerticalEvidence =
     isJapaneseBoundary(upper.text, lower.text) || [upper.flow, lower.flow].includes(DOWNWARD_FLOW);
@@ -70,14 +71,14 @@ function isStacked(upper: PlacedText | undefined, lower: PlacedText | undefined)
 }
 
 /** Many programs draw vertical text as upright characters, one below the other. */
-function markStackedCharacters(pieces: readonly PlacedText[]): PlacedText[] {
+function markStackedCharacters(pieces: readonly PositionedText[]): PositionedText[] {
   return pieces.map((piece, index) => {
     const isInColumn = isStacked(pieces[index - 1], piece) || isStacked(piece, pieces[index + 1]);
     return piece.flow === 0 && isInColumn ? { ...piece, flow: DOWNWARD_FLOW, length: piece.fontSize } : piece;
   });
 }
 
-function convertToRun({ text, centerX, centerY, length, fontSize, flow }: PlacedText): TextRun {
+function convertToRun({ text, centerX, centerY, length, fontSize, flow }: PositionedText): TextRun {
   const angle = (flow * Math.PI) / 2;
   const middle = centerX * Math.cos(angle) + centerY * Math.sin(angle);
   const offset = centerX * Math.sin(angle) - centerY * Math.cos(angle);
@@ -85,7 +86,7 @@ function convertToRun({ text, centerX, centerY, length, fontSize, flow }: Placed
 }
 
 /** Programs imitate bold type by drawing the same text twice, slightly apart. */
-function isOverprint(piece: PlacedText, previous: PlacedText | undefined): boolean {
+function isOverprint(piece: PositionedText, previous: PositionedText | undefined): boolean {
   if (previous?.text !== piece.text) return false;
   return (
     Math.hypot(piece.centerX - previous.centerX, piece.centerY - previous.centerY) < 0.1 * piece.fontSize
@@ -113,7 +114,7 @@ function removeFurigana(runs: readonly TextRun[]): TextRun[] {
 /** Returns the text of a page in drawing order, without overprints and furigana. */
 export function createTextRuns(items: readonly TextItem[]): TextRun[] {
   const pieces = items
-    .map(placeItem)
+    .map(measureItem)
     .filter((piece) => piece.text !== '')
     .filter((piece, index, allPieces) => !isOverprint(piece, allPieces[index - 1]));
   return removeFurigana(markStackedCharacters(pieces).map(convertToRun));
