@@ -1,10 +1,11 @@
 import { deinflectJapanese, type Deinflection } from '@/lib/japanese/deinflection';
 import { containsKanji } from '@/lib/japanese/kana';
-import { convertRomajiToKana, foldRomaji, foldRomajiLoosely, isRomaji } from '@/lib/japanese/romaji-spelling';
+import { convertRomajiToKana, foldRomajiLoosely, isRomaji } from '@/lib/japanese/romaji-spelling';
 
 import type { SearchMatch } from '../types';
+import { rankJapaneseMatches } from './japanese-ranking';
 import { createKey, getJapaneseKey } from './keys';
-import { createWordMatches, getSense, getSenseBand, removeDuplicateMatches, sortByScore } from './matches';
+import { createWordMatches, getSense } from './matches';
 import { getValues, type SearchStore, type SenseReference } from './store';
 
 /** A dictionary form to look up, with the keys under which it may be indexed. */
@@ -20,6 +21,8 @@ interface Analysis {
 }
 
 const HONORIFIC_PREFIX = /^[おご御](?=[一-龯])/;
+const KANJI_NUMERALS = ['一', '二', '三', '四', '五', '六', '七', '八', '九', '十', '十一', '十二'];
+const COUNTED_NUMBER = /^\d{1,2}(?=[一-龯つ])/;
 
 /** Returns the exact and inflected matches of each word, best first. All words share the lookups. */
 export async function findJapaneseWords(
@@ -32,12 +35,12 @@ export async function findJapaneseWords(
   const wordsByRank = await store.loadWords([...ranksByKey.values()].flat());
 
   return analyses.map((analysis) => {
-    const scoredMatches = analysis.candidates.flatMap((candidate) =>
+    const matches = analysis.candidates.flatMap((candidate) =>
       getValues(wordsByRank, getValues(ranksByKey, candidate.keys).flat())
         .flatMap((senses) => matchCandidate(senses, candidate, analysis))
-        .map((match) => ({ match, score: scoreMatch(match, candidate, analysis.isRomanized) })),
+        .map((match) => ({ candidate, match })),
     );
-    return removeDuplicateMatches(sortByScore(scoredMatches, ({ score }) => score).map(({ match }) => match));
+    return rankJapaneseMatches(matches, analysis.isRomanized);
   });
 }
 
@@ -51,6 +54,7 @@ function analyzeWord(word: string): Analysis {
 
   const exactKeys = [
     createKey('japanese', text),
+    createKey('japanese', convertNumberToKanji(text)),
     createLookupKey(isRomanized ? word : kana),
     createLookupKey(kana),
   ];
@@ -61,6 +65,11 @@ function analyzeWord(word: string): Analysis {
     isRomanized,
     candidates: [exact, ...inflected],
   };
+}
+
+/** The dictionary writes 一人 and 三日, which people type as 1人 and 3日. */
+function convertNumberToKanji(text: string): string {
+  return text.replace(COUNTED_NUMBER, (digits) => KANJI_NUMERALS[Number(digits) - 1] ?? digits);
 }
 
 function listDeinflections(text: string): Deinflection[] {
@@ -97,15 +106,4 @@ function respellForm(form: string, baseReading: string, spelling: string): strin
   const baseEnding = baseReading.slice(stemLength);
   if (!spelling.endsWith(baseEnding)) return form;
   return spelling.slice(0, spelling.length - baseEnding.length) + form.slice(stemLength);
-}
-
-/** Lower is better. A word's own spelling and vowel lengths beat a variant: tori is 鳥 before 通り. */
-function scoreMatch(match: SearchMatch, { text, steps }: Candidate, isRomanized: boolean): number {
-  const { ja, reading } = getSense(match);
-  const isOwnSpelling = isRomanized
-    ? foldRomaji(reading) === foldRomaji(text)
-    : [ja, reading].map(getJapaneseKey).includes(text);
-  const spellingPenalty = isOwnSpelling ? 0 : 1;
-  if (steps.length === 0) return spellingPenalty - 2;
-  return (steps.length + spellingPenalty) * 2 + getSenseBand(match);
 }

@@ -2,6 +2,7 @@ import { convertRomajiToKana, foldRomajiLoosely, isRomaji } from '@/lib/japanese
 import type { Language } from '@/lib/language';
 
 import type { MatchType, SearchMatch } from '../types';
+import { removeJapaneseFunctionWords, removeTagalogFunctionWords } from './function-words';
 import { findJapaneseWords } from './japanese-words';
 import { createKey, getJapaneseKey, getTagalogKey } from './keys';
 import { createEntryMatch, createWordMatches } from './matches';
@@ -20,6 +21,7 @@ export interface LanguageSearch {
   findWholeWord(store: SearchStore, query: string): Promise<SearchMatch[]>;
   /** Lists the prefix and substring lookups, best first. */
   listPartialLookups(query: string): PartialLookup[];
+  removeFunctionWords(query: string): string;
   /** Lists groups of keys that `query` may be a mistyping of, best group first. */
   listCorrectionKeys(query: string): string[][];
   /** Returns one match for each of `ranks`, in that order. */
@@ -39,6 +41,7 @@ const TAGALOG_SEARCH: LanguageSearch = {
       { keyPrefix: createKey('tagalogSuffix', text), matchType: 'substring' },
     ];
   },
+  removeFunctionWords: removeTagalogFunctionWords,
   listCorrectionKeys(query) {
     const corrections = listTagalogCorrections(getTagalogKey(query));
     return (['headword', 'form'] as const).map((indexName) =>
@@ -69,6 +72,7 @@ const JAPANESE_SEARCH: LanguageSearch = {
       { keyPrefix: createKey('japaneseSuffix', substring || text), matchType: 'substring' },
     ];
   },
+  removeFunctionWords: removeJapaneseFunctionWords,
   listCorrectionKeys(query) {
     const romanized = isRomaji(query);
     const corrections = listCorrections(romanized ? foldRomajiLoosely(query) : getJapaneseKey(query));

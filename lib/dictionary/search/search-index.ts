@@ -63,7 +63,10 @@ function groupSenses(entries: readonly Entry[]): SearchIndex['words'] {
     .map((senses) => senses.sort(compareSenses))
     .sort(
       ([first], [second]) =>
-        compareSenses(first, second) || first.sense.reading.length - second.sense.reading.length,
+        compareSenses(first, second) ||
+        first.sense.reading.length - second.sense.reading.length ||
+        // An entry with a label is less likely to be meant: itai is 痛い before 遺体.
+        first.entry.labels.length - second.entry.labels.length,
     );
 }
 
@@ -74,7 +77,7 @@ function listEntryKeys(entry: Entry): string[] {
     createKey('headword', headword),
     ...forms.filter((form) => form !== headword).map((form) => createKey('form', form)),
     ...listRoots(entry).map((root) => createKey('root', getTagalogKey(root))),
-    ...listSuffixes(headword).map((suffix) => createKey('tagalogSuffix', suffix)),
+    ...listHeadwordSuffixes(entry.tl).map((suffix) => createKey('tagalogSuffix', suffix)),
   ];
 }
 
@@ -111,6 +114,13 @@ function listRomajiSpellings(sense: Sense): string[] {
 function listSuffixes(text: string): string[] {
   const characters = [...text];
   return characters.slice(1).map((_, index) => characters.slice(index + 1).join(''));
+}
+
+/** A substring that begins inside a word ends with that word, so kc is not found in "bank code". */
+function listHeadwordSuffixes(headword: string): string[] {
+  const words = headword.split(/[ -]/).map(getTagalogKey);
+  const laterPhrases = words.slice(1).map((_, index) => words.slice(index + 1).join(''));
+  return [...words.flatMap(listSuffixes), ...laterPhrases];
 }
 
 function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {

@@ -67,7 +67,20 @@ async function findPartialMatches(
   return matches.map((match, index) => ({ ...match, matchType: matchTypes[index] ?? 'substring' }));
 }
 
+/** Suggests the word without the particles around it, or else the words that `query` may be a mistyping of. */
 async function findSuggestions(
+  store: SearchStore,
+  language: LanguageSearch,
+  query: string,
+): Promise<SearchMatch[]> {
+  const word = language.removeFunctionWords(query);
+  const hasFunctionWords = getTagalogKey(word) !== getTagalogKey(query);
+  const wordMatches = hasFunctionWords ? await language.findWholeWord(store, word) : [];
+  const matches = wordMatches.length > 0 ? wordMatches : await findCorrections(store, language, query);
+  return matches.map((match) => ({ ...match, matchType: 'suggestion', derivation: null }));
+}
+
+async function findCorrections(
   store: SearchStore,
   language: LanguageSearch,
   query: string,
@@ -75,6 +88,5 @@ async function findSuggestions(
   const keyGroups = language.listCorrectionKeys(query);
   const ranksByKey = await store.findRanks(keyGroups.flat());
   const ranks = new Set(keyGroups.flatMap((keys) => selectBestRanks(getValues(ranksByKey, keys).flat())));
-  const matches = await language.loadMatches(store, [...ranks].slice(0, MAXIMUM_SUGGESTION_COUNT));
-  return matches.map((match) => ({ ...match, matchType: 'suggestion' }));
+  return language.loadMatches(store, [...ranks].slice(0, MAXIMUM_SUGGESTION_COUNT));
 }

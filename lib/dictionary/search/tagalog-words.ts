@@ -9,7 +9,7 @@ import { createKey, getTagalogKey } from './keys';
 import { createEntryMatch, removeDuplicateMatches, sortByScore } from './matches';
 import { getValues, type SearchStore } from './store';
 
-/** A word as typed, or without its linker or contraction; `steps` lead back to what was typed. */
+/** A word as typed, or without its linker, contraction or chat spelling; `steps` lead back to what was typed. */
 interface Base {
   text: string;
   steps: DerivationStep[];
@@ -29,6 +29,8 @@ const AFFIXABLE_PARTS_OF_SPEECH: readonly Entry['pos'][] = [
   null,
 ];
 const MAXIMUM_RELATED_ENTRY_COUNT = 2;
+/** Chat spelling writes araw-araw as araw2. */
+const DOUBLED_WORD = /^([a-z]{3,})2$/;
 
 /** Returns the exact and inflected matches of each word, best first. All words share the lookups. */
 export async function findTagalogWords(
@@ -66,7 +68,9 @@ function listBases(word: string): Base[] {
     text: base,
     steps: [suffix === 'linker' ? 'linker' : 'contraction'],
   }));
-  return [{ text, steps: [] }, ...strippedBases];
+  const doubledWord = DOUBLED_WORD.exec(text)?.[1];
+  const doubledBases: Base[] = doubledWord ? [{ text: doubledWord.repeat(2), steps: ['variant'] }] : [];
+  return [{ text, steps: [] }, ...strippedBases, ...doubledBases];
 }
 
 async function loadEntriesByKey(store: SearchStore, ranksByKey: Map<string, number[]>): Promise<EntryGetter> {
@@ -86,7 +90,23 @@ function matchListedForms(word: string, getEntries: EntryGetter): SearchMatch[] 
       createEntryMatch(entry, 'inflected', { form, steps: [...findFormSteps(entry, text), ...steps] }),
     ),
   ]);
-  return removeDuplicateMatches(sortByScore(matches, (match) => scoreMatch(match, word)));
+  return removeDuplicateMatches(sortByScore(removeFalseLinkers(matches), (match) => scoreMatch(match, word)));
+}
+
+function hasLinker({ derivation }: SearchMatch): boolean {
+  return derivation?.steps.includes('linker') ?? false;
+}
+
+/**
+ * When the -ng belongs to a word, it is also read as a linker only on a headword that is as frequent:
+ * dating can be dati, but tumutulong is not a form of tumulo.
+ */
+function removeFalseLinkers(matches: readonly SearchMatch[]): readonly SearchMatch[] {
+  const wholeWordBands = matches.filter((match) => !hasLinker(match)).map(({ entry }) => entry.frequencyBand);
+  if (wholeWordBands.length === 0) return matches;
+  const isLikelyBase = ({ entry, derivation }: SearchMatch): boolean =>
+    derivation?.steps.length === 1 && entry.frequencyBand <= Math.min(...wholeWordBands);
+  return matches.filter((match) => !hasLinker(match) || isLikelyBase(match));
 }
 
 function findFormSteps(entry: Entry, key: string): DerivationStep[] {
