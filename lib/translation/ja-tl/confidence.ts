@@ -1,49 +1,131 @@
+import { LINKS } from './grammar/links';
+import type { Lexicon } from './lexicon';
 import { isAnimatePhrase } from './semantics';
-import { findSuffix, hasParticle, type Phrase } from './tree';
+import { selectSense } from './transfer/collocations';
+import {
+  findSuffix,
+  getHeadWord,
+  hasArgument,
+  hasParticle,
+  isPlainTopic,
+  isTemporal,
+  type Phrase,
+} from './tree';
 
-/** Beyond these sizes the dependencies of a sentence, or the grouping of a compound, are often wrong. */
+/** Beyond these sizes the dependencies of a sentence are often wrong. */
 const MAX_RELIABLE_VERB_COUNT = 4;
-const MAX_RELIABLE_PHRASE_COUNT = 14;
-const MAX_RELIABLE_COMPOUND_LENGTH = 2;
+const MAX_RELIABLE_PHRASE_COUNT = 12;
 
-function isUnreliable({ isIrregular, words }: Phrase): boolean {
-  const nounCount = words.filter((word) => word.lexemes[0].kind === 'noun' && !findSuffix(word)).length;
-  return (
-    isIrregular ||
-    words.some((word) => word.isUnknown || word.isGuessed) ||
-    nounCount > MAX_RELIABLE_COMPOUND_LENGTH
-  );
-}
+/** Verbs with so many senses that the first one is usually wrong when no collocation selects another. */
+const POLYSEMOUS_VERBS =
+  /^(する|かける|掛ける|つける|付ける|つく|付く|引く|切る|切れる|取れる|とる|あう|当たる|下ろす|立てる|抜く|通る|回る|きく|出す|出る|おく|はる|さす)$/;
+
+/** Nouns that are part of a grammatical construction, so that one left as a word shows an uncovered construction. */
+const FORMAL_NOUNS = /^(わけ|はず|まま|よう|限り|つもり|ため|とおり|次第|ふう|度|間|際)$/;
+
+/** Evidence that the translation of `phrase` may be wrong. */
+type DoubtCheck = (phrase: Phrase, collocations: Lexicon) => boolean;
+
+const hasUnreliableWord: DoubtCheck = ({ words }) => words.some((word) => word.isUnknown || word.isGuessed);
+
+const isIrregular: DoubtCheck = (phrase) => phrase.isIrregular;
+
+const isUncoveredFormalNoun: DoubtCheck = (phrase) =>
+  phrase.words.length === 1 &&
+  FORMAL_NOUNS.test(phrase.words[0].lastToken.key) &&
+  phrase.words[0].tokenCount === 1 &&
+  phrase.words[0].lastToken.pos.startsWith('名詞,非自立');
 
 /** The person before a relative clause may be its subject or the main verb's, which only meaning decides. */
-function hasAmbiguousSubject({ category, dependents, isAdnominal }: Phrase): boolean {
-  if (
-    category !== 'verb' ||
-    isAdnominal ||
-    dependents.some((dependent) => dependent.isTopic || hasParticle(dependent, 'が'))
-  )
-    return false;
-  const relativeClauses = (dependents[0]?.dependents ?? []).filter(
-    ({ predicate }) => predicate?.layers[0].isProgressive,
+const hasAmbiguousSubject: DoubtCheck = ({ category, dependents, isAdnominal, predicate }) => {
+  const hasSubject = dependents.some((dependent) => dependent.isTopic || hasParticle(dependent, 'が'));
+  if (category !== 'verb' || isAdnominal || hasSubject || predicate?.mood !== 'statement') return false;
+  return (dependents[0]?.dependents ?? []).some(
+    (clause) =>
+      clause.category === 'verb' &&
+      clause.dependents.some((argument) => hasParticle(argument, 'が') && isAnimatePhrase(argument)),
   );
-  return relativeClauses.some((clause) =>
-    clause.dependents.some((argument) => hasParticle(argument, 'が') && isAnimatePhrase(argument)),
-  );
-}
+};
 
 /** A clause before a comma may be a sentence of its own, and not a modifier of the next noun. */
-function isDetachedModifier({ predicate, isAdnominal, hasComma }: Phrase): boolean {
-  return predicate !== null && isAdnominal && hasComma;
-}
+const isDetachedModifier: DoubtCheck = ({ predicate, isAdnominal, hasComma }) =>
+  predicate !== null && isAdnominal && hasComma;
 
-/** Whether a sentence has an unknown word, a construction that no rule covers, or too much structure to trust. */
-export function isApproximate(phrases: Phrase[]): boolean {
+/** The negation of 食べて行かなかった may cover the first verb too. */
+const hasAmbiguousNegation: DoubtCheck = ({ predicate, dependents }) =>
+  predicate?.layers[0].isNegative === true &&
+  predicate.mood === 'statement' &&
+  dependents.some(
+    ({ link, hasComma, category }) => link === LINKS.sequence && !hasComma && category === 'verb',
+  );
+
+/** Beside an object or another topic, the role of a thing with は is a guess: 傘は柄を持つ. */
+const hasGuessedRole: DoubtCheck = (phrase) => {
+  const topics = phrase.dependents.filter(
+    (dependent) => isPlainTopic(dependent) && !isAnimatePhrase(dependent),
+  );
+  return phrase.category === 'verb' && topics.length + Number(hasArgument(phrase, 'を')) > 1;
+};
+
+/** Two phrases with one particle belong to different predicates, or one of them has an idiomatic role. */
+const hasRepeatedParticle: DoubtCheck = ({ dependents, predicate }) =>
+  predicate !== null &&
+  ['が', 'を', 'に'].some(
+    (particle) =>
+      dependents.filter(
+        (dependent) =>
+          dependent.category === 'noun' && hasParticle(dependent, particle) && !isTemporal(dependent),
+      ).length > 1,
+  );
+
+/** A compound that no table lists is translated word by word: 記入|漏れ. */
+const isUnlistedCompound: DoubtCheck = ({ words }) =>
+  words.filter((word) => word.lexemes[0].kind === 'noun' && !findSuffix(word)).length > 1;
+
+/** No collocation selected the sense of a verb that has many, or of a native verb that only the dictionary lists. */
+const hasGuessedSense: DoubtCheck = (phrase, collocations) => {
+  if (phrase.category !== 'verb' || !phrase.predicate) return false;
+  const { lemma, lexemes } = getHeadWord(phrase);
+  const [lexeme] = selectSense(phrase, collocations).lexemes;
+  const isUnreviewed = !lexeme.isCurated && !lemma.endsWith('する');
+  return lexemes.includes(lexeme) && (POLYSEMOUS_VERBS.test(lemma) || isUnreviewed);
+};
+
+/** A noun takes no object or goal, so such a dependent belongs to a predicate that the analysis missed. */
+const hasUnattachedArgument: DoubtCheck = (phrase) =>
+  phrase.category === 'noun' &&
+  phrase.dependents.some(
+    (dependent) =>
+      dependent.category === 'noun' &&
+      !dependent.isAdnominal &&
+      !dependent.isTopic &&
+      !isTemporal(dependent) &&
+      hasParticle(dependent, 'を', 'に', 'で'),
+  );
+
+const DOUBT_CHECKS = [
+  hasUnreliableWord,
+  isIrregular,
+  isUncoveredFormalNoun,
+  isUnlistedCompound,
+  hasGuessedSense,
+  hasGuessedRole,
+  hasAmbiguousSubject,
+  hasAmbiguousNegation,
+  isDetachedModifier,
+  hasRepeatedParticle,
+  hasUnattachedArgument,
+];
+
+/**
+ * Whether a sentence has an unknown word, a construction that no rule covers, a guessed sense or role, or too
+ * much structure to trust. `phrases` are those of the source, and `reshapedPhrases` those after restructuring.
+ */
+export function isApproximate(phrases: Phrase[], reshapedPhrases: Phrase[], collocations: Lexicon): boolean {
   const verbCount = phrases.filter((phrase) => phrase.category === 'verb').length;
   return (
-    phrases.some(isUnreliable) ||
-    phrases.some(hasAmbiguousSubject) ||
-    phrases.some(isDetachedModifier) ||
     verbCount > MAX_RELIABLE_VERB_COUNT ||
-    phrases.length > MAX_RELIABLE_PHRASE_COUNT
+    phrases.length > MAX_RELIABLE_PHRASE_COUNT ||
+    reshapedPhrases.some((phrase) => DOUBT_CHECKS.some((check) => check(phrase, collocations)))
   );
 }

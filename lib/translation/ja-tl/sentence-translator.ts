@@ -46,7 +46,8 @@ async function analyzeText(text: string, model: TokenizerModel, stores: Japanese
   const sourceTokens = prepareTokens(tokens);
   const sentences = analyzeSentences(sourceTokens, await stores.findLexemes(listWordKeys(sourceTokens)));
   const phrases = listPhrases(sentences);
-  const collocations = await stores.findLexemes(listCollocationKeys(listRestructuredPhrases(sentences)));
+  const reshapedPhrases = listRestructuredPhrases(sentences);
+  const collocations = await stores.findLexemes(listCollocationKeys(reshapedPhrases));
   // The reading is that of the text as the user wrote it.
   const writtenTokens =
     standardized.text === normalizedText ? tokens : await readTokens(normalizedText, model, stores);
@@ -55,7 +56,7 @@ async function analyzeText(text: string, model: TokenizerModel, stores: Japanese
     phrases,
     collocations,
     reading: formatReading(writtenTokens),
-    isApproximate: standardized.isAmbiguous || isApproximate(phrases),
+    isApproximate: standardized.isAmbiguous || isApproximate(phrases, reshapedPhrases, collocations),
   };
 }
 

@@ -3,12 +3,18 @@ import type { Token } from '@/lib/japanese/tokenization/types';
 /** The part of speech of a word inside a foreign name, which is never a common noun. */
 export const FOREIGN_NAME_POS = '名詞,固有名詞,外来';
 
-const CONTEXT_LENGTH = 12;
+const CONTEXT_LENGTH = 16;
 
 /** The verb that an ambiguous form stands for, after text that matches `context`. The first row wins. */
 const AMBIGUOUS_FORMS: { surface: string; context?: RegExp; lemma: string; reading?: string }[] = [
   { surface: '降り', context: /[雨雪雹].{0,7}$/, lemma: '降る', reading: 'ふり' },
   { surface: '行っ', context: /[^道]を$/, lemma: '行う', reading: 'おこなっ' },
+  {
+    surface: '行っ',
+    context: /(?:手続き?|作業|点検|申請|検査|確認|清掃|操作|消毒|介助|支払い)[はも][^にへ]*$/,
+    lemma: '行う',
+    reading: 'おこなっ',
+  },
   { surface: '行っ', lemma: '行く', reading: 'いっ' },
   { surface: '通っ', context: /(?:に|へ)$/, lemma: '通う', reading: 'かよっ' },
   { surface: '開い', context: /(?:[がは]|まで|から|もう|まだ)$/, lemma: 'あく', reading: 'あい' },
@@ -64,46 +70,16 @@ function isNameFragment({ surface, pos, isKnown }: Token): boolean {
   return surface.length === 1 || (surface.length === 2 && (!isKnown || pos.includes('固有名詞')));
 }
 
-function mergeNameFragments(tokens: Token[]): Token[] {
+/** Joins each token to the one before it, as a common noun, where `belongsToPrevious` holds. */
+function mergeTokens(
+  tokens: Token[],
+  belongsToPrevious: (previous: Token, token: Token) => boolean,
+  isKnown: boolean,
+): Token[] {
   const result: Token[] = [];
   for (const token of tokens) {
     const previous = result[result.length - 1];
-    const isFragmented =
-      isKatakana(previous) &&
-      isKatakana(token) &&
-      (isNameFragment(previous) ||
-        isNameFragment(token) ||
-        (!previous.isKnown && token.surface.length === 2));
-    if (!isFragmented) {
-      result.push(token);
-      continue;
-    }
-    const surface = previous.surface + token.surface;
-    result[result.length - 1] = {
-      ...previous,
-      surface,
-      lemma: surface,
-      reading: surface,
-      pos: '名詞,一般',
-      isKnown: false,
-    };
-  }
-  return result;
-}
-
-const ADDRESS_START = /^(?:https?:|www\.|[\w.+-]+@)/;
-
-function continuesAddress(previous: Token, token: Token): boolean {
-  const surface = previous.surface + token.surface;
-  return ADDRESS_START.test(surface) && /^[!-'*-~]+$/.test(surface);
-}
-
-/** Joins the parts of web and e-mail addresses, whose ? and . end no sentence. */
-function mergeAddresses(tokens: Token[]): Token[] {
-  const result: Token[] = [];
-  for (const token of tokens) {
-    const previous = result[result.length - 1];
-    if (!previous || !continuesAddress(previous, token)) {
+    if (!previous || !belongsToPrevious(previous, token)) {
       result.push(token);
       continue;
     }
@@ -115,10 +91,26 @@ function mergeAddresses(tokens: Token[]): Token[] {
       pos: '名詞,一般',
       conjugation: '',
       form: '',
-      isKnown: true,
+      isKnown,
     };
   }
   return result;
+}
+
+function continuesName(previous: Token, token: Token): boolean {
+  return (
+    isKatakana(previous) &&
+    isKatakana(token) &&
+    (isNameFragment(previous) || isNameFragment(token) || (!previous.isKnown && token.surface.length === 2))
+  );
+}
+
+const ADDRESS_START = /^(?:https?:|www\.|[\w.+-]+@)/;
+
+/** The parts of web and e-mail addresses are joined, since their ? and . end no sentence. */
+function continuesAddress(previous: Token, token: Token): boolean {
+  const surface = previous.surface + token.surface;
+  return ADDRESS_START.test(surface) && /^[!-'*-~]+$/.test(surface);
 }
 
 /** Tags both parts of ジョン・レノン, but not the items of a list such as フランス・ドイツ. */
@@ -141,5 +133,7 @@ export function correctTokens(tokens: Token[]): Token[] {
     precedingText = (precedingText + token.surface).slice(-CONTEXT_LENGTH);
     return correctedToken;
   });
-  return mergeNameFragments(mergeAddresses(correctedTokens)).map(tagDottedName);
+  return mergeTokens(mergeTokens(correctedTokens, continuesAddress, true), continuesName, false).map(
+    tagDottedName,
+  );
 }

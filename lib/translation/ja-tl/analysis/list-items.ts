@@ -15,13 +15,24 @@ import {
   isPerson,
   isQuantityPhrase,
   isSpecific,
-  UNGRAMMATICAL_COST,
   type Penalty,
+  UNGRAMMATICAL_COST,
 } from './attachment';
 
 const isTime = (phrase: Phrase): boolean =>
   isTemporal(phrase) || getHeadLexeme(phrase).semanticClass === 'time';
 const isPronoun = (phrase: Phrase): boolean => getHeadLexeme(phrase).kind === 'pronoun';
+
+/** Whether `verb` takes a thing with と: 牛乳と混ぜる, 原因となる. */
+function takesPartner(verb: Phrase): boolean {
+  const { lemma, lexemes } = getHeadWord(verb);
+  return (
+    lexemes[0].roles?.['と'] !== undefined ||
+    /^(する|なる|[言い]う|呼ぶ|思う|考える|書く|比べる|似る|違う|異なる|混ぜる|合わせる|つながる|(?:関係|関連|比較|一致|併用|接触|交換)する)$/.test(
+      lemma,
+    )
+  );
+}
 
 export const LIST_ITEM_PENALTIES: Penalty[] = [
   // In AのBとCのD, B pairs with D.
@@ -74,7 +85,10 @@ export const LIST_ITEM_PENALTIES: Penalty[] = [
   [
     4,
     ({ dependent, siblings }) =>
-      getParticle(dependent) === 'と' && siblings.some((sibling) => sibling.category === 'verb'),
+      getParticle(dependent) === 'と' &&
+      siblings.some(
+        (sibling) => sibling.category === 'verb' && (isAnimatePhrase(dependent) || takesPartner(sibling)),
+      ),
   ],
   [UNGRAMMATICAL_COST, ({ dependent }) => getParticle(dependent) === 'と' && !isNoun(dependent)],
 ];

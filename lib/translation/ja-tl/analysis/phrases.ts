@@ -1,3 +1,4 @@
+import { LINKS } from '../grammar/links';
 import { LIST_ITEM } from '../grammar/markers';
 import { hasFlag, type LexemeKind, type Lexicon } from '../lexicon';
 import { hasClass } from '../semantics';
@@ -123,6 +124,17 @@ function readFirstWord(
   return word?.category === 'conjunction' || word?.category === 'interjection' ? word : null;
 }
 
+/** A verb stem directly before another verb is half of a compound that the lexicon lacks: 貼り|替える. */
+function isStrayStem(
+  phrase: Phrase,
+  lastToken: SourceToken | undefined,
+  next: SourceToken | undefined,
+): boolean {
+  return (
+    phrase.link === LINKS.sequence && lastToken?.pos === '動詞,自立' && next?.pos.startsWith('動詞') === true
+  );
+}
+
 /** A bare noun before a comma is an item of a list, unless it tells the time. */
 function addComma(phrase: Phrase, next: SourceToken | undefined): void {
   const isBareNoun =
@@ -155,10 +167,11 @@ export function readPhrases(
       phrase.hasComma = tokens[end - 1]?.key === '、';
       // The auxiliary ない starts a phrase only when its verb was misread.
       phrase.isIrregular =
-        token.key === 'ない' &&
-        token.pos === '助動詞' &&
-        !/^[がはも]$/.test(tokens[index - 1]?.key ?? '') &&
-        !tokens[index - 1]?.pos.startsWith('名詞');
+        isStrayStem(phrase, tokens[end - 1], tokens[end]) ||
+        (token.key === 'ない' &&
+          token.pos === '助動詞' &&
+          !/^[がはも]$/.test(tokens[index - 1]?.key ?? '') &&
+          !tokens[index - 1]?.pos.startsWith('名詞'));
       attachBrackets(phrase, tokens.slice(index, end));
       phrases.push(phrase);
       index = end;

@@ -2,7 +2,7 @@ import { type Ending, ENDINGS } from '../grammar/endings';
 import { type Link, LINK_RULES, LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { matchRule } from '../grammar/rule-table';
-import { getOuterLayer, hasModal, type Predicate, type SourceToken, type Word } from '../tree';
+import { getOuterLayer, hasFeature, hasModal, type Predicate, type SourceToken, type Word } from '../tree';
 
 export interface PredicateReading {
   predicate: Predicate;
@@ -16,6 +16,7 @@ const STATIVE_VERBS = ['なる', 'できる', '異なる', 'かかる'];
 const SPEECH_VERBS =
   /^(思|言|い[うわいっ]|考|述|話|聞|感|信|伝|答|分か|わか|知|書|語|決め|認め|見|み[らなて]|教|告げ|気づ|願|誓|叫|示|訴)/;
 
+const COST_PREDICATES = /^(かかる|掛かる|必要|要る|使う|便利|役立つ|役に立つ|苦労|十分)$/;
 const SPEECH_NOUNS = /^(苦情|連絡|電話|説明|診断|返事|注意|通知|報告|メール|判断|判定)$/;
 
 export function createPredicate(): Predicate {
@@ -74,6 +75,14 @@ function refineLink(
   const { isNegative } = getOuterLayer(predicate);
   // 読めないどころか adds something worse, where 治るどころか names what did not happen.
   if (link === LINKS.replacement && isNegative) return LINKS.escalation;
+  // 作るのに時間がかかる tells what for, where 作ったのに食べない concedes.
+  const isPlainAction =
+    word.category === 'verb' &&
+    !isNegative &&
+    !getOuterLayer(predicate).isPast &&
+    !getOuterLayer(predicate).isProgressive;
+  const hasCost = following.slice(0, 8).some(({ key }) => COST_PREDICATES.test(key));
+  if (linkTokens.map(({ key }) => key).join('') === 'のに' && isPlainAction && hasCost) return LINKS.purpose;
   // 母がそうであるように compares, where 分かるように gives a purpose.
   if (
     link === LINKS.intent &&
@@ -110,6 +119,8 @@ function isSeparateMotion({ lemma, category }: Word, token: SourceToken | undefi
 }
 
 function appliesTo({ isLookalike, modal }: Ending, word: Word, predicate: Predicate): boolean {
+  // The verb after the か of どこに置いたか忘れた is no auxiliary.
+  if (modal && predicate.isQuestion) return false;
   // In 話したいことがある, こと is a thing, where 話すことがある is "sometimes speaks".
   if (modal === MODALS.occasion)
     return !hasModal(predicate, MODALS.desire, MODALS.obligation, MODALS.advice, MODALS.wishOfOther);
@@ -167,6 +178,13 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
       break;
     }
   }
+  // As a question, 病気なのではない suspects what it otherwise denies.
+  const outerLayer = getOuterLayer(predicate);
+  if (
+    outerLayer.modal === MODALS.explanation &&
+    (predicate.isQuestion || hasFeature(predicate, 'conjecture'))
+  )
+    Object.assign(outerLayer, { modal: MODALS.chance, isNegative: false });
   const inflectedTokens = tokens.slice(start - 1, end);
   predicate.isPolite = inflectedTokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
   predicate.isExplanatory = inflectedTokens.some(({ key }) => key === 'の');

@@ -38,7 +38,11 @@ function completeRoot(phrases: Phrase[], tokens: SourceToken[]): void {
   if (!root) return;
   const isAdjective = ['adjective', 'verb'].includes(getHeadLexeme(root).kind);
   const hasSubject = phrases.some(
-    (phrase) => phrase !== root && (phrase.isTopic || (isAdjective && getParticle(phrase) === 'が')),
+    (phrase) =>
+      phrase !== root &&
+      (phrase.isTopic ||
+        (phrase.hasComma && getHeadLexeme(phrase).kind === 'pronoun' && hasQuestionMark) ||
+        (isAdjective && getParticle(phrase) === 'が')),
   );
   if (!root.predicate && !root.marker && !root.isTopic && (hasSubject || (isAdjective && hasQuestionMark)))
     root.predicate = createPredicate();

@@ -47,11 +47,13 @@ function governsArgument({ tokens }: Span, previous: SourceToken | undefined): b
   return tokens.some(isInflected) && previous?.pos === '助詞,格助詞,一般';
 }
 
-function fitsAsNominal(span: Span, { previous }: Neighbours): boolean {
+function fitsAsNominal(span: Span, { previous, next }: Neighbours): boolean {
   const { tokens, lastToken } = span;
   if (tokens.length === 1) return !isInflected(lastToken);
+  // IPADIC reads the 診 of a word that it lacks (健診) as a verb stem.
+  const isKanjiCompound = /^[一-鿿]+$/.test(span.surface) && isCaseParticle(next);
   return (
-    hasPos(lastToken, /^名詞/) &&
+    (hasPos(lastToken, /^名詞/) || isKanjiCompound) &&
     lastToken.key !== 'こと' &&
     !tokens.some(isCaseParticle) &&
     !governsArgument(span, previous)
@@ -59,6 +61,8 @@ function fitsAsNominal(span: Span, { previous }: Neighbours): boolean {
 }
 
 function fitsAsDeterminer(span: Span, { previous, next }: Neighbours): boolean {
+  // The noun after この may start with a verb stem: この貼り薬.
+  if (hasPos(span.lastToken, /^連体詞/) && next?.form === '連用形') return true;
   const isBeforeNoun =
     next !== undefined &&
     !hasPos(next, /^(助|記号,[句読]点|動詞)/) &&
@@ -91,6 +95,8 @@ function fitsAsAdverbial(span: Span, { previous, next }: Neighbours): boolean {
     (next?.key === '。' || hasPos(next, /終助詞|^動詞,非自立/))
   )
     return false;
+  // In 車に気をつけて the verb has an argument.
+  if (span.surface === '気をつけて' && previous?.key === 'に') return false;
   // In 相談は無料で、 the で is the copula.
   if (lastToken.key === 'で' && previous?.key === 'は' && next?.key === '、') return false;
   if (!hasPos(tokens[0], /^(動詞|形容詞|名詞,サ変)/) || !tokens.some(isInflected)) return true;

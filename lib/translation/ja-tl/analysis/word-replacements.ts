@@ -1,4 +1,5 @@
 import { createImplicitToken, type Expansion } from './token-expansion';
+import { isInflected } from './word-keys';
 
 /** 大きいほう is "the big one", as 大きいの is, and 大きいほうの箱 is 大きい箱. */
 const replaceAlternativeNoun: Expansion = (tokens, index) => {
@@ -93,8 +94,26 @@ const mergeAlternativeConcession: Expansion = (tokens, index) => {
   return { replacement: [verb, createImplicitToken('てもなくても', '助詞,接続助詞')], tokenCount: 7 };
 };
 
+/** 来るか来ないか is 来るかどうか. */
+const mergeAlternativeQuestion: Expansion = (tokens, index) => {
+  const [word, ...following] = tokens.slice(index, index + 5);
+  if (!word || !isInflected(word) || following.map(({ key }) => key).join('') !== `か${word.key}ないか`)
+    return null;
+  return { replacement: [word, createImplicitToken('かどうか', '助詞,副助詞')], tokenCount: 5 };
+};
+
+/** 考えれば考えるほど is 考えるにつれて. */
+const mergeProportion: Expansion = (tokens, index) => {
+  const [word, condition, repeatedWord, degree] = tokens.slice(index, index + 4);
+  if (!repeatedWord || condition?.key !== 'ば' || word?.key !== repeatedWord.key || degree?.key !== 'ほど')
+    return null;
+  return { replacement: [repeatedWord, { ...degree, key: 'につれて' }], tokenCount: 4 };
+};
+
 /** Replace a function word or a question word whose meaning depends on its context. */
 export const WORD_REPLACEMENTS = [
+  mergeAlternativeQuestion,
+  mergeProportion,
   replaceAlternativeNoun,
   replaceRestriction,
   replaceQuestionWord,

@@ -124,7 +124,10 @@ const MODALITY: [string, Ending][] = [
     'て も いい|て いい|て も かまう ない|て かまう ない|て も 大丈夫|て も 結構|て も よろしい|て よろしい|て も 問題 ない|て も 問題 ある ない|て も 問題 は ある ない|て も 差し支える ない|て も 差し支え ない|て も 差し支え ある ない|て 大丈夫|て 結構|の は かまう ない',
     { modal: MODALS.permission },
   ],
-  ['で も いい|で も かまう ない|で も 大丈夫|で も 結構', { modal: MODALS.acceptance }],
+  [
+    'で も いい|で いい|で よろしい|で も よろしい|で も かまう ない|で も 大丈夫|で も 結構',
+    { modal: MODALS.acceptance },
+  ],
   ['せる て いただける|せる て もらえる', { modal: MODALS.permission }],
   [listRefusals('て は'), { modal: MODALS.prohibition }],
   [
@@ -158,7 +161,7 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.exemption, isNegative: true },
   ],
   ['ない まま に する', { modal: MODALS.neglect, negatesVerb: true }],
-  ['ない ば いい た', { modal: MODALS.regret, negatesVerb: true }],
+  ['ない ば いい た|の で は ない た|ない ば いい た のに', { modal: MODALS.regret, negatesVerb: true }],
   ['わけ に は いく ない', { modal: MODALS.permission, isNegative: true }],
   ['かねる', { modal: MODALS.possibility, isNegative: true, feature: 'humble' }],
   [
@@ -190,7 +193,7 @@ const MODALITY: [string, Ending][] = [
   ['よう に する|よう 心がける', { modal: MODALS.care }],
   ['続ける|つづける', { modal: MODALS.continuation }],
   ['直す|なおす', { modal: MODALS.repetition }],
-  ['て ばかり いる', { modal: MODALS.habit }],
+  ['て ばかり いる|こと に する て いる', { modal: MODALS.habit }],
   ['こと が ある|こと も ある|場合 が ある|場合 も ある|とき が ある', { modal: MODALS.occasion }],
   ['こと は ない|こと は ある ない|こと が ない', { isNegative: true }],
   [
@@ -244,7 +247,7 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.appearance, isNegative: true },
   ],
   [
-    'よう だ|の よう だ|よう で ある|みたい|気 が する|よう な 気 が する|よう に 思える|よう に 思う れる',
+    'よう だ|の よう だ|よう で ある|みたい|気 が する|よう な 気 が する|感じ が する|よう な 感じ が する|よう に 思える|よう に 思う れる',
     { modal: MODALS.resemblance },
   ],
   [

@@ -76,6 +76,7 @@ export const LINK_RULES = createRuleTable<Link>([
   ],
   ['てもなくても', defineLeadingLink('kahit {} o hindi,', { aspect: 'infinitive' })],
   ['だけ で|だけ で も|だけ でも', defineLeadingLink('kahit {} lang,')],
+  ['拍子 に|はずみ で', defineLeadingLink('nang {},', { aspect: 'completed' })],
   ['たり', LINKS.example],
   ['中 で', defineTrailingLink('sa lahat ng {}', { aspect: 'completed' })],
   ['し|だけ で なく|だけ で は なく|とともに|と ともに|と 同時に|ほか|上 に', LINKS.addition],
@@ -102,7 +103,7 @@ export const LINK_RULES = createRuleTable<Link>([
   ],
   ['て も|で も|と する て も|として も|場合 で も|場合 も|とき で も|と は いえ', LINKS.concession],
   [
-    'のに|に も かかわる ない|に も 関わる ない|くせ に|ながら も|から と いう て|から といって|からといって|から と 言う て|から って',
+    'のに|に も かかわる ない|に も 関わる ない|くせ に|割 に|わり に|割に|割 に は|ながら も|から と いう て|から といって|からといって|から と 言う て|から って',
     defineLeadingLink('kahit na {},'),
   ],
   [

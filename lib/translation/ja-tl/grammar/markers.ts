@@ -207,6 +207,7 @@ export const MARKERS = createRuleTable<Marker>([
     'nang hindi hihigit {sa}',
   ),
   definePostposition('を 目安 に|を 目安 として', 'nang humigit-kumulang {}'),
+  definePostposition('に する て は|の 割 に|の 割 に は|の わり に', 'para {sa}'),
   definePostposition('ぶり に', 'pagkalipas {ng}'),
 ]);
 

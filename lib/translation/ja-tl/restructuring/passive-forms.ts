@@ -24,7 +24,7 @@ const RESPECTED_TRANSITIVES =
 function hasAgent(phrase: Phrase): boolean {
   return phrase.dependents.some(
     (dependent) =>
-      hasParticle(dependent, 'に', 'によって', 'から') &&
+      hasParticle(dependent, 'に', 'によって') &&
       (isAnimatePhrase(dependent) ||
         (hasClass(getHeadLexeme(dependent), 'vehicle') && hasFlag(getHeadLexeme(phrase), 'interpersonal'))),
   );
@@ -49,11 +49,10 @@ function findPassiveMeaning(phrase: Phrase): PredicateFeature | null {
   const sharesPotentialForm = /^(一段|カ変)/.test(getHeadWord(phrase).lastToken.conjugation);
   if (sharesPotentialForm && !isProgressive && (isNegative || !isPast)) return 'potential';
   const hasPatient = hasArgument(phrase, 'が') || phrase.dependents.some(isPlainTopic);
-  // 財布をとられましたか has no respectful reading.
+  // 財布をとられましたか and 医師から止められていますか have no respectful reading.
   const { lemma, lexemes } = getHeadWord(phrase);
-
   const isHarm = hasFlag(lexemes[0], 'interpersonal') || /^(とる|盗む|盗る|奪う)$/.test(lemma);
-  return predicate.isPolite && predicate.isQuestion && !hasPatient && !isHarm ? 'honorific' : null;
+  return predicate.isPolite && predicate.isQuestion && !hasPatient && !isHarm && !hasArgument(phrase, 'から') ? 'honorific' : null;
 }
 
 /** Without an agent, られる is often the potential (食べられない) or respectful (受けられましたか). */
