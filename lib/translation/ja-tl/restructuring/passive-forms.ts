@@ -52,7 +52,9 @@ function findPassiveMeaning(phrase: Phrase): PredicateFeature | null {
   // 財布をとられましたか and 医師から止められていますか have no respectful reading.
   const { lemma, lexemes } = getHeadWord(phrase);
   const isHarm = hasFlag(lexemes[0], 'interpersonal') || /^(とる|盗む|盗る|奪う)$/.test(lemma);
-  return predicate.isPolite && predicate.isQuestion && !hasPatient && !isHarm && !hasArgument(phrase, 'から') ? 'honorific' : null;
+  return predicate.isPolite && predicate.isQuestion && !hasPatient && !isHarm && !hasArgument(phrase, 'から')
+    ? 'honorific'
+    : null;
 }
 
 /** Without an agent, られる is often the potential (食べられない) or respectful (受けられましたか). */
