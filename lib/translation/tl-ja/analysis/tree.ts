@@ -102,6 +102,8 @@ export interface NounPhrase {
   displacedSubject?: NounPhrase;
   /** Whether it answers or asks "who" or "what", so that it takes が and is never omitted. */
   isFocused?: boolean;
+  /** Whether it is the relative clause of a cleft, which ends in の rather than in a noun. */
+  isCleft?: boolean;
   /** rin and lang, which focus this phrase rather than the clause. */
   enclitics?: readonly string[];
 }

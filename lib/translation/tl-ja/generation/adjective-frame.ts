@@ -1,11 +1,26 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-
-import { getPronoun, getSubject, hasClass, hasComparative, isAnimate, listArguments, listDependents, listModifiers } from '../analysis/features';
+import {
+  getPronoun,
+  getSubject,
+  hasClass,
+  hasComparative,
+  isAnimate,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
-import { ACTION_ADJECTIVES, ADJECTIVE_PARTICLES, FIRST_PERSON_ADJECTIVES, PERSONAL_ADJECTIVES, POSTURES } from '../grammar/adjectives';
+import {
+  ACTION_ADJECTIVES,
+  ADJECTIVE_PARTICLES,
+  FIRST_PERSON_ADJECTIVES,
+  PERSONAL_ADJECTIVES,
+  POSTURES,
+  THIRD_PERSON_ADJECTIVES,
+} from '../grammar/adjectives';
 import { KAYSA } from '../grammar/prepositions';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import type { LexiconSense } from '../lexicon/store';
@@ -13,9 +28,7 @@ import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
 import { applyExcess, translateDegree } from './degree';
-import {
-  inflect, join, makeInflectable, translateInStyle
-} from './phrase';
+import { inflect, join, makeInflectable, translateInStyle } from './phrase';
 import { hasPastAdverbial } from './tense';
 
 /** A body part's owner becomes the topic: 彼は目が大きい. */
@@ -32,10 +45,16 @@ function splitBodyPart(subject: NounPhrase | undefined): { subject?: NounPhrase;
 function selectAdjectiveSense(clause: Clause, sense: LexiconSense, context: Context): LexiconSense {
   const subject = getSubject(clause);
   const isOwnFeeling = getPronoun(subject)?.person === (context.isQuestion ? 2 : 1);
+  const isOthersFeeling =
+    clause.predicate.type === 'adjective' &&
+    clause.predicate.lexeme.entry.tl === 'takot' &&
+    isAnimate(subject) &&
+    (getPronoun(subject)?.person ?? 3) === 3;
   const hasComplement = listDependents(clause, 'complement').length > 0;
   const word =
     (hasComplement && ACTION_ADJECTIVES.get(sense.ja)) ||
     (isOwnFeeling && FIRST_PERSON_ADJECTIVES.get(sense.ja)) ||
+    (isOthersFeeling && THIRD_PERSON_ADJECTIVES.get(sense.ja)) ||
     (hasComplement && isAnimate(subject) && PERSONAL_ADJECTIVES.get(sense.ja));
   return word ? { ...word, particle: null } : respellAsPredicate(sense, context);
 }
@@ -104,8 +123,12 @@ export function createAdjectiveFrame(
   const isVerbal = isJapaneseVerb(sense) || sense.wordClass === 'past-verb';
   const particle =
     sense.particle ??
+    (adjective.steps.includes('superlative') && !ADJECTIVE_PARTICLES.has(sense.ja)
+      ? 'の 中=なか で'
+      : undefined) ??
     ADJECTIVE_PARTICLES.get(sense.ja) ??
-    (POSTURES.has(sense.ja) || /[がに](いる|ある)$/.test(sense.ja) ||
+    (POSTURES.has(sense.ja) ||
+    /[がに](いる|ある)$/.test(sense.ja) ||
     (isVerbal && !listDependents(clause, 'oblique').some(({ phrase }) => hasClass(phrase, 'place')))
       ? 'に'
       : null);
@@ -126,7 +149,9 @@ export function createAdjectiveFrame(
       completeAdjective(clause, sense.ja, { ...context, topic: getPronoun(subject) ?? context.topic }),
       translateDegree(adjective, context),
     ),
-    predicate: hasChanged ? makeInflectable(join(inflect(word, 'adverbial'), 'なる'), 'godan') : applyExcess(word, clause),
+    predicate: hasChanged
+      ? makeInflectable(join(inflect(word, 'adverbial'), 'なる'), 'godan')
+      : applyExcess(word, clause),
     governor: particle ? { verb: sense.ja, particle, hasObject: true } : undefined,
     isPast: hasChanged || hasPastAdverbial(clause),
   };

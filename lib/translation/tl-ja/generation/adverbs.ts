@@ -54,6 +54,10 @@ function selectAdverbForm(
   const isRequested = aspect === 'infinitive' || (clause && hasGoverningModal(clause));
   if (isNegated && rule.negative)
     return ((aspect === 'future' || isProhibited) && rule.futureNegative) || rule.negative;
+  // "Gaano kalaki" has the noun 大きさ as its predicate.
+  const isNoun =
+    clause?.predicate.type === 'adjective' && clause.predicate.lexeme.entry.senses[0].wordClass === 'noun';
+  if (isNoun && rule.isQuestion && rule.isDegree) return `${rule.ja} の`;
   if (clause?.predicate.type === 'adjective' && rule.descriptive) return rule.descriptive;
   return (isRequested && rule.requested) || (context.isFormal && rule.formal) || rule.ja;
 }
@@ -98,7 +102,8 @@ export function getAspectualAdverb(
   if (frame.predicate.text.endsWith('たことがある') && !isNegated) return '';
   if (has('rin') && !has('pa') && isAdditive(clause, context)) return 'また';
   if (has('muna')) return isNegated ? '今=いま は' : 'まず';
-  if (has('pa') && has('lang')) return 'まだ';
+  const verb = getVerb(clause);
+  if (has('pa') && has('lang')) return verb && getAspect(verb) === 'future' ? 'これから' : 'まだ';
   if (has('pa') && !has('rin') && !isNegated) {
     const amount = clause.predicate.type === 'nominal' ? clause.predicate.phrase : undefined;
     if (amount?.head.type === 'amount' && hasClass(amount, 'time') && !isAnimate(frame.subject))
@@ -118,7 +123,15 @@ export function getAspectualAdverb(
   // With a duration, na says "by now" rather than "no longer".
   if (frame.obliques.some(({ phrase }) => phrase.head.type === 'amount')) return '';
   if (isNegated) return 'もう';
-  if (hasComparative(clause) || hasPastAdverbial(clause) || /ところ$/.test(frame.predicate.text)) return '';
+  const hasSetIn =
+    verb !== undefined && getAspect(verb) === 'ongoing' && frame.predicate.text.endsWith('くる');
+  if (
+    hasComparative(clause) ||
+    hasPastAdverbial(clause) ||
+    frame.predicate.text.endsWith('ところ') ||
+    hasSetIn
+  )
+    return '';
   const isCounted = clause.predicate.type === 'nominal' && clause.predicate.phrase.head.type !== 'word';
   const hasTime = frame.obliques.some(({ phrase }) => hasClass(phrase, 'time')) || frame.subject?.isFocused;
   const isNews = clause.predicate.type === 'verb' && !context.isQuestion && !getPronoun(frame.subject);

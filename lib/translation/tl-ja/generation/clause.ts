@@ -6,12 +6,15 @@ import { rewriteClause } from '../restructuring';
 import { createAdjectiveFrame } from './adjective-frame';
 import type { Context, Frame, JapaneseClause } from './context';
 import { createExistentialFrame } from './existential-frame';
-import { applyAdditiveFocus } from './focus';
+import { applyFocus } from './focus';
+import { identifiesWoman } from './gender';
 import { endLinkedClause, endRequest } from './linked-clauses';
-import { applyModality, createModalFrame } from './modality';
+import { createModalFrame } from './modal-frame';
+import { applyModality } from './modality';
 import { createNominalFrame, createObliqueFrame } from './nominal-frame';
 import { join } from './phrase';
 import { adoptTopic } from './subject';
+import { inheritsPast } from './tense-sequence';
 import { createVerbFrame } from './verb-frame';
 import { translateBody } from './word-order';
 
@@ -34,8 +37,14 @@ function createFrame(clause: Clause, context: Context): Frame {
 }
 
 function translateSingleClause(clause: Clause, frame: Frame, context: Context): JapaneseClause {
-  const { predicate, isNegated: isInherentlyNegated = false, isPast = false, mood = 'statement' } = frame;
-  const body = translateBody(clause, applyAdditiveFocus(clause, frame, context), isInherentlyNegated || isNegated(clause), context);
+  const { predicate, isNegated: isInherentlyNegated = false, mood = 'statement' } = frame;
+  const isPast = frame.isPast === true || inheritsPast(clause, context);
+  const body = translateBody(
+    clause,
+    applyFocus(clause, frame, context),
+    isInherentlyNegated || isNegated(clause),
+    context,
+  );
   return applyModality(
     { body, predicate, isNegated: isInherentlyNegated, isPast, mood },
     clause,
@@ -45,8 +54,9 @@ function translateSingleClause(clause: Clause, frame: Frame, context: Context): 
 }
 
 /** Translates a clause and those coordinated with it. The ending of the last one is left to the caller. */
-export function translateClause(originalClause: Clause, context: Context): JapaneseClause {
+export function translateClause(originalClause: Clause, outerContext: Context): JapaneseClause {
   const clause = rewriteClause(originalClause);
+  const context = identifiesWoman(clause) ? { ...outerContext, refersToWoman: true } : outerContext;
   const [coordinate] = listDependents(clause, 'coordinate');
   if (!coordinate) return translateSingleClause(clause, createFrame(clause, context), context);
 

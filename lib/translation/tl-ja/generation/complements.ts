@@ -15,11 +15,8 @@ import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, type ClauseEnding } from '../grammar/conjunctions';
-import { AUXILIARY_VERBS, INFINITIVE_ENDINGS } from '../grammar/verb-complements';
-import {
-  ASKING_VERBS, PERCEPTION_VERBS,
-  QUOTING_VERBS,
-} from '../grammar/verbs';
+import { AUXILIARY_VERBS, INFINITIVE_ENDINGS, MOTION_VERBS } from '../grammar/verb-complements';
+import { ASKING_VERBS, PERCEPTION_VERBS, QUOTING_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { createInnerContext, type Context } from './context';
 import { addAuxiliary, applyEnding, endClause } from './endings';
@@ -120,13 +117,22 @@ export function completeVerb(
       preverbal: inner.isNegated ? join(endClause(inner, 'continuative')) : join(inner.body, predicate),
     };
   }
+  if (isInfinitive && MOTION_VERBS.has(sense.ja) && isJapaneseVerb(inner.predicate) && !inner.isNegated)
+    return { preverbal: join(inner.body, inflect(inner.predicate, 'continuative'), 'に') };
   if (isInfinitive && auxiliary && !inner.isNegated)
     return { preverbal: inner.body, predicate: addAuxiliary(inner, auxiliary).predicate };
   const ending = isInfinitive ? getInfinitiveEnding(sense, hasObject) : getFiniteEnding(sense, hasObject);
-  return { preverbal: applyEnding(inner, ending), takesObjectAsSubject: /^(の|こと) を/.test(ending.suffix) && sense.particle !== 'に' };
+  return {
+    preverbal: applyEnding(inner, ending),
+    takesObjectAsSubject: /^(の|こと) を/.test(ending.suffix) && sense.particle !== 'に',
+  };
 }
 
-export function completeAdjective(clause: Clause, japaneseAdjective: string, context: Context): Phrase | undefined {
+export function completeAdjective(
+  clause: Clause,
+  japaneseAdjective: string,
+  context: Context,
+): Phrase | undefined {
   const complement = listDependents(clause, 'complement')[0]?.clause;
   if (!complement) return undefined;
   const isInfinitive = isInfinitiveClause(complement);

@@ -1,12 +1,32 @@
 // Noun phrases with their particles.
-import { getHeadLexeme, getPronoun, hasClass, isAnimate, isGerund, isQuestionPhrase, listModifiers } from '../analysis/features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  hasClass,
+  isAnimate,
+  isGerund,
+  isQuestionPhrase,
+  listModifiers,
+} from '../analysis/features';
 import type { Modifier, NounPhrase, Oblique } from '../analysis/tree';
-import { ADJECTIVE_PARTICLES } from '../grammar/adjectives';
-import { ANY, MANY, MEANS_NOUNS } from '../grammar/nouns';
+import { ADJECTIVE_PARTICLES, POSTURES } from '../grammar/adjectives';
+import { ANY, MANY, MEANS_NOUNS, NOT_EVEN_ONE } from '../grammar/nouns';
 import { BY_MEANS_OF, EVERY, NOONG, PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import { MOTION_VERBS } from '../grammar/verb-complements';
-import { ATTITUDE_VERBS, CHANGE_VERBS, DEADLINE_VERBS, DIRECT_OBJECT_VERBS, DURATIVE_VERBS, GOAL_VERBS, PLACE_PARTICLES, QUOTING_VERBS, RECIPIENT_VERBS, SETTING_PREDICATES, SOURCE_VERBS } from '../grammar/verbs';
+import {
+  ATTITUDE_VERBS,
+  CHANGE_VERBS,
+  DEADLINE_VERBS,
+  DIRECT_OBJECT_VERBS,
+  DURATIVE_VERBS,
+  GOAL_VERBS,
+  PLACE_PARTICLES,
+  QUOTING_VERBS,
+  RECIPIENT_VERBS,
+  SETTING_PREDICATES,
+  SOURCE_VERBS,
+} from '../grammar/verbs';
 import type { Constituent, Context, Frame } from './context';
 import { translateNounPhrase } from './noun-phrase';
 import { getCounter, isArticle } from './nouns';
@@ -24,7 +44,14 @@ function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase 
   const { head } = phrase;
   const [measured] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
   const isMeasure = head.type === 'amount' && hasClass(phrase, 'unit') && !head.quantity.isOrdinal;
-  if (isMeasure && head.unit && measured && phrase.modifiers.length === 1 && !getPronoun(measured.phrase) && head.unit.counter !== '%')
+  if (
+    isMeasure &&
+    head.unit &&
+    measured &&
+    phrase.modifiers.length === 1 &&
+    !getPronoun(measured.phrase) &&
+    head.unit.counter !== '%'
+  )
     return { noun: measured.phrase, amount: translateQuantity(head.quantity, head.unit.counter) };
   const quantity = listModifiers(phrase, 'quantity').find(
     (modifier) =>
@@ -35,6 +62,11 @@ function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase 
   const determiner = listModifiers(phrase, 'determiner').find(
     (modifier) => modifier.determiner.rule.floated !== undefined,
   );
+  // "Kahit isa" takes the counter of its noun: 1人も, 1本も.
+  if (determiner?.determiner.rule === NOT_EVEN_ONE) {
+    const one = { digits: '1' };
+    return { noun: without(determiner), amount: join(translateQuantity(one, getCounter(phrase, one)), 'も') };
+  }
   if (determiner)
     return {
       noun: without(determiner),
@@ -52,7 +84,10 @@ function floatUniversal(phrase: NounPhrase): { noun: NounPhrase; amount: Phrase 
   const isPeople = hasClass(phrase, 'person');
   for (const modifier of phrase.modifiers) {
     const head = modifier.type === 'attribute' ? modifier.phrase.head : undefined;
-    const span = modifier.type === 'determiner' ? modifier.determiner.span : head?.type === 'grammatical' && head.noun.span;
+    const span =
+      modifier.type === 'determiner'
+        ? modifier.determiner.span
+        : head?.type === 'grammatical' && head.noun.span;
     if (!span || !/^lahat( ng| na)?$/.test(span.key)) continue;
     return {
       noun: { ...phrase, isPlural: false, modifiers: phrase.modifiers.filter((each) => each !== modifier) },
@@ -100,7 +135,8 @@ export function translateConstituent(
   // 誰も already ends in a particle, and takes が where a noun would take は.
   if (particle === 'は' && getHeadLexeme(phrase)?.entry.senses[0].ja === '誰も')
     return join(translateNounPhrase(phrase, context), 'が');
-  const takesNoParticle = particle === 'を' &&
+  const takesNoParticle =
+    particle === 'を' &&
     (head.type === 'question' ||
       (head.type === 'amount' && phrase.modifiers.length === 0 && !hasClass(phrase, 'money')));
   const floats =
@@ -237,6 +273,9 @@ function adaptToPlace(constituent: Constituent, governor: Frame['governor']): Co
     const thing = { ja: pronoun.ja === 'ここ' ? 'これ' : 'それ' };
     return { ...constituent, phrase: { ...phrase, head: { type: 'pronoun', pronoun: thing } } };
   }
+  const isLocated = GOAL_VERBS.has(verb) || POSTURES.has(verb);
+  if (isLocated && /(近く=ちかく|間=あいだ) で$/.test(particle))
+    return { ...constituent, particle: particle.replace(/で$/, 'に') };
   const isVisited = pronoun?.person !== undefined || (phrase.head.type === 'name' && phrase.head.isPersonal);
   const isDestination = particle === 'へ' || (particle === 'に' && MOTION_VERBS.has(verb));
   return isVisited && isDestination ? { ...constituent, particle: `の ところ ${particle}` } : constituent;

@@ -72,6 +72,12 @@ export interface Context {
   isTopicPlural?: boolean;
   /** Whether that noun's clause names a second person, to whom siya may refer instead. */
   hasRivalTopic?: boolean;
+  /** Whether the sentence has shown that siya is a woman. */
+  refersToWoman?: boolean;
+  /** Whether the clause gives the reason for a past event. */
+  explainsPast?: boolean;
+  /** Whether the noun phrase says who the subject is, so that its possessor is the point: 私の母です. */
+  isIdentification?: boolean;
   /** Whether a governing word makes the verb an infinitive. */
   isInfinitive?: boolean;
   /** Whether the clause names a point in time, so that its verb is not progressive. */

@@ -1,5 +1,17 @@
 // may, mayroon, wala and marami: existence and possession.
-import { getAspect, getHeadLexeme, getPronoun, getSubject, getVerb, hasClass, isAnimate, isQuestionPhrase, listArguments, listDependents, listModifiers } from '../analysis/features';
+import {
+  getAspect,
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isAnimate,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
 import type { Clause, Modifier, NounPhrase } from '../analysis/tree';
 import type { Existential } from '../grammar/nouns';
 import { replaceNoun } from './collocations';
@@ -48,7 +60,8 @@ function translatePossession(
       predicate: makeInflectable('飼っている=かっている', 'ichidan'),
       complements: [{ phrase, particle: 'を' }],
     };
-  if (isOwned) return {
+  if (isOwned)
+    return {
       predicate: makeInflectable('持っている=もっている', 'ichidan'),
       complements: [{ phrase, particle: 'を' }],
     };
@@ -60,7 +73,8 @@ function translatePossession(
 
 /** "Walang batang umiyak" denies a past event: 泣いた子供はいませんでした. */
 function deniesPastEvent(existential: Existential, phrase: NounPhrase | undefined): boolean {
-  const relatives = existential.isNegative && isAnimate(phrase) && phrase ? listModifiers(phrase, 'relative') : [];
+  const relatives =
+    existential.isNegative && isAnimate(phrase) && phrase ? listModifiers(phrase, 'relative') : [];
   return relatives.some(({ clause }) => {
     const verb = getVerb(clause);
     return verb !== undefined && ['completed', 'unmarked'].includes(getAspect(verb));
@@ -99,7 +113,11 @@ export function createExistentialFrame(
       (!isAbsentee && context.isQuestion),
     obliques: listDependents(clause, 'oblique'),
     preverbal: join(isExcess ? '' : existential.amount),
-    governor: { verb: 'ある', particle: isSetting ? 'に は' : 'に', hasObject: true },
+    governor: {
+      verb: 'ある',
+      particle: hasClass(phrase, 'event') && !subject ? 'で' : isSetting ? 'に は' : 'に',
+      hasObject: true,
+    },
     isNegated: existential.isNegative,
     isPast: isPastDenial || hasPastAdverbial(clause),
   };

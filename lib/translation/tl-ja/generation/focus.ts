@@ -1,8 +1,9 @@
-// Which phrase takes the も of rin, which Tagalog puts in second position whatever it adds.
-import { getPronoun } from '../analysis/features';
-import type { Clause } from '../analysis/tree';
+// Which phrase takes the も of rin or the だけ of lang, which Tagalog puts in second position whatever they focus.
+import { getPronoun, listModifiers } from '../analysis/features';
+import type { Clause, NounPhrase } from '../analysis/tree';
 import { isAdditive } from './adverbs';
 import type { Context, Frame } from './context';
+import { isArticle } from './nouns';
 
 export function hasAdditiveFocus(clause: Clause, context: Context): boolean {
   const { enclitics } = clause;
@@ -17,11 +18,37 @@ export function focusesComplement(clause: Clause, { subject, complements, mood }
   return complements.length > 0 && (isAddressed || isIndefinite);
 }
 
-export function applyAdditiveFocus(clause: Clause, frame: Frame, context: Context): Frame {
-  const focus = frame.complements.at(-1);
-  if (!hasAdditiveFocus(clause, context) || !focusesComplement(clause, frame)) return frame;
-  const complements = frame.complements.map((each) =>
-    each === focus ? { ...each, phrase: { ...each.phrase, enclitics: ['rin'] } } : each,
+function addEnclitic<Role extends { phrase: NounPhrase }>(
+  roles: readonly Role[],
+  focus: Role | undefined,
+  enclitic: string,
+): Role[] {
+  return roles.map((each) =>
+    each === focus ? { ...each, phrase: { ...each.phrase, enclitics: [enclitic] } } : each,
   );
-  return { ...frame, complements };
+}
+
+function isCounted({ phrase }: { phrase: NounPhrase }): boolean {
+  return (
+    phrase.head.type === 'amount' ||
+    listModifiers(phrase, 'quantity').some(({ quantity }) => !isArticle(quantity))
+  );
+}
+
+/** lang restricts a number in the clause: 1回だけ行きました. */
+function applyRestriction(clause: Clause, frame: Frame): Frame {
+  const { enclitics } = clause;
+  const isRestrictive = enclitics.includes('lang') && !enclitics.includes('na') && !enclitics.includes('pa');
+  if (!isRestrictive || clause.predicate.type !== 'verb' || frame.subject?.enclitics?.length) return frame;
+  const oblique = frame.obliques.find(isCounted);
+  return oblique
+    ? { ...frame, obliques: addEnclitic(frame.obliques, oblique, 'lang') }
+    : { ...frame, complements: addEnclitic(frame.complements, frame.complements.find(isCounted), 'lang') };
+}
+
+/** Moves rin and lang from the clause to the phrase of `frame` that they focus. */
+export function applyFocus(clause: Clause, frame: Frame, context: Context): Frame {
+  if (!hasAdditiveFocus(clause, context) || !focusesComplement(clause, frame))
+    return applyRestriction(clause, frame);
+  return { ...frame, complements: addEnclitic(frame.complements, frame.complements.at(-1), 'rin') };
 }

@@ -2,83 +2,49 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import {
+  getAspect,
   getPronoun,
-  getSubject,
+  getVerb,
   hasGoverningModal,
-  isAnimate,
+  hasQuestionWord,
   isQuestionPhrase,
-  listArguments,
   listDependents,
 } from '../analysis/features';
-import { isPartialNegation } from '../analysis/negation';
-import type { Clause, Dependent, Match } from '../analysis/tree';
+import { isNegated, isPartialNegation } from '../analysis/negation';
+import type { Clause, Dependent } from '../analysis/tree';
 import { IF, WHEN } from '../grammar/conjunctions';
 import {
   ABOUT_TO,
-  AVERSION,
-  DESIRE,
+  ADVICE,
   ENCLITIC_MODALS,
   HOPE,
   NOT_NECESSARILY,
+  OFFER,
+  ONLY,
   REGRET,
   SOFTENER,
   type Auxiliary,
   type Modal,
 } from '../grammar/modals';
-import { SA } from '../grammar/prepositions';
+import { isPotentive } from '../lexicon/senses';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
-import { join, makeInflectable, translateSpan } from './phrase';
-import { hasPastAdverbial } from './tense';
-
-/** Builds the frame of a modal that has a noun and no verb: gusto ko ng kape, bawal ang aso. */
-export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, context: Context): Frame {
-  const angPhrase = getSubject(clause);
-  const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
-  const hasObjectElsewhere =
-    angPhrase !== undefined ||
-    context.antecedent !== undefined ||
-    ngPhrases.length > 1 ||
-    (rule === AVERSION && listDependents(clause, 'oblique').some(({ phrase }) => isAnimate(phrase)));
-  const experiencer = rule.hasExperiencer
-    ? (ngPhrases.find((phrase) => getPronoun(phrase)?.person) ??
-      (hasObjectElsewhere ? (ngPhrases.find(isAnimate) ?? ngPhrases[0]) : undefined))
-    : angPhrase;
-  const targets = listDependents(clause, 'oblique').filter(
-    ({ preposition, phrase }) => rule === AVERSION && preposition === SA && !angPhrase && isAnimate(phrase),
-  );
-  const objects = [
-    ...targets.map(({ phrase }) => phrase),
-    ...(rule.hasExperiencer && angPhrase ? [angPhrase] : []),
-    ...ngPhrases.filter((phrase) => phrase !== experiencer),
-  ];
-  const { ja = '', wordClass = 'noun', particle = 'が' } = rule.predicate ?? {};
-  // An indefinite object is wanted, and a definite one liked.
-  const isWanted =
-    rule === DESIRE &&
-    objects.some(
-      (phrase) =>
-        (phrase !== angPhrase && !phrase.isPlural) ||
-        (isQuestionPhrase(phrase) && phrase.head.type === 'grammatical' && !isAnimate(phrase)),
-    );
-  return {
-    subject: experiencer,
-    omitsSubject: (rule !== DESIRE && rule !== AVERSION) || isWanted,
-    complements: objects.map((phrase) => ({ phrase, particle })),
-    obliques: listDependents(clause, 'oblique').filter((oblique) => !targets.includes(oblique)),
-    preverbal: join(rule.adverb),
-    predicate: makeInflectable(
-      translateSpan(span, isWanted ? '欲しい=ほしい' : ja),
-      isWanted ? 'i-adjective' : wordClass,
-    ),
-    isPast: hasPastAdverbial(clause),
-  };
-}
+import { translateSpan } from './phrase';
 
 function selectStatementAuxiliary(modal: Modal, frame: Frame, context: Context): Auxiliary {
   const isListener = getPronoun(frame.subject)?.person === 2;
   const isSpoken = !context.isFormal && !context.isQuestion && context.level === 'main';
   return (isSpoken && ((isListener && modal.listener) || modal.spoken)) || modal.affirmative;
+}
+
+/** Returns the auxiliary that the kind of predicate or of question selects, whoever the actor is. */
+function selectByPredicate(modal: Modal, clause: Clause, frame: Frame): Auxiliary | undefined {
+  if (isNegated(clause)) return undefined;
+  if (!isJapaneseVerb(frame.predicate)) return modal.descriptive;
+  const verb = getVerb(clause);
+  if (verb && getAspect(verb) === 'future' && modal.prospective) return modal.prospective;
+  const asksWhy = listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key === 'bakit');
+  return hasQuestionWord(clause) && !asksWhy && !frame.isPast ? modal.advice : undefined;
 }
 
 function selectAuxiliary(
@@ -88,7 +54,6 @@ function selectAuxiliary(
   context: Context,
 ): Auxiliary {
   const isInnerNegated = hasNegation.inner;
-  if (modal.descriptive && !isJapaneseVerb(frame.predicate)) return modal.descriptive;
   if (frame.isPast && modal.unfulfilled && !isInnerNegated) return modal.unfulfilled;
   if (frame.hasOtherActor && modal.otherActor) return modal.otherActor;
   if (!frame.isVolitional && modal.involuntary)
@@ -178,6 +143,35 @@ function applyHope(result: JapaneseClause, clause: Clause, frame: Frame, context
     : { ...hope, finalParticle: 'ね' };
 }
 
+/** "Paano gamitin ito?" asks what one should do: どうやって使えばいいですか. */
+function asksForMethod(clause: Clause, frame: Frame): boolean {
+  const verb = getVerb(clause);
+  return (
+    verb !== undefined &&
+    frame.isVolitional === true &&
+    (getAspect(verb) === 'infinitive' || getAspect(verb) === 'future') &&
+    !isPotentive(verb.entry) &&
+    !verb.steps.includes('ability') &&
+    (frame.subject === undefined || getPronoun(frame.subject)?.person === 1) &&
+    clause.dependents.every(({ type }) => type !== 'modal' && type !== 'negator') &&
+    listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key === 'paano')
+  );
+}
+
+/** In "Nagbibiro lang siya", lang has no phrase to restrict but the action. */
+function isMereAction(clause: Clause, context: Context): boolean {
+  const verb = getVerb(clause);
+  return (
+    verb !== undefined &&
+    getAspect(verb) === 'ongoing' &&
+    context.level === 'main' &&
+    clause.enclitics.filter((enclitic) => enclitic !== 'po').join() === 'lang' &&
+    clause.dependents.every(
+      (each) => each.type === 'argument' && each.case === 'ang' && !each.phrase.isFocused,
+    )
+  );
+}
+
 function listEncliticModals(clause: Clause, context: Context): Modal[] {
   const isQuoted = context.level !== 'main' && !context.precedingFrame;
   return isQuoted || context.isQuestion
@@ -213,16 +207,16 @@ export function applyModality(
     if (operator.type !== 'modal') continue;
     const { rule, span } = operator.modal;
     const isOuterNegated = takesNegation(operator) && operators[index - 1]?.type === 'negator';
-    result = applyModal(
-      result,
-      rule,
-      isOuterNegated,
-      operator === innermostModal ? frame : { ...frame, isVolitional: false },
-      context,
-    );
+    const auxiliary = selectByPredicate(rule, clause, frame);
+    const modalFrame = operator === innermostModal ? frame : { ...frame, isVolitional: false };
+    if (rule === OFFER) result = { ...result, mood: 'invitation' };
+    else if (auxiliary && operator === innermostModal) result = addAuxiliary(result, auxiliary);
+    else result = applyModal(result, rule, isOuterNegated, modalFrame, context);
     const { glosses } = translateSpan(span, rule.gloss ?? rule.affirmative.suffix);
     result.predicate = { ...result.predicate, glosses: [...result.predicate.glosses, ...glosses] };
   }
+  if (asksForMethod(clause, frame)) result = addAuxiliary(result, ADVICE);
+  if (isMereAction(clause, context)) result = addAuxiliary(result, ONLY);
   if (clause.dependents.some(isHope) || clause.enclitics.includes('sana'))
     result = applyHope(result, clause, frame, context);
   const evidentials =

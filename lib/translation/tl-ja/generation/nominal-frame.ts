@@ -64,6 +64,11 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     obliques: allObliques.filter((oblique) => !modifiers.includes(oblique)),
     isPast: hasPastAdverbial(clause),
   };
+  // What "Ako ang tumawag" identifies ends in の: 電話したのは私です.
+  if (subject?.head.type === 'relative' && subject.modifiers.length === 0 && getPronoun(phrase)?.person) {
+    const predicate = makeInflectable(translateNounPhrase(phrase, context), 'noun');
+    return { ...frame, subject: { ...subject, isCleft: true }, predicate };
+  }
   // "Ito ang susi" picks out which one is the key: これが鍵です.
   const isIdentifying =
     clause.predicate.type === 'nominal' &&
@@ -76,9 +81,12 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     return {
       ...frame,
       subject: { ...phrase, isFocused: phrase.head.type !== 'word' && !context.isFormal },
-      predicate: makeInflectable(translateNounPhrase(subject, context), 'noun'),
+      predicate: makeInflectable(
+        translateNounPhrase(subject, { ...context, isIdentification: true }),
+        'noun',
+      ),
     };
-  const noun = translateNounPhrase(phrase, context);
+  const noun = translateNounPhrase(phrase, { ...context, isIdentification: true });
   // "Video call tayo" proposes the activity.
   if (
     getPronoun(subject)?.isInclusive &&

@@ -19,8 +19,18 @@ import { readAgeAttributes } from '../restructuring/ages';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
+import { translatePronoun } from './gender';
 import { getModifierRank } from './modifier-order';
-import { getCounter, getImpliedNoun, isArticle, isImplied, isReflexive, isTimeOfDay, translateName, translateWord } from './nouns';
+import {
+  getCounter,
+  getImpliedNoun,
+  isArticle,
+  isImplied,
+  isReflexive,
+  isTimeOfDay,
+  translateName,
+  translateWord,
+} from './nouns';
 import { EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
 import { translateClockTime, translateDate, translateQuantity } from './values';
 
@@ -45,7 +55,10 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
     case 'word':
       return translateWord(head.lexeme, phrase, context);
     case 'pronoun':
-      return join(head.pronoun.ja, phrase.isPlural && head.pronoun.attributive ? 'ら' : '');
+      return join(
+        translatePronoun(head.pronoun, context),
+        phrase.isPlural && head.pronoun.attributive ? 'ら' : '',
+      );
     case 'grammatical':
       return translateSpan(head.noun.span, head.noun.rule.ja);
     case 'name':
@@ -101,7 +114,8 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
 
 function hasSuperlative(phrase: NounPhrase): boolean {
   return listModifiers(phrase, 'relative').some(
-    ({ clause: { predicate } }) => predicate.type === 'adjective' && predicate.lexeme.steps.includes('superlative'),
+    ({ clause: { predicate } }) =>
+      predicate.type === 'adjective' && predicate.lexeme.steps.includes('superlative'),
   );
 }
 
@@ -152,7 +166,9 @@ function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: C
       return translateObliqueModifier(modifier, phrase, context);
     case 'demonstrative':
       return join(
-        phrase.isPlural && (context.isFormal || !isAnimate(phrase)) ? `${modifier.pronoun.ja}ら の` : modifier.pronoun.attributive,
+        phrase.isPlural && (context.isFormal || !isAnimate(phrase))
+          ? `${modifier.pronoun.ja}ら の`
+          : modifier.pronoun.attributive,
       );
     case 'determiner': {
       const { span, rule } = modifier.determiner;
@@ -198,8 +214,13 @@ function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): 
 
 function applyModifiers(head: Phrase, phrase: NounPhrase, context: Context): Phrase {
   const [, repeatedDemonstrative] = listModifiers(phrase, 'demonstrative');
+  // buong follows its noun in Japanese: 山全体.
+  const whole = listModifiers(phrase, 'relative').find(
+    ({ clause: { predicate } }) =>
+      predicate.type === 'adjective' && predicate.lexeme.entry.senses[0].ja === '全体',
+  );
   const modifiers = phrase.modifiers
-    .filter((modifier) => modifier !== repeatedDemonstrative)
+    .filter((modifier) => modifier !== repeatedDemonstrative && modifier !== whole)
     .sort((first, second) => getModifierRank(first) - getModifierRank(second));
   const labels = [
     ...listModifiers(phrase, 'label'),
@@ -217,6 +238,7 @@ function applyModifiers(head: Phrase, phrase: NounPhrase, context: Context): Phr
     ...modifiers.map((modifier) => translatePremodifier(modifier, phrase, context)),
     labelledHead,
     isGroup ? 'たち' : '',
+    whole && '全体=ぜんたい',
     ...listModifiers(phrase, 'aside').map(({ utterance }) =>
       join('（', context.translateUtterance(utterance, context), '）'),
     ),

@@ -46,7 +46,7 @@ export function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Co
   const pronoun = getPronoun(possessor);
   if (!pronoun?.person || possessor.modifiers.length > 0) return false;
   const isKin = KINSHIP_TERMS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
-  const isOwn = pronoun.person === 1 && (isKin || hasClass(phrase, 'body'));
+  const isOwn = pronoun.person === 1 && ((isKin && !context.isIdentification) || hasClass(phrase, 'body'));
   return (
     isOwn ||
     refersToTopic(pronoun, context) ||
@@ -80,6 +80,9 @@ export function translateWord(lexeme: Lexeme, phrase: NounPhrase, context: Conte
     possessor &&
     (getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
   const notation = kinshipNotation ?? (modifierClass && NOUN_SENSES.get(lexeme.entry.tl)?.[modifierClass]);
+  // 人々 is people at large; those whom a clause describes are 人.
+  if (lexeme.entry.senses[0].ja === '人々' && listModifiers(phrase, 'relative').length > 0)
+    return translateLexeme(lexeme, { ja: '人', reading: 'ひと', wordClass: 'noun' });
   if (!notation) return translateInStyle(lexeme, lexeme.entry.senses[0], context.isFormal);
   const { text, reading } = join(notation);
   return translateLexeme(lexeme, { ja: text, reading, wordClass: 'noun' });
@@ -87,6 +90,7 @@ export function translateWord(lexeme: Lexeme, phrase: NounPhrase, context: Conte
 
 /** Returns the noun that a relative clause without one implies. */
 export function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
+  if (phrase.isCleft) return 'の';
   if (hasClass(phrase, 'person')) return '人=ひと';
   if (namesAction(clause)) return 'こと';
   return ABSTRACT_OBJECT_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ? 'こと' : 'もの';

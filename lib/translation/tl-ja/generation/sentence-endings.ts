@@ -11,7 +11,11 @@ interface SentenceEnding {
   end: (translation: JapaneseClause) => JapaneseClause;
 }
 
-const SPOKEN_EXPLANATION: Auxiliary = { after: { clauseForm: 'explanatory' }, suffix: ' ん', wordClass: 'noun' };
+const SPOKEN_EXPLANATION: Auxiliary = {
+  after: { clauseForm: 'explanatory' },
+  suffix: ' ん',
+  wordClass: 'noun',
+};
 const EXPLANATION: Auxiliary = { ...SPOKEN_EXPLANATION, suffix: ' の' };
 
 function hasAdverb(clause: Clause, spelling: RegExp): boolean {
@@ -38,14 +42,24 @@ function asksForProposal(clause: Clause, isQuestion: boolean): boolean {
     /^(um|mag|in|i)$/.test(verb?.entry.affixClass ?? '') &&
     !INVOLUNTARY_VERBS.has(verb?.entry.senses[0].ja ?? '') &&
     !hasAdverb(clause, /^bakit$/) &&
-    listDependents(clause, 'argument').some((each) => each.case === actorCase && getPronoun(each.phrase)?.isInclusive)
+    listDependents(clause, 'argument').some(
+      (each) => each.case === actorCase && getPronoun(each.phrase)?.isInclusive,
+    )
   );
 }
 
 /** The speaker is sure of, or foresees, what somebody or something else will do. */
 function isPrediction(clause: Clause, isQuestion: boolean): boolean {
-  const hasSpeaker = listDependents(clause, 'argument').some(({ phrase }) => getPronoun(phrase)?.person === 1);
+  const hasSpeaker = listDependents(clause, 'argument').some(
+    ({ phrase }) => getPronoun(phrase)?.person === 1,
+  );
   return !isQuestion && !hasSpeaker && isPlainFuture(clause) && hasAdverb(clause, /^(tiyak|sigurado)/);
+}
+
+/** "Ang ganda naman!" invites the listener to agree. */
+function isAdmiration({ predicate, enclitics }: Clause, isQuestion: boolean): boolean {
+  const isIntensive = predicate.type === 'adjective' && predicate.lexeme.steps.includes('intensive');
+  return !isQuestion && isIntensive && enclitics.includes('naman');
 }
 
 /** The first ending that applies wins. */
@@ -59,19 +73,25 @@ const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
   {
     applies: (clause, isQuestion) => isQuestion && hasAdverb(clause, /^(bakit|ba't)$/),
     // A suggestion, which ends in どう, asks for no reason.
-    end: (translation) => translation.predicate.text.endsWith('どう') ? translation : addAuxiliary(translation, EXPLANATION),
+    end: (translation) =>
+      translation.predicate.text.endsWith('どう') ? translation : addAuxiliary(translation, EXPLANATION),
   },
   {
     applies: (clause, isQuestion) => !isQuestion && clause.enclitics.includes('pala'),
     end: (translation) => ({ ...addAuxiliary(translation, SPOKEN_EXPLANATION), finalParticle: 'ね' }),
   },
+  { applies: isAdmiration, end: (translation) => ({ ...translation, finalParticle: 'ね' }) },
   {
     applies: (clause, isQuestion) => !isQuestion && clause.enclitics.includes('kasi'),
     end: (translation) => addAuxiliary(translation, SPOKEN_EXPLANATION),
   },
 ];
 
-export function applySentenceEnding(translation: JapaneseClause, clause: Clause, isQuestion: boolean): JapaneseClause {
+export function applySentenceEnding(
+  translation: JapaneseClause,
+  clause: Clause,
+  isQuestion: boolean,
+): JapaneseClause {
   if (translation.mood !== 'statement' || translation.finalParticle) return translation;
   // The sentence ends with the last coordinated clause.
   const [coordinate] = listDependents(clause, 'coordinate');

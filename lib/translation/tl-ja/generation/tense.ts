@@ -16,7 +16,16 @@ import { EVER } from '../grammar/adverbs';
 import { IN_ORDER_TO, WHEN } from '../grammar/conjunctions';
 import { MULA, NOONG, SA } from '../grammar/prepositions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { INVOLUNTARY_VERBS, LIFE_EVENT_VERBS, RESULT_VERBS, ROUTINE_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
+import {
+  GRADUAL_VERBS,
+  INVOLUNTARY_VERBS,
+  LIFE_EVENT_VERBS,
+  POSTURE_VERBS,
+  RESULT_VERBS,
+  ROUTINE_VERBS,
+  SKILL_VERBS,
+  STATIVE_VERBS,
+} from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { Context, Mood } from './context';
 import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
@@ -104,9 +113,31 @@ function getInfinitiveTense(clause: Clause, verb: Lexeme, roles: Roles, context:
     getAspect(verb) === 'unmarked' &&
     !isGoverned &&
     !isWish &&
+    !listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('malapit')) &&
     !(hasHabitualAdverb(clause) && !hasPastAdverbial(clause)) &&
     !(context.precedingFrame && !context.precedingFrame.isPast && !roles.actor);
   return { time: isCompleted ? 'past' : 'nonPast', mood, isFinite: isCompleted || (isWish && !isGoverned) };
+}
+
+function isPosture(clause: Clause, { entry, span }: Lexeme): boolean {
+  const isAchievement =
+    isNegated(clause) || clause.enclitics.includes('na') || span.key.startsWith('nakakita');
+  return (
+    entry.affixClass !== 'ma' &&
+    /^naka(?!pag)/.test(span.key) &&
+    POSTURE_VERBS.has(entry.senses[0].ja) &&
+    !isAchievement
+  );
+}
+
+/** Speaking a language, and drinking or smoking when asked about, are customs rather than what goes on now. */
+function isCustom(clause: Clause, verb: Lexeme, { themes }: Roles, context: Context): boolean {
+  const { ja } = verb.entry.senses[0];
+  if (ja.endsWith('を話す') || (ja === '話す' && themes.some((theme) => hasClass(theme, 'language'))))
+    return true;
+  const isConsumed =
+    ja.endsWith('吸う') || /酒|コーヒー|ビール/.test(ja) || themes.some((theme) => hasClass(theme, 'drink'));
+  return context.isQuestion && isConsumed && clause.enclitics.every((enclitic) => /^(ba|po)$/.test(enclitic));
 }
 
 function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
@@ -120,7 +151,7 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
   const isProhibition = listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
   switch (isProhibition ? 'infinitive' : getAspect(verb)) {
     case 'completed':
-      return createTense('past');
+      return createTense(isPosture(clause, verb) ? 'progressive' : 'past');
     case 'recent':
       return createTense('recent');
     case 'future':
@@ -137,6 +168,7 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
         context.isQuestion && hasClass(roles.actor, 'vehicle') && !clause.enclitics.includes('pa');
       const isGeneral =
         isTimetable ||
+        isCustom(clause, verb, roles, context) ||
         isGeneric ||
         isHabitual(clause) ||
         context.isPunctual ||
@@ -150,6 +182,10 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
     default:
       return getInfinitiveTense(clause, verb, roles, context);
   }
+}
+
+export function hasLongDuration(clause: Clause): boolean {
+  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('matagal na'));
 }
 
 export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
@@ -173,7 +209,7 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
   // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".
   const isPending =
     isNegated(clause) &&
-    clause.enclitics.includes('pa') &&
+    (clause.enclitics.includes('pa') || hasLongDuration(clause)) &&
     (tense.time === 'past' || getAspect(verb) === 'ongoing');
   return isPending ? { ...tense, time: 'progressive' } : tense;
 }
@@ -196,11 +232,12 @@ export function expressesAbility(
   )
     return false;
   if (tense.isExperience) return false;
-  if (isNegated(clause)) return !clause.enclitics.includes('pa') || tense.time === 'nonPast';
+  if (isNegated(clause))
+    return !(clause.enclitics.includes('pa') || hasLongDuration(clause)) || tense.time === 'nonPast';
   if (getAspect(verb) === 'ongoing') return SKILL_VERBS.has(japaneseVerb) && verb.entry.voice === 'actor';
   // With no actor, the object voice says what will happen rather than what is possible.
   return (
-    tense.time !== 'past' &&
+    tense.time === 'nonPast' &&
     (hasActor || context.isQuestion || context.level === 'relative') &&
     !context.isPunctual
   );
@@ -226,6 +263,9 @@ export function applyAspect(
       predicate: makeInflectable(attach(inflect(predicate, 'past'), ' ばかり'), 'noun'),
       isPast: false,
     };
+  const isGradual = GRADUAL_VERBS.has(japaneseVerb) || /.なる$/.test(japaneseVerb);
+  if (tense.time === 'progressive' && isGradual && clause.enclitics.includes('na') && !isNegated(clause))
+    return { predicate: makeInflectable(attach(inflect(predicate, 'te'), 'くる'), 'kuru'), isPast: true };
   const isState =
     RESULT_VERBS.has(japaneseVerb) &&
     ['stative', 'ongoing'].includes(getAspect(verb)) &&

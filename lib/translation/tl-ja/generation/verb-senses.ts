@@ -1,5 +1,13 @@
 // Selects a verb's sense from its roles, and from who speaks to whom.
-import { getAspect, getPronoun, hasClass, hasGoverningModal, isAnimate, listDependents, listModifiers } from '../analysis/features';
+import {
+  getAspect,
+  getPronoun,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
@@ -9,7 +17,7 @@ import type { LexiconSense } from '../lexicon/store';
 import type { Context } from './context';
 import { join } from './phrase';
 import type { Roles } from './roles';
-import type { VerbTense } from './tense';
+import { hasLongDuration, type VerbTense } from './tense';
 
 function createSense(
   notation: Notation,
@@ -63,7 +71,7 @@ function isAttentive(use: VerbUse): boolean {
 }
 
 function isMeeting({ clause, verb, roles }: VerbUse): boolean {
-  const isPlanned = hasGoverningModal(clause) || getAspect(verb) === 'future';
+  const isPlanned = hasGoverningModal(clause) || getAspect(verb) === 'future' || hasLongDuration(clause);
   return isPlanned && roles.actor !== undefined && hasClass(roles.undergoer, 'person');
 }
 
@@ -156,16 +164,40 @@ const SENSE_RULES: readonly SenseRule[] = [
     applies: isMislaid,
     sense: createSense('忘れる=わすれる', 'ichidan'),
   },
-  { verbs: ['残す'], applies: ({ roles }) => isAnimate(roles.undergoer), sense: createSense('置いていく=おいていく', 'godan') },
-  { verbs: ['遊びに行く'], applies: isTowardSpeaker, sense: createSense('遊び=あそび に 来る=くる', 'kuru', 'に') },
-  { verbs: ['連れて行く', '連れていく'], applies: isTowardSpeaker, sense: createSense('連れてくる=つれてくる', 'kuru') },
+  {
+    verbs: ['残す'],
+    applies: ({ roles }) => isAnimate(roles.undergoer),
+    sense: createSense('置いていく=おいていく', 'godan'),
+  },
+  {
+    verbs: ['遊びに行く'],
+    applies: isTowardSpeaker,
+    sense: createSense('遊び=あそび に 来る=くる', 'kuru', 'に'),
+  },
+  {
+    verbs: ['連れて行く', '連れていく'],
+    applies: isTowardSpeaker,
+    sense: createSense('連れてくる=つれてくる', 'kuru'),
+  },
   { verbs: ['ついていく'], applies: isForSpeaker, sense: createSense('ついてくる', 'kuru', 'に') },
   { verbs: ['持ってくる'], applies: isTakenElsewhere, sense: createSense('持っていく=もっていく', 'godan') },
   { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['する'], applies: isManufacture, sense: createSense('作る=つくる', 'godan') },
-  { verbs: ['作る'], applies: hasIndefiniteObject, sense: createSense('する', 'suru') },
-  { verbs: ['始まる'], applies: ({ roles }) => isAnimate(roles.actor), sense: createSense('始める=はじめる', 'ichidan') },
-  { verbs: ['試す'], applies: (use) => isDeliberate(use) && !hasComplement(use), sense: createSense('試してみる=ためしてみる', 'ichidan') },
+  {
+    verbs: ['作る'],
+    applies: (use) => hasIndefiniteObject(use) || hasComplement(use),
+    sense: createSense('する', 'suru'),
+  },
+  {
+    verbs: ['始まる'],
+    applies: ({ roles }) => isAnimate(roles.actor),
+    sense: createSense('始める=はじめる', 'ichidan'),
+  },
+  {
+    verbs: ['試す'],
+    applies: (use) => isDeliberate(use) && !hasComplement(use),
+    sense: createSense('試してみる=ためしてみる', 'ichidan'),
+  },
   { verbs: ['感染する'], applies: isCaughtFromPerson, sense: createSense('うつされる', 'ichidan') },
   { verbs: ['感染する'], applies: isPassedOn, sense: createSense('うつす', 'godan', 'に') },
   { verbs: ['知る'], applies: isFoundOut, sense: createSense('分かる=わかる', 'godan', 'が') },

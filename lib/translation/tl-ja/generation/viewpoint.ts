@@ -1,8 +1,8 @@
 // The auxiliaries with which Japanese says how an event concerns the speaker.
-import { getPronoun, hasGoverningModal, listDependents } from '../analysis/features';
+import { getAspect, getPronoun, hasGoverningModal, listDependents } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import { PARA, SA } from '../grammar/prepositions';
-import { HELPFUL_VERBS, MISHAP_VERBS } from '../grammar/viewpoint-verbs';
+import { HARMFUL_VERBS, HELPFUL_VERBS, MISHAP_VERBS } from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { attach, inflect, makeInflectable, type Inflectable } from './phrase';
 import type { VerbUse } from './verb-senses';
@@ -17,8 +17,15 @@ function isFavour({ clause, verb, roles, tense, context }: VerbUse, japaneseVerb
   const recipients = listDependents(clause, 'oblique')
     .filter(({ preposition }) => preposition === SA || preposition === PARA)
     .map(({ phrase }) => phrase);
+  // "Tatawagan mo ba ako?" asks for a favour, whatever the verb.
+  const isAsked = context.isQuestion && getAspect(verb) === 'future' && getPronoun(roles.actor)?.person === 2;
+  const isHelpful =
+    HELPFUL_VERBS.has(japaneseVerb) ||
+    verb.entry.voice === 'beneficiary' ||
+    (isAsked && !HARMFUL_VERBS.has(japaneseVerb));
   return (
-    (HELPFUL_VERBS.has(japaneseVerb) || (verb.entry.voice === 'beneficiary' && !japaneseVerb.endsWith('くれる'))) &&
+    isHelpful &&
+    !japaneseVerb.endsWith('くれる') &&
     [roles.undergoer, ...recipients].some((phrase) => getPronoun(phrase)?.person === 1) &&
     (roles.actor !== undefined || (roles.isActorVoice && context.antecedent !== undefined)) &&
     getPronoun(roles.actor)?.person !== 1 &&
@@ -33,7 +40,8 @@ function isNews({ clause, tense, context }: VerbUse): boolean {
 
 /** The na- and ma- forms say that it was not intended. */
 function isMishap(use: VerbUse, japaneseVerb: string): boolean {
-  const isUnintended = use.verb.steps.includes('ability') || /^ma($|-|i)/.test(use.verb.entry.affixClass ?? '');
+  const isUnintended =
+    use.verb.steps.includes('ability') || /^ma($|-|i)/.test(use.verb.entry.affixClass ?? '');
   return isNews(use) && !use.context.isQuestion && isUnintended && MISHAP_VERBS.has(japaneseVerb);
 }
 

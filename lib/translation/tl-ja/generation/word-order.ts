@@ -19,7 +19,17 @@ import { adoptTopic, translateSubject } from './subject';
 /** The places in a clause, from left to right. */
 const POSITIONS = [
   'setOff',
-  'subject', 'time', 'adverb', 'indefiniteSubject', 'oblique', 'newSubject', 'complement', 'bodyPart', 'clause', 'collocation', 'manner',
+  'subject',
+  'time',
+  'adverb',
+  'indefiniteSubject',
+  'oblique',
+  'newSubject',
+  'complement',
+  'bodyPart',
+  'clause',
+  'collocation',
+  'manner',
   'preverbal',
 ] as const;
 
@@ -44,7 +54,12 @@ function getObliquePosition(
   return hasClass(phrase, 'time') && preposition !== KAYSA ? 'time' : 'oblique';
 }
 
-function placeConstituents(frame: Frame, topic: Oblique | undefined, isNegative: boolean, context: Context): PlacedPhrase[] {
+function placeConstituents(
+  frame: Frame,
+  topic: Oblique | undefined,
+  isNegative: boolean,
+  context: Context,
+): PlacedPhrase[] {
   const firstSaPhrase = frame.obliques.find(
     ({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'),
   );
@@ -57,7 +72,10 @@ function placeConstituents(frame: Frame, topic: Oblique | undefined, isNegative:
   });
   return [
     ...obliques,
-    ...frame.complements.map((constituent) => ({ constituent, position: constituent.isCollocated ? ('collocation' as const) : ('complement' as const) })),
+    ...frame.complements.map((constituent) => ({
+      constituent,
+      position: constituent.isCollocated ? ('collocation' as const) : ('complement' as const),
+    })),
   ]
     .filter(({ constituent }) => !isImpliedSpeaker(constituent, frame))
     .map(({ constituent, position }) => ({
@@ -92,7 +110,8 @@ function placeDependent(
     }
     case 'negator':
       return { position: 'adverb', phrase: join(dependent.negation === 'emphatic' ? '決して=けっして' : '') };
-    case 'modal': return { position: 'subject', phrase: join(dependent.modal.rule.adverb) };
+    case 'modal':
+      return { position: 'subject', phrase: join(dependent.modal.rule.adverb) };
     case 'quotation':
       return {
         position: 'clause',
@@ -129,21 +148,26 @@ function getSubjectPosition(frame: Frame, hasTopic: boolean, context: Context): 
 }
 
 /** もし announces a supposition that opens the sentence. */
-function translateSubordinate(subordinate: LinkedClause, context: Context): Phrase {
+function translateSubordinate(subordinate: LinkedClause, frame: Frame, context: Context): Phrase {
+  const explainsPast = frame.isPast === true && subordinate.conjunction.form === 'explanatory';
   const isSupposition = subordinate.conjunction === IF && context.level === 'main' && !context.isFormal;
-  return join(isSupposition ? 'もし' : '', translateSubordinateClause(subordinate, context));
+  return join(
+    isSupposition ? 'もし' : '',
+    translateSubordinateClause(subordinate, { ...context, explainsPast }),
+  );
 }
 
 export function translateBody(
   clause: Clause,
   frame: Frame,
   isNegative: boolean,
-  outerContext: Context,
+  clauseContext: Context,
 ): Phrase {
+  const outerContext = { ...clauseContext, explainsPast: false, isIdentification: false };
   const context = adoptTopic(frame, outerContext);
   const subject = translateSubject(clause, frame, isNegative, outerContext);
   const subordinates = join(
-    ...listSubordinates(clause).map((each) => translateSubordinate(each, context)),
+    ...listSubordinates(clause).map((each) => translateSubordinate(each, frame, context)),
   );
   const hasTopic = /は、?$/.test(subject.text);
   const encliticAdverbs = join(

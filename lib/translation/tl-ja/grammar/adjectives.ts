@@ -8,7 +8,10 @@ import { createTable, createWordSet, type Notation } from './table';
 export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
   '難しい|簡単|易しい|やさしい|大変|安全|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
     { form: 'nonPast', suffix: 'の は' },
-  '上手|優れた|素晴らしい|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': { form: 'nonPast', suffix: 'の が' },
+  '上手|優れた|素晴らしい|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': {
+    form: 'nonPast',
+    suffix: 'の が',
+  },
   '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },
   'いい|良い|よい|きれい': { form: 'nonPast', suffix: 'の が' },
   '本当|明らか|確か|確実': { form: 'explanatory', suffix: 'の は' },
@@ -67,6 +70,11 @@ export const ACTION_ADJECTIVES = createTable<JapaneseWord>({
 /** What an adjective becomes when it is said of the speaker, or asked of the listener. */
 export const FIRST_PERSON_ADJECTIVES = createTable<JapaneseWord>({
   怖がっている: { ja: '怖い', reading: 'こわい', wordClass: 'i-adjective' },
+});
+
+/** What the adjective of a feeling becomes when somebody else has it. */
+export const THIRD_PERSON_ADJECTIVES = createTable<JapaneseWord>({
+  怖い: { ja: '怖がっている', reading: 'こわがっている', wordClass: 'ichidan' },
 });
 
 /** What an adjective becomes when it is said of a person. */

@@ -33,6 +33,10 @@ export interface Modal {
   spoken?: Auxiliary;
   /** For a statement in talk whose actor is the listener. */
   listener?: Auxiliary;
+  /** For a verb whose event is still to come. */
+  prospective?: Auxiliary;
+  /** In a question with a question word, which asks for advice. */
+  advice?: Auxiliary;
   /** For a noun or an adjective. */
   descriptive?: Auxiliary;
   /** For a completed verb: dapat nagdala ka. */
@@ -88,6 +92,8 @@ const THINK = afterClause('plain', ' と 思う=おもう', 'godan');
 
 export const NOT_NECESSARILY = afterClause('attributive', ' わけ', 'noun', true);
 
+export const ADVICE = afterVerb('conditional', ' いい', 'i-adjective');
+export const ONLY = afterClause('attributive', ' だけ', 'noun');
 export const SOFTENER = afterClause('explanatory', ' の', 'noun');
 export const REGRET: Auxiliary = { ...afterVerb('conditional', ' よい', 'i-adjective'), isPast: true };
 export const ABOUT_TO: Auxiliary = { ...afterVerb('dictionary', ' ところ', 'noun'), isPast: true };
@@ -101,6 +107,8 @@ export const DESIRE: Modal = {
   predicate: { ja: '好き=すき', wordClass: 'na-adjective', particle: 'が' },
   hasExperiencer: true,
 };
+/** The speaker's offer, which a question ends with ましょうか in place of an auxiliary. */
+export const OFFER: Modal = { affirmative: WANT_OTHER, gloss: 'ましょうか' };
 export const PREFERENCE: Modal = {
   affirmative: afterVerb('dictionary', ' 方=ほう が いい', 'i-adjective'),
   hasExperiencer: true,
@@ -165,6 +173,7 @@ export const MODALS = createTable<Modal>({
     affirmative: MUST,
     unfulfilled: afterVerb('dictionary', ' べき', 'noun'),
     gloss: 'べき',
+    advice: ADVICE,
     negated: MUST_NOT,
     beforeNegation: MUST_NOT,
     permission: afterVerb('dictionary', ' べき', 'noun'),
@@ -205,7 +214,11 @@ export const MODALS = createTable<Modal>({
   },
   posible: { affirmative: POSSIBLY, isEvidential: true, cost: 0.3 },
   'parang|tila|para bang|animo': APPEARANCE,
-  mukha: { ...APPEARANCE, descriptive: afterClause('attributive', ' よう に 見える=みえる', 'ichidan') },
+  mukha: {
+    ...APPEARANCE,
+    prospective: afterVerb('continuative', 'そう', 'na-adjective'),
+    descriptive: afterClause('attributive', ' よう に 見える=みえる', 'ichidan'),
+  },
   'siguro|marahil|malamang|maybe': { affirmative: THINK, adverb: 'たぶん', isEvidential: true },
   'sa tingin ko|sa palagay ko|tingin ko|palagay ko|sa aking palagay|i think|sa opinyon ko': {
     affirmative: THINK,

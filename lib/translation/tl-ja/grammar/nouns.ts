@@ -49,6 +49,12 @@ export const SOMEONE: GrammaticalNoun = {
   semanticClass: 'person',
 };
 export const SOMETHING: GrammaticalNoun = { ja: '何か=なにか', negative: '何も=なにも' };
+export const SOMEWHERE: GrammaticalNoun = {
+  ja: 'どこか',
+  negative: 'どこにも',
+  semanticClass: 'place',
+  isAdverbial: true,
+};
 export const EVERYTHING: GrammaticalNoun = { ja: 'すべて' };
 export const EVERYONE: GrammaticalNoun = { ja: 'みんな', semanticClass: 'person' };
 const ONESELF: GrammaticalNoun = { ja: '自分=じぶん', semanticClass: 'person' };
@@ -153,6 +159,7 @@ export interface Determiner {
 }
 
 export const MANY: Determiner = { ja: '多く=おおく の', floated: 'たくさん' };
+export const NOT_EVEN_ONE: Determiner = { ja: '一つ=ひとつ の', floated: '一つ=ひとつ も' };
 export const ANY: Determiner = { ja: '何らか=なんらか の', floated: '' };
 
 export const DETERMINERS = createTable<Determiner>({
@@ -171,7 +178,7 @@ export const DETERMINERS = createTable<Determiner>({
   'iilan|ilan-ilan': { ja: 'いくつか の' },
   'the|a|an': { ja: '', isComplete: true },
   'iba|iba pa': { ja: '他=ほか の' },
-  'kahit isa|ni isa': { ja: '一つ=ひとつ の', floated: '一つ=ひとつ も' },
+  'kahit isa|ni isa': NOT_EVEN_ONE,
   'isa pa': { ja: 'もう 一つ=ひとつ の' },
   "iba't iba|iba-iba|ibat iba|sari-sari": { ja: 'さまざま な' },
   'anuman|alinman|sinuman': ANY,

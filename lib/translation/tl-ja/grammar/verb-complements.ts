@@ -5,7 +5,7 @@ import { createTable, createWordSet, type Notation } from './table';
 
 /** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
 export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
-  '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'continuative', suffix: 'に' },
+  '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'nonPast', suffix: 'ため に' },
   '言う|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
     { form: 'nonPast', suffix: 'よう に' },
   '禁じる|禁止する|許可する|許す|拒否する|断る|認める': { form: 'nonPast', suffix: 'こと を' },
@@ -14,8 +14,8 @@ export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '学ぶ|覚える|習う|教える': { form: 'nonPast', suffix: '方法=ほうほう を' },
   '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
   約束する: { form: 'nonPast', suffix: 'と' },
-'うれしく思う|喜ぶ|疲れる|驚く|感謝する|楽しむ|安心する': { form: 'te', suffix: '' },
-'飽きる|慣れている': { form: 'nonPast', suffix: 'の に' },
+  'うれしく思う|喜ぶ|疲れる|驚く|感謝する|楽しむ|安心する': { form: 'te', suffix: '' },
+  '飽きる|慣れている': { form: 'nonPast', suffix: 'の に' },
 });
 
 /** Verbs that become an auxiliary of their complement: nagsimulang umulan, 降り始めた. */
@@ -39,6 +39,7 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
     suffix: ' の が 怖い=こわい',
     wordClass: 'i-adjective',
   },
+  放っておく: { after: { verbForm: 'causative' }, suffix: '', wordClass: 'ichidan' },
   できる: { after: { verbForm: 'dictionary' }, suffix: ' こと が できる', wordClass: 'ichidan' },
   '確かめる|確認する|保証する': {
     after: { verbForm: 'dictionary' },
@@ -58,7 +59,9 @@ export const ADVERBIAL_VERBS = createTable<Notation>({
 export const MOTION_VERBS = createWordSet('行く 来る 帰る 戻る 出かける 寄る');
 
 /** Their infinitive complement is what the addressee is to do. */
-export const COMMANDING_VERBS = createWordSet('言う 伝える 頼む お願いする 助言する 命じる 指示する 求める 勧める 注意する');
+export const COMMANDING_VERBS = createWordSet(
+  '言う 伝える 頼む お願いする 助言する 命じる 指示する 求める 勧める 注意する',
+);
 
 /** Their ang phrase is the object of a complement that lacks one. */
 export const OBJECT_SHARING_VERBS = createWordSet(

@@ -14,7 +14,7 @@ export const GOAL_VERBS = createWordSet(`
 export const PLACE_PARTICLES = createTable<Notation>({
   '歩く|通る|渡る|曲がる|飛ぶ|散歩する|走る|出発する|去る|辞める|卒業する|降りる|訪ねる|訪れる|訪問する|休む|欠席する|出る':
     'を',
-  '離れる|取り出す|取り除く|外す|盗む': 'から',
+  '出てくる|離れる|取り出す|取り除く|外す|盗む': 'から',
 });
 
 /** A sa phrase of person is the source of these. */
@@ -30,7 +30,7 @@ export const STATIVE_VERBS = createWordSet(`
 
 /** These describe a present state only with ている. */
 export const RESULT_VERBS = createWordSet(
-  '知る 住む 愛する 持つ 覚える 着る 履く はく かぶる かける つける はめる',
+  '知る 住む 通う 愛する 持つ 覚える 着る 履く はく かぶる かける つける はめる',
 );
 
 /** Nobody does these on purpose, so they take no potential form and are no command. */
@@ -130,7 +130,26 @@ export const DURATIVE_VERBS = createWordSet(
 );
 
 /** "Already?" with these asks whether it has ever happened. */
-export const LIFE_EVENT_VERBS = createWordSet('診断する 診断される 入院する 手術する 手術を受ける 輸血する 妊娠する 外国に行く');
+export const LIFE_EVENT_VERBS = createWordSet(
+  '診断する 診断される 入院する 手術する 手術を受ける 輸血する 妊娠する 外国に行く',
+);
 
 /** Their sa phrase is a matter rather than a place, even when it is dito or doon. */
-export const ATTITUDE_VERBS = createWordSet('慣れる 賛成する 同意する 反対する 満足する 驚く 飽きる 気づく 答える');
+export const ATTITUDE_VERBS = createWordSet(
+  '慣れる 賛成する 同意する 反対する 満足する 驚く 飽きる 気づく 答える',
+);
+
+/** With naka-, these name the posture that somebody is in, rather than the move into it. */
+export const POSTURE_VERBS = createWordSet(
+  '立つ 立ち上がる 座る 並ぶ 横になる 寄りかかる 顔を出す 見る ひざまずく 眺める',
+);
+
+/** These change by degrees, so that the ongoing aspect with na says that the change has set in. */
+export const GRADUAL_VERBS = createWordSet(
+  '治る 冷える 曇る 晴れる 増える 減る 強まる 弱まる 疲れる 慣れる 上がる 下がる 太る 痩せる 腫れる 悪化する 回復する 近づく 伸びる 乾く',
+);
+
+/** A state after these is what the actor found. */
+export const OBSERVATION_VERBS = createWordSet(
+  '行く 来る 着く 見る 探す 開ける 入る 訪ねる 訪れる 調べる 電話する',
+);

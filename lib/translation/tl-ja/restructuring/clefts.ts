@@ -15,8 +15,9 @@ import {
   namesAction,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
-import type { Dependent, Modifier } from '../analysis/tree';
-import { MANY, SOMEONE, SOMETHING } from '../grammar/nouns';
+import type { Clause, Dependent, Modifier, NounPhrase } from '../analysis/tree';
+import { MANY, SOMEONE, SOMETHING, SOMEWHERE } from '../grammar/nouns';
+import { MOTION_VERBS } from '../grammar/verb-complements';
 import {
   createArgument,
   mergeClauses,
@@ -25,6 +26,27 @@ import {
   withoutSubject,
   type Rewrite,
 } from './editing';
+
+/** "Ikaw ba ang tumawag?" asks who it was, and keeps its cleft: 電話したのはあなたですか. */
+function identifiesActor(clause: Clause, focus: NounPhrase, inner: Clause): boolean {
+  const verb = getVerb(inner);
+  return (
+    getPronoun(focus)?.person !== undefined &&
+    verb !== undefined &&
+    ['completed', 'unmarked'].includes(getAspect(verb)) &&
+    listDependents(inner, 'modal').length === 0 &&
+    clause.dependents.length === 1 &&
+    clause.enclitics.every((enclitic) => enclitic === 'ba' || enclitic === 'po')
+  );
+}
+
+/** ilan counts people when it stands for those who do something: Ilan ang pupunta? */
+function countActors(focus: NounPhrase, subject: NounPhrase): NounPhrase {
+  const { head } = focus;
+  return head.type === 'amount' && !head.unit && hasClass(subject, 'person')
+    ? { ...focus, head: { ...head, unit: { counter: '人=にん', semanticClass: 'person' } } }
+    : focus;
+}
 
 /** "Ano ang binili mo?" and "Ako ang bumili" → 何を買いましたか, 私が買いました. */
 export const undoCleft: Rewrite = (clause) => {
@@ -49,6 +71,7 @@ export const undoCleft: Rewrite = (clause) => {
     (inner.predicate.type === 'adjective' && !isQuestionPhrase(phrase) && !isAnimate(phrase))
   )
     return undefined;
+  if (identifiesActor(clause, phrase, inner)) return undefined;
   const enclitics = clause.enclitics.filter(
     (enclitic) => enclitic === 'lang' && !clause.enclitics.includes('na'),
   );
@@ -57,7 +80,7 @@ export const undoCleft: Rewrite = (clause) => {
     [
       ...withoutSubject(clause),
       createArgument('ang', {
-        ...phrase,
+        ...countActors(phrase, subject.phrase),
         isFocused: true,
         enclitics: [...(phrase.enclitics ?? []), ...enclitics],
       }),
@@ -116,10 +139,14 @@ export const undoExistentialRelative: Rewrite = (clause) => {
     listArguments(inner, 'ng').some((argument) => !isActorVoice && getPronoun(argument.phrase))
   )
     return undefined;
+  // "May nakakaintindi ba ng Ingles?" asks whether such a person is present: 分かる人はいますか.
+  const asksForPerson = isActorVoice && clause.enclitics.includes('ba') && verb.span.key.startsWith('nakaka');
+  if (asksForPerson) return undefined;
+  const isPlace = !isActorVoice && MOTION_VERBS.has(verb.entry.senses[0].ja);
   const isThing = !isActorVoice || !hasClass(phrase, 'person');
   const indefinite = createNounPhrase({
     type: 'grammatical',
-    noun: { rule: isThing ? SOMETHING : SOMEONE, span: NO_SPAN },
+    noun: { rule: isPlace ? SOMEWHERE : isThing ? SOMETHING : SOMEONE, span: NO_SPAN },
   });
   if (isHeadless && (phrase.modifiers.length > 0 || (existential.amount && isActorVoice))) return undefined;
   const noun = isHeadless

@@ -1,18 +1,37 @@
 // How long something has lasted, and since when.
-import { getSubject, getVerb, hasClass, listDependents } from '../analysis/features';
+import {
+  addDependents,
+  getSubject,
+  getVerb,
+  hasClass,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Dependent, NounPhrase } from '../analysis/tree';
 import { MULA, SA } from '../grammar/prepositions';
 import { BECOME } from '../grammar/pseudo-verbs';
-import { NO_SPAN, replaceDependent, type Rewrite } from './editing';
+import { NO_SPAN, removeDependents, replaceDependent, type Rewrite } from './editing';
 
 /** "Tatlong taon na mula nang dumating ako" → 来てから3年になります. */
 export const readAsElapsedTime: Rewrite = (clause) => {
   const { predicate } = clause;
-  const hasStart = listDependents(clause, 'subordinate').some(({ conjunction }) => conjunction.suffix.startsWith('から'));
-  if (!hasStart || predicate.type !== 'nominal' || getSubject(clause)) return undefined;
+  const start = listDependents(clause, 'subordinate').find(({ conjunction }) =>
+    conjunction.suffix.startsWith('から'),
+  );
+  if (!start || predicate.type !== 'nominal') return undefined;
+  const [subject] = listArguments(clause, 'ang');
+  // A subject after the clause is that clause's own.
+  if (
+    subject &&
+    !getSubject(start.clause) &&
+    clause.dependents.indexOf(subject) > clause.dependents.indexOf(start)
+  ) {
+    const completed = { ...start, clause: addDependents(start.clause, subject) };
+    return readAsElapsedTime(removeDependents(replaceDependent(clause, start, completed), subject));
+  }
   const { head } = predicate.phrase;
-  if (head.type !== 'amount' || !hasClass(predicate.phrase, 'time')) return undefined;
+  if (subject || head.type !== 'amount' || !hasClass(predicate.phrase, 'time')) return undefined;
   const { approximator } = head.quantity;
   const quantity = { ...head.quantity, approximator: approximator?.isAgo ? undefined : approximator };
   const phrase: NounPhrase = { ...predicate.phrase, head: { ...head, quantity } };
@@ -24,7 +43,8 @@ export const readAsElapsedTime: Rewrite = (clause) => {
 /** "Kahapon pa masakit" has lasted since then: 昨日から痛いです. */
 export const readPaAsSince: Rewrite = (clause) => {
   const start = listDependents(clause, 'oblique').find(
-    ({ preposition, phrase: { head } }) => preposition === SA && head.type === 'grammatical' && head.noun.rule.isPast,
+    ({ preposition, phrase: { head } }) =>
+      preposition === SA && head.type === 'grammatical' && head.noun.rule.isPast,
   );
   const isLasting = getVerb(clause)?.steps.includes('ongoing') ?? clause.predicate.type !== 'nominal';
   const isFirst = start !== undefined && clause.dependents[0] === start;

@@ -29,9 +29,22 @@ import { distributeOperators, listAvoidedActions, readNotOnly } from './coordina
 import { readAsElapsedTime, readPaAsSince } from './elapsed-time';
 import { readAsOnly } from './exceptions';
 import { readIntervalAsChange } from './intervals';
-import { linkExcess, linkPurpose, linkResult } from './links';
-import { dropRepeatedAddressee, lowerObject, readBareVerbAsObjectVoice, readSaAsPartitive, releaseTheme } from './participants';
-import { readAsAccident, readAsSuggestion, readVerbAsManner, selectDurationSense } from './verbs';
+import { attachPurposeToNoun, linkExcess, linkPurpose, linkResult } from './links';
+import {
+  dropRepeatedAddressee,
+  lowerObject,
+  readBareVerbAsObjectVoice,
+  readSaAsPartitive,
+  releaseTheme,
+} from './participants';
+import { raisePredicativeSubject } from './predicatives';
+import {
+  readAsAccident,
+  readAsOffer,
+  readAsSuggestion,
+  readVerbAsManner,
+  selectDurationSense,
+} from './verbs';
 
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
@@ -53,6 +66,7 @@ const REWRITES = [
   undoExistentialRelative,
   readAdjectiveAsManner,
   raiseSubject,
+  raisePredicativeSubject,
   // A cleft or an existential hides these constructions until it is undone.
   readSaAsPartitive,
   readBareVerbAsObjectVoice,
@@ -66,9 +80,14 @@ const REWRITES = [
   readAsElapsedTime,
   readPaAsSince,
   linkExcess,
+  attachPurposeToNoun,
   linkPurpose,
   linkResult,
-  readVerbAsManner, readAsSuggestion, readAsAccident, selectDurationSense,
+  readVerbAsManner,
+  readAsSuggestion,
+  readAsOffer,
+  readAsAccident,
+  selectDurationSense,
   readIntervalAsChange,
   listAvoidedActions,
   distributeOperators,

@@ -5,6 +5,7 @@ import {
   getPronoun,
   getSubject,
   getVerb,
+  hasClass,
   hasGoverningModal,
   isAnimate,
   isInfinitiveClause,
@@ -12,12 +13,12 @@ import {
   listDependents,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
-import type { Clause } from '../analysis/tree';
+import type { Clause, Modifier } from '../analysis/tree';
 import { IN_ORDER_TO, ON_DOING, RESULT, SUBORDINATORS, WHEN } from '../grammar/conjunctions';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
-import { replaceDependent, type Rewrite } from './editing';
+import { removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
 
 const WHENEVER = SUBORDINATORS.get('kapag');
 
@@ -54,7 +55,9 @@ export const linkResult: Rewrite = (clause) => {
 
 /** A purpose is an errand (助けに行く), an act of the same actor (ために), or an outcome (ように). */
 export const linkPurpose: Rewrite = (clause) => {
-  const purpose = listDependents(clause, 'subordinate').find(({ conjunction }) => conjunction === IN_ORDER_TO);
+  const purpose = listDependents(clause, 'subordinate').find(
+    ({ conjunction }) => conjunction === IN_ORDER_TO,
+  );
   const verb = purpose && getVerb(purpose.clause);
   if (!verb || isNegated(purpose.clause)) return undefined;
   const subject = getSubject(purpose.clause);
@@ -62,7 +65,7 @@ export const linkPurpose: Rewrite = (clause) => {
   const isOutcome =
     subject !== undefined &&
     (isActorVoice
-      ? !isAnimate(subject) || getPronoun(subject)?.person === 2
+      ? !getPronoun(subject)?.person || getPronoun(subject)?.person === 2
       : isPotentive(verb.entry) && isAnimate(subject));
   if (isOutcome)
     return replaceDependent(clause, purpose, {
@@ -78,12 +81,17 @@ export const linkPurpose: Rewrite = (clause) => {
     purpose.clause.dependents.length <= 1;
   if (isErrand) return replaceDependent(clause, purpose, { type: 'complement', clause: purpose.clause });
   // Without `isPunctual`, the verb is not taken for an event that befalls its object.
-  return replaceDependent(clause, purpose, { ...purpose, conjunction: { ...IN_ORDER_TO, isPunctual: isActorVoice } });
+  return replaceDependent(clause, purpose, {
+    ...purpose,
+    conjunction: { ...IN_ORDER_TO, isPunctual: isActorVoice },
+  });
 };
 
 /** "Masyadong mabigat para buhatin" denies the second verb: 重すぎて、持ち上げられません. */
 export const linkExcess: Rewrite = (clause) => {
-  const purpose = listDependents(clause, 'subordinate').find(({ conjunction }) => conjunction === IN_ORDER_TO);
+  const purpose = listDependents(clause, 'subordinate').find(
+    ({ conjunction }) => conjunction === IN_ORDER_TO,
+  );
   const verb = purpose && getVerb(purpose.clause);
   const isExcessive = listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key === 'masyado');
   if (!verb || !isExcessive || clause.predicate.type !== 'adjective') return undefined;
@@ -98,4 +106,25 @@ export const linkExcess: Rewrite = (clause) => {
     conjunction: { form: 'te', suffix: '、' },
     clause: inability,
   });
+};
+
+/** In "Wala akong oras para magluto", the purpose describes the noun: 料理する時間. */
+export const attachPurposeToNoun: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const purpose = listDependents(clause, 'subordinate').find(
+    ({ conjunction }) => conjunction === IN_ORDER_TO,
+  );
+  if (!purpose || purpose.isFronted || !isInfinitiveClause(purpose.clause)) return undefined;
+  if ((predicate.type !== 'existential' && predicate.type !== 'nominal') || !predicate.phrase)
+    return undefined;
+  const isMeans = hasClass(predicate.phrase, 'time', 'money', 'abstract', 'place');
+  if (!isMeans || predicate.phrase.head.type !== 'word') return undefined;
+  const verb = getVerb(purpose.clause);
+  if (!verb) return undefined;
+  const action = replaceVerb(purpose.clause, { ...verb, steps: ['future'] });
+  const modifiers: Modifier[] = [...predicate.phrase.modifiers, { type: 'relative', clause: action }];
+  return {
+    ...removeDependents(clause, purpose),
+    predicate: { ...predicate, phrase: { ...predicate.phrase, modifiers } },
+  };
 };

@@ -1,9 +1,18 @@
 // Verbs that Japanese replaces in one construction.
-import { getAspect, getPronoun, getSubject, getVerb, hasClass, isInfinitiveClause, listArguments, listDependents } from '../analysis/features';
+import {
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isInfinitiveClause,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
-import { SUGGESTION } from '../grammar/modals';
+import { DESIRE, OFFER, SUGGESTION } from '../grammar/modals';
 import { ADVERBIAL_VERBS } from '../grammar/verb-complements';
 import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
@@ -34,7 +43,13 @@ export const readAsAccident: Rewrite = (clause) => {
   const [negator] = listDependents(clause, 'negator');
   const [complement] = listDependents(clause, 'complement');
   const action = complement && getVerb(complement.clause);
-  if (verb?.entry.root !== 'sadya' || !negator || negator.negation === 'prohibitive' || !complement || !action)
+  if (
+    verb?.entry.root !== 'sadya' ||
+    !negator ||
+    negator.negation === 'prohibitive' ||
+    !complement ||
+    !action
+  )
     return undefined;
   const manner: Dependent = {
     type: 'manner',
@@ -71,11 +86,26 @@ export const readAsSuggestion: Rewrite = (clause) => {
   const why = listDependents(clause, 'adverb').find(({ adverb }) => adverb.span.key === 'bakit');
   const [negator] = listDependents(clause, 'negator');
   if (!verb || !why || !negator || listDependents(clause, 'modal').length > 0) return undefined;
-  const isDeliberate = getAspect(verb) === 'infinitive' && !isPotentive(verb.entry) && !verb.steps.includes('ability');
+  const isDeliberate =
+    getAspect(verb) === 'infinitive' && !isPotentive(verb.entry) && !verb.steps.includes('ability');
   const isListener = listArguments(clause, verb.entry.voice === 'actor' ? 'ang' : 'ng').some(
     ({ phrase }) => getPronoun(phrase)?.person === 2,
   );
   if (!isDeliberate || !isListener || verb.entry.affixClass === 'ma') return undefined;
   const suggestion: Dependent = { type: 'modal', modal: { rule: SUGGESTION, span: why.adverb.span } };
   return removeDependents(replaceDependent(clause, why, suggestion), negator);
+};
+
+/** "Gusto mo bang tulungan kita?" offers to do it: 手伝いましょうか. */
+export const readAsOffer: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const desire = listDependents(clause, 'modal').find(({ modal }) => modal.rule === DESIRE);
+  const experiencer = listArguments(clause, 'ng').find(({ isExperiencer }) => isExperiencer);
+  if (!verb || !desire || !experiencer || getPronoun(experiencer.phrase)?.person !== 2) return undefined;
+  const isSpeakerActor = listArguments(clause, verb.entry.voice === 'actor' ? 'ang' : 'ng').some(
+    ({ phrase }) => getPronoun(phrase)?.person === 1,
+  );
+  if (!isSpeakerActor || !clause.enclitics.includes('ba') || isNegated(clause)) return undefined;
+  const offer: Dependent = { ...desire, modal: { ...desire.modal, rule: OFFER } };
+  return removeDependents(replaceDependent(clause, desire, offer), experiencer);
 };

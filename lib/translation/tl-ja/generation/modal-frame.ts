@@ -1,0 +1,90 @@
+// A modal that has a noun and no verb: gusto ko ng kape, bawal ang aso.
+import {
+  getPronoun,
+  getSubject,
+  isAnimate,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import type { Clause, Match, NounPhrase } from '../analysis/tree';
+import { AVERSION, DESIRE, type Modal } from '../grammar/modals';
+import { SA } from '../grammar/prepositions';
+import type { Context, Frame } from './context';
+import { join, makeInflectable, translateSpan } from './phrase';
+import { hasPastAdverbial } from './tense';
+
+type ModalPredicate = NonNullable<Modal['predicate']>;
+
+const WANT: ModalPredicate = { ja: '欲しい=ほしい', wordClass: 'i-adjective', particle: 'が' };
+/** Japanese reports somebody else's wish as behaviour. */
+const SHOW_WANT: ModalPredicate = {
+  ja: '欲しがっている=ほしがっている',
+  wordClass: 'ichidan',
+  particle: 'を',
+};
+/** "Kung gusto mo" has no object: よかったら. */
+const PLEASE: ModalPredicate = { ja: 'いい', wordClass: 'i-adjective', particle: 'が' };
+
+function findExperiencer(clause: Clause, rule: Modal, context: Context): NounPhrase | undefined {
+  const angPhrase = getSubject(clause);
+  if (!rule.hasExperiencer) return angPhrase;
+  const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
+  const hasObjectElsewhere =
+    angPhrase !== undefined ||
+    context.antecedent !== undefined ||
+    ngPhrases.length > 1 ||
+    (rule === AVERSION && listDependents(clause, 'oblique').some(({ phrase }) => isAnimate(phrase)));
+  return (
+    ngPhrases.find((phrase) => getPronoun(phrase)?.person) ??
+    (hasObjectElsewhere ? (ngPhrases.find(isAnimate) ?? ngPhrases[0]) : undefined)
+  );
+}
+
+/** An indefinite object is wanted, and a definite one liked. */
+function selectDesire(
+  clause: Clause,
+  experiencer: NounPhrase | undefined,
+  objects: readonly NounPhrase[],
+  context: Context,
+): ModalPredicate | undefined {
+  const person = experiencer && (getPronoun(experiencer)?.person ?? 3);
+  if (objects.length === 0)
+    return context.isPunctual && person === 2 && !isNegated(clause) ? PLEASE : undefined;
+  const isWanted = objects.some(
+    (phrase) =>
+      (phrase !== getSubject(clause) && !phrase.isPlural) ||
+      (isQuestionPhrase(phrase) && phrase.head.type === 'grammatical' && !isAnimate(phrase)),
+  );
+  if (!isWanted) return undefined;
+  return person === 3 && context.level === 'main' && listDependents(clause, 'modal').length === 0
+    ? SHOW_WANT
+    : WANT;
+}
+
+export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, context: Context): Frame {
+  const angPhrase = getSubject(clause);
+  const experiencer = findExperiencer(clause, rule, context);
+  const targets = listDependents(clause, 'oblique').filter(
+    ({ preposition, phrase }) => rule === AVERSION && preposition === SA && !angPhrase && isAnimate(phrase),
+  );
+  const objects = [
+    ...targets.map(({ phrase }) => phrase),
+    ...(rule.hasExperiencer && angPhrase ? [angPhrase] : []),
+    ...listArguments(clause, 'ng')
+      .map(({ phrase }) => phrase)
+      .filter((phrase) => phrase !== experiencer),
+  ];
+  const desire = rule === DESIRE ? selectDesire(clause, experiencer, objects, context) : undefined;
+  const { ja = '', wordClass = 'noun', particle = 'が' } = desire ?? rule.predicate ?? {};
+  return {
+    subject: desire === PLEASE ? undefined : experiencer,
+    omitsSubject: (rule !== DESIRE && rule !== AVERSION) || desire !== undefined,
+    complements: objects.map((phrase) => ({ phrase, particle })),
+    obliques: listDependents(clause, 'oblique').filter((oblique) => !targets.includes(oblique)),
+    preverbal: join(rule.adverb),
+    predicate: makeInflectable(translateSpan(span, ja), wordClass),
+    isPast: hasPastAdverbial(clause),
+  };
+}

@@ -1,0 +1,20 @@
+// A state has no aspect in Tagalog, and takes its tense from the event that it goes with.
+import { getPronoun, getSubject, hasClass, listDependents } from '../analysis/features';
+import type { Clause } from '../analysis/tree';
+import { OBSERVATION_VERBS } from '../grammar/verbs';
+import type { Context } from './context';
+
+/** Whether `clause` is a state that explains a past event (寒かったので), or that its actor then found (閉まっていました). */
+export function inheritsPast(clause: Clause, context: Context): boolean {
+  const isState = clause.predicate.type === 'adjective' || clause.predicate.type === 'existential';
+  const hasOwnTime =
+    listDependents(clause, 'oblique').some(({ phrase }) => hasClass(phrase, 'time')) ||
+    clause.enclitics.some((enclitic) => enclitic === 'na' || enclitic === 'pa');
+  if (!isState || hasOwnTime || listDependents(clause, 'modal').length > 0) return false;
+  if (context.explainsPast) return true;
+  // "Uminom ako ng gamot pero masakit ang ulo ko" may describe the present, so a state of a person is left as it is.
+  const subject = getSubject(clause);
+  const isPersonal = getPronoun(subject) !== undefined || hasClass(subject, 'person', 'body', 'illness');
+  const previous = context.precedingFrame;
+  return previous?.isPast === true && OBSERVATION_VERBS.has(previous.governor?.verb ?? '') && !isPersonal;
+}
