@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Typography } from '@/components/ui/typography';
 import { PALETTES } from '@/lib/theme';
+import type { PdfLabels } from '@/lib/translation/pdf-html';
 import {
   formatShareText,
   getTextIn,
   listColumnLanguages,
   listParagraphRows,
-  type PdfLabels,
   type ShareContent,
 } from '@/lib/translation/share-content';
 

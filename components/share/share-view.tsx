@@ -17,12 +17,8 @@ import { useReadingAids } from '@/hooks/use-settings';
 import { getTargetLanguage } from '@/lib/language';
 import { getExportFileName } from '@/lib/translation/export-file-name';
 import { isLongResult, type TranslationRecord } from '@/lib/translation/result';
-import {
-  createPdfHtml,
-  formatShareText,
-  selectShareContent,
-  type PdfLabels,
-} from '@/lib/translation/share-content';
+import { createPdfHtml, type PdfLabels } from '@/lib/translation/pdf-html';
+import { formatShareText, selectShareContent } from '@/lib/translation/share-content';
 
 import { BACKGROUND_COLORS, BackgroundPicker, type BackgroundName } from './background-picker';
 import { findCardFontSize, ShareCard } from './share-card';

@@ -18,7 +18,7 @@ import { DOCUMENT_ERROR_CODES, MAX_CHARACTER_COUNT, MAX_EXPANDED_BYTES, MAX_FILE
 // The first import compiles pdf.js.
 beforeAll(() => import('./pdf/read-pdf'), 300_000);
 
-function extract(name: string, bytes: Uint8Array) {
+function extractFile(name: string, bytes: Uint8Array) {
   return extractParagraphs(createPickedFile(name, bytes));
 }
 
@@ -46,32 +46,32 @@ describe('plain text', () => {
     ['EUC-JP', false],
   ])('reads %s (byte order mark: %s)', async (encoding, addBOM) => {
     const bytes = iconv.encode(JAPANESE_NOTICE.join('\n'), encoding, { addBOM });
-    expect(await extract('notice.txt', bytes)).toEqual(JAPANESE_NOTICE);
+    expect(await extractFile('notice.txt', bytes)).toEqual(JAPANESE_NOTICE);
   });
 
   test('reads a Shift_JIS file of one word', async () => {
-    expect(await extract('note.txt', Uint8Array.of(0x93, 0xfa, 0x96, 0x7b))).toEqual(['日本']);
+    expect(await extractFile('note.txt', Uint8Array.of(0x93, 0xfa, 0x96, 0x7b))).toEqual(['日本']);
   });
 
   test('reads Windows-1252', async () => {
     const lines = ['Kumusta ka na, Señora?', 'Kami’y darating sa Las Piñas sa Lunes ng umaga.'];
-    expect(await extract('letter.txt', iconv.encode(lines.join('\n'), 'windows-1252'))).toEqual(lines);
+    expect(await extractFile('letter.txt', iconv.encode(lines.join('\n'), 'windows-1252'))).toEqual(lines);
   });
 
   test.each(['\n', '\r\n', '\r', '\n \n\n'])('ends a paragraph at %j', async (lineEnding) => {
-    expect(await extract('a.txt', Buffer.from(`isa${lineEnding}dalawa${lineEnding}`))).toEqual([
+    expect(await extractFile('a.txt', Buffer.from(`isa${lineEnding}dalawa${lineEnding}`))).toEqual([
       'isa',
       'dalawa',
     ]);
   });
 
   test('accepts an upper-case extension', async () => {
-    expect(await extract('NOTICE.TXT', createShiftJisNotice())).toEqual(JAPANESE_NOTICE);
+    expect(await extractFile('NOTICE.TXT', createShiftJisNotice())).toEqual(JAPANESE_NOTICE);
   });
 
   test('accepts exactly the maximum number of characters', async () => {
     const text = '家'.repeat(MAX_CHARACTER_COUNT);
-    expect(await extract('a.txt', Buffer.from(text))).toEqual([text]);
+    expect(await extractFile('a.txt', Buffer.from(text))).toEqual([text]);
   });
 });
 
@@ -102,7 +102,7 @@ describe('refusals', () => {
       () => createPdfFromStreams([Buffer.alloc(MAX_EXPANDED_BYTES + 1, ' ')]),
     ],
   ])('gives %s for %s', async (code, _description, name, createBytes) => {
-    await expect(extract(name, createBytes())).rejects.toMatchObject({ code });
+    await expect(extractFile(name, createBytes())).rejects.toMatchObject({ code });
   });
 
   test('refuses an over-size file without reading it', async () => {
@@ -128,7 +128,7 @@ describe.each([
 
   test('ends in text or a typed error', async () => {
     const property = fc.asyncProperty(fc.oneof(truncated, mutated), (bytes) =>
-      extract(name, bytes).then(
+      extractFile(name, bytes).then(
         (paragraphs) => paragraphs.length > 0,
         (error) => error instanceof CodedError && DOCUMENT_ERROR_CODES.includes(error.code),
       ),

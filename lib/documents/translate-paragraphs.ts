@@ -51,7 +51,7 @@ export async function translateParagraphs({
   onChange,
 }: ParagraphJob): Promise<void> {
   const current = [...paragraphs];
-  function update(index: number, paragraph: Paragraph): void {
+  function setParagraph(index: number, paragraph: Paragraph): void {
     current[index] = paragraph;
     if (!signal.aborted) onChange([...current]);
   }
@@ -61,15 +61,15 @@ export async function translateParagraphs({
     if (signal.aborted) return;
     if (paragraph.status === 'translated') continue;
     const { source } = paragraph;
-    update(index, { source, status: 'translating' });
+    setParagraph(index, { source, status: 'translating' });
     try {
-      update(index, { source, status: 'translated', result: await translateText(source) });
+      setParagraph(index, { source, status: 'translated', result: await translateText(source) });
       failureCount = 0;
     } catch (error) {
       if (signal.aborted) return;
       const code = getErrorCode(error, TRANSLATION_ERROR_CODES, 'failed');
       const isParagraphFailure = code === 'failed' || code === 'refused';
-      update(index, isParagraphFailure ? { source, status: 'failed' } : paragraph);
+      setParagraph(index, isParagraphFailure ? { source, status: 'failed' } : paragraph);
       if (!isParagraphFailure || ++failureCount === MAX_CONSECUTIVE_FAILURE_COUNT) throw error;
     }
     await yieldToEventLoop();

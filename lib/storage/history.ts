@@ -1,7 +1,7 @@
 import type { WordReference } from '@/lib/dictionary/word-reference';
 
 import { awardBadges } from './badges';
-import { deleteRows, type DeletedRows } from './rows';
+import { deleteRows, queryNumber, type DeletedRows } from './rows';
 import type { SqlReader, Transaction } from './user-database';
 
 export interface HistoryItem extends WordReference {
@@ -27,9 +27,8 @@ export function listHistory(database: SqlReader, limit: number): Promise<History
   );
 }
 
-export async function countLookups(database: SqlReader): Promise<number> {
-  const [row] = await database.queryRows<{ count: number }>('SELECT count(*) AS count FROM history');
-  return row?.count ?? 0;
+export function countLookups(database: SqlReader): Promise<number> {
+  return queryNumber(database, 'SELECT count(*) AS value FROM history');
 }
 
 export async function deleteEntryHistory(transaction: Transaction, entryId: string): Promise<DeletedRows[]> {

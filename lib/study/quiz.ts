@@ -1,5 +1,5 @@
 import type { Entry } from '@/lib/dictionary/entry';
-import { sortByScore } from '@/lib/dictionary/search/matches';
+import { sortByScore } from '@/lib/sort-by-score';
 
 import type { StudyContext } from './context';
 import { shuffleItems } from './random';

@@ -1,4 +1,4 @@
-import { sortByScore } from '@/lib/dictionary/search/matches';
+import { sortByScore } from '@/lib/sort-by-score';
 
 /** Returns a number in [0, 1), as Math.random does. */
 export type RandomSource = () => number;

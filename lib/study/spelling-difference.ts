@@ -1,9 +1,9 @@
 import type { Entry } from '@/lib/dictionary/entry';
-import { sortByScore } from '@/lib/dictionary/search/matches';
 import { getSpokenText } from '@/lib/dictionary/sense-text';
 import { containsJapanese, containsKanji, normalizeJapanese } from '@/lib/japanese/kana';
 import { getSenseRomaji, transliterateKana } from '@/lib/japanese/romaji';
 import type { Language } from '@/lib/language';
+import { sortByScore } from '@/lib/sort-by-score';
 
 /** A text, split around the span in which it differs from another. */
 export interface MarkedText {

@@ -1,4 +1,4 @@
-const MILLISECONDS_PER_DAY = 86_400_000;
+import { millisecondsInDay } from 'date-fns/constants';
 
 export interface Streaks {
   current: number;
@@ -7,7 +7,7 @@ export interface Streaks {
 
 /** A YYYY-MM-DD string parses as UTC, so neither the time zone nor daylight saving affects the result. */
 function getDayNumber(localDate: string): number {
-  return Date.parse(localDate) / MILLISECONDS_PER_DAY;
+  return Date.parse(localDate) / millisecondsInDay;
 }
 
 /** `metDates` are the dates whose goal was met, in ascending order. */

@@ -2,7 +2,7 @@ import type { Entry } from '@/lib/dictionary/entry';
 import { isFamilySafe } from '@/lib/dictionary/family-safe';
 import type { StudyEntryFilter } from '@/lib/dictionary/types';
 import { attachEntries, findSense } from '@/lib/dictionary/word-reference';
-import { sortByScore } from '@/lib/dictionary/search/matches';
+import { sortByScore } from '@/lib/sort-by-score';
 import { listFavourites } from '@/lib/storage/favourites';
 import { listUserEntries } from '@/lib/storage/user-words';
 

@@ -95,13 +95,13 @@ export function applyPatterns(
     if (!values) continue;
     const target = pattern.target.replace(SLOT, (slot, name: string) => values[name]?.text ?? slot);
     return {
-      text: language === 'ja' ? capitalize(target.replace(SA_BEFORE_RELATIVE_DAY, '')) : target,
+      text: language === 'ja' ? capitalizeText(target.replace(SA_BEFORE_RELATIVE_DAY, '')) : target,
       reading: pattern.reading.replace(SLOT, (slot, name: string) => values[name]?.reading ?? slot),
     };
   }
   return null;
 }
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

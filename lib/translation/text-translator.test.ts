@@ -32,7 +32,7 @@ it.each([
   ['joins Japanese sentences with no space', 'Isa. Dalawa.', '文。文。'],
   ['keeps line breaks and list markers', '1. Isa.\n\n2. Dalawa.', '1. 文。\n\n2. 文。'],
   ['keeps emoji', 'Isa. 😊', '文。 😊'],
-  ['puts a colon in the place of a full stop', 'Isa:', '文:'],
+  ['replaces a full stop with the colon', 'Isa:', '文:'],
   ['returns nothing for blank text', '  ', ''],
   ['finds a stored sentence despite po and chat spelling', 'marami pong slamat', 'ありがとう。'],
   ['tells a stored question from a statement', 'Kumain ka na? Kumain ka na.', 'もう食べましたか。どうぞ。'],

@@ -43,15 +43,16 @@ async function translateSegment(
   isLast: boolean,
 ): Promise<TranslatedSentence> {
   const translation = await translateBody(segment.body, parts);
-  const surround = (body: string): string => segment.prefix + body + segment.suffix;
-  // A colon takes the place of the full stop that a translated clause ends in.
-  const trim = (body: string): string => (/^[:：]/.test(segment.suffix) ? body.replace(/[.。]$/, '') : body);
-  const text = surround(trim(translation.text));
+  const addAffixes = (body: string): string => segment.prefix + body + segment.suffix;
+  // A colon replaces the full stop that a translated clause ends in.
+  const removeFullStop = (body: string): string =>
+    /^[:：]/.test(segment.suffix) ? body.replace(/[.。]$/, '') : body;
+  const text = addAffixes(removeFullStop(translation.text));
   return {
     ...translation,
-    source: surround(segment.body),
+    source: addAffixes(segment.body),
     text,
-    reading: surround(trim(translation.reading)),
+    reading: addAffixes(removeFullStop(translation.reading)),
     separator: getSeparator(segment, text, parts.language, isLast),
   };
 }

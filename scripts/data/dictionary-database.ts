@@ -34,6 +34,7 @@ const SCHEMA = `
 
 const CODE_PATHS = [
   'lib/dictionary',
+  'lib/sort-by-score.ts',
   'lib/tagalog',
   ...['furigana', 'kana', 'romaji', 'romaji-spelling'].map((name) => `lib/japanese/${name}.ts`),
   ...['common-prefixes', 'dictionary-database', 'entry-order', 'read-dictionary'].map(

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { Entry } from '@/lib/dictionary/entry';
 import { isFamilySafe } from '@/lib/dictionary/family-safe';
-import { sortByScore } from '@/lib/dictionary/search/matches';
+import { sortByScore } from '@/lib/sort-by-score';
 
 const CONTENT_PARTS_OF_SPEECH: readonly Entry['pos'][] = ['noun', 'verb', 'adjective', 'adverb', 'numeral'];
 const NON_EVERYDAY_CATEGORIES: readonly Entry['categoryId'][] = [null, 'government', 'law', 'society'];

@@ -19,9 +19,13 @@ interface SentencePair {
 
 /** The memory is searched a sentence at a time, so an example of several sentences is split or left out. */
 function splitExample(example: Example, language: Language): Example[] {
-  const split = (text: string): string[] => segmentText(text).map((segment) => segment.body);
-  const [tl, ja, readings] = [split(example.tl), split(example.ja), split(example.reading)];
-  if (split(example[language]).length === 1) return [example];
+  const splitSentences = (text: string): string[] => segmentText(text).map((segment) => segment.body);
+  const [tl, ja, readings] = [
+    splitSentences(example.tl),
+    splitSentences(example.ja),
+    splitSentences(example.reading),
+  ];
+  if (splitSentences(example[language]).length === 1) return [example];
   if (tl.length !== ja.length || ja.length !== readings.length) return [];
   return tl.map((sentence, index) => ({ tl: sentence, ja: ja[index] ?? '', reading: readings[index] ?? '' }));
 }

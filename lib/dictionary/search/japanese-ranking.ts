@@ -1,9 +1,10 @@
 import type { Deinflection } from '@/lib/japanese/deinflection';
 import { foldRomaji } from '@/lib/japanese/romaji-spelling';
+import { sortByScore } from '@/lib/sort-by-score';
 
 import type { SearchMatch } from '../types';
 import { getJapaneseKey } from './keys';
-import { getSense, getSenseBand, removeDuplicateMatches, sortByScore } from './matches';
+import { getSense, getSenseBand, removeDuplicateMatches } from './matches';
 
 /** A match, with the dictionary form that found it. */
 interface CandidateMatch {

@@ -1,9 +1,10 @@
 import { getSourceLanguage } from '@/lib/language';
+import { sortByScore } from '@/lib/sort-by-score';
 
 import type { MatchType, SearchMatch, SearchRequest } from '../types';
 import { getTagalogKey } from './keys';
 import { LANGUAGE_SEARCHES, type LanguageSearch } from './language-search';
-import { removeDuplicateMatches, sortByScore } from './matches';
+import { removeDuplicateMatches } from './matches';
 import { getValues, MAXIMUM_MATCH_COUNT, selectBestRanks, type SearchStore } from './store';
 
 const MATCH_TYPE_ORDER: readonly MatchType[] = ['exact', 'inflected', 'prefix', 'substring', 'suggestion'];

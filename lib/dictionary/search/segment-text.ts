@@ -1,9 +1,10 @@
 import { containsJapanese, containsKanji, isKana } from '@/lib/japanese/kana';
 import type { Language } from '@/lib/language';
+import { sortByScore } from '@/lib/sort-by-score';
 
 import type { SearchMatch, TextSegment } from '../types';
 import { findJapaneseWords } from './japanese-words';
-import { getSense, getSenseBand, sortByScore } from './matches';
+import { getSense, getSenseBand } from './matches';
 import { sortByMatchType } from './search';
 import type { SearchStore } from './store';
 import { findTagalogWords } from './tagalog-words';

@@ -1,3 +1,4 @@
+import { sortByScore } from '@/lib/sort-by-score';
 import { listWordForms } from '@/lib/tagalog/inflection';
 import { stripLinker } from '@/lib/tagalog/linker';
 import { normalizeTagalog } from '@/lib/tagalog/normalize';
@@ -6,7 +7,7 @@ import { deriveFromRoot, listRootCandidates } from '@/lib/tagalog/productive-aff
 import type { Entry } from '../entry';
 import type { DerivationStep, SearchMatch } from '../types';
 import { createKey, getTagalogKey } from './keys';
-import { createEntryMatch, removeDuplicateMatches, sortByScore } from './matches';
+import { createEntryMatch, removeDuplicateMatches } from './matches';
 import { getValues, type SearchStore } from './store';
 
 /** A word as typed, or without its linker, contraction or chat spelling; `steps` lead back to what was typed. */
