@@ -1,7 +1,8 @@
 // What modifies a clause wherever it stands: adverbs, times, places and subordinate clauses.
-import { ADVERBS, MANNER_ADJECTIVES } from '../grammar/adverbs';
+import { ADVERBS, MANNER_ADJECTIVES, type Adverb } from '../grammar/adverbs';
 import { NEGATING_SUBORDINATORS, REPEATED_CONJUNCTIONS, SUBORDINATORS } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
+import { createTable } from '../grammar/table';
 import {
   chain,
   filterParses,
@@ -31,6 +32,11 @@ import type { Lexeme } from './lexemes';
 import { parseNounPhrase } from './noun-phrase';
 import { parseOblique, parseOffsetDuration } from './obliques';
 import type { Clause, Dependent, LinkedClause, NounPhrase } from './tree';
+
+/** With a linker, these are other words: noong is "when", and kung puwedeng "whether one may". */
+const UNLINKED_ADVERBS = ['noon', 'kung puwede', 'kung maaari'];
+/** Adjectives that modify a verb across its pronoun: huli kitang nakita. */
+const ADJECTIVAL_ADVERBS = createTable<Adverb>({ huli: { ja: '最後=さいご に', cost: 1.2 } });
 
 export function isAdjective({ entry, steps }: Lexeme): boolean {
   return entry.pos === 'adjective' && !steps.includes('root');
@@ -158,9 +164,10 @@ function parseSubordinateSeries(chart: Chart, position: number): Parse<LinkedCla
 function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
   return [
     ...mapParses(
-      matchTable(chart, position, ADVERBS),
+      [...matchTable(chart, position, ADVERBS), ...matchTable(chart, position, ADJECTIVAL_ADVERBS)],
       (adverb): Dependent => ({ type: 'adverb', adverb }),
-      ({ rule, span }) => (rule.cost ?? 0) + (span.key === 'noon' && span.end % 2 === 1 ? 2.5 : 0),
+      ({ rule, span }) =>
+        (rule.cost ?? 0) + (UNLINKED_ADVERBS.includes(span.key) && span.end % 2 === 1 ? 2.5 : 0),
     ),
     ...mapParses(
       matchLexemes(chart, position, ({ entry }) => entry.pos === 'adverb'),

@@ -1,7 +1,9 @@
 // What it costs to attach an ang, ng or bare phrase to the predicate before it.
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { createWordSet } from '../grammar/table';
 import {
   getAspect,
+  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -16,6 +18,11 @@ import {
 } from './features';
 import type { Lexeme } from './lexemes';
 import type { Argument, Clause, NounPhrase } from './tree';
+
+/** Places that are always a part of something. */
+const RELATIONAL_NOUNS = createWordSet(
+  'loob labas ibabaw ilalim tabi gilid harap harapan likod likuran gitna itaas ibaba dulo paligid tapat pagitan bahagi lugar sentro',
+);
 
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
@@ -117,8 +124,21 @@ function findLastNoun(phrase: NounPhrase): NounPhrase {
   return isNested ? findLastNoun(last.phrase) : phrase;
 }
 
+function isEstablishment(phrase: NounPhrase): boolean {
+  return (
+    hasClass(phrase, 'place', 'organization') && !RELATIONAL_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '')
+  );
+}
+
+function lacksObject(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  const takesObject = verb?.entry.voice === 'actor' && verb.entry.senses[0].isTransitive === true;
+  return takesObject && listArguments(clause, 'ng').every(({ isExperiencer }) => isExperiencer);
+}
+
 /** Returns what it costs for the ng phrase `phrase` to skip the noun before it, which it more likely owns: sa loob ng bahay. */
-function getSkippedNounCost({ dependents }: Clause, phrase: NounPhrase): number {
+function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
+  const { dependents } = clause;
   const last = dependents[dependents.length - 1];
   const isAdjacent = last?.type === 'oblique' || (last?.type === 'argument' && !last.isTopic);
   if (!isAdjacent || getPronoun(last.phrase)) return 0;
@@ -127,7 +147,10 @@ function getSkippedNounCost({ dependents }: Clause, phrase: NounPhrase): number 
   const isPlace =
     hasClass(phrase, 'place', 'organization') || (phrase.head.type === 'name' && !phrase.head.isPersonal);
   if (isPlace && !isAnimate(noun)) return 1;
-  if (noun.head.type !== 'word' || isAnimate(noun)) return 0;
+  if (noun.head.type !== 'word') return 0;
+  if (isAnimate(noun)) return last.type === 'oblique' && isAnimate(phrase) ? 0.8 : 0;
+  // A shop or an office is where one gets a thing, and is not its property: bumili sa botika ng gamot.
+  if (isEstablishment(noun) && lacksObject(clause) && !isAnimate(phrase)) return 0;
   const isOwned = listModifiers(noun, 'possessor').length > 0 && !hasClass(noun, 'abstract', 'event', 'unit');
   if (last.type === 'oblique') return isOwned ? 0 : 1.2;
   return noun !== last.phrase && hasClass(noun, 'abstract', 'event') ? 1 : 0;
@@ -151,6 +174,15 @@ export function getSubjectCost({ predicate }: Clause, subject: NounPhrase): numb
     !isQuestionPhrase(predicate.phrase)
     ? 2
     : 0;
+}
+
+/** A personal pronoun takes the clause's second position, and so never follows a noun argument. */
+export function getLatePronounCost(clause: Clause, { phrase }: Argument): number {
+  const followsNoun = listDependents(clause, 'argument').some(
+    (each) =>
+      !each.isTopic && !each.isExperiencer && each.case !== 'bare' && each.phrase.head.type === 'word',
+  );
+  return followsNoun && getPronoun(phrase)?.person ? 1.8 : 0;
 }
 
 export function getArgumentCost(clause: Clause, argument: Argument): number {

@@ -3,12 +3,12 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import { ADJECTIVE_PARTICLES, EVALUATIVE_ADJECTIVES, POSTURES } from '../grammar/adjectives';
 import { AND, OR } from '../grammar/conjunctions';
-import { DESIRE } from '../grammar/modals';
+import { DESIRE, HOPE } from '../grammar/modals';
 import { NOONG, RATHER_THAN, SA } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { AUXILIARY_VERBS, INFINITIVE_ENDINGS } from '../grammar/verb-complements';
 import { LANGUAGE_VERBS } from '../grammar/verbs';
-import { getArgumentCost } from './argument-costs';
+import { getArgumentCost, getLatePronounCost } from './argument-costs';
 import {
   getAspect,
   getPronoun,
@@ -48,6 +48,7 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
     const last = dependents[dependents.length - 1];
     return last?.type === 'oblique' &&
       last.phrase.head.type === 'word' &&
+      !hasClass(last.phrase, 'place', 'organization') &&
       oblique.preposition === SA &&
       oblique.phrase.head.type === 'date'
       ? 1.6
@@ -81,6 +82,10 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
   );
 }
 
+function hasPronoun(clause: Clause): boolean {
+  return listDependents(clause, 'argument').some(({ phrase }) => getPronoun(phrase)?.person);
+}
+
 function getComplementCost(clause: Clause, complement: Clause): number {
   const { predicate } = clause;
   if (listDependents(clause, 'complement').length > 0) return Infinity;
@@ -98,14 +103,27 @@ function getComplementCost(clause: Clause, complement: Clause): number {
     listDependents(complement, 'negator').some(({ negation }) => negation === 'plain');
   if (followsNoun && isDenial && !getSubject(complement)) return 1.5;
   if (isQuoting(verb)) return getSubject(clause) && !getPronoun(getSubject(clause)) ? 0.8 : 0.2;
+  // "Walang sinabi ang nars na …" reports as its verb does.
+  if (
+    predicate.type === 'existential' &&
+    predicate.phrase?.head.type === 'relative' &&
+    isQuoting(getVerb(predicate.phrase.head.clause))
+  )
+    return 0.4;
+  if (complement.dependents[0]?.type === 'modal' && complement.dependents[0].modal.rule === HOPE) return 2.5;
   if (isInfinitiveClause(complement)) {
     const isGoverning =
       INFINITIVE_ENDINGS.has(word) || AUXILIARY_VERBS.has(word) || EVALUATIVE_ADJECTIVES.has(word);
+    // With a subject of its own, the verb starts a nang clause: kadarating ko nang tumawag ka.
+    if (!isGoverning && hasPronoun(clause) && getPronoun(getSubject(complement))?.person) return 2;
     return isGoverning ? 0.2 : predicate.type === 'verb' || predicate.type === 'adjective' ? 0.7 : 2;
   }
   if (predicate.type === 'adjective')
     return complement.predicate.type === 'verb' || getSubject(complement) ? 0.8 : 2;
-  return predicate.type === 'verb' ? 1.4 : 2.5;
+  if (!verb) return 2.5;
+  const lacksObject =
+    verb.entry.senses[0].isTransitive && !followsNoun && listArguments(clause, 'ng').length === 0;
+  return lacksObject && getSubject(complement) ? 0.7 : 1.4;
 }
 
 /** A coordinate clause belongs to the outer clause, unless it continues the complement in kind. */
@@ -155,6 +173,7 @@ export function getDependentCost(clause: Clause, dependent: Dependent): number {
     case 'argument':
       return (
         getArgumentCost(clause, dependent) +
+        getLatePronounCost(clause, dependent) +
         getLanguageBonus(clause, dependent.phrase) +
         (followsClause(clause) ? 1 : 0)
       );

@@ -2,6 +2,7 @@
 import { POSTPOSED_ADVERBS } from '../grammar/adverbs';
 import { HOSTING_CONJUNCTIONS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS, REQUEST_WORDS } from '../grammar/modals';
+import { NOT_EVEN } from '../grammar/prepositions';
 import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
 import { parseAdjunct } from './adjuncts';
 import {
@@ -15,6 +16,7 @@ import {
   matchComma,
   matchLinker,
   matchOptionalComma,
+  matchOptionalWords,
   matchTable,
   matchWords,
   memoize,
@@ -24,7 +26,15 @@ import {
   type Parse,
 } from './chart';
 import { parseQuotation } from './enclosures';
-import { createPronounPhrase, getSubject, isQuestionPhrase, listArguments, listDependents } from './features';
+import {
+  createPronounPhrase,
+  getSubject,
+  isAnimate,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+} from './features';
+import { isSelfContained } from './lists';
 import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import type { Argument, Dependent, NounPhrase } from './tree';
 
@@ -75,10 +85,29 @@ const parseTopic = memoize<Dependent>((chart, position) => {
       ...skip(markedTopics, (next) => addCost(matchComma(chart, next), 1.2)),
       // Chat omits ay: ang anak ko may lagnat.
       ...addCost(markedTopics, (phrase) => (phrase.head.type === 'pronoun' ? 4.5 : 3.5)),
+      ...addCost(position === 0 ? bareTopics : [], (phrase) =>
+        isAnimate(phrase) && phrase.modifiers.length > 0 ? 3.5 : Infinity,
+      ),
     ],
     createTopic,
   );
 });
+
+/** Parses "not even X" before its negator: ni tubig (ay) hindi …. */
+function parseScalarPhrase(chart: Chart, position: number): Parse<Dependent>[] {
+  const phrases = chain(matchWords(chart, position, 'ni'), (next) => parseNounPhrase(chart, next));
+  return mapParses(
+    skip(phrases, (next) => matchOptionalWords(chart, next, 'ay')).filter(
+      ({ node, end }) => isSelfContained(node) && /^(hindi|wala|ayaw)/.test(getToken(chart, end)?.key ?? ''),
+    ),
+    (phrase) => ({ type: 'oblique', preposition: NOT_EVEN, phrase }),
+  );
+}
+
+/** "Mas mabuti kung …" advises what follows, where kung would otherwise start a condition. */
+function isAdvice(opening: Opening): boolean {
+  return listDependents(opening, 'modal').some(({ modal }) => modal.span.key.startsWith('mas '));
+}
 
 function getFrontingCost(dependent: Dependent): number {
   if (dependent.type === 'adverb') return POSTPOSED_ADVERBS.includes(dependent.adverb.span.key) ? 2 : 0;
@@ -136,9 +165,11 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
       (utterance) => add(false, { type: 'quotation', utterance }),
       1,
     ),
-    ...mapParses(matchTable(chart, position, NEGATORS), ({ rule }) =>
-      add(true, { type: 'negator', negation: rule }),
+    ...mapParses(
+      chain(matchOptionalWords(chart, position, 'ni'), (next) => matchTable(chart, next, NEGATORS)),
+      ({ rule }) => add(true, { type: 'negator', negation: rule }),
     ),
+    ...mapParses(parseScalarPhrase(chart, position), (oblique) => add(false, oblique)),
     ...mapParses(matchTable(chart, position, REQUEST_WORDS), () => add(true, { type: 'request' })),
     ...mapParses(
       matchTable(chart, position, MODALS),
@@ -172,8 +203,18 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
             ...matchLinker(chart, position),
             ...(hasModal
               ? addCost(
-                  [...matchComma(chart, position), ...mapParses(matchAy(chart, position), () => null)],
-                  0.5,
+                  [
+                    ...matchComma(chart, position),
+                    ...mapParses(
+                      [
+                        ...matchAy(chart, position),
+                        ...(isAdvice(opening) ? matchWords(chart, position, 'kung') : []),
+                      ],
+                      () => null,
+                    ),
+                  ],
+                  // "Ang gusto ko ay …" is a topic and its predicate.
+                  listArguments(opening, 'ng').length > 0 ? 1.5 : 0.5,
                 )
               : []),
           ]

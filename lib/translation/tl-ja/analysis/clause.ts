@@ -21,7 +21,8 @@ import {
 } from './chart';
 import { getDependentCost } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
-import { parseCommaClause } from './comma-clauses';
+import { parseClauseAfterEnclitic, parseCommaClause } from './comma-clauses';
+import { parseDetachedModifier } from './detached-modifiers';
 import { parseAside, parseQuotation } from './enclosures';
 import {
   addDependents,
@@ -69,7 +70,7 @@ function parseClausalPredicate(chart: Chart, position: number, opening: Opening)
     (clause): PredicateParse => ({
       predicate: { type: 'nominal', phrase: createNounPhrase({ type: 'statement', clause }) },
     }),
-    (clause) => (getSubject(clause) ? 1.5 : isInfinitiveClause(clause) ? 1 : Infinity),
+    (clause) => (isInfinitiveClause(clause) ? 1 : getSubject(clause) ? 1.5 : Infinity),
   );
 }
 
@@ -107,7 +108,12 @@ const parseDependent = memoize<Dependent>((chart, position) => [
       chain(matchOptionalComma(chart, next), (clausePosition) =>
         mapParses(
           parseClause(chart, clausePosition),
-          (clause): Dependent => ({ type: 'coordinate', conjunction: rule, clause }),
+          (clause): Dependent => ({
+            type: 'coordinate',
+            conjunction: rule,
+            clause,
+            followsComma: getToken(chart, position)?.key === ',',
+          }),
           rule.cost,
         ),
       ),
@@ -178,6 +184,7 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
     ...parseDependent(chart, position),
     ...parseUnlinkedComplement(chart, position, clause),
     ...parseCommaClause(chart, start, position, clause),
+    ...parseClauseAfterEnclitic(chart, start, position, clause),
     ...parseSpeakerName(chart, position, clause),
   ];
   const distanceCost = DISTANCE_COST * (position - start);
@@ -193,7 +200,10 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
       (dependent) => addDependents(clause, dependent),
       (dependent) => distanceCost + getDependentCost(clause, dependent),
     ),
-    ...addCost(parseSecondSubject(chart, position, clause), distanceCost),
+    ...addCost(
+      [...parseSecondSubject(chart, position, clause), ...parseDetachedModifier(chart, position, clause)],
+      distanceCost,
+    ),
     // "O hindi" makes the clause a question, as ba does.
     ...matchWords(chart, position, 'o hindi').map((parse) => ({ ...parse, node: clause, enclitics: ['ba'] })),
     ...mapParses(pronounPairs, (pair) => addDependents(clause, ...pair)),

@@ -1,5 +1,5 @@
 // Clauses that a comma joins with no conjunction.
-import { AND, BUT_RATHER, SUBORDINATORS } from '../grammar/conjunctions';
+import { AND, BUT_RATHER, EVEN_IF, SUBORDINATORS, type Conjunction } from '../grammar/conjunctions';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createWordSet } from '../grammar/table';
 import {
@@ -12,6 +12,7 @@ import {
   matchLexemes,
   matchLinker,
   matchOptionalComma,
+  matchWords,
   succeed,
   type Chart,
   type Parse,
@@ -29,6 +30,7 @@ import {
 } from './features';
 import type { Clause, Dependent } from './tree';
 
+const EVER_SINCE: Conjunction = { form: 'attributive', suffix: '頃=ころ から 、' };
 /** In a shorter sentence, a comma between two clauses is a full stop. */
 const MIN_PARTICIPIAL_TOKEN_COUNT = 13;
 /** After ", na", these verbs tell the result of the whole clause and describe no noun. */
@@ -118,6 +120,29 @@ export function parseCommaClause(
     ...(isSubordinate ? [] : parseParticipialClause(chart, position, clause)),
     ...parseSententialRelative(chart, position),
   ];
+}
+
+/** Parses the main clause after one that only its enclitics subordinate: gustuhin ko man, …; bata pa lang siya ay …. */
+export function parseClauseAfterEnclitic(
+  chart: Chart,
+  start: number,
+  position: number,
+  first: Clause,
+): Parse<Dependent>[] {
+  const pauses = [
+    ...matchComma(chart, position),
+    ...mapParses(matchWords(chart, position, 'ay'), () => null),
+  ];
+  if (pauses.length === 0) return [];
+  const enclitics = chart.tokens.slice(start / 2, start / 2 + 2).flatMap((token) => token.enclitics);
+  const isYouth =
+    first.predicate.type !== 'verb' && enclitics.includes('pa') && getToken(chart, start)?.key === 'bata';
+  if (!isYouth && !enclitics.includes('man')) return [];
+  return mapParses(
+    chain(pauses, (next) => chart.parseClause(chart, next)),
+    (clause) => ({ type: 'coordinate', conjunction: isYouth ? EVER_SINCE : EVEN_IF, clause }),
+    -0.3,
+  );
 }
 
 function isAttribution(clause: Clause): boolean {

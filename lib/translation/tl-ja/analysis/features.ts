@@ -2,7 +2,7 @@
 import type { SemanticClass } from '@/lib/dictionary/entry';
 
 import { MORE } from '../grammar/adverbs';
-import { AND, BUT_RATHER, OR, type Conjunction } from '../grammar/conjunctions';
+import { AND, SERIES_FORMS, type Conjunction } from '../grammar/conjunctions';
 import { HUMAN_ADJECTIVES } from '../grammar/nouns';
 import type { Pronoun } from '../grammar/pronouns';
 import { COPULAR_VERBS } from '../grammar/pseudo-verbs';
@@ -196,11 +196,13 @@ export function hasGoverningModal(clause: Clause): boolean {
   return listDependents(clause, 'modal').some(({ modal }) => !modal.rule.isEvidential);
 }
 
-/** Whether pero, kaya or their like continues the clause. They join whole sentences more often than embedded clauses. */
+/** Whether pero, kaya or ", at" and a new subject continue the clause. These join whole sentences more often than embedded clauses. */
 export function hasSentenceCoordinate(clause: Clause): boolean {
   return listDependents(clause, 'coordinate').some(
-    ({ conjunction, clause: next }) =>
-      ![AND, OR, BUT_RATHER].includes(conjunction) || hasSentenceCoordinate(next),
+    ({ conjunction, followsComma, clause: next }) =>
+      !SERIES_FORMS.includes(conjunction.form) ||
+      (followsComma && conjunction === AND && getSubject(next) !== undefined) ||
+      hasSentenceCoordinate(next),
   );
 }
 
@@ -210,4 +212,9 @@ export function appendCoordinate(clause: Clause, conjunction: Conjunction, next:
   if (!coordinate) return addDependents(clause, { type: 'coordinate', conjunction, clause: next });
   const extended = { ...coordinate, clause: appendCoordinate(coordinate.clause, conjunction, next) };
   return { ...clause, dependents: clause.dependents.map((each) => (each === coordinate ? extended : each)) };
+}
+
+/** Whether the noun has the prefix pag-, as a gerund or as a dictionary word. */
+export function isActionNoun(phrase: NounPhrase): boolean {
+  return getHeadLexeme(phrase)?.span.key.startsWith('pag') ?? false;
 }

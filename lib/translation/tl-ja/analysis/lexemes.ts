@@ -63,6 +63,7 @@ const COSTS = {
   stemOfWord: 0.7,
   unknownWord: 4,
 };
+const RARE_BAND_DISTANCE = 2;
 const STEP_COSTS: Partial<Record<FormStep, number>> = {
   root: 2,
   variant: 0.3,
@@ -87,6 +88,11 @@ function getFunctionWordCost(key: string, { pos }: LexiconEntry): number {
   return isHomograph ? COSTS.functionWordHomograph : COSTS.functionWord;
 }
 
+/** Whether a linker follows a verb phrase, and so ties its noun to the next word: uminom ng gamot na ito. */
+function isIdiomSplit(span: Span, { pos, tl }: LexiconEntry): boolean {
+  return pos === 'verb' && / (ng|sa|ang) /.test(tl) && (span.end % 2 === 1 || span.enclitics.includes('na'));
+}
+
 function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): Lexeme {
   const penalties = [
     entry.frequencyBand * COSTS.perFrequencyBand,
@@ -94,6 +100,7 @@ function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): L
     span.key.endsWith('n') && span.end % 2 === 1 ? COSTS.nasalStem : 0,
     span.end % 2 === 1 && RARELY_LINKED_WORDS.has(span.key.replace(/^mga /, '')) ? COSTS.rareReading : 0,
     span.end % 2 === 1 && entry.pos === 'adverb' && span.key.includes(' ') ? COSTS.linkedSetPhrase : 0,
+    isIdiomSplit(span, entry) ? COSTS.linkedSetPhrase * 2 : 0,
     entry.isEnglish && entry.affixClass === 'none' ? COSTS.uninflectedLoanVerb : 0,
     entry.pos === 'name' && span.text === span.key
       ? COSTS.lowerCaseName * (entry.semanticClass === 'person' ? 2 : 1)
@@ -133,9 +140,12 @@ function createFormFinder(forms: readonly LexiconForm[]): FormFinder {
 
 /** Lists the lexemes of a word that the lexicon lacks: its derivations, or else the word itself. */
 function guessLexemes(spans: readonly Span[], findForms: FormFinder): Lexeme[] {
-  const derived = spans.flatMap((span) =>
-    deriveForms(span.key, findForms).map((form) => createLexeme(span, form)),
-  );
+  const derived = spans
+    .flatMap((span) => deriveForms(span.key, findForms).map((form) => createLexeme(span, form)))
+    // A capitalised word that resembles a known one is a name rather than a slip.
+    .filter(
+      ({ span, entry, steps }) => !(entry.isGuessed && steps.includes('variant') && /^[A-Z]/.test(span.text)),
+    );
   const known = derived.filter((lexeme) => !lexeme.entry.isUnknown);
   if (derived.length > 0) return known.length > 0 ? known : derived;
   // The -ng of an English word (printing) is no linker, so a stem costs more than the whole word.
@@ -187,6 +197,20 @@ function penalizeStems(lexemes: readonly Lexeme[]): Lexeme[] {
   );
 }
 
+/** Of two nouns with one spelling, the far rarer one is seldom meant: bata is "child", not "bathrobe". */
+function penalizeRareHomographs(lexemes: readonly Lexeme[]): Lexeme[] {
+  const nouns = lexemes.filter(({ entry }) => entry.pos === 'noun');
+  const hasCommonRival = ({ span, entry }: Lexeme): boolean =>
+    nouns.some(
+      (rival) => rival.span === span && rival.entry.frequencyBand + RARE_BAND_DISTANCE <= entry.frequencyBand,
+    );
+  return lexemes.map((lexeme) =>
+    nouns.includes(lexeme) && hasCommonRival(lexeme)
+      ? { ...lexeme, cost: lexeme.cost + COSTS.rareReading }
+      : lexeme,
+  );
+}
+
 export function buildLattice(
   tokens: readonly Token[],
   { forms, collocations }: Lexicon,
@@ -195,7 +219,9 @@ export function buildLattice(
   const findForms = createFormFinder(forms);
   const lexemes = spans.map((tokenSpans, index) => [
     ...penalizeStems(
-      tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
+      penalizeRareHomographs(
+        tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
+      ),
     ),
     ...guessLexemes(listUnknownSpans(tokens[index], tokenSpans, findForms), findForms),
   ]);

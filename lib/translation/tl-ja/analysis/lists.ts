@@ -16,6 +16,7 @@ import {
   getPronoun,
   getSemanticClass,
   hasClass,
+  isActionNoun,
   isAnimate,
   isGerund,
   listModifiers,
@@ -24,10 +25,6 @@ import type { NounPhrase } from './tree';
 
 export function isSelfContained(phrase: NounPhrase): boolean {
   return phrase.displacedSubject === undefined;
-}
-
-function isActionNoun(phrase: NounPhrase): boolean {
-  return getHeadLexeme(phrase)?.span.key.startsWith('pag') ?? false;
 }
 
 /** Whether what follows the last noun belongs to both: pangalan at tirahan ng bata, lakas at tibay ng bakal. */

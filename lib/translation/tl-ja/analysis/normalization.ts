@@ -15,6 +15,20 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   // After a marker, pag (standardised to kapag) is the prefix of a gerund: ang pag sulat.
   [/\b([Aa]ng|ng|sa) kapag (?=[a-z]{3,}(?: ng| ko| mo|[.,?]|$))/g, '$1 pag-'],
   [/\b(pinaka|napaka) (?=[a-z]{3})/gi, '$1-'],
+  // After an agent, ko is a clipped ako: hintayin mo ko.
+  [/\b(mo|niya|nila|ninyo) ko\b/g, '$1 ako'],
+  // A tag before a comma only softens its clause.
+  [/([a-z]) ha,/g, '$1,'],
+  // With a linked pronoun, para is parang: para akong nahihilo.
+  [/\b([Pp]ara) (?=(?:ako|ka|siya|kami|tayo|kayo|sila|ito)ng )/g, '$1ng '],
+  // These pairs mean what their second word does alone.
+  [/\b(sa|ang|ng) kung (?=(?:anu|sinu|alin|saan)man)/g, '$1 '],
+  [/\bni kahit\b/g, 'kahit'],
+  [/\bsa yung\b/g, 'sa iyong'],
+  [/^(ano|sino|saan) ?man(?= [^,]+,)/i, 'kahit $1'],
+  [/^anuman(?= ang [^,]+,)/i, 'kahit ano'],
+  // After wala, kung hindi before a phrase is kundi, "except".
+  [/^(wala.*) kung hindi (?=(?:ang|si|ikaw|siya|sarili)\b)/i, '$1 kundi '],
   // Forms write an optional plural in brackets.
   [/\(mga\)/gi, 'mga'],
   [/\bding\b/g, 'ring'],

@@ -1,6 +1,7 @@
 // What it costs to attach a modifier to the noun before it. Compare with clause-costs.ts: the cheaper site wins.
 import { CLASSIFIER_NOUNS } from '../grammar/nouns';
 import { HANGGANG, KAYSA, MULA, NOONG, PARA, PER_ITEM, PER_UNIT, SA, TOWARD } from '../grammar/prepositions';
+import { createWordSet } from '../grammar/table';
 import {
   getHeadLexeme,
   getPronoun,
@@ -10,6 +11,7 @@ import {
   hasClass,
   hasQuestionWord,
   hasSentenceCoordinate,
+  isActionNoun,
   isAnimate,
   isGerund,
   isInfinitiveClause,
@@ -17,6 +19,11 @@ import {
   listModifiers,
 } from './features';
 import type { Clause, Modifier, NounPhrase, Oblique } from './tree';
+
+/** Nouns that a whole clause spells out: posibilidad na tumaas ang tubig. */
+const CONTENT_NOUNS = createWordSet(
+  'posibilidad panganib tsansa tiyansa balita katotohanan palatandaan senyales ebidensiya ebidensya patunay katibayan pag-asa paniniwala ideya teorya ulat pahayag babala abiso pangako hinala',
+);
 
 /** Whether the phrase names an action or an idea, which takes complements as a verb does. */
 function isAbstract(phrase: NounPhrase): boolean {
@@ -73,6 +80,8 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offse
   if (phrase.head.type === 'relative') return 3;
   if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
   if (isGerund(phrase)) return 0.3;
+  if (preposition === MULA && phrase.head.type === 'amount' && hasClass(phrase, 'time', 'unit'))
+    return hasClass(phrase, 'time') && object.head.type !== 'word' ? 1.2 : 0.2;
   if (hasClass(phrase, 'time') && phrase.head.type !== 'word') return 2;
   if (preposition === HANGGANG && !hasClass(phrase, 'abstract', 'event', 'money', 'document')) return 2.5;
   if (preposition === TOWARD) return isAnimate(phrase) ? 1.5 : 0.4;
@@ -80,7 +89,17 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offse
   if (preposition === PARA && hasClass(object, 'time')) return 0.2;
   if (preposition === NOONG || hasClass(object, 'time'))
     return preposition === HANGGANG || preposition === MULA ? 1.2 : 1.6;
+  // A letter or an order comes from its sender, whatever the verb.
+  if (
+    preposition === MULA &&
+    hasClass(phrase, 'abstract', 'document') &&
+    hasClass(object, 'organization', 'person')
+  )
+    return 0.45;
   if (preposition === PARA && isAnimate(object)) return 0.7;
+  // An action is more often the purpose of the clause than of a concrete noun.
+  if (preposition === PARA && isActionNoun(object) && !hasClass(phrase, 'abstract', 'event', 'money'))
+    return 0.65;
   if (preposition !== SA)
     return preposition.prefersNoun && (!isAnimate(phrase) || isAnimate(object)) && !getPronoun(object)
       ? 0.4
@@ -111,13 +130,23 @@ function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
       ? 0.9
       : 2.2
     : 0.4;
+  const contentBonus =
+    getSubject(clause) && CONTENT_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') ? -0.8 : 0;
   const infinitiveCost =
     isInfinitiveClause(clause) && isAnimate(phrase)
       ? getVerb(clause)?.entry.affixClass === 'um'
         ? 0.3
         : 1
       : 0;
-  return gapCost + headCost + linkedClauseCost + infinitiveCost + (hasQuestionWord(clause) ? 2 : 0);
+  return (
+    gapCost +
+    contentBonus +
+    (phrase.head.type === 'list' ? 0.15 : 0) +
+    headCost +
+    linkedClauseCost +
+    infinitiveCost +
+    (hasQuestionWord(clause) ? 2 : 0)
+  );
 }
 
 /** Whether the head only names the class of the noun after it: wikang Hapon, bansang Hapon. */
@@ -152,6 +181,12 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
       return distanceCost + getRelativeCost(phrase, modifier.clause);
     case 'attribute':
       if (isClassifiedBy(phrase, modifier.phrase)) return 0.2;
+      if (
+        modifier.phrase.head.type === 'amount' &&
+        hasClass(modifier.phrase, 'money') &&
+        hasClass(phrase, 'person', 'organization')
+      )
+        return distanceCost + 2;
       return (
         distanceCost +
         (phrase.head.type === 'pronoun' && !modifier.phrase.isPlural && modifier.phrase.head.type === 'word'

@@ -1,5 +1,8 @@
 // The modifiers that follow a noun.
+import { PEOPLE } from '../grammar/numbers';
+import { MULA, ORIGIN, OUT_OF, SA } from '../grammar/prepositions';
 import { DEMONSTRATIVES } from '../grammar/pronouns';
+import { createTable } from '../grammar/table';
 import {
   chain,
   filterParses,
@@ -16,10 +19,12 @@ import {
   type Parse,
 } from './chart';
 import { parseAside } from './enclosures';
-import { getHeadLexeme, getSubject, getVerb, hasClass, isInfinitiveClause } from './features';
+import { getHeadLexeme, getSubject, getVerb, hasClass, isInfinitiveClause, listModifiers } from './features';
 import { isSelfContained } from './lists';
-import { parseModifiedHead } from './noun-heads';
+import { parseModifiedHead } from './premodifiers';
 import type { Clause, Modifier, NounPhrase } from './tree';
+
+const CONTENT_QUESTIONS = createTable<string>({ 'dahilan|rason|sanhi': 'kung bakit', paraan: 'kung paano' });
 
 function createRelative(clause: Clause): Modifier {
   return { type: 'relative', clause, followsHead: true };
@@ -118,4 +123,27 @@ export function parseRegion(chart: Chart, position: number): Parse<Modifier>[] {
     (phrase) => phrase.modifiers.length === 0 && isPlaceName(phrase),
   );
   return mapParses(regions, (phrase) => ({ type: 'possessor', phrase }), 0.3);
+}
+
+/** Parses the question that spells out its noun: dahilan kung bakit …, paraan kung paano …. */
+export function parseContentQuestion(chart: Chart, position: number, phrase: NounPhrase): Parse<Modifier>[] {
+  const questionWords = CONTENT_QUESTIONS.get(getHeadLexeme(phrase)?.entry.tl ?? '');
+  return chain(questionWords ? matchWords(chart, position, questionWords) : [], (next) =>
+    mapParses(chart.parseClause(chart, next), createRelative, -1.2),
+  );
+}
+
+/** After an amount, sa introduces the whole (tatlo sa sampung tao), and mula the point that it is measured from. */
+export function attachModifier(phrase: NounPhrase, modifier: Modifier): NounPhrase {
+  const { head } = phrase;
+  const add = (added: Modifier): NounPhrase => ({ ...phrase, modifiers: [...phrase.modifiers, added] });
+  if (head.type !== 'amount' || modifier.type !== 'oblique') return add(modifier);
+  if (modifier.preposition === MULA) return add({ ...modifier, preposition: ORIGIN });
+  if (modifier.preposition !== SA || head.unit) return add(modifier);
+  const whole = modifier.phrase;
+  const isCounted = whole.head.type === 'amount' || listModifiers(whole, 'quantity').length > 0;
+  return {
+    ...add(isCounted ? { ...modifier, preposition: OUT_OF } : modifier),
+    head: hasClass(whole, 'person') && !head.quantity.isOrdinal ? { ...head, unit: PEOPLE } : head,
+  };
 }

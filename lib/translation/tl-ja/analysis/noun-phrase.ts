@@ -1,5 +1,4 @@
 // Noun phrases with their following modifiers, their case markers and their prepositions. These nest in each other.
-import { OUT_OF, SA } from '../grammar/prepositions';
 import { MARKERS, OBLIQUE_PRONOUNS, PRONOUNS, type Case } from '../grammar/pronouns';
 import { createGerundClause } from '../restructuring/gerunds';
 import {
@@ -31,14 +30,21 @@ import {
   hasClass,
   hasQuestionWord,
   isGerund,
-  listModifiers,
 } from './features';
 import { parseHeadlessRelative } from './headless';
 import { isSelfContained, parseList } from './lists';
 import { parsePersonalName } from './names';
 import { getModifierCost } from './noun-costs';
-import { getPhraseSignature, matchSubjectPronoun, parseModifiedHead } from './noun-heads';
-import { isPlaceName, parseLinkedModifier, parseModifier, parseRegion } from './noun-modifiers';
+import { getPhraseSignature, matchSubjectPronoun } from './noun-heads';
+import {
+  attachModifier,
+  isPlaceName,
+  parseContentQuestion,
+  parseLinkedModifier,
+  parseModifier,
+  parseRegion,
+} from './noun-modifiers';
+import { parseModifiedHead } from './premodifiers';
 import type { Modifier, NounPhrase } from './tree';
 
 export interface MarkedPhrase {
@@ -72,20 +78,12 @@ function isPersonDescription(phrase: NounPhrase): boolean {
   return phrase.head.type === 'relative' && !getVerb(phrase.head.clause) && hasClass(phrase, 'person');
 }
 
-/** Between two amounts, sa introduces the whole: tatlo sa sampung tao. */
-function markWhole({ head }: NounPhrase, modifier: Modifier): Modifier {
-  if (head.type !== 'amount' || modifier.type !== 'oblique' || modifier.preposition !== SA) return modifier;
-  const isCounted =
-    modifier.phrase.head.type === 'amount' || listModifiers(modifier.phrase, 'quantity').length > 0;
-  return isCounted && !head.unit ? { ...modifier, preposition: OUT_OF } : modifier;
-}
-
 function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
   if (isStop(chart, position)) return [];
   const attach = (base: NounPhrase, parses: readonly Parse<Modifier>[]): Parse<NounPhrase>[] =>
     mapParses(
       parses,
-      (modifier) => ({ ...base, modifiers: [...base.modifiers, markWhole(base, modifier)] }),
+      (modifier) => attachModifier(base, modifier),
       (modifier) => getModifierCost(base, modifier),
     );
   const isPronoun = phrase.head.type === 'pronoun';
@@ -99,6 +97,7 @@ function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse
       phrase,
       isPlaceName(phrase) && phrase.modifiers.length === 0 ? parseRegion(chart, position) : [],
     ),
+    ...attach(phrase, parseContentQuestion(chart, position, phrase)),
     ...chain(subjects, (next, displacedSubject) =>
       attach({ ...phrase, displacedSubject }, parseLinkedModifier(chart, next)),
     ),

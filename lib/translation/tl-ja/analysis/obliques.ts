@@ -1,6 +1,7 @@
 // sa phrases and prepositional phrases.
 import { TIMES, YEARS_OF_AGE } from '../grammar/numbers';
 import {
+  EVEN,
   HANGGANG,
   INTERVAL,
   MULA,
@@ -29,7 +30,7 @@ import {
   type Parse,
 } from './chart';
 import { parseDateOrTime } from './dates';
-import { createNounPhrase, getPronoun, hasClass } from './features';
+import { createNounPhrase, getPronoun, hasClass, isQuestionPhrase } from './features';
 import { isSelfContained } from './lists';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseAmount, parseRate } from './quantities';
@@ -40,6 +41,8 @@ const OFFSET_COST = -1.6;
 
 function getObjectCost(preposition: Preposition, objectCase: Case | 'bare', phrase: NounPhrase): number {
   if (preposition.needsTime && !hasClass(phrase, 'time')) return Infinity;
+  // "Kahit anong gawin ko" is a concessive clause.
+  if (preposition === EVEN && isQuestionPhrase(phrase)) return Infinity;
   if (preposition.needsAbstract && hasClass(phrase, 'place', 'thing', 'organization')) return Infinity;
   // After a word that is also a conjunction, a pronoun starts a clause: bago ka umalis.
   const startsClause =

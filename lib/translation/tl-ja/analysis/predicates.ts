@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { EXISTENTIALS, WHERE, type Existential } from '../grammar/nouns';
-import { NASA, SA } from '../grammar/prepositions';
+import { ALSO, EVEN, NASA, SA } from '../grammar/prepositions';
 import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { isAdjective } from './adjuncts';
@@ -179,7 +179,8 @@ export const parsePredicate = memoize<PredicateParse>((chart, position) => [
   ...mapParses(
     parseOblique(chart, position),
     (predicate) => ({ predicate }),
-    ({ preposition, offset }) => (offset ? Infinity : preposition === SA ? 1.5 : 0.6),
+    ({ preposition, offset }) =>
+      offset ? Infinity : preposition === SA ? 1.5 : preposition === ALSO || preposition === EVEN ? 2.5 : 0.6,
   ),
   ...parseLocation(chart, position),
   ...parseExclamation(chart, position),

@@ -5,6 +5,7 @@ import {
   CURRENCY_SIGNS,
   TIMES,
   UNITS,
+  YEARS,
   YEARS_OF_AGE,
   type Unit,
 } from '../grammar/numbers';
@@ -12,18 +13,22 @@ import { createTable } from '../grammar/table';
 import { parseCardinal, parseOrdinal } from './cardinals';
 import {
   chain,
+  filterParses,
   getToken,
   mapParses,
   matchLinker,
   matchOptionalLinker,
+  matchOptionalWords,
   matchTable,
   matchWords,
   memoize,
+  skip,
   succeed,
   type Chart,
   type Parse,
 } from './chart';
-import type { Head, Quantity } from './tree';
+import { createNounPhrase } from './features';
+import type { Head, NounPhrase, Quantity } from './tree';
 
 /** Words between two numbers that make one value of them, with their Japanese sign. */
 const NUMBER_JOINERS = createTable<string>({
@@ -127,7 +132,7 @@ function parseUnitSuffix(chart: Chart, position: number, quantity: Quantity, uni
 }
 
 /** Parses a number with its unit (tatlong araw, ¥500), or alone. */
-export function parseAmount(chart: Chart, position: number): Parse<Head>[] {
+const parseSingleAmount = memoize<Head>((chart, position) => {
   const quantities = parseQuantity(chart, position);
   const halves = mapParses(matchWords(chart, position, 'kalahati'), (): Quantity => ({ digits: '0.5' }), 0.3);
   return [
@@ -163,4 +168,29 @@ export function parseAmount(chart: Chart, position: number): Parse<Head>[] {
       mapParses(parseQuantity(chart, next), (quantity): Head => ({ type: 'amount', quantity, unit: rule })),
     ),
   ];
-}
+});
+
+/** Parses an amount, or a range whose ends have different units: anim na buwan hanggang dalawang taon. */
+export const parseAmount = memoize<Head>((chart, position) => {
+  const isAge = getToken(chart, position)?.key === 'edad';
+  const createEnd = (head: Head): NounPhrase =>
+    createNounPhrase(
+      isAge && head.type === 'amount' && head.unit === YEARS ? { ...head, unit: YEARS_OF_AGE } : head,
+    );
+  const hasUnit = (head: Head): boolean => head.type === 'amount' && head.unit !== undefined;
+  const starts = chain(matchOptionalWords(chart, position, 'edad', 'edad na'), (next) =>
+    getToken(chart, position - 2)?.key === 'mula'
+      ? []
+      : filterParses(parseSingleAmount(chart, next), hasUnit),
+  );
+  const ranges = chain(
+    skip(starts, (next) => matchWords(chart, next, 'hanggang')),
+    (next, start) =>
+      mapParses(
+        filterParses(parseSingleAmount(chart, next), hasUnit),
+        (end): Head => ({ type: 'list', items: [start, end].map(createEnd), conjunction: '～' }),
+        -0.3,
+      ),
+  );
+  return [...parseSingleAmount(chart, position), ...ranges];
+});

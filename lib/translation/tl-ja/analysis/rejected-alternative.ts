@@ -34,7 +34,7 @@ export function parseRejectedAlternative(chart: Chart, position: number): Parse<
     ...mapParses(
       parseMarkedPhrase(chart, next),
       ({ phrase }) => phrase,
-      ({ phrase }) => (phrase.head.type === 'relative' ? 2 : 0),
+      (marked) => (marked.case === 'ng' || marked.phrase.head.type === 'relative' ? 2 : 0),
     ),
     ...mapParses(filterParses(parseNounPhrase(chart, next), isSelfContained), (phrase) => phrase, 0.8),
     ...mapParses(matchTable(chart, next, BARE_PREPOSITIONS), (noun) =>
@@ -42,7 +42,7 @@ export function parseRejectedAlternative(chart: Chart, position: number): Parse<
     ),
   ]);
   return mapParses(
-    phrases.filter(({ end }) => isStop(chart, end)),
+    phrases.filter(({ end, enclitics }) => isStop(chart, end) && enclitics.length === 0),
     (phrase) => ({ type: 'oblique', preposition: RATHER_THAN, phrase }),
   );
 }

@@ -123,6 +123,8 @@ export interface LinkedClause {
   conjunction: Conjunction;
   /** Whether it precedes the predicate of the clause that it modifies. */
   isFronted?: boolean;
+  /** Whether a comma precedes a coordinator. */
+  followsComma?: boolean;
   /** How long before or after `clause`. */
   offset?: NounPhrase;
   clause: Clause;

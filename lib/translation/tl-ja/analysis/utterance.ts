@@ -20,8 +20,9 @@ import {
   type Parse,
 } from './chart';
 import { parseClause } from './clause';
+import { parseFramedClause } from './clause-frames';
 import { parseAttribution } from './comma-clauses';
-import { getPronoun } from './features';
+import { getPronoun, isQuestionPhrase } from './features';
 import { isHeading, type Lattice } from './lexemes';
 import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
@@ -71,7 +72,7 @@ const parseChunk = memoize<Chunk>((chart, position) => {
       ? []
       : addCost([parse], COSTS.pause);
   });
-  const clauses = parseClause(chart, position);
+  const clauses = [...parseClause(chart, position), ...parseFramedClause(chart, position)];
   const reportedClauses = chain(clauses, (next, clause) => parseAttribution(chart, next, clause));
   const openers = [...matchTable(chart, position, OPENERS), ...interjections];
   return [
@@ -79,7 +80,13 @@ const parseChunk = memoize<Chunk>((chart, position) => {
     ...mapParses(
       filterParses(parseNounPhrase(chart, position), (phrase) => !phrase.displacedSubject),
       createPhrase,
-      COSTS.phrase - headingBonus,
+      // "Sinong may alam?" is a question, although it also parses as sino and a relative clause.
+      (phrase) =>
+        COSTS.phrase -
+        headingBonus +
+        (phrase.head.type === 'grammatical' && phrase.modifiers.length > 0 && isQuestionPhrase(phrase)
+          ? 2
+          : 0),
     ),
     ...mapParses(
       filterParses(parseMarkedPhrase(chart, position), (marked) => marked.case !== 'sa'),

@@ -16,8 +16,8 @@ import {
   IN_ORDER_TO,
   ON_DOING,
   RESULT,
+  SERIES_FORMS,
   WHEN,
-  type ClauseForm,
   type Conjunction,
 } from '../grammar/conjunctions';
 import { LISTENER } from '../grammar/pronouns';
@@ -31,7 +31,6 @@ import { translateQuantity } from './values';
 /** ために is for what one does, and ように for what becomes possible. */
 const POSSIBILITY = /(できる|られる|分かる|見える|くなる)$/;
 const FROM_BEFORE: Conjunction = { ...BEFORE, suffix: '前=まえ から' };
-const SERIES_FORMS: readonly ClauseForm[] = ['te', 'continuative', 'bare'];
 
 export function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction, context: Context): Phrase {
   const isPossibility = conjunction === IN_ORDER_TO && POSSIBILITY.test(clause.predicate.text);

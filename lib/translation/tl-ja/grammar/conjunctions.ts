@@ -19,6 +19,9 @@ export type ClauseForm =
   | 'continuative'
   | 'conditional';
 
+/** The forms that continue a series of clauses, as at and o do. */
+export const SERIES_FORMS: readonly ClauseForm[] = ['te', 'continuative', 'bare'];
+
 export interface ClauseEnding {
   form: ClauseForm;
   suffix: Notation;
@@ -168,6 +171,9 @@ export const OPENERS = createTable<Notation>({
   'siyanga pala|siya nga pala|nga pala|maiba ako': 'ところで',
   'sa totoo lang|sa katunayan|ang totoo|actually': '実は=じつは',
   'sa madaling salita|ibig sabihin': 'つまり',
+  'buti na lang|buti na lang at|mabuti na lang|mabuti na lang at|mabuti at|buti at': '幸い=さいわい',
+  'pasensiya na kung|pasensiya kung|pasensiya na at|sorry kung|paumanhin kung': 'すみません',
+  pakiusap: 'どうか',
   'una sa lahat': 'まず',
   'sa kabilang dako|sa kabilang banda': '一方=いっぽう',
   'bilang resulta|bilang bunga': 'その 結果=けっか',
@@ -184,7 +190,7 @@ export const INTERJECTIONS = createTable<Notation>({
   'pasensiya|pasensiya na|sorry|paumanhin|excuse me': 'すみません',
   'hi|hello': 'こんにちは',
   'uy|oy|hoy': 'ねえ',
-  'ay|naku|hala|aba|oh|ah': 'あら',
+  'ay|naku|ay naku|hay naku|hala|aba|oh|ah': 'あら',
   'halika|halikayo|tara|halika at|sige at': 'さあ',
   // Japanese has no term of address that these would not make too stiff.
   "sir|ma'am|maam|mam|eh|e": '',
@@ -199,5 +205,5 @@ export const TAGS = createTable<Notation>({
 
 /** Conjunctions that the pronouns of their clause may follow directly: bago ka umalis. */
 export const HOSTING_CONJUNCTIONS = createWordSet(
-  'bago kaya saka hanggang habang tapos para kung kapag nang saan pagkatapos matapos',
+  'bago kaya saka hanggang habang tapos para kung kapag nang saan kailan bakit paano pagkatapos matapos',
 );

@@ -60,4 +60,4 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
 ]);
 
 /** Words whose linked form is far more often that of another word: taong is tao, not taon. */
-export const RARELY_LINKED_WORDS = createWordSet('taon unan');
+export const RARELY_LINKED_WORDS = createWordSet('taon unan yun');

@@ -70,6 +70,11 @@ export const TOWARD = withSa('へ', 'へ の', {
   cases: ['sa', 'bare', 'ng'],
   predicate: 'に 向かっている=むかっている',
 });
+export const EVEN = withNg('でも', 'でも', { cases: ['ang', 'sa', 'bare'] });
+export const ALSO = withNg('も', 'と', { cases: ['ang', 'sa', 'bare'] });
+export const NOT_EVEN = withNg('さえ', 'さえ', { cases: ['bare'] });
+/** Stands in for mula after a duration or a distance: 駅から2km. */
+export const ORIGIN = withSa('から', 'から');
 export const PARA = withSa('の ため に', 'の ため の', { prefersNoun: true });
 export const BY_MEANS_OF = withNg('に よって', 'に よる');
 
@@ -157,16 +162,22 @@ export const PREPOSITIONS = createTable<Preposition>({
   kasunod: withNg('に 続いて=つづいて', 'に 続く=つづく', { predicate: 'に 続く=つづく もの' }),
   malapit: withSa('の 近く=ちかく で', 'の 近く=ちかく の', { prefersNoun: true, cost: 1.2 }),
   gamit: withNg('を 使って=つかって', 'を 使った=つかった', { cases: ['ang'] }),
-  'dala-dala|bitbit': withNg('を 持って=もって', 'を 持った=もった', { cases: ['ang'] }),
+  'dala|dala-dala|bitbit': withNg('を 持って=もって', 'を 持った=もった', { cases: ['ang'] }),
   sakay: withNg('で', 'に 乗った=のった', { predicate: 'に 乗っている=のっている' }),
   'nang walang|ng walang': withNg('なし で', 'なし の', { cases: ['bare'] }),
-  'kahit|kahit na': withNg('でも', 'でも', { cases: ['ang', 'sa', 'bare'] }),
+  'kahit|kahit na': EVEN,
+  'sa sobrang|sa labis na': withNg('の あまり 、', 'に よる', {
+    cases: ['bare'],
+    needsAbstract: true,
+    cost: 0.8,
+  }),
+  'salamat|pasalamat': withSa('の おかげ で', 'に よる', { predicate: 'に 感謝する=かんしゃする', cost: 1 }),
   maging: withNg('も', 'も', { cases: ['ang', 'sa'], cost: 1.5 }),
   for: withSa('の ため に', 'の', { cases: ['bare'], prefersNoun: true }),
   'sa pagitan': withNg('の 間=あいだ で', 'の 間=あいだ の', { prefersNoun: true, takesList: true }),
   'sa layunin': withNg('の ため に', 'の ため の'),
   'sa edad na|sa gulang na': withNg('で', 'の', { cases: ['bare'], isAge: true }),
   'gawa|yari': withSa('で', 'で できた', { prefersNoun: true, predicate: 'で できている' }),
-  'pati|pati na|pati na rin|gayundin|gayon rin': withNg('も', 'と', { cases: ['ang', 'sa', 'bare'] }),
+  'pati|pati na|pati na rin|gayundin|gayon rin': ALSO,
   'lalo na|lalo|lalung-lalo na': withNg('は 特に=とくに', 'など の', { cases: ['ang', 'sa'] }),
 });

@@ -1,12 +1,8 @@
 import type { PartOfSpeech, WordClass } from '@/lib/dictionary/entry';
 import { conjugateWord, isJapaneseVerb, type ConjugationForm } from '@/lib/japanese/conjugation';
 
-import {
-  analyzeAffixes,
-  listAlternativeSpellings,
-  listUnreduplicatedSpellings,
-  type AffixAnalysis,
-} from './affixes';
+import { analyzeAffixes, type AffixAnalysis } from './affixes';
+import { listAlternativeSpellings, listCorrections, listUnreduplicatedSpellings } from './spellings';
 import type { FormStep, LexiconEntry, LexiconForm, LexiconSense } from './store';
 
 export type FormFinder = (key: string) => readonly LexiconForm[];
@@ -133,6 +129,15 @@ function getRootRank({ entry }: LexiconForm, analysis: AffixAnalysis): number {
   return (entry.voice === 'actor') === (analysis.voice === 'actor') ? 0 : 1;
 }
 
+/** Whether する or なる on the root's sense may well not be Japanese: 爆弾する, 小さななる. */
+function isDoubtfulVerbRoot({ pos, semanticClass, senses: [sense] }: LexiconEntry): boolean {
+  if (pos === 'adjective') return !isJapaneseVerb(sense) && !sense.wordClass.endsWith('adjective');
+  if (pos !== 'noun') return false;
+  return (
+    sense.ja.endsWith('こと') || !['event', 'abstract', 'vehicle', 'language'].includes(semanticClass ?? '')
+  );
+}
+
 function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): LexiconForm[] {
   const derived = deriveSense(root, analysis);
   if (!derived) return [];
@@ -150,10 +155,7 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
     pos: derived.pos,
     root: analysis.root,
     affixClass: isVerb ? (/^[^aeiou]*um/.test(key) ? 'um' : 'mag') : null,
-    isGuessed:
-      isVerb &&
-      root.pos === 'noun' &&
-      !['event', 'abstract', 'vehicle', 'language'].includes(root.semanticClass ?? ''),
+    isGuessed: isVerb && isDoubtfulVerbRoot(root),
     voice: isVerb ? (isChange ? 'actor' : analysis.voice) : null,
     semanticClass: analysis.derivation === 'agent' ? 'person' : null,
     senses: [
@@ -204,6 +206,7 @@ export function listDerivationKeys(word: string): string[] {
   return [
     ...listAlternativeSpellings(word),
     ...listUnreduplicatedSpellings(word),
+    ...listCorrections(word),
     ...analyzeAffixes(word).map((analysis) => analysis.root),
   ];
 }
@@ -235,6 +238,18 @@ export function deriveForms(word: string, findForms: FormFinder): LexiconForm[] 
       .flatMap(({ entry }) => deriveForm(word, entry, analysis));
     if (form) return [form];
   }
+  const [correctedForm] = listCorrections(word)
+    .flatMap(findForms)
+    .filter(({ entry, steps }) => entry.pos !== 'name' && !steps.includes('root'))
+    .sort((first, second) => first.entry.frequencyBand - second.entry.frequencyBand);
+  if (correctedForm)
+    return [
+      {
+        key: word,
+        entry: { ...correctedForm.entry, isGuessed: true },
+        steps: [...correctedForm.steps, 'variant'],
+      },
+    ];
   const [loanAnalysis] = AFFIXED_LOANWORD.test(word) ? analyses : [];
   return loanAnalysis ? deriveForm(word, createUnknownEntry(loanAnalysis.root), loanAnalysis) : [];
 }

@@ -28,7 +28,7 @@ import { markFavouredSide, readAsInferiority, readAsPreference, readAsSlightlyMo
 import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
 import { readAsElapsedTime, readPaAsSince } from './elapsed-time';
 import { readAsOnly } from './exceptions';
-import { readIntervalAsChange } from './intervals';
+import { readBagoAsUntil, readIntervalAsChange } from './intervals';
 import { attachPurposeToNoun, linkExcess, linkPurpose, linkResult } from './links';
 import {
   dropRepeatedAddressee,
@@ -89,6 +89,7 @@ const REWRITES = [
   readAsAccident,
   selectDurationSense,
   readIntervalAsChange,
+  readBagoAsUntil,
   listAvoidedActions,
   distributeOperators,
   mergeBodyPart,

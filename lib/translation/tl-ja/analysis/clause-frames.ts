@@ -1,0 +1,51 @@
+// Fixed words around a clause that change what it says.
+import { SOMEONE, SOMETHING } from '../grammar/nouns';
+import { AMONG } from '../grammar/prepositions';
+import { parseAdjunct } from './adjuncts';
+import { chain, mapParses, matchWords, skip, succeed, type Chart, type Parse } from './chart';
+import { addDependents, createNounPhrase, isAnimate } from './features';
+import { parseCase } from './noun-phrase';
+import type { Clause, Dependent } from './tree';
+
+/** Parses "Wala ni isa (sa amin) ang may sakit": none of them is so. */
+function parseNotOne(chart: Chart, position: number): Parse<Clause>[] {
+  return chain(
+    matchWords(chart, position, 'wala ni isa', 'walang ni isa', 'wala kahit isa', 'walang kahit isa'),
+    (next, span) =>
+      chain([...succeed(undefined, next), ...parseCase(chart, next, 'sa')], (subjectPosition, group) =>
+        chain(parseCase(chart, subjectPosition, 'ang'), (end, description) => {
+          if (description.head.type !== 'relative') return [];
+          const { clause } = description.head;
+          const rule = isAnimate(group ?? description) ? SOMEONE : SOMETHING;
+          const dependents: Dependent[] = [
+            { type: 'negator', negation: 'plain' },
+            {
+              type: 'argument',
+              case: 'ang',
+              phrase: createNounPhrase({ type: 'grammatical', noun: { rule, span } }),
+            },
+            ...(group
+              ? [{ type: 'oblique', preposition: AMONG, phrase: group, isSetOff: true } as const]
+              : []),
+          ];
+          return succeed({ ...clause, dependents: [...dependents, ...clause.dependents] }, end, -1);
+        }),
+      ),
+  );
+}
+
+/** Parses "Kaya ako tumawag ay para magtanong", which gives the reason for its first clause. */
+function parseReasonCleft(chart: Chart, position: number): Parse<Clause>[] {
+  const clauses = chain(matchWords(chart, position, 'kaya'), (next) => chart.parseClause(chart, next));
+  return chain(
+    skip(clauses, (next) => matchWords(chart, next, 'ay')),
+    (next, clause) =>
+      matchWords(chart, next, 'para', 'upang', 'dahil', 'kasi', 'sapagkat').length > 0
+        ? mapParses(parseAdjunct(chart, next), (reason) => addDependents(clause, reason))
+        : [],
+  );
+}
+
+export function parseFramedClause(chart: Chart, position: number): Parse<Clause>[] {
+  return [...parseNotOne(chart, position), ...parseReasonCleft(chart, position)];
+}

@@ -1,0 +1,66 @@
+// Phrases that belong to an earlier phrase of their clause, from which other words separate them.
+import { addCost, chain, mapParses, matchLinker, type Chart, type Parse } from './chart';
+import {
+  createNounPhrase,
+  createPronounPhrase,
+  getPronoun,
+  getVerb,
+  hasClass,
+  listArguments,
+} from './features';
+import { getModifierCost } from './noun-costs';
+import { parseLinkedModifier } from './noun-modifiers';
+import { parseCase } from './noun-phrase';
+import type { Clause } from './tree';
+
+/** Parses what describes the noun of may or wala after a sa phrase: may utang ako sa kaniya na dalawang libo. */
+function parseExistentialModifier(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
+  const { predicate, dependents } = clause;
+  const phrase = predicate.type === 'existential' ? predicate.phrase : undefined;
+  if (
+    predicate.type !== 'existential' ||
+    phrase?.head.type !== 'word' ||
+    dependents[dependents.length - 1]?.type !== 'oblique'
+  )
+    return [];
+  return mapParses(
+    chain(matchLinker(chart, position), (next) => parseLinkedModifier(chart, next)),
+    (modifier) => ({
+      ...clause,
+      predicate: { ...predicate, phrase: { ...phrase, modifiers: [...phrase.modifiers, modifier] } },
+    }),
+    (modifier) => getModifierCost(phrase, modifier),
+  );
+}
+
+/** Parses the other member of a plural subject after the predicate: pareho kaming nagtatrabaho ng asawa ko. */
+function parseCompanion(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
+  const [subject] = listArguments(clause, 'ang');
+  const member = subject?.phrase.modifiers.length === 0 ? getPronoun(subject.phrase)?.member : undefined;
+  const verb = getVerb(clause);
+  const takesNgPhrase =
+    verb !== undefined && (verb.entry.voice !== 'actor' || verb.entry.senses[0].isTransitive);
+  if (!subject || !member || takesNgPhrase) return [];
+  return mapParses(
+    parseCase(chart, position, 'ng'),
+    (companion) => {
+      const phrase = createNounPhrase({
+        type: 'list',
+        items: [createPronounPhrase(member), companion],
+        conjunction: 'と',
+      });
+      return {
+        ...clause,
+        dependents: clause.dependents.map((each) => (each === subject ? { ...subject, phrase } : each)),
+      };
+    },
+    (companion) => (hasClass(companion, 'person') && !getPronoun(companion) ? 0 : Infinity),
+  );
+}
+
+export function parseDetachedModifier(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
+  return addCost(
+    [...parseExistentialModifier(chart, position, clause), ...parseCompanion(chart, position, clause)],
+    0.7,
+  );
+}

@@ -1,0 +1,241 @@
+// The modifiers that precede a noun.
+import { DESCRIPTIVE_NOUNS, DETERMINERS, type Determiner } from '../grammar/nouns';
+import { UNITS } from '../grammar/numbers';
+import { DEMONSTRATIVES, OBLIQUE_PRONOUNS, PRONOUNS, type PronounForm } from '../grammar/pronouns';
+import { createTable, createWordSet } from '../grammar/table';
+import {
+  addCost,
+  chain,
+  createSpanParse,
+  getToken,
+  grow,
+  isStop,
+  mapParses,
+  matchLinker,
+  matchOptionalLinker,
+  matchTable,
+  matchWords,
+  memoize,
+  prune,
+  skip,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
+import { matchYear } from './dates';
+import { createNounPhrase, createPronounPhrase, getHeadLexeme, hasClass } from './features';
+import { parseHeadlessRelative } from './headless';
+import { getPhraseSignature, isNominal, parseHead } from './noun-heads';
+import { parseQuantity } from './quantities';
+import type { Clause, Head, Match, Modifier, NounPhrase } from './tree';
+
+type Prefix = Omit<NounPhrase, 'head'>;
+
+/** Adverbs that can also modify a noun: muling pagbabalik, kapwa mga bata at matatanda. */
+const ADVERBIAL_DETERMINERS = createTable<Determiner>({
+  'gaano karami|gaano kadami': { ja: 'どのくらい の', floated: 'どのくらい', isQuestion: true },
+  muli: { ja: '再度=さいど の' },
+  kapwa: { ja: '', isComplete: true },
+});
+/** These form one word with a place name: Timog Asya. */
+const DIRECTIONS = createWordSet(
+  'hilaga timog silangan kanluran timog-silangan timog-kanluran hilagang-silangan hilagang-kanluran',
+);
+const EMPTY_PREFIX: Prefix = { modifiers: [] };
+const MAX_PREFIX_MODIFIER_COUNT = 5;
+
+function addModifier(prefix: Prefix, modifier: Modifier): Prefix {
+  return { ...prefix, modifiers: [...prefix.modifiers, modifier] };
+}
+
+/** Adds a pronoun that stands inside the phrase: its owner (bago kong kotse) or the clause's subject (tatlo kaming anak). */
+function addInnerPronoun(prefix: Prefix, { pronoun, case: pronounCase }: PronounForm): Prefix {
+  const phrase = createPronounPhrase(pronoun);
+  return pronounCase === 'ang'
+    ? { ...prefix, displacedSubject: phrase }
+    : addModifier(prefix, { type: 'possessor', phrase });
+}
+
+/** Continues after a modifier with its linker, before which a pronoun may stand. */
+function linkModifier(chart: Chart, position: number, prefix: Prefix, omissionCost: number): Parse<Prefix>[] {
+  const pronouns = skip(matchTable(chart, position, PRONOUNS), (next) => matchLinker(chart, next));
+  const getPronounCost = ({ rule }: Match<PronounForm>): number => {
+    if (rule.case === 'ng') return 0.3;
+    return rule.case === 'sa' || prefix.displacedSubject ? Infinity : rule.pronoun.person ? 0 : 0.3;
+  };
+  return [
+    ...mapParses(matchOptionalLinker(chart, position, omissionCost), () => prefix),
+    ...mapParses(pronouns, ({ rule }) => addInnerPronoun(prefix, rule), getPronounCost),
+  ];
+}
+
+function parseSplitCompound(chart: Chart, position: number, prefix: Prefix): Parse<NounPhrase>[] {
+  const lexemes = getToken(chart, position) ? (chart.splitLexemes[position / 2] ?? []) : [];
+  return lexemes.filter(isNominal).flatMap((lexeme) =>
+    matchTable(chart, position + 2, PRONOUNS).map(({ node, enclitics }) => ({
+      ...createSpanParse<NounPhrase>(
+        { ...addInnerPronoun(prefix, node.rule), head: { type: 'word', lexeme } },
+        lexeme.span,
+        lexeme.cost + 0.6,
+      ),
+      enclitics: [...(getToken(chart, position)?.enclitics ?? []), ...enclitics, ...lexeme.span.enclitics],
+    })),
+  );
+}
+
+function isForeign(head: Head): boolean {
+  return (
+    head.type === 'name' ||
+    (head.type === 'word' && (head.lexeme.entry.isEnglish === true || head.lexeme.entry.pos === 'name'))
+  );
+}
+
+/** English compounds and materials put the modifying noun first: health insurance, metal na bagay. */
+function parseModifyingNoun(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
+  return chain(parseHead(chart, position), (next, head) => {
+    const phrase = createNounPhrase(head);
+    const isDirection = DIRECTIONS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
+    const precedesName = /^[A-Z]/.test(getToken(chart, next + (next % 2))?.text ?? '');
+    if (isDirection && precedesName)
+      return mapParses(matchOptionalLinker(chart, next, 0), () =>
+        addModifier(prefix, { type: 'compound', phrase }),
+      );
+    const isDescriptive =
+      isForeign(head) ||
+      isDirection ||
+      (head.type === 'word' && DESCRIPTIVE_NOUNS.has(head.lexeme.entry.tl)) ||
+      hasClass(phrase, 'substance', 'language') ||
+      (head.type === 'amount' && head.unit !== undefined);
+    return [
+      ...mapParses(
+        isDescriptive ? matchLinker(chart, next) : [],
+        () => addModifier(prefix, { type: 'attribute', phrase }),
+        0.8,
+      ),
+      ...(isForeign(head) && next % 2 === 0
+        ? succeed(addModifier(prefix, { type: 'compound', phrase }), next, 0.8)
+        : []),
+    ];
+  });
+}
+
+function isEnglishAdjective({ predicate }: Clause): boolean {
+  return predicate.type === 'adjective' && predicate.lexeme.entry.isEnglish === true;
+}
+
+function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
+  if (isStop(chart, position) || prefix.modifiers.length >= MAX_PREFIX_MODIFIER_COUNT) return [];
+  const linked = <Node>(parses: Parse<Node>[]): Parse<Node>[] =>
+    skip(parses, (next) => matchLinker(chart, next));
+  const hasUnit = (next: number): boolean =>
+    chain(matchOptionalLinker(chart, next, 0), (unitPosition) => matchTable(chart, unitPosition, UNITS))
+      .length > 0;
+  return [
+    ...mapParses(
+      prefix.isPlural && prefix.modifiers.length === 0 ? [] : matchWords(chart, position, 'mga'),
+      () => ({
+        ...prefix,
+        isPlural: true,
+      }),
+    ),
+    ...mapParses(
+      skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) =>
+        // These pronouns end in a vowel or n, so a separate na is never their linker.
+        next % 2 === 1 ? matchLinker(chart, next) : succeed(null, next, 3),
+      ),
+      ({ rule }) => addModifier(prefix, { type: 'possessor', phrase: createPronounPhrase(rule) }),
+    ),
+    ...mapParses(
+      linked(matchTable(chart, position, DEMONSTRATIVES)),
+      ({ rule }) => addModifier(prefix, { type: 'demonstrative', pronoun: rule }),
+      0.5,
+    ),
+    ...chain(
+      [
+        ...matchTable(chart, position, DETERMINERS),
+        ...addCost(matchTable(chart, position, ADVERBIAL_DETERMINERS), ({ rule }) =>
+          rule.isQuestion ? 0 : 1,
+        ),
+      ],
+      (next, determiner) => {
+        const longerPrefix = addModifier(prefix, { type: 'determiner', determiner });
+        return determiner.rule.isComplete
+          ? succeed(longerPrefix, next)
+          : linkModifier(chart, next, longerPrefix, 3);
+      },
+    ),
+    ...chain(parseQuantity(chart, position), (next, quantity) =>
+      addCost(
+        linkModifier(chart, next, addModifier(prefix, { type: 'quantity', quantity }), 0.3),
+        hasUnit(next) ? 1 : 0,
+      ),
+    ),
+    ...chain(chart.parsePrenominalClause(chart, position), (next, clause) =>
+      addCost(
+        linkModifier(
+          chart,
+          next,
+          addModifier(prefix, { type: 'relative', clause }),
+          isEnglishAdjective(clause) ? 0.2 : Infinity,
+        ),
+        clause.predicate.type === 'adjective' ? 0 : 0.6,
+      ),
+    ),
+    ...parseModifyingNoun(chart, position, prefix),
+    ...mapParses(
+      matchYear(chart, position),
+      (year) =>
+        addModifier(prefix, {
+          type: 'attribute',
+          phrase: createNounPhrase({ type: 'date', date: { year } }),
+        }),
+      /^[A-Z]/.test(getToken(chart, position + 2)?.text ?? '') ? 0 : 1,
+    ),
+  ].filter((parse) => parse.cost < Infinity);
+}
+
+function getHeadCost(prefix: Prefix, head: Head): number {
+  const [lastModifier] = prefix.modifiers.slice(-1);
+  if (lastModifier?.type === 'compound') return isForeign(head) || head.type === 'amount' ? 0 : 1.5;
+  if (prefix.isPlural && head.type === 'word' && head.lexeme.entry.semanticClass === 'language') return 1;
+  if (lastModifier?.type === 'relative' && ['amount', 'list', 'clock'].includes(head.type)) return 1;
+  return lastModifier && head.type === 'grammatical' && head.noun.rule.isAdverbial ? 3 : 0;
+}
+
+/** Parses a head and what precedes it, with none of the modifiers that follow. */
+export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
+  const prefixes = grow(
+    succeed(EMPTY_PREFIX, position),
+    (next, prefix) => extendPrefix(chart, next, prefix),
+    (prefix) =>
+      `${prefix.displacedSubject !== undefined} ${prefix.modifiers[prefix.modifiers.length - 1]?.type}`,
+  );
+  const phrases = chain(prefixes, (next, prefix) => {
+    const [lastModifier] = prefix.modifiers.slice(-1);
+    const allowsHeadless =
+      next > position && lastModifier?.type !== 'compound' && lastModifier?.type !== 'attribute';
+    return [
+      ...mapParses(
+        parseHead(chart, next),
+        (head) => ({ ...prefix, head }),
+        (head) => getHeadCost(prefix, head),
+      ),
+      ...parseSplitCompound(chart, next, prefix),
+      ...mapParses(
+        allowsHeadless ? parseHeadlessRelative(chart, next) : [],
+        ({ head }) => ({ ...prefix, head }),
+        lastModifier?.type === 'relative' || lastModifier?.type === 'quantity' ? 1.5 : 0.3,
+      ),
+    ];
+  });
+  const pluralDemonstratives = chain(matchWords(chart, position, 'mga'), (next) =>
+    matchTable(chart, next, DEMONSTRATIVES),
+  );
+  return prune(
+    [
+      ...phrases,
+      ...mapParses(pluralDemonstratives, ({ rule }) => ({ ...createPronounPhrase(rule), isPlural: true })),
+    ],
+    getPhraseSignature,
+  );
+});
