@@ -4,6 +4,7 @@ import type { SearchMatch } from '@/lib/dictionary/types';
 import type { Direction } from '@/lib/language';
 
 import { useAppData } from './use-app-data';
+import { useChangeCount } from './use-change-count';
 import { useUserEntries } from './use-entries';
 
 const SEARCH_DEBOUNCE_MS = 150;
@@ -26,9 +27,10 @@ export function useSearch(
   inputTime: number,
 ): UseQueryResult<SearchResults> {
   const { dictionary } = useAppData();
-  const { data: userEntries, dataUpdatedAt, isPending } = useUserEntries();
+  const { data: userEntries, isPending } = useUserEntries();
+  const userEntriesRevision = useChangeCount(userEntries);
   return useQuery({
-    queryKey: ['search', direction, query, dataUpdatedAt],
+    queryKey: ['search', direction, query, userEntriesRevision],
     async queryFn() {
       const remainingMs = query === '' ? 0 : inputTime + SEARCH_DEBOUNCE_MS - performance.now();
       const debounce = new Promise((resolve) => setTimeout(resolve, Math.max(0, remainingMs)));

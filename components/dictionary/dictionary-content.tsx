@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AdSlot } from '@/components/ads/ad-slot';
 import { QueryView } from '@/components/ui/query-view';
 import { useSearch, type SearchResults } from '@/hooks/use-search';
 
@@ -16,30 +17,40 @@ interface DictionaryContentProps extends DictionaryHomeProps {
   inputTime: number;
 }
 
-/** The results of the empty query stay, as an empty list, while the first keystroke's are loading. */
-function isNoMatch({ query, matches }: SearchResults): boolean {
-  return query !== '' && matches.every((match) => match.matchType === 'suggestion');
+function hasMatches({ matches }: SearchResults): boolean {
+  return matches.some((match) => match.matchType !== 'suggestion');
 }
 
-/** The area below the search field: the home content, or the results of `query`. */
+/** The results of the empty query stay while the first keystroke's are loading. */
+function isNoMatch(results: SearchResults): boolean {
+  return results.query !== '' && !hasMatches(results);
+}
+
+/**
+ * The area below the search field: the home content, or the results of `query`. The last list of matches
+ * stays mounted while it is hidden, because updating its rows takes half the time of mounting them.
+ */
 export function DictionaryContent({ query, inputTime, ...homeProps }: DictionaryContentProps): ReactElement {
   const search = useSearch(query, homeProps.direction, inputTime);
   const [height, setHeight] = useState(INITIAL_HEIGHT);
+  const [listResults, setListResults] = useState<SearchResults>();
+  if (search.data && hasMatches(search.data) && search.data !== listResults) setListResults(search.data);
+  const isListVisible = query !== '' && search.isSuccess && search.data === listResults;
+
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      {query === '' ? (
-        <DictionaryHome {...homeProps} />
-      ) : (
-        <QueryView query={search}>
-          {(results) =>
-            isNoMatch(results) ? (
-              <NoMatchView {...results} />
-            ) : (
-              <MatchList {...results} viewportHeight={height} />
-            )
-          }
-        </QueryView>
-      )}
-    </View>
+    <>
+      <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+        {query === '' && <DictionaryHome {...homeProps} />}
+        {query !== '' && !isListVisible && (
+          <QueryView query={search}>
+            {(results) => isNoMatch(results) && <NoMatchView {...results} />}
+          </QueryView>
+        )}
+        <View className={isListVisible ? 'flex-1' : 'hidden'}>
+          {listResults && <MatchList {...listResults} viewportHeight={height} />}
+        </View>
+      </View>
+      {query !== '' && !(search.data && isNoMatch(search.data)) && <AdSlot />}
+    </>
   );
 }

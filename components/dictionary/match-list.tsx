@@ -2,7 +2,6 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { AdSlot } from '@/components/ads/ad-slot';
 import { ListCard } from '@/components/ui/card';
 import { GroupLabel } from '@/components/ui/group-label';
 import { ScreenScrollView } from '@/components/ui/screen';
@@ -37,37 +36,30 @@ export const MatchList = memo(function MatchList({
   const [scrollOffset, setScrollOffset] = useState(0);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [query, direction]);
+  }, [matches]);
 
   const filledHeight = viewportHeight - MIN_LABEL_HEIGHT + LOOKAHEAD_FACTOR * Math.max(0, scrollOffset);
   const rowCount = Math.max(1, Math.ceil(filledHeight / MIN_ROW_HEIGHT));
   const countKey = matches.length < SEARCH_LIMIT ? 'dictionary.matchCount' : 'dictionary.topMatches';
   return (
-    <>
-      <ScreenScrollView
-        ref={scrollRef}
-        contentContainerClassName="gap-2 pt-0"
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
-      >
-        {matches.length > 0 && (
-          <>
-            <GroupLabel label={t(countKey, { count: matches.length })} className="pt-0" />
-            <ListCard>
-              {matches.slice(0, rowCount).map((match, index) => (
-                <MatchRow
-                  key={index}
-                  match={match}
-                  direction={direction}
-                  query={query}
-                  showsDerivation={index === 0 || !isRootMatch(match)}
-                />
-              ))}
-            </ListCard>
-          </>
-        )}
-      </ScreenScrollView>
-      <AdSlot />
-    </>
+    <ScreenScrollView
+      ref={scrollRef}
+      contentContainerClassName="gap-2 pt-0"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
+    >
+      <GroupLabel label={t(countKey, { count: matches.length })} className="pt-0" />
+      <ListCard>
+        {matches.slice(0, rowCount).map((match, index) => (
+          <MatchRow
+            key={index}
+            match={match}
+            direction={direction}
+            query={query}
+            showsDerivation={index === 0 || !isRootMatch(match)}
+          />
+        ))}
+      </ListCard>
+    </ScreenScrollView>
   );
 });

@@ -25,7 +25,7 @@ export const MatchRow = memo(function MatchRow({
   const { entry, synonyms, derivation } = match;
   const { japaneseWord } = getMatchReference(match, direction);
   return (
-    <View>
+    <>
       <EntryRow
         entry={entry}
         japaneseWord={japaneseWord}
@@ -43,6 +43,6 @@ export const MatchRow = memo(function MatchRow({
           />
         </View>
       )}
-    </View>
+    </>
   );
 });

@@ -15,13 +15,15 @@ export function Card({ className, ...viewProps }: ViewProps): ReactElement {
   );
 }
 
+const DIVIDER = <View className="h-px bg-border" />;
+
 /** A few rows in one card, with dividers. For a long list, use CardList. */
 export function ListCard({ children }: { children: ReactNode }): ReactElement {
   return (
     <Card className="p-0">
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
-          {index > 0 && <View className="h-px bg-border" />}
+          {index > 0 && DIVIDER}
           {row}
         </Fragment>
       ))}

@@ -22,7 +22,7 @@ export function Touchable({ feedback = 'scale', style, ...pressableProps }: Touc
       {...pressableProps}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={{ ...style, ...(isPressed && pressedStyle) }}
+      style={isPressed ? { ...style, ...pressedStyle } : style}
     />
   );
 }

@@ -1,26 +1,47 @@
 import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { usePalette } from '@/hooks/use-theme';
-import type { ColorToken } from '@/lib/theme';
+import { useThemeName } from '@/hooks/use-theme';
+import { PALETTES, type ColorToken, type Palette } from '@/lib/theme';
 import { getMaxTextScale } from '@/lib/theme/text-scale';
 
 import { getFontStyle, type FontWeight } from './fonts';
 
-const VARIANTS = {
-  displayLarge: { fontSize: 48, lineHeight: 62, weight: 700 },
-  display: { fontSize: 36, lineHeight: 46, weight: 700 },
-  title: { fontSize: 24, lineHeight: 32, weight: 700 },
-  heading: { fontSize: 20, lineHeight: 28, weight: 600 },
-  strong: { fontSize: 17, lineHeight: 24, weight: 600 },
-  reading: { fontSize: 17, lineHeight: 26, weight: 400 },
-  body: { fontSize: 15, lineHeight: 22, weight: 400 },
-  small: { fontSize: 13, lineHeight: 18, weight: 400 },
-  micro: { fontSize: 12, lineHeight: 16, weight: 500 },
-  label: { fontSize: 12, lineHeight: 16, weight: 600, textTransform: 'uppercase', letterSpacing: 1.2 },
-} satisfies Record<string, TextStyle & { weight: FontWeight }>;
+const VARIANT_STYLES = StyleSheet.create({
+  displayLarge: { fontSize: 48, lineHeight: 62 },
+  display: { fontSize: 36, lineHeight: 46 },
+  title: { fontSize: 24, lineHeight: 32 },
+  heading: { fontSize: 20, lineHeight: 28 },
+  strong: { fontSize: 17, lineHeight: 24 },
+  reading: { fontSize: 17, lineHeight: 26 },
+  body: { fontSize: 15, lineHeight: 22 },
+  small: { fontSize: 13, lineHeight: 18 },
+  micro: { fontSize: 12, lineHeight: 16 },
+  label: { fontSize: 12, lineHeight: 16, textTransform: 'uppercase', letterSpacing: 1.2 },
+});
 
-export type TypographyVariant = keyof typeof VARIANTS;
+export type TypographyVariant = keyof typeof VARIANT_STYLES;
+
+const VARIANT_WEIGHTS: Record<TypographyVariant, FontWeight> = {
+  displayLarge: 700,
+  display: 700,
+  title: 700,
+  heading: 600,
+  strong: 600,
+  reading: 400,
+  body: 400,
+  small: 400,
+  micro: 500,
+  label: 600,
+};
+
+function createColorStyles(palette: Palette): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(palette).map(([token, color]) => [token, { color }])),
+  );
+}
+
+const COLOR_STYLES = { dark: createColorStyles(PALETTES.dark), light: createColorStyles(PALETTES.light) };
 
 interface TextAppearance {
   variant: TypographyVariant;
@@ -48,7 +69,7 @@ function wrapJapaneseRuns(children: ReactNode, weight: FontWeight): ReactNode {
       index % 2 === 0 ? (
         run
       ) : (
-        <Text key={index} style={getFontStyle(weight, true)}>
+        <Text key={index} cssInterop={false} style={getFontStyle(weight, true)}>
           {run}
         </Text>
       ),
@@ -65,24 +86,26 @@ export function Typography({
   children,
   ...textProps
 }: TypographyProps): ReactElement {
-  const palette = usePalette();
+  const colorStyles = COLOR_STYLES[useThemeName()];
   const parent = useContext(ParentTextContext);
-  const { weight: variantWeight, ...variantStyle } = VARIANTS[variant ?? parent.variant];
+  const variantStyle = VARIANT_STYLES[variant ?? parent.variant];
   const appearance: TextAppearance = {
     variant: variant ?? parent.variant,
     color: color ?? parent.color,
-    weight: weight ?? (variant ? variantWeight : parent.weight),
+    weight: weight ?? (variant ? VARIANT_WEIGHTS[variant] : parent.weight),
   };
   const isJapanese = isEntirelyJapanese(children);
   const text = (
     <Text
       accessibilityLanguage={isJapanese ? 'ja' : undefined}
       maxFontSizeMultiplier={getMaxTextScale(variantStyle.fontSize)}
+      // NativeWind wraps every Text in a component of its own, which only a class name needs.
+      cssInterop={textProps.className !== undefined}
       {...textProps}
       style={[
         variantStyle,
         getFontStyle(appearance.weight, isJapanese),
-        { color: palette[appearance.color] },
+        colorStyles[appearance.color],
         style,
       ]}
     >

@@ -10,21 +10,24 @@ const SETTLE_DELAY_MS = 550;
 async function scaleText(page: Page, textScale: number) {
   await page.evaluate(
     ({ scale, maxFontSize }) => {
-      for (const element of document.querySelectorAll<HTMLElement>(
-        '[style*="font-size"]:not([data-scaled])',
-      )) {
-        if (element.style.fontFamily.includes('ionicons')) continue;
+      const textElements = document.querySelectorAll<HTMLElement>(
+        ':is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled])',
+      );
+      for (const element of textElements) {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        if (fontFamily.includes('ionicons')) continue;
         // The share card sets allowFontScaling to false.
         if (element.closest('[data-testid=share-card]')) continue;
+        // Nested text that inherits its size is already scaled.
+        if (element.closest<HTMLElement>('[data-scaled]')?.style.fontSize === fontSize) continue;
         // These are the caps that Typography and the tab bar set with maxFontSizeMultiplier.
         const maxFactor = element.closest('[role=tablist]')
           ? 1.15
-          : Math.max(1, maxFontSize / parseFloat(element.style.fontSize));
+          : Math.max(1, maxFontSize / parseFloat(fontSize));
         const factor = Math.min(scale, maxFactor);
         element.dataset.scaled = '';
-        element.style.fontSize = `${parseFloat(element.style.fontSize) * factor}px`;
-        if (element.style.lineHeight)
-          element.style.lineHeight = `${parseFloat(element.style.lineHeight) * factor}px`;
+        element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+        if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
       }
     },
     { scale: textScale, maxFontSize: MAX_SCALED_FONT_SIZE },
