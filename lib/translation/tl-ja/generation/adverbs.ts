@@ -41,6 +41,16 @@ function getComparativeAdverb(clause: Clause | undefined, context: Context): Not
   return clause?.predicate.type === 'adjective' && clause.enclitics.includes('na') ? '前=まえ より' : MORE.ja;
 }
 
+/** Whether the predicate is a quality that nothing intensifies yet. */
+function isGradable({ predicate, dependents }: Clause): boolean {
+  return (
+    predicate.type === 'adjective' &&
+    /^(i|na)-adjective$/.test(predicate.lexeme.entry.senses[0].wordClass) &&
+    predicate.lexeme.steps.every((step) => step !== 'intensive' && step !== 'superlative') &&
+    dependents.filter(({ type }) => type === 'adverb').length === 1
+  );
+}
+
 function selectAdverbForm(
   rule: Adverb,
   clause: Clause | undefined,
@@ -58,6 +68,7 @@ function selectAdverbForm(
   const isNoun =
     clause?.predicate.type === 'adjective' && clause.predicate.lexeme.entry.senses[0].wordClass === 'noun';
   if (isNoun && rule.isQuestion && rule.isDegree) return `${rule.ja} の`;
+  if (clause && isGradable(clause) && !context.isQuestion && rule.intensifying) return rule.intensifying;
   if (clause?.predicate.type === 'adjective' && rule.descriptive) return rule.descriptive;
   return (isRequested && rule.requested) || (context.isFormal && rule.formal) || rule.ja;
 }

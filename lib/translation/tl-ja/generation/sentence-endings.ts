@@ -1,5 +1,5 @@
 // What a main clause adds to its predicate for the listener: のです, でしょう, か and ね.
-import { getAspect, getPronoun, getVerb, listDependents } from '../analysis/features';
+import { getAspect, getPronoun, getVerb, hasQuestionWord, listDependents } from '../analysis/features';
 import type { Clause } from '../analysis/tree';
 import type { Auxiliary } from '../grammar/modals';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
@@ -62,6 +62,18 @@ function isAdmiration({ predicate, enclitics }: Clause, isQuestion: boolean): bo
   return !isQuestion && isIntensive && enclitics.includes('naman');
 }
 
+/** A question that takes the event for granted, and asks why, where, when or how, ends in のですか. */
+function asksForExplanation(clause: Clause, isQuestion: boolean): boolean {
+  const verb = getVerb(clause);
+  const isGranted = verb !== undefined && ['completed', 'unmarked', 'ongoing'].includes(getAspect(verb));
+  const asksCircumstance =
+    hasQuestionWord(clause) && isGranted && listDependents(clause, 'modal').length === 0;
+  return (
+    isQuestion &&
+    (hasAdverb(clause, /^(bakit|ba't)$/) || (asksCircumstance && !clause.enclitics.includes('po')))
+  );
+}
+
 /** The first ending that applies wins. */
 const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
   {
@@ -71,7 +83,7 @@ const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
   { applies: isPrediction, end: (translation) => ({ ...translation, mood: 'conjecture' }) },
   { applies: asksForProposal, end: (translation) => ({ ...translation, mood: 'invitation' }) },
   {
-    applies: (clause, isQuestion) => isQuestion && hasAdverb(clause, /^(bakit|ba't)$/),
+    applies: asksForExplanation,
     // A suggestion, which ends in どう, asks for no reason.
     end: (translation) =>
       translation.predicate.text.endsWith('どう') ? translation : addAuxiliary(translation, EXPLANATION),

@@ -1,5 +1,14 @@
 // The subject: whether Japanese says it, and with which particle.
-import { getPronoun, hasClass, hasGoverningModal, isAnimate, isQuestionPhrase, listArguments, listDependents } from '../analysis/features';
+import {
+  getPronoun,
+  getSubject,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
 import { isPartialNegation } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { IF_I_WERE_YOU } from '../grammar/adverbs';
@@ -21,13 +30,28 @@ function namesOtherPerson({ complements, obliques }: Frame): boolean {
   return [...complements, ...obliques].some(({ phrase }) => hasClass(phrase, 'person'));
 }
 
+function namesThirdPerson({ complements, obliques }: Frame): boolean {
+  return [...complements, ...obliques].some(
+    ({ phrase }) =>
+      hasClass(phrase, 'person') && (getPronoun(phrase)?.person ?? 3) === 3 && !isQuestionPhrase(phrase),
+  );
+}
+
+function hasInnerClause({ dependents }: Clause): boolean {
+  return dependents.some((each) => 'clause' in each && each.type !== 'coordinate' && getSubject(each.clause));
+}
+
 function isListenerOmitted(clause: Clause, frame: Frame, context: Context): boolean {
   // Left unsaid, it would be taken for the subject of the main clause.
   if (context.level === 'subordinate') return context.topic === undefined && !context.hasNounTopic;
   if (context.isFormal) return true;
   // A casual question about what somebody is needs its あなたは, having no verb to imply it.
   const isDescription = clause.predicate.type !== 'verb' && !frame.omitsSubject && !hasGoverningModal(clause);
-  return isUnderstood(clause, frame, context) && (context.isRespectful || !isDescription);
+  // A statement with no subject is about the speaker, and a question that names somebody else may be about them.
+  const isAmbiguous = context.isQuestion
+    ? !hasGoverningModal(clause) && (namesThirdPerson(frame) || hasInnerClause(clause))
+    : context.level === 'main';
+  return isUnderstood(clause, frame, context) && (context.isRespectful || !(isDescription || isAmbiguous));
 }
 
 function isSpeakerOmitted(pronoun: Pronoun, clause: Clause, frame: Frame, context: Context): boolean {
@@ -39,7 +63,10 @@ function isSpeakerOmitted(pronoun: Pronoun, clause: Clause, frame: Frame, contex
       !context.hasNounTopic
     );
   if (listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === IF_I_WERE_YOU)) return true;
+  // An unsaid subject is "I", so "we" is said, and so is an "I" that could be taken for the other person.
   const hasOtherPerson = namesOtherPerson(frame);
+  if (!context.isQuestion && (pronoun !== SPEAKER || (namesThirdPerson(frame) && !context.isRespectful)))
+    return false;
   const isAlone = pronoun === SPEAKER && !hasOtherPerson && clause.predicate.type !== 'nominal';
   return isUnderstood(clause, frame, context) || (isAlone && context.isRespectful);
 }
@@ -62,7 +89,8 @@ function getSubjectParticle(subject: NounPhrase, clause: Clause, frame: Frame, c
   const isTopic = context.level === 'main' && isKnown && !subject.isFocused && !isQuestionPhrase(subject);
   // An owner takes に where が would come twice: 子供に熱がある.
   const isOwner =
-    frame.complements.some(({ particle }) => particle === 'が') && ['ある', 'いる'].includes(frame.predicate.text);
+    frame.complements.some(({ particle }) => particle === 'が') &&
+    ['ある', 'いる'].includes(frame.predicate.text);
   const ownsPerson = isOwner && frame.predicate.text === 'いる';
   if (isTopic) return frame.topicParticle ?? (ownsPerson ? 'に は' : 'は');
   return isOwner ? 'に' : 'が';
@@ -75,7 +103,7 @@ export function translateSubject(
   context: Context,
 ): Phrase {
   if (!frame.subject) return EMPTY_PHRASE;
-  
+
   const isAlso = hasAdditiveFocus(clause, context) && !focusesComplement(clause, frame);
   const phrase = isAlso ? { ...frame.subject, enclitics: ['rin'] } : frame.subject;
   if (isSubjectOmitted(phrase, clause, frame, context)) return EMPTY_PHRASE;

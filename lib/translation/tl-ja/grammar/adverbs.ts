@@ -10,6 +10,8 @@ export interface Adverb {
   futureNegative?: Notation;
   /** Replaces `ja` in a request or a wish. */
   requested?: Notation;
+  /** Replaces `ja` in a statement whose adjective it alone intensifies. */
+  intensifying?: Notation;
   /** Replaces `ja` before an adjective. */
   descriptive?: Notation;
   /** Whether it makes an ongoing verb a habit (食べます) rather than progressive (食べています). */
@@ -24,7 +26,11 @@ export interface Adverb {
 
 export const MORE: Adverb = { ja: 'もっと', isDegree: true };
 export const EXCESSIVELY: Adverb = { ja: 'あまりに', negative: 'あまり', isDegree: true };
-export const EVER: Adverb = { ja: '今まで=いままで に', negative: '一度=いちど も', futureNegative: '決して=けっして' };
+export const EVER: Adverb = {
+  ja: '今まで=いままで に',
+  negative: '一度=いちど も',
+  futureNegative: '決して=けっして',
+};
 
 export const IF_I_WERE_YOU: Adverb = { ja: 'もし 私=わたし が あなた だったら 、' };
 
@@ -40,7 +46,12 @@ export const ADVERBS = createTable<Adverb>({
   },
   'medyo|bahagya': { ja: '少し=すこし', isDegree: true },
   'higit|lalo|mas lalo': { ja: 'さらに', isDegree: true },
-  talaga: { ja: '本当に=ほんとうに', formal: '実際に=じっさいに', negative: '全然=ぜんぜん' },
+  talaga: {
+    ja: '本当に=ほんとうに',
+    formal: '実際に=じっさいに',
+    intensifying: 'とても',
+    negative: '全然=ぜんぜん',
+  },
   halos: { ja: 'ほとんど' },
   gaano: { ja: 'どのくらい', negative: 'あまり', isDegree: true, isQuestion: true },
   'lagi|palagi|parati|lagi-lagi': { ja: 'いつも', isHabitual: true },
@@ -61,7 +72,12 @@ export const ADVERBS = createTable<Adverb>({
   'taon-taon|taun-taon|kada taon|bawat taon': { ja: '毎年=まいとし', isHabitual: true },
   'kailanman|kahit kailan|kahit minsan|ni minsan': EVER,
   'dati|noon|dati-rati|noong araw': { ja: '以前=いぜん', isPast: true },
-  'ulit|uli|muli': { ja: 'また', formal: '再び=ふたたび', requested: 'もう 一度=いちど', negative: '二度と=にどと' },
+  'ulit|uli|muli': {
+    ja: 'また',
+    formal: '再び=ふたたび',
+    requested: 'もう 一度=いちど',
+    negative: '二度と=にどと',
+  },
   'agad|kaagad|agad-agad': { ja: 'すぐ に' },
   bigla: { ja: '突然=とつぜん' },
   'kasalukuyan|sa kasalukuyan': { ja: '現在=げんざい' },
