@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
 
 import {
   queueParagraphs,
@@ -12,6 +13,9 @@ import type { Direction } from '@/lib/language';
 import { suggestDirection } from '@/lib/translation/suggest-direction';
 
 import { useServices } from './use-services';
+
+/** Rendering the screen takes longer than translating a short paragraph, so progress is shown at this interval. */
+const PROGRESS_INTERVAL_MS = 400;
 
 type JobState = { status: 'idle' | 'running' | 'awaitingConsent' } | { status: 'failed'; error: unknown };
 
@@ -34,6 +38,7 @@ export function useFileTranslation(texts: readonly string[]): FileTranslation {
   const [paragraphs, setParagraphs] = useState(() => queueParagraphs(texts));
   const [direction, setDirection] = useState(() => suggestDirection(texts.join('')));
   const [job, setJob] = useState<JobState>({ status: 'idle' });
+  const showProgress = useThrottledCallback(setParagraphs, PROGRESS_INTERVAL_MS);
   const controllerRef = useRef<AbortController | null>(null);
   const isOnlineAllowedRef = useRef(false);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -47,7 +52,9 @@ export function useFileTranslation(texts: readonly string[]): FileTranslation {
     try {
       const translateText: ParagraphJob['translateText'] = (text) =>
         translator.translateText(text, direction, options);
-      await translateParagraphs({ paragraphs, signal, translateText, onChange: setParagraphs });
+      await translateParagraphs({ paragraphs, signal, translateText, onChange: showProgress }).finally(
+        showProgress.flush,
+      );
       if (!signal.aborted) setJob({ status: 'idle' });
     } catch (error) {
       const needsConsent = getErrorCode(error, ['consent_required'], 'failed') === 'consent_required';
@@ -57,6 +64,7 @@ export function useFileTranslation(texts: readonly string[]): FileTranslation {
 
   function cancelTranslation(): void {
     controllerRef.current?.abort();
+    showProgress.flush();
     setParagraphs(resetActiveParagraph);
     setJob({ status: 'idle' });
   }

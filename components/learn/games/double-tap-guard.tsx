@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDebounce } from 'use-debounce';
 
 const DOUBLE_TAP_INTERVAL_MS = 280;
 
@@ -13,7 +12,8 @@ export function DoubleTapGuard({
   stepKey: string;
   children: ReactNode;
 }): ReactElement {
-  const isEnabled = useDebouncedValue(stepKey, DOUBLE_TAP_INTERVAL_MS) === stepKey;
+  const [settledStepKey] = useDebounce(stepKey, DOUBLE_TAP_INTERVAL_MS);
+  const isEnabled = settledStepKey === stepKey;
   return (
     <View
       collapsable={false}
