@@ -58,7 +58,7 @@ async function pressButton(name: string) {
 }
 
 async function expectAdsRemoved() {
-  await waitFor(() => expect(screen.queryByText(PLACEHOLDER_TEXT)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(PLACEHOLDER_TEXT)).not.toBeOnTheScreen());
 }
 
 test.each(['purchased', 'already_owned'] as const)(
