@@ -46,7 +46,7 @@ export interface Context {
   isGeneral: boolean;
   /** Whether someone other than the speaker and the listener acts in the sentence. */
   hasThirdPerson: boolean;
-  /** Whether the sentence asks or tells the listener something. */
+  /** Whether the sentence asks or tells the listener something, or is about the listener. */
   isAddressed: boolean;
   /** The pronoun for the listener: kayo when the sentence is honorific, humble or a polite request. */
   listener: 'ikaw' | 'kayo';

@@ -12,7 +12,7 @@ describe('endings that look alike', () => {
     [
       '行けない after a state is a verb of its own',
       '私は仕事があって行けない。',
-      'May trabaho kaya hindi ako makapunta.',
+      'May trabaho ako kaya hindi ako makapunta.',
     ],
     [
       'ため after a state gives a reason',
@@ -33,7 +33,7 @@ describe('endings that look alike', () => {
     [
       'と言われた has a speaker',
       '先生に試験は難しいと言われた。',
-      'Sinabi ng guro sa akin na mahirap ang pagsusulit.',
+      'Sinabi sa akin ng guro na mahirap ang pagsusulit.',
     ],
   ])('%s', async (_, source, expected) => {
     expect((await translateSentence(source)).text).toBe(expected);

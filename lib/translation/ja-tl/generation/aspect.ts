@@ -17,7 +17,10 @@ function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
 function isPlanned(clause: Clause): boolean {
   const { predicate, options, context, lexemes } = clause;
   const isExclusive = clause.phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
-  const isGeneralTruth = clause.subordinates.some(({ link }) => link === LINKS.generalCondition);
+  const isGeneralTruth = clause.subordinates.some(
+    (subordinate) =>
+      subordinate.link === LINKS.generalCondition && !subordinate.predicate?.layers[0].isNegative,
+  );
   if (hasFlag(lexemes[0], 'stative') || isExclusive || isGeneralTruth || hasModifier(clause, 'habitual'))
     return false;
 
@@ -32,6 +35,18 @@ function isPlanned(clause: Clause): boolean {
     (predicate.opener !== undefined && predicate.features.includes('potential')) ||
     predicate.layers.some(({ modal }) => modal?.attachment === 'opener');
   if (hasFlag(lexemes[0], 'future') || hasModifier(clause, 'future') || isPrediction) return true;
+  // 持っていく物はありますか asks what is to be brought.
+  if (
+    options.position === 'relative' &&
+    context.namesOwner &&
+    findArgument(clause, OBJECT)?.isGap &&
+    !context.isImpersonal
+  )
+    return true;
+  const asksWhen =
+    predicate.isQuestion &&
+    clause.phrase.dependents.some((dependent) => getHeadWord(dependent).lemma === 'いつ');
+  if (asksWhen || hasFeature(predicate, 'favourReceived')) return true;
   if (options.position === 'relative' || predicate.features.includes('potential')) return false;
   if (clause.subordinates.some(({ link }) => link?.template.startsWith('kung'))) return true;
   const subject = findArgument(clause, SUBJECT)?.nounPhrase;

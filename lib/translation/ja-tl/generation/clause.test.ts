@@ -11,7 +11,7 @@ describe('clause links', () => {
     [
       'a purpose follows the main clause',
       '私は働くために日本に来た。',
-      'Pumunta ako sa Japan upang magtrabaho.',
+      'Pumunta ako sa Japan para magtrabaho.',
     ],
     ['bago takes the pronoun', '私は寝る前に歯を磨く。', 'Magsisipilyo ako bago matulog.'],
     ['a quotation', '彼は明日来ると言った。', 'Sinabi niya na darating siya bukas.'],

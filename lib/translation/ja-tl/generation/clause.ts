@@ -38,6 +38,11 @@ function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOpt
   return { form: aspect === 'infinitive' && options.form !== 'infinitive' ? undefined : aspect };
 }
 
+/** 飲まないように言う reports a prohibition, which takes huwag. */
+function isReportedProhibition({ predicate }: Phrase, link: Link, { lexemes }: Clause): boolean {
+  return link === LINKS.intent && hasFlag(lexemes[0], 'speech') && predicate?.layers[0].isNegative === true;
+}
+
 function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): string {
   const { context, options } = clause;
   const impliedSubject = findSharedSubject(clause, subordinate, link);
@@ -63,6 +68,7 @@ function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): s
   const form = context.isPast && link.pastTemplate ? 'completed' : link.aspect;
   return generateClause(subordinate, context, {
     position: 'subordinate',
+    mood: isReportedProhibition(subordinate, link, clause) ? 'command' : undefined,
     form,
     impliedSubject,
     host: link.host,

@@ -30,7 +30,7 @@ export function isFactual(clause: Phrase): boolean {
 }
 
 /** Whether the nominalised clause stands for its own object: 彼が言ったこと is "what he said". */
-function lacksObject(clause: Phrase): boolean {
+function lacksObject(clause: Phrase, isPossessed: boolean): boolean {
   const { predicate, dependents } = clause;
   if (
     !predicate ||
@@ -42,12 +42,12 @@ function lacksObject(clause: Phrase): boolean {
     hasParticle(dependent, 'を', 'と') ||
     dependent.link?.type === 'quotation' ||
     (hasParticle(dependent, 'が') && !isAnimatePhrase(dependent));
-  return (isFactual(clause) || hasArgument(clause, 'の')) && !dependents.some(isObject);
+  return (isPossessed || isFactual(clause) || hasArgument(clause, 'の')) && !dependents.some(isObject);
 }
 
 /** Whether の stands for a person or a thing: 安いの, 来たのは田中さんだ. */
-function isHeadless(phrase: Phrase, clause: Phrase, isIdentified: boolean): boolean {
-  if (isBareAdjective(clause) || lacksObject(clause)) return true;
+function isHeadless(phrase: Phrase, clause: Phrase, isIdentified: boolean, context: Context): boolean {
+  if (isBareAdjective(clause) || lacksObject(clause, context.namesOwner ?? false)) return true;
   return (
     getHeadWord(phrase).lastToken.key === 'の' && (isIdentified || (phrase.isTopic && !isTenseless(clause)))
   );
@@ -66,13 +66,22 @@ export function translateNominalization(
     semanticClass: 'abstract',
     flags: ['definite'],
   });
-  if (isHeadless(phrase, clause, isIdentified)) {
+  if (isHeadless(phrase, clause, isIdentified, context)) {
     const text = context.generateClause(clause, context, {
       position: 'relative',
       antecedent: { kind: 'noun', tl: '', semanticClass: isAnimatePhrase(phrase) ? 'person' : undefined },
     });
     const isMatter = getHeadWord(phrase).lastToken.key === 'こと' && isBareAdjective(clause);
     return { head: createHead(isMatter ? `bagay na ${text}` : text), isClause: false };
+  }
+  // 夢は医者になることだ names an activity, with the infinitive.
+  if (phrase.predicate && isTenseless(clause) && !hasArgument(clause, 'が')) {
+    const text = context.generateClause(clause, context, {
+      position: 'subordinate',
+      form: 'infinitive',
+      impliedSubject: null,
+    });
+    return { head: createHead(text), isClause: false };
   }
   const isReported = hasParticle(phrase, 'を', 'が') && hasArgument(clause, 'が');
   const isGerund = isTenseless(clause) && !isReported;

@@ -104,9 +104,10 @@ function listHeads(clause: Clause, head: string): Head[] {
     governor.modal.attachment === 'linked' &&
     !head.startsWith('naka');
   if (needsVerb) heads.push({ text: 'maging', attachment: 'host' });
-  const [, quality, activity] = /^(madalas|hirap|magaling) (\S+)$/.exec(head) ?? [];
-  // Clitics precede the verb of "hirap huminga": "hirap akong huminga".
-  if (quality && activity)
+  const [, quality, activity] =
+    /^(madalas|hirap|magaling|masyado(?=ng )|sobra(?=ng ))(?:ng)? (\S+)$/.exec(head) ?? [];
+  // Clitics follow the first of two linked words: "hirap akong huminga", "masyado kang mabait".
+  if (quality && activity && !clause.infinitive)
     return [...heads, { text: quality, attachment: 'linked' }, { text: activity, attachment: 'host' }];
   const attachment = clause.infinitive ? 'linked' : 'host';
   // The hindi of a translation such as "hindi magaling" takes the clitics too.

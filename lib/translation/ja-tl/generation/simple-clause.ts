@@ -1,6 +1,7 @@
 import { hasFlag } from '../lexicon';
-import { hasClass, isExistential } from '../semantics';
+import { hasClass, isExistential, isTransitive, takesRecipient } from '../semantics';
 import {
+  findArgument,
   findFirstSequenced,
   markAsGap,
   type Argument,
@@ -30,6 +31,8 @@ export interface ClauseText {
 interface Obliques {
   questions: string[];
   scenes: string[];
+  /** Precede the subject and the object: the "sa akin" of "Sinabi sa akin ng doktor". */
+  recipients: string[];
   /** Precede the adverbs of manner: the recipient, the place. */
   near: string[];
   /** Follow them: the time, a quoted clause. */
@@ -81,10 +84,17 @@ function findCleftArgument({
   }
   const isPlainStatement =
     predicate.mood === 'statement' && options.position === 'main' && !isExistential(lexemes);
-  return candidates.find(
-    ({ nounPhrase }) =>
-      isPlainStatement && nounPhrase.text.endsWith(' lang') && nounPhrase.head.kind !== 'quantity',
-  );
+  const isSingledOut = ({ nounPhrase }: Argument): boolean =>
+    nounPhrase.text.endsWith(' lang') && nounPhrase.head.kind !== 'quantity';
+  // "Maraming tao ang dumating".
+  const isNumerous = ({ role, nounPhrase, marker }: Argument): boolean =>
+    role === SUBJECT &&
+    marker !== null &&
+    nounPhrase.text.startsWith('maraming ') &&
+    !isTransitive(lexemes) &&
+    predicate.layers.length === 1 &&
+    !predicate.layers[0].isNegative;
+  return isPlainStatement ? (candidates.find(isSingledOut) ?? candidates.find(isNumerous)) : undefined;
 }
 
 /** A scene that the source sets off as a topic opens the Tagalog clause too. */
@@ -105,8 +115,18 @@ function getBodyRank({ role, nounPhrase: { head, isClause } }: Argument): number
   return head.kind === 'date' || head.kind === 'time' ? 2 : 1;
 }
 
+function isPronounRecipient({ role, nounPhrase }: Argument, { lexemes }: Clause): boolean {
+  const isPronoun = nounPhrase.pronoun?.possessive !== undefined && !nounPhrase.listItems;
+  return role === 'に' && isPronoun && (takesRecipient(lexemes) || hasFlag(lexemes[0], 'speech'));
+}
+
+/** A short adverb of manner stays with a verb that has no object: "Tumakbo nang mabilis ang bata". */
+function isAdjacentManner(adverb: string, clause: Clause): boolean {
+  return /^nang \S+$/.test(adverb) && clause.lexemes[0].verb !== undefined && !findArgument(clause, OBJECT);
+}
+
 function arrangeObliques(remaining: Argument[], clause: Clause): Obliques {
-  const obliques: Obliques = { questions: [], scenes: [], near: [], far: [] };
+  const obliques: Obliques = { questions: [], scenes: [], recipients: [], near: [], far: [] };
   for (const argument of remaining
     .filter(({ isGap }) => !isGap)
     .sort((left, right) => getBodyRank(left) - getBodyRank(right))) {
@@ -115,6 +135,7 @@ function arrangeObliques(remaining: Argument[], clause: Clause): Obliques {
     if (isQuestion && !isClause)
       obliques.questions.push(text.replace(/^(?:nang|sa loob ng) (?=ilan|gaano)/, ''));
     else if (isScene(argument, clause) && !isClause) obliques.scenes.push(`${text},`);
+    else if (isPronounRecipient(argument, clause)) obliques.recipients.push(text);
     else (getBodyRank(argument) < 2 ? obliques.near : obliques.far).push(text);
   }
   return obliques;
@@ -142,10 +163,12 @@ function insertLinkedAdverbs(heads: Head[], { linked, frequencies }: Adverbs): H
 function generatePreposedPhrase(
   plan: ClausePlan,
   cleft: Argument | undefined,
-  clitics: string[],
+  clauseClitics: string[],
 ): [string, string[]] {
-  const cleftText =
-    cleft && `${markNounPhrase(cleft.nounPhrase, cleft.nounPhrase.isPersonalName ? 'ang' : null)} ang`;
+  const focus = cleft && markNounPhrase(cleft.nounPhrase, cleft.nounPhrase.isPersonalName ? 'ang' : null);
+  // The po follows the first phrase: "Ano po ang kakainin ninyo?"
+  const cleftText = focus && joinWords(focus, clauseClitics.includes('po') && 'po', 'ang');
+  const clitics = focus ? clauseClitics.filter((clitic) => clitic !== 'po') : clauseClitics;
   if (!plan.frontedSubject) return [cleftText ?? '', clitics];
   const text = joinWords(plan.frontedSubject, clitics.includes('ba') && 'ba', 'ay', cleftText);
   return [text, clitics.filter((clitic) => clitic !== 'ba')];
@@ -167,9 +190,12 @@ export function generateSimpleClause(source: Clause): ClauseText {
   );
   const body = joinWords(
     clause.infinitive,
+    plan.tail,
+    ...obliques.recipients,
+    ...adverbs.trailing.filter((adverb) => isAdjacentManner(adverb, clause) && adverb !== plan.tail),
     ...plan.body,
     ...obliques.near,
-    ...adverbs.trailing,
+    ...adverbs.trailing.filter((adverb) => !isAdjacentManner(adverb, clause)),
     ...obliques.far,
   );
   const predicateText = placeClitics(

@@ -6,7 +6,7 @@ import { getHeadWord, hasFeature } from '../tree';
 import { selectAspect } from './aspect';
 import { createNegator, listAuxiliaryHeads } from './auxiliaries';
 import { markNounPhrase } from './marking';
-import { joinLinked, joinWords, splitPredicate } from './text';
+import { joinWords, splitPredicate } from './text';
 import { getGerund, getRequestForm, inflectLexeme } from './verb-forms';
 
 function getVerbForm(clause: Clause, verb: Lexeme): string {
@@ -72,13 +72,16 @@ export function attachSubjectToAuxiliary(heads: Head[], subject: NounPhrase): He
   );
 }
 
-/** The result stays with its verb, before the clitics: "naging guro siya", "gawing malinis". Returns the rest of a long one. */
+/** The result stays with its verb, before or after the clitics: "naging guro siya", "gawin mong malinis". Returns the rest of a long one. */
 export function attachResult(heads: Head[], result: string): [Head[], rest: string] {
   const verbHead = heads[heads.length - 1];
   if (!verbHead || result === '') return [heads, result];
   const [first, rest] = splitPredicate(result);
-  const text = /gawin$/.test(verbHead.text)
-    ? joinLinked(verbHead.text, first)
-    : joinWords(verbHead.text, first);
-  return [[...heads.slice(0, -1), { ...verbHead, text }], rest];
+  const resultHeads: Head[] = /gawin$|ginawa$|ginagawa$/.test(verbHead.text)
+    ? [
+        { ...verbHead, attachment: 'linked' },
+        { text: first, attachment: 'host' },
+      ]
+    : [{ ...verbHead, text: joinWords(verbHead.text, first) }];
+  return [[...heads.slice(0, -1), ...resultHeads], rest];
 }

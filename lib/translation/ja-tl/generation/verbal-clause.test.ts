@@ -6,7 +6,7 @@ describe('requests', () => {
   it.each([
     ['a polite request takes paki-', 'ドアを閉めてください。', 'Pakisara po ang pinto.'],
     ['an intransitive request takes po and kayo', 'ここに座ってください。', 'Umupo po kayo dito.'],
-    ['an honorific request', '書類をご確認ください。', 'Pakitiyak po ang dokumento.'],
+    ['an honorific request', '書類をご確認ください。', 'Pakisuri po ang dokumento.'],
     ['a negative request takes huwag', 'ここで走らないでください。', 'Huwag po kayong tumakbo dito.'],
     ['a command', '早く寝なさい。', 'Matulog ka nang maaga.'],
     ['a proposal takes tayo', '少し休みましょう。', 'Magpahinga tayo nang kaunti.'],

@@ -59,8 +59,9 @@ function expressPotential(clause: Clause, verb: Lexeme, hasIndefinite: boolean):
       )) &&
     hasClass(subject.nounPhrase.head, 'person') &&
     !isAboutTopic;
-  // A maki- verb has no ability form.
-  const hasAbilityForm = verb.verb?.affixClass !== 'maki';
+  // A maki- verb has no ability form, and いただけますか asks for permission.
+  const asksPermission = predicate.isQuestion && subject?.nounPhrase.text === 'ako' && !layer.isPast;
+  const hasAbilityForm = verb.verb?.affixClass !== 'maki' && !asksPermission;
   if (
     hasIndefinite ||
     outerLayers.length > 0 ||
@@ -124,7 +125,9 @@ function addAngArgument(plan: ClausePlan, argument: Argument, clause: Clause, ve
     ['gusto', 'kailangan', 'ayaw'].includes(verb.tl) &&
     !argument.nounPhrase.isDefinite &&
     !isComparative(clause);
-  if (!isIndefiniteWish && isFrontedSubject(clause, argument))
+  if (verb.tl === 'ayaw' && argument.role === OBJECT && argument.nounPhrase.pronoun?.possessive)
+    plan.body.push(markNounPhrase(argument.nounPhrase, 'sa'));
+  else if (!isIndefiniteWish && isFrontedSubject(clause, argument))
     plan.frontedSubject = markNounPhrase(argument.nounPhrase, 'ang');
   else addCoreArgument(plan, argument, isIndefiniteWish ? 'ng' : 'ang');
 }
@@ -149,7 +152,7 @@ export function planVerbalClause(source: Clause, resultAdverbs: string[]): [Clau
     requestHeads ?? listVerbHeads(clause, verb, indefinite !== undefined),
     resultText,
   );
-  const plan: ClausePlan = { heads, clitics: [], body: [getVerbTail(verb), resultRest] };
+  const plan: ClausePlan = { heads, clitics: [], body: [], tail: joinWords(getVerbTail(verb), resultRest) };
 
   const [agent, object, pivot] = [
     findArgument(clause, SUBJECT),
@@ -160,7 +163,7 @@ export function planVerbalClause(source: Clause, resultAdverbs: string[]): [Clau
   // The subject of "sumama ang pakiramdam" owns the feeling.
   const isOwner =
     getVerbTail(verb).startsWith('ang ') && !verb.verb?.pivot && isPrinted(agent) && !requestHeads;
-  if (isOwner) plan.body[0] = joinWords(getVerbTail(verb), markNounPhrase(agent.nounPhrase, 'ng'));
+  if (isOwner) plan.tail = joinWords(getVerbTail(verb), markNounPhrase(agent.nounPhrase, 'ng'), resultRest);
   const printedAgent = isPrinted(agent) && !requestHeads && !isOwner ? agent : undefined;
   const angArgument = isAgentInAng ? printedAgent : pivot === agent ? undefined : pivot;
   const objectText = isPrinted(object) && object !== pivot ? markObject(object, verb) : '';

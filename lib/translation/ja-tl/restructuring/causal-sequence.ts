@@ -1,10 +1,19 @@
 import { LINKS } from '../grammar/links';
+import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { isExistential } from '../semantics';
-import { getHeadLexeme, getHeadWord, hasArgument, hasFeature, type Phrase, type Predicate } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasArgument,
+  hasFeature,
+  hasModal,
+  type Phrase,
+  type Predicate,
+} from '../tree';
 
 /** These tell the effect of the て clause before them. */
-const EFFECT_VERBS = [
+const EFFECTS = [
   '困る',
   '遅れる',
   '遅刻する',
@@ -14,6 +23,7 @@ const EFFECT_VERBS = [
   'びっくりする',
   '安心する',
   '助かる',
+  '痛い',
 ];
 
 function isEffect(phrase: Phrase, predicate: Predicate): boolean {
@@ -21,7 +31,10 @@ function isEffect(phrase: Phrase, predicate: Predicate): boolean {
   const isFeeling = phrase.category === 'adjective' && hasFlag(getHeadLexeme(phrase), 'personal');
   return (
     predicate.mood === 'statement' &&
-    (isInability || isFeeling || EFFECT_VERBS.includes(getHeadWord(phrase).lemma))
+    (isInability ||
+      isFeeling ||
+      hasModal(predicate, MODALS.difficulty) ||
+      EFFECTS.includes(getHeadWord(phrase).lemma))
   );
 }
 

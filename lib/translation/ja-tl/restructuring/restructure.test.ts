@@ -13,7 +13,7 @@ describe('restructuring', () => {
     [
       'a condition on the reader',
       '車で来る方は連絡してください。',
-      'Kung darating kayo sakay ng kotse, pakikontak po ako.',
+      'Kung darating kayo sakay ng kotse, ipaalam po ninyo.',
     ],
     ['a range', '授業は月曜日から金曜日までです。', 'Ang klase ay mula Lunes hanggang Biyernes.'],
     ['an auxiliary covers both verbs', '私は家に帰って寝たい。', 'Gusto kong umuwi sa bahay at matulog.'],

@@ -17,7 +17,8 @@ function getExperiencer({ options, context, predicate }: Clause): NounPhrase {
   const { impliedSubject } = options;
   if (impliedSubject?.pronoun?.possessive) return impliedSubject;
   const isAsked = predicate.isQuestion && predicate.layers.length === 1;
-  return createPronounPhrase(isAsked ? context.listener : 'ako');
+  const isAdvised = !predicate.isQuestion && hasModal(predicate, MODALS.recommendation, MODALS.advice);
+  return createPronounPhrase(isAsked || isAdvised ? context.listener : 'ako');
 }
 
 function isDirectedAtPerson({ lexemes: [lexeme] }: Clause): boolean {

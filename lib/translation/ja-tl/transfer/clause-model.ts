@@ -44,6 +44,8 @@ export interface Head {
 export interface ClausePlan {
   heads: Head[];
   clitics: string[];
+  /** The words of a verb's translation that follow its clitics: "ng buwis" of "magbayad ng buwis". */
+  tail?: string;
   /** The marked phrases that follow the predicate, in order. */
   body: string[];
   /** The marked subject, when it precedes the predicate with ay. */

@@ -109,6 +109,17 @@ function listArgumentCandidates(argument: Phrase, head: Phrase): Candidate[] {
   return [...candidates, ...topicKeys.map((key) => ({ key, argument, isLexical: true }))];
 }
 
+/** 横になる and よく読む are listed as they are written, wherever the adverb stands in its clause. */
+function listAdverbCandidates(head: Phrase): Candidate[] {
+  return head.dependents
+    .filter(({ category, words }) => category === 'adverb' && words.length === 1)
+    .map((argument) => ({
+      key: getHeadWord(argument).surface + getHeadWord(head).lemma,
+      argument,
+      isLexical: true,
+    }));
+}
+
 /** Returns the collocations that `head` may be part of: words before classes, and the nearest argument first. */
 function listCandidates(head: Phrase): Candidate[] {
   const candidates = [...head.dependents]
@@ -117,6 +128,7 @@ function listCandidates(head: Phrase): Candidate[] {
   return [
     ...candidates.filter(({ isLexical }) => isLexical),
     ...candidates.filter(({ isLexical }) => !isLexical),
+    ...listAdverbCandidates(head),
   ];
 }
 
@@ -131,6 +143,7 @@ function fitsCandidate(lexeme: Lexeme, { key, argument, isLexical }: Candidate, 
   const isNegative = head.predicate?.layers[0].isNegative ?? false;
   if (lexeme.kind !== 'verb' && lexeme.kind !== 'adjective') return false;
   if (hasFlag(lexeme, 'negative') && !isNegative) return false;
+  if (argument.category === 'adverb' && !argument.marker && !lexeme.isCurated) return false;
   if (key.startsWith('@') || hasFlag(lexeme, 'keep')) return true;
   // A translation that includes the noun has no place for the noun's modifiers.
   const isCounted = head.dependents.some(
@@ -196,9 +209,15 @@ function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
     predicate?.layers[0].isNegative && negatives.length > 0
       ? negatives
       : lexemes.filter((lexeme) => !hasFlag(lexeme, 'negative'));
+  const isWishToAsk =
+    predicate !== null && hasModal(predicate, MODALS.desire) && getHeadWord(head).lemma === '聞く';
   const isDeliberate =
     isOrder ||
-    (predicate !== null && (predicate.mood !== 'statement' || hasModal(predicate, MODALS.attempt)));
+    (predicate !== null &&
+      (predicate.mood !== 'statement' ||
+        hasModal(predicate, MODALS.attempt) ||
+        hasFeature(predicate, 'humble') ||
+        isWishToAsk));
   const suited = available.filter((lexeme) => hasFlag(lexeme, 'imperative') === isDeliberate);
   const [first = listed[0], ...others] = suited.length > 0 ? suited : available;
   return [first, ...others];

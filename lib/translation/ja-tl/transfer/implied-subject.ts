@@ -16,17 +16,18 @@ import {
   type Phrase,
 } from '../tree';
 import { findArgument, getMood, type Clause } from './clause-model';
-import { OBJECT } from './role-map';
+import { OBJECT, SETTING } from './role-map';
 
 const SPEAKER = 'ako';
 
 /** The topic of an earlier clause stays the subject of the clauses that follow it. */
-function findEarlierTopic(subordinates: Phrase[]): Phrase | undefined {
+function findEarlierTopic(subordinates: Phrase[], isOuterSequence = true): Phrase | undefined {
   for (const subordinate of subordinates.filter(({ link }) => link?.type === 'coordinate').reverse()) {
-    const isSequence = subordinate.link?.aspect === 'inherited';
+    const isSequence = isOuterSequence && subordinate.link?.aspect === 'inherited';
     const isSubject = (phrase: Phrase): boolean =>
       isPlainTopic(phrase) || (isSequence && hasParticle(phrase, 'が') && isAnimatePhrase(phrase));
-    const topic = subordinate.dependents.find(isSubject) ?? findEarlierTopic(subordinate.dependents);
+    const topic =
+      subordinate.dependents.find(isSubject) ?? findEarlierTopic(subordinate.dependents, isSequence);
     if (topic) return topic;
   }
   return undefined;
@@ -125,6 +126,11 @@ function isAboutSpeaker(clause: Clause): boolean {
     predicate.layers[0].isProgressive
   )
     return false;
+  // この薬は眠くなる is about the medicine.
+  const hasCause = clause.arguments.some(
+    ({ role, nounPhrase }) => role === SETTING && hasClass(nounPhrase.head, 'substance', 'thing'),
+  );
+  if (hasCause && !context.isPast) return false;
   const isAbsence =
     predicate.layers[0].isNegative && /^(行く|来る|出席する)$/.test(getHeadWord(clause.phrase).lemma);
   const isPlain =

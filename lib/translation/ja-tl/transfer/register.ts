@@ -93,7 +93,9 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
     isOfficial: !isPersonal && isPolite && !isPast && termCount >= 2,
     isGeneral:
       phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT && !!predicate && !isAddressedSentence && !isPast,
-    isAddressed: isAddressedSentence,
+    isAddressed:
+      isAddressedSentence ||
+      phrases.some((phrase) => isPlainTopic(phrase) && getHeadLexeme(phrase).tl === 'ikaw'),
     hasThirdPerson: phrases.some(isThirdPersonSubject),
     listener: showsRespect ? 'kayo' : 'ikaw',
     kinOwner: phrases.some(isThirdPersonTopic) ? 'siya' : 'ako',

@@ -182,6 +182,12 @@ function isBenefactor(phrase: Phrase, { lexemes }: RoleInput): boolean {
   return hasParticle(phrase, 'に', 'から') && isAnimatePhrase(phrase) && !isAddressee;
 }
 
+/** 通訳に来てもらえますか asks for the interpreter to come, because 来る has no other use for a person with に. */
+function isThirdPartyRequest({ head, predicate }: RoleInput): boolean {
+  const isAsked = predicate.mood === 'request' && predicate.isQuestion;
+  return isAsked && /^(来る|行く|診る|見る|手伝う|働く|待つ)$/.test(getHeadWord(head).lemma);
+}
+
 /** Applies the verb's own row: に=を makes the に phrase of 気づく its object. */
 function applyListedRoles(roles: RoleMap, input: RoleInput): void {
   for (const [phrase, role] of roles) {
@@ -215,7 +221,10 @@ export function resolveRoles(input: RoleInput): RoleMap {
 
   resolveAmount(roles, input);
   resolveDativeSubject(roles, input);
-  const isFavour = hasFeature(predicate, 'favourReceived') || hasModal(predicate, MODALS.wishOfOther);
+  const isFavour =
+    isThirdPartyRequest(input) ||
+    hasFeature(predicate, 'favourReceived') ||
+    hasModal(predicate, MODALS.wishOfOther);
   const benefactor = isFavour ? nominals.find((phrase) => isBenefactor(phrase, input)) : undefined;
   if (hasFeature(predicate, 'passive'))
     promoteAgent(

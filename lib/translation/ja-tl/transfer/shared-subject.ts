@@ -1,9 +1,9 @@
 import type { NounPhrase } from '../context';
-import { createAnaphor } from '../generation/marking';
+import { createAnaphor, createPronounPhrase } from '../generation/marking';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
 import { hasClass } from '../semantics';
-import { hasFeature, hasParticle, type Phrase } from '../tree';
+import { getHeadLexeme, hasFeature, hasParticle, isPlainTopic, type Phrase } from '../tree';
 import { findArgument, type Clause } from './clause-model';
 import { OBJECT, SUBJECT } from './role-map';
 
@@ -29,6 +29,14 @@ export function findSharedSubject(
   // It is the one kept home, not the listener, who has the fever in 熱が出たら休ませてください.
   if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return null;
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
+  // The daughter in 娘は薬を飲んでも熱が下がらない owns the subject, and takes the medicine.
+  const owner = clause.phrase.dependents.find(
+    (dependent) => isPlainTopic(dependent) && hasClass(getHeadLexeme(dependent), 'person'),
+  );
+  if (owner && subject && !hasClass(subject.nounPhrase.head, 'person')) {
+    const { kind, tl } = getHeadLexeme(owner);
+    return createPronounPhrase(kind !== 'pronoun' ? 'siya' : tl === 'ikaw' ? context.listener : tl);
+  }
   // A clause joined by "but" or "so" is as independent as a sentence.
   if (link.strength === 3 || link === LINKS.since) return undefined;
   // Whoever made the mistake in ミスをして叱られた is scolded, and does not scold.

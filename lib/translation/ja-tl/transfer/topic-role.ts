@@ -1,7 +1,15 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
-import { getHeadLexeme, getHeadWord, hasArgument, hasFeature, hasModal, type Phrase } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasArgument,
+  hasFeature,
+  hasFocus,
+  hasModal,
+  type Phrase,
+} from '../tree';
 import {
   isFilled,
   listByRole,
@@ -36,6 +44,9 @@ function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   // この薬は眠くなる names the cause of what someone feels.
   const isFelt = hasFlag(lexemes[0], 'personal') && ['ma', 'in', 'an'].includes(lexemes[0].verb.affixClass);
   if (isFelt && hasClass(lexeme, 'substance', 'food', 'drink', 'thing')) return true;
+  // Someone walks in the shoes of この靴は歩きやすい.
+  const isRated = hasFlag(lexemes[0], 'personal') && hasModal(predicate, MODALS.ease, MODALS.difficulty);
+  if (isRated && !isAnimatePhrase(topic)) return true;
   // その件は返事します: a matter does not answer.
   const needsPerson = lexemes.some(({ verb }) => verb?.pivot === 'に') && !hasFeature(predicate, 'passive');
   if (needsPerson && hasClass(lexeme, 'abstract', 'event', 'document')) return true;
@@ -49,6 +60,8 @@ function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const { lexemes, predicate } = input;
   const lexeme = getHeadLexeme(topic);
   if (isFilled(roles, OBJECT, input)) return false;
+  // のこと marks an object: 彼のことは好きじゃない.
+  if (hasFocus(topic, 'こと') && lacksObject(roles, input)) return true;
   if (!lexemes[0].verb) return lacksObject(roles, input) && !isAnimatePhrase(topic);
   const isPotential = hasFeature(predicate, 'potential');
   // ペットは飼えません is a rule about pets.
