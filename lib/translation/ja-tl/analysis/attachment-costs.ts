@@ -263,14 +263,19 @@ const ARGUMENT_PENALTIES: Penalty[] = [
 ];
 
 const CLAUSE_PENALTIES: Penalty[] = [
-  // The condition of 痛かったら、痛いと言ってください is on the request.
+  // The condition of 痛かったら、痛いと言ってください is on the request, and 聞いたら、無理だと言われた tells when.
   [
     3,
     ({ dependent, head, following }) =>
       dependent.link?.type === 'adverbial' &&
       dependent.link.strength === 2 &&
       isComplement(head) &&
-      following?.predicate?.mood === 'request',
+      !!following?.predicate &&
+      (following.predicate.mood === 'request' ||
+        (dependent.link === LINKS.consequence &&
+          dependent.hasComma &&
+          following.predicate.layers[0].isPast &&
+          /^(聞く|尋ねる|相談する|電話する|頼む|行く|言う)$/.test(getHeadWord(dependent).lemma))),
   ],
   [
     15,

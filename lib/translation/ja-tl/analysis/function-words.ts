@@ -54,6 +54,9 @@ function matchMarker(tokens: SourceToken[], start: number): RuleMatch<Marker> | 
   const match = matchRule(MARKERS, tokens, start);
   const matchedTokens = tokens.slice(start, start + (match?.tokenCount ?? 0));
   const lastToken = matchedTokens[matchedTokens.length - 1];
+  // The で of 私のせいではない is the copula.
+  if (match && lastToken?.key === 'で' && matchRule(COPULAS, tokens, start + match.tokenCount - 1))
+    return null;
   if (!match || !lastToken || !matchedTokens.some(({ pos }) => pos.startsWith('動詞'))) return match;
   const nextPos = tokens[start + match.tokenCount]?.pos ?? '';
   // The て of を超えてはならない starts an ending.

@@ -11,7 +11,7 @@ const AMBIGUOUS_FORMS: { surface: string; context?: RegExp; lemma: string; readi
   { surface: '行っ', context: /[^道]を$/, lemma: '行う', reading: 'おこなっ' },
   {
     surface: '行っ',
-    context: /(?:手続き?|作業|点検|申請|検査|確認|清掃|操作|消毒|介助|支払い)[はも][^にへ]*$/,
+    context: /(?:手続き?|作業|点検|申請|検査|確認|清掃|操作|消毒|介助|支払い|会計|受付)[はも][^にへ]*$/,
     lemma: '行う',
     reading: 'おこなっ',
   },

@@ -3,6 +3,7 @@ import { type Link, LINK_RULES, LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { matchRule } from '../grammar/rule-table';
 import { getOuterLayer, hasFeature, hasModal, type Predicate, type SourceToken, type Word } from '../tree';
+import { isConditionalTo } from './conditional-to';
 
 export interface PredicateReading {
   predicate: Predicate;
@@ -13,11 +14,8 @@ export interface PredicateReading {
 }
 
 const STATIVE_VERBS = ['なる', 'できる', '異なる', 'かかる'];
-const SPEECH_VERBS =
-  /^(思|言|い[うわいっ]|考|述|話|聞|感|信|伝|答|分か|わか|知|書|語|決め|認め|見|み[らなて]|教|告げ|気づ|願|誓|叫|示|訴)/;
 
 const COST_PREDICATES = /^(かかる|掛かる|必要|要る|使う|便利|役立つ|役に立つ|苦労|十分)$/;
-const SPEECH_NOUNS = /^(苦情|連絡|電話|説明|診断|返事|注意|通知|報告|メール|判断|判定)$/;
 
 export function createPredicate(): Predicate {
   const layer = { modal: null, isNegative: false, isPast: false, isProgressive: false };
@@ -91,23 +89,7 @@ function refineLink(
   )
     return LINKS.similarity;
   const isPlainTo = linkTokens.length === 1 && firstToken?.key === 'と';
-  const nextWord = following.find(
-    ({ pos, key }) => /^(動詞|形容詞)/.test(pos) || key === 'を' || key === 'が',
-  );
-  // IPADIC often tags a conditional と as a quotation. The verbs that report are few, or are nouns with する.
-  // ないと states a requirement (本人でないと困る), unless a noun with する reports it (ないと主張する).
-  const isRequirement =
-    isNegative &&
-    nextWord !== undefined &&
-    (nextWord.key !== 'する' || following.some(({ key }) => key === 'ない'));
-  const mayQuote =
-    firstToken?.pos !== '助詞,接続助詞' &&
-    !isRequirement &&
-    (word.category !== 'verb' || predicate.mood !== 'statement' || nextWord?.key === 'する' || !nextWord);
-  const isConditional = !mayQuote && !getOuterLayer(predicate).isPast;
-  const isReported = SPEECH_NOUNS.test(following[0]?.surface ?? '') && word.category !== 'verb';
-  if (isPlainTo && isConditional && !isReported && !SPEECH_VERBS.test(nextWord?.surface ?? ''))
-    return LINKS.generalCondition;
+  if (isPlainTo && isConditionalTo(word, predicate, firstToken, following)) return LINKS.generalCondition;
   return link;
 }
 

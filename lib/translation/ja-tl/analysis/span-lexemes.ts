@@ -49,11 +49,16 @@ function governsArgument({ tokens }: Span, previous: SourceToken | undefined): b
 
 function fitsAsNominal(span: Span, { previous, next }: Neighbours): boolean {
   const { tokens, lastToken } = span;
-  if (tokens.length === 1) return !isInflected(lastToken);
-  // IPADIC reads the 診 of a word that it lacks (健診) as a verb stem.
-  const isKanjiCompound = /^[一-鿿]+$/.test(span.surface) && isCaseParticle(next);
+  // A verb stem before these particles is a noun: 申し送りを. IPADIC also reads the 診 of 健診 as one.
+  const isStemNoun =
+    lastToken.form === '連用形' &&
+    hasPos(lastToken, /^動詞/) &&
+    (/^(が|を|の|だ|について)$/.test(next?.key ?? '') ||
+      (/^[一-鿿]{2,}$/.test(span.surface) && !hasPos(next, /^(助動詞|動詞|助詞,接続)/)));
+  if (tokens.length === 1) return !isInflected(lastToken) || isStemNoun;
+
   return (
-    (hasPos(lastToken, /^名詞/) || isKanjiCompound) &&
+    (hasPos(lastToken, /^名詞/) || isStemNoun) &&
     lastToken.key !== 'こと' &&
     !tokens.some(isCaseParticle) &&
     !governsArgument(span, previous)

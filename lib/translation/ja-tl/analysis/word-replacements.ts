@@ -54,7 +54,10 @@ const expandWhatQuestion: Expansion = (tokens, index) => {
   const [token, next, afterNext] = tokens.slice(index, index + 3);
   if (!token || !next) return null;
   const what = { ...token, surface: '何', lemma: '何', key: '何', pos: '名詞,代名詞,一般' };
-  if (/^(何と|なんと|何て|なんて)$/.test(token.surface) && /^(言う|いう|読む|書く|呼ぶ)$/.test(next.key))
+  if (
+    /^(何と|なんと|何て|なんて)$/.test(token.surface) &&
+    /^(言う|いう|おっしゃる|読む|書く|呼ぶ)$/.test(next.key)
+  )
     return { replacement: [what], tokenCount: 1 };
   const isEvent =
     token.surface === '何' &&

@@ -35,9 +35,9 @@ function getCategory({ kind }: Lexeme, token: SourceToken): Category {
 }
 
 function createWord({ surface, lemma, tokens, lastToken }: Span, lexemes: Word['lexemes']): Word {
-  // A noun of several tokens may end with what IPADIC took for a verb: 健|診.
+  // A noun may end with what IPADIC took for a verb: 健|診.
   const category =
-    lexemes[0].kind === 'noun' && tokens.length > 1 ? 'noun' : getCategory(lexemes[0], lastToken);
+    lexemes[0].kind === 'noun' && lastToken.form === '連用形' ? 'noun' : getCategory(lexemes[0], lastToken);
   const isPredicate = category === 'verb' || category === 'adjective';
   return {
     category,

@@ -1,0 +1,22 @@
+import { openJapaneseTranslator } from '@/test/fixtures/japanese-translator';
+
+const translateSentence = openJapaneseTranslator();
+
+describe('the approximate mark', () => {
+  it.each([
+    ['an unknown word', '彼は韜晦した。'],
+    ['a compound that no table lists', '鉛筆政策が変わった。'],
+    ['a verb with many senses and no collocation', '彼は線をかけた。'],
+    ['a subject that two verbs could take', '妹が借りた本を読んだ。'],
+    ['a negation that may cover the verb before it', '手を洗って寝なかった。'],
+  ])('is set for %s', async (_, source) => {
+    expect((await translateSentence(source)).isApproximate).toBe(true);
+  });
+
+  it.each([
+    ['a plain statement', '私は毎朝パンを食べます。'],
+    ['a verb whose sense a collocation selects', '彼は電話をかけた。'],
+  ])('is not set for %s', async (_, source) => {
+    expect((await translateSentence(source)).isApproximate).toBe(false);
+  });
+});

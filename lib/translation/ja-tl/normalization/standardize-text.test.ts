@@ -1,0 +1,40 @@
+import { openJapanesePack } from '@/test/fixtures/japanese-translator';
+
+import { createSqlLexiconStore } from '../lexicon';
+import type { Respelling } from './kana-spelling';
+import { standardizeText } from './standardize-text';
+
+const getPack = openJapanesePack();
+
+function standardizeWithPack(text: string): Promise<Respelling> {
+  return standardizeText(text, createSqlLexiconStore(getPack()));
+}
+
+describe('standardizeText', () => {
+  it.each([
+    ['kana nouns and verbs', 'びょういんで くすりを のみます。', '病院で薬を飲みます。'],
+    ['kana counters', '6がつ 3かの 9じに', '6月3日の9時に'],
+    ['an auxiliary after a space', '窓を 開けて ください。', '窓を開けてください。'],
+    ['a verb form that its object selects', 'シャツを きて います。', 'シャツを着ています。'],
+    ['a contracted negative past', '行かんかった。', '行かなかった。'],
+    ['a Kansai negative', '飲まへんよ。', '飲まないよ。'],
+    ['a respectful potential', 'お使いになれません。', 'お使いいただけません。'],
+    ['both blood pressure readings', '上が120で下が70です。', '120/70です。'],
+    ['one blood pressure reading', '下が100以上です。', '最低血圧が100以上です。'],
+    ['a quoted prohibition', '来ないでと頼んだ。', '来ないように頼んだ。'],
+  ])('rewrites %s', async (_, text, expected) => {
+    expect((await standardizeWithPack(text)).text).toBe(expected);
+  });
+
+  it.each([
+    ['a space between a family name and a given name', '山田 花子です。'],
+    ['the 上 of an age', '上が12歳です。'],
+    ['the へん of a word', 'このへんはたいへんだ。'],
+  ])('keeps %s', async (_, text) => {
+    expect((await standardizeWithPack(text)).text).toBe(text);
+  });
+
+  it('reports a kana word that has several spellings', async () => {
+    expect((await standardizeWithPack('はしが あります。')).isAmbiguous).toBe(true);
+  });
+});

@@ -1,0 +1,29 @@
+import { openJapaneseTranslator } from '@/test/fixtures/japanese-translator';
+
+const translateSentence = openJapaneseTranslator();
+
+describe('the scope of a negation', () => {
+  it.each([
+    ['a negative order covers the verb before it', '走って渡らないで。', /^Huwag .*tumakbo at /],
+    [
+      'a prohibition covers each listed verb',
+      '泳いだり走ったりしてはいけない。',
+      /^Bawal lumangoy o tumakbo/,
+    ],
+    ['めったに holds the negation', '彼はめったに泣かない。', /^Bihira siyang umiiyak/],
+    ['しか beside a subject is an exception', '母しか頼める人がいない。', /^Walang .* maliban sa nanay/],
+    ['も marks an amount that is not reached', '10分もかからない。', /^Hindi .* kahit sampung minuto/],
+    ['a double negation keeps both negations', '高くないこともない。', /^Hindi naman sa hindi /],
+    ['ないわけにはいかない is an obligation', '働かないわけにはいかない。', /^Kailangan kong magtrabaho/],
+    ['a quoted prohibition stays negative', '走るなと言われた。', /huwag tumakbo/],
+    ['のではない suspects in a question', '彼は忙しいのではないかしら。', /^Baka abala/],
+    ['an explanatory question is no invitation', '明日は泳がないんですか。', /^Hindi /],
+    [
+      'a verb that is both affirmed and negated is an alternative',
+      '来ても来なくても、会議はあります。',
+      /^Kahit .* o hindi, /,
+    ],
+  ])('%s', async (_, source, expected) => {
+    expect((await translateSentence(source)).text).toMatch(expected);
+  });
+});

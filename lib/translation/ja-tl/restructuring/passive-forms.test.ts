@@ -1,0 +1,12 @@
+import { openJapaneseTranslator } from '@/test/fixtures/japanese-translator';
+
+const translateSentence = openJapaneseTranslator();
+
+describe('れる without an agent', () => {
+  it.each([
+    ['is respectful on a verb of moving house', 'いつ引っ越しされましたか。', /^Kailan (ka|po kayo) lumipat/],
+    ['is respectful in a condition on the reader', '参加される方は並んでください。', /^Kung sasali kayo/],
+  ])('%s', async (_, source, expected) => {
+    expect((await translateSentence(source)).text).toMatch(expected);
+  });
+});
