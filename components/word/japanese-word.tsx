@@ -24,9 +24,11 @@ import { WordHero } from './word-hero';
 
 export function TranslationRow({ entry, index }: { entry: Entry; index: number }): ReactElement {
   const { t } = useTranslation();
-  const katakana = useReadingAids().showsTagalogAids
-    ? getKatakanaGuide(entry.stressedTl, entry.labels)
-    : null;
+  // The voice is what tells the verbs for one Japanese word apart: kumain and kainin for 食べる.
+  const voice = entry.verb && entry.verb.affixClass !== 'none' ? t(`grammar.${entry.verb.voice}`) : null;
+  const aids = useReadingAids().showsTagalogAids
+    ? [getKatakanaGuide(entry.stressedTl, entry.labels), voice].filter(Boolean)
+    : [];
   return (
     <MeaningRow
       index={index}
@@ -43,9 +45,9 @@ export function TranslationRow({ entry, index }: { entry: Entry; index: number }
         ))}
         {entry.source === 'user' && <Tag label={t('dictionary.mine')} tone="violet" icon="person" />}
       </View>
-      {katakana !== null && (
+      {aids.length > 0 && (
         <Typography variant="small" color="muted">
-          {katakana}
+          {aids.join(' · ')}
         </Typography>
       )}
     </MeaningRow>

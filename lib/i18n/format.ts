@@ -14,8 +14,8 @@ export function formatTime(date: Date): string {
   return format(date, 'H:mm');
 }
 
-/** Formats as "24 KB" or "7.9 MB", in the decimal units that phones use. */
+/** Formats as "24 KB" or "7.9 MB", with a no-break space, in the decimal units that phones use. */
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1000);
-  return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1000).toFixed(1)} MB`;
+  return kilobytes < 1000 ? `${kilobytes}\u00a0KB` : `${(kilobytes / 1000).toFixed(1)}\u00a0MB`;
 }

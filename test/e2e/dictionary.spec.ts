@@ -163,3 +163,12 @@ test('scrolling the results reaches all 50', async ({ app, page }) => {
     expect(await app.getButton(/^Speak /).count()).toBe(50);
   }).toPass();
 });
+
+test('the Word of the Day changes when the app resumes on the next date', async ({ app, page }) => {
+  await app.open();
+  const speakButton = app.getButton(/^Speak /);
+  const previousLabel = await speakButton.getAttribute('aria-label');
+  await app.setScenario({ daysAhead: '1' });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(speakButton).not.toHaveAccessibleName(previousLabel!);
+});

@@ -1,6 +1,8 @@
+import { getFontStyle } from '@/components/ui/fonts';
+import { CodedError } from '@/lib/errors';
 import { MAX_TEXT_LENGTH } from '@/lib/translation/types';
 
-import { fireEvent, openRoute, screen, waitFor } from './open-route';
+import { fireEvent, openRoute, screen, waitFor, within } from './open-route';
 
 async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -29,6 +31,20 @@ describe('Dictionary', () => {
   it('lists recent lookups while the query is empty', async () => {
     await openRoute('/', { hasRecords: true });
     await expectText('Recent');
+  });
+
+  it('shows the kanji, kana and romaji of a meaning to a learner of Japanese', async () => {
+    await openRoute('/');
+    await enterText('Search in Tagalog', 'ospital');
+    const [row] = await screen.findAllByRole('button', { name: '病院' });
+    expect(row).toHaveTextContent(/病院びょういん · byōin/);
+  });
+
+  it('shows the voice of each verb for a Japanese word to a learner of Tagalog', async () => {
+    await openRoute('/', { settings: { studyLanguage: 'tl', lastDirection: 'ja-tl' } });
+    await enterText('Search in Japanese or romaji', 'たべる');
+    await pressControl('button', /^kumáin, kaínin/);
+    await expectText('カイーニン · Object focus');
   });
 
   it('offers no Edit or Delete for a built-in word', async () => {
@@ -98,6 +114,16 @@ describe('Translate', () => {
     expect(translate).not.toHaveBeenCalled();
   });
 
+  it('still translates typed text after dictation rejects with unsupported_language', async () => {
+    const { dictation } = await openRoute('/translate');
+    const error = new CodedError('unsupported_language', 'No recogniser for "tl"');
+    jest.spyOn(dictation, 'recognizeSpeech').mockRejectedValue(error);
+    await pressControl('button', 'Speak the text');
+    await expectText(/^This phone can’t recognise spoken Tagalog/);
+    await translateText('Salamat.');
+    await expectText('[ja] Salamat.');
+  });
+
   it('translates the result back', async () => {
     await openRoute('/translate');
     await translateText('Salamat.');
@@ -114,6 +140,32 @@ describe('Translate', () => {
     const stopSpeaking = jest.spyOn(speech, 'stopSpeaking');
     await enterText('Text to translate', 'Salamat po.');
     await waitFor(() => expect(stopSpeaking).toHaveBeenCalled());
+  });
+});
+
+describe('with an English interface, the Japanese font', () => {
+  const { fontFamily } = getFontStyle(400, true);
+
+  it('is set on an input that holds kanji', async () => {
+    await openRoute('/translate');
+    await enterText('Text to translate', '直曜骨');
+    expect(screen.getByLabelText('Text to translate')).toHaveStyle({ fontFamily });
+  });
+
+  it('is set on an empty input for Japanese', async () => {
+    await openRoute('/translate', { settings: { lastDirection: 'ja-tl' } });
+    expect(await screen.findByLabelText('Text to translate')).toHaveStyle({ fontFamily });
+  });
+
+  it('is set on the shared image', async () => {
+    await openRoute('/translate');
+    await translateText('直曜骨');
+    await pressControl('button', 'Share');
+    await pressControl('radio', 'Image');
+    const card = await screen.findByTestId('share-card');
+    within(card)
+      .getAllByText('直曜骨')
+      .forEach((text) => expect(text).toHaveStyle({ fontFamily }));
   });
 });
 

@@ -13,7 +13,7 @@ import { createTestServices } from '@/test/fakes/services';
 import { BACKUP_V1_TEXT } from '@/test/fixtures/formats';
 
 // Tests import these from here, so that the mocks below are registered before the library loads.
-export { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+export { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 jest.mock(
   'react-native-safe-area-context',
