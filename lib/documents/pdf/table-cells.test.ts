@@ -112,12 +112,15 @@ test('does not join the labels of a table that is drawn column by column', async
   expect(await readPdf(bytes)).toEqual([...labels, ...amounts]);
 });
 
-test('keeps two amounts apart under headings that are aligned differently', async () => {
+test.each([
+  ['9,800', '56,821'],
+  ['８円', 'なし'],
+])('keeps %s and %s apart under headings that are aligned differently', async (left, right) => {
   const bytes = createPdf([
     { text: '住民税', x: 50, y: 780 },
     { text: '控除合計', x: 88, y: 780 },
-    { text: '9,800', x: 59, y: 766 },
-    { text: '56,821', x: 92, y: 766 },
+    { text: left, x: 61, y: 766 },
+    { text: right, x: 92, y: 766 },
   ]);
-  expect((await readPdf(bytes)).slice(-2)).toEqual(['9,800', '56,821']);
+  expect((await readPdf(bytes)).slice(-2)).toEqual([left, right]);
 });

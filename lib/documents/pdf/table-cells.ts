@@ -12,7 +12,8 @@ const MAX_ALIGNMENT_ERROR = 0.1;
 const SEARCH_RADIUS = 60;
 
 const SPACED_LETTERS = /^(?:[\u3040-\u9fff] )*[\u3040-\u9fff]$/;
-const AMOUNT = /^[¥￥₱P]?[\d０-９][\d０-９,.，]*円?$/;
+const NUMBER = /^[¥￥₱P]?[\d０-９][\d０-９,.，]*$/;
+const YEN_AMOUNT = /^[\d０-９,，]+円$/;
 
 const ROW_DIRECTIONS = [-1, 1];
 
@@ -32,6 +33,12 @@ function areAligned(first: TextRun, second: TextRun): boolean {
   return [startError, endError, (startError + endError) / 2].some(
     (error) => Math.abs(error) < MAX_ALIGNMENT_ERROR * first.fontSize,
   );
+}
+
+/** One bare number is not enough, because it can be a word of a justified line. */
+function hasAmountCell(left: TextRun, right: TextRun): boolean {
+  const texts = [left.text, right.text];
+  return texts.every((text) => NUMBER.test(text)) || texts.some((text) => YEN_AMOUNT.test(text));
 }
 
 /** Returns the `candidates` that are directly above `run` (`direction` -1) or below it (1), in flow order. */
@@ -59,7 +66,10 @@ export function startsTableCell(runs: readonly TextRun[], index: number): boolea
     if (areSpacedLetters(left, right) && areSpacedLetters(otherLeft, otherRight)) return false;
     if (areInSameColumn(otherLeft, right) || areInSameColumn(otherRight, left)) return false;
     const isWideGap = otherRight.start - otherLeft.end >= MAX_WORD_GAP * left.fontSize;
-    const areAmounts = AMOUNT.test(left.text) && AMOUNT.test(right.text);
-    return isWideGap || areAmounts || (areAligned(left, otherLeft) && areAligned(right, otherRight));
+    return (
+      isWideGap ||
+      hasAmountCell(left, right) ||
+      (areAligned(left, otherLeft) && areAligned(right, otherRight))
+    );
   });
 }
