@@ -5,6 +5,7 @@ import { gzipSync } from 'node:zlib';
 
 import { openNodeDatabase } from '@/adapters/node/sqlite';
 import { getDirectionFrom, LANGUAGES, type Language } from '@/lib/language';
+import type { PackRelease } from '@/lib/translation/manifest';
 import { PACK_FORMAT_VERSION } from '@/lib/translation/pack-format';
 
 import { buildIfStale } from './build-cache';
@@ -19,24 +20,14 @@ import { writeTagalogPackTables } from './tagalog-pack';
 
 export const PACK_DIRECTORY = resolveProjectPath('build/packs');
 
-export interface PackDescription {
-  lang: Language;
-  /** A hash of the pack's content. */
-  version: string;
-  formatVersion: number;
-  sizeBytes: number;
-  installedSizeBytes: number;
-  /** The SHA-256, in hex, of the gzipped file at `url`. */
-  checksum: string;
-  url: string;
-}
-
 const VERSION_LENGTH = 12;
 const SHARED_INPUTS = [
   'data',
   'scripts/data',
+  'lib/dictionary/entry.ts',
+  'lib/japanese',
   'lib/tagalog',
-  ...['memory', 'pack-format', 'patterns', 'segmentation', 'tagalog-spelling'].map(
+  ...['collocations', 'memory', 'pack-format', 'patterns', 'segmentation', 'tagalog-spelling'].map(
     (name) => `lib/translation/${name}.ts`,
   ),
 ];
@@ -44,7 +35,6 @@ const INPUTS: Record<Language, string[]> = {
   tl: [...SHARED_INPUTS, 'lib/translation/tl-ja/lexicon'],
   ja: [
     ...SHARED_INPUTS,
-    'lib/japanese',
     'lib/translation/ja-tl/lexicon.ts',
     'lib/translation/ja-tl/generation/verb-forms.ts',
   ],
@@ -84,7 +74,7 @@ function hashBytes(bytes: Uint8Array): string {
 }
 
 /** The version is in the file name, so a cache can never serve an old pack under a new checksum. */
-async function buildDownload(language: Language): Promise<PackDescription> {
+async function buildDownload(language: Language): Promise<PackRelease> {
   const databaseBytes = readFileSync(await buildPackDatabase(language));
   const version = hashBytes(databaseBytes).slice(0, VERSION_LENGTH);
   const fileName = `${language}-${version}.db.gz`;
@@ -109,16 +99,16 @@ async function buildDownload(language: Language): Promise<PackDescription> {
 }
 
 /** Builds the stale packs and their downloads. manifest.json is written only when it covers every language. */
-export async function buildPacks(languages: readonly Language[] = LANGUAGES): Promise<PackDescription[]> {
-  const descriptions: PackDescription[] = [];
-  for (const language of languages) descriptions.push(await buildDownload(language));
+export async function buildPacks(languages: readonly Language[] = LANGUAGES): Promise<PackRelease[]> {
+  const releases: PackRelease[] = [];
+  for (const language of languages) releases.push(await buildDownload(language));
   if (LANGUAGES.every((language) => languages.includes(language))) {
-    const manifest = `${JSON.stringify(descriptions, null, 2)}\n`;
+    const manifest = `${JSON.stringify(releases, null, 2)}\n`;
     await buildIfStale({
       outputPath: path.join(PACK_DIRECTORY, 'manifest.json'),
-      inputPaths: descriptions.map(({ url }) => path.join(PACK_DIRECTORY, path.basename(url))),
+      inputPaths: releases.map(({ url }) => path.join(PACK_DIRECTORY, path.basename(url))),
       writeOutput: (temporaryPath) => writeFileSync(temporaryPath, manifest),
     });
   }
-  return descriptions;
+  return releases;
 }
