@@ -55,6 +55,10 @@ export interface Predicate {
   isPolite: boolean;
   /** Whether the predicate ends with the の of 行かないんですか, which asks about or gives a reason. */
   isExplanatory?: boolean;
+  /** Whether the predicate has たり, and so is an item of a list of actions. */
+  isListed?: boolean;
+  /** Whether the negation precedes たり, and so belongs to this item alone: 眠れなかったりする. */
+  isNegatedItem?: boolean;
   /** Grammatical features that do not nest. */
   features: PredicateFeature[];
   /** Words that introduce the clause: "sa tingin ko,". */

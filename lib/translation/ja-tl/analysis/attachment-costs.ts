@@ -27,7 +27,7 @@ import {
   type Penalty,
   UNGRAMMATICAL_COST,
 } from './attachment';
-import { isListItem, LIST_ITEM_PENALTIES } from './list-items';
+import { isListItem, LIST_ITEM_PENALTIES, takesPartner } from './list-items';
 import { TOPIC_PENALTIES } from './topic-costs';
 
 /** Adjectives whose subject takes の inside a relative clause: 私の好きな本. */
@@ -135,6 +135,38 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
 ];
 
 const ARGUMENT_PENALTIES: Penalty[] = [
+  // The car also performs the main verb of 車が止まらずに走る.
+  [
+    3,
+    ({ dependent, head }) =>
+      hasParticle(dependent, 'が') &&
+      (head.link === LINKS.omission || head.link === LINKS.simultaneity) &&
+      (isAnimatePhrase(dependent) || hasClass(getHeadLexeme(dependent), 'vehicle')),
+  ],
+  // 知らない人 is a stranger, and has no subject of its own.
+  [
+    3,
+    ({ dependent, head, following, isAdjacent }) =>
+      isAdjacent &&
+      hasParticle(dependent, 'が') &&
+      isRelative(head) &&
+      getHeadWord(head).surface === '知ら' &&
+      !!following &&
+      isPerson(following) &&
+      hasParticle(following, 'に', 'から', 'と'),
+  ],
+  // The と of 飲める薬と飲めない薬 joins two nouns.
+  [
+    4,
+    ({ dependent, head }) =>
+      hasParticle(dependent, 'と') &&
+      isRelative(head) &&
+      head.category === 'verb' &&
+      getHeadLexeme(dependent).kind === 'noun' &&
+      !isAnimatePhrase(dependent) &&
+      !getHeadWord(dependent).quotation &&
+      !takesPartner(head),
+  ],
   // The son is told in 息子に帰れと言った.
   [
     2,
@@ -263,6 +295,12 @@ const ARGUMENT_PENALTIES: Penalty[] = [
 ];
 
 const CLAUSE_PENALTIES: Penalty[] = [
+  // A たり clause belongs to the next one.
+  [
+    6,
+    ({ dependent, siblings }) =>
+      dependent.link === LINKS.example && siblings.some(({ predicate }) => predicate?.isListed),
+  ],
   // The condition of 痛かったら、痛いと言ってください is on the request, and 聞いたら、無理だと言われた tells when.
   [
     3,

@@ -35,10 +35,14 @@ export function isConditionalTo(
     ({ pos, key }) => /^(動詞|形容詞|名詞,形容動詞語幹)/.test(pos) || key === 'を' || key === 'が',
   );
   const [noun, next] = [following[index - 1], following[index]];
-  if (!canBeCondition(predicate) || SPEECH_VERBS.test(next?.surface ?? '')) return false;
+  if (!canBeCondition(predicate)) return false;
   const isNegative = getOuterLayer(predicate).isNegative;
-  // ないと before another negation states a requirement: 本人でないと説明できない.
-  if (isNegative && next?.key !== 'する' && following.some(({ key }) => key === 'ない')) return true;
+  // ないと before another negation states a requirement (調べないと分からない), unless that denies a saying or an opinion.
+  const isSaying = /^(する|思う|言う|いう|考える|聞く)$/.test(next?.key ?? '');
+  if (isNegative && !isSaying && following.slice(index, index + 4).some(({ key }) => key === 'ない'))
+    return true;
+  if (SPEECH_VERBS.test(next?.surface ?? '')) return false;
+  if (isNegative && following.some(({ key }) => key === 'できる')) return true;
   if (SPEECH_NOUNS.has(noun?.surface ?? '') && (next?.key === 'する' || word.category !== 'verb'))
     return false;
   if (particle.pos === '助詞,接続助詞') return true;

@@ -13,6 +13,7 @@ import {
   type SourceToken,
 } from '../tree';
 import { readPredicate } from './predicates';
+import { findPrecedingFunctionWord } from './token-expansion';
 
 /** A phrase that is being read. */
 export interface PhraseReading {
@@ -41,8 +42,7 @@ function startsCopula(tokens: SourceToken[], index: number): boolean {
   if (!token || token.key === '' || /^(動詞,自立|副詞)/.test(token.pos)) return false;
   if (matchRule(COPULAS, tokens, index)) return true;
   // なら marks a topic (明日なら), unless the noun has a subject (僕が君なら).
-  if (token.key === 'なら')
-    return tokens.slice(Math.max(0, index - 3), index).some(({ key }) => key === 'が' || key === 'もし');
+  if (token.key === 'なら') return /^(が|もし)$/.test(findPrecedingFunctionWord(tokens, index)?.key ?? '');
   if (token.key === 'か') return !next?.pos.startsWith('名詞') && next?.key !== '、';
   return (
     token.key === 'で' && ((token.pos === '助動詞' && next?.key === '、') || endsEquation(tokens, index))

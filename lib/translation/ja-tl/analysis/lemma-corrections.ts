@@ -22,6 +22,7 @@ const AMBIGUOUS_FORMS: { surface: string; context?: RegExp; lemma: string; readi
   { surface: 'いっ', lemma: '行く' },
   { surface: 'あっ', context: /(?:[人達彼女]に|と)$/, lemma: '会う' },
   { surface: 'あっ', lemma: 'ある' },
+  { surface: 'かか', context: /かゆ|痒|傷|患部/, lemma: '掻く' },
   { surface: 'いり', lemma: '要る' },
   { surface: 'いら', lemma: '要る' },
   { surface: 'まっ', lemma: '待つ' },

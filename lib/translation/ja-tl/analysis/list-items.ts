@@ -24,7 +24,7 @@ const isTime = (phrase: Phrase): boolean =>
 const isPronoun = (phrase: Phrase): boolean => getHeadLexeme(phrase).kind === 'pronoun';
 
 /** Whether `verb` takes a thing with と: 牛乳と混ぜる, 原因となる. */
-function takesPartner(verb: Phrase): boolean {
+export function takesPartner(verb: Phrase): boolean {
   const { lemma, lexemes } = getHeadWord(verb);
   return (
     lexemes[0].roles?.['と'] !== undefined ||

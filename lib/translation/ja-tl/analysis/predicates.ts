@@ -170,6 +170,9 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
   const inflectedTokens = tokens.slice(start - 1, end);
   predicate.isPolite = inflectedTokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
   predicate.isExplanatory = inflectedTokens.some(({ key }) => key === 'の');
+  const listIndex = inflectedTokens.findIndex(({ key }) => key === 'たり');
+  predicate.isListed = listIndex >= 0;
+  predicate.isNegatedItem = inflectedTokens[listIndex - 1]?.key === 'ない';
   const [verbToken, ...auxiliaryTokens] = inflectedTokens;
   const lastInflected = auxiliaryTokens.filter(({ form }) => form !== '').pop();
   // Before と, IPADIC tags the imperative いけ as the conditional form that it shares its spelling with.

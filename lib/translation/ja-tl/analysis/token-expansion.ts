@@ -43,3 +43,11 @@ export function silenceToken(token: SourceToken): SourceToken {
 export function isVerbalNoun(token: SourceToken | undefined): token is SourceToken {
   return token?.pos === '名詞,サ変接続';
 }
+
+/** Returns the token before the nouns that precede `tokens[index]`. */
+export function findPrecedingFunctionWord(tokens: SourceToken[], index: number): SourceToken | undefined {
+  return tokens
+    .slice(Math.max(0, index - 8), index)
+    .filter(({ pos }) => !/^(名詞|接頭詞)/.test(pos))
+    .pop();
+}

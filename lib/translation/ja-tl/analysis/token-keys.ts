@@ -79,6 +79,8 @@ function getParticleKey({ surface, pos }: Token, previous?: Token, next?: Token)
   const isBeforeEnd =
     !next || /^(と|って|なんて)$/.test(next.surface) || /^(記号|助詞,終助詞)/.test(next.pos);
   if (surface === 'で' && isConjunctive) return previous?.lemma === 'ない' ? 'で' : 'て';
+  // 分かってます drops the い of ています.
+  if (surface === 'て' && isConjunctive && next?.lemma === 'ます') return 'ている';
   if (surface === 'ちゃ') return 'ては';
   // After a finished predicate じゃない is a tag question, not a negation: いいじゃない.
   if (surface === 'じゃ' && previous?.form === '基本形') return 'じゃ(確認)';

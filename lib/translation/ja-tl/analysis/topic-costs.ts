@@ -25,6 +25,15 @@ function isSubordinateObject({ dependent, head, next, following, siblings }: Att
 }
 
 export const TOPIC_PENALTIES: Penalty[] = [
+  // The last clause of 夫は話せないので、私が話す has a subject of its own.
+  [
+    6,
+    ({ dependent, siblings }) =>
+      isPlainTopic(dependent) &&
+      isPerson(dependent) &&
+      siblings[0]?.link?.strength === 3 &&
+      siblings.some((sibling) => hasParticle(sibling, 'が') && isPerson(sibling)),
+  ],
   // The fever is the only subject that the first verb of 熱は下がったのに、せきが続く can have.
   [
     8,

@@ -1,4 +1,4 @@
-import { createImplicitToken, type Expansion } from './token-expansion';
+import { createImplicitToken, type Expansion, findPrecedingFunctionWord } from './token-expansion';
 import { isInflected } from './word-keys';
 
 /** 大きいほう is "the big one", as 大きいの is, and 大きいほうの箱 is 大きい箱. */
@@ -80,11 +80,8 @@ const replaceCopularNo: Expansion = (tokens, index) => {
   const isValue =
     /^(以上|以下|未満|以内|病気|留守|不在|休み|未成年|雨)$/.test(previous.surface) ||
     /助数詞|形容動詞語幹/.test(previous.pos);
-  const lastFunctionWord = tokens
-    .slice(Math.max(0, index - 8), index)
-    .filter(({ pos }) => !/^(名詞|接頭詞)/.test(pos))
-    .pop();
-  return isValue && lastFunctionWord?.key === 'が'
+
+  return isValue && findPrecedingFunctionWord(tokens, index)?.key === 'が'
     ? { replacement: [{ ...token, key: 'な', pos: '助動詞' }], tokenCount: 1 }
     : null;
 };

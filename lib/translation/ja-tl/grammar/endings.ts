@@ -185,7 +185,7 @@ const MODALITY: [string, Ending][] = [
   ['て みる|う と する', { modal: MODALS.attempt }],
   ['せる れる', { modal: MODALS.compulsion }],
   ['て ごらん|て ごらん なさい', { modal: MODALS.attempt, mood: 'command' }],
-  ['こと に する', { modal: MODALS.decision }],
+  ['こと に する|こと に 決める', { modal: MODALS.decision }],
   ['始める|はじめる|出す|だす', { modal: MODALS.beginning }],
   ['終わる|終える', { modal: MODALS.completion }],
   ['忘れる', { modal: MODALS.forgetting }],
@@ -251,7 +251,7 @@ const MODALITY: [string, Ending][] = [
     { modal: MODALS.resemblance },
   ],
   [
-    'わけ で は ない|わけ で は ある ない|と は 限る ない|と も 限る ない|という もの で は ない|という もの で は ある ない|と いう わけ で は ない|という わけ で は ない|という わけ で は ある ない|と いう わけ で は ある ない',
+    'わけ で は ない|わけ で は ある ない|と は 限る ない|と も 限る ない|という こと で は ない|という こと で は ある ない|という もの で は ない|という もの で は ある ない|と いう わけ で は ない|という わけ で は ない|という わけ で は ある ない|と いう わけ で は ある ない',
     { modal: MODALS.generalisation, isNegative: true },
   ],
   ['の で は ない|の で は ある ない', { modal: MODALS.explanation, isNegative: true }],
@@ -290,6 +290,10 @@ const MOOD: [string, Ending][] = [
   [
     'て もらう て も いい|て もらう て いい|て いただく て も いい|て いただく て も よろしい',
     { mood: 'request', isQuestion: true },
+  ],
+  [
+    'こと は やめる ください|こと は やめる て ください|の は やめる ください|の は やめる て ください',
+    { isNegative: true, mood: 'request' },
   ],
   ['なさい', { mood: 'command' }],
   ['な(禁止)', { mood: 'command', isNegative: true }],

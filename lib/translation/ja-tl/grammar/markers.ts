@@ -32,6 +32,7 @@ export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal
 /** An adjective that tells the manner or the result behaves like a noun with に. */
 export const MANNER: Marker = { particle: 'に', template: 'nang {}' };
 export const LIKENESS: Marker = { particle: 'ほど', template: 'tulad {ng}' };
+export const BENEFICIARY: Marker = { particle: 'のために', template: 'para {sa}' };
 export const OWNER: Marker = { particle: 'のもの', template: '{sa}' };
 const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
 export const RANGE_START: Marker = { particle: 'や', template: '{}', conjunction: 'hanggang' };
@@ -199,7 +200,10 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('にわたって|にわたり|に わたる て|にわたる|に も わたる て', 'sa loob {ng}'),
   definePostposition('にかけて|に かける て', 'hanggang {sa}'),
   definePostposition('に も かかわる ない|に も 関わる ない', 'sa kabila {ng}', FRONTED),
-  definePostposition('に かかわる ない|に 関わる ない|を 問う ない', 'anuman {ang}'),
+  definePostposition(
+    'に かかわる ない|に 関わる ない|を 問う ない|に 関係 ない|に 関係 なく',
+    'anuman {ang}',
+  ),
   definePostposition('なし で|なし に|抜き で|なく', 'nang walang {}'),
   definePostposition('の まま|の まま で', 'habang {}'),
   definePostposition(

@@ -2,7 +2,7 @@ import { deinflectJapanese } from '@/lib/japanese/deinflection';
 import { containsKanji } from '@/lib/japanese/kana';
 
 import { isInflected } from '../analysis/word-keys';
-import { createReadingKey, type Lexicon, type LexiconStore } from '../lexicon';
+import { createReadingKey, type Lexeme, type Lexicon, type LexiconStore } from '../lexicon';
 import { applyRewrites, type Rewrite } from './rewrite';
 
 export interface Respelling {
@@ -36,6 +36,7 @@ const COMMON_SPELLINGS: Rewrite[] = [
   [/(^|[ 、。])きょう(?=[はのも 、]|から|まで)/g, '$1今日'],
   [/(^|[ 、。])じしん/g, '$1地震'],
   [/(^|[ 、。])あさ(?=[はのに 、]|から|と)/g, '$1朝'],
+  [/(^|[ 、。])よる(?=[はのに 、]|から|と)/g, '$1夜'],
   [/(^|[ 、。])ちかく/g, '$1近く'],
   [/(^|[ 、。])ひ(?=を|が ?[でつき])/g, '$1火'],
   [/(^|[ 、。])ひ(?=[はに] )/g, '$1日'],
@@ -44,6 +45,15 @@ const COMMON_SPELLINGS: Rewrite[] = [
   [/(^|[ 、。])たか(?=い|く|かっ)/g, '$1高'],
   [/(^|[ 、。])なく(?=し)/g, '$1無く'],
   [/(^|[ 、。])き(?=いて|きま)/g, '$1聞'],
+  [/(^|[ 、。])かみ(?=に |を ?[もだく])/g, '$1紙'],
+  [/(^|[ 、。])いき(?=[をが])/g, '$1息'],
+  [/(^|[ 、。])て(?=[をがで] )/g, '$1手'],
+  [/(^|[ 、。])め(?=[をがに] )/g, '$1目'],
+  [/(手を )あ(?=げ)/g, '$1挙'],
+  [/(息を |たばこを |タバコを )す(?=っ|い|わ)/g, '$1吸'],
+  [/(^|[ 、。])お(?=さない|して)/g, '$1押'],
+  [/((?:ペット|いぬ|ねこ|どうぶつ)[をは] )か(?=[うっえい])/g, '$1飼'],
+  [/((?:せんせい|先生|ひと|人|わたし|私)に )い(?=って)/g, '$1言'],
   [/(^| )は(?=が ?いた|を ?みが)/g, '$1歯'],
   [/((?:ふく|うわぎ|シャツ|服)を )き(?=て|ま)/g, '$1着'],
   [/(^|[ 、。])き(?=て|ま[すせし]|たら|た )/g, '$1来'],
@@ -120,11 +130,12 @@ function respellPhrase(phrase: string, lexicon: Lexicon): Respelling {
       lexicon.get(word)?.some(({ isCurated, kind }) => isCurated && kind !== 'verb' && kind !== 'suffix')
     )
       break;
-    const spellings = new Set(
-      (lexicon.get(createReadingKey(word)) ?? [])
-        .filter(({ kind }) => !isInflected || kind === 'verb' || kind === 'adjective')
-        .flatMap(({ spelling }) => spelling ?? []),
-    );
+    const lexemes = lexicon.get(createReadingKey(word)) ?? [];
+    // Only a noun takes a case particle: よるに is 夜, not 寄る.
+    const hasCase = /^[がをにのへはも]/.test(phrase.slice(word.length));
+    const fitsForm = ({ kind }: Lexeme): boolean =>
+      isInflected ? kind === 'verb' || kind === 'adjective' : !hasCase || kind !== 'verb';
+    const spellings = new Set(lexemes.filter(fitsForm).flatMap(({ spelling }) => spelling ?? []));
     const [spelling] = spellings;
     if (!spelling) continue;
     const text = containsKanji(spelling) ? replaceStem(phrase, word, spelling) : phrase;

@@ -13,6 +13,7 @@ function standardizeWithPack(text: string): Promise<Respelling> {
 describe('standardizeText', () => {
   it.each([
     ['kana nouns and verbs', 'びょういんで くすりを のみます。', '病院で薬を飲みます。'],
+    ['readings in parentheses', '薬(くすり)を飲(の)む。', '薬を飲む。'],
     ['kana counters', '6がつ 3かの 9じに', '6月3日の9時に'],
     ['an auxiliary after a space', '窓を 開けて ください。', '窓を開けてください。'],
     ['a verb form that its object selects', 'シャツを きて います。', 'シャツを着ています。'],

@@ -31,7 +31,12 @@ function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
   const lexeme = getHeadLexeme(focus);
   // 来たのは初めてだ is 初めて来た.
   const adverb = getHeadWord(focus).lexemes.find((each) => hasFlag(each, 'front'));
-  if (adverb && predicate.layers.length === 1 && !predicate.layers[0].isNegative) {
+  if (
+    adverb &&
+    getHeadWord(topic).lastToken.key === 'の' &&
+    predicate.layers.length === 1 &&
+    !predicate.layers[0].isNegative
+  ) {
     return {
       ...focus,
       category: 'adverb',

@@ -1,4 +1,5 @@
 import { LINKS } from '../grammar/links';
+import { hasFlag } from '../lexicon';
 import { isAnimatePhrase, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
@@ -7,6 +8,7 @@ import {
   hasArgument,
   hasFeature,
   isPlainTopic,
+  listTreePhrases,
   type Phrase,
   replaceDependent,
 } from '../tree';
@@ -90,11 +92,13 @@ export function subordinateSequenceOfQuestion(phrase: Phrase): Phrase | null {
   if (first.link !== LINKS.example || !phrase.predicate)
     return replaceDependent(phrase, first, { ...first, link: { ...LINKS.after, position: 'after' } });
   // たり lists alternatives, each of which is asked about.
+  const hasOwnPolarity = first.predicate?.isNegatedItem || phrase.predicate.isNegatedItem;
   return replaceDependent(phrase, first, {
     ...first,
     link: LINKS.alternative,
     predicate: {
       ...phrase.predicate,
+      layers: hasOwnPolarity && first.predicate ? first.predicate.layers : phrase.predicate.layers,
       features: [...phrase.predicate.features, ...(first.predicate?.features ?? [])],
     },
   });
@@ -123,4 +127,29 @@ export function joinAlternativeQuestions(phrase: Phrase): Phrase | null {
     ...joined,
     dependents: joined.dependents.filter((dependent) => getHeadLexeme(dependent).tl !== 'o'),
   };
+}
+
+/** Either action of 吐いたり熱が出たりしたら meets the condition, and 落としたのか盗まれたのか asks which. */
+export function markAlternatives(phrase: Phrase): Phrase | null {
+  const isEmbedded = phrase.link?.type === 'adverbial' || phrase.isAdnominal;
+  const example = phrase.dependents.find(({ link }) => link === LINKS.example);
+  if (example && isEmbedded && phrase.link !== LINKS.omission)
+    return replaceDependent(phrase, example, { ...example, link: LINKS.alternative });
+  const [question] = phrase.dependents;
+  const isParallel =
+    phrase.link === LINKS.question &&
+    question?.link === LINKS.question &&
+    question.predicate?.isExplanatory === phrase.predicate?.isExplanatory &&
+    !hasFlag(getHeadLexeme(phrase), 'speech');
+  if (
+    !isParallel ||
+    !question.predicate ||
+    listTreePhrases(question).some((each) => hasFlag(getHeadLexeme(each), 'question'))
+  )
+    return null;
+  return replaceDependent(phrase, question, {
+    ...question,
+    link: LINKS.alternative,
+    predicate: { ...question.predicate, isQuestion: false },
+  });
 }

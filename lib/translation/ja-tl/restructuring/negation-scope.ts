@@ -13,7 +13,14 @@ export function isDenied(predicate: Predicate): boolean {
 export function distributeNegation(phrase: Phrase): Phrase | null {
   const { predicate } = phrase;
   const first = phrase.dependents.find(({ link }) => link === LINKS.example);
-  if (!first?.predicate || !predicate || !isDenied(predicate) || isDenied(first.predicate)) return null;
+  if (
+    !first?.predicate ||
+    !predicate ||
+    predicate.isNegatedItem ||
+    !isDenied(predicate) ||
+    isDenied(first.predicate)
+  )
+    return null;
   const features = [...predicate.features, ...first.predicate.features];
   return replaceDependent(phrase, first, {
     ...first,

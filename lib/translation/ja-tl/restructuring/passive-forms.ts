@@ -1,4 +1,5 @@
 import { LINKS } from '../grammar/links';
+import { BENEFICIARY } from '../grammar/markers';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
@@ -13,6 +14,7 @@ import {
   type Phrase,
   type Predicate,
   type PredicateFeature,
+  replaceDependent,
 } from '../tree';
 
 /** Verbs of a visitor's own actions, whose れる is respectful: 転入された方, 書かれましたか. */
@@ -95,4 +97,18 @@ export function reinterpretCausativeRequest(phrase: Phrase): Phrase | null {
       features: ['causative'],
     },
   };
+}
+
+/** The person of 未成年者にはカードは発行されない is whom the act is for, and not its agent. */
+export function markPassiveBeneficiary(phrase: Phrase): Phrase | null {
+  const person = phrase.dependents.find(
+    (dependent) => dependent.isTopic && hasParticle(dependent, 'に') && isAnimatePhrase(dependent),
+  );
+  const hasThing = phrase.dependents.some(
+    (dependent) =>
+      (isPlainTopic(dependent) || hasParticle(dependent, 'が')) &&
+      hasClass(getHeadLexeme(dependent), 'document', 'money'),
+  );
+  if (!person || !hasThing || !phrase.predicate || !hasFeature(phrase.predicate, 'passive')) return null;
+  return replaceDependent(phrase, person, { ...person, marker: BENEFICIARY });
 }

@@ -12,6 +12,7 @@ import { restructureCausalSequence } from './causal-sequence';
 import { markPersonalCleft, restructureCleft } from './cleft';
 import {
   joinAlternativeQuestions,
+  markAlternatives,
   moveAuxiliaryToFirstClause,
   moveTopicToFirstClause,
   restructureCorrection,
@@ -29,9 +30,9 @@ import {
   subordinateCircumstance,
 } from './negation-scope';
 import { restructureHearsay, restructureOpinion } from './opinion';
-import { reinterpretCausativeRequest, reinterpretPassive } from './passive-forms';
-import { raiseSubject } from './raised-subject';
+import { markPassiveBeneficiary, reinterpretCausativeRequest, reinterpretPassive } from './passive-forms';
 import { raiseAddressee } from './raised-addressee';
+import { raiseSubject } from './raised-subject';
 import { restructureRange } from './range';
 
 /** Each returns the clause in the shape that Tagalog gives it, or null when it does not apply. */
@@ -46,6 +47,7 @@ const CLAUSE_RESTRUCTURINGS = [
   raiseAddressee,
   restructureDelegation,
   restructureAdversative,
+  markPassiveBeneficiary,
   reinterpretPassive,
   reinterpretCausativeRequest,
   restructureInvitation,
@@ -61,6 +63,7 @@ const CLAUSE_RESTRUCTURINGS = [
   moveAuxiliaryToFirstClause,
   subordinateSequenceOfQuestion,
   distributeNegation,
+  markAlternatives,
   subordinateCircumstance,
   moveNegativeOrderToFirstClause,
   separateNegativeOrder,

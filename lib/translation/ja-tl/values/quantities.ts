@@ -106,6 +106,10 @@ export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule('([0-9]+)丁目([0-9]+)番地?(?:([0-9]+)号)?', (numbers) =>
     createNoun(numbers.filter(Boolean).join('-')),
   ),
+  defineValueRule(`(${NUMBER})人とも`, ([number = '']) => ({
+    ...createNoun(formatCardinal(number)),
+    semanticClass: 'person',
+  })),
   defineValueRule(`(${NUMBER})番線`, ([number = '']) => createNoun(`platform ${formatDigits(number)}`)),
   defineValueRule(`(${NUMBER})号室`, ([number = '']) => createNoun(`kuwarto ${formatDigits(number)}`)),
   defineValueRule(`([0-9]+)[番号]`, ([number = '']) => ({

@@ -82,14 +82,16 @@ function convertLabeledAmounts([series = '']: string[]): Lexeme {
 export const RATE_RULES: ValueRule[] = [
   defineValueRule(`(${LABELED_AMOUNT}(?:[、と×]?${LABELED_AMOUNT})+)`, convertLabeledAmounts),
   defineValueRule(
-    `(${NUMBER})(?:人|名)(に|中|のうち)(${AMOUNT})(?:人|名)`,
-    ([total = '', connector, part = '']) => {
+    `(${NUMBER})(人|名|回)(に|中|のうち)(${AMOUNT})\\2`,
+    ([total = '', counter = '', connector, part = '']) => {
       const tl = joinWords(
         formatAmount(part, formatCardinal),
         connector === 'に' ? 'sa bawat' : 'sa',
-        joinLinked(formatCardinal(total), 'tao'),
+        convertCount([total, counter])?.tl,
       );
-      return { kind: 'noun', tl, semanticClass: 'person' };
+      return counter === '回'
+        ? { kind: 'quantity', tl, flags: ['measure', 'habitual'] }
+        : { kind: 'noun', tl, semanticClass: 'person' };
     },
   ),
   defineValueRule(`(${AMOUNT})回に分けて`, ([count = '']) => ({
