@@ -23,8 +23,8 @@ export function isAnimatePhrase(phrase: Phrase): boolean {
 }
 
 /** Whether `lexeme` is a verb with one form, such as gusto, alam or mayroon. */
-export function isPseudoVerb({ verb }: Lexeme): boolean {
-  return verb?.affixClass === 'none';
+export function isPseudoVerb(lexeme: Lexeme): boolean {
+  return lexeme.verb?.affixClass === 'none' || isExistential([lexeme]);
 }
 
 export function isTransitive(lexemes: Lexeme[]): boolean {

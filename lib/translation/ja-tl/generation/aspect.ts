@@ -5,6 +5,7 @@ import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { getHeadWord, hasArgument, hasFeature, hasFocus, type PredicateLayer } from '../tree';
 import { findDegree } from './degree';
 
+const CURRENT_PERIOD = /^(今日|きょう|本日|今夜|今晩|今週|今月)$/;
 const HABIT_NOUN = /^(たばこ|タバコ|煙草|お?酒|アルコール|運動|スポーツ|運転|料理)$/;
 
 function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
@@ -46,7 +47,11 @@ function isPlanned(clause: Clause): boolean {
   const asksWhen =
     predicate.isQuestion &&
     clause.phrase.dependents.some((dependent) => getHeadWord(dependent).lemma === 'いつ');
-  if (asksWhen || hasFeature(predicate, 'favourReceived')) return true;
+  const isToday = clause.phrase.dependents.some((dependent) =>
+    CURRENT_PERIOD.test(getHeadWord(dependent).lemma),
+  );
+  if (asksWhen || (isToday && options.position === 'main') || hasFeature(predicate, 'favourReceived'))
+    return true;
   if (options.position === 'relative' || predicate.features.includes('potential')) return false;
   if (clause.subordinates.some(({ link }) => link?.template.startsWith('kung'))) return true;
   const subject = findArgument(clause, SUBJECT)?.nounPhrase;

@@ -98,6 +98,8 @@ export function addGenitive(
     );
   } else if (head.tl.endsWith(' bago')) {
     modifiers.complements.unshift(markNounPhrase(genitive, 'ang'));
+  } else if (genitive.text.startsWith('maliban ')) {
+    modifiers.complements.unshift(genitive.text);
   } else if (isAttribute(genitive, head)) {
     modifiers.relatives.push(markNounPhrase(genitive, null));
   } else {

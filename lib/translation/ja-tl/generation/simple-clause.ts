@@ -54,7 +54,7 @@ function listClitics(clause: Clause, adverbs: Adverbs): string[] {
   const hasPo = listAuxiliaryHeads(clause).some(({ text }) => text.includes(' po '));
   const respect = options.takesPo && !findFirstSequenced(clause) && !hasPo ? ['po'] : [];
   const experience = hasFeature(predicate, 'experiential')
-    ? [predicate.layers[0].isNegative ? 'pa' : 'na']
+    ? [predicate.layers.some(({ isNegative }) => isNegative) ? 'pa' : 'na']
     : [];
   const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience, ...respect];
   const isMarkedOtherwise = clitics.includes('kaya') || holdsQuestionWord(phrase) || hasQuestionOpener;

@@ -106,6 +106,8 @@ export function deriveObjectVerb(lexeme: Lexeme): Lexeme {
 /** For a verb with no listed actor voice. */
 export function deriveActorVerb(lexeme: Lexeme): Lexeme {
   const { verb } = lexeme;
+  if (['alam', 'kilala'].includes(lexeme.tl))
+    return deriveVerb(lexeme, `nakaka${lexeme.tl}`, { pivot: null });
   if (!verb?.pivot || verb.affixClass === 'none') return lexeme;
   if (getParadigm(lexeme) === 'ma')
     return deriveVerb(lexeme, `maka${verb.root}`, { affixClass: 'maka', pivot: null });
@@ -135,6 +137,15 @@ export function deriveRecentVerb(lexeme: Lexeme): Lexeme {
   if (!['um', 'mag', 'in'].includes(getParadigm(lexeme)) || lexeme.tl === 'maging') return lexeme;
   const stem = getStem(lexeme).replace(/^d(?=ating)/, 'r');
   return deriveVerb(lexeme, `kaka${stem}`, { affixClass: 'none', pivot: 'none' });
+}
+
+/** Returns the state that the action leaves: nakabukas, nakasuot, nakatayo. */
+export function deriveStateVerb(lexeme: Lexeme, isTransitive: boolean): Lexeme {
+  if (!lexeme.verb || !['um', 'mag', 'i', 'in', 'an'].includes(getParadigm(lexeme))) return lexeme;
+  return deriveVerb(lexeme, `naka${lexeme.verb.root}`, {
+    affixClass: 'none',
+    pivot: isTransitive ? 'を' : null,
+  });
 }
 
 /** Returns the polite request of an object-voice verb (pakisulat), or null when the verb has none. */

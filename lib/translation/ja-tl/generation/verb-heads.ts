@@ -59,7 +59,7 @@ export function listRequestHeads(clause: Clause, verb: Lexeme): Head[] | null {
   if (isIntroduced) return [infinitive];
   const isSpoken = options.position === 'main' && !context.isImpersonal;
   if (!isSpoken) return [{ text: 'mangyaring', attachment: 'opener' }, infinitive];
-  const requestForm = hasAdverb(clause, 'front') ? null : getRequestForm(verb);
+  const requestForm = hasAdverb(clause, 'front') || verb.roles?.['に'] === '{}' ? null : getRequestForm(verb);
   return requestForm ? [{ text: requestForm, attachment: 'host' }] : null;
 }
 

@@ -1,3 +1,4 @@
+import { LINKS } from '../grammar/links';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass, isTransitive } from '../semantics';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
@@ -8,6 +9,7 @@ import {
   deriveCausativeVerb,
   deriveObjectVerb,
   deriveRecentVerb,
+  deriveStateVerb,
 } from './verb-forms';
 
 /** The cost of the wrong voice, and of a verb with another root, which may be another sense. */
@@ -90,6 +92,10 @@ export function selectVerb(clause: Clause): Lexeme {
   const { features } = clause.predicate;
   const requiredPivot = findRequiredPivot(clause);
   let verb = selectListedVerb(clause, requiredPivot ?? (favoursRecipient(clause) ? 'に' : null));
+  // 開けたまま is a state: "habang nakabukas".
+  const [{ isPast, isNegative }] = clause.predicate.layers;
+  if (clause.phrase.link === LINKS.simultaneity && isPast && !isNegative)
+    return deriveStateVerb(verb, isTransitive(clause.lexemes));
   if (features.includes('causative')) verb = deriveCausativeVerb(verb, isTransitive(clause.lexemes));
   if (requiredPivot === OBJECT && !hasFlag(verb, 'impersonal')) verb = deriveObjectVerb(verb);
   if (requiredPivot === SUBJECT) verb = deriveActorVerb(verb);

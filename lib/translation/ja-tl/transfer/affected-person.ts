@@ -40,7 +40,9 @@ function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): Nou
   if (agent?.head.tl === 'ako' || agent?.head.tl === 'kami') {
     const isOffer =
       (hasFeature(predicate, 'favourOffered', 'humble') && !hasModal(predicate, MODALS.permission)) ||
-      (predicate.isQuestion && hasModal(predicate, MODALS.wishOfOther));
+      (predicate.isQuestion &&
+        hasModal(predicate, MODALS.wishOfOther, MODALS.advice) &&
+        hasFlag(clause.lexemes[0], 'speaker'));
     return isOffer && isDirectedAtPerson(clause) ? createPronounPhrase(context.listener) : null;
   }
   if (hasFeature(predicate, 'favourReceived')) return getExperiencer(clause);

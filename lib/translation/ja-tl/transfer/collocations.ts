@@ -91,7 +91,8 @@ function listArgumentCandidates(argument: Phrase, head: Phrase): Candidate[] {
   ).lexemes[0];
   // は also stands for に: 風呂は入る.
   const topicKeys =
-    isPlainTopic(argument) && !isAnimatePhrase(argument)
+    (isPlainTopic(argument) || (hasParticle(argument, '', '、') && kind === 'noun')) &&
+    !isAnimatePhrase(argument)
       ? listKeys([noun, noun.replace(/^[おご]/, '')], 'に')
       : [];
   const candidates = listParticles(argument, head).flatMap((particle) => {
@@ -196,6 +197,12 @@ function createCollocationSense(
   };
 }
 
+/** Returns the `imperative` rows for a deliberate act and the others for any other, or all when there are none such. */
+function selectByMood(lexemes: Lexeme[], isDeliberate: boolean): Lexeme[] {
+  const suited = lexemes.filter((lexeme) => hasFlag(lexeme, 'imperative') === isDeliberate);
+  return suited.length > 0 ? suited : lexemes;
+}
+
 /** Returns the word's own translations that suit its negation, its mood and a favour (聞いてくれる). */
 function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
   const { predicate } = head;
@@ -218,16 +225,19 @@ function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
         hasModal(predicate, MODALS.attempt) ||
         hasFeature(predicate, 'humble') ||
         isWishToAsk));
-  const suited = available.filter((lexeme) => hasFlag(lexeme, 'imperative') === isDeliberate);
-  const [first = listed[0], ...others] = suited.length > 0 ? suited : available;
+  const [first = listed[0], ...others] = selectByMood(available, isDeliberate);
   return [first, ...others];
 }
 
 /** `isOrder` says that the clause inherits the mood of a request or a command. */
 export function selectSense(head: Phrase, collocations: Lexicon, isOrder = false): PredicateSense {
   for (const candidate of listCandidates(head)) {
-    const [first, ...others] = (collocations.get(candidate.key) ?? []).filter((lexeme) =>
+    const fitting = (collocations.get(candidate.key) ?? []).filter((lexeme) =>
       fitsCandidate(lexeme, candidate, head),
+    );
+    const [first, ...others] = selectByMood(
+      fitting,
+      isOrder || (head.predicate?.mood ?? 'statement') !== 'statement',
     );
     if (first) return createCollocationSense([first, ...others], candidate, getHeadWord(head));
   }

@@ -19,6 +19,10 @@ import { findArgument, getMood, type Clause } from './clause-model';
 import { OBJECT, SETTING } from './role-map';
 
 const SPEAKER = 'ako';
+/** The potential of these verbs is a person's own ability. */
+const SKILL_VERB = /^(泳ぐ|読む|書く|話す|弾く|来る|行く|眠る|寝る|歩く|帰る|歌う|作る|運転する)$/;
+/** The negative potential of these verbs tells what is not allowed. */
+const RESTRICTED_VERB = /する$|^(使う|入る|もらう|受け付ける)$/;
 
 /** The topic of an earlier clause stays the subject of the clauses that follow it. */
 function findEarlierTopic(subordinates: Phrase[], isOuterSequence = true): Phrase | undefined {
@@ -77,6 +81,7 @@ function canHavePersonalSubject(clause: Clause): boolean {
 function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
   if (
     !hasFeature(predicate, 'potential') ||
+    hasModal(predicate, MODALS.desire) ||
     getOuterLayer(predicate).isPast ||
     hasFlag(lexemes[0], 'stative')
   )
@@ -84,8 +89,12 @@ function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
   const { lemma } = getHeadWord(phrase);
   const isSkill =
     phrase.dependents.some((dependent) => hasClass(getHeadLexeme(dependent), 'language')) ||
-    /^(泳ぐ|読む|書く|話す|弾く|来る|行く|眠る|歩く|運転する)$/.test(lemma);
-  return !isSkill && (predicate.isQuestion || /する$|^使う$|^入る$|^もらう$|^受け付ける$/.test(lemma));
+    SKILL_VERB.test(lemma);
+  // 払えません is the speaker's trouble, where ここでは吸えません is a rule.
+  const isRestriction =
+    RESTRICTED_VERB.test(lemma) ||
+    phrase.dependents.some((dependent) => dependent.isTopic && hasParticle(dependent, 'で'));
+  return !isSkill && (predicate.isQuestion || !predicate.layers[0].isNegative || isRestriction);
 }
 
 /** 急げば間に合います holds for anyone, and is as often advice as a plan. */
@@ -100,7 +109,8 @@ function isGeneralCondition({ predicate, subordinates, context }: Clause): boole
     subordinates.some(
       (subordinate) =>
         (subordinate.link === LINKS.condition ||
-          (subordinate.link === LINKS.generalCondition && subordinate.predicate?.layers[0].isNegative)) &&
+          ([LINKS.generalCondition, LINKS.concession].some((link) => link === subordinate.link) &&
+            subordinate.predicate?.layers[0].isNegative)) &&
         !hasArgument(subordinate, 'が'),
     )
   );
@@ -166,7 +176,8 @@ function inferParticipant(clause: Clause): string | null {
   if (predicate.isQuestion && predicate.isPolite && hasModal(predicate, MODALS.obligation)) return SPEAKER;
   // 疲れているね observes the listener's state, where 待っているね tells what the speaker does.
   const isObservation =
-    hasFeature(predicate, 'shared') && (!clause.lexemes[0].verb || predicate.layers[0].isPast);
+    hasFeature(predicate, 'shared') &&
+    (!clause.lexemes[0].verb || isExistential(clause.lexemes) || predicate.layers[0].isPast);
   // The listener receives the favour of 見てもらいましたか, so someone else acts.
   if (hasFeature(predicate, 'favourReceived')) return null;
   if (predicate.isQuestion || hasFeature(predicate, 'confirmation') || isObservation) return context.listener;

@@ -54,7 +54,11 @@ function inferVictim(
     object.dependents.length === 0 &&
     getHeadLexeme(object).kind === 'noun';
   if (!isLoss || isVictimNamed || isTransfer || context.isImpersonal) return undefined;
-  return createPronounPhrase(predicate.isQuestion ? context.listener : 'ako');
+  if (context.isAddressed) return createPronounPhrase(context.listener);
+  // 罰金を科されます tells what happens to anyone.
+  const hasHappened =
+    context.isPast || predicate.layers[0].isProgressive || predicate.layers.length > 1 || !predicate.isPolite;
+  return hasHappened ? createPronounPhrase('ako') : undefined;
 }
 
 /** Returns the owner that the clause names for `phrase`; null rules one out, and undefined lets it be inferred. */

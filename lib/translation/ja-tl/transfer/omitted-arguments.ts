@@ -1,7 +1,7 @@
 import type { NounPhrase } from '../context';
 import { createPronounPhrase } from '../generation/marking';
 import type { Lexeme } from '../lexicon';
-import { isExistential, isPseudoVerb } from '../semantics';
+import { isExistential, isPseudoVerb, takesRecipient } from '../semantics';
 import { hasFeature } from '../tree';
 import { inferAffectedPerson } from './affected-person';
 import { findArgument, type Argument, type Clause } from './clause-model';
@@ -13,7 +13,7 @@ function createImpliedArgument(role: string, nounPhrase: NounPhrase): Argument {
   return { role, marker: null, nounPhrase, isTopic: false, isImplied: true };
 }
 
-/** In conversation, 買った本 is the book that the speaker bought, or in a question the listener. */
+/** In conversation, 買った本 is the book that the speaker bought, or in a question the listener, unless it was handed over (貸した本). */
 function isOwnAction(clause: Clause): boolean {
   const { predicate, lexemes, context } = clause;
   if (
@@ -40,7 +40,8 @@ function listRelativeArguments(clause: Clause, antecedent: Lexeme): Argument[] {
     createImpliedArgument(
       SUBJECT,
       createPronounPhrase(
-        clause.context.isAddressed || hasFeature(clause.predicate, 'honorific')
+        (clause.context.isAddressed && !takesRecipient(clause.lexemes)) ||
+          hasFeature(clause.predicate, 'honorific')
           ? clause.context.listener
           : 'ako',
       ),
