@@ -29,7 +29,8 @@ it.each<VerbCase>([
   ['lutúin', 'in', 'luto', 'nilútò, nilulútò, lulutúin'],
   ['pakaínin', 'pa-in', 'kain', 'pinakáin, pinapakáin, papakaínin'],
 ])('moves the stress of %s back where the suffix drops', (infinitive, affixClass, root, expectedAspects) => {
-  expect(listAspects(createVerbEntry(infinitive, affixClass, root), [])).toBe(expectedAspects);
+  const relatedWords = ['kumáin', 'bumása', 'maglútò'];
+  expect(listAspects(createVerbEntry(infinitive, affixClass, root), relatedWords)).toBe(expectedAspects);
 });
 
 it.each([
@@ -41,10 +42,15 @@ it.each([
   expect(inflectStressedVerb(entry, [relatedWord])?.completed).toBe(expected);
 });
 
-it('leaves a form unmarked when the related words contradict the rule', () => {
-  const entry = createVerbEntry('doblehín', 'in', 'doble');
-  expect(listAspects(entry, ['dóble'])).toBe('dinoble, dinodoble, dodoblehín');
-});
+it.each([
+  ['doblehín', 'doble', 'dóble', 'dinoble, dinodoble, dodoblehín'],
+  ['tingaláin', 'tingala', 'tumingalâ', 'tiningala, tinitingala, titingaláin'],
+])(
+  'leaves the stem of %s, from %s, unmarked when %s disagrees',
+  (infinitive, root, relatedWord, expected) => {
+    expect(listAspects(createVerbEntry(infinitive, 'in', root), [relatedWord])).toBe(expected);
+  },
+);
 
 it('leaves irregular forms unmarked', () => {
   const entry = createVerbEntry('kúnin', 'in', 'kuha');

@@ -7,6 +7,8 @@ import { removeStressMarks } from './normalize';
 const ACUTE = '\u0301';
 const GRAVE = '\u0300';
 const CIRCUMFLEX = '\u0302';
+const LAST_VOWEL = /[aeiou](?=[^aeiou]*$)/;
+const PENULTIMATE_VOWEL = /[aeiou](?=[^aeiou]*[aeiou][^aeiou]*$)/;
 
 /** A word from its last stressed vowel on: áin in kumáin, útò in maglútò. */
 const STRESSED_ENDING = /[áéíóúâêîôû][^áéíóúâêîôû]*$/;
@@ -26,22 +28,22 @@ function copyStressMarks(stressedWord: string, form: string): string {
  * to the right, so the stem is stressed as far from its end as the infinitive: kaínin → káin,
  * inumín → inóm. A final vowel takes -hin or -nin unless a glottal stop follows it: lutúin → lútò.
  */
-function markBareStem(verb: Verb, stressedInfinitive: string, relatedWords: readonly string[]): string {
+function predictStressedStem(verb: Verb, stressedInfinitive: string): string {
   const stem = removeInSuffix(verb);
   const hasGlottalStop = /[aeiou]$/.test(stem) && !/(h|[aeiou]n)in$/.test(verb.infinitive);
-  if (/[áéíóú][^aeiou]*in$/.test(stressedInfinitive)) {
-    const stressedStem = stem.replace(/[aeiou](?=[^aeiou]*[aeiou][^aeiou]*$)/, `$&${ACUTE}`);
-    return (hasGlottalStop ? stressedStem + GRAVE : stressedStem).normalize('NFC');
-  }
-  // A loanword stresses the suffix whatever its own stress (dóble, doblehín), so a related word must agree.
-  const stressedStem = stem
-    .replace(/[aeiou](?=[^aeiou]*$)/, `$&${hasGlottalStop ? CIRCUMFLEX : ACUTE}`)
-    .normalize('NFC');
-  // An infix can follow the first letter of the root: bumilí.
-  const rootEnding = stressedStem.slice(1 - verb.root.length);
-  const isConfirmed =
-    stressedInfinitive.endsWith('ín') && relatedWords.some((word) => word.endsWith(rootEnding));
-  return isConfirmed ? stressedStem : stem;
+  const markedStem = stressedInfinitive.endsWith('ín')
+    ? stem.replace(LAST_VOWEL, `$&${hasGlottalStop ? CIRCUMFLEX : ACUTE}`)
+    : stem.replace(PENULTIMATE_VOWEL, `$&${ACUTE}`) + (hasGlottalStop ? GRAVE : '');
+  return markedStem.normalize('NFC');
+}
+
+/** The prediction has exceptions (dóble, doblehín), so it is used only when a related word agrees. */
+function markBareStem(verb: Verb, stressedInfinitive: string, relatedWords: readonly string[]): string {
+  const stressedStem = predictStressedStem(verb, stressedInfinitive);
+  // An infix can follow the first consonant of the root: bumilí.
+  const rootEnding = stressedStem.slice(-verb.root.replace(/^[^aeiou]/, '').length);
+  const isConfirmed = relatedWords.some((word) => word.endsWith(rootEnding));
+  return isConfirmed ? stressedStem : removeStressMarks(stressedStem);
 }
 
 /**
