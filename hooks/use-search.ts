@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { findReverseMatches } from '@/lib/dictionary/reverse-matches';
 import type { SearchMatch } from '@/lib/dictionary/types';
 import type { Direction } from '@/lib/language';
 
@@ -15,6 +16,8 @@ export interface SearchResults {
   query: string;
   direction: Direction;
   matches: SearchMatch[];
+  /** The matches in the opposite direction; empty unless `matches` holds only suggestions. */
+  reverseMatches: SearchMatch[];
 }
 
 /**
@@ -34,9 +37,12 @@ export function useSearch(
     async queryFn() {
       const remainingMs = query === '' ? 0 : inputTime + SEARCH_DEBOUNCE_MS - performance.now();
       const debounce = new Promise((resolve) => setTimeout(resolve, Math.max(0, remainingMs)));
-      const matches = await dictionary.searchEntries({ query, direction, limit: SEARCH_LIMIT, userEntries });
+      const request = { query, direction, limit: SEARCH_LIMIT, userEntries };
+      const matches = await dictionary.searchEntries(request);
+      const isUnmatched = matches.every(({ matchType }) => matchType === 'suggestion');
+      const reverseMatches = isUnmatched ? await findReverseMatches(dictionary, request) : [];
       await debounce;
-      return { query, direction, matches };
+      return { query, direction, matches, reverseMatches };
     },
     enabled: !isPending,
     placeholderData: keepPreviousData,

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListCard } from '@/components/ui/card';
 import { ChoiceChip } from '@/components/ui/choice-chip';
+import { GroupLabel } from '@/components/ui/group-label';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/state-view';
 import { Typography } from '@/components/ui/typography';
@@ -12,38 +14,65 @@ import type { SearchResults } from '@/hooks/use-search';
 import { MAX_WORD_LENGTH } from '@/lib/dictionary/user-word';
 import { getMatchReference } from '@/lib/dictionary/word-reference';
 import { containsJapanese } from '@/lib/japanese/kana';
+import { reverseDirection } from '@/lib/language';
+
+import { MatchRow } from './match-row';
 
 const MAX_QUOTED_LENGTH = 40;
 const MAX_SUGGESTION_COUNT = 4;
 
-/** `matches` holds only typo suggestions. */
-export function NoMatchView({ query, direction, matches }: SearchResults): ReactElement {
+function ReverseMatches({ query, direction, reverseMatches }: SearchResults): ReactElement {
+  const { t } = useTranslation();
+  const matchDirection = reverseDirection(direction);
+  return (
+    <>
+      <GroupLabel label={t(`common.${matchDirection}`)} />
+      <ListCard>
+        {reverseMatches.map((match, index) => (
+          <MatchRow
+            key={index}
+            match={match}
+            direction={matchDirection}
+            query={query}
+            showsDerivation={index === 0}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+/** `matches` holds only suggestions. */
+export function NoMatchView(results: SearchResults): ReactElement {
+  const { query, direction, matches, reverseMatches } = results;
   const { t } = useTranslation();
   const isJapanese = containsJapanese(query);
   const characters = [...query];
   const quotedQuery =
     characters.length > MAX_QUOTED_LENGTH ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…` : query;
-  const messageKey =
-    isJapanese && direction === 'tl-ja' ? 'dictionary.noTagalogMatch' : 'dictionary.noMatchMessage';
+  const hasReverseMatches = reverseMatches.length > 0;
   const word = characters.slice(0, MAX_WORD_LENGTH).join('');
   const addWord = (): void =>
     router.push({ pathname: '/word/new', params: isJapanese ? { ja: word } : { tl: word } });
 
   return (
     <ScreenScrollView>
+      {hasReverseMatches && <ReverseMatches {...results} />}
       <StateView
         isCompact
         icon="search"
         tone="blue"
         title={t('dictionary.noMatch')}
-        message={t(messageKey, { query: quotedQuery })}
+        message={t(hasReverseMatches ? `dictionary.noMatch-${direction}` : 'dictionary.noMatchMessage', {
+          query: quotedQuery,
+        })}
         actions={[
           { label: t('dictionary.addThisWord'), icon: 'add', onPress: addWord },
           {
             label: t('dictionary.translateAsSentence'),
             icon: 'language',
             onPress: () =>
-              openTranslate({ text: query, direction: isJapanese ? 'ja-tl' : direction, origin: 'typed' }),
+              openTranslate({ text: query, direction: isJapanese ? 'ja-tl' : 'tl-ja', origin: 'typed' }),
           },
         ]}
       />

@@ -47,6 +47,19 @@ describe('Dictionary', () => {
     await expectText('カイーニン · Object focus');
   });
 
+  it.each([
+    ['byouin', 'tl-ja', /^ospitál/],
+    ['ospital', 'ja-tl', '病院'],
+  ] as const)(
+    'lists what %s finds in the opposite direction to %s',
+    async (query, lastDirection, expectedText) => {
+      await openRoute('/', { settings: { lastDirection } });
+      await enterText(/^Search in/, query);
+      await expectText('No match');
+      expect(screen.getAllByRole('button', { name: expectedText })).not.toHaveLength(0);
+    },
+  );
+
   it('offers no Edit or Delete for a built-in word', async () => {
     await openRoute('/word/95');
     await expectText('Report a problem');

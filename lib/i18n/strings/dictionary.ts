@@ -35,7 +35,12 @@ export const dictionary = {
     tl: 'Wala pa sa diksyunaryo ang “{{query}}”.',
     ja: '「{{query}}」はまだ辞書にありません。',
   },
-  noTagalogMatch: {
+  'noMatch-ja-tl': {
+    en: 'No Japanese word matches “{{query}}”.',
+    tl: 'Walang salitang Hapon na tugma sa “{{query}}”.',
+    ja: '「{{query}}」に一致する日本語はありません。',
+  },
+  'noMatch-tl-ja': {
     en: 'No Tagalog word matches “{{query}}”.',
     tl: 'Walang salitang Tagalog na tugma sa “{{query}}”.',
     ja: '「{{query}}」に一致するタガログ語はありません。',
