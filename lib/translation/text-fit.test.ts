@@ -16,6 +16,7 @@ test.each([
 test.each([
   ['頭が痛いです。薬はありますか。', '頭が痛いです。\n薬はありますか。'],
   ['住民票を1通お願いします。', '住民票を1通\nお願いします。'],
+  ['ペニシリンのアレルギーがあります。', 'ペニシリンの\nアレルギー\nがあります。'],
   ['Masakit po ang ulo ko ngayon.', 'Masakit po ang ulo ko ngayon.'],
 ])('%s breaks only between Japanese phrases', (text, expected) => {
   expect(breakJapaneseLines(text, 40, 340)).toBe(expected);

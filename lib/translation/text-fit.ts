@@ -8,7 +8,9 @@ const PHRASE_PATTERN =
   /[!-\u024f]+(?: |$)|[おご]?[^ぁ-ん、。！？」 ]*(?:(?![おご][一-鿿])[ぁ-ん])*[、。！？」 ]*/gu;
 /** A Latin word, or one character with the punctuation that cannot start a line. */
 const CHARACTER_PATTERN = /[!-\u024f]+ ?|.[、。！？」）]*/gu;
-/** A longer phrase may break anywhere, instead of forcing a small font. */
+/** A word in kanji or katakana, or the kana ending after it: アレルギー and があります。 */
+const SCRIPT_RUN_PATTERN = /[^ぁ-ん]+|[ぁ-ん]+[、。！？」 ]*/gu;
+/** A longer phrase breaks between scripts, and then anywhere, instead of forcing a small font. */
 const MAX_PHRASE_LENGTH = 9;
 /** Longer text is not measured, because it fits no screen. */
 const MAX_FITTED_LENGTH = 1000;
@@ -17,10 +19,14 @@ function measureEms(text: string): number {
   return Array.from(text).reduce((sum, character) => sum + (character < '\u2000' ? LATIN_ADVANCE : 1), 0);
 }
 
+function splitLongUnit(unit: string, pattern: RegExp): string[] {
+  return unit.length > MAX_PHRASE_LENGTH ? (unit.match(pattern) ?? []) : [unit];
+}
+
 function listWrapUnits(paragraph: string): string[] {
-  return (paragraph.match(PHRASE_PATTERN) ?? []).flatMap((phrase) =>
-    phrase.length > MAX_PHRASE_LENGTH ? (phrase.match(CHARACTER_PATTERN) ?? []) : [phrase],
-  );
+  return (paragraph.match(PHRASE_PATTERN) ?? [])
+    .flatMap((phrase) => splitLongUnit(phrase, SCRIPT_RUN_PATTERN))
+    .flatMap((run) => splitLongUnit(run, CHARACTER_PATTERN));
 }
 
 function wrapParagraph(paragraph: string, widthEms: number): string[] {
