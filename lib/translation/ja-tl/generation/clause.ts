@@ -83,7 +83,9 @@ function getTemplate(clause: Clause, link: Link): string {
   // The が of 壊れたんですが、見てもらえますか introduces the question and contrasts nothing.
   if (link === LINKS.contrast && clause.predicate.isQuestion) return LINKS.juxtaposition.template;
   return (
-    (context.isPast && link.pastTemplate) || (context.isImpersonal && link.formalTemplate) || link.template
+    (context.isPast && link.pastTemplate) ||
+    ((context.isImpersonal || context.isOfficial) && link.formalTemplate) ||
+    link.template
   );
 }
 

@@ -173,6 +173,7 @@ function addSubject(
       },
     ];
     plan.body = [markNounPhrase(nounPhrase, 'ang')];
+    plan.clitics = [];
   } else if (
     isFrontedSubject(clause, subject) ||
     (canLead && nounPhrase && !nounPhrase.isQuestion && countWords(text) > MAX_LEADING_PREDICATE_LENGTH)
@@ -194,13 +195,15 @@ export function planNonverbalClause(clause: Clause): [ClausePlan, Argument[]] {
   const text = nounPhrase
     ? applyDegrees(clause.adverbs, translateNoun(clause, nounPhrase, subject))
     : translateAdjective(clause);
-  const [head, tail] = clause.infinitive ? [text, ''] : splitPredicate(text);
+  const [fullHead, tail] = clause.infinitive ? [text, ''] : splitPredicate(text);
+  // The possessor of a one-word predicate is a clitic: "hindi ko kasalanan", "kaibigan kita".
+  const [, head = fullHead, ...clitics] = /^(\S+) (ko|mo|niya|namin|natin|ninyo|nila)$/.exec(fullHead) ?? [];
   // The ng complement of katulad or nakasuot follows it directly.
   const complements = clause.arguments.filter(
     ({ role, isGap }) => lexemes[0].roles?.[role] === '{ng}' && role !== SUBJECT && !isGap,
   );
   const complementTexts = complements.map((complement) => markNounPhrase(complement.nounPhrase, 'ng'));
-  const plan: ClausePlan = { heads: listHeads(clause, head), clitics: [], body: [tail, ...complementTexts] };
+  const plan: ClausePlan = { heads: listHeads(clause, head), clitics, body: [tail, ...complementTexts] };
   // ここは教室です is "Silid-aralan ito", where ここは寒い is "Malamig dito".
   const isThisPlace = nounPhrase !== null && subject?.nounPhrase.text === 'dito' && !nounPhrase.isQuestion;
   if (subject)

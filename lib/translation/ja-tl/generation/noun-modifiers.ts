@@ -26,6 +26,9 @@ export interface NounModifiers {
 /** A place that modifies a noun of these classes says where it is, not whose. */
 const LOCATED_CLASSES = ['person', 'event', 'thing', 'food', 'animal', 'plant', 'vehicle', 'substance'];
 
+/** Some nouns translate with a preposition: 次第 is "depende sa". */
+const PREPOSITION = /^(depende|tungkol|para) sa /;
+
 export function createNounModifiers(): NounModifiers {
   const lists = { quantifiers: [], adjectives: [], demonstratives: [], complements: [], relatives: [] };
   return { ...lists, possessor: null, isQuestion: false, isDefinite: false };
@@ -164,10 +167,12 @@ function appendRelative(text: string, relative: string): string {
     : joinLinked(text, relative);
 }
 
-/** A pronoun follows the head of its noun (anak kong babae, guro ko sa Ingles), or precedes a long one. */
-function attachPossessor(text: string, noun: string, { ng, possessive }: Pronoun): string {
+/** A pronoun follows the head of its noun (anak kong babae, guro ko sa Ingles), or precedes a long or a formal one. */
+function attachPossessor(text: string, noun: string, { ng, possessive }: Pronoun, isFormal: boolean): string {
   if (!possessive) return text;
-  const [, connector, rest] = /^(?!depende|tungkol|para)\S+ (na|sa) (.+)$/.exec(noun) ?? [];
+  if (PREPOSITION.test(text)) return joinWords(text, ng);
+  if (isFormal) return joinLinked(possessive, text);
+  const [, connector, rest] = /^\S+ (na|sa) (.+)$/.exec(noun) ?? [];
   if (connector && rest) {
     const head = joinWords(text.slice(0, -` ${connector} ${rest}`.length), ng);
     return connector === 'na' ? joinLinked(head, rest) : joinWords(head, connector, rest);
@@ -176,7 +181,7 @@ function attachPossessor(text: string, noun: string, { ng, possessive }: Pronoun
 }
 
 /** Arranges `modifiers` around `noun`. */
-export function arrangeModifiers(noun: string, modifiers: NounModifiers): string {
+export function arrangeModifiers(noun: string, modifiers: NounModifiers, context: Context): string {
   const { possessor, adjectives, demonstratives, complements, relatives, quantifiers } = modifiers;
   const [, plural = '', bareNoun = ''] = /^(mga )?(.*)$/s.exec(noun) ?? [];
   const leadingAdjectives = adjectives.filter(
@@ -185,7 +190,8 @@ export function arrangeModifiers(noun: string, modifiers: NounModifiers): string
   const trailingAdjectives = adjectives.filter((adjective) => !leadingAdjectives.includes(adjective));
   let text =
     plural + leadingAdjectives.reduceRight((head, adjective) => joinLinked(adjective, head), bareNoun);
-  if (possessor?.pronoun) text = attachPossessor(text, bareNoun, possessor.pronoun);
+  if (possessor?.pronoun)
+    text = attachPossessor(text, bareNoun, possessor.pronoun, context.isImpersonal || context.isOfficial);
   text = demonstratives.reduce((head, template) => fillTemplate(template, head), text);
   text = trailingAdjectives.reduce(appendRelative, text);
   text = relatives.reduce(appendRelative, joinWords(text, ...complements));

@@ -180,7 +180,7 @@ export function generateNounPhrase(
     : context.generateSentences(phrase.annotation, context.collocations);
   const isPlural = isGenericPlural(phrase, head, modifiers, context);
   const text = joinWords(
-    arrangeModifiers(isPlural ? `mga ${noun}` : noun, modifiers),
+    arrangeModifiers(isPlural ? `mga ${noun}` : noun, modifiers, context),
     annotation && `(${annotation})`,
   );
   return {

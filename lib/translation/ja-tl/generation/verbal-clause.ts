@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { hasClass, isPseudoVerb } from '../semantics';
+import { hasClass, isAnimatePhrase, isPseudoVerb } from '../semantics';
 import {
   findArgument,
   getMood,
@@ -11,7 +11,7 @@ import {
   type ClausePlan,
 } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { hasFeature } from '../tree';
+import { hasFeature, hasFocus } from '../tree';
 import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
 import { hasGenitiveAuxiliary } from './auxiliaries';
 import { applyTemplate, markNounPhrase } from './marking';
@@ -58,7 +58,8 @@ function expressPotential(clause: Clause, verb: Lexeme, hasIndefinite: boolean):
         clause.context.isOfficial
       )) &&
     hasClass(subject.nounPhrase.head, 'person') &&
-    !isAboutTopic;
+    !isAboutTopic &&
+    !clause.phrase.dependents.some((dependent) => hasFocus(dependent, 'でも') && isAnimatePhrase(dependent));
   // A maki- verb has no ability form, and いただけますか asks for permission.
   const asksPermission = predicate.isQuestion && subject?.nounPhrase.text === 'ako' && !layer.isPast;
   const hasAbilityForm = verb.verb?.affixClass !== 'maki' && !asksPermission;

@@ -92,6 +92,10 @@ export function selectVerb(clause: Clause): Lexeme {
   const { features } = clause.predicate;
   const requiredPivot = findRequiredPivot(clause);
   let verb = selectListedVerb(clause, requiredPivot ?? (favoursRecipient(clause) ? 'に' : null));
+  const object = findArgument(clause, OBJECT);
+  // A person is known with kilala, and a fact with alam.
+  if (verb.tl === 'alam' && object && hasClass(object.nounPhrase.head, 'person'))
+    verb = { ...verb, tl: 'kilala' };
   // 開けたまま is a state: "habang nakabukas".
   const [{ isPast, isNegative }] = clause.predicate.layers;
   if (clause.phrase.link === LINKS.simultaneity && isPast && !isNegative)

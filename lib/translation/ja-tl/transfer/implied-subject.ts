@@ -12,6 +12,7 @@ import {
   hasFeature,
   hasModal,
   hasParticle,
+  isComplement,
   isPlainTopic,
   type Phrase,
 } from '../tree';
@@ -26,8 +27,11 @@ const RESTRICTED_VERB = /する$|^(使う|入る|もらう|受け付ける)$/;
 
 /** The topic of an earlier clause stays the subject of the clauses that follow it. */
 function findEarlierTopic(subordinates: Phrase[], isOuterSequence = true): Phrase | undefined {
-  for (const subordinate of subordinates.filter(({ link }) => link?.type === 'coordinate').reverse()) {
-    const isSequence = isOuterSequence && subordinate.link?.aspect === 'inherited';
+  for (const subordinate of subordinates
+    .filter(({ link }) => link?.type === 'coordinate' || link === LINKS.similarity)
+    .reverse()) {
+    const isSequence =
+      isOuterSequence && (subordinate.link?.aspect === 'inherited' || subordinate.link === LINKS.similarity);
     const isSubject = (phrase: Phrase): boolean =>
       isPlainTopic(phrase) || (isSequence && hasParticle(phrase, 'が') && isAnimatePhrase(phrase));
     const topic =
@@ -117,14 +121,20 @@ function isGeneralCondition({ predicate, subordinates, context }: Clause): boole
 }
 
 /** Hearsay and guesses are about other people. */
-function isReported({ predicate, lexemes }: Clause): boolean {
+function isReported({ predicate, lexemes, phrase }: Clause): boolean {
   // 帰れないと思う is about the speaker, and 元気そうだ never is.
   const isGuess =
     hasFeature(predicate, 'conjecture') ||
     (predicate.opener !== undefined && !hasFeature(predicate, 'potential')) ||
     (hasModal(predicate, MODALS.appearance) && !lexemes[0].verb) ||
     hasModal(predicate, MODALS.resemblance, MODALS.report, MODALS.belief, MODALS.risk, MODALS.danger);
-  return isGuess || predicate.clitics.includes('raw');
+  // と言っていた reports what someone else said.
+  const isRelayed =
+    hasFlag(lexemes[0], 'speech') &&
+    predicate.layers[0].isProgressive &&
+    !predicate.layers[0].isNegative &&
+    phrase.dependents.some(isComplement);
+  return isGuess || isRelayed || predicate.clitics.includes('raw');
 }
 
 function isAboutSpeaker(clause: Clause): boolean {

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { LINKS } from '../grammar/links';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase } from '../semantics';
 import {
@@ -81,7 +82,8 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
     isPast &&
     isPolite &&
     !phrases.some(({ isTopic }) => isTopic) &&
-    phrases.length <= MAX_NARRATIVE_PHRASE_COUNT;
+    phrases.length <= MAX_NARRATIVE_PHRASE_COUNT &&
+    !phrases.some(({ link }) => link === LINKS.cause && termCount > MAX_CONVERSATIONAL_TERM_COUNT);
   const isLong =
     phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT || termCount > MAX_CONVERSATIONAL_TERM_COUNT;
   const isPersonal = words.some(refersToSpeaker);

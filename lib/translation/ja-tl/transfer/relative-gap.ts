@@ -40,7 +40,9 @@ export function findGapRole(clause: Clause, antecedent: Lexeme): string | null {
   if (isRecipient) return 'に';
   const canBeObject =
     lacksObject && isTransitive(lexemes) && !(isSetting(clause, antecedent) && predicate.layers.length > 1);
-  if (canBeObject && !(isActor && lacksSubject)) return OBJECT;
+  // 知らない男 is a stranger, not someone who does not know.
+  const isStranger = getHeadWord(clause.phrase).lemma === '知る' && predicate.layers[0].isNegative;
+  if (canBeObject && (isStranger || !(isActor && lacksSubject))) return OBJECT;
   if (clause.includesSubject) return isActor ? SUBJECT : null;
   return lacksSubject && !(isSetting(clause, antecedent) && hasFlag(lexemes[0], 'personal')) ? SUBJECT : null;
 }
