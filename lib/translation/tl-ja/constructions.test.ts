@@ -37,8 +37,8 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a liked thing', 'Gusto ko ang pusa.', '私は猫が好きです。'],
     ['permission', 'Puwede ba akong umuwi?', '帰ってもいいですか。'],
     ['a favour', 'Puwede ka bang magbayad?', '払ってもらえますか。'],
-    ['negation before a modal', 'Hindi mo kailangang magbayad.', '払う必要はありません。'],
-    ['negation after a modal', 'Puwede kang hindi magbayad.', '払わなくてもいいです。'],
+    ['negation before a modal', 'Hindi mo kailangang magbayad.', 'あなたは払う必要はありません。'],
+    ['negation after a modal', 'Puwede kang hindi magbayad.', 'あなたは払わなくてもいいです。'],
     ['a ban on two verbs', 'Bawal kumain o matulog.', '食べてはいけず、寝てはいけません。'],
     ['a ban', 'Bawal kumain dito.', 'ここで食べてはいけません。'],
     ['a modal over two verbs', 'Kailangan mong umuwi at matulog.', '帰って、寝なければなりません。'],
@@ -47,7 +47,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
       'Huwag kang kakain o tatakbo bukas.',
       '明日食べないでください。明日走らないでください。',
     ],
-    ['a double negation', 'Hindi puwedeng hindi ka magbayad.', '払わなければなりません。'],
+    ['a double negation', 'Hindi puwedeng hindi ka magbayad.', 'あなたは払わなければなりません。'],
     [
       'an experiencer after the verb',
       'Ayaw kumain ng bata ng mangga.',
@@ -111,7 +111,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
   ],
   'linked clauses': [
     ['a condition', 'Kung uulan, uuwi siya.', 'もし雨が降ったら、彼は帰ります。'],
-    ['a cause', 'Umuwi siya dahil may lagnat siya.', '彼は熱があるので、帰りました。'],
+    ['a cause', 'Umuwi siya dahil may lagnat siya.', '彼は熱があったので、帰りました。'],
     ['a sequence', 'Kumain ka bago ka matulog.', '寝る前に、食べてください。'],
     ['a contrast', 'Mura ang tinapay pero masarap.', 'パンは安いですが、おいしいです。'],
     ['reported speech', 'Sinabi ng guro na uuwi ang bata.', '先生は子供が帰ると言いました。'],

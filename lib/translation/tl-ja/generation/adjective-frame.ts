@@ -107,7 +107,10 @@ export function createAdjectiveFrame(
       ? undefined
       : ngPhrases[0]);
   const patients = agent
-    ? listArguments(clause, 'ang').map(({ phrase }) => ({ phrase, particle: 'が' }))
+    ? listArguments(clause, 'ang').map(({ phrase }) => ({
+        phrase,
+        particle: sense.ja === '似ている' ? 'に' : 'が',
+      }))
     : [];
   const { subject, part } = splitBodyPart(ngSubject ?? getSubject(clause));
   const complements = ngPhrases

@@ -93,11 +93,13 @@ export function translateAdverb(
   // より already says "more".
   const hasStandard =
     clause !== undefined &&
-    clause.dependents.some((each) =>
-      each.type === 'oblique'
-        ? each.preposition === KAYSA
-        : each.type === 'subordinate' && each.conjunction.suffix === 'より',
-    );
+    [clause, ...listDependents(clause, 'complement').map((each) => each.clause)]
+      .flatMap(({ dependents }) => dependents)
+      .some((each) =>
+        each.type === 'oblique'
+          ? each.preposition === KAYSA
+          : each.type === 'subordinate' && each.conjunction.suffix === 'より',
+      );
   return hasStandard ? EMPTY_PHRASE : translateSpan(span, getComparativeAdverb(clause, context));
 }
 

@@ -1,4 +1,4 @@
-import { hasGoverningModal, listDependents } from '../analysis/features';
+import { getAspect, getVerb, hasGoverningModal, listDependents } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { AND, OR } from '../grammar/conjunctions';
@@ -63,7 +63,14 @@ export function translateClause(originalClause: Clause, outerContext: Context): 
   const continuesSeries = coordinate.conjunction === AND || coordinate.conjunction === OR;
   // The modal that moved to the last verb of a series still makes this one an infinitive.
   const isInfinitive = context.isInfinitive || (continuesSeries && hasGoverningModal(originalClause));
-  const firstContext = { ...context, isInfinitive, isQuestion: context.isQuestion && continuesSeries };
+  const result = coordinate.conjunction.form === 'explanatory' ? getVerb(coordinate.clause) : undefined;
+  const explainsPast = result !== undefined && getAspect(result) === 'completed';
+  const firstContext = {
+    ...context,
+    explainsPast,
+    isInfinitive,
+    isQuestion: context.isQuestion && continuesSeries,
+  };
   const frame = createFrame(clause, firstContext);
   const first = translateSingleClause(clause, frame, firstContext);
   const next = translateClause(coordinate.clause, {

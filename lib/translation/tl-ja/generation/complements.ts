@@ -15,7 +15,12 @@ import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, type ClauseEnding } from '../grammar/conjunctions';
-import { AUXILIARY_VERBS, INFINITIVE_ENDINGS, MOTION_VERBS } from '../grammar/verb-complements';
+import {
+  AUXILIARY_VERBS,
+  FACTIVE_VERBS,
+  INFINITIVE_ENDINGS,
+  MOTION_VERBS,
+} from '../grammar/verb-complements';
 import { ASKING_VERBS, PERCEPTION_VERBS, QUOTING_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { createInnerContext, type Context } from './context';
@@ -65,6 +70,8 @@ function isInfinitiveComplement(complement: Clause): boolean {
 function getFiniteEnding(sense: LexiconSense, hasObject: boolean): ClauseEnding {
   if (sense.ja === 'ふりをする') return { form: 'attributive', suffix: '' };
   if (PERCEPTION_VERBS.has(sense.ja)) return { form: 'explanatory', suffix: `の ${sense.particle ?? 'を'}` };
+  if (sense.ja === '聞く' && hasObject) return { form: 'explanatory', suffix: 'の を' };
+  if (FACTIVE_VERBS.has(sense.ja)) return { form: 'nominalized', suffix: 'こと を' };
   if (QUOTING_VERBS.has(sense.ja)) return { form: 'plain', suffix: 'と' };
   const takesClause = !hasObject && (sense.isTransitive || sense.particle);
   return takesClause

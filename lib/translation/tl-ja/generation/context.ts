@@ -68,6 +68,8 @@ export interface Context {
   topic?: Pronoun;
   /** Whether the subject so far is a noun that a following niya or nila refers to. */
   hasNounTopic?: boolean;
+  /** Whether the subject so far is a thing that a following ito refers to. */
+  hasThingTopic?: boolean;
   /** Whether that noun is plural, so that siya is somebody else. */
   isTopicPlural?: boolean;
   /** Whether that noun's clause names a second person, to whom siya may refer instead. */

@@ -98,11 +98,18 @@ export function createExistentialFrame(
     : { predicate: createBeVerb(isAbsentee && isAnimate(subject ?? context.antecedent)), complements: [] };
   const isSetting = context.level === 'main' && !subject && !context.isQuestion;
   const isExcess = isExcessive(clause);
+  // A denied description is contrasted with what there is: 健康より大切なものはありません.
+  const isDeniedKind =
+    existential.isNegative === true &&
+    !subject &&
+    context.level === 'main' &&
+    (phrase?.head.type === 'relative' ||
+      (phrase !== undefined && listModifiers(phrase, 'relative').length > 0));
   const isPastDenial = !subject && deniesPastEvent(existential, phrase);
   return {
     predicate: isExcess ? makeInflectable('多すぎる=おおすぎる', 'ichidan') : possession.predicate,
     complements: possession.complements.map((each) =>
-      isExcess || isPastDenial ? { ...each, particle: isExcess ? 'が' : 'は' } : each,
+      isExcess || isDeniedKind ? { ...each, particle: isExcess ? 'が' : 'は' } : each,
     ),
     subject,
     omitsSubject:

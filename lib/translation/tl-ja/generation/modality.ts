@@ -23,6 +23,7 @@ import {
   ONLY,
   REGRET,
   SOFTENER,
+  WISH,
   type Auxiliary,
   type Modal,
 } from '../grammar/modals';
@@ -127,7 +128,11 @@ function applyHope(result: JapaneseClause, clause: Clause, frame: Frame, context
   const isSpeaker = getPronoun(frame.subject)?.person === 1;
   const isEnclitic = clause.enclitics.includes('sana');
   const isRequest = isEnclitic && clause.predicate.type === 'existential' && isSpeaker;
-  if (hasGoverningModal(clause) || clause.predicate.type === 'modal' || isRequest)
+  const hasModal = hasGoverningModal(clause) || clause.predicate.type === 'modal';
+  const isSkill = listDependents(clause, 'modal').some(({ modal }) =>
+    /^(marunong|kaya)$/.test(modal.span.key),
+  );
+  if ((hasModal && (isEnclitic || !isSkill)) || isRequest)
     return { ...addAuxiliary(result, SOFTENER), finalParticle: 'が' };
   const conjunctions = listDependents(clause, 'subordinate').map(({ conjunction }) => conjunction);
   if (isEnclitic && conjunctions.includes(WHEN))
@@ -136,9 +141,10 @@ function applyHope(result: JapaneseClause, clause: Clause, frame: Frame, context
       : { ...result, isPast: true };
   if (isEnclitic && conjunctions.includes(IF)) return applyCounterfactual(result, isSpeaker);
   if (result.isPast) return addAuxiliary(result, REGRET);
-  const hope = addAuxiliary(result, HOPE.affirmative);
+  const isUnreal = isSkill || (isSpeaker && !getVerb(clause));
+  const hope = addAuxiliary(result, isUnreal ? WISH : HOPE.affirmative);
   // ね shares a hope with the listener, so the speaker's own takes のですが.
-  return isSpeaker
+  return isSpeaker && !getPronoun(frame.subject)?.isInclusive
     ? { ...addAuxiliary(hope, SOFTENER), finalParticle: 'が' }
     : { ...hope, finalParticle: 'ね' };
 }

@@ -11,9 +11,9 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
+import type { Clause, Modifier, NounPhrase } from '../analysis/tree';
 import { CLASSIFIER_NOUNS, PLURALIZED_NOUNS } from '../grammar/nouns';
-import { PARA, SA, TOWARD } from '../grammar/prepositions';
+import { SA } from '../grammar/prepositions';
 import type { LexiconSense } from '../lexicon/store';
 import { readAgeAttributes } from '../restructuring/ages';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
@@ -21,6 +21,7 @@ import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
 import { translatePronoun } from './gender';
 import { getModifierRank } from './modifier-order';
+import { getModifierParticle } from './modifier-particles';
 import {
   getCounter,
   getImpliedNoun,
@@ -112,36 +113,6 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
   }
 }
 
-function hasSuperlative(phrase: NounPhrase): boolean {
-  return listModifiers(phrase, 'relative').some(
-    ({ clause: { predicate } }) =>
-      predicate.type === 'adjective' && predicate.lexeme.steps.includes('superlative'),
-  );
-}
-
-/** Translates a sa or prepositional phrase that modifies a noun. */
-function translateObliqueModifier(
-  { preposition, phrase }: Oblique,
-  noun: NounPhrase,
-  context: Context,
-): Phrase {
-  const object = translateNounPhrase(phrase, context);
-  if (preposition.attributive === 'について の' && (context.isFormal || context.isHeading))
-    return join(object, 'に 関する=かんする');
-  if (preposition === TOWARD && hasClass(noun, 'vehicle', 'document')) return join(object, '行き=ゆき の');
-  if (
-    preposition === PARA &&
-    hasClass(phrase, 'time') &&
-    (phrase.head.type === 'amount' || hasClass(noun, 'money'))
-  )
-    return join(object, '分=ぶん の');
-  if (preposition === PARA && !isGerund(phrase) && !isAnimate(phrase)) return join(object, 'の');
-  if (preposition !== SA) return join(object, preposition.attributive);
-  if (hasClass(phrase, 'place', 'organization') && hasSuperlative(noun)) return join(object, 'で');
-  const isTarget = isAnimate(phrase) && hasClass(noun, 'abstract', 'event', 'document');
-  return join(object, isTarget ? 'へ の' : 'の');
-}
-
 function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: Context): Phrase {
   switch (modifier.type) {
     case 'possessor':
@@ -163,7 +134,10 @@ function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: C
     case 'relative':
       return translateRelativeClause(modifier.clause, phrase, context);
     case 'oblique':
-      return translateObliqueModifier(modifier, phrase, context);
+      return join(
+        translateNounPhrase(modifier.phrase, context),
+        getModifierParticle(modifier, phrase, context),
+      );
     case 'demonstrative':
       return join(
         phrase.isPlural && (context.isFormal || !isAnimate(phrase))

@@ -1,22 +1,33 @@
 // When a verb that is not in the actor voice becomes a Japanese passive.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { getHeadLexeme, getPronoun, hasClass, hasGoverningModal, isAnimate, listDependents, listModifiers } from '../analysis/features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
 import { BODY_PART } from '../grammar/prepositions';
 import { GOAL_VERBS } from '../grammar/verbs';
-import { HARMFUL_VERBS } from '../grammar/viewpoint-verbs';
+import { ESTEEMING_VERBS, HARMFUL_VERBS } from '../grammar/viewpoint-verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
 import type { Roles } from './roles';
 import type { VerbUse } from './verb-senses';
 
 /** A verb with its own を, an auxiliary or a passive ending takes no passive. */
-const UNPASSIVIZABLE_VERB = /を|(もらう|しまう|いる|おく|できる|分かる|知る|会う|忘れる|[めけ]られる|される)$/;
+const UNPASSIVIZABLE_VERB =
+  /を|(もらう|しまう|いる|おく|できる|分かる|知る|会う|忘れる|[めけ]られる|される)$/;
 
 function canBePassive(sense: LexiconSense, roles: Roles): boolean {
   if (!isJapaneseVerb(sense) || sense.particle === 'が' || UNPASSIVIZABLE_VERB.test(sense.ja)) return false;
   return (
-    sense.isTransitive === true || HARMFUL_VERBS.has(sense.ja) ||
+    sense.isTransitive === true ||
+    HARMFUL_VERBS.has(sense.ja) ||
     (sense.particle === 'に' && !GOAL_VERBS.has(sense.ja) && roles.themes.length === 0)
   );
 }
@@ -25,13 +36,35 @@ function canBePassive(sense: LexiconSense, roles: Roles): boolean {
 function isAdversative({ clause, roles }: VerbUse): boolean {
   const hasBodyPart = listDependents(clause, 'oblique').some(({ preposition }) => preposition === BODY_PART);
   const isPersonAffected = isAnimate(roles.undergoer) && roles.themes.length === 0 && !roles.experiencer;
-  return isPersonAffected && (hasBodyPart || hasClass(roles.actor, 'vehicle') || (hasClass(roles.actor, 'animal') && hasClass(roles.undergoer, 'person')));
+  return (
+    isPersonAffected &&
+    (hasBodyPart ||
+      hasClass(roles.actor, 'vehicle') ||
+      (hasClass(roles.actor, 'animal') && hasClass(roles.undergoer, 'person')))
+  );
 }
 
-/** Harm is told from the side of a victim who is closer to the speaker than the actor: 上司に叱られた. */
+/** A thing that ay makes the topic stays the topic: この本は有名な作家によって書かれました. */
+function isAboutUndergoer({ clause, roles, tense }: VerbUse): boolean {
+  const isTopic = listArguments(clause, 'ang')[0]?.isTopic === true;
+  const hasNounAgent = hasClass(roles.actor, 'person', 'organization') && !getPronoun(roles.actor);
+  return (
+    isTopic &&
+    hasNounAgent &&
+    !isAnimate(roles.undergoer) &&
+    roles.themes.length === 0 &&
+    tense.isFinite &&
+    listDependents(clause, 'complement').length === 0
+  );
+}
+
+/** Harm and esteem are told from the side of a person who is closer to the speaker than the actor: 上司に叱られた. */
 function isSuffered({ roles: { actor, undergoer, experiencer } }: VerbUse, sense: LexiconSense): boolean {
-  if (!undergoer || experiencer || !HARMFUL_VERBS.has(sense.ja)) return false;
-  const owners = isAnimate(undergoer) ? listModifiers(undergoer, 'possessor').map(({ phrase }) => phrase) : [];
+  if (!undergoer || experiencer || !(HARMFUL_VERBS.has(sense.ja) || ESTEEMING_VERBS.has(sense.ja)))
+    return false;
+  const owners = isAnimate(undergoer)
+    ? listModifiers(undergoer, 'possessor').map(({ phrase }) => phrase)
+    : [];
   const victimPerson = [undergoer, ...owners].map((phrase) => getPronoun(phrase)?.person).find(Boolean);
   const actorPerson = getPronoun(actor)?.person;
   return actorPerson ? victimPerson === 1 && actorPerson === 3 : victimPerson !== undefined;
@@ -57,12 +90,15 @@ function isEvent({ clause, verb, roles, tense, context }: VerbUse): boolean {
 /** The dictionary translates a few verbs from the side of their victim: いじめられる. */
 export function isInherentlyPassive({ ja }: LexiconSense): boolean {
   return (
-    /([めけね]られる|される|[かまた]れる)$/.test(ja) && !/(生まれる|含まれる|疲れる|分かれる|別れる)$/.test(ja)
+    /([めけね]られる|される|[かまた]れる)$/.test(ja) &&
+    !/(生まれる|含まれる|疲れる|分かれる|別れる)$/.test(ja)
   );
 }
 
 export function needsPassive(use: VerbUse, sense: LexiconSense): boolean {
   if (!use.roles.isActorVoice && isInherentlyPassive(sense)) return true;
   if (use.roles.isActorVoice || !isEvent(use) || !canBePassive(sense, use.roles)) return false;
-  return use.roles.actor ? isAdversative(use) || isSuffered(use, sense) : !hasImpliedActor(use);
+  return use.roles.actor
+    ? isAdversative(use) || isSuffered(use, sense) || isAboutUndergoer(use)
+    : !hasImpliedActor(use);
 }

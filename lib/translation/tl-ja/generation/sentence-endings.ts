@@ -1,8 +1,9 @@
 // What a main clause adds to its predicate for the listener: のです, でしょう, か and ね.
-import { getAspect, getPronoun, getVerb, hasQuestionWord, listDependents } from '../analysis/features';
+import { getAspect, getPronoun, getVerb, isQuestionPhrase, listDependents } from '../analysis/features';
 import type { Clause } from '../analysis/tree';
 import type { Auxiliary } from '../grammar/modals';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
+import { rewriteClause } from '../restructuring';
 import type { JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
 
@@ -53,7 +54,8 @@ function isPrediction(clause: Clause, isQuestion: boolean): boolean {
   const hasSpeaker = listDependents(clause, 'argument').some(
     ({ phrase }) => getPronoun(phrase)?.person === 1,
   );
-  return !isQuestion && !hasSpeaker && isPlainFuture(clause) && hasAdverb(clause, /^(tiyak|sigurado)/);
+  const isOpen = getVerb(clause) === undefined || isPlainFuture(clause);
+  return !isQuestion && !hasSpeaker && isOpen && hasAdverb(clause, /^(tiyak|sigurado)/);
 }
 
 /** "Ang ganda naman!" invites the listener to agree. */
@@ -67,7 +69,11 @@ function asksForExplanation(clause: Clause, isQuestion: boolean): boolean {
   const verb = getVerb(clause);
   const isGranted = verb !== undefined && ['completed', 'unmarked', 'ongoing'].includes(getAspect(verb));
   const asksCircumstance =
-    hasQuestionWord(clause) && isGranted && listDependents(clause, 'modal').length === 0;
+    (hasAdverb(clause, /^paano$/) ||
+      listDependents(clause, 'oblique').some(({ phrase }) => isQuestionPhrase(phrase))) &&
+    isGranted &&
+    !clause.enclitics.includes('na') &&
+    listDependents(clause, 'modal').length === 0;
   return (
     isQuestion &&
     (hasAdverb(clause, /^(bakit|ba't)$/) || (asksCircumstance && !clause.enclitics.includes('po')))
@@ -84,9 +90,7 @@ const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
   { applies: asksForProposal, end: (translation) => ({ ...translation, mood: 'invitation' }) },
   {
     applies: asksForExplanation,
-    // A suggestion, which ends in どう, asks for no reason.
-    end: (translation) =>
-      translation.predicate.text.endsWith('どう') ? translation : addAuxiliary(translation, EXPLANATION),
+    end: (translation) => addAuxiliary(translation, EXPLANATION),
   },
   {
     applies: (clause, isQuestion) => !isQuestion && clause.enclitics.includes('pala'),
@@ -101,10 +105,11 @@ const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
 
 export function applySentenceEnding(
   translation: JapaneseClause,
-  clause: Clause,
+  originalClause: Clause,
   isQuestion: boolean,
 ): JapaneseClause {
   if (translation.mood !== 'statement' || translation.finalParticle) return translation;
+  const clause = rewriteClause(originalClause);
   // The sentence ends with the last coordinated clause.
   const [coordinate] = listDependents(clause, 'coordinate');
   if (coordinate) return applySentenceEnding(translation, coordinate.clause, isQuestion);

@@ -18,6 +18,7 @@ import { focusesComplement, hasAdditiveFocus } from './focus';
 import { translateConstituent } from './constituents';
 import { refersToTopic, type Context, type Frame } from './context';
 import { EMPTY_PHRASE, join, type Phrase } from './phrase';
+import { isHope } from './tense';
 
 /** A topic of this many characters is followed by a comma. */
 const LONG_TOPIC_LENGTH = 6;
@@ -71,8 +72,22 @@ function isSpeakerOmitted(pronoun: Pronoun, clause: Clause, frame: Frame, contex
   return isUnderstood(clause, frame, context) || (isAlone && context.isRespectful);
 }
 
+/** Whether ito stands for the thing that the clause around it, or the condition before it, is about. */
+function refersToThing(clause: Clause, context: Context): boolean {
+  const condition = listDependents(clause, 'subordinate').find(({ isFronted }) => isFronted);
+  return context.hasThingTopic === true
+    ? context.level !== 'relative'
+    : condition !== undefined && isThing(getSubject(condition.clause));
+}
+
+function isThing(phrase: NounPhrase | undefined): boolean {
+  return phrase?.head.type === 'word' && !isAnimate(phrase) && !hasClass(phrase, 'time');
+}
+
 function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, context: Context): boolean {
   const pronoun = getPronoun(subject);
+  if (pronoun?.attributive && subject.modifiers.length === 0 && !subject.isFocused)
+    return refersToThing(clause, context);
   if (!pronoun?.person || subject.isFocused || subject.modifiers.length > 0 || subject.enclitics?.length)
     return false;
   if ((frame.mood ?? 'statement') !== 'statement') return pronoun.person !== 3;
@@ -86,7 +101,10 @@ function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, con
 function getSubjectParticle(subject: NounPhrase, clause: Clause, frame: Frame, context: Context): Notation {
   const isFronted = listArguments(clause, 'ang')[0]?.isTopic;
   const isKnown = isFronted ? !isPartialNegation(clause) : !frame.isPresentational;
-  const isTopic = context.level === 'main' && isKnown && !subject.isFocused && !isQuestionPhrase(subject);
+  // The subject of what is hoped for belongs inside the hope: 雨がやむといい.
+  const isHoped = isHope(clause) && getPronoun(subject)?.person !== 1;
+  const isTopic =
+    context.level === 'main' && !isHoped && isKnown && !subject.isFocused && !isQuestionPhrase(subject);
   // An owner takes に where が would come twice: 子供に熱がある.
   const isOwner =
     frame.complements.some(({ particle }) => particle === 'が') &&
@@ -125,6 +143,7 @@ export function adoptTopic({ subject, mood, complements = [] }: Partial<Frame>, 
     ...context,
     topic,
     hasNounTopic: isAnimate(subject) || hasClass(subject, 'organization') || subject.isPlural === true,
+    hasThingTopic: isThing(subject) && complements.length === 0,
     isTopicPlural: subject.isPlural,
     hasRivalTopic: complements.some(({ phrase }) => hasClass(phrase, 'person') && !getPronoun(phrase)),
   };

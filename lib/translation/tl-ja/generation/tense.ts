@@ -1,5 +1,4 @@
 // Tense, aspect and mood: Tagalog marks aspect on the verb, and leaves tense and commands to the context.
-import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import {
   getAspect,
@@ -14,21 +13,18 @@ import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVER } from '../grammar/adverbs';
 import { IN_ORDER_TO, WHEN } from '../grammar/conjunctions';
+import { HOPE } from '../grammar/modals';
 import { MULA, NOONG, SA } from '../grammar/prepositions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import {
-  GRADUAL_VERBS,
   INVOLUNTARY_VERBS,
   LIFE_EVENT_VERBS,
   POSTURE_VERBS,
   RESULT_VERBS,
   ROUTINE_VERBS,
-  SKILL_VERBS,
-  STATIVE_VERBS,
 } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { Context, Mood } from './context';
-import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
 import type { Roles } from './roles';
 
 export interface VerbTense {
@@ -54,6 +50,11 @@ export function hasPastAdverbial(clause: Clause): boolean {
   });
 }
 
+/** Whether sana opens the clause. */
+export function isHope(clause: Clause): boolean {
+  return listDependents(clause, 'modal').some(({ modal }) => modal.rule === HOPE);
+}
+
 function hasHabitualAdverb(clause: Clause): boolean {
   return listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule.isHabitual);
 }
@@ -73,7 +74,8 @@ function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, context: Con
     listDependents(clause, 'request').length > 0 ||
     listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
   if (context.level !== 'main' || hasGoverningModal(clause)) return 'statement';
-  if (actor?.isInclusive && !hasPastAdverbial(clause)) return 'invitation';
+
+  if (actor?.isInclusive && !hasPastAdverbial(clause) && !isHope(clause)) return 'invitation';
   if (isMarkedRequest) return 'request';
   const isInvoluntary =
     INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
@@ -164,8 +166,12 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
         context.level !== 'main' &&
         !listDependents(clause, 'adverb').length &&
         !RESULT_VERBS.has(verb.entry.senses[0].ja);
+      const hasClockTime = listDependents(clause, 'oblique').some(
+        ({ preposition, phrase }) => preposition === SA && phrase.head.type === 'clock',
+      );
       const isTimetable =
-        context.isQuestion && hasClass(roles.actor, 'vehicle') && !clause.enclitics.includes('pa');
+        (hasClockTime || (context.isQuestion && hasClass(roles.actor, 'vehicle'))) &&
+        !clause.enclitics.includes('pa');
       const isGeneral =
         isTimetable ||
         isCustom(clause, verb, roles, context) ||
@@ -211,69 +217,11 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
     isNegated(clause) &&
     (clause.enclitics.includes('pa') || hasLongDuration(clause)) &&
     (tense.time === 'past' || getAspect(verb) === 'ongoing');
-  return isPending ? { ...tense, time: 'progressive' } : tense;
-}
-
-/** Whether a maka- or ma- verb means "can" here, rather than "happened to". */
-export function expressesAbility(
-  clause: Clause,
-  verb: Lexeme,
-  tense: VerbTense,
-  japaneseVerb: string,
-  hasActor: boolean,
-  context: Context,
-): boolean {
-  const isAbilityForm = verb.steps.includes('ability') || isPotentive(verb.entry);
-  if (!isAbilityForm || hasGoverningModal(clause) || tense.mood !== 'statement' || context.isInfinitive)
-    return false;
-  if (
-    INVOLUNTARY_VERBS.has(japaneseVerb) ||
-    /が(?!る)|(できる|られる|忘れる|しまう|なる|聞く|邪魔する)$/.test(japaneseVerb)
-  )
-    return false;
-  if (tense.isExperience) return false;
-  if (isNegated(clause))
-    return !(clause.enclitics.includes('pa') || hasLongDuration(clause)) || tense.time === 'nonPast';
-  if (getAspect(verb) === 'ongoing') return SKILL_VERBS.has(japaneseVerb) && verb.entry.voice === 'actor';
-  // With no actor, the object voice says what will happen rather than what is possible.
-  return (
-    tense.time === 'nonPast' &&
-    (hasActor || context.isQuestion || context.level === 'relative') &&
-    !context.isPunctual
-  );
-}
-
-/** Puts `predicate` in the form that `tense` needs, short of the past ending itself. */
-export function applyAspect(
-  predicate: Inflectable,
-  japaneseVerb: string,
-  clause: Clause,
-  verb: Lexeme,
-  tense: VerbTense,
-): { predicate: Inflectable; isPast: boolean } {
-  const isStative = STATIVE_VERBS.has(japaneseVerb) || /[てで](いる|ある|おく)$/.test(japaneseVerb);
-
-  if (tense.isExperience)
-    return {
-      predicate: makeInflectable(join(inflect(predicate, 'past'), 'こと が ある'), 'godan'),
-      isPast: false,
-    };
-  if (tense.time === 'recent')
-    return {
-      predicate: makeInflectable(attach(inflect(predicate, 'past'), ' ばかり'), 'noun'),
-      isPast: false,
-    };
-  const isGradual = GRADUAL_VERBS.has(japaneseVerb) || /.なる$/.test(japaneseVerb);
-  if (tense.time === 'progressive' && isGradual && clause.enclitics.includes('na') && !isNegated(clause))
-    return { predicate: makeInflectable(attach(inflect(predicate, 'te'), 'くる'), 'kuru'), isPast: true };
-  const isState =
-    RESULT_VERBS.has(japaneseVerb) &&
-    ['stative', 'ongoing'].includes(getAspect(verb)) &&
-    !(japaneseVerb === '知る' && isNegated(clause));
-  const isProgressive =
-    isJapaneseVerb(predicate) && (isState || (tense.time === 'progressive' && !isStative));
-  const isPast =
-    tense.time === 'past' ||
-    (tense.mood === 'statement' && getAspect(verb) !== 'future' && hasPastAdverbial(clause));
-  return { predicate: isProgressive ? deriveVerb(predicate, 'progressive') : predicate, isPast };
+  // "Nakaalis na nang dumating ako" was over by then: もう出ていました.
+  const isAnterior =
+    tense.time === 'past' &&
+    verb.span.key.startsWith('naka') &&
+    clause.enclitics.includes('na') &&
+    listDependents(clause, 'subordinate').some(({ conjunction }) => conjunction === WHEN);
+  return isPending || isAnterior ? { ...tense, time: 'progressive' } : tense;
 }

@@ -1,5 +1,12 @@
 // Joins the chunks of a sentence, and ends it.
-import { getHeadLexeme, getPronoun, hasClass, hasQuestionWord, listDependents, listModifiers } from '../analysis/features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  hasClass,
+  hasQuestionWord,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
 import type { Chunk, Clause, Dependent, NounPhrase, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
 import { ENDEARMENTS } from '../grammar/nouns';
@@ -7,11 +14,12 @@ import { AMONG } from '../grammar/prepositions';
 import type { Pronoun } from '../grammar/pronouns';
 import { askWhichOfTwo } from '../restructuring/comparison';
 import { translateAdverb } from './adverbs';
-import { getObliqueConstituent, translateConstituent } from './constituents';
+import { translateConstituent } from './constituents';
 import type { Context } from './context';
 import { endClause } from './endings';
 import { translateSubordinateClause } from './linked-clauses';
 import { translateNounPhrase } from './noun-phrase';
+import { getObliqueConstituent } from './oblique-particles';
 import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
 import { applySentenceEnding } from './sentence-endings';
 
@@ -114,7 +122,10 @@ function isOrder(phrase: NounPhrase, chunks: readonly Chunk[], context: Context)
 function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], context: Context): Phrase {
   switch (chunk.type) {
     case 'clause':
-      return translateMainClause(chunk.clause, index, chunks, { ...context, topic: findTopic(chunks) ?? context.topic });
+      return translateMainClause(chunk.clause, index, chunks, {
+        ...context,
+        topic: findTopic(chunks) ?? context.topic,
+      });
     case 'phrase':
       if (
         isVocative(chunk) &&
@@ -202,7 +213,9 @@ function frontAlternatives(chunks: readonly Chunk[]): readonly Chunk[] {
       : question.clause;
   return [
     { type: 'adjunct', dependent: { type: 'oblique', preposition: AMONG, phrase } },
-    ...chunks.filter((chunk) => chunk !== last).map((chunk) => (chunk === question ? { ...question, clause } : chunk)),
+    ...chunks
+      .filter((chunk) => chunk !== last)
+      .map((chunk) => (chunk === question ? { ...question, clause } : chunk)),
   ];
 }
 

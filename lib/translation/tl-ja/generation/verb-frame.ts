@@ -6,6 +6,7 @@ import {
   isGerund,
   listArguments,
   listDependents,
+  listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
@@ -14,9 +15,17 @@ import { EVERYONE, EVERYTHING } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import { SELF_REPORTING_VERBS } from '../grammar/verb-complements';
-import { CHANGE_VERBS, DELIBERATE_MA_VERBS, EXPERIENCE_VERBS, GOAL_VERBS, INVOLUNTARY_VERBS, SOURCE_VERBS } from '../grammar/verbs';
+import {
+  CHANGE_VERBS,
+  DELIBERATE_MA_VERBS,
+  EXPERIENCE_VERBS,
+  GOAL_VERBS,
+  INVOLUNTARY_VERBS,
+  SOURCE_VERBS,
+} from '../grammar/verbs';
 import { REGARDING_VERBS } from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
+import { applyAspect, expressesAbility } from './aspect';
 import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
 import type { Constituent, Context, Frame } from './context';
@@ -25,7 +34,7 @@ import { isInherentlyPassive, needsPassive } from './passive';
 import { deriveVerb, join, translateInStyle } from './phrase';
 import { assignRoles, type Roles } from './roles';
 import { adoptTopic } from './subject';
-import { applyAspect, expressesAbility, getVerbTense } from './tense';
+import { getVerbTense } from './tense';
 import { selectVerbSense, type VerbUse } from './verb-senses';
 import { applyViewpoint } from './viewpoint';
 
@@ -62,7 +71,8 @@ function getUndergoerParticle(
   if (hasTheme && sense.ja === '撮る') return 'の';
   if (REGARDING_VERBS.has(sense.ja) && hasClass(undergoer, 'person') && getPronoun(undergoer))
     return `の こと ${sense.particle ?? 'を'}`;
-  if (hasTheme) return sense.particle ?? (SOURCE_VERBS.has(sense.ja) && verb.entry.tl !== 'bilhan' ? 'から' : 'に');
+  if (hasTheme)
+    return sense.particle ?? (SOURCE_VERBS.has(sense.ja) && verb.entry.tl !== 'bilhan' ? 'から' : 'に');
   return sense.particle ?? (verb.entry.voice === 'actor' && !sense.isTransitive ? 'が' : 'を');
 }
 
@@ -91,7 +101,12 @@ function listComplements(
   );
   const complements: Constituent[] = [];
   if (roles.actor && (isPassive || roles.experiencer)) {
-    complements.push({ phrase: roles.actor, particle: isPassive || isAnimate(roles.actor) ? 'に' : 'が' });
+    const isAuthor =
+      isPassive && !isAnimate(roles.undergoer) && hasClass(roles.actor, 'person', 'organization');
+    complements.push({
+      phrase: roles.actor,
+      particle: isAuthor ? 'に よって' : isPassive || isAnimate(roles.actor) ? 'に' : 'が',
+    });
   }
   if (roles.undergoer && !isPassive)
     complements.push({
@@ -129,10 +144,15 @@ function isVolitional({ verb, roles, tense }: VerbUse, sense: LexiconSense): boo
 }
 
 /** Whether the clause announces that something happened to a thing, which then takes が. */
-function isAnnouncement({ clause, tense, context }: VerbUse, subject: NounPhrase | undefined): boolean {
+function isAnnouncement(
+  { clause, roles, tense, context }: VerbUse,
+  subject: NounPhrase | undefined,
+): boolean {
   return (
     !isAnimate(subject) &&
     !getPronoun(subject) &&
+    !(subject && listModifiers(subject, 'demonstrative').length > 0) &&
+    !(tense.time === 'progressive' && !roles.isActorVoice) &&
     !isNegated(clause) &&
     !context.isQuestion &&
     tense.time !== 'nonPast'
@@ -148,9 +168,10 @@ function getRepetitionAdverb({ span }: Lexeme): Notation {
 /** In what somebody says or promises, siya is usually that person, and goes unsaid. */
 function getComplementContext({ clause, roles, context }: VerbUse, sense: LexiconSense): Context {
   const actor = roles.experiencer ?? roles.actor;
-  const hasAddressee = [roles.undergoer, ...listDependents(clause, 'oblique').map(({ phrase }) => phrase)].some(
-    (phrase) => isAnimate(phrase) && (getPronoun(phrase)?.person ?? 3) === 3,
-  );
+  const hasAddressee = [
+    roles.undergoer,
+    ...listDependents(clause, 'oblique').map(({ phrase }) => phrase),
+  ].some((phrase) => isAnimate(phrase) && (getPronoun(phrase)?.person ?? 3) === 3);
   return SELF_REPORTING_VERBS.has(sense.ja) && !hasAddressee
     ? adoptTopic({ subject: actor }, context)
     : { ...context, topic: getPronoun(actor) ?? context.topic };
@@ -169,7 +190,9 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
   );
   const use: VerbUse = { clause, verb, roles, tense, context };
   const sense = selectVerbSense(use);
-  const hasTheme = roles.themes.some((theme) => !isAmountOfChange(theme, sense)) || (constituent !== undefined && !usesSubject);
+  const hasTheme =
+    roles.themes.some((theme) => !isAmountOfChange(theme, sense)) ||
+    (constituent !== undefined && !usesSubject);
   const hasObject = hasTheme || roles.undergoer !== undefined || constituent !== undefined;
   const actor = roles.experiencer ?? roles.actor;
 
@@ -182,7 +205,8 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
   const isPassive = !isAbility && needsPassive(use, sense);
   const predicate =
     isAbility || (isPassive && !isInherentlyPassive(sense))
-      ? deriveVerb(base, isAbility ? 'potential' : 'passive') : applyViewpoint(applyExcess(base, clause), use, sense.ja);
+      ? deriveVerb(base, isAbility ? 'potential' : 'passive')
+      : applyViewpoint(applyExcess(base, clause), use, sense.ja);
 
   const complements = listComplements(use, sense, isPassive, hasTheme).map((each) =>
     completion.takesObjectAsSubject && each.phrase === roles.undergoer ? { ...each, particle: 'が' } : each,

@@ -5,6 +5,8 @@ import {
   hasClass,
   hasGoverningModal,
   isAnimate,
+  isCopular,
+  listArguments,
   listDependents,
   listModifiers,
 } from '../analysis/features';
@@ -103,6 +105,14 @@ function hasComplement({ clause }: VerbUse): boolean {
   return listDependents(clause, 'complement').length > 0;
 }
 
+/** gawin with an adjective or an unmarked noun makes its object so: きれいにする. */
+function isCausation({ clause, verb }: VerbUse): boolean {
+  const hasAdjective = listDependents(clause, 'complement').some(
+    (each) => each.clause.predicate.type === 'adjective',
+  );
+  return isCopular(verb) && (hasAdjective || listArguments(clause, 'bare').length > 0);
+}
+
 function isManufacture(use: VerbUse): boolean {
   const { actor, undergoer } = use.roles;
   const isOrigin = !actor && use.tense.time === 'past' && getPronoun(undergoer) && listPlaces(use).length > 0;
@@ -121,8 +131,18 @@ function isPassedOn({ roles }: VerbUse): boolean {
   return isAnimate(roles.actor) && isAnimate(roles.undergoer);
 }
 
-function isFoundOut({ roles, context }: VerbUse): boolean {
-  return context.isPunctual === true && !roles.undergoer && getPronoun(roles.actor)?.person !== 3;
+/** A ng phrase of place is what is left: lumabas ng bahay. */
+function hasPlaceObject({ roles }: VerbUse): boolean {
+  return roles.themes.some((theme) => hasClass(theme, 'place', 'organization'));
+}
+
+function isFoundOut({ verb, roles, context }: VerbUse): boolean {
+  return (
+    getAspect(verb) !== 'stative' &&
+    context.isPunctual === true &&
+    !roles.undergoer &&
+    getPronoun(roles.actor)?.person !== 3
+  );
 }
 
 function isReported({ roles, tense, context }: VerbUse): boolean {
@@ -181,11 +201,12 @@ const SENSE_RULES: readonly SenseRule[] = [
   },
   { verbs: ['ついていく'], applies: isForSpeaker, sense: createSense('ついてくる', 'kuru', 'に') },
   { verbs: ['持ってくる'], applies: isTakenElsewhere, sense: createSense('持っていく=もっていく', 'godan') },
+  { verbs: ['出かける'], applies: hasPlaceObject, sense: createSense('出る=でる', 'ichidan', 'を') },
   { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['する'], applies: isManufacture, sense: createSense('作る=つくる', 'godan') },
   {
     verbs: ['作る'],
-    applies: (use) => hasIndefiniteObject(use) || hasComplement(use),
+    applies: (use) => hasIndefiniteObject(use) || isCausation(use),
     sense: createSense('する', 'suru'),
   },
   {
@@ -232,5 +253,5 @@ export function selectVerbSense(use: VerbUse): LexiconSense {
   const rule = SENSE_RULES.find(({ verbs, applies }) => verbs.includes(sense.ja) && applies(use));
   if (!rule) return sense;
   // The particle of a recipient stays, as in bigyan; the が of perception does not.
-  return sense.particle === 'に' ? { ...rule.sense, particle: 'に' } : rule.sense;
+  return sense.particle === 'に' && !rule.sense.particle ? { ...rule.sense, particle: 'に' } : rule.sense;
 }

@@ -1,28 +1,32 @@
 // Puts everything before the predicate in Japanese order.
-import { getPronoun, getVerb, hasClass, isCopular, listDependents } from '../analysis/features';
-import type { Clause, Dependent, LinkedClause, Oblique } from '../analysis/tree';
+import { getPronoun, getSubject, getVerb, hasClass, isCopular, listDependents } from '../analysis/features';
+import type { Clause, Dependent, Oblique } from '../analysis/tree';
 import { SENTENCE_ADVERBS } from '../grammar/adverbs';
-import { IF } from '../grammar/conjunctions';
-import { BODY_PART, KAYSA, SA } from '../grammar/prepositions';
+import { BODY_PART, KAYSA, SA, TOPIC } from '../grammar/prepositions';
 import { SPEAKER } from '../grammar/pronouns';
 import { FAVOUR_VERBS } from '../grammar/verbs';
 import { getAspectualAdverb, translateAdverb } from './adverbs';
 import { isIndirectQuestion, translateIndirectQuestion } from './complements';
-import { getObliqueConstituent, translateConstituent } from './constituents';
+import { translateConstituent } from './constituents';
 import { createInnerContext, type Constituent, type Context, type Frame } from './context';
 import { endClause } from './endings';
-import { isSubjectFirst, listSubordinates, translateSubordinateClause } from './linked-clauses';
+import { isSubjectFirst } from './linked-clauses';
+import { getObliqueConstituent } from './oblique-particles';
 import { join, type Phrase } from './phrase';
 import { findSettingTopic, markAsTopic } from './setting-topic';
 import { adoptTopic, translateSubject } from './subject';
+import { translateSubordinates } from './subordinates';
 
 /** The places in a clause, from left to right. */
 const POSITIONS = [
   'setOff',
   'subject',
+  'frequency',
   'time',
   'adverb',
   'indefiniteSubject',
+  'standard',
+  'difference',
   'oblique',
   'newSubject',
   'complement',
@@ -48,10 +52,15 @@ function isImpliedSpeaker({ phrase, particle }: Constituent, frame: Frame): bool
 function getObliquePosition(
   { preposition, phrase }: Oblique,
   { particle }: Constituent,
+  frame: Frame,
 ): PlacedPhrase['position'] {
   if (particle.endsWith('、')) return 'setOff';
   if (preposition === BODY_PART) return 'bodyPart';
-  return hasClass(phrase, 'time') && preposition !== KAYSA ? 'time' : 'oblique';
+  if (preposition === TOPIC) return 'subject';
+  if (preposition === KAYSA) return 'standard';
+  if (phrase.head.type === 'amount' && frame.obliques.some((each) => each.preposition === KAYSA))
+    return 'difference';
+  return hasClass(phrase, 'time') ? 'time' : 'oblique';
 }
 
 function placeConstituents(
@@ -65,7 +74,7 @@ function placeConstituents(
   );
   const obliques = frame.obliques.map((oblique) => {
     const constituent = getObliqueConstituent(oblique, frame.governor, oblique === firstSaPhrase, isNegative);
-    const position = getObliquePosition(oblique, constituent);
+    const position = getObliquePosition(oblique, constituent, frame);
     return oblique === topic && position !== 'setOff'
       ? { constituent: markAsTopic(constituent), position: 'subject' as const }
       : { constituent, position };
@@ -82,6 +91,12 @@ function placeConstituents(
       position,
       phrase: translateConstituent(constituent, isNegative, context),
     }));
+}
+
+/** In "Tinanong niya ako kung uuwi ako", the question is about the person asked, who is not named twice. */
+function adoptAddressee(clause: Clause, context: Context): Context {
+  const addressee = getVerb(clause)?.entry.tl === 'tanungin' ? getPronoun(getSubject(clause)) : undefined;
+  return addressee?.person ? { ...context, topic: addressee } : context;
 }
 
 /** Manner and degree stand by the predicate, and time and attitude early in the clause. */
@@ -102,9 +117,11 @@ function placeDependent(
     case 'manner': {
       // A degree adverb grades the complement of maging: mas naging madali.
       const gradesComplement = isCopular(getVerb(clause)) && listDependents(clause, 'complement').length > 0;
+      const isFrequency =
+        dependent.type === 'adverb' && /^(毎|通常|いつも|どうして|なぜ|以前)/.test(dependent.adverb.rule.ja);
       const isClose = isCloseAdverb(dependent) && !gradesComplement;
       return {
-        position: isClose ? 'manner' : 'adverb',
+        position: isClose ? 'manner' : isFrequency ? 'frequency' : 'adverb',
         phrase: translateAdverb(dependent, clause, isNegative, context),
       };
     }
@@ -124,7 +141,10 @@ function placeDependent(
       };
     case 'subordinate':
       return isIndirectQuestion(dependent, clause)
-        ? { position: 'clause', phrase: translateIndirectQuestion(dependent.clause, context) }
+        ? {
+            position: 'clause',
+            phrase: translateIndirectQuestion(dependent.clause, adoptAddressee(clause, context)),
+          }
         : undefined;
     case 'complement': {
       if ('lexeme' in clause.predicate) return undefined;
@@ -147,16 +167,6 @@ function getSubjectPosition(frame: Frame, hasTopic: boolean, context: Context): 
   return isNews && !context.isFormal && frame.subject?.modifiers.length === 0 ? 'newSubject' : 'subject';
 }
 
-/** もし announces a supposition that opens the sentence. */
-function translateSubordinate(subordinate: LinkedClause, frame: Frame, context: Context): Phrase {
-  const explainsPast = frame.isPast === true && subordinate.conjunction.form === 'explanatory';
-  const isSupposition = subordinate.conjunction === IF && context.level === 'main' && !context.isFormal;
-  return join(
-    isSupposition ? 'もし' : '',
-    translateSubordinateClause(subordinate, { ...context, explainsPast }),
-  );
-}
-
 export function translateBody(
   clause: Clause,
   frame: Frame,
@@ -166,9 +176,7 @@ export function translateBody(
   const outerContext = { ...clauseContext, explainsPast: false, isIdentification: false };
   const context = adoptTopic(frame, outerContext);
   const subject = translateSubject(clause, frame, isNegative, outerContext);
-  const subordinates = join(
-    ...listSubordinates(clause).map((each) => translateSubordinate(each, frame, context)),
-  );
+  const subordinates = translateSubordinates(clause, frame, context);
   const hasTopic = /は、?$/.test(subject.text);
   const encliticAdverbs = join(
     clause.enclitics.includes('talaga') ? '本当に=ほんとうに' : '',
@@ -177,7 +185,9 @@ export function translateBody(
   const hasComplement = listDependents(clause, 'complement').length > 0;
   const opensWithCondition = subordinates.text.startsWith('もし');
   const phrases: PlacedPhrase[] = [
-    ...(subordinates.text && isSubjectFirst(clause, context) && !opensWithCondition
+    ...(subordinates.text &&
+    !opensWithCondition &&
+    (isSubjectFirst(clause, context) || subordinates.text.endsWith('ながら'))
       ? [{ position: 'subject' as const, phrase: join(subject, subordinates) }]
       : [
           { position: 'subject' as const, phrase: subordinates },

@@ -2,6 +2,7 @@
 import type { JapaneseWord } from '@/lib/japanese/verb-stems';
 
 import type { ClauseEnding } from './conjunctions';
+import type { Modal } from './modals';
 import { createTable, createWordSet, type Notation } from './table';
 
 /** Adjectives that evaluate their complement, which is then their subject. Others describe its manner. */
@@ -80,4 +81,21 @@ export const THIRD_PERSON_ADJECTIVES = createTable<JapaneseWord>({
 /** What an adjective becomes when it is said of a person. */
 export const PERSONAL_ADJECTIVES = createTable<JapaneseWord>({
   確か: { ja: '確信している', reading: 'かくしんしている', wordClass: 'ichidan' },
+});
+
+/** The Tagalog adjectives that become a modal of their infinitive. */
+export const ADJECTIVE_MODALS = createTable<Modal>({
+  'nakatakda|nakaiskedyul|nakaplano': {
+    affirmative: { after: { verbForm: 'dictionary' }, suffix: ' 予定=よてい', wordClass: 'noun' },
+  },
+  sulit: {
+    affirmative: { after: { verbForm: 'dictionary' }, suffix: ' 価値=かち が ある', wordClass: 'godan' },
+  },
+  handa: {
+    affirmative: {
+      after: { verbForm: 'dictionary' },
+      suffix: ' 準備=じゅんび が できている',
+      wordClass: 'ichidan',
+    },
+  },
 });

@@ -92,6 +92,8 @@ const THINK = afterClause('plain', ' と 思う=おもう', 'godan');
 
 export const NOT_NECESSARILY = afterClause('attributive', ' わけ', 'noun', true);
 
+/** For a state that is not so: 鳥だったらいい. */
+export const WISH = afterClause('past', 'ら いい', 'i-adjective');
 export const ADVICE = afterVerb('conditional', ' いい', 'i-adjective');
 export const ONLY = afterClause('attributive', ' だけ', 'noun');
 export const SOFTENER = afterClause('explanatory', ' の', 'noun');
@@ -234,6 +236,10 @@ export const MODALS = createTable<Modal>({
   },
   'balita ko|dinig ko|rinig ko|umano|diumano': HEARSAY,
   'sana|nawa': HOPE,
+  'hindi ibig sabihin|hindi ibig sabihin nito': {
+    affirmative: afterClause('plain', ' と いう わけ', 'noun', true),
+    isEvidential: true,
+  },
   // With a linker and no agent, these report what is expected, believed or said.
   'inaasahang|inaasahan na|nakikinitang|nakikinita na': report('予想される=よそうされる'),
   'tinatayang|tinataya na|tinatantiyang': report('推定される=すいていされる'),

@@ -55,6 +55,7 @@ export const SOMEWHERE: GrammaticalNoun = {
   semanticClass: 'place',
   isAdverbial: true,
 };
+export const A_LITTLE: GrammaticalNoun = { ja: '少し=すこし' };
 export const EVERYTHING: GrammaticalNoun = { ja: 'すべて' };
 export const EVERYONE: GrammaticalNoun = { ja: 'みんな', semanticClass: 'person' };
 const ONESELF: GrammaticalNoun = { ja: '自分=じぶん', semanticClass: 'person' };

@@ -33,6 +33,8 @@ export interface Preposition {
 export const SA: Preposition = { cases: ['sa'], attributive: 'の' };
 /** Stands in for sa before the part of the body that an action affects. */
 export const BODY_PART: Preposition = { cases: ['sa'], adverbial: 'を', attributive: 'の' };
+/** Stands in for the marker of a phrase that a rewrite makes the topic. */
+export const TOPIC: Preposition = { cases: ['bare'], adverbial: 'は', attributive: 'の' };
 export const AMONG: Preposition = { cases: ['sa'], adverbial: 'で は', attributive: 'の' };
 export const INTERVAL: Preposition = { cases: ['bare'], adverbial: 'まで', attributive: 'まで の' };
 /** "Mula A hanggang B" as the old and the new value. */

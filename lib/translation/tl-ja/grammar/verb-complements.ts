@@ -70,3 +70,6 @@ export const OBJECT_SHARING_VERBS = createWordSet(
 
 /** People usually say these of themselves. */
 export const SELF_REPORTING_VERBS = createWordSet('言う 述べる 約束する 認める 答える 決める 後悔する');
+
+/** These take a finite clause as a fact, with ことを. */
+export const FACTIVE_VERBS = createWordSet('意味する 示す 証明する 認める 願う 望む 保証する 明らかにする');

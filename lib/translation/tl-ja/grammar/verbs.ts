@@ -105,7 +105,7 @@ export const ROUTINE_VERBS = createWordSet(
 
 /** The actions that people choose although Tagalog gives them the ma- of accidents: matulog, maupo. */
 export const DELIBERATE_MA_VERBS = createWordSet(
-  '寝る 座る 聞く シャワーを浴びる 学ぶ 覚える 先に行く 横になる',
+  '寝る 座る 聞く 聴く シャワーを浴びる 学ぶ 覚える 先に行く 横になる',
 );
 
 /** Involuntary verbs that still take an object. */

@@ -13,6 +13,9 @@ export const HARMFUL_VERBS = createWordSet(`
   追い出す 解雇する 捕まえる 逮捕する 請求する 断る 無視する 裏切る 虐待する 襲う 追いかける 疑う 押す 突き飛ばす 訴える 見捨てる
 `);
 
+/** Like harm, esteem is told from the side of the person who gets it. */
+export const ESTEEMING_VERBS = createWordSet('尊敬する 褒める ほめる 好む 嫌う');
+
 /** Done by accident, these are regretted, and take てしまう. */
 export const MISHAP_VERBS = createWordSet(`
   なくす なくなる 忘れる 落とす 割る 割れる 壊す 壊れる 踏む こぼす こぼれる 間違える 枯れる 腐る 破る 破れる 折る 折れる 汚す 焦げる 消す

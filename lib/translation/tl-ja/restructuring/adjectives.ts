@@ -13,7 +13,7 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
-import { ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
+import { ADJECTIVE_MODALS, ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { BEFORE, EVEN_IF, IF, UNTIL } from '../grammar/conjunctions';
 import type { Modal } from '../grammar/modals';
 import { KAYSA, SA } from '../grammar/prepositions';
@@ -35,15 +35,19 @@ export const readAdjectiveAsManner: Rewrite = (clause) => {
   const isSkill =
     isInfinitiveClause(complement.clause) &&
     /^(速い|遅い)$/.test(sense.ja) &&
-    listDependents(complement.clause, 'oblique').length === 0 &&
-    getSubject(clause) === undefined;
+    listDependents(clause, 'modal').length === 0 &&
+    (hasComparative(clause) ||
+      predicate.lexeme.steps.includes('superlative') ||
+      (listDependents(complement.clause, 'oblique').length === 0 && getSubject(clause) === undefined));
   const isEvaluation =
     (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja)) &&
     (isInfinitiveClause(complement.clause) ||
       (getSubject(complement.clause) !== undefined && getSubject(clause) !== undefined));
   // A state such as takot is no manner, so its negation must not move to the verb.
   const isDeniedState = isNegated(clause) && (isJapaneseVerb(sense) || sense.wordClass === 'past-verb');
-  if ( isEvaluation || isDeniedState ||
+  if (
+    isEvaluation ||
+    isDeniedState ||
     isNegated(complement.clause) ||
     listDependents(complement.clause, 'modal').length > 0 ||
     (getSubject(clause) && getSubject(complement.clause))
@@ -152,4 +156,29 @@ export const readConditionAsPermission: Rewrite = (clause) => {
     clause: condition.clause,
   };
   return { ...clause, dependents: clause.dependents.map((each) => (each === condition ? concession : each)) };
+};
+
+/** "Nakatakdang umalis" and "sulit basahin" are modals in Japanese: 出発する予定です, 読む価値があります. */
+export const readAdjectiveAsModal: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  const rule = predicate.type === 'adjective' && ADJECTIVE_MODALS.get(predicate.lexeme.entry.tl);
+  if (!rule || !complement || !isInfinitiveClause(complement.clause)) return undefined;
+  if (getSubject(clause) && getSubject(complement.clause)) return undefined;
+  const { dependents } = replaceDependent(clause, complement, {
+    type: 'modal',
+    modal: { rule, span: predicate.lexeme.span },
+  });
+  return mergeClauses(clause, dependents, complement.clause);
+};
+
+/** "Siguradong pagod ka" is the speaker's guess: きっと疲れているでしょう. */
+export const readAdjectiveAsCertainty: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  if (predicate.type !== 'adjective' || !/^(sigurado|tiyak)$/.test(predicate.lexeme.entry.tl))
+    return undefined;
+  if (!complement || clause.dependents.length > 1) return undefined;
+  const adverb = { rule: { ja: 'きっと' }, span: predicate.lexeme.span };
+  return mergeClauses(clause, [{ type: 'adverb', adverb }], complement.clause);
 };

@@ -22,6 +22,7 @@ import {
   createArgument,
   mergeClauses,
   NO_SPAN,
+  removeDependents,
   replaceDependent,
   withoutSubject,
   type Rewrite,
@@ -129,6 +130,9 @@ export const undoExistentialRelative: Rewrite = (clause) => {
   const owner = getSubject(clause);
   if (!inner || !verb || getSubject(inner) || listDependents(inner, 'negator').length > 0) return undefined;
   const isActorVoice = verb.entry.voice === 'actor';
+  // What somebody wants or needs to do stays a thing that they have: 食べたいものがあります.
+  if (!isActorVoice && listDependents(inner, 'modal').some(({ modal }) => modal.rule.hasExperiencer))
+    return undefined;
   const isHeadless = phrase.head.type === 'relative';
   const isEvent =
     ['completed', 'unmarked', 'ongoing', 'stative'].includes(getAspect(verb)) ||
@@ -222,4 +226,17 @@ export const undoExistentialState: Rewrite = (clause) => {
   });
   const negators: Dependent[] = existential.isNegative ? [{ type: 'negator', negation: 'plain' }] : [];
   return mergeClauses(clause, [...clause.dependents, ...negators, subject], state.clause);
+};
+
+/** In "May kailangan akong gawin", the verb completes the modal: する必要があることがあります. */
+export const completeModalRelative: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  if (predicate.type !== 'existential' || predicate.phrase?.head.type !== 'relative' || !complement)
+    return undefined;
+  const relative = predicate.phrase.head.clause;
+  if (relative.predicate.type !== 'modal' || !getVerb(complement.clause)) return undefined;
+  const action = mergeClauses(relative, [relative.predicate, ...relative.dependents], complement.clause);
+  const phrase: NounPhrase = { ...predicate.phrase, head: { type: 'relative', clause: action } };
+  return { ...removeDependents(clause, complement), predicate: { ...predicate, phrase } };
 };

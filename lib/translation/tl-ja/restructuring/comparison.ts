@@ -1,14 +1,29 @@
 // mas and kasing-: Japanese marks the favoured side or the standard, and leaves the adjective as it is.
-import { getPronoun, getSubject, hasClass, isQuestionPhrase, listDependents } from '../analysis/features';
+import {
+  getPronoun,
+  getSubject,
+  hasClass,
+  isAnimate,
+  isQuestionPhrase,
+  listDependents,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import type { Clause, Dependent, Head, NounPhrase } from '../analysis/tree';
 import { MORE } from '../grammar/adverbs';
 import { DESIRE, PREFERENCE } from '../grammar/modals';
 import { WHICH_OF_TWO } from '../grammar/nouns';
 import { KAYSA } from '../grammar/prepositions';
+import { createTable } from '../grammar/table';
+import type { LexiconSense } from '../lexicon/store';
 import { removeDependents, replaceDependent, type Rewrite } from './editing';
 
 const EQUATIVE_PREFIX = /^(同じくらい|おなじ ?くらい ?)/;
+
+const AGE_COMPARATIVES = createTable<LexiconSense>({
+  matanda: { ja: '年上', reading: 'としうえ', wordClass: 'no-adjective', particle: null },
+  bata: { ja: '年下', reading: 'としした', wordClass: 'no-adjective', particle: null },
+});
 
 function findComparative(clause: Clause): Dependent | undefined {
   return listDependents(clause, 'adverb').find(({ adverb }) => adverb.rule === MORE);
@@ -44,7 +59,8 @@ export const markFavouredSide: Rewrite = (clause) => {
   if (!comparative || !subject || isNegated(clause)) return undefined;
   const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
   const isPreference = predicate.type === 'modal' && predicate.modal.rule === DESIRE;
-  const isComparison = predicate.type === 'adjective' && !hasStandard && comparesSubject(clause, subject.phrase);
+  const isComparison =
+    predicate.type === 'adjective' && !hasStandard && comparesSubject(clause, subject.phrase);
   if (!isPreference && !isComparison) return undefined;
   const phrase = isQuestionPhrase(subject.phrase)
     ? askWhichOfTwo(subject.phrase)
@@ -78,7 +94,7 @@ export const readAsInferiority: Rewrite = (clause) => {
   const { entry } = predicate.lexeme;
   const [{ ja, reading, wordClass }] = entry.senses;
   if (!EQUATIVE_PREFIX.test(ja)) return undefined;
-  const sense = {
+  const sense: LexiconSense = {
     ja: ja.replace(EQUATIVE_PREFIX, ''),
     reading: reading.replace(EQUATIVE_PREFIX, ''),
     wordClass,
@@ -86,9 +102,39 @@ export const readAsInferiority: Rewrite = (clause) => {
   };
   const dependents = clause.dependents.map((each): Dependent => {
     const isStandard =
-      (each.type === 'argument' && each.case === 'ng') || (each.type === 'oblique' && each.preposition === KAYSA);
-    return isStandard ? { type: 'oblique', preposition: { ...KAYSA, adverbial: 'ほど' }, phrase: each.phrase } : each;
+      (each.type === 'argument' && each.case === 'ng') ||
+      (each.type === 'oblique' && each.preposition === KAYSA);
+    return isStandard
+      ? { type: 'oblique', preposition: { ...KAYSA, adverbial: 'ほど' }, phrase: each.phrase }
+      : each;
   });
-  const lexeme = { ...predicate.lexeme, entry: { ...entry, senses: [sense] as [typeof sense] } };
+  const lexeme: Lexeme = { ...predicate.lexeme, entry: { ...entry, senses: [sense] } };
   return { ...clause, predicate: { ...predicate, lexeme }, dependents };
+};
+
+/** "Mas matanda sa akin" compares ages, and does not say that anybody is old: 私より年上. */
+export const readAsAgeComparison: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'adjective' || !findComparative(clause) || !isAnimate(getSubject(clause)))
+    return undefined;
+  const sense = AGE_COMPARATIVES.get(predicate.lexeme.entry.tl);
+  const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  if (!sense || !hasStandard) return undefined;
+  const lexeme: Lexeme = { ...predicate.lexeme, entry: { ...predicate.lexeme.entry, senses: [sense] } };
+  return { ...clause, predicate: { ...predicate, lexeme } };
+};
+
+/** "Tatlong beses na mas mahal" is a ratio rather than a frequency: 3倍高い. */
+export const readTimesAsRatio: Rewrite = (clause) => {
+  const comparative = findComparative(clause);
+  const times = listDependents(clause, 'oblique').find(
+    ({ phrase: { head } }) => head.type === 'amount' && head.unit?.counter.startsWith('回'),
+  );
+  if (clause.predicate.type !== 'adjective' || !comparative || times?.phrase.head.type !== 'amount')
+    return undefined;
+  const head: Head = { ...times.phrase.head, unit: { counter: '倍=ばい', semanticClass: 'time' } };
+  return removeDependents(
+    replaceDependent(clause, times, { ...times, phrase: { ...times.phrase, head } }),
+    comparative,
+  );
 };

@@ -2,7 +2,7 @@
 import { createNounPhrase, getSubject, getVerb, listDependents, listModifiers } from '../analysis/features';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
 import { BUT_RATHER } from '../grammar/conjunctions';
-import { PREPOSITIONS } from '../grammar/prepositions';
+import { PREPOSITIONS, TOPIC } from '../grammar/prepositions';
 import { createArgument, mergeClauses, removeDependents, withoutSubject, type Rewrite } from './editing';
 
 interface Exception {
@@ -28,14 +28,16 @@ function findException(clause: Clause): Exception | undefined {
 /** "Wala akong kinain kundi tinapay" → パンしか食べませんでした; "wala akong kaibigan kundi ikaw" → 友達はあなたしかいません. */
 export const readAsOnly: Rewrite = (clause) => {
   const { predicate } = clause;
-  if (predicate.type !== 'existential' || !predicate.existential.isNegative || !predicate.phrase) return undefined;
+  if (predicate.type !== 'existential' || !predicate.existential.isNegative || !predicate.phrase)
+    return undefined;
   const exception = findException(clause);
   if (!exception) return undefined;
   const rest = removeDependents(clause, exception.dependent);
   const only = { ...exception.phrase, enclitics: ['kundi'] };
   const { head } = predicate.phrase;
   const isOther = head.type === 'grammatical' && head.noun.span.key === 'iba';
-  const relative = head.type === 'relative' ? head : isOther && listModifiers(predicate.phrase, 'relative')[0];
+  const relative =
+    head.type === 'relative' ? head : isOther && listModifiers(predicate.phrase, 'relative')[0];
   const owner = getSubject(rest);
   if (relative && getVerb(relative.clause) && only.head.type !== 'statement') {
     const dependents: Dependent[] = [
@@ -48,7 +50,7 @@ export const readAsOnly: Rewrite = (clause) => {
   }
   const domain: Dependent = {
     type: 'oblique',
-    preposition: { cases: ['bare'], adverbial: 'は', attributive: 'の' },
+    preposition: TOPIC,
     phrase: predicate.phrase,
   };
   return { ...rest, predicate: { ...predicate, phrase: only }, dependents: [...rest.dependents, domain] };

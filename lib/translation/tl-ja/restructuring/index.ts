@@ -1,7 +1,9 @@
 // Restructures Tagalog constructions that Japanese builds differently.
 import type { Clause } from '../analysis/tree';
 import {
+  readAdjectiveAsCertainty,
   readAdjectiveAsManner,
+  readAdjectiveAsModal,
   readAdjectiveAsSuffix,
   readAsDuration,
   readConditionAsPermission,
@@ -17,6 +19,7 @@ import {
   selectNationalitySense,
 } from './arguments';
 import {
+  completeModalRelative,
   refocusPronoun,
   undoCleft,
   undoExistentialCleft,
@@ -24,7 +27,14 @@ import {
   undoExistentialState,
   undoQuantifierCleft,
 } from './clefts';
-import { markFavouredSide, readAsInferiority, readAsPreference, readAsSlightlyMore } from './comparison';
+import {
+  markFavouredSide,
+  readAsAgeComparison,
+  readAsInferiority,
+  readAsPreference,
+  readAsSlightlyMore,
+  readTimesAsRatio,
+} from './comparison';
 import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
 import { readAsElapsedTime, readPaAsSince } from './elapsed-time';
 import { readAsOnly } from './exceptions';
@@ -38,6 +48,7 @@ import {
   releaseTheme,
 } from './participants';
 import { raisePredicativeSubject } from './predicatives';
+import { readAsBoth, readAsNoneOf, readAsOnlyALittle, readQuantityAsPossession } from './quantifiers';
 import {
   readAsAccident,
   readAsOffer,
@@ -49,6 +60,11 @@ import {
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
   readAsOnly,
+  readAsOnlyALittle,
+  readAsNoneOf,
+  readAsBoth,
+  readQuantityAsPossession,
+  completeModalRelative,
   readSaAsPartitive,
   undoExistentialState,
   makeDateTheSubject,
@@ -56,11 +72,14 @@ const REWRITES = [
   selectNationalitySense,
   readNgayonAsToday,
   undoExistentialCleft,
+  readTimesAsRatio,
   readSaAsStandard,
   dropPlacePronoun,
   readConditionAsPermission,
   readNotOnly,
   readAdjectiveAsSuffix,
+  readAdjectiveAsModal,
+  readAdjectiveAsCertainty,
   undoCleft,
   undoQuantifierCleft,
   undoExistentialRelative,
@@ -73,6 +92,7 @@ const REWRITES = [
   releaseTheme,
   lowerObject,
   dropRepeatedAddressee,
+  readAsAgeComparison,
   readAsSlightlyMore,
   readAsPreference,
   markFavouredSide,

@@ -1,0 +1,79 @@
+// The potential, progressive and perfect forms that a verb's tense calls for.
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
+import { getAspect, getPronoun, getSubject, hasGoverningModal } from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
+import type { Clause } from '../analysis/tree';
+import { GRADUAL_VERBS, INVOLUNTARY_VERBS, RESULT_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
+import { isPotentive } from '../lexicon/senses';
+import type { Context } from './context';
+import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
+import { hasLongDuration, hasPastAdverbial, isHope, type VerbTense } from './tense';
+
+/** Whether a maka- or ma- verb means "can" here, rather than "happened to". */
+export function expressesAbility(
+  clause: Clause,
+  verb: Lexeme,
+  tense: VerbTense,
+  japaneseVerb: string,
+  hasActor: boolean,
+  context: Context,
+): boolean {
+  // What two people hope to do together is hoped to be possible: また会えるといい.
+  const isSharedHope =
+    isHope(clause) && getPronoun(getSubject(clause))?.isInclusive === true && !isNegated(clause);
+  const isAbilityForm = verb.steps.includes('ability') || isPotentive(verb.entry) || isSharedHope;
+  if (!isAbilityForm || hasGoverningModal(clause) || tense.mood !== 'statement' || context.isInfinitive)
+    return false;
+  if (
+    INVOLUNTARY_VERBS.has(japaneseVerb) ||
+    /が(?!る)|(できる|られる|忘れる|しまう|なる|聞く|邪魔する)$/.test(japaneseVerb)
+  )
+    return false;
+  if (tense.isExperience) return false;
+  if (isNegated(clause))
+    return !(clause.enclitics.includes('pa') || hasLongDuration(clause)) || tense.time === 'nonPast';
+  if (getAspect(verb) === 'ongoing') return SKILL_VERBS.has(japaneseVerb) && verb.entry.voice === 'actor';
+  // With no actor, the object voice says what will happen rather than what is possible.
+  return (
+    tense.time === 'nonPast' &&
+    (hasActor || context.isQuestion || context.level === 'relative') &&
+    !context.isPunctual
+  );
+}
+
+/** Puts `predicate` in the form that `tense` needs, short of the past ending itself. */
+export function applyAspect(
+  predicate: Inflectable,
+  japaneseVerb: string,
+  clause: Clause,
+  verb: Lexeme,
+  tense: VerbTense,
+): { predicate: Inflectable; isPast: boolean } {
+  const isStative = STATIVE_VERBS.has(japaneseVerb) || /[てで](いる|ある|おく)$/.test(japaneseVerb);
+
+  if (tense.isExperience)
+    return {
+      predicate: makeInflectable(join(inflect(predicate, 'past'), 'こと が ある'), 'godan'),
+      isPast: false,
+    };
+  if (tense.time === 'recent')
+    return {
+      predicate: makeInflectable(attach(inflect(predicate, 'past'), ' ばかり'), 'noun'),
+      isPast: false,
+    };
+  const isGradual = GRADUAL_VERBS.has(japaneseVerb) || /.なる$/.test(japaneseVerb);
+  if (tense.time === 'progressive' && isGradual && clause.enclitics.includes('na') && !isNegated(clause))
+    return { predicate: makeInflectable(attach(inflect(predicate, 'te'), 'くる'), 'kuru'), isPast: true };
+  const isState =
+    RESULT_VERBS.has(japaneseVerb) &&
+    ['stative', 'ongoing'].includes(getAspect(verb)) &&
+    !(japaneseVerb === '知る' && isNegated(clause));
+  const isProgressive =
+    isJapaneseVerb(predicate) && (isState || (tense.time === 'progressive' && !isStative));
+  const isPast =
+    tense.time === 'past' ||
+    (tense.mood === 'statement' && getAspect(verb) !== 'future' && hasPastAdverbial(clause));
+  return { predicate: isProgressive ? deriveVerb(predicate, 'progressive') : predicate, isPast };
+}

@@ -1,0 +1,92 @@
+// Quantifiers that are the predicate in Tagalog, and an adverb or a particle in Japanese.
+import {
+  createNounPhrase,
+  getPronoun,
+  getSubject,
+  hasClass,
+  isAnimate,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
+import type { Dependent, NounPhrase } from '../analysis/tree';
+import { A_LITTLE, SOMEONE, type Existential } from '../grammar/nouns';
+import { KAYSA, SA, TOPIC } from '../grammar/prepositions';
+import { createArgument, mergeClauses, NO_SPAN, withoutSubject, type Rewrite } from './editing';
+
+const HAVE: Existential = { takesLinker: false };
+const LACK: Existential = { takesLinker: true, isNegative: true };
+
+function removeModifier(phrase: NounPhrase, removed: unknown): NounPhrase {
+  return { ...phrase, modifiers: phrase.modifiers.filter((each) => each !== removed) };
+}
+
+/** "Mas marami siyang libro" says what he has, not what he is. */
+export const readQuantityAsPossession: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'nominal' || !isAnimate(getSubject(clause))) return undefined;
+  const more = listModifiers(predicate.phrase, 'determiner').find(
+    ({ determiner }) => determiner.span.key === 'mas marami',
+  );
+  if (!more) return undefined;
+  const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  const existential = { ...HAVE, amount: hasStandard ? 'たくさん' : 'もっと たくさん' };
+  return {
+    ...clause,
+    predicate: { type: 'existential', existential, phrase: removeModifier(predicate.phrase, more) },
+  };
+};
+
+/** "Kaunti lang ang pera ko" → 私のお金は少ししかありません. */
+export const readAsOnlyALittle: Rewrite = (clause) => {
+  const { predicate, enclitics } = clause;
+  const subject = getSubject(clause);
+  if (predicate.type !== 'adjective' || predicate.lexeme.entry.tl !== 'kaunti' || !enclitics.includes('lang'))
+    return undefined;
+  if (!subject || getPronoun(subject) || listDependents(clause, 'negator').length > 0) return undefined;
+  const rule = { ...A_LITTLE, semanticClass: isAnimate(subject) ? ('person' as const) : undefined };
+  const phrase = {
+    ...createNounPhrase({ type: 'grammatical', noun: { rule, span: predicate.lexeme.span } }),
+    enclitics: ['kundi'],
+  };
+  return {
+    predicate: { type: 'existential', existential: LACK, phrase },
+    dependents: [{ type: 'oblique', preposition: TOPIC, phrase: subject }, ...withoutSubject(clause)],
+    enclitics: enclitics.filter((enclitic) => enclitic !== 'lang'),
+  };
+};
+
+/** "Wala sa kanila ang dumating" → 彼らは誰も来ませんでした. */
+export const readAsNoneOf: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const subject = getSubject(clause);
+  const group = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) =>
+      preposition === SA && hasClass(phrase, 'person') && (phrase.isPlural || getPronoun(phrase)?.member),
+  );
+  if (predicate.type !== 'existential' || !predicate.existential.isNegative || predicate.phrase)
+    return undefined;
+  if (!group || subject?.head.type !== 'relative' || !hasClass(subject, 'person')) return undefined;
+  const dependents: Dependent[] = [
+    ...withoutSubject(clause).map((each) => (each === group ? { ...group, preposition: TOPIC } : each)),
+    { type: 'negator', negation: 'plain' },
+    createArgument('ang', createNounPhrase({ type: 'grammatical', noun: { rule: SOMEONE, span: NO_SPAN } })),
+  ];
+  return mergeClauses(clause, dependents, subject.head.clause);
+};
+
+/** "Pareho silang guro" says that both are teachers, not that they are the same teacher. */
+export const readAsBoth: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'nominal' || !hasClass(predicate.phrase, 'person') || !isAnimate(getSubject(clause)))
+    return undefined;
+  const both = listModifiers(predicate.phrase, 'determiner').find(
+    ({ determiner }) => determiner.span.key === 'pareho',
+  );
+  if (!both) return undefined;
+  const adverb = { rule: { ja: '二人=ふたり とも' }, span: both.determiner.span };
+  return {
+    ...clause,
+    predicate: { ...predicate, phrase: removeModifier(predicate.phrase, both) },
+    dependents: [...clause.dependents, { type: 'adverb', adverb }],
+  };
+};
