@@ -17,8 +17,8 @@ import { ResultView } from './result-view';
 import { TranslateInput } from './translate-input';
 import { TranslationErrorView } from './translation-error-view';
 
-/** How much of a new result is scrolled into view: about one card with its actions, above the ad strip. */
-const REVEALED_HEIGHT = 330;
+/** How much of a new result is scrolled into view: a card of three lines with its actions, above the ad strip. */
+const REVEALED_HEIGHT = 380;
 
 interface OutcomeProps {
   form: TranslateForm;
