@@ -9,9 +9,11 @@ const CURRENT_PERIOD = /^(今日|きょう|本日|今夜|今晩|今週|今月)$/
 const HABIT_NOUN = /^(たばこ|タバコ|煙草|お?酒|アルコール|運動|スポーツ|運転|料理)$/;
 
 function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
-  return phrase.dependents.some((dependent) =>
-    dependent.words.some((word) => hasFlag(word.lexemes[0], flag)),
+  // The 毎朝 of 毎朝起きて出かける covers both verbs.
+  const modifiers = phrase.dependents.flatMap((dependent) =>
+    dependent.link?.aspect === 'inherited' ? dependent.dependents : [dependent],
   );
+  return modifiers.some(({ words }) => words.some((word) => hasFlag(word.lexemes[0], flag)));
 }
 
 /** The Japanese non-past is a plan or a prediction (future), or a habit or a general truth (ongoing). */
@@ -50,7 +52,16 @@ function isPlanned(clause: Clause): boolean {
   const isToday = clause.phrase.dependents.some((dependent) =>
     CURRENT_PERIOD.test(getHeadWord(dependent).lemma),
   );
-  if (asksWhen || (isToday && options.position === 'main') || hasFeature(predicate, 'favourReceived'))
+  const isSupposed =
+    clause.phrase.link?.template.startsWith('kung') === true &&
+    !predicate.layers[0].isNegative &&
+    !hasFeature(predicate, 'potential');
+  if (
+    asksWhen ||
+    isSupposed ||
+    (isToday && options.position === 'main') ||
+    hasFeature(predicate, 'favourReceived')
+  )
     return true;
   if (options.position === 'relative' || predicate.features.includes('potential')) return false;
   if (clause.subordinates.some(({ link }) => link?.template.startsWith('kung'))) return true;
@@ -72,7 +83,7 @@ function isPlanned(clause: Clause): boolean {
   return (
     (isSpecificPerson && !isAbstention) ||
     (!subject && !context.isImpersonal) ||
-    predicate.features.includes('humble')
+    hasFeature(predicate, 'humble', 'honorific')
   );
 }
 
@@ -99,6 +110,15 @@ export function selectAspect(clause: Clause, layer: PredicateLayer, index: numbe
     // 届いていない is "hindi dumarating": the event is still awaited.
     return isResult && index === 0 && !layer.isNegative ? 'completed' : 'ongoing';
   }
+  // 動かなくなった and 話せるようになった tell how things are now.
+  if (
+    layer.isPast &&
+    !governor &&
+    predicate.clitics.includes('na') &&
+    options.position === 'main' &&
+    !clause.context.isImpersonal
+  )
+    return 'ongoing';
   if (layer.isPast || (governor?.isPast && governor.modal?.attachment === 'linked')) return 'completed';
   if (governor?.isProgressive) return 'ongoing';
   return form ?? (isPlanned(clause) ? 'future' : 'ongoing');

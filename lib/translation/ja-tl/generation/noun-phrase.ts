@@ -80,6 +80,9 @@ function addModifier(modifiers: NounModifiers, dependent: Phrase, head: Lexeme, 
   const lexeme = getHeadLexeme(dependent);
   if (dependent.predicate) {
     addRelativeClause(modifiers, dependent, head, context);
+  } else if (dependent.words[0].surface === 'その' && hasClass(head, 'time')) {
+    // A marker alone makes any other noun definite, but "sa araw" means "by day".
+    addDeterminer(modifiers, { ...lexeme, tl: '{}~ iyon' });
   } else if (dependent.category === 'determiner') {
     addDeterminer(modifiers, { ...lexeme, tl: applyDegrees(dependent.dependents, lexeme.tl) });
     modifiers.complements.push(

@@ -98,11 +98,14 @@ function findCleftArgument({
 }
 
 /** A scene that the source sets off as a topic opens the Tagalog clause too. */
-function isScene({ marker, isTopic, role }: Argument, { options, context }: Clause): boolean {
+function isScene({ marker, isTopic, role }: Argument, clause: Clause): boolean {
+  const { options, context } = clause;
   if (options.position === 'relative') return false;
   return (
     role === VOCATIVE ||
     marker?.isFronted === true ||
+    (isTopic && marker?.particle === 'のとき') ||
+    (isTopic && role === 'で' && findArgument(clause, 'に') !== undefined && !clause.predicate.isQuestion) ||
     (context.isImpersonal && (role === SETTING || (isTopic && role !== ADVERBIAL)))
   );
 }

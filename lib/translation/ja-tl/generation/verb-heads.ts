@@ -30,9 +30,7 @@ export function listVerbHeads(clause: Clause, verb: Lexeme, hasIndefinite: boole
     return [...auxiliaries, { text: isNegative ? 'wala' : 'mayroon', attachment: 'linked' }, verbHead];
   if (isNegative && /^(欲|ほ)しい$/.test(getHeadWord(phrase).lemma))
     return [...auxiliaries, { ...verbHead, text: 'ayaw' }];
-  const excess: Head[] = hasFeature(predicate, 'excessive')
-    ? [{ text: 'masyado', attachment: 'linked' }]
-    : [];
+  const excess: Head[] = hasFeature(predicate, 'excessive') ? [{ text: 'sobra', attachment: 'linked' }] : [];
   return [...auxiliaries, ...(isNegative ? [createNegator(clause, 0)] : []), ...excess, verbHead];
 }
 

@@ -63,6 +63,12 @@ function favoursRecipient(clause: Clause): boolean {
   );
 }
 
+function findFavouredPivot(clause: Clause): string | null {
+  // Only an actor verb has the recently completed form.
+  if (clause.predicate.features.includes('recent')) return SUBJECT;
+  return favoursRecipient(clause) ? 'に' : null;
+}
+
 function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme {
   const [first] = clause.lexemes;
   const getCost = (lexeme: Lexeme, rank: number): number => {
@@ -91,7 +97,7 @@ function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme 
 export function selectVerb(clause: Clause): Lexeme {
   const { features } = clause.predicate;
   const requiredPivot = findRequiredPivot(clause);
-  let verb = selectListedVerb(clause, requiredPivot ?? (favoursRecipient(clause) ? 'に' : null));
+  let verb = selectListedVerb(clause, requiredPivot ?? findFavouredPivot(clause));
   const object = findArgument(clause, OBJECT);
   // A person is known with kilala, and a fact with alam.
   if (verb.tl === 'alam' && object && hasClass(object.nounPhrase.head, 'person'))
@@ -106,7 +112,11 @@ export function selectVerb(clause: Clause): Lexeme {
   if (features.includes('recent') && !requiredPivot && clause.predicate.layers.length === 1)
     return deriveRecentVerb(verb);
   // 割ってしまった was not on purpose: nabasag, as opposed to binasag.
-  if (features.includes('unintended') && clause.predicate.layers[0].isPast && verb.verb?.pivot)
+  if (
+    features.includes('unintended') &&
+    clause.predicate.layers[0].isPast &&
+    (verb.verb?.pivot || verb.tl === 'matulog')
+  )
     return deriveAbilityVerb(verb);
   return features.includes('experiential') &&
     !verb.tl.includes(' ') &&

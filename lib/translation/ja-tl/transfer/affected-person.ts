@@ -41,7 +41,7 @@ function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): Nou
     const isOffer =
       (hasFeature(predicate, 'favourOffered', 'humble') && !hasModal(predicate, MODALS.permission)) ||
       (predicate.isQuestion &&
-        hasModal(predicate, MODALS.wishOfOther, MODALS.advice) &&
+        (predicate.mood === 'hortative' || hasModal(predicate, MODALS.wishOfOther, MODALS.advice)) &&
         hasFlag(clause.lexemes[0], 'speaker'));
     return isOffer && isDirectedAtPerson(clause) ? createPronounPhrase(context.listener) : null;
   }

@@ -51,7 +51,10 @@ function referToTopic(topic: Phrase, { subordinates, includesSubject }: Clause):
 /** Whether someone has the thing, as opposed to its merely existing: "May lagnat ako", but "May bangko". */
 function isPossession(clause: Clause): boolean {
   const entity = findArgument(clause, OBJECT)?.nounPhrase.head;
-  if (getHeadWord(clause.phrase).lemma.startsWith('持')) return true;
+  const { lemma } = getHeadWord(clause.phrase);
+  // 家にいました tells where someone was.
+  const isWhereabouts = lemma === 'いる' && !entity && findArgument(clause, 'に') !== undefined;
+  if (lemma.startsWith('持') || isWhereabouts) return true;
   const hasLocation = clause.arguments.some(
     ({ role, nounPhrase }) => ['に', 'で'].includes(role) && !hasClass(nounPhrase.head, 'time'),
   );
@@ -76,6 +79,8 @@ function canHavePersonalSubject(clause: Clause): boolean {
   );
   // The translation of 食欲がない holds its noun, and still needs the one who lacks it.
   const isLack = clause.includesSubject && /^walang (gana|pera|oras|malay|trabaho|lakas)$/.test(lexeme.tl);
+  // 一人で住むのは寂しい holds for anyone.
+  if (clause.infinitive && ['malungkot', 'masaya'].includes(lexeme.tl)) return false;
   if (isAge || isLack || (hasFlag(lexeme, 'personal') && lexeme.kind !== 'noun')) return true;
   if (clause.includesSubject || hasFlag(lexeme, 'impersonal')) return false;
   return isExistential(lexemes) ? isPossession(clause) : lexeme.verb !== undefined;
@@ -151,6 +156,16 @@ function isAboutSpeaker(clause: Clause): boolean {
     ({ role, nounPhrase }) => role === SETTING && hasClass(nounPhrase.head, 'substance', 'thing'),
   );
   if (hasCause && !context.isPast) return false;
+  // ごみは回収しません and 落とし物は事務室で預かっています tell what an office does.
+  const isService =
+    getHeadWord(clause.phrase).lemma.endsWith('する') ||
+    (predicate.layers[0].isProgressive && findArgument(clause, 'で') !== undefined);
+  const isRoutine =
+    predicate.isPolite &&
+    !context.isPast &&
+    predicate.layers.length === 1 &&
+    !hasFlag(lexemes[0], 'personal');
+  if (isService && isRoutine && findArgument(clause, OBJECT)?.isTopic) return false;
   const isAbsence =
     predicate.layers[0].isNegative && /^(行く|来る|出席する)$/.test(getHeadWord(clause.phrase).lemma);
   const isPlain =
@@ -174,7 +189,9 @@ function inferParticipant(clause: Clause): string | null {
   const { predicate, context } = clause;
   const mood = getMood(clause);
   const isHumble = hasFeature(predicate, 'humble');
-  if (mood === 'hortative') return isHumble ? SPEAKER : 'tayo';
+  // 迎えに行こうか offers to do something for the listener.
+  const isOffer = predicate.isQuestion && hasFlag(clause.lexemes[0], 'speaker');
+  if (mood === 'hortative') return isHumble || isOffer ? SPEAKER : 'tayo';
   if (mood !== 'statement' || hasFeature(predicate, 'honorific')) return context.listener;
   if (isHumble)
     return context.isImpersonal || (context.isOfficial && !predicate.isQuestion) ? 'kami' : SPEAKER;
@@ -200,8 +217,9 @@ export function inferSubject(clause: Clause): NounPhrase | null {
   if (options.impliedSubject === null || hasFeature(predicate, 'governed')) return null;
   const topic = predicate.mood === 'statement' ? findEarlierTopic(subordinates) : undefined;
   // In 熱はあるが、せきはない the patient has or lacks both, so the first symptom is no subject.
+  const isFeeling = hasFlag(lexemes[0], 'personal') && !clause.context.isImpersonal;
   const isSymptom = topic && isExistential(lexemes) && hasClass(getHeadLexeme(topic), 'illness');
-  if (topic && !isSymptom && (isAnimatePhrase(topic) || !isTransitive(lexemes)))
+  if (topic && !isSymptom && (isAnimatePhrase(topic) || !(isTransitive(lexemes) || isFeeling)))
     return referToTopic(topic, clause);
   if (!canHavePersonalSubject(clause)) return null;
   // Whoever does someone a favour is not that person.

@@ -2,8 +2,16 @@ import type { NounPhrase } from '../context';
 import { createAnaphor, createPronounPhrase } from '../generation/marking';
 import { LINKS, type Link } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { hasClass } from '../semantics';
-import { getHeadLexeme, hasFeature, hasParticle, isPlainTopic, type Phrase } from '../tree';
+import { hasClass, isTransitive } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasArgument,
+  hasFeature,
+  hasParticle,
+  isPlainTopic,
+  type Phrase,
+} from '../tree';
 import { findArgument, type Clause } from './clause-model';
 import { OBJECT, SUBJECT } from './role-map';
 
@@ -26,6 +34,12 @@ export function findSharedSubject(
   if (hasFeature(predicate, 'governed')) return options.impliedSubject;
   const isReportedOrder = link === LINKS.intent && hasFlag(lexemes[0], 'speech');
   if (isReportedOrder || link.omitsSubject || subject?.isGap || options.impliedSubject === null) return null;
+  // The furniture falls in 倒れないように家具を固定する.
+  const isDeliberate =
+    hasFlag(getHeadLexeme(subordinate), 'personal') ||
+    isTransitive(getHeadWord(subordinate).lexemes) ||
+    hasArgument(subordinate, 'を');
+  if (link === LINKS.intent && !isDeliberate) return null;
   // It is the one kept home, not the listener, who has the fever in 熱が出たら休ませてください.
   if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return null;
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);

@@ -47,6 +47,9 @@ function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   // Someone walks in the shoes of この靴は歩きやすい.
   const isRated = hasFlag(lexemes[0], 'personal') && hasModal(predicate, MODALS.ease, MODALS.difficulty);
   if (isRated && !isAnimatePhrase(topic)) return true;
+  // The souvenir in お土産は何がいい wants nothing.
+  if (['gusto', 'ayaw'].includes(lexemes[0].tl) && !isAnimatePhrase(topic) && lexeme.kind === 'noun')
+    return true;
   // その件は返事します: a matter does not answer.
   const needsPerson = lexemes.some(({ verb }) => verb?.pivot === 'に') && !hasFeature(predicate, 'passive');
   if (needsPerson && hasClass(lexeme, 'abstract', 'event', 'document')) return true;
