@@ -36,3 +36,9 @@ export function isQuantityPhrase(phrase: Phrase): boolean {
 }
 
 export const isRelative = (phrase: Phrase): boolean => phrase.predicate !== null && phrase.isAdnominal;
+
+export const isAttributiveAdjective = (phrase: Phrase): boolean =>
+  isRelative(phrase) && phrase.category === 'adjective';
+/** Adjectives whose subject takes の inside a relative clause: 私の好きな本. */
+export const GENITIVE_SUBJECT_ADJECTIVES =
+  /^(好き|嫌い|大好き|得意|苦手|必要|多い|少ない|ない|いい|良い|悪い|欲しい|上手)$/;

@@ -126,6 +126,19 @@ function tagDottedName(token: Token, index: number, tokens: Token[]): Token {
   return isName ? { ...token, pos: FOREIGN_NAME_POS } : token;
 }
 
+/** After a number, the 月 of 月末 and 月頃 belongs to the date: 3月|末. */
+function splitMonth(token: Token, index: number, tokens: Token[]): Token[] {
+  const suffix = /^月(末|頃|ごろ|中|分|初め)$/.exec(token.surface)?.[1];
+  if (!suffix || tokens[index - 1]?.pos !== '名詞,数') return [token];
+  return ['月', suffix].map((surface) => ({
+    ...token,
+    surface,
+    lemma: surface,
+    reading: surface,
+    pos: '名詞,接尾,一般',
+  }));
+}
+
 /** Corrects the mistakes that IPADIC is known to make. */
 export function correctTokens(tokens: Token[]): Token[] {
   let precedingText = '';
@@ -134,7 +147,7 @@ export function correctTokens(tokens: Token[]): Token[] {
     precedingText = (precedingText + token.surface).slice(-CONTEXT_LENGTH);
     return correctedToken;
   });
-  return mergeTokens(mergeTokens(correctedTokens, continuesAddress, true), continuesName, false).map(
-    tagDottedName,
-  );
+  return mergeTokens(mergeTokens(correctedTokens, continuesAddress, true), continuesName, false)
+    .map(tagDottedName)
+    .flatMap(splitMonth);
 }

@@ -179,6 +179,9 @@ export function readPhrases(
     }
     if (previous) {
       attachBrackets(previous, [token]);
+      // A label before a colon is the topic of its value.
+      if (token.key === ':' && previous.category === 'noun' && !previous.marker && !previous.predicate)
+        previous.isTopic = true;
       if (/^[、\s;:]/.test(token.key)) addComma(previous, tokens[index + 1]);
       previous.isIrregular ||= token.key !== '' && /^助(動詞|詞,(格|接続|並立))/.test(token.pos);
     }

@@ -1,4 +1,5 @@
-import { type Ending, ENDINGS } from '../grammar/endings';
+import type { Ending } from '../grammar/ending';
+import { ENDINGS } from '../grammar/endings';
 import { type Link, LINK_RULES, LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { matchRule } from '../grammar/rule-table';

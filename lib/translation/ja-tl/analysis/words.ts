@@ -35,9 +35,10 @@ function getCategory({ kind }: Lexeme, token: SourceToken): Category {
 }
 
 function createWord({ surface, lemma, tokens, lastToken }: Span, lexemes: Word['lexemes']): Word {
-  // A noun may end with what IPADIC took for a verb: 健|診.
-  const category =
-    lexemes[0].kind === 'noun' && lastToken.form === '連用形' ? 'noun' : getCategory(lexemes[0], lastToken);
+  // A listed noun may end with what IPADIC took for a verb: 健|診.
+  const { kind, entryId, isCurated } = lexemes[0];
+  const isListedNoun = kind === 'noun' && (entryId !== undefined || isCurated);
+  const category = isListedNoun && lastToken.form === '連用形' ? 'noun' : getCategory(lexemes[0], lastToken);
   const isPredicate = category === 'verb' || category === 'adjective';
   return {
     category,

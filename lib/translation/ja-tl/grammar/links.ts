@@ -75,7 +75,7 @@ export const LINK_RULES = createRuleTable<Link>([
     defineLeadingLink('hindi sa {}, kundi', { type: 'coordinate', strength: 3 }),
   ],
   ['てもなくても', defineLeadingLink('kahit {} o hindi,', { aspect: 'infinitive' })],
-  ['だけ で|だけ で も|だけ でも', defineLeadingLink('kahit {} lang,')],
+
   ['拍子 に|はずみ で', defineLeadingLink('nang {},', { aspect: 'completed' })],
   ['たり', LINKS.example],
   ['中 で', defineTrailingLink('sa lahat ng {}', { aspect: 'completed' })],

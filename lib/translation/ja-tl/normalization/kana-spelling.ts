@@ -1,9 +1,8 @@
 import { deinflectJapanese } from '@/lib/japanese/deinflection';
 import { containsKanji } from '@/lib/japanese/kana';
 
-import { isInflected } from '../analysis/word-keys';
 import { createReadingKey, type Lexeme, type Lexicon, type LexiconStore } from '../lexicon';
-import { applyRewrites, type Rewrite } from './rewrite';
+import { respellHomophones } from './homophones';
 
 export interface Respelling {
   text: string;
@@ -15,7 +14,7 @@ export interface Respelling {
 interface Candidate {
   /** The dictionary form, in kana. */
   word: string;
-  isInflected: boolean;
+  isVerbForm: boolean;
 }
 
 /** Easy Japanese puts a space after each particle or ending, where other text has none. One noun needs none: じしんです. */
@@ -29,46 +28,6 @@ const INFLECTED_ENDING =
 /** The tables of the grammar name these words in kana. */
 const GRAMMATICAL_WORD =
   /^(?:ください|くれ|もら[いえっ]|いただ|いけません|なりません|あり|ある|あっ|い(?:ます|ません|ました|る|ない|て|い)|でき|して|します|しま[しせ]|しな[いけく]|する|したら?$|ない|こと(?!ば|し)|とき|ため|ほう[がの]|よう[にで]|かも|だめ|です|もの|ひと[はがにのをも]|みて|おいて)/;
-
-/** Homophones and forms that several verbs share, with the word that notices and clinics mean. */
-const COMMON_SPELLINGS: Rewrite[] = [
-  [/かぜ(?=を ?ひ|です|の ?くすり|で )/g, '風邪'],
-  [/(^|[ 、。])きょう(?=[はのも 、]|から|まで)/g, '$1今日'],
-  [/(^|[ 、。])じしん/g, '$1地震'],
-  [/(^|[ 、。])あさ(?=[はのに 、]|から|と)/g, '$1朝'],
-  [/(^|[ 、。])よる(?=[はのに 、]|から|と)/g, '$1夜'],
-  [/(^|[ 、。])ちかく/g, '$1近く'],
-  [/(^|[ 、。])ひ(?=を|が ?[でつき])/g, '$1火'],
-  [/(^|[ 、。])ひ(?=[はに] )/g, '$1日'],
-  [/(^|[ 、。])きゅうきゅうしゃ/g, '$1救急車'],
-  [/(^|[ 、。])いた(?=い|く|かっ)/g, '$1痛'],
-  [/(^|[ 、。])たか(?=い|く|かっ)/g, '$1高'],
-  [/(^|[ 、。])なく(?=し)/g, '$1無く'],
-  [/(^|[ 、。])き(?=いて|きま)/g, '$1聞'],
-  [/(^|[ 、。])かみ(?=に |を ?[もだく])/g, '$1紙'],
-  [/(^|[ 、。])いき(?=[をが])/g, '$1息'],
-  [/(^|[ 、。])て(?=[をがで] )/g, '$1手'],
-  [/(^|[ 、。])め(?=[をがに] )/g, '$1目'],
-  [/(手を )あ(?=げ)/g, '$1挙'],
-  [/(息を |たばこを |タバコを )す(?=っ|い|わ)/g, '$1吸'],
-  [/(^|[ 、。])お(?=さない|して)/g, '$1押'],
-  [/((?:ペット|いぬ|ねこ|どうぶつ)[をは] )か(?=[うっえい])/g, '$1飼'],
-  [/((?:せんせい|先生|ひと|人|わたし|私)に )い(?=って)/g, '$1言'],
-  [/(^| )は(?=が ?いた|を ?みが)/g, '$1歯'],
-  [/((?:ふく|うわぎ|シャツ|服)を )き(?=て|ま)/g, '$1着'],
-  [/(^|[ 、。])き(?=て|ま[すせし]|たら|た )/g, '$1来'],
-  [/(^|[ 、。])こ(?=な[いく]|られ)/g, '$1来'],
-  [/([をと] )い(?=って|いま|わな)/g, '$1言'],
-  [/(^|[ 、。])い(?=って|きま|かな|きたい|ったら)/g, '$1行'],
-  [/(^|[ 、。])い(?=りま|らな)/g, '$1要'],
-  [/((?:しゃ|いしゃ|ひと|[ー車者人])を )よ(?=んで|びま)/g, '$1呼'],
-  [/(^|[ 、。])よ(?=んで)/g, '$1読'],
-  [/(^|[ 、。])か(?=って|いま)/g, '$1買'],
-  [/(^|[ 、。])か(?=いて|きま)/g, '$1書'],
-  [/(^|[ 、。])ま(?=って)/g, '$1待'],
-  [/(^|[ 、。])も(?=って)/g, '$1持'],
-  [/(^|[ 、。])かえ(?=って|りま|らな)/g, '$1帰'],
-];
 
 const COUNTER_SPELLINGS: Record<string, string> = {
   しゅうかん: '週間',
@@ -110,8 +69,8 @@ function listCandidates(phrase: string): Candidate[] {
     phrase.slice(0, phrase.length - index),
   )
     .filter((word) => NOUN_ENDING.test(phrase.slice(word.length)))
-    .map((word) => ({ word, isInflected: false }));
-  const inflectedWords = verbs.map(({ text }) => ({ word: text, isInflected: true }));
+    .map((word) => ({ word, isVerbForm: false }));
+  const inflectedWords = verbs.map(({ text }) => ({ word: text, isVerbForm: true }));
   // あした is a word of its own before it is the past of a verb.
   return [...words.slice(0, 1), ...inflectedWords, ...words.slice(1)];
 }
@@ -124,9 +83,9 @@ function replaceStem(phrase: string, word: string, spelling: string): string {
 }
 
 function respellPhrase(phrase: string, lexicon: Lexicon): Respelling {
-  for (const { word, isInflected } of listCandidates(phrase)) {
+  for (const { word, isVerbForm } of listCandidates(phrase)) {
     if (
-      !isInflected &&
+      !isVerbForm &&
       lexicon.get(word)?.some(({ isCurated, kind }) => isCurated && kind !== 'verb' && kind !== 'suffix')
     )
       break;
@@ -134,7 +93,7 @@ function respellPhrase(phrase: string, lexicon: Lexicon): Respelling {
     // Only a noun takes a case particle: よるに is 夜, not 寄る.
     const hasCase = /^[がをにのへはも]/.test(phrase.slice(word.length));
     const fitsForm = ({ kind }: Lexeme): boolean =>
-      isInflected ? kind === 'verb' || kind === 'adjective' : !hasCase || kind !== 'verb';
+      isVerbForm ? kind === 'verb' || kind === 'adjective' : !hasCase || kind !== 'verb';
     const spellings = new Set(lexemes.filter(fitsForm).flatMap(({ spelling }) => spelling ?? []));
     const [spelling] = spellings;
     if (!spelling) continue;
@@ -150,7 +109,7 @@ function respellPhrase(phrase: string, lexicon: Lexicon): Respelling {
  */
 export async function restoreKanji(text: string, findLexemes: LexiconStore): Promise<Respelling> {
   if (!EASY_JAPANESE.test(text)) return { text, isAmbiguous: false };
-  const spacedText = applyRewrites(respellCounters(text), COMMON_SPELLINGS);
+  const spacedText = respellHomophones(respellCounters(text));
   const phrases = [...spacedText.matchAll(HIRAGANA_PHRASE)].map(([, , phrase = '']) => phrase);
   const lexicon = await findLexemes(
     phrases.flatMap(listCandidates).flatMap(({ word }) => [word, createReadingKey(word)]),

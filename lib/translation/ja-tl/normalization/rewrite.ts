@@ -1,5 +1,5 @@
-/** A global `pattern`, and its `replacement` as `String.prototype.replace` takes it. */
-export type Rewrite = [pattern: RegExp, replacement: string];
+/** A global `pattern`, its `replacement` as `String.prototype.replace` takes it, and an `example` that it matches. */
+export type Rewrite = [pattern: RegExp, replacement: string, example: string];
 
 /** Applies each of `rewrites` to the result of the one before it. */
 export function applyRewrites(text: string, rewrites: Rewrite[]): string {

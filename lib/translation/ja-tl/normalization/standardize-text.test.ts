@@ -2,7 +2,7 @@ import { openJapanesePack } from '@/test/fixtures/japanese-translator';
 
 import { createSqlLexiconStore } from '../lexicon';
 import type { Respelling } from './kana-spelling';
-import { standardizeText } from './standardize-text';
+import { REWRITES, standardizeText } from './standardize-text';
 
 const getPack = openJapanesePack();
 
@@ -29,7 +29,12 @@ describe('standardizeText', () => {
 
   it.each([
     ['a space between a family name and a given name', '山田 花子です。'],
-    ['the 上 of an age', '上が12歳です。'],
+    ['the 上 of a length', '上が12センチです。'],
+    ['a stem that ends in て', 'ごみを捨ててね。'],
+    ['the 満 of 未満', '6歳未満3歳以上'],
+    ['限り as a noun', '数に限りがあります。'],
+    ['the Sunday before', '試験の前の日曜日'],
+    ['なって as a verb', '怖くなって言えなかった。'],
     ['the へん of a word', 'このへんはたいへんだ。'],
   ])('keeps %s', async (_, text) => {
     expect((await standardizeWithPack(text)).text).toBe(text);
@@ -37,5 +42,11 @@ describe('standardizeText', () => {
 
   it('reports a kana word that has several spellings', async () => {
     expect((await standardizeWithPack('はしが あります。')).isAmbiguous).toBe(true);
+  });
+});
+
+describe('REWRITES', () => {
+  it.each(REWRITES)('%s matches its example', (pattern, replacement, example) => {
+    expect(example.replace(pattern, replacement)).not.toBe(example);
   });
 });

@@ -79,6 +79,10 @@ export function reinterpretCausativeRequest(phrase: Phrase): Phrase | null {
       isAnimatePhrase(dependent) &&
       getHeadWord(dependent).lexemes[0].tl !== 'ako' &&
       !isTransitive(getHeadWord(phrase).lexemes)) ||
+    // 登校させず、休ませてください has one causee for both verbs.
+    (dependent.predicate !== null &&
+      dependent.link?.strength !== 3 &&
+      hasFeature(dependent.predicate, 'causative')) ||
     (dependent.link?.aspect === 'inherited' && dependent.dependents.some(isCausee));
   if (
     !dependents.some(

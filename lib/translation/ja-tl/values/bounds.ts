@@ -1,5 +1,5 @@
 import { fillTemplate, joinWords } from '../generation/text';
-import type { Lexeme } from '../lexicon';
+import { hasFlag, type Lexeme } from '../lexicon';
 import { COUNTER } from './counters';
 import { AMOUNT, convertCount } from './counts';
 import { formatDigits, NUMBER } from './numbers';
@@ -38,11 +38,18 @@ export const BOUND_RULES: ValueRule[] = [
     const tl = fillTemplate(AGE_BOUNDS[bound] ?? '', `${formatDigits(age)} taong gulang`);
     return { kind: 'quantity', tl, template: `{}~ ${tl}`, flags: ['measure'] };
   }),
-  defineValueRule(`(${AMOUNT})(${COUNTER})後`, (groups) => {
-    const delay = convertCount(groups);
+  defineValueRule(`(約)?(${AMOUNT})(${COUNTER})後`, ([approximation, ...groups]) => {
+    const count = convertCount(groups);
+    const delay = count && { ...count, tl: joinWords(approximation && 'humigit-kumulang', count.tl) };
     return delay?.kind === 'duration'
       ? { ...createTime(`pagkalipas ng ${delay.tl}`, `${delay.tl} pagkatapos {ng}`), flags: delay.flags }
       : null;
+  }),
+  defineValueRule(`(${NUMBER})(${COUNTER})(以上|以下)(?=の)`, ([amount = '', counter = '', bound]) => {
+    const limit = convertCount([amount, counter]);
+    if (!limit || !hasFlag(limit, 'measure') || /^[歳才度]$/.test(counter)) return null;
+    const tl = `${limit.tl} o ${bound === '以上' ? 'higit pa' : 'mas mababa'}`;
+    return { ...limit, tl, template: `{}~ ${tl}` };
   }),
   defineValueRule('([34][0-9])度台', ([degrees]) => ({
     kind: 'quantity',

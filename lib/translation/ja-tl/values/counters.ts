@@ -39,6 +39,8 @@ export const COUNTERS = new Map([
     '包|袋|パック': 'pakete',
     箱: 'kahon',
     滴: 'patak',
+    プッシュ: 'pindot',
+    吸入: 'langhap',
     粒: 'butil',
     切れ: 'hiwa',
     '種類|種': 'uri',

@@ -16,7 +16,16 @@ const WEEKDAYS: Record<string, string> = {
   日: 'Linggo',
 };
 /** The Western year before the first year of each era. */
-const ERA_OFFSETS: Record<string, number> = { 令和: 2018, 平成: 1988, 昭和: 1925, 大正: 1911, 明治: 1867 };
+const ERA_OFFSETS: Record<string, number> = {
+  令和: 2018,
+  平成: 1988,
+  昭和: 1925,
+  大正: 1911,
+  明治: 1867,
+  R: 2018,
+  H: 1988,
+  S: 1925,
+};
 const DAY_PERIODS: Record<string, string> = {
   午前: 'umaga',
   朝: 'umaga',
@@ -34,8 +43,9 @@ const YEAR = `(?:(?:${Object.keys(ERA_OFFSETS).join('|')})(?:${NUMBER}|元)|[12]
 const WEEKDAY = '(?:\\(([月火水木金土日])(?:曜日?)?\\)|([月火水木金土日])曜日?)?';
 
 function formatYear(text: string): string {
-  const offset = ERA_OFFSETS[text.slice(0, 2)];
-  return `${offset ? offset + parseNumber(text.slice(2).replace('元', '1')) : parseNumber(text)}`;
+  const era = /^(?:[A-Z]|..)/.exec(text)?.[0] ?? '';
+  const offset = ERA_OFFSETS[era];
+  return `${offset ? offset + parseNumber(text.slice(era.length).replace('元', '1')) : parseNumber(text)}`;
 }
 
 function createDate(tl: string): Lexeme {
@@ -103,6 +113,10 @@ function convertWeekdays([weekly, days = '']: string[]): Lexeme | null {
 }
 
 export const DATE_RULES: ValueRule[] = [
+  // 5/10 is a date before a weekday or a bound, and may otherwise be a fraction.
+  defineValueRule(`([0-9]{1,2})/([0-9]{1,2})(?=\\([月火水木金土日]|から|まで)${WEEKDAY}`, (groups) =>
+    convertDate(['', ...groups]),
+  ),
   defineValueRule(
     '(毎週)?([月火水木金土日](?:[・、~〜][月火水木金土日])+|月水金|火木土)(?:曜日?)?',
     convertWeekdays,

@@ -17,9 +17,9 @@ const VERBATIM_RULE = defineValueRule(
   ([tl = '']) => ({ kind: 'name', tl }),
 );
 
-const VALUE_RULES = [VERBATIM_RULE, ...DATE_RULES, ...RATE_RULES, ...BOUND_RULES, ...QUANTITY_RULES];
+const VALUE_RULES = [...DATE_RULES, VERBATIM_RULE, ...RATE_RULES, ...BOUND_RULES, ...QUANTITY_RULES];
 const VALUE_START =
-  /^[\w+〇一二三四五六七八九十百千数何半第令平昭大明紀午朝昼夕夜週月年日毎も時秒震先今来翌食生体お火水木金土早深晩縦横幅高右左子寝マ氷零]/;
+  /^[\w+〇一二三四五六七八九十百千数何半第令平昭大明紀午朝昼夕夜週月年日毎も時秒震先今来翌食生体お火水木金土早深晩縦横幅高右左子寝マ氷零約身小中]/;
 
 /** Returns every number, date or time that starts `text`: the longest first, then in rule order. */
 export function parseValues(text: string): Value[] {

@@ -1,4 +1,4 @@
-import { joinLinked } from '../generation/text';
+import { joinLinked, joinWords } from '../generation/text';
 import type { Lexeme } from '../lexicon';
 import { COUNTER, COUNTERS } from './counters';
 import { AMOUNT, convertCount, formatAmount, RANGE } from './counts';
@@ -16,6 +16,8 @@ function createNoun(tl: string): Lexeme {
   return { kind: 'noun', tl, flags: ['definite'] };
 }
 
+const SCHOOLS: Record<string, string> = { 小: 'elementarya', 中: 'junior high school', 高: 'high school' };
+
 /** The units that add up to one duration: 1時間30分, 2泊3日. */
 const DURATION_PAIRS = [
   ['時間', '分'],
@@ -30,8 +32,8 @@ function convertDurationPair(groups: string[]): Lexeme | null {
 }
 
 export const QUANTITY_RULES: ValueRule[] = [
-  defineValueRule(`(${NUMBER})分の(${NUMBER})`, ([denominator = '', numerator = '']) => {
-    const tl = `${formatDigits(numerator)}/${formatDigits(denominator)}`;
+  defineValueRule(`(${NUMBER})分の(${NUMBER})(錠|包)?`, ([denominator = '', numerator = '', unit = '']) => {
+    const tl = joinWords(`${formatDigits(numerator)}/${formatDigits(denominator)}`, COUNTERS.get(unit)?.tl);
     return { kind: 'quantity', tl, template: `${tl} ng {}`, flags: ['measure'] };
   }),
   defineValueRule(`(${NUMBER})割`, ([tenths = '']) => convertCount([`${parseNumber(tenths) * 10}`, '%'])),
@@ -110,6 +112,22 @@ export const QUANTITY_RULES: ValueRule[] = [
     ...createNoun(formatCardinal(number)),
     semanticClass: 'person',
   })),
+  defineValueRule(`([小大])さじ(${AMOUNT})杯?`, ([size, amount = '']) => {
+    const tl = joinLinked(formatAmount(amount, formatCardinal), size === '小' ? 'kutsarita' : 'kutsara');
+    return { kind: 'quantity', tl, template: `${tl} ng {}` };
+  }),
+  defineValueRule('([小中高])([1-6])(?![0-9])', ([school = '', year = '']) =>
+    createOrdinal(year, `taon sa ${SCHOOLS[school]}`),
+  ),
+  defineValueRule(`(${NUMBER})階建て?`, ([floors = '']) => ({
+    kind: 'adjective',
+    tl: `may ${joinLinked(formatCardinal(floors), 'palapag')}`,
+  })),
+  defineValueRule('何日分', () => ({
+    kind: 'quantity',
+    tl: 'para sa ilang araw',
+    flags: ['question', 'measure'],
+  })),
   defineValueRule(`(${NUMBER})番線`, ([number = '']) => createNoun(`platform ${formatDigits(number)}`)),
   defineValueRule(`(${NUMBER})号室`, ([number = '']) => createNoun(`kuwarto ${formatDigits(number)}`)),
   defineValueRule(`([0-9]+)[番号]`, ([number = '']) => ({
@@ -126,7 +144,7 @@ export const QUANTITY_RULES: ValueRule[] = [
       ? { ...count, tl: 'isa pa', template: 'isa pang {}' }
       : null;
   }),
-  defineValueRule(`何(${COUNTER})も`, ([counter = '']) => convertCount(['多', counter])),
+  defineValueRule(`何(?![度回])(${COUNTER})も`, ([counter = '']) => convertCount(['多', counter])),
   defineValueRule(`(${RANGE}|数[十百千万億]{1,2})`, ([amount = '']) => {
     const tl = formatAmount(amount, formatDigits);
     return { kind: 'quantity', tl, template: joinLinked(tl, '{}') };

@@ -66,6 +66,12 @@ const AMOUNT_LABELS: Record<string, string> = {
   高さ: 'ang taas',
   右: 'sa kanan',
   左: 'sa kaliwa',
+  右目: 'sa kanang mata',
+  左目: 'sa kaliwang mata',
+  右耳: 'sa kanang tainga',
+  左耳: 'sa kaliwang tainga',
+  身長: 'ang tangkad',
+  体重: 'ang timbang',
   大人: 'para sa matanda',
   子ども: 'para sa bata',
   子供: 'para sa bata',
@@ -80,6 +86,17 @@ function convertLabeledAmounts([series = '']: string[]): Lexeme {
 }
 
 export const RATE_RULES: ValueRule[] = [
+  defineValueRule('週に?([1-7])(?=[でのはに、。])', ([days = '']) => convertRate(['', '週', '', days, '日'])),
+  // 2日おき leaves two days between, where 2時間おき is every two hours.
+  defineValueRule(`((?![1一]日)${NUMBER})(日|週間|[かヶ]月)おきに?`, (groups) => ({
+    kind: 'adverb',
+    tl: `nang may pagitang ${convertCount(groups)?.tl}`,
+    flags: ['habitual'],
+  })),
+  defineValueRule(`(${NUMBER})(${COUNTER})(?:連続で?|続けて)`, (groups) => ({
+    kind: 'adverb',
+    tl: `nang ${joinLinked(convertCount(groups)?.tl ?? '', 'sunod-sunod')}`,
+  })),
   defineValueRule(`(${LABELED_AMOUNT}(?:[、と×]?${LABELED_AMOUNT})+)`, convertLabeledAmounts),
   defineValueRule(
     `(${NUMBER})(人|名|回)(に|中|のうち)(${AMOUNT})\\2`,
