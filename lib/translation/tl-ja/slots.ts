@@ -22,16 +22,22 @@ import {
 import { parsePersonalName } from './analysis/names';
 import { parseNounPhrase } from './analysis/noun-phrase';
 import { parseQuantity } from './analysis/quantities';
-import type { NounPhrase } from './analysis/tree';
+import type { Head, NounPhrase } from './analysis/tree';
 import type { Context } from './generation/context';
 import { endClause } from './generation/endings';
 import { translateNounPhrase } from './generation/noun-phrase';
-import { createLiteral, type Phrase } from './generation/phrase';
+import { createLiteral, EMPTY_PHRASE, join, translateLexeme, type Phrase } from './generation/phrase';
 import { translateQuantity } from './generation/values';
 import { KINSHIP_TERMS, TITLES } from './grammar/nouns';
 
 /** Translation waits until the cheapest parse is known. */
 type PendingTranslation = () => Phrase;
+
+/** The pattern supplies the honorific. */
+function spellName({ text, parts }: Head & { type: 'name' }): Phrase {
+  if (!parts) return createLiteral(text);
+  return join(...parts.flatMap((part, index) => [index > 0 ? '・' : '', translateLexeme(part)]));
+}
 
 /** A sa phrase, a verb or a second noun with modifiers may belong to the pattern's verb rather than to the slot. */
 function isPlainNoun(phrase: NounPhrase): boolean {
@@ -68,7 +74,7 @@ function parseSlot(type: SlotType, chart: Chart, context: Context): Parse<Pendin
     case 'name':
       return mapParses(
         parsePersonalName(chart, 0),
-        (head) => () => createLiteral(head.type === 'name' ? head.text : ''),
+        (head) => () => (head.type === 'name' ? spellName(head) : EMPTY_PHRASE),
         (head) =>
           head.type === 'name' &&
           !head.title &&

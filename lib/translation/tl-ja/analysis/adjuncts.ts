@@ -113,7 +113,9 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
 }
 
 function getSubordinateClauseCost(clause: Clause): number {
-  const isLoneNoun = clause.predicate.type === 'nominal' && !getSubject(clause);
+  const { predicate } = clause;
+  const isLoneNoun =
+    predicate.type === 'nominal' && (!getSubject(clause) || predicate.phrase.head.type === 'date');
   // In "noong Lunes, umalis siya", noong is a preposition and starts no clause.
   const [first] = clause.dependents;
   const startsWithTime = first?.type === 'oblique' && first.isSetOff && hasClass(first.phrase, 'time');

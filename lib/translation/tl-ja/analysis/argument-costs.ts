@@ -1,9 +1,7 @@
 // What it costs to attach an ang, ng or bare phrase to the predicate before it.
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { createWordSet } from '../grammar/table';
 import {
   getAspect,
-  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -12,17 +10,13 @@ import {
   isCopular,
   isGerund,
   isQuestionPhrase,
+  isRelational,
   listArguments,
   listDependents,
   listModifiers,
 } from './features';
 import type { Lexeme } from './lexemes';
 import type { Argument, Clause, NounPhrase } from './tree';
-
-/** Places that are always a part of something. */
-const RELATIONAL_NOUNS = createWordSet(
-  'loob labas ibabaw ilalim tabi gilid harap harapan likod likuran gitna itaas ibaba dulo paligid tapat pagitan bahagi lugar sentro',
-);
 
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
@@ -125,9 +119,7 @@ function findLastNoun(phrase: NounPhrase): NounPhrase {
 }
 
 function isEstablishment(phrase: NounPhrase): boolean {
-  return (
-    hasClass(phrase, 'place', 'organization') && !RELATIONAL_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '')
-  );
+  return hasClass(phrase, 'place', 'organization') && !isRelational(phrase);
 }
 
 function lacksObject(clause: Clause): boolean {
@@ -148,9 +140,11 @@ function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
     hasClass(phrase, 'place', 'organization') || (phrase.head.type === 'name' && !phrase.head.isPersonal);
   if (isPlace && !isAnimate(noun)) return 1;
   if (noun.head.type !== 'word') return 0;
+  if (isRelational(noun) && listModifiers(noun, 'possessor').length === 0) return 1.5;
   if (isAnimate(noun)) return last.type === 'oblique' && isAnimate(phrase) ? 0.8 : 0;
   // A shop or an office is where one gets a thing, and is not its property: bumili sa botika ng gamot.
-  if (isEstablishment(noun) && lacksObject(clause) && !isAnimate(phrase)) return 0;
+  if (isEstablishment(noun) && lacksObject(clause) && !hasClass(phrase, 'person', 'animal', 'vehicle'))
+    return 0;
   const isOwned = listModifiers(noun, 'possessor').length > 0 && !hasClass(noun, 'abstract', 'event', 'unit');
   if (last.type === 'oblique') return isOwned ? 0 : 1.2;
   return noun !== last.phrase && hasClass(noun, 'abstract', 'event') ? 1 : 0;

@@ -32,13 +32,14 @@ export interface Chart extends Lattice, RecursiveParsers {
   remainingWork: number;
   /** The most positions that one analysis may cover. */
   maxLength: number;
-  cache: Map<Parser<unknown>, (readonly Parse<unknown>[])[]>;
+  /** The parses of each memoized parser, by position. */
+  cache: (readonly Parse<unknown>[])[][];
 }
 
 /** The most analyses kept for one stretch of the sentence. */
 const BEAM_WIDTH = 3;
 /** An analysis that costs this much more than the best one of the same stretch is dropped. */
-const BEAM_MARGIN = 3;
+const BEAM_MARGIN = 2.5;
 const MAX_COST_PER_POSITION = 1.1;
 const MAX_WORD_COST = 7;
 const FUNCTION_WORD_COST = 0.5;
@@ -112,13 +113,8 @@ function selectBest<Node>(parses: Parse<Node>[], getSignature: (node: Node) => s
   return [...bestBySignature.values()];
 }
 
-/** Files each parse under its end, unless one there is already far cheaper. */
-function addParses<Node>(parsesByEnd: Parse<Node>[][], parses: readonly Parse<Node>[]): void {
-  for (const parse of parses) {
-    const rivals = (parsesByEnd[parse.end] ??= []);
-    if (parse.cost <= (rivals[0]?.cost ?? Infinity) + BEAM_MARGIN) rivals.push(parse);
-  }
-}
+/** Keeps the continuations that are cheap enough to enter the beam, so that no node is built for the others. */
+export type BeamFilter = <Next>(continuations: readonly Parse<Next>[]) => Parse<Next>[];
 
 /**
  * Returns `seeds` and everything that repeated `extend` steps make of them. Nodes with the same end and
@@ -126,19 +122,31 @@ function addParses<Node>(parsesByEnd: Parse<Node>[][], parses: readonly Parse<No
  */
 export function grow<Node>(
   seeds: readonly Parse<Node>[],
-  extend: (position: number, node: Node, cost: number) => readonly Parse<Node>[],
+  extend: (position: number, node: Node, cost: number, keepViable: BeamFilter) => readonly Parse<Node>[],
   getSignature: (node: Node) => string,
 ): Parse<Node>[] {
-  const parsesByEnd: Parse<Node>[][] = [];
   if (seeds.length === 0) return [];
-  addParses(parsesByEnd, seeds);
+  const parsesByEnd: Parse<Node>[][] = [];
+  const lowestCosts: number[] = [];
+  const isViable = (end: number, cost: number): boolean =>
+    cost <= (lowestCosts[end] ?? Infinity) + BEAM_MARGIN;
+  const addParse = (parse: Parse<Node>): void => {
+    if (!isViable(parse.end, parse.cost)) return;
+    (parsesByEnd[parse.end] ??= []).push(parse);
+    lowestCosts[parse.end] = Math.min(lowestCosts[parse.end] ?? Infinity, parse.cost);
+  };
+  const extendParse = (position: number, node: Node, cost: number): readonly Parse<Node>[] =>
+    extend(position, node, cost, (continuations) =>
+      continuations.filter((next) => isViable(next.end, cost + next.cost)),
+    );
+  seeds.forEach(addParse);
   const results: Parse<Node>[] = [];
   for (let end = 0; end < parsesByEnd.length; end++) {
     const parses = parsesByEnd[end];
-    if (!parses) continue;
-    const bestParses = selectBest(parses, getSignature);
-    results.push(...bestParses);
-    addParses(parsesByEnd, chain(bestParses, extend));
+    for (const parse of parses ? selectBest(parses, getSignature) : []) {
+      results.push(parse);
+      chain([parse], extendParse).forEach(addParse);
+    }
   }
   return results;
 }
@@ -167,12 +175,14 @@ function dropHopelessParses<Node>(
   );
 }
 
+let memoizedParserCount = 0;
+
 /** Runs `parser` at most once for each position of a chart, within the chart's limits. */
 export function memoize<Node>(parser: Parser<Node>): Parser<Node> {
+  const parserIndex = memoizedParserCount++;
   return (chart, position) => {
     if (chart.remainingWork <= 0 || position >= 2 * chart.tokens.length) return [];
-    const parsesByPosition = chart.cache.get(parser) ?? [];
-    if (parsesByPosition.length === 0) chart.cache.set(parser, parsesByPosition);
+    const parsesByPosition = (chart.cache[parserIndex] ??= []);
     const parses = (parsesByPosition[position] ??= dropHopelessParses(
       parser(chart, position),
       position,

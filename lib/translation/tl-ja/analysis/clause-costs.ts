@@ -18,9 +18,11 @@ import {
   hasComparative,
   hasQuestionWord,
   hasSentenceCoordinate,
+  isAnimate,
   isCopular,
   isInfinitiveClause,
   isQuoting,
+  isRelational,
   listArguments,
   listDependents,
 } from './features';
@@ -34,8 +36,12 @@ const DURATION_ROOTS = createWordSet('hintay antay tagal abot pahinga lipas baba
 function isNonPast(clause: Clause): boolean {
   const verb = getVerb(clause);
   const isDesired = listDependents(clause, 'modal').some(({ modal }) => modal.rule === DESIRE);
+  const isGeneralStatement =
+    clause.predicate.type === 'oblique' && listArguments(clause, 'ang').some(({ isTopic }) => isTopic);
   return (
-    isDesired || (verb !== undefined && (getAspect(verb) === 'future' || verb.steps.includes('request')))
+    isDesired ||
+    isGeneralStatement ||
+    (verb !== undefined && (getAspect(verb) === 'future' || verb.steps.includes('request')))
   );
 }
 
@@ -75,10 +81,21 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
     getVerb(clause)?.entry.voice === 'actor' &&
     Boolean(getVerb(clause)?.entry.senses[0].particle);
   if (awaitsSaPhrase) return 0.3;
+  // An i- verb moves its subject to or from somewhere.
+  const isEndpoint =
+    oblique.preposition === SA && !hasClass(oblique.phrase, 'body') && !isRelational(oblique.phrase);
+  if (similarCount === 0 && isEndpoint && getVerb(clause)?.entry.affixClass === 'i') return 0.38;
   const baseCost =
     isGoverned || predicate.type === 'verb' || predicate.type === 'existential' || isAdjacent ? 0.5 : 0.95;
   return (
     baseCost + similarCount * 0.6 + (predicate.type === 'nominal' && oblique.preposition === SA ? 0.5 : 0)
+  );
+}
+
+function endsWithNoun({ dependents }: Clause): boolean {
+  const last = dependents[dependents.length - 1];
+  return (
+    last?.type === 'argument' && last.case === 'ng' && !last.isExperiencer && last.phrase.head.type === 'word'
   );
 }
 
@@ -102,7 +119,14 @@ function getComplementCost(clause: Clause, complement: Clause): number {
     isInfinitiveClause(complement) &&
     listDependents(complement, 'negator').some(({ negation }) => negation === 'plain');
   if (followsNoun && isDenial && !getSubject(complement)) return 1.5;
-  if (isQuoting(verb)) return getSubject(clause) && !getPronoun(getSubject(clause)) ? 0.8 : 0.2;
+  const [first] = complement.dependents;
+  if (first?.type === 'oblique' && first.isSetOff && isAnimate(first.phrase)) return 2;
+  if (isQuoting(verb))
+    return getSubject(clause) && !getPronoun(getSubject(clause))
+      ? verb?.entry.voice === 'actor'
+        ? 0.8
+        : 1.2
+      : 0.2;
   // "Walang sinabi ang nars na …" reports as its verb does.
   if (
     predicate.type === 'existential' &&
@@ -110,12 +134,14 @@ function getComplementCost(clause: Clause, complement: Clause): number {
     isQuoting(getVerb(predicate.phrase.head.clause))
   )
     return 0.4;
-  if (complement.dependents[0]?.type === 'modal' && complement.dependents[0].modal.rule === HOPE) return 2.5;
+  if (first?.type === 'modal' && first.modal.rule === HOPE) return 2.5;
   if (isInfinitiveClause(complement)) {
     const isGoverning =
       INFINITIVE_ENDINGS.has(word) || AUXILIARY_VERBS.has(word) || EVALUATIVE_ADJECTIVES.has(word);
     // With a subject of its own, the verb starts a nang clause: kadarating ko nang tumawag ka.
     if (!isGoverning && hasPronoun(clause) && getPronoun(getSubject(complement))?.person) return 2;
+    // After a noun, an infinitive that the verb does not call for describes that noun.
+    if (!isGoverning && verb?.entry.voice === 'actor' && endsWithNoun(clause)) return 1.3;
     return isGoverning ? 0.2 : predicate.type === 'verb' || predicate.type === 'adjective' ? 0.7 : 2;
   }
   if (predicate.type === 'adjective')

@@ -1,11 +1,14 @@
 // Fixed words around a clause that change what it says.
+import type { Conjunction } from '../grammar/conjunctions';
 import { SOMEONE, SOMETHING } from '../grammar/nouns';
 import { AMONG } from '../grammar/prepositions';
 import { parseAdjunct } from './adjuncts';
 import { chain, mapParses, matchWords, skip, succeed, type Chart, type Parse } from './chart';
-import { addDependents, createNounPhrase, isAnimate } from './features';
+import { addDependents, createNounPhrase, isAnimate, listDependents } from './features';
 import { parseCase } from './noun-phrase';
 import type { Clause, Dependent } from './tree';
+
+const DISCLAIMER: Conjunction = { form: 'attributive', suffix: 'わけ で は ありません が 、' };
 
 /** Parses "Wala ni isa (sa amin) ang may sakit": none of them is so. */
 function parseNotOne(chart: Chart, position: number): Parse<Clause>[] {
@@ -46,6 +49,23 @@ function parseReasonCleft(chart: Chart, position: number): Parse<Clause>[] {
   );
 }
 
+/** Parses "Hindi sa nagrereklamo ako, pero …", which denies only an impression. */
+function parseDisclaimer(chart: Chart, position: number): Parse<Clause>[] {
+  const clauses = chain(matchWords(chart, position, 'hindi sa'), (next) => chart.parseClause(chart, next));
+  return chain(clauses, (end, clause) => {
+    const [coordinate] = listDependents(clause, 'coordinate');
+    if (coordinate?.conjunction.form !== 'polite' || clause.predicate.type === 'nominal') return [];
+    const dependents = clause.dependents.map((each) =>
+      each === coordinate ? { ...coordinate, conjunction: DISCLAIMER } : each,
+    );
+    return succeed({ ...clause, dependents }, end);
+  });
+}
+
 export function parseFramedClause(chart: Chart, position: number): Parse<Clause>[] {
-  return [...parseNotOne(chart, position), ...parseReasonCleft(chart, position)];
+  return [
+    ...parseNotOne(chart, position),
+    ...parseReasonCleft(chart, position),
+    ...parseDisclaimer(chart, position),
+  ];
 }

@@ -14,6 +14,7 @@ import {
   isStop,
   mapParses,
   matchComma,
+  matchLexemes,
   matchLinker,
   matchOptionalComma,
   matchOptionalWords,
@@ -65,7 +66,11 @@ export function parsePronounArguments(chart: Chart, position: number): Parse<Arg
 }
 
 function matchAy(chart: Chart, position: number): Parse<unknown>[] {
-  return chain(matchOptionalComma(chart, position), (next) => addCost(matchWords(chart, next, 'ay'), -0.5));
+  const markers = chain(matchOptionalComma(chart, position), (next) => matchWords(chart, next, 'ay'));
+  return addCost(
+    skip(markers, (next) => matchOptionalComma(chart, next, 0.5)),
+    -0.5,
+  );
 }
 
 const parseTopic = memoize<Dependent>((chart, position) => {
@@ -75,6 +80,13 @@ const parseTopic = memoize<Dependent>((chart, position) => {
     phrase,
     isTopic: true,
   });
+  // "Ang ganda ng bahay," exclaims, although ganda is also a noun.
+  const isExclamation =
+    matchLexemes(
+      chart,
+      position + 2,
+      ({ entry, steps }) => entry.pos === 'adjective' && steps.includes('root'),
+    ).length > 0;
   const markedTopics = parseCase(chart, position, 'ang');
   const bareTopics = addCost(parseNounPhrase(chart, position), (phrase) =>
     phrase.displacedSubject ? Infinity : 1.2,
@@ -82,7 +94,7 @@ const parseTopic = memoize<Dependent>((chart, position) => {
   return mapParses(
     [
       ...skip([...markedTopics, ...bareTopics], (next) => matchAy(chart, next)),
-      ...skip(markedTopics, (next) => addCost(matchComma(chart, next), 1.2)),
+      ...skip(markedTopics, (next) => addCost(matchComma(chart, next), isExclamation ? 3 : 1.2)),
       // Chat omits ay: ang anak ko may lagnat.
       ...addCost(markedTopics, (phrase) => (phrase.head.type === 'pronoun' ? 4.5 : 3.5)),
       ...addCost(position === 0 ? bareTopics : [], (phrase) =>

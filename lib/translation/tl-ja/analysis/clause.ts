@@ -16,6 +16,7 @@ import {
   matchTable,
   matchWords,
   memoize,
+  type BeamFilter,
   type Chart,
   type Parse,
 } from './chart';
@@ -34,11 +35,12 @@ import {
   hasQuestionWord,
   isCopular,
   isInfinitiveClause,
+  isQuestionPhrase,
   isQuoting,
   listArguments,
 } from './features';
 import { parsePersonalName } from './names';
-import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
+import { parseMarkedPhrase, parseMarkerObject, parseNounPhrase } from './noun-phrase';
 import { getCompletionCost, getPredicateCost } from './predicate-costs';
 import { parsePredicate, type PredicateParse } from './predicates';
 import { parseRejectedAlternative } from './rejected-alternative';
@@ -177,7 +179,31 @@ function parseSpeakerName(chart: Chart, position: number, clause: Clause): Parse
   }));
 }
 
-function extendClause(chart: Chart, start: number, position: number, clause: Clause): Parse<Clause>[] {
+/** Chat omits ang after a question word: sino kasama mo. */
+function parseUnmarkedSubject(
+  chart: Chart,
+  position: number,
+  { predicate, dependents }: Clause,
+): Parse<Dependent>[] {
+  const isBareQuestion =
+    predicate.type === 'nominal' &&
+    predicate.phrase.head.type === 'grammatical' &&
+    isQuestionPhrase(predicate.phrase) &&
+    dependents.length === 0;
+  return mapParses(
+    isBareQuestion ? parseMarkerObject(chart, position) : [],
+    (phrase) => ({ type: 'argument', case: 'ang', phrase }),
+    1,
+  );
+}
+
+function extendClause(
+  chart: Chart,
+  start: number,
+  position: number,
+  clause: Clause,
+  keepViable: BeamFilter,
+): Parse<Clause>[] {
   if (isStop(chart, position) || clause.dependents[clause.dependents.length - 1]?.type === 'coordinate')
     return [];
   const dependents = [
@@ -185,6 +211,7 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
     ...parseUnlinkedComplement(chart, position, clause),
     ...parseCommaClause(chart, start, position, clause),
     ...parseClauseAfterEnclitic(chart, start, position, clause),
+    ...parseUnmarkedSubject(chart, position, clause),
     ...parseSpeakerName(chart, position, clause),
   ];
   const distanceCost = DISTANCE_COST * (position - start);
@@ -196,7 +223,7 @@ function extendClause(chart: Chart, start: number, position: number, clause: Cla
       : [];
   return [
     ...mapParses(
-      dependents,
+      keepViable(dependents),
       (dependent) => addDependents(clause, dependent),
       (dependent) => distanceCost + getDependentCost(clause, dependent),
     ),
@@ -221,7 +248,7 @@ export const parseClause: (chart: Chart, position: number) => readonly Parse<Cla
     );
     const clauses = grow(
       seeds,
-      (next, clause) => extendClause(chart, position, next, clause),
+      (next, clause, _cost, keepViable) => extendClause(chart, position, next, clause, keepViable),
       getClauseSignature,
     );
     return clauses.map(({ node, end, cost, enclitics }) => ({

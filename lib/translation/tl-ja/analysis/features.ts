@@ -3,12 +3,17 @@ import type { SemanticClass } from '@/lib/dictionary/entry';
 
 import { MORE } from '../grammar/adverbs';
 import { AND, SERIES_FORMS, type Conjunction } from '../grammar/conjunctions';
+import { RELATIONAL_NOUNS } from '../grammar/function-words';
 import { HUMAN_ADJECTIVES } from '../grammar/nouns';
 import type { Pronoun } from '../grammar/pronouns';
 import { COPULAR_VERBS } from '../grammar/pseudo-verbs';
+import { createWordSet } from '../grammar/table';
 import { HUMAN_EVENT_VERBS, INVOLUNTARY_VERBS, KNOWING_VERBS, QUOTING_VERBS } from '../grammar/verbs';
 import type { Lexeme } from './lexemes';
 import type { Argument, Clause, Dependent, Head, Modifier, NounPhrase } from './tree';
+
+/** The roots of verbs that are done only to people: ang mga nabakunahan. */
+const HUMAN_PATIENT_ROOTS = createWordSet('bakuna opera hawa salanta sugat imbita anyaya aresto');
 
 /** An -um- verb has one form for the infinitive and the completed aspect; that form is `unmarked`. */
 export type Aspect = 'infinitive' | 'unmarked' | 'completed' | 'recent' | 'ongoing' | 'future' | 'stative';
@@ -69,6 +74,8 @@ export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass 
     case 'relative': {
       const { predicate } = head.clause;
       if (namesAction(head.clause)) return 'event';
+      if (predicate.type === 'verb' && HUMAN_PATIENT_ROOTS.has(predicate.lexeme.entry.root ?? ''))
+        return 'person';
       if (
         predicate.type === 'adjective' &&
         (HUMAN_ADJECTIVES.has(predicate.lexeme.entry.tl) || predicate.lexeme.entry.tl.startsWith('may '))
@@ -217,4 +224,9 @@ export function appendCoordinate(clause: Clause, conjunction: Conjunction, next:
 /** Whether the noun has the prefix pag-, as a gerund or as a dictionary word. */
 export function isActionNoun(phrase: NounPhrase): boolean {
   return getHeadLexeme(phrase)?.span.key.startsWith('pag') ?? false;
+}
+
+/** Whether the noun is always a part or a measure of something, which a ng phrase names: loob, kabuuang dami. */
+export function isRelational(phrase: NounPhrase): boolean {
+  return RELATIONAL_NOUNS.has(getHeadLexeme(phrase)?.entry.tl.split(' ').pop() ?? '');
 }

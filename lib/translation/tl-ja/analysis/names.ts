@@ -57,10 +57,16 @@ function listWordLexemes(chart: Chart, span: Span): Lexeme[][] {
     );
 }
 
+function isPersonalName({ entry }: Lexeme): boolean {
+  return entry.pos === 'name' && entry.semanticClass === 'person';
+}
+
 /** A name has a Japanese spelling only when the lexicon has one for each of its words. */
 function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Notation): Head {
-  const lexemes = listWordLexemes(chart, span).map((wordLexemes) =>
-    wordLexemes.find(({ entry }) => entry.pos === 'name' && entry.semanticClass === 'person'),
+  const lexemes = listWordLexemes(chart, span).map(
+    (wordLexemes) =>
+      wordLexemes.find(isPersonalName) ??
+      (span.key.includes(' ') ? wordLexemes.find(({ entry }) => entry.pos === 'name') : undefined),
   );
   const parts = lexemes.every((lexeme) => lexeme !== undefined) ? lexemes : undefined;
   const text = span.text.replace(/-san$/, '');
@@ -69,7 +75,7 @@ function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Notat
     type: 'name',
     text,
     parts,
-    isPersonal: isPersonal || hasHonorific || parts !== undefined,
+    isPersonal: isPersonal || hasHonorific || (parts?.[0] !== undefined && isPersonalName(parts[0])),
     title: hasHonorific ? 'さん' : title,
   };
 }
@@ -119,8 +125,10 @@ function hasDescriptiveWord(chart: Chart, { firstTokenIndex, lastTokenIndex }: S
 
 function getNameCost(chart: Chart, span: Span): number {
   const wordLexemes = listWordLexemes(chart, span);
-  const isPersonalName = (lexeme: Lexeme): boolean =>
-    lexeme.entry.pos === 'name' && lexeme.entry.semanticClass === 'person';
+  const isInLexicon = chart.lexemes[span.firstTokenIndex]?.some(
+    (lexeme) => lexeme.span === span && lexeme.entry.pos === 'name',
+  );
+  if (wordLexemes.length > 1 && isInLexicon) return Infinity;
   if (wordLexemes.length > 1 && wordLexemes[0]?.some(isPersonalName))
     return COSTS.laterWord * wordLexemes.length;
   const knownWordCount = wordLexemes.filter((lexemes) => lexemes.length > 0).length;
@@ -151,5 +159,5 @@ export function parseName(chart: Chart, position: number): Parse<Head>[] {
   const names = listCapitalisedSpans(chart, position)
     .filter((span) => position > 0 || !isOneWord(span) || /^.+[A-Z0-9]/.test(span.text))
     .map((span) => createSpanParse(createName(chart, span, false), span, getNameCost(chart, span)));
-  return [...parseTitledName(chart, position), ...names];
+  return [...parseTitledName(chart, position), ...names.filter(({ cost }) => cost < Infinity)];
 }

@@ -29,6 +29,8 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/^anuman(?= ang [^,]+,)/i, 'kahit ano'],
   // After wala, kung hindi before a phrase is kundi, "except".
   [/^(wala.*) kung hindi (?=(?:ang|si|ikaw|siya|sarili)\b)/i, '$1 kundi '],
+  // An English plural possessive in a name.
+  [/([a-z]s)['’](?= [A-Z])/g, '$1'],
   // Forms write an optional plural in brackets.
   [/\(mga\)/gi, 'mga'],
   [/\bding\b/g, 'ring'],

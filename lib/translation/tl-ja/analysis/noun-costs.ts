@@ -15,6 +15,7 @@ import {
   isAnimate,
   isGerund,
   isInfinitiveClause,
+  isRelational,
   listDependents,
   listModifiers,
 } from './features';
@@ -53,7 +54,8 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
     hasClass(possessor, 'time')
   )
     return possessor.head.type === 'amount' ? 0.7 : -0.4;
-  const baseCost = getPronoun(possessor) ? 0.1 : 0.7;
+  if (phrase.head.type === 'amount' && getPronoun(possessor)) return 0.8;
+  const baseCost = getPronoun(possessor) ? 0.1 : isRelational(phrase) ? 0.4 : 0.7;
   const isRestricted =
     isProper(phrase) || (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isQuestion);
   const ownerCost =
@@ -104,7 +106,9 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offse
     return preposition.prefersNoun && (!isAnimate(phrase) || isAnimate(object)) && !getPronoun(object)
       ? 0.4
       : 1.2;
-  if (getPronoun(object)) return 1.6;
+  const isCircumstance = object.head.type === 'amount' || getHeadLexeme(object)?.entry.tl === 'paraan';
+  if (getPronoun(object) || (isCircumstance && phrase.head.type !== 'amount')) return 1.6;
+  if (isProper(phrase) && !isProper(object) && !hasClass(object, 'place')) return 1.4;
   return isAbstract(phrase) && (isAbstract(object) || hasClass(object, 'body', 'substance')) ? 0.4 : 0.9;
 }
 
@@ -132,16 +136,17 @@ function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
     : 0.4;
   const contentBonus =
     getSubject(clause) && CONTENT_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') ? -0.8 : 0;
+  const verb = getVerb(clause);
+  // A place has no abilities: matanda sa bahay na hindi makalakad.
+  const isAbility =
+    verb?.entry.voice === 'actor' && (verb.entry.affixClass === 'maka' || verb.steps.includes('ability'));
+  const abilityCost = isAbility && hasClass(phrase, 'place', 'time') ? 1 : 0;
   const infinitiveCost =
-    isInfinitiveClause(clause) && isAnimate(phrase)
-      ? getVerb(clause)?.entry.affixClass === 'um'
-        ? 0.3
-        : 1
-      : 0;
+    isInfinitiveClause(clause) && isAnimate(phrase) ? (verb?.entry.affixClass === 'um' ? 0.3 : 1) : 0;
   return (
     gapCost +
     contentBonus +
-    (phrase.head.type === 'list' ? 0.15 : 0) +
+    abilityCost +
     headCost +
     linkedClauseCost +
     infinitiveCost +
@@ -160,6 +165,8 @@ function isClassifiedBy(phrase: NounPhrase, member: NounPhrase): boolean {
 
 /** What follows another modifier belongs to that modifier more often than to the head. */
 function getSkippedModifierCost(phrase: NounPhrase, modifier: Modifier): number {
+  if (phrase.head.type === 'list' && (modifier.type === 'relative' || modifier.type === 'attribute'))
+    return 0.2;
   const last = phrase.modifiers[phrase.modifiers.length - 1];
   if (last?.type === 'relative' && last.followsHead) {
     const isBareAdjective = last.clause.predicate.type === 'adjective' && last.clause.dependents.length === 0;
@@ -181,6 +188,7 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
       return distanceCost + getRelativeCost(phrase, modifier.clause);
     case 'attribute':
       if (isClassifiedBy(phrase, modifier.phrase)) return 0.2;
+      if (phrase.head.type === 'grammatical' && !hasClass(phrase, 'time')) return distanceCost + 1.8;
       if (
         modifier.phrase.head.type === 'amount' &&
         hasClass(modifier.phrase, 'money') &&

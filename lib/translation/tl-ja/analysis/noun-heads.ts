@@ -1,4 +1,6 @@
 // The head of a noun phrase.
+import { COORDINATORS, SUBORDINATORS } from '../grammar/conjunctions';
+import { MODALS } from '../grammar/modals';
 import { GRAMMATICAL_NOUNS } from '../grammar/nouns';
 import { PRONOUNS } from '../grammar/pronouns';
 import {
@@ -30,9 +32,19 @@ export function isNominal({ entry, steps }: Lexeme): boolean {
     : ['noun', 'name', 'pronoun', 'numeral', 'root', 'other', null].includes(entry.pos);
 }
 
+/** Whether the noun at `tokenIndex` is too far into its clause to host na, which is then a linker. */
+function isPastSecondPosition({ tokens }: Chart, tokenIndex: number): boolean {
+  const marker = tokens[tokenIndex - 1]?.key ?? '';
+  if (marker === 'ng' || marker === 'mga') return true;
+  const beforeMarker = tokens[tokenIndex - 2];
+  const startsClause =
+    beforeMarker?.type !== 'word' ||
+    [COORDINATORS, SUBORDINATORS, MODALS].some((table) => table.has(beforeMarker.key));
+  return (marker === 'sa' || marker === 'ang') && !startsClause;
+}
+
 function getNominalCost(chart: Chart, { entry, span }: Lexeme): number {
-  // A noun inside a ng phrase is too far into its clause to host na, which is then a linker.
-  const isEmbedded = ['ng', 'mga'].includes(chart.tokens[span.firstTokenIndex - 1]?.key ?? '');
+  const isEmbedded = span.enclitics.includes('na') && isPastSecondPosition(chart, span.firstTokenIndex);
   // After a noun, nang is "when" far more often than na and a linker.
   const encliticCost = span.enclitics.includes('na') ? (span.end % 2 === 1 || isEmbedded ? 1.5 : 0.2) : 0;
   return encliticCost + (entry.pos === 'root' ? 1.5 : 0);

@@ -1,8 +1,9 @@
 // The modifiers that follow a noun.
+import { GRAMMATICAL_NOUNS } from '../grammar/nouns';
 import { PEOPLE } from '../grammar/numbers';
-import { MULA, ORIGIN, OUT_OF, SA } from '../grammar/prepositions';
+import { MULA, NOONG, ORIGIN, OUT_OF, SA } from '../grammar/prepositions';
 import { DEMONSTRATIVES } from '../grammar/pronouns';
-import { createTable } from '../grammar/table';
+import { createTable, createWordSet } from '../grammar/table';
 import {
   chain,
   filterParses,
@@ -19,11 +20,22 @@ import {
   type Parse,
 } from './chart';
 import { parseAside } from './enclosures';
-import { getHeadLexeme, getSubject, getVerb, hasClass, isInfinitiveClause, listModifiers } from './features';
+import {
+  createNounPhrase,
+  getHeadLexeme,
+  getSubject,
+  getVerb,
+  hasClass,
+  isInfinitiveClause,
+  listModifiers,
+} from './features';
 import { isSelfContained } from './lists';
 import { parseModifiedHead } from './premodifiers';
 import type { Clause, Modifier, NounPhrase } from './tree';
 
+const NAMED_FEATURES = createWordSet(
+  'ilog lawa dagat isla pulo look bulkan istasyon estasyon unibersidad paliparan',
+);
 const CONTENT_QUESTIONS = createTable<string>({ 'dahilan|rason|sanhi': 'kung bakit', paraan: 'kung paano' });
 
 function createRelative(clause: Clause): Modifier {
@@ -78,6 +90,15 @@ export const parseModifier = memoize<Modifier>((chart, position) => [
   ),
   ...mapParses(chart.parseCase(chart, position, 'ng'), (phrase): Modifier => ({ type: 'possessor', phrase })),
   ...chain(matchOptionalComma(chart, position, 1.2), (next) => chart.parseOblique(chart, next)),
+  ...mapParses(
+    filterParses(matchTable(chart, position, GRAMMATICAL_NOUNS), ({ rule }) => rule.isPast === true),
+    (noun): Modifier => ({
+      type: 'oblique',
+      preposition: NOONG,
+      phrase: createNounPhrase({ type: 'grammatical', noun }),
+    }),
+    0.3,
+  ),
   ...parseAside(chart, position),
   ...parseApposition(chart, position),
   ...chain(matchOptionalComma(chart, position), (next) =>
@@ -88,10 +109,12 @@ export const parseModifier = memoize<Modifier>((chart, position) => [
     ),
   ),
   ...chain(matchOptionalComma(chart, position, 0.3), (next) =>
-    chain(matchWords(chart, next, 'kung saan', 'na kung saan', 'kung kailan'), (clausePosition) =>
-      mapParses(chart.parseClause(chart, clausePosition), createRelative, (clause) =>
-        getSubject(clause) ? -1.6 : 0,
-      ),
+    chain(
+      matchWords(chart, next, 'kung saan', 'na kung saan', 'kung kailan', 'kung kanino'),
+      (clausePosition) =>
+        mapParses(chart.parseClause(chart, clausePosition), createRelative, (clause) =>
+          getSubject(clause) ? -1.6 : 0,
+        ),
     ),
   ),
   // Hasty writing omits the linker of a relative clause: mga tao nagtatrabaho dito.
@@ -125,6 +148,21 @@ export function parseRegion(chart: Chart, position: number): Parse<Modifier>[] {
   return mapParses(regions, (phrase) => ({ type: 'possessor', phrase }), 0.3);
 }
 
+/** Parses the name of a river, a mountain or their like, with which it forms one word: Lawa ng Taal, Taal湖. */
+export function parseFeatureName(chart: Chart, position: number, phrase: NounPhrase): Parse<Modifier>[] {
+  if (phrase.modifiers.length > 0 || !NAMED_FEATURES.has(getHeadLexeme(phrase)?.entry.tl ?? '')) return [];
+  const names = chain(
+    [...matchOptionalWords(chart, position, 'ng'), ...matchLinker(chart, position)],
+    (next) =>
+      filterParses(
+        parseModifiedHead(chart, next),
+        (name) => name.modifiers.length === 0 && isPlaceName(name),
+      ),
+  );
+  const isCapitalised = /^[A-Z]/.test(getHeadLexeme(phrase)?.span.text ?? '');
+  return mapParses(isCapitalised ? names : [], (name) => ({ type: 'compound', phrase: name }));
+}
+
 /** Parses the question that spells out its noun: dahilan kung bakit …, paraan kung paano …. */
 export function parseContentQuestion(chart: Chart, position: number, phrase: NounPhrase): Parse<Modifier>[] {
   const questionWords = CONTENT_QUESTIONS.get(getHeadLexeme(phrase)?.entry.tl ?? '');
@@ -133,11 +171,18 @@ export function parseContentQuestion(chart: Chart, position: number, phrase: Nou
   );
 }
 
-/** After an amount, sa introduces the whole (tatlo sa sampung tao), and mula the point that it is measured from. */
+/** Adds `modifier` to `phrase`, in the role that the two give each other. */
 export function attachModifier(phrase: NounPhrase, modifier: Modifier): NounPhrase {
   const { head } = phrase;
   const add = (added: Modifier): NounPhrase => ({ ...phrase, modifiers: [...phrase.modifiers, added] });
+  // "Sinumang lumabag" is simply the one who does so.
+  if (head.type === 'grammatical' && head.noun.span.key === 'sinuman' && modifier.type === 'relative')
+    return { ...phrase, head: { type: 'relative', clause: modifier.clause } };
+  // An age describes the name after it: ang 21 taong gulang na si Ana.
+  if (head.type === 'amount' && modifier.type === 'label' && hasClass(modifier.phrase, 'person'))
+    return { ...modifier.phrase, modifiers: [{ type: 'attribute', phrase }, ...modifier.phrase.modifiers] };
   if (head.type !== 'amount' || modifier.type !== 'oblique') return add(modifier);
+  // After an amount, mula introduces the point that it is measured from, and sa the whole: tatlo sa sampung tao.
   if (modifier.preposition === MULA) return add({ ...modifier, preposition: ORIGIN });
   if (modifier.preposition !== SA || head.unit) return add(modifier);
   const whole = modifier.phrase;

@@ -16,6 +16,7 @@ import {
   prune,
   skip,
   succeed,
+  type BeamFilter,
   type Chart,
   type Parse,
   type Parser,
@@ -40,6 +41,7 @@ import {
   attachModifier,
   isPlaceName,
   parseContentQuestion,
+  parseFeatureName,
   parseLinkedModifier,
   parseModifier,
   parseRegion,
@@ -78,11 +80,16 @@ function isPersonDescription(phrase: NounPhrase): boolean {
   return phrase.head.type === 'relative' && !getVerb(phrase.head.clause) && hasClass(phrase, 'person');
 }
 
-function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
+function extendPhrase(
+  chart: Chart,
+  position: number,
+  phrase: NounPhrase,
+  keepViable: BeamFilter,
+): Parse<NounPhrase>[] {
   if (isStop(chart, position)) return [];
   const attach = (base: NounPhrase, parses: readonly Parse<Modifier>[]): Parse<NounPhrase>[] =>
     mapParses(
-      parses,
+      keepViable(parses),
       (modifier) => attachModifier(base, modifier),
       (modifier) => getModifierCost(base, modifier),
     );
@@ -98,6 +105,7 @@ function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse
       isPlaceName(phrase) && phrase.modifiers.length === 0 ? parseRegion(chart, position) : [],
     ),
     ...attach(phrase, parseContentQuestion(chart, position, phrase)),
+    ...attach(phrase, parseFeatureName(chart, position, phrase)),
     ...chain(subjects, (next, displacedSubject) =>
       attach({ ...phrase, displacedSubject }, parseLinkedModifier(chart, next)),
     ),
@@ -114,7 +122,11 @@ function extendPhrase(chart: Chart, position: number, phrase: NounPhrase): Parse
 }
 
 function growPhrases(chart: Chart, heads: readonly Parse<NounPhrase>[]): Parse<NounPhrase>[] {
-  return grow(heads, (next, phrase) => extendPhrase(chart, next, phrase), getPhraseSignature);
+  return grow(
+    heads,
+    (next, phrase, _cost, keepViable) => extendPhrase(chart, next, phrase, keepViable),
+    getPhraseSignature,
+  );
 }
 
 /** Parses hindi and a gerund as the clause that they stand for: hindi pagbabayad ng buwis. */
@@ -137,14 +149,29 @@ export const parseNounPhrase: Parser<NounPhrase> = memoize<NounPhrase>((chart, p
   ...parseNegatedGerund(chart, position),
 ]);
 
+/** Parses a name after the clause that describes its bearer: (ang) nakaligtas na si Ana. */
+function parseDescribedName(chart: Chart, position: number): Parse<NounPhrase>[] {
+  const descriptions = skip(parseHeadlessRelative(chart, position), (next) => matchLinker(chart, next));
+  return chain(descriptions, (next, { head }) =>
+    head.type === 'relative' && /^si(na)?$/.test(getToken(chart, next)?.key ?? '')
+      ? mapParses(
+          parseCase(chart, next, 'ang'),
+          (name) => ({ ...name, modifiers: [head, ...name.modifiers] }),
+          -0.6,
+        )
+      : [],
+  );
+}
+
 /** Parses what a common case marker introduces. */
-const parseMarkerObject = memoize<NounPhrase>((chart, position) => {
+export const parseMarkerObject = memoize<NounPhrase>((chart, position) => {
   const questions = chain(matchWords(chart, position, 'kung'), (next) =>
     filterParses(chart.parseClause(chart, next), hasQuestionWord),
   );
   return [
     ...filterParses(parseNounPhrase(chart, position), isSelfContained),
     ...parseHeadlessRelative(chart, position),
+    ...parseDescribedName(chart, position),
     ...mapParses(questions, (clause) => createNounPhrase({ type: 'question', clause })),
   ];
 });

@@ -5,6 +5,7 @@ import {
   HANGGANG,
   INTERVAL,
   MULA,
+  NOONG,
   PER_ITEM,
   PER_UNIT,
   PREPOSITIONS,
@@ -43,6 +44,14 @@ function getObjectCost(preposition: Preposition, objectCase: Case | 'bare', phra
   if (preposition.needsTime && !hasClass(phrase, 'time')) return Infinity;
   // "Kahit anong gawin ko" is a concessive clause.
   if (preposition === EVEN && isQuestionPhrase(phrase)) return Infinity;
+  // "Noong isang taon" is last year, and no duration.
+  if (
+    preposition === NOONG &&
+    phrase.head.type === 'amount' &&
+    phrase.head.quantity.digits === '1' &&
+    !phrase.head.quantity.approximator
+  )
+    return 3;
   if (preposition.needsAbstract && hasClass(phrase, 'place', 'thing', 'organization')) return Infinity;
   // After a word that is also a conjunction, a pronoun starts a clause: bago ka umalis.
   const startsClause =

@@ -10,12 +10,14 @@ import {
   getVerb,
   hasClass,
   hasQuestionWord,
+  isAnimate,
   isQuestionPhrase,
   listArguments,
   listDependents,
+  listModifiers,
 } from './features';
 import type { PredicateParse } from './predicates';
-import type { Clause } from './tree';
+import type { Clause, NounPhrase } from './tree';
 
 /** Returns what it costs for `predicate` to follow `opening`. */
 export function getPredicateCost(opening: Opening, { predicate, subject }: PredicateParse): number {
@@ -66,6 +68,15 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
   );
 }
 
+/** With muna or na lang, a root and its pronoun are a verb and its agent: tanong ko muna, init mo na lang. */
+export function isRootWithAgent(phrase: NounPhrase, enclitics: readonly string[]): boolean {
+  const hasAgent = listModifiers(phrase, 'possessor').some(
+    (possessor) => getPronoun(possessor.phrase)?.person,
+  );
+  const isAspectual = enclitics.includes('muna') || (enclitics.includes('na') && enclitics.includes('lang'));
+  return hasAgent && isAspectual && !isAnimate(phrase);
+}
+
 /** Returns what it costs to end the clause as it is. */
 export function getCompletionCost(clause: Clause, enclitics: readonly string[]): number {
   const { predicate } = clause;
@@ -86,5 +97,6 @@ export function getCompletionCost(clause: Clause, enclitics: readonly string[]):
     return verb.entry.affixClass === 'none' ? 1 : 0.15;
   if (predicate.type === 'oblique' && !getSubject(clause)) return 0.3;
   if (predicate.type !== 'nominal' || getSubject(clause)) return 0;
+  if (isRootWithAgent(predicate.phrase, enclitics)) return 3.5;
   return isQuestionPhrase(predicate.phrase) && predicate.phrase.modifiers.length === 0 ? 0.3 : 1.2;
 }

@@ -7,6 +7,7 @@ import {
   addCost,
   chain,
   createSpanParse,
+  filterParses,
   getToken,
   grow,
   isStop,
@@ -107,9 +108,16 @@ function parseModifyingNoun(chart: Chart, position: number, prefix: Prefix): Par
       hasClass(phrase, 'substance', 'language') ||
       (head.type === 'amount' && head.unit !== undefined);
     return [
-      ...mapParses(
-        isDescriptive ? matchLinker(chart, next) : [],
-        () => addModifier(prefix, { type: 'attribute', phrase }),
+      ...addCost(
+        filterParses(
+          isDescriptive
+            ? linkModifier(chart, next, addModifier(prefix, { type: 'attribute', phrase }), Infinity)
+            : [],
+          // Only an amount hosts the pronoun of its noun: dalawang taong gulang kong anak.
+          ({ modifiers, displacedSubject }) =>
+            displacedSubject === prefix.displacedSubject &&
+            (head.type === 'amount' || modifiers.length === prefix.modifiers.length + 1),
+        ),
         0.8,
       ),
       ...(isForeign(head) && next % 2 === 0
@@ -202,6 +210,12 @@ function getHeadCost(prefix: Prefix, head: Head): number {
   return lastModifier && head.type === 'grammatical' && head.noun.rule.isAdverbial ? 3 : 0;
 }
 
+function getHeadlessCost(head: Head, lastModifier: Modifier | undefined): number {
+  if (lastModifier?.type !== 'relative' && lastModifier?.type !== 'quantity') return 0.3;
+  // In "isa sa mga problema", the number itself is the head.
+  return head.type === 'relative' && head.clause.predicate.type === 'oblique' ? Infinity : 1.5;
+}
+
 /** Parses a head and what precedes it, with none of the modifiers that follow. */
 export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
   const prefixes = grow(
@@ -224,7 +238,7 @@ export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
       ...mapParses(
         allowsHeadless ? parseHeadlessRelative(chart, next) : [],
         ({ head }) => ({ ...prefix, head }),
-        lastModifier?.type === 'relative' || lastModifier?.type === 'quantity' ? 1.5 : 0.3,
+        ({ head }) => getHeadlessCost(head, lastModifier),
       ),
     ];
   });

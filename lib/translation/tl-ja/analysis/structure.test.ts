@@ -10,6 +10,10 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['an amount after a sa phrase', 'May buwis ako sa kumpanya na dalawang libong yen.', '2000円の税金'],
     ['a demonstrative after an idiom', 'Nagbayad ng buwis na ito ang guro.', 'この税金'],
     ['a companion after the predicate', 'Pareho kaming tumatakbo ng guro.', '私と先生'],
+    ['an age before its pronoun', 'Natutulog ang dalawang taong gulang kong kapatid.', '2歳の兄弟'],
+    ['last year on a noun', 'Malaki ang buwis ko noong isang taon.', '去年'],
+    ['sinuman with a relative clause', 'Ang sinumang umuwi ay magbabayad.', '帰った人'],
+    ['a name after its description', 'Umuwi ang kumain na si Mori.', '食べたMori'],
     ['a negated gerund', 'Masakit ang hindi pagkain ng tinapay.', 'パンを食べないこと'],
     ['a relative clause with siyang', 'Umuwi ang guro na siyang bumili ng libro.', '本を買った先生'],
   ],
@@ -31,6 +35,8 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
   negation: [
     ['a rejected alternative', 'Matulog ka sa bahay, hindi sa palengke.', '市場ではなく、家で'],
     ['none of a group', 'Wala ni isa sa mga guro ang umuwi.', '誰も帰りませんでした'],
+    ['a negator under maaari', 'Maaaring hindi siya kumain o umuwi.', '食べないか、帰る'],
+    ['a disclaimer', 'Hindi sa pagod ako, pero uuwi ako.', 'わけではありませんが'],
     ['not even', 'Ni tinapay ay hindi siya kumain.', 'パンさえ'],
   ],
   'reported speech': [

@@ -22,17 +22,19 @@ import {
 import { parseClause } from './clause';
 import { parseFramedClause } from './clause-frames';
 import { parseAttribution } from './comma-clauses';
-import { getPronoun, isQuestionPhrase } from './features';
+import { getPronoun, getSubject, isQuestionPhrase } from './features';
 import { isHeading, type Lattice } from './lexemes';
 import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
+import { isRootWithAgent } from './predicate-costs';
 import { parsePrenominalClause } from './prenominal-clause';
-import type { Chunk, NounPhrase, Utterance } from './tree';
+import type { Chunk, Clause, NounPhrase, Utterance } from './tree';
 
 /** Keeps the time to analyse a sentence proportional to its length. */
 const WORK_PER_TOKEN = 2000;
 const FALLBACK_MAX_LENGTH = 12;
 const MIN_COST_PER_WORD = 0.5;
+const LONG_SENTENCE_TOKEN_COUNT = 10;
 const ROUNDING_MARGIN = 0.001;
 
 const COSTS = {
@@ -45,6 +47,8 @@ const COSTS = {
   adjunct: 2,
   strayWord: 5,
   headingBonus: 1.2,
+  /** For a long sentence that starts with a phrase and no predicate. */
+  fragment: 1,
 };
 
 function isBoundary(chart: Chart, position: number): boolean {
@@ -52,11 +56,27 @@ function isBoundary(chart: Chart, position: number): boolean {
   return position % 2 === 0 && (token === undefined || token.type === 'punctuation');
 }
 
+function isLongSentence({ tokens }: Chart): boolean {
+  return (
+    tokens.length >= LONG_SENTENCE_TOKEN_COUNT &&
+    tokens[tokens.length - 1]?.key === '.' &&
+    tokens[1]?.key !== ','
+  );
+}
+
+function isLonePhrase(clause: Clause): boolean {
+  const hasLinkedClause = clause.dependents.some(
+    ({ type }) => type === 'subordinate' || type === 'coordinate',
+  );
+  return clause.predicate.type === 'nominal' && !getSubject(clause) && !hasLinkedClause;
+}
+
 const parseChunk = memoize<Chunk>((chart, position) => {
   const token = getToken(chart, position);
   if (!token) return [];
   // A heading is usually a phrase, even when its first word could be a verb: Lalaki.
   const headingBonus = position === 0 && isHeading(chart) ? COSTS.headingBonus : 0;
+  const fragmentCost = position === 0 && isLongSentence(chart) ? COSTS.fragment : 0;
   const createPhrase = (phrase: NounPhrase): Chunk => ({ type: 'phrase', phrase });
   const singleWords = getSpans(chart, position).filter(
     (span) => span.lastTokenIndex === span.firstTokenIndex && span.cost === 0,
@@ -76,13 +96,20 @@ const parseChunk = memoize<Chunk>((chart, position) => {
   const reportedClauses = chain(clauses, (next, clause) => parseAttribution(chart, next, clause));
   const openers = [...matchTable(chart, position, OPENERS), ...interjections];
   return [
-    ...mapParses([...clauses, ...reportedClauses], (clause): Chunk => ({ type: 'clause', clause })),
     ...mapParses(
-      filterParses(parseNounPhrase(chart, position), (phrase) => !phrase.displacedSubject),
+      [...clauses, ...reportedClauses],
+      (clause): Chunk => ({ type: 'clause', clause }),
+      (clause) => (isLonePhrase(clause) ? fragmentCost : 0),
+    ),
+    ...mapParses(
+      parseNounPhrase(chart, position).filter(
+        ({ node, enclitics }) => !node.displacedSubject && !isRootWithAgent(node, enclitics),
+      ),
       createPhrase,
       // "Sinong may alam?" is a question, although it also parses as sino and a relative clause.
       (phrase) =>
-        COSTS.phrase -
+        COSTS.phrase +
+        fragmentCost -
         headingBonus +
         (phrase.head.type === 'grammatical' && phrase.modifiers.length > 0 && isQuestionPhrase(phrase)
           ? 2
@@ -94,6 +121,7 @@ const parseChunk = memoize<Chunk>((chart, position) => {
       (marked) =>
         (marked.case === 'ng' ? 2 : 0) +
         (getPronoun(marked.phrase)?.person ? -1 : 0) +
+        fragmentCost +
         COSTS.markedPhrase -
         2 * headingBonus,
     ),
@@ -236,7 +264,7 @@ export function createChart(lattice: Lattice): Chart {
     ...lattice,
     ...limits,
     isQuestion,
-    cache: new Map(),
+    cache: [],
     parseClause,
     parsePrenominalClause,
     parseOblique,

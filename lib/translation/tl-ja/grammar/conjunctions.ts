@@ -100,7 +100,7 @@ export const SUBORDINATORS = createTable<Conjunction>({
   'pagkatapos|matapos|pagkaraan|makaraan|pagkaraang|matapos na|pagkatapos na': AFTER,
   'hanggang|hanggang sa': UNTIL,
   "hangga't|hanggat|basta|basta't": { form: 'nonPast', suffix: '限り=かぎり 、' },
-  'mula nang|mula noong|simula nang|simula noong|magmula nang|buhat nang|mula ng': {
+  'mula nang|mula noong|simula nang|simula noong|magmula nang|buhat nang|mula ng|simula ng|magmula noong': {
     form: 'te',
     suffix: 'から 、',
     isPunctual: true,

@@ -56,8 +56,14 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
   'magulang adjective',
   'bilang isa adverb',
   'pinuno verb',
+  'kakaunti verb',
   'looban verb',
 ]);
 
 /** Words whose linked form is far more often that of another word: taong is tao, not taon. */
 export const RARELY_LINKED_WORDS = createWordSet('taon unan yun');
+
+/** Nouns that are always a part or a measure of something. */
+export const RELATIONAL_NOUNS = createWordSet(
+  'loob labas ibabaw ilalim tabi gilid harap harapan likod likuran gitna itaas ibaba dulo paligid tapat pagitan bahagi lugar sentro hilaga timog silangan kanluran dami bilang uri antas haba laki',
+);

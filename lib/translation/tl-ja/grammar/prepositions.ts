@@ -148,6 +148,11 @@ export const PREPOSITIONS = createTable<Preposition>({
     takesList: true,
     predicate: 'に 似ている=にている',
   }),
+  'hindi tulad|hindi katulad|hindi gaya|hindi kagaya': withNg(
+    'と は 違って=ちがって 、',
+    'と 異なる=ことなる',
+    { cases: ['ng', 'sa'] },
+  ),
   parang: withNg('の よう に', 'の よう な', { cases: ['ang'], predicate: 'の よう' }),
   bilang: withNg('として', 'として の', { cases: ['bare', 'ang'] }),
   'kasama|kasabay': withNg('と 一緒=いっしょ に', 'と 一緒=いっしょ の', { cases: ['ang', 'ng'] }),

@@ -111,6 +111,7 @@ function deriveSense(
         ? { pos: 'noun', sense: extendSense(verb, 'dictionary', '人', ' ひと', 'noun') }
         : null;
     case 'purpose':
+      if (root.pos === 'adjective') return { pos: 'adjective', sense: rootSense };
       return root.pos === 'noun'
         ? { pos: 'adjective', sense: extendSense(rootSense, 'dictionary', '用', 'よう', 'no-adjective') }
         : null;

@@ -33,7 +33,7 @@ const SPELLING_ALTERNATIONS: readonly [RegExp, string][] = [
   [/ngg/g, 'ng'],
   [/^magkaka/g, 'magka'],
   // A repeated root only makes the action casual: naglalakad-lakad.
-  [/([a-z]{4,})-\1$/g, '$1'],
+  [/([a-z]{4,})-\1/g, '$1'],
 ];
 
 /** Lists the spellings that differ from `word` in one common alternation (o/u, iy/y) or an English plural. */

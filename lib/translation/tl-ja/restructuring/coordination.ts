@@ -32,11 +32,15 @@ export const distributeOperators: Rewrite = (clause) => {
   const modals = listDependents(clause, 'modal');
   const isGoverned =
     isInfinitiveClause(next) && (modals.length > 0 || listDependents(clause, 'request').length > 0);
-  const isNegative = isNegated(clause) || modals.some(({ modal }) => modal.rule.affirmative.isNegative);
+  // "Maaaring hindi gumana o magdulot ng problema" lists two possibilities, and denies only the first.
+  const [firstOperator] = clause.dependents.filter(({ type }) => type === 'modal' || type === 'negator');
+  const isNegationLocal = firstOperator?.type === 'modal' && firstOperator.modal.span.key === 'maaari';
+  const isNegative =
+    (isNegated(clause) && !isNegationLocal) || modals.some(({ modal }) => modal.rule.affirmative.isNegative);
   const isDenied = isNegative && coordinate.conjunction === OR;
   if (!isGoverned && !isDenied) return undefined;
   const operators = clause.dependents.filter(
-    ({ type }) => type === 'modal' || type === 'negator' || type === 'request',
+    ({ type }) => type === 'modal' || type === 'request' || (type === 'negator' && !isNegationLocal),
   );
   const governedNext: Dependent = {
     ...coordinate,
