@@ -15,6 +15,7 @@ import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
 import { IRREGULAR_ADVERBS } from '../grammar/adjectives';
 import { EXCESSIVELY, MORE, type Adverb } from '../grammar/adverbs';
+import { AVERSION } from '../grammar/modals';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 
@@ -135,7 +136,10 @@ export function getAspectualAdverb(
   if (has('naman')) return 'また';
   // With a duration, na says "by now" rather than "no longer".
   if (frame.obliques.some(({ phrase }) => phrase.head.type === 'amount')) return '';
-  if (isNegated) return 'もう';
+  const isAverse = [clause.predicate, ...clause.dependents].some(
+    (each) => each.type === 'modal' && each.modal.rule === AVERSION,
+  );
+  if (isNegated || isAverse) return 'もう';
   const hasSetIn =
     verb !== undefined && getAspect(verb) === 'ongoing' && frame.predicate.text.endsWith('くる');
   if (

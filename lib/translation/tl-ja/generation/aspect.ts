@@ -7,19 +7,16 @@ import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { GRADUAL_VERBS, INVOLUNTARY_VERBS, RESULT_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
-import type { Context } from './context';
 import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
 import { hasLongDuration, hasPastAdverbial, isHope, type VerbTense } from './tense';
+import type { VerbUse } from './verb-senses';
 
 /** Whether a maka- or ma- verb means "can" here, rather than "happened to". */
 export function expressesAbility(
-  clause: Clause,
-  verb: Lexeme,
-  tense: VerbTense,
+  { clause, verb, roles, tense, context }: VerbUse,
   japaneseVerb: string,
-  hasActor: boolean,
-  context: Context,
 ): boolean {
+  const hasActor = roles.actor !== undefined;
   // What two people hope to do together is hoped to be possible: また会えるといい.
   const isSharedHope =
     isHope(clause) && getPronoun(getSubject(clause))?.isInclusive === true && !isNegated(clause);
@@ -31,7 +28,8 @@ export function expressesAbility(
     /が(?!る)|(できる|られる|忘れる|しまう|なる|聞く|邪魔する)$/.test(japaneseVerb)
   )
     return false;
-  if (tense.isExperience) return false;
+  // "Hindi ako nababayaran" is what happens to the speaker, not what somebody is unable to do.
+  if (tense.isExperience || (!hasActor && getPronoun(roles.undergoer)?.person === 1)) return false;
   if (isNegated(clause))
     return !(clause.enclitics.includes('pa') || hasLongDuration(clause)) || tense.time === 'nonPast';
   if (getAspect(verb) === 'ongoing') return SKILL_VERBS.has(japaneseVerb) && verb.entry.voice === 'actor';
@@ -70,8 +68,10 @@ export function applyAspect(
     RESULT_VERBS.has(japaneseVerb) &&
     ['stative', 'ongoing'].includes(getAspect(verb)) &&
     !(japaneseVerb === '知る' && isNegated(clause));
+  // Living somewhere is a state in the past too: 住んでいました.
+  const isPastState = tense.time === 'past' && japaneseVerb === '住む';
   const isProgressive =
-    isJapaneseVerb(predicate) && (isState || (tense.time === 'progressive' && !isStative));
+    isJapaneseVerb(predicate) && (isState || isPastState || (tense.time === 'progressive' && !isStative));
   const isPast =
     tense.time === 'past' ||
     (tense.mood === 'statement' && getAspect(verb) !== 'future' && hasPastAdverbial(clause));

@@ -1,5 +1,5 @@
 import { getAspect, getVerb, hasGoverningModal, listDependents } from '../analysis/features';
-import { isNegated } from '../analysis/negation';
+import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { AND, OR } from '../grammar/conjunctions';
 import { rewriteClause } from '../restructuring';
@@ -42,7 +42,7 @@ function translateSingleClause(clause: Clause, frame: Frame, context: Context): 
   const body = translateBody(
     clause,
     applyFocus(clause, frame, context),
-    isInherentlyNegated || isNegated(clause),
+    isInherentlyNegated || (isNegated(clause) && !isPartialNegation(clause)),
     context,
   );
   return applyModality(

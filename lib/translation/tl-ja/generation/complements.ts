@@ -15,8 +15,11 @@ import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, type ClauseEnding } from '../grammar/conjunctions';
+import type { Notation } from '../grammar/table';
 import {
   AUXILIARY_VERBS,
+  COMMANDING_VERBS,
+  ENSURE,
   FACTIVE_VERBS,
   INFINITIVE_ENDINGS,
   MOTION_VERBS,
@@ -31,8 +34,8 @@ export interface Completion {
   preverbal?: Phrase;
   /** Replaces the governing verb when it becomes an auxiliary. */
   predicate?: Inflectable;
-  /** Whether the governing verb's object is the complement's subject: 彼が運ぶのを手伝う. */
-  takesObjectAsSubject?: boolean;
+  /** The particle of the governing verb's object, when that is the complement's actor: 彼が運ぶのを手伝う. */
+  objectParticle?: Notation;
 }
 
 /** Whether a kung clause of `clause` is a question that its predicate reports, not a condition. */
@@ -85,6 +88,12 @@ function getInfinitiveEnding(sense: LexiconSense, hasObject: boolean): ClauseEnd
   return INFINITIVE_ENDINGS.get(sense.ja) ?? { form: 'nonPast', suffix: defaultSuffix };
 }
 
+function getObjectParticle({ suffix }: ClauseEnding, sense: LexiconSense): Notation | undefined {
+  if (sense.particle === 'に') return undefined;
+  if (/^(の|こと) を/.test(suffix)) return 'が';
+  return suffix === 'よう に' && COMMANDING_VERBS.has(sense.ja) ? 'に' : undefined;
+}
+
 export function completeVerb(
   clause: Clause,
   verb: Lexeme,
@@ -126,12 +135,12 @@ export function completeVerb(
   }
   if (isInfinitive && MOTION_VERBS.has(sense.ja) && isJapaneseVerb(inner.predicate) && !inner.isNegated)
     return { preverbal: join(inner.body, inflect(inner.predicate, 'continuative'), 'に') };
-  if (isInfinitive && auxiliary && !inner.isNegated)
+  if (isInfinitive && auxiliary && (!inner.isNegated || auxiliary === ENSURE))
     return { preverbal: inner.body, predicate: addAuxiliary(inner, auxiliary).predicate };
   const ending = isInfinitive ? getInfinitiveEnding(sense, hasObject) : getFiniteEnding(sense, hasObject);
   return {
     preverbal: applyEnding(inner, ending),
-    takesObjectAsSubject: /^(の|こと) を/.test(ending.suffix) && sense.particle !== 'に',
+    objectParticle: getObjectParticle(ending, sense),
   };
 }
 

@@ -120,7 +120,10 @@ export function translateConstituent(
     (particle === 'が' && !phrase.isFocused) ||
     (particle === 'は' && isQuestionPhrase(phrase)) ||
     listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === ANY);
-  const universal = CORE_PARTICLES.includes(particle) && !isNegated ? floatUniversal(phrase) : undefined;
+  const universal =
+    CORE_PARTICLES.includes(particle) && (!isNegated || particle === 'を')
+      ? floatUniversal(phrase)
+      : undefined;
   const isWritten =
     context.isFormal &&
     listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === MANY);
@@ -132,5 +135,7 @@ export function translateConstituent(
     translateNounPhrase(noun, context),
     getFocusedParticle(focused, takesNoParticle ? '' : particle),
     amount,
+    // Under a negation, は denies only the "all": 薬をすべては飲めなかった.
+    universal && isNegated ? 'は' : '',
   );
 }

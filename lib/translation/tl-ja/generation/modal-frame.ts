@@ -78,10 +78,11 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
   ];
   const desire = rule === DESIRE ? selectDesire(clause, experiencer, objects, context) : undefined;
   const { ja = '', wordClass = 'noun', particle = 'が' } = desire ?? rule.predicate ?? {};
+  const isContrasted = ja.startsWith('必要') && isNegated(clause) && context.level === 'main';
   return {
     subject: desire === PLEASE ? undefined : experiencer,
     omitsSubject: (rule !== DESIRE && rule !== AVERSION) || desire !== undefined,
-    complements: objects.map((phrase) => ({ phrase, particle })),
+    complements: objects.map((phrase) => ({ phrase, particle: isContrasted ? 'は' : particle })),
     obliques: listDependents(clause, 'oblique').filter((oblique) => !targets.includes(oblique)),
     preverbal: join(rule.adverb),
     predicate: makeInflectable(translateSpan(span, ja), wordClass),

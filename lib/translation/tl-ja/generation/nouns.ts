@@ -79,7 +79,8 @@ export function translateWord(lexeme: Lexeme, phrase: NounPhrase, context: Conte
     kinshipTerm &&
     possessor &&
     (getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
-  const notation = kinshipNotation ?? (modifierClass && NOUN_SENSES.get(lexeme.entry.tl)?.[modifierClass]);
+  const ownerClass = modifierClass ?? getSemanticClass(possessor?.phrase);
+  const notation = kinshipNotation ?? (ownerClass && NOUN_SENSES.get(lexeme.entry.tl)?.[ownerClass]);
   // 人々 is people at large; those whom a clause describes are 人.
   if (lexeme.entry.senses[0].ja === '人々' && listModifiers(phrase, 'relative').length > 0)
     return translateLexeme(lexeme, { ja: '人', reading: 'ひと', wordClass: 'noun' });

@@ -54,7 +54,9 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
     hasClass(phrase, 'place', 'organization') ||
     (head.type === 'name' && !head.isPersonal && !/\d/.test(head.text));
   if (!governor) return isPlace ? 'で' : 'に';
-  const { verb, particle, hasObject } = governor;
+  const { particle, hasObject } = governor;
+  // In 行くように言う, the place belongs to the first verb.
+  const verb = governor.verb.replace(/ように言う$/, '');
   const isGoalVerb = GOAL_VERBS.has(verb);
   const isSetting =
     isPlace && !isGoalVerb && (!isFirst || SETTING_PREDICATES.has(verb)) && !hasClass(phrase, 'organization');
@@ -78,7 +80,7 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   if (isPlace || hasClass(phrase, 'vehicle', 'language')) return 'で';
   if (MEANS_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')) return 'で';
   if (!hasObject && (governor.isTransitive || DIRECT_OBJECT_VERBS.has(verb)) && isFirst) return 'を';
-  return hasClass(phrase, 'thing', 'event', 'document', 'body') &&
+  return hasClass(phrase, 'thing', 'event', 'document', 'body', 'plant') &&
     !(hasObject && QUOTING_VERBS.has(verb) && hasClass(phrase, 'document')) &&
     !isGerund(phrase)
     ? 'で'
@@ -156,6 +158,7 @@ export function getObliqueConstituent(
     governor,
   );
   const { phrase, particle } = constituent;
+  if (isNegative && particle === 'でも' && phrase.head.type === 'amount') return { phrase, particle: 'も' };
   if (!oblique.isSetOff || particle.endsWith('、') || phrase.head.type === 'grammatical') return constituent;
   if (oblique.preposition === PARA && !isGerund(phrase))
     return { phrase, particle: isAnimate(phrase) ? (governor ? 'は 、' : 'に とって 、') : 'について は 、' };

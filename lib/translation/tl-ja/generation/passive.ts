@@ -13,9 +13,10 @@ import {
 } from '../analysis/features';
 import { BODY_PART } from '../grammar/prepositions';
 import { GOAL_VERBS } from '../grammar/verbs';
-import { ESTEEMING_VERBS, HARMFUL_VERBS } from '../grammar/viewpoint-verbs';
+import { ESTEEMING_VERBS, HARMFUL_VERBS, TREATMENT_VERBS } from '../grammar/viewpoint-verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
+import { deriveVerb, makeInflectable, type Inflectable } from './phrase';
 import type { Roles } from './roles';
 import type { VerbUse } from './verb-senses';
 
@@ -65,7 +66,8 @@ function isSuffered({ roles: { actor, undergoer, experiencer } }: VerbUse, sense
   const owners = isAnimate(undergoer)
     ? listModifiers(undergoer, 'possessor').map(({ phrase }) => phrase)
     : [];
-  const victimPerson = [undergoer, ...owners].map((phrase) => getPronoun(phrase)?.person).find(Boolean);
+  const isSpeakersOwn = owners.some((owner) => getPronoun(owner)?.person === 1);
+  const victimPerson = isSpeakersOwn ? 1 : getPronoun(undergoer)?.person;
   const actorPerson = getPronoun(actor)?.person;
   return actorPerson ? victimPerson === 1 && actorPerson === 3 : victimPerson !== undefined;
 }
@@ -101,4 +103,19 @@ export function needsPassive(use: VerbUse, sense: LexiconSense): boolean {
   return use.roles.actor
     ? isAdversative(use) || isSuffered(use, sense) || isAboutUndergoer(use)
     : !hasImpliedActor(use);
+}
+
+/** Returns the passive of `verb`, or the active verb that Japanese prefers to it: 手術を受ける, 捕まる. */
+export function makePassive(verb: Inflectable, sense: LexiconSense, { roles }: VerbUse): Inflectable {
+  const replaceEnding = (ending: RegExp, text: string, reading: string): Inflectable => ({
+    ...verb,
+    text: verb.text.replace(ending, text),
+    reading: verb.reading.replace(ending, reading),
+  });
+  if (isInherentlyPassive(sense)) return verb;
+  if (verb.text === '捕まえる') return makeInflectable(replaceEnding(/える$/, 'る', 'る'), 'godan');
+  const isPatient = hasClass(roles.undergoer, 'person') && !roles.actor && roles.themes.length === 0;
+  return isPatient && TREATMENT_VERBS.has(verb.text)
+    ? makeInflectable(replaceEnding(/する$/, 'を受ける', ' を うける'), 'ichidan')
+    : deriveVerb(verb, 'passive');
 }

@@ -50,7 +50,9 @@ function isListenerOmitted(clause: Clause, frame: Frame, context: Context): bool
   const isDescription = clause.predicate.type !== 'verb' && !frame.omitsSubject && !hasGoverningModal(clause);
   // A statement with no subject is about the speaker, and a question that names somebody else may be about them.
   const isAmbiguous = context.isQuestion
-    ? !hasGoverningModal(clause) && (namesThirdPerson(frame) || hasInnerClause(clause))
+    ? clause.predicate.type === 'verb' &&
+      !hasGoverningModal(clause) &&
+      (namesThirdPerson(frame) || hasInnerClause(clause))
     : context.level === 'main';
   return isUnderstood(clause, frame, context) && (context.isRespectful || !(isDescription || isAmbiguous));
 }

@@ -40,6 +40,8 @@ export interface VerbTense {
 export function hasPastAdverbial(clause: Clause): boolean {
   return clause.dependents.some((dependent) => {
     if (dependent.type === 'adverb') return dependent.adverb.rule.isPast;
+    if (dependent.type === 'manner')
+      return /^(昔|かつて|当時|その時|以前)/.test(dependent.lexeme.entry.senses[0].ja);
     if (dependent.type === 'subordinate') return dependent.conjunction === WHEN;
     if (dependent.type !== 'oblique') return false;
     const { preposition, phrase } = dependent;

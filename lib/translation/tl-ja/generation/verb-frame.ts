@@ -20,6 +20,7 @@ import {
   DELIBERATE_MA_VERBS,
   EXPERIENCE_VERBS,
   GOAL_VERBS,
+  INJURY_VERBS,
   INVOLUNTARY_VERBS,
   SOURCE_VERBS,
 } from '../grammar/verbs';
@@ -30,7 +31,7 @@ import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
 import type { Constituent, Context, Frame } from './context';
 import { applyExcess } from './degree';
-import { isInherentlyPassive, needsPassive } from './passive';
+import { makePassive, needsPassive } from './passive';
 import { deriveVerb, join, translateInStyle } from './phrase';
 import { assignRoles, type Roles } from './roles';
 import { adoptTopic } from './subject';
@@ -56,9 +57,8 @@ function getThemeParticle(
   if (sense.particle === 'が' || (sense.particle && !hasSaPhrase && !sense.isTransitive))
     return sense.particle;
   // The ng phrase of an involuntary intransitive verb is its cause: nabasa ng ulan.
-  return !sense.isTransitive && INVOLUNTARY_VERBS.has(sense.ja) && !EXPERIENCE_VERBS.has(sense.ja)
-    ? 'で'
-    : 'を';
+  const isInvoluntary = INVOLUNTARY_VERBS.has(sense.ja) || INJURY_VERBS.has(sense.ja);
+  return !sense.isTransitive && isInvoluntary && !EXPERIENCE_VERBS.has(sense.ja) ? 'で' : 'を';
 }
 
 function getUndergoerParticle(
@@ -66,9 +66,11 @@ function getUndergoerParticle(
   verb: Lexeme,
   sense: LexiconSense,
   hasTheme: boolean,
+  isNegative: boolean,
 ): Notation {
   if (verb.entry.voice === 'beneficiary' && isAnimate(undergoer)) return sense.particle ?? 'の ため に';
   if (hasTheme && sense.ja === '撮る') return 'の';
+  if (sense.ja === '分かる' && hasClass(undergoer, 'person') && isNegative) return 'の 言う=いう こと が';
   if (REGARDING_VERBS.has(sense.ja) && hasClass(undergoer, 'person') && getPronoun(undergoer))
     return `の こと ${sense.particle ?? 'を'}`;
   if (hasTheme)
@@ -111,7 +113,7 @@ function listComplements(
   if (roles.undergoer && !isPassive)
     complements.push({
       phrase: roles.undergoer,
-      particle: getUndergoerParticle(roles.undergoer, verb, sense, hasTheme),
+      particle: getUndergoerParticle(roles.undergoer, verb, sense, hasTheme, isNegated(clause)),
     });
   roles.themes.forEach((phrase, index) =>
     complements.push({
@@ -134,7 +136,7 @@ function isVolitional({ verb, roles, tense }: VerbUse, sense: LexiconSense): boo
   const { affixClass } = verb.entry;
   const isAccident =
     affixClass === 'magka' ||
-    (affixClass === 'ma' && roles.isActorVoice && !DELIBERATE_MA_VERBS.has(sense.ja));
+    (affixClass === 'ma' && roles.isActorVoice && !DELIBERATE_MA_VERBS.has(verb.entry.tl));
   const hasAgent =
     !roles.isActorVoice ||
     !roles.actor ||
@@ -201,15 +203,17 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
   const base = completion.predicate
     ? { ...completion.predicate, glosses: [...completion.predicate.glosses, ...translation.glosses] }
     : translation;
-  const isAbility = expressesAbility(clause, verb, tense, sense.ja, roles.actor !== undefined, context);
+  const isAbility = expressesAbility(use, sense.ja);
   const isPassive = !isAbility && needsPassive(use, sense);
-  const predicate =
-    isAbility || (isPassive && !isInherentlyPassive(sense))
-      ? deriveVerb(base, isAbility ? 'potential' : 'passive')
-      : applyViewpoint(applyExcess(base, clause), use, sense.ja);
+  const active = isAbility
+    ? deriveVerb(base, 'potential')
+    : applyViewpoint(applyExcess(base, clause), use, sense.ja);
+  const predicate = isPassive ? makePassive(base, sense, use) : active;
 
   const complements = listComplements(use, sense, isPassive, hasTheme).map((each) =>
-    completion.takesObjectAsSubject && each.phrase === roles.undergoer ? { ...each, particle: 'が' } : each,
+    completion.objectParticle && each.phrase === roles.undergoer
+      ? { ...each, particle: completion.objectParticle }
+      : each,
   );
   if (constituent)
     complements.push(isPassive && usesSubject ? { ...constituent, particle: 'が' } : constituent);

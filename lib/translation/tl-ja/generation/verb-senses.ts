@@ -113,6 +113,12 @@ function isCausation({ clause, verb }: VerbUse): boolean {
   return isCopular(verb) && (hasAdjective || listArguments(clause, 'bare').length > 0);
 }
 
+/** "Pinapupunta ka ng guro" passes on what the teacher asks, and has not happened yet. */
+function isSummons({ verb, roles }: VerbUse): boolean {
+  const person = getPronoun(roles.undergoer)?.person;
+  return getAspect(verb) === 'ongoing' && roles.actor !== undefined && (person === 1 || person === 2);
+}
+
 function isManufacture(use: VerbUse): boolean {
   const { actor, undergoer } = use.roles;
   const isOrigin = !actor && use.tense.time === 'past' && getPronoun(undergoer) && listPlaces(use).length > 0;
@@ -202,6 +208,26 @@ const SENSE_RULES: readonly SenseRule[] = [
   { verbs: ['ついていく'], applies: isForSpeaker, sense: createSense('ついてくる', 'kuru', 'に') },
   { verbs: ['持ってくる'], applies: isTakenElsewhere, sense: createSense('持っていく=もっていく', 'godan') },
   { verbs: ['出かける'], applies: hasPlaceObject, sense: createSense('出る=でる', 'ichidan', 'を') },
+  {
+    verbs: ['行かせる'],
+    applies: isSummons,
+    sense: createSense('行く=いく よう に 言う=いう', 'godan', 'に'),
+  },
+  {
+    verbs: ['来させる'],
+    applies: isSummons,
+    sense: createSense('来る=くる よう に 言う=いう', 'godan', 'に'),
+  },
+  {
+    verbs: ['帰らせる'],
+    applies: isSummons,
+    sense: createSense('帰る=かえる よう に 言う=いう', 'godan', 'に'),
+  },
+  {
+    verbs: ['戻らせる', '戻させる'],
+    applies: isSummons,
+    sense: createSense('戻る=もどる よう に 言う=いう', 'godan', 'に'),
+  },
   { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['する'], applies: isManufacture, sense: createSense('作る=つくる', 'godan') },
   {

@@ -26,7 +26,9 @@ const POSITIONS = [
   'adverb',
   'indefiniteSubject',
   'standard',
-  'difference',
+  'extent',
+  'person',
+  'knownObject',
   'oblique',
   'newSubject',
   'complement',
@@ -58,9 +60,21 @@ function getObliquePosition(
   if (preposition === BODY_PART) return 'bodyPart';
   if (preposition === TOPIC) return 'subject';
   if (preposition === KAYSA) return 'standard';
-  if (phrase.head.type === 'amount' && frame.obliques.some((each) => each.preposition === KAYSA))
-    return 'difference';
-  return hasClass(phrase, 'time') ? 'time' : 'oblique';
+  const isDuration = preposition === SA && !particle.endsWith('に') && hasClass(phrase, 'time');
+  const isDifference = frame.obliques.some((each) => each.preposition === KAYSA);
+  if (phrase.head.type === 'amount' && (isDuration || isDifference)) return 'extent';
+  if (hasClass(phrase, 'time')) return 'time';
+  return hasClass(phrase, 'person') ? 'person' : 'oblique';
+}
+
+/** A person or a pronoun precedes the place that it is sent to: 子供を病院に連れて行く. */
+function getComplementPosition(
+  { phrase, particle, isCollocated }: Constituent,
+  hasGoal: boolean,
+): PlacedPhrase['position'] {
+  if (isCollocated) return 'collocation';
+  const isKnown = hasClass(phrase, 'person') || getPronoun(phrase) !== undefined;
+  return hasGoal && isKnown && particle !== 'が' ? 'knownObject' : 'complement';
 }
 
 function placeConstituents(
@@ -79,11 +93,14 @@ function placeConstituents(
       ? { constituent: markAsTopic(constituent), position: 'subject' as const }
       : { constituent, position };
   });
+  const hasGoal = obliques.some(
+    ({ constituent, position }) => position === 'oblique' && /^(に|へ|まで)$/.test(constituent.particle),
+  );
   return [
     ...obliques,
     ...frame.complements.map((constituent) => ({
       constituent,
-      position: constituent.isCollocated ? ('collocation' as const) : ('complement' as const),
+      position: getComplementPosition(constituent, hasGoal),
     })),
   ]
     .filter(({ constituent }) => !isImpliedSpeaker(constituent, frame))
@@ -119,10 +136,11 @@ function placeDependent(
       const gradesComplement = isCopular(getVerb(clause)) && listDependents(clause, 'complement').length > 0;
       const isFrequency =
         dependent.type === 'adverb' && /^(毎|通常|いつも|どうして|なぜ|以前)/.test(dependent.adverb.rule.ja);
-      const isClose = isCloseAdverb(dependent) && !gradesComplement;
+      const phrase = translateAdverb(dependent, clause, isNegative, context);
+      const isClose = (isCloseAdverb(dependent) || phrase.text === 'とても') && !gradesComplement;
       return {
         position: isClose ? 'manner' : isFrequency ? 'frequency' : 'adverb',
-        phrase: translateAdverb(dependent, clause, isNegative, context),
+        phrase,
       };
     }
     case 'negator':

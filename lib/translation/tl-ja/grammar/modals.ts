@@ -123,6 +123,12 @@ export const AVERSION: Modal = {
   predicate: { ja: '嫌い=きらい', wordClass: 'na-adjective', particle: 'が' },
   hasExperiencer: true,
 };
+export const INTENTION: Modal = {
+  affirmative: afterVerb('dictionary', ' つもり', 'noun'),
+  negated: afterVerb('dictionary', ' つもり は ある', 'godan', true),
+  hasExperiencer: true,
+  cost: 0.5,
+};
 export const COMPLETION: Modal = {
   affirmative: { ...afterVerb('continuative', '終える=おえる', 'ichidan'), isPast: true },
   negated: afterVerb('continuative', '終えている=おえている', 'ichidan', true),
@@ -199,13 +205,13 @@ export const MODALS = createTable<Modal>({
     cost: 0.8,
   },
   marunong: { affirmative: CAN, predicate: { ja: 'できる', wordClass: 'ichidan', particle: 'が' } },
-  'mas mabuti|mas maganda|mas mainam|mas maigi|mabuti pa|mas makabubuti': {
+  'mas mabuti|mas mabuti pa|mas maganda|mas mainam|mas maigi|mabuti pa|mas makabubuti': {
     affirmative: afterVerb('past', ' ほう が いい', 'i-adjective'),
     beforeNegation: afterVerb('negative', ' ほう が いい', 'i-adjective'),
     cost: 0.5,
   },
   tapos: COMPLETION,
-  'balak|plano': { affirmative: afterVerb('dictionary', ' つもり', 'noun'), hasExperiencer: true, cost: 0.5 },
+  'balak|plano': INTENTION,
   'muntik|muntikan|kamuntik': {
     affirmative: ABOUT_TO,
   },

@@ -260,6 +260,13 @@ export const NOUN_SENSES = createTable<Partial<Record<SemanticClass, Notation>>>
   salamin: { place: 'ガラス', thing: 'ガラス', vehicle: 'ガラス' },
   'dami|bilang': { person: '数=かず', animal: '数=かず', vehicle: '数=かず', thing: '数=かず' },
   halaga: { money: '金額=きんがく', thing: '値段=ねだん', food: '値段=ねだん' },
+
+  presyon: { person: '血圧=けつあつ' },
+  temperatura: { person: '体温=たいおん', body: '体温=たいおん' },
+  timbang: { person: '体重=たいじゅう' },
+  taas: { person: '身長=しんちょう' },
+  makina: { vehicle: 'エンジン' },
+
   buhay: { animal: '命=いのち' },
   'pinuno|ulo': { organization: '長=ちょう' },
 });

@@ -6,7 +6,7 @@ import { createTable, createWordSet, type Notation } from './table';
 /** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
 export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'nonPast', suffix: 'ため に' },
-  '言う|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
+  '言う|アドバイスする|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
     { form: 'nonPast', suffix: 'よう に' },
   '禁じる|禁止する|許可する|許す|拒否する|断る|認める': { form: 'nonPast', suffix: 'こと を' },
   '防ぐ|止める|避ける|妨げる|忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
@@ -17,6 +17,12 @@ export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   'うれしく思う|喜ぶ|疲れる|驚く|感謝する|楽しむ|安心する': { form: 'te', suffix: '' },
   '飽きる|慣れている': { form: 'nonPast', suffix: 'の に' },
 });
+
+export const ENSURE: Auxiliary = {
+  after: { verbForm: 'dictionary' },
+  suffix: ' よう に する',
+  wordClass: 'suru',
+};
 
 /** Verbs that become an auxiliary of their complement: nagsimulang umulan, 降り始めた. */
 export const AUXILIARY_VERBS = createTable<Auxiliary>({
@@ -41,11 +47,7 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
   },
   放っておく: { after: { verbForm: 'causative' }, suffix: '', wordClass: 'ichidan' },
   できる: { after: { verbForm: 'dictionary' }, suffix: ' こと が できる', wordClass: 'ichidan' },
-  '確かめる|確認する|保証する': {
-    after: { verbForm: 'dictionary' },
-    suffix: ' よう に する',
-    wordClass: 'suru',
-  },
+  '確かめる|確認する|保証する': ENSURE,
 });
 
 /** Verbs that become an adverb of their complement: nagmadaling umuwi, 急いで帰った. */
@@ -60,7 +62,7 @@ export const MOTION_VERBS = createWordSet('行く 来る 帰る 戻る 出かけ
 
 /** Their infinitive complement is what the addressee is to do. */
 export const COMMANDING_VERBS = createWordSet(
-  '言う 伝える 頼む お願いする 助言する 命じる 指示する 求める 勧める 注意する',
+  '言う 伝える 頼む お願いする 助言する 命じる 指示する 求める 勧める 注意する アドバイスする 説得する 促す',
 );
 
 /** Their ang phrase is the object of a complement that lacks one. */

@@ -103,9 +103,9 @@ export const ROUTINE_VERBS = createWordSet(
   '食べる 寝る 眠る 払う 帰る 着く たどり着く 受け取る もらう 買う 決める 送る 送金する',
 );
 
-/** The actions that people choose although Tagalog gives them the ma- of accidents: matulog, maupo. */
+/** The actions that people choose although Tagalog gives them the ma- of accidents, by their Tagalog headword. */
 export const DELIBERATE_MA_VERBS = createWordSet(
-  '寝る 座る 聞く 聴く シャワーを浴びる 学ぶ 覚える 先に行く 横になる',
+  'matulog maupo makinig maligo matuto mauna mahiga maniwala magalit',
 );
 
 /** Involuntary verbs that still take an object. */
@@ -153,3 +153,11 @@ export const GRADUAL_VERBS = createWordSet(
 export const OBSERVATION_VERBS = createWordSet(
   '行く 来る 着く 見る 探す 開ける 入る 訪ねる 訪れる 調べる 電話する',
 );
+
+/** The Tagalog verbs whose ang phrase is a person, so that an unnamed one is 誰か rather than 何か. */
+export const ADDRESSING_VERBS = createWordSet(
+  'sabihan tawagan tanungin kausapin makausap kasama makilala lapitan hingan utangan pagkatiwalaan sulatan',
+);
+
+/** Their ng phrase is what caused the harm, or where it struck. */
+export const INJURY_VERBS = createWordSet('やけどする けがをする 傷つく 感電する かぶれる むせる 火事に遭う');

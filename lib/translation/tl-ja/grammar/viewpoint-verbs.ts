@@ -24,3 +24,8 @@ export const MISHAP_VERBS = createWordSet(`
 
 /** These concern a person rather than act on one, so the person takes のこと. */
 export const REGARDING_VERBS = createWordSet('忘れる 分かる 心配する 考える 覚える 思い出す');
+
+/** A patient receives these (手術を受ける), where another verb would be passive. */
+export const TREATMENT_VERBS = createWordSet(
+  '手術する 治療する 検査する 診察する 輸血する 注射する 麻酔する 面接する',
+);

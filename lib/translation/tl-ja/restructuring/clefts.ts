@@ -16,8 +16,10 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent, Modifier, NounPhrase } from '../analysis/tree';
+import { INTENTION } from '../grammar/modals';
 import { MANY, SOMEONE, SOMETHING, SOMEWHERE } from '../grammar/nouns';
 import { MOTION_VERBS } from '../grammar/verb-complements';
+import { ADDRESSING_VERBS } from '../grammar/verbs';
 import {
   createArgument,
   mergeClauses,
@@ -147,7 +149,7 @@ export const undoExistentialRelative: Rewrite = (clause) => {
   const asksForPerson = isActorVoice && clause.enclitics.includes('ba') && verb.span.key.startsWith('nakaka');
   if (asksForPerson) return undefined;
   const isPlace = !isActorVoice && MOTION_VERBS.has(verb.entry.senses[0].ja);
-  const isThing = !isActorVoice || !hasClass(phrase, 'person');
+  const isThing = isActorVoice ? !hasClass(phrase, 'person') : !ADDRESSING_VERBS.has(verb.entry.tl);
   const indefinite = createNounPhrase({
     type: 'grammatical',
     noun: { rule: isPlace ? SOMEWHERE : isThing ? SOMETHING : SOMEONE, span: NO_SPAN },
@@ -239,4 +241,21 @@ export const completeModalRelative: Rewrite = (clause) => {
   const action = mergeClauses(relative, [relative.predicate, ...relative.dependents], complement.clause);
   const phrase: NounPhrase = { ...predicate.phrase, head: { type: 'relative', clause: action } };
   return { ...removeDependents(clause, complement), predicate: { ...predicate, phrase } };
+};
+
+/** "Wala akong balak umuwi" negates the modal: 帰るつもりはありません. */
+export const readAsNoIntention: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const owner = getSubject(clause);
+  if (predicate.type !== 'existential' || predicate.phrase?.head.type !== 'relative' || !owner)
+    return undefined;
+  const action = predicate.phrase.head.clause;
+  const isIntention = listDependents(action, 'modal').some(({ modal }) => modal.rule === INTENTION);
+  if (!isIntention || (getVerb(action)?.entry.voice !== 'actor' && !getSubject(action))) return undefined;
+  const dependents: Dependent[] = [
+    ...withoutSubject(clause),
+    { type: 'argument', case: 'ng', phrase: owner, isExperiencer: true },
+    ...(predicate.existential.isNegative ? [{ type: 'negator', negation: 'plain' } as const] : []),
+  ];
+  return mergeClauses(clause, dependents, action);
 };

@@ -20,6 +20,7 @@ import {
 } from './arguments';
 import {
   completeModalRelative,
+  readAsNoIntention,
   refocusPronoun,
   undoCleft,
   undoExistentialCleft,
@@ -48,10 +49,18 @@ import {
   releaseTheme,
 } from './participants';
 import { raisePredicativeSubject } from './predicatives';
-import { readAsBoth, readAsNoneOf, readAsOnlyALittle, readQuantityAsPossession } from './quantifiers';
 import {
+  readAsBoth,
+  readAsNoneOf,
+  readAsOnlyALittle,
+  readQuantityAsPossession,
+  readRarelyAsNegative,
+} from './quantifiers';
+import {
+  makeExperiencerUndergo,
   readAsAccident,
   readAsOffer,
+  readAsPrevention,
   readAsSuggestion,
   readVerbAsManner,
   selectDurationSense,
@@ -65,6 +74,7 @@ const REWRITES = [
   readAsBoth,
   readQuantityAsPossession,
   completeModalRelative,
+  readAsNoIntention,
   readSaAsPartitive,
   undoExistentialState,
   makeDateTheSubject,
@@ -92,6 +102,7 @@ const REWRITES = [
   releaseTheme,
   lowerObject,
   dropRepeatedAddressee,
+  readRarelyAsNegative,
   readAsAgeComparison,
   readAsSlightlyMore,
   readAsPreference,
@@ -106,6 +117,8 @@ const REWRITES = [
   readVerbAsManner,
   readAsSuggestion,
   readAsOffer,
+  readAsPrevention,
+  makeExperiencerUndergo,
   readAsAccident,
   selectDurationSense,
   readIntervalAsChange,

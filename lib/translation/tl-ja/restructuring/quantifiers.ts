@@ -1,5 +1,6 @@
 // Quantifiers that are the predicate in Tagalog, and an adverb or a particle in Japanese.
 import {
+  addDependents,
   createNounPhrase,
   getPronoun,
   getSubject,
@@ -8,10 +9,18 @@ import {
   listDependents,
   listModifiers,
 } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Dependent, NounPhrase } from '../analysis/tree';
 import { A_LITTLE, SOMEONE, type Existential } from '../grammar/nouns';
 import { KAYSA, SA, TOPIC } from '../grammar/prepositions';
-import { createArgument, mergeClauses, NO_SPAN, withoutSubject, type Rewrite } from './editing';
+import {
+  createArgument,
+  mergeClauses,
+  NO_SPAN,
+  replaceDependent,
+  withoutSubject,
+  type Rewrite,
+} from './editing';
 
 const HAVE: Existential = { takesLinker: false };
 const LACK: Existential = { takesLinker: true, isNegative: true };
@@ -89,4 +98,18 @@ export const readAsBoth: Rewrite = (clause) => {
     predicate: { ...predicate, phrase: removeModifier(predicate.phrase, both) },
     dependents: [...clause.dependents, { type: 'adverb', adverb }],
   };
+};
+
+/** Japanese says "rarely" with a negative verb: めったに飲みません. */
+export const readRarelyAsNegative: Rewrite = (clause) => {
+  const rarely = listDependents(clause, 'adverb').find(({ adverb }) =>
+    /^(bihira|madalang)$/.test(adverb.span.key),
+  );
+  const isSimple = clause.dependents.every(({ type }) => type !== 'modal' && type !== 'coordinate');
+  if (!rarely || clause.predicate.type !== 'verb' || isNegated(clause) || !isSimple) return undefined;
+  const adverb = { ...rarely.adverb, rule: { ja: 'めったに', isHabitual: true } };
+  return addDependents(replaceDependent(clause, rarely, { type: 'adverb', adverb }), {
+    type: 'negator',
+    negation: 'plain',
+  });
 };

@@ -1,5 +1,6 @@
 // Verbs that Japanese replaces in one construction.
 import {
+  addDependents,
   getAspect,
   getPronoun,
   getSubject,
@@ -14,6 +15,7 @@ import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
 import { DESIRE, OFFER, SUGGESTION } from '../grammar/modals';
 import { ADVERBIAL_VERBS } from '../grammar/verb-complements';
+import { HARMFUL_VERBS, TREATMENT_VERBS } from '../grammar/viewpoint-verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
 import { mergeClauses, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
@@ -24,6 +26,12 @@ const DURATION_SENSES = new Map<string, LexiconSense>([
   ['abot', { ja: 'かかる', reading: 'かかる', wordClass: 'godan', ...INTRANSITIVE }],
   ['huli', { ja: '遅れる', reading: 'おくれる', wordClass: 'ichidan', ...INTRANSITIVE }],
 ]);
+const MAKE_SURE: LexiconSense = {
+  ja: '確かめる',
+  reading: 'たしかめる',
+  wordClass: 'ichidan',
+  particle: null,
+};
 const BY_MISTAKE: LexiconSense = { ja: 'うっかり', reading: 'うっかり', wordClass: 'noun', particle: null };
 
 /** "Aabutin ng isang oras" takes an hour, and "mahuhuli ng isang oras" is an hour late. */
@@ -108,4 +116,42 @@ export const readAsOffer: Rewrite = (clause) => {
   if (!isSpeakerActor || !clause.enclitics.includes('ba') || isNegated(clause)) return undefined;
   const offer: Dependent = { ...desire, modal: { ...desire.modal, rule: OFFER } };
   return removeDependents(replaceDependent(clause, desire, offer), experiencer);
+};
+
+/** "Huwag mong hayaang mabasa ang sugat" asks to make sure that it does not happen: 傷が濡れないようにしてください. */
+export const readAsPrevention: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const prohibition = listDependents(clause, 'negator').find(({ negation }) => negation === 'prohibitive');
+  const [complement] = listDependents(clause, 'complement');
+  if (!verb || !/^(hayaan|pabayaan)$/.test(verb.entry.tl) || !prohibition || !complement) return undefined;
+  if (
+    !getSubject(complement.clause) ||
+    !isInfinitiveClause(complement.clause) ||
+    isNegated(complement.clause)
+  )
+    return undefined;
+  const prevented = addDependents(complement.clause, { type: 'negator', negation: 'plain' });
+  const request = replaceDependent(clause, prohibition, { type: 'request' });
+  return replaceVerb(replaceDependent(request, complement, { ...complement, clause: prevented }), {
+    ...verb,
+    entry: { ...verb.entry, senses: [MAKE_SURE] },
+  });
+};
+
+/** In "Ayaw kong maturukan", the verb has no ang phrase because the one who does not want it undergoes it. */
+export const makeExperiencerUndergo: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [experiencer, agent] = listArguments(clause, 'ng');
+  if (!verb || verb.entry.voice === 'actor' || !experiencer?.isExperiencer || agent || getSubject(clause))
+    return undefined;
+  const { ja } = verb.entry.senses[0];
+  const isUnintended = isPotentive(verb.entry) || verb.steps.includes('ability');
+  if (!(isUnintended && (HARMFUL_VERBS.has(ja) || TREATMENT_VERBS.has(ja))) && ja !== '手術する')
+    return undefined;
+  const undergoing = replaceDependent(clause, experiencer, {
+    ...experiencer,
+    case: 'ang',
+    isExperiencer: false,
+  });
+  return replaceVerb(undergoing, { ...verb, steps: ['ability'] });
 };
