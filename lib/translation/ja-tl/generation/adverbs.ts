@@ -57,6 +57,12 @@ function addAdverb(adverbs: Adverbs, phrase: Phrase, clause: Clause): void {
     adverbs.connectives.push(
       phrase.category === 'interjection' || hasFlag(lexeme, 'initial') ? `${text},` : text,
     );
+  } else if (
+    clause.lexemes[0].tl === 'maging' &&
+    phrase.words[0].surface.endsWith('に') &&
+    text.startsWith('nang ')
+  ) {
+    adverbs.results.push(text.slice('nang '.length));
   } else if (lexeme.kind === 'adjective' || lexeme.kind === 'verb') {
     const isResult = clause.lexemes[0].roles?.['に'] === '{}';
     (isResult ? adverbs.results : adverbs.trailing).push(isResult ? text : `nang ${text}`);

@@ -1,6 +1,6 @@
 import { LINKS } from '../grammar/links';
 import { hasFlag, type Aspect, type LexemeFlag } from '../lexicon';
-import { findArgument, getMood, type Clause } from '../transfer/clause-model';
+import { describesPlace, findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { getHeadWord, hasArgument, hasFeature, hasFocus, type PredicateLayer } from '../tree';
 import { findDegree } from './degree';
@@ -24,7 +24,13 @@ function isPlanned(clause: Clause): boolean {
     (subordinate) =>
       subordinate.link === LINKS.generalCondition && !subordinate.predicate?.layers[0].isNegative,
   );
-  if (hasFlag(lexemes[0], 'stative') || isExclusive || isGeneralTruth || hasModifier(clause, 'habitual'))
+  if (
+    hasFlag(lexemes[0], 'stative') ||
+    isExclusive ||
+    isGeneralTruth ||
+    describesPlace(clause) ||
+    hasModifier(clause, 'habitual')
+  )
     return false;
 
   // 払ってもらえない and 開かない tell what keeps failing to happen.

@@ -11,6 +11,7 @@ import {
   type Argument,
   type Clause,
 } from '../transfer/clause-model';
+import { REASON_NOUNS } from '../transfer/relative-gap';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { findSharedSubject } from '../transfer/shared-subject';
 import { getHeadLexeme, getOuterLayer, getParticle, hasFeature, isAddressed, type Phrase } from '../tree';
@@ -31,7 +32,9 @@ function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOpt
   // So has the cause of a present state: かまれて腫れている.
   const isMishap = !!subordinate.predicate && hasFeature(subordinate.predicate, 'passive', 'unintended');
   const isCause = predicate.layers[0].isProgressive
-    ? isMishap || hasFlag(clause.lexemes[0], 'impersonal')
+    ? isMishap ||
+      hasFlag(clause.lexemes[0], 'impersonal') ||
+      hasFlag(getHeadLexeme(subordinate), 'resultative')
     : isMishap && !context.isImpersonal;
   const aspect =
     context.isPast || isAftermath || isCause ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
@@ -99,7 +102,7 @@ function getRelativeConjunction({ options, arguments: clauseArguments, predicate
   )
     return '';
   if (antecedent.semanticClass === 'place' || antecedent.semanticClass === 'organization') return 'kung saan';
-  if (antecedent.tl === 'dahilan') return 'kung bakit';
+  if (REASON_NOUNS.includes(antecedent.tl)) return 'kung bakit';
   if (antecedent.semanticClass !== 'time') return '';
   if (!hasFlag(antecedent, 'purpose')) return 'kung kailan';
   return options.form === 'infinitive' ? 'para' : '';

@@ -10,6 +10,13 @@ export interface Nominalization {
   isClause: boolean;
 }
 
+export interface NominalizationOptions {
+  /** Whether the predicate identifies the noun: 来たのは田中さんです. */
+  isIdentified?: boolean;
+  /** Whether the event has yet to happen: 母が来るのを待つ. */
+  isPending?: boolean;
+}
+
 /** Whether `clause` is an adjective with nothing but degree adverbs. */
 export function isBareAdjective(clause: Phrase): boolean {
   return clause.category === 'adjective' && clause.dependents.every(findDegree);
@@ -35,7 +42,8 @@ function lacksObject(clause: Phrase, isPossessed: boolean): boolean {
   if (
     !predicate ||
     hasFeature(predicate, 'passive', 'appositive') ||
-    !isTransitive(getHeadWord(clause).lexemes)
+    !isTransitive(getHeadWord(clause).lexemes) ||
+    getHeadWord(clause).lemma === '怒る'
   )
     return false;
   const isObject = (dependent: Phrase): boolean =>
@@ -57,7 +65,7 @@ function isHeadless(phrase: Phrase, clause: Phrase, isIdentified: boolean, conte
 export function translateNominalization(
   phrase: Phrase,
   clause: Phrase,
-  isIdentified: boolean,
+  { isIdentified = false, isPending = false }: NominalizationOptions,
   context: Context,
 ): Nominalization {
   const createHead = (tl: string): Lexeme => ({
@@ -87,7 +95,7 @@ export function translateNominalization(
   const isGerund = isTenseless(clause) && !isReported;
   const text = context.generateClause(clause, context, {
     position: 'subordinate',
-    form: isGerund ? 'gerund' : undefined,
+    form: isGerund ? 'gerund' : isPending ? 'infinitive' : undefined,
     impliedSubject: null,
   });
   return { head: createHead(isGerund ? text : `na ${text}`), isClause: !isGerund };

@@ -9,7 +9,7 @@ import {
   type Head,
 } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import { findNominalizedClause, getHeadLexeme, getHeadWord, type Phrase } from '../tree';
 import { addCoreArgument, isFrontedSubject } from './arguments';
 import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
 import { applyDegree, applyDegrees } from './degree';
@@ -176,6 +176,7 @@ function addSubject(
     plan.clitics = [];
   } else if (
     isFrontedSubject(clause, subject) ||
+    (canLead && findNominalizedClause(clause.phrase) !== undefined) ||
     (canLead && nounPhrase && !nounPhrase.isQuestion && countWords(text) > MAX_LEADING_PREDICATE_LENGTH)
   ) {
     plan.frontedSubject = markNounPhrase(subject.nounPhrase, 'ang');

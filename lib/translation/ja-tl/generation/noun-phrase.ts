@@ -6,8 +6,8 @@ import { hasClass } from '../semantics';
 import { hasHonorificPrefix } from '../transfer/register';
 import { findNominalizedClause, getHeadLexeme, hasParticle, isTemporal, type Phrase } from '../tree';
 import { applyDegrees, findDegree } from './degree';
-import { applyMarker, applyTemplate, createPronounPhrase } from './marking';
-import { translateNominalization } from './nominalization';
+import { applyMarker, applyTemplate, createPronounPhrase, markNounPhrase } from './marking';
+import { translateNominalization, type NominalizationOptions } from './nominalization';
 import {
   addDeterminer,
   addGenitive,
@@ -22,7 +22,7 @@ import { isGenericPlural } from './number';
 import { addRelativeClause } from './relative-clause';
 import { fillTemplate, joinWords } from './text';
 
-export interface NounPhraseOptions {
+export interface NounPhraseOptions extends NominalizationOptions {
   /** Replaces the translation of the noun, for a collocation. */
   noun?: string;
   /** Quantities that the clause holds apart from their noun: 本を3冊. */
@@ -31,8 +31,6 @@ export interface NounPhraseOptions {
   possessor?: NounPhrase | null;
   /** Whether the clause says that someone has the noun. */
   isOwned?: boolean;
-  /** Whether the predicate identifies the noun: 来たのは田中さんです. */
-  isIdentified?: boolean;
 }
 
 /** The dependents of a noun, by what they contribute. */
@@ -161,6 +159,19 @@ function generateListItems(item: Phrase, context: Context): NonNullable<NounPhra
   return [...listItems, { nounPhrase, conjunction: item.marker?.conjunction ?? 'at' }];
 }
 
+/** 兄と私 is "kami ng kuya ko", and あなたと私 is tayo. */
+function mergeSpeakerIntoPlural(nounPhrase: NounPhrase): NounPhrase {
+  const { listItems = [], ...last } = nounPhrase;
+  const [first] = listItems;
+  if (!first || listItems.length > 1 || first.conjunction !== 'at') return nounPhrase;
+  const [other, ...rest] = [first.nounPhrase, last].filter(({ text }) => text !== 'ako');
+  if (!other || rest.length > 0 || !hasClass(other.head, 'person')) return nounPhrase;
+  if (['ikaw', 'kayo'].includes(other.text)) return createPronounPhrase('tayo');
+  return other.pronoun
+    ? nounPhrase
+    : { ...createPronounPhrase('kami'), text: `kami ${markNounPhrase(other, 'ng')}` };
+}
+
 /** Translates a noun with its modifiers, leaving the dependents of a nominal predicate to its clause. */
 export function generateNounPhrase(
   phrase: Phrase,
@@ -169,7 +180,7 @@ export function generateNounPhrase(
 ): NounPhrase {
   const clause = findNominalizedClause(phrase);
   const { head, isClause } = clause
-    ? translateNominalization(phrase, clause, options.isIdentified ?? false, context)
+    ? translateNominalization(phrase, clause, options, context)
     : { head: translateNounWords(phrase, context), isClause: false };
   const dependents = groupDependents(phrase, head);
   const modifiers = collectModifiers(phrase, dependents, head, context, options);
@@ -186,7 +197,7 @@ export function generateNounPhrase(
     arrangeModifiers(isPlural ? `mga ${noun}` : noun, modifiers, context),
     annotation && `(${annotation})`,
   );
-  return {
+  const nounPhrase: NounPhrase = {
     text: applyFocusParticles(phrase, head, text, context),
     head: dependents.degrees.length > 0 ? { ...head, tl: noun, template: undefined } : head,
     pronoun:
@@ -202,6 +213,7 @@ export function generateNounPhrase(
         ? dependents.listItems.flatMap((item) => generateListItems(item, context))
         : undefined,
   };
+  return mergeSpeakerIntoPlural(nounPhrase);
 }
 
 /** Translates a phrase that no clause governs, with its own marker. */

@@ -147,7 +147,12 @@ function arrangeObliques(remaining: Argument[], clause: Clause): Obliques {
 /** Such adverbs stand before the last head, which is the predicate, or before the may or wala that introduces it. */
 function insertLinkedAdverbs(heads: Head[], { linked, frequencies }: Adverbs): Head[] {
   const existenceIndex = heads.findIndex(({ text }) => ['may', 'mayroon', 'wala', 'marami'].includes(text));
-  const index = existenceIndex >= 0 ? existenceIndex : Math.max(0, heads.length - 1);
+  // Gaano stays inside the negation: "wala akong gaanong pera".
+  const followsWala =
+    heads[existenceIndex]?.attachment === 'linked' &&
+    heads[existenceIndex]?.text === 'wala' &&
+    linked.includes('gaano');
+  const index = existenceIndex >= 0 ? existenceIndex + Number(followsWala) : Math.max(0, heads.length - 1);
   const negatorIndex = heads[index - 1]?.text === 'hindi' ? index - 1 : index;
   const createHeads = (adverbs: string[]): Head[] =>
     adverbs

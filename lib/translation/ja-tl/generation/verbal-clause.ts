@@ -11,7 +11,7 @@ import {
   type ClausePlan,
 } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { hasFeature, hasFocus } from '../tree';
+import { getHeadWord, hasFeature, hasFocus } from '../tree';
 import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
 import { hasGenitiveAuxiliary } from './auxiliaries';
 import { applyTemplate, markNounPhrase } from './marking';
@@ -125,7 +125,8 @@ function addAngArgument(plan: ClausePlan, argument: Argument, clause: Clause, ve
     argument.role === OBJECT &&
     ['gusto', 'kailangan', 'ayaw'].includes(verb.tl) &&
     !argument.nounPhrase.isDefinite &&
-    !isComparative(clause);
+    !isComparative(clause) &&
+    !(getHeadWord(clause.phrase).lemma.endsWith('好き') && clause.predicate.layers[0].isNegative);
   if (verb.tl === 'ayaw' && argument.role === OBJECT && argument.nounPhrase.pronoun?.possessive)
     plan.body.push(markNounPhrase(argument.nounPhrase, 'sa'));
   else if (!isIndefiniteWish && isFrontedSubject(clause, argument))

@@ -61,6 +61,13 @@ export function findFirstSequenced({ subordinates }: Clause): Phrase | undefined
   return subordinates.find(({ link }) => link?.aspect === 'inherited');
 }
 
+/** Whether the clause tells what goes on in its topic: 日本では靴を脱ぐ. */
+export function describesPlace(clause: Clause): boolean {
+  const [{ isPast, isProgressive, isNegative }, governor] = clause.predicate.layers;
+  const hasPlaceTopic = clause.arguments.some(({ role, isTopic }) => role === 'で' && isTopic);
+  return hasPlaceTopic && (isProgressive || !(isPast || isNegative || governor));
+}
+
 export function isComparative({ arguments: clauseArguments, phrase, subordinates }: Clause): boolean {
   const isChoice = (dependent: Phrase): boolean =>
     dependent.focusParticles.some(({ key }) => key === 'ほう') || getHeadLexeme(dependent).tl === 'alin';

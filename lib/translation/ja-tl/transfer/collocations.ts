@@ -218,13 +218,18 @@ function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
       : lexemes.filter((lexeme) => !hasFlag(lexeme, 'negative'));
   const isWishToAsk =
     predicate !== null && hasModal(predicate, MODALS.desire) && getHeadWord(head).lemma === '聞く';
+  const isWatching =
+    getHeadWord(head).lemma === '見る' &&
+    predicate?.layers[0].isProgressive === true &&
+    !predicate.layers[0].isNegative;
   const isDeliberate =
     isOrder ||
     (predicate !== null &&
       (predicate.mood !== 'statement' ||
         hasModal(predicate, MODALS.attempt) ||
         hasFeature(predicate, 'humble') ||
-        isWishToAsk));
+        isWishToAsk ||
+        isWatching));
   const [first = listed[0], ...others] = selectByMood(available, isDeliberate);
   return [first, ...others];
 }

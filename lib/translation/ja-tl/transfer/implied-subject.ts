@@ -10,18 +10,22 @@ import {
   getOuterLayer,
   hasArgument,
   hasFeature,
+  hasFocus,
   hasModal,
   hasParticle,
   isComplement,
   isPlainTopic,
   type Phrase,
 } from '../tree';
-import { findArgument, getMood, type Clause } from './clause-model';
+import { describesPlace, findArgument, getMood, type Clause } from './clause-model';
 import { OBJECT, SETTING } from './role-map';
 
 const SPEAKER = 'ako';
 /** The potential of these verbs is a person's own ability. */
 const SKILL_VERB = /^(泳ぐ|読む|書く|話す|弾く|来る|行く|眠る|寝る|歩く|帰る|歌う|作る|運転する)$/;
+/** These exist without an owner: 返事がない does not say that the speaker has no answer. */
+const UNOWNED_NOUN =
+  /^(sagot|reply|balita|kontak|paliwanag|pagkakaiba|pagbabago|epekto|paraan|dahilan|patakaran|limitasyon|kahulugan|abnormalidad|panganib|reaksiyon|kurso|sistema|tsismis)\b/;
 /** The negative potential of these verbs tells what is not allowed. */
 const RESTRICTED_VERB = /する$|^(使う|入る|もらう|受け付ける)$/;
 
@@ -59,7 +63,8 @@ function isPossession(clause: Clause): boolean {
     ({ role, nounPhrase }) => ['に', 'で'].includes(role) && !hasClass(nounPhrase.head, 'time'),
   );
   if (entity?.kind !== 'noun' || hasLocation) return false;
-  if (hasClass(entity, 'abstract')) return clause.predicate.isQuestion || !clause.context.isOfficial;
+  if (hasClass(entity, 'abstract'))
+    return !UNOWNED_NOUN.test(entity.tl) && (clause.predicate.isQuestion || !clause.context.isOfficial);
   if (/^(trabaho|lakad|appointment|pasok)$/.test(entity.tl)) return true;
   const isRelative = hasFlag(entity, 'owned') || hasFlag(entity, 'personal') || entity.noun !== undefined;
   return isRelative || hasClass(entity, 'illness', 'money', 'time', 'document', 'body');
@@ -100,10 +105,12 @@ function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
     phrase.dependents.some((dependent) => hasClass(getHeadLexeme(dependent), 'language')) ||
     SKILL_VERB.test(lemma);
   // 払えません is the speaker's trouble, where ここでは吸えません is a rule.
+  const isDenied =
+    predicate.layers[0].isNegative || phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
   const isRestriction =
     RESTRICTED_VERB.test(lemma) ||
     phrase.dependents.some((dependent) => dependent.isTopic && hasParticle(dependent, 'で'));
-  return !isSkill && (predicate.isQuestion || !predicate.layers[0].isNegative || isRestriction);
+  return !isSkill && (predicate.isQuestion || !isDenied || isRestriction);
 }
 
 /** 急げば間に合います holds for anyone, and is as often advice as a plan. */
@@ -145,12 +152,8 @@ function isReported({ predicate, lexemes, phrase }: Clause): boolean {
 function isAboutSpeaker(clause: Clause): boolean {
   const { predicate, context, lexemes, options } = clause;
   if (hasModal(predicate, MODALS.desire, MODALS.intention) && options.position === 'main') return true;
-  // この店では古本を売っている is about the shop.
-  if (
-    clause.arguments.some(({ role, isTopic }) => role === 'で' && isTopic) &&
-    predicate.layers[0].isProgressive
-  )
-    return false;
+  // この店では古本を売っている is about the shop, and 日本では靴を脱ぐ about a custom.
+  if (describesPlace(clause)) return false;
   // この薬は眠くなる is about the medicine.
   const hasCause = clause.arguments.some(
     ({ role, nounPhrase }) => role === SETTING && hasClass(nounPhrase.head, 'substance', 'thing'),

@@ -1,6 +1,7 @@
 import type { Context, NounPhrase } from '../context';
 import { createPronounPhrase } from '../generation/marking';
 import { generateNounPhrase } from '../generation/noun-phrase';
+import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass, isAnimatePhrase, isExistential, takesRecipient } from '../semantics';
 import {
@@ -8,6 +9,7 @@ import {
   getHeadLexeme,
   getHeadWord,
   hasFeature,
+  hasModal,
   hasParticle,
   type Phrase,
   type Predicate,
@@ -19,6 +21,9 @@ import { ADVERBIAL, findBodyObject, listByRole, OBJECT, POSSESSOR, SUBJECT, type
 interface ArgumentInput extends PredicateSense {
   predicate: Predicate;
 }
+
+/** The verbs of waiting, helping and preventing, whose object clause has yet to happen. */
+const PENDING_ROOTS = ['hintay', 'tulong', 'iwas', 'pigil', 'payag'];
 
 /** 本を3冊 counts the object, and 学生が3人 the subject. */
 function findCountedPhrase(quantity: Phrase, roles: RoleMap): Phrase | undefined {
@@ -78,6 +83,19 @@ function findPossessor(
   return isExistential(input.lexemes) ? null : inferVictim(phrase, roles, input, context);
 }
 
+/** The question word of いつ来てもいい means "any": kahit kailan. */
+function expressFreeChoice(nounPhrase: NounPhrase, predicate: Predicate): NounPhrase {
+  if (!nounPhrase.isQuestion || predicate.isQuestion || !hasModal(predicate, MODALS.permission))
+    return nounPhrase;
+  return {
+    ...nounPhrase,
+    text: `kahit ${nounPhrase.text}`,
+    pronoun: undefined,
+    isQuestion: false,
+    isDefinite: false,
+  };
+}
+
 function createArgument(phrase: Phrase, role: string, nounPhrase: NounPhrase, roles: RoleMap): Argument {
   const isQuotation =
     role === 'と' && getHeadWord(phrase).quotation !== undefined && phrase.dependents.length === 0;
@@ -113,8 +131,9 @@ export function createNominalArguments(roles: RoleMap, sense: ArgumentInput, con
           isIdentified:
             role === SUBJECT && (isConcrete(lexeme) || (lexeme.kind === 'noun' && !phrase.isTopic)),
           isOwned,
+          isPending: PENDING_ROOTS.includes(lexeme.verb?.root ?? ''),
         },
       );
-      return createArgument(phrase, role, nounPhrase, roles);
+      return createArgument(phrase, role, expressFreeChoice(nounPhrase, sense.predicate), roles);
     });
 }

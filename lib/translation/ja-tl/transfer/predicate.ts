@@ -51,6 +51,11 @@ function listLexicalFeatures(phrase: Phrase, sense: PredicateSense): PredicateFe
 
     INWARD_GIVING_VERBS.includes(lemma) && 'favourGiven',
     OUTWARD_GIVING_VERBS.includes(lemma) && 'favourOffered',
+    // 先生に世話になる has the roles of 先生に助けてもらう.
+    lemma === 'なる' &&
+      sense.partner !== null &&
+      getHeadWord(sense.partner).lemma.endsWith('世話') &&
+      'favourReceived',
   ];
   return [...features.filter((feature) => feature !== false), ...listSpeechLevels(phrase)];
 }
@@ -132,12 +137,16 @@ function findStateAdjective(lexemes: Lexemes, phrase: Phrase, predicate: Predica
 }
 
 /** 知っている is alam, but 知った and 知りたい need a verb that inflects: malaman. */
-function needsInflection(lexemes: Lexemes, phrase: Phrase, { mood, layers }: Predicate): boolean {
+function needsInflection(lexemes: Lexemes, phrase: Phrase, { mood, layers, features }: Predicate): boolean {
   const [{ isPast, isProgressive, isNegative }, governor] = layers;
   if (mood !== 'statement') return true;
   // 傘を持って行く carries, where 傘を持っている has.
   if (isExistential(lexemes))
-    return getHeadWord(phrase).lemma === '持つ' && !isProgressive && phrase.link?.aspect === 'inherited';
+    return (
+      getHeadWord(phrase).lemma === '持つ' &&
+      !isProgressive &&
+      (phrase.link?.aspect === 'inherited' || features.includes('potential'))
+    );
   const isEvent = phrase.category === 'verb' && isPast && !isProgressive && !isNegative;
   return isEvent || governor?.modal?.aspect === 'infinitive';
 }

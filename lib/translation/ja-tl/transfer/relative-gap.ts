@@ -4,6 +4,9 @@ import { getHeadWord, hasFeature } from '../tree';
 import { findArgument, type Clause } from './clause-model';
 import { OBJECT, SUBJECT } from './role-map';
 
+/** The clause before these nouns is what they explain: 遅れた理由. */
+export const REASON_NOUNS = ['dahilan', 'layunin', 'sanhi'];
+
 /** Whether `antecedent` is where or when the clause happens: 働いている会社, 着いた日. */
 function isSetting({ lexemes, predicate }: Clause, antecedent: Lexeme): boolean {
   const isWorkplace =
@@ -18,6 +21,9 @@ export function findGapRole(clause: Clause, antecedent: Lexeme): string | null {
   const { lexemes, predicate } = clause;
   if (
     hasFeature(predicate, 'appositive') ||
+    (REASON_NOUNS.includes(antecedent.tl) &&
+      lexemes[0].tl !== 'sabihin' &&
+      clause.phrase.category === 'verb') ||
     (hasFlag(antecedent, 'purpose') && lexemes[0].verb && !predicate.layers[0].isPast)
   )
     return null;

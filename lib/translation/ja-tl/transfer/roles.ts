@@ -59,6 +59,9 @@ function getInitialRole(phrase: Phrase, input: RoleInput): string {
     !input.lexemes[0].verb
   )
     return ADVERBIAL;
+  // どこを探す asks where, not what.
+  const isRoute = input.lexemes[0].roles?.[OBJECT] === '{sa}' || getHeadWord(input.head).lemma === '探す';
+  if (hasParticle(phrase, 'を') && lexeme.tl === 'saan' && isRoute) return SETTING;
   if (hasParticle(phrase, 'へ') && !input.nominals.some((nominal) => hasParticle(nominal, 'から')))
     return 'に';
   const isPointInTime = isTemporal(phrase) && (lexeme.kind !== 'duration' || phrase.words.length > 1);

@@ -69,5 +69,7 @@ export function findSharedSubject(
   if (undergoer && hasClass(undergoer.nounPhrase.head, 'illness', 'body')) return undefined;
   if (isAdverbial && hasNewSubject(clause, subordinate) && !subject?.isImplied)
     return context.isPast ? undefined : null;
-  return subject ? createAnaphor(subject.nounPhrase) : null;
+  if (subject) return createAnaphor(subject.nounPhrase);
+  // The speaker lost in 負けて悔しかった, although the adjective takes no subject.
+  return context.isPast && !context.isImpersonal && !lexemes[0].verb ? undefined : null;
 }

@@ -22,6 +22,9 @@ import {
   type RoleMap,
 } from './role-map';
 
+/** A day is the object of these verbs, and tells when with any other. */
+const SCHEDULING_VERB = /^(決|変|選|知|覚|忘|教|書|記入|確認|伝|分か|わか|指定)/;
+
 function lacksObject(roles: RoleMap, input: RoleInput): boolean {
   const { lexemes, predicate } = input;
   const takesObject = isTransitive(lexemes) || lexemes[0].roles?.[SUBJECT] === OBJECT;
@@ -32,7 +35,11 @@ function lacksObject(roles: RoleMap, input: RoleInput): boolean {
 function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const { lexemes, predicate } = input;
   const lexeme = getHeadLexeme(topic);
-  if (!lexemes[0].verb || lacksObject(roles, input)) return false;
+  const isOccasion =
+    hasClass(lexeme, 'time') &&
+    /日$/.test(getHeadWord(topic).surface) &&
+    !SCHEDULING_VERB.test(getHeadWord(input.head).lemma);
+  if (!lexemes[0].verb || (lacksObject(roles, input) && !isOccasion)) return false;
   const isDestination =
     hasClass(lexeme, 'place', 'organization') && /^(行く|通う)$/.test(getHeadWord(input.head).lemma);
   if (isDestination && !isFilled(roles, 'に', input)) return true;
@@ -54,7 +61,9 @@ function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const needsPerson = lexemes.some(({ verb }) => verb?.pivot === 'に') && !hasFeature(predicate, 'passive');
   if (needsPerson && hasClass(lexeme, 'abstract', 'event', 'document')) return true;
   const isActivity =
-    hasFlag(lexemes[0], 'personal') || (isFilled(roles, OBJECT, input) && !hasFlag(lexemes[0], 'stative'));
+    lacksObject(roles, input) ||
+    hasFlag(lexemes[0], 'personal') ||
+    (isFilled(roles, OBJECT, input) && !hasFlag(lexemes[0], 'stative'));
   return hasClass(lexeme, 'time') && isActivity && !hasFlag(lexemes[0], 'impersonal');
 }
 
