@@ -4,6 +4,7 @@ import { isAnimatePhrase } from './semantics';
 import { selectSense } from './transfer/collocations';
 import {
   findSuffix,
+  getHeadLexeme,
   getHeadWord,
   hasArgument,
   hasParticle,
@@ -87,6 +88,14 @@ const hasGuessedSense: DoubtCheck = (phrase, collocations) => {
   if (phrase.category !== 'verb' || !phrase.predicate) return false;
   const { lemma, lexemes } = getHeadWord(phrase);
   const [lexeme] = selectSense(phrase, collocations).lexemes;
+  // The する of 何をする is plainly "do".
+  if (
+    lemma === 'する' &&
+    phrase.dependents.some(
+      (dependent) => getHeadLexeme(dependent).kind === 'pronoun' && !isAnimatePhrase(dependent),
+    )
+  )
+    return false;
   const isUnreviewed = !lexeme.isCurated && !lemma.endsWith('する');
   return lexemes.includes(lexeme) && (POLYSEMOUS_VERBS.test(lemma) || isUnreviewed);
 };

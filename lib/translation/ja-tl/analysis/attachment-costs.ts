@@ -60,6 +60,16 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
 ];
 
 const CLAUSE_PENALTIES: Penalty[] = [
+  // Being busy is the reason for the whole of 忙しくて寝る時間がない.
+  [
+    2,
+    ({ dependent, head }) =>
+      dependent.category === 'adjective' &&
+      dependent.link === LINKS.sequence &&
+      isRelative(head) &&
+      head.category === 'verb' &&
+      !head.predicate?.layers[0].isNegative,
+  ],
   // A たり clause belongs to the next one.
   [
     6,

@@ -44,7 +44,10 @@ function isSuffixOf(previous: Word, word: Word): boolean {
   const takesAnySuffix = !SELF_CONTAINED_KINDS.includes(kind) || previous.lastToken.pos === '名詞,数';
   return (
     takesAnySuffix ||
-    (isTagged && kind !== 'quantity' && word.surface !== '家') ||
+    (isTagged &&
+      kind !== 'quantity' &&
+      word.surface !== '家' &&
+      (kind !== 'time' || findSuffix(word) !== undefined)) ||
     /^(?:..+|[中前後])$/.test(word.surface)
   );
 }
@@ -58,6 +61,13 @@ function extendsCompound(previous: Word, word: Word): boolean {
   if (previous.category !== 'noun' || isInflected(word.lastToken) || endsQuotation) return false;
   if (isSuffixOf(previous, word)) return true;
   if (word.category !== 'noun') return false;
+  // 子ども熱出た omits a particle.
+  if (
+    hasClass(previous.lexemes[0], 'person') &&
+    hasClass(word.lexemes[0], 'illness', 'body') &&
+    word.surface.length === 1
+  )
+    return false;
   if (previousKind === 'quantity') return kind !== 'quantity' && /[0-9]$/.test(previous.surface);
   if (previousKind === 'date' || previousKind === 'time') return kind === 'date' || kind === 'time';
   const isAdverbial = /^名詞,(非自立|接尾,副詞可能)/.test(previous.lastToken.pos);

@@ -44,7 +44,9 @@ function isBoundToPrevious({ tokens: [first] }: Span, previous: SourceToken | un
 
 /** 働く人 is one word, but not in 会社で働く人, where its verb has an argument. */
 function governsArgument({ tokens }: Span, previous: SourceToken | undefined): boolean {
-  return tokens.some(isInflected) && previous?.pos === '助詞,格助詞,一般';
+  return (
+    tokens.some((token) => isInflected(token) || token.key === 'な') && previous?.pos === '助詞,格助詞,一般'
+  );
 }
 
 function fitsAsNominal(span: Span, { previous, next }: Neighbours): boolean {
@@ -102,6 +104,8 @@ function fitsAsAdverbial(span: Span, { previous, next }: Neighbours): boolean {
     return false;
   // In 車に気をつけて the verb has an argument.
   if (span.surface === '気をつけて' && previous?.key === 'に') return false;
+  // 無理に is the result of なる in 無理になった.
+  if (tokens.length > 1 && lastToken.key === 'に' && next?.key === 'なる') return false;
   // In 相談は無料で、 the で is the copula.
   if (lastToken.key === 'で' && previous?.key === 'は' && next?.key === '、') return false;
   if (!hasPos(tokens[0], /^(動詞|形容詞|名詞,サ変)/) || !tokens.some(isInflected)) return true;

@@ -94,6 +94,15 @@ const mergeAlternativeConcession: Expansion = (tokens, index) => {
   return { replacement: [verb, createImplicitToken('てもなくても', '助詞,接続助詞')], tokenCount: 7 };
 };
 
+/** 降ろうが降るまいが is the same concession. */
+const mergeVolitionalConcession: Expansion = (tokens, index) => {
+  const [verb, ...following] = tokens.slice(index, index + 6);
+  const keys = following.map(({ key }) => key).join('');
+  if (!verb || !['が', 'と'].some((particle) => keys === `う${particle}${verb.key}まい${particle}`))
+    return null;
+  return { replacement: [verb, createImplicitToken('てもなくても', '助詞,接続助詞')], tokenCount: 6 };
+};
+
 /** 来るか来ないか is 来るかどうか. */
 const mergeAlternativeQuestion: Expansion = (tokens, index) => {
   const [word, ...following] = tokens.slice(index, index + 5);
@@ -112,6 +121,7 @@ const mergeProportion: Expansion = (tokens, index) => {
 
 /** Replace a function word or a question word whose meaning depends on its context. */
 export const WORD_REPLACEMENTS = [
+  mergeVolitionalConcession,
   mergeAlternativeQuestion,
   mergeProportion,
   replaceAlternativeNoun,

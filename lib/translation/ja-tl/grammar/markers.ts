@@ -121,7 +121,10 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('の ため に|に向けて|に 向ける て', 'para {sa}', {
     variants: { illness: 'dahil {sa}' },
   }),
-  ['の せい で|が 原因 で|の 影響 で|に伴い|に 伴う|に 伴う て', REASON_MARKER],
+  [
+    'の せい で|が 原因 で|を 理由 に|を 理由 として|が 理由 で|の 影響 で|に伴い|に 伴う|に 伴う て',
+    REASON_MARKER,
+  ],
   definePostposition('の ため の', 'para {sa}', ADNOMINAL),
   definePostposition('の ため', 'dahil {sa}', {
     variants: { abstract: 'para {sa}', person: 'para {sa}' },

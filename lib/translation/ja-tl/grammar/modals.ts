@@ -62,6 +62,7 @@ export const MODALS = {
   difficulty: { ...definePseudoVerb('mahirap'), coversSequence: false, impliedSubject: 'none' },
   compulsion: defineVerb('mapilitan napilitan napipilitan mapipilitan'),
   tendency: definePseudoVerb('madalas'),
+  restraint: defineVerb('mapigilan napigilan mapigilan mapigilan', true),
   attempt: defineVerb('subukan sinubukan sinusubukan susubukan', true),
   decision: {
     ...defineVerb('magpasya nagpasya nagpapasya magpapasya'),

@@ -15,6 +15,11 @@ describe('the scope of a negation', () => {
       '吐いたり、眠れなかったりする場合は来て。',
       /^Kung su\S+ .*o hindi /,
     ],
+    [
+      'ずにはいられない negates the restraint',
+      '私は笑わずにはいられなかった。',
+      /^Hindi ko napigilang tumawa/,
+    ],
     ['めったに holds the negation', '彼はめったに泣かない。', /^Bihira siyang umiiyak/],
     ['しか beside a subject is an exception', '母しか頼める人がいない。', /^Walang .* maliban sa nanay/],
     ['も marks an amount that is not reached', '10分もかからない。', /^Hindi .* kahit sampung minuto/],

@@ -18,6 +18,7 @@ import {
   restructureCorrection,
   subordinateSequenceOfQuestion,
 } from './coordination';
+import { restructureCounterfactual } from './counterfactual';
 import { restructureDelegation } from './delegation';
 import { restructureElapsedTime } from './elapsed-time';
 import { dropAnnouncingIndefinite } from './indefinites';
@@ -54,6 +55,7 @@ const CLAUSE_RESTRUCTURINGS = [
   restructureOffer,
   restructureAddressee,
   restructureChildCondition,
+  restructureCounterfactual,
   restructureRarity,
   restructureException,
   markUnreachedAmount,
