@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import type { Tone } from '@/lib/theme';
 
@@ -16,6 +16,9 @@ interface NoticeBannerProps {
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
+/** Scaled with the font, so that large text moves the action to its own row. */
+const MIN_TEXT_WIDTH = 160;
+
 export function NoticeBanner({ tone, icon, title, message, action }: NoticeBannerProps): ReactElement {
   return (
     <View
@@ -25,7 +28,10 @@ export function NoticeBanner({ tone, icon, title, message, action }: NoticeBanne
         SOFT_FILLS[tone],
       )}
     >
-      <View className="grow basis-40 flex-row items-center gap-2.5">
+      <View
+        className="max-w-full grow flex-row items-center gap-2.5"
+        style={{ flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }}
+      >
         <Icon name={icon} color={tone} />
         <View className="flex-1">
           {title ? (
