@@ -12,12 +12,13 @@ import {
 import { ADVERBIAL, OBJECT, SETTING, SUBJECT, VOCATIVE } from '../transfer/role-map';
 import { hasFeature, type Phrase } from '../tree';
 import { translateAdverbs, type Adverbs } from './adverbs';
-import { markOblique } from './arguments';
+
 import { listAuxiliaryHeads } from './auxiliaries';
 import { placeClitics } from './clitics';
 import { planExistence } from './existence';
 import { markNounPhrase } from './marking';
 import { planNonverbalClause } from './nonverbal-clause';
+import { markOblique } from './obliques';
 import { joinWords } from './text';
 import { planVerbalClause } from './verbal-clause';
 

@@ -7,7 +7,7 @@ import { inferAffectedPerson } from './affected-person';
 import { findArgument, type Argument, type Clause } from './clause-model';
 import { inferSubject } from './implied-subject';
 import { findGapRole } from './relative-gap';
-import { OBJECT, SUBJECT } from './role-map';
+import { SUBJECT } from './role-map';
 
 function createImpliedArgument(role: string, nounPhrase: NounPhrase): Argument {
   return { role, marker: null, nounPhrase, isTopic: false, isImplied: true };

@@ -4,15 +4,14 @@ import { hasClass, isAnimatePhrase, isExistential, isTransitive, takesRecipient 
 import {
   getHeadLexeme,
   getHeadWord,
-  getParticle,
   hasArgument,
   hasFeature,
-  hasFocus,
   hasModal,
   hasParticle,
   isTemporal,
   type Phrase,
 } from '../tree';
+import { getInitialRole } from './initial-role';
 import {
   ADVERBIAL,
   isFilled,
@@ -22,59 +21,10 @@ import {
   SETTING,
   SUBJECT,
   UNMARKED,
-  VOCATIVE,
   type RoleInput,
   type RoleMap,
 } from './role-map';
 import { resolveTopicRole } from './topic-role';
-
-function isAdverbial(phrase: Phrase, { head, nominals }: RoleInput): boolean {
-  const { kind } = getHeadLexeme(phrase);
-  // 月曜日は休みだ has a date as its subject.
-  const isOnlyTopic = phrase.isTopic && kind !== 'time' && head.category === 'noun' && nominals.length === 1;
-  const isBound =
-    phrase.words[0].lexemes[0].kind === 'quantity' && /^(以上|以下|未満)$/.test(getHeadWord(phrase).surface);
-  const isBareQuantity =
-    (kind === 'quantity' || isBound) &&
-    !phrase.isTopic &&
-    phrase.dependents.every(({ category }) => category !== 'noun');
-  return !isOnlyTopic && (isTemporal(phrase) || isBareQuantity);
-}
-
-function getInitialRole(phrase: Phrase, input: RoleInput): string {
-  if (hasParticle(phrase, 'の')) return SUBJECT;
-  const lexeme = getHeadLexeme(phrase);
-  // 私に説明させてください asks that the speaker may explain.
-  const asksLeave = hasModal(input.predicate, MODALS.permission) && hasFeature(input.predicate, 'humble');
-  if (asksLeave && lexeme.tl === 'ako' && hasParticle(phrase, 'に', 'を')) return SUBJECT;
-  const isCalled =
-    hasParticle(phrase, '、') &&
-    (lexeme.kind === 'name' || hasClass(lexeme, 'person')) &&
-    lexeme.kind !== 'pronoun';
-  if (isCalled && input.predicate.mood !== 'statement') return VOCATIVE;
-  if (
-    hasParticle(phrase, 'が') &&
-    hasFlag(lexeme, 'question') &&
-    isTemporal(phrase) &&
-    !input.lexemes[0].verb
-  )
-    return ADVERBIAL;
-  // どこを探す asks where, not what.
-  const isRoute = input.lexemes[0].roles?.[OBJECT] === '{sa}' || getHeadWord(input.head).lemma === '探す';
-  if (hasParticle(phrase, 'を') && lexeme.tl === 'saan' && isRoute) return SETTING;
-  if (hasParticle(phrase, 'へ') && !input.nominals.some((nominal) => hasParticle(nominal, 'から')))
-    return 'に';
-  const isPointInTime = isTemporal(phrase) && (lexeme.kind !== 'duration' || phrase.words.length > 1);
-  if (hasParticle(phrase, 'に') && isPointInTime && input.lexemes[0].roles?.['に'] !== '{}') return ADVERBIAL;
-  // The に of もらう names the giver, which 誕生日に is not.
-  const namesGiver = input.lexemes[0].roles?.['に']?.startsWith('mula');
-  if (hasParticle(phrase, 'に') && namesGiver && hasClass(lexeme, 'time', 'event')) return SETTING;
-  if (hasParticle(phrase, 'と') && lexeme.tl === 'ano' && !hasArgument(input.head, 'を')) return OBJECT;
-  if (!hasParticle(phrase, '', '、', 'や')) return getParticle(phrase);
-  if (hasFocus(phrase, 'でも') && hasClass(lexeme, 'place', 'organization')) return 'で';
-  if (getHeadWord(phrase).quotation && !phrase.isTopic) return 'と';
-  return isAdverbial(phrase, input) ? ADVERBIAL : UNMARKED;
-}
 
 /** ある and いる: the thing that exists is the object of "may", and its owner is the subject. */
 function resolveExistence(roles: RoleMap, input: RoleInput): void {

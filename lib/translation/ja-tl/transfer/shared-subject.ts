@@ -22,6 +22,48 @@ function hasNewSubject({ phrase: { dependents } }: Clause, subordinate: Phrase):
     .some((dependent) => !dependent.predicate && hasParticle(dependent, 'が'));
 }
 
+/** The furniture falls in 倒れないように家具を固定する, and whoever is told acts in 寝るように言う. */
+function hasOtherSubject({ lexemes, predicate }: Clause, subordinate: Phrase, link: Link): boolean {
+  // The one kept home has the fever in 熱が出たら休ませてください.
+  if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return true;
+  const isDeliberate =
+    hasFlag(getHeadLexeme(subordinate), 'personal') ||
+    isTransitive(getHeadWord(subordinate).lexemes) ||
+    hasArgument(subordinate, 'を');
+  return link === LINKS.intent && (hasFlag(lexemes[0], 'speech') || !isDeliberate);
+}
+
+/** The daughter in 娘は薬を飲んでも熱が下がらない owns the main subject, and takes the medicine. */
+function findSubjectOwner(clause: Clause): NounPhrase | undefined {
+  const subject = findArgument(clause, SUBJECT);
+  const owner = clause.phrase.dependents
+    .filter(isPlainTopic)
+    .map(getHeadLexeme)
+    .find((lexeme) => hasClass(lexeme, 'person'));
+  if (!owner || !subject || hasClass(subject.nounPhrase.head, 'person')) return undefined;
+  if (owner.kind !== 'pronoun') return createPronounPhrase('siya');
+  return createPronounPhrase(owner.tl === 'ikaw' ? clause.context.listener : owner.tl);
+}
+
+/** Whether the main subject tells nothing about the subordinate clause, which then infers its own. */
+function isIndependent(clause: Clause, link: Link): boolean {
+  const { predicate } = clause;
+  const subject = findArgument(clause, SUBJECT);
+  // The one who asked in 頼んだのに直してくれない is not the one who does the favour.
+  const isFavour =
+    hasFeature(predicate, 'favourReceived') ||
+    (link.type === 'adverbial' && hasFeature(predicate, 'favourGiven') && !subject?.isImplied);
+  // In 薬を飲んでも熱が下がらない, whoever has the fever takes the medicine.
+  const undergoer = subject ?? findArgument(clause, OBJECT);
+  return isFavour || (undergoer !== undefined && hasClass(undergoer.nounPhrase.head, 'illness', 'body'));
+}
+
+/** Whoever made the mistake in ミスをして叱られた is scolded, and does not scold. */
+function findPatient(clause: Clause): NounPhrase | null | undefined {
+  const patient = findArgument(clause, OBJECT)?.nounPhrase;
+  return patient && hasClass(patient.head, 'person') ? createAnaphor(patient) : undefined;
+}
+
 /** Returns what the omitted subject of `subordinate` refers to: null leaves it out, and undefined lets it be inferred. */
 export function findSharedSubject(
   clause: Clause,
@@ -30,44 +72,17 @@ export function findSharedSubject(
 ): NounPhrase | null | undefined {
   const { predicate, lexemes, options, context } = clause;
   const subject = findArgument(clause, SUBJECT);
-  const object = findArgument(clause, OBJECT);
   if (hasFeature(predicate, 'governed')) return options.impliedSubject;
-  const isReportedOrder = link === LINKS.intent && hasFlag(lexemes[0], 'speech');
-  if (isReportedOrder || link.omitsSubject || subject?.isGap || options.impliedSubject === null) return null;
-  // The furniture falls in 倒れないように家具を固定する.
-  const isDeliberate =
-    hasFlag(getHeadLexeme(subordinate), 'personal') ||
-    isTransitive(getHeadWord(subordinate).lexemes) ||
-    hasArgument(subordinate, 'を');
-  if (link === LINKS.intent && !isDeliberate) return null;
-  // It is the one kept home, not the listener, who has the fever in 熱が出たら休ませてください.
-  if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return null;
+  if (link.omitsSubject || subject?.isGap || options.impliedSubject === null) return null;
+  if (hasOtherSubject(clause, subordinate, link)) return null;
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
-  // The daughter in 娘は薬を飲んでも熱が下がらない owns the subject, and takes the medicine.
-  const owner = clause.phrase.dependents.find(
-    (dependent) => isPlainTopic(dependent) && hasClass(getHeadLexeme(dependent), 'person'),
-  );
-  if (owner && subject && !hasClass(subject.nounPhrase.head, 'person')) {
-    const { kind, tl } = getHeadLexeme(owner);
-    return createPronounPhrase(kind !== 'pronoun' ? 'siya' : tl === 'ikaw' ? context.listener : tl);
-  }
+  const owner = findSubjectOwner(clause);
+  if (owner) return owner;
   // A clause joined by "but" or "so" is as independent as a sentence.
   if (link.strength === 3 || link === LINKS.since) return undefined;
-  // Whoever made the mistake in ミスをして叱られた is scolded, and does not scold.
-  if (hasFeature(predicate, 'passive') && !context.isImpersonal)
-    return object && !object.nounPhrase.isClause && hasClass(object.nounPhrase.head, 'person')
-      ? createAnaphor(object.nounPhrase)
-      : undefined;
-  const isAdverbial = link.type === 'adverbial';
-  if (
-    hasFeature(predicate, 'favourReceived') ||
-    (isAdverbial && hasFeature(predicate, 'favourGiven') && !subject?.isImplied)
-  )
-    return undefined;
-  // In 薬を飲んでも熱が下がらない, whoever has the fever takes the medicine.
-  const undergoer = subject ?? object;
-  if (undergoer && hasClass(undergoer.nounPhrase.head, 'illness', 'body')) return undefined;
-  if (isAdverbial && hasNewSubject(clause, subordinate) && !subject?.isImplied)
+  if (hasFeature(predicate, 'passive') && !context.isImpersonal) return findPatient(clause);
+  if (isIndependent(clause, link)) return undefined;
+  if (link.type === 'adverbial' && hasNewSubject(clause, subordinate) && !subject?.isImplied)
     return context.isPast ? undefined : null;
   if (subject) return createAnaphor(subject.nounPhrase);
   // The speaker lost in 負けて悔しかった, although the adjective takes no subject.

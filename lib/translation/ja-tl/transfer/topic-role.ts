@@ -31,40 +31,51 @@ function lacksObject(roles: RoleMap, input: RoleInput): boolean {
   return takesObject && !hasFeature(predicate, 'passive') && !isFilled(roles, OBJECT, input);
 }
 
-/** 休みの日は掃除をする says when, and この会社は年金に入れる says where. */
-function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
-  const { lexemes, predicate } = input;
+/** 休みの日は掃除する says when, where 日は決めた names what was decided. */
+function isOccasion(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
+  const [verb] = input.lexemes;
+  if (!hasClass(getHeadLexeme(topic), 'time') || hasFlag(verb, 'impersonal')) return false;
+  if (lacksObject(roles, input))
+    return getHeadWord(topic).surface.endsWith('日') && !SCHEDULING_VERB.test(getHeadWord(input.head).lemma);
+  return hasFlag(verb, 'personal') || (isFilled(roles, OBJECT, input) && !hasFlag(verb, 'stative'));
+}
+
+/** 病院は行った, 外は雪が降る and この会社は年金に入れる say where. */
+function isLocation(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
+  const { head, predicate } = input;
   const lexeme = getHeadLexeme(topic);
-  const isOccasion =
-    hasClass(lexeme, 'time') &&
-    /日$/.test(getHeadWord(topic).surface) &&
-    !SCHEDULING_VERB.test(getHeadWord(input.head).lemma);
-  if (!lexemes[0].verb || (lacksObject(roles, input) && !isOccasion)) return false;
   const isDestination =
-    hasClass(lexeme, 'place', 'organization') && /^(行く|通う)$/.test(getHeadWord(input.head).lemma);
+    hasClass(lexeme, 'place', 'organization') && /^(行く|通う)$/.test(getHeadWord(head).lemma);
   if (isDestination && !isFilled(roles, 'に', input)) return true;
-  // In 外は雪が降る the verb's translation already holds the subject.
-  if (hasClass(lexeme, 'place') && hasArgument(input.head, 'が') && !isFilled(roles, OBJECT, input))
-    return true;
-  if (hasClass(lexeme, 'organization'))
-    return hasFeature(predicate, 'potential') && !predicate.layers[0].isPast;
-  // この薬は眠くなる names the cause of what someone feels.
-  const isFelt = hasFlag(lexemes[0], 'personal') && ['ma', 'in', 'an'].includes(lexemes[0].verb.affixClass);
-  if (isFelt && hasClass(lexeme, 'substance', 'food', 'drink', 'thing')) return true;
-  // Someone walks in the shoes of この靴は歩きやすい.
-  const isRated = hasFlag(lexemes[0], 'personal') && hasModal(predicate, MODALS.ease, MODALS.difficulty);
-  if (isRated && !isAnimatePhrase(topic)) return true;
-  // The souvenir in お土産は何がいい wants nothing.
-  if (['gusto', 'ayaw'].includes(lexemes[0].tl) && !isAnimatePhrase(topic) && lexeme.kind === 'noun')
-    return true;
-  // その件は返事します: a matter does not answer.
-  const needsPerson = lexemes.some(({ verb }) => verb?.pivot === 'に') && !hasFeature(predicate, 'passive');
-  if (needsPerson && hasClass(lexeme, 'abstract', 'event', 'document')) return true;
-  const isActivity =
-    lacksObject(roles, input) ||
-    hasFlag(lexemes[0], 'personal') ||
-    (isFilled(roles, OBJECT, input) && !hasFlag(lexemes[0], 'stative'));
-  return hasClass(lexeme, 'time') && isActivity && !hasFlag(lexemes[0], 'impersonal');
+  if (hasClass(lexeme, 'place')) return hasArgument(head, 'が') && !isFilled(roles, OBJECT, input);
+  return (
+    hasClass(lexeme, 'organization') && hasFeature(predicate, 'potential') && !predicate.layers[0].isPast
+  );
+}
+
+/** A thing neither feels (この薬は眠くなる), walks (この靴は歩きやすい), wants nor answers (その件は返事する). */
+function isThingBeforePersonalVerb(topic: Phrase, { lexemes, predicate }: RoleInput): boolean {
+  const [verb] = lexemes;
+  const lexeme = getHeadLexeme(topic);
+  if (isAnimatePhrase(topic)) return false;
+  const isFelt =
+    ['ma', 'in', 'an'].includes(verb.verb?.affixClass ?? '') &&
+    hasClass(lexeme, 'substance', 'food', 'drink', 'thing');
+  const isRated = hasModal(predicate, MODALS.ease, MODALS.difficulty);
+  const isWish = ['gusto', 'ayaw'].includes(verb.tl) && lexeme.kind === 'noun';
+  const isAddressed =
+    lexemes.some((each) => each.verb?.pivot === 'に') &&
+    !hasFeature(predicate, 'passive') &&
+    hasClass(lexeme, 'abstract', 'event', 'document');
+  return (hasFlag(verb, 'personal') && (isFelt || isRated)) || isWish || isAddressed;
+}
+
+function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
+  if (!input.lexemes[0].verb) return false;
+  if (isOccasion(topic, roles, input)) return true;
+  return (
+    !lacksObject(roles, input) && (isLocation(topic, roles, input) || isThingBeforePersonalVerb(topic, input))
+  );
 }
 
 /** A thing does not act, so it is the object of a transitive verb, an order or a potential: カードは使えます. */
@@ -78,11 +89,12 @@ function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const isPotential = hasFeature(predicate, 'potential');
   // ペットは飼えません is a rule about pets.
   const isRuledAnimal =
-    hasClass(lexeme, 'animal') && hasModal(predicate, MODALS.prohibition, MODALS.permission);
+    hasClass(lexeme, 'animal') &&
+    (hasModal(predicate, MODALS.prohibition, MODALS.permission) ||
+      getHeadWord(input.head).lemma.startsWith('飼'));
   const isThing =
     !isAnimatePhrase(topic) ||
     isRuledAnimal ||
-    (isPotential && getHeadWord(input.head).lemma.startsWith('飼')) ||
     (isPotential && lexeme.kind === 'name' && !lexeme.semanticClass);
   // お姉さんも連れて来て and 嘘つきは嫌いだ are not about what the sister or the liar does.
   const isOrder = predicate.mood === 'request' || predicate.mood === 'command';

@@ -1,0 +1,137 @@
+import { LINKS } from '../grammar/links';
+import { MODALS } from '../grammar/modals';
+import { hasFlag } from '../lexicon';
+import { hasClass, isTransitive } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getOuterLayer,
+  hasArgument,
+  hasFeature,
+  hasFocus,
+  hasModal,
+  hasParticle,
+  isComplement,
+  type Phrase,
+} from '../tree';
+import { describesPlace, findArgument, type Clause } from './clause-model';
+import { OBJECT, SETTING } from './role-map';
+
+/** The potential of these verbs is a person's own ability. */
+const SKILL_VERB = /^(泳ぐ|読む|書く|話す|弾く|来る|行く|眠る|寝る|歩く|帰る|歌う|作る|運転する)$/;
+/** The negative potential of these verbs tells what is not allowed. */
+const RESTRICTED_VERB = /する$|^(使う|入る|もらう|受け付ける)$/;
+const ATTENDANCE_VERB = /^(行く|来る|出席する)$/;
+
+/** 申請できます and 使えますか are about what anyone may do, where 泳げます tells what the speaker can. */
+function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
+  if (!hasFeature(predicate, 'potential') || getOuterLayer(predicate).isPast) return false;
+  if (hasModal(predicate, MODALS.desire) || hasFlag(lexemes[0], 'stative')) return false;
+  const { lemma } = getHeadWord(phrase);
+  const { dependents } = phrase;
+  if (
+    SKILL_VERB.test(lemma) ||
+    dependents.some((dependent) => hasClass(getHeadLexeme(dependent), 'language'))
+  )
+    return false;
+  // 払えません is the speaker's trouble, where ここでは吸えません is a rule.
+  const isDenied =
+    predicate.layers[0].isNegative || dependents.some((dependent) => hasFocus(dependent, 'しか'));
+  const isRestriction =
+    RESTRICTED_VERB.test(lemma) ||
+    dependents.some((dependent) => dependent.isTopic && hasParticle(dependent, 'で'));
+  return predicate.isQuestion || !isDenied || isRestriction;
+}
+
+/** 急げば, 急がないと and 急がなくても, with no subject of their own. */
+function isOpenCondition(phrase: Phrase): boolean {
+  const { link, predicate } = phrase;
+  const isNegated =
+    (link === LINKS.generalCondition || link === LINKS.concession) &&
+    predicate?.layers[0].isNegative === true;
+  return (link === LINKS.condition || isNegated) && !hasArgument(phrase, 'が');
+}
+
+/** 急げば間に合います is as often advice as a plan. */
+function statesConsequence({ predicate, subordinates, context }: Clause): boolean {
+  const isPlain =
+    predicate.layers.length === 1 &&
+    !predicate.isQuestion &&
+    !context.isPast &&
+    !predicate.layers[0].isNegative;
+  return isPlain && subordinates.some(isOpenCondition);
+}
+
+/** Whether the clause holds for anyone, and so stays without a subject even in a question. */
+export function holdsForAnyone(clause: Clause): boolean {
+  return statesRule(clause) || statesConsequence(clause);
+}
+
+/** Hearsay and guesses are about other people. 帰れないと思う is about the speaker, and 元気そうだ never is. */
+function isGuess({ predicate, lexemes }: Clause): boolean {
+  return (
+    hasFeature(predicate, 'conjecture') ||
+    predicate.clitics.includes('raw') ||
+    (predicate.opener !== undefined && !hasFeature(predicate, 'potential')) ||
+    (hasModal(predicate, MODALS.appearance) && !lexemes[0].verb) ||
+    hasModal(predicate, MODALS.resemblance, MODALS.report, MODALS.belief, MODALS.risk, MODALS.danger)
+  );
+}
+
+/** と言っていた reports what someone else said. */
+function isRelayed({ predicate, lexemes, phrase }: Clause): boolean {
+  const [{ isProgressive, isNegative }] = predicate.layers;
+  return (
+    hasFlag(lexemes[0], 'speech') && isProgressive && !isNegative && phrase.dependents.some(isComplement)
+  );
+}
+
+/** この薬は眠くなる is about the medicine. */
+function describesEffect(clause: Clause): boolean {
+  const hasCause = clause.arguments.some(
+    ({ role, nounPhrase }) => role === SETTING && hasClass(nounPhrase.head, 'substance', 'thing'),
+  );
+  return hasCause && !clause.context.isPast;
+}
+
+/** ごみは回収しません and 落とし物は事務室で預かっています tell what an office does. */
+function describesService(clause: Clause): boolean {
+  const { predicate, context, lexemes, phrase } = clause;
+  const isService =
+    getHeadWord(phrase).lemma.endsWith('する') ||
+    (predicate.layers[0].isProgressive && findArgument(clause, 'で') !== undefined);
+  const isRoutine =
+    predicate.isPolite &&
+    !context.isPast &&
+    predicate.layers.length === 1 &&
+    !hasFlag(lexemes[0], 'personal');
+  return isService && isRoutine && findArgument(clause, OBJECT)?.isTopic === true;
+}
+
+/** Whether a sentence with the vocabulary of a notice still tells what the speaker does. */
+function isOwnActivity(clause: Clause): boolean {
+  const { predicate, lexemes, phrase, subordinates } = clause;
+  const [{ isNegative, isProgressive }, governor] = predicate.layers;
+  const isAbsence = isNegative && ATTENDANCE_VERB.test(getHeadWord(phrase).lemma);
+  if (governor || (hasFeature(predicate, 'potential') && !isAbsence)) return false;
+  if (lexemes[0].tl === 'kailangan' || findArgument(clause, OBJECT)?.isTopic) return false;
+  // 紹介状を書きますので tells what the speaker is about to do.
+  const announcesAction = predicate.isPolite && phrase.link === LINKS.reason && isTransitive(lexemes);
+  return (
+    hasFlag(lexemes[0], 'personal') ||
+    isProgressive ||
+    announcesAction ||
+    subordinates.some(({ link }) => link?.omitsSubject)
+  );
+}
+
+/** A statement of one of these kinds is about someone or something other than the speaker. */
+const THIRD_PARTY_TESTS = [isGuess, isRelayed, describesPlace, describesEffect, describesService];
+
+/** Whether the speaker is the omitted subject of a statement. */
+export function isAboutSpeaker(clause: Clause): boolean {
+  const { predicate, context, options } = clause;
+  if (hasModal(predicate, MODALS.desire, MODALS.intention) && options.position === 'main') return true;
+  if (context.isImpersonal || THIRD_PARTY_TESTS.some((applies) => applies(clause))) return false;
+  return !context.isOfficial || isOwnActivity(clause);
+}
