@@ -95,7 +95,7 @@ const CLAUSE_PENALTIES: Penalty[] = [
     ({ dependent, head }) =>
       isRelative(head) && dependent.link?.type === 'coordinate' && dependent.link.strength === 3,
   ],
-  [6, ({ dependent, head }) => isRelative(head) && dependent.hasComma],
+  [6, ({ dependent, head }) => isRelative(head) && dependent.hasComma && dependent.link !== LINKS.question],
   [8, ({ dependent, head }) => isAttributiveAdjective(head) && dependent.category === 'verb'],
   [
     4,

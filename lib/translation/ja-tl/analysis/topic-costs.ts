@@ -20,7 +20,7 @@ function isSubordinateObject({ dependent, head, next, following, siblings }: Att
   return (
     lacksObject &&
     following.predicate.mood !== 'statement' &&
-    /^(来る|くる|行く|つける|注意する|待つ|寝る)$/.test(getHeadWord(following).lemma)
+    /^(来る|くる|行く|出る|出かける|帰る|つける|注意する|待つ|寝る)$/.test(getHeadWord(following).lemma)
   );
 }
 

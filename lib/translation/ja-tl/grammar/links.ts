@@ -125,7 +125,7 @@ export const LINK_RULES = createRuleTable<Link>([
   ['につれて|につれ|に つれる て|に従って', defineLeadingLink('habang {},', { aspect: 'ongoing' })],
   ['間|間 に|間 は|うち に|あいだ', defineTrailingLink('habang {}', { aspect: 'ongoing', strength: 2 })],
   ['ながら|つつ|まま|まま で', LINKS.simultaneity],
-  ['前|前 に|前 は|前 まで に|まで に', LINKS.before],
+  ['ない うち に|前|前 に|前 は|前 まで に|まで に', LINKS.before],
   ['まで|まで は', defineTrailingLink('hanggang sa {}', { strength: 2 })],
   ['ため|ため に|ため に は|に は|の に は', LINKS.purpose],
   ['よう に|よう', LINKS.intent],

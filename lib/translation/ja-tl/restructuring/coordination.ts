@@ -1,5 +1,4 @@
 import { LINKS } from '../grammar/links';
-import { hasFlag } from '../lexicon';
 import { isAnimatePhrase, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
@@ -8,7 +7,7 @@ import {
   hasArgument,
   hasFeature,
   isPlainTopic,
-  listTreePhrases,
+  isTemporal,
   type Phrase,
   replaceDependent,
 } from '../tree';
@@ -34,9 +33,12 @@ export function moveTopicToFirstClause(phrase: Phrase): Phrase | null {
   const first = phrase.dependents.find((dependent) => dependent.link?.type === 'coordinate');
   if (!topic || !first || phrase.dependents.indexOf(first) < topicIndex || hasSubject(first)) return null;
   // The deposit of 敷金は修理代を引いて返す is the object of the last verb.
+  const isFirstComplete =
+    hasArgument(first, 'を') ||
+    (/^(あける|空ける|おく)$/.test(getHeadWord(first).lemma) && first.dependents.some(isTemporal));
   const isLastObject =
     !isAnimatePhrase(topic) &&
-    hasArgument(first, 'を') &&
+    isFirstComplete &&
     !hasArgument(phrase, 'を') &&
     isTransitive(getHeadWord(phrase).lexemes);
   if (isLastObject && !(phrase.predicate && hasFeature(phrase.predicate, 'passive'))) return null;
@@ -114,42 +116,4 @@ export function restructureCorrection(phrase: Phrase): Phrase | null {
   return isDenial && !phrase.predicate?.layers[0].isNegative
     ? replaceDependent(phrase, first, { ...first, link: LINKS.correction })
     : null;
-}
-
-/** 現金ですか、それともカードですか offers alternatives: "Cash ba o card ba?" */
-export function joinAlternativeQuestions(phrase: Phrase): Phrase | null {
-  const first = phrase.dependents.find(
-    ({ link, predicate }) => link === LINKS.juxtaposition && predicate?.isQuestion,
-  );
-  if (!first || !phrase.predicate?.isQuestion) return null;
-  const joined = replaceDependent(phrase, first, { ...first, link: LINKS.disjunction });
-  return {
-    ...joined,
-    dependents: joined.dependents.filter((dependent) => getHeadLexeme(dependent).tl !== 'o'),
-  };
-}
-
-/** Either action of 吐いたり熱が出たりしたら meets the condition, and 落としたのか盗まれたのか asks which. */
-export function markAlternatives(phrase: Phrase): Phrase | null {
-  const isEmbedded = phrase.link?.type === 'adverbial' || phrase.isAdnominal;
-  const example = phrase.dependents.find(({ link }) => link === LINKS.example);
-  if (example && isEmbedded && phrase.link !== LINKS.omission)
-    return replaceDependent(phrase, example, { ...example, link: LINKS.alternative });
-  const [question] = phrase.dependents;
-  const isParallel =
-    phrase.link === LINKS.question &&
-    question?.link === LINKS.question &&
-    question.predicate?.isExplanatory === phrase.predicate?.isExplanatory &&
-    !hasFlag(getHeadLexeme(phrase), 'speech');
-  if (
-    !isParallel ||
-    !question.predicate ||
-    listTreePhrases(question).some((each) => hasFlag(getHeadLexeme(each), 'question'))
-  )
-    return null;
-  return replaceDependent(phrase, question, {
-    ...question,
-    link: LINKS.alternative,
-    predicate: { ...question.predicate, isQuestion: false },
-  });
 }

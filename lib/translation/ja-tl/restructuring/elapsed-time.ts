@@ -12,7 +12,12 @@ function convertToSince(dependent: Phrase, start: Phrase): Phrase {
 /** 日本に来て3年だ or 3年になる is "Tatlong taon na mula nang dumating ako sa Japan". */
 export function restructureElapsedTime(phrase: Phrase): Phrase | null {
   const { predicate, dependents } = phrase;
-  const sequence = dependents.find(({ link }) => link === LINKS.sequence || link === LINKS.after);
+  // 歩いて10分 tells how far, not how long ago.
+  const sequence = dependents.find(
+    (dependent) =>
+      dependent.link === LINKS.after ||
+      (dependent.link === LINKS.sequence && !/^(歩く|走る)$/.test(getHeadWord(dependent).lemma)),
+  );
   if (predicate && sequence && getHeadLexeme(phrase).kind === 'duration' && sequence.category === 'verb') {
     return {
       ...phrase,

@@ -20,6 +20,7 @@ describe('the scope of a negation', () => {
       '私は笑わずにはいられなかった。',
       /^Hindi ko napigilang tumawa/,
     ],
+    ['以外 excepts every item of a list', '水かお茶以外を入れないで。', /maliban sa tubig o tsaa/],
     ['めったに holds the negation', '彼はめったに泣かない。', /^Bihira siyang umiiyak/],
     ['しか beside a subject is an exception', '母しか頼める人がいない。', /^Walang .* maliban sa nanay/],
     ['も marks an amount that is not reached', '10分もかからない。', /^Hindi .* kahit sampung minuto/],

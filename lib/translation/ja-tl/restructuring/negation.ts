@@ -1,6 +1,7 @@
+import { isListItem } from '../analysis/list-items';
 import { LINKS } from '../grammar/links';
 import type { FocusParticle, Marker } from '../grammar/markers';
-import { isExistential } from '../semantics';
+import { hasClass, isExistential } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -9,6 +10,7 @@ import {
   isTemporal,
   type Phrase,
   replaceDependent,
+  type Word,
 } from '../tree';
 
 const EXCEPTION: Marker = { particle: 'を除くて', template: 'maliban {sa}' };
@@ -52,4 +54,36 @@ export function markUnreachedAmount(phrase: Phrase): Phrase | null {
   });
   if (!layer?.isNegative || !amount || phrase.link === LINKS.condition) return null;
   return replaceDependent(phrase, amount, { ...amount, focusParticles: [MINIMUM] });
+}
+
+function addToFirstItem(item: Phrase, suffix: Word): Phrase {
+  const earlierItem = item.dependents.find((dependent) => isListItem(dependent, item));
+  return earlierItem
+    ? replaceDependent(item, earlierItem, addToFirstItem(earlierItem, suffix))
+    : { ...item, words: [...item.words, suffix] };
+}
+
+/** The 以外 of お茶か水以外 excepts the whole list, so "maliban sa" precedes its first item. */
+export function moveExceptionBeforeList(phrase: Phrase): Phrase | null {
+  const suffix = getHeadWord(phrase);
+  const [noun, ...others] = phrase.words.slice(0, -1);
+  if (
+    suffix.surface !== '以外' ||
+    !noun ||
+    !phrase.dependents.some((dependent) => isListItem(dependent, phrase))
+  )
+    return null;
+  return addToFirstItem({ ...phrase, words: [noun, ...others] }, suffix);
+}
+
+/** でも is "even" on an amount or a person: 1日でも遅れる, 子どもでも分かる. */
+export function markExtremeCase(phrase: Phrase): Phrase | null {
+  const { kind } = getHeadLexeme(phrase);
+  const isExtreme =
+    kind === 'quantity' ||
+    kind === 'duration' ||
+    (kind === 'noun' && hasClass(getHeadLexeme(phrase), 'person'));
+  return isExtreme && hasFocus(phrase, 'でも') && !phrase.marker
+    ? { ...phrase, focusParticles: [MINIMUM] }
+    : null;
 }

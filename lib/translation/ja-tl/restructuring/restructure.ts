@@ -1,6 +1,7 @@
 import type { Phrase } from '../tree';
 import { restructureAddressee, restructureChildCondition } from './addressee';
 import { restructureAdversative } from './adversative';
+import { joinAlternativeQuestions, markAlternatives, reinterpretQuestionAsAlternative } from './alternatives';
 import {
   demoteAmountObject,
   markCountedList,
@@ -11,8 +12,6 @@ import {
 import { restructureCausalSequence } from './causal-sequence';
 import { markPersonalCleft, restructureCleft } from './cleft';
 import {
-  joinAlternativeQuestions,
-  markAlternatives,
   moveAuxiliaryToFirstClause,
   moveTopicToFirstClause,
   restructureCorrection,
@@ -23,7 +22,13 @@ import { restructureDelegation } from './delegation';
 import { restructureElapsedTime } from './elapsed-time';
 import { dropAnnouncingIndefinite } from './indefinites';
 import { restructureInvitation, restructureOffer } from './invitation';
-import { markUnreachedAmount, restructureException, restructureRarity } from './negation';
+import {
+  markExtremeCase,
+  markUnreachedAmount,
+  moveExceptionBeforeList,
+  restructureException,
+  restructureRarity,
+} from './negation';
 import {
   distributeNegation,
   moveNegativeOrderToFirstClause,
@@ -42,6 +47,7 @@ const CLAUSE_RESTRUCTURINGS = [
   restructureHearsay,
   raiseSubject,
   joinAlternativeQuestions,
+  reinterpretQuestionAsAlternative,
   restructureCleft,
   markPersonalCleft,
   restructureElapsedTime,
@@ -77,6 +83,8 @@ const CLAUSE_RESTRUCTURINGS = [
 const NOUN_RESTRUCTURINGS = [
   restructureRange,
   markCountedList,
+  moveExceptionBeforeList,
+  markExtremeCase,
   restructureLeadTime,
   restructureDelay,
   dropAnnouncingIndefinite,
