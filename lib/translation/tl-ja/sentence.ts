@@ -11,11 +11,14 @@ import type { Context } from './generation/context';
 import { createLiteral, formatReading } from './generation/phrase';
 import { translateEnclosedUtterance, translateUtterance } from './generation/utterance';
 import { listGlosses, translateStrayWord } from './glosses';
+import { createWordSet } from './grammar/table';
 import type { LexiconStore } from './lexicon/store';
 import { fixCopula, translateSlot } from './slots';
 
-/** From this many tokens on, a sentence without "I" is usually a notice or a report, and takes the written style. */
+/** From this many tokens on, a sentence with no conversational word is usually a notice or a report, and takes the written style. */
 const FORMAL_TOKEN_COUNT = 13;
+
+const CONVERSATIONAL_WORDS = createWordSet('ako ko akin tayo natin kita ha sige yung');
 
 function createContext(lattice: Lattice): Context {
   return {
@@ -23,7 +26,7 @@ function createContext(lattice: Lattice): Context {
     isQuestion: false,
     isFormal:
       lattice.tokens.length >= FORMAL_TOKEN_COUNT &&
-      !lattice.spans.flat().some(({ key }) => key === 'ako' || key === 'ko'),
+      !lattice.spans.flat().some(({ key }) => CONVERSATIONAL_WORDS.has(key)),
     isRespectful: lattice.tokens.some((token) => token.enclitics.includes('po')),
     isHeading: isHeading(lattice),
     level: 'main',

@@ -1,6 +1,5 @@
 // What modifies a clause wherever it stands: adverbs, times, places and subordinate clauses.
 import { ADVERBS, MANNER_ADJECTIVES, type Adverb } from '../grammar/adverbs';
-import { NEGATING_SUBORDINATORS, REPEATED_CONJUNCTIONS, SUBORDINATORS } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
 import { createTable } from '../grammar/table';
 import {
@@ -8,35 +7,29 @@ import {
   filterParses,
   mapParses,
   matchLexemes,
-  matchOptionalComma,
   matchOptionalLinker,
   matchTable,
   matchWords,
   memoize,
-  prune,
   succeed,
   type Chart,
   type Parse,
 } from './chart';
-import {
-  appendCoordinate,
-  getHeadLexeme,
-  getPronoun,
-  getSubject,
-  hasClass,
-  hasQuestionWord,
-  hasSentenceCoordinate,
-  isGerund,
-} from './features';
+import { getHeadLexeme, getPronoun, hasClass, isGerund } from './features';
 import type { Lexeme } from './lexemes';
 import { parseNounPhrase } from './noun-phrase';
-import { parseOblique, parseOffsetDuration } from './obliques';
-import type { Clause, Dependent, LinkedClause, NounPhrase } from './tree';
+import { parseOblique } from './obliques';
+import { parseSubordinate } from './subordinates';
+import type { Dependent, NounPhrase } from './tree';
 
 /** With a linker, these are other words: noong is "when", and kung puwedeng "whether one may". */
 const UNLINKED_ADVERBS = ['noon', 'kung puwede', 'kung maaari'];
-/** Adjectives that modify a verb across its pronoun: huli kitang nakita. */
-const ADJECTIVAL_ADVERBS = createTable<Adverb>({ huli: { ja: '最後=さいご に', cost: 1.2 } });
+/** Words that are adverbs only in some sentences: huli kitang nakita, noong bata pa ako. */
+const SECONDARY_ADVERBS = createTable<Adverb>({
+  huli: { ja: '最後=さいご に', cost: 1.2 },
+  'noong bata ako|noong bata pa ako|noong bata pa lang ako|noong maliit pa ako|noong bata pa kami|noong bata ka pa':
+    { ja: '子供=こども の 頃=ころ 、', isPast: true },
+});
 
 export function isAdjective({ entry, steps }: Lexeme): boolean {
   return entry.pos === 'adjective' && !steps.includes('root');
@@ -112,61 +105,11 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
   });
 }
 
-function getSubordinateClauseCost(clause: Clause): number {
-  const { predicate } = clause;
-  const isLoneNoun =
-    predicate.type === 'nominal' && (!getSubject(clause) || predicate.phrase.head.type === 'date');
-  // In "noong Lunes, umalis siya", noong is a preposition and starts no clause.
-  const [first] = clause.dependents;
-  const startsWithTime = first?.type === 'oblique' && first.isSetOff && hasClass(first.phrase, 'time');
-  return (isLoneNoun ? 1 : 0) + (startsWithTime ? 2 : 0) + (hasSentenceCoordinate(clause) ? 1.5 : 0);
-}
-
-function parseSubordinateClause(chart: Chart, position: number): Parse<LinkedClause>[] {
-  return chain(matchTable(chart, position, SUBORDINATORS), (next, { rule, span }) =>
-    chain(matchOptionalLinker(chart, next, 0), (clausePosition) =>
-      mapParses(
-        prune(chart.parseClause(chart, clausePosition), () => ''),
-        (clause): LinkedClause => {
-          const negators: Dependent[] = NEGATING_SUBORDINATORS.includes(span.key)
-            ? [{ type: 'negator', negation: 'plain' }]
-            : [];
-          return {
-            type: 'subordinate',
-            conjunction: rule,
-            clause: { ...clause, dependents: [...negators, ...clause.dependents] },
-          };
-        },
-        (clause) => (rule.cost ?? 0) + getSubordinateClauseCost(clause),
-      ),
-    ),
-  );
-}
-
-/** Parses a subordinate clause, and a second one that repeats its conjunction: kung A o kung B. */
-function parseSubordinateSeries(chart: Chart, position: number): Parse<LinkedClause>[] {
-  return chain(parseSubordinateClause(chart, position), (end, first) => {
-    const joiners = chain(matchOptionalComma(chart, end), (next) =>
-      matchTable(chart, next, REPEATED_CONJUNCTIONS),
-    );
-    const series = chain(joiners, (next, { rule }) =>
-      mapParses(
-        filterParses(
-          parseSubordinateClause(chart, next),
-          (second) => second.conjunction.form === first.conjunction.form && !hasQuestionWord(second.clause),
-        ),
-        (second) => ({ ...first, clause: appendCoordinate(first.clause, rule, second.clause) }),
-      ),
-    );
-    return [...succeed(first, end), ...series];
-  });
-}
-
 /** Parses an adverb of the grammar tables or of the dictionary. */
 function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
   return [
     ...mapParses(
-      [...matchTable(chart, position, ADVERBS), ...matchTable(chart, position, ADJECTIVAL_ADVERBS)],
+      [...matchTable(chart, position, ADVERBS), ...matchTable(chart, position, SECONDARY_ADVERBS)],
       (adverb): Dependent => ({ type: 'adverb', adverb }),
       ({ rule, span }) =>
         (rule.cost ?? 0) + (UNLINKED_ADVERBS.includes(span.key) && span.end % 2 === 1 ? 2.5 : 0),
@@ -182,16 +125,7 @@ export const parseAdjunct = memoize<Dependent>((chart, position) => [
   ...parseOblique(chart, position),
   ...parseAdverb(chart, position),
   ...parseManner(chart, position),
-  ...parseSubordinateSeries(chart, position),
-  ...chain(parseOffsetDuration(chart, position), (next, offset) =>
-    mapParses(
-      filterParses(
-        parseSubordinateClause(chart, next),
-        ({ conjunction }) => conjunction.afterOffset !== undefined,
-      ),
-      (subordinate) => ({ ...subordinate, offset }),
-    ),
-  ),
+  ...parseSubordinate(chart, position),
   ...mapParses(
     parseNounPhrase(chart, position),
     (phrase): Dependent =>

@@ -39,7 +39,10 @@ function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, n
       : isAnimate(phrase)
         ? 1
         : 0.3;
-  return verb.entry.senses[0].isTransitive && !isAnimate(phrase) ? 0.2 : 1.5;
+  const subject = getSubject(clause);
+  const canAct =
+    isAnimate(subject) || hasClass(subject, 'organization', 'place') || subject?.head.type !== 'word';
+  return verb.entry.senses[0].isTransitive && canAct && !isAnimate(phrase) ? 0.2 : 1.5;
 }
 
 function getOtherVoiceNgCost(
@@ -161,6 +164,9 @@ export function getSubjectCost({ predicate }: Clause, subject: NounPhrase): numb
       ? 1.5
       : 0;
   }
+  // A person is Japanese (Hapon) rather than an afternoon.
+  if (predicate.phrase.head.type === 'word' && hasClass(predicate.phrase, 'time') && isAnimate(subject))
+    return 1.5;
   // With a person as its subject, a root is a verb (sayaw tayo) rather than a noun.
   return getPronoun(subject)?.person &&
     hasClass(predicate.phrase, 'abstract', 'event', 'thing', 'money', 'document', 'substance') &&

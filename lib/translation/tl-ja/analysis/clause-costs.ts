@@ -16,6 +16,7 @@ import {
   getVerb,
   hasClass,
   hasComparative,
+  hasPersonalPronoun,
   hasQuestionWord,
   hasSentenceCoordinate,
   isAnimate,
@@ -99,10 +100,6 @@ function endsWithNoun({ dependents }: Clause): boolean {
   );
 }
 
-function hasPronoun(clause: Clause): boolean {
-  return listDependents(clause, 'argument').some(({ phrase }) => getPronoun(phrase)?.person);
-}
-
 function getComplementCost(clause: Clause, complement: Clause): number {
   const { predicate } = clause;
   if (listDependents(clause, 'complement').length > 0) return Infinity;
@@ -139,17 +136,24 @@ function getComplementCost(clause: Clause, complement: Clause): number {
     const isGoverning =
       INFINITIVE_ENDINGS.has(word) || AUXILIARY_VERBS.has(word) || EVALUATIVE_ADJECTIVES.has(word);
     // With a subject of its own, the verb starts a nang clause: kadarating ko nang tumawag ka.
-    if (!isGoverning && hasPronoun(clause) && getPronoun(getSubject(complement))?.person) return 2;
+    if (!isGoverning && hasPersonalPronoun(clause) && getPronoun(getSubject(complement))?.person) return 2;
     // After a noun, an infinitive that the verb does not call for describes that noun.
     if (!isGoverning && verb?.entry.voice === 'actor' && endsWithNoun(clause)) return 1.3;
     return isGoverning ? 0.2 : predicate.type === 'verb' || predicate.type === 'adjective' ? 0.7 : 2;
   }
+  // A document states a whole clause: nakasaad sa kontrata na ….
+  const citesDocument = listDependents(clause, 'oblique').some(({ phrase }) => hasClass(phrase, 'document'));
+  if (citesDocument && !getSubject(clause) && getSubject(complement)) return 0;
   if (predicate.type === 'adjective')
     return complement.predicate.type === 'verb' || getSubject(complement) ? 0.8 : 2;
   if (!verb) return 2.5;
   const lacksObject =
     verb.entry.senses[0].isTransitive && !followsNoun && listArguments(clause, 'ng').length === 0;
-  return lacksObject && getSubject(complement) ? 0.7 : 1.4;
+  const isAccompaniment =
+    complement.predicate.type === 'nominal' && getPronoun(getSubject(complement)) !== undefined;
+  // The complement stands in for a missing object or subject.
+  const lacksSubject = !getSubject(clause) && !followsNoun;
+  return (lacksObject || lacksSubject) && getSubject(complement) && !isAccompaniment ? 0.7 : 1.4;
 }
 
 /** A coordinate clause belongs to the outer clause, unless it continues the complement in kind. */
@@ -185,6 +189,13 @@ function followsClause({ dependents }: Clause): boolean {
   return last?.type === 'complement' || (last?.type === 'subordinate' && !last.isFronted);
 }
 
+/** A sa phrase completes the lone verb or adjective before it: ayon sa nakasulat sa pasaporte. */
+function followsBareRelative({ dependents }: Clause): boolean {
+  const last = dependents[dependents.length - 1];
+  const head = last?.type === 'oblique' || last?.type === 'argument' ? last.phrase.head : undefined;
+  return head?.type === 'relative' && head.clause.dependents.length === 0;
+}
+
 /** Aleman is the language rather than a German when it is spoken, written or learnt. */
 function getLanguageBonus(clause: Clause, phrase: NounPhrase): number {
   return hasClass(phrase, 'language') && LANGUAGE_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '')
@@ -208,11 +219,14 @@ export function getDependentCost(clause: Clause, dependent: Dependent): number {
         getObliqueCost(clause, dependent) +
         getOffsetCost(clause, dependent) +
         getLanguageBonus(clause, dependent.phrase) +
-        (followsClause(clause) ? 0.4 : 0)
+        (followsClause(clause) ? 0.4 : 0) +
+        (followsBareRelative(clause) ? 0.4 : 0)
       );
     case 'complement':
       return (
-        getComplementCost(clause, dependent.clause) + getEmbeddedCoordinateCost(clause, dependent.clause)
+        getComplementCost(clause, dependent.clause) +
+        getEmbeddedCoordinateCost(clause, dependent.clause) +
+        (followsClause(clause) ? 1 : 0)
       );
     case 'coordinate':
       return getCoordinateCost(clause, dependent);

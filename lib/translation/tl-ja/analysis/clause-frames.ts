@@ -4,7 +4,14 @@ import { SOMEONE, SOMETHING } from '../grammar/nouns';
 import { AMONG } from '../grammar/prepositions';
 import { parseAdjunct } from './adjuncts';
 import { chain, mapParses, matchWords, skip, succeed, type Chart, type Parse } from './chart';
-import { addDependents, createNounPhrase, isAnimate, listDependents } from './features';
+import {
+  addDependents,
+  createNounPhrase,
+  getVerb,
+  isAnimate,
+  listArguments,
+  listDependents,
+} from './features';
 import { parseCase } from './noun-phrase';
 import type { Clause, Dependent } from './tree';
 
@@ -62,10 +69,30 @@ function parseDisclaimer(chart: Chart, position: number): Parse<Clause>[] {
   });
 }
 
+/** Parses "Ang gusto ko ay umuwi" as "gusto kong umuwi". */
+function parseDesireCleft(chart: Chart, position: number): Parse<Clause>[] {
+  const markers = matchWords(chart, position, 'ang').filter(
+    ({ end }) => matchWords(chart, end, 'gusto', 'nais').length > 0,
+  );
+  return chain(markers, (next) =>
+    chart
+      .parseClause(chart, next)
+      .filter(({ node }) => {
+        const verbIndex = getVerb(node)?.span.firstTokenIndex ?? 0;
+        return (
+          chart.tokens[verbIndex - 1]?.key === 'ay' &&
+          !listArguments(node, 'ang').some(({ isTopic }) => isTopic)
+        );
+      })
+      .map((parse) => ({ ...parse, cost: parse.cost - 1 })),
+  );
+}
+
 export function parseFramedClause(chart: Chart, position: number): Parse<Clause>[] {
   return [
     ...parseNotOne(chart, position),
     ...parseReasonCleft(chart, position),
+    ...parseDesireCleft(chart, position),
     ...parseDisclaimer(chart, position),
   ];
 }

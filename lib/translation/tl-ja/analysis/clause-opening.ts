@@ -96,7 +96,7 @@ const parseTopic = memoize<Dependent>((chart, position) => {
       ...skip([...markedTopics, ...bareTopics], (next) => matchAy(chart, next)),
       ...skip(markedTopics, (next) => addCost(matchComma(chart, next), isExclamation ? 3 : 1.2)),
       // Chat omits ay: ang anak ko may lagnat.
-      ...addCost(markedTopics, (phrase) => (phrase.head.type === 'pronoun' ? 4.5 : 3.5)),
+      ...addCost(markedTopics, (phrase) => (phrase.head.type === 'pronoun' || isExclamation ? 4.5 : 3.5)),
       ...addCost(position === 0 ? bareTopics : [], (phrase) =>
         isAnimate(phrase) && phrase.modifiers.length > 0 ? 3.5 : Infinity,
       ),
@@ -205,7 +205,9 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
     ),
     // A pronoun that precedes its verb: aking binili.
     ...mapParses(
-      skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) => matchLinker(chart, next)),
+      skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) =>
+        next % 2 === 1 ? matchLinker(chart, next) : [],
+      ),
       ({ rule }) => add(false, { type: 'argument', case: 'ng', phrase: createPronounPhrase(rule) }),
       0.2,
     ),

@@ -32,12 +32,14 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  hasPersonalPronoun,
   hasQuestionWord,
   isCopular,
   isInfinitiveClause,
   isQuestionPhrase,
   isQuoting,
   listArguments,
+  listDependents,
 } from './features';
 import { parsePersonalName } from './names';
 import { parseMarkedPhrase, parseMarkerObject, parseNounPhrase } from './noun-phrase';
@@ -86,6 +88,12 @@ function isOwnedNoun(phrase: NounPhrase): boolean {
   );
 }
 
+function getLinkedAdjunctCost(adjunct: Dependent): number {
+  if (adjunct.type === 'adverb' || adjunct.type === 'manner') return 0.3;
+  // A time takes no linker, so bukas in "iwan mong bukas" is "open".
+  return adjunct.type === 'oblique' && adjunct.phrase.head.type === 'grammatical' ? 2 : 0.6;
+}
+
 /** Parses what may follow any predicate. */
 const parseDependent = memoize<Dependent>((chart, position) => [
   ...mapParses(
@@ -101,8 +109,13 @@ const parseDependent = memoize<Dependent>((chart, position) => [
     addCost(parseAdjunct(chart, next), ({ type }) => (type === 'subordinate' ? 0.2 : 0.9)),
   ),
   ...chain(matchLinker(chart, position), (next) => [
-    ...mapParses(parseClause(chart, next), (clause): Dependent => ({ type: 'complement', clause })),
-    ...addCost(parseAdjunct(chart, next), ({ type }) => (type === 'adverb' || type === 'manner' ? 0.3 : 0.6)),
+    ...mapParses(
+      parseClause(chart, next),
+      (clause): Dependent => ({ type: 'complement', clause }),
+      // Before a clause with its own pronoun, nang is "when" rather than na and a linker.
+      (clause) => (getToken(chart, next - 2)?.key === 'nang' && hasPersonalPronoun(clause) ? 1.5 : 0),
+    ),
+    ...addCost(parseAdjunct(chart, next), getLinkedAdjunctCost),
   ]),
   ...chain(
     chain(matchOptionalComma(chart, position), (next) => matchTable(chart, next, COORDINATORS)),
@@ -154,6 +167,7 @@ function parseUnlinkedComplement(chart: Chart, position: number, clause: Clause)
       )
     : addCost(parseClause(chart, position), (complement) => {
         if (isCopular(verb) && complement.predicate.type === 'adjective') return 0;
+        if (listDependents(complement, 'oblique').some(({ isSetOff }) => isSetOff)) return Infinity;
         return isInfinitiveClause(complement) && !getVerb(complement)?.steps.includes('root')
           ? 1.2
           : Infinity;

@@ -1,4 +1,4 @@
-import { DAY_PERIODS } from '../grammar/calendar';
+import { DAY_PERIODS, TIME_QUALIFIERS } from '../grammar/calendar';
 import { HOUR_WORDS } from '../grammar/numerals';
 import { matchDigits, parseInteger } from './cardinals';
 import {
@@ -87,8 +87,8 @@ export function parseClockTime(chart: Chart, position: number): Parse<ClockTime>
   return [
     ...parsePlainTime(chart, position),
     ...parseTimeBeforeHour(chart, position),
-    ...chain(matchWords(chart, position, 'pasado', 'lampas', 'lagpas'), (next) =>
-      mapParses(parsePlainTime(chart, next), (time) => ({ ...time, isJustAfter: true })),
+    ...chain(matchTable(chart, position, TIME_QUALIFIERS), (next, { rule }) =>
+      mapParses(parsePlainTime(chart, next), (time) => ({ ...time, qualifier: rule }), -0.2),
     ),
   ];
 }

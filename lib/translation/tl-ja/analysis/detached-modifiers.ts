@@ -1,11 +1,15 @@
 // Phrases that belong to an earlier phrase of their clause, from which other words separate them.
+import { AND } from '../grammar/conjunctions';
 import { addCost, chain, mapParses, matchLinker, type Chart, type Parse } from './chart';
 import {
+  appendCoordinate,
   createNounPhrase,
   createPronounPhrase,
   getPronoun,
+  getSubject,
   getVerb,
   hasClass,
+  isInfinitiveClause,
   listArguments,
 } from './features';
 import { getModifierCost } from './noun-costs';
@@ -58,9 +62,32 @@ function parseCompanion(chart: Chart, position: number, clause: Clause): Parse<C
   );
 }
 
+/** Parses a second relative clause on the unnamed subject of may: may tumawag sa akin na humihingi ng pera. */
+function parseStackedRelative(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
+  const { predicate } = clause;
+  if (predicate.type !== 'existential' || predicate.existential.isNegative || getSubject(clause)) return [];
+  const head = predicate.phrase?.head;
+  if (head?.type !== 'relative' || getVerb(head.clause)?.entry.voice !== 'actor') return [];
+  return mapParses(
+    chain(matchLinker(chart, position), (next) => chart.parseClause(chart, next)),
+    (second) => {
+      const phrase = createNounPhrase({
+        type: 'relative',
+        clause: appendCoordinate(head.clause, AND, second),
+      });
+      return { ...clause, predicate: { ...predicate, phrase } };
+    },
+    (second) => (getVerb(second) && !getSubject(second) && !isInfinitiveClause(second) ? 0.3 : Infinity),
+  );
+}
+
 export function parseDetachedModifier(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
   return addCost(
-    [...parseExistentialModifier(chart, position, clause), ...parseCompanion(chart, position, clause)],
+    [
+      ...parseExistentialModifier(chart, position, clause),
+      ...parseStackedRelative(chart, position, clause),
+      ...parseCompanion(chart, position, clause),
+    ],
     0.7,
   );
 }

@@ -230,3 +230,7 @@ export function isActionNoun(phrase: NounPhrase): boolean {
 export function isRelational(phrase: NounPhrase): boolean {
   return RELATIONAL_NOUNS.has(getHeadLexeme(phrase)?.entry.tl.split(' ').pop() ?? '');
 }
+
+export function hasPersonalPronoun(clause: Clause): boolean {
+  return listDependents(clause, 'argument').some(({ phrase }) => getPronoun(phrase)?.person);
+}

@@ -19,6 +19,7 @@ import type {
   LexiconForm,
   LexiconStore,
 } from '../lexicon/store';
+import { penalizeHomographs } from './homographs';
 import { listSpans, listSplitSpans, type Span } from './spans';
 import type { Token } from './tokens';
 
@@ -60,10 +61,8 @@ const COSTS = {
   rareReading: 1.3,
   /** Decides between hapon "afternoon" and Hapon "Japan". */
   capitalisedWord: 0.4,
-  stemOfWord: 0.7,
   unknownWord: 4,
 };
-const RARE_BAND_DISTANCE = 2;
 const STEP_COSTS: Partial<Record<FormStep, number>> = {
   root: 2,
   variant: 0.3,
@@ -185,32 +184,6 @@ export async function loadVocabulary(
   };
 }
 
-/** A word that ends in -ng (tulong) is more likely itself than another word (tulo) with a linker. */
-function penalizeStems(lexemes: readonly Lexeme[]): Lexeme[] {
-  const wholeKeys = new Set(
-    lexemes
-      .filter(({ entry, steps }) => entry.frequencyBand <= 3 && !steps.includes('root'))
-      .map(({ span }) => span.key),
-  );
-  return lexemes.map((lexeme) =>
-    wholeKeys.has(`${lexeme.span.key}ng`) ? { ...lexeme, cost: lexeme.cost + COSTS.stemOfWord } : lexeme,
-  );
-}
-
-/** Of two nouns with one spelling, the far rarer one is seldom meant: bata is "child", not "bathrobe". */
-function penalizeRareHomographs(lexemes: readonly Lexeme[]): Lexeme[] {
-  const nouns = lexemes.filter(({ entry }) => entry.pos === 'noun');
-  const hasCommonRival = ({ span, entry }: Lexeme): boolean =>
-    nouns.some(
-      (rival) => rival.span === span && rival.entry.frequencyBand + RARE_BAND_DISTANCE <= entry.frequencyBand,
-    );
-  return lexemes.map((lexeme) =>
-    nouns.includes(lexeme) && hasCommonRival(lexeme)
-      ? { ...lexeme, cost: lexeme.cost + COSTS.rareReading }
-      : lexeme,
-  );
-}
-
 export function buildLattice(
   tokens: readonly Token[],
   { forms, collocations }: Lexicon,
@@ -218,10 +191,8 @@ export function buildLattice(
 ): Lattice {
   const findForms = createFormFinder(forms);
   const lexemes = spans.map((tokenSpans, index) => [
-    ...penalizeStems(
-      penalizeRareHomographs(
-        tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
-      ),
+    ...penalizeHomographs(
+      tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
     ),
     ...guessLexemes(listUnknownSpans(tokens[index], tokenSpans, findForms), findForms),
   ]);

@@ -1,5 +1,6 @@
 // What it costs to attach a modifier to the noun before it. Compare with clause-costs.ts: the cheaper site wins.
 import { CLASSIFIER_NOUNS } from '../grammar/nouns';
+import { YEARS_OF_AGE } from '../grammar/numbers';
 import { HANGGANG, KAYSA, MULA, NOONG, PARA, PER_ITEM, PER_UNIT, SA, TOWARD } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import {
@@ -82,8 +83,13 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offse
   if (phrase.head.type === 'relative') return 3;
   if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
   if (isGerund(phrase)) return 0.3;
-  if (preposition === MULA && phrase.head.type === 'amount' && hasClass(phrase, 'time', 'unit'))
-    return hasClass(phrase, 'time') && object.head.type !== 'word' ? 1.2 : 0.2;
+  if (
+    preposition === MULA &&
+    phrase.head.type === 'amount' &&
+    phrase.head.unit !== YEARS_OF_AGE &&
+    hasClass(phrase, 'time', 'unit')
+  )
+    return hasClass(object, 'time') && object.head.type !== 'word' ? 1.2 : 0.2;
   if (hasClass(phrase, 'time') && phrase.head.type !== 'word') return 2;
   if (preposition === HANGGANG && !hasClass(phrase, 'abstract', 'event', 'money', 'document')) return 2.5;
   if (preposition === TOWARD) return isAnimate(phrase) ? 1.5 : 0.4;
@@ -107,6 +113,9 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offse
       ? 0.4
       : 1.2;
   const isCircumstance = object.head.type === 'amount' || getHeadLexeme(object)?.entry.tl === 'paraan';
+  // A nationality after sa is its country, where the clause takes place.
+  if (getHeadLexeme(object)?.entry.pos === 'name' && isAnimate(object)) return 1.6;
+  if (isActionNoun(phrase) && isAnimate(object)) return 0.45;
   if (getPronoun(object) || (isCircumstance && phrase.head.type !== 'amount')) return 1.6;
   if (isProper(phrase) && !isProper(object) && !hasClass(object, 'place')) return 1.4;
   return isAbstract(phrase) && (isAbstract(object) || hasClass(object, 'body', 'substance')) ? 0.4 : 0.9;
@@ -163,6 +172,18 @@ function isClassifiedBy(phrase: NounPhrase, member: NounPhrase): boolean {
   );
 }
 
+function getAttributeCost(phrase: NounPhrase, attribute: NounPhrase): number {
+  if (phrase.head.type === 'pronoun') {
+    const namesGroup = attribute.isPlural || attribute.head.type !== 'word';
+    return namesGroup && !hasClass(attribute, 'time', 'unit') ? 0.9 : 3;
+  }
+  // In "hepe nitong gusali", nito belongs to the noun after it.
+  if (listModifiers(phrase, 'possessor').some((each) => getPronoun(each.phrase)?.attributive)) return 2;
+  const isPrice = attribute.head.type === 'amount' && hasClass(attribute, 'money');
+  if (isPrice && hasClass(phrase, 'person', 'organization')) return 2;
+  return phrase.head.type === 'grammatical' && !hasClass(phrase, 'time') ? 1.8 : 0.9;
+}
+
 /** What follows another modifier belongs to that modifier more often than to the head. */
 function getSkippedModifierCost(phrase: NounPhrase, modifier: Modifier): number {
   if (phrase.head.type === 'list' && (modifier.type === 'relative' || modifier.type === 'attribute'))
@@ -187,20 +208,9 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
     case 'relative':
       return distanceCost + getRelativeCost(phrase, modifier.clause);
     case 'attribute':
-      if (isClassifiedBy(phrase, modifier.phrase)) return 0.2;
-      if (phrase.head.type === 'grammatical' && !hasClass(phrase, 'time')) return distanceCost + 1.8;
-      if (
-        modifier.phrase.head.type === 'amount' &&
-        hasClass(modifier.phrase, 'money') &&
-        hasClass(phrase, 'person', 'organization')
-      )
-        return distanceCost + 2;
-      return (
-        distanceCost +
-        (phrase.head.type === 'pronoun' && !modifier.phrase.isPlural && modifier.phrase.head.type === 'word'
-          ? 3
-          : 0.9)
-      );
+      return isClassifiedBy(phrase, modifier.phrase)
+        ? 0.2
+        : distanceCost + getAttributeCost(phrase, modifier.phrase);
     case 'label':
       // A name labels a common noun rather than another name: probinsiya ng Tsina na Fujian.
       if (isProper(phrase) && isProper(modifier.phrase)) return distanceCost + 1.2;

@@ -27,10 +27,12 @@ import {
   createPronounPhrase,
   getHeadLexeme,
   getPronoun,
+  getSubject,
   getVerb,
   hasClass,
   hasQuestionWord,
   isGerund,
+  namesAction,
 } from './features';
 import { parseHeadlessRelative } from './headless';
 import { isSelfContained, parseList } from './lists';
@@ -163,6 +165,16 @@ function parseDescribedName(chart: Chart, position: number): Parse<NounPhrase>[]
   );
 }
 
+/** Parses an infinitive that has its own ang phrase, and so is no relative clause: (madali ang) basahin ang libro. */
+function parseInfinitivePhrase(chart: Chart, position: number): Parse<NounPhrase>[] {
+  return mapParses(
+    getToken(chart, position - 2)?.key === 'ang' ? chart.parseClause(chart, position) : [],
+    (clause) => createNounPhrase({ type: 'relative', clause }),
+    (clause) =>
+      namesAction(clause) && getVerb(clause)?.entry.voice !== 'actor' && getSubject(clause) ? 1.8 : Infinity,
+  );
+}
+
 /** Parses what a common case marker introduces. */
 export const parseMarkerObject = memoize<NounPhrase>((chart, position) => {
   const questions = chain(matchWords(chart, position, 'kung'), (next) =>
@@ -172,6 +184,7 @@ export const parseMarkerObject = memoize<NounPhrase>((chart, position) => {
     ...filterParses(parseNounPhrase(chart, position), isSelfContained),
     ...parseHeadlessRelative(chart, position),
     ...parseDescribedName(chart, position),
+    ...parseInfinitivePhrase(chart, position),
     ...mapParses(questions, (clause) => createNounPhrase({ type: 'question', clause })),
   ];
 });

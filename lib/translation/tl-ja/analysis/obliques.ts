@@ -1,12 +1,14 @@
 // sa phrases and prepositional phrases.
-import { TIMES, YEARS_OF_AGE } from '../grammar/numbers';
+import { TIMES, YEARS_OF_AGE, type Unit } from '../grammar/numbers';
 import {
   EVEN,
+  EVERY,
   HANGGANG,
   INTERVAL,
   MULA,
   NOONG,
   PER_ITEM,
+  PER_PERIOD,
   PER_UNIT,
   PREPOSITIONS,
   SA,
@@ -142,6 +144,14 @@ function parseOffset(chart: Chart, position: number): Parse<Oblique>[] {
   );
 }
 
+function createRate(unit: Unit, preposition: Preposition): Oblique {
+  return {
+    type: 'oblique',
+    preposition,
+    phrase: createNounPhrase({ type: 'amount', quantity: { digits: '1' }, unit }),
+  };
+}
+
 /** Parses a rate that other words separate from its number: tatlong litrong tubig bawat tao. */
 function parseDetachedRate(chart: Chart, position: number): Parse<Oblique>[] {
   const markers = matchWords(chart, position, 'bawat', 'kada', 'per');
@@ -152,11 +162,7 @@ function parseDetachedRate(chart: Chart, position: number): Parse<Oblique>[] {
   return [
     ...mapParses(
       parseRate(chart, position),
-      (unit): Oblique => ({
-        type: 'oblique',
-        preposition: PER_UNIT,
-        phrase: createNounPhrase({ type: 'amount', quantity: { digits: '1' }, unit }),
-      }),
+      (unit) => createRate(unit, PER_UNIT),
       (unit) => (unit.semanticClass === 'time' ? 1 : 0),
     ),
     ...chain(markers, (next) =>
@@ -167,6 +173,26 @@ function parseDetachedRate(chart: Chart, position: number): Parse<Oblique>[] {
       ),
     ),
   ];
+}
+
+/** After a number of times, "sa isang linggo" is per week and not next week: tatlong beses akong naglalaba sa isang linggo. */
+function parseDetachedPeriod(chart: Chart, position: number): Parse<Oblique>[] {
+  const isCounted =
+    matchWords(chart, position, 'sa isang').length > 0 &&
+    chart.tokens.slice(0, position / 2).some(({ key }) => key === 'beses');
+  return mapParses(isCounted ? parseRate(chart, position) : [], (unit) => createRate(unit, PER_PERIOD), 0.2);
+}
+
+/** The preposition tells what an amount counts: years of age, or for tuwing and an ordinal, the interval. */
+function interpretAmount(phrase: NounPhrase, preposition: Preposition): NounPhrase {
+  const { head } = phrase;
+  if (head.type !== 'amount') return phrase;
+  if (preposition.isAge) return { ...phrase, head: { ...head, unit: YEARS_OF_AGE } };
+  const isInterval =
+    preposition === EVERY && head.quantity.isOrdinal && /^(か月|週間|時間)=/.test(head.unit?.counter ?? '');
+  return isInterval && phrase.modifiers.length === 0
+    ? { ...phrase, head: { ...head, quantity: { digits: head.quantity.digits } } }
+    : phrase;
 }
 
 /** Parses a sa phrase or a preposition with its object. */
@@ -180,14 +206,12 @@ export const parseOblique: (chart: Chart, position: number) => readonly Parse<Ob
     ...parseOffset(chart, position),
     ...parseInterval(chart, position),
     ...parseDetachedRate(chart, position),
+    ...parseDetachedPeriod(chart, position),
     ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
       mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
         type: 'oblique',
         preposition: rule,
-        phrase:
-          rule.isAge && phrase.head.type === 'amount'
-            ? { ...phrase, head: { ...phrase.head, unit: YEARS_OF_AGE } }
-            : phrase,
+        phrase: interpretAmount(phrase, rule),
       })),
     ),
   ],

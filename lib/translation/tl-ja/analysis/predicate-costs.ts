@@ -1,4 +1,5 @@
 // What it costs for a predicate to follow its opening, and for a clause to end.
+import { PREDICATIVE_HOMOGRAPHS } from '../grammar/function-words';
 import { COMPLETION } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { getSubjectCost } from './argument-costs';
@@ -19,12 +20,22 @@ import {
 import type { PredicateParse } from './predicates';
 import type { Clause, NounPhrase } from './tree';
 
+function isPredicativeHomograph({ head, modifiers }: NounPhrase): boolean {
+  const key =
+    head.type === 'word' ? head.lexeme.span.key : head.type === 'grammatical' ? head.noun.span.key : '';
+  return (
+    PREDICATIVE_HOMOGRAPHS.has(key) &&
+    modifiers.every(({ type }) => type === 'possessor' || type === 'oblique')
+  );
+}
+
 /** Returns what it costs for `predicate` to follow `opening`. */
 export function getPredicateCost(opening: Opening, { predicate, subject }: PredicateParse): number {
   if (subject && getSubject(opening)) return Infinity;
   const modals = listDependents(opening, 'modal')
     .map(({ modal }) => modal.rule)
     .filter((modal) => !modal.isEvidential);
+  const lacksExperiencer = listArguments(opening, 'ng').length === 0;
   const agents = listArguments(opening, 'ng').filter((argument) => !argument.isExperiencer);
   if (predicate.type === 'verb') {
     const aspect = getAspect(predicate.lexeme);
@@ -41,8 +52,13 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
     const isGoverned =
       modals.length > 0 ||
       listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
+    // With no linker and nobody who can, kaya is "so".
+    const isConjunction = listDependents(opening, 'modal').some(
+      ({ modal }) => modal.span.text.toLowerCase() === 'kaya' && modal.span.end % 2 === 0,
+    );
     return (
       topicCost +
+      (isConjunction && lacksExperiencer ? 2 : 0) +
       (isGoverned && aspect === 'future' ? 0.6 : 0) +
       (isMismatched ? 1 : 0) +
       (hasStrayAgent ? 1.5 : 0)
@@ -50,7 +66,7 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
   }
   if (predicate.type === 'modal') return 0;
   const isProhibition = listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
-  const openingSubject = getSubject(opening);
+  const openingSubject = subject ?? getSubject(opening);
   const subjectCost = openingSubject
     ? getSubjectCost({ predicate, dependents: [], enclitics: [] }, openingSubject)
     : 0;
@@ -63,7 +79,12 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
     subjectCost +
     (isGraded && predicate.type === 'nominal' && predicate.phrase.head.type === 'word' ? 1.2 : 0) +
     agents.length * agentCost +
-    (modals.some((modal) => modal.hasExperiencer) ? 4 : modals.length) +
+    (lacksExperiencer && predicate.type === 'existential'
+      ? 0.8
+      : modals.some((modal) => modal.hasExperiencer)
+        ? 4
+        : modals.length) +
+    (predicate.type === 'nominal' && isPredicativeHomograph(predicate.phrase) ? 2 : 0) +
     (isProhibition ? 1.5 : 0)
   );
 }

@@ -32,9 +32,11 @@ import type { Clause, Head, Match, Modifier, NounPhrase } from './tree';
 
 type Prefix = Omit<NounPhrase, 'head'>;
 
-/** Adverbs that can also modify a noun: muling pagbabalik, kapwa mga bata at matatanda. */
-const ADVERBIAL_DETERMINERS = createTable<Determiner>({
+const BELOVED: Determiner = { ja: '愛する=あいする' };
+/** Other words that act as determiners: muling pagbabalik, kapwa mga bata at matatanda. */
+const SECONDARY_DETERMINERS = createTable<Determiner>({
   'gaano karami|gaano kadami': { ja: 'どのくらい の', floated: 'どのくらい', isQuestion: true },
+  mahal: BELOVED,
   muli: { ja: '再度=さいど の' },
   kapwa: { ja: '', isComplete: true },
 });
@@ -62,7 +64,12 @@ function linkModifier(chart: Chart, position: number, prefix: Prefix, omissionCo
   const pronouns = skip(matchTable(chart, position, PRONOUNS), (next) => matchLinker(chart, next));
   const getPronounCost = ({ rule }: Match<PronounForm>): number => {
     if (rule.case === 'ng') return 0.3;
-    return rule.case === 'sa' || prefix.displacedSubject ? Infinity : rule.pronoun.person ? 0 : 0.3;
+    if (rule.case === 'sa' || prefix.displacedSubject) return Infinity;
+    // In "kanino itong payong", ito belongs to the noun.
+    const followsQuestionWord = prefix.modifiers.some(
+      (each) => each.type === 'determiner' && each.determiner.rule.isQuestion,
+    );
+    return rule.pronoun.person ? 0 : followsQuestionWord ? 1.5 : 0.3;
   };
   return [
     ...mapParses(matchOptionalLinker(chart, position, omissionCost), () => prefix),
@@ -149,7 +156,7 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
     ...mapParses(
       skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) =>
         // These pronouns end in a vowel or n, so a separate na is never their linker.
-        next % 2 === 1 ? matchLinker(chart, next) : succeed(null, next, 3),
+        next % 2 === 1 ? matchLinker(chart, next) : succeed(null, next, next === position + 2 ? 3 : Infinity),
       ),
       ({ rule }) => addModifier(prefix, { type: 'possessor', phrase: createPronounPhrase(rule) }),
     ),
@@ -161,8 +168,8 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
     ...chain(
       [
         ...matchTable(chart, position, DETERMINERS),
-        ...addCost(matchTable(chart, position, ADVERBIAL_DETERMINERS), ({ rule }) =>
-          rule.isQuestion ? 0 : 1,
+        ...addCost(matchTable(chart, position, SECONDARY_DETERMINERS), ({ rule }) =>
+          rule.isQuestion || rule === BELOVED ? 0 : 1,
         ),
       ],
       (next, determiner) => {
@@ -204,13 +211,22 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
 
 function getHeadCost(prefix: Prefix, head: Head): number {
   const [lastModifier] = prefix.modifiers.slice(-1);
+  const isBeloved = prefix.modifiers.some(
+    (each) => each.type === 'determiner' && each.determiner.rule === BELOVED,
+  );
+  // Before anything but a person, mahal is "expensive".
+  if (isBeloved && !hasClass(createNounPhrase(head), 'person')) return Infinity;
   if (lastModifier?.type === 'compound') return isForeign(head) || head.type === 'amount' ? 0 : 1.5;
   if (prefix.isPlural && head.type === 'word' && head.lexeme.entry.semanticClass === 'language') return 1;
   if (lastModifier?.type === 'relative' && ['amount', 'list', 'clock'].includes(head.type)) return 1;
   return lastModifier && head.type === 'grammatical' && head.noun.rule.isAdverbial ? 3 : 0;
 }
 
-function getHeadlessCost(head: Head, lastModifier: Modifier | undefined): number {
+function getHeadlessCost(head: Head, { modifiers, displacedSubject }: Prefix): number {
+  const lastModifier = modifiers[modifiers.length - 1];
+  if (lastModifier?.type === 'determiner' && lastModifier.determiner.rule === BELOVED) return Infinity;
+  // "May nararamdaman akong kakaiba" needs a head after its pronoun.
+  if (displacedSubject && head.type === 'relative' && head.clause.predicate.type === 'adjective') return 0.3;
   if (lastModifier?.type !== 'relative' && lastModifier?.type !== 'quantity') return 0.3;
   // In "isa sa mga problema", the number itself is the head.
   return head.type === 'relative' && head.clause.predicate.type === 'oblique' ? Infinity : 1.5;
@@ -238,7 +254,7 @@ export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
       ...mapParses(
         allowsHeadless ? parseHeadlessRelative(chart, next) : [],
         ({ head }) => ({ ...prefix, head }),
-        ({ head }) => getHeadlessCost(head, lastModifier),
+        ({ head }) => getHeadlessCost(head, prefix),
       ),
     ];
   });

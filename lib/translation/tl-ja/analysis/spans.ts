@@ -24,6 +24,7 @@ export interface Span {
 const MAX_SPAN_TOKEN_COUNT = 6;
 /** A table or dictionary key that contains its enclitic (isa pa) is preferred to the word without it. */
 const FIXED_PHRASE_COST = -0.1;
+const COMPOUND_VARIANT_COST = 0.3;
 const MIN_STEM_LENGTH = 2;
 /** ng is often written for nang, which is na and a linker: wala ng pera. */
 const MISSPELLED_NANG_COST = 3;
@@ -53,6 +54,27 @@ function addRepetitionReadings(span: Span): Span[] {
   if (emphasized) return [span, { ...span, key: emphasized, isRepeated: true }];
   // Chat omits the hyphen of a doubled word: sabay sabay.
   return /^(\S{3,}) \1$/.test(span.key) ? [{ ...span, key: span.key.replace(' ', '-') }] : [span];
+}
+
+/** How a compound in a sentence may differ from its key in the lexicon. */
+const COMPOUND_VARIANTS: readonly [RegExp, string][] = [
+  [/ (ng|sa) mga /, ' $1 '],
+  [/kompanya/, 'kumpanya'],
+  [/sy(?=a|on)/, 'siy'],
+  [/\Bsiy(?=a|on)/, 'sy'],
+  [/s ' /, "s' "],
+];
+
+function addCompoundVariants(span: Span): Span[] {
+  if (span.firstTokenIndex === span.lastTokenIndex) return [span];
+  const variants = COMPOUND_VARIANTS.filter(([pattern]) => pattern.test(span.key)).map(
+    ([pattern, replacement]) => ({
+      ...span,
+      key: span.key.replace(pattern, replacement),
+      cost: span.cost + COMPOUND_VARIANT_COST,
+    }),
+  );
+  return [span, ...variants];
 }
 
 /** Lists the spans of exactly `spanTokens`: whole, without the last linker, and with enclitics in the key (isa pa). */
@@ -101,6 +123,7 @@ export function listSpans(tokens: readonly Token[]): Span[][] {
     return followingTokens
       .slice(0, commaIndex < 0 ? undefined : commaIndex)
       .flatMap((last, index) => listReadings(followingTokens.slice(0, index + 1), last, firstTokenIndex))
+      .flatMap(addCompoundVariants)
       .flatMap((span) => absorbEnclitics(span, tokens));
   });
 }

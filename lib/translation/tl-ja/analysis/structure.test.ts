@@ -14,6 +14,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['last year on a noun', 'Malaki ang buwis ko noong isang taon.', '去年'],
     ['sinuman with a relative clause', 'Ang sinumang umuwi ay magbabayad.', '帰った人'],
     ['a name after its description', 'Umuwi ang kumain na si Mori.', '食べたMori'],
+    ['mahal before a person', 'Umuwi ang mahal kong kapatid.', '愛する'],
     ['a negated gerund', 'Masakit ang hindi pagkain ng tinapay.', 'パンを食べないこと'],
     ['a relative clause with siyang', 'Umuwi ang guro na siyang bumili ng libro.', '本を買った先生'],
   ],
@@ -30,6 +31,9 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ],
     ['a concession with man', 'Umulan man, pupunta ako.', '雨が降っても'],
     ['a concession with a question word', 'Kahit anong kainin ko, masakit ang ulo ko.', '何を食べても'],
+    ['a wish after ang and ay', 'Ang gusto ko ay umuwi.', '帰りたい'],
+    ['a cause with kaka-', 'Pagod ako kakatakbo.', '走ったせいで'],
+    ['parang before a verb', 'Parang uulan, umuwi ka na.', '降るようです'],
     ['a reason after kaya and ay', 'Kaya ako umuwi ay dahil umulan.', '雨が降ったので'],
   ],
   negation: [

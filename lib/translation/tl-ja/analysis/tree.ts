@@ -44,8 +44,8 @@ export interface ClockTime {
   period?: Notation;
   /** How long before the hour: menos diyes. */
   minutesBefore?: number;
-  /** Whether the time is a little later: pasado alas-tres. */
-  isJustAfter?: boolean;
+  /** Follows an inexact time: 過ぎ for pasado alas-tres. */
+  qualifier?: Notation;
 }
 
 export type Head =

@@ -108,7 +108,7 @@ export function translateDate(date: CalendarDate): Phrase {
   );
 }
 
-export function translateClockTime({ hour, minute, period, minutesBefore, isJustAfter }: ClockTime): Phrase {
+export function translateClockTime({ hour, minute, period, minutesBefore, qualifier }: ClockTime): Phrase {
   const minutes = minute === 30 ? '半=はん' : countWith(String(minute), '分=ふん');
   return join(
     period,
@@ -118,6 +118,6 @@ export function translateClockTime({ hour, minute, period, minutesBefore, isJust
     minutesBefore === undefined
       ? undefined
       : join('の', countWith(String(minutesBefore), '分=ふん'), '前=まえ'),
-    isJustAfter ? '過ぎ=すぎ' : undefined,
+    qualifier,
   );
 }

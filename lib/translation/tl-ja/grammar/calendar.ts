@@ -52,3 +52,9 @@ export const JAPANESE_ERAS = createTable<Notation>({
   heisei: '平成=へいせい',
   showa: '昭和=しょうわ',
 });
+
+/** Words before a clock time that make it inexact. */
+export const TIME_QUALIFIERS = createTable<Notation>({
+  'pasado|lampas|lagpas': '過ぎ=すぎ',
+  'mga|bandang|dakong|around': 'ごろ',
+});

@@ -84,6 +84,13 @@ export const ON_DOING: Conjunction = {
   isPunctual: true,
 };
 
+export const WITHOUT: Conjunction = {
+  form: 'nonPast',
+  suffix: 'で',
+  takesInfinitive: true,
+  isPunctual: true,
+};
+
 export const SUBORDINATORS = createTable<Conjunction>({
   'kung|kung sakali|sakali|kung sakaling|sakaling|if': IF,
   'kapag|kapagka|oras na|sa oras na|sa sandaling': {
@@ -111,7 +118,7 @@ export const SUBORDINATORS = createTable<Conjunction>({
   'sa halip na|imbes na|imbis na': { form: 'nonPast', suffix: '代わり=かわり に 、', takesInfinitive: true },
   'kaysa|kaysa sa|kesa': { form: 'nonPast', suffix: 'より', takesInfinitive: true },
   'na parang|na para bang|na tila': { form: 'attributive', suffix: 'よう に' },
-  'nang hindi|ng hindi': { form: 'nonPast', suffix: 'で', takesInfinitive: true, isPunctual: true },
+  'nang hindi|ng hindi': WITHOUT,
   'tulad ng|gaya ng': { form: 'attributive', suffix: 'よう に 、', cost: 2 },
 });
 

@@ -61,9 +61,12 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
 ]);
 
 /** Words whose linked form is far more often that of another word: taong is tao, not taon. */
-export const RARELY_LINKED_WORDS = createWordSet('taon unan yun');
+export const RARELY_LINKED_WORDS = createWordSet('taon unan yun pulo');
 
 /** Nouns that are always a part or a measure of something. */
 export const RELATIONAL_NOUNS = createWordSet(
   'loob labas ibabaw ilalim tabi gilid harap harapan likod likuran gitna itaas ibaba dulo paligid tapat pagitan bahagi lugar sentro hilaga timog silangan kanluran dami bilang uri antas haba laki',
 );
+
+/** Words that are adjectives or verbs as a predicate, and nouns only after a marker: puno ng tubig, bagay sa iyo. */
+export const PREDICATIVE_HOMOGRAPHS = createWordSet('bagay puno kita iba');

@@ -42,6 +42,7 @@ export const TRANSITION: Preposition = { cases: ['bare'], adverbial: 'に', attr
 /** Stands in for sa between a part and its whole: tatlo sa sampu. */
 export const OUT_OF: Preposition = { cases: ['sa'], adverbial: 'の うち', attributive: 'の うち' };
 export const PER_UNIT: Preposition = { cases: ['bare'], adverbial: 'あたり', attributive: 'あたり' };
+export const PER_PERIOD: Preposition = { cases: ['bare'], adverbial: 'に', attributive: 'あたり の' };
 export const PER_ITEM: Preposition = { cases: ['bare'], adverbial: 'ごと に', attributive: 'ごと の' };
 export const RATHER_THAN: Preposition = {
   cases: ['sa', 'ang', 'ng', 'bare'],

@@ -1,0 +1,49 @@
+// Extra costs for the less likely readings of a spelling, which only its other readings reveal.
+import type { Lexeme } from './lexemes';
+
+const COMMON_BAND = 3;
+const RARE_BAND_DISTANCE = 2;
+
+interface HomographRule {
+  cost: number;
+  isUnlikely: (lexeme: Lexeme, rival: Lexeme) => boolean;
+}
+
+const RULES: readonly HomographRule[] = [
+  // A word that ends in -ng (tulong) is more likely itself than another word (tulo) with a linker.
+  {
+    cost: 0.7,
+    isUnlikely: ({ span }, rival) =>
+      rival.span.key === `${span.key}ng` &&
+      rival.entry.frequencyBand <= COMMON_BAND &&
+      !rival.steps.includes('root'),
+  },
+  // Of two nouns, the far rarer one is seldom meant: bata is "child", not "bathrobe".
+  {
+    cost: 1.3,
+    isUnlikely: ({ span, entry }, rival) =>
+      rival.span === span &&
+      entry.pos === 'noun' &&
+      rival.entry.pos === 'noun' &&
+      rival.entry.frequencyBand + RARE_BAND_DISTANCE <= entry.frequencyBand,
+  },
+  // Inside a sentence, a capital selects the name: sa Hapon is "in Japan", not "in the afternoon".
+  {
+    cost: 1.3,
+    isUnlikely: ({ span, entry }, rival) =>
+      rival.span === span &&
+      entry.pos === 'noun' &&
+      entry.semanticClass === 'time' &&
+      rival.entry.pos === 'name' &&
+      span.firstTokenIndex > 0 &&
+      /^[A-Z]/.test(span.text),
+  },
+];
+
+/** Adds the cost of each rule that applies to one of `lexemes`, which all start at one token. */
+export function penalizeHomographs(lexemes: readonly Lexeme[]): Lexeme[] {
+  return lexemes.map((lexeme) => {
+    const rules = RULES.filter(({ isUnlikely }) => lexemes.some((rival) => isUnlikely(lexeme, rival)));
+    return { ...lexeme, cost: rules.reduce((sum, { cost }) => sum + cost, lexeme.cost) };
+  });
+}
