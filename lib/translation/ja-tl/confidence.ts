@@ -1,16 +1,21 @@
 import { LINKS } from './grammar/links';
-import type { Lexicon } from './lexicon';
-import { isAnimatePhrase } from './semantics';
+import { MODALS } from './grammar/modals';
+import { hasFlag, type Lexicon } from './lexicon';
+import { hasClass, isAnimatePhrase } from './semantics';
 import { selectSense } from './transfer/collocations';
 import {
   findSuffix,
   getHeadLexeme,
   getHeadWord,
   hasArgument,
+  hasFeature,
+  hasModal,
   hasParticle,
   isPlainTopic,
   isTemporal,
   type Phrase,
+  type Predicate,
+  type Word,
 } from './tree';
 
 /** Beyond these sizes the dependencies of a sentence are often wrong. */
@@ -23,6 +28,8 @@ const POLYSEMOUS_VERBS =
 
 /** Nouns that are part of a grammatical construction, so that one left as a word shows an uncovered construction. */
 const FORMAL_NOUNS = /^(わけ|はず|まま|よう|限り|つもり|ため|とおり|次第|ふう|度|間|際)$/;
+
+const SPEAKER_PRONOUN = /\ba?ko(?:ng)?\b/i;
 
 /** Evidence that the translation of `phrase` may be wrong. */
 type DoubtCheck = (phrase: Phrase, collocations: Lexicon) => boolean;
@@ -136,5 +143,45 @@ export function isApproximate(phrases: Phrase[], reshapedPhrases: Phrase[], coll
     verbCount > MAX_RELIABLE_VERB_COUNT ||
     phrases.length > MAX_RELIABLE_PHRASE_COUNT ||
     reshapedPhrases.some((phrase) => DOUBT_CHECKS.some((check) => check(phrase, collocations)))
+  );
+}
+
+function namesSpeaker({ lexemes: [lexeme] }: Word): boolean {
+  return lexeme.tl === 'ako' || (hasFlag(lexeme, 'owned') && hasClass(lexeme, 'person'));
+}
+
+/** Questions, wishes and reports of what happened show by their form whom they concern. */
+function indicatesSubject(predicate: Predicate): boolean {
+  const isReport =
+    predicate.isPolite && predicate.layers.some(({ isPast, isProgressive }) => isPast || isProgressive);
+  return (
+    isReport ||
+    predicate.isQuestion ||
+    predicate.isExplanatory === true ||
+    hasFeature(predicate, 'humble') ||
+    hasModal(predicate, MODALS.desire, MODALS.intention, MODALS.wishOfOther)
+  );
+}
+
+/** Conditions, requests and potentials are the forms of rules and instructions. */
+function isInstructive({ link, predicate }: Phrase): boolean {
+  return (
+    link?.type === 'adverbial' ||
+    (predicate !== null && (predicate.mood === 'request' || hasFeature(predicate, 'potential')))
+  );
+}
+
+/**
+ * Whether `translation` says "I" for a polite instruction that names nobody. At a counter or a clinic such a
+ * sentence is as often about the listener: 手術の後は歩けません.
+ */
+export function hasGuessedSpeaker(phrases: Phrase[], translation: string): boolean {
+  const predicates = phrases.flatMap(({ predicate }) => predicate ?? []);
+  return (
+    SPEAKER_PRONOUN.test(translation) &&
+    predicates.some(({ isPolite, mood }) => isPolite || mood === 'request') &&
+    phrases.some(isInstructive) &&
+    !predicates.some(indicatesSubject) &&
+    !phrases.some(({ words }) => words.some(namesSpeaker))
   );
 }

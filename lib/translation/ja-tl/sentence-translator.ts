@@ -9,7 +9,7 @@ import type { Gloss } from '../types';
 import { analyzeSentences, listPhrases, listRestructuredPhrases } from './analysis/sentences';
 import { prepareTokens } from './analysis/source-tokens';
 import { listWordKeys } from './analysis/word-keys';
-import { isApproximate } from './confidence';
+import { hasGuessedSpeaker, isApproximate } from './confidence';
 import { generateSentences } from './generation/sentence';
 import { capitalize, fillTemplate } from './generation/text';
 import type { Lexicon, LexiconStore } from './lexicon';
@@ -111,7 +111,9 @@ export async function createSentenceTranslator(stores: JapaneseStores): Promise<
       text: containsJapanese(source) ? capitalize(generatedText) : source.normalize('NFKC'),
       reading: analysis.reading,
       glosses: listGlosses(analysis),
-      isApproximate: patternText === null && analysis.isApproximate,
+      isApproximate:
+        patternText === null &&
+        (analysis.isApproximate || hasGuessedSpeaker(analysis.phrases, generatedText)),
     };
   };
 }

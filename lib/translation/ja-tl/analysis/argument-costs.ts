@@ -29,6 +29,7 @@ import { takesPartner } from './list-items';
 const DATIVE_ADJECTIVES =
   /^(近い|必要|いい|良い|悪い|強い|弱い|詳しい|便利|有害|有効|最適|不可欠|重要|十分|ふさわしい|優しい|やさしい|ない|適切|特有)$/;
 
+const DOCUMENT_VERBS = /書|記|載|ある|貼|添|押|同封|必要|含|示|定め|基づ|登録|入/;
 const DATIVE_VERBS = /^(借りる|貸す|もらう|あげる|渡す|送る|頼む|教わる|習う|預ける|払う|返す)$/;
 
 /** Whether the adjective `head` takes an argument with the particle of `dependent`: 駅に近い, 私より若い. */
@@ -84,6 +85,17 @@ function hasDativeAgent(phrase: Phrase | undefined): boolean {
 }
 
 export const ARGUMENT_PENALTIES: Penalty[] = [
+  // The form is where one writes in 用紙に飲んでいる薬を書く.
+  [
+    3,
+    ({ dependent, head, following }) =>
+      isRelative(head) &&
+      hasParticle(dependent, 'に') &&
+      hasClass(getHeadLexeme(dependent), 'document') &&
+      !!following &&
+      hasParticle(following, 'を', 'の') &&
+      !DOCUMENT_VERBS.test(getHeadWord(head).lemma),
+  ],
   // The car also performs the main verb of 車が止まらずに走る.
   [
     3,

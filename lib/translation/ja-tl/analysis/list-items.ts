@@ -55,7 +55,10 @@ export const LIST_ITEM_PENALTIES: Penalty[] = [
   [
     8,
     ({ dependent, previous, head }) =>
-      hasParticle(dependent, '、') && previous?.category === 'determiner' && hasParticle(head, 'が', 'を'),
+      hasParticle(dependent, '、') &&
+      previous?.category === 'determiner' &&
+      (hasParticle(head, 'が', 'を') ||
+        getHeadLexeme(dependent).semanticClass !== getHeadLexeme(head).semanticClass),
   ],
   // In それ、どこで買ったの the comma follows a topic.
   [

@@ -53,6 +53,16 @@ function createWord({ surface, lemma, tokens, lastToken }: Span, lexemes: Word['
 }
 
 function readValue(tokens: SourceToken[], start: number): Word | null {
+  // The 日 of 休みの日に3時間 is a noun with a modifier, and starts no rate.
+  const isModified =
+    /^(?:の|た|ない)$/.test(tokens[start - 1]?.key ?? '') ||
+    /^(連体詞|動詞)/.test(tokens[start - 1]?.pos ?? '');
+  if (
+    isModified &&
+    /^(日|年|月|週|時間)$/.test(tokens[start]?.surface ?? '') &&
+    tokens[start + 1]?.key === 'に'
+  )
+    return null;
   const candidates = tokens.slice(start, start + MAX_VALUE_TOKEN_COUNT);
   const text = candidates.map((token) => token.surface).join('');
   for (const { length, lexeme } of parseValues(text)) {
