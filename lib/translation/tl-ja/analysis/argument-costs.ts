@@ -30,6 +30,9 @@ function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, n
     listDependents(clause, 'modal').some(({ modal }) => modal.rule.hasExperiencer) &&
     !listArguments(clause, 'ng').some((each) => each.isExperiencer);
   if (ngCount > 0) return awaitsExperiencer && ngCount === 1 ? 0.6 : 2;
+  // After kami or sila, a person is one of them: nag-usap kami ng guro.
+  if (getPronoun(getSubject(clause))?.member && hasClass(phrase, 'person') && verb.entry.affixClass === 'mag')
+    return 0.8;
   const followsSubject = listArguments(clause, 'ang').some(
     (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',
   );
@@ -141,7 +144,7 @@ function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
   const noun = findLastNoun(last.phrase);
   const isPlace =
     hasClass(phrase, 'place', 'organization') || (phrase.head.type === 'name' && !phrase.head.isPersonal);
-  if (isPlace && !isAnimate(noun)) return 1;
+  if (isPlace && (!isAnimate(noun) || last.type === 'oblique')) return 1;
   if (noun.head.type !== 'word') return 0;
   if (isRelational(noun) && listModifiers(noun, 'possessor').length === 0) return 1.5;
   if (isAnimate(noun)) return last.type === 'oblique' && isAnimate(phrase) ? 0.8 : 0;

@@ -85,7 +85,7 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
   // An i- verb moves its subject to or from somewhere.
   const isEndpoint =
     oblique.preposition === SA && !hasClass(oblique.phrase, 'body') && !isRelational(oblique.phrase);
-  if (similarCount === 0 && isEndpoint && getVerb(clause)?.entry.affixClass === 'i') return 0.38;
+  if (similarCount === 0 && isEndpoint && getVerb(clause)?.entry.affixClass === 'i') return 0.3;
   const baseCost =
     isGoverned || predicate.type === 'verb' || predicate.type === 'existential' || isAdjacent ? 0.5 : 0.95;
   return (
@@ -118,6 +118,10 @@ function getComplementCost(clause: Clause, complement: Clause): number {
   if (followsNoun && isDenial && !getSubject(complement)) return 1.5;
   const [first] = complement.dependents;
   if (first?.type === 'oblique' && first.isSetOff && isAnimate(first.phrase)) return 2;
+  // In "itong ginagawa ko", the demonstrative and the verb are one phrase.
+  const followsDemonstrative = getPronoun(getSubject(clause))?.attributive !== undefined;
+  const hasGap = !getSubject(complement) && !isInfinitiveClause(complement) && hasPersonalPronoun(complement);
+  if (followsDemonstrative && hasGap) return 2.5;
   if (isQuoting(verb))
     return getSubject(clause) && !getPronoun(getSubject(clause))
       ? verb?.entry.voice === 'actor'
@@ -152,7 +156,7 @@ function getComplementCost(clause: Clause, complement: Clause): number {
   const isAccompaniment =
     complement.predicate.type === 'nominal' && getPronoun(getSubject(complement)) !== undefined;
   // The complement stands in for a missing object or subject.
-  const lacksSubject = !getSubject(clause) && !followsNoun;
+  const lacksSubject = verb.entry.voice !== 'actor' && !getSubject(clause) && !followsNoun;
   return (lacksObject || lacksSubject) && getSubject(complement) && !isAccompaniment ? 0.7 : 1.4;
 }
 
@@ -174,7 +178,14 @@ function getCoordinateCost(clause: Clause, { conjunction, clause: next }: Linked
   if (conjunction !== AND && conjunction !== OR) return 0.3;
   if (isLoneNoun(next) || isLoneNoun(clause)) return 3;
   // After an object, a lone infinitive that is also a noun is a second object: baon at inumin.
-  if (next.dependents.length === 0 && getVerb(next) && listArguments(clause, 'ng').length > 0) return 1.2;
+  if (
+    next.dependents.length === 0 &&
+    getVerb(next)?.entry.voice === 'object' &&
+    listArguments(clause, 'ng').length > 0
+  )
+    return 1.2;
+  // A second adjective belongs with the one that stands for a noun: kumain ng mamantika at maanghang.
+  if (next.predicate.type === 'adjective' && !getSubject(next) && followsBareRelative(clause)) return 2;
   const [verb, nextVerb] = [getVerb(clause), getVerb(next)];
   const isParallel =
     verb && nextVerb

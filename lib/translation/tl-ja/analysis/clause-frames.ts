@@ -2,19 +2,35 @@
 import type { Conjunction } from '../grammar/conjunctions';
 import { SOMEONE, SOMETHING } from '../grammar/nouns';
 import { AMONG } from '../grammar/prepositions';
+import { createWordSet } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
-import { chain, mapParses, matchWords, skip, succeed, type Chart, type Parse } from './chart';
+import {
+  chain,
+  filterParses,
+  mapParses,
+  matchLexemes,
+  matchLinker,
+  matchWords,
+  skip,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
 import {
   addDependents,
   createNounPhrase,
   getVerb,
   isAnimate,
+  isInfinitiveClause,
   listArguments,
   listDependents,
 } from './features';
 import { parseCase } from './noun-phrase';
-import type { Clause, Dependent } from './tree';
+import type { Clause, Dependent, NounPhrase } from './tree';
 
+const AIM_NOUNS = createWordSet(
+  'pangarap layunin hangarin ugali kostumbre tungkulin responsibilidad pananagutan obligasyon',
+);
 const DISCLAIMER: Conjunction = { form: 'attributive', suffix: 'わけ で は ありません が 、' };
 
 /** Parses "Wala ni isa (sa amin) ang may sakit": none of them is so. */
@@ -88,9 +104,36 @@ function parseDesireCleft(chart: Chart, position: number): Parse<Clause>[] {
   );
 }
 
+/** Parses "Pangarap kong maging doktor" as "ang pangarap ko ay maging doktor". */
+function parseAim(chart: Chart, position: number): Parse<Clause>[] {
+  const nouns = matchLexemes(chart, position, ({ entry }) => entry.pos === 'noun' && AIM_NOUNS.has(entry.tl));
+  return chain(nouns, (next, lexeme) =>
+    chain(
+      skip(parseCase(chart, next, 'ng'), (end) => matchLinker(chart, end)),
+      (clausePosition, owner) =>
+        mapParses(
+          filterParses(chart.parseClause(chart, clausePosition), isInfinitiveClause),
+          (clause): Clause => {
+            const phrase: NounPhrase = {
+              head: { type: 'word', lexeme },
+              modifiers: [{ type: 'possessor', phrase: owner }],
+            };
+            return {
+              predicate: { type: 'nominal', phrase: createNounPhrase({ type: 'statement', clause }) },
+              dependents: [{ type: 'argument', case: 'ang', phrase, isTopic: true }],
+              enclitics: [],
+            };
+          },
+          0.5,
+        ),
+    ),
+  );
+}
+
 export function parseFramedClause(chart: Chart, position: number): Parse<Clause>[] {
   return [
     ...parseNotOne(chart, position),
+    ...parseAim(chart, position),
     ...parseReasonCleft(chart, position),
     ...parseDesireCleft(chart, position),
     ...parseDisclaimer(chart, position),

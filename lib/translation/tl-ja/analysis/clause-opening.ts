@@ -4,7 +4,7 @@ import { HOSTING_CONJUNCTIONS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS, REQUEST_WORDS } from '../grammar/modals';
 import { NOT_EVEN } from '../grammar/prepositions';
 import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
-import { parseAdjunct } from './adjuncts';
+import { isAdjective, parseAdjunct } from './adjuncts';
 import {
   addCost,
   chain,
@@ -35,6 +35,7 @@ import {
   listArguments,
   listDependents,
 } from './features';
+import type { Lexeme } from './lexemes';
 import { isSelfContained } from './lists';
 import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import type { Argument, Dependent, NounPhrase } from './tree';
@@ -94,7 +95,7 @@ const parseTopic = memoize<Dependent>((chart, position) => {
   return mapParses(
     [
       ...skip([...markedTopics, ...bareTopics], (next) => matchAy(chart, next)),
-      ...skip(markedTopics, (next) => addCost(matchComma(chart, next), isExclamation ? 3 : 1.2)),
+      ...skip(markedTopics, (next) => addCost(matchComma(chart, next), isExclamation ? 4 : 1.2)),
       // Chat omits ay: ang anak ko may lagnat.
       ...addCost(markedTopics, (phrase) => (phrase.head.type === 'pronoun' || isExclamation ? 4.5 : 3.5)),
       ...addCost(position === 0 ? bareTopics : [], (phrase) =>
@@ -114,6 +115,16 @@ function parseScalarPhrase(chart: Chart, position: number): Parse<Dependent>[] {
     ),
     (phrase) => ({ type: 'oblique', preposition: NOT_EVEN, phrase }),
   );
+}
+
+/** Parses an adjective that describes the verb after a modal or before its agent: kailangang personal na pumunta, maingat niyang binuksan. */
+function parseMannerAdjective(chart: Chart, position: number, hasModal: boolean): Parse<Lexeme>[] {
+  return matchLexemes(chart, position, isAdjective).filter(({ end }) => {
+    const hostsAgent = matchTable(chart, end, PRONOUNS).some(
+      (pronoun) => pronoun.node.rule.case === 'ng' && pronoun.end % 2 === 1,
+    );
+    return hostsAgent || (hasModal && matchLinker(chart, end).length > 0);
+  });
 }
 
 /** "Mas mabuti kung …" advises what follows, where kung would otherwise start a condition. */
@@ -198,6 +209,11 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
       ({ case: phraseCase, phrase }) =>
         add(true, { type: 'argument', case: phraseCase === 'ng' ? 'ng' : 'ang', phrase }),
       0.3,
+    ),
+    ...mapParses(
+      parseMannerAdjective(chart, position, hasModal),
+      (lexeme) => add(true, { type: 'manner', lexeme }),
+      1.3,
     ),
     // After a topic, siyang only points back to it: ang guro ay siyang nagbayad.
     ...mapParses(getSubject(opening) && !opening.isHost ? matchWords(chart, position, 'siyang') : [], () =>

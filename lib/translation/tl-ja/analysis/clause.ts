@@ -91,7 +91,7 @@ function isOwnedNoun(phrase: NounPhrase): boolean {
 function getLinkedAdjunctCost(adjunct: Dependent): number {
   if (adjunct.type === 'adverb' || adjunct.type === 'manner') return 0.3;
   // A time takes no linker, so bukas in "iwan mong bukas" is "open".
-  return adjunct.type === 'oblique' && adjunct.phrase.head.type === 'grammatical' ? 2 : 0.6;
+  return adjunct.type === 'oblique' && adjunct.phrase.head.type === 'grammatical' ? 2 : 1;
 }
 
 /** Parses what may follow any predicate. */
@@ -139,7 +139,7 @@ const parseDependent = memoize<Dependent>((chart, position) => [
   ...mapParses(
     matchTable(chart, position, MODALS),
     (modal): Dependent => ({ type: 'modal', modal }),
-    ({ span }) => (span.key === 'siguro' || span.key === 'dapat' ? 0.5 : Infinity),
+    ({ span }) => (/^(siguro$|dapat$|sa tingin|sa palagay)/.test(span.key) ? 0.5 : Infinity),
   ),
   ...addCost(parseAside(chart, position), 0.2),
   ...parseRejectedAlternative(chart, position),
@@ -174,7 +174,12 @@ function parseUnlinkedComplement(chart: Chart, position: number, clause: Clause)
       });
   const nouns = isCopular(verb)
     ? chain(matchOptionalLinker(chart, position, 0), (next) =>
-        filterParses(parseNounPhrase(chart, next), (phrase) => !phrase.displacedSubject),
+        filterParses(
+          parseNounPhrase(chart, next),
+          (phrase) =>
+            !phrase.displacedSubject &&
+            !(phrase.head.type === 'grammatical' && phrase.head.noun.rule.isAdverbial),
+        ),
       )
     : [];
   return [

@@ -148,6 +148,7 @@ export function parseClauseAfterEnclitic(
 function isAttribution(clause: Clause): boolean {
   return (
     listArguments(clause, 'ng').length > 0 &&
+    !clause.enclitics.includes('muna') &&
     clause.dependents.every(
       (each) => each.type === 'oblique' || (each.type === 'argument' && each.case === 'ng'),
     )

@@ -85,6 +85,7 @@ export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass 
         (predicate.type === 'verb' &&
           predicate.lexeme.entry.voice === 'actor' &&
           (!INVOLUNTARY_VERBS.has(predicate.lexeme.entry.senses[0].ja) ||
+            listArguments(head.clause, 'ng').length > 0 ||
             HUMAN_EVENT_VERBS.has(predicate.lexeme.entry.senses[0].ja))) ||
         listDependents(head.clause, 'modal').some(({ modal }) => modal.span.key === 'marunong')
         ? 'person'

@@ -107,7 +107,11 @@ function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): L
     entry.senses[0].ja.endsWith('こと') && entry.root !== null ? COSTS.nominalizedVerb : 0,
     span.isRepeated && entry.pos === 'noun' ? COSTS.unknownWord : 0,
     span.isRepeated && steps.includes('root') ? -(STEP_COSTS.root ?? 0) : 0,
-    [entry.tl, span.key].some((word) => RARE_READINGS.has(`${word} ${entry.pos}`)) ? COSTS.rareReading : 0,
+    [entry.tl, span.end % 2 === 1 ? `${span.key}ng` : span.key].some((word) =>
+      RARE_READINGS.has(`${word} ${entry.pos}`),
+    )
+      ? COSTS.rareReading
+      : 0,
     entry.pos !== 'name' &&
     span.firstTokenIndex > 0 &&
     /^[A-Z]/.test(span.text) &&

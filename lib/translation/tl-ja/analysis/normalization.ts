@@ -27,6 +27,7 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/\bsa yung\b/g, 'sa iyong'],
   [/^(ano|sino|saan) ?man(?= [^,]+,)/i, 'kahit $1'],
   [/^anuman(?= ang [^,]+,)/i, 'kahit ano'],
+  [/\bgaano man(?= ka)/gi, 'kahit gaano'],
   // After wala, kung hindi before a phrase is kundi, "except".
   [/^(wala.*) kung hindi (?=(?:ang|si|ikaw|siya|sarili)\b)/i, '$1 kundi '],
   // An English plural possessive in a name.

@@ -95,6 +95,7 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offse
   if (preposition === TOWARD) return isAnimate(phrase) ? 1.5 : 0.4;
   if (preposition === SA && isAnimate(phrase) && listModifiers(phrase, 'possessor').length > 0) return 1.6;
   if (preposition === PARA && hasClass(object, 'time')) return 0.2;
+  if (preposition === NOONG && hasClass(phrase, 'money', 'event', 'document')) return 0.9;
   if (preposition === NOONG || hasClass(object, 'time'))
     return preposition === HANGGANG || preposition === MULA ? 1.2 : 1.6;
   // A letter or an order comes from its sender, whatever the verb.
@@ -104,12 +105,14 @@ function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offse
     hasClass(object, 'organization', 'person')
   )
     return 0.45;
-  if (preposition === PARA && isAnimate(object)) return 0.7;
+  if (preposition === PARA && isAnimate(object)) return getPronoun(object)?.person === 1 ? 1.1 : 0.7;
   // An action is more often the purpose of the clause than of a concrete noun.
   if (preposition === PARA && isActionNoun(object) && !hasClass(phrase, 'abstract', 'event', 'money'))
     return 0.65;
   if (preposition !== SA)
-    return preposition.prefersNoun && (!isAnimate(phrase) || isAnimate(object)) && !getPronoun(object)
+    return preposition.prefersNoun &&
+      (!isAnimate(phrase) || (isAnimate(object) && preposition.takesList)) &&
+      !getPronoun(object)
       ? 0.4
       : 1.2;
   const isCircumstance = object.head.type === 'amount' || getHeadLexeme(object)?.entry.tl === 'paraan';

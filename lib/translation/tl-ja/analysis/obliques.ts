@@ -1,4 +1,5 @@
 // sa phrases and prepositional phrases.
+import { WHAT, type GrammaticalNoun } from '../grammar/nouns';
 import { TIMES, YEARS_OF_AGE, type Unit } from '../grammar/numbers';
 import {
   EVEN,
@@ -42,6 +43,8 @@ import type { NounPhrase, Oblique } from './tree';
 /** Outweighs a dictionary phrase such as "bago kumain", which would leave the duration on its own. */
 const OFFSET_COST = -1.6;
 
+const WHOM: GrammaticalNoun = { ja: '誰=だれ', semanticClass: 'person', isQuestion: true };
+
 function getObjectCost(preposition: Preposition, objectCase: Case | 'bare', phrase: NounPhrase): number {
   if (preposition.needsTime && !hasClass(phrase, 'time')) return Infinity;
   // "Kahit anong gawin ko" is a concessive clause.
@@ -63,6 +66,15 @@ function getObjectCost(preposition: Preposition, objectCase: Case | 'bare', phra
   return (preposition.cost ?? 0) + (startsClause ? 1.5 : 0) + (objectCase === 'bare' ? 0.2 : 0);
 }
 
+/** kanino and saan contain their own sa: para kanino, tungkol saan. */
+function parseSaQuestion(chart: Chart, position: number, preposition: Preposition): Parse<NounPhrase>[] {
+  // A preposition that takes a bare place reads saan as "where" by itself.
+  const keys = preposition.cases.includes('bare') ? ['kanino'] : ['kanino', 'saan'];
+  return mapParses(matchWords(chart, position, ...keys), (span) =>
+    createNounPhrase({ type: 'grammatical', noun: { rule: span.key === 'saan' ? WHAT : WHOM, span } }),
+  );
+}
+
 function parsePrepositionObject(
   chart: Chart,
   position: number,
@@ -74,7 +86,10 @@ function parsePrepositionObject(
         ? chain(matchOptionalLinker(chart, position, 0), (next) =>
             filterParses(parseNounPhrase(chart, next), isSelfContained),
           )
-        : parseCase(chart, position, objectCase);
+        : [
+            ...parseCase(chart, position, objectCase),
+            ...(objectCase === 'sa' ? parseSaQuestion(chart, position, preposition) : []),
+          ];
     return addCost(objects, (phrase) => getObjectCost(preposition, objectCase, phrase));
   });
 }

@@ -64,6 +64,8 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
       (hasStrayAgent ? 1.5 : 0)
     );
   }
+  if (listDependents(opening, 'manner').some(({ lexeme }) => lexeme.entry.pos === 'adjective'))
+    return Infinity;
   if (predicate.type === 'modal') return 0;
   const isProhibition = listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
   const openingSubject = subject ?? getSubject(opening);
@@ -74,9 +76,14 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
   const isGraded = listDependents(opening, 'adverb').some(
     ({ adverb }) => adverb.rule.isDegree && adverb.span.key !== 'halos',
   );
+  // With no comma, such a phrase is more likely the predicate itself: nakabatay sa kita noong isang taon.
+  const last = opening.dependents[opening.dependents.length - 1];
+  const followsPrepositionalPhrase =
+    last?.type === 'oblique' && !last.isSetOff && last.preposition.predicate !== undefined;
   const agentCost = predicate.type === 'nominal' ? 1.5 : 3;
   return (
     subjectCost +
+    (followsPrepositionalPhrase ? 1.2 : 0) +
     (isGraded && predicate.type === 'nominal' && predicate.phrase.head.type === 'word' ? 1.2 : 0) +
     agents.length * agentCost +
     (lacksExperiencer && predicate.type === 'existential'

@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { EXISTENTIALS, WHERE, type Existential } from '../grammar/nouns';
-import { ALSO, EVEN, NASA, SA } from '../grammar/prepositions';
+import { ALSO, EVEN, INCLUDING, NASA, SA, TOGETHER_WITH } from '../grammar/prepositions';
 import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { isAdjective } from './adjuncts';
@@ -19,13 +19,13 @@ import {
   type Chart,
   type Parse,
 } from './chart';
-import { createNounPhrase, createPronounPhrase, hasClass, isQuestionPhrase } from './features';
+import { createNounPhrase, createPronounPhrase, hasClass, isAnimate, isQuestionPhrase } from './features';
 import { parseHeadlessRelative } from './headless';
 import type { Lexeme } from './lexemes';
 import { matchSubjectPronoun } from './noun-heads';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
-import type { NounPhrase, Predicate } from './tree';
+import type { NounPhrase, Oblique, Predicate } from './tree';
 
 const MAX_EXCLAMATION_INDEX = 1;
 
@@ -87,6 +87,11 @@ function isLevel(phrase: NounPhrase): boolean {
   const { head } = phrase;
   if (head.type !== 'amount' || head.quantity.isOrdinal || hasClass(phrase, 'place')) return false;
   return head.unit !== undefined || phrase.modifiers.length === 0;
+}
+
+/** Of a thing, "kasama ang X" says that it is included: kasama ba ang almusal? */
+function isInclusion({ preposition, phrase }: Oblique): boolean {
+  return preposition === TOGETHER_WITH && phrase.head.type === 'word' && !isAnimate(phrase);
 }
 
 function parseLocation(chart: Chart, position: number): Parse<PredicateParse>[] {
@@ -178,7 +183,9 @@ export const parsePredicate = memoize<PredicateParse>((chart, position) => [
   ),
   ...mapParses(
     parseOblique(chart, position),
-    (predicate) => ({ predicate }),
+    (predicate) => ({
+      predicate: isInclusion(predicate) ? { ...predicate, preposition: INCLUDING } : predicate,
+    }),
     ({ preposition, offset }) =>
       offset ? Infinity : preposition === SA ? 1.5 : preposition === ALSO || preposition === EVEN ? 2.5 : 0.6,
   ),

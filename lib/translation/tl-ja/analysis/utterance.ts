@@ -1,6 +1,8 @@
 // The top of the analysis: the cheapest sequence of chunks that covers the sentence.
 import { INTERJECTIONS, OPENERS, TAGS } from '../grammar/conjunctions';
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
+import { PRONOUNS } from '../grammar/pronouns';
+import { createWordSet, type Notation } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
 import {
   addCost,
@@ -28,7 +30,7 @@ import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
 import { isRootWithAgent } from './predicate-costs';
 import { parsePrenominalClause } from './prenominal-clause';
-import type { Chunk, Clause, NounPhrase, Utterance } from './tree';
+import type { Chunk, Clause, Match, NounPhrase, Utterance } from './tree';
 
 /** Keeps the time to analyse a sentence proportional to its length. */
 const WORK_PER_TOKEN = 2000;
@@ -36,6 +38,9 @@ const FALLBACK_MAX_LENGTH = 12;
 const MIN_COST_PER_WORD = 0.5;
 const LONG_SENTENCE_TOKEN_COUNT = 10;
 const ROUNDING_MARGIN = 0.001;
+
+/** A noun with one of these is a predicate: Pasko na naman. */
+const PREDICATE_ENCLITICS = createWordSet('na pala');
 
 const COSTS = {
   /** For two chunks with nothing between them. */
@@ -71,6 +76,16 @@ function isLonePhrase(clause: Clause): boolean {
   return clause.predicate.type === 'nominal' && !getSubject(clause) && !hasLinkedClause;
 }
 
+/** Before a linked pronoun, kaya is "can" rather than "so": kaya mo bang buhatin? */
+function isModalKaya(chart: Chart, { node, end }: Parse<Match<Notation>>): boolean {
+  return (
+    node.span.key === 'kaya' &&
+    matchTable(chart, end, PRONOUNS).some(
+      (pronoun) => pronoun.node.rule.case === 'ng' && pronoun.end % 2 === 1,
+    )
+  );
+}
+
 const parseChunk = memoize<Chunk>((chart, position) => {
   const token = getToken(chart, position);
   if (!token) return [];
@@ -94,7 +109,10 @@ const parseChunk = memoize<Chunk>((chart, position) => {
   });
   const clauses = [...parseClause(chart, position), ...parseFramedClause(chart, position)];
   const reportedClauses = chain(clauses, (next, clause) => parseAttribution(chart, next, clause));
-  const openers = [...matchTable(chart, position, OPENERS), ...interjections];
+  const openers = [
+    ...matchTable(chart, position, OPENERS).filter((opener) => !isModalKaya(chart, opener)),
+    ...interjections,
+  ];
   return [
     ...mapParses(
       [...clauses, ...reportedClauses],
@@ -103,7 +121,10 @@ const parseChunk = memoize<Chunk>((chart, position) => {
     ),
     ...mapParses(
       parseNounPhrase(chart, position).filter(
-        ({ node, enclitics }) => !node.displacedSubject && !isRootWithAgent(node, enclitics),
+        ({ node, enclitics }) =>
+          !node.displacedSubject &&
+          !isRootWithAgent(node, enclitics) &&
+          !enclitics.some((each) => PREDICATE_ENCLITICS.has(each)),
       ),
       createPhrase,
       // "Sinong may alam?" is a question, although it also parses as sino and a relative clause.

@@ -55,7 +55,7 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
     .map((word) => `${word} noun`),
   'magulang adjective',
   'bilang isa adverb',
-  'pinuno verb',
+  'pinunong verb',
   'kakaunti verb',
   'looban verb',
 ]);

@@ -78,6 +78,13 @@ export const ALSO = withNg('も', 'と', { cases: ['ang', 'sa', 'bare'] });
 export const NOT_EVEN = withNg('さえ', 'さえ', { cases: ['bare'] });
 /** Stands in for mula after a duration or a distance: 駅から2km. */
 export const ORIGIN = withSa('から', 'から');
+export const TOGETHER_WITH = withNg('と 一緒=いっしょ に', 'と 一緒=いっしょ の', { cases: ['ang', 'ng'] });
+export const INCLUDING = withNg('を 含めて=ふくめて', 'を 含む=ふくむ', {
+  cases: ['ang'],
+  prefersNoun: true,
+  takesList: true,
+  predicate: 'が 含まれる=ふくまれる',
+});
 export const PARA = withSa('の ため に', 'の ため の', { prefersNoun: true });
 export const BY_MEANS_OF = withNg('に よって', 'に よる');
 
@@ -156,13 +163,8 @@ export const PREPOSITIONS = createTable<Preposition>({
   ),
   parang: withNg('の よう に', 'の よう な', { cases: ['ang'], predicate: 'の よう' }),
   bilang: withNg('として', 'として の', { cases: ['bare', 'ang'] }),
-  'kasama|kasabay': withNg('と 一緒=いっしょ に', 'と 一緒=いっしょ の', { cases: ['ang', 'ng'] }),
-  'kabilang|kasama na|kabilang na': withNg('を 含めて=ふくめて', 'を 含む=ふくむ', {
-    cases: ['ang'],
-    prefersNoun: true,
-    takesList: true,
-    predicate: 'が 含まれる=ふくまれる',
-  }),
+  'kasama|kasabay': TOGETHER_WITH,
+  'kabilang|kasama na|kabilang na': INCLUDING,
   'kasama sa|kabilang sa': withNg('に 含めて=ふくめて', 'に 含まれる=ふくまれる', {
     cases: ['bare'],
     predicate: 'に 含まれる=ふくまれる',
@@ -174,6 +176,11 @@ export const PREPOSITIONS = createTable<Preposition>({
   sakay: withNg('で', 'に 乗った=のった', { predicate: 'に 乗っている=のっている' }),
   'nang walang|ng walang': withNg('なし で', 'なし の', { cases: ['bare'] }),
   'kahit|kahit na': EVEN,
+  buong: withNg('の 間=あいだ ずっと', 'の 間=あいだ の', {
+    cases: ['bare'],
+    needsAbstract: true,
+    cost: 2.5,
+  }),
   'sa sobrang|sa labis na': withNg('の あまり 、', 'に よる', {
     cases: ['bare'],
     needsAbstract: true,
