@@ -2,6 +2,7 @@ import { COPULAS } from '../grammar/copulas';
 import { ENDINGS } from '../grammar/endings';
 import { FOCUS_PARTICLES, GENITIVE, LIKENESS, MANNER, type Marker, MARKERS, OWNER } from '../grammar/markers';
 import { matchRule, type RuleMatch } from '../grammar/rule-table';
+import { isAnimatePhrase } from '../semantics';
 import {
   findSuffix,
   getHeadLexeme,
@@ -76,12 +77,23 @@ export function startsFunctionWord(tokens: SourceToken[], index: number): boolea
   );
 }
 
+/** The とは of 夫とは住まない names a partner, where that of 敷金とは introduces a definition. */
+function namesPartner(phrase: Phrase, tokens: SourceToken[], index: number): boolean {
+  if (tokens[index]?.key !== 'と' || tokens[index + 1]?.key !== 'は') return false;
+  const followingText = tokens
+    .slice(index + 2)
+    .map(({ surface }) => surface)
+    .join('');
+  const isDefinition = /(?:こと|もの|人|者|方|何|なん|誰)(?:です|だ|を[いさ言指])/.test(followingText);
+  return !isDefinition && (isAnimatePhrase(phrase) || /^、?(?:一緒|違|異な|別|関係)/.test(followingText));
+}
+
 function readMarkers({ phrase: source, end: start }: PhraseReading, tokens: SourceToken[]): PhraseReading {
   const phrase = { ...source, focusParticles: [...source.focusParticles] };
   let end = start;
   while (!phrase.isAdnominal && !startsCopula(tokens, end)) {
     const marker = phrase.marker ? null : matchMarker(tokens, end);
-    const focus = matchRule(FOCUS_PARTICLES, tokens, end);
+    const focus = namesPartner(phrase, tokens, end) ? null : matchRule(FOCUS_PARTICLES, tokens, end);
     if (marker && marker.tokenCount >= (focus?.tokenCount ?? 0)) {
       phrase.marker = marker.rule;
       phrase.isAdnominal = marker.rule.isAdnominal ?? false;

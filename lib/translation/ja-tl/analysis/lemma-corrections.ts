@@ -54,7 +54,7 @@ function correctLemma(token: Token, precedingText: string, [next, afterNext]: To
   if (token.pos !== '動詞,自立') return token;
   // Without an object, 中に入れない is the potential of 入る, not the verb 入れる.
   const isEntry =
-    /(?:^[^を]*(?:(?:[中室場屋家内店国校園館所呂険]|プール|建物|会社)に[はも]?|しか)|[車人方者員]は)$/.test(
+    /(?:^[^を]*(?:(?:[中室場屋家内店国校園館所呂険]|プール|建物|会社)に[はも]?|しか)|(?:[車人方者員供]|子ども)は)$/.test(
       precedingText,
     ) &&
     /^(ない|ませ)/.test(next?.surface ?? '') &&

@@ -9,6 +9,7 @@ import {
   type SourceToken,
 } from '../tree';
 import { attachDependents } from './dependencies';
+import { fillVerbGaps } from './gapping';
 import { readPhrases } from './phrases';
 import { createPredicate } from './predicates';
 import { createImplicitToken } from './token-expansion';
@@ -85,7 +86,7 @@ function analyzeSentence(tokens: SourceToken[], lexicon: Lexicon): Sentence {
     );
   });
   completeRoot(phrases, tokens);
-  const root = attachDependents(phrases);
+  const root = attachDependents(fillVerbGaps(phrases));
   const restructuredRoot = root && restructureTree(root);
   return {
     root: restructuredRoot,

@@ -44,9 +44,11 @@ function isBoundToPrevious({ tokens: [first] }: Span, previous: SourceToken | un
 
 /** 働く人 is one word, but not in 会社で働く人, where its verb has an argument. */
 function governsArgument({ tokens }: Span, previous: SourceToken | undefined): boolean {
-  return (
-    tokens.some((token) => isInflected(token) || token.key === 'な') && previous?.pos === '助詞,格助詞,一般'
-  );
+  // The stem of 飲み会 is part of a compound, and takes no argument.
+  const isPredicative = (token: SourceToken, index: number): boolean =>
+    token.key === 'な' ||
+    (isInflected(token) && !(token.form === '連用形' && hasPos(tokens[index + 1], /^名詞/)));
+  return tokens.some(isPredicative) && previous?.pos === '助詞,格助詞,一般';
 }
 
 function fitsAsNominal(span: Span, { previous, next }: Neighbours): boolean {

@@ -116,7 +116,11 @@ export function getTokenKey(token: Token, previous?: Token, next?: Token): strin
   if (token.surface === 'くれ' && (token.form.startsWith('命令') || /^[。!よ]?$/.test(next?.surface ?? '')))
     return 'くれ';
   // Hearsay そう shares its spelling with "looks like", and its meaning with とのこと.
-  if (token.pos === '名詞,特殊,助動詞語幹') return 'とのこと';
+  if (
+    token.pos === '名詞,特殊,助動詞語幹' ||
+    (token.surface === 'そう' && previous?.form === '基本形' && /^(だ|です)$/.test(next?.lemma ?? ''))
+  )
+    return 'とのこと';
 
   if (/^[!.…]$/.test(token.surface)) return '。';
   if (token.surface === ',') return '、';

@@ -28,6 +28,7 @@ export interface FocusParticle {
   clitic?: string;
 }
 
+export const NOMINATIVE: Marker = { particle: 'が', template: '{ang}' };
 export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal: true };
 /** An adjective that tells the manner or the result behaves like a noun with に. */
 export const MANNER: Marker = { particle: 'に', template: 'nang {}' };
@@ -39,7 +40,7 @@ export const RANGE_START: Marker = { particle: 'や', template: '{}', conjunctio
 export const LIST_ITEM: Marker = { particle: '、', template: '{}', conjunction: 'at' };
 
 const CASE_PARTICLES: Marker[] = [
-  { particle: 'が', template: '{ang}' },
+  NOMINATIVE,
   { particle: 'を', template: '{ng}' },
   { particle: 'に', template: '{sa}', variants: { duration: 'sa loob ng {}' } },
   { particle: 'へ', template: '{sa}', adnominalTemplate: '{sa}' },

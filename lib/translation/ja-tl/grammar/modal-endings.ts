@@ -65,6 +65,8 @@ export const MODALITY: [string, Ending][] = [
   ['てもなくても いい|てもなくても かまう ない|てもなくても 大丈夫', { modal: MODALS.option }],
   ['ない に は いる れる ない|ない で は いる れる ない', { modal: MODALS.restraint, isNegative: true }],
   ['もの で は ない|もの で は ある ない', { isNegative: true }],
+  ['て ほしい とのこと|て ほしい らしい', { modal: MODALS.reportedWish }],
+  ['ない で ほしい とのこと|ない で ほしい らしい', { modal: MODALS.reportedWish, negatesVerb: true }],
   ['た つもり', { modal: MODALS.falseBelief }],
   ['て から で は 遅い', { modal: MODALS.lateness }],
   ['ところ だ た|そう に なる た', { modal: MODALS.nearMiss, isPast: true }],

@@ -110,6 +110,12 @@ export const MODALS = {
     aspect: 'infinitive',
     impliedSubject: 'reversed',
   },
+  reportedWish: {
+    tl: 'hinihiling daw na',
+    attachment: 'opener',
+    aspect: 'infinitive',
+    impliedSubject: 'reversed',
+  },
   thanks: {
     tl: 'salamat at',
     respectful: { tl: 'salamat po at' },

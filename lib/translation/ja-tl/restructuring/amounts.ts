@@ -1,13 +1,14 @@
 import { joinWords } from '../generation/text';
 import { LINKS } from '../grammar/links';
-import type { Marker } from '../grammar/markers';
-import { hasClass } from '../semantics';
+import { type Marker, NOMINATIVE } from '../grammar/markers';
+import { hasClass, isExistential, isTransitive } from '../semantics';
 import {
   findSuffix,
   getHeadLexeme,
   getHeadWord,
   hasParticle,
   isPlainTopic,
+  isTemporal,
   type Phrase,
   replaceDependent,
 } from '../tree';
@@ -91,4 +92,33 @@ export function restructureDelay(phrase: Phrase): Phrase | null {
     isAdnominal: false,
     link: { ...LINKS.after, position: 'after', template: `${delay} pagkatapos {}` },
   };
+}
+
+/** With no other subject, the people counted in 2人来る are the ones who come. */
+export function promoteCountedSubject(phrase: Phrase): Phrase | null {
+  const count = phrase.dependents.find(
+    (dependent) =>
+      isAmount(dependent) &&
+      !dependent.marker &&
+      !dependent.isTopic &&
+      hasClass(getHeadLexeme(dependent), 'person'),
+  );
+  const { lexemes } = getHeadWord(phrase);
+  const hasOtherNoun = phrase.dependents.some(
+    (dependent) =>
+      dependent !== count &&
+      dependent.category === 'noun' &&
+      !isTemporal(dependent) &&
+      hasParticle(dependent, '', 'が', 'を'),
+  );
+  if (
+    !count ||
+    hasOtherNoun ||
+    phrase.category !== 'verb' ||
+    isTransitive(lexemes) ||
+    isExistential(lexemes) ||
+    phrase.isAdnominal
+  )
+    return null;
+  return replaceDependent(phrase, count, { ...count, marker: NOMINATIVE });
 }

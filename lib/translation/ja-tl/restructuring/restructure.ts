@@ -6,6 +6,7 @@ import {
   demoteAmountObject,
   markCountedList,
   markTargetValue,
+  promoteCountedSubject,
   restructureDelay,
   restructureLeadTime,
 } from './amounts';
@@ -67,6 +68,7 @@ const CLAUSE_RESTRUCTURINGS = [
   markUnreachedAmount,
   demoteAmountObject,
   markTargetValue,
+  promoteCountedSubject,
   restructureCorrection,
   moveAuxiliaryToFirstClause,
   subordinateSequenceOfQuestion,

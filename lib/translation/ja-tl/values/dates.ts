@@ -114,8 +114,9 @@ function convertWeekdays([weekly, days = '']: string[]): Lexeme | null {
 
 export const DATE_RULES: ValueRule[] = [
   // 5/10 is a date before a weekday or a bound, and may otherwise be a fraction.
-  defineValueRule(`([0-9]{1,2})/([0-9]{1,2})(?=\\([月火水木金土日]|から|まで)${WEEKDAY}`, (groups) =>
-    convertDate(['', ...groups]),
+  defineValueRule(
+    `(?![1-3]/[2-4][かま])([0-9]{1,2})/([0-9]{1,2})(?=\\([月火水木金土日]|から|まで)${WEEKDAY}`,
+    (groups) => convertDate(['', ...groups]),
   ),
   defineValueRule(
     '(毎週)?([月火水木金土日](?:[・、~〜][月火水木金土日])+|月水金|火木土)(?:曜日?)?',
@@ -139,7 +140,7 @@ export const DATE_RULES: ValueRule[] = [
     createDate(`ika-${formatDigits(century)} siglo`),
   ),
   defineValueRule(
-    `(${NUMBER})日(?=まで|から|(に)[^0-9一二]|付|以降|以前|締め|払い|現在|の(?:朝|夜|午[前後]))`,
+    `(${NUMBER})日(?=まで|から|(に)(?:[^0-9一二]|[0-9,万千]+円)|付|以降|以前|締め|払い|現在|の(?:朝|夜|午[前後]))`,
     ([day = '', particle]) =>
       parseNumber(day) > 31 || (particle && parseNumber(day) === 1)
         ? null

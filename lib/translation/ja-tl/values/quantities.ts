@@ -70,7 +70,7 @@ export const QUANTITY_RULES: ValueRule[] = [
   defineValueRule(`(${NUMBER})(${COUNTER})目`, ([number = '', counter = '']) =>
     createOrdinal(number, COUNTERS.get(counter)?.tl),
   ),
-  defineValueRule(`第(${NUMBER})[回次代]?`, ([number = '']) => ({
+  defineValueRule(`第(${NUMBER})(?:回目|[回次代])?`, ([number = '']) => ({
     kind: 'prefix',
     tl: joinLinked(formatOrdinal(number), '{}'),
   })),
@@ -116,7 +116,7 @@ export const QUANTITY_RULES: ValueRule[] = [
     const tl = joinLinked(formatAmount(amount, formatCardinal), size === '小' ? 'kutsarita' : 'kutsara');
     return { kind: 'quantity', tl, template: `${tl} ng {}` };
   }),
-  defineValueRule('([小中高])([1-6])(?![0-9])', ([school = '', year = '']) =>
+  defineValueRule('([小中高])([1-6])(?=[ぁ-ん、。]|$)', ([school = '', year = '']) =>
     createOrdinal(year, `taon sa ${SCHOOLS[school]}`),
   ),
   defineValueRule(`(${NUMBER})階建て?`, ([floors = '']) => ({

@@ -35,7 +35,9 @@ function convertRate([
   // 4月 is April, and the 15日 of 15日500円 a date.
   const isDate =
     periodCount !== '' &&
-    (periodText === '月' || (parseNumber(periodCount) > 1 && !connector && !/^[回度]$/.test(counterText)));
+    (periodText === '月' ||
+      (periodText === '日' && counterText === '円' && connector === 'に' && parseNumber(periodCount) > 1) ||
+      (parseNumber(periodCount) > 1 && !connector && !/^[回度]$/.test(counterText)));
   if (!period || !count || isDate) return null;
   if (count.kind === 'duration' && !connector && !DURATIONS_BY_PERIOD[period]?.test(counterText)) return null;
   return createRate(`${count.tl} sa ${joinLinked(formatCardinal(periodCount || '1'), period)}`, count);
