@@ -29,6 +29,7 @@ import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
 import { applyExcess, translateDegree } from './degree';
 import { inflect, join, makeInflectable, translateInStyle } from './phrase';
+import { isNamedTime } from './setting-topic';
 import { hasPastAdverbial } from './tense';
 
 /** A body part's owner becomes the topic: 彼は目が大きい. */
@@ -136,14 +137,32 @@ export function createAdjectiveFrame(
       ? 'に'
       : null);
   const isExperienced = usesSubject || part !== undefined || sense.ja.includes('が');
+  const isMain = context.level === 'main';
+  const isFronted = listArguments(originalClause, 'ang')[0]?.isTopic === true;
+  // A collocated noun that its modifiers make definite is the topic: 川の水は冷たい.
+  const isDefinite =
+    isMain &&
+    !subject &&
+    constituent?.particle === 'が' &&
+    usesSubject &&
+    (isFronted || constituent.phrase.modifiers.length > 0);
+  const isSeasonal =
+    subject?.head.type === 'word' &&
+    subject.modifiers.length === 0 &&
+    !isAnimate(subject) &&
+    listDependents(clause, 'oblique').some(isNamedTime);
+  const isProhibition =
+    isMain && listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
   return {
-    subject,
+    subject: isDefinite ? constituent.phrase : subject,
+    isPresentational: isSeasonal,
+    mood: isProhibition && isAnimate(subject) ? 'request' : 'statement',
     omitsSubject: isExperienced,
     complements: [
       ...patients,
       ...complements,
       ...(part ? [part] : []),
-      ...(constituent ? [constituent] : []),
+      ...(constituent && !isDefinite ? [constituent] : []),
     ],
     obliques: listDependents(clause, 'oblique').map((oblique) =>
       /^年[上下]/.test(sense.ja) || sense.ja === '年を取った' ? readAsAgeGap(oblique) : oblique,

@@ -1,6 +1,7 @@
 import {
   getAspect,
   getPronoun,
+  getSubject,
   getVerb,
   hasClass,
   hasComparative,
@@ -8,17 +9,19 @@ import {
   hasQuestionWord,
   isAnimate,
   isQuoting,
+  listArguments,
   listDependents,
   listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
 import { IRREGULAR_ADVERBS } from '../grammar/adjectives';
-import { EXCESSIVELY, MORE, type Adverb } from '../grammar/adverbs';
-import { AVERSION } from '../grammar/modals';
+import { ALL, EVER, EXCESSIVELY, MORE, type Adverb } from '../grammar/adverbs';
+import { AVERSION, DESIRE } from '../grammar/modals';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 
+import { PAUSE_VERBS } from '../grammar/verbs';
 import type { Context, Frame } from './context';
 import { isExcessive, translateDegree } from './degree';
 import { EMPTY_PHRASE, inflect, join, translateLexeme, translateSpan, type Phrase } from './phrase';
@@ -69,6 +72,16 @@ function selectAdverbForm(
   const isNoun =
     clause?.predicate.type === 'adjective' && clause.predicate.lexeme.entry.senses[0].wordClass === 'noun';
   if (isNoun && rule.isQuestion && rule.isDegree) return `${rule.ja} の`;
+  const isAnyTime = rule === EVER && (isRequested || aspect === 'future');
+  if (isAnyTime) return 'いつでも';
+  if (
+    rule === ALL &&
+    clause &&
+    isAnimate(getSubject(clause)) &&
+    (verb?.entry.voice ?? 'actor') === 'actor' &&
+    listArguments(clause, 'ng').length === 0
+  )
+    return 'みんな';
   if (clause && isGradable(clause) && !context.isQuestion && rule.intensifying) return rule.intensifying;
   if (clause?.predicate.type === 'adjective' && rule.descriptive) return rule.descriptive;
   return (isRequested && rule.requested) || (context.isFormal && rule.formal) || rule.ja;
@@ -115,7 +128,8 @@ export function getAspectualAdverb(
   const isStatement = (frame.mood ?? 'statement') === 'statement';
   if (frame.predicate.text.endsWith('たことがある') && !isNegated) return '';
   if (has('rin') && !has('pa') && isAdditive(clause, context)) return 'また';
-  if (has('muna')) return isNegated ? '今=いま は' : 'まず';
+  if (has('muna'))
+    return isNegated ? '今=いま は' : PAUSE_VERBS.has(frame.governor?.verb ?? '') ? 'ちょっと' : 'まず';
   const verb = getVerb(clause);
   if (has('pa') && has('lang')) return verb && getAspect(verb) === 'future' ? 'これから' : 'まだ';
   if (has('pa') && !has('rin') && !isNegated) {
@@ -123,7 +137,10 @@ export function getAspectualAdverb(
     if (amount?.head.type === 'amount' && hasClass(amount, 'time') && !isAnimate(frame.subject))
       return 'あと';
     const hasAmount = frame.complements.some(({ phrase }) => listModifiers(phrase, 'quantity').length > 0);
-    if (frame.mood === 'request') return hasAmount ? 'あと' : 'もっと';
+    const isDesired = [clause.predicate, ...clause.dependents].some(
+      (each) => each.type === 'modal' && each.modal.rule === DESIRE,
+    );
+    if (frame.mood === 'request' || isDesired) return hasAmount ? 'あと' : 'もっと';
   }
   if (has('pa') && !(has('na') && isNegated)) {
     const isState =

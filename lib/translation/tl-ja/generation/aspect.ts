@@ -68,6 +68,9 @@ export function applyAspect(
     RESULT_VERBS.has(japaneseVerb) &&
     ['stative', 'ongoing'].includes(getAspect(verb)) &&
     !(japaneseVerb === '知る' && isNegated(clause));
+  // "May natira pa" says what is left now.
+  if (tense.time === 'past' && japaneseVerb === '残る' && clause.enclitics.includes('pa'))
+    return { predicate: deriveVerb(predicate, 'progressive'), isPast: false };
   // Living somewhere is a state in the past too: 住んでいました.
   const isPastState = tense.time === 'past' && japaneseVerb === '住む';
   const isProgressive =

@@ -1,7 +1,7 @@
 // Noun phrases with their particles.
 import { getHeadLexeme, getPronoun, hasClass, isQuestionPhrase, listModifiers } from '../analysis/features';
 import type { NounPhrase } from '../analysis/tree';
-import { ANY, MANY, NOT_EVEN_ONE } from '../grammar/nouns';
+import { ANY, EVERYONE, MANY, NOT_EVEN_ONE, SOMETHING } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
 import type { Constituent, Context } from './context';
 import { translateNounPhrase } from './noun-phrase';
@@ -106,7 +106,10 @@ export function translateConstituent(
           ? rule.negative.replace(/も=(.*)も/, `${particle}も=$1${particle}も`)
           : rule.negative,
       );
-    if (rule.omitsParticle && (!rule.isAdverbial || particle === 'を')) return translateSpan(span, rule.ja);
+    const isAdverbLike =
+      (rule === SOMETHING && particle === 'を') || (rule === EVERYONE && particle === 'は');
+    if (isAdverbLike || (rule.omitsParticle && (!rule.isAdverbial || particle === 'を')))
+      return translateSpan(span, rule.ja);
   }
   // 誰も already ends in a particle, and takes が where a noun would take は.
   if (particle === 'は' && getHeadLexeme(phrase)?.entry.senses[0].ja === '誰も')

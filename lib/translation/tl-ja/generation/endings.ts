@@ -3,7 +3,16 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import type { ClauseEnding, ClauseForm } from '../grammar/conjunctions';
 import type { Auxiliary } from '../grammar/modals';
 import type { JapaneseClause } from './context';
-import { attach, EMPTY_PHRASE, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
+import {
+  attach,
+  deriveVerb,
+  EMPTY_PHRASE,
+  inflect,
+  join,
+  makeInflectable,
+  type Inflectable,
+  type Phrase,
+} from './phrase';
 
 const NEGATIVE_ICHIDAN_VERB = /([えけせてねべめれ]|でき|足り|[てで]い|出)ない$/;
 
@@ -17,6 +26,9 @@ function negate(predicate: Inflectable): Inflectable {
 }
 
 function endPolitely({ predicate, isNegated, isPast, mood }: JapaneseClause): Phrase {
+  // ください is itself the request form of くれる.
+  if (mood === 'request' && !isNegated && predicate.text.endsWith('くれる'))
+    return replaceEnding(predicate, /くれる$/, 'ください');
   if (mood === 'request') {
     const verb = isJapaneseVerb(predicate)
       ? predicate
@@ -100,11 +112,18 @@ export function applyEnding(clause: JapaneseClause, { form, suffix }: ClauseEndi
 }
 
 function getAuxiliaryBase(clause: JapaneseClause, { after, suffix }: Auxiliary): Phrase {
-  if ('clauseForm' in after) return endPredicate(clause, after.clauseForm);
+  // A state is 疲れた before a noun, and 疲れている before よう.
+  const isState = clause.predicate.wordClass === 'past-verb' && !clause.isNegated;
+  if ('clauseForm' in after)
+    return endPredicate(
+      isState ? { ...clause, predicate: deriveVerb(clause.predicate, 'progressive') } : clause,
+      after.clauseForm,
+    );
   const word = clause.isNegated ? negate(clause.predicate) : clause.predicate;
   const state =
     word.wordClass === 'past-verb' ? makeInflectable(inflect(word, 'progressive'), 'ichidan') : word;
-  if (isJapaneseVerb(state) || after.verbForm === 'te' || after.verbForm === 'conditional') return inflect(state, after.verbForm);
+  if (isJapaneseVerb(state) || after.verbForm === 'te' || after.verbForm === 'conditional')
+    return inflect(state, after.verbForm);
   if (after.verbForm === 'negativeStem')
     return takesCopula(state) ? attach(state, 'で') : inflect(state, 'negativeStem');
   // An auxiliary that needs a verb gets ある: 静かでありたい.

@@ -1,13 +1,20 @@
 // Which phrase takes the も of rin or the だけ of lang, which Tagalog puts in second position whatever they focus.
-import { getPronoun, listModifiers } from '../analysis/features';
+import { getPronoun, isAnimate, listDependents, listModifiers } from '../analysis/features';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { PREPOSITIONS } from '../grammar/prepositions';
 import { isAdditive } from './adverbs';
 import type { Context, Frame } from './context';
 import { isArticle } from './nouns';
 
+const BESIDES = PREPOSITIONS.get('bukod');
+
 export function hasAdditiveFocus(clause: Clause, context: Context): boolean {
   const { enclitics } = clause;
-  const isAspectual = enclitics.includes('pa') || enclitics.includes('na');
+  // With pa, na or sa wakas, rin means "still" or "at last".
+  const isAspectual =
+    enclitics.includes('pa') ||
+    enclitics.includes('na') ||
+    listDependents(clause, 'manner').some(({ lexeme }) => lexeme.entry.tl === 'sa wakas');
   return enclitics.includes('rin') && !isAspectual && !isAdditive(clause, context);
 }
 
@@ -15,7 +22,10 @@ export function hasAdditiveFocus(clause: Clause, context: Context): boolean {
 export function focusesComplement(clause: Clause, { subject, complements, mood }: Frame): boolean {
   const isAddressed = mood === 'request' && getPronoun(subject)?.person === 2;
   const isIndefinite = subject === undefined && clause.predicate.type !== 'nominal';
-  return complements.length > 0 && (isAddressed || isIndefinite);
+  const hasBesides = listDependents(clause, 'oblique').some(
+    ({ preposition, phrase }) => preposition === BESIDES && !isAnimate(phrase),
+  );
+  return complements.length > 0 && (isAddressed || isIndefinite || hasBesides);
 }
 
 function addEnclitic<Role extends { phrase: NounPhrase }>(

@@ -12,7 +12,7 @@ import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { WHAT, WHERE } from '../grammar/nouns';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
-import { NASA, SA } from '../grammar/prepositions';
+import { NASA, PARA, SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
 import { translateNounPhrase } from './noun-phrase';
 import { getCounter } from './nouns';
@@ -64,8 +64,11 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     obliques: allObliques.filter((oblique) => !modifiers.includes(oblique)),
     isPast: hasPastAdverbial(clause),
   };
+  const isCleftFocus =
+    getPronoun(phrase)?.person ||
+    (listArguments(clause, 'ang')[0]?.isTopic && /^(word|name)$/.test(phrase.head.type));
   // What "Ako ang tumawag" identifies ends in の: 電話したのは私です.
-  if (subject?.head.type === 'relative' && subject.modifiers.length === 0 && getPronoun(phrase)?.person) {
+  if (subject?.head.type === 'relative' && subject.modifiers.length === 0 && isCleftFocus) {
     const predicate = makeInflectable(translateNounPhrase(phrase, context), 'noun');
     return { ...frame, subject: { ...subject, isCleft: true }, predicate };
   }
@@ -150,14 +153,23 @@ export function createObliqueFrame(
       { ...place, preposition: NASA },
       context,
     );
-  if (preposition === NASA && !asksPlace) {
+  // "Dito ka muna" asks the listener to stay.
+  const isStayRequest =
+    preposition === SA &&
+    hasClass(phrase, 'place') &&
+    getPronoun(subject)?.person === 2 &&
+    !context.isQuestion &&
+    context.level === 'main' &&
+    clause.enclitics.some((each) => each === 'muna' || each === 'lang');
+  if ((preposition === NASA || isStayRequest) && !asksPlace) {
     const particle = isAnimate(phrase) ? 'の ところ に' : 'に';
     const predicate = makeInflectable(isBeing ? 'いる' : 'ある', isBeing ? 'ichidan' : 'godan');
     return {
       ...frame,
       complements: [{ phrase, particle }],
       predicate,
-      governor: { verb: 'ある', particle: 'に', hasObject: true },
+      mood: isStayRequest ? 'request' : 'statement',
+      governor: { verb: predicate.text, particle: 'に', hasObject: true },
     };
   }
   const noun = translateNounPhrase(phrase, context);
@@ -165,6 +177,12 @@ export function createObliqueFrame(
     const isOwner = getPronoun(phrase)?.person !== undefined || (hasClass(phrase, 'person') && !isBeing);
     return { ...frame, predicate: makeInflectable(join(noun, isOwner ? 'の もの' : ''), 'noun') };
   }
+  if (
+    preposition === PARA &&
+    (getPronoun(subject)?.attributive ||
+      hasClass(subject, 'thing', 'document', 'food', 'clothing', 'plant', 'substance'))
+  )
+    return { ...frame, predicate: makeInflectable(join(noun, PARA.attributive, 'もの'), 'noun') };
   const isAttributive = context.level === 'relative' && preposition.attributive.endsWith('る');
   const ending = join(
     isAttributive

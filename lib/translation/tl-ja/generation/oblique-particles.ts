@@ -60,6 +60,7 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   const isGoalVerb = GOAL_VERBS.has(verb);
   const isSetting =
     isPlace && !isGoalVerb && (!isFirst || SETTING_PREDICATES.has(verb)) && !hasClass(phrase, 'organization');
+  if (/^(比べる|比較する)$/.test(verb)) return 'と';
   if (hasClass(phrase, 'language') && /(訳す|翻訳する)$/.test(verb)) return 'に';
   const isMeans = hasClass(phrase, 'language') && particle !== 'が' && !verb.endsWith('がある');
   if (isMeans) return 'で';
@@ -103,7 +104,7 @@ function getParticleConstituent(
     return { phrase, particle: getSaParticle(phrase, governor, isFirst) };
   if (preposition.temporal && phrase.head.type === 'amount')
     return { phrase, particle: preposition.temporal };
-  if (preposition === EVERY && phrase.head.type === 'word') return { phrase, particle: 'に は' };
+  if (preposition === EVERY && phrase.head.type === 'word') return { phrase, particle: 'は' };
   if (preposition === EVERY) return { phrase, particle: 'に', prefix: getRecurrence(phrase) };
   if (preposition.deadline && hasClass(phrase, 'time') && DEADLINE_VERBS.has(governor?.verb ?? ''))
     return { phrase, particle: preposition.deadline };

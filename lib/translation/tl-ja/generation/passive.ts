@@ -92,7 +92,7 @@ function isEvent({ clause, verb, roles, tense, context }: VerbUse): boolean {
 /** The dictionary translates a few verbs from the side of their victim: いじめられる. */
 export function isInherentlyPassive({ ja }: LexiconSense): boolean {
   return (
-    /([めけね]られる|される|[かまた]れる)$/.test(ja) &&
+    /([めけね降]られる|される|[かまた]れる)$/.test(ja) &&
     !/(生まれる|含まれる|疲れる|分かれる|別れる)$/.test(ja)
   );
 }

@@ -7,7 +7,7 @@ import type { Constituent, Context, Frame } from './context';
 /** The particles that は replaces. */
 const SETTING_PARTICLES = ['', 'に', 'で'];
 
-function isNamedTime({ preposition, phrase }: Oblique): boolean {
+export function isNamedTime({ preposition, phrase }: Oblique): boolean {
   const { head } = phrase;
   if (preposition === EVERY) return head.type === 'date';
   if (preposition !== SA || !hasClass(phrase, 'time') || isQuestionPhrase(phrase)) return false;
@@ -17,14 +17,20 @@ function isNamedTime({ preposition, phrase }: Oblique): boolean {
 }
 
 /** Returns the phrase of time or place that `clause` describes. `hasTopic` says whether its subject takes は. */
-export function findSettingTopic(clause: Clause, frame: Frame, hasTopic: boolean, context: Context): Oblique | undefined {
+export function findSettingTopic(
+  clause: Clause,
+  frame: Frame,
+  hasTopic: boolean,
+  context: Context,
+): Oblique | undefined {
   const { type } = clause.predicate;
-  if (hasTopic || context.level !== 'main' || (type !== 'adjective' && type !== 'existential')) return undefined;
+  if (hasTopic || context.level !== 'main' || (type !== 'adjective' && type !== 'existential'))
+    return undefined;
   const isLocated = type === 'existential' || /[がに](いる|ある)$/.test(frame.predicate.text);
   const place = frame.obliques.find(
     ({ preposition, phrase }) => preposition === SA && hasClass(phrase, 'place') && !isQuestionPhrase(phrase),
   );
-  if (place && isLocated) return undefined;
+  if ((place && isLocated) || frame.complements.some(({ particle }) => particle === 'は')) return undefined;
   return (frame.subject ? undefined : place) ?? frame.obliques.find(isNamedTime);
 }
 

@@ -19,9 +19,10 @@ import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import {
   INVOLUNTARY_VERBS,
   LIFE_EVENT_VERBS,
-  POSTURE_VERBS,
+  POSTURE_ROOTS,
   RESULT_VERBS,
   ROUTINE_VERBS,
+  SKILL_VERBS,
 } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { Context, Mood } from './context';
@@ -123,13 +124,21 @@ function getInfinitiveTense(clause: Clause, verb: Lexeme, roles: Roles, context:
   return { time: isCompleted ? 'past' : 'nonPast', mood, isFinite: isCompleted || (isWish && !isGoverned) };
 }
 
+/** "Kahapon ko lang nalaman" has only just happened: 昨日知ったばかりです. */
+function isJustNow(clause: Clause): boolean {
+  const [first] = clause.dependents;
+  const head = first?.type === 'oblique' ? first.phrase.head : undefined;
+  const isRecentTime =
+    head?.type === 'grammatical' && /^(ngayon|kanina|kahapon|kagabi)/.test(head.noun.span.key);
+  return isRecentTime && clause.enclitics.includes('lang') && !isNegated(clause);
+}
+
 function isPosture(clause: Clause, { entry, span }: Lexeme): boolean {
-  const isAchievement =
-    isNegated(clause) || clause.enclitics.includes('na') || span.key.startsWith('nakakita');
+  const isAchievement = isNegated(clause) || clause.enclitics.includes('na');
   return (
     entry.affixClass !== 'ma' &&
     /^naka(?!pag)/.test(span.key) &&
-    POSTURE_VERBS.has(entry.senses[0].ja) &&
+    POSTURE_ROOTS.has(entry.root ?? '') &&
     !isAchievement
   );
 }
@@ -155,7 +164,8 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
   const isProhibition = listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
   switch (isProhibition ? 'infinitive' : getAspect(verb)) {
     case 'completed':
-      return createTense(isPosture(clause, verb) ? 'progressive' : 'past');
+      if (isPosture(clause, verb)) return createTense('progressive');
+      return createTense(isJustNow(clause) ? 'recent' : 'past');
     case 'recent':
       return createTense('recent');
     case 'future':
@@ -212,7 +222,12 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
   const saysEver = listDependents(clause, 'adverb').some(
     ({ adverb }) => adverb.rule === EVER || (adverb.rule.isPast && clause.enclitics.includes('na')),
   );
-  if (tense.time === 'past' && (saysEver || (isAttainment && isOpenEnded)))
+  const isNeverYet =
+    getAspect(verb) === 'ongoing' && isNegated(clause) && !SKILL_VERBS.has(verb.entry.senses[0].ja);
+  if (
+    (tense.time === 'past' && saysEver) ||
+    ((tense.time === 'past' || isNeverYet) && isAttainment && isOpenEnded)
+  )
     return { ...tense, isExperience: true };
   // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".
   const isPending =

@@ -1,25 +1,36 @@
 // Selects a verb's sense from its roles, and from who speaks to whom.
-import {
-  getAspect,
-  getPronoun,
-  hasClass,
-  hasGoverningModal,
-  isAnimate,
-  isCopular,
-  listArguments,
-  listDependents,
-  listModifiers,
-} from '../analysis/features';
+import { hasClass, isAnimate } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import { isNegated } from '../analysis/negation';
-import type { Clause, NounPhrase } from '../analysis/tree';
-import { SA } from '../grammar/prepositions';
+import type { Clause } from '../analysis/tree';
 import type { Notation } from '../grammar/table';
 import type { LexiconSense } from '../lexicon/store';
 import type { Context } from './context';
 import { join } from './phrase';
 import type { Roles } from './roles';
-import { hasLongDuration, type VerbTense } from './tense';
+import {
+  hasComplement,
+  hasIndefiniteObject,
+  hasPlaceObject,
+  isAttentive,
+  isCaughtFromPerson,
+  isCausation,
+  isDeliberate,
+  isForSpeaker,
+  isFoundOut,
+  isManufacture,
+  isMeeting,
+  isMislaid,
+  isOwnFeeling,
+  isPassedOn,
+  isReported,
+  isRequestForSpeaker,
+  isRetained,
+  isSummons,
+  isTakenElsewhere,
+  isTowardSpeaker,
+  isUncertainty,
+} from './sense-conditions';
+import { type VerbTense } from './tense';
 
 function createSense(
   notation: Notation,
@@ -54,120 +65,6 @@ interface SenseRule {
   sense: LexiconSense;
 }
 
-function isForSpeaker({ clause, roles }: VerbUse): boolean {
-  const recipients = [roles.undergoer, ...listDependents(clause, 'oblique').map(({ phrase }) => phrase)];
-  return recipients.some((phrase) => getPronoun(phrase)?.person === 1);
-}
-
-function isRequestForSpeaker(use: VerbUse): boolean {
-  return use.tense.mood === 'request' && isForSpeaker(use);
-}
-
-function isDeliberate({ clause, tense }: VerbUse): boolean {
-  return hasGoverningModal(clause) || tense.mood !== 'statement';
-}
-
-function isAttentive(use: VerbUse): boolean {
-  const isEvent = use.tense.time === 'past' || use.context.isPunctual === true;
-  return isDeliberate(use) || (isEvent && use.roles.actor !== undefined && !isNegated(use.clause));
-}
-
-function isMeeting({ clause, verb, roles }: VerbUse): boolean {
-  const isPlanned = hasGoverningModal(clause) || getAspect(verb) === 'future' || hasLongDuration(clause);
-  return isPlanned && roles.actor !== undefined && hasClass(roles.undergoer, 'person');
-}
-
-function listPlaces({ clause }: VerbUse): NounPhrase[] {
-  return listDependents(clause, 'oblique')
-    .filter(({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'))
-    .map(({ phrase }) => phrase);
-}
-
-/** Whether the destination is here, or the speaker's own place when somebody else goes there. */
-function isTowardSpeaker(use: VerbUse): boolean {
-  const isVisitor = getPronoun(use.roles.actor)?.person !== 1;
-  return listPlaces(use).some((place) => {
-    const owners = [place, ...listModifiers(place, 'possessor').map(({ phrase }) => phrase)];
-    const isSpeakerPlace = !isAnimate(place) || getPronoun(place) !== undefined;
-    return (
-      getPronoun(place)?.ja === 'ここ' ||
-      (isVisitor && isSpeakerPlace && owners.some((owner) => getPronoun(owner)?.person === 1))
-    );
-  });
-}
-
-function isTakenElsewhere(use: VerbUse): boolean {
-  const isCarriedBySpeaker = getPronoun(use.roles.actor)?.person === 1;
-  return isCarriedBySpeaker && listPlaces(use).length > 0 && !isTowardSpeaker(use);
-}
-
-function hasComplement({ clause }: VerbUse): boolean {
-  return listDependents(clause, 'complement').length > 0;
-}
-
-/** gawin with an adjective or an unmarked noun makes its object so: きれいにする. */
-function isCausation({ clause, verb }: VerbUse): boolean {
-  const hasAdjective = listDependents(clause, 'complement').some(
-    (each) => each.clause.predicate.type === 'adjective',
-  );
-  return isCopular(verb) && (hasAdjective || listArguments(clause, 'bare').length > 0);
-}
-
-/** "Pinapupunta ka ng guro" passes on what the teacher asks, and has not happened yet. */
-function isSummons({ verb, roles }: VerbUse): boolean {
-  const person = getPronoun(roles.undergoer)?.person;
-  return getAspect(verb) === 'ongoing' && roles.actor !== undefined && (person === 1 || person === 2);
-}
-
-function isManufacture(use: VerbUse): boolean {
-  const { actor, undergoer } = use.roles;
-  const isOrigin = !actor && use.tense.time === 'past' && getPronoun(undergoer) && listPlaces(use).length > 0;
-  return Boolean(isOrigin) && !use.context.isFormal;
-}
-
-function hasIndefiniteObject({ roles }: VerbUse): boolean {
-  return roles.themes.some(({ head }) => head.type === 'grammatical');
-}
-
-function isCaughtFromPerson(use: VerbUse): boolean {
-  return use.roles.isActorVoice && listPlaces(use).some(isAnimate);
-}
-
-function isPassedOn({ roles }: VerbUse): boolean {
-  return isAnimate(roles.actor) && isAnimate(roles.undergoer);
-}
-
-/** A ng phrase of place is what is left: lumabas ng bahay. */
-function hasPlaceObject({ roles }: VerbUse): boolean {
-  return roles.themes.some((theme) => hasClass(theme, 'place', 'organization'));
-}
-
-function isFoundOut({ verb, roles, context }: VerbUse): boolean {
-  return (
-    getAspect(verb) !== 'stative' &&
-    context.isPunctual === true &&
-    !roles.undergoer &&
-    getPronoun(roles.actor)?.person !== 3
-  );
-}
-
-function isReported({ roles, tense, context }: VerbUse): boolean {
-  return context.isFormal && tense.time === 'past' && roles.actor !== undefined && !getPronoun(roles.actor);
-}
-
-function isUncertainty({ clause, verb, roles }: VerbUse): boolean {
-  return getAspect(verb) === 'stative' && isNegated(clause) && !roles.undergoer;
-}
-
-function isMislaid({ verb, roles }: VerbUse): boolean {
-  return (
-    verb.span.key.startsWith('naiwa') &&
-    isAnimate(roles.actor) &&
-    roles.undergoer !== undefined &&
-    !isAnimate(roles.undergoer)
-  );
-}
-
 /** The first rule that applies wins. */
 const SENSE_RULES: readonly SenseRule[] = [
   { verbs: ['見える'], applies: isMeeting, sense: createSense('会う=あう', 'godan', 'に') },
@@ -176,7 +73,7 @@ const SENSE_RULES: readonly SenseRule[] = [
   { verbs: ['できる'], applies: isDeliberate, sense: createSense('する', 'suru') },
   { verbs: ['分かる', 'わかる'], applies: isDeliberate, sense: createSense('理解する=りかいする', 'suru') },
   { verbs: ['行く', '着く'], applies: isTowardSpeaker, sense: createSense('来る=くる', 'kuru', 'に') },
-  { verbs: ['あげる', '与える'], applies: isRequestForSpeaker, sense: createSense('渡す=わたす', 'godan') },
+  { verbs: ['あげる', '与える'], applies: isRequestForSpeaker, sense: createSense('くれる', 'ichidan') },
   {
     verbs: ['あげる', '与える'],
     applies: (use) => isForSpeaker(use) && use.roles.actor !== undefined,
@@ -228,6 +125,16 @@ const SENSE_RULES: readonly SenseRule[] = [
     applies: isSummons,
     sense: createSense('戻る=もどる よう に 言う=いう', 'godan', 'に'),
   },
+  { verbs: ['悲しむ'], applies: isOwnFeeling, sense: createSense('悲しい=かなしい', 'i-adjective', 'が') },
+  { verbs: ['喜ぶ'], applies: isOwnFeeling, sense: createSense('うれしい', 'i-adjective', 'が') },
+  { verbs: ['怖がる'], applies: isOwnFeeling, sense: createSense('怖い=こわい', 'i-adjective', 'が') },
+  { verbs: ['寂しがる'], applies: isOwnFeeling, sense: createSense('寂しい=さびしい', 'i-adjective', 'が') },
+  {
+    verbs: ['恥ずかしがる'],
+    applies: isOwnFeeling,
+    sense: createSense('恥ずかしい=はずかしい', 'i-adjective', 'が'),
+  },
+  { verbs: ['思い出す'], applies: isRetained, sense: createSense('覚える=おぼえる', 'ichidan') },
   { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['する'], applies: isManufacture, sense: createSense('作る=つくる', 'godan') },
   {

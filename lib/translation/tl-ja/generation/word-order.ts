@@ -4,7 +4,7 @@ import type { Clause, Dependent, Oblique } from '../analysis/tree';
 import { SENTENCE_ADVERBS } from '../grammar/adverbs';
 import { BODY_PART, KAYSA, SA, TOPIC } from '../grammar/prepositions';
 import { SPEAKER } from '../grammar/pronouns';
-import { FAVOUR_VERBS } from '../grammar/verbs';
+import { CONVERTING_VERBS, FAVOUR_VERBS } from '../grammar/verbs';
 import { getAspectualAdverb, translateAdverb } from './adverbs';
 import { isIndirectQuestion, translateIndirectQuestion } from './complements';
 import { translateConstituent } from './constituents';
@@ -64,6 +64,7 @@ function getObliquePosition(
   const isDifference = frame.obliques.some((each) => each.preposition === KAYSA);
   if (phrase.head.type === 'amount' && (isDuration || isDifference)) return 'extent';
   if (hasClass(phrase, 'time')) return 'time';
+  if (CONVERTING_VERBS.has(frame.governor?.verb ?? '') && /^[にと]$/.test(particle)) return 'collocation';
   return hasClass(phrase, 'person') ? 'person' : 'oblique';
 }
 
@@ -112,7 +113,9 @@ function placeConstituents(
 
 /** In "Tinanong niya ako kung uuwi ako", the question is about the person asked, who is not named twice. */
 function adoptAddressee(clause: Clause, context: Context): Context {
-  const addressee = getVerb(clause)?.entry.tl === 'tanungin' ? getPronoun(getSubject(clause)) : undefined;
+  const phrases = [getSubject(clause), ...listDependents(clause, 'oblique').map(({ phrase }) => phrase)];
+  const isAsking = getVerb(clause)?.entry.root === 'tanong' && getVerb(clause)?.entry.voice !== 'actor';
+  const addressee = isAsking ? phrases.map(getPronoun).find((pronoun) => pronoun?.person) : undefined;
   return addressee?.person ? { ...context, topic: addressee } : context;
 }
 

@@ -15,7 +15,7 @@ export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
   },
   '大切|重要|大事|必要': { form: 'nonPast', suffix: 'こと が' },
   'いい|良い|よい|きれい': { form: 'nonPast', suffix: 'の が' },
-  '本当|明らか|確か|確実': { form: 'explanatory', suffix: 'の は' },
+  '本当|明らか|はっきりした|驚くべき|意外|確か|確実': { form: 'explanatory', suffix: 'の は' },
   'もったいない|おかしい|不思議': { form: 'explanatory', suffix: 'の は' },
   '嬉しい|うれしい|幸せ|悲しい|残念|心配|寂しい': { form: 'te', suffix: '' },
   '慣れた|慣れている|疲れた|飽きた|飽きている|忙しい': { form: 'nonPast', suffix: 'の に' },
@@ -39,7 +39,7 @@ export const IRREGULAR_ADVERBS = createTable<Notation>({
 
 /** The particle of an adjective's sa phrase, where the dictionary gives none. */
 export const ADJECTIVE_PARTICLES = createTable<Notation>({
-  '好き|上手|得意|下手|苦手|怖い|嫌い|うまい|心配|大好き': 'が',
+  '好き|上手|得意|下手|苦手|怖い|嫌い|うまい|心配|大好き|悲しい|うれしい|恥ずかしい': 'が',
   '怖がっている|心配している|担当している': 'を',
   遠い: 'から',
   '違う|同じ|異なる|反対|仲がいい': 'と',

@@ -26,6 +26,7 @@ export interface Adverb {
 
 export const MORE: Adverb = { ja: 'もっと', isDegree: true };
 export const EXCESSIVELY: Adverb = { ja: 'あまりに', negative: 'あまり', isDegree: true };
+export const ALL: Adverb = { ja: '全部=ぜんぶ', cost: 1.5 };
 export const EVER: Adverb = {
   ja: '今まで=いままで に',
   negative: '一度=いちど も',
@@ -96,7 +97,7 @@ export const ADVERBS = createTable<Adverb>({
   ganito: { ja: 'この よう に', descriptive: 'こんなに', cost: 1 },
   'ganiyan|ganyan|ganoon|ganon|ganun': { ja: 'その よう に', descriptive: 'そんなに', cost: 1 },
   'pareho|kapwa': { ja: 'どちらも', cost: 1.5 },
-  lahat: { ja: '全部=ぜんぶ', cost: 1.5 },
+  lahat: ALL,
   'nang kaunti|ng kaunti': { ja: '少し=すこし', cost: 0.3 },
   'kung ako ikaw|kung ako sa iyo|kung ako ang nasa lugar mo': IF_I_WERE_YOU,
   bakit: { ja: 'どうして', formal: 'なぜ', isQuestion: true },

@@ -35,6 +35,8 @@ export const SA: Preposition = { cases: ['sa'], attributive: 'の' };
 export const BODY_PART: Preposition = { cases: ['sa'], adverbial: 'を', attributive: 'の' };
 /** Stands in for the marker of a phrase that a rewrite makes the topic. */
 export const TOPIC: Preposition = { cases: ['bare'], adverbial: 'は', attributive: 'の' };
+/** Marks the other member of "kami ni Ana". */
+export const WITH: Preposition = { cases: ['ng'], adverbial: 'と', attributive: 'と の' };
 export const AMONG: Preposition = { cases: ['sa'], adverbial: 'で は', attributive: 'の' };
 export const INTERVAL: Preposition = { cases: ['bare'], adverbial: 'まで', attributive: 'まで の' };
 /** "Mula A hanggang B" as the old and the new value. */

@@ -75,3 +75,13 @@ export const SELF_REPORTING_VERBS = createWordSet('言う 述べる 約束する
 
 /** These take a finite clause as a fact, with ことを. */
 export const FACTIVE_VERBS = createWordSet('意味する 示す 証明する 認める 願う 望む 保証する 明らかにする');
+
+/** The Tagalog verbs that set the manner of their gerund. */
+export const MANNER_VERBS = createTable<Notation>({
+  bilisan: '速く=はやく',
+  'bagalan|dahan-dahanin': 'ゆっくり',
+  agahan: '早く=はやく',
+  dalasan: '頻繁に=ひんぱんに',
+  higpitan: 'しっかり',
+  'husayan|galingan|pagbutihin': 'しっかり',
+});

@@ -14,7 +14,7 @@ export const GOAL_VERBS = createWordSet(`
 export const PLACE_PARTICLES = createTable<Notation>({
   '歩く|通る|渡る|曲がる|飛ぶ|散歩する|走る|出発する|去る|辞める|卒業する|降りる|訪ねる|訪れる|訪問する|休む|欠席する|出る':
     'を',
-  '出てくる|離れる|取り出す|取り除く|外す|盗む': 'から',
+  '出てくる|取る|離れる|取り出す|取り除く|外す|盗む': 'から',
 });
 
 /** A sa phrase of person is the source of these. */
@@ -37,7 +37,7 @@ export const RESULT_VERBS = createWordSet(
 export const INVOLUNTARY_VERBS = createWordSet(`
   ある 分かる わかる 見える 聞こえる できる 感じる 経験する 気づく 気付く 知る 役に立つ 役立つ 失う なくす 思いつく 起こる 起きる 発生する
   なる 落ちる 死ぬ 亡くなる 壊れる なくなる 引き起こす もたらす 傷つける 気に入る 増える 減る 変わる 異なる 違う かかる 続く 上がる 下がる
-  助かる 垂れる 流れる 影響を受ける 影響を与える つながる 溶ける 割れる 折れる 消える 枯れる 沈む 達する 揺れる 腫れる 痛む 治る 燃える 腐る 漏れる 切れる 濡れる 凍る 光る 鳴る 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く
+  助かる 垂れる 流れる 影響を受ける 影響を与える つながる 溶ける 割れる 折れる 消える 枯れる 沈む 達する 揺れる 腫れる 痛む 治る 燃える 腐る 漏れる 切れる 濡れる 凍る 光る 鳴る 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く 閉まる
 `);
 
 /** These report their complement clause with と. */
@@ -49,7 +49,7 @@ export const QUOTING_VERBS = createWordSet(`
 
 /** After these, a kung clause means "whether". */
 export const ASKING_VERBS = createWordSet(`
-  知る 分かる わかる 聞く 尋ねる 質問する 確かめる 確認する 調べる 見る チェックする 決める 判断する 考える 不思議に思う 覚える 思い出す 検査する
+  知る 分かる わかる 聞く 尋ねる 質問する 確かめる 確認する 調べる 見る チェックする 決める 判断する 考える 不思議に思う 覚える 思い出す 検査する 迷う
 `);
 
 /** Their complement is an event that is perceived: 泳いでいるのを見る. */
@@ -72,7 +72,7 @@ export const ABSTRACT_OBJECT_VERBS = createWordSet(
 
 /** Tagalog marks the person with sa, and Japanese with を. */
 export const DIRECT_OBJECT_VERBS = createWordSet(
-  '受ける 手伝う 助ける 待つ 見る 愛する 信じる 信頼する 訪ねる 心配する 怖がる 世話する 支える 笑う 殺す 探す 尊敬する',
+  '受ける 手伝う 助ける 待つ 見る 愛する 信じる 信頼する 訪ねる 心配する 怖がる かわいそうに思う 世話する 支える 笑う 殺す 探す 尊敬する',
 );
 
 /** Transitive verbs whose sa phrase of person receives the object, even when that is unsaid. */
@@ -87,7 +87,7 @@ export const HUMAN_EVENT_VERBS = createWordSet(
 
 /** What people do with a language. */
 export const LANGUAGE_VERBS = createWordSet(
-  '言う 話す 書く 読む 訳す 翻訳する 勉強する 学ぶ 覚える 教える 分かる 説明する 答える',
+  '言う 話す 書く 読む 訳す 翻訳する 勉強する 学ぶ 覚える 教える 教わる 習う 分かる 説明する 答える',
 );
 
 /** These take a clause as their object, without quoting it. */
@@ -139,9 +139,9 @@ export const ATTITUDE_VERBS = createWordSet(
   '慣れる 賛成する 同意する 反対する 満足する 驚く 飽きる 気づく 答える',
 );
 
-/** With naka-, these name the posture that somebody is in, rather than the move into it. */
-export const POSTURE_VERBS = createWordSet(
-  '立つ 立ち上がる 座る 並ぶ 横になる 寄りかかる 顔を出す 見る ひざまずく 眺める',
+/** With naka-, these Tagalog roots name the posture that somebody is in, rather than the move into it. */
+export const POSTURE_ROOTS = createWordSet(
+  'tayo tindig upo pila higa sandal dungaw tingin titig tanaw luhod dapa harap talikod kapit',
 );
 
 /** These change by degrees, so that the ongoing aspect with na says that the change has set in. */
@@ -161,3 +161,24 @@ export const ADDRESSING_VERBS = createWordSet(
 
 /** Their ng phrase is what caused the harm, or where it struck. */
 export const INJURY_VERBS = createWordSet('やけどする けがをする 傷つく 感電する かぶれる むせる 火事に遭う');
+
+/** In another voice than the actor's, their inanimate ng phrase is what it is done with (で). */
+export const INSTRUMENT_VERBS = createWordSet(`
+  拭く 洗う すすぐ 磨く こする 掃く 掃除する 消毒する 切る 刻む 削る 剃る 刺す 叩く たたく 殴る 打つ 撃つ 割る 包む 覆う 縛る 結ぶ
+  満たす いっぱいにする 飾る 冷やす 温める 濡らす 乾かす 押さえる ふさぐ 塞ぐ 測る 計る 混ぜる かき混ぜる 味付けする 汚す
+`);
+
+/** With these, muna means "for a moment" rather than "first". */
+export const PAUSE_VERBS = createWordSet(
+  '休む 休憩する 待つ 座る 横になる 考える 止まる 借りる 貸す 出かける いる',
+);
+
+/** Two people do these with each other. */
+export const RECIPROCAL_VERBS = createWordSet(
+  '会う 出会う けんかする 喧嘩する 話す 話し合う 結婚する 別れる 離婚する 仲直りする 知り合う 握手する',
+);
+
+/** Their sa phrase is what the object becomes or is set against, and follows the object. */
+export const CONVERTING_VERBS = createWordSet(
+  '訳す 翻訳する 分ける 切り分ける 切る 変える 替える 換える 両替する 交換する 比べる 比較する',
+);

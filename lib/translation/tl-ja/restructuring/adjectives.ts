@@ -42,7 +42,8 @@ export const readAdjectiveAsManner: Rewrite = (clause) => {
   const isEvaluation =
     (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja)) &&
     (isInfinitiveClause(complement.clause) ||
-      (getSubject(complement.clause) !== undefined && getSubject(clause) !== undefined));
+      (getSubject(complement.clause) !== undefined &&
+        (getSubject(clause) !== undefined || EVALUATIVE_ADJECTIVES.get(sense.ja)?.form === 'explanatory')));
   // A state such as takot is no manner, so its negation must not move to the verb.
   const isDeniedState = isNegated(clause) && (isJapaneseVerb(sense) || sense.wordClass === 'past-verb');
   if (

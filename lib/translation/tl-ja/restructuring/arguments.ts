@@ -1,5 +1,6 @@
 // Phrases that belong to another role than their position suggests.
 import {
+  addDependents,
   createNounPhrase,
   getAspect,
   getHeadLexeme,
@@ -12,11 +13,12 @@ import {
   isQuestionPhrase,
   listArguments,
   listDependents,
+  listModifiers,
 } from '../analysis/features';
 import type { Dependent, NounPhrase } from '../analysis/tree';
 import { AVERSION, DESIRE } from '../grammar/modals';
 import { TODAY } from '../grammar/nouns';
-import { BODY_PART, SA } from '../grammar/prepositions';
+import { BODY_PART, PARA, SA } from '../grammar/prepositions';
 import { DAILY_EVENTS, LANGUAGE_VERBS } from '../grammar/verbs';
 import { createArgument, replaceDependent, withoutSubject, type Rewrite } from './editing';
 
@@ -72,7 +74,9 @@ export const findExperiencer: Rewrite = (clause) => {
     !ngArguments.some((each) => each.isExperiencer);
   const experiencer = ngArguments.find(
     ({ phrase }) =>
-      isAnimate(phrase) || !(verb?.entry.senses[0].isTransitive || verb?.entry.senses[0].particle),
+      isAnimate(phrase) ||
+      /^(bumukas|sumara|sumindi)$/.test(verb?.entry.tl ?? '') ||
+      !(verb?.entry.senses[0].isTransitive || verb?.entry.senses[0].particle),
   );
   if (verb?.entry.voice !== 'actor' || !lacksExperiencer || !experiencer || getSubject(clause))
     return undefined;
@@ -112,6 +116,7 @@ export const selectNationalitySense: Rewrite = (clause) => {
     if (
       !(isSaPhrase || (each.type === 'argument' && each.case === objectCase)) ||
       each.phrase.isPlural ||
+      listModifiers(each.phrase, 'quantity').length > 0 ||
       getHeadLexeme(each.phrase)?.entry.pos !== 'name'
     )
       return each;
@@ -164,4 +169,27 @@ export const makeDateTheSubject: Rewrite = (clause) => {
   )
     return undefined;
   return replaceDependent(clause, date, createArgument('ang', date.phrase));
+};
+
+/** In "Ano ang ginawa mo kahapon?", kahapon says when, although gawin can take an unmarked noun. */
+export const readBareTimeAsAdverbial: Rewrite = (clause) => {
+  const time = listArguments(clause, 'bare').find(
+    ({ phrase: { head } }) => head.type === 'grammatical' && head.noun.rule.isAdverbial,
+  );
+  return time && replaceDependent(clause, time, { type: 'oblique', preposition: SA, phrase: time.phrase });
+};
+
+/** In "Maliit ang sapatos na ito para sa akin", the person is who finds it so, not whom the shoes are for. */
+export const releaseEvaluator: Rewrite = (clause) => {
+  const [subject] = listArguments(clause, 'ang');
+  if (clause.predicate.type !== 'adjective' || !subject || subject.isTopic) return undefined;
+  const evaluator = listModifiers(subject.phrase, 'oblique').find(
+    ({ preposition, phrase }) => preposition === PARA && getPronoun(phrase)?.person,
+  );
+  if (!evaluator) return undefined;
+  const phrase = {
+    ...subject.phrase,
+    modifiers: subject.phrase.modifiers.filter((each) => each !== evaluator),
+  };
+  return addDependents(replaceDependent(clause, subject, { ...subject, phrase }), evaluator);
 };

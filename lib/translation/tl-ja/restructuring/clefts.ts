@@ -43,6 +43,11 @@ function identifiesActor(clause: Clause, focus: NounPhrase, inner: Clause): bool
   );
 }
 
+/** An infinitive with mo is a command rather than the name of an action: Ito ang inumin mo. */
+function hasListenerAgent(clause: Clause): boolean {
+  return listArguments(clause, 'ng').some(({ phrase }) => getPronoun(phrase)?.person === 2);
+}
+
 /** ilan counts people when it stands for those who do something: Ilan ang pupunta? */
 function countActors(focus: NounPhrase, subject: NounPhrase): NounPhrase {
   const { head } = focus;
@@ -60,6 +65,7 @@ export const undoCleft: Rewrite = (clause) => {
     subject?.phrase.head.type !== 'relative' ||
     subject.isTopic ||
     (namesAction(subject.phrase.head.clause) &&
+      !hasListenerAgent(subject.phrase.head.clause) &&
       !isAnimate(predicate.phrase) &&
       !isQuestionPhrase(predicate.phrase))
   )
@@ -215,8 +221,7 @@ export const undoExistentialState: Rewrite = (clause) => {
   const state = listModifiers(phrase, 'relative').find(
     ({ clause: inner }) =>
       inner.predicate.type === 'adjective' &&
-      inner.predicate.lexeme.span.key.startsWith('naka') &&
-      !inner.predicate.lexeme.span.key.startsWith('nakaka') &&
+      /^(naka(?!ka)|pa(pa)?rating)/.test(inner.predicate.lexeme.span.key) &&
       !isNegated(inner) &&
       !getSubject(inner),
   );

@@ -1,7 +1,7 @@
 // What every rewrite uses to edit a clause.
 import type { Lexeme } from '../analysis/lexemes';
 import type { Span } from '../analysis/spans';
-import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import type { Argument, Clause, Dependent, NounPhrase } from '../analysis/tree';
 
 /** Returns the restructured clause, or undefined when `clause` is not its construction. */
 export type Rewrite = (clause: Clause) => Clause | undefined;
@@ -17,7 +17,7 @@ export const NO_SPAN: Span = {
   cost: 0,
 };
 
-export function createArgument(argumentCase: 'ang' | 'ng', phrase: NounPhrase): Dependent {
+export function createArgument(argumentCase: 'ang' | 'ng', phrase: NounPhrase): Argument {
   return { type: 'argument', case: argumentCase, phrase };
 }
 

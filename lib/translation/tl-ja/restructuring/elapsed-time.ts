@@ -4,13 +4,14 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  isAnimate,
   listArguments,
   listDependents,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import type { Dependent, NounPhrase } from '../analysis/tree';
-import { MULA, SA } from '../grammar/prepositions';
-import { BECOME } from '../grammar/pseudo-verbs';
+import type { Dependent, NounPhrase, Predicate } from '../analysis/tree';
+import { HANGGANG, MULA, NASA, SA } from '../grammar/prepositions';
+import { BECOME, TAKE_TIME } from '../grammar/pseudo-verbs';
 import { NO_SPAN, removeDependents, replaceDependent, type Rewrite } from './editing';
 
 /** "Tatlong taon na mula nang dumating ako" → 来てから3年になります. */
@@ -54,4 +55,37 @@ export const readPaAsSince: Rewrite = (clause) => {
     ...replaceDependent(clause, start, { ...start, preposition: MULA }),
     enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'pa'),
   };
+};
+
+/** Returns the predicate as a phrase that says how long, if it is one. */
+function getDuration(predicate: Predicate): Dependent | undefined {
+  if (predicate.type === 'oblique')
+    return predicate.preposition === HANGGANG && hasClass(predicate.phrase, 'time') ? predicate : undefined;
+  if (predicate.type !== 'nominal') return undefined;
+  const { head } = predicate.phrase;
+  if (head.type === 'grammatical' && head.noun.span.key === 'gaano katagal')
+    return {
+      type: 'adverb',
+      adverb: { rule: { ja: head.noun.rule.ja, isQuestion: true }, span: head.noun.span },
+    };
+  const isPeriod = head.type === 'amount' && hasClass(predicate.phrase, 'time');
+  return isPeriod ? { type: 'oblique', preposition: SA, phrase: predicate.phrase } : undefined;
+}
+
+/** "Tatlong taon na ako sa Japan" and "Hanggang kailan ka rito?" say how long somebody stays: 3年間日本にいます. */
+export const readAsStay: Rewrite = (clause) => {
+  const duration = getDuration(clause.predicate);
+  const place = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) => preposition === SA && hasClass(phrase, 'place', 'organization'),
+  );
+  if (!duration || !place || !isAnimate(getSubject(clause))) return undefined;
+  return { ...replaceDependent(clause, place, duration), predicate: { ...place, preposition: NASA } };
+};
+
+/** "Gaano katagal ang biyahe?" asks how long an event takes: どのくらいかかりますか. */
+export const readAsTimeTaken: Rewrite = (clause) => {
+  const duration = getDuration(clause.predicate);
+  if (duration?.type !== 'adverb' || !hasClass(getSubject(clause), 'event')) return undefined;
+  const lexeme: Lexeme = { span: NO_SPAN, entry: TAKE_TIME, steps: ['future'], cost: 0 };
+  return { ...addDependents(clause, duration), predicate: { type: 'verb', lexeme } };
 };

@@ -15,7 +15,9 @@ import {
   makeDateTheSubject,
   mergeBodyPart,
   raiseSubject,
+  readBareTimeAsAdverbial,
   readNgayonAsToday,
+  releaseEvaluator,
   selectNationalitySense,
 } from './arguments';
 import {
@@ -37,8 +39,9 @@ import {
   readTimesAsRatio,
 } from './comparison';
 import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
-import { readAsElapsedTime, readPaAsSince } from './elapsed-time';
+import { readAsElapsedTime, readAsStay, readAsTimeTaken, readPaAsSince } from './elapsed-time';
 import { readAsOnly } from './exceptions';
+import { readAsFirstTime } from './first-time';
 import { readBagoAsUntil, readIntervalAsChange } from './intervals';
 import { attachPurposeToNoun, linkExcess, linkPurpose, linkResult } from './links';
 import {
@@ -48,7 +51,7 @@ import {
   readSaAsPartitive,
   releaseTheme,
 } from './participants';
-import { raisePredicativeSubject } from './predicatives';
+import { raisePredicativeSubject, readActionNounAsVerb } from './predicatives';
 import {
   readAsBoth,
   readAsNoneOf,
@@ -56,18 +59,24 @@ import {
   readQuantityAsPossession,
   readRarelyAsNegative,
 } from './quantifiers';
+import { makePossessionTheSubject, raiseSharedSubject, readLikodAsBack, splitCompanion } from './subjects';
 import {
   makeExperiencerUndergo,
   readAsAccident,
   readAsOffer,
   readAsPrevention,
   readAsSuggestion,
+  readRefusalAsFailure,
   readVerbAsManner,
   selectDurationSense,
 } from './verbs';
 
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
+  raiseSharedSubject,
+  makePossessionTheSubject,
+  readAsStay,
+  readAsTimeTaken,
   readAsOnly,
   readAsOnlyALittle,
   readAsNoneOf,
@@ -98,6 +107,11 @@ const REWRITES = [
   raisePredicativeSubject,
   // A cleft or an existential hides these constructions until it is undone.
   readSaAsPartitive,
+  readBareTimeAsAdverbial,
+  releaseEvaluator,
+  readLikodAsBack,
+  splitCompanion,
+  readActionNounAsVerb,
   readBareVerbAsObjectVoice,
   releaseTheme,
   lowerObject,
@@ -128,6 +142,8 @@ const REWRITES = [
   mergeBodyPart,
   readAsDuration,
   findExperiencer,
+  readRefusalAsFailure,
+  readAsFirstTime,
 ];
 
 export function rewriteClause(clause: Clause): Clause {

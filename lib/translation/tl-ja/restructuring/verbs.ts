@@ -6,6 +6,7 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  isAnimate,
   isInfinitiveClause,
   listArguments,
   listDependents,
@@ -13,12 +14,19 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
-import { DESIRE, OFFER, SUGGESTION } from '../grammar/modals';
+import { AVERSION, DESIRE, OFFER, SUGGESTION } from '../grammar/modals';
 import { ADVERBIAL_VERBS } from '../grammar/verb-complements';
 import { HARMFUL_VERBS, TREATMENT_VERBS } from '../grammar/viewpoint-verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
-import { mergeClauses, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
+import {
+  createArgument,
+  mergeClauses,
+  removeDependents,
+  replaceDependent,
+  replaceVerb,
+  type Rewrite,
+} from './editing';
 
 const INTRANSITIVE = { particle: null, isTransitive: false };
 /** The sense that a root has with a duration. */
@@ -154,4 +162,17 @@ export const makeExperiencerUndergo: Rewrite = (clause) => {
     isExperiencer: false,
   });
   return replaceVerb(undergoing, { ...verb, steps: ['ability'] });
+};
+
+/** A thing has no will, so "Ayaw gumana ng makina" is plain negation: 機械が動きません. */
+export const readRefusalAsFailure: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const refusal = listDependents(clause, 'modal').find(({ modal }) => modal.rule === AVERSION);
+  const thing = listArguments(clause, 'ng').find(({ isExperiencer }) => isExperiencer);
+  if (!verb || !refusal || !thing || isNegated(clause) || getSubject(clause)) return undefined;
+  if (isAnimate(thing.phrase) || hasClass(thing.phrase, 'organization') || thing.phrase.head.type !== 'word')
+    return undefined;
+  const negated = replaceDependent(clause, refusal, { type: 'negator', negation: 'plain' });
+  const subject = createArgument('ang', { ...thing.phrase, isFocused: true });
+  return replaceVerb(replaceDependent(negated, thing, subject), { ...verb, steps: ['future'] });
 };

@@ -1,0 +1,146 @@
+// The conditions under which a Japanese verb is replaced by another.
+import {
+  getAspect,
+  getPronoun,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+  isCopular,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import type { NounPhrase } from '../analysis/tree';
+import { SA } from '../grammar/prepositions';
+import { hasLongDuration } from './tense';
+import type { VerbUse } from './verb-senses';
+
+export function isForSpeaker({ clause, roles }: VerbUse): boolean {
+  const recipients = [roles.undergoer, ...listDependents(clause, 'oblique').map(({ phrase }) => phrase)];
+  return recipients.some((phrase) => getPronoun(phrase)?.person === 1);
+}
+
+export function isRequestForSpeaker(use: VerbUse): boolean {
+  return use.tense.mood === 'request' && isForSpeaker(use);
+}
+
+export function isDeliberate({ clause, tense }: VerbUse): boolean {
+  return hasGoverningModal(clause) || tense.mood !== 'statement';
+}
+
+export function isAttentive(use: VerbUse): boolean {
+  const isEvent = use.tense.time === 'past' || use.context.isPunctual === true;
+  return isDeliberate(use) || (isEvent && use.roles.actor !== undefined && !isNegated(use.clause));
+}
+
+export function isMeeting({ clause, verb, roles }: VerbUse): boolean {
+  const isPlanned = hasGoverningModal(clause) || getAspect(verb) === 'future' || hasLongDuration(clause);
+  return isPlanned && roles.actor !== undefined && hasClass(roles.undergoer, 'person');
+}
+
+function listPlaces({ clause }: VerbUse): NounPhrase[] {
+  return listDependents(clause, 'oblique')
+    .filter(({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'))
+    .map(({ phrase }) => phrase);
+}
+
+/** Whether the destination is here, or the speaker's own place when somebody else goes there. */
+export function isTowardSpeaker(use: VerbUse): boolean {
+  const isVisitor = getPronoun(use.roles.actor)?.person !== 1;
+  return listPlaces(use).some((place) => {
+    const owners = [place, ...listModifiers(place, 'possessor').map(({ phrase }) => phrase)];
+    const isSpeakerPlace = !isAnimate(place) || getPronoun(place) !== undefined;
+    return (
+      getPronoun(place)?.ja === 'ここ' ||
+      (isVisitor && isSpeakerPlace && owners.some((owner) => getPronoun(owner)?.person === 1))
+    );
+  });
+}
+
+export function isTakenElsewhere(use: VerbUse): boolean {
+  const isCarriedBySpeaker = getPronoun(use.roles.actor)?.person === 1;
+  return isCarriedBySpeaker && listPlaces(use).length > 0 && !isTowardSpeaker(use);
+}
+
+export function hasComplement({ clause }: VerbUse): boolean {
+  return listDependents(clause, 'complement').length > 0;
+}
+
+/** gawin with an adjective or an unmarked noun makes its object so: きれいにする. */
+export function isCausation({ clause, verb }: VerbUse): boolean {
+  const hasAdjective = listDependents(clause, 'complement').some(
+    (each) => each.clause.predicate.type === 'adjective',
+  );
+  return isCopular(verb) && (hasAdjective || listArguments(clause, 'bare').length > 0);
+}
+
+/** "Pinapupunta ka ng guro" passes on what the teacher asks, and has not happened yet. */
+export function isSummons({ verb, roles }: VerbUse): boolean {
+  const person = getPronoun(roles.undergoer)?.person;
+  return getAspect(verb) === 'ongoing' && roles.actor !== undefined && (person === 1 || person === 2);
+}
+
+/** Japanese has an adjective for what the speaker feels or the listener is asked, and a verb for what others show. */
+export function isOwnFeeling(use: VerbUse): boolean {
+  const person = getPronoun(use.roles.actor)?.person;
+  return (
+    person === (use.context.isQuestion ? 2 : 1) &&
+    !isDeliberate(use) &&
+    !hasComplement(use) &&
+    getAspect(use.verb) !== 'future'
+  );
+}
+
+export function isRetained({ clause, verb, context }: VerbUse): boolean {
+  return getAspect(verb) === 'ongoing' && (context.isQuestion || clause.enclitics.includes('pa'));
+}
+
+export function isManufacture(use: VerbUse): boolean {
+  const { actor, undergoer } = use.roles;
+  const isOrigin = !actor && use.tense.time === 'past' && getPronoun(undergoer) && listPlaces(use).length > 0;
+  return Boolean(isOrigin) && !use.context.isFormal;
+}
+
+export function hasIndefiniteObject({ roles }: VerbUse): boolean {
+  return roles.themes.some(({ head }) => head.type === 'grammatical');
+}
+
+export function isCaughtFromPerson(use: VerbUse): boolean {
+  return use.roles.isActorVoice && listPlaces(use).some(isAnimate);
+}
+
+export function isPassedOn({ roles }: VerbUse): boolean {
+  return isAnimate(roles.actor) && isAnimate(roles.undergoer);
+}
+
+/** A ng phrase of place is what is left: lumabas ng bahay. */
+export function hasPlaceObject({ roles }: VerbUse): boolean {
+  return roles.themes.some((theme) => hasClass(theme, 'place', 'organization'));
+}
+
+export function isFoundOut({ verb, roles, context }: VerbUse): boolean {
+  return (
+    getAspect(verb) !== 'stative' &&
+    context.isPunctual === true &&
+    !roles.undergoer &&
+    getPronoun(roles.actor)?.person !== 3
+  );
+}
+
+export function isReported({ roles, tense, context }: VerbUse): boolean {
+  return context.isFormal && tense.time === 'past' && roles.actor !== undefined && !getPronoun(roles.actor);
+}
+
+export function isUncertainty({ clause, verb, roles }: VerbUse): boolean {
+  return getAspect(verb) === 'stative' && isNegated(clause) && !roles.undergoer;
+}
+
+export function isMislaid({ verb, roles }: VerbUse): boolean {
+  return (
+    verb.span.key.startsWith('naiwa') &&
+    isAnimate(roles.actor) &&
+    roles.undergoer !== undefined &&
+    !isAnimate(roles.undergoer)
+  );
+}

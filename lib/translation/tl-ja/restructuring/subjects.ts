@@ -1,0 +1,105 @@
+// Which phrase Japanese makes the subject.
+import {
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isAnimate,
+  listArguments,
+  listDependents,
+  listModifiers,
+  namesAction,
+} from '../analysis/features';
+import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import { AND, OR } from '../grammar/conjunctions';
+import { WITH } from '../grammar/prepositions';
+import { RECIPROCAL_VERBS } from '../grammar/verbs';
+import { createArgument, removeDependents, replaceDependent, type Rewrite } from './editing';
+
+/** Whether `first`, which has no arguments, is said of the subject of `second`. "Mainit pero masaya ako" is not. */
+function isParallel(first: Clause, second: Clause, subject: NounPhrase): boolean {
+  if (first.predicate.type === 'adjective' && second.predicate.type === 'adjective')
+    return !getPronoun(subject)?.person;
+  const [verb, nextVerb] = [getVerb(first), getVerb(second)];
+  const isImpersonal = verb?.entry.senses[0].ja.includes('が') ?? true;
+  return (
+    !isImpersonal &&
+    verb?.entry.voice === 'actor' &&
+    nextVerb?.entry.voice === 'actor' &&
+    verb.steps.join() === nextVerb.steps.join()
+  );
+}
+
+/** In "Mura at masarap ang pagkain", the subject at the end belongs to both predicates. */
+export const raiseSharedSubject: Rewrite = (clause) => {
+  const [coordinate] = listDependents(clause, 'coordinate');
+  if (!coordinate || clause.dependents.some(({ type }) => type !== 'coordinate' && type !== 'adverb'))
+    return undefined;
+  const { conjunction } = coordinate;
+  const isSeries = conjunction === AND || conjunction === OR || conjunction.suffix.startsWith('が');
+  const [subject] = listArguments(coordinate.clause, 'ang');
+  if (!isSeries || !subject || subject.isTopic || !isParallel(clause, coordinate.clause, subject.phrase))
+    return undefined;
+  const settings = listDependents(coordinate.clause, 'oblique').filter(
+    ({ phrase }) => clause.predicate.type === 'adjective' && hasClass(phrase, 'place', 'time'),
+  );
+  const rest = { ...coordinate, clause: removeDependents(coordinate.clause, subject, ...settings) };
+  const { dependents } = replaceDependent(clause, coordinate, rest);
+  return { ...clause, dependents: [{ ...subject, isTopic: true }, ...settings, ...dependents] };
+};
+
+/** "Nagkita kami ni Ana" is about the speaker, who met Ana: 私はアナと会いました. */
+export const splitCompanion: Rewrite = (clause) => {
+  const [subject] = listArguments(clause, 'ang');
+  if (
+    subject?.phrase.head.type !== 'list' ||
+    !RECIPROCAL_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '')
+  )
+    return undefined;
+  const { items, conjunction } = subject.phrase.head;
+  const [member, companion] = items;
+  if (items.length !== 2 || conjunction !== 'と' || !member || !companion || subject.phrase.isFocused)
+    return undefined;
+  if (getPronoun(member)?.person !== 1 || getPronoun(companion)) return undefined;
+  const oblique: Dependent = { type: 'oblique', preposition: WITH, phrase: companion };
+  const { dependents } = replaceDependent(clause, subject, { ...subject, phrase: member });
+  return { ...clause, dependents: [...dependents, oblique] };
+};
+
+/** "Trabaho niya ang magturo" and "Paborito kong prutas ang mangga" say what the job or the favourite is. */
+export const makePossessionTheSubject: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [subject] = listArguments(clause, 'ang');
+  if (predicate.type !== 'nominal' || !subject || subject.isTopic || getPronoun(subject.phrase))
+    return undefined;
+  const { head } = subject.phrase;
+  const isOwned = listModifiers(predicate.phrase, 'possessor').some(({ phrase }) => isAnimate(phrase));
+  const isFavourite = listModifiers(predicate.phrase, 'relative').some(
+    ({ clause: { predicate: inner } }) => inner.type === 'adjective' && inner.lexeme.entry.tl === 'paborito',
+  );
+  if (!isOwned || !(isFavourite || (head.type === 'relative' && namesAction(head.clause)))) return undefined;
+  return {
+    ...replaceDependent(clause, subject, { ...createArgument('ang', predicate.phrase), isTopic: true }),
+    predicate: { type: 'nominal', phrase: subject.phrase },
+  };
+};
+
+/** As a subject, somebody's likod is their back rather than the place behind them. */
+export const readLikodAsBack: Rewrite = (clause) => {
+  const phrase = getSubject(clause);
+  const lexeme = getHeadLexeme(phrase);
+  const [subject] = listArguments(clause, 'ang');
+  if (!subject || !phrase || lexeme?.entry.tl !== 'likod') return undefined;
+  if (!listModifiers(phrase, 'possessor').some((owner) => hasClass(owner.phrase, 'person', 'animal')))
+    return undefined;
+  const entry: typeof lexeme.entry = {
+    ...lexeme.entry,
+    semanticClass: 'body',
+    senses: [{ ja: '背中', reading: 'せなか', wordClass: 'noun', particle: null }],
+  };
+  return replaceDependent(clause, subject, {
+    ...subject,
+    phrase: { ...phrase, head: { type: 'word', lexeme: { ...lexeme, entry } } },
+  });
+};
