@@ -1,17 +1,66 @@
 // Decides whether an analysis that has no gap and no unknown word is still too likely to be wrong.
 import type { Parse } from './analysis/chart';
+import { getSubject, getVerb, hasPersonalPronoun, listArguments, listDependents } from './analysis/features';
 import type { Lattice } from './analysis/lexemes';
-import type { Utterance } from './analysis/tree';
+import type { Clause, Utterance } from './analysis/tree';
 import { FUNCTION_WORDS } from './grammar/function-words';
 
-const MAX_WORD_COUNT = 17;
-const MAX_CLAUSE_COUNT = 3;
-/** The structure of a plain sentence costs this much above its words, and this much more for each word. */
-const BASE_ALLOWANCE = 1.7;
-const ALLOWANCE_PER_WORD = 0.11;
-/** A comma between two sentences costs as much as a real flaw, and is none. */
-const ALLOWANCE_PER_COMMA = 1;
+/** A sentence is approximate when its doubts add up to this. No single weak sign reaches it. */
+const DOUBT_LIMIT = 1.2;
+const DOUBTS = {
+  /** For each unit by which the structure costs more than a plain sentence of its length. */
+  excessCost: 0.5,
+  contestedAnalysis: 0.6,
+  /** For each part of the sentence after the first that no conjunction joins. */
+  extraChunk: 0.5,
+  /** For each word above `PLAIN_WORD_COUNT`. */
+  extraWord: 0.15,
+  /** For each clause above `PLAIN_CLAUSE_COUNT`. */
+  extraClause: 0.4,
+};
+const PLAIN_WORD_COUNT = 12;
+const PLAIN_CLAUSE_COUNT = 2;
+const PLAIN_COST_PER_WORD = 0.11;
+/** A comma between two sentences, or a cleft (ako ang tumawag), costs as much as a real flaw and is none. */
+const PLAIN_COST_PER_COMMA = 1;
+const PLAIN_COST_PER_CLEFT = 1.5;
 const FUNCTION_TOKEN_COST = 0.5;
+
+interface DoubtfulConstruction {
+  doubt: number;
+  isPresent: (clause: Clause) => boolean;
+}
+
+const DOUBTFUL_CONSTRUCTIONS: readonly DoubtfulConstruction[] = [
+  // The verb's sense and voice were derived from its root, since the dictionary lacks this form.
+  { doubt: 0.7, isPresent: (clause) => getVerb(clause)?.steps.includes('affixed') ?? false },
+  { doubt: 0.5, isPresent: (clause) => getVerb(clause)?.steps.includes('root') ?? false },
+  // Who has whom do what is often misread.
+  { doubt: 0.5, isPresent: (clause) => /(させる|もらう)$/.test(getVerb(clause)?.entry.senses[0].ja ?? '') },
+  // Many idioms are built on may and wala.
+  { doubt: 0.5, isPresent: ({ predicate }) => predicate.type === 'existential' },
+  // A ng phrase has no fixed role after a predicate that is no verb.
+  { doubt: 0.9, isPresent: hasUnexplainedNgPhrase },
+  // The subject of the second clause has to be inferred.
+  {
+    doubt: 0.6,
+    isPresent: (clause) =>
+      listDependents(clause, 'coordinate').some(({ clause: next }) => !hasPersonalPronoun(next) && !getSubject(next)),
+  },
+  // sana is a hope, a regret or a polite intention.
+  {
+    doubt: 0.6,
+    isPresent: (clause) =>
+      clause.enclitics.includes('sana') || listDependents(clause, 'modal').some(({ modal }) => modal.span.key === 'sana'),
+  },
+];
+
+function hasUnexplainedNgPhrase(clause: Clause): boolean {
+  const { predicate } = clause;
+  const isExclamation = predicate.type === 'adjective' && predicate.lexeme.steps.includes('intensive');
+  if (predicate.type === 'verb' || predicate.type === 'modal' || isExclamation) return false;
+  return listArguments(clause, 'ng').some(({ phrase, isExperiencer }) => !isExperiencer && phrase.head.type !== 'amount');
+}
 
 /** Returns what the sentence would cost if each word took its cheapest reading and grammar cost nothing. */
 function getLexicalCost({ tokens, spans, lexemes }: Lattice): number {
@@ -31,20 +80,45 @@ function getLexicalCost({ tokens, spans, lexemes }: Lattice): number {
   return lowestCosts[tokens.length] ?? 0;
 }
 
-/** Counts the clauses in any part of the tree that have dependents of their own, as a lone adjective has not. */
-function countClauses(node: unknown): number {
-  if (typeof node !== 'object' || node === null || 'span' in node) return 0;
-  const isClause = 'dependents' in node && Array.isArray(node.dependents) && node.dependents.length > 0;
-  return Object.values(node).reduce((count: number, child) => count + countClauses(child), Number(isClause));
+function isClause(node: object): node is Clause {
+  return 'predicate' in node && 'dependents' in node;
 }
 
-export function isRisky({ node, cost }: Parse<Utterance>, lattice: Lattice): boolean {
+/** Lists the clauses in any part of the tree. */
+function listClauses(node: unknown): Clause[] {
+  if (typeof node !== 'object' || node === null || 'span' in node) return [];
+  return [...(isClause(node) ? [node] : []), ...Object.values(node).flatMap(listClauses)];
+}
+
+function isCleft(clause: Clause): boolean {
+  return getSubject(clause)?.head.type === 'relative';
+}
+
+/** Returns a score that grows with the evidence that the analysis, or its translation, is wrong. */
+function measureDoubt({ node, cost, isContested }: Parse<Utterance>, lattice: Lattice): number {
   const wordCount = lattice.tokens.filter(({ type }) => type !== 'punctuation').length;
   const commaCount = lattice.tokens.filter(({ key }) => key === ',').length;
-  const allowance = BASE_ALLOWANCE + ALLOWANCE_PER_WORD * wordCount + ALLOWANCE_PER_COMMA * commaCount;
-  return (
-    wordCount > MAX_WORD_COUNT ||
-    countClauses(node) > MAX_CLAUSE_COUNT ||
-    cost - getLexicalCost(lattice) > allowance
-  );
+  const chunkCount = node.chunks.filter(({ type }) => !['punctuation', 'opener', 'tag'].includes(type)).length;
+  const clauses = listClauses(node);
+  const cleftCount = clauses.filter(isCleft).length;
+  // A lone adjective is no clause to the reader, and a cleft is only one.
+  const clauseCount = clauses.filter(({ dependents }) => dependents.length > 0).length - cleftCount;
+  const plainCost =
+    getLexicalCost(lattice) +
+    PLAIN_COST_PER_WORD * wordCount +
+    PLAIN_COST_PER_COMMA * commaCount +
+    PLAIN_COST_PER_CLEFT * cleftCount;
+  const doubts = [
+    DOUBTS.excessCost * (cost - plainCost),
+    isContested ? DOUBTS.contestedAnalysis : 0,
+    DOUBTS.extraChunk * (chunkCount - 1),
+    DOUBTS.extraWord * (wordCount - PLAIN_WORD_COUNT),
+    DOUBTS.extraClause * (clauseCount - PLAIN_CLAUSE_COUNT),
+    ...DOUBTFUL_CONSTRUCTIONS.map(({ doubt, isPresent }) => (clauses.some(isPresent) ? doubt : 0)),
+  ];
+  return doubts.filter((doubt) => doubt > 0).reduce((sum, doubt) => sum + doubt, 0);
+}
+
+export function isRisky(analysis: Parse<Utterance>, lattice: Lattice): boolean {
+  return measureDoubt(analysis, lattice) >= DOUBT_LIMIT;
 }

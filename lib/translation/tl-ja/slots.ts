@@ -1,24 +1,10 @@
 // Fills the typed slots of a formula pattern.
 import type { PhraseTranslation, SlotType } from '@/lib/translation/patterns';
 
-import {
-  filterParses,
-  mapParses,
-  matchOptionalLinker,
-  skip,
-  succeed,
-  type Chart,
-  type Parse,
-} from './analysis/chart';
+import { filterParses, mapParses, skip, succeed, type Chart, type Parse } from './analysis/chart';
 import { parseClause } from './analysis/clause';
-import {
-  getPronoun,
-  getSubject,
-  hasClass,
-  hasQuestionWord,
-  isGerund,
-  isQuestionPhrase,
-} from './analysis/features';
+import { getPronoun, getSubject, hasClass, hasQuestionWord, isGerund, isQuestionPhrase } from './analysis/features';
+import { matchOptionalLinker } from './analysis/matchers';
 import { parsePersonalName } from './analysis/names';
 import { parseNounPhrase } from './analysis/noun-phrase';
 import { parseQuantity } from './analysis/quantities';

@@ -2,21 +2,10 @@
 import { ADVERBS, MANNER_ADJECTIVES, type Adverb } from '../grammar/adverbs';
 import { SA } from '../grammar/prepositions';
 import { createTable } from '../grammar/table';
-import {
-  chain,
-  filterParses,
-  mapParses,
-  matchLexemes,
-  matchOptionalLinker,
-  matchTable,
-  matchWords,
-  memoize,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
+import { chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
 import { getHeadLexeme, getPronoun, hasClass, isGerund } from './features';
 import type { Lexeme } from './lexemes';
+import { matchTable, matchWords, matchLexemes, matchOptionalLinker } from './matchers';
 import { parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
 import { parseSubordinate } from './subordinates';

@@ -1,20 +1,7 @@
 // Numbers in digits, words or both.
 import { MULTIPLIERS, NUMBER_WORDS, ORDINAL_WORDS } from '../grammar/numerals';
-import {
-  chain,
-  createSpanParse,
-  filterParses,
-  getSpans,
-  getToken,
-  grow,
-  mapParses,
-  matchOptionalLinker,
-  matchTable,
-  matchWords,
-  memoize,
-  type Chart,
-  type Parse,
-} from './chart';
+import { chain, filterParses, grow, mapParses, memoize, type Chart, type Parse } from './chart';
+import { getToken, getSpans, createSpanParse, matchTable, matchWords, matchOptionalLinker } from './matchers';
 
 /** A number being read from left to right: 2,300 is `total` 2000 and `group` 300. */
 interface PartialNumber {

@@ -1,15 +1,14 @@
 // The parsing toolkit. A parser returns every analysis that starts at a position, each with its cost.
 import type { Case } from '../grammar/pronouns';
-import type { Table } from '../grammar/table';
-import type { Lattice, Lexeme } from './lexemes';
-import type { Span } from './spans';
-import type { Token } from './tokens';
-import type { Clause, Match, NounPhrase, Oblique, Utterance } from './tree';
+import type { Lattice } from './lexemes';
+import type { Clause, NounPhrase, Oblique, Utterance } from './tree';
 
 export interface Parse<Node> {
   node: Node;
   end: number;
   cost: number;
+  /** Whether some part of it was chosen over another analysis that cost almost the same. */
+  isContested?: boolean;
   /** The enclitics that no phrase or clause inside has claimed. */
   enclitics: readonly string[];
 }
@@ -40,9 +39,10 @@ export interface Chart extends Lattice, RecursiveParsers {
 const BEAM_WIDTH = 3;
 /** An analysis that costs this much more than the best one of the same stretch is dropped. */
 const BEAM_MARGIN = 2.5;
+const CLOSE_MARGIN = 0.15;
+export const ROUNDING_MARGIN = 0.001;
 const MAX_COST_PER_POSITION = 1.1;
 const MAX_WORD_COST = 7;
-const FUNCTION_WORD_COST = 0.5;
 const NO_ENCLITICS: readonly string[] = [];
 
 export function succeed<Node>(node: Node, position: number, cost = 0): Parse<Node>[] {
@@ -59,7 +59,7 @@ export function chain<First, Next>(
     for (const next of parseNext(first.end, first.node, first.cost)) {
       const enclitics =
         next.enclitics.length === 0 ? first.enclitics : first.enclitics.concat(next.enclitics);
-      results.push({ node: next.node, end: next.end, cost: first.cost + next.cost, enclitics });
+      results.push({ node: next.node, end: next.end, cost: first.cost + next.cost, enclitics, isContested: first.isContested || next.isContested });
     }
   }
   return results;
@@ -80,6 +80,7 @@ export function mapParses<Input, Output>(
       end: parse.end,
       cost: parse.cost + addedCost,
       enclitics: parse.enclitics,
+      isContested: parse.isContested,
     });
   }
   return results;
@@ -99,6 +100,12 @@ export function filterParses<Node>(
   return parses.filter((parse) => isAccepted(parse.node));
 }
 
+/** An equal cost is one analysis reached in two ways, and no rival. */
+function isCloseRival(best: Parse<unknown>, rival: Parse<unknown>): boolean {
+  const margin = rival.cost - best.cost;
+  return margin > ROUNDING_MARGIN && margin < CLOSE_MARGIN;
+}
+
 /** Keeps the cheapest parse of each signature among parses with one end. */
 function selectBest<Node>(parses: Parse<Node>[], getSignature: (node: Node) => string): Parse<Node>[] {
   if (parses.length === 1) return parses;
@@ -108,7 +115,9 @@ function selectBest<Node>(parses: Parse<Node>[], getSignature: (node: Node) => s
   for (const parse of parses) {
     if (bestBySignature.size === BEAM_WIDTH || parse.cost > maximumCost) break;
     const signature = getSignature(parse.node);
-    if (!bestBySignature.has(signature)) bestBySignature.set(signature, parse);
+    const best = bestBySignature.get(signature);
+    if (!best) bestBySignature.set(signature, parse);
+    else if (isCloseRival(best, parse)) bestBySignature.set(signature, { ...best, isContested: true });
   }
   return [...bestBySignature.values()];
 }
@@ -193,88 +202,10 @@ export function memoize<Node>(parser: Parser<Node>): Parser<Node> {
   };
 }
 
-/** Returns the token that starts at `position`; none starts between a stem and its linker. */
-export function getToken(chart: Chart, position: number): Token | undefined {
-  return position % 2 === 0 ? chart.tokens[position / 2] : undefined;
-}
-
-export function getSpans(chart: Chart, position: number): readonly Span[] {
-  return (position % 2 === 0 && chart.spans[position / 2]) || [];
-}
-
-export function createSpanParse<Node>(node: Node, span: Span, cost = FUNCTION_WORD_COST): Parse<Node> {
-  return { node, end: span.end, cost: cost + span.cost, enclitics: span.enclitics };
-}
-
-export function matchTable<Rule>(chart: Chart, position: number, table: Table<Rule>): Parse<Match<Rule>>[] {
-  const results: Parse<Match<Rule>>[] = [];
-  for (const span of getSpans(chart, position)) {
-    const rule = table.get(span.key);
-    if (rule !== undefined) results.push(createSpanParse({ rule, span }, span));
-  }
-  return results;
-}
-
-export function matchWords(chart: Chart, position: number, ...keys: string[]): Parse<Span>[] {
-  return getSpans(chart, position)
-    .filter((span) => keys.includes(span.key))
-    .map((span) => createSpanParse(span, span));
-}
-
-/** Matches one of `keys`, or nothing. */
-export function matchOptionalWords(chart: Chart, position: number, ...keys: string[]): Parse<null>[] {
-  return [...succeed(null, position), ...mapParses(matchWords(chart, position, ...keys), () => null)];
-}
-
-export function matchLexemes(
-  chart: Chart,
-  position: number,
-  isAccepted: (lexeme: Lexeme) => boolean,
-): Parse<Lexeme>[] {
-  return ((position % 2 === 0 && chart.lexemes[position / 2]) || []).filter(isAccepted).map((lexeme) => ({
-    node: lexeme,
-    end: lexeme.span.end,
-    cost: lexeme.cost,
-    enclitics: lexeme.span.enclitics,
-  }));
-}
-
-/** Matches -ng or na. */
-export function matchLinker(chart: Chart, position: number): Parse<null>[] {
-  if (position % 2 === 1) return succeed(null, position + 1);
-  const token = getToken(chart, position);
-  if (token?.key !== 'na' || token.enclitics.length > 0) return [];
-  // After a vowel the linker is normally -ng, so na there is more often "already".
-  const followsVowel = /[aeiou]$/.test(getToken(chart, position - 2)?.key ?? '');
-  return succeed(null, position + 2, followsVowel ? 0.7 : 0.2);
-}
-
-/** Matches a linker, or its absence at `omissionCost`. */
-export function matchOptionalLinker(chart: Chart, position: number, omissionCost: number): Parse<null>[] {
-  return [
-    ...matchLinker(chart, position),
-    ...(position % 2 === 0 ? succeed(null, position, omissionCost) : []),
-  ];
-}
-
-export function matchComma(chart: Chart, position: number): Parse<null>[] {
-  return getToken(chart, position)?.key === ',' ? succeed(null, position + 2) : [];
-}
-
-/** Matches nothing, or a comma at `commaCost`. */
-export function matchOptionalComma(chart: Chart, position: number, commaCost = 0): Parse<null>[] {
-  return [...succeed(null, position), ...addCost(matchComma(chart, position), commaCost)];
-}
-
 /** Keeps each node of `parses`, and moves its end past what `parseNext` matches. */
 export function skip<Node>(
   parses: readonly Parse<Node>[],
   parseNext: (position: number) => readonly Parse<unknown>[],
 ): Parse<Node>[] {
   return chain(parses, (position, node) => mapParses(parseNext(position), () => node));
-}
-
-/** Whether a full stop, a closing mark or the end of the sentence is at `position`, so that nothing can continue. */
-export function isStop(chart: Chart, position: number): boolean {
-  return position % 2 === 0 && '.!?;)”'.includes(getToken(chart, position)?.key ?? '.');
 }

@@ -4,27 +4,9 @@ import { SOMEONE, SOMETHING } from '../grammar/nouns';
 import { AMONG } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
-import {
-  chain,
-  filterParses,
-  mapParses,
-  matchLexemes,
-  matchLinker,
-  matchWords,
-  skip,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
-import {
-  addDependents,
-  createNounPhrase,
-  getVerb,
-  isAnimate,
-  isInfinitiveClause,
-  listArguments,
-  listDependents,
-} from './features';
+import { chain, filterParses, mapParses, skip, succeed, type Chart, type Parse } from './chart';
+import { addDependents, createNounPhrase, getVerb, isAnimate, isInfinitiveClause, listArguments, listDependents } from './features';
+import { matchWords, matchLexemes, matchLinker } from './matchers';
 import { parseCase } from './noun-phrase';
 import type { Clause, Dependent, NounPhrase } from './tree';
 

@@ -5,38 +5,12 @@ import { MODALS, NEGATORS, REQUEST_WORDS } from '../grammar/modals';
 import { NOT_EVEN } from '../grammar/prepositions';
 import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
 import { isAdjective, parseAdjunct } from './adjuncts';
-import {
-  addCost,
-  chain,
-  filterParses,
-  getToken,
-  grow,
-  isStop,
-  mapParses,
-  matchComma,
-  matchLexemes,
-  matchLinker,
-  matchOptionalComma,
-  matchOptionalWords,
-  matchTable,
-  matchWords,
-  memoize,
-  skip,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
+import { addCost, chain, filterParses, grow, mapParses, memoize, skip, succeed, type Chart, type Parse } from './chart';
 import { parseQuotation } from './enclosures';
-import {
-  createPronounPhrase,
-  getSubject,
-  isAnimate,
-  isQuestionPhrase,
-  listArguments,
-  listDependents,
-} from './features';
+import { createPronounPhrase, getSubject, isAnimate, isQuestionPhrase, listArguments, listDependents } from './features';
 import type { Lexeme } from './lexemes';
 import { isSelfContained } from './lists';
+import { getToken, matchTable, matchWords, matchOptionalWords, matchLexemes, matchLinker, matchComma, matchOptionalComma, isStop } from './matchers';
 import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import type { Argument, Dependent, NounPhrase } from './tree';
 

@@ -1,46 +1,14 @@
 import { COORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
 import { parseAdjunct } from './adjuncts';
-import {
-  addCost,
-  chain,
-  filterParses,
-  getToken,
-  grow,
-  isStop,
-  mapParses,
-  matchComma,
-  matchLinker,
-  matchOptionalComma,
-  matchOptionalLinker,
-  matchTable,
-  matchWords,
-  memoize,
-  type BeamFilter,
-  type Chart,
-  type Parse,
-} from './chart';
+import { addCost, chain, filterParses, grow, mapParses, memoize, type BeamFilter, type Chart, type Parse } from './chart';
 import { getDependentCost } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
 import { parseClauseAfterEnclitic, parseCommaClause } from './comma-clauses';
 import { parseDetachedModifier } from './detached-modifiers';
 import { parseAside, parseQuotation } from './enclosures';
-import {
-  addDependents,
-  createNounPhrase,
-  getPronoun,
-  getSubject,
-  getVerb,
-  hasClass,
-  hasPersonalPronoun,
-  hasQuestionWord,
-  isCopular,
-  isInfinitiveClause,
-  isQuestionPhrase,
-  isQuoting,
-  listArguments,
-  listDependents,
-} from './features';
+import { addDependents, createNounPhrase, getPronoun, getSubject, getVerb, hasClass, hasPersonalPronoun, hasQuestionWord, isCopular, isInfinitiveClause, isQuestionPhrase, isQuoting, listArguments, listDependents } from './features';
+import { getToken, matchTable, matchWords, matchLinker, matchOptionalLinker, matchComma, matchOptionalComma, isStop } from './matchers';
 import { parsePersonalName } from './names';
 import { parseMarkedPhrase, parseMarkerObject, parseNounPhrase } from './noun-phrase';
 import { getCompletionCost, getPredicateCost } from './predicate-costs';
@@ -270,7 +238,8 @@ export const parseClause: (chart: Chart, position: number) => readonly Parse<Cla
       (next, clause, _cost, keepViable) => extendClause(chart, position, next, clause, keepViable),
       getClauseSignature,
     );
-    return clauses.map(({ node, end, cost, enclitics }) => ({
+    return clauses.map(({ node, end, cost, enclitics, isContested }) => ({
+ isContested,
       node: { ...node, enclitics },
       end,
       cost: cost + getCompletionCost(node, enclitics),

@@ -1,19 +1,8 @@
 import { DAY_PERIODS, TIME_QUALIFIERS } from '../grammar/calendar';
 import { HOUR_WORDS } from '../grammar/numerals';
 import { matchDigits, parseInteger } from './cardinals';
-import {
-  chain,
-  getToken,
-  mapParses,
-  matchOptionalLinker,
-  matchOptionalWords,
-  matchTable,
-  matchWords,
-  skip,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
+import { chain, mapParses, skip, succeed, type Chart, type Parse } from './chart';
+import { getToken, matchTable, matchWords, matchOptionalWords, matchOptionalLinker } from './matchers';
 import type { ClockTime } from './tree';
 
 const CLOCK_DIGITS = /^([01]?\d|2[0-4])(?::([0-5]\d))?$/;

@@ -2,32 +2,9 @@
 import { AND, BUT_RATHER, EVEN_IF, SUBORDINATORS, type Conjunction } from '../grammar/conjunctions';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createWordSet } from '../grammar/table';
-import {
-  chain,
-  filterParses,
-  getToken,
-  isStop,
-  mapParses,
-  matchComma,
-  matchLexemes,
-  matchLinker,
-  matchOptionalComma,
-  matchWords,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
-import {
-  addDependents,
-  getAspect,
-  getPronoun,
-  getSubject,
-  getVerb,
-  hasGoverningModal,
-  isQuoting,
-  listArguments,
-  listDependents,
-} from './features';
+import { chain, filterParses, mapParses, succeed, type Chart, type Parse } from './chart';
+import { addDependents, getAspect, getPronoun, getSubject, getVerb, hasGoverningModal, isQuoting, listArguments, listDependents } from './features';
+import { getToken, matchWords, matchLexemes, matchLinker, matchComma, matchOptionalComma, isStop } from './matchers';
 import type { Clause, Dependent } from './tree';
 
 const EVER_SINCE: Conjunction = { form: 'attributive', suffix: '頃=ころ から 、' };

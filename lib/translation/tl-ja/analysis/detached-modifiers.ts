@@ -1,17 +1,8 @@
 // Phrases that belong to an earlier phrase of their clause, from which other words separate them.
 import { AND } from '../grammar/conjunctions';
-import { addCost, chain, mapParses, matchLinker, type Chart, type Parse } from './chart';
-import {
-  appendCoordinate,
-  createNounPhrase,
-  createPronounPhrase,
-  getPronoun,
-  getSubject,
-  getVerb,
-  hasClass,
-  isInfinitiveClause,
-  listArguments,
-} from './features';
+import { addCost, chain, mapParses, type Chart, type Parse } from './chart';
+import { appendCoordinate, createNounPhrase, createPronounPhrase, getPronoun, getSubject, getVerb, hasClass, isInfinitiveClause, listArguments } from './features';
+import { matchLinker } from './matchers';
 import { getModifierCost } from './noun-costs';
 import { parseLinkedModifier } from './noun-modifiers';
 import { parseCase } from './noun-phrase';

@@ -1,4 +1,5 @@
-import { getToken, memoize, type Chart, type Parse } from './chart';
+import { memoize, type Chart, type Parse } from './chart';
+import { getToken } from './matchers';
 import type { Aside, Utterance } from './tree';
 
 const BRACKETS: Record<string, string> = { '(': ')', '[': ']', '<': '>' };

@@ -2,25 +2,9 @@
 import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
 import { ATTRIBUTE_NOUNS } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
-import {
-  chain,
-  mapParses,
-  matchComma,
-  matchOptionalComma,
-  matchTable,
-  type Chart,
-  type Parse,
-} from './chart';
-import {
-  getHeadLexeme,
-  getPronoun,
-  getSemanticClass,
-  hasClass,
-  isActionNoun,
-  isAnimate,
-  isGerund,
-  listModifiers,
-} from './features';
+import { chain, mapParses, type Chart, type Parse } from './chart';
+import { getHeadLexeme, getPronoun, getSemanticClass, hasClass, isActionNoun, isAnimate, isGerund, listModifiers } from './features';
+import { matchTable, matchComma, matchOptionalComma } from './matchers';
 import type { NounPhrase } from './tree';
 
 export function isSelfContained(phrase: NounPhrase): boolean {

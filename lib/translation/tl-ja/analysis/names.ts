@@ -1,19 +1,9 @@
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { TITLES } from '../grammar/nouns';
 import { createWordSet, type Notation } from '../grammar/table';
-import {
-  chain,
-  createSpanParse,
-  getSpans,
-  getToken,
-  matchTable,
-  matchWords,
-  skip,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
+import { chain, skip, succeed, type Chart, type Parse } from './chart';
 import type { Lexeme } from './lexemes';
+import { getToken, getSpans, createSpanParse, matchTable, matchWords } from './matchers';
 import type { Span } from './spans';
 import type { Head } from './tree';
 

@@ -3,21 +3,12 @@ import { COORDINATORS, SUBORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
 import { GRAMMATICAL_NOUNS } from '../grammar/nouns';
 import { PRONOUNS } from '../grammar/pronouns';
-import {
-  chain,
-  filterParses,
-  mapParses,
-  matchLexemes,
-  matchTable,
-  matchWords,
-  memoize,
-  type Chart,
-  type Parse,
-} from './chart';
+import { chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
 import { parseDateOrTime } from './dates';
 import { parseQuotation } from './enclosures';
 import { createPronounPhrase, getSemanticClass, getSubject, isGerund } from './features';
 import type { Lexeme } from './lexemes';
+import { matchTable, matchWords, matchLexemes } from './matchers';
 import { parseName } from './names';
 import { parseAmount } from './quantities';
 import type { Clause, Head, NounPhrase } from './tree';

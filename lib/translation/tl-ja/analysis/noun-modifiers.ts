@@ -4,32 +4,11 @@ import { PEOPLE } from '../grammar/numbers';
 import { MULA, NOONG, ORIGIN, OUT_OF, SA } from '../grammar/prepositions';
 import { DEMONSTRATIVES } from '../grammar/pronouns';
 import { createTable, createWordSet } from '../grammar/table';
-import {
-  chain,
-  filterParses,
-  getToken,
-  mapParses,
-  matchComma,
-  matchLinker,
-  matchOptionalComma,
-  matchOptionalWords,
-  matchTable,
-  matchWords,
-  memoize,
-  type Chart,
-  type Parse,
-} from './chart';
+import { chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
 import { parseAside } from './enclosures';
-import {
-  createNounPhrase,
-  getHeadLexeme,
-  getSubject,
-  getVerb,
-  hasClass,
-  isInfinitiveClause,
-  listModifiers,
-} from './features';
+import { createNounPhrase, getHeadLexeme, getSubject, getVerb, hasClass, isInfinitiveClause, listModifiers } from './features';
 import { isSelfContained } from './lists';
+import { getToken, matchTable, matchWords, matchOptionalWords, matchLinker, matchComma, matchOptionalComma } from './matchers';
 import { parseModifiedHead } from './premodifiers';
 import type { Clause, Modifier, NounPhrase } from './tree';
 

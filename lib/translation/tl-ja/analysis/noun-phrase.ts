@@ -1,53 +1,15 @@
 // Noun phrases with their following modifiers, their case markers and their prepositions. These nest in each other.
 import { MARKERS, OBLIQUE_PRONOUNS, PRONOUNS, type Case } from '../grammar/pronouns';
 import { createGerundClause } from '../restructuring/gerunds';
-import {
-  addCost,
-  chain,
-  filterParses,
-  getToken,
-  grow,
-  isStop,
-  mapParses,
-  matchLinker,
-  matchTable,
-  matchWords,
-  memoize,
-  prune,
-  skip,
-  succeed,
-  type BeamFilter,
-  type Chart,
-  type Parse,
-  type Parser,
-} from './chart';
-import {
-  addDependents,
-  createNounPhrase,
-  createPronounPhrase,
-  getHeadLexeme,
-  getPronoun,
-  getSubject,
-  getVerb,
-  hasClass,
-  hasQuestionWord,
-  isGerund,
-  namesAction,
-} from './features';
+import { addCost, chain, filterParses, grow, mapParses, memoize, prune, skip, succeed, type BeamFilter, type Chart, type Parse, type Parser } from './chart';
+import { addDependents, createNounPhrase, createPronounPhrase, getHeadLexeme, getPronoun, getSubject, getVerb, hasClass, hasQuestionWord, isGerund, namesAction } from './features';
 import { parseHeadlessRelative } from './headless';
 import { isSelfContained, parseList } from './lists';
+import { getToken, matchTable, matchWords, matchLinker, isStop } from './matchers';
 import { parsePersonalName } from './names';
 import { getModifierCost } from './noun-costs';
 import { getPhraseSignature, matchSubjectPronoun } from './noun-heads';
-import {
-  attachModifier,
-  isPlaceName,
-  parseContentQuestion,
-  parseFeatureName,
-  parseLinkedModifier,
-  parseModifier,
-  parseRegion,
-} from './noun-modifiers';
+import { attachModifier, isPlaceName, parseContentQuestion, parseFeatureName, parseLinkedModifier, parseModifier, parseRegion } from './noun-modifiers';
 import { parseModifiedHead } from './premodifiers';
 import type { Modifier, NounPhrase } from './tree';
 

@@ -1,41 +1,14 @@
 // sa phrases and prepositional phrases.
 import { WHAT, type GrammaticalNoun } from '../grammar/nouns';
 import { TIMES, YEARS_OF_AGE, type Unit } from '../grammar/numbers';
-import {
-  EVEN,
-  EVERY,
-  HANGGANG,
-  INTERVAL,
-  MULA,
-  NOONG,
-  PER_ITEM,
-  PER_PERIOD,
-  PER_UNIT,
-  PREPOSITIONS,
-  SA,
-  TOWARD,
-  TRANSITION,
-  type Preposition,
-} from '../grammar/prepositions';
+import { EVEN, EVERY, HANGGANG, INTERVAL, MULA, NOONG, PER_ITEM, PER_PERIOD, PER_UNIT, PREPOSITIONS, SA, TOWARD, TRANSITION, type Preposition } from '../grammar/prepositions';
 import type { Case } from '../grammar/pronouns';
 import { parseCardinal } from './cardinals';
-import {
-  addCost,
-  chain,
-  filterParses,
-  mapParses,
-  matchOptionalLinker,
-  matchOptionalWords,
-  matchTable,
-  matchWords,
-  memoize,
-  skip,
-  type Chart,
-  type Parse,
-} from './chart';
+import { addCost, chain, filterParses, mapParses, memoize, skip, type Chart, type Parse } from './chart';
 import { parseDateOrTime } from './dates';
 import { createNounPhrase, getPronoun, hasClass, isQuestionPhrase } from './features';
 import { isSelfContained } from './lists';
+import { matchTable, matchWords, matchOptionalWords, matchOptionalLinker } from './matchers';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseAmount, parseRate } from './quantities';
 import type { NounPhrase, Oblique } from './tree';

@@ -4,24 +4,11 @@ import { ALSO, EVEN, INCLUDING, NASA, SA, TOGETHER_WITH } from '../grammar/prepo
 import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { isAdjective } from './adjuncts';
-import {
-  addCost,
-  chain,
-  filterParses,
-  getToken,
-  mapParses,
-  matchLexemes,
-  matchOptionalLinker,
-  matchTable,
-  matchWords,
-  memoize,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
+import { addCost, chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
 import { createNounPhrase, createPronounPhrase, hasClass, isAnimate, isQuestionPhrase } from './features';
 import { parseHeadlessRelative } from './headless';
 import type { Lexeme } from './lexemes';
+import { getToken, matchTable, matchWords, matchLexemes, matchOptionalLinker } from './matchers';
 import { matchSubjectPronoun } from './noun-heads';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';

@@ -3,29 +3,11 @@ import { DESCRIPTIVE_NOUNS, DETERMINERS, type Determiner } from '../grammar/noun
 import { UNITS } from '../grammar/numbers';
 import { DEMONSTRATIVES, OBLIQUE_PRONOUNS, PRONOUNS, type PronounForm } from '../grammar/pronouns';
 import { createTable, createWordSet } from '../grammar/table';
-import {
-  addCost,
-  chain,
-  createSpanParse,
-  filterParses,
-  getToken,
-  grow,
-  isStop,
-  mapParses,
-  matchLinker,
-  matchOptionalLinker,
-  matchTable,
-  matchWords,
-  memoize,
-  prune,
-  skip,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
+import { addCost, chain, filterParses, grow, mapParses, memoize, prune, skip, succeed, type Chart, type Parse } from './chart';
 import { matchYear } from './dates';
 import { createNounPhrase, createPronounPhrase, getHeadLexeme, hasClass } from './features';
 import { parseHeadlessRelative } from './headless';
+import { getToken, createSpanParse, matchTable, matchWords, matchLinker, matchOptionalLinker, isStop } from './matchers';
 import { getPhraseSignature, isNominal, parseHead } from './noun-heads';
 import { parseQuantity } from './quantities';
 import type { Clause, Head, Match, Modifier, NounPhrase } from './tree';

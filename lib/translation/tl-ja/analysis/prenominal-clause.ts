@@ -3,23 +3,10 @@ import { AND, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { isAdjective } from './adjuncts';
-import {
-  chain,
-  filterParses,
-  grow,
-  mapParses,
-  matchLexemes,
-  matchOptionalLinker,
-  matchTable,
-  matchWords,
-  memoize,
-  prune,
-  skip,
-  succeed,
-  type Parse,
-} from './chart';
+import { chain, filterParses, grow, mapParses, memoize, prune, skip, succeed, type Parse } from './chart';
 import { parsePronounArguments } from './clause-opening';
 import { addDependents, getAspect, getVerb } from './features';
+import { matchTable, matchWords, matchLexemes, matchOptionalLinker } from './matchers';
 import { isFiniteVerb } from './predicates';
 import type { Clause, Dependent, Predicate } from './tree';
 

@@ -1,33 +1,10 @@
 // Numbers with their bounds, units and rates.
-import {
-  AMOUNT_SUFFIXES,
-  APPROXIMATORS,
-  CURRENCY_SIGNS,
-  TIMES,
-  UNITS,
-  YEARS,
-  YEARS_OF_AGE,
-  type Unit,
-} from '../grammar/numbers';
+import { AMOUNT_SUFFIXES, APPROXIMATORS, CURRENCY_SIGNS, TIMES, UNITS, YEARS, YEARS_OF_AGE, type Unit } from '../grammar/numbers';
 import { createTable } from '../grammar/table';
 import { parseCardinal, parseOrdinal } from './cardinals';
-import {
-  chain,
-  filterParses,
-  getToken,
-  mapParses,
-  matchLinker,
-  matchOptionalLinker,
-  matchOptionalWords,
-  matchTable,
-  matchWords,
-  memoize,
-  skip,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
+import { chain, filterParses, mapParses, memoize, skip, succeed, type Chart, type Parse } from './chart';
 import { createNounPhrase } from './features';
+import { getToken, matchTable, matchWords, matchOptionalWords, matchLinker, matchOptionalLinker } from './matchers';
 import type { Head, NounPhrase, Quantity } from './tree';
 
 /** Words between two numbers that make one value of them, with their Japanese sign. */

@@ -2,20 +2,10 @@
 import type { GrammaticalNoun } from '../grammar/nouns';
 import { RATHER_THAN } from '../grammar/prepositions';
 import { createTable } from '../grammar/table';
-import {
-  chain,
-  filterParses,
-  isStop,
-  mapParses,
-  matchComma,
-  matchOptionalWords,
-  matchTable,
-  matchWords,
-  type Chart,
-  type Parse,
-} from './chart';
+import { chain, filterParses, mapParses, type Chart, type Parse } from './chart';
 import { createNounPhrase } from './features';
 import { isSelfContained } from './lists';
+import { matchTable, matchWords, matchOptionalWords, matchComma, isStop } from './matchers';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import type { Oblique } from './tree';
 

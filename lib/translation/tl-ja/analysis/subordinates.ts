@@ -1,37 +1,9 @@
 // Subordinate clauses.
-import {
-  NEGATING_SUBORDINATORS,
-  REPEATED_CONJUNCTIONS,
-  SUBORDINATORS,
-  WITHOUT,
-  type Conjunction,
-} from '../grammar/conjunctions';
+import { NEGATING_SUBORDINATORS, REPEATED_CONJUNCTIONS, SUBORDINATORS, WITHOUT, type Conjunction } from '../grammar/conjunctions';
 import { SOMETHING } from '../grammar/nouns';
-import {
-  chain,
-  filterParses,
-  mapParses,
-  matchLexemes,
-  matchOptionalComma,
-  matchOptionalLinker,
-  matchOptionalWords,
-  matchTable,
-  prune,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
-import {
-  addDependents,
-  appendCoordinate,
-  createNounPhrase,
-  getPronoun,
-  getSubject,
-  getVerb,
-  hasClass,
-  hasQuestionWord,
-  hasSentenceCoordinate,
-} from './features';
+import { chain, filterParses, mapParses, prune, succeed, type Chart, type Parse } from './chart';
+import { addDependents, appendCoordinate, createNounPhrase, getPronoun, getSubject, getVerb, hasClass, hasQuestionWord, hasSentenceCoordinate } from './features';
+import { matchTable, matchOptionalWords, matchLexemes, matchOptionalLinker, matchOptionalComma } from './matchers';
 import { parseOffsetDuration } from './obliques';
 import type { Span } from './spans';
 import type { Clause, Dependent, LinkedClause } from './tree';

@@ -4,28 +4,13 @@ import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { PRONOUNS } from '../grammar/pronouns';
 import { createWordSet, type Notation } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
-import {
-  addCost,
-  chain,
-  createSpanParse,
-  filterParses,
-  getSpans,
-  getToken,
-  grow,
-  mapParses,
-  matchLexemes,
-  matchLinker,
-  matchTable,
-  memoize,
-  succeed,
-  type Chart,
-  type Parse,
-} from './chart';
+import { addCost, chain, filterParses, grow, mapParses, memoize, ROUNDING_MARGIN, succeed, type Chart, type Parse } from './chart';
 import { parseClause } from './clause';
 import { parseFramedClause } from './clause-frames';
 import { parseAttribution } from './comma-clauses';
 import { getPronoun, getSubject, isQuestionPhrase } from './features';
 import { isHeading, type Lattice } from './lexemes';
+import { getToken, getSpans, createSpanParse, matchTable, matchLexemes, matchLinker } from './matchers';
 import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
 import { isRootWithAgent } from './predicate-costs';
@@ -37,7 +22,6 @@ const WORK_PER_TOKEN = 2000;
 const FALLBACK_MAX_LENGTH = 12;
 const MIN_COST_PER_WORD = 0.5;
 const LONG_SENTENCE_TOKEN_COUNT = 10;
-const ROUNDING_MARGIN = 0.001;
 
 /** A noun with one of these is a predicate: Pasko na naman. */
 const PREDICATE_ENCLITICS = createWordSet('na pala');
