@@ -5,8 +5,16 @@ import { AMONG } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
 import { chain, filterParses, mapParses, skip, succeed, type Chart, type Parse } from './chart';
-import { addDependents, createNounPhrase, getVerb, isAnimate, isInfinitiveClause, listArguments, listDependents } from './features';
-import { matchWords, matchLexemes, matchLinker } from './matchers';
+import {
+  addDependents,
+  createNounPhrase,
+  getVerb,
+  isAnimate,
+  isInfinitiveClause,
+  listArguments,
+  listDependents,
+} from './features';
+import { matchLexemes, matchLinker, matchOptionalComma, matchWords } from './matchers';
 import { parseCase } from './noun-phrase';
 import type { Clause, Dependent, NounPhrase } from './tree';
 
@@ -112,10 +120,31 @@ function parseAim(chart: Chart, position: number): Parse<Clause>[] {
   );
 }
 
+/** Parses "Kung sino ang mauna, siya ang bibigyan", where the pronoun stands for the first clause. */
+function parseCorrelative(chart: Chart, position: number): Parse<Clause>[] {
+  const parseDescription = (start: number): Parse<NounPhrase>[] =>
+    filterParses(parseCase(chart, start, 'ang'), ({ head }) => head.type === 'relative');
+  const antecedents = skip(
+    chain(matchWords(chart, position, 'kung sino', 'kung ano', 'kung alin'), parseDescription),
+    (next) =>
+      chain(matchOptionalComma(chart, next), (pronounPosition) =>
+        matchWords(chart, pronounPosition, 'siya', 'iyon', 'iyan'),
+      ),
+  );
+  return chain(antecedents, (next, antecedent) =>
+    chain(parseDescription(next), (end, { head }) =>
+      head.type === 'relative'
+        ? succeed(addDependents(head.clause, { type: 'argument', case: 'ang', phrase: antecedent }), end, -1)
+        : [],
+    ),
+  );
+}
+
 export function parseFramedClause(chart: Chart, position: number): Parse<Clause>[] {
   return [
     ...parseNotOne(chart, position),
     ...parseAim(chart, position),
+    ...parseCorrelative(chart, position),
     ...parseReasonCleft(chart, position),
     ...parseDesireCleft(chart, position),
     ...parseDisclaimer(chart, position),

@@ -5,14 +5,36 @@ import { MODALS, NEGATORS, REQUEST_WORDS } from '../grammar/modals';
 import { NOT_EVEN } from '../grammar/prepositions';
 import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
 import { isAdjective, parseAdjunct } from './adjuncts';
-import { addCost, chain, filterParses, grow, mapParses, memoize, skip, succeed, type Chart, type Parse } from './chart';
+import {
+  addCost,
+  chain,
+  filterParses,
+  grow,
+  mapParses,
+  memoize,
+  skip,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
 import { parseQuotation } from './enclosures';
-import { createPronounPhrase, getSubject, isAnimate, isQuestionPhrase, listArguments, listDependents } from './features';
+import { createPronounPhrase, getSubject, isQuestionPhrase, listArguments, listDependents } from './features';
 import type { Lexeme } from './lexemes';
 import { isSelfContained } from './lists';
-import { getToken, matchTable, matchWords, matchOptionalWords, matchLexemes, matchLinker, matchComma, matchOptionalComma, isStop } from './matchers';
-import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
-import type { Argument, Dependent, NounPhrase } from './tree';
+import {
+  getToken,
+  matchTable,
+  matchWords,
+  matchOptionalWords,
+  matchLexemes,
+  matchLinker,
+  matchComma,
+  matchOptionalComma,
+  isStop,
+} from './matchers';
+import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
+import { matchAy, parseQualifiedTopic, parseTopic } from './topics';
+import type { Argument, Dependent } from './tree';
 
 export interface Opening {
   dependents: readonly Dependent[];
@@ -39,46 +61,6 @@ export function parsePronounArguments(chart: Chart, position: number): Parse<Arg
     ]),
   ];
 }
-
-function matchAy(chart: Chart, position: number): Parse<unknown>[] {
-  const markers = chain(matchOptionalComma(chart, position), (next) => matchWords(chart, next, 'ay'));
-  return addCost(
-    skip(markers, (next) => matchOptionalComma(chart, next, 0.5)),
-    -0.5,
-  );
-}
-
-const parseTopic = memoize<Dependent>((chart, position) => {
-  const createTopic = (phrase: NounPhrase): Dependent => ({
-    type: 'argument',
-    case: 'ang',
-    phrase,
-    isTopic: true,
-  });
-  // "Ang ganda ng bahay," exclaims, although ganda is also a noun.
-  const isExclamation =
-    matchLexemes(
-      chart,
-      position + 2,
-      ({ entry, steps }) => entry.pos === 'adjective' && steps.includes('root'),
-    ).length > 0;
-  const markedTopics = parseCase(chart, position, 'ang');
-  const bareTopics = addCost(parseNounPhrase(chart, position), (phrase) =>
-    phrase.displacedSubject ? Infinity : 1.2,
-  );
-  return mapParses(
-    [
-      ...skip([...markedTopics, ...bareTopics], (next) => matchAy(chart, next)),
-      ...skip(markedTopics, (next) => addCost(matchComma(chart, next), isExclamation ? 4 : 1.2)),
-      // Chat omits ay: ang anak ko may lagnat.
-      ...addCost(markedTopics, (phrase) => (phrase.head.type === 'pronoun' || isExclamation ? 4.5 : 3.5)),
-      ...addCost(position === 0 ? bareTopics : [], (phrase) =>
-        isAnimate(phrase) && phrase.modifiers.length > 0 ? 3.5 : Infinity,
-      ),
-    ],
-    createTopic,
-  );
-});
 
 /** Parses "not even X" before its negator: ni tubig (ay) hindi …. */
 function parseScalarPhrase(chart: Chart, position: number): Parse<Dependent>[] {
@@ -151,7 +133,17 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
   );
   return [
     ...mapParses(getSubject(opening) ? [] : parseTopic(chart, position), (topic) => add(false, topic)),
+    ...mapParses(getSubject(opening) ? [] : parseQualifiedTopic(chart, position), (dependents) =>
+      add(false, ...dependents),
+    ),
     ...mapParses(adjuncts, (adjunct) => add(true, adjunct), getFrontingCost),
+    ...mapParses(
+      opening.isHost && opening.dependents[opening.dependents.length - 1]?.type === 'oblique'
+        ? matchWords(chart, position, 'at')
+        : [],
+      () => add(false),
+      0.5,
+    ),
     ...mapParses(
       skip(adjuncts, (next) => [...matchComma(chart, next), ...matchAy(chart, next)]),
       (adjunct) => add(false, adjunct.type === 'oblique' ? { ...adjunct, isSetOff: true } : adjunct),

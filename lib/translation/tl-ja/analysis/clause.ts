@@ -1,21 +1,55 @@
 import { COORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
+import { ACCORDING_TO, IN_LINE_WITH } from '../grammar/prepositions';
 import { parseAdjunct } from './adjuncts';
-import { addCost, chain, filterParses, grow, mapParses, memoize, type BeamFilter, type Chart, type Parse } from './chart';
+import {
+  addCost,
+  chain,
+  filterParses,
+  grow,
+  mapParses,
+  memoize,
+  type BeamFilter,
+  type Chart,
+  type Parse,
+} from './chart';
 import { getDependentCost } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
 import { parseClauseAfterEnclitic, parseCommaClause } from './comma-clauses';
 import { parseDetachedModifier } from './detached-modifiers';
 import { parseAside, parseQuotation } from './enclosures';
-import { addDependents, createNounPhrase, getPronoun, getSubject, getVerb, hasClass, hasPersonalPronoun, hasQuestionWord, isCopular, isInfinitiveClause, isQuestionPhrase, isQuoting, listArguments, listDependents } from './features';
-import { getToken, matchTable, matchWords, matchLinker, matchOptionalLinker, matchComma, matchOptionalComma, isStop } from './matchers';
-import { parsePersonalName } from './names';
-import { parseMarkedPhrase, parseMarkerObject, parseNounPhrase } from './noun-phrase';
+import {
+  addDependents,
+  createNounPhrase,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  hasPersonalPronoun,
+  hasQuestionWord,
+  isCopular,
+  isInfinitiveClause,
+  isQuoting,
+  listArguments,
+  listDependents,
+} from './features';
+import {
+  getToken,
+  matchTable,
+  matchWords,
+  matchLinker,
+  matchOptionalLinker,
+  matchComma,
+  matchOptionalComma,
+  isStop,
+} from './matchers';
+import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { getCompletionCost, getPredicateCost } from './predicate-costs';
 import { parsePredicate, type PredicateParse } from './predicates';
 import { parseRejectedAlternative } from './rejected-alternative';
 import { parseSecondSubject } from './second-subject';
 import type { Clause, Dependent, NounPhrase } from './tree';
+import { parseUnmarkedArgument } from './unmarked-arguments';
 
 /** Makes a dependent attach to the nearest predicate that takes it equally well. */
 const DISTANCE_COST = 0.004;
@@ -37,6 +71,13 @@ function parseClausalPredicate(chart: Chart, position: number, opening: Opening)
   const topic = opening.dependents[opening.dependents.length - 1];
   if (topic?.type !== 'argument' || !topic.isTopic || getToken(chart, position - 2)?.key !== 'ay') return [];
   if (topic.phrase.head.type !== 'relative' && !hasClass(topic.phrase, 'abstract', 'event')) return [];
+  const questions = chain(matchWords(chart, position, 'kung'), (next) =>
+    filterParses(parseClause(chart, next), hasQuestionWord),
+  );
+  if (questions.length > 0)
+    return mapParses(questions, (clause) => ({
+      predicate: { type: 'nominal', phrase: createNounPhrase({ type: 'question', clause }) },
+    }));
   return mapParses(
     parseClause(chart, position),
     (clause): PredicateParse => ({
@@ -62,6 +103,16 @@ function getLinkedAdjunctCost(adjunct: Dependent): number {
   return adjunct.type === 'oblique' && adjunct.phrase.head.type === 'grammatical' ? 2 : 1;
 }
 
+/** Right after its verb, "ayon sa" and a thing name what the action follows, and no source of the statement. */
+function readAsStandard(adjunct: Dependent): Dependent {
+  const isStandard =
+    adjunct.type === 'oblique' &&
+    adjunct.preposition === ACCORDING_TO &&
+    adjunct.phrase.head.type !== 'name' &&
+    !hasClass(adjunct.phrase, 'person', 'organization', 'document');
+  return isStandard ? { ...adjunct, preposition: IN_LINE_WITH } : adjunct;
+}
+
 /** Parses what may follow any predicate. */
 const parseDependent = memoize<Dependent>((chart, position) => [
   ...mapParses(
@@ -72,7 +123,7 @@ const parseDependent = memoize<Dependent>((chart, position) => [
       phrase: marked.phrase,
     }),
   ),
-  ...parseAdjunct(chart, position),
+  ...mapParses(parseAdjunct(chart, position), readAsStandard),
   ...chain(matchComma(chart, position), (next) =>
     addCost(parseAdjunct(chart, next), ({ type }) => (type === 'subordinate' ? 0.2 : 0.9)),
   ),
@@ -156,34 +207,6 @@ function parseUnlinkedComplement(chart: Chart, position: number, clause: Clause)
   ];
 }
 
-/** Parses the name after ani, which contains its own ni: ani Reyes. */
-function parseSpeakerName(chart: Chart, position: number, clause: Clause): Parse<Dependent>[] {
-  if (getVerb(clause)?.span.key !== 'ani' || listArguments(clause, 'ng').length > 0) return [];
-  return mapParses(parsePersonalName(chart, position), (head) => ({
-    type: 'argument',
-    case: 'ng',
-    phrase: createNounPhrase(head),
-  }));
-}
-
-/** Chat omits ang after a question word: sino kasama mo. */
-function parseUnmarkedSubject(
-  chart: Chart,
-  position: number,
-  { predicate, dependents }: Clause,
-): Parse<Dependent>[] {
-  const isBareQuestion =
-    predicate.type === 'nominal' &&
-    predicate.phrase.head.type === 'grammatical' &&
-    isQuestionPhrase(predicate.phrase) &&
-    dependents.length === 0;
-  return mapParses(
-    isBareQuestion ? parseMarkerObject(chart, position) : [],
-    (phrase) => ({ type: 'argument', case: 'ang', phrase }),
-    1,
-  );
-}
-
 function extendClause(
   chart: Chart,
   start: number,
@@ -198,8 +221,7 @@ function extendClause(
     ...parseUnlinkedComplement(chart, position, clause),
     ...parseCommaClause(chart, start, position, clause),
     ...parseClauseAfterEnclitic(chart, start, position, clause),
-    ...parseUnmarkedSubject(chart, position, clause),
-    ...parseSpeakerName(chart, position, clause),
+    ...parseUnmarkedArgument(chart, position, clause),
   ];
   const distanceCost = DISTANCE_COST * (position - start);
   const pronounPairs =
@@ -239,7 +261,7 @@ export const parseClause: (chart: Chart, position: number) => readonly Parse<Cla
       getClauseSignature,
     );
     return clauses.map(({ node, end, cost, enclitics, isContested }) => ({
- isContested,
+      isContested,
       node: { ...node, enclitics },
       end,
       cost: cost + getCompletionCost(node, enclitics),

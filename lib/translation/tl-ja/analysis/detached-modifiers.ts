@@ -1,10 +1,21 @@
 // Phrases that belong to an earlier phrase of their clause, from which other words separate them.
 import { AND } from '../grammar/conjunctions';
-import { addCost, chain, mapParses, type Chart, type Parse } from './chart';
-import { appendCoordinate, createNounPhrase, createPronounPhrase, getPronoun, getSubject, getVerb, hasClass, isInfinitiveClause, listArguments } from './features';
+import { SA } from '../grammar/prepositions';
+import { addCost, chain, filterParses, mapParses, type Chart, type Parse } from './chart';
+import {
+  appendCoordinate,
+  createNounPhrase,
+  createPronounPhrase,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isInfinitiveClause,
+  listArguments,
+} from './features';
 import { matchLinker } from './matchers';
 import { getModifierCost } from './noun-costs';
-import { parseLinkedModifier } from './noun-modifiers';
+import { attachModifier, parseLinkedModifier } from './noun-modifiers';
 import { parseCase } from './noun-phrase';
 import type { Clause } from './tree';
 
@@ -72,11 +83,34 @@ function parseStackedRelative(chart: Chart, position: number, clause: Clause): P
   );
 }
 
+/** Parses the whole that the subject pronoun separates from its number: isa siya sa mga guro. */
+function parseWhole(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
+  const { predicate } = clause;
+  if (predicate.type !== 'nominal' || predicate.phrase.head.type !== 'amount' || predicate.phrase.head.unit)
+    return [];
+  if (predicate.phrase.modifiers.length > 0 || !getPronoun(getSubject(clause))) return [];
+  return mapParses(
+    filterParses(
+      parseCase(chart, position, 'sa'),
+      (whole) => !hasClass(whole, 'time', 'place') || whole.isPlural === true,
+    ),
+    (whole) => ({
+      ...clause,
+      predicate: {
+        ...predicate,
+        phrase: attachModifier(predicate.phrase, { type: 'oblique', preposition: SA, phrase: whole }),
+      },
+    }),
+    -0.3,
+  );
+}
+
 export function parseDetachedModifier(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
   return addCost(
     [
       ...parseExistentialModifier(chart, position, clause),
       ...parseStackedRelative(chart, position, clause),
+      ...parseWhole(chart, position, clause),
       ...parseCompanion(chart, position, clause),
     ],
     0.7,

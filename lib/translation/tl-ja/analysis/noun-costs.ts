@@ -17,6 +17,7 @@ import {
   isGerund,
   isInfinitiveClause,
   isRelational,
+  listArguments,
   listDependents,
   listModifiers,
 } from './features';
@@ -24,7 +25,7 @@ import type { Clause, Modifier, NounPhrase, Oblique } from './tree';
 
 /** Nouns that a whole clause spells out: posibilidad na tumaas ang tubig. */
 const CONTENT_NOUNS = createWordSet(
-  'posibilidad panganib tsansa tiyansa balita katotohanan palatandaan senyales ebidensiya ebidensya patunay katibayan pag-asa paniniwala ideya teorya ulat pahayag babala abiso pangako hinala',
+  'pagkakataon posibilidad panganib tsansa tiyansa balita katotohanan palatandaan senyales ebidensiya ebidensya patunay katibayan pag-asa paniniwala ideya teorya ulat pahayag babala abiso pangako hinala',
 );
 
 /** Whether the phrase names an action or an idea, which takes complements as a verb does. */
@@ -134,6 +135,14 @@ function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
     (hasSentenceCoordinate(clause) ? 1.5 : 0) +
     listDependents(clause, 'subordinate').length * 0.5;
   if (listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive')) return 3;
+  // In "gamot na ito ay …", ito belongs to the noun and starts no clause.
+  if (
+    listArguments(clause, 'ang').some(
+      ({ isTopic, phrase: topic }) => isTopic && getPronoun(topic)?.attributive,
+    ) &&
+    !isAbstract(phrase)
+  )
+    return 4;
   const headCost =
     phrase.head.type === 'pronoun'
       ? 2.5
@@ -149,16 +158,22 @@ function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
   const contentBonus =
     getSubject(clause) && CONTENT_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') ? -0.8 : 0;
   const verb = getVerb(clause);
-  // A place has no abilities: matanda sa bahay na hindi makalakad.
+  // A place has no abilities (matanda sa bahay na hindi makalakad), and a time does nothing.
   const isAbility =
     verb?.entry.voice === 'actor' && (verb.entry.affixClass === 'maka' || verb.steps.includes('ability'));
-  const abilityCost = isAbility && hasClass(phrase, 'place', 'time') ? 1 : 0;
+  const isTimeAsActor =
+    hasClass(phrase, 'time') &&
+    verb?.entry.voice === 'actor' &&
+    verb.entry.senses[0].isTransitive === true &&
+    !getSubject(clause) &&
+    !isInfinitiveClause(clause);
+  const actorCost = (isAbility && hasClass(phrase, 'place')) || isTimeAsActor ? 1.5 : 0;
   const infinitiveCost =
     isInfinitiveClause(clause) && isAnimate(phrase) ? (verb?.entry.affixClass === 'um' ? 0.3 : 1) : 0;
   return (
     gapCost +
     contentBonus +
-    abilityCost +
+    actorCost +
     headCost +
     linkedClauseCost +
     infinitiveCost +

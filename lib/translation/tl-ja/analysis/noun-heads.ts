@@ -1,17 +1,23 @@
 // The head of a noun phrase.
 import { COORDINATORS, SUBORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
-import { GRAMMATICAL_NOUNS } from '../grammar/nouns';
+import { GRAMMATICAL_NOUNS, type GrammaticalNoun } from '../grammar/nouns';
 import { PRONOUNS } from '../grammar/pronouns';
+import { createTable } from '../grammar/table';
 import { chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
 import { parseDateOrTime } from './dates';
 import { parseQuotation } from './enclosures';
 import { createPronounPhrase, getSemanticClass, getSubject, isGerund } from './features';
 import type { Lexeme } from './lexemes';
-import { matchTable, matchWords, matchLexemes } from './matchers';
+import { getToken, matchLexemes, matchTable, matchWords } from './matchers';
 import { parseName } from './names';
 import { parseAmount } from './quantities';
 import type { Clause, Head, NounPhrase } from './tree';
+
+/** As an agent, these stand for people: pinipili ng marami. */
+const QUANTIFIER_NOUNS = createTable<GrammaticalNoun>({
+  'marami|nakararami': { ja: '多く=おおく の 人=ひと', semanticClass: 'person' },
+});
 
 export function getPhraseSignature(phrase: NounPhrase): string {
   return `${phrase.head.type} ${getSemanticClass(phrase)} ${isGerund(phrase)} ${phrase.displacedSubject !== undefined}`;
@@ -57,6 +63,17 @@ function isDescription(clause: Clause): boolean {
   );
 }
 
+function isAgentPosition(chart: Chart, position: number): boolean {
+  const verbs =
+    getToken(chart, position - 2)?.key === 'ng'
+      ? matchLexemes(chart, position - 4, ({ entry }) => entry.pos === 'verb')
+      : [];
+  return (
+    verbs.length > 0 &&
+    verbs.every(({ node }) => node.entry.voice !== 'actor' && node.entry.voice !== 'location')
+  );
+}
+
 export const parseHead = memoize<Head>((chart, position) => [
   ...mapParses(
     matchLexemes(chart, position, isNominal),
@@ -69,6 +86,11 @@ export const parseHead = memoize<Head>((chart, position) => [
     0.3,
   ),
   ...mapParses(parseQuotation(chart, position), (utterance): Head => ({ type: 'quotation', utterance })),
+  ...mapParses(
+    isAgentPosition(chart, position) ? matchTable(chart, position, QUANTIFIER_NOUNS) : [],
+    (noun): Head => ({ type: 'grammatical', noun }),
+    1.8,
+  ),
   ...parseName(chart, position),
   ...chain(matchWords(chart, position, 'pagiging'), (next) =>
     mapParses(

@@ -20,6 +20,11 @@ import {
 import type { PredicateParse } from './predicates';
 import type { Clause, NounPhrase } from './tree';
 
+/** Whether the phrase is "what one does", which an infinitive then names: ang dapat mong gawin ay pumirma. */
+function isTask({ head }: NounPhrase): boolean {
+  return head.type === 'relative' && getVerb(head.clause)?.entry.tl === 'gawin';
+}
+
 function isPredicativeHomograph({ head, modifiers }: NounPhrase): boolean {
   const key =
     head.type === 'word' ? head.lexeme.span.key : head.type === 'grammatical' ? head.noun.span.key : '';
@@ -45,9 +50,15 @@ export function getPredicateCost(opening: Opening, { predicate, subject }: Predi
       opening.dependents[0] !== agents[0] &&
       agents.some(({ phrase }) => getPronoun(phrase)?.person);
     const hasAbstractTopic = listArguments(opening, 'ang').some(
-      ({ isTopic, phrase }) => isTopic && hasClass(phrase, 'abstract', 'event'),
+      ({ isTopic, phrase }) => isTopic && (hasClass(phrase, 'abstract', 'event') || isTask(phrase)),
     );
-    const topicCost = hasAbstractTopic && aspect === 'infinitive' && opening.dependents.length === 1 ? 2 : 0;
+    const hasTaskTopic = listArguments(opening, 'ang').some(({ phrase }) => isTask(phrase));
+    const topicCost =
+      hasAbstractTopic &&
+      (aspect === 'infinitive' || (aspect === 'unmarked' && hasTaskTopic)) &&
+      opening.dependents.length === 1
+        ? 2
+        : 0;
     // papasukin is both the future of pasukin and the infinitive "let in".
     const isGoverned =
       modals.length > 0 ||

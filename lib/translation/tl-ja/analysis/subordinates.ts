@@ -1,14 +1,43 @@
 // Subordinate clauses.
-import { NEGATING_SUBORDINATORS, REPEATED_CONJUNCTIONS, SUBORDINATORS, WITHOUT, type Conjunction } from '../grammar/conjunctions';
+import {
+  NEGATING_SUBORDINATORS,
+  REPEATED_CONJUNCTIONS,
+  SUBORDINATORS,
+  THAN,
+  WITHOUT,
+  type Conjunction,
+} from '../grammar/conjunctions';
 import { SOMETHING } from '../grammar/nouns';
 import { chain, filterParses, mapParses, prune, succeed, type Chart, type Parse } from './chart';
-import { addDependents, appendCoordinate, createNounPhrase, getPronoun, getSubject, getVerb, hasClass, hasQuestionWord, hasSentenceCoordinate } from './features';
-import { matchTable, matchOptionalWords, matchLexemes, matchOptionalLinker, matchOptionalComma } from './matchers';
+import {
+  addDependents,
+  appendCoordinate,
+  createNounPhrase,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  hasQuestionWord,
+  hasSentenceCoordinate,
+} from './features';
+import {
+  getToken,
+  matchLexemes,
+  matchOptionalComma,
+  matchOptionalLinker,
+  matchOptionalWords,
+  matchTable,
+} from './matchers';
 import { parseOffsetDuration } from './obliques';
 import type { Span } from './spans';
 import type { Clause, Dependent, LinkedClause } from './tree';
 
 const FROM_EXCESS: Conjunction = { form: 'past', suffix: 'せい で 、', takesInfinitive: true };
+
+/** Whether a comma follows the first word, and so ends the clause before its supposed predicate: bagaman bihira, maaaring …. */
+function startsWithPause(chart: Chart, position: number, { dependents }: Clause): boolean {
+  return dependents[0]?.type === 'adverb' && getToken(chart, position + 2)?.key === ',';
+}
 
 function getSubordinateClauseCost(clause: Clause): number {
   const { predicate } = clause;
@@ -65,6 +94,8 @@ function parseSubordinateClause(chart: Chart, position: number): Parse<LinkedCla
         (clause) =>
           (rule.cost ?? 0) +
           (span.key === 'oras na' && position > 0 ? 1.5 : 0) +
+          (startsWithPause(chart, clausePosition, clause) ? 2 : 0) +
+          (rule === THAN && !getVerb(clause) ? 1.5 : 0) +
           getSubordinateClauseCost(clause),
       ),
     ),

@@ -84,6 +84,7 @@ export const ON_DOING: Conjunction = {
   isPunctual: true,
 };
 
+export const THAN: Conjunction = { form: 'nonPast', suffix: 'より', takesInfinitive: true };
 export const WITHOUT: Conjunction = {
   form: 'nonPast',
   suffix: 'で',
@@ -116,7 +117,8 @@ export const SUBORDINATORS = createTable<Conjunction>({
   "bagaman|bagamat|bagama't|gayong": { form: 'polite', suffix: 'が 、' },
   'maliban kung|maliban na lang kung': { form: 'attributive', suffix: '場合=ばあい を 除き=のぞき 、' },
   'sa halip na|imbes na|imbis na': { form: 'nonPast', suffix: '代わり=かわり に 、', takesInfinitive: true },
-  'kaysa|kaysa sa|kesa': { form: 'nonPast', suffix: 'より', takesInfinitive: true },
+  'kaysa|kaysa sa|kesa': THAN,
+  'bago at pagkatapos|bago at matapos': { ...BEFORE, suffix: '前後=ぜんご に 、', afterOffset: undefined },
   'na parang|na para bang|na tila': { form: 'attributive', suffix: 'よう に' },
   'nang hindi|ng hindi': WITHOUT,
   'tulad ng|gaya ng': { form: 'attributive', suffix: 'よう に 、', cost: 2 },

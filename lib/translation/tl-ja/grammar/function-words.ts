@@ -57,6 +57,8 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
   'bilang isa adverb',
   'pinunong verb',
   'kakaunti verb',
+  'lalaking verb',
+  'kung paano adverb',
   'looban verb',
 ]);
 

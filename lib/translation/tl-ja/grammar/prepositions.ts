@@ -87,6 +87,9 @@ export const INCLUDING = withNg('を 含めて=ふくめて', 'を 含む=ふく
   takesList: true,
   predicate: 'が 含まれる=ふくまれる',
 });
+export const ACCORDING_TO = withSa('に よると 、', 'に よる');
+/** Stands in for ayon when its object is a standard rather than a source. */
+export const IN_LINE_WITH = withSa('に 応じて=おうじて', 'に 応じた=おうじた');
 export const PARA = withSa('の ため に', 'の ため の', { prefersNoun: true });
 export const BY_MEANS_OF = withNg('に よって', 'に よる');
 
@@ -114,7 +117,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'が 原因=げんいん',
     cost: 0.8,
   }),
-  'ayon|sang-ayon': withSa('に よると 、', 'に よる'),
+  'ayon|sang-ayon': ACCORDING_TO,
   alinsunod: withSa('に 従って=したがって', 'に 従った=したがった'),
   'batay|base|nakabatay|nakabase|nababatay|binabase|ibinabatay': withSa(
     'に 基づいて=もとづいて',
@@ -148,6 +151,11 @@ export const PREPOSITIONS = createTable<Preposition>({
     afterOffset: '後=ご',
   }),
   bago: withNg('の 前=まえ に', 'の 前=まえ の', { cases: ['ang', 'ng', 'sa'], afterOffset: '前=まえ' }),
+  'bago at pagkatapos|bago at matapos': withNg('の 前後=ぜんご に', 'の 前後=ぜんご の', {
+    cases: ['ng', 'ang'],
+  }),
+  'sa panahon at pagkatapos': withNg('中=ちゅう や その 後=あと に', '中=ちゅう や その 後=あと の'),
+  'nang hindi lalampas|nang hindi lalagpas': withSa('まで に', 'まで の', { needsTime: true, cost: -0.5 }),
   'bago mag|bago sumapit ang': withNg('まで に', 'まで の', { cases: ['bare'], needsTime: true }),
   'pagdating|pagsapit': withNg('に', 'の', { needsTime: true }),
   'tuwing|kapag': EVERY,

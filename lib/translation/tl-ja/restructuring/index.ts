@@ -38,7 +38,7 @@ import {
   readAsSlightlyMore,
   readTimesAsRatio,
 } from './comparison';
-import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
+import { distributeOperators, listAvoidedActions, readNotOnly, shareSubject } from './coordination';
 import { readAsElapsedTime, readAsStay, readAsTimeTaken, readPaAsSince } from './elapsed-time';
 import { readAsOnly } from './exceptions';
 import { readAsFirstTime } from './first-time';
@@ -138,6 +138,7 @@ const REWRITES = [
   readIntervalAsChange,
   readBagoAsUntil,
   listAvoidedActions,
+  shareSubject,
   distributeOperators,
   mergeBodyPart,
   readAsDuration,
