@@ -132,7 +132,8 @@ const expandSharedNegation: Expansion = (tokens, index) => {
     .slice(index + 2, index + 8)
     .map(({ surface }) => surface)
     .join('');
-  if (!/くも(?:な|ありませ)/.test(followingText)) return null;
+  // 高くもなく has a negation of its own.
+  if (followingText.startsWith('な') || !/くも(?:な|ありませ)/.test(followingText)) return null;
   return {
     replacement: [token, createImplicitToken('ない', '助動詞'), createImplicitToken('て', '助詞,接続助詞')],
     tokenCount: 2,

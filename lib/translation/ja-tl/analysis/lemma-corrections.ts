@@ -3,7 +3,7 @@ import type { Token } from '@/lib/japanese/tokenization/types';
 /** The part of speech of a word inside a foreign name, which is never a common noun. */
 export const FOREIGN_NAME_POS = '名詞,固有名詞,外来';
 
-const CONTEXT_LENGTH = 16;
+const CONTEXT_LENGTH = 24;
 
 /** The verb that an ambiguous form stands for, after text that matches `context`. The first row wins. */
 const AMBIGUOUS_FORMS: { surface: string; context?: RegExp; lemma: string; reading?: string }[] = [
@@ -11,7 +11,8 @@ const AMBIGUOUS_FORMS: { surface: string; context?: RegExp; lemma: string; readi
   { surface: '行っ', context: /[^道]を$/, lemma: '行う', reading: 'おこなっ' },
   {
     surface: '行っ',
-    context: /(?:手続き?|作業|点検|申請|検査|確認|清掃|操作|消毒|介助|支払い|会計|受付)[はも][^にへ]*$/,
+    context:
+      /(?:手続き?|作業|点検|申請|検査|確認|清掃|操作|消毒|介助|支払い|会計|受付|変更|登録|届出|予約|更新)[はも](?:[^にへ]|(?:以内|まで|前|後)に)*$/,
     lemma: '行う',
     reading: 'おこなっ',
   },

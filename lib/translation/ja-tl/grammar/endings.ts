@@ -25,7 +25,7 @@ function listRequests(connectors: string): string {
 }
 
 const TENSE_AND_VOICE: [string, Ending][] = [
-  ['ない|なく|ない で おく|で は なく|で なく', { isNegative: true }],
+  ['ない|なく|ない で おく|ない で あげる|で は なく|で なく', { isNegative: true }],
   ['まい', { isNegative: true, feature: 'conjecture' }],
   [
     'で は ない|で ない|で は ある ない|で ある ない|で も ない|で も ある ない|で は ござる ない|は ない|も ない|ある ない|は ある ない|も ある ない|は する ない|も する ない',

@@ -58,7 +58,7 @@ const CASE_PARTICLES: Marker[] = [
   {
     particle: 'と',
     template: '{sa}',
-    variants: { person: 'kasama {ng}', organization: 'kasama {ng}' },
+    variants: { person: 'kasama {ng}', animal: 'kasama {ng}', organization: 'kasama {ng}' },
     conjunction: 'at',
     adnominalTemplate: '{sa}',
   },

@@ -11,7 +11,7 @@ function listRefusals(conditions: string): string {
 }
 
 export const MODALITY: [string, Ending][] = [
-  ['たい|たい と 思う|たい と 思う て いる|たい なる', { modal: MODALS.desire }],
+  ['たい|て みたい|たい と 思う|たい と 思う て いる|たい なる', { modal: MODALS.desire }],
   ['て ほしい|て もらう たい|て いただく たい|いただく たい', { modal: MODALS.wishOfOther }],
   [
     'ない で ほしい|ない で いただく たい|ない で もらう たい',
@@ -67,6 +67,10 @@ export const MODALITY: [string, Ending][] = [
   ['もの で は ない|もの で は ある ない', { isNegative: true }],
   ['て ほしい とのこと|て ほしい らしい', { modal: MODALS.reportedWish }],
   ['ない で ほしい とのこと|ない で ほしい らしい', { modal: MODALS.reportedWish, negatesVerb: true }],
+  [
+    'という こと は ない|という こと は ある ない|なんて こと は ない|なんて こと は ある ない|なんて こと ない',
+    { modal: MODALS.truth, isNegative: true },
+  ],
   ['た つもり', { modal: MODALS.falseBelief }],
   ['て から で は 遅い', { modal: MODALS.lateness }],
   ['ところ だ た|そう に なる た', { modal: MODALS.nearMiss, isPast: true }],

@@ -150,6 +150,7 @@ export const MODALS = {
   explanation: { tl: 'dahil', negative: 'hindi naman sa', attachment: 'opener' },
   falseBelief: { tl: 'akala ko,', attachment: 'opener', aspect: 'completed' },
   lateness: { tl: 'huli na kapag', attachment: 'opener', aspect: 'completed', impliedSubject: 'none' },
+  truth: { tl: 'totoong', negative: 'hindi totoong', attachment: 'opener' },
   doubleNegation: { tl: 'hindi naman sa', attachment: 'opener' },
   extent: {
     tl: 'umaabot sa puntong',

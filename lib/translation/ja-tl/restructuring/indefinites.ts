@@ -6,7 +6,7 @@ export function dropAnnouncingIndefinite(phrase: Phrase): Phrase | null {
   const clause = phrase.dependents.find(({ predicate, isAdnominal }) => predicate && isAdnominal);
   const [first, ...others] = clause?.dependents ?? [];
   if (!clause || !first || first.marker || hasClass(getHeadLexeme(phrase), 'time')) return null;
-  const indefinite = isAnimatePhrase(phrase) ? /^(誰か|だれか|どなたか)$/ : /^(何か|なにか)$/;
+  const indefinite = isAnimatePhrase(phrase) ? /^(誰か|だれか|どなたか)$/ : /^(何か|なにか|どこか)$/;
   return indefinite.test(getHeadWord(first).surface)
     ? replaceDependent(phrase, clause, { ...clause, dependents: others })
     : null;

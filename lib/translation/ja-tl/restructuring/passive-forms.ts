@@ -49,6 +49,8 @@ function findPassiveMeaning(phrase: Phrase): PredicateFeature | null {
   if (isRespectful(phrase, predicate)) return 'honorific';
   const [{ isPast, isNegative, isProgressive }] = predicate.layers;
   const sharesPotentialForm = /^(一段|カ変)/.test(getHeadWord(phrase).lastToken.conjugation);
+  // 代理人は認められない is "is not accepted", not "cannot accept".
+  if (/^(認める|禁じる)$/.test(getHeadWord(phrase).lemma)) return null;
   if (sharesPotentialForm && !isProgressive && (isNegative || !isPast)) return 'potential';
   const hasPatient = hasArgument(phrase, 'が') || phrase.dependents.some(isPlainTopic);
   // 財布をとられましたか and 医師から止められていますか have no respectful reading.

@@ -113,9 +113,9 @@ export const RATE_RULES: ValueRule[] = [
         : { kind: 'noun', tl, semanticClass: 'person' };
     },
   ),
-  defineValueRule(`(${AMOUNT})回に分けて`, ([count = '']) => ({
+  defineValueRule(`([年月]|[1一]日)?(${AMOUNT})回に分けて`, ([period = '', count = '']) => ({
     kind: 'adverb',
-    tl: `nang hinati sa ${joinLinked(formatAmount(count, formatCardinal), 'beses')}`,
+    tl: `nang hinati sa ${(period ? convertRate(['', period.slice(-1), '', count, '回']) : convertCount([count, '回']))?.tl}`,
   })),
   defineValueRule(`(${NUMBER})?(${PERIOD})(${PER})?(${AMOUNT})(${COUNTER})(?![目分前後])`, convertRate),
   defineValueRule(`[1一]回に?(${AMOUNT})(錠|包|滴|個|粒|本)`, (groups) => {
