@@ -95,16 +95,13 @@ const hasGuessedSense: DoubtCheck = (phrase, collocations) => {
   if (phrase.category !== 'verb' || !phrase.predicate) return false;
   const { lemma, lexemes } = getHeadWord(phrase);
   const [lexeme] = selectSense(phrase, collocations).lexemes;
+  const hasPronounObject = phrase.dependents.some(
+    (dependent) => getHeadLexeme(dependent).kind === 'pronoun' && !isAnimatePhrase(dependent),
+  );
   // The する of 何をする is plainly "do".
-  if (
-    lemma === 'する' &&
-    phrase.dependents.some(
-      (dependent) => getHeadLexeme(dependent).kind === 'pronoun' && !isAnimatePhrase(dependent),
-    )
-  )
-    return false;
-  const isUnreviewed = !lexeme.isCurated && !lemma.endsWith('する');
-  return lexemes.includes(lexeme) && (POLYSEMOUS_VERBS.test(lemma) || isUnreviewed);
+  if (lemma === 'する' && hasPronounObject) return false;
+  const isDictionaryOnly = !lexeme.isCurated && !lemma.endsWith('する');
+  return lexemes.includes(lexeme) && (POLYSEMOUS_VERBS.test(lemma) || isDictionaryOnly);
 };
 
 /** A noun takes no object or goal, so such a dependent belongs to a predicate that the analysis missed. */

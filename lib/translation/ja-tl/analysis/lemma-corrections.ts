@@ -44,8 +44,11 @@ function isKatakana(token: Token | undefined): token is Token {
 function correctLemma(token: Token, precedingText: string, [next, afterNext]: Token[]): Token {
   if (token.surface === 'いい' && next?.lemma === 'です')
     return { ...token, lemma: 'いい', pos: '形容詞,自立', form: '基本形' };
-  // After an age 方 is かた, a person, and not the ほう of a comparison.
-  if (token.surface === '方' && /歳(?:まで|以上|以下|未満)?の$/.test(precedingText))
+  // After an age or a status 方 is かた, a person, and not the ほう of a comparison.
+  if (
+    token.surface === '方' &&
+    /(?:歳(?:まで|以上|以下|未満)?|課税|対象|対象外|在住|希望|国籍)の$/.test(precedingText)
+  )
     return { ...token, reading: 'かた' };
   // The particle やら is rare, and the verb of やらない and やらなきゃ common.
   if (token.surface === 'やら') return { ...token, lemma: 'やる', pos: '動詞,自立', form: '未然形' };

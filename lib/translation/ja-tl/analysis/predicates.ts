@@ -71,24 +71,17 @@ function refineLink(
 ): Link {
   const [firstToken] = linkTokens;
   if (firstToken?.key === 'ため' && isReason(word, predicate, linkTokens)) return LINKS.cause;
-  const { isNegative } = getOuterLayer(predicate);
+  const { isNegative, isPast, isProgressive } = getOuterLayer(predicate);
+  const isAction = word.category === 'verb' && !isPast && !isProgressive;
   // 読めないどころか adds something worse, where 治るどころか names what did not happen.
   if (link === LINKS.replacement && isNegative) return LINKS.escalation;
   // 作るのに時間がかかる tells what for, where 作ったのに食べない concedes.
-  const isPlainAction =
-    word.category === 'verb' &&
-    !isNegative &&
-    !getOuterLayer(predicate).isPast &&
-    !getOuterLayer(predicate).isProgressive;
+
   const hasCost = following.slice(0, 8).some(({ key }) => COST_PREDICATES.test(key));
-  if (linkTokens.map(({ key }) => key).join('') === 'のに' && isPlainAction && hasCost) return LINKS.purpose;
+  if (linkTokens.map(({ key }) => key).join('') === 'のに' && isAction && !isNegative && hasCost)
+    return LINKS.purpose;
   // 母がそうであるように compares, where 分かるように gives a purpose.
-  if (
-    link === LINKS.intent &&
-    !isNegative &&
-    (word.category !== 'verb' || getOuterLayer(predicate).isPast || getOuterLayer(predicate).isProgressive)
-  )
-    return LINKS.similarity;
+  if (link === LINKS.intent && !isNegative && !isAction) return LINKS.similarity;
   const isPlainTo = linkTokens.length === 1 && firstToken?.key === 'と';
   if (isPlainTo && isConditionalTo(word, predicate, firstToken, following)) return LINKS.generalCondition;
   return link;
@@ -133,6 +126,34 @@ function inferLink(
     : null;
 }
 
+/** As a question or a guess, 病気なのではない suspects what it otherwise denies. */
+function reinterpretDeniedExplanation(predicate: Predicate): void {
+  const layer = getOuterLayer(predicate);
+  if (layer.modal !== MODALS.explanation || !(predicate.isQuestion || hasFeature(predicate, 'conjecture')))
+    return;
+  layer.modal = MODALS.chance;
+  layer.isNegative = false;
+}
+
+function isImperative([verbToken, ...auxiliaryTokens]: SourceToken[], link: Link | null): boolean {
+  const lastInflected = auxiliaryTokens.filter(({ form }) => form !== '').pop();
+  // Before と, IPADIC tags the imperative いけ as the conditional form that it shares its spelling with.
+  const imperativeForm = link === LINKS.quotation ? /^(命令|仮定)/ : /^命令/;
+  return lastInflected
+    ? imperativeForm.test(lastInflected.form) && !['', 'ください'].includes(lastInflected.key)
+    : imperativeForm.test(verbToken?.form ?? '');
+}
+
+/** Records what `tokens`, a word and its function words, show apart from their endings. */
+function applyInflection(predicate: Predicate, tokens: SourceToken[], link: Link | null): void {
+  const listIndex = tokens.findIndex(({ key }) => key === 'たり');
+  predicate.isPolite = tokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
+  predicate.isExplanatory = tokens.some(({ key }) => key === 'の');
+  predicate.isListed = listIndex >= 0;
+  predicate.isNegatedItem = tokens[listIndex - 1]?.key === 'ない';
+  if (predicate.mood === 'statement' && isImperative(tokens, link)) predicate.mood = 'command';
+}
+
 /** Reads the auxiliaries and the conjunction that follow `word`, from `tokens[start]`. */
 export function readPredicate(word: Word, tokens: SourceToken[], start: number): PredicateReading {
   const predicate = createPredicate();
@@ -161,27 +182,8 @@ export function readPredicate(word: Word, tokens: SourceToken[], start: number):
       break;
     }
   }
-  // As a question, 病気なのではない suspects what it otherwise denies.
-  const outerLayer = getOuterLayer(predicate);
-  if (
-    outerLayer.modal === MODALS.explanation &&
-    (predicate.isQuestion || hasFeature(predicate, 'conjecture'))
-  )
-    Object.assign(outerLayer, { modal: MODALS.chance, isNegative: false });
-  const inflectedTokens = tokens.slice(start - 1, end);
-  predicate.isPolite = inflectedTokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
-  predicate.isExplanatory = inflectedTokens.some(({ key }) => key === 'の');
-  const listIndex = inflectedTokens.findIndex(({ key }) => key === 'たり');
-  predicate.isListed = listIndex >= 0;
-  predicate.isNegatedItem = inflectedTokens[listIndex - 1]?.key === 'ない';
-  const [verbToken, ...auxiliaryTokens] = inflectedTokens;
-  const lastInflected = auxiliaryTokens.filter(({ form }) => form !== '').pop();
-  // Before と, IPADIC tags the imperative いけ as the conditional form that it shares its spelling with.
-  const imperativeForm = link === LINKS.quotation ? /^(命令|仮定)/ : /^命令/;
-  const isImperative = lastInflected
-    ? imperativeForm.test(lastInflected.form) && !['', 'ください'].includes(lastInflected.key)
-    : imperativeForm.test(verbToken?.form ?? '');
-  if (isImperative && predicate.mood === 'statement') predicate.mood = 'command';
+  reinterpretDeniedExplanation(predicate);
+  applyInflection(predicate, tokens.slice(start - 1, end), link);
   if (link && tokens[end]?.key === 'の') return { predicate, link, isAdnominal: true, end: end + 1 };
   link ??= inferLink(predicate, tokens[end - 1], tokens[end]);
   return { predicate, link, isAdnominal: link === null, end };

@@ -24,7 +24,7 @@ export const MODALITY: [string, Ending][] = [
   ],
   ['必要 が ある|必要 は ある|必要 も ある|必要 ある|こと が 必要', { modal: MODALS.necessity }],
   [
-    'ない て も いい|ない て いい|ない て も かまう ない|ない て も 大丈夫|ない て 大丈夫|ない て も 結構|ない て 結構|ない て かまう ない|ない て も 問題 ある ない|に は 及ぶ ない|必要 は ない|必要 が ない|必要 ない|必要 も ない',
+    'ない て も いい|ない て いい|ない で いい|ない で も いい|ない て も かまう ない|ない て も 大丈夫|ない て 大丈夫|ない て も 結構|ない て 結構|ない て かまう ない|ない て も 問題 ある ない|に は 及ぶ ない|必要 は ない|必要 が ない|必要 ない|必要 も ない',
     { modal: MODALS.exemption, isNegative: true },
   ],
   [
@@ -71,6 +71,8 @@ export const MODALITY: [string, Ending][] = [
     'という こと は ない|という こと は ある ない|なんて こと は ない|なんて こと は ある ない|なんて こと ない',
     { modal: MODALS.truth, isNegative: true },
   ],
+  ['せる て もらえる ない', { modal: MODALS.leave, isNegative: true, isProgressive: true }],
+  ['せる て もらえる ない た', { modal: MODALS.leave, isNegative: true, isPast: true }],
   ['た つもり', { modal: MODALS.falseBelief }],
   ['て から で は 遅い', { modal: MODALS.lateness }],
   ['ところ だ た|そう に なる た', { modal: MODALS.nearMiss, isPast: true }],

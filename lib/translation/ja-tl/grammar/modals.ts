@@ -63,6 +63,7 @@ export const MODALS = {
   compulsion: defineVerb('mapilitan napilitan napipilitan mapipilitan'),
   tendency: definePseudoVerb('madalas'),
   restraint: defineVerb('mapigilan napigilan mapigilan mapigilan', true),
+  leave: defineVerb('payagan pinayagan pinapayagan papayagan'),
   attempt: defineVerb('subukan sinubukan sinusubukan susubukan', true),
   decision: {
     ...defineVerb('magpasya nagpasya nagpapasya magpapasya'),

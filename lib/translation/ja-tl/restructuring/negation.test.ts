@@ -22,6 +22,7 @@ describe('the scope of a negation', () => {
     ],
     ['以外 excepts every item of a list', '水かお茶以外を入れないで。', /maliban sa tubig o tsaa/],
     ['each of two adjectives keeps its own negation', '広くもなく狭くもない。', /^Hindi .* at hindi /],
+    ['a refused permission concerns the speaker', '帰らせてもらえなかった。', /^Hindi ako pinayagang umuwi/],
     ['めったに holds the negation', '彼はめったに泣かない。', /^Bihira siyang umiiyak/],
     ['しか beside a subject is an exception', '母しか頼める人がいない。', /^Walang .* maliban sa nanay/],
     ['も marks an amount that is not reached', '10分もかからない。', /^Hindi .* kahit sampung minuto/],

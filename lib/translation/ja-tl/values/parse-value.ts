@@ -18,6 +18,7 @@ const VERBATIM_RULE = defineValueRule(
 );
 
 const VALUE_RULES = [...DATE_RULES, VERBATIM_RULE, ...RATE_RULES, ...BOUND_RULES, ...QUANTITY_RULES];
+/** Every character that can start a match of `VALUE_RULES`, so that other words skip them. */
 const VALUE_START =
   /^[\w+〇一二三四五六七八九十百千数何半第令平昭大明紀午朝昼夕夜週月年日毎も時秒震先今来翌食生体お火水木金土早深晩縦横幅高右左子寝マ氷零約身小中]/;
 
