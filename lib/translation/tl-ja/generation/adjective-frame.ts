@@ -102,8 +102,11 @@ export function createAdjectiveFrame(
   const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
   // An intensive adjective marks its subject with ng: napakaganda ng bahay.
   const agent = sense.particle === 'と' ? undefined : ngPhrases.find((phrase) => getPronoun(phrase)?.person);
+  // The collocated noun's owner may follow it as a phrase of its own: malabo ang mata ng lolo ko.
+  const owner = usesSubject && !getSubject(clause) ? ngPhrases.find(isAnimate) : undefined;
   const ngSubject =
     agent ??
+    owner ??
     (getSubject(clause) || context.antecedent || !adjective.steps.includes('intensive')
       ? undefined
       : ngPhrases[0]);

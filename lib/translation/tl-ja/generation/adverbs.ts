@@ -144,7 +144,7 @@ export function getAspectualAdverb(
   }
   if (has('pa') && !(has('na') && isNegated)) {
     const isState =
-      (clause.predicate.type !== 'verb' && !hasQuestionWord(clause)) ||
+      ((clause.predicate.type !== 'verb' || hasGoverningModal(clause)) && !hasQuestionWord(clause)) ||
       /いる$/.test(frame.predicate.text) ||
       has('rin');
     return isNegated || (isState && context.level !== 'subordinate') ? 'まだ' : '';

@@ -1,7 +1,7 @@
 // Noun phrases with their particles.
 import { getHeadLexeme, getPronoun, hasClass, isQuestionPhrase, listModifiers } from '../analysis/features';
 import type { NounPhrase } from '../analysis/tree';
-import { ANY, EVERYONE, MANY, NOT_EVEN_ONE, SOMETHING } from '../grammar/nouns';
+import { ANY, EVERYONE, MANY, NOT_EVEN_ONE, SOMEONE, SOMETHING } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
 import type { Constituent, Context } from './context';
 import { translateNounPhrase } from './noun-phrase';
@@ -106,8 +106,9 @@ export function translateConstituent(
           ? rule.negative.replace(/も=(.*)も/, `${particle}も=$1${particle}も`)
           : rule.negative,
       );
+    const isAsked = (rule === SOMETHING || rule === SOMEONE) && particle === 'が' && context.isQuestion;
     const isAdverbLike =
-      (rule === SOMETHING && particle === 'を') || (rule === EVERYONE && particle === 'は');
+      isAsked || (rule === SOMETHING && particle === 'を') || (rule === EVERYONE && particle === 'は');
     if (isAdverbLike || (rule.omitsParticle && (!rule.isAdverbial || particle === 'を')))
       return translateSpan(span, rule.ja);
   }

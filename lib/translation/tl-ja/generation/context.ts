@@ -25,6 +25,8 @@ export interface Constituent {
   prefix?: Notation;
   /** Whether it forms one expression with the predicate, so that no clause may come between them. */
   isCollocated?: boolean;
+  /** Whether it opens the clause, as a subject with は would. */
+  isTopic?: boolean;
 }
 
 /** A clause's predicate and roles in Japanese terms, before adverbs, modals and linked clauses are added. */

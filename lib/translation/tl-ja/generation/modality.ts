@@ -83,7 +83,8 @@ function selectAuxiliary(
   const person = getPronoun(frame.subject)?.person;
   if (person === 2) return modal.request ?? modal.affirmative;
   const asksWhere =
-    modal.request !== undefined && frame.obliques.some(({ phrase }) => isQuestionPhrase(phrase));
+    modal.request !== undefined &&
+    [...frame.obliques, ...frame.complements].some(({ phrase }) => isQuestionPhrase(phrase));
   return (person !== 3 && !asksWhere && modal.permission) || modal.affirmative;
 }
 
@@ -149,18 +150,24 @@ function applyHope(result: JapaneseClause, clause: Clause, frame: Frame, context
     : { ...hope, finalParticle: 'ね' };
 }
 
-/** "Paano gamitin ito?" asks what one should do: どうやって使えばいいですか. */
+/** "Paano gamitin ito?" and "Saan ako pipirma?" ask what one should do: どこに署名すればいいですか. */
 function asksForMethod(clause: Clause, frame: Frame): boolean {
   const verb = getVerb(clause);
+  if (!verb || !frame.isVolitional || isPotentive(verb.entry) || verb.steps.includes('ability')) return false;
+  if (clause.dependents.some(({ type }) => type === 'modal' || type === 'negator')) return false;
+  const speaker = getPronoun(frame.subject);
+  if (frame.subject && speaker?.person !== 1) return false;
+  const questionAdverb = listDependents(clause, 'adverb').find(({ adverb }) => adverb.rule.isQuestion)?.adverb
+    .span.key;
+  if (questionAdverb === 'paano') return ['infinitive', 'future'].includes(getAspect(verb));
+  const isOwnStep = speaker ? !speaker.isInclusive : verb.entry.voice !== 'actor';
+  const isReceived = /(もらう|受け取る)$/.test(frame.predicate.text);
   return (
-    verb !== undefined &&
-    frame.isVolitional === true &&
-    (getAspect(verb) === 'infinitive' || getAspect(verb) === 'future') &&
-    !isPotentive(verb.entry) &&
-    !verb.steps.includes('ability') &&
-    (frame.subject === undefined || getPronoun(frame.subject)?.person === 1) &&
-    clause.dependents.every(({ type }) => type !== 'modal' && type !== 'negator') &&
-    listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key === 'paano')
+    getAspect(verb) === 'future' &&
+    isOwnStep &&
+    !isReceived &&
+    questionAdverb !== 'bakit' &&
+    hasQuestionWord(clause)
   );
 }
 

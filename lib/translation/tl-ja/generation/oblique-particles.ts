@@ -9,6 +9,7 @@ import { MOTION_VERBS } from '../grammar/verb-complements';
 import {
   ATTITUDE_VERBS,
   CHANGE_VERBS,
+  CONTACTING_VERBS,
   DEADLINE_VERBS,
   DIRECT_OBJECT_VERBS,
   DURATIVE_VERBS,
@@ -75,7 +76,8 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
       ? 'を'
       : 'に';
   }
-  if (isGoalVerb) return 'に';
+  if (isGoalVerb || (isPlace && isFirst && CONTACTING_VERBS.has(verb))) return 'に';
+  if (verb === '取る' && hasObject && hasClass(phrase, 'thing', 'clothing')) return 'から';
   const placeParticle = PLACE_PARTICLES.get(verb);
   if (placeParticle && !(hasObject && placeParticle === 'を')) return placeParticle;
   if (isPlace || hasClass(phrase, 'vehicle', 'language')) return 'で';

@@ -6,6 +6,7 @@ import {
   getPronoun,
   hasClass,
   hasGoverningModal,
+  hasQuestionWord,
   isAnimate,
   listArguments,
   listDependents,
@@ -22,7 +23,7 @@ import type { VerbUse } from './verb-senses';
 
 /** A verb with its own を, an auxiliary or a passive ending takes no passive. */
 const UNPASSIVIZABLE_VERB =
-  /を|(もらう|しまう|いる|おく|できる|分かる|知る|会う|忘れる|[めけ]られる|される)$/;
+  /を|(もらう|しまう|いる|おく|できる|分かる|知る|会う|持っていく|持ってくる|忘れる|[めけ]られる|される)$/;
 
 function canBePassive(sense: LexiconSense, roles: Roles): boolean {
   if (!isJapaneseVerb(sense) || sense.particle === 'が' || UNPASSIVIZABLE_VERB.test(sense.ja)) return false;
@@ -73,17 +74,28 @@ function isSuffered({ roles: { actor, undergoer, experiencer } }: VerbUse, sense
 }
 
 /** Whether the actor is unsaid only because it is obvious: the speaker asking how, or the actor of the clause before. */
-function hasImpliedActor({ tense, context }: VerbUse): boolean {
+function hasImpliedActor({ clause, tense, context }: VerbUse): boolean {
   const isHeadless = context.antecedent !== undefined && !getHeadLexeme(context.antecedent);
-  const isOwnAction = tense.time === 'nonPast' && !context.isFormal && (context.isQuestion || isHeadless);
+  const isOwnAction =
+    tense.time === 'nonPast' &&
+    !context.isFormal &&
+    (context.isQuestion || isHeadless || hasQuestionWord(clause));
   return isOwnAction || isAnimate(context.precedingFrame?.subject);
 }
 
 /** An infinitive is something to do, unless its affix says that it befalls somebody. */
-function isEvent({ clause, verb, roles, tense, context }: VerbUse): boolean {
+function isEvent({ clause, verb, roles, tense, context }: VerbUse, sense: LexiconSense): boolean {
+  // A notice warns with maaari of what may be done to its reader: 請求されることがあります.
+  const isWarning =
+    context.isFormal &&
+    hasClass(roles.undergoer, 'person') &&
+    (HARMFUL_VERBS.has(sense.ja) || TREATMENT_VERBS.has(sense.ja)) &&
+    listDependents(clause, 'negator').length === 0 &&
+    listDependents(clause, 'modal').some(({ modal }) => modal.span.key === 'maaari');
   const isAccident = isPotentive(verb.entry) || verb.steps.includes('ability');
   return (
     tense.isFinite ||
+    isWarning ||
     (context.isPunctual === true && getPronoun(roles.undergoer)?.person !== undefined) ||
     (isAccident && roles.undergoer !== undefined && (hasGoverningModal(clause) || isAnimate(roles.undergoer)))
   );
@@ -99,7 +111,7 @@ export function isInherentlyPassive({ ja }: LexiconSense): boolean {
 
 export function needsPassive(use: VerbUse, sense: LexiconSense): boolean {
   if (!use.roles.isActorVoice && isInherentlyPassive(sense)) return true;
-  if (use.roles.isActorVoice || !isEvent(use) || !canBePassive(sense, use.roles)) return false;
+  if (use.roles.isActorVoice || !isEvent(use, sense) || !canBePassive(sense, use.roles)) return false;
   return use.roles.actor
     ? isAdversative(use) || isSuffered(use, sense) || isAboutUndergoer(use)
     : !hasImpliedActor(use);

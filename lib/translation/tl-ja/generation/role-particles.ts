@@ -8,7 +8,7 @@ import {
   listDependents,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import { isNegated } from '../analysis/negation';
+import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { NounPhrase } from '../analysis/tree';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
@@ -75,7 +75,7 @@ function getUndergoerParticle(
 
 /** Lists the roles other than the subject, with their particles. */
 export function listComplements(
-  { clause, verb, roles }: VerbUse,
+  { clause, verb, roles, context }: VerbUse,
   sense: LexiconSense,
   isPassive: boolean,
   hasTheme: boolean,
@@ -92,11 +92,21 @@ export function listComplements(
       particle: isAuthor ? 'に よって' : isPassive || isAnimate(roles.actor) ? 'に' : 'が',
     });
   }
-  if (roles.undergoer && !isPassive)
-    complements.push({
-      phrase: roles.undergoer,
-      particle: getUndergoerParticle(roles.undergoer, verb, sense, hasTheme, isNegated(clause)),
-    });
+  if (roles.undergoer && !isPassive) {
+    const particle = getUndergoerParticle(roles.undergoer, verb, sense, hasTheme, isNegated(clause));
+    // What ay puts first stays first when no other topic is said: ごみは収集日に出してください.
+    const isTopic =
+      context.level === 'main' &&
+      listArguments(clause, 'ang')[0]?.isTopic === true &&
+      roles.undergoer.head.type === 'word' &&
+      (!roles.actor || getPronoun(roles.actor)?.person === 2) &&
+      !isPartialNegation(clause);
+    complements.push(
+      isTopic && particle === 'を'
+        ? { phrase: roles.undergoer, particle: 'は', isTopic }
+        : { phrase: roles.undergoer, particle },
+    );
+  }
   roles.themes.forEach((phrase, index) =>
     complements.push({
       phrase,

@@ -144,3 +144,21 @@ export function isMislaid({ verb, roles }: VerbUse): boolean {
     !isAnimate(roles.undergoer)
   );
 }
+
+/** "Hinihiling namin na…" makes the request as it is said. */
+export function isOwnRequest(use: VerbUse): boolean {
+  return getPronoun(use.roles.actor)?.person === 1 && use.tense.time !== 'past' && hasComplement(use);
+}
+
+/** A request to say something to a third person asks for it to be passed on. */
+export function isMessage(use: VerbUse): boolean {
+  return (
+    use.tense.mood === 'request' &&
+    !isNegated(use.clause) &&
+    listPlaces(use).some((phrase) => hasClass(phrase, 'person', 'organization'))
+  );
+}
+
+export function isUnrecalled({ clause, verb }: VerbUse): boolean {
+  return isNegated(clause) && verb.span.key === 'matandaan';
+}

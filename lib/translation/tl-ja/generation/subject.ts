@@ -67,6 +67,8 @@ function isSpeakerOmitted(pronoun: Pronoun, clause: Clause, frame: Frame, contex
     );
   if (listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule === IF_I_WERE_YOU)) return true;
   // An unsaid subject is "I", so "we" is said, and so is an "I" that could be taken for the other person.
+  const followsOtherSubject = isAnimate(context.precedingFrame?.subject);
+  if (followsOtherSubject && !context.isQuestion && !frame.omitsSubject) return false;
   const hasOtherPerson = namesOtherPerson(frame);
   if (!context.isQuestion && (pronoun !== SPEAKER || (namesThirdPerson(frame) && !context.isRespectful)))
     return false;
@@ -100,9 +102,24 @@ function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, con
     : isSpeakerOmitted(pronoun, clause, frame, context);
 }
 
+/** The subject of a reason takes が, unless the result is about it too: 電車が遅れたので、私は遅刻しました. */
+function givesReason(clause: Clause, subject: NounPhrase): boolean {
+  if (getPronoun(subject)?.person === 1) return false;
+  const result = listDependents(clause, 'coordinate').find(
+    ({ conjunction }) => conjunction.form === 'explanatory',
+  );
+  if (!result) return clause.enclitics.includes('kasi') && isThing(subject);
+  const person = getPronoun(subject)?.person ?? 3;
+  return listDependents(result.clause, 'argument').some(
+    ({ phrase }) => (getPronoun(phrase)?.person ?? person) !== person,
+  );
+}
+
 function getSubjectParticle(subject: NounPhrase, clause: Clause, frame: Frame, context: Context): Notation {
   const isFronted = listArguments(clause, 'ang')[0]?.isTopic;
-  const isKnown = isFronted ? !isPartialNegation(clause) : !frame.isPresentational;
+  const isKnown = isFronted
+    ? !isPartialNegation(clause)
+    : !frame.isPresentational && !givesReason(clause, subject);
   // The subject of what is hoped for belongs inside the hope: 雨がやむといい.
   const isHoped = isHope(clause) && getPronoun(subject)?.person !== 1;
   const isTopic =

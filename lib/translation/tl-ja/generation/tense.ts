@@ -143,11 +143,13 @@ function isPosture(clause: Clause, { entry, span }: Lexeme): boolean {
   );
 }
 
-/** Speaking a language, and drinking or smoking when asked about, are customs rather than what goes on now. */
-function isCustom(clause: Clause, verb: Lexeme, { themes }: Roles, context: Context): boolean {
+/** Speaking a language, how a thing is done, and drinking or smoking when asked about, are customs rather than what goes on now. */
+function isCustom(clause: Clause, verb: Lexeme, { actor, themes }: Roles, context: Context): boolean {
   const { ja } = verb.entry.senses[0];
   if (ja.endsWith('を話す') || (ja === '話す' && themes.some((theme) => hasClass(theme, 'language'))))
     return true;
+  const asksHow = listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key === 'paano');
+  if (asksHow && !actor) return true;
   const isConsumed =
     ja.endsWith('吸う') || /酒|コーヒー|ビール/.test(ja) || themes.some((theme) => hasClass(theme, 'drink'));
   return context.isQuestion && isConsumed && clause.enclitics.every((enclitic) => /^(ba|po)$/.test(enclitic));

@@ -11,7 +11,7 @@ import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { EVERYONE, EVERYTHING } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
-import { SELF_REPORTING_VERBS } from '../grammar/verb-complements';
+import { COMMANDING_VERBS, SELF_REPORTING_VERBS } from '../grammar/verb-complements';
 import { CHANGE_VERBS, DELIBERATE_MA_VERBS, HUMAN_EVENT_VERBS, INVOLUNTARY_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { applyAspect, expressesAbility } from './aspect';
@@ -131,7 +131,10 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
   );
   if (constituent)
     complements.push(isPassive && usesSubject ? { ...constituent, particle: 'が' } : constituent);
-  const subject = isPassive ? roles.undergoer : readAsPeople(actor, sense);
+  const subject =
+    isPassive && !COMMANDING_VERBS.has(sense.ja)
+      ? roles.undergoer
+      : readAsPeople(isPassive ? roles.undergoer : actor, sense);
   return {
     ...applyAspect(predicate, isAbility ? 'できる' : sense.ja, clause, verb, tense),
     subject,

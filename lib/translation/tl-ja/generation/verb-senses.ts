@@ -19,8 +19,10 @@ import {
   isFoundOut,
   isManufacture,
   isMeeting,
+  isMessage,
   isMislaid,
   isOwnFeeling,
+  isOwnRequest,
   isPassedOn,
   isReported,
   isRequestForSpeaker,
@@ -29,6 +31,7 @@ import {
   isTakenElsewhere,
   isTowardSpeaker,
   isUncertainty,
+  isUnrecalled,
 } from './sense-conditions';
 import { type VerbTense } from './tense';
 
@@ -135,6 +138,9 @@ const SENSE_RULES: readonly SenseRule[] = [
     sense: createSense('恥ずかしい=はずかしい', 'i-adjective', 'が'),
   },
   { verbs: ['思い出す'], applies: isRetained, sense: createSense('覚える=おぼえる', 'ichidan') },
+  { verbs: ['求める'], applies: isOwnRequest, sense: createSense('お願いする=おねがいする', 'suru', 'に') },
+  { verbs: ['言う'], applies: isMessage, sense: createSense('伝える=つたえる', 'ichidan') },
+  { verbs: ['覚える'], applies: isUnrecalled, sense: createSense('思い出す=おもいだす', 'godan') },
   { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['する'], applies: isManufacture, sense: createSense('作る=つくる', 'godan') },
   {

@@ -23,6 +23,7 @@ const POSITIONS = [
   'subject',
   'frequency',
   'time',
+  'hour',
   'adverb',
   'indefiniteSubject',
   'standard',
@@ -63,6 +64,8 @@ function getObliquePosition(
   const isDuration = preposition === SA && !particle.endsWith('に') && hasClass(phrase, 'time');
   const isDifference = frame.obliques.some((each) => each.preposition === KAYSA);
   if (phrase.head.type === 'amount' && (isDuration || isDifference)) return 'extent';
+  // The hour follows the day: 収集日に8時までに.
+  if (phrase.head.type === 'clock') return 'hour';
   if (hasClass(phrase, 'time')) return 'time';
   if (CONVERTING_VERBS.has(frame.governor?.verb ?? '') && /^[にと]$/.test(particle)) return 'collocation';
   return hasClass(phrase, 'person') ? 'person' : 'oblique';
@@ -70,10 +73,11 @@ function getObliquePosition(
 
 /** A person or a pronoun precedes the place that it is sent to: 子供を病院に連れて行く. */
 function getComplementPosition(
-  { phrase, particle, isCollocated }: Constituent,
+  { phrase, particle, isCollocated, isTopic }: Constituent,
   hasGoal: boolean,
 ): PlacedPhrase['position'] {
   if (isCollocated) return 'collocation';
+  if (isTopic) return 'subject';
   const isKnown = hasClass(phrase, 'person') || getPronoun(phrase) !== undefined;
   return hasGoal && isKnown && particle !== 'が' ? 'knownObject' : 'complement';
 }
@@ -207,6 +211,8 @@ export function translateBody(
   const opensWithCondition = subordinates.text.startsWith('もし');
   const phrases: PlacedPhrase[] = [
     ...(subordinates.text &&
+    hasTopic &&
+    !hasClass(frame.subject, 'body') &&
     !opensWithCondition &&
     (isSubjectFirst(clause, context) || subordinates.text.endsWith('ながら'))
       ? [{ position: 'subject' as const, phrase: join(subject, subordinates) }]

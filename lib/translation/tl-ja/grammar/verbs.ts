@@ -14,7 +14,7 @@ export const GOAL_VERBS = createWordSet(`
 export const PLACE_PARTICLES = createTable<Notation>({
   '歩く|通る|渡る|曲がる|飛ぶ|散歩する|走る|出発する|去る|辞める|卒業する|降りる|訪ねる|訪れる|訪問する|休む|欠席する|出る':
     'を',
-  '出てくる|取る|離れる|取り出す|取り除く|外す|盗む': 'から',
+  '出てくる|離れる|取り出す|取り除く|外す|盗む': 'から',
 });
 
 /** A sa phrase of person is the source of these. */
@@ -25,7 +25,7 @@ export const SOURCE_VERBS = createWordSet(
 /** These state a lasting fact in the plain present, and take no ている. */
 export const STATIVE_VERBS = createWordSet(`
   ある いる 要る できる 分かる わかる 見える 聞こえる 思う 意味する 必要とする 違う 異なる かかる 似合う 足りる 痛む 感じる
-  含む 表す 示す 役に立つ 役立つ なる 気がする 引き起こす もたらす
+  お願いする 含む 表す 示す 役に立つ 役立つ なる 気がする 引き起こす もたらす
 `);
 
 /** These describe a present state only with ている. */
@@ -37,7 +37,7 @@ export const RESULT_VERBS = createWordSet(
 export const INVOLUNTARY_VERBS = createWordSet(`
   ある 分かる わかる 見える 聞こえる できる 感じる 経験する 気づく 気付く 知る 役に立つ 役立つ 失う なくす 思いつく 起こる 起きる 発生する
   なる 落ちる 死ぬ 亡くなる 壊れる なくなる 引き起こす もたらす 傷つける 気に入る 増える 減る 変わる 異なる 違う かかる 続く 上がる 下がる
-  助かる 垂れる 流れる 影響を受ける 影響を与える つながる 溶ける 割れる 折れる 消える 枯れる 沈む 達する 揺れる 腫れる 痛む 治る 燃える 腐る 漏れる 切れる 濡れる 凍る 光る 鳴る 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く 閉まる
+  助かる 垂れる 流れる 影響を受ける 影響を与える つながる 溶ける 割れる 折れる 消える 枯れる 沈む 達する 揺れる 腫れる 痛む 治る 燃える 腐る 漏れる 切れる 濡れる 凍る 光る 鳴る 届く 残る 遅れる 悪化する 現れる 生じる 影響する 倒れる 広がる 始まる 終わる 知り合う 要る 含む 妨げる 止まる 動く 閉まる 刺さる 詰まる
 `);
 
 /** These report their complement clause with と. */
@@ -181,4 +181,9 @@ export const RECIPROCAL_VERBS = createWordSet(
 /** Their sa phrase is what the object becomes or is set against, and follows the object. */
 export const CONVERTING_VERBS = createWordSet(
   '訳す 翻訳する 分ける 切り分ける 切る 変える 替える 換える 両替する 交換する 比べる 比較する',
+);
+
+/** Their sa phrase of place is the office that is addressed. */
+export const CONTACTING_VERBS = createWordSet(
+  '知らせる 伝える 連絡する 報告する 届け出る 問い合わせる 相談する 電話する 申請する 申し込む',
 );

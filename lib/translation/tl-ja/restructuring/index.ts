@@ -63,6 +63,7 @@ import { makePossessionTheSubject, raiseSharedSubject, readLikodAsBack, splitCom
 import {
   makeExperiencerUndergo,
   readAsAccident,
+  readAsEncouragement,
   readAsOffer,
   readAsPrevention,
   readAsSuggestion,
@@ -132,6 +133,7 @@ const REWRITES = [
   readAsSuggestion,
   readAsOffer,
   readAsPrevention,
+  readAsEncouragement,
   makeExperiencerUndergo,
   readAsAccident,
   selectDurationSense,

@@ -36,7 +36,16 @@ function isTheme(possessor: NounPhrase, owner: NounPhrase, verb: Lexeme): boolea
   const isAmount = possessor.head.type === 'amount' && !hasClass(possessor, 'time');
   if (CHANGE_VERBS.has(verb.entry.senses[0].ja)) return isAmount && owner.head.type !== 'amount';
   const hasOtherPossessor = listModifiers(owner, 'possessor').some(({ phrase }) => getPronoun(phrase));
-  const isTransferable = hasClass(possessor, 'money', 'food', 'drink', 'substance', 'thing', 'document', 'clothing');
+  const isTransferable = hasClass(
+    possessor,
+    'money',
+    'food',
+    'drink',
+    'substance',
+    'thing',
+    'document',
+    'clothing',
+  );
   return (
     takesTwoObjects(verb) &&
     hasClass(owner, 'person', 'organization') &&
@@ -49,10 +58,15 @@ export const releaseTheme: Rewrite = (clause) => {
   const verb = getVerb(clause);
   const last = listDependents(clause, 'argument').pop();
   if (!verb || !last) return undefined;
-  const theme = listModifiers(last.phrase, 'possessor').find(({ phrase }) => isTheme(phrase, last.phrase, verb));
+  const theme = listModifiers(last.phrase, 'possessor').find(({ phrase }) =>
+    isTheme(phrase, last.phrase, verb),
+  );
   if (!theme) return undefined;
   const phrase = { ...last.phrase, modifiers: last.phrase.modifiers.filter((each) => each !== theme) };
-  return addDependents(replaceDependent(clause, last, { ...last, phrase }), createArgument('ng', theme.phrase));
+  return addDependents(
+    replaceDependent(clause, last, { ...last, phrase }),
+    createArgument('ng', theme.phrase),
+  );
 };
 
 /** In "Miss ka ng mga bata", the uninflected verb is in the object voice, as mahal and gusto are. */
@@ -73,7 +87,10 @@ export const readSaAsPartitive: Rewrite = (clause) => {
   const verb = getVerb(clause);
   const subject = getSubject(clause);
   const asksWho =
-    predicate.type === 'nominal' && isQuestionPhrase(predicate.phrase) && !isWhat(predicate.phrase) && subject?.head.type === 'relative';
+    predicate.type === 'nominal' &&
+    isQuestionPhrase(predicate.phrase) &&
+    !isWhat(predicate.phrase) &&
+    subject?.head.type === 'relative';
   const befallsAnybody =
     verb?.entry.voice === 'actor' &&
     HUMAN_EVENT_VERBS.has(verb.entry.senses[0].ja) &&
@@ -123,7 +140,11 @@ export const dropRepeatedAddressee: Rewrite = (clause) => {
     ({ phrase }) => getPronoun(phrase)?.person === person,
   );
   // "Sinabi niya sa guro na umalis siya" may report what the speaker of those words did.
-  const isAmbiguous = getAspect(innerVerb) === 'unmarked' && person === 3 && !addressee.isPlural;
+  const isProhibition = listDependents(complement.clause, 'negator').some(
+    ({ negation }) => negation === 'prohibitive',
+  );
+  const isAmbiguous =
+    !isProhibition && getAspect(innerVerb) === 'unmarked' && person === 3 && !addressee.isPlural;
   if (!actor || isAmbiguous) return undefined;
   return replaceDependent(clause, complement, {
     ...complement,

@@ -25,6 +25,7 @@ import {
   removeDependents,
   replaceDependent,
   replaceVerb,
+  withoutSubject,
   type Rewrite,
 } from './editing';
 
@@ -175,4 +176,29 @@ export const readRefusalAsFailure: Rewrite = (clause) => {
   const negated = replaceDependent(clause, refusal, { type: 'negator', negation: 'plain' });
   const subject = createArgument('ang', { ...thing.phrase, isFocused: true });
   return replaceVerb(replaceDependent(negated, thing, subject), { ...verb, steps: ['future'] });
+};
+
+/** "Huwag mag-atubiling magtanong" asks for the second verb: 遠慮なく質問してください. */
+export const readAsEncouragement: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const prohibition = listDependents(clause, 'negator').find(({ negation }) => negation === 'prohibitive');
+  const [complement] = listDependents(clause, 'complement');
+  if (
+    !verb ||
+    !/^(mag-atubili|mag-alangan|mag-alinlangan|mahiya)$/.test(verb.entry.tl) ||
+    !prohibition ||
+    !complement
+  )
+    return undefined;
+  if (!isInfinitiveClause(complement.clause)) return undefined;
+  const adverb: Dependent = {
+    type: 'adverb',
+    adverb: { rule: { ja: '遠慮なく=えんりょなく' }, span: verb.span },
+  };
+  const request = replaceDependent(
+    replaceDependent(clause, prohibition, { type: 'request' }),
+    complement,
+    adverb,
+  );
+  return mergeClauses(clause, withoutSubject(request), complement.clause);
 };
