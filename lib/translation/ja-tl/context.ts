@@ -25,8 +25,12 @@ export interface ClauseOptions {
   mood?: Mood;
   /** The noun that a relative clause describes. */
   antecedent?: Lexeme;
+  /** The source of `antecedent`, which may select the sense of the verb. */
+  antecedentPhrase?: Phrase;
   /** What an omitted subject refers to; null to leave it out. Inferred from the mood when absent. */
   impliedSubject?: NounPhrase | null;
+  /** Who has the wish of a quoted てほしい. */
+  wisher?: NounPhrase;
   /** Whether the clause follows kung and so takes no ba. */
   isEmbeddedQuestion?: boolean;
   /** A conjunction that opens the clause and takes its clitics. */

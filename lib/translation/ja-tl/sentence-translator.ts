@@ -17,6 +17,7 @@ import { standardizeText } from './normalization/standardize-text';
 import { formatReading } from './reading';
 import { fitsSlot } from './slots';
 import { listCollocationKeys, selectSense } from './transfer/collocations';
+import { listRelativeKeys } from './transfer/relative-sense';
 import { getHeadWord, type Phrase, type Sentence } from './tree';
 
 /** Everything that the translator reads from its pack. */
@@ -47,7 +48,10 @@ async function analyzeText(text: string, model: TokenizerModel, stores: Japanese
   const sentences = analyzeSentences(sourceTokens, await stores.findLexemes(listWordKeys(sourceTokens)));
   const phrases = listPhrases(sentences);
   const reshapedPhrases = listRestructuredPhrases(sentences);
-  const collocations = await stores.findLexemes(listCollocationKeys(reshapedPhrases));
+  const collocations = await stores.findLexemes([
+    ...listCollocationKeys(reshapedPhrases),
+    ...listRelativeKeys(reshapedPhrases),
+  ]);
   // The reading is that of the text as the user wrote it.
   const writtenTokens =
     standardized.text === normalizedText ? tokens : await readTokens(normalizedText, model, stores);

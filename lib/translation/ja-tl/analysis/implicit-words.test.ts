@@ -5,7 +5,7 @@ const translateSentence = openJapaneseTranslator();
 describe('honorific and elliptical verbs', () => {
   it.each([
     ['お and a stem before ください', 'こちらにお座りください。', 'Umupo po kayo dito.'],
-    ['お and a stem before する', '私が書類をお送りします。', 'Magpapadala po ako sa inyo ng dokumento.'],
+    ['お and a stem before する', '私が書類をお送りします。', 'Ako po ang magpapadala sa inyo ng dokumento.'],
     ['お持ちですか is a state', '鍵をお持ちですか。', 'May susi po ba kayo?'],
     ['中 after a verbal noun is ongoing', '母は買い物中です。', 'Namimili ang nanay ko.'],
     ['a verbal noun with an object is a verb', '警察が住所を確認。', 'Kinukumpirma ng pulis ang address.'],

@@ -18,8 +18,12 @@ export function getClitic({ pronoun, text, listItems }: NounPhrase, nounCase: No
 export function addCoreArgument(plan: ClausePlan, { nounPhrase, isGap }: Argument, nounCase: NounCase): void {
   if (isGap) return;
   const clitic = getClitic(nounPhrase, nounCase);
-  if (clitic) plan.clitics.push(clitic);
-  else plan.body.push(markNounPhrase(nounPhrase, nounCase));
+  const text = markNounPhrase(nounPhrase, nounCase);
+  // The pronoun of "kami ng kuya ko" is a clitic too.
+  const [, pronoun = clitic, companion = ''] =
+    (nounPhrase.pronoun && /^(kami|namin) (n[gi] .+)$/.exec(text)) ?? [];
+  if (pronoun) plan.clitics.push(pronoun);
+  plan.body.push(pronoun ? companion : text);
 }
 
 /** Whether the ang argument should open the clause, with ay. */

@@ -21,7 +21,7 @@ describe('aspect and modality', () => {
     [
       'a negation under a possibility stays on the verb',
       '彼は来ないかもしれない。',
-      'Baka hindi siya darating.',
+      'Baka hindi siya dumating.',
     ],
     ['hearsay is a clitic', '彼は帰ったそうだ。', 'Umuwi raw siya.'],
     ['しか with a negative is lang', '私は水しか飲まない。', 'Tubig lang ang iniinom ko.'],

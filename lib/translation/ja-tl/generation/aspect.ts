@@ -1,7 +1,18 @@
+import { MODALS } from '../grammar/modals';
 import { hasFlag, type Aspect } from '../lexicon';
 import { getMood, type Clause } from '../transfer/clause-model';
-import { hasArgument, hasFeature, type PredicateLayer } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasArgument,
+  hasFeature,
+  isTemporal,
+  type PredicateLayer,
+} from '../tree';
 import { hasModifier, isPlanned } from './non-past';
+
+const BODILY_NEEDS = ['magutom', 'mauhaw', 'antukin'];
+const PUNCTUAL_VERB = /^(言う|聞く|盗む|取る|壊す|頼む|注文する|触る|署名する|サインする)$/;
 
 /** Whether ている tells what has happened: 届いている, and the tally 2回受けている. */
 function describesResult(clause: Clause): boolean {
@@ -15,9 +26,21 @@ function describesResult(clause: Clause): boolean {
   );
 }
 
-/** 動かなくなった and 話せるようになった tell how things are now. */
-function describesChange({ predicate, options, context }: Clause): boolean {
-  return predicate.clitics.includes('na') && options.position === 'main' && !context.isImpersonal;
+/** 殴っていません and 言っていません deny that something was done. With まだ it is still awaited. */
+function deniesAct({ lexemes, predicate, phrase, adverbs }: Clause): boolean {
+  const isPunctual = hasFlag(lexemes[0], 'interpersonal') || PUNCTUAL_VERB.test(getHeadWord(phrase).lemma);
+  return (
+    isPunctual &&
+    !hasFlag(lexemes[0], 'stative') &&
+    predicate.features.length === 0 &&
+    !adverbs.some((adverb) => getHeadLexeme(adverb).tl === 'pa')
+  );
+}
+
+/** 動かなくなった, 話せるようになった and お腹がすいた tell how things are now. */
+function describesChange({ predicate, options, context, lexemes, phrase }: Clause): boolean {
+  const isNeed = BODILY_NEEDS.includes(lexemes[0].tl) && !phrase.dependents.some(isTemporal);
+  return (isNeed || predicate.clitics.includes('na')) && options.position === 'main' && !context.isImpersonal;
 }
 
 /** Returns the aspect of the verb of `predicate.layers[index]`. */
@@ -31,11 +54,14 @@ export function selectAspect(clause: Clause, layer: PredicateLayer, index: numbe
   if (governor?.modal?.attachment !== 'opener' && getMood(clause) !== 'statement') return 'infinitive';
   const form = options.form === 'gerund' ? 'infinitive' : options.form;
   if (form === 'infinitive' && !governor) return form;
+  if (layer.isProgressive && layer.isNegative && deniesAct(clause)) return 'completed';
   // 届いていない is "hindi dumarating": the event is still awaited.
   if (layer.isProgressive)
     return index === 0 && !layer.isNegative && describesResult(clause) ? 'completed' : 'ongoing';
   if (layer.isPast && !governor && describesChange(clause)) return 'ongoing';
   if (layer.isPast || (governor?.isPast && governor.modal?.attachment === 'linked')) return 'completed';
+  // "Baka sumakit" is what may happen.
+  if (governor?.modal === MODALS.chance && !hasFeature(predicate, 'potential')) return 'infinitive';
   if (governor?.isProgressive) return 'ongoing';
   return form ?? (isPlanned(clause) ? 'future' : 'ongoing');
 }

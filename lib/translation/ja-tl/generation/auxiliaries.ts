@@ -1,11 +1,23 @@
-import { getMood, type Clause, type Head } from '../transfer/clause-model';
+import { attachLinker } from '@/lib/tagalog/linker';
+
+import type { NounPhrase } from '../context';
+import { MODALS } from '../grammar/modals';
+import { findArgument, getMood, type Clause, type Head } from '../transfer/clause-model';
+import { WISHER } from '../transfer/role-map';
 import type { PredicateLayer } from '../tree';
 import { selectAspect } from './aspect';
+import { markNounPhrase } from './marking';
 
 /** Returns hindi, or huwag in an order. */
 export function createNegator(clause: Clause, index: number): Head {
   const isOrder = index === clause.predicate.layers.length - 1 && getMood(clause) !== 'statement';
   return isOrder ? { text: 'huwag', attachment: 'linked' } : { text: 'hindi', attachment: 'host' };
+}
+
+/** Returns "gusto niyang" or "ayaw ng guro na". */
+function expressWish(wisher: NounPhrase, isNegative: boolean): string {
+  const text = `${isNegative ? 'ayaw' : 'gusto'} ${markNounPhrase(wisher, 'ng')}`;
+  return wisher.pronoun ? attachLinker(text) : `${text} na`;
 }
 
 function listLayerHeads(
@@ -18,6 +30,9 @@ function listLayerHeads(
   if (!layer.modal) return [];
   const modal = clause.options.takesPo ? { ...layer.modal, ...layer.modal.respectful } : layer.modal;
   const { negative, attachment, question } = modal;
+  const wisher = findArgument(clause, WISHER)?.nounPhrase ?? clause.options.wisher;
+  if (layer.modal === MODALS.wishOfOther && wisher && !clause.predicate.isQuestion)
+    return [{ text: expressWish(wisher, isNegative), attachment }];
   const tl = (isObjectVoice && modal.objectVoice) || modal.tl;
   if (clause.predicate.isQuestion && question && !isNegative) return [{ text: question, attachment }];
   if (isNegative && negative) return [{ text: negative, attachment }];

@@ -34,7 +34,8 @@ function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOpt
   const isCause = predicate.layers[0].isProgressive
     ? isMishap ||
       hasFlag(clause.lexemes[0], 'impersonal') ||
-      hasFlag(getHeadLexeme(subordinate), 'resultative')
+      hasFlag(getHeadLexeme(subordinate), 'resultative') ||
+      hasFlag(getHeadLexeme(subordinate), 'impersonal')
     : isMishap && !context.isImpersonal;
   const aspect =
     context.isPast || isAftermath || isCause ? 'completed' : selectAspect(clause, predicate.layers[0], 0);

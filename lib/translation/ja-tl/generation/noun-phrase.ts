@@ -74,10 +74,16 @@ function groupDependents(phrase: Phrase, head: Lexeme): NounDependents {
   };
 }
 
-function addModifier(modifiers: NounModifiers, dependent: Phrase, head: Lexeme, context: Context): void {
+function addModifier(
+  modifiers: NounModifiers,
+  dependent: Phrase,
+  phrase: Phrase,
+  head: Lexeme,
+  context: Context,
+): void {
   const lexeme = getHeadLexeme(dependent);
   if (dependent.predicate) {
-    addRelativeClause(modifiers, dependent, head, context);
+    addRelativeClause(modifiers, dependent, phrase, head, context);
   } else if (dependent.words[0].surface === 'その' && hasClass(head, 'time')) {
     // A marker alone makes any other noun definite, but "sa araw" means "by day".
     addDeterminer(modifiers, { ...lexeme, tl: '{}~ iyon' });
@@ -117,7 +123,7 @@ function collectModifiers(
 ): NounModifiers {
   const modifiers = createNounModifiers();
   for (const dependent of [...(options.quantities ?? []), ...dependents.modifiers])
-    addModifier(modifiers, dependent, head, context);
+    addModifier(modifiers, dependent, phrase, head, context);
   const isBare = dependents.modifiers.length === 0 && !dependents.relatum;
   const possessor =
     options.possessor === undefined && isBare ? inferPossessor(phrase, head, context) : options.possessor;
@@ -154,8 +160,15 @@ function isInherentlyDefinite(head: Lexeme): boolean {
   return head.kind === 'name' || hasFlag(head, 'definite') || (head.kind === 'pronoun' && !isIndefinite);
 }
 
-function generateListItems(item: Phrase, context: Context): NonNullable<NounPhrase['listItems']> {
-  const { listItems = [], ...nounPhrase } = generateNounPhrase(item, context);
+function generateListItems(
+  item: Phrase,
+  context: Context,
+  options: NounPhraseOptions,
+): NonNullable<NounPhrase['listItems']> {
+  const { listItems = [], ...nounPhrase } = generateNounPhrase(item, context, {
+    isOwned: options.isOwned,
+    possessor: options.isOwned ? null : undefined,
+  });
   return [...listItems, { nounPhrase, conjunction: item.marker?.conjunction ?? 'at' }];
 }
 
@@ -210,7 +223,7 @@ export function generateNounPhrase(
     isClause,
     listItems:
       dependents.listItems.length > 0
-        ? dependents.listItems.flatMap((item) => generateListItems(item, context))
+        ? dependents.listItems.flatMap((item) => generateListItems(item, context, options))
         : undefined,
   };
   return mergeSpeakerIntoPlural(nounPhrase);

@@ -28,10 +28,11 @@ function generateLinkedClause(clause: Phrase, { aspect, host, template }: Link, 
   return fillTemplate(template, text).replace(/,$/, '');
 }
 
-/** Adds a clause or an adjective that modifies the noun `head`. */
+/** Adds a clause or an adjective that modifies `noun`, whose translation is `head`. */
 export function addRelativeClause(
   modifiers: NounModifiers,
   clause: Phrase,
+  noun: Phrase,
   head: Lexeme,
   context: Context,
 ): void {
@@ -49,7 +50,11 @@ export function addRelativeClause(
     modifiers.complements.unshift(`ng ${gerund}`);
     return;
   }
-  const text = context.generateClause(clause, context, { position: 'relative', antecedent: head });
+  const text = context.generateClause(clause, context, {
+    position: 'relative',
+    antecedent: head,
+    antecedentPhrase: noun,
+  });
   if (isBareAdjective(clause)) {
     modifiers.adjectives.push(text);
     return;

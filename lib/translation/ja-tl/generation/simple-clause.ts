@@ -1,5 +1,5 @@
 import { hasFlag } from '../lexicon';
-import { hasClass, isExistential, isTransitive, takesRecipient } from '../semantics';
+import { hasClass, isExistential, takesRecipient } from '../semantics';
 import {
   findArgument,
   findFirstSequenced,
@@ -9,11 +9,12 @@ import {
   type ClausePlan,
   type Head,
 } from '../transfer/clause-model';
-import { ADVERBIAL, OBJECT, SETTING, SUBJECT, VOCATIVE } from '../transfer/role-map';
+import { ADVERBIAL, OBJECT, SETTING, SUBJECT, VOCATIVE, WISHER } from '../transfer/role-map';
 import { hasFeature, type Phrase } from '../tree';
 import { translateAdverbs, type Adverbs } from './adverbs';
 
 import { listAuxiliaryHeads } from './auxiliaries';
+import { findCleftArgument } from './cleft';
 import { placeClitics } from './clitics';
 import { planExistence } from './existence';
 import { markNounPhrase } from './marking';
@@ -69,35 +70,6 @@ function planClause(clause: Clause, adverbs: Adverbs, hasClitics: boolean): [Cla
   return clause.lexemes[0].verb ? planVerbalClause(clause, adverbs.results) : planNonverbalClause(clause);
 }
 
-/** A subject or an object that is asked about or singled out is a cleft: "Sino ang dumating?", "Tubig lang ang iniinom ko". */
-function findCleftArgument({
-  arguments: clauseArguments,
-  predicate,
-  options,
-  lexemes,
-}: Clause): Argument | undefined {
-  if (options.antecedent) return undefined;
-  const candidates = clauseArguments.filter(
-    ({ role }) => role === SUBJECT || role === OBJECT || lexemes[0].roles?.[role] === '{}',
-  );
-  if (predicate.isQuestion || options.isEmbeddedQuestion) {
-    return candidates.find(({ nounPhrase }) => nounPhrase.isQuestion && nounPhrase.head.kind !== 'time');
-  }
-  const isPlainStatement =
-    predicate.mood === 'statement' && options.position === 'main' && !isExistential(lexemes);
-  const isSingledOut = ({ nounPhrase }: Argument): boolean =>
-    nounPhrase.text.endsWith(' lang') && nounPhrase.head.kind !== 'quantity';
-  // "Maraming tao ang dumating".
-  const isNumerous = ({ role, nounPhrase, marker }: Argument): boolean =>
-    role === SUBJECT &&
-    marker !== null &&
-    nounPhrase.text.startsWith('maraming ') &&
-    !isTransitive(lexemes) &&
-    predicate.layers.length === 1 &&
-    !predicate.layers[0].isNegative;
-  return isPlainStatement ? (candidates.find(isSingledOut) ?? candidates.find(isNumerous)) : undefined;
-}
-
 /** A scene that the source sets off as a topic opens the Tagalog clause too. */
 function isScene({ marker, isTopic, role }: Argument, clause: Clause): boolean {
   const { options, context } = clause;
@@ -129,10 +101,17 @@ function isAdjacentManner(adverb: string, clause: Clause): boolean {
   return /^nang \S+$/.test(adverb) && clause.lexemes[0].verb !== undefined && !findArgument(clause, OBJECT);
 }
 
+/** どのくらい asks how long, except about a sum. */
+function isAboutMoney(clause: Clause): boolean {
+  return clause.arguments.some(
+    ({ role, nounPhrase }) => role === SUBJECT && hasClass(nounPhrase.head, 'money'),
+  );
+}
+
 function arrangeObliques(remaining: Argument[], clause: Clause): Obliques {
   const obliques: Obliques = { questions: [], scenes: [], recipients: [], near: [], far: [] };
   for (const argument of remaining
-    .filter(({ isGap }) => !isGap)
+    .filter(({ isGap, role }) => !isGap && role !== WISHER)
     .sort((left, right) => getBodyRank(left) - getBodyRank(right))) {
     const { isClause, isQuestion } = argument.nounPhrase;
     const text = isClause ? argument.nounPhrase.text : markOblique(argument, clause);
@@ -195,7 +174,10 @@ export function generateSimpleClause(source: Clause): ClauseText {
   const [preposed, clitics] = generatePreposedPhrase(plan, cleft, [...plan.clitics, ...clauseClitics]);
 
   const leadingHeads = [options.host ?? '', ...obliques.questions, ...adverbs.questions].map(
-    (text): Head => ({ text, attachment: 'host' }),
+    (text): Head => ({
+      text: text === 'gaano katagal' && isAboutMoney(clause) ? 'magkano' : text,
+      attachment: 'host',
+    }),
   );
   const body = joinWords(
     clause.infinitive,

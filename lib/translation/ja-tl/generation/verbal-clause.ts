@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { hasClass, isAnimatePhrase, isPseudoVerb } from '../semantics';
+import { hasClass, isPseudoVerb } from '../semantics';
 import {
   findArgument,
   getMood,
@@ -11,7 +11,7 @@ import {
   type ClausePlan,
 } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { getHeadWord, hasFeature, hasFocus } from '../tree';
+import { getHeadWord, hasFeature } from '../tree';
 import { addCoreArgument, getClitic, isFrontedSubject } from './arguments';
 import { hasGenitiveAuxiliary } from './auxiliaries';
 import { applyTemplate, markNounPhrase } from './marking';
@@ -59,7 +59,7 @@ function expressPotential(clause: Clause, verb: Lexeme, hasIndefinite: boolean):
       )) &&
     hasClass(subject.nounPhrase.head, 'person') &&
     !isAboutTopic &&
-    !clause.phrase.dependents.some((dependent) => hasFocus(dependent, 'でも') && isAnimatePhrase(dependent));
+    !subject.nounPhrase.text.startsWith('kahit ');
   // A maki- verb has no ability form, and いただけますか asks for permission.
   const asksPermission = predicate.isQuestion && subject?.nounPhrase.text === 'ako' && !layer.isPast;
   const hasAbilityForm = verb.verb?.affixClass !== 'maki' && !asksPermission;
@@ -103,7 +103,8 @@ function findPivot(clause: Clause, verb: Lexeme): Argument | undefined {
 /** Marks an object that is not the ang phrase: ng, or sa for a person. */
 function markObject({ nounPhrase }: Argument, verb: Lexeme): string {
   const template = verb.roles?.[OBJECT];
-  if (template?.includes('{')) return applyTemplate(template, nounPhrase);
+  if (template?.includes('{') && !(template === '{ng}' && nounPhrase.pronoun?.possessive))
+    return applyTemplate(template, nounPhrase);
   return markNounPhrase(
     nounPhrase,
     nounPhrase.isPersonalName || nounPhrase.pronoun?.possessive ? 'sa' : 'ng',

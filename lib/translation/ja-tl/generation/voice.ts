@@ -42,9 +42,11 @@ function suitsArguments({ verb }: Lexeme, clause: Clause): boolean {
   const { semanticClass = '' } = nounPhrase.head;
   const isAgentless =
     !findArgument(clause, SUBJECT) && options.form !== 'infinitive' && predicate.layers.length === 1;
+  // お酒は飲みますか is about a kind of thing, not a known one.
+  const isKind = ['food', 'drink'].includes(semanticClass) && !isOrder && !clause.context.isPast;
   const isKnown =
     nounPhrase.isDefinite ||
-    (isTopic && !predicate.features.includes('potential')) ||
+    (isTopic && !isKind && !predicate.features.includes('potential')) ||
     ['person', 'animal'].includes(semanticClass);
   if (hasFlag(nounPhrase.head, 'negative') || hasFlag(nounPhrase.head, 'indefinite')) return pivot === null;
   const isHandled = isOrder && !['food', 'drink'].includes(semanticClass);

@@ -29,6 +29,7 @@ export interface FocusParticle {
 }
 
 export const NOMINATIVE: Marker = { particle: 'が', template: '{ang}' };
+export const ACCUSATIVE: Marker = { particle: 'を', template: '{ng}' };
 export const GENITIVE: Marker = { particle: 'の', template: '{ng}', isAdnominal: true };
 /** An adjective that tells the manner or the result behaves like a noun with に. */
 export const MANNER: Marker = { particle: 'に', template: 'nang {}' };
@@ -41,7 +42,7 @@ export const LIST_ITEM: Marker = { particle: '、', template: '{}', conjunction:
 
 const CASE_PARTICLES: Marker[] = [
   NOMINATIVE,
-  { particle: 'を', template: '{ng}' },
+  ACCUSATIVE,
   { particle: 'に', template: '{sa}', variants: { duration: 'sa loob ng {}' } },
   { particle: 'へ', template: '{sa}', adnominalTemplate: '{sa}' },
   {

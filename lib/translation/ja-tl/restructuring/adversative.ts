@@ -1,3 +1,4 @@
+import { NOMINATIVE } from '../grammar/markers';
 import { isAnimatePhrase } from '../semantics';
 import { getHeadWord, hasFeature, hasParticle, type Phrase } from '../tree';
 
@@ -11,7 +12,7 @@ export function restructureAdversative(phrase: Phrase): Phrase | null {
   if (!predicate || !hasFeature(predicate, 'passive')) return null;
   const agent = dependents.find((dependent) => hasParticle(dependent, 'に') && isAnimatePhrase(dependent));
   if (!agent || !ADVERSATIVE_VERBS.includes(getHeadWord(phrase).lemma)) return null;
-  const subject = { ...agent, marker: { particle: 'が', template: '{ang}' } };
+  const subject = { ...agent, marker: NOMINATIVE };
   return {
     ...phrase,
     predicate: { ...predicate, features: predicate.features.filter((feature) => feature !== 'passive') },

@@ -2,7 +2,7 @@ import { LINKS } from '../grammar/links';
 import { BENEFICIARY } from '../grammar/markers';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
+import { hasClass, isAnimatePhrase, isTransitive, takesRecipient } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -55,7 +55,8 @@ function findPassiveMeaning(phrase: Phrase): PredicateFeature | null {
   const hasPatient = hasArgument(phrase, 'が') || phrase.dependents.some(isPlainTopic);
   // 財布をとられましたか and 医師から止められていますか have no respectful reading.
   const { lemma, lexemes } = getHeadWord(phrase);
-  const isHarm = hasFlag(lexemes[0], 'interpersonal') || /^(とる|盗む|盗る|奪う)$/.test(lemma);
+  const isHarm =
+    hasFlag(lexemes[0], 'interpersonal') || takesRecipient(lexemes) || /^(とる|盗む|盗る|奪う)$/.test(lemma);
   return predicate.isPolite && predicate.isQuestion && !hasPatient && !isHarm && !hasArgument(phrase, 'から')
     ? 'honorific'
     : null;

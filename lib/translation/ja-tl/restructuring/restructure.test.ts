@@ -8,7 +8,7 @@ describe('restructuring', () => {
     ['a cleft question', '彼が帰ったのはいつですか。', 'Kailan siya umuwi?'],
     ['elapsed time', '結婚して5年になります。', 'Limang taon na mula nang nagpakasal ako.'],
     ['an invitation', '一緒に歌いませんか。', 'Gusto mo bang kumanta nang magkasama?'],
-    ['a negative question is no invitation', '肉は食べませんか。', 'Hindi mo ba kinakain ang karne?'],
+    ['a negative question is no invitation', '肉は食べませんか。', 'Hindi ka ba kumakain ng karne?'],
     ['an offer', '手伝いましょうか。', 'Gusto mo bang tulungan kita?'],
     [
       'a condition on the reader',

@@ -5,7 +5,7 @@ import { hasFlag } from '../lexicon';
 import { hasClass, isAnimate, isTransitive, takesRecipient } from '../semantics';
 import { hasFeature, hasModal } from '../tree';
 import { findArgument, getMood, type Clause } from './clause-model';
-import { BENEFICIARY, OBJECT, SUBJECT } from './role-map';
+import { BENEFICIARY, OBJECT, SUBJECT, WISHER } from './role-map';
 
 export interface AffectedPerson {
   role: string;
@@ -60,6 +60,12 @@ function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): Nou
     : null;
 }
 
+/** 父は兄に手伝ってほしい is not about helping the speaker. */
+function hasOtherWisher(clause: Clause): boolean {
+  const wisher = findArgument(clause, WISHER)?.nounPhrase ?? clause.options.wisher;
+  return hasModal(clause.predicate, MODALS.wishOfOther) && wisher !== undefined && wisher.text !== 'ako';
+}
+
 function findRecipientRole(clause: Clause): string | null {
   return findArgument(clause, 'に') || findArgument(clause, 'まで') ? null : 'に';
 }
@@ -96,10 +102,11 @@ export function inferAffectedPerson(clause: Clause, agent: NounPhrase | undefine
   const isPassive = hasFeature(clause.predicate, 'passive');
   const patient = isPassive && isPersonalPassive(clause, agent) ? getExperiencer(clause) : null;
   const nounPhrase = isPassive ? patient : inferFavouredPerson(clause, agent);
-  const isNamed = [agent, ...clause.arguments.map((argument) => argument.nounPhrase)].some(
-    (named) => named?.head.tl === nounPhrase?.head.tl,
-  );
-  if (!nounPhrase || isNamed) return null;
+  const isNamed = [
+    agent,
+    ...clause.arguments.filter(({ role }) => role !== WISHER).map((argument) => argument.nounPhrase),
+  ].some((named) => named?.head.tl === nounPhrase?.head.tl);
+  if (!nounPhrase || isNamed || hasOtherWisher(clause)) return null;
   const role = isPassive ? findPassiveRole(clause) : findFavouredRole(clause);
   return role ? { role, nounPhrase } : null;
 }

@@ -2,14 +2,23 @@ import type { ClauseOptions, Context, NounPhrase } from '../context';
 import { findDegree } from '../generation/degree';
 import { createAnaphor, createPronounPhrase } from '../generation/marking';
 import { isNounModifier } from '../generation/noun-phrase';
-import { hasClass, isTransitive } from '../semantics';
-import { getHeadLexeme, getHeadWord, hasParticle, isComplement, type Phrase, type Predicate } from '../tree';
+import { hasClass, isExistential, isTransitive } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasArgument,
+  hasParticle,
+  isComplement,
+  type Phrase,
+  type Predicate,
+} from '../tree';
 import type { Argument, Clause } from './clause-model';
-import { selectSense, type PredicateSense } from './collocations';
+import { findActivityObject, selectSense, type PredicateSense } from './collocations';
 import { createComplement, findInfinitivePhrase, generateInfinitive } from './complements';
 import { createNominalArguments } from './nominal-arguments';
 import { listOmittedArguments } from './omitted-arguments';
 import { completePredicate, findGoverningPhrase, selectWordClass } from './predicate';
+import { selectRelativeSense } from './relative-sense';
 import { SUBJECT } from './role-map';
 import { resolveRoles } from './roles';
 
@@ -22,7 +31,7 @@ function isInPast({ link }: Phrase, predicate: Predicate, outerContext: Context)
 /** Whether the translation holds the subject, as umulan does. With お腹がすく the subject is the belly's owner. */
 function includesSubject(phrase: Phrase, { isAbsorbed, partner, isPotential }: PredicateSense): boolean {
   if (!isAbsorbed || !partner || isPotential || isTransitive(getHeadWord(phrase).lexemes)) return false;
-  return hasParticle(partner, '', 'が', 'の') && !hasClass(getHeadLexeme(partner), 'body');
+  return hasParticle(partner, '', '、', 'が', 'の') && !hasClass(getHeadLexeme(partner), 'body');
 }
 
 function findMatrixSubject(
@@ -36,6 +45,12 @@ function findMatrixSubject(
   return isSpeaker ? createPronounPhrase('ako') : null;
 }
 
+/** Returns who has the wish of a quoted てほしい: the subject of the verb that quotes it. */
+function findWisher(nominalArguments: Argument[]): NounPhrase | undefined {
+  const subject = nominalArguments.find(({ role }) => role === SUBJECT)?.nounPhrase;
+  return subject && (createAnaphor(subject) ?? createPronounPhrase('sila'));
+}
+
 /** Selects the sense of `phrase`, resolves the roles of its dependents and translates its noun phrases. */
 export function buildClause(
   phrase: Phrase,
@@ -43,7 +58,9 @@ export function buildClause(
   outerContext: Context,
   options: ClauseOptions,
 ): Clause {
-  const sense = selectSense(phrase, outerContext.collocations, options.mood !== undefined);
+  const sense =
+    selectRelativeSense(phrase, options.antecedentPhrase, outerContext.collocations) ??
+    selectSense(phrase, outerContext.collocations, options.mood !== undefined);
   const predicate = completePredicate(phrase, source, sense);
   const lexemes = selectWordClass(sense.lexemes, phrase, predicate);
   const context = {
@@ -53,7 +70,8 @@ export function buildClause(
   };
 
   const [governingPhrase] = findGoverningPhrase(phrase, source);
-  const dependents = phrase.dependents.filter(
+  const activityObject = sense.isAbsorbed && sense.partner ? findActivityObject(sense.partner) : undefined;
+  const dependents = [...phrase.dependents, ...(activityObject ? [activityObject] : [])].filter(
     (dependent) =>
       !(sense.isAbsorbed && dependent === sense.partner) &&
       !isNounModifier(dependent, phrase) &&
@@ -68,7 +86,9 @@ export function buildClause(
   const nouns = dependents.filter((dependent) => !dependent.predicate && !isAdverb(dependent));
   const infinitivePhrase = findInfinitivePhrase(nouns, lexemes[0]);
   const nominals = nouns.filter((noun) => noun !== infinitivePhrase);
-  const hasClausalObject = complements.length > 0 || infinitivePhrase !== undefined;
+  // In うるさいと苦情があった the quotation only describes what exists.
+  const isDescribed = isExistential(lexemes) && hasArgument(phrase, 'が');
+  const hasClausalObject = (complements.length > 0 && !isDescribed) || infinitivePhrase !== undefined;
 
   const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
   const roles = resolveRoles({
@@ -86,7 +106,9 @@ export function buildClause(
     lexemes,
     arguments: [
       ...nominalArguments,
-      ...complements.map((complement) => createComplement(complement, matrixSubject, context)),
+      ...complements.map((complement) =>
+        createComplement(complement, matrixSubject, context, findWisher(nominalArguments)),
+      ),
     ],
     adverbs: dependents.filter((dependent) => !dependent.predicate && isAdverb(dependent)),
     subordinates: clauses.filter((dependent) => !isComplement(dependent)),

@@ -1,6 +1,7 @@
+import { ACCUSATIVE } from '../grammar/markers';
 import { MODALS } from '../grammar/modals';
 import { createCollocationKey, hasFlag, type Lexeme, type Lexicon } from '../lexicon';
-import { hasClass, isAnimatePhrase, isExistential } from '../semantics';
+import { hasClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
 import {
   findSuffix,
   getHeadLexeme,
@@ -11,6 +12,7 @@ import {
   hasParticle,
   isComplement,
   isPlainTopic,
+  isTemporal,
   type Phrase,
   type Word,
 } from '../tree';
@@ -37,6 +39,21 @@ interface Candidate {
 }
 
 const LIGHT_VERBS = ['する', 'できる', '行う', 'やる'];
+
+/** The collocations whose noun names the activity: 掃除をする, 面倒を見る. */
+const ACTIVITY_KEY = /する$|^面倒を|^必要が/;
+/** These activities have a person as their object, where the person in 私の掃除 does the cleaning. */
+const CARE_NOUN = /世話|面倒|看病|介護|手伝い|診察|案内/;
+
+/** Returns the genitive that is the object of an activity: 部屋 in 部屋の掃除をする. */
+export function findActivityObject(activity: Phrase): Phrase | undefined {
+  const [genitive, ...others] = activity.dependents;
+  if (!genitive || others.length > 0 || genitive.predicate || !hasParticle(genitive, 'の')) return undefined;
+  const isObject = isAnimatePhrase(genitive)
+    ? CARE_NOUN.test(getHeadWord(activity).lemma)
+    : getHeadLexeme(genitive).kind === 'noun' && !isTemporal(genitive);
+  return isObject ? { ...genitive, marker: ACCUSATIVE, isAdnominal: false } : undefined;
+}
 
 function listParticles(argument: Phrase, head: Phrase): string[] {
   const particle = getParticle(argument);
@@ -140,10 +157,20 @@ export function listCollocationKeys(phrases: Phrase[]): string[] {
     .flatMap((phrase) => listCandidates(phrase).map(({ key }) => key));
 }
 
-function fitsCandidate(lexeme: Lexeme, { key, argument, isLexical }: Candidate, head: Phrase): boolean {
+function fitsCandidate(
+  lexeme: Lexeme,
+  { key, argument, isLexical }: Candidate,
+  head: Phrase,
+  canTakeObject: boolean,
+): boolean {
   const isNegative = head.predicate?.layers[0].isNegative ?? false;
   if (lexeme.kind !== 'verb' && lexeme.kind !== 'adjective') return false;
   if (hasFlag(lexeme, 'negative') && !isNegative) return false;
+  // 費用はどのくらいかかる asks for an amount, which "may gastos" has no place for.
+  const asksAmount = head.dependents.some((dependent) =>
+    /^(gaano|magkano)/.test(getHeadLexeme(dependent).tl),
+  );
+  if (asksAmount && isExistential([lexeme]) && getHeadWord(head).lemma === 'かかる') return false;
   if (argument.category === 'adverb' && !argument.marker && !lexeme.isCurated) return false;
   if (key.startsWith('@') || hasFlag(lexeme, 'keep')) return true;
   // A translation that includes the noun has no place for the noun's modifiers.
@@ -157,7 +184,7 @@ function fitsCandidate(lexeme: Lexeme, { key, argument, isLexical }: Candidate, 
     isLexical &&
     !isCounted &&
     getHeadLexeme(argument).kind !== 'pronoun' &&
-    argument.dependents.length === 0 &&
+    (argument.dependents.length === 0 || (canTakeObject && findActivityObject(argument) !== undefined)) &&
     argument.annotation.length === 0
   );
 }
@@ -226,7 +253,7 @@ function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
     isOrder ||
     (predicate !== null &&
       (predicate.mood !== 'statement' ||
-        hasModal(predicate, MODALS.attempt) ||
+        hasModal(predicate, MODALS.attempt, MODALS.permission) ||
         hasFeature(predicate, 'humble') ||
         isWishToAsk ||
         isWatching));
@@ -237,9 +264,9 @@ function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
 /** `isOrder` says that the clause inherits the mood of a request or a command. */
 export function selectSense(head: Phrase, collocations: Lexicon, isOrder = false): PredicateSense {
   for (const candidate of listCandidates(head)) {
-    const fitting = (collocations.get(candidate.key) ?? []).filter((lexeme) =>
-      fitsCandidate(lexeme, candidate, head),
-    );
+    const listed = collocations.get(candidate.key) ?? [];
+    const canTakeObject = isTransitive(listed) && ACTIVITY_KEY.test(candidate.key);
+    const fitting = listed.filter((lexeme) => fitsCandidate(lexeme, candidate, head, canTakeObject));
     const [first, ...others] = selectByMood(
       fitting,
       isOrder || (head.predicate?.mood ?? 'statement') !== 'statement',

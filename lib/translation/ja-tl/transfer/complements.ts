@@ -13,6 +13,7 @@ export function createComplement(
   complement: Phrase,
   matrixSubject: NounPhrase | null,
   context: Context,
+  wisher: NounPhrase | undefined,
 ): Argument {
   const isQuestion = complement.link?.type === 'question' || complement.predicate?.isQuestion === true;
   // Advice and permission concern the listener, not the one who gives them.
@@ -25,6 +26,7 @@ export function createComplement(
     position: 'subordinate',
     isEmbeddedQuestion: isQuestion,
     impliedSubject,
+    wisher,
   });
   const text = fillTemplate(
     (isQuestion ? LINKS.question : (complement.link ?? LINKS.quotation)).template,

@@ -4,12 +4,21 @@ import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
-import { getHeadLexeme, hasFeature, hasModal, hasParticle, isPlainTopic, type Phrase } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasFeature,
+  hasModal,
+  hasParticle,
+  isPlainTopic,
+  type Phrase,
+} from '../tree';
 import { getMood, type Clause } from './clause-model';
 import { holdsForAnyone, isAboutSpeaker } from './general-statements';
 import { canHavePersonalSubject } from './personal-predicates';
 
 const SPEAKER = 'ako';
+const SYMPTOM_VERB = /^(吐く|倒れる|震える|痛がる|気絶する|けいれんする|入院する|発熱する)$/;
 
 /** The topic of an earlier clause stays the subject of the clauses that follow it. */
 function findEarlierTopic(subordinates: Phrase[], isOuterSequence = true): Phrase | undefined {
@@ -37,8 +46,30 @@ function canBeSubject(topic: Phrase, { lexemes, context }: Clause): boolean {
 function referToTopic(topic: Phrase, { subordinates, includesSubject }: Clause): NounPhrase | null {
   const head = getHeadLexeme(topic);
   if (head.kind === 'pronoun') return createAnaphor(createPronounPhrase(head.tl));
-  if (includesSubject || subordinates.every(({ link }) => link?.strength !== 3)) return null;
+  // After 娘は先生に呼ばれて the teacher was named last, so the next verb needs its pronoun.
+  const needsPronoun = ({ link, predicate }: Phrase): boolean =>
+    link?.strength === 3 ||
+    (predicate !== null && hasFeature(predicate, 'passive', 'favourReceived') && isAnimatePhrase(topic));
+  if (includesSubject || !subordinates.some(needsPronoun)) return null;
   return createPronounPhrase(isAnimatePhrase(topic) && !hasClass(head, 'organization') ? 'siya' : 'ito');
+}
+
+/** It is the child who vomits in 子どもが頭を打ったあと吐いた. */
+function describesEarlierPatient({ phrase, predicate, subordinates }: Clause): boolean {
+  const isSymptom =
+    SYMPTOM_VERB.test(getHeadWord(phrase).lemma) ||
+    phrase.dependents.some(
+      (dependent) => hasParticle(dependent, 'が') && hasClass(getHeadLexeme(dependent), 'illness'),
+    );
+  const isPatient = (dependent: Phrase): boolean =>
+    hasParticle(dependent, 'が') &&
+    hasClass(getHeadLexeme(dependent), 'person') &&
+    getHeadLexeme(dependent).kind !== 'pronoun';
+  return (
+    isSymptom &&
+    predicate.mood === 'statement' &&
+    subordinates.some(({ dependents }) => dependents.some(isPatient))
+  );
 }
 
 /** Returns the pronoun that the mood, the honorifics and the auxiliaries indicate. */
@@ -75,6 +106,7 @@ export function inferSubject(clause: Clause): NounPhrase | null {
   const topic = predicate.mood === 'statement' ? findEarlierTopic(subordinates) : undefined;
   if (topic && canBeSubject(topic, clause)) return referToTopic(topic, clause);
   if (!canHavePersonalSubject(clause)) return null;
+  if (describesEarlierPatient(clause)) return createPronounPhrase('siya');
   // Whoever does someone a favour is not that person.
   const isSelfFavour =
     hasFeature(predicate, 'favourReceived') ||

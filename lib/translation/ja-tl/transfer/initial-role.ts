@@ -15,6 +15,8 @@ import {
 } from '../tree';
 import { ADVERBIAL, OBJECT, SETTING, SUBJECT, UNMARKED, VOCATIVE, type RoleInput } from './role-map';
 
+const ADDRESS_TERM = /(先生|さん|様|ママ|パパ|長)$/;
+
 function isAdverbial(phrase: Phrase, { head, nominals }: RoleInput): boolean {
   const { kind } = getHeadLexeme(phrase);
   // 月曜日は休みだ has a date as its subject.
@@ -54,13 +56,23 @@ function getAccusativeRole(phrase: Phrase, input: RoleInput): string {
   return isRoute && getHeadLexeme(phrase).tl === 'saan' ? SETTING : OBJECT;
 }
 
+/** 先生、質問があります and ママ、お腹すいた address the person, where 彼、来た？ may be about him. */
+function isSpokenTo(phrase: Phrase, { head, predicate }: RoleInput): boolean {
+  const hasBodySubject = head.dependents.some((dependent) => hasClass(getHeadLexeme(dependent), 'body'));
+  const isTitle = phrase === head.dependents[0] && ADDRESS_TERM.test(getHeadWord(phrase).surface);
+  return (
+    predicate.mood !== 'statement' ||
+    (isTitle && (predicate.isPolite || (hasBodySubject && !predicate.isQuestion)))
+  );
+}
+
 function getUnmarkedRole(phrase: Phrase, input: RoleInput): string {
   const lexeme = getHeadLexeme(phrase);
   const isCalled =
     hasParticle(phrase, '、') &&
     (lexeme.kind === 'name' || hasClass(lexeme, 'person')) &&
     lexeme.kind !== 'pronoun';
-  if (isCalled && input.predicate.mood !== 'statement') return VOCATIVE;
+  if (isCalled && isSpokenTo(phrase, input)) return VOCATIVE;
   if (hasFocus(phrase, 'でも') && hasClass(lexeme, 'place', 'organization')) return 'で';
   if (getHeadWord(phrase).quotation && !phrase.isTopic) return 'と';
   return isAdverbial(phrase, input) ? ADVERBIAL : UNMARKED;

@@ -24,6 +24,13 @@ function isOwnAction(clause: Clause): boolean {
     isExistential(lexemes)
   )
     return false;
+  // 払ったお金を返していただけますか may be about either party.
+  const isAmbiguous =
+    context.isAddressed &&
+    context.listener === 'kayo' &&
+    !hasFeature(predicate, 'honorific') &&
+    !takesRecipient(lexemes);
+  if (isAmbiguous) return false;
   return predicate.layers[0].isPast || predicate.layers.length > 1 || isPseudoVerb(lexemes[0]);
 }
 

@@ -23,7 +23,7 @@ function isPossession(clause: Clause): boolean {
   const isWhereabouts = lemma === 'いる' && !entity && findArgument(clause, 'に') !== undefined;
   if (lemma.startsWith('持') || isWhereabouts) return true;
   const hasLocation = clause.arguments.some(
-    ({ role, nounPhrase }) => ['に', 'で'].includes(role) && !hasClass(nounPhrase.head, 'time'),
+    ({ role, nounPhrase }) => ['に', 'で', 'から'].includes(role) && !hasClass(nounPhrase.head, 'time'),
   );
   if (entity?.kind !== 'noun' || hasLocation) return false;
   if (hasClass(entity, 'abstract'))

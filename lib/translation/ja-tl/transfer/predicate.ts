@@ -137,7 +137,8 @@ function findStateAdjective(lexemes: Lexemes, phrase: Phrase, predicate: Predica
 }
 
 /** 知っている is alam, but 知った and 知りたい need a verb that inflects: malaman. */
-function needsInflection(lexemes: Lexemes, phrase: Phrase, { mood, layers, features }: Predicate): boolean {
+function needsInflection(lexemes: Lexemes, phrase: Phrase, predicate: Predicate): boolean {
+  const { mood, layers } = predicate;
   const [{ isPast, isProgressive, isNegative }, governor] = layers;
   if (mood !== 'statement') return true;
   // 傘を持って行く carries, where 傘を持っている has.
@@ -145,7 +146,8 @@ function needsInflection(lexemes: Lexemes, phrase: Phrase, { mood, layers, featu
     return (
       getHeadWord(phrase).lemma === '持つ' &&
       !isProgressive &&
-      (phrase.link?.aspect === 'inherited' || features.includes('potential'))
+      (phrase.link?.aspect === 'inherited' ||
+        hasFeature(predicate, 'potential', 'favourOffered', 'favourGiven', 'favourReceived'))
     );
   const isEvent = phrase.category === 'verb' && isPast && !isProgressive && !isNegative;
   return isEvent || governor?.modal?.aspect === 'infinitive';

@@ -4,6 +4,7 @@ import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase } from '../semantics';
 import {
   getHeadLexeme,
+  getHeadWord,
   hasFeature,
   hasParticle,
   isAddressed,
@@ -21,6 +22,8 @@ const MAX_CONVERSATIONAL_TERM_COUNT = 3;
 const MAX_NARRATIVE_PHRASE_COUNT = 11;
 
 const MEDICAL_WORD = /薬|病院|医|診|検査|手術|注射|治療|入院|退院|看護|処方|運動|安静|点滴|血|痛|妊娠/;
+
+const TREATMENT_VERB = /^(縫う|診る|(固定|治療|消毒|切除|処方|検査|診察|麻酔)する)$/;
 
 type Register = Omit<
   Context,
@@ -47,6 +50,16 @@ function isThirdPersonSubject(phrase: Phrase): boolean {
 function isThirdPersonTopic(phrase: Phrase): boolean {
   const [lexeme] = phrase.words[0].lexemes;
   return isPlainTopic(phrase) && isAnimatePhrase(phrase) && (lexeme.tl === 'siya' || lexeme.kind === 'name');
+}
+
+/** A clinician's 固定します is about the patient's body, not the speaker's. */
+function announcesTreatment(root: Phrase | null): boolean {
+  if (!root?.predicate || root.predicate.layers.length > 1 || root.predicate.layers[0].isProgressive)
+    return false;
+  const [{ lemma }] = root.words;
+  const isPrescription =
+    lemma === '出す' && root.dependents.some((dependent) => getHeadWord(dependent).surface.endsWith('薬'));
+  return isPrescription || TREATMENT_VERB.test(lemma);
 }
 
 function isRespectful({ predicate }: Phrase): boolean {
@@ -92,7 +105,7 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
     (isPolite && words.some(hasHonorificPrefix));
   return {
     isImpersonal: !isPersonal && (isLabel || isRule || (isLong && !isNarrative)),
-    isOfficial: !isPersonal && isPolite && !isPast && termCount >= 2,
+    isOfficial: !isPersonal && isPolite && !isPast && (termCount >= 2 || announcesTreatment(root)),
     isGeneral:
       phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT && !!predicate && !isAddressedSentence && !isPast,
     isAddressed:

@@ -13,6 +13,8 @@ export const ADVERBIAL = 'adverbial';
 export const SETTING = 'setting';
 /** The person for whom something is done: the speaker of 作ってくれた. */
 export const BENEFICIARY = 'beneficiary';
+/** The one who wants someone else to act: 先生 in 先生は母に来てほしい. */
+export const WISHER = 'wisher';
 /** The person whom a question or an order addresses. */
 export const VOCATIVE = 'vocative';
 /** A topic or a bare noun whose role is not decided yet. */

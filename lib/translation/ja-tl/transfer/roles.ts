@@ -14,6 +14,7 @@ import {
 import { getInitialRole } from './initial-role';
 import {
   ADVERBIAL,
+  findBodyObject,
   isFilled,
   listByRole,
   OBJECT,
@@ -21,6 +22,7 @@ import {
   SETTING,
   SUBJECT,
   UNMARKED,
+  WISHER,
   type RoleInput,
   type RoleMap,
 } from './role-map';
@@ -106,12 +108,14 @@ function promoteAgent(agent: Phrase | undefined, roles: RoleMap, input: RoleInpu
   // The child owns the foot in 子どもが犬に足をかまれた, but receives the letter in 手紙を渡された.
   const isOwner =
     agent !== undefined &&
-    hasFeature(input.predicate, 'passive') &&
-    listByRole(roles, OBJECT).length > 0 &&
+    (hasFeature(input.predicate, 'passive')
+      ? listByRole(roles, OBJECT).length > 0
+      : findBodyObject(roles) !== undefined) &&
     !takesRecipient(input.lexemes) &&
     !hasFlag(input.lexemes[0], 'speech');
+  const isWish = hasModal(input.predicate, MODALS.wishOfOther) && !hasFeature(input.predicate, 'passive');
   const role = isOwner ? POSSESSOR : isFilled(roles, OBJECT, input) ? 'に' : OBJECT;
-  for (const affected of listByRole(roles, SUBJECT)) roles.set(affected, role);
+  for (const affected of listByRole(roles, SUBJECT)) roles.set(affected, isWish ? WISHER : role);
   if (agent) roles.set(agent, SUBJECT);
 }
 

@@ -23,9 +23,18 @@ function hasNewSubject({ phrase: { dependents } }: Clause, subordinate: Phrase):
 }
 
 /** The furniture falls in 倒れないように家具を固定する, and whoever is told acts in 寝るように言う. */
-function hasOtherSubject({ lexemes, predicate }: Clause, subordinate: Phrase, link: Link): boolean {
+function hasOtherSubject({ lexemes, predicate, context }: Clause, subordinate: Phrase, link: Link): boolean {
   // The one kept home has the fever in 熱が出たら休ませてください.
   if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return true;
+  // Either party may be the one in 脱水しているので点滴しましょう or 帰るとき返してもらえますか.
+  if (predicate.mood === 'hortative' && link.strength === 3 && context.isMedical) return true;
+  if (
+    predicate.mood === 'request' &&
+    predicate.isQuestion &&
+    link.type === 'adverbial' &&
+    !subordinate.predicate?.features.includes('honorific')
+  )
+    return true;
   const isDeliberate =
     hasFlag(getHeadLexeme(subordinate), 'personal') ||
     isTransitive(getHeadWord(subordinate).lexemes) ||
@@ -86,5 +95,6 @@ export function findSharedSubject(
     return context.isPast ? undefined : null;
   if (subject) return createAnaphor(subject.nounPhrase);
   // The speaker lost in 負けて悔しかった, although the adjective takes no subject.
-  return context.isPast && !context.isImpersonal && !lexemes[0].verb ? undefined : null;
+  const isSubjectless = !lexemes[0].verb || hasFlag(lexemes[0], 'impersonal');
+  return context.isPast && !context.isImpersonal && isSubjectless ? undefined : null;
 }

@@ -25,9 +25,14 @@ import {
 /** A day is the object of these verbs, and tells when with any other. */
 const SCHEDULING_VERB = /^(決|変|選|知|覚|忘|教|書|記入|確認|伝|分か|わか|指定)/;
 
+const HANDLING_VERB =
+  /^(動かす|運ぶ|搬送する|預か|預ける|寝か[せす]|待たせる|連れ|起こす|乗せる|迎え|残す|案内する|通す|受け入れる)/;
+const DEPENDENT_PERSON = /子|赤ちゃん|患者|けが人|病人|客|利用者|高齢者|息子|娘/;
+
 function lacksObject(roles: RoleMap, input: RoleInput): boolean {
   const { lexemes, predicate } = input;
-  const takesObject = isTransitive(lexemes) || lexemes[0].roles?.[SUBJECT] === OBJECT;
+  const takesObject =
+    isTransitive(lexemes) || hasFeature(predicate, 'causative') || lexemes[0].roles?.[SUBJECT] === OBJECT;
   return takesObject && !hasFeature(predicate, 'passive') && !isFilled(roles, OBJECT, input);
 }
 
@@ -78,6 +83,14 @@ function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   );
 }
 
+/** The patient in 患者さんは動かさないで and the injured in けが人は病院に運んだ are handled by someone else. */
+function isHandledPerson(topic: Phrase, { head, predicate }: RoleInput): boolean {
+  const isHandling =
+    HANDLING_VERB.test(getHeadWord(head).lemma) ||
+    (hasFeature(predicate, 'causative') && predicate.mood !== 'statement');
+  return isHandling && topic.words.some(({ surface }) => DEPENDENT_PERSON.test(surface));
+}
+
 /** A thing does not act, so it is the object of a transitive verb, an order or a potential: カードは使えます. */
 function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const { lexemes, predicate } = input;
@@ -85,6 +98,7 @@ function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   if (isFilled(roles, OBJECT, input)) return false;
   // のこと marks an object: 彼のことは好きじゃない.
   if (hasFocus(topic, 'こと') && lacksObject(roles, input)) return true;
+  if (isHandledPerson(topic, input) && lacksObject(roles, input)) return true;
   if (!lexemes[0].verb) return lacksObject(roles, input) && !isAnimatePhrase(topic);
   const isPotential = hasFeature(predicate, 'potential');
   // ペットは飼えません is a rule about pets.
