@@ -16,7 +16,8 @@ import type { Lexicon, LexiconStore } from './lexicon';
 import { standardizeText } from './normalization/standardize-text';
 import { formatReading } from './reading';
 import { fitsSlot } from './slots';
-import { listCollocationKeys, selectSense } from './transfer/collocations';
+import { listCollocationKeys } from './transfer/collocation-keys';
+import { selectSense } from './transfer/collocations';
 import { listRelativeKeys } from './transfer/relative-sense';
 import { getHeadWord, type Phrase, type Sentence } from './tree';
 

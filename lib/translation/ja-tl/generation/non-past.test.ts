@@ -10,7 +10,7 @@ describe('the non-past', () => {
     [
       'a habitual adverb covers a sequence',
       '毎朝起きて、シャワーを浴びます。',
-      'Gumigising ako tuwing umaga at naliligo.',
+      'Gumigising ako tuwing umaga at nagsho-shower.',
     ],
     ['今日 gives a plan', '今日は母が来ます。', 'Darating ang nanay ko ngayong araw.'],
     ['a repeated failure is ongoing', 'ドアが閉まらない。', 'Hindi nagsasara ang pinto.'],

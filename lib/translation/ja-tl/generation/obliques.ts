@@ -21,8 +21,9 @@ const HINDERED_VERBS = [
   '遅くなる',
   '早退する',
 ];
-const HINDRANCE =
-  /^(trabaho|overtime|lakad|aksidente|ulan|bagyo|niyebe|trapik|lindol|baha|stress|ingay|init|lamig)\b/;
+const HINDRANCE = /^(trabaho|overtime|lakad|aksidente|niyebe|lindol|baha|ingay|init|lamig)\b/;
+/** These are a reason with any verb. */
+const DISRUPTION = /^(ulan|bagyo|trapik|stress)\b/;
 
 function isPointInTime({ nounPhrase }: Argument): boolean {
   return nounPhrase.head.kind === 'date' || nounPhrase.head.kind === 'time';
@@ -60,7 +61,7 @@ function isCause({ nounPhrase: { head }, isTopic }: Argument, clause: Clause): b
     HINDERED_VERBS.includes(getHeadWord(phrase).lemma);
   return (
     (isUndergone && hasClass(head, 'thing', 'substance')) ||
-    (isHindered && !isTopic && HINDRANCE.test(head.tl))
+    (!isTopic && (DISRUPTION.test(head.tl) || (isHindered && HINDRANCE.test(head.tl))))
   );
 }
 

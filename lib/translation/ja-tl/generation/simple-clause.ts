@@ -179,14 +179,19 @@ export function generateSimpleClause(source: Clause): ClauseText {
       attachment: 'host',
     }),
   );
+  // The verb or a "kasama ng" phrase may already say what an adverb does.
+  const namesCompanion = obliques.near.some((text) => text.startsWith('kasama '));
+  const trailing = adverbs.trailing.filter(
+    (adverb) => adverb !== plan.tail && !(namesCompanion && adverb === 'nang magkasama'),
+  );
   const body = joinWords(
     clause.infinitive,
     plan.tail,
     ...obliques.recipients,
-    ...adverbs.trailing.filter((adverb) => isAdjacentManner(adverb, clause) && adverb !== plan.tail),
+    ...trailing.filter((adverb) => isAdjacentManner(adverb, clause)),
     ...plan.body,
     ...obliques.near,
-    ...adverbs.trailing.filter((adverb) => !isAdjacentManner(adverb, clause)),
+    ...trailing.filter((adverb) => !isAdjacentManner(adverb, clause)),
     ...obliques.far,
   );
   const predicateText = placeClitics(

@@ -87,7 +87,7 @@ export const MODALS = {
     aspect: 'infinitive',
     impliedSubject: 'none',
   },
-  certainty: { tl: 'sigurado', attachment: 'linked' },
+  certainty: { tl: 'siguradong', attachment: 'opener' },
   expectation: { tl: 'malamang', negative: 'imposible', attachment: 'linked' },
   pretence: { ...defineVerb('magkunwari nagkunwari nagkukunwari magkukunwari'), aspect: undefined },
   nearMiss: definePseudoVerb('muntik na'),

@@ -98,7 +98,11 @@ export function buildClause(
     nominals,
     hasClausalObject,
   });
-  const nominalArguments = createNominalArguments(roles, { ...sense, lexemes, predicate }, context);
+  const nominalArguments = createNominalArguments(
+    roles,
+    { ...sense, lexemes, predicate, head: phrase },
+    context,
+  );
   const matrixSubject = findMatrixSubject(nominalArguments, predicate, context);
   const clause: Clause = {
     phrase,

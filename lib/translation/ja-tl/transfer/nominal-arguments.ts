@@ -19,6 +19,7 @@ import type { PredicateSense } from './collocations';
 import { ADVERBIAL, findBodyObject, listByRole, OBJECT, POSSESSOR, SUBJECT, type RoleMap } from './role-map';
 
 interface ArgumentInput extends PredicateSense {
+  head: Phrase;
   predicate: Predicate;
 }
 
@@ -66,6 +67,23 @@ function inferVictim(
   return hasHappened ? createPronounPhrase('ako') : undefined;
 }
 
+/** The body part in お腹を押します, 手を入れてはいけない and 胃を守る薬 is not known to be the speaker's. */
+function isAnyonesBody(object: Phrase, { predicate, head }: ArgumentInput): boolean {
+  const [{ isPast, isProgressive }] = predicate.layers;
+  const isPlainStatement =
+    predicate.mood === 'statement' &&
+    !predicate.isQuestion &&
+    !isPast &&
+    !isProgressive &&
+    !hasFeature(predicate, 'potential');
+  const isGeneral =
+    (predicate.layers.length === 1 && (predicate.isPolite || head.isAdnominal)) ||
+    hasModal(predicate, MODALS.prohibition);
+  return (
+    hasParticle(object, 'を') && hasClass(getHeadLexeme(object), 'body') && isPlainStatement && isGeneral
+  );
+}
+
 /** Returns the owner that the clause names for `phrase`; null rules one out, and undefined lets it be inferred. */
 function findPossessor(
   phrase: Phrase,
@@ -80,7 +98,9 @@ function findPossessor(
   const possessed = (subject && isAnimatePhrase(subject) && ownedObject) || subject;
   if (owner) return phrase === possessed ? generateNounPhrase(owner, context) : undefined;
   if (phrase !== object) return undefined;
-  return isExistential(input.lexemes) ? null : inferVictim(phrase, roles, input, context);
+  return isExistential(input.lexemes) || isAnyonesBody(phrase, input)
+    ? null
+    : inferVictim(phrase, roles, input, context);
 }
 
 /** The question word of いつ来てもいい means "any": kahit kailan. */

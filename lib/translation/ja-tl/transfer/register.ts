@@ -25,6 +25,9 @@ const MEDICAL_WORD = /薬|病院|医|診|検査|手術|注射|治療|入院|退�
 
 const TREATMENT_VERB = /^(縫う|診る|(固定|治療|消毒|切除|処方|検査|診察|麻酔)する)$/;
 
+const BODILY_VERB = /^(眠る|寝る|歩く|食べる|飲む|立つ|動く|動かす|起きる|話す|読む|書く)$/;
+const CONDITIONAL_LINKS = [LINKS.condition, LINKS.generalCondition, LINKS.consequence, LINKS.concession];
+
 type Register = Omit<
   Context,
   'collocations' | 'isPast' | 'isNegative' | 'generateClause' | 'generateSentences'
@@ -62,6 +65,18 @@ function announcesTreatment(root: Phrase | null): boolean {
   return isPrescription || TREATMENT_VERB.test(lemma);
 }
 
+/** 申請しないと支給されません and 期限を過ぎると受け取れません are rules, where 飲んでも眠れません is a complaint. */
+function statesCondition(root: Phrase | null): boolean {
+  if (!root?.predicate?.isPolite || root.predicate.isExplanatory) return false;
+  const { predicate, dependents } = root;
+  const isTimeless = predicate.layers.every(({ isPast, isProgressive }) => !isPast && !isProgressive);
+  const isRuling =
+    hasFeature(predicate, 'passive', 'potential') && !BODILY_VERB.test(getHeadWord(root).lemma);
+  return (
+    isTimeless && isRuling && dependents.some(({ link }) => link !== null && CONDITIONAL_LINKS.includes(link))
+  );
+}
+
 function isRespectful({ predicate }: Phrase): boolean {
   if (!predicate) return false;
   // てくれる? is a casual request, and てくれますか a polite one.
@@ -90,7 +105,8 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
   const termCount = words.filter(isTerm).length;
 
   const isLabel = punctuation === '' && !isPolite && !isAddressedSentence;
-  const isRule = !isAddressedSentence && phrases.some(({ link }) => link?.isOfficial);
+  const isRule =
+    !isAddressedSentence && (phrases.some(({ link }) => link?.isOfficial) || statesCondition(root));
   const isNarrative =
     isPast &&
     isPolite &&

@@ -2,7 +2,8 @@ import { ACCUSATIVE } from '../grammar/markers';
 import type { Lexicon } from '../lexicon';
 import { isAnimatePhrase } from '../semantics';
 import { hasArgument, type Phrase } from '../tree';
-import { listCollocationKeys, selectSense, type PredicateSense } from './collocations';
+import { listCollocationKeys } from './collocation-keys';
+import { selectSense, type PredicateSense } from './collocations';
 
 /** Returns 受けた検査 as 検査を受けた, or null when `antecedent` cannot be the object of `clause`. */
 function restoreObject(clause: Phrase, antecedent: Phrase): Phrase | null {

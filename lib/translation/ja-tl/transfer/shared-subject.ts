@@ -15,15 +15,20 @@ import {
 import { findArgument, type Clause } from './clause-model';
 import { OBJECT, SUBJECT } from './role-map';
 
+function listLaterPhrases({ phrase: { dependents } }: Clause, subordinate: Phrase): Phrase[] {
+  return dependents.slice(dependents.indexOf(subordinate) + 1);
+}
+
 /** In 電話したら母が出た the subject enters after the first clause, so it is not the one who called. */
-function hasNewSubject({ phrase: { dependents } }: Clause, subordinate: Phrase): boolean {
-  return dependents
-    .slice(dependents.indexOf(subordinate) + 1)
-    .some((dependent) => !dependent.predicate && hasParticle(dependent, 'が'));
+function hasNewSubject(clause: Clause, subordinate: Phrase): boolean {
+  return listLaterPhrases(clause, subordinate).some(
+    (phrase) => !phrase.predicate && hasParticle(phrase, 'が'),
+  );
 }
 
 /** The furniture falls in 倒れないように家具を固定する, and whoever is told acts in 寝るように言う. */
-function hasOtherSubject({ lexemes, predicate, context }: Clause, subordinate: Phrase, link: Link): boolean {
+function hasOtherSubject(clause: Clause, subordinate: Phrase, link: Link): boolean {
+  const { lexemes, predicate, context } = clause;
   // The one kept home has the fever in 熱が出たら休ませてください.
   if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return true;
   // Either party may be the one in 脱水しているので点滴しましょう or 帰るとき返してもらえますか.
@@ -33,6 +38,16 @@ function hasOtherSubject({ lexemes, predicate, context }: Clause, subordinate: P
     predicate.isQuestion &&
     link.type === 'adverbial' &&
     !subordinate.predicate?.features.includes('honorific')
+  )
+    return true;
+  // The husband in 頼んだのに、夫は何もしない is named only after the clause, and need not be its subject.
+  const isContrast = link.template.startsWith('kahit na') || (link === LINKS.consequence && context.isPast);
+  const isLaterTopic = (dependent: Phrase): boolean =>
+    isPlainTopic(dependent) && getHeadLexeme(dependent).tl !== 'ako';
+  if (
+    isContrast &&
+    subordinate.category === 'verb' &&
+    listLaterPhrases(clause, subordinate).some(isLaterTopic)
   )
     return true;
   const isDeliberate =

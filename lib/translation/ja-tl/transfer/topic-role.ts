@@ -98,6 +98,11 @@ function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   if (isFilled(roles, OBJECT, input)) return false;
   // のこと marks an object: 彼のことは好きじゃない.
   if (hasFocus(topic, 'こと') && lacksObject(roles, input)) return true;
+  // Nothing is answered in 何も答えない, and 健康診断は受ける is 健康診断を受ける.
+  const isAnswer = lexeme.tl === 'kahit ano' && lexemes.some(({ verb }) => verb?.pivot === 'に');
+  const isPartner =
+    hasFlag(lexemes[0], 'keep') && lexemes[0].roles?.[OBJECT] === '{sa}' && !isAnimatePhrase(topic);
+  if (isAnswer || isPartner) return true;
   if (isHandledPerson(topic, input) && lacksObject(roles, input)) return true;
   if (!lexemes[0].verb) return lacksObject(roles, input) && !isAnimatePhrase(topic);
   const isPotential = hasFeature(predicate, 'potential');
@@ -129,7 +134,12 @@ export function resolveTopicRole(topic: Phrase, roles: RoleMap, input: RoleInput
   const isVerb = input.lexemes[0].verb !== undefined;
   const isLast = listByRole(roles, UNMARKED).length === 1;
   const isAnimate = isAnimatePhrase(topic);
-  if (isSetting(topic, roles, input)) return SETTING;
+  // The first topic of ペットは犬も飼えない names the kind.
+  const isKind =
+    !isLast &&
+    listByRole(roles, UNMARKED).every((phrase) => hasClass(getHeadLexeme(phrase), 'animal')) &&
+    hasFeature(input.predicate, 'potential');
+  if (isKind || isSetting(topic, roles, input)) return SETTING;
   if (isLast && isObject(topic, roles, input)) return OBJECT;
 
   const [subject] = listByRole(roles, SUBJECT);
