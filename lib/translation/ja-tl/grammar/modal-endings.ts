@@ -72,7 +72,10 @@ export const MODALITY: [string, Ending][] = [
     { modal: MODALS.truth, isNegative: true },
   ],
   ['せる て もらえる ない', { modal: MODALS.leave, isNegative: true, isProgressive: true }],
-  ['せる て もらえる ない た', { modal: MODALS.leave, isNegative: true, isPast: true }],
+  [
+    'せる て もらえる ない た|せる て もらえる ない だ た',
+    { modal: MODALS.leave, isNegative: true, isPast: true },
+  ],
   ['た つもり', { modal: MODALS.falseBelief }],
   ['て から で は 遅い', { modal: MODALS.lateness }],
   ['ところ だ た|そう に なる た', { modal: MODALS.nearMiss, isPast: true }],
