@@ -103,7 +103,10 @@ export function createAdjectiveFrame(
   // An intensive adjective marks its subject with ng: napakaganda ng bahay.
   const agent = sense.particle === 'と' ? undefined : ngPhrases.find((phrase) => getPronoun(phrase)?.person);
   // The collocated noun's owner may follow it as a phrase of its own: malabo ang mata ng lolo ko.
-  const owner = usesSubject && !getSubject(clause) ? ngPhrases.find(isAnimate) : undefined;
+  const owner =
+    (usesSubject || adjective.entry.tl.includes(' ang ')) && !getSubject(clause)
+      ? ngPhrases.find(isAnimate)
+      : undefined;
   const ngSubject =
     agent ??
     owner ??
@@ -172,7 +175,10 @@ export function createAdjectiveFrame(
     ),
     preverbal: join(
       completeAdjective(clause, sense.ja, { ...context, topic: getPronoun(subject) ?? context.topic }),
-      translateDegree(adjective, context),
+      // 本当に already intensifies.
+      clause.enclitics.includes('talaga') && adjective.steps.includes('intensive')
+        ? ''
+        : translateDegree(adjective, context),
     ),
     predicate: hasChanged
       ? makeInflectable(join(inflect(word, 'adverbial'), 'なる'), 'godan')

@@ -67,7 +67,11 @@ function selectAdverbForm(
     clause && listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
   const isRequested = aspect === 'infinitive' || (clause && hasGoverningModal(clause));
   if (isNegated && rule.negative)
-    return ((aspect === 'future' || isProhibited) && rule.futureNegative) || rule.negative;
+    return (
+      ((aspect === 'future' || (aspect === 'ongoing' && !clause?.enclitics.includes('pa')) || isProhibited) &&
+        rule.futureNegative) ||
+      rule.negative
+    );
   // "Gaano kalaki" has the noun 大きさ as its predicate.
   const isNoun =
     clause?.predicate.type === 'adjective' && clause.predicate.lexeme.entry.senses[0].wordClass === 'noun';

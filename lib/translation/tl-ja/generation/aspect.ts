@@ -49,7 +49,10 @@ export function applyAspect(
   verb: Lexeme,
   tense: VerbTense,
 ): { predicate: Inflectable; isPast: boolean } {
-  const isStative = STATIVE_VERBS.has(japaneseVerb) || /[てで](いる|ある|おく)$/.test(japaneseVerb);
+  const isStative =
+    STATIVE_VERBS.has(japaneseVerb) ||
+    predicate.text.endsWith('ままでいる') ||
+    /[てで](いる|ある|おく)$/.test(japaneseVerb);
 
   if (tense.isExperience)
     return {

@@ -1,4 +1,11 @@
-import { getAspect, getVerb, hasGoverningModal, listDependents } from '../analysis/features';
+import {
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasGoverningModal,
+  listDependents,
+} from '../analysis/features';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { AND, OR } from '../grammar/conjunctions';
@@ -7,7 +14,7 @@ import { createAdjectiveFrame } from './adjective-frame';
 import type { Context, Frame, JapaneseClause } from './context';
 import { createExistentialFrame } from './existential-frame';
 import { applyFocus } from './focus';
-import { identifiesWoman } from './gender';
+import { identifiesWoman } from './pronouns';
 import { endLinkedClause, endRequest } from './linked-clauses';
 import { createModalFrame } from './modal-frame';
 import { applyModality } from './modality';
@@ -34,6 +41,17 @@ function createFrame(clause: Clause, context: Context): Frame {
     case 'modal':
       return createModalFrame(clause, predicate.modal, context);
   }
+}
+
+/** Whether an -um- verb in the clause may be a command, a wish or an invitation rather than completed. */
+function isAddressed(clause: Clause): boolean {
+  const pronoun = getPronoun(getSubject(clause));
+  return (
+    !getSubject(clause) ||
+    pronoun?.person === 2 ||
+    pronoun?.isInclusive === true ||
+    listDependents(clause, 'modal').length > 0
+  );
 }
 
 function translateSingleClause(clause: Clause, frame: Frame, context: Context): JapaneseClause {
@@ -64,7 +82,10 @@ export function translateClause(originalClause: Clause, outerContext: Context): 
   // The modal that moved to the last verb of a series still makes this one an infinitive.
   const isInfinitive = context.isInfinitive || (continuesSeries && hasGoverningModal(originalClause));
   const result = coordinate.conjunction.form === 'explanatory' ? getVerb(coordinate.clause) : undefined;
-  const explainsPast = result !== undefined && getAspect(result) === 'completed';
+  const explainsPast =
+    result !== undefined &&
+    (getAspect(result) === 'completed' ||
+      (getAspect(result) === 'unmarked' && !isAddressed(coordinate.clause)));
   const firstContext = {
     ...context,
     explainsPast,

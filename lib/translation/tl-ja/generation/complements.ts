@@ -14,7 +14,7 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
-import { IF, type ClauseEnding } from '../grammar/conjunctions';
+import { IF, OR, type ClauseEnding } from '../grammar/conjunctions';
 import type { Notation } from '../grammar/table';
 import {
   AUXILIARY_VERBS,
@@ -26,7 +26,7 @@ import {
 } from '../grammar/verb-complements';
 import { ASKING_VERBS, PERCEPTION_VERBS, QUOTING_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
-import { createInnerContext, type Context } from './context';
+import { createInnerContext, type Context, type JapaneseClause } from './context';
 import { addAuxiliary, applyEnding, endClause } from './endings';
 import { EMPTY_PHRASE, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
 
@@ -36,6 +36,10 @@ export interface Completion {
   predicate?: Inflectable;
   /** The particle of the governing verb's object, when that is the complement's actor: 彼が運ぶのを手伝う. */
   objectParticle?: Notation;
+}
+
+function hasAlternative(clause: Clause): boolean {
+  return listDependents(clause, 'coordinate').some(({ conjunction }) => conjunction === OR);
 }
 
 /** Whether a kung clause of `clause` is a question that its predicate reports, not a condition. */
@@ -49,7 +53,12 @@ export function isIndirectQuestion(subordinate: LinkedClause, clause: Clause): b
     dependents.some(
       (each) => each.type === 'argument' && each.case === 'ang' && each.phrase.head.type === 'word',
     );
-  const isAsking = predicate.lexeme.entry.senses.some(({ ja }) => ASKING_VERBS.has(ja) || ja === '確か');
+  const isAsking = predicate.lexeme.entry.senses.some(
+    ({ ja }) =>
+      ASKING_VERBS.has(ja) ||
+      ja === '確か' ||
+      (hasAlternative(subordinate.clause) && /^(大切|重要)$/.test(ja)),
+  );
   return (
     dependents.indexOf(subordinate) === dependents.length - 1 &&
     ((isAsking && !hasObject) || subordinate.clause.enclitics.includes('ba'))
@@ -58,7 +67,10 @@ export function isIndirectQuestion(subordinate: LinkedClause, clause: Clause): b
 
 export function translateIndirectQuestion(clause: Clause, context: Context): Phrase {
   const question = context.translateClause(clause, createInnerContext(context));
-  return join(endClause(question, 'bare'), hasQuestionWord(clause) ? 'か' : 'か どう か');
+  return join(
+    endClause(question, 'bare'),
+    hasQuestionWord(clause) || hasAlternative(clause) ? 'か' : 'か どう か',
+  );
 }
 
 /** An -um- verb with a subject of its own is completed rather than an infinitive. */
@@ -88,6 +100,14 @@ function getInfinitiveEnding(sense: LexiconSense, hasObject: boolean): ClauseEnd
   return INFINITIVE_ENDINGS.get(sense.ja) ?? { form: 'nonPast', suffix: defaultSuffix };
 }
 
+/** A verb of motion takes an errand (買いに), an accompanying action (泣きながら) or a state (疲れて). */
+function completeMotion(inner: JapaneseClause, complement: Clause, isInfinitive: boolean): Phrase {
+  const verb = getVerb(complement);
+  if (!verb || inner.isNegated || !isJapaneseVerb(inner.predicate)) return endClause(inner, 'te');
+  if (!isInfinitive && getAspect(verb) !== 'ongoing') return endClause(inner, 'te');
+  return join(inner.body, inflect(inner.predicate, 'continuative'), isInfinitive ? 'に' : 'ながら');
+}
+
 function getObjectParticle({ suffix }: ClauseEnding, sense: LexiconSense): Notation | undefined {
   if (sense.particle === 'に') return undefined;
   if (/^(の|こと) を/.test(suffix)) return 'が';
@@ -112,7 +132,10 @@ export function completeVerb(
   );
   const isInfinitive =
     isInfinitiveComplement(complement) || (auxiliary !== undefined && isInfinitiveClause(complement));
-  const inner = context.translateClause(complement, createInnerContext(context, { isInfinitive }));
+  const inner = context.translateClause(
+    complement,
+    createInnerContext(context, { isInfinitive, isPunctual: !isInfinitive && MOTION_VERBS.has(sense.ja) }),
+  );
   // "Nananatiling tahimik" is 静かなままです.
   if (verb.entry.tl === 'manatili' && complement.predicate.type === 'adjective') {
     return {
@@ -133,8 +156,7 @@ export function completeVerb(
       preverbal: inner.isNegated ? join(endClause(inner, 'continuative')) : join(inner.body, predicate),
     };
   }
-  if (isInfinitive && MOTION_VERBS.has(sense.ja) && isJapaneseVerb(inner.predicate) && !inner.isNegated)
-    return { preverbal: join(inner.body, inflect(inner.predicate, 'continuative'), 'に') };
+  if (MOTION_VERBS.has(sense.ja)) return { preverbal: completeMotion(inner, complement, isInfinitive) };
   if (isInfinitive && auxiliary && (!inner.isNegated || auxiliary === ENSURE))
     return { preverbal: inner.body, predicate: addAuxiliary(inner, auxiliary).predicate };
   const ending = isInfinitive ? getInfinitiveEnding(sense, hasObject) : getFiniteEnding(sense, hasObject);

@@ -19,7 +19,7 @@ import { readAgeAttributes } from '../restructuring/ages';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
-import { translatePronoun } from './gender';
+import { translatePronoun } from './pronouns';
 import { getModifierRank } from './modifier-order';
 import { getModifierParticle } from './modifier-particles';
 import {

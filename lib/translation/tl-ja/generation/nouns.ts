@@ -46,7 +46,12 @@ export function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Co
   const pronoun = getPronoun(possessor);
   if (!pronoun?.person || possessor.modifiers.length > 0) return false;
   const isKin = KINSHIP_TERMS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
-  const isOwn = pronoun.person === 1 && ((isKin && !context.isIdentification) || hasClass(phrase, 'body'));
+  // An unowned body part would be the subject's: 彼は私の手を握った.
+  const hasOtherSubject =
+    context.hasNounTopic === true || (context.topic !== undefined && context.topic !== pronoun);
+  const isOwn =
+    pronoun.person === 1 &&
+    ((isKin && !context.isIdentification) || (hasClass(phrase, 'body') && !hasOtherSubject));
   return (
     isOwn ||
     refersToTopic(pronoun, context) ||

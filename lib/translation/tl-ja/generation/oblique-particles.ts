@@ -61,6 +61,7 @@ function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst:
   const isGoalVerb = GOAL_VERBS.has(verb);
   const isSetting =
     isPlace && !isGoalVerb && (!isFirst || SETTING_PREDICATES.has(verb)) && !hasClass(phrase, 'organization');
+  if (verb === '次第') return '';
   if (/^(比べる|比較する)$/.test(verb)) return 'と';
   if (hasClass(phrase, 'language') && /(訳す|翻訳する)$/.test(verb)) return 'に';
   const isMeans = hasClass(phrase, 'language') && particle !== 'が' && !verb.endsWith('がある');
@@ -101,12 +102,13 @@ function getParticleConstituent(
   { preposition, phrase }: Oblique,
   governor: Frame['governor'],
   isFirst: boolean,
+  isLastingBan: boolean,
 ): Constituent {
   if (preposition === SA || preposition === NOONG)
     return { phrase, particle: getSaParticle(phrase, governor, isFirst) };
   if (preposition.temporal && phrase.head.type === 'amount')
     return { phrase, particle: preposition.temporal };
-  if (preposition === EVERY && phrase.head.type === 'word') return { phrase, particle: 'は' };
+  if (preposition === EVERY && phrase.head.type === 'word') return { phrase, particle: 'に' };
   if (preposition === EVERY) return { phrase, particle: 'に', prefix: getRecurrence(phrase) };
   if (preposition.deadline && hasClass(phrase, 'time') && DEADLINE_VERBS.has(governor?.verb ?? ''))
     return { phrase, particle: preposition.deadline };
@@ -117,6 +119,7 @@ function getParticleConstituent(
     preposition.deadline &&
     phrase.head.type === 'amount' &&
     governor &&
+    !isLastingBan &&
     !DURATIVE_VERBS.has(governor.verb)
   ) {
     return { phrase, particle: CHANGE_VERBS.has(governor.verb) ? 'で' : preposition.deadline };
@@ -157,7 +160,12 @@ export function getObliqueConstituent(
 ): Constituent {
   if (oblique.offset) return createOffsetConstituent(oblique, oblique.offset, isNegative);
   const constituent = adaptToPlace(
-    getParticleConstituent(oblique, governor, isFirst && !oblique.isSetOff),
+    getParticleConstituent(
+      oblique,
+      governor,
+      isFirst && !oblique.isSetOff,
+      isNegative && !DEADLINE_VERBS.has(governor?.verb ?? ''),
+    ),
     governor,
   );
   const { phrase, particle } = constituent;

@@ -80,7 +80,8 @@ function hasImpliedActor({ clause, tense, context }: VerbUse): boolean {
     tense.time === 'nonPast' &&
     !context.isFormal &&
     (context.isQuestion || isHeadless || hasQuestionWord(clause));
-  return isOwnAction || isAnimate(context.precedingFrame?.subject);
+  const previous = context.precedingFrame?.subject;
+  return isOwnAction || isAnimate(previous) || hasClass(previous, 'organization');
 }
 
 /** An infinitive is something to do, unless its affix says that it befalls somebody. */

@@ -2,6 +2,7 @@
 import { getAspect, getPronoun, getSubject, hasClass, isAnimate, listArguments } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { CHARGING_ROOTS } from '../grammar/verbs';
 
 export interface Roles {
   actor?: NounPhrase;
@@ -33,6 +34,9 @@ function findAgent(
   if (agent || phrases.length > 1) return agent ?? phrases[0];
   if (phrases[0]?.head.type === 'amount' && phrases[0].head.unit) return undefined;
   if (verb.steps.includes('request') || (getAspect(verb) === 'infinitive' && !undergoer)) return undefined;
+  // In "inakusahan siya ng pandaraya" the ng phrase is the charge.
+  if (CHARGING_ROOTS.has(verb.entry.root ?? '') && hasClass(phrases[0], 'abstract', 'event'))
+    return undefined;
   // In "binigyan ako ng gamot" the ng phrase is what is given.
   const takesTheme =
     verb.entry.voice !== 'object' || (isAnimate(undergoer) && verb.entry.senses[0].particle === 'に');

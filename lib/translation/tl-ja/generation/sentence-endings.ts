@@ -84,7 +84,7 @@ function asksForExplanation(clause: Clause, isQuestion: boolean): boolean {
 const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
   {
     applies: (clause, isQuestion) => isQuestion && clause.enclitics.includes('kaya'),
-    end: (translation) => ({ ...translation, mood: 'conjecture' }),
+    end: (translation) => ({ ...addAuxiliary(translation, EXPLANATION), mood: 'conjecture' }),
   },
   { applies: isPrediction, end: (translation) => ({ ...translation, mood: 'conjecture' }) },
   { applies: asksForProposal, end: (translation) => ({ ...translation, mood: 'invitation' }) },

@@ -9,7 +9,7 @@ const SETTING_PARTICLES = ['', 'に', 'で'];
 
 export function isNamedTime({ preposition, phrase }: Oblique): boolean {
   const { head } = phrase;
-  if (preposition === EVERY) return head.type === 'date';
+  if (preposition === EVERY) return head.type === 'date' || head.type === 'word';
   if (preposition !== SA || !hasClass(phrase, 'time') || isQuestionPhrase(phrase)) return false;
   return head.type === 'grammatical'
     ? /^(今[日夜朝週月年]|明日|昨[日夜]|来[週月年]|先[週月]|去年|あさって|おととい)/.test(head.noun.rule.ja)

@@ -141,7 +141,10 @@ export function translateSubject(
 ): Phrase {
   if (!frame.subject) return EMPTY_PHRASE;
 
-  const isAlso = hasAdditiveFocus(clause, context) && !focusesComplement(clause, frame);
+  const isAlso =
+    hasAdditiveFocus(clause, context) &&
+    !focusesComplement(clause, frame) &&
+    !refersToTopic(getPronoun(frame.subject), context);
   const phrase = isAlso ? { ...frame.subject, enclitics: ['rin'] } : frame.subject;
   if (isSubjectOmitted(phrase, clause, frame, context)) return EMPTY_PHRASE;
   const particle = getSubjectParticle(phrase, clause, frame, context);

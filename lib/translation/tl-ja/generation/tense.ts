@@ -79,7 +79,8 @@ function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, context: Con
   if (context.level !== 'main' || hasGoverningModal(clause)) return 'statement';
 
   if (actor?.isInclusive && !hasPastAdverbial(clause) && !isHope(clause)) return 'invitation';
-  if (isMarkedRequest) return 'request';
+  const isWishAboutOther = actor?.person === 3 && (isHope(clause) || clause.enclitics.includes('sana'));
+  if (isMarkedRequest && !isWishAboutOther) return 'request';
   const isInvoluntary =
     INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
     !/^(um|mag)$/.test(actor ? (verb.entry.affixClass ?? '') : '') &&

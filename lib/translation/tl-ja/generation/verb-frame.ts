@@ -3,11 +3,12 @@ import {
   getVerb,
   hasClass,
   isAnimate,
+  listArguments,
   listDependents,
   listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import { isNegated } from '../analysis/negation';
+import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { EVERYONE, EVERYTHING } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
@@ -129,8 +130,17 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
       ? { ...each, particle: completion.objectParticle }
       : each,
   );
-  if (constituent)
-    complements.push(isPassive && usesSubject ? { ...constituent, particle: 'が' } : constituent);
+  if (constituent) {
+    const isTopic =
+      usesSubject &&
+      !actor &&
+      context.level === 'main' &&
+      listArguments(originalClause, 'ang')[0]?.isTopic === true &&
+      /^[がを]$/.test(constituent.particle) &&
+      !isPartialNegation(originalClause);
+    if (isTopic) complements.push({ phrase: constituent.phrase, particle: 'は', isTopic });
+    else complements.push(isPassive && usesSubject ? { ...constituent, particle: 'が' } : constituent);
+  }
   const subject =
     isPassive && !COMMANDING_VERBS.has(sense.ja)
       ? roles.undergoer

@@ -141,6 +141,11 @@ const SENSE_RULES: readonly SenseRule[] = [
   { verbs: ['求める'], applies: isOwnRequest, sense: createSense('お願いする=おねがいする', 'suru', 'に') },
   { verbs: ['言う'], applies: isMessage, sense: createSense('伝える=つたえる', 'ichidan') },
   { verbs: ['覚える'], applies: isUnrecalled, sense: createSense('思い出す=おもいだす', 'godan') },
+  {
+    verbs: ['出かける'],
+    applies: ({ roles }) => hasClass(roles.actor, 'vehicle'),
+    sense: createSense('出発する=しゅっぱつする', 'suru'),
+  },
   { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['する'], applies: isManufacture, sense: createSense('作る=つくる', 'godan') },
   {

@@ -49,7 +49,7 @@ export const QUOTING_VERBS = createWordSet(`
 
 /** After these, a kung clause means "whether". */
 export const ASKING_VERBS = createWordSet(`
-  知る 分かる わかる 聞く 尋ねる 質問する 確かめる 確認する 調べる 見る チェックする 決める 判断する 考える 不思議に思う 覚える 思い出す 検査する 迷う
+  知る 分かる わかる 聞く 尋ねる 質問する 確かめる 確認する 調べる 見る チェックする 決める 判断する 考える 不思議に思う 覚える 思い出す 検査する 迷う 検討する よく考える
 `);
 
 /** Their complement is an event that is perceived: 泳いでいるのを見る. */
@@ -165,7 +165,7 @@ export const INJURY_VERBS = createWordSet('やけどする けがをする 傷�
 /** In another voice than the actor's, their inanimate ng phrase is what it is done with (で). */
 export const INSTRUMENT_VERBS = createWordSet(`
   拭く 洗う すすぐ 磨く こする 掃く 掃除する 消毒する 切る 刻む 削る 剃る 刺す 叩く たたく 殴る 打つ 撃つ 割る 包む 覆う 縛る 結ぶ
-  満たす いっぱいにする 飾る 冷やす 温める 濡らす 乾かす 押さえる ふさぐ 塞ぐ 測る 計る 混ぜる かき混ぜる 味付けする 汚す
+  満たす いっぱいにする 飾る 冷やす 温める 濡らす 乾かす 押さえる ふさぐ 塞ぐ 測る 計る 混ぜる かき混ぜる 味付けする 汚す 告発する 起訴する 訴える 非難する
 `);
 
 /** With these, muna means "for a moment" rather than "first". */
@@ -187,3 +187,6 @@ export const CONVERTING_VERBS = createWordSet(
 export const CONTACTING_VERBS = createWordSet(
   '知らせる 伝える 連絡する 報告する 届け出る 問い合わせる 相談する 電話する 申請する 申し込む',
 );
+
+/** The Tagalog roots of accusing and punishing, whose abstract ng phrase is the charge or the penalty. */
+export const CHARGING_ROOTS = createWordSet('akusa kaso hatol pataw parusa bintang');

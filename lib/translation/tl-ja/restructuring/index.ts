@@ -51,6 +51,7 @@ import {
   readSaAsPartitive,
   releaseTheme,
 } from './participants';
+import { makePathTheVerb } from './paths';
 import { raisePredicativeSubject, readActionNounAsVerb } from './predicatives';
 import {
   readAsBoth,
@@ -132,6 +133,7 @@ const REWRITES = [
   readVerbAsManner,
   readAsSuggestion,
   readAsOffer,
+  makePathTheVerb,
   readAsPrevention,
   readAsEncouragement,
   makeExperiencerUndergo,

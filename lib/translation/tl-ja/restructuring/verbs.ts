@@ -105,10 +105,13 @@ export const readAsSuggestion: Rewrite = (clause) => {
   if (!verb || !why || !negator || listDependents(clause, 'modal').length > 0) return undefined;
   const isDeliberate =
     getAspect(verb) === 'infinitive' && !isPotentive(verb.entry) && !verb.steps.includes('ability');
-  const isListener = listArguments(clause, verb.entry.voice === 'actor' ? 'ang' : 'ng').some(
-    ({ phrase }) => getPronoun(phrase)?.person === 2,
-  );
-  if (!isDeliberate || !isListener || verb.entry.affixClass === 'ma') return undefined;
+  const actor = listArguments(clause, verb.entry.voice === 'actor' ? 'ang' : 'ng')
+    .map(({ phrase }) => getPronoun(phrase))
+    .find((pronoun) => pronoun?.person === 2 || pronoun?.isInclusive);
+  if (!isDeliberate || !actor) return undefined;
+  // With tayo it is an invitation, which is a negative question in Japanese: 休みませんか.
+  if (actor.isInclusive) return replaceVerb(removeDependents(clause, why), { ...verb, steps: ['future'] });
+  if (verb.entry.affixClass === 'ma') return undefined;
   const suggestion: Dependent = { type: 'modal', modal: { rule: SUGGESTION, span: why.adverb.span } };
   return removeDependents(replaceDependent(clause, why, suggestion), negator);
 };

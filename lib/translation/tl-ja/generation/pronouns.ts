@@ -1,4 +1,4 @@
-// siya has no gender, and is 彼女 only where the sentence itself shows that it is a woman.
+// Pronouns whose translation depends on the sentence. siya has no gender, and is 彼女 only where the sentence itself shows that it is a woman.
 import { getHeadLexeme, getPronoun, getSubject, hasClass } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
@@ -39,5 +39,8 @@ export function identifiesWoman(clause: Clause): boolean {
 }
 
 export function translatePronoun(pronoun: Pronoun, context: Context): Notation {
+  // ito that repeats the object of the clause before points at nothing nearby.
+  const hasAntecedent = context.precedingFrame?.complements.some(({ phrase }) => phrase.head.type === 'word');
+  if (pronoun.ja === 'これ' && hasAntecedent) return 'それ';
   return context.refersToWoman && pronoun.person === 3 && !pronoun.member ? '彼女=かのじょ' : pronoun.ja;
 }
