@@ -116,6 +116,10 @@ const hasUnattachedArgument: DoubtCheck = (phrase) =>
       hasParticle(dependent, 'を', 'に', 'で'),
   );
 
+/** An adverb is printed without its postposition, which may deny it: すぐではなく. */
+const hasDeniedAdverb: DoubtCheck = (phrase) =>
+  phrase.category === 'adverb' && hasParticle(phrase, 'の代わりに');
+
 const DOUBT_CHECKS = [
   hasUnreliableWord,
   isIrregular,
@@ -128,6 +132,7 @@ const DOUBT_CHECKS = [
   isDetachedModifier,
   hasRepeatedParticle,
   hasUnattachedArgument,
+  hasDeniedAdverb,
 ];
 
 /**

@@ -34,7 +34,8 @@ function endsEquation(tokens: SourceToken[], index: number): boolean {
     .map(({ surface }) => surface)
     .join('');
   const isValue = /[はが](?:[0-9][0-9.,]*[^ぁ-ん]{0,3}|私|僕|あなた|彼女?)$/.test(precedingText);
-  return isValue && (next?.key === '、' || /^[はが]$/.test(afterNext?.key ?? ''));
+  const isCleftFocus = /のは[^、をがに]{1,6}(?:さん|様)$/.test(precedingText);
+  return (isValue || isCleftFocus) && (next?.key === '、' || /^[はが]$/.test(afterNext?.key ?? ''));
 }
 
 /** Whether the function word at `tokens[index]` makes the noun before it a predicate. */

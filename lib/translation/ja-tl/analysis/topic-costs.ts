@@ -17,6 +17,11 @@ function isSubordinateObject({ dependent, head, next, following, siblings }: Att
   if (!isPlainTopic(dependent) || isAnimatePhrase(dependent) || !following?.predicate) return false;
   const lacksObject =
     isTransitive(getHeadWord(head).lexemes) && !siblings.some((sibling) => hasParticle(sibling, 'を'));
+  // The first verb also takes the topic of 注射はしないで and of 薬は3日飲んだら.
+  const isBound =
+    (next === head && getHeadWord(head).lemma === 'する') ||
+    (siblings.includes(next) && ['quantity', 'duration'].includes(getHeadLexeme(next).kind) && !next.marker);
+  if (lacksObject && isBound) return true;
   return (
     lacksObject &&
     following.predicate.mood !== 'statement' &&

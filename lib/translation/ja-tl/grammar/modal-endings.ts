@@ -59,7 +59,7 @@ export const MODALITY: [string, Ending][] = [
     { modal: MODALS.futility },
   ],
   [
-    'と は 言う 切れる ない|と は 言い切れる ない|と は 言える ない|と も 言える ない',
+    'と は 言う 切れる ない|と は 言い切れる ない|と 言う 切れる ない|と 言い切れる ない|と は 言える ない|と も 言える ない',
     { modal: MODALS.uncertainty, isNegative: true },
   ],
   ['てもなくても いい|てもなくても かまう ない|てもなくても 大丈夫', { modal: MODALS.option }],
