@@ -16,7 +16,9 @@ export function applyDegree(template: string, adjective: string): string {
   const isPrefixed =
     firstWord.startsWith('ma') && firstWord !== 'may' && !UNPREFIXED_ADJECTIVES.includes(firstWord);
   const stem = isPrefixed ? adjective.slice(2).replace(/^r(?=ami|umi)/, 'd') : adjective;
-  const isSimple = !/^(hindi|di|may|walang|naka|nakaka|napaka|pinaka)/.test(adjective);
+  const isSimple = !/^(hindi|di|may|walang|naka|nakaka|napaka|pinaka|inaantok|nag-|nahihiya|naiinggit)/.test(
+    adjective,
+  );
   if (template === 'napaka{}')
     return isSimple && (isPrefixed || adjective === firstWord) ? `napaka${stem}` : `talagang ${adjective}`;
   if (template === 'pinaka{}' && !isSimple) return `lalong ${adjective}`;

@@ -51,7 +51,7 @@ const FUTURE_SIGNS: ClauseTest[] = [
   ({ predicate }) => predicate.layers.some(({ modal }) => modal?.attachment === 'opener'),
   // 帰れないと思う
   ({ predicate }) => predicate.opener !== undefined && hasFeature(predicate, 'potential'),
-  (clause) => clause.predicate.isQuestion && hasDependent(clause, /^いつ$/),
+  (clause) => clause.predicate.isQuestion && hasDependent(clause, /^(いつ|何時)$/),
   (clause) => clause.options.position === 'main' && hasDependent(clause, CURRENT_PERIOD),
   // 代理人が来る場合
   ({ phrase, predicate }) =>

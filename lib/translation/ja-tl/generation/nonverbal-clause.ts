@@ -181,7 +181,10 @@ function addSubject(
   ) {
     plan.frontedSubject = markNounPhrase(subject.nounPhrase, 'ang');
   } else {
-    const isExclamation = !nounPhrase && text.startsWith('napaka') && plan.heads.length === 1;
+    const isExclamation =
+      !nounPhrase &&
+      text.startsWith('napaka') &&
+      plan.heads.filter(({ attachment }) => attachment !== 'opener').length === 1;
     addCoreArgument(plan, subject, isExclamation || hasGenitiveAuxiliary(clause) ? 'ng' : 'ang');
   }
 }

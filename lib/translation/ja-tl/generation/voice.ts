@@ -58,7 +58,8 @@ function favoursRecipient(clause: Clause): boolean {
   const recipient = findArgument(clause, 'に')?.nounPhrase;
   const object = findArgument(clause, OBJECT);
   const hasRecipientVoice = clause.lexemes.some(({ verb }) => verb?.pivot === 'に');
-  if (!hasRecipientVoice || !recipient || !hasClass(recipient.head, 'person')) return false;
+  if (!hasRecipientVoice || !recipient || recipient.isQuestion || !hasClass(recipient.head, 'person'))
+    return false;
   const isKnownObject = object !== undefined && (object.isTopic || object.nounPhrase.isDefinite);
   return (
     !isKnownObject && clause.options.form !== 'gerund' && !clause.predicate.features.includes('causative')
@@ -80,7 +81,8 @@ function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme 
     // An order needs a deliberate verb: makinig, not marinig.
     const isInvoluntaryOrder =
       getMood(clause) !== 'statement' && lexeme.verb?.affixClass === 'ma' && pivot !== SUBJECT;
-    const lacksPivot = pivot !== SUBJECT && pivot !== OBJECT && !findArgument(clause, pivot);
+    const lacksPivot =
+      pivot !== SUBJECT && pivot !== OBJECT && (findArgument(clause, pivot)?.nounPhrase.isQuestion ?? true);
     return (
       rank +
       Number(!isSuitable) * VOICE_MISMATCH_COST +

@@ -21,7 +21,9 @@ function isPossession(clause: Clause): boolean {
   const { lemma } = getHeadWord(clause.phrase);
   // 家にいました tells where someone was.
   const isWhereabouts = lemma === 'いる' && !entity && findArgument(clause, 'に') !== undefined;
-  if (lemma.startsWith('持') || isWhereabouts) return true;
+  if (isWhereabouts) return true;
+  if (lemma.startsWith('持'))
+    return !clause.arguments.some(({ marker, role }) => role === 'に' && marker?.particle === 'が');
   const hasLocation = clause.arguments.some(
     ({ role, nounPhrase }) => ['に', 'で', 'から'].includes(role) && !hasClass(nounPhrase.head, 'time'),
   );

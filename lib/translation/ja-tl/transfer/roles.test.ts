@@ -9,6 +9,7 @@ describe('roles', () => {
       '赤ちゃんは起こさないでください。',
       'Huwag po ninyong gisingin ang sanggol.',
     ],
+    ['the が of 持っている holds the topic', '私の鍵は兄が持っています。', 'Nasa kuya ko ang susi ko.'],
     ['a topic is the causee', '犬は兄が散歩させます。', 'Pinapapasyal ng kuya ko ang aso.'],
     ['the が of 心配 marks the object', '私は父が心配です。', 'Nag-aalala ako sa tatay ko.'],
     ['a day that is a topic tells when', '休みの日は洗濯します。', 'Maglalaba ako sa araw ng pahinga.'],

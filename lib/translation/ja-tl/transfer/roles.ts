@@ -30,6 +30,13 @@ import { resolveTopicRole } from './topic-role';
 
 /** ある and いる: the thing that exists is the object of "may", and its owner is the subject. */
 function resolveExistence(roles: RoleMap, input: RoleInput): void {
+  const [holder] = listByRole(roles, SUBJECT);
+  const [held] = listByRole(roles, UNMARKED);
+  // カードは会社が持っている tells where the card is: "nasa kumpanya".
+  if (holder && held && getHeadWord(input.head).lemma.startsWith('持') && !isAnimatePhrase(held)) {
+    roles.set(holder, 'に').set(held, OBJECT);
+    return;
+  }
   const entity = listByRole(roles, SUBJECT).pop() ?? listByRole(roles, UNMARKED).pop();
   if (entity && !isFilled(roles, OBJECT, input)) roles.set(entity, OBJECT);
   const owner = listByRole(roles, 'に').find((phrase) => hasClass(getHeadLexeme(phrase), 'person'));
