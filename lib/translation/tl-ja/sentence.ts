@@ -1,7 +1,8 @@
 import { applyPatterns, type Pattern } from '@/lib/translation/patterns';
 import type { SentenceTranslator } from '@/lib/translation/sentence-translator';
 
-import { buildLattice, isHeading, loadVocabulary, type Lattice } from './analysis/lexemes';
+import { buildLattice, loadVocabulary, type Lattice } from './analysis/lexemes';
+import { isHeading, isWrittenStyle } from './analysis/register';
 import { listSpans } from './analysis/spans';
 import { tokenizeSentence } from './analysis/tokens';
 import { analyzeSentence, createChart } from './analysis/utterance';
@@ -11,22 +12,14 @@ import type { Context } from './generation/context';
 import { createLiteral, formatReading } from './generation/phrase';
 import { translateEnclosedUtterance, translateUtterance } from './generation/utterance';
 import { listGlosses, translateStrayWord } from './glosses';
-import { createWordSet } from './grammar/table';
 import type { LexiconStore } from './lexicon/store';
 import { fixCopula, translateSlot } from './slots';
-
-/** From this many tokens on, a sentence with no conversational word is usually a notice or a report, and takes the written style. */
-const FORMAL_TOKEN_COUNT = 13;
-
-const CONVERSATIONAL_WORDS = createWordSet('ako ko akin tayo natin kita ha sige yung');
 
 function createContext(lattice: Lattice): Context {
   return {
     collocations: lattice.collocations,
     isQuestion: false,
-    isFormal:
-      lattice.tokens.length >= FORMAL_TOKEN_COUNT &&
-      !lattice.spans.flat().some(({ key }) => CONVERSATIONAL_WORDS.has(key)),
+    isFormal: isWrittenStyle(lattice),
     isRespectful: lattice.tokens.some((token) => token.enclitics.includes('po')),
     isHeading: isHeading(lattice),
     level: 'main',

@@ -27,6 +27,7 @@ export interface RecursiveParsers {
 
 export interface Chart extends Lattice, RecursiveParsers {
   isQuestion: boolean;
+  isWritten: boolean;
   /** How many more analyses may be combined. At zero, every parser fails. */
   remainingWork: number;
   /** The most positions that one analysis may cover. */
@@ -59,7 +60,13 @@ export function chain<First, Next>(
     for (const next of parseNext(first.end, first.node, first.cost)) {
       const enclitics =
         next.enclitics.length === 0 ? first.enclitics : first.enclitics.concat(next.enclitics);
-      results.push({ node: next.node, end: next.end, cost: first.cost + next.cost, enclitics, isContested: first.isContested || next.isContested });
+      results.push({
+        node: next.node,
+        end: next.end,
+        cost: first.cost + next.cost,
+        enclitics,
+        isContested: first.isContested || next.isContested,
+      });
     }
   }
   return results;

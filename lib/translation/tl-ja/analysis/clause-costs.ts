@@ -80,8 +80,11 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
     similarCount === 0 &&
     oblique.preposition === SA &&
     getVerb(clause)?.entry.voice === 'actor' &&
-    Boolean(getVerb(clause)?.entry.senses[0].particle);
-  if (awaitsSaPhrase) return 0.3;
+    (Boolean(getVerb(clause)?.entry.senses[0].particle) ||
+      getVerb(clause)?.entry.conditionalSenses?.some(
+        ({ marker, nounClass }) => marker === 'sa' && nounClass === 'any',
+      ));
+  if (awaitsSaPhrase || (sense?.particle && similarCount === 0 && oblique.preposition === SA)) return 0.3;
   // An i- verb moves its subject to or from somewhere.
   const isEndpoint =
     oblique.preposition === SA && !hasClass(oblique.phrase, 'body') && !isRelational(oblique.phrase);

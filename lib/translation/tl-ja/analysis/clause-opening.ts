@@ -18,7 +18,14 @@ import {
   type Parse,
 } from './chart';
 import { parseQuotation } from './enclosures';
-import { createPronounPhrase, getSubject, isQuestionPhrase, listArguments, listDependents } from './features';
+import {
+  createPronounPhrase,
+  getSubject,
+  hasClass,
+  isQuestionPhrase,
+  listArguments,
+  listDependents,
+} from './features';
 import type { Lexeme } from './lexemes';
 import { isSelfContained } from './lists';
 import {
@@ -81,6 +88,12 @@ function parseMannerAdjective(chart: Chart, position: number, hasModal: boolean)
     );
     return hostsAgent || (hasModal && matchLinker(chart, end).length > 0);
   });
+}
+
+/** Whether a linker here more likely starts a relative clause: para sa mga dayuhang nakatira dito. */
+function endsWithNoun({ dependents }: Opening): boolean {
+  const last = dependents[dependents.length - 1];
+  return last?.type === 'oblique' && last.phrase.head.type === 'word' && !hasClass(last.phrase, 'time');
 }
 
 /** "Mas mabuti kung …" advises what follows, where kung would otherwise start a condition. */
@@ -196,7 +209,7 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
     ...mapParses(
       opening.isHost && opening.dependents.length > 0
         ? [
-            ...matchLinker(chart, position),
+            ...addCost(matchLinker(chart, position), endsWithNoun(opening) ? 1.5 : 0),
             ...(hasModal
               ? addCost(
                   [

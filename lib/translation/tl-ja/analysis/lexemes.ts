@@ -8,7 +8,6 @@ import {
 import { MODALS } from '../grammar/modals';
 import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
 import { NUMBER_WORDS } from '../grammar/numerals';
-import { PRONOUNS } from '../grammar/pronouns';
 import { PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createUnknownEntry, deriveForms, listDerivationKeys, type FormFinder } from '../lexicon/derivation';
 import type {
@@ -212,12 +211,4 @@ export function buildLattice(
     collocations,
     entryIds: new Map(headwords.map(({ key, entry }) => [key, entry.id])),
   };
-}
-
-/** Whether the text lacks final punctuation, po and pronouns, as a heading or a form label does. */
-export function isHeading({ tokens }: Lattice): boolean {
-  return !tokens.some(
-    (token) =>
-      /^[.!?]/.test(token.key) || token.enclitics.includes('po') || PRONOUNS.get(token.key)?.pronoun.person,
-  );
 }

@@ -3,9 +3,20 @@ import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
 import { ATTRIBUTE_NOUNS } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
 import { chain, mapParses, type Chart, type Parse } from './chart';
-import { getHeadLexeme, getPronoun, getSemanticClass, hasClass, isActionNoun, isAnimate, isGerund, listModifiers } from './features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  getSemanticClass,
+  hasClass,
+  isActionNoun,
+  isAnimate,
+  isGerund,
+  listModifiers,
+} from './features';
 import { matchTable, matchComma, matchOptionalComma } from './matchers';
 import type { NounPhrase } from './tree';
+
+const OPEN_CONJUNCTION = 'や';
 
 export function isSelfContained(phrase: NounPhrase): boolean {
   return phrase.displacedSubject === undefined;
@@ -25,13 +36,33 @@ function sharesModifiers(first: NounPhrase, last: NounPhrase): boolean {
   return isAlike || (isRelational && last.modifiers.every(({ type }) => type === 'possessor'));
 }
 
-function createList(first: NounPhrase, rest: NounPhrase, conjunction: Notation): NounPhrase {
-  if (rest.head.type === 'list' && rest.head.conjunction === conjunction) {
+/** Whether the items are examples of a kind, which や joins, rather than a closed set or a choice. */
+function isOpenList(items: readonly NounPhrase[], conjunction: Notation): boolean {
+  if (!items.every(({ head }) => head.type === 'word' && head.lexeme.entry.pos !== 'name')) return false;
+  if (items.some((item) => listModifiers(item, 'quantity').some(({ quantity }) => quantity.digits !== '1')))
+    return false;
+  return (
+    conjunction === 'と' &&
+    (items.every(({ isPlural }) => isPlural) || items.every((item) => hasClass(item, 'illness', 'event')))
+  );
+}
+
+function createList(
+  first: NounPhrase,
+  rest: NounPhrase,
+  conjunction: Notation,
+  isWritten: boolean,
+): NounPhrase {
+  if (rest.head.type === 'list' && [conjunction, OPEN_CONJUNCTION].includes(rest.head.conjunction)) {
     return { ...rest, head: { ...rest.head, items: [first, ...rest.head.items] } };
   }
   const isShared = sharesModifiers(first, rest);
   const items = [first, isShared ? { ...rest, modifiers: [] } : rest];
-  return { head: { type: 'list', items, conjunction }, modifiers: isShared ? rest.modifiers : [] };
+  const isOpen = isWritten && isOpenList(items, conjunction);
+  return {
+    head: { type: 'list', items, conjunction: isOpen ? OPEN_CONJUNCTION : conjunction },
+    modifiers: isShared ? rest.modifiers : [],
+  };
 }
 
 function hasComplement(phrase: NounPhrase): boolean {
@@ -84,12 +115,13 @@ export function parseList(
   );
   return [
     ...chain(conjunctions, (next, { rule }) =>
-      mapParses(parseItem(next), (rest) => createList(first, rest, rule), getCost),
+      mapParses(parseItem(next), (rest) => createList(first, rest, rule, chart.isWritten), getCost),
     ),
     ...chain(matchComma(chart, position), (next) =>
       mapParses(
         parseItem(next),
-        (rest) => createList(first, rest, rest.head.type === 'list' ? rest.head.conjunction : '、'),
+        (rest) =>
+          createList(first, rest, rest.head.type === 'list' ? rest.head.conjunction : '、', chart.isWritten),
         (rest) =>
           getCost(rest) +
           (first.head.type === 'relative' ? Infinity : 0) +

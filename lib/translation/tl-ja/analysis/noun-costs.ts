@@ -197,6 +197,7 @@ function getAttributeCost(phrase: NounPhrase, attribute: NounPhrase): number {
   }
   // In "hepe nitong gusali", nito belongs to the noun after it.
   if (listModifiers(phrase, 'possessor').some((each) => getPronoun(each.phrase)?.attributive)) return 2;
+  if (phrase.head.type === 'amount' && hasClass(phrase, 'person') && !isAnimate(attribute)) return 2;
   const isPrice = attribute.head.type === 'amount' && hasClass(attribute, 'money');
   if (isPrice && hasClass(phrase, 'person', 'organization')) return 2;
   return phrase.head.type === 'grammatical' && !hasClass(phrase, 'time') ? 1.8 : 0.9;

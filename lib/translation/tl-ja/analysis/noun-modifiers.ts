@@ -1,14 +1,30 @@
 // The modifiers that follow a noun.
 import { GRAMMATICAL_NOUNS } from '../grammar/nouns';
 import { PEOPLE } from '../grammar/numbers';
-import { MULA, NOONG, ORIGIN, OUT_OF, SA } from '../grammar/prepositions';
+import { MULA, NOONG, ORIGIN, OUT_OF, SA, TOWARD } from '../grammar/prepositions';
 import { DEMONSTRATIVES } from '../grammar/pronouns';
 import { createTable, createWordSet } from '../grammar/table';
 import { chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
 import { parseAside } from './enclosures';
-import { createNounPhrase, getHeadLexeme, getSubject, getVerb, hasClass, isInfinitiveClause, listModifiers } from './features';
+import {
+  createNounPhrase,
+  getHeadLexeme,
+  getSubject,
+  getVerb,
+  hasClass,
+  isInfinitiveClause,
+  listModifiers,
+} from './features';
 import { isSelfContained } from './lists';
-import { getToken, matchTable, matchWords, matchOptionalWords, matchLinker, matchComma, matchOptionalComma } from './matchers';
+import {
+  getToken,
+  matchTable,
+  matchWords,
+  matchOptionalWords,
+  matchLinker,
+  matchComma,
+  matchOptionalComma,
+} from './matchers';
 import { parseModifiedHead } from './premodifiers';
 import type { Clause, Modifier, NounPhrase } from './tree';
 
@@ -27,6 +43,14 @@ export const parseLinkedModifier = memoize<Modifier>((chart, position) => [
     type: 'demonstrative',
     pronoun: rule,
   })),
+  ...mapParses(
+    filterParses(
+      chart.parseOblique(chart, position),
+      ({ preposition }) => preposition.prefersNoun === true || preposition === TOWARD,
+    ),
+    (oblique): Modifier => oblique,
+    -0.2,
+  ),
   // siyang only points back to the noun: ang puso na siyang nagbobomba.
   ...mapParses(
     chain(matchOptionalWords(chart, position, 'siyang'), (next) => chart.parseClause(chart, next)),

@@ -1,7 +1,22 @@
 // sa phrases and prepositional phrases.
 import { WHAT, type GrammaticalNoun } from '../grammar/nouns';
 import { TIMES, YEARS_OF_AGE, type Unit } from '../grammar/numbers';
-import { EVEN, EVERY, HANGGANG, INTERVAL, MULA, NOONG, PER_ITEM, PER_PERIOD, PER_UNIT, PREPOSITIONS, SA, TOWARD, TRANSITION, type Preposition } from '../grammar/prepositions';
+import {
+  EVEN,
+  EVERY,
+  HANGGANG,
+  INTERVAL,
+  MULA,
+  NOONG,
+  PER_ITEM,
+  PER_PERIOD,
+  PER_UNIT,
+  PREPOSITIONS,
+  SA,
+  TOWARD,
+  TRANSITION,
+  type Preposition,
+} from '../grammar/prepositions';
 import type { Case } from '../grammar/pronouns';
 import { parseCardinal } from './cardinals';
 import { addCost, chain, filterParses, mapParses, memoize, skip, type Chart, type Parse } from './chart';
@@ -198,7 +213,7 @@ export const parseOblique: (chart: Chart, position: number) => readonly Parse<Ob
     ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
       mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
         type: 'oblique',
-        preposition: rule,
+        preposition: chart.isWritten && rule.written ? { ...rule, adverbial: rule.written } : rule,
         phrase: interpretAmount(phrase, rule),
       })),
     ),

@@ -3,11 +3,31 @@ import { DESCRIPTIVE_NOUNS, DETERMINERS, type Determiner } from '../grammar/noun
 import { UNITS } from '../grammar/numbers';
 import { DEMONSTRATIVES, OBLIQUE_PRONOUNS, PRONOUNS, type PronounForm } from '../grammar/pronouns';
 import { createTable, createWordSet } from '../grammar/table';
-import { addCost, chain, filterParses, grow, mapParses, memoize, prune, skip, succeed, type Chart, type Parse } from './chart';
+import {
+  addCost,
+  chain,
+  filterParses,
+  grow,
+  mapParses,
+  memoize,
+  prune,
+  skip,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
 import { matchYear } from './dates';
 import { createNounPhrase, createPronounPhrase, getHeadLexeme, hasClass } from './features';
 import { parseHeadlessRelative } from './headless';
-import { getToken, createSpanParse, matchTable, matchWords, matchLinker, matchOptionalLinker, isStop } from './matchers';
+import {
+  getToken,
+  createSpanParse,
+  matchTable,
+  matchWords,
+  matchLinker,
+  matchOptionalLinker,
+  isStop,
+} from './matchers';
 import { getPhraseSignature, isNominal, parseHead } from './noun-heads';
 import { parseQuantity } from './quantities';
 import type { Clause, Head, Match, Modifier, NounPhrase } from './tree';
@@ -198,6 +218,12 @@ function getHeadCost(prefix: Prefix, head: Head): number {
   );
   // Before anything but a person, mahal is "expensive".
   if (isBeloved && !hasClass(createNounPhrase(head), 'person')) return Infinity;
+  // Before a thing, "sampung taong" counts years and not people.
+  const countsPeople =
+    lastModifier?.type === 'attribute' &&
+    lastModifier.phrase.head.type === 'amount' &&
+    hasClass(lastModifier.phrase, 'person');
+  if (countsPeople && !hasClass(createNounPhrase(head), 'person')) return 1;
   if (lastModifier?.type === 'compound') return isForeign(head) || head.type === 'amount' ? 0 : 1.5;
   if (prefix.isPlural && head.type === 'word' && head.lexeme.entry.semanticClass === 'language') return 1;
   if (lastModifier?.type === 'relative' && ['amount', 'list', 'clock'].includes(head.type)) return 1;

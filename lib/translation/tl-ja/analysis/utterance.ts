@@ -4,17 +4,29 @@ import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { PRONOUNS } from '../grammar/pronouns';
 import { createWordSet, type Notation } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
-import { addCost, chain, filterParses, grow, mapParses, memoize, ROUNDING_MARGIN, succeed, type Chart, type Parse } from './chart';
+import {
+  addCost,
+  chain,
+  filterParses,
+  grow,
+  mapParses,
+  memoize,
+  ROUNDING_MARGIN,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
 import { parseClause } from './clause';
 import { parseFramedClause } from './clause-frames';
 import { parseAttribution } from './comma-clauses';
 import { getPronoun, getSubject, isQuestionPhrase } from './features';
-import { isHeading, type Lattice } from './lexemes';
+import type { Lattice } from './lexemes';
 import { getToken, getSpans, createSpanParse, matchTable, matchLexemes, matchLinker } from './matchers';
 import { parseCase, parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
 import { isRootWithAgent } from './predicate-costs';
 import { parsePrenominalClause } from './prenominal-clause';
+import { isHeading, isWrittenStyle } from './register';
 import type { Chunk, Clause, Match, NounPhrase, Utterance } from './tree';
 
 /** Keeps the time to analyse a sentence proportional to its length. */
@@ -133,7 +145,11 @@ const parseChunk = memoize<Chunk>((chart, position) => {
     ...mapParses(
       parseAdjunct(chart, position),
       (dependent): Chunk => ({ type: 'adjunct', dependent }),
-      COSTS.adjunct - 1.5 * headingBonus,
+      // Alone, "ilang araw bago …" asks how long it takes.
+      (dependent) =>
+        COSTS.adjunct -
+        1.5 * headingBonus +
+        ('offset' in dependent && dependent.offset && isQuestionPhrase(dependent.offset) ? COSTS.gap : 0),
     ),
     ...mapParses(openers, (words): Chunk => ({ type: 'opener', words }), 0.3),
     ...mapParses(
@@ -269,6 +285,7 @@ export function createChart(lattice: Lattice): Chart {
     ...lattice,
     ...limits,
     isQuestion,
+    isWritten: isWrittenStyle(lattice),
     cache: [],
     parseClause,
     parsePrenominalClause,

@@ -1,4 +1,5 @@
 // Subordinate and coordinate clauses, with the endings that join them.
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import {
   getHeadLexeme,
   getPronoun,
@@ -15,9 +16,11 @@ import {
   EVEN_IF,
   IN_ORDER_TO,
   ON_DOING,
+  OR,
   RESULT,
   SERIES_FORMS,
   WHEN,
+  type ClauseEnding,
   type Conjunction,
 } from '../grammar/conjunctions';
 import { LISTENER } from '../grammar/pronouns';
@@ -30,6 +33,7 @@ import { translateQuantity } from './values';
 
 /** ために is for what one does, and ように for what becomes possible. */
 const POSSIBILITY = /(できる|られる|分かる|見える|くなる)$/;
+const FOR_EXAMPLE: ClauseEnding = { form: 'past', suffix: 'り 、' };
 const FROM_BEFORE: Conjunction = { ...BEFORE, suffix: '前=まえ から' };
 
 export function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction, context: Context): Phrase {
@@ -42,6 +46,10 @@ export function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction
   const endsSentence =
     clause.mood !== 'statement' && (clause.isNegated || !SERIES_FORMS.includes(ending.form));
   if (endsSentence) return join(endClause(clause, 'polite'), '。');
+  // In a condition, alternatives are examples: 転んだり、ぶつけた場合.
+  const listsExamples =
+    conjunction === OR && context.level !== 'main' && context.isFormal && context.isPunctual;
+  if (listsExamples && isJapaneseVerb(clause.predicate)) return applyEnding(clause, FOR_EXAMPLE);
   // "Even if tired" is the state 疲れていても.
   const isState = conjunction === EVEN_IF && clause.predicate.wordClass === 'past-verb';
   return applyEnding(

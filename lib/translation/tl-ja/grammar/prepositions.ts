@@ -8,6 +8,8 @@ export interface Preposition {
   adverbial?: Notation;
   /** What follows the object before a noun; without the final の, it is also the predicate. */
   attributive: Notation;
+  /** Replaces `adverbial` in a notice or a report. */
+  written?: Notation;
   /** Replaces `adverbial` after a time or a duration. */
   temporal?: Notation;
   /** Whether the object must be a time. */
@@ -111,7 +113,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     prefersNoun: true,
     predicate: 'に 関係している=かんけいしている',
   }),
-  dahil: withSa('の ため', 'に よる', { cases: ['sa', 'ng'], predicate: 'の ため' }),
+  dahil: withSa('の ため', 'に よる', { cases: ['sa', 'ng'], predicate: 'の ため', written: 'に より' }),
   'dulot|sanhi|bunga': withNg('に より', 'に よる', {
     prefersNoun: true,
     predicate: 'が 原因=げんいん',
@@ -135,7 +137,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   kundi: withSa('以外=いがい', '以外=いがい の', { cases: ['ang', 'bare'], cost: 2 }),
   'sa may': withSa('の 近く=ちかく で', 'の 近く=ちかく の', { cases: ['bare'], cost: 1 }),
   'bukod|dagdag|bilang karagdagan': withSa('の ほか に', '以外=いがい の'),
-  'kumpara|kung ikukumpara|kung ihahambing|kompara': withSa('に 比べて=くらべて', 'に 比べた=くらべた'),
+  'kumpara|kung ikukumpara|kung ihahambing|kompara': withSa('と 比べて=くらべて', 'と 比べた=くらべた'),
   'tungo|patungo|papunta|patungong|papuntang|pabalik': TOWARD,
   'sa halip|imbes|imbis': withNg('の 代わり=かわり に', 'の 代わり=かわり の', { cases: ['ng', 'sa'] }),
   'sa pamamagitan': BY_MEANS_OF,
@@ -147,6 +149,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   'sa ngalan': withNg('を 代表して=だいひょうして', 'を 代表する=だいひょうする'),
   'pagkatapos|matapos|pagkaraan|makalipas|pagkalipas|makaraan': withNg('の 後=あと で', 'の 後=あと の', {
     cases: ['ng', 'ang', 'bare'],
+    written: 'の 後=あと に',
     temporal: '後=ご に',
     afterOffset: '後=ご',
   }),
