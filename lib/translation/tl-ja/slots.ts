@@ -3,27 +3,29 @@ import type { PhraseTranslation, SlotType } from '@/lib/translation/patterns';
 
 import { filterParses, mapParses, skip, succeed, type Chart, type Parse } from './analysis/chart';
 import { parseClause } from './analysis/clause';
-import { getPronoun, getSubject, hasClass, hasQuestionWord, isGerund, isQuestionPhrase } from './analysis/features';
+import {
+  getPronoun,
+  getSubject,
+  hasClass,
+  hasQuestionWord,
+  isGerund,
+  isQuestionPhrase,
+} from './analysis/features';
 import { matchOptionalLinker } from './analysis/matchers';
 import { parsePersonalName } from './analysis/names';
 import { parseNounPhrase } from './analysis/noun-phrase';
 import { parseQuantity } from './analysis/quantities';
-import type { Head, NounPhrase } from './analysis/tree';
+import type { NounPhrase } from './analysis/tree';
 import type { Context } from './generation/context';
 import { endClause } from './generation/endings';
 import { translateNounPhrase } from './generation/noun-phrase';
-import { createLiteral, EMPTY_PHRASE, join, translateLexeme, type Phrase } from './generation/phrase';
+import { spellName } from './generation/nouns';
+import { EMPTY_PHRASE, type Phrase } from './generation/phrase';
 import { translateQuantity } from './generation/values';
 import { KINSHIP_TERMS, TITLES } from './grammar/nouns';
 
 /** Translation waits until the cheapest parse is known. */
 type PendingTranslation = () => Phrase;
-
-/** The pattern supplies the honorific. */
-function spellName({ text, parts }: Head & { type: 'name' }): Phrase {
-  if (!parts) return createLiteral(text);
-  return join(...parts.flatMap((part, index) => [index > 0 ? '・' : '', translateLexeme(part)]));
-}
 
 /** A sa phrase, a verb or a second noun with modifiers may belong to the pattern's verb rather than to the slot. */
 function isPlainNoun(phrase: NounPhrase): boolean {

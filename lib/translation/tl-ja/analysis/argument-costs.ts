@@ -1,4 +1,5 @@
 // What it costs to attach an ang, ng or bare phrase to the predicate before it.
+import { RELATIONAL_NOUNS } from '../grammar/function-words';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import {
   getAspect,
@@ -138,6 +139,8 @@ function lacksObject(clause: Clause): boolean {
 function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
   const { dependents } = clause;
   const last = dependents[dependents.length - 1];
+  // The dictionary also lists some of these phrases as adverbs: sa labas.
+  if (last?.type === 'manner' && RELATIONAL_NOUNS.has(last.lexeme.span.key.replace(/^sa /, ''))) return 1.5;
   const isAdjacent = last?.type === 'oblique' || (last?.type === 'argument' && !last.isTopic);
   if (!isAdjacent || getPronoun(last.phrase)) return 0;
   if (last.type === 'argument' && last.case === 'bare') return 1.2;

@@ -96,7 +96,7 @@ function getObliqueCost(clause: Clause, oblique: Oblique): number {
   );
 }
 
-function endsWithNoun({ dependents }: Clause): boolean {
+function endsWithObject({ dependents }: Clause): boolean {
   const last = dependents[dependents.length - 1];
   return (
     last?.type === 'argument' && last.case === 'ng' && !last.isExperiencer && last.phrase.head.type === 'word'
@@ -145,7 +145,7 @@ function getComplementCost(clause: Clause, complement: Clause): number {
     // With a subject of its own, the verb starts a nang clause: kadarating ko nang tumawag ka.
     if (!isGoverning && hasPersonalPronoun(clause) && getPronoun(getSubject(complement))?.person) return 2;
     // After a noun, an infinitive that the verb does not call for describes that noun.
-    if (!isGoverning && verb?.entry.voice === 'actor' && endsWithNoun(clause)) return 1.3;
+    if (!isGoverning && verb?.entry.voice === 'actor' && endsWithObject(clause)) return 1.3;
     return isGoverning ? 0.2 : predicate.type === 'verb' || predicate.type === 'adjective' ? 0.7 : 2;
   }
   // A document states a whole clause: nakasaad sa kontrata na ….

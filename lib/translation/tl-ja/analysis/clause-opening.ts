@@ -91,7 +91,7 @@ function parseMannerAdjective(chart: Chart, position: number, hasModal: boolean)
 }
 
 /** Whether a linker here more likely starts a relative clause: para sa mga dayuhang nakatira dito. */
-function endsWithNoun({ dependents }: Opening): boolean {
+function endsWithOblique({ dependents }: Opening): boolean {
   const last = dependents[dependents.length - 1];
   return last?.type === 'oblique' && last.phrase.head.type === 'word' && !hasClass(last.phrase, 'time');
 }
@@ -209,7 +209,7 @@ function extendOpening(chart: Chart, position: number, opening: Opening): Parse<
     ...mapParses(
       opening.isHost && opening.dependents.length > 0
         ? [
-            ...addCost(matchLinker(chart, position), endsWithNoun(opening) ? 1.5 : 0),
+            ...addCost(matchLinker(chart, position), endsWithOblique(opening) ? 1.5 : 0),
             ...(hasModal
               ? addCost(
                   [

@@ -27,6 +27,16 @@ const RULES: readonly HomographRule[] = [
       rival.entry.pos === 'noun' &&
       rival.entry.frequencyBand + RARE_BAND_DISTANCE <= entry.frequencyBand,
   },
+  // Without a linker, a word for a kind of person is the noun: dayuhan ako is "a foreigner", not "foreign".
+  {
+    cost: 0.8,
+    isUnlikely: ({ span, entry }, rival) =>
+      rival.span === span &&
+      entry.pos === 'adjective' &&
+      rival.entry.semanticClass === 'person' &&
+      rival.entry.senses[0].ja === `${entry.senses[0].ja}人` &&
+      span.end % 2 === 0,
+  },
   // Inside a sentence, a capital selects the name: sa Hapon is "in Japan", not "in the afternoon".
   {
     cost: 1.3,

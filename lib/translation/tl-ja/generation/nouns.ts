@@ -103,15 +103,15 @@ export function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
 }
 
 /** さん marks a name in Latin letters as a person's, and follows any name when the speaker says po. */
-export function translateName(
-  { text, parts, isPersonal, title }: Head & { type: 'name' },
-  context: Context,
-): Phrase {
-  const name = parts
-    ? join(...parts.flatMap((part, index) => [index > 0 ? '・' : '', translateLexeme(part)]))
-    : createLiteral(text);
+export function spellName({ text, parts }: Head & { type: 'name' }): Phrase {
+  if (!parts) return createLiteral(text);
+  return join(...parts.flatMap((part, index) => [index > 0 ? '・' : '', translateLexeme(part)]));
+}
+
+export function translateName(head: Head & { type: 'name' }, context: Context): Phrase {
+  const { parts, isPersonal, title } = head;
   const needsHonorific = isPersonal && (context.isRespectful || (!parts && !context.isFormal));
-  return join(name, title ?? (needsHonorific ? 'さん' : ''));
+  return join(spellName(head), title ?? (needsHonorific ? 'さん' : ''));
 }
 
 export function isTimeOfDay(phrase: NounPhrase): boolean {
