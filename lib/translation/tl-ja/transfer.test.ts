@@ -4,6 +4,20 @@ const translateSentence = createSampleTranslator();
 
 const CASES: Record<string, [name: string, tagalog: string, japanese: string][]> = {
   roles: [
+    ['an instrument', 'Hiniwa ko ng kutsilyo ang mangga.', '私はマンゴーをナイフで切りました。'],
+    [
+      "the speaker's body as somebody else's object",
+      'Hinawakan niya ang ulo ko.',
+      '彼は私の頭を触りました。',
+    ],
+    [
+      "a patient who is the modal's experiencer",
+      'Kailangan kong operahan.',
+      '手術を受けなければなりません。',
+    ],
+    ['the other member of kami', 'Nagkita kami ng nanay ko.', '私は母と会いました。'],
+    ['a request to give', 'Bigyan mo ako ng tubig.', '水をください。'],
+    ['the path of a movement', 'Tumakbo siya palabas ng bahay.', '彼は走って家を出ました。'],
     [
       'a theft, from the side of its victim',
       'Ninakawan ako ng guro ng libro.',
@@ -37,6 +51,15 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a person as a destination', 'Pumunta ang bata sa akin.', '子供は私のところに来ました。'],
   ],
   'negation and quantifiers': [
+    ['a prevention', 'Huwag mong hayaang mabasag ang baso.', 'コップが割れないようにしてください。'],
+    [
+      'a denied all in the object',
+      'Hindi ko kinain ang lahat ng mangga.',
+      '私はマンゴーをすべては食べませんでした。',
+    ],
+    ['a denied intention', 'Wala akong balak umuwi.', '帰るつもりはありません。'],
+    ['rarely', 'Bihira siyang kumakain ng mangga.', '彼はめったにマンゴーを食べません。'],
+    ['the duration of a ban', 'Huwag kang tumakbo sa loob ng dalawang araw.', '2日間走らないでください。'],
     ['a denied state before an infinitive', 'Hindi ako takot tumakbo.', '私は走るのが怖くないです。'],
     ['an exception', 'Wala akong kinain kundi tinapay.', '私はパンしか食べませんでした。'],
     ['none of a group', 'Wala sa kanila ang umuwi.', '彼らは誰も帰りませんでした。'],
@@ -74,6 +97,10 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['an excessive number', 'Masyadong maraming aso.', '犬が多すぎます。'],
   ],
   'linked clauses': [
+    ['an action that accompanies a movement', 'Umuwi siyang umiiyak.', '彼は泣きながら帰りました。'],
+    ['a subject that two adjectives share', 'Mura at masarap ang tinapay.', 'パンは安くて、おいしいです。'],
+    ['a reason with another subject', 'Tumakbo siya kaya umiyak ako.', '彼が走ったので、私は泣きました。'],
+    ['the length of a stay', 'Tatlong araw na siya sa palengke.', '彼は3日間市場にいます。'],
     ['an errand', 'Pumunta siya sa palengke para bumili ng gamot.', '彼は市場に薬を買いに行きました。'],
     ['an outcome', 'Tumakbo ako para matulog ang aso.', '犬が寝るように私は走りました。'],
     ['the purpose of a noun', 'Wala akong pera para bumili ng gamot.', '薬を買うお金がありません。'],
@@ -85,6 +112,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['the reason for a past event', 'Umuwi ako dahil mainit.', '暑かったので、私は帰りました。'],
   ],
   'wishes and counterfactuals': [
+    ['a hope with huwag', 'Huwag sana siyang umiyak.', '彼が泣かないといいですね。'],
     ['a hope about somebody else', 'Sana umuwi ang bata.', '子供が帰るといいですね。'],
     [
       'what the speaker would have done',
@@ -103,6 +131,8 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ],
   ],
   'sentence endings': [
+    ["a question about the speaker's next step", 'Saan ako magbabayad?', 'どこに払えばいいですか。'],
+    ['an invitation with bakit hindi', 'Bakit hindi tayo umuwi?', '帰りませんか。'],
     ['a question about a reason', 'Bakit ka umuwi?', 'どうして帰ったのですか。'],
     ['a suggestion', 'Bakit hindi mo kainin?', '食べたらどうですか。'],
     ['a question about what to do together', 'Saan tayo kakain?', 'どこで食べましょうか。'],
@@ -112,6 +142,12 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['an order for a drink', 'Isang baso ng tubig po.', '水を1杯お願いします。'],
   ],
   'topics and focus': [
+    [
+      'an object that ay makes the topic',
+      'Ang tinapay ay dapat kainin bukas.',
+      'パンは明日食べなければなりません。',
+    ],
+    ['lang on a recent time', 'Kahapon ko lang binili.', '私は昨日買ったばかりです。'],
     ['a day as the topic', 'Mainit kahapon.', '昨日は暑かったです。'],
     ['rin on the object of a request', 'Bumili ka rin ng gamot.', '薬も買ってください。'],
     ['lang on a number', 'Dalawang beses lang ako pumunta.', '私は2回だけ行きました。'],

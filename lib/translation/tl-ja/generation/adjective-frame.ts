@@ -23,6 +23,7 @@ import {
 } from '../grammar/adjectives';
 import { KAYSA } from '../grammar/prepositions';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
+import type { Notation } from '../grammar/table';
 import type { LexiconSense } from '../lexicon/store';
 import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
@@ -89,6 +90,59 @@ function readAsAgeGap(oblique: Oblique): Oblique {
   };
 }
 
+/** Returns the particle of the adjective's sa phrase, or null when the noun of that phrase decides. */
+function getSaParticle(clause: Clause, adjective: Lexeme, sense: LexiconSense): Notation | null {
+  const listed = sense.particle ?? ADJECTIVE_PARTICLES.get(sense.ja);
+  if (listed) return listed;
+  if (adjective.steps.includes('superlative')) return 'の 中=なか で';
+  const isLocated = POSTURES.has(sense.ja) || /[がに](いる|ある)$/.test(sense.ja);
+  const isVerbal = isJapaneseVerb(sense) || sense.wordClass === 'past-verb';
+  const hasPlace = listDependents(clause, 'oblique').some(({ phrase }) => hasClass(phrase, 'place'));
+  return isLocated || (isVerbal && !hasPlace) ? 'に' : null;
+}
+
+function getNgParticle({ head }: NounPhrase, sense: LexiconSense): Notation {
+  if (head.type === 'amount') return '';
+  if (sense.particle) return sense.particle;
+  if (/^(足りない|必要)/.test(sense.ja)) return 'が';
+  return sense.wordClass === 'past-verb' ? 'を' : 'で';
+}
+
+/** Assigns the ang and ng phrases. `hasOwnNoun` says whether the adjective includes its ang noun: malabo ang mata. */
+function assignArguments(
+  clause: Clause,
+  adjective: Lexeme,
+  sense: LexiconSense,
+  hasOwnNoun: boolean,
+  context: Context,
+): { holder?: NounPhrase; complements: Constituent[] } {
+  const angPhrase = getSubject(clause);
+  const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
+  const agent = sense.particle === 'と' ? undefined : ngPhrases.find((phrase) => getPronoun(phrase)?.person);
+  const owner = hasOwnNoun && !angPhrase ? ngPhrases.find(isAnimate) : undefined;
+  // An intensive adjective marks its subject with ng: napakaganda ng bahay.
+  const isExclamation = adjective.steps.includes('intensive') && !angPhrase && !context.antecedent;
+  const ngSubject = agent ?? owner ?? (isExclamation ? ngPhrases[0] : undefined);
+  const patients =
+    agent && angPhrase ? [{ phrase: angPhrase, particle: sense.ja === '似ている' ? 'に' : 'が' }] : [];
+  const others = ngPhrases
+    .filter((phrase) => phrase !== ngSubject)
+    .map((phrase) => ({ phrase, particle: getNgParticle(phrase, sense) }));
+  return { holder: ngSubject ?? angPhrase, complements: [...patients, ...others] };
+}
+
+/** Whether the collocated ang noun is definite, by its modifiers or by ay, and so the topic: 川の水は冷たい. */
+function isDefiniteNoun({ phrase, particle }: Constituent, originalClause: Clause): boolean {
+  const isFronted = listArguments(originalClause, 'ang')[0]?.isTopic === true;
+  return particle === 'が' && (isFronted || phrase.modifiers.length > 0);
+}
+
+/** Whether the clause describes a time, so that its subject takes が: 今年は野菜が高い. */
+function describesTime(clause: Clause, subject: NounPhrase | undefined): boolean {
+  const isGeneric = subject?.head.type === 'word' && subject.modifiers.length === 0 && !isAnimate(subject);
+  return isGeneric && listDependents(clause, 'oblique').some(isNamedTime);
+}
+
 export function createAdjectiveFrame(
   originalClause: Clause,
   originalAdjective: Lexeme,
@@ -97,88 +151,39 @@ export function createAdjectiveFrame(
   const { clause, constituent, usesSubject } = applyCollocation(originalClause, originalAdjective, context);
   const adjective = clause.predicate.type === 'adjective' ? clause.predicate.lexeme : originalAdjective;
   const sense = selectAdjectiveSense(clause, adjective.entry.senses[0], context);
-  const word = translateInStyle(adjective, sense, context.isFormal);
-  const hasChanged = isChange(clause, sense);
-  const ngPhrases = listArguments(clause, 'ng').map(({ phrase }) => phrase);
-  // An intensive adjective marks its subject with ng: napakaganda ng bahay.
-  const agent = sense.particle === 'と' ? undefined : ngPhrases.find((phrase) => getPronoun(phrase)?.person);
-  // The collocated noun's owner may follow it as a phrase of its own: malabo ang mata ng lolo ko.
-  const owner =
-    (usesSubject || adjective.entry.tl.includes(' ang ')) && !getSubject(clause)
-      ? ngPhrases.find(isAnimate)
-      : undefined;
-  const ngSubject =
-    agent ??
-    owner ??
-    (getSubject(clause) || context.antecedent || !adjective.steps.includes('intensive')
-      ? undefined
-      : ngPhrases[0]);
-  const patients = agent
-    ? listArguments(clause, 'ang').map(({ phrase }) => ({
-        phrase,
-        particle: sense.ja === '似ている' ? 'に' : 'が',
-      }))
-    : [];
-  const { subject, part } = splitBodyPart(ngSubject ?? getSubject(clause));
-  const complements = ngPhrases
-    .filter((phrase) => phrase !== ngSubject)
-    .map((phrase) => ({
-      phrase,
-      particle:
-        phrase.head.type === 'amount'
-          ? ''
-          : (sense.particle ??
-            (/^(足りない|必要)/.test(sense.ja) ? 'が' : sense.wordClass === 'past-verb' ? 'を' : 'で')),
-    }));
-  const isVerbal = isJapaneseVerb(sense) || sense.wordClass === 'past-verb';
-  const particle =
-    sense.particle ??
-    (adjective.steps.includes('superlative') && !ADJECTIVE_PARTICLES.has(sense.ja)
-      ? 'の 中=なか で'
-      : undefined) ??
-    ADJECTIVE_PARTICLES.get(sense.ja) ??
-    (POSTURES.has(sense.ja) ||
-    /[がに](いる|ある)$/.test(sense.ja) ||
-    (isVerbal && !listDependents(clause, 'oblique').some(({ phrase }) => hasClass(phrase, 'place')))
-      ? 'に'
-      : null);
-  const isExperienced = usesSubject || part !== undefined || sense.ja.includes('が');
+  const hasOwnNoun = usesSubject || adjective.entry.tl.includes(' ang ');
+  const { holder, complements } = assignArguments(clause, adjective, sense, hasOwnNoun, context);
+  const { subject, part } = splitBodyPart(holder);
   const isMain = context.level === 'main';
-  const isFronted = listArguments(originalClause, 'ang')[0]?.isTopic === true;
-  // A collocated noun that its modifiers make definite is the topic: 川の水は冷たい.
-  const isDefinite =
+  const isNounTopic =
     isMain &&
     !subject &&
-    constituent?.particle === 'が' &&
     usesSubject &&
-    (isFronted || constituent.phrase.modifiers.length > 0);
-  const isSeasonal =
-    subject?.head.type === 'word' &&
-    subject.modifiers.length === 0 &&
-    !isAnimate(subject) &&
-    listDependents(clause, 'oblique').some(isNamedTime);
+    constituent !== undefined &&
+    isDefiniteNoun(constituent, originalClause);
   const isProhibition =
     isMain && listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
+  // 本当に already intensifies.
+  const isEmphasized = clause.enclitics.includes('talaga') && adjective.steps.includes('intensive');
+  const word = translateInStyle(adjective, sense, context.isFormal);
+  const hasChanged = isChange(clause, sense);
+  const particle = getSaParticle(clause, adjective, sense);
   return {
-    subject: isDefinite ? constituent.phrase : subject,
-    isPresentational: isSeasonal,
+    subject: isNounTopic ? constituent.phrase : subject,
+    isPresentational: describesTime(clause, subject),
     mood: isProhibition && isAnimate(subject) ? 'request' : 'statement',
-    omitsSubject: isExperienced,
+    omitsSubject: usesSubject || part !== undefined || sense.ja.includes('が'),
     complements: [
-      ...patients,
       ...complements,
       ...(part ? [part] : []),
-      ...(constituent && !isDefinite ? [constituent] : []),
+      ...(constituent && !isNounTopic ? [constituent] : []),
     ],
     obliques: listDependents(clause, 'oblique').map((oblique) =>
       /^年[上下]/.test(sense.ja) || sense.ja === '年を取った' ? readAsAgeGap(oblique) : oblique,
     ),
     preverbal: join(
       completeAdjective(clause, sense.ja, { ...context, topic: getPronoun(subject) ?? context.topic }),
-      // 本当に already intensifies.
-      clause.enclitics.includes('talaga') && adjective.steps.includes('intensive')
-        ? ''
-        : translateDegree(adjective, context),
+      isEmphasized ? '' : translateDegree(adjective, context),
     ),
     predicate: hasChanged
       ? makeInflectable(join(inflect(word, 'adverbial'), 'なる'), 'godan')

@@ -2,7 +2,7 @@
 import { getPronoun, isAnimate, listDependents, listModifiers } from '../analysis/features';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { PREPOSITIONS } from '../grammar/prepositions';
-import { isAdditive } from './adverbs';
+import { isAdditive } from './aspectual-adverbs';
 import type { Context, Frame } from './context';
 import { isArticle } from './nouns';
 

@@ -104,14 +104,17 @@ export const readAsSuggestion: Rewrite = (clause) => {
   const [negator] = listDependents(clause, 'negator');
   if (!verb || !why || !negator || listDependents(clause, 'modal').length > 0) return undefined;
   const isDeliberate =
-    getAspect(verb) === 'infinitive' && !isPotentive(verb.entry) && !verb.steps.includes('ability');
+    ['infinitive', 'unmarked'].includes(getAspect(verb)) &&
+    !isPotentive(verb.entry) &&
+    !verb.steps.includes('ability');
   const actor = listArguments(clause, verb.entry.voice === 'actor' ? 'ang' : 'ng')
     .map(({ phrase }) => getPronoun(phrase))
     .find((pronoun) => pronoun?.person === 2 || pronoun?.isInclusive);
   if (!isDeliberate || !actor) return undefined;
   // With tayo it is an invitation, which is a negative question in Japanese: 休みませんか.
   if (actor.isInclusive) return replaceVerb(removeDependents(clause, why), { ...verb, steps: ['future'] });
-  if (verb.entry.affixClass === 'ma') return undefined;
+  // An -um- verb may be completed, and a ma- verb is not done at will.
+  if (verb.entry.affixClass === 'ma' || verb.entry.affixClass === 'um') return undefined;
   const suggestion: Dependent = { type: 'modal', modal: { rule: SUGGESTION, span: why.adverb.span } };
   return removeDependents(replaceDependent(clause, why, suggestion), negator);
 };
