@@ -76,7 +76,8 @@ export function isCausation({ clause, verb }: VerbUse): boolean {
 }
 
 /** "Pinapupunta ka ng guro" passes on what the teacher asks, and has not happened yet. */
-export function isSummons({ verb, roles }: VerbUse): boolean {
+export function isSummons({ clause, verb, roles }: VerbUse): boolean {
+  if (isNegated(clause)) return false;
   const person = getPronoun(roles.undergoer)?.person;
   return getAspect(verb) === 'ongoing' && roles.actor !== undefined && (person === 1 || person === 2);
 }

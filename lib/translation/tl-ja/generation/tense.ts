@@ -22,7 +22,6 @@ import {
   POSTURE_ROOTS,
   RESULT_VERBS,
   ROUTINE_VERBS,
-  SKILL_VERBS,
 } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import type { Context, Mood } from './context';
@@ -225,12 +224,7 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
   const saysEver = listDependents(clause, 'adverb').some(
     ({ adverb }) => adverb.rule === EVER || (adverb.rule.isPast && clause.enclitics.includes('na')),
   );
-  const isNeverYet =
-    getAspect(verb) === 'ongoing' && isNegated(clause) && !SKILL_VERBS.has(verb.entry.senses[0].ja);
-  if (
-    (tense.time === 'past' && saysEver) ||
-    ((tense.time === 'past' || isNeverYet) && isAttainment && isOpenEnded)
-  )
+  if (tense.time === 'past' && (saysEver || (isAttainment && isOpenEnded)))
     return { ...tense, isExperience: true };
   // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".
   const isPending =
