@@ -5,7 +5,7 @@ import { CameraCapture } from '@/components/scan/camera-capture';
 import { RecognizingView } from '@/components/scan/recognizing-view';
 import { ScanProblemView } from '@/components/scan/scan-problem-view';
 import { ScanResult } from '@/components/scan/scan-result';
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useScan } from '@/hooks/use-scan';
@@ -20,14 +20,7 @@ export default function ScanRoute(): ReactElement {
     <Screen>
       <ScreenHeader title={t('translate.scan')} leading="close">
         {state.status === 'ready' && (
-          <Button
-            isCompact
-            variant="neutral"
-            icon="image-outline"
-            label={t('scan.pickPhoto')}
-            onPress={pickPhoto}
-            className="shrink"
-          />
+          <IconButton icon="image-outline" label={t('scan.pickPhoto')} onPress={pickPhoto} />
         )}
       </ScreenHeader>
       {state.status === 'camera' && <CameraCapture onCapture={scanPhoto} onPickPhoto={pickPhoto} />}

@@ -1,5 +1,8 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 export interface ToastContent {
   kind: 'success' | 'error' | 'info';
@@ -19,4 +22,18 @@ export function showToast(content: ToastContent): void {
     visibilityTime: isConfirmation ? CONFIRMATION_DURATION_MS : EXTENDED_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+/** The height of the controls on the focused screen that a toast must not cover. */
+export const useToastOffset = create(() => 0);
+
+/** Raises toasts by `height` while the calling screen is focused. */
+export function useToastClearance(height: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      // The next screen may gain focus before this one loses it, so each changes only its own share.
+      useToastOffset.setState((offset) => offset + height);
+      return () => useToastOffset.setState((offset) => offset - height);
+    }, [height]),
+  );
 }

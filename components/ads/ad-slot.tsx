@@ -8,9 +8,13 @@ import { Tag } from '@/components/ui/tag';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { openLink } from '@/hooks/navigation';
+import { useToastClearance } from '@/hooks/toast';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-settings';
+
+/** At the default font scale. */
+export const AD_STRIP_HEIGHT = 68;
 
 function BannerStrip(): ReactElement | null {
   const { t } = useTranslation();
@@ -19,17 +23,19 @@ function BannerStrip(): ReactElement | null {
   const currentPath = usePathname();
   const [banner] = useState(() => ads.getNextBanner(currentPath));
   const isKeyboardVisible = useKeyboardHeight() > 0;
-  if (!banner || isKeyboardVisible) return null;
+  const isVisible = banner !== null && !isKeyboardVisible;
+  useToastClearance(isVisible ? AD_STRIP_HEIGHT : 0);
+  if (!isVisible) return null;
   return (
     <View
       role="complementary"
       aria-label={t('purchase.advertisement')}
-      className="items-center border-t border-border bg-inset px-5 py-2"
+      className="border-t border-border px-5 py-2"
     >
       <Touchable
         role="link"
         onPress={() => openLink(banner.path)}
-        className="min-h-[50px] w-full max-w-[400px] flex-row items-center gap-2.5 rounded-chip border border-border bg-surface px-2 py-1"
+        className="min-h-[50px] flex-row items-center gap-2.5 rounded-chip border border-border bg-surface px-2 py-1"
       >
         <IconSquare icon={banner.icon} tone={banner.tone} size={34} />
         <View className="flex-1">

@@ -17,11 +17,13 @@ import { EntryRow } from './entry-row';
 import { WordOfDayCard } from './word-of-day-card';
 
 const RECENT_ITEM_COUNT = 20;
+/** From this many recent items, the list fills the screen and the suggestions go. */
+const FULL_LIST_ITEM_COUNT = 4;
 
 /** Each shows a kind of input that search understands. */
 const SUGGESTED_QUERIES: Record<Direction, string[]> = {
-  'tl-ja': ['salamat', 'kumakain', 'suweldo', 'ospital'],
-  'ja-tl': ['いえ', 'byouin', '食べました', '在留カード'],
+  'tl-ja': ['salamat', 'kumakain', 'suweldo', 'ospital', 'nagtatrabaho'],
+  'ja-tl': ['いえ', 'byouin', '食べました', '在留カード', 'arigatou'],
 };
 
 export interface DictionaryHomeProps {
@@ -36,7 +38,7 @@ function SearchSuggestions({
 }: Omit<DictionaryHomeProps, 'showsWordOfDay'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
+    <View className="gap-2 pt-2">
       <GroupLabel label={t('dictionary.trySearching')} />
       <Card className="gap-3">
         <Typography color="secondary">{t(`dictionary.searchTip-${direction}`)}</Typography>
@@ -46,7 +48,7 @@ function SearchSuggestions({
           ))}
         </View>
       </Card>
-    </>
+    </View>
   );
 }
 
@@ -61,6 +63,7 @@ export const DictionaryHome = memo(function DictionaryHome({
     listHistory(database, RECENT_ITEM_COUNT),
   );
   const openHistory = (): void => router.navigate({ pathname: '/my-words', params: { segment: 'history' } });
+  const showsSuggestions = !isPending && recentItems.length < FULL_LIST_ITEM_COUNT;
   const header = (
     <View className="gap-2">
       {showsWordOfDay && <WordOfDayCard />}
@@ -75,15 +78,13 @@ export const DictionaryHome = memo(function DictionaryHome({
           />
         </GroupLabel>
       )}
-      {recentItems.length === 0 && !isPending && (
-        <SearchSuggestions direction={direction} onSearch={onSearch} />
-      )}
     </View>
   );
   return (
     <CardList
       items={recentItems}
       header={header}
+      footer={showsSuggestions ? <SearchSuggestions direction={direction} onSearch={onSearch} /> : null}
       getKey={(item) => item.entryId}
       renderRow={(item) => <EntryRow entry={item.entry} japaneseWord={item.japaneseWord} />}
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ChoiceChip } from '@/components/ui/choice-chip';
 import { GroupLabel } from '@/components/ui/group-label';
@@ -50,32 +51,44 @@ export function NoMatchView(results: SearchResults): ReactElement {
   const characters = [...query];
   const quotedQuery =
     characters.length > MAX_QUOTED_LENGTH ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…` : query;
-  const hasReverseMatches = reverseMatches.length > 0;
   const word = characters.slice(0, MAX_WORD_LENGTH).join('');
   const addWord = (): void =>
     router.push({ pathname: '/word/new', params: isJapanese ? { ja: word } : { tl: word } });
+  const actions: ButtonProps[] = [
+    { label: t('dictionary.addThisWord'), icon: 'add', onPress: addWord },
+    {
+      label: t('dictionary.translateAsSentence'),
+      icon: 'language',
+      onPress: () =>
+        openTranslate({ text: query, direction: isJapanese ? 'ja-tl' : 'tl-ja', origin: 'typed' }),
+    },
+  ];
 
   return (
     <ScreenScrollView>
-      {hasReverseMatches && <ReverseMatches {...results} />}
-      <StateView
-        isCompact
-        icon="search"
-        tone="blue"
-        title={t('dictionary.noMatch')}
-        message={t(hasReverseMatches ? `dictionary.noMatch-${direction}` : 'dictionary.noMatchMessage', {
-          query: quotedQuery,
-        })}
-        actions={[
-          { label: t('dictionary.addThisWord'), icon: 'add', onPress: addWord },
-          {
-            label: t('dictionary.translateAsSentence'),
-            icon: 'language',
-            onPress: () =>
-              openTranslate({ text: query, direction: isJapanese ? 'ja-tl' : 'tl-ja', origin: 'typed' }),
-          },
-        ]}
-      />
+      {reverseMatches.length > 0 ? (
+        <>
+          <ReverseMatches {...results} />
+          <GroupLabel label={t('dictionary.noMatch')} />
+          <Typography color="muted" className="-mt-1 px-1">
+            {t(`dictionary.noMatch-${direction}`, { query: quotedQuery })}
+          </Typography>
+          <View className="gap-2">
+            {actions.map((action) => (
+              <Button key={action.label} variant="neutral" {...action} />
+            ))}
+          </View>
+        </>
+      ) : (
+        <StateView
+          isCompact
+          icon="search"
+          tone="blue"
+          title={t('dictionary.noMatch')}
+          message={t('dictionary.noMatchMessage', { query: quotedQuery })}
+          actions={actions}
+        />
+      )}
       {matches.length > 0 && (
         <View className="flex-row flex-wrap items-center justify-center gap-2">
           <Typography variant="small" color="muted">

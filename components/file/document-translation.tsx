@@ -68,7 +68,7 @@ export function DocumentTranslation({ file, texts, onPickAnother }: DocumentTran
         progress={showsProgress ? results.length / paragraphs.length : undefined}
       >
         {isRunning ? (
-          <Button isCompact variant="neutral" label={t('common.cancel')} onPress={cancelTranslation} />
+          <IconButton variant="raised" icon="close" label={t('common.cancel')} onPress={cancelTranslation} />
         ) : (
           <IconButton
             variant="raised"

@@ -76,7 +76,7 @@ interface ColumnHeadingsProps {
 export function ColumnHeadings({ direction, engine }: ColumnHeadingsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-[42px] flex-row flex-wrap items-center bg-inset py-2">
+    <View className="min-h-[42px] flex-row flex-wrap content-center items-center bg-inset py-2">
       <Typography variant="label" color="muted" className="min-w-[50%] px-3.5">
         {t(`common.${getSourceLanguage(direction)}`)}
       </Typography>

@@ -18,7 +18,7 @@ import { breakJapaneseLines, findFittingFontSize, LINE_HEIGHT_RATIO } from '@/li
 
 /** Text that does not fit at this size scrolls. */
 const MIN_FONT_SIZE = 24;
-const FONT_SIZES = [56, 52, 48, 44, 40, 36, 32, 28];
+const FONT_SIZES = [80, 72, 64, 56, 52, 48, 44, 40, 36, 32, 28];
 const GUTTER = 24;
 /** The gaps, the rule and the approximate notice. */
 const RESERVED_HEIGHT = 96;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { EntryRow } from '@/components/dictionary/entry-row';
 import { CardList } from '@/components/ui/card-list';
+import { HalfWidthCell } from '@/components/ui/half-width-cell';
 import { IconSquare } from '@/components/ui/icon-square';
 import { QueryView } from '@/components/ui/query-view';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -16,7 +17,6 @@ import { GAMES } from '@/lib/study/rounds';
 
 import { useCategoryTitles } from './category-list';
 import { GAME_ICONS, openGame } from './game-links';
-import { HalfWidthCell } from './half-width-cell';
 
 function GameShortcuts({ categoryId }: { categoryId: CategoryId }): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HalfWidthCell } from '@/components/ui/half-width-cell';
 import { NavigationTile } from '@/components/ui/navigation-tile';
 import { Tag } from '@/components/ui/tag';
 import { useStudyQuery } from '@/hooks/use-study';
@@ -13,7 +14,6 @@ import type { StudySource } from '@/lib/study/sources';
 import { formatDuration } from '@/lib/study/stopwatch';
 
 import { GAME_ICONS, openGame } from './game-links';
-import { HalfWidthCell } from './half-width-cell';
 
 interface GameTileProps {
   game: Game;
@@ -30,7 +30,7 @@ function GameTile({ game, source, subtitle, badge }: GameTileProps): ReactElemen
         {...GAME_ICONS[game]}
         title={t(`learn.${game}`)}
         subtitle={subtitle ?? t(`learn.${game}Subtitle`)}
-        badge={<View className="absolute right-0 top-0">{badge}</View>}
+        badge={<View className="absolute -right-1.5 -top-1">{badge}</View>}
         className="grow"
         onPress={() => openGame(game, source)}
       />

@@ -25,8 +25,8 @@ export function FirstRunScreen(): ReactElement {
   });
   return (
     <Screen>
-      <ScreenScrollView contentContainerClassName="pt-4">
-        <HeroPanel className="max-h-[420px] grow items-center justify-center py-2">
+      <ScreenScrollView contentContainerClassName="justify-center pt-4">
+        <HeroPanel className="max-h-[520px] grow items-center justify-center pb-4 pt-2">
           <Logo size={88} />
           <Typography role="heading" variant="display" color="white">
             {t('common.appName')}

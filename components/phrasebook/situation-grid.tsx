@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GroupLabel } from '@/components/ui/group-label';
+import { HalfWidthCell } from '@/components/ui/half-width-cell';
 import { Icon } from '@/components/ui/icon';
 import { NavigationTile } from '@/components/ui/navigation-tile';
 import { ScreenScrollView } from '@/components/ui/screen';
@@ -45,14 +46,15 @@ function SituationTile({ situationId }: { situationId: SituationId }): ReactElem
   const { t } = useTranslation();
   const { name, localName, phrases } = useSituation(situationId);
   return (
-    <View className="grow basis-[45%] flex-row">
+    <HalfWidthCell className="md:min-w-[33.3%]">
       <NavigationTile
         {...SITUATION_APPEARANCES[situationId]}
         title={name}
         subtitle={`${localName}\n${t('phrasebook.phraseCount', { count: phrases.length })}`}
+        className="grow"
         onPress={() => openSituation(situationId)}
       />
-    </View>
+    </HalfWidthCell>
   );
 }
 
@@ -62,7 +64,7 @@ export function SituationGrid(): ReactElement {
     <ScreenScrollView>
       <EmergencyCard />
       <GroupLabel label={t('phrasebook.situations')} />
-      <View className="flex-row flex-wrap gap-3">
+      <View className="-m-1.5 flex-row flex-wrap">
         {TILE_SITUATION_IDS.map((situationId) => (
           <SituationTile key={situationId} situationId={situationId} />
         ))}

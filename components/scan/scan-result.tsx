@@ -42,7 +42,7 @@ export function ScanResult({ photo, page, onRetake }: ScanResultProps): ReactEle
     const translateAll = { label: t('scan.translateAll'), onPress: () => translateText(page.text) };
     if (!selectedWord) return [{ label: t('scan.retake'), onPress: onRetake }, translateAll];
     const { text, match, language } = selectedWord;
-    if (!match) return [translateAll, { label: t('translate.action'), onPress: () => translateText(text) }];
+    if (!match) return [translateAll, { label: t('scan.translateWord'), onPress: () => translateText(text) }];
     const reference = getMatchReference(match, getDirectionFrom(language));
     return [
       translateAll,

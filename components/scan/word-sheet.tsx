@@ -12,6 +12,7 @@ import { Typography } from '@/components/ui/typography';
 import { FavouriteButton } from '@/components/word/favourite-button';
 import { TranslationRow } from '@/components/word/japanese-word';
 import { SenseList } from '@/components/word/sense-list';
+import { useReadingAids } from '@/hooks/use-settings';
 import { getKanaReading, getSpokenText } from '@/lib/dictionary/sense-text';
 import type { SearchMatch } from '@/lib/dictionary/types';
 import { findSense, getMatchReference } from '@/lib/dictionary/word-reference';
@@ -35,6 +36,7 @@ interface MatchedWordProps {
 }
 
 function MatchedWord({ match, language, closeButton }: MatchedWordProps): ReactElement {
+  const { showsJapaneseAids } = useReadingAids();
   const { entry, synonyms, derivation } = match;
   const reference = getMatchReference(match, getDirectionFrom(language));
   const sense = findSense(entry, reference.japaneseWord);
@@ -42,9 +44,11 @@ function MatchedWord({ match, language, closeButton }: MatchedWordProps): ReactE
   const heading = isJapanese ? (
     <>
       <FuriganaText text={sense.ja} reading={getKanaReading(sense)} variant="title" />
-      <Typography variant="small" color="muted" className="pb-1">
-        {getSenseRomaji(sense)}
-      </Typography>
+      {showsJapaneseAids && (
+        <Typography variant="small" color="muted" className="pb-1">
+          {getSenseRomaji(sense)}
+        </Typography>
+      )}
     </>
   ) : (
     <Typography role="heading" variant="title" className="shrink">
@@ -98,7 +102,7 @@ export function WordSheet({ word, onClose }: { word: ScannedWord; onClose(): voi
       role="region"
       aria-label={word.text}
       aria-live="polite"
-      className="shrink overflow-hidden rounded-t-hero border border-b-0 border-border bg-background"
+      className="shrink overflow-hidden rounded-t-hero border-t border-border bg-background"
     >
       <ScrollView key={word.text} contentContainerClassName="gap-3 px-5 pb-1 pt-5">
         {word.match ? (

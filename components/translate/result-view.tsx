@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
 
 import { GroupLabel } from '@/components/ui/group-label';
 import { isLongResult, type TranslationRecord } from '@/lib/translation/result';
@@ -22,11 +23,18 @@ function WordByWord({ record }: { record: TranslationRecord }): ReactElement | n
   );
 }
 
+interface ResultViewProps {
+  record: TranslationRecord;
+  onCardLayout?: ViewProps['onLayout'];
+}
+
 /** A translation with its actions and checks, on the Translate tab and in a reopened bookmark. */
-export function ResultView({ record }: { record: TranslationRecord }): ReactElement {
+export function ResultView({ record, onCardLayout }: ResultViewProps): ReactElement {
   return (
     <>
-      <ResultCard record={record} />
+      <View onLayout={onCardLayout}>
+        <ResultCard record={record} />
+      </View>
       {isLongResult(record) ? <SentenceBrowser result={record} /> : <WordByWord record={record} />}
       {record.text.length <= MAX_TEXT_LENGTH && <BackTranslation record={record} />}
     </>

@@ -57,8 +57,8 @@ export function TranslateInput({ form }: { form: TranslateForm }): ReactElement 
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             className={mergeClassNames(
-              'max-h-44 flex-1 py-2.5 pl-3.5',
-              task.state.status === 'idle' ? 'min-h-[124px]' : 'min-h-11',
+              'max-h-44 flex-1 py-2.5 pl-3.5 md:max-h-72',
+              task.state.status === 'idle' ? 'min-h-[124px] md:min-h-72' : 'min-h-11',
             )}
           />
           {text !== '' && (

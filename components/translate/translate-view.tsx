@@ -1,8 +1,14 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import {
+  AccessibilityInfo,
+  View,
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+  type ScrollView,
+} from 'react-native';
 
-import { AdSlot } from '@/components/ads/ad-slot';
+import { AD_STRIP_HEIGHT, AdSlot } from '@/components/ads/ad-slot';
 import { DirectionToggle } from '@/components/ui/direction-toggle';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { ScreenScrollView } from '@/components/ui/screen';
@@ -17,13 +23,13 @@ import { ResultView } from './result-view';
 import { TranslateInput } from './translate-input';
 import { TranslationErrorView } from './translation-error-view';
 
-/** How much of a new result is scrolled into view: a card of three lines with its actions, above the ad strip. */
-const REVEALED_HEIGHT = 380;
+/** The space kept below a new outcome's card, which the ad strip takes from the viewport. */
+const REVEAL_MARGIN = AD_STRIP_HEIGHT + 12;
 
 interface OutcomeProps {
   form: TranslateForm;
-  /** Called once, with the outcome's offset in the scroll view. */
-  onAppear(offset: number): void;
+  /** Called once, with the frame of the result or error card in the scroll view. */
+  onAppear(cardFrame: LayoutRectangle): void;
 }
 
 function Outcome({ form, onAppear }: OutcomeProps): ReactElement {
@@ -35,22 +41,27 @@ function Outcome({ form, onAppear }: OutcomeProps): ReactElement {
   }, [resultText]);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    if (!hasAppearedRef.current) onAppear(nativeEvent.layout.y);
+    if (!hasAppearedRef.current) onAppear(nativeEvent.layout);
     hasAppearedRef.current = true;
   }
 
   return (
-    <View onLayout={handleLayout} className="gap-3">
+    <>
       {state.status === 'done' && (
-        <ResultView record={{ ...state.result, origin: form.origin, fileName: null }} />
+        <ResultView
+          record={{ ...state.result, origin: form.origin, fileName: null }}
+          onCardLayout={handleLayout}
+        />
       )}
       {state.status === 'failed' && (
         <>
-          <TranslationErrorView error={state.error} onRetry={retryTranslation} />
+          <View onLayout={handleLayout}>
+            <TranslationErrorView error={state.error} onRetry={retryTranslation} />
+          </View>
           <DictionaryGlosses text={form.text} direction={form.direction} />
         </>
       )}
-    </View>
+    </>
   );
 }
 
@@ -61,10 +72,10 @@ export function TranslateView(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const viewportHeightRef = useRef(0);
 
-  function revealOutcome(offset: number): void {
-    scrollRef.current?.scrollTo({
-      y: Math.max(0, Math.min(offset, offset + REVEALED_HEIGHT - viewportHeightRef.current)),
-    });
+  /** Scrolls to the card's bottom edge, or to its top edge when it is taller than the viewport. */
+  function revealOutcome({ y, height }: LayoutRectangle): void {
+    const bottomAlignedOffset = y + height + REVEAL_MARGIN - viewportHeightRef.current;
+    scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(y, bottomAlignedOffset)) });
   }
 
   return (

@@ -38,7 +38,7 @@ export function ConfirmDialog({
   return (
     <ModalLayer isVisible={isVisible} label={title} onClose={onCancel} className="justify-center px-7 py-16">
       <View className="max-h-full w-full max-w-[400px] overflow-hidden rounded-hero border border-border bg-surface">
-        <ScrollView contentContainerClassName="items-center gap-2 p-6">
+        <ScrollView contentContainerClassName="items-center gap-2 px-6 pb-2 pt-6">
           <IconSquare icon={icon} tone={tone} size={64} />
           <Typography role="heading" variant="heading" className="mt-2 max-w-full text-center">
             {title}
@@ -46,21 +46,21 @@ export function ConfirmDialog({
           <Typography color="secondary" className="max-w-full text-center">
             {message}
           </Typography>
-          <View className="mt-3 w-full flex-row flex-wrap gap-2">
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="neutral"
-              onPress={onCancel}
-              className="min-w-[45%] max-w-full grow"
-            />
-            <Button
-              label={confirmLabel}
-              variant={tone === 'red' ? 'destructive' : 'primary'}
-              onPress={onConfirm}
-              className="min-w-[45%] max-w-full grow"
-            />
-          </View>
         </ScrollView>
+        <View className="flex-row flex-wrap gap-2 px-6 pb-6 pt-3">
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="neutral"
+            onPress={onCancel}
+            className="min-w-[45%] max-w-full grow"
+          />
+          <Button
+            label={confirmLabel}
+            variant={tone === 'red' ? 'destructive' : 'primary'}
+            onPress={onConfirm}
+            className="min-w-[45%] max-w-full grow"
+          />
+        </View>
       </View>
     </ModalLayer>
   );

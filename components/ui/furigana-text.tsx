@@ -19,9 +19,12 @@ interface FuriganaTextProps {
   isCentered?: boolean;
 }
 
-/** A Latin word, or one character with the punctuation and small kana that must not start a line. */
+/**
+ * A Latin or katakana word, a polite ending or one character, with the punctuation and small kana that must
+ * not start a line.
+ */
 const WRAP_UNIT_PATTERN =
-  /[「（(]*(?:[A-Za-z0-9]+|[^])[、。！？」）)ーぁぃぅぇぉっゃゅょァィゥェォッャュョ ]*/gu;
+  /[「（(]*(?:[A-Za-z0-9]+|[ァ-ヶー]+|(?:ください|です|でした|ま(?:す|した|せん|しょう))[かねよ]?|[^])[、。！？」）)ーぁぃぅぇぉっゃゅょァィゥェォッャュョ ]*/gu;
 
 /** A wrapping row of reading-over-base columns. */
 export function FuriganaText({

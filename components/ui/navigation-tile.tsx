@@ -34,9 +34,9 @@ export function NavigationTile({
   return (
     <Touchable
       onPress={() => onPress()}
-      className={mergeClassNames('rounded-card border border-border bg-surface p-4', className)}
+      className={mergeClassNames('rounded-card border border-border bg-surface p-4 md:p-6', className)}
     >
-      <View className="mb-3 flex-row flex-wrap items-start justify-between gap-1">
+      <View className="mb-3 flex-row flex-wrap items-start justify-between gap-1 md:mb-6">
         <IconSquare icon={icon} tone={tone} size={44} />
         {badge}
       </View>

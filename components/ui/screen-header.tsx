@@ -53,7 +53,7 @@ export function ScreenHeader({
           </Typography>
         ) : null}
       </View>
-      <View className="max-w-[48%] flex-row items-center gap-2">{children}</View>
+      <View className="max-w-full flex-row items-center gap-2">{children}</View>
     </View>
   );
 }

@@ -40,11 +40,11 @@ export function StateView({
         {title}
       </Typography>
       {message ? (
-        <Typography color="muted" className="w-full max-w-[320px] text-center">
+        <Typography color="muted" className="w-full max-w-[480px] text-center">
           {message}
         </Typography>
       ) : null}
-      <View className={mergeClassNames('mt-2 w-full gap-2', !isCompact && 'max-w-[280px]')}>
+      <View className={mergeClassNames('mt-2 w-full gap-2', isCompact ? 'max-w-[400px]' : 'max-w-[280px]')}>
         {actions.map((action, index) => (
           <Button key={action.label} variant={index === 0 ? 'primary' : 'neutral'} {...action} />
         ))}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import type { ToastContent } from '@/hooks/toast';
+import { useToastOffset, type ToastContent } from '@/hooks/toast';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 
 import { Button } from './button';
@@ -22,18 +22,21 @@ const BOTTOM_OFFSET = 76;
 function ToastBody({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactElement | null {
   // The library avoids the keyboard only on iOS, and Android does not resize an edge-to-edge window.
   const keyboardHeight = useKeyboardHeight();
+  const toastOffset = useToastOffset();
   if (!isVisible) return null;
   const { kind, message, action } = props;
   return (
     <View
       role="status"
-      className="mx-5 min-h-[50px] max-w-[90%] flex-row items-center gap-2 rounded-[25px] border border-outline bg-raised px-4"
-      style={{ marginBottom: keyboardHeight }}
+      className="mx-5 min-h-[50px] max-w-[90%] flex-row flex-wrap content-center items-center justify-end gap-x-2 rounded-[25px] border border-outline bg-raised px-4"
+      style={{ marginBottom: keyboardHeight + toastOffset }}
     >
-      <Icon {...ICONS[kind]} />
-      <Typography weight={500} className="min-w-0 shrink py-3">
-        {message}
-      </Typography>
+      <View className="max-w-full grow flex-row items-center gap-2">
+        <Icon {...ICONS[kind]} />
+        <Typography weight={500} className="min-w-0 shrink py-3">
+          {message}
+        </Typography>
+      </View>
       {action && (
         <Button
           label={action.label}

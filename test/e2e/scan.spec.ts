@@ -78,7 +78,7 @@ test('an unknown word offers Translate', async ({ app }) => {
   await scanPhoto(app, ['Bahay ni Brenford']);
   await app.getButton('Brenford').click();
   await expect(app.getText('Not found')).toBeVisible();
-  await app.getButton('Translate').click();
+  await app.getButton('Translate word').click();
   await expect(getTranslateInput(app)).toHaveValue('Brenford');
 });
 

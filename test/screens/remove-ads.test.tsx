@@ -17,7 +17,7 @@ import { fakeAds, PLACEHOLDER_TEXT } from '@/test/fakes/ads';
 import { createFakeBilling } from '@/test/fakes/billing';
 import { createTestUserDatabase } from '@/test/fakes/user-database';
 
-jest.mock('expo-router', () => ({ usePathname: () => '/' }));
+jest.mock('expo-router', () => ({ usePathname: () => '/', useFocusEffect: jest.fn() }));
 jest.mock('@expo/vector-icons/Ionicons', () => Object.assign(() => null, { font: {} }));
 
 const i18n = createI18n('en');

@@ -37,7 +37,12 @@ function PairTile({
     >
       <AnswerSurface status={status}>
         <View className="min-h-14 grow items-center justify-center px-2 py-1">
-          <WordText {...tile} variant="strong" color={isMatched ? 'green' : 'text'} isCentered />
+          <WordText
+            {...tile}
+            variant={tile.language === 'ja' ? 'heading' : 'strong'}
+            color={isMatched ? 'green' : 'text'}
+            isCentered
+          />
         </View>
         {(isMatched || status === 'incorrect') && (
           <View className="absolute right-2 top-2">

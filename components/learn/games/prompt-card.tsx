@@ -41,9 +41,9 @@ interface PromptCardProps {
 
 export function PromptCard({ instruction, controls, children }: PromptCardProps): ReactElement {
   return (
-    <HeroPanel className="gap-3 p-5">
+    <HeroPanel className="gap-3 p-5 md:p-8">
       <InstructionLabel instruction={instruction} />
-      <View className="min-h-[72px] flex-row flex-wrap items-center justify-end gap-2">
+      <View className="min-h-[72px] flex-row flex-wrap content-center items-center justify-end gap-2 md:min-h-40">
         <View className="max-w-full grow">{children}</View>
         <View className="flex-row items-center gap-2">{controls}</View>
       </View>

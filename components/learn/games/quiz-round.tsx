@@ -42,7 +42,7 @@ function AnswerOption({ text, status, isDisabled, onPress }: AnswerOptionProps):
       aria-checked={status !== 'idle'}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className="min-h-16"
+      className="min-h-16 md:min-h-24"
     >
       <AnswerSurface status={status}>
         <View className="grow flex-row flex-wrap content-center items-center justify-end gap-x-3 px-4 py-2">

@@ -11,7 +11,7 @@ export const about = {
   },
   modelWritten: {
     en: 'The dictionary, examples and phrasebook are model-written and can contain mistakes. For health, legal or money matters, confirm with an interpreter.',
-    tl: 'AI model ang sumulat ng diksyunaryo, mga halimbawa at phrasebook, kaya maaaring may mali. Sa usaping kalusugan, batas o pera, magpatulong sa interpreter.',
+    tl: 'AI model ang sumulat ng diksyunaryo, mga halimbawa at mga parirala, kaya maaaring may mali. Sa usaping kalusugan, batas o pera, magpatulong sa interpreter.',
     ja: '辞書、例文、会話集はAIモデルが執筆したもので、誤りを含むことがあります。医療・法律・お金に関わる内容は、通訳者に確認してください。',
   },
   privacy: { en: 'Privacy', tl: 'Privacy', ja: 'プライバシー' },

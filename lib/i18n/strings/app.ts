@@ -21,7 +21,7 @@ export const app = {
   getStarted: { en: 'Get started', tl: 'Magsimula', ja: 'はじめる' },
   noAccount: {
     en: 'No account needed. Change these later in More.',
-    tl: 'Hindi kailangan ng account. Mababago mo ang mga ito sa tab na “Iba pa”.',
+    tl: 'Walang account. Mababago ito sa “Iba pa”.',
     ja: 'アカウントは不要です。\nあとで「その他」から変更できます。',
   },
   recoveryTitle: {

@@ -9,8 +9,8 @@ export const backup = {
     ja: 'Tulayにはアカウントがなく、データはこの端末にだけ保存されます。機種変更や再インストールの前にバックアップしてください。',
   },
   favourites: { en: 'Favourites', tl: 'Mga paborito', ja: 'お気に入り' },
-  user_words: { en: 'My words', tl: 'Sarili kong salita', ja: '自分の単語' },
-  bookmarks: { en: 'Bookmarks', tl: 'Mga bookmark', ja: 'ブックマーク' },
+  user_words: { en: 'My words', tl: 'Sarili kong salita', ja: '自作の単語' },
+  bookmarks: { en: 'Bookmarks', tl: 'Naka-save na salin', ja: '保存した訳' },
   history: { en: 'Lookups', tl: 'Mga hinanap', ja: '検索履歴' },
   cards: { en: 'Flashcards', tl: 'Mga flashcard', ja: '単語カード' },
   daily_activity: { en: 'Study days', tl: 'Araw ng pag-aaral', ja: '学習した日数' },
@@ -25,8 +25,8 @@ export const backup = {
   imported: { en: 'Backup imported', tl: 'Na-import ang backup', ja: 'バックアップを読み込みました' },
   confirmTitle: {
     en: 'Import this backup?',
-    tl: 'I-import ang backup na ito?',
-    ja: 'このバックアップを読み込みますか？',
+    tl: 'I-import ang backup?',
+    ja: 'バックアップを読み込みますか？',
   },
   confirmMessage: {
     en: 'It was saved on {{date}}. Its words and progress are added to this phone’s, and its settings are applied. Nothing is deleted.',

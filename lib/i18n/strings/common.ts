@@ -46,14 +46,14 @@ export const common = {
   },
   discardTitle: {
     en: 'Discard your changes?',
-    tl: 'Itapon ang mga binago mo?',
+    tl: 'Itapon ang binago?',
     ja: '入力内容を破棄しますか？',
   },
   discardMessage: {
     en: 'What you typed hasn’t been saved.',
-    tl: 'Hindi pa naka-save ang na-type mo.',
+    tl: 'Hindi pa ito naka-save.',
     ja: '入力した内容はまだ保存されていません。',
   },
   discard: { en: 'Discard', tl: 'Itapon', ja: '破棄' },
-  keepEditing: { en: 'Keep editing', tl: 'Ituloy', ja: '入力を続ける' },
+  keepEditing: { en: 'Keep editing', tl: 'Huwag muna', ja: '入力を続ける' },
 } satisfies Messages;

@@ -39,13 +39,13 @@ export const feedback = {
   },
   explanation: {
     en: 'Your mail app opens with this message filled in. Nothing is sent until you send it.',
-    tl: 'Bubukas ang mail app mo na nakalagay na ang mensaheng ito. Walang maipapadala hangga’t hindi mo ipinapadala.',
+    tl: 'Bubukas ang mensaheng ito sa mail app mo. Ikaw pa rin ang magpapadala.',
     ja: 'この内容でメールアプリが開きます。ご自身で送信するまで、何も送られません。',
   },
   continue: { en: 'Continue in mail', tl: 'Ituloy sa mail', ja: 'メールアプリで続ける' },
   noMailTitle: {
     en: 'No mail app is set up',
-    tl: 'Walang naka-set up na mail app',
+    tl: 'Walang mail app',
     ja: 'メールアプリが設定されていません',
   },
   noMailMessage: {

@@ -12,7 +12,7 @@ export const learn = {
   bestTime: { en: 'Best time {{time}}', tl: 'Rekord: {{time}}', ja: 'ベスト {{time}}' },
   categories: { en: 'Categories', tl: 'Mga Kategorya', ja: 'カテゴリー' },
   categoriesSubtitle: { en: 'Learn by topic', tl: 'Mag-aral ayon sa paksa', ja: 'テーマ別に学ぶ' },
-  todaysGoal: { en: 'Today’s goal', tl: 'Layunin ngayon', ja: '今日の目標' },
+  todaysGoal: { en: 'Today’s goal', tl: 'Target ngayon', ja: '今日の目標' },
   goalTotal: { en: 'of {{goal}}', tl: 'sa {{goal}}', ja: '/ {{goal}}' },
   goalProgress: {
     en: '{{studied}} of {{goal}} words today',
@@ -21,23 +21,23 @@ export const learn = {
   },
   wordsRemaining: {
     en: { one: '{{count}} more word', other: '{{count}} more words' },
-    tl: '{{count}} salita na lang',
+    tl: '{{count}} salita pa',
     ja: 'あと{{count}}語',
   },
   goalReached: { en: 'Goal reached', tl: 'Naabot mo na!', ja: '目標達成！' },
   goalReachedMessage: {
     en: 'You reached today’s goal.',
-    tl: 'Naabot mo ang layunin mo ngayon.',
+    tl: 'Naabot mo ang target ngayon.',
     ja: '今日の目標を達成しました。',
   },
-  streakLength: { en: '{{count}}-day streak', tl: '{{count}} araw na tuloy-tuloy', ja: '{{count}}日連続' },
+  streakLength: { en: '{{count}}-day streak', tl: '{{count}} araw na streak', ja: '{{count}}日連続' },
   noStreak: { en: 'Start a streak', tl: 'Simulan na!', ja: '連続記録を始めよう' },
   practiseWith: { en: 'Practise with', tl: 'Pag-aaralan', ja: '学習する単語' },
   sourceAll: { en: 'All words', tl: 'Lahat', ja: 'すべて' },
   sourceCategory: { en: 'Category', tl: 'Kategorya', ja: 'カテゴリー' },
   sourceFavourites: { en: 'Favourites', tl: 'Paborito', ja: 'お気に入り' },
   sourceMine: { en: 'Mine', tl: 'Akin', ja: '自作' },
-  dueCount: { en: '{{count}} due', tl: '{{count}} babalikan', ja: '復習 {{count}}' },
+  dueCount: { en: '{{count}} due', tl: '{{count}} uulitin', ja: '復習 {{count}}' },
   newCount: { en: '{{count}} new', tl: '{{count}} bago', ja: '新規 {{count}}' },
   doneCount: { en: '{{count}} done', tl: '{{count}} tapos', ja: '完了 {{count}}' },
   wordCount: {
@@ -50,10 +50,10 @@ export const learn = {
   months: { en: '{{count}} mo', tl: '{{count}} buwan', ja: '{{count}}か月' },
   years: { en: '{{count}} yr', tl: '{{count}} taon', ja: '{{count}}年' },
   progress: { en: 'My Progress', tl: 'Aking Progreso', ja: '学習の記録' },
-  currentStreak: { en: 'Current streak', tl: 'Kasalukuyang streak', ja: '現在の連続記録' },
-  bestStreak: { en: 'Best streak', tl: 'Pinakamahabang streak', ja: '最長の連続記録' },
+  currentStreak: { en: 'Current streak', tl: 'Streak ngayon', ja: '現在の連続記録' },
+  bestStreak: { en: 'Best streak', tl: 'Pinakamahaba', ja: '最長の連続記録' },
   lastThirtyDays: { en: 'Last 30 days', tl: 'Huling 30 araw', ja: '過去30日間' },
-  goalMet: { en: 'Goal met', tl: 'Naabot ang layunin', ja: '目標達成' },
+  goalMet: { en: 'Goal met', tl: 'Naabot', ja: '目標達成' },
   wordsStudied: {
     en: { one: 'word studied', other: 'words studied' },
     tl: 'salitang napag-aralan',
@@ -61,7 +61,7 @@ export const learn = {
   },
   chartSummary: {
     en: 'Words studied in the last 30 days: {{total}}. Days with the goal met: {{metDayCount}}.',
-    tl: 'Mga salitang napag-aralan sa huling 30 araw: {{total}}. Mga araw na naabot ang layunin: {{metDayCount}}.',
+    tl: 'Mga salitang napag-aralan sa huling 30 araw: {{total}}. Mga araw na naabot ang target: {{metDayCount}}.',
     ja: '過去30日間に{{total}}語を学習し、{{metDayCount}}日目標を達成しました。',
   },
   chartEmpty: {
@@ -84,7 +84,7 @@ export const learn = {
   'badge-streak30': { en: 'Streak 30', tl: 'Streak 30', ja: '30日連続' },
   'badge-quizMaster': { en: 'Quiz Master', tl: 'Quiz Master', ja: 'クイズ名人' },
   'badge-collector': { en: 'Collector', tl: 'Kolektor', ja: 'コレクター' },
-  'locked-firstWord': { en: 'Look up a word', tl: 'Maghanap ng salita', ja: '単語を調べよう' },
+  'locked-firstWord': { en: 'Look up a word', tl: 'Maghanap muna', ja: '単語を調べよう' },
   'locked-streak7': {
     en: '{{progress}} of {{target}} days',
     tl: '{{progress}} sa {{target}} araw',

@@ -25,7 +25,7 @@ export const myWords = {
   noHistory: { en: 'No lookups yet', tl: 'Wala ka pang hinanap', ja: '履歴はまだありません' },
   noHistoryMessage: {
     en: 'Every word you open appears here.',
-    tl: 'Lalabas dito ang bawat salitang bubuksan mo.',
+    tl: 'Lalabas dito ang mga binuksan mong salita.',
     ja: '開いた単語がここに表示されます。',
   },
   noWords: {

@@ -4,7 +4,7 @@ export const packs = {
   title: { en: 'Language Packs', tl: 'Mga Language Pack', ja: '言語パック' },
   'heroTitle-none': { en: 'Translate offline', tl: 'Magsalin offline', ja: 'オフラインで翻訳' },
   'heroTitle-one': { en: 'One more to go', tl: 'Isa na lang', ja: 'あと1つです' },
-  'heroTitle-both': { en: 'Ready for offline', tl: 'Handa kahit offline', ja: 'オフラインで使えます' },
+  'heroTitle-both': { en: 'Ready for offline', tl: 'Handa na offline', ja: 'オフラインで使えます' },
   heroMessage: {
     en: 'With both packs, sentences translate with no connection.',
     tl: 'Kapag may dalawang pack, makapagsasalin ka kahit walang koneksiyon.',
@@ -12,7 +12,7 @@ export const packs = {
   },
   'heroMessage-both': {
     en: 'Your text is translated on this phone and never leaves it.',
-    tl: 'Sa teleponong ito isinasalin ang teksto mo at hindi ito lumalabas.',
+    tl: 'Sa phone mo na isinasalin ang teksto. Hindi ito ipinapadala.',
     ja: '文章は端末内で翻訳され、外部には送られません。',
   },
   readyCount: {
@@ -21,7 +21,7 @@ export const packs = {
     ja: '{{total}}個中{{installedCount}}個が準備完了',
   },
   available: { en: 'Available packs', tl: 'Mga makukuhang pack', ja: '入手できるパック' },
-  onThisPhone: { en: 'On this phone', tl: 'Sa teleponong ito', ja: 'この端末' },
+  onThisPhone: { en: 'On this phone', tl: 'Sa phone na ito', ja: 'この端末' },
   downloadSize: {
     en: '{{size}} download · {{installedSize}} installed',
     tl: '{{size}} data · {{installedSize}} storage',
@@ -40,7 +40,7 @@ export const packs = {
   ready: { en: 'Ready', tl: 'Handa', ja: '準備完了' },
   downloading: { en: 'Downloading', tl: 'Dina-download', ja: 'ダウンロード中' },
   installing: { en: 'Installing', tl: 'Ini-install', ja: 'インストール中' },
-  failed: { en: 'Failed', tl: 'Nabigo', ja: '失敗' },
+  failed: { en: 'Failed', tl: 'Hindi natuloy', ja: '失敗' },
   updateAvailable: { en: 'Update available', tl: 'May update', ja: '更新あり' },
   notDownloaded: { en: 'Not downloaded', tl: 'Hindi pa na-download', ja: '未ダウンロード' },
   downloadedOn: { en: 'Downloaded {{date}}', tl: 'Na-download noong {{date}}', ja: '{{date}}にダウンロード' },
@@ -117,11 +117,11 @@ export const packs = {
   meteredConfirmTitle: {
     en: 'Download on mobile data?',
     tl: 'Mag-download gamit ang mobile data?',
-    ja: 'モバイルデータ通信でダウンロードしますか？',
+    ja: 'モバイル通信を使いますか？',
   },
   deleteTitle: {
     en: 'Delete the {{language}} pack?',
-    tl: 'Burahin ang {{language}} pack?',
+    tl: 'Burahin ang pack para sa {{language}}?',
     ja: '{{language}}パックを削除しますか？',
   },
   deleteMessage: {

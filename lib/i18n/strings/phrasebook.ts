@@ -1,16 +1,16 @@
 import type { Messages } from '../message';
 
 export const phrasebook = {
-  search: { en: 'Search phrases', tl: 'Maghanap ng pangungusap', ja: 'フレーズを検索' },
+  search: { en: 'Search phrases', tl: 'Maghanap ng parirala', ja: 'フレーズを検索' },
   situations: { en: 'Situations', tl: 'Mga sitwasyon', ja: '場面' },
   phraseCount: {
     en: { one: '{{count}} phrase', other: '{{count}} phrases' },
-    tl: '{{count}} pangungusap',
+    tl: '{{count}} parirala',
     ja: '{{count}}フレーズ',
   },
   section: { en: 'Who is speaking', tl: 'Sino ang nagsasalita', ja: '話す人' },
-  say: { en: 'You say', tl: 'Sasabihin mo', ja: '話す' },
-  hear: { en: 'You may hear', tl: 'Maaaring marinig', ja: '聞く' },
+  say: { en: 'You say', tl: 'Sasabihin mo', ja: '自分が言う' },
+  hear: { en: 'You may hear', tl: 'Maaaring marinig', ja: '相手が言う' },
   showFullScreen: { en: 'Show full screen', tl: 'I-full screen', ja: '全画面で見せる' },
   noMatchTitle: { en: 'No phrase found', tl: 'Walang nahanap', ja: 'フレーズが見つかりません' },
   noMatchMessage: {
@@ -22,7 +22,7 @@ export const phrasebook = {
   emergencySummary: {
     en: 'Police 110 · Ambulance, fire 119',
     tl: 'Pulis 110 · Ambulansiya 119',
-    ja: '警察 110・救急、消防 119',
+    ja: '警察 110 ／ 救急・消防 119',
   },
   numbers: { en: 'Emergency numbers', tl: 'Mga numerong pang-emergency', ja: '緊急電話番号' },
   call: {

@@ -7,7 +7,7 @@ export const scan = {
   light: { en: 'Light', tl: 'Ilaw', ja: 'ライト' },
   aim: {
     en: 'Point the camera at Tagalog or Japanese text',
-    tl: 'Itutok ang camera sa tekstong Tagalog o Hapon',
+    tl: 'Itutok sa tekstong Tagalog o Hapon',
     ja: 'タガログ語か日本語の文字にカメラを向けてください',
   },
   photo: { en: 'Scanned photo', tl: 'Na-scan na litrato', ja: 'スキャンした写真' },
@@ -20,18 +20,19 @@ export const scan = {
   zoomIn: { en: 'Zoom in', tl: 'Palakihin', ja: '拡大' },
   zoomOut: { en: 'Zoom out', tl: 'Paliitin', ja: '縮小' },
   translateAll: { en: 'Translate all', tl: 'Isalin lahat', ja: '全文を翻訳' },
+  translateWord: { en: 'Translate word', tl: 'Isalin ito', ja: 'この語を翻訳' },
   openWord: { en: 'Open word', tl: 'Buksan ang salita', ja: '単語を開く' },
   closeWord: { en: 'Hide meaning', tl: 'Itago ang kahulugan', ja: '意味を閉じる' },
   notFound: { en: 'Not found', tl: 'Hindi nahanap', ja: '見つかりません' },
   notFoundMessage: {
     en: 'This isn’t in the dictionary. It may be a name, or a letter may have been misread.',
-    tl: 'Wala ito sa diksiyonaryo. Baka pangalan ito, o may maling nabasang titik.',
+    tl: 'Wala ito sa diksyunaryo. Baka pangalan ito, o may maling nabasang titik.',
     ja: '辞書にない語です。名前か、文字の読み取り違いかもしれません。',
   },
   noTextTitle: { en: 'No text found', tl: 'Walang nakitang teksto', ja: '文字が見つかりません' },
   noTextMessage: {
     en: 'Move closer, hold the phone steady and use more light.',
-    tl: 'Lumapit, huwag igalaw ang telepono at dagdagan ang liwanag.',
+    tl: 'Lumapit, huwag igalaw ang phone at dagdagan ang liwanag.',
     ja: '明るい場所で、近づいて、ぶれないように撮影してください。',
   },
   failedTitle: {
@@ -46,7 +47,7 @@ export const scan = {
   },
   deniedTitle: {
     en: 'Camera access is off',
-    tl: 'Naka-off ang access sa camera',
+    tl: 'Walang access sa camera',
     ja: 'カメラへのアクセスがオフです',
   },
   deniedMessage: {

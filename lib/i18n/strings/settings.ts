@@ -8,6 +8,6 @@ export const settings = {
   'theme-dark': { en: 'Dark', tl: 'Madilim', ja: 'ダーク' },
   'theme-light': { en: 'Light', tl: 'Maliwanag', ja: 'ライト' },
   'theme-system': { en: 'System', tl: 'Sa phone', ja: '自動' },
-  packsReady: { en: '{{count}} ready', tl: '{{count}} handa', ja: '{{count}}件導入済み' },
+  packsReady: { en: '{{count}} ready', tl: '{{count}} handa', ja: '{{count}}つ準備完了' },
   version: { en: 'Tulay {{version}}', tl: 'Tulay {{version}}', ja: 'Tulay {{version}}' },
 } satisfies Messages;

@@ -13,7 +13,7 @@ export const share = {
   saved: { en: 'Saved as a text file', tl: 'Na-save bilang text file', ja: 'テキストファイルに保存しました' },
   background: { en: 'Background', tl: 'Background', ja: '背景' },
   blue: { en: 'Blue', tl: 'Asul', ja: '青' },
-  navy: { en: 'Navy', tl: 'Matingkad na asul', ja: '紺' },
+  navy: { en: 'Navy', tl: 'Madilim na asul', ja: '紺' },
   green: { en: 'Green', tl: 'Berde', ja: '緑' },
   pink: { en: 'Pink', tl: 'Rosas', ja: 'ピンク' },
   violet: { en: 'Violet', tl: 'Lila', ja: '紫' },

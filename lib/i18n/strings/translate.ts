@@ -40,17 +40,17 @@ export const translate = {
   listening: { en: 'Listening…', tl: 'Nakikinig…', ja: '聞き取り中…' },
   'dictation-denied': {
     en: 'The microphone is off for Tulay.',
-    tl: 'Naka-off ang mikropono para sa Tulay.',
+    tl: 'Walang access sa mikropono.',
     ja: 'マイクが許可されていません。',
   },
   'dictation-unsupported_language': {
     en: 'This phone can’t recognise spoken {{language}}. You can still type or paste.',
-    tl: 'Hindi nakikilala ng teleponong ito ang binigkas na {{language}}. Puwede ka pa ring mag-type o mag-paste.',
+    tl: 'Hindi kaya ng phone na ito ang voice input sa {{language}}. Puwede ka pa ring mag-type o mag-paste.',
     ja: 'この端末は{{language}}の音声入力に対応していません。入力や貼り付けは使えます。',
   },
   'dictation-offline': {
     en: 'Voice input needs a connection on this phone. You can still type or paste.',
-    tl: 'Kailangan ng koneksiyon ang voice input sa teleponong ito. Puwede ka pa ring mag-type o mag-paste.',
+    tl: 'Kailangan ng koneksiyon ang voice input sa phone na ito. Puwede ka pa ring mag-type o mag-paste.',
     ja: 'この端末の音声入力には通信が必要です。入力や貼り付けは使えます。',
   },
   'dictation-no_speech': {
@@ -78,7 +78,7 @@ export const translate = {
   },
   privacy: {
     en: 'Text goes to Tulay’s server, never stored.',
-    tl: 'Ipapadala sa server ng Tulay, hindi itatago.',
+    tl: 'Sa server isasalin, hindi iimbakin.',
     ja: '文章はTulayのサーバーに送られますが、保存されません。',
   },
   needsPacks: {
@@ -86,12 +86,12 @@ export const translate = {
     tl: 'Offline ka. Kailangan ang dalawang pack.',
     ja: 'オフラインです。翻訳には2つのパックが必要です。',
   },
-  downloadPacks: { en: 'Download packs', tl: 'I-download', ja: 'パックを入手' },
+  downloadPacks: { en: 'Download packs', tl: 'Kunin ang pack', ja: 'パックを入手' },
   viewProgress: { en: 'View', tl: 'Tingnan', ja: '確認' },
   moreWays: { en: 'More ways to translate', tl: 'Iba pang paraan ng pagsasalin', ja: 'ほかの翻訳方法' },
   scan: { en: 'Scan', tl: 'I-scan', ja: 'スキャン' },
-  scanHint: { en: 'Camera or photo', tl: 'Kamera o litrato', ja: 'カメラや写真から' },
-  file: { en: 'Open a file', tl: 'Magbukas ng file', ja: 'ファイルを開く' },
+  scanHint: { en: 'Camera or photo', tl: 'Camera o litrato', ja: 'カメラや写真から' },
+  file: { en: 'Open a file', tl: 'Isalin ang file', ja: 'ファイルを開く' },
   fileHint: { en: 'PDF, Word or text', tl: 'PDF, Word o text', ja: 'PDF・Word・テキスト' },
   phrasebook: { en: 'Phrasebook', tl: 'Mga Parirala', ja: '会話集' },
   phrasebookHint: {
@@ -104,8 +104,8 @@ export const translate = {
   approximate: { en: 'approximate', tl: 'tantiya', ja: 'おおよその訳' },
   approximateMessage: {
     en: 'Tulay is unsure of part of this, so the meaning may be off. Check the words below, or try shorter sentences.',
-    tl: 'May bahaging hindi tiyak ang Tulay, kaya maaaring iba ang kahulugan. Tingnan ang mga salita sa ibaba, o paikliin ang pangungusap.',
-    ja: '確実に訳せない部分があり、意味が違う場合があります。下の単語を確認するか、短い文でお試しください。',
+    tl: 'Hindi sigurado ang Tulay sa ilang bahagi, kaya maaaring iba ang kahulugan. Tingnan ang mga salita sa ibaba, o paikliin ang pangungusap.',
+    ja: '確実に訳せない部分があり、意味が異なる可能性があります。下の単語を確認するか、短い文でお試しください。',
   },
   bookmark: { en: 'Bookmark', tl: 'I-save', ja: '保存' },
   show: { en: 'Show', tl: 'Ipakita', ja: '見せる' },
@@ -140,7 +140,7 @@ export const translate = {
   consentTitle: { en: 'Translate this online?', tl: 'Isalin ito online?', ja: 'オンラインで翻訳しますか？' },
   consentMessage: {
     en: 'The text goes to Tulay’s server and isn’t stored. With both language packs, it never leaves your phone.',
-    tl: 'Ipapadala ang teksto sa server ng Tulay at hindi ito itatago. Kapag may dalawang language pack, hindi ito lalabas sa telepono mo.',
+    tl: 'Ipapadala ang teksto sa server ng Tulay at hindi ito iimbakin. Kapag may dalawang language pack, hindi ito lalabas sa phone mo.',
     ja: '文章はTulayのサーバーに送られますが、保存されません。言語パックが2つあれば、端末の外には送られません。',
   },
   consentConfirm: { en: 'Send', tl: 'Ipadala', ja: '送信する' },
@@ -163,7 +163,7 @@ export const translate = {
   'errorTitle-timeout': { en: 'That took too long', tl: 'Masyadong natagalan', ja: '時間がかかりすぎました' },
   'errorMessage-timeout': {
     en: 'The server didn’t answer in time. Check your connection and try again.',
-    tl: 'Hindi nakasagot agad ang server. Tingnan ang koneksiyon at subukan ulit.',
+    tl: 'Hindi agad sumagot ang server. Tingnan ang koneksiyon at subukan ulit.',
     ja: 'サーバーから応答がありません。通信状況を確認して、もう一度お試しください。',
   },
   'errorTitle-refused': {
@@ -173,7 +173,7 @@ export const translate = {
   },
   'errorMessage-refused': {
     en: 'It may be busy. Try again in a moment.',
-    tl: 'Maaaring abala ito. Subukan ulit mamaya.',
+    tl: 'Baka maraming gumagamit. Subukan ulit mamaya.',
     ja: '混み合っている可能性があります。少し待ってから、もう一度お試しください。',
   },
   'errorTitle-failed': {
@@ -193,7 +193,7 @@ export const translate = {
   },
   machineNotice: {
     en: 'This machine translation may not be exact.',
-    tl: 'Maaaring hindi eksakto ang saling ito ng makina.',
+    tl: 'Salin ito ng makina, kaya maaaring hindi eksakto.',
     ja: '機械翻訳のため、正確でない場合があります。',
   },
 } satisfies Messages;

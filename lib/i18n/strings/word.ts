@@ -1,8 +1,8 @@
 import type { Messages } from '../message';
 
 export const word = {
-  'title-tl': { en: 'Tagalog word', tl: 'Salitang Tagalog', ja: '単語の詳細' },
-  'title-ja': { en: 'Japanese word', tl: 'Salitang Hapon', ja: '単語の詳細' },
+  'title-tl': { en: 'Tagalog word', tl: 'Salita', ja: '単語の詳細' },
+  'title-ja': { en: 'Japanese word', tl: 'Salita', ja: '単語の詳細' },
   meanings: { en: 'Meanings', tl: 'Mga kahulugan', ja: '意味' },
   example: { en: 'Example', tl: 'Halimbawa', ja: '例文' },
   verbForms: { en: 'Verb forms', tl: 'Mga anyo ng pandiwa', ja: '動詞の活用' },
@@ -17,8 +17,8 @@ export const word = {
   favourite: { en: 'Favourite', tl: 'Paborito', ja: 'お気に入り' },
   reportProblem: { en: 'Report a problem', tl: 'Mag-ulat ng problema', ja: '間違いを報告' },
   addedOn: { en: 'Added {{date}}', tl: 'Idinagdag noong {{date}}', ja: '{{date}}に追加' },
-  yourWord: { en: 'Your word', tl: 'Salita mo', ja: '自分の単語' },
-  addReading: { en: 'Add a reading', tl: 'Magdagdag ng basa', ja: '読みを追加' },
+  yourWord: { en: 'Your word', tl: 'Salita mo', ja: '自作の単語' },
+  addReading: { en: 'Add a reading', tl: 'Idagdag ang pagbasa', ja: '読みを追加' },
   studyWithFlashcards: {
     en: 'Study with flashcards',
     tl: 'Pag-aralan sa flashcards',
@@ -38,7 +38,7 @@ export const word = {
     ja: 'お気に入り、履歴、単語カードからも削除されます。',
   },
   deleted: { en: 'Deleted “{{word}}”', tl: 'Nabura ang “{{word}}”', ja: '「{{word}}」を削除しました' },
-  reading: { en: 'Reading', tl: 'Basa', ja: '読み' },
+  reading: { en: 'Reading', tl: 'Pagbasa', ja: '読み' },
   partOfSpeech: { en: 'Part of speech', tl: 'Bahagi ng pananalita', ja: '品詞' },
   category: { en: 'Category', tl: 'Kategorya', ja: 'カテゴリー' },
   noCategory: { en: 'No category', tl: 'Walang kategorya', ja: 'カテゴリーなし' },
@@ -64,7 +64,7 @@ export const word = {
   saved: { en: 'Saved to My Words', tl: 'Na-save sa Mga Salita', ja: '単語帳に保存しました' },
   duplicateTitle: {
     en: 'This word already exists',
-    tl: 'Mayroon na ang salitang ito',
+    tl: 'May ganito nang salita',
     ja: 'この単語はすでにあります',
   },
   duplicateMessage: {

@@ -11,6 +11,8 @@ test('first run and the Dictionary', async ({ app, capture }) => {
   await capture('search-inflected');
   await app.search('salamt');
   await capture('search-no-match');
+  await app.search('tabemasu');
+  await capture('search-reverse-matches');
   await app.search('いえ');
   await capture('search-direction-hint');
   await app.getButton(app.t('common.switch')).click();
@@ -43,11 +45,16 @@ test('Add Word', async ({ app, capture }) => {
   await capture('word-form-category');
   await app.getRadio(app.t('word.noCategory')).click();
   await fillWordForm(app, 'bahay', '家');
+  await app.getButton(app.t('common.close')).click();
+  await capture('word-form-discard');
+  await app.getButton(app.t('common.keepEditing')).click();
   await app.getButton(app.t('word.save')).click();
   await capture('word-form-duplicate');
   await app.getButton(app.t('word.saveAnyway')).click();
   await app.getButton(app.t('word.deleteWord')).waitFor();
   await capture('word-user');
+  await app.getButton(app.t('word.deleteWord')).click();
+  await capture('word-delete');
 });
 
 test('My Words', async ({ app, capture, page }) => {
@@ -61,6 +68,8 @@ test('My Words', async ({ app, capture, page }) => {
   await page.getByRole('switch', { name: app.t('word.favourite') }).click();
   await app.goBack();
   await capture('user-words');
+  await app.getRadio(app.t('myWords.favourites')).click();
+  await capture('favourites');
   await app.getRadio(app.t('myWords.history')).click();
   await app.swipeLeft(app.getButton(/^kapehan/));
   await capture('history-swiped');
@@ -73,7 +82,10 @@ test('an unknown link', async ({ app, capture }) => {
   await capture('not-found');
 });
 
-test('a database that cannot open', async ({ app, capture }) => {
-  await app.open('/', { scenario: { userDatabase: 'open-fails' } });
+test('a database that cannot open', async ({ app, baseSettings, capture }) => {
+  // The stored settings are unreadable, so the screen follows the phone's language.
+  const { interfaceLanguage = 'en' } = baseSettings;
+  const deviceLanguage = interfaceLanguage === 'tl' ? 'fil' : interfaceLanguage;
+  await app.open('/', { scenario: { userDatabase: 'open-fails', deviceLanguage } });
   await capture('recovery');
 });

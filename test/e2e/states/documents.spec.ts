@@ -1,7 +1,7 @@
 import { MAX_CHARACTER_COUNT, MAX_FILE_BYTES } from '@/lib/documents/limits';
 import { createShiftJisNotice, JAPANESE_NOTICE } from '@/test/fixtures/documents';
 
-import { getWordSheet, openFile, scanPhoto, translateFileOnline, waitForScan } from '../support/documents';
+import { getWordSheet, openFile, scanPhoto, waitForScan } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 
 test('File Translate', async ({ app, capture, page }) => {
@@ -13,7 +13,9 @@ test('File Translate', async ({ app, capture, page }) => {
   await capture('file-empty');
   await openFile(app, '遠足のお知らせ.txt', createShiftJisNotice());
   await capture('file-ready');
-  await translateFileOnline(app);
+  await app.getButton(app.t('translate.action')).click();
+  await capture('file-consent');
+  await app.getButton(app.t('translate.consentConfirm')).click();
   await app.getText(new RegExp(app.t('file.position', { position: 3, count: 4 }))).waitFor();
   await capture('file-translating');
   await app.getButton(app.t('common.cancel')).click();

@@ -85,5 +85,6 @@ test('Match Pairs', async ({ app, capture }) => {
   await getTile(app, 'isda').click();
   await capture('match-grid');
   await matchPairs(app, WORDS.slice(2, 6));
+  await app.getButton(app.t('games.playAgain')).waitFor();
   await capture('match-result');
 });

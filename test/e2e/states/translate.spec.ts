@@ -58,6 +58,11 @@ test('Language Packs', async ({ app, capture, page }) => {
   await app.setScenario({ connection: 'unmetered', packDownload: 'working' });
   await downloadPacks(app);
   await capture('packs-ready');
+  await getPackCard(app, 'ja')
+    .getByRole('button', { name: app.t('common.delete') })
+    .click();
+  await capture('packs-delete');
+  await app.getButton(app.t('common.cancel')).click();
   await app.goBack();
   await app.openTab('translate');
   await translateText(app, PARAGRAPH);
@@ -91,8 +96,14 @@ test('a long translation', async ({ app, capture }) => {
   await translateText(app, LONG_TEXT);
   await app.getButton(app.t('translate.nextSentence')).click();
   await capture('translate-long');
+  await app.getButton(app.t('common.speak')).click();
+  await app.getButton(app.t('speech.stop')).waitFor();
+  await capture('translate-speaking');
   await app.getButton(app.t('translate.show')).click();
   await capture('full-screen-long');
+  await app.getButton(app.t('common.speak')).click();
+  await app.getButton(app.t('speech.stop')).waitFor();
+  await capture('full-screen-speaking');
   await app.getButton(app.t('common.close')).click();
   await app.getButton(app.t('common.share')).click();
   await app.getRadio(app.t('share.image')).click();

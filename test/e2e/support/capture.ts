@@ -52,6 +52,8 @@ export async function captureState(page: Page, filePath: string, textScale: numb
   if (textScale !== 1) {
     await scaleText(page, textScale);
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    // Text that mounted during the delay, such as a toast, is still unscaled.
+    await scaleText(page, textScale);
   }
   await page.screenshot({ path: filePath });
   expect.soft(await listSeriousViolations(page), filePath).toEqual([]);
