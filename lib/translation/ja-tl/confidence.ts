@@ -1,21 +1,15 @@
 import { LINKS } from './grammar/links';
-import { MODALS } from './grammar/modals';
-import { hasFlag, type Lexicon } from './lexicon';
-import { hasClass, isAnimatePhrase } from './semantics';
+import type { Lexicon } from './lexicon';
+import { isAnimatePhrase, isPronoun } from './semantics';
 import { selectSense } from './transfer/collocations';
 import {
   findSuffix,
-  getHeadLexeme,
   getHeadWord,
   hasArgument,
-  hasFeature,
-  hasModal,
   hasParticle,
   isPlainTopic,
   isTemporal,
   type Phrase,
-  type Predicate,
-  type Word,
 } from './tree';
 
 /** Beyond these sizes the dependencies of a sentence are often wrong. */
@@ -29,23 +23,22 @@ const POLYSEMOUS_VERBS =
 /** Nouns that are part of a grammatical construction, so that one left as a word shows an uncovered construction. */
 const FORMAL_NOUNS = /^(わけ|はず|まま|よう|限り|つもり|ため|とおり|次第|ふう|度|間|際)$/;
 
-const SPEAKER_PRONOUN = /\ba?ko(?:ng)?\b/i;
-
 /** Evidence that the translation of `phrase` may be wrong. */
-type DoubtCheck = (phrase: Phrase, collocations: Lexicon) => boolean;
+type ReliabilityCheck = (phrase: Phrase, collocations: Lexicon) => boolean;
 
-const hasUnreliableWord: DoubtCheck = ({ words }) => words.some((word) => word.isUnknown || word.isGuessed);
+const hasUnreliableWord: ReliabilityCheck = ({ words }) =>
+  words.some((word) => word.isUnknown || word.isGuessed);
 
-const isIrregular: DoubtCheck = (phrase) => phrase.isIrregular;
+const isIrregular: ReliabilityCheck = (phrase) => phrase.isIrregular;
 
-const isUncoveredFormalNoun: DoubtCheck = (phrase) =>
+const isUncoveredFormalNoun: ReliabilityCheck = (phrase) =>
   phrase.words.length === 1 &&
   FORMAL_NOUNS.test(phrase.words[0].lastToken.key) &&
   phrase.words[0].tokenCount === 1 &&
   phrase.words[0].lastToken.pos.startsWith('名詞,非自立');
 
 /** The person before a relative clause may be its subject or the main verb's, which only meaning decides. */
-const hasAmbiguousSubject: DoubtCheck = ({ category, dependents, isAdnominal, predicate }) => {
+const hasAmbiguousSubject: ReliabilityCheck = ({ category, dependents, isAdnominal, predicate }) => {
   const hasSubject = dependents.some((dependent) => dependent.isTopic || hasParticle(dependent, 'が'));
   if (category !== 'verb' || isAdnominal || hasSubject || predicate?.mood !== 'statement') return false;
   return (dependents[0]?.dependents ?? []).some(
@@ -56,11 +49,11 @@ const hasAmbiguousSubject: DoubtCheck = ({ category, dependents, isAdnominal, pr
 };
 
 /** A clause before a comma may be a sentence of its own, and not a modifier of the next noun. */
-const isDetachedModifier: DoubtCheck = ({ predicate, isAdnominal, hasComma }) =>
+const isDetachedModifier: ReliabilityCheck = ({ predicate, isAdnominal, hasComma }) =>
   predicate !== null && isAdnominal && hasComma;
 
 /** The negation of 食べて行かなかった may cover the first verb too. */
-const hasAmbiguousNegation: DoubtCheck = ({ predicate, dependents }) =>
+const hasAmbiguousNegation: ReliabilityCheck = ({ predicate, dependents }) =>
   predicate?.layers[0].isNegative === true &&
   predicate.mood === 'statement' &&
   dependents.some(
@@ -68,7 +61,7 @@ const hasAmbiguousNegation: DoubtCheck = ({ predicate, dependents }) =>
   );
 
 /** Beside an object or another topic, the role of a thing with は is a guess: 傘は柄を持つ. */
-const hasGuessedRole: DoubtCheck = (phrase) => {
+const hasGuessedRole: ReliabilityCheck = (phrase) => {
   const topics = phrase.dependents.filter(
     (dependent) => isPlainTopic(dependent) && !isAnimatePhrase(dependent),
   );
@@ -76,7 +69,7 @@ const hasGuessedRole: DoubtCheck = (phrase) => {
 };
 
 /** Two phrases with one particle belong to different predicates, or one of them has an idiomatic role. */
-const hasRepeatedParticle: DoubtCheck = ({ dependents, predicate }) =>
+const hasRepeatedParticle: ReliabilityCheck = ({ dependents, predicate }) =>
   predicate !== null &&
   ['が', 'を', 'に'].some(
     (particle) =>
@@ -87,16 +80,16 @@ const hasRepeatedParticle: DoubtCheck = ({ dependents, predicate }) =>
   );
 
 /** A compound that no table lists is translated word by word: 記入|漏れ. */
-const isUnlistedCompound: DoubtCheck = ({ words }) =>
+const isUnlistedCompound: ReliabilityCheck = ({ words }) =>
   words.filter((word) => word.lexemes[0].kind === 'noun' && !findSuffix(word)).length > 1;
 
 /** No collocation selected the sense of a verb that has many, or of a native verb that only the dictionary lists. */
-const hasGuessedSense: DoubtCheck = (phrase, collocations) => {
+const hasGuessedSense: ReliabilityCheck = (phrase, collocations) => {
   if (phrase.category !== 'verb' || !phrase.predicate) return false;
   const { lemma, lexemes } = getHeadWord(phrase);
   const [lexeme] = selectSense(phrase, collocations).lexemes;
   const hasPronounObject = phrase.dependents.some(
-    (dependent) => getHeadLexeme(dependent).kind === 'pronoun' && !isAnimatePhrase(dependent),
+    (dependent) => isPronoun(dependent) && !isAnimatePhrase(dependent),
   );
   // The する of 何をする is plainly "do".
   if (lemma === 'する' && hasPronounObject) return false;
@@ -105,7 +98,7 @@ const hasGuessedSense: DoubtCheck = (phrase, collocations) => {
 };
 
 /** A noun takes no object or goal, so such a dependent belongs to a predicate that the analysis missed. */
-const hasUnattachedArgument: DoubtCheck = (phrase) =>
+const hasUnattachedArgument: ReliabilityCheck = (phrase) =>
   phrase.category === 'noun' &&
   phrase.dependents.some(
     (dependent) =>
@@ -117,10 +110,10 @@ const hasUnattachedArgument: DoubtCheck = (phrase) =>
   );
 
 /** An adverb is printed without its postposition, which may deny it: すぐではなく. */
-const hasDeniedAdverb: DoubtCheck = (phrase) =>
+const hasDeniedAdverb: ReliabilityCheck = (phrase) =>
   phrase.category === 'adverb' && hasParticle(phrase, 'の代わりに');
 
-const DOUBT_CHECKS = [
+const RELIABILITY_CHECKS = [
   hasUnreliableWord,
   isIrregular,
   isUncoveredFormalNoun,
@@ -144,46 +137,6 @@ export function isApproximate(phrases: Phrase[], reshapedPhrases: Phrase[], coll
   return (
     verbCount > MAX_RELIABLE_VERB_COUNT ||
     phrases.length > MAX_RELIABLE_PHRASE_COUNT ||
-    reshapedPhrases.some((phrase) => DOUBT_CHECKS.some((check) => check(phrase, collocations)))
-  );
-}
-
-function namesSpeaker({ lexemes: [lexeme] }: Word): boolean {
-  return lexeme.tl === 'ako' || (hasFlag(lexeme, 'owned') && hasClass(lexeme, 'person'));
-}
-
-/** Questions, wishes and reports of what happened show by their form whom they concern. */
-function indicatesSubject(predicate: Predicate): boolean {
-  const isReport =
-    predicate.isPolite && predicate.layers.some(({ isPast, isProgressive }) => isPast || isProgressive);
-  return (
-    isReport ||
-    predicate.isQuestion ||
-    predicate.isExplanatory === true ||
-    hasFeature(predicate, 'humble') ||
-    hasModal(predicate, MODALS.desire, MODALS.intention, MODALS.wishOfOther)
-  );
-}
-
-/** Conditions, requests and potentials are the forms of rules and instructions. */
-function isInstructive({ link, predicate }: Phrase): boolean {
-  return (
-    link?.type === 'adverbial' ||
-    (predicate !== null && (predicate.mood === 'request' || hasFeature(predicate, 'potential')))
-  );
-}
-
-/**
- * Whether `translation` says "I" for a polite instruction that names nobody. At a counter or a clinic such a
- * sentence is as often about the listener: 手術の後は歩けません.
- */
-export function hasGuessedSpeaker(phrases: Phrase[], translation: string): boolean {
-  const predicates = phrases.flatMap(({ predicate }) => predicate ?? []);
-  return (
-    SPEAKER_PRONOUN.test(translation) &&
-    predicates.some(({ isPolite, mood }) => isPolite || mood === 'request') &&
-    phrases.some(isInstructive) &&
-    !predicates.some(indicatesSubject) &&
-    !phrases.some(({ words }) => words.some(namesSpeaker))
+    reshapedPhrases.some((phrase) => RELIABILITY_CHECKS.some((check) => check(phrase, collocations)))
   );
 }

@@ -1,3 +1,5 @@
+import { generateClause } from './generation/clause';
+import { generateSentences } from './generation/sentence';
 import type { Pronoun } from './grammar/pronouns';
 import type { Aspect, Lexeme, Lexicon } from './lexicon';
 import type { Mood, Phrase, Sentence } from './tree';

@@ -1,7 +1,7 @@
 import type { SemanticClass } from '@/lib/dictionary/entry';
 
 import { hasFlag, type Lexeme } from './lexicon';
-import { findSuffix, getHeadWord, type Phrase } from './tree';
+import { findSuffix, getHeadLexeme, getHeadWord, type Phrase, type Word } from './tree';
 
 export function hasClass({ semanticClass }: Lexeme, ...classes: SemanticClass[]): boolean {
   return semanticClass !== undefined && classes.includes(semanticClass);
@@ -38,4 +38,29 @@ export function takesRecipient(lexemes: Lexeme[]): boolean {
 
 export function isExistential([lexeme]: Lexeme[]): boolean {
   return lexeme?.tl === 'mayroon';
+}
+
+export function hasHeadClass(phrase: Phrase, ...classes: SemanticClass[]): boolean {
+  return hasClass(getHeadLexeme(phrase), ...classes);
+}
+
+export function isPerson(phrase: Phrase): boolean {
+  return hasHeadClass(phrase, 'person');
+}
+
+export function isPronoun(phrase: Phrase): boolean {
+  return getHeadLexeme(phrase).kind === 'pronoun';
+}
+
+export function isQuestionWord(phrase: Phrase): boolean {
+  return hasFlag(getHeadLexeme(phrase), 'question');
+}
+
+export function isAmountLexeme({ kind }: Lexeme): boolean {
+  return kind === 'quantity' || kind === 'duration';
+}
+
+/** Whether `word` is the speaker, or a relative who is implicitly the speaker's: 私, 母. */
+export function refersToSpeaker({ lexemes: [lexeme] }: Word): boolean {
+  return lexeme.tl === 'ako' || (hasClass(lexeme, 'person') && hasFlag(lexeme, 'owned'));
 }

@@ -143,10 +143,7 @@ export function isComplement({ link }: Phrase): boolean {
 
 /** Whether `phrase` asks or tells the listener something. */
 export function isAddressed({ predicate }: Phrase): boolean {
-  return (
-    predicate !== null &&
-    (predicate.isQuestion || predicate.mood === 'request' || predicate.mood === 'command')
-  );
+  return predicate !== null && (predicate.isQuestion || isOrderMood(predicate.mood));
 }
 
 /** Returns `phrase` and every phrase below it. */
@@ -202,4 +199,29 @@ export function replaceDependent(phrase: Phrase, dependent: Phrase, replacement:
     ...phrase,
     dependents: phrase.dependents.map((each) => (each === dependent ? replacement : each)),
   };
+}
+
+export function hasNegation({ layers }: Predicate): boolean {
+  return layers.some(({ isNegative }) => isNegative);
+}
+
+export function hasPastTense({ layers }: Predicate): boolean {
+  return layers.some(({ isPast }) => isPast);
+}
+
+export function isOrderMood(mood: Mood): boolean {
+  return mood === 'request' || mood === 'command';
+}
+
+/** Whether `phrase` is a て or たり clause, which takes the tense and the mood of the clause that follows. */
+export function isSequenced({ link }: Phrase): boolean {
+  return link?.aspect === 'inherited';
+}
+
+export function joinSurfaces(parts: { surface: string }[]): string {
+  return parts.map(({ surface }) => surface).join('');
+}
+
+export function joinKeys(tokens: SourceToken[]): string {
+  return tokens.map(({ key }) => key).join('');
 }

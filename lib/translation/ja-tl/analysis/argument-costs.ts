@@ -1,7 +1,7 @@
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase } from '../semantics';
+import { hasHeadClass, isAnimatePhrase, isPerson } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -20,7 +20,6 @@ import {
   GENITIVE_SUBJECT_ADJECTIVES,
   isAttributiveAdjective,
   isNoun,
-  isPerson,
   isRelative,
   type Penalty,
 } from './attachment';
@@ -91,7 +90,7 @@ export const ARGUMENT_PENALTIES: Penalty[] = [
     ({ dependent, head, following }) =>
       isRelative(head) &&
       hasParticle(dependent, 'に') &&
-      hasClass(getHeadLexeme(dependent), 'document') &&
+      hasHeadClass(dependent, 'document') &&
       !!following &&
       hasParticle(following, 'を', 'の') &&
       !DOCUMENT_VERBS.test(getHeadWord(head).lemma),
@@ -102,7 +101,7 @@ export const ARGUMENT_PENALTIES: Penalty[] = [
     ({ dependent, head }) =>
       hasParticle(dependent, 'が') &&
       (head.link === LINKS.omission || head.link === LINKS.simultaneity) &&
-      (isAnimatePhrase(dependent) || hasClass(getHeadLexeme(dependent), 'vehicle')),
+      (isAnimatePhrase(dependent) || hasHeadClass(dependent, 'vehicle')),
   ],
   // 知らない人 is a stranger, and has no subject of its own.
   [
@@ -146,6 +145,7 @@ export const ARGUMENT_PENALTIES: Penalty[] = [
       isPerson(dependent) &&
       hasDativeAgent(following),
   ],
+  // The しか of 水しか飲めなくなった needs the negated predicate.
   [
     7,
     ({ dependent, head }) =>
@@ -170,18 +170,22 @@ export const ARGUMENT_PENALTIES: Penalty[] = [
       /^(たつ|経つ|過ぎる)$/.test(getHeadWord(head).lemma) &&
       siblings.some(isTemporal),
   ],
+  // Only a verb takes an object.
   [
     20,
     ({ dependent, head }) =>
-      getParticle(dependent) === 'を' && head.category !== 'verb' && !getHeadLexeme(head).verb,
+      hasParticle(dependent, 'を') && head.category !== 'verb' && !getHeadLexeme(head).verb,
   ],
+  // A predicate has one subject and one object.
   [
     8,
     ({ dependent, siblings }) =>
       /^[がを]$/.test(getParticle(dependent)) &&
       siblings.some((sibling) => getParticle(sibling) === getParticle(dependent)),
   ],
+  // A comma rarely falls inside a relative clause.
   [5, ({ dependent, head }) => dependent.hasComma && isRelative(head)],
+  // The time and the destination of 明日店へ買いに行く belong to the motion.
   [
     3,
     ({ dependent, head }) =>
@@ -189,7 +193,7 @@ export const ARGUMENT_PENALTIES: Penalty[] = [
       (isTemporal(dependent) ||
         dependent.category === 'adverb' ||
         /^(へ|まで|から|と|が)$/.test(getParticle(dependent)) ||
-        getHeadLexeme(dependent).semanticClass === 'place'),
+        hasHeadClass(dependent, 'place')),
   ],
   // The doctor speaks in 医者に休めと言われた.
   [
@@ -234,20 +238,22 @@ export const ARGUMENT_PENALTIES: Penalty[] = [
   [
     4,
     ({ dependent, head }) =>
-      isRelative(head) &&
-      getParticle(dependent) === 'が' &&
-      /^[こそあ]れ$/.test(getHeadWord(dependent).surface),
+      isRelative(head) && hasParticle(dependent, 'が') && /^[こそあ]れ$/.test(getHeadWord(dependent).surface),
   ],
+  // A comma shows that the phrase skips the subordinate clause after it.
   [2, ({ dependent, head, isAdjacent }) => dependent.hasComma && isAdjacent && head.link !== null],
+  // An adjective before a noun takes only an adjacent argument of its own.
   [
     6,
     ({ dependent, head, isAdjacent }) =>
       isAttributiveAdjective(head) && !(isAdjacent && takesArgument(head, dependent)),
   ],
+  // A phrase such as 天気予報によると covers a whole clause.
   [
     4,
     ({ dependent, head }) => !!dependent.marker?.isFronted && (isRelative(head) || head.link?.strength === 1),
   ],
+  // An argument rarely reaches across a clause that ends with a comma.
   [
     2,
     ({ head, siblings }) =>

@@ -1,23 +1,27 @@
 import { LINKS } from '../grammar/links';
-import { hasClass } from '../semantics';
-import { getHeadLexeme, getHeadWord, getParticle, isComplement, isTemporal } from '../tree';
+import { hasHeadClass, isPerson } from '../semantics';
+import { getHeadLexeme, getHeadWord, getParticle, hasParticle, isComplement, isTemporal } from '../tree';
 import { ARGUMENT_PENALTIES } from './argument-costs';
 import {
-  type Attachment,
   GENITIVE_SUBJECT_ADJECTIVES,
   isAttributiveAdjective,
   isGenitive,
   isNoun,
-  isPerson,
   isQuantityPhrase,
   isRelative,
   isSpecific,
-  type Penalty,
   UNGRAMMATICAL_COST,
+  type Attachment,
+  type Penalty,
 } from './attachment';
 import { isListItem, LIST_ITEM_PENALTIES } from './list-items';
 import { TOPIC_PENALTIES } from './topic-costs';
 
+/** The last noun of a label takes the phrases that no predicate does. */
+const VERBLESS_ROOT_COST = 30;
+const UNMARKED_TOPIC_COST = 5;
+
+/** Whether a の phrase is the subject of the relative clause after it: 私の好きな本. */
 function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean {
   if (getParticle(dependent) !== 'の' || !isAdjacent || !isRelative(head) || isTemporal(dependent))
     return false;
@@ -25,7 +29,7 @@ function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean
   if (head.category === 'verb')
     return (
       isPerson(dependent) ||
-      hasClass(getHeadLexeme(dependent), 'body') ||
+      hasHeadClass(dependent, 'body') ||
       /^(ある|いる|かかる|つく|入る|出る)$/.test(lemma)
     );
   const isAttribute =
@@ -35,6 +39,7 @@ function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean
 
 const NOUN_MODIFIER_PENALTIES: Penalty[] = [
   [UNGRAMMATICAL_COST, (attachment) => !isNoun(attachment.head) && !isGenitiveSubject(attachment)],
+  // A modifier before a comma skips the next modifier.
   [3, ({ dependent, head }) => dependent.hasComma && head.isAdnominal],
   // 重い describes the illness in 重い腎臓の病気.
   [
@@ -42,16 +47,19 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
     ({ dependent, head, following }) =>
       dependent.category !== 'noun' &&
       isGenitive(head) &&
-      getHeadLexeme(head).semanticClass === 'body' &&
+      hasHeadClass(head, 'body') &&
       following !== undefined &&
-      getHeadLexeme(following).semanticClass === 'illness',
+      hasHeadClass(following, 'illness'),
   ],
+  // The clause of 昨日買った日本の本 describes the book, not the name.
   [3, ({ dependent, head }) => dependent.predicate !== null && isGenitive(head) && isSpecific(head)],
+  // The number of 2冊の日本の本 counts the books.
   [
     3,
     ({ dependent, head }) =>
       isQuantityPhrase(dependent) && isGenitive(head) && isSpecific(head) && !isQuantityPhrase(head),
   ],
+  // An adverbial time such as 昨日 takes no modifier.
   [
     4,
     ({ dependent, head }) =>
@@ -90,13 +98,17 @@ const CLAUSE_PENALTIES: Penalty[] = [
           following.predicate.layers[0].isPast &&
           /^(聞く|尋ねる|相談する|電話する|頼む|行く|言う)$/.test(getHeadWord(dependent).lemma))),
   ],
+  // A clause with "but" or "so" does not fit inside a relative clause.
   [
     15,
     ({ dependent, head }) =>
       isRelative(head) && dependent.link?.type === 'coordinate' && dependent.link.strength === 3,
   ],
+  // A comma rarely falls inside a relative clause.
   [6, ({ dependent, head }) => isRelative(head) && dependent.hasComma && dependent.link !== LINKS.question],
+  // An adjective before a noun governs no verb.
   [8, ({ dependent, head }) => isAttributiveAdjective(head) && dependent.category === 'verb'],
+  // A clause does not depend on one with a weaker link.
   [
     4,
     ({ dependent: { link, hasComma }, head }) => {
@@ -105,6 +117,7 @@ const CLAUSE_PENALTIES: Penalty[] = [
       return head.link.strength < link.strength || (hasComma && isWithinClause && head.link.strength < 3);
     },
   ],
+  // An independent clause before a comma stays outside a quotation.
   [
     3,
     ({ dependent, head }) =>
@@ -127,19 +140,19 @@ export function getAttachmentCost(attachment: Attachment): number {
     ['adjective', 'quantity'].includes(getHeadLexeme(head).kind) ||
     (head.category === 'adverb' && getHeadLexeme(head).tl.startsWith('nang '));
   // ほとんど and あまり go with the negation at the end, past an attributive adjective.
-  const awaitsNegation =
+  const requiresLaterNegation =
     /^(ほとんど|あまり|あんまり)$/.test(getHeadWord(dependent).surface) &&
     head.isAdnominal &&
     !head.predicate?.layers[0].isNegative &&
     !isRoot;
-  if (isDegree && isAdjacent && isGradable && !awaitsNegation) return 0;
+  if (isDegree && isAdjacent && isGradable && !requiresLaterNegation) return 0;
   const isRangeStart =
-    getParticle(dependent) === 'から' && /^(まで|へ)$/.test(getParticle(head)) && head.isAdnominal;
+    hasParticle(dependent, 'から') && /^(まで|へ)$/.test(getParticle(head)) && head.isAdnominal;
   if (isRangeStart) return 0;
-  if (!head.predicate) return isRoot ? 30 : UNGRAMMATICAL_COST;
+  if (!head.predicate) return isRoot ? VERBLESS_ROOT_COST : UNGRAMMATICAL_COST;
   if (dependent.predicate) return sumPenalties(CLAUSE_PENALTIES, attachment);
   // A noun before a comma that starts no list is a topic or a form of address.
-  const isLoose = /^[、や]$/.test(getParticle(dependent));
-  if (isLoose) return 5 + sumPenalties(TOPIC_PENALTIES, attachment);
+  const isUnmarkedTopic = /^[、や]$/.test(getParticle(dependent));
+  if (isUnmarkedTopic) return UNMARKED_TOPIC_COST + sumPenalties(TOPIC_PENALTIES, attachment);
   return sumPenalties(dependent.isTopic ? TOPIC_PENALTIES : ARGUMENT_PENALTIES, attachment);
 }

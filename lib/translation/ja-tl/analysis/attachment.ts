@@ -24,7 +24,6 @@ export type Penalty = [cost: number, applies: (attachment: Attachment) => boolea
 export const isNoun = (phrase: Phrase): boolean => phrase.category === 'noun';
 export const isGenitive = (phrase: Phrase | undefined): boolean =>
   phrase !== undefined && phrase.isAdnominal && !phrase.predicate;
-export const isPerson = (phrase: Phrase): boolean => getHeadLexeme(phrase).semanticClass === 'person';
 
 export function isSpecific(phrase: Phrase): boolean {
   const { kind, semanticClass } = getHeadLexeme(phrase);

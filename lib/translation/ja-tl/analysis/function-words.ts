@@ -1,6 +1,6 @@
 import { COPULAS } from '../grammar/copulas';
 import { ENDINGS } from '../grammar/endings';
-import { FOCUS_PARTICLES, GENITIVE, LIKENESS, MANNER, type Marker, MARKERS, OWNER } from '../grammar/markers';
+import { FOCUS_PARTICLES, GENITIVE, LIKENESS, MANNER, MARKERS, OWNER, type Marker } from '../grammar/markers';
 import { matchRule, type RuleMatch } from '../grammar/rule-table';
 import { isAnimatePhrase } from '../semantics';
 import {
@@ -10,6 +10,7 @@ import {
   hasFocus,
   hasParticle,
   isTemporal,
+  joinSurfaces,
   type Phrase,
   type SourceToken,
 } from '../tree';
@@ -29,10 +30,7 @@ const ADJECTIVE_ENDINGS = ['て', 'ては', 'ない', 'なく', 'は', 'も', '�
 /** The で at `tokens[index]` is the copula after a topic and its value: 熱は37度で、せきはない. */
 function endsEquation(tokens: SourceToken[], index: number): boolean {
   const [next, afterNext] = tokens.slice(index + 1, index + 3);
-  const precedingText = tokens
-    .slice(Math.max(0, index - 6), index)
-    .map(({ surface }) => surface)
-    .join('');
+  const precedingText = joinSurfaces(tokens.slice(Math.max(0, index - 6), index));
   const isValue = /[はが](?:[0-9][0-9.,]*[^ぁ-ん]{0,3}|私|僕|あなた|彼女?)$/.test(precedingText);
   const isCleftFocus = /のは[^、をがに]{1,6}(?:さん|様)$/.test(precedingText);
   return (isValue || isCleftFocus) && (next?.key === '、' || /^[はが]$/.test(afterNext?.key ?? ''));
@@ -81,10 +79,7 @@ export function startsFunctionWord(tokens: SourceToken[], index: number): boolea
 /** The とは of 夫とは住まない names a partner, where that of 敷金とは introduces a definition. */
 function namesPartner(phrase: Phrase, tokens: SourceToken[], index: number): boolean {
   if (tokens[index]?.key !== 'と' || tokens[index + 1]?.key !== 'は') return false;
-  const followingText = tokens
-    .slice(index + 2)
-    .map(({ surface }) => surface)
-    .join('');
+  const followingText = joinSurfaces(tokens.slice(index + 2));
   const isDefinition = /(?:こと|もの|人|者|方|何|なん|誰)(?:です|だ|を[いさ言指])/.test(followingText);
   return !isDefinition && (isAnimatePhrase(phrase) || /^、?(?:一緒|違|異な|別|関係)/.test(followingText));
 }

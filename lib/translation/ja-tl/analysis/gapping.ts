@@ -1,4 +1,5 @@
 import { LINKS } from '../grammar/links';
+import { isAmountLexeme } from '../semantics';
 import { getParticle, hasParticle, isPlainTopic, type Phrase } from '../tree';
 
 function isAmount(phrase: Phrase | undefined): phrase is Phrase {
@@ -6,7 +7,7 @@ function isAmount(phrase: Phrase | undefined): phrase is Phrase {
     phrase !== undefined &&
     !phrase.predicate &&
     !phrase.isAdnominal &&
-    ['quantity', 'duration'].includes(phrase.words[0].lexemes[0].kind)
+    isAmountLexeme(phrase.words[0].lexemes[0])
   );
 }
 

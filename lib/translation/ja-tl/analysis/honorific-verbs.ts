@@ -5,7 +5,7 @@ import {
   createStemVerb,
   type Expansion,
   isVerbalNoun,
-  silenceToken,
+  clearTokenKey,
   SURU,
 } from './token-expansion';
 
@@ -67,8 +67,14 @@ export const expandHonorificVerb: Expansion = (tokens, index) => {
   const hasOwnPrefix = /^お(?:[^ぁ-ん]|かけ)/.test(token.surface);
   const hasPrefix = hasOwnPrefix || isHonorificPrefix(previous);
   const isRespectful = next.key === 'に' && afterNext?.key === 'なる';
-  const carriers = !hasPrefix ? [] : isRespectful ? [next, afterNext] : next.key === 'する' ? [next] : [];
-  if (carriers.length === 0 && !HONORIFIC_AUXILIARIES.includes(next.key)) return null;
+  const inflectedTokens = !hasPrefix
+    ? []
+    : isRespectful
+      ? [next, afterNext]
+      : next.key === 'する'
+        ? [next]
+        : [];
+  if (inflectedTokens.length === 0 && !HONORIFIC_AUXILIARIES.includes(next.key)) return null;
   const stem = token.surface.slice(hasOwnPrefix ? 1 : 0);
   // お持ちください asks to bring something, not to have it.
   const lemma =
@@ -80,7 +86,10 @@ export const expandHonorificVerb: Expansion = (tokens, index) => {
     lemma,
     isHumble ? 'humble' : hasPrefix && isRespectful ? 'honorific' : undefined,
   );
-  return { replacement: [...verb, ...carriers.map(silenceToken)], tokenCount: 1 + carriers.length };
+  return {
+    replacement: [...verb, ...inflectedTokens.map(clearTokenKey)],
+    tokenCount: 1 + inflectedTokens.length,
+  };
 };
 
 /** お持ちですか is the respectful 持っていますか, and 口座振替をご希望の方 means 希望している方. */
@@ -115,7 +124,7 @@ export const expandRequestedAction: Expansion = (tokens, index) => {
       noun,
       SURU,
       { ...request, key: 'ください', pos: '動詞,非自立' },
-      silenceToken(verb),
+      clearTokenKey(verb),
     ],
     tokenCount: nounIndex - index + 4,
   };

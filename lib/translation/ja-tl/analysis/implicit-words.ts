@@ -1,12 +1,12 @@
-import type { SourceToken } from '../tree';
+import { joinSurfaces, type SourceToken } from '../tree';
 import { expandHonorificState, expandHonorificVerb, expandRequestedAction } from './honorific-verbs';
 import {
   convertStemToVerb,
   createImplicitToken,
   createStemVerb,
-  type Expansion,
   isVerbalNoun,
   SURU,
+  type Expansion,
 } from './token-expansion';
 import { WORD_REPLACEMENTS } from './word-replacements';
 
@@ -128,10 +128,7 @@ const expandSharedNegation: Expansion = (tokens, index) => {
   const [token, particle] = tokens.slice(index, index + 2);
   if (!token?.pos.startsWith('形容詞') || !token.surface.endsWith('く') || particle?.key !== 'も')
     return null;
-  const followingText = tokens
-    .slice(index + 2, index + 8)
-    .map(({ surface }) => surface)
-    .join('');
+  const followingText = joinSurfaces(tokens.slice(index + 2, index + 8));
   // 高くもなく has a negation of its own.
   if (followingText.startsWith('な') || !/くも(?:な|ありませ)/.test(followingText)) return null;
   return {

@@ -1,27 +1,15 @@
-import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase } from '../semantics';
-import {
-  getHeadLexeme,
-  getHeadWord,
-  getParticle,
-  hasFocus,
-  hasParticle,
-  isTemporal,
-  type Phrase,
-} from '../tree';
+import { hasHeadClass, isAnimatePhrase, isPerson, isPronoun, isQuestionWord } from '../semantics';
+import { getHeadLexeme, getHeadWord, hasFocus, hasParticle, isTemporal, type Phrase } from '../tree';
 import {
   isGenitive,
   isNoun,
-  isPerson,
   isQuantityPhrase,
   isSpecific,
-  type Penalty,
   UNGRAMMATICAL_COST,
+  type Penalty,
 } from './attachment';
 
-const isTime = (phrase: Phrase): boolean =>
-  isTemporal(phrase) || getHeadLexeme(phrase).semanticClass === 'time';
-const isPronoun = (phrase: Phrase): boolean => getHeadLexeme(phrase).kind === 'pronoun';
+const isTime = (phrase: Phrase): boolean => isTemporal(phrase) || hasHeadClass(phrase, 'time');
 
 /** Whether `verb` takes a thing with と: 牛乳と混ぜる, 原因となる. */
 export function takesPartner(verb: Phrase): boolean {
@@ -37,21 +25,25 @@ export function takesPartner(verb: Phrase): boolean {
 export const LIST_ITEM_PENALTIES: Penalty[] = [
   // In AのBとCのD, B pairs with D.
   [2, ({ previous, head }) => isGenitive(previous) && isGenitive(head)],
+  // The 本 of 本と日本の雑誌 pairs with the magazine, not with the name.
   [2, ({ dependent, head }) => isGenitive(head) && isSpecific(head) && !isSpecific(dependent)],
+  // A time is listed only with other times.
   [
     8,
     ({ dependent, head }) =>
       isTime(head) !== isTime(dependent) &&
       (isTemporal(head) || isTemporal(dependent) || isPerson(dependent)),
   ],
+  // The friend in 友達と公園へ行く is a companion.
   [
     8,
     ({ dependent, head }) =>
       hasParticle(dependent, 'と') &&
       isAnimatePhrase(dependent) &&
-      hasClass(getHeadLexeme(head), 'place', 'event', 'abstract') &&
+      hasHeadClass(head, 'place', 'event', 'abstract') &&
       !head.isAdnominal,
   ],
+  // In この本、誰が買った the comma follows a topic.
   [
     8,
     ({ dependent, previous, head }) =>
@@ -64,43 +56,45 @@ export const LIST_ITEM_PENALTIES: Penalty[] = [
   [
     8,
     ({ dependent, head }) =>
-      getParticle(dependent) === '、' &&
+      hasParticle(dependent, '、') &&
       (isPronoun(dependent) ||
         isPronoun(head) ||
         (isPerson(dependent) && !isPerson(head) && !isSpecific(head))),
   ],
+  // Distant items of a list share a semantic class.
   [
     6,
     ({ dependent, head, isAdjacent }) =>
-      getParticle(dependent) === '、' &&
+      hasParticle(dependent, '、') &&
       !isAdjacent &&
       getHeadLexeme(dependent).semanticClass !== getHeadLexeme(head).semanticClass &&
       !head.marker?.conjunction &&
       head.focusParticles.length === 0,
   ],
+  // と seldom lists a person with a thing.
   [
     5,
     ({ dependent, head, isAdjacent }) =>
-      getParticle(dependent) === 'と' &&
+      hasParticle(dependent, 'と') &&
       isPerson(dependent) !== isPerson(head) &&
       !(isAdjacent && getHeadWord(dependent).isUnknown),
   ],
+  // A verb between the two nouns takes the と phrase as its partner.
   [
     4,
     ({ dependent, siblings }) =>
-      getParticle(dependent) === 'と' &&
+      hasParticle(dependent, 'と') &&
       siblings.some(
         (sibling) => sibling.category === 'verb' && (isAnimatePhrase(dependent) || takesPartner(sibling)),
       ),
   ],
-  [UNGRAMMATICAL_COST, ({ dependent }) => getParticle(dependent) === 'と' && !isNoun(dependent)],
+  [UNGRAMMATICAL_COST, ({ dependent }) => hasParticle(dependent, 'と') && !isNoun(dependent)],
 ];
 
 /** Whether `dependent` is an earlier item of the list that `head` continues. */
 export function isListItem(dependent: Phrase, head: Phrase): boolean {
   if (!isNoun(head) || dependent.predicate || dependent.isAdnominal || dependent.isTopic) return false;
-  if (hasFlag(getHeadLexeme(head), 'question') && !hasFlag(getHeadLexeme(dependent), 'question'))
-    return false;
+  if (isQuestionWord(head) && !isQuestionWord(dependent)) return false;
   if (hasParticle(dependent, '、') && head.predicate && isPronoun(dependent)) return false;
   const isPaired =
     hasFocus(dependent, 'も') &&
@@ -110,6 +104,6 @@ export function isListItem(dependent: Phrase, head: Phrase): boolean {
   return (
     isPaired ||
     (dependent.marker?.conjunction !== undefined &&
-      !(head.predicate && getParticle(dependent) === 'と' && getHeadLexeme(head).kind === 'adjective'))
+      !(head.predicate && hasParticle(dependent, 'と') && getHeadLexeme(head).kind === 'adjective'))
   );
 }

@@ -135,7 +135,7 @@ function readFirstWord(
 }
 
 /** A verb stem directly before another verb is half of a compound that the lexicon lacks: 貼り|替える. */
-function isStrayStem(
+function isUnlistedCompoundStem(
   phrase: Phrase,
   lastToken: SourceToken | undefined,
   next: SourceToken | undefined,
@@ -177,7 +177,7 @@ export function readPhrases(
       phrase.hasComma = tokens[end - 1]?.key === '、';
       // The auxiliary ない starts a phrase only when its verb was misread.
       phrase.isIrregular =
-        isStrayStem(phrase, tokens[end - 1], tokens[end]) ||
+        isUnlistedCompoundStem(phrase, tokens[end - 1], tokens[end]) ||
         (token.key === 'ない' &&
           token.pos === '助動詞' &&
           !/^[がはも]$/.test(tokens[index - 1]?.key ?? '') &&

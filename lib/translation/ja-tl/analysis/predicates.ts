@@ -1,9 +1,17 @@
-import type { Ending } from '../grammar/ending';
+import type { Ending } from '../grammar/ending-model';
 import { ENDINGS } from '../grammar/endings';
-import { type Link, LINK_RULES, LINKS } from '../grammar/links';
+import { LINK_RULES, LINKS, type Link } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { matchRule } from '../grammar/rule-table';
-import { getOuterLayer, hasFeature, hasModal, type Predicate, type SourceToken, type Word } from '../tree';
+import {
+  getOuterLayer,
+  hasFeature,
+  hasModal,
+  joinKeys,
+  type Predicate,
+  type SourceToken,
+  type Word,
+} from '../tree';
 import { isConditionalTo } from './conditional-to';
 
 export interface PredicateReading {
@@ -78,8 +86,7 @@ function refineLink(
   // 作るのに時間がかかる tells what for, where 作ったのに食べない concedes.
 
   const hasCost = following.slice(0, 8).some(({ key }) => COST_PREDICATES.test(key));
-  if (linkTokens.map(({ key }) => key).join('') === 'のに' && isAction && !isNegative && hasCost)
-    return LINKS.purpose;
+  if (joinKeys(linkTokens) === 'のに' && isAction && !isNegative && hasCost) return LINKS.purpose;
   // 母がそうであるように compares, where 分かるように gives a purpose.
   if (link === LINKS.intent && !isNegative && !isAction) return LINKS.similarity;
   const isPlainTo = linkTokens.length === 1 && firstToken?.key === 'と';
@@ -94,7 +101,7 @@ function isSeparateMotion({ lemma, category }: Word, token: SourceToken | undefi
   );
 }
 
-function appliesTo({ isLookalike, modal }: Ending, word: Word, predicate: Predicate): boolean {
+function appliesTo({ isFalseMatch, modal }: Ending, word: Word, predicate: Predicate): boolean {
   // The verb after the か of どこに置いたか忘れた is no auxiliary.
   if (modal && predicate.isQuestion) return false;
   // In 話したいことがある, こと is a thing, where 話すことがある is "sometimes speaks".
@@ -102,7 +109,7 @@ function appliesTo({ isLookalike, modal }: Ending, word: Word, predicate: Predic
     return !hasModal(predicate, MODALS.desire, MODALS.obligation, MODALS.advice, MODALS.wishOfOther);
   // 小さくても大丈夫 concedes, where 座っても大丈夫 permits.
   if (modal === MODALS.permission) return word.category === 'verb';
-  return !isLookalike;
+  return !isFalseMatch;
 }
 
 /** Returns the link that the last inflected form implies when no conjunction follows. */

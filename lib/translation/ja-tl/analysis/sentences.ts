@@ -1,8 +1,10 @@
-import { hasFlag, type Lexicon } from '../lexicon';
+import type { Lexicon } from '../lexicon';
 import { restructureTree } from '../restructuring/restructure';
+import { isPronoun, isQuestionWord } from '../semantics';
 import {
   getHeadLexeme,
-  getParticle,
+  hasFeature,
+  hasParticle,
   listTreePhrases,
   type Phrase,
   type Sentence,
@@ -42,22 +44,21 @@ function completeRoot(phrases: Phrase[], tokens: SourceToken[]): void {
     (phrase) =>
       phrase !== root &&
       (phrase.isTopic ||
-        (phrase.hasComma && getHeadLexeme(phrase).kind === 'pronoun' && hasQuestionMark) ||
-        (isAdjective && getParticle(phrase) === 'が')),
+        (phrase.hasComma && isPronoun(phrase) && hasQuestionMark) ||
+        (isAdjective && hasParticle(phrase, 'が'))),
   );
   if (!root.predicate && !root.marker && !root.isTopic && (hasSubject || (isAdjective && hasQuestionMark)))
     root.predicate = createPredicate();
   if (!root.predicate) return;
   root.isAdnominal = false;
   const endsWithNo = tokens.some((token, index) => token.key === 'の' && tokens[index + 1]?.key === '。');
-  const isWondering =
-    root.predicate.features.includes('conjecture') && tokens.some((token) => token.key === 'の');
+  const isWondering = hasFeature(root.predicate, 'conjecture') && tokens.some((token) => token.key === 'の');
   const asksWithoutMark =
     (endsWithNo || isWondering) &&
     phrases.every((phrase) => phrase.link?.type !== 'question') &&
-    phrases.some((phrase) => hasFlag(getHeadLexeme(phrase), 'question'));
+    phrases.some(isQuestionWord);
   root.predicate.isQuestion ||=
-    (hasQuestionMark || asksWithoutMark) && !root.predicate.features.includes('confirmation');
+    (hasQuestionMark || asksWithoutMark) && !hasFeature(root.predicate, 'confirmation');
 }
 
 function getPunctuation(tokens: SourceToken[], root: Phrase | null): string {

@@ -1,8 +1,9 @@
 import type { Token } from '@/lib/japanese/tokenization/types';
 
-import type { SourceToken } from '../tree';
+import { joinSurfaces, type SourceToken } from '../tree';
 import { addImplicitWords } from './implicit-words';
-import { correctTokens } from './lemma-corrections';
+import { correctLemmas } from './lemma-corrections';
+import { correctBoundaries } from './token-boundaries';
 import { getTokenKey } from './token-keys';
 
 const QUOTATION_BRACKETS = ['「」', '『』', '“”', '""'];
@@ -21,7 +22,7 @@ function findClosingIndex(tokens: Token[], openingIndex: number, closing: string
 }
 
 function concatenateTokens(tokens: Token[]): SourceToken {
-  const surface = tokens.map((token) => token.surface).join('');
+  const surface = joinSurfaces(tokens);
   const reading = tokens.map((token) => token.reading).join('');
   return {
     surface,
@@ -69,5 +70,7 @@ function foldBrackets(tokens: Token[], depth: number): SourceToken[] {
 
 /** Corrects IPADIC's tokens, folds brackets and adds the keys that the grammar tables match. */
 export function prepareTokens(tokens: Token[], depth = 0): SourceToken[] {
-  return addImplicitWords(foldBrackets(depth === 0 ? correctTokens(tokens) : tokens, depth));
+  return addImplicitWords(
+    foldBrackets(depth === 0 ? correctBoundaries(correctLemmas(tokens)) : tokens, depth),
+  );
 }

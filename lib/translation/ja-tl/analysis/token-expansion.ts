@@ -36,7 +36,7 @@ export function createStemVerb(token: SourceToken, lemma: string): SourceToken {
 }
 
 /** Keeps only the inflection of a token, as for ます. */
-export function silenceToken(token: SourceToken): SourceToken {
+export function clearTokenKey(token: SourceToken): SourceToken {
   return { ...token, key: '', pos: '助動詞' };
 }
 

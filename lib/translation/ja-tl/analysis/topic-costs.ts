@@ -1,14 +1,6 @@
-import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
-import {
-  getHeadLexeme,
-  getHeadWord,
-  getParticle,
-  hasParticle,
-  isComplement,
-  isPlainTopic,
-  isTemporal,
-} from '../tree';
-import { type Attachment, isPerson, isRelative, type Penalty } from './attachment';
+import { hasHeadClass, isAmountLexeme, isAnimatePhrase, isPerson, isTransitive } from '../semantics';
+import { getHeadLexeme, getHeadWord, hasParticle, isComplement, isPlainTopic, isTemporal } from '../tree';
+import { isRelative, type Attachment, type Penalty } from './attachment';
 
 /** The breakfast of 朝食は食べずに来てください is the object of the first verb, since the second takes none. */
 function isSubordinateObject({ dependent, head, next, following, siblings }: Attachment): boolean {
@@ -20,7 +12,7 @@ function isSubordinateObject({ dependent, head, next, following, siblings }: Att
   // The first verb also takes the topic of 注射はしないで and of 薬は3日飲んだら.
   const isBound =
     (next === head && getHeadWord(head).lemma === 'する') ||
-    (siblings.includes(next) && ['quantity', 'duration'].includes(getHeadLexeme(next).kind) && !next.marker);
+    (siblings.includes(next) && isAmountLexeme(getHeadLexeme(next)) && !next.marker);
   if (lacksObject && isBound) return true;
   return (
     lacksObject &&
@@ -51,7 +43,9 @@ export const TOPIC_PENALTIES: Penalty[] = [
       !isTransitive(getHeadWord(next).lexemes) &&
       siblings.some((sibling) => hasParticle(sibling, 'が')),
   ],
+  // A relative clause marks its subject with が or の, not は.
   [14, ({ head }) => isRelative(head)],
+  // A topic belongs to the main clause.
   [7, (attachment) => attachment.head.link?.type === 'adverbial' && !isSubordinateObject(attachment)],
   // A person or a report says or thinks what is quoted; another topic is what the quotation is about.
   [
@@ -61,8 +55,9 @@ export const TOPIC_PENALTIES: Penalty[] = [
       (isAnimatePhrase(dependent) ||
         isTemporal(dependent) ||
         dependent.marker !== null ||
-        hasClass(getHeadLexeme(dependent), 'document', 'place')),
+        hasHeadClass(dependent, 'document', 'place')),
   ],
+  // A topic covers a whole series of て clauses.
   [
     3,
     ({ head }) =>
@@ -71,18 +66,20 @@ export const TOPIC_PENALTIES: Penalty[] = [
       !head.hasComma &&
       head.category === 'verb',
   ],
+  // Two topics of one kind contrast, and so belong to different predicates.
   [
     9,
     ({ dependent, siblings }) =>
       isPlainTopic(dependent) &&
       siblings.some((sibling) => isPlainTopic(sibling) && isPerson(sibling) === isPerson(dependent)),
   ],
+  // A subordinate verb with its own subject needs no topic.
   [
     4,
     ({ head, siblings, isRoot }) =>
       !isRoot &&
       head.category === 'verb' &&
       !/^(ある|いる|できる)$/.test(getHeadWord(head).lemma) &&
-      siblings.some((sibling) => getParticle(sibling) === 'が'),
+      siblings.some((sibling) => hasParticle(sibling, 'が')),
   ],
 ];

@@ -6,7 +6,7 @@ import { capitalize } from '../generation/text';
 import { getGerund } from '../generation/verb-forms';
 import type { Lexeme, Lexicon } from '../lexicon';
 import type { SourceToken, Word } from '../tree';
-import { FOREIGN_NAME_POS } from './lemma-corrections';
+import { FOREIGN_NAME_POS } from './token-boundaries';
 import { listDerivations, listSplits, type Derivation } from './word-keys';
 
 export interface DerivedWord {

@@ -1,4 +1,5 @@
-import { createImplicitToken, type Expansion, findPrecedingFunctionWord } from './token-expansion';
+import { joinKeys } from '../tree';
+import { createImplicitToken, findPrecedingFunctionWord, type Expansion } from './token-expansion';
 import { isInflected } from './word-keys';
 
 /** 大きいほう is "the big one", as 大きいの is, and 大きいほうの箱 is 大きい箱. */
@@ -89,15 +90,14 @@ const replaceCopularNo: Expansion = (tokens, index) => {
 /** 行っても行かなくても names one verb twice, and becomes that verb with one conjunction. */
 const mergeAlternativeConcession: Expansion = (tokens, index) => {
   const [verb, ...following] = tokens.slice(index, index + 7);
-  if (!verb?.pos.startsWith('動詞') || following.map(({ key }) => key).join('') !== `ても${verb.key}ないても`)
-    return null;
+  if (!verb?.pos.startsWith('動詞') || joinKeys(following) !== `ても${verb.key}ないても`) return null;
   return { replacement: [verb, createImplicitToken('てもなくても', '助詞,接続助詞')], tokenCount: 7 };
 };
 
 /** 降ろうが降るまいが is the same concession. */
 const mergeVolitionalConcession: Expansion = (tokens, index) => {
   const [verb, ...following] = tokens.slice(index, index + 6);
-  const keys = following.map(({ key }) => key).join('');
+  const keys = joinKeys(following);
   if (!verb || !['が', 'と'].some((particle) => keys === `う${particle}${verb.key}まい${particle}`))
     return null;
   return { replacement: [verb, createImplicitToken('てもなくても', '助詞,接続助詞')], tokenCount: 6 };
@@ -106,8 +106,7 @@ const mergeVolitionalConcession: Expansion = (tokens, index) => {
 /** 来るか来ないか is 来るかどうか. */
 const mergeAlternativeQuestion: Expansion = (tokens, index) => {
   const [word, ...following] = tokens.slice(index, index + 5);
-  if (!word || !isInflected(word) || following.map(({ key }) => key).join('') !== `か${word.key}ないか`)
-    return null;
+  if (!word || !isInflected(word) || joinKeys(following) !== `か${word.key}ないか`) return null;
   return { replacement: [word, createImplicitToken('かどうか', '助詞,副助詞')], tokenCount: 5 };
 };
 

@@ -1,10 +1,10 @@
 import { containsJapanese, containsKanji } from '@/lib/japanese/kana';
 
 import type { Lexeme, LexemeKind, Lexicon } from '../lexicon';
-import type { Category, SourceToken, Word } from '../tree';
+import { joinSurfaces, type Category, type SourceToken, type Word } from '../tree';
 import { parseValues } from '../values/parse-value';
-import { FOREIGN_NAME_POS } from './lemma-corrections';
 import { findSpanLexemes } from './span-lexemes';
+import { FOREIGN_NAME_POS } from './token-boundaries';
 import { createVerbatimLexeme, deriveLightVerb, deriveWord } from './unlisted-words';
 import { isInflected, listSpans, type Span } from './word-keys';
 
@@ -64,7 +64,7 @@ function readValue(tokens: SourceToken[], start: number): Word | null {
   )
     return null;
   const candidates = tokens.slice(start, start + MAX_VALUE_TOKEN_COUNT);
-  const text = candidates.map((token) => token.surface).join('');
+  const text = joinSurfaces(candidates);
   for (const { length, lexeme } of parseValues(text)) {
     let spanLength = 0;
     const lastIndex = candidates.findIndex((token) => (spanLength += token.surface.length) >= length);
@@ -127,11 +127,11 @@ function readSimpleWord(tokens: SourceToken[], start: number, token: SourceToken
   const value = readValue(tokens, start);
   // 十分 and 一番 are words when IPADIC reads them as one token; 二つ and 三月 never are.
   const isTenMinutes = token.surface === '十分' && MINUTE_CONTEXTS.includes(tokens[start + 1]?.key ?? '');
-  const winsTie =
+  const prefersValue =
     isTenMinutes ||
     (value?.tokenCount ?? 0) > 1 ||
     /[つ人月0-9]$|^[〇一二三四五六七八九十百千]$/.test(token.surface);
-  if (value && value.tokenCount + Number(winsTie) > (listedWord?.tokenCount ?? 0)) return value;
+  if (value && value.tokenCount + Number(prefersValue) > (listedWord?.tokenCount ?? 0)) return value;
   return listedWord ?? readUnlistedWord(token, lexicon, onlyNames);
 }
 

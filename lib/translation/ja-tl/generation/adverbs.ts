@@ -1,12 +1,20 @@
 import { hasFlag, type Lexeme } from '../lexicon';
 import { getMood, type Clause } from '../transfer/clause-model';
-import { getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasFeature,
+  hasNegation,
+  hasParticle,
+  isOrderMood,
+  type Phrase,
+} from '../tree';
 import { findDegree } from './degree';
 import { applyMarker, markNounPhrase } from './marking';
 import { generateNounPhrase } from './noun-phrase';
 import { fillTemplate } from './text';
 
-/** The adverbs of a clause, by their place in it. */
+/** The adverbs of a clause, by their position in it. */
 export interface Adverbs {
   /** Open the sentence: "gayunpaman,". */
   connectives: string[];
@@ -25,16 +33,16 @@ export interface Adverbs {
 }
 
 function selectAdverbLexeme(phrase: Phrase, clause: Clause): Lexeme {
-  const isNegative = clause.predicate.layers.some((layer) => layer.isNegative);
+  const isNegative = hasNegation(clause.predicate);
   const lexemes = getHeadWord(phrase).lexemes.filter(
     (lexeme) => lexeme.kind !== 'degree' && (isNegative || !hasFlag(lexeme, 'negative')),
   );
-  const isOrder = getMood(clause) === 'request' || getMood(clause) === 'command';
+  const isOrder = isOrderMood(getMood(clause));
   // よく is "often", but "well" with an order, a potential or a verb of knowing.
   const isManner =
     isOrder ||
     getHeadWord(clause.phrase).lemma.startsWith('似') ||
-    clause.predicate.features.includes('potential') ||
+    hasFeature(clause.predicate, 'potential') ||
     clause.lexemes[0].verb?.affixClass === 'none' ||
     hasFlag(clause.lexemes[0], 'stative');
   const manner = isManner && lexemes.length > 1 && hasFlag(lexemes[0], 'habitual') ? lexemes[1] : undefined;
@@ -47,33 +55,32 @@ function selectAdverbLexeme(phrase: Phrase, clause: Clause): Lexeme {
   );
 }
 
-function addAdverb(adverbs: Adverbs, phrase: Phrase, clause: Clause): void {
+/** Returns the position that the flags of an adverb select. */
+function getListedPosition(lexeme: Lexeme): keyof Adverbs {
+  if (hasFlag(lexeme, 'question')) return 'questions';
+  if (hasFlag(lexeme, 'clitic')) return 'clitics';
+  if (hasFlag(lexeme, 'front')) return hasFlag(lexeme, 'habitual') ? 'frequencies' : 'linked';
+  return hasFlag(lexeme, 'initial') ? 'openers' : 'trailing';
+}
+
+function translateAdverb(phrase: Phrase, clause: Clause): [position: keyof Adverbs, text: string] {
+  const [verb] = clause.lexemes;
   const lexeme = selectAdverbLexeme(phrase, clause);
-  const word = { ...getHeadWord(phrase), lexemes: [lexeme] as [Lexeme] };
-  const words = phrase.words.length === 1 ? ([word] as Phrase['words']) : phrase.words;
+  const words: Phrase['words'] =
+    phrase.words.length === 1 ? [{ ...phrase.words[0], lexemes: [lexeme] }] : phrase.words;
   const nounPhrase = generateNounPhrase({ ...phrase, words }, clause.context, { possessor: null });
   const text = markNounPhrase(nounPhrase, null).replace(/\{\}~? ?/, '');
-  if (phrase.category === 'conjunction' || phrase.category === 'interjection') {
-    adverbs.connectives.push(
-      phrase.category === 'interjection' || hasFlag(lexeme, 'initial') ? `${text},` : text,
-    );
-  } else if (
-    clause.lexemes[0].tl === 'maging' &&
-    phrase.words[0].surface.endsWith('に') &&
-    text.startsWith('nang ')
-  ) {
-    adverbs.results.push(text.slice('nang '.length));
-  } else if (lexeme.kind === 'adjective' || lexeme.kind === 'verb') {
-    const isResult = clause.lexemes[0].roles?.['に'] === '{}';
-    (isResult ? adverbs.results : adverbs.trailing).push(isResult ? text : `nang ${text}`);
-  } else if (phrase.marker && /^(から|まで|より)$/.test(phrase.marker.particle)) {
-    adverbs.trailing.push(applyMarker(phrase.marker, nounPhrase, clause.context));
-  } else if (hasFlag(lexeme, 'question')) adverbs.questions.push(text);
-  else if (hasFlag(lexeme, 'clitic')) adverbs.clitics.push(text);
-  else if (hasFlag(lexeme, 'front'))
-    (hasFlag(lexeme, 'habitual') ? adverbs.frequencies : adverbs.linked).push(text);
-  else if (hasFlag(lexeme, 'initial')) adverbs.openers.push(text);
-  else adverbs.trailing.push(text);
+  if (phrase.category === 'interjection') return ['connectives', `${text},`];
+  if (phrase.category === 'conjunction')
+    return ['connectives', hasFlag(lexeme, 'initial') ? `${text},` : text];
+  // きれいに is listed as a manner, but it is the result of なる.
+  if (verb.tl === 'maging' && phrase.words[0].surface.endsWith('に') && text.startsWith('nang '))
+    return ['results', text.slice('nang '.length)];
+  if (lexeme.kind === 'adjective' || lexeme.kind === 'verb')
+    return verb.roles?.['に'] === '{}' ? ['results', text] : ['trailing', `nang ${text}`];
+  if (phrase.marker && hasParticle(phrase, 'から', 'まで', 'より'))
+    return ['trailing', applyMarker(phrase.marker, nounPhrase, clause.context)];
+  return [getListedPosition(lexeme), text];
 }
 
 /** Translates the adverbs of `clause`, except the degree adverbs of a predicate that is not a verb. */
@@ -90,7 +97,8 @@ export function translateAdverbs(clause: Clause): Adverbs {
   };
   for (const phrase of clause.adverbs) {
     if (!clause.lexemes[0].verb && findDegree(phrase)) continue;
-    addAdverb(adverbs, phrase, clause);
+    const [position, text] = translateAdverb(phrase, clause);
+    adverbs[position].push(text);
   }
   return adverbs;
 }

@@ -14,9 +14,16 @@ import {
 import { REASON_NOUNS } from '../transfer/relative-gap';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { findSharedSubject } from '../transfer/shared-subject';
-import { getHeadLexeme, getOuterLayer, getParticle, hasFeature, isAddressed, type Phrase } from '../tree';
+import {
+  getHeadLexeme,
+  getOuterLayer,
+  hasFeature,
+  hasParticle,
+  isAddressed,
+  isSequenced,
+  type Phrase,
+} from '../tree';
 import { selectAspect } from './aspect';
-
 import { generateSimpleClause } from './simple-clause';
 import { fillTemplate, joinWords } from './text';
 
@@ -99,7 +106,7 @@ function getRelativeConjunction({ options, arguments: clauseArguments, predicate
   if (
     !antecedent ||
     clauseArguments.some((argument) => argument.isGap) ||
-    predicate.features.includes('appositive')
+    hasFeature(predicate, 'appositive')
   )
     return '';
   if (antecedent.semanticClass === 'place' || antecedent.semanticClass === 'organization') return 'kung saan';
@@ -118,8 +125,8 @@ function adjustOptions({ predicate, category }: Phrase, options: ClauseOptions):
 
 /** "Ngumiti siya at umalis" names its subject once. */
 function elideRepeatedSubject(clause: Clause): Clause {
-  const previous = clause.subordinates.filter(({ link }) => link?.aspect === 'inherited').pop();
-  const hasOwnSubject = previous?.dependents.some((dependent) => getParticle(dependent) === SUBJECT);
+  const previous = clause.subordinates.filter(isSequenced).pop();
+  const hasOwnSubject = previous?.dependents.some((dependent) => hasParticle(dependent, SUBJECT));
   // After a passive or a favour the last agent named is someone else.
   const hasOtherAgent =
     !!previous?.predicate && hasFeature(previous.predicate, 'passive', 'favourGiven', 'favourReceived');

@@ -39,6 +39,7 @@ export function isFactual(clause: Phrase): boolean {
 /** Whether the nominalised clause stands for its own object: 彼が言ったこと is "what he said". */
 function lacksObject(clause: Phrase, isPossessed: boolean): boolean {
   const { predicate, dependents } = clause;
+  // 怒る may take an object, but 怒ったこと is the fact and not the one who was scolded.
   if (
     !predicate ||
     hasFeature(predicate, 'passive', 'appositive') ||

@@ -2,7 +2,7 @@ import { LINKS } from '../grammar/links';
 import { hasFlag, type LexemeFlag } from '../lexicon';
 import { describesPlace, findArgument, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { getHeadWord, hasFeature, hasFocus } from '../tree';
+import { getHeadWord, hasFeature, hasFocus, isSequenced } from '../tree';
 import { findDegree } from './degree';
 
 type ClauseTest = (clause: Clause) => boolean;
@@ -13,7 +13,7 @@ const HABIT_NOUN = /^(たばこ|タバコ|煙草|お?酒|アルコール|運動|
 /** Whether a modifier of the clause has `flag`. The 毎朝 of 毎朝起きて出かける covers both verbs. */
 export function hasModifier({ phrase }: Clause, flag: LexemeFlag): boolean {
   const modifiers = phrase.dependents.flatMap((dependent) =>
-    dependent.link?.aspect === 'inherited' ? dependent.dependents : [dependent],
+    isSequenced(dependent) ? dependent.dependents : [dependent],
   );
   return modifiers.some(({ words }) => words.some((word) => hasFlag(word.lexemes[0], flag)));
 }

@@ -6,15 +6,15 @@ import {
   type Argument,
   type Clause,
   type ClausePlan,
-  type Head,
 } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { findNominalizedClause, getHeadLexeme, getHeadWord, type Phrase } from '../tree';
+import { findNominalizedClause, getHeadLexeme, getHeadWord, hasFeature, type Phrase } from '../tree';
 import { addCoreArgument, isFrontedSubject } from './arguments';
-import { createNegator, hasGenitiveAuxiliary, listAuxiliaryHeads } from './auxiliaries';
+import { hasGenitiveAuxiliary } from './auxiliaries';
 import { applyDegree, applyDegrees } from './degree';
 import { createLocativePredicate } from './existence';
 import { applyMarker, applyTemplate, createPronounPhrase, markNounPhrase } from './marking';
+import { listNonverbalHeads } from './nonverbal-heads';
 import { generateNounPhrase } from './noun-phrase';
 import { countWords, splitPredicate } from './text';
 
@@ -28,7 +28,7 @@ function translateAdjective(clause: Clause): string {
     ? generateNounPhrase({ ...phrase, dependents: [] }, context).text
     : lexemes[0].tl;
   const text = applyDegrees(adverbs, adjective);
-  if (predicate.features.includes('excessive')) return applyDegree('masyadong {}', text);
+  if (hasFeature(predicate, 'excessive')) return applyDegree('masyadong {}', text);
   return isComparative(clause) && !/\bmas |pinaka/.test(text) ? `mas ${text}` : text;
 }
 
@@ -55,6 +55,7 @@ function translateNoun(
   }
   const { pronoun, isPersonalName, isDefinite, head, text } = nounPhrase;
   if (pronoun && subject && head.semanticClass === 'place') return createLocativePredicate(text);
+  // 駅の前です tells where something is, but 日本の首都です what it is.
   if (
     hasFlag(head, 'relational') &&
     head.tl !== 'kabisera' &&
@@ -79,49 +80,6 @@ function translateNoun(
   )
     return `isang ${text}`;
   return markNounPhrase(nounPhrase, isPersonalName && !isNaming ? 'ang' : null);
-}
-
-function listHeads(clause: Clause, head: string): Head[] {
-  const [layer, governor] = clause.predicate.layers;
-  // "May lagnat" is negated as "walang lagnat".
-  if (layer.isNegative && head.startsWith('may ')) {
-    return [
-      ...listAuxiliaryHeads(clause),
-      { text: 'wala', attachment: 'linked' },
-      { text: head.slice('may '.length), attachment: 'host' },
-    ];
-  }
-  // Clitics split "walang pera": "wala akong pera".
-  if (!layer.isNegative && !governor && head.startsWith('walang ') && !clause.infinitive) {
-    return [
-      { text: 'wala', attachment: 'linked' },
-      { text: head.slice('walang '.length), attachment: 'host' },
-    ];
-  }
-  const heads = [...listAuxiliaryHeads(clause), ...(layer.isNegative ? [createNegator(clause, 0)] : [])];
-  const needsVerb =
-    governor?.modal?.aspect === 'infinitive' &&
-    governor.modal.attachment === 'linked' &&
-    !head.startsWith('naka');
-  if (needsVerb) heads.push({ text: 'maging', attachment: 'host' });
-  const [, quality, activity] =
-    /^(madalas|hirap|magaling|masyado(?=ng )|sobra(?=ng ))(?:ng)? (\S+)$/.exec(head) ?? [];
-  // Clitics follow the first of two linked words: "hirap akong huminga", "masyado kang mabait".
-  if (quality && activity && !clause.infinitive)
-    return [...heads, { text: quality, attachment: 'linked' }, { text: activity, attachment: 'host' }];
-  const attachment = clause.infinitive ? 'linked' : 'host';
-  // The hindi of a translation such as "hindi magaling" takes the clitics too.
-  // "Tapos na" is negated as "hindi pa tapos".
-  const words = /^hindi \S+$/.test(head)
-    ? head.split(' ')
-    : [layer.isNegative ? head.replace(/^(\S+) na$/, '$1') : head];
-  return [
-    ...heads,
-    ...words.map((text, index): Head => ({
-      text,
-      attachment: index === words.length - 1 ? attachment : 'host',
-    })),
-  ];
 }
 
 /** これが私の本です singles out its subject: "Ito ang libro ko". */
@@ -207,7 +165,11 @@ export function planNonverbalClause(clause: Clause): [ClausePlan, Argument[]] {
     ({ role, isGap }) => lexemes[0].roles?.[role] === '{ng}' && role !== SUBJECT && !isGap,
   );
   const complementTexts = complements.map((complement) => markNounPhrase(complement.nounPhrase, 'ng'));
-  const plan: ClausePlan = { heads: listHeads(clause, head), clitics, body: [tail, ...complementTexts] };
+  const plan: ClausePlan = {
+    heads: listNonverbalHeads(clause, head),
+    clitics,
+    body: [tail, ...complementTexts],
+  };
   // ここは教室です is "Silid-aralan ito", where ここは寒い is "Malamig dito".
   const isThisPlace = nounPhrase !== null && subject?.nounPhrase.text === 'dito' && !nounPhrase.isQuestion;
   if (subject)

@@ -1,13 +1,13 @@
 import type { Context, NounPhrase } from '../context';
 import type { Pronoun } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { hasClass } from '../semantics';
-import { getHeadLexeme, getParticle, type Phrase } from '../tree';
+import { hasClass, isPronoun } from '../semantics';
+import { hasParticle, type Phrase } from '../tree';
 import { takesSaComplement } from './compounds';
 import { applyMarker, applyTemplate, markNounPhrase, markTime } from './marking';
 import { countWords, fillTemplate, joinLinked, joinWords } from './text';
 
-/** The translated modifiers of one noun, by their place around it. */
+/** The translated modifiers of one noun, by their position around it. */
 export interface NounModifiers {
   /** Templates that go outermost: "lahat ng {}", "tatlong {}". */
   quantifiers: string[];
@@ -66,73 +66,76 @@ function isAttribute({ head: genitive, text }: NounPhrase, head: Lexeme): boolea
   );
 }
 
+/** Whether `genitive` says where `head` is or what it concerns (sa), as opposed to whose it is (ng). */
+function takesSa(genitive: Lexeme, head: Lexeme, { isImpersonal }: Context): boolean {
+  const isInNamedPlace =
+    genitive.kind === 'name' &&
+    (!isImpersonal || head.kind === 'name') &&
+    !hasClass(head, 'abstract') &&
+    !hasFlag(head, 'relational');
+  const isLocation =
+    hasClass(genitive, 'place') &&
+    !hasFlag(head, 'title') &&
+    (isInNamedPlace || LOCATED_CLASSES.includes(head.semanticClass ?? ''));
+  const isAffectedBodyPart = hasClass(genitive, 'body') && hasClass(head, 'illness');
+  return (
+    isLocation ||
+    isAffectedBodyPart ||
+    takesSaComplement(head, genitive) ||
+    hasClass(genitive, 'language') ||
+    head.kind === 'quantity'
+  );
+}
+
+/** Returns `genitive` as it follows `head`, or null when it is an attribute and takes the linker. */
+function markGenitive(genitive: NounPhrase, head: Lexeme, context: Context): string | null {
+  const { text, listItems } = genitive;
+  const { kind } = genitive.head;
+  if (kind === 'adverb') return text;
+  // 午後の授業 is "klase sa hapon" in any tense; only a dated event takes noong.
+  if (kind === 'time' || (kind === 'date' && head.kind !== 'date' && !hasClass(head, 'time')))
+    return markTime(genitive, { ...context, isPast: context.isPast && /\d/.test(text) });
+  if (head.tl.endsWith(' bago')) return markNounPhrase(genitive, 'ang');
+  if (text.startsWith('maliban ')) return text;
+  if (isAttribute(genitive, head)) return null;
+  // 学生の2人 is "dalawa sa mga estudyante".
+  const isPartitive =
+    head.kind === 'quantity' &&
+    kind === 'noun' &&
+    !hasFlag(head, 'measure') &&
+    !text.includes('mga ') &&
+    !listItems;
+  return isPartitive
+    ? `sa mga ${text}`
+    : markNounPhrase(genitive, takesSa(genitive.head, head, context) ? 'sa' : 'ng');
+}
+
+/** Adds a noun that modifies `head` through の. */
 export function addGenitive(
   modifiers: NounModifiers,
   genitive: NounPhrase,
   head: Lexeme,
   context: Context,
 ): void {
-  const { kind, semanticClass } = genitive.head;
-  const isSingle = !genitive.listItems;
-  if (genitive.isQuestion && genitive.pronoun) {
-    modifiers.quantifiers.push(joinLinked(genitive.text === 'sino' ? 'kanino' : genitive.text, '{}'));
-  } else if (
-    genitive.pronoun?.possessive &&
-    isSingle &&
-    genitive.text === genitive.pronoun.ang &&
-    !modifiers.possessor
-  ) {
-    modifiers.possessor = genitive;
-  } else if (kind === 'quantity' || (kind === 'duration' && head.kind !== 'quantity')) {
-    addQuantity(modifiers, genitive);
+  const { text, pronoun, listItems } = genitive;
+  const { kind } = genitive.head;
+  if (kind === 'quantity' || (kind === 'duration' && head.kind !== 'quantity'))
+    return addQuantity(modifiers, genitive);
+  if (kind === 'adjective' && !listItems) {
+    modifiers.adjectives.push(text);
     return;
-  } else if (kind === 'adjective' && isSingle) {
-    modifiers.adjectives.push(genitive.text);
-    return;
-  } else if (
-    kind === 'time' ||
-    kind === 'adverb' ||
-    (kind === 'date' && head.kind !== 'date' && head.semanticClass !== 'time')
-  ) {
-    // 午後の授業 is "klase sa hapon" in any tense; only a dated event takes noong.
-    const isPast = context.isPast && /\d/.test(genitive.text);
-    modifiers.complements.unshift(
-      kind === 'adverb' ? genitive.text : markTime(genitive, { ...context, isPast }),
-    );
-  } else if (head.tl.endsWith(' bago')) {
-    modifiers.complements.unshift(markNounPhrase(genitive, 'ang'));
-  } else if (genitive.text.startsWith('maliban ')) {
-    modifiers.complements.unshift(genitive.text);
-  } else if (isAttribute(genitive, head)) {
-    modifiers.relatives.push(markNounPhrase(genitive, null));
-  } else {
-    const isInNamedPlace =
-      kind === 'name' &&
-      (!context.isImpersonal || head.kind === 'name') &&
-      head.semanticClass !== 'abstract' &&
-      !hasFlag(head, 'relational');
-    const isLocation =
-      semanticClass === 'place' &&
-      !hasFlag(head, 'title') &&
-      (isInNamedPlace || LOCATED_CLASSES.includes(head.semanticClass ?? ''));
-    const takesSa =
-      isLocation ||
-      takesSaComplement(head, genitive.head) ||
-      (semanticClass === 'body' && head.semanticClass === 'illness') ||
-      semanticClass === 'language' ||
-      head.kind === 'quantity';
-    const isPartitive =
-      head.kind === 'quantity' &&
-      kind === 'noun' &&
-      !hasFlag(head, 'measure') &&
-      !genitive.text.includes('mga ') &&
-      isSingle;
-    modifiers.complements.unshift(
-      isPartitive ? `sa mga ${genitive.text}` : markNounPhrase(genitive, takesSa ? 'sa' : 'ng'),
-    );
   }
   modifiers.isQuestion ||= genitive.isQuestion;
   modifiers.isDefinite ||= genitive.isDefinite;
+  if (genitive.isQuestion && pronoun) {
+    modifiers.quantifiers.push(joinLinked(text === 'sino' ? 'kanino' : text, '{}'));
+  } else if (pronoun?.possessive && !listItems && text === pronoun.ang && !modifiers.possessor) {
+    modifiers.possessor = genitive;
+  } else {
+    const complement = markGenitive(genitive, head, context);
+    if (complement === null) modifiers.relatives.push(markNounPhrase(genitive, null));
+    else modifiers.complements.unshift(complement);
+  }
 }
 
 /** Adds a noun that modifies `head` through の, a postposition or という. */
@@ -146,7 +149,7 @@ export function addNominalModifier(
   const { marker } = phrase;
   if (!marker || marker.particle === 'の') {
     addGenitive(modifiers, nounPhrase, head, context);
-  } else if (getParticle(phrase) === 'という') {
+  } else if (hasParticle(phrase, 'という')) {
     modifiers.relatives.unshift(
       applyTemplate(head.semanticClass === 'person' ? 'nagngangalang {}' : 'tinatawag na {}', nounPhrase),
     );
@@ -155,7 +158,7 @@ export function addNominalModifier(
       ? applyTemplate(marker.adnominalTemplate, nounPhrase)
       : applyMarker(marker, nounPhrase, context);
     modifiers.complements.push(text);
-    modifiers.isDefinite ||= getHeadLexeme(phrase).kind === 'pronoun';
+    modifiers.isDefinite ||= isPronoun(phrase);
   }
 }
 

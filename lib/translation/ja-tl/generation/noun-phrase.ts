@@ -2,7 +2,7 @@ import { isListItem } from '../analysis/list-items';
 import type { Context, NounPhrase } from '../context';
 import { PRONOUNS } from '../grammar/pronouns';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { hasClass } from '../semantics';
+import { hasClass, isPerson } from '../semantics';
 import { hasHonorificPrefix } from '../transfer/register';
 import { findNominalizedClause, getHeadLexeme, hasParticle, isTemporal, type Phrase } from '../tree';
 import { applyDegrees, findDegree } from './degree';
@@ -134,9 +134,7 @@ function collectModifiers(
 function selectNoun(head: Lexeme, dependents: NounDependents, isOwned: boolean, context: Context): string {
   if (dependents.relatum && head.template)
     return applyTemplate(head.template, generateNounPhrase(dependents.relatum, context));
-  const hasOwner = dependents.modifiers.some(
-    (modifier) => hasParticle(modifier, 'の') && hasClass(getHeadLexeme(modifier), 'person'),
-  );
+  const hasOwner = dependents.modifiers.some((modifier) => hasParticle(modifier, 'の') && isPerson(modifier));
   return ((isOwned || hasOwner) && head.noun) || head.tl;
 }
 

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { hasFlag, type Lexeme } from '../lexicon';
-import type { Phrase } from '../tree';
+import { hasFocus, type Phrase } from '../tree';
 import type { NounModifiers } from './noun-modifiers';
 
 const COUNTABLE_CLASSES = ['person', 'animal', 'plant', 'thing', 'vehicle', 'place'];
@@ -24,8 +24,7 @@ export function isGenericPlural(
     hasFlag(head, flag),
   );
   if (!isBare || !isCountable || isSpecific || phrase.predicate || !context.isGeneral) return false;
-  const isExemplified =
-    phrase.focusParticles.some(({ key }) => key === 'など') || phrase.marker?.particle === 'や';
+  const isExemplified = hasFocus(phrase, 'など') || phrase.marker?.particle === 'や';
   const isAnimate = head.semanticClass === 'person' || head.semanticClass === 'animal';
   return (
     isAnimate ||

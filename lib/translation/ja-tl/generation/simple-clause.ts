@@ -10,9 +10,8 @@ import {
   type Head,
 } from '../transfer/clause-model';
 import { ADVERBIAL, OBJECT, SETTING, SUBJECT, VOCATIVE, WISHER } from '../transfer/role-map';
-import { hasFeature, type Phrase } from '../tree';
+import { hasFeature, hasNegation, type Phrase } from '../tree';
 import { translateAdverbs, type Adverbs } from './adverbs';
-
 import { listAuxiliaryHeads } from './auxiliaries';
 import { findCleftArgument } from './cleft';
 import { placeClitics } from './clitics';
@@ -29,7 +28,7 @@ export interface ClauseText {
   text: string;
 }
 
-/** The arguments that the predicate leaves over, by their place in the clause. */
+/** The arguments that the predicate leaves over, by their position in the clause. */
 interface Obliques {
   questions: string[];
   scenes: string[];
@@ -55,9 +54,7 @@ function listClitics(clause: Clause, adverbs: Adverbs): string[] {
     predicate.isQuestion && predicate.layers.some(({ modal, isNegative }) => modal?.question && !isNegative);
   const hasPo = listAuxiliaryHeads(clause).some(({ text }) => text.includes(' po '));
   const respect = options.takesPo && !findFirstSequenced(clause) && !hasPo ? ['po'] : [];
-  const experience = hasFeature(predicate, 'experiential')
-    ? [predicate.layers.some(({ isNegative }) => isNegative) ? 'pa' : 'na']
-    : [];
+  const experience = hasFeature(predicate, 'experiential') ? [hasNegation(predicate) ? 'pa' : 'na'] : [];
   const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience, ...respect];
   const isMarkedOtherwise = clitics.includes('kaya') || holdsQuestionWord(phrase) || hasQuestionOpener;
   return predicate.isQuestion && !options.isEmbeddedQuestion && !isMarkedOtherwise

@@ -167,5 +167,5 @@ export function getGerund(lexeme: Lexeme): string {
   const gerund = hasActorPrefix ? `p${inflectLexeme(lexeme, 'future').slice(1)}` : regularGerund;
   return paradigm === 'none'
     ? lexeme.tl
-    : `${gerund.replace(/^pagiging$|^pagigi.*/, 'pagiging')} ${getVerbTail(lexeme)}`.trim();
+    : `${gerund.replace(/^pagigi.*/, 'pagiging')} ${getVerbTail(lexeme)}`.trim();
 }

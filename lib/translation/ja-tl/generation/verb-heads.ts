@@ -2,7 +2,7 @@ import type { NounPhrase } from '../context';
 import { hasFlag, type Lexeme, type LexemeFlag } from '../lexicon';
 import { findArgument, getMood, isComparative, type Clause, type Head } from '../transfer/clause-model';
 import { SUBJECT } from '../transfer/role-map';
-import { getHeadWord, hasFeature } from '../tree';
+import { getHeadWord, hasFeature, isSequenced } from '../tree';
 import { selectAspect } from './aspect';
 import { createNegator, listAuxiliaryHeads } from './auxiliaries';
 import { markNounPhrase } from './marking';
@@ -52,8 +52,7 @@ export function listRequestHeads(clause: Clause, verb: Lexeme): Head[] | null {
   if (!isRequest || !isPlain || !findArgument(clause, SUBJECT)?.isImplied) return null;
   const infinitive: Head = { text: inflectLexeme(verb, 'infinitive'), attachment: 'host' };
   // Only the first verb of a series is marked, and "siguraduhing" is a request by itself.
-  const isIntroduced =
-    subordinates.some(({ link }) => link?.aspect === 'inherited') || hasAdverb(clause, 'imperative');
+  const isIntroduced = subordinates.some(isSequenced) || hasAdverb(clause, 'imperative');
   if (isIntroduced) return [infinitive];
   const isSpoken = options.position === 'main' && !context.isImpersonal;
   if (!isSpoken) return [{ text: 'mangyaring', attachment: 'opener' }, infinitive];

@@ -3,6 +3,7 @@ import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass, isTransitive } from '../semantics';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
+import { hasFeature, isOrderMood } from '../tree';
 import {
   deriveAbilityVerb,
   deriveActorVerb,
@@ -21,7 +22,7 @@ const INVOLUNTARY_ORDER_COST = 10;
 function findRequiredPivot(clause: Clause): string | null {
   const gap = clause.arguments.find((argument) => argument.isGap);
   if (gap) return gap.role;
-  if (!clause.predicate.features.includes('passive')) return null;
+  if (!hasFeature(clause.predicate, 'passive')) return null;
   return favoursRecipient(clause) ? 'に' : OBJECT;
 }
 
@@ -31,7 +32,7 @@ function suitsArguments({ verb }: Lexeme, clause: Clause): boolean {
   const { options, predicate, lexemes } = clause;
   if (options.form === 'gerund') return pivot === null;
   const object = findArgument(clause, pivot ?? OBJECT);
-  const isOrder = getMood(clause) === 'request' || getMood(clause) === 'command';
+  const isOrder = isOrderMood(getMood(clause));
   // A verb that the tables list in its object voice first sounds odd in the actor voice.
   const favoursObjectVoice = lexemes[0].isCurated === true && lexemes[0].verb?.pivot === OBJECT;
   // "Tutulong ako" needs no object, where "tutulungan ko" does.
@@ -46,7 +47,7 @@ function suitsArguments({ verb }: Lexeme, clause: Clause): boolean {
   const isKind = ['food', 'drink'].includes(semanticClass) && !isOrder && !clause.context.isPast;
   const isKnown =
     nounPhrase.isDefinite ||
-    (isTopic && !isKind && !predicate.features.includes('potential')) ||
+    (isTopic && !isKind && !hasFeature(predicate, 'potential')) ||
     ['person', 'animal'].includes(semanticClass);
   if (hasFlag(nounPhrase.head, 'negative') || hasFlag(nounPhrase.head, 'indefinite')) return pivot === null;
   const isHandled = isOrder && !['food', 'drink'].includes(semanticClass);
@@ -61,14 +62,12 @@ function favoursRecipient(clause: Clause): boolean {
   if (!hasRecipientVoice || !recipient || recipient.isQuestion || !hasClass(recipient.head, 'person'))
     return false;
   const isKnownObject = object !== undefined && (object.isTopic || object.nounPhrase.isDefinite);
-  return (
-    !isKnownObject && clause.options.form !== 'gerund' && !clause.predicate.features.includes('causative')
-  );
+  return !isKnownObject && clause.options.form !== 'gerund' && !hasFeature(clause.predicate, 'causative');
 }
 
 function findFavouredPivot(clause: Clause): string | null {
   // Only an actor verb has the recently completed form.
-  if (clause.predicate.features.includes('recent')) return SUBJECT;
+  if (hasFeature(clause.predicate, 'recent')) return SUBJECT;
   return favoursRecipient(clause) ? 'に' : null;
 }
 

@@ -1,4 +1,4 @@
-import type { Ending } from './ending';
+import type { Ending } from './ending-model';
 import { MODALITY } from './modal-endings';
 import { MODALS } from './modals';
 import { createRuleTable } from './rule-table';

@@ -1,4 +1,4 @@
-import type { Ending } from './ending';
+import type { Ending } from './ending-model';
 import { MODALS } from './modals';
 
 /** Expands the verbs that follow ては and ないと in prohibitions and obligations. */
@@ -123,7 +123,7 @@ export const MODALITY: [string, Ending][] = [
   ['こと は ない|こと は ある ない|こと が ない', { isNegative: true }],
   [
     'こと が ある たら|こと が ある ば|こと が ある 場合|こと が ある とき|こと は ある か',
-    { isLookalike: true },
+    { isFalseMatch: true },
   ],
   [
     'て くれる て ありがとう|て くださる て ありがとう|て いただく ありがとう|て いただく て ありがとう|いただく ありがとう|て くれる て 助かる|て くれる て どうも ありがとう',
@@ -187,7 +187,7 @@ export const MODALITY: [string, Ending][] = [
     { modal: MODALS.report },
   ],
   // と言われた is "was told", a clause of its own.
-  ['と 言う れる た|と いう れる た|と 言う れる て しまう', { isLookalike: true }],
+  ['と 言う れる た|と いう れる た|と 言う れる て しまう', { isFalseMatch: true }],
   [
     'と 考える れる|と 考える こと が できる|と 思う れる|と 見る れる|と みる れる',
     { modal: MODALS.belief },

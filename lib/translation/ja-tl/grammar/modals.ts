@@ -55,7 +55,6 @@ export const MODALS = {
   acceptance: { tl: 'puwede', attachment: 'linked', impliedSubject: 'none' },
   prohibition: { ...definePseudoVerb('bawal'), impliedSubject: 'none' },
   possibility: definePseudoVerb('maaari'),
-  capability: definePseudoVerb('kaya', true),
   intention: definePseudoVerb('balak', true),
   schedule: definePseudoVerb('nakatakda'),
   ease: { ...definePseudoVerb('madali'), coversSequence: false, impliedSubject: 'none' },

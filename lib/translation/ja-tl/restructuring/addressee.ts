@@ -1,5 +1,13 @@
 import { LINKS } from '../grammar/links';
-import { getHeadWord, isAddressed, isPlainTopic, type Phrase, replaceDependent } from '../tree';
+import {
+  getHeadWord,
+  hasParticle,
+  isAddressed,
+  isPlainTopic,
+  joinSurfaces,
+  replaceDependent,
+  type Phrase,
+} from '../tree';
 
 /** In 参加する方は申し込んでください the topic is a condition on the reader: "Kung sasali ka, mag-apply". */
 export function restructureAddressee(phrase: Phrase): Phrase | null {
@@ -11,6 +19,7 @@ export function restructureAddressee(phrase: Phrase): Phrase | null {
   const topic = phrase.dependents.find(isReader);
   const [description, ...others] = topic?.dependents ?? [];
   if (
+    !topic ||
     !isAddressed(phrase) ||
     phrase.predicate?.mood === 'statement' ||
     !description?.predicate ||
@@ -20,7 +29,7 @@ export function restructureAddressee(phrase: Phrase): Phrase | null {
   // The れる of 希望される方 is respectful, not passive.
   const isRespectful =
     getHeadWord(description).lemma.endsWith('する') &&
-    description.dependents.some(({ marker }) => marker?.particle === 'を' || marker?.particle === 'に');
+    description.dependents.some((dependent) => hasParticle(dependent, 'を', 'に'));
   const features = description.predicate.features.filter((feature) => !isRespectful || feature !== 'passive');
   const condition = {
     ...description,
@@ -28,18 +37,13 @@ export function restructureAddressee(phrase: Phrase): Phrase | null {
     isAdnominal: false,
     link: LINKS.condition,
   };
-  return {
-    ...phrase,
-    dependents: phrase.dependents.map((dependent) => (dependent === topic ? condition : dependent)),
-  };
+  return replaceDependent(phrase, topic, condition);
 }
 
 /** 熱のあるお子さんはご連絡ください asks the parent: "Kung may lagnat ang anak mo, makipag-ugnayan". */
 export function restructureChildCondition(phrase: Phrase): Phrase | null {
   const child = phrase.dependents.find(
-    (dependent) =>
-      isPlainTopic(dependent) &&
-      /^お子(さん|様|さま)$/.test(dependent.words.map(({ surface }) => surface).join('')),
+    (dependent) => isPlainTopic(dependent) && /^お子(さん|様|さま)$/.test(joinSurfaces(dependent.words)),
   );
   const [description, ...others] = child?.dependents ?? [];
   const isForParent = /知らせ|連絡|申し出|相談|問い合わせ/.test(getHeadWord(phrase).lemma);

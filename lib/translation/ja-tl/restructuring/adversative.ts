@@ -1,6 +1,6 @@
 import { NOMINATIVE } from '../grammar/markers';
 import { isAnimatePhrase } from '../semantics';
-import { getHeadWord, hasFeature, hasParticle, type Phrase } from '../tree';
+import { getHeadWord, hasFeature, hasParticle, replaceDependent, type Phrase } from '../tree';
 
 /** Intransitive verbs whose passive tells that the speaker suffered from what someone did. */
 const ADVERSATIVE_VERBS =
@@ -12,10 +12,8 @@ export function restructureAdversative(phrase: Phrase): Phrase | null {
   if (!predicate || !hasFeature(predicate, 'passive')) return null;
   const agent = dependents.find((dependent) => hasParticle(dependent, 'に') && isAnimatePhrase(dependent));
   if (!agent || !ADVERSATIVE_VERBS.includes(getHeadWord(phrase).lemma)) return null;
-  const subject = { ...agent, marker: NOMINATIVE };
   return {
-    ...phrase,
+    ...replaceDependent(phrase, agent, { ...agent, marker: NOMINATIVE }),
     predicate: { ...predicate, features: predicate.features.filter((feature) => feature !== 'passive') },
-    dependents: dependents.map((dependent) => (dependent === agent ? subject : dependent)),
   };
 }

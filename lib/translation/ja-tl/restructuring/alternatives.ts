@@ -1,12 +1,13 @@
 import { LINKS } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { getHeadLexeme, getHeadWord, listTreePhrases, type Phrase, replaceDependent } from '../tree';
+import { isQuestionWord } from '../semantics';
+import { getHeadLexeme, getHeadWord, listTreePhrases, replaceDependent, type Phrase } from '../tree';
 
 const ASKING_VERBS =
   /分か|わか|知|聞|尋|調|確|考|決|迷|悩|教|伝|見|選|判断|検討|相談|質問|心配|不安|不明|気に|覚え|忘れ/;
 
 function hasQuestionWord(phrase: Phrase): boolean {
-  return listTreePhrases(phrase).some((each) => hasFlag(getHeadLexeme(each), 'question'));
+  return listTreePhrases(phrase).some(isQuestionWord);
 }
 
 /** 現金ですか、それともカードですか offers alternatives: "Cash ba o card ba?" */

@@ -1,7 +1,7 @@
 import { joinWords } from '../generation/text';
 import { LINKS } from '../grammar/links';
-import { type Marker, NOMINATIVE } from '../grammar/markers';
-import { hasClass, isExistential, isTransitive } from '../semantics';
+import { NOMINATIVE, type Marker } from '../grammar/markers';
+import { hasHeadClass, isAmountLexeme, isExistential, isPerson, isTransitive } from '../semantics';
 import {
   findSuffix,
   getHeadLexeme,
@@ -9,15 +9,15 @@ import {
   hasParticle,
   isPlainTopic,
   isTemporal,
-  type Phrase,
   replaceDependent,
+  type Phrase,
 } from '../tree';
 
 const APPOSITION: Marker = { particle: '同格', template: '({})', isAdnominal: true };
 const TARGET_VALUE: Marker = { particle: 'まで', template: 'tungo {sa}' };
 
 function isAmount(phrase: Phrase): boolean {
-  return ['quantity', 'duration'].includes(phrase.words[0].lexemes[0].kind) && !phrase.predicate;
+  return isAmountLexeme(phrase.words[0].lexemes[0]) && !phrase.predicate;
 }
 
 /** In この薬は2錠を飲む the topic is the object, and the を phrase tells how much of it. */
@@ -30,8 +30,7 @@ export function demoteAmountObject(phrase: Phrase): Phrase | null {
       dependent.dependents.length === 0,
   );
   const hasThingTopic = phrase.dependents.some(
-    (dependent) =>
-      isPlainTopic(dependent) && hasClass(getHeadLexeme(dependent), 'thing', 'substance', 'food', 'drink'),
+    (dependent) => isPlainTopic(dependent) && hasHeadClass(dependent, 'thing', 'substance', 'food', 'drink'),
   );
   return amount && hasThingTopic ? replaceDependent(phrase, amount, { ...amount, marker: null }) : null;
 }
@@ -97,11 +96,7 @@ export function restructureDelay(phrase: Phrase): Phrase | null {
 /** With no other subject, the people counted in 2人来る are the ones who come. */
 export function promoteCountedSubject(phrase: Phrase): Phrase | null {
   const count = phrase.dependents.find(
-    (dependent) =>
-      isAmount(dependent) &&
-      !dependent.marker &&
-      !dependent.isTopic &&
-      hasClass(getHeadLexeme(dependent), 'person'),
+    (dependent) => isAmount(dependent) && !dependent.marker && !dependent.isTopic && isPerson(dependent),
   );
   const { lexemes } = getHeadWord(phrase);
   const hasOtherNoun = phrase.dependents.some(

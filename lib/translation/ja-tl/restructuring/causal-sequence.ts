@@ -8,6 +8,7 @@ import {
   hasArgument,
   hasFeature,
   hasModal,
+  replaceDependent,
   type Phrase,
   type Predicate,
 } from '../tree';
@@ -69,8 +70,5 @@ export function restructureCausalSequence(phrase: Phrase): Phrase | null {
     link: LINKS.reason,
     predicate: { ...first.predicate, layers: [{ ...layer, isPast }, ...outerLayers] },
   };
-  return {
-    ...phrase,
-    dependents: phrase.dependents.map((dependent) => (dependent === first ? reason : dependent)),
-  };
+  return replaceDependent(phrase, first, reason);
 }

@@ -1,12 +1,13 @@
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass } from '../semantics';
+import { isPerson } from '../semantics';
 import {
   findNominalizedClause,
   getHeadLexeme,
   getHeadWord,
   isTemporal,
+  replaceDependent,
   type Phrase,
   type Word,
 } from '../tree';
@@ -57,17 +58,12 @@ function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
 /** In 払ったのは私だ the の stands for a person, who is then the one who pays. */
 export function markPersonalCleft(phrase: Phrase): Phrase | null {
   const topic = phrase.dependents.find((dependent) => dependent.isTopic && findNominalizedClause(dependent));
-  if (!topic || phrase.category !== 'noun' || !hasClass(getHeadLexeme(phrase), 'person')) return null;
+  if (!topic || phrase.category !== 'noun' || !isPerson(phrase)) return null;
   const person: Word = {
     ...getHeadWord(topic),
     lexemes: [{ ...getHeadLexeme(topic), semanticClass: 'person' }],
   };
-  return {
-    ...phrase,
-    dependents: phrase.dependents.map((dependent): Phrase =>
-      dependent === topic ? { ...topic, words: [person] } : dependent,
-    ),
-  };
+  return replaceDependent(phrase, topic, { ...topic, words: [person] });
 }
 
 /** 来たのはなぜですか asks the same as なぜ来たのですか, and 着いたのは昨日だ says 昨日着いた. */

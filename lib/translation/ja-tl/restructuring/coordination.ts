@@ -1,25 +1,22 @@
 import { LINKS } from '../grammar/links';
-import { isAnimatePhrase, isTransitive } from '../semantics';
+import { hasHeadClass, isAnimatePhrase, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
-  getParticle,
   hasArgument,
   hasFeature,
+  hasParticle,
   isPlainTopic,
+  isSequenced,
   isTemporal,
-  type Phrase,
   replaceDependent,
+  type Phrase,
 } from '../tree';
 import { isDenied } from './negation-scope';
 
-function isSequenced(phrase: Phrase): boolean {
-  return phrase.link?.aspect === 'inherited';
-}
-
 function hasSubject({ dependents }: Phrase): boolean {
   const isSubject = (dependent: Phrase): boolean =>
-    getParticle(dependent) === 'が' && getHeadLexeme(dependent).semanticClass !== 'body';
+    hasParticle(dependent, 'が') && !hasHeadClass(dependent, 'body');
   return dependents.some(
     (dependent) =>
       isPlainTopic(dependent) || isSubject(dependent) || (isSequenced(dependent) && hasSubject(dependent)),
@@ -55,7 +52,7 @@ export function moveAuxiliaryToFirstClause(phrase: Phrase): Phrase | null {
   const coversBoth =
     auxiliaryLayers[0]?.modal?.coversSequence && !verbLayer.isNegative && predicate.mood === 'statement';
   const hasOwnSubject = [first, phrase].some(({ dependents }) =>
-    dependents.some((dependent) => getParticle(dependent) === 'が'),
+    dependents.some((dependent) => hasParticle(dependent, 'が')),
   );
   if (
     !coversBoth ||

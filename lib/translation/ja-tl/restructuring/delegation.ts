@@ -1,7 +1,7 @@
 import { LINKS } from '../grammar/links';
 import type { Lexeme } from '../lexicon';
 import { isAnimatePhrase } from '../semantics';
-import { getHeadWord, hasFeature, hasParticle, type Phrase } from '../tree';
+import { getHeadWord, hasFeature, hasParticle, isOrderMood, type Phrase } from '../tree';
 
 const ASKING_VERB: Lexeme = {
   kind: 'verb',
@@ -14,7 +14,7 @@ const ASKING_VERB: Lexeme = {
 /** 会社に書いてもらってください tells the listener to ask: "Pakihiling sa kumpanya na isulat". */
 export function restructureDelegation(phrase: Phrase): Phrase | null {
   const { predicate, dependents } = phrase;
-  if (!predicate || predicate.isQuestion || !['request', 'command'].includes(predicate.mood)) return null;
+  if (!predicate || predicate.isQuestion || !isOrderMood(predicate.mood)) return null;
   const agent = dependents.find((dependent) => hasParticle(dependent, 'に') && isAnimatePhrase(dependent));
   if (!agent || !hasFeature(predicate, 'favourReceived') || predicate.layers.length > 1) return null;
   const isOuter = (dependent: Phrase): boolean =>

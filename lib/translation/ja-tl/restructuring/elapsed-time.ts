@@ -1,49 +1,49 @@
 import { LINKS } from '../grammar/links';
-import { getHeadLexeme, getHeadWord, type Phrase, type Predicate } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasNegation,
+  replaceDependent,
+  type Phrase,
+  type Predicate,
+} from '../tree';
 
 function addAlready(predicate: Predicate): Predicate {
   return { ...predicate, clitics: [...predicate.clitics, 'na'] };
 }
 
-function convertToSince(dependent: Phrase, start: Phrase): Phrase {
-  return dependent === start ? { ...start, link: LINKS.since } : dependent;
+const ELAPSING_VERBS = /^(なる|経つ|たつ|経過する|過ぎる)$/;
+/** 歩いて10分 tells how far, not how long ago. */
+const TRAVEL_VERBS = /^(歩く|走る)$/;
+
+function isStartingEvent(phrase: Phrase): boolean {
+  return (
+    phrase.link === LINKS.after ||
+    (phrase.link === LINKS.sequence && !TRAVEL_VERBS.test(getHeadWord(phrase).lemma))
+  );
 }
 
 /** 日本に来て3年だ or 3年になる is "Tatlong taon na mula nang dumating ako sa Japan". */
 export function restructureElapsedTime(phrase: Phrase): Phrase | null {
-  const { predicate, dependents } = phrase;
-  // 歩いて10分 tells how far, not how long ago.
-  const sequence = dependents.find(
-    (dependent) =>
-      dependent.link === LINKS.after ||
-      (dependent.link === LINKS.sequence && !/^(歩く|走る)$/.test(getHeadWord(dependent).lemma)),
-  );
-  if (predicate && sequence && getHeadLexeme(phrase).kind === 'duration' && sequence.category === 'verb') {
-    return {
-      ...phrase,
-      predicate: addAlready(predicate),
-      dependents: dependents.map((dependent) => convertToSince(dependent, sequence)),
-    };
-  }
+  const { predicate } = phrase;
+  const start = phrase.dependents.find(isStartingEvent);
+  if (!predicate || !start) return null;
+  const { dependents } = replaceDependent(phrase, start, { ...start, link: LINKS.since });
+  if (getHeadLexeme(phrase).kind === 'duration' && start.category === 'verb')
+    return { ...phrase, predicate: addAlready(predicate), dependents };
+
   const duration = dependents[dependents.length - 1];
   const isElapsing =
-    /^(なる|経つ|たつ|経過する|過ぎる)$/.test(getHeadWord(phrase).lemma) && predicate?.layers.length === 1;
-  if (
-    !predicate ||
-    !isElapsing ||
-    !duration ||
-    getHeadLexeme(duration).kind !== 'duration' ||
-    predicate.layers[0].isNegative
-  )
-    return null;
-  if (!sequence) return null;
-  const others = dependents.slice(0, -1).map((dependent) => convertToSince(dependent, sequence));
+    ELAPSING_VERBS.test(getHeadWord(phrase).lemma) &&
+    predicate.layers.length === 1 &&
+    !hasNegation(predicate);
+  if (!isElapsing || !duration || getHeadLexeme(duration).kind !== 'duration') return null;
   return {
     ...duration,
     marker: null,
     link: phrase.link,
     isAdnominal: phrase.isAdnominal,
     predicate: addAlready(predicate),
-    dependents: [...others, ...duration.dependents],
+    dependents: [...dependents.slice(0, -1), ...duration.dependents],
   };
 }

@@ -1,14 +1,20 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { isTransitive } from '../semantics';
-import { getHeadLexeme, getHeadWord, getOuterLayer, getParticle, hasModal, type Phrase } from '../tree';
+import { isQuestionWord, isTransitive } from '../semantics';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getOuterLayer,
+  hasFocus,
+  hasModal,
+  hasParticle,
+  type Phrase,
+} from '../tree';
 
 const INVITATION_VERBS = /^(?:遊び|(?:座る|休む|休憩する|遊ぶ|会う|踊る|参加する|始める|寄る)$)/;
 
 function suggestsInvitation(dependent: Phrase): boolean {
-  const isTogether =
-    /^(一緒|いっしょ)/.test(getHeadWord(dependent).surface) ||
-    dependent.focusParticles.some(({ key }) => key === 'でも');
+  const isTogether = /^(一緒|いっしょ)/.test(getHeadWord(dependent).surface) || hasFocus(dependent, 'でも');
   return isTogether || dependent.link?.isGoal === true || hasFlag(getHeadLexeme(dependent), 'future');
 }
 
@@ -26,9 +32,7 @@ export function restructureInvitation(phrase: Phrase): Phrase | null {
   const layer = getOuterLayer(predicate);
   const isAboutOthers = dependents.some(
     (dependent) =>
-      getParticle(dependent) === 'が' ||
-      (dependent.isTopic && !dependent.marker) ||
-      hasFlag(getHeadLexeme(dependent), 'question'),
+      hasParticle(dependent, 'が') || (dependent.isTopic && !dependent.marker) || isQuestionWord(dependent),
   );
   const isAction =
     getHeadLexeme(phrase).tl !== 'mayroon' &&
@@ -52,9 +56,7 @@ export function restructureOffer(phrase: Phrase): Phrase | null {
   const { predicate, dependents } = phrase;
   if (predicate?.mood !== 'hortative' || !predicate.isQuestion || predicate.layers.length > 1) return null;
   const { lexemes } = getHeadWord(phrase);
-  const isShared = dependents.some(
-    (dependent) => suggestsInvitation(dependent) || hasFlag(getHeadLexeme(dependent), 'question'),
-  );
+  const isShared = dependents.some((dependent) => suggestsInvitation(dependent) || isQuestionWord(dependent));
   if (
     isShared ||
     !isTransitive(lexemes) ||

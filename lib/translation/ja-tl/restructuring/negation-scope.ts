@@ -1,12 +1,20 @@
 import { createPredicate } from '../analysis/predicates';
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
-import { getHeadWord, hasArgument, hasModal, type Phrase, type Predicate, replaceDependent } from '../tree';
+import {
+  getHeadWord,
+  hasArgument,
+  hasModal,
+  hasNegation,
+  replaceDependent,
+  type Phrase,
+  type Predicate,
+} from '../tree';
 
 const CIRCUMSTANCE_VERBS = ['連れる', '持つ', '着る', 'はく', '履く', 'つける', '乗る', '使う', 'さす'];
 
 export function isDenied(predicate: Predicate): boolean {
-  return predicate.layers.some(({ isNegative }) => isNegative) || hasModal(predicate, MODALS.prohibition);
+  return hasNegation(predicate) || hasModal(predicate, MODALS.prohibition);
 }
 
 /** The negation of 触ったり近づいたりしない covers each listed verb. */

@@ -1,15 +1,15 @@
 import { isListItem } from '../analysis/list-items';
 import { LINKS } from '../grammar/links';
 import type { FocusParticle, Marker } from '../grammar/markers';
-import { hasClass, isExistential } from '../semantics';
+import { isExistential, isPerson } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   hasArgument,
   hasFocus,
   isTemporal,
-  type Phrase,
   replaceDependent,
+  type Phrase,
   type Word,
 } from '../tree';
 
@@ -79,10 +79,7 @@ export function moveExceptionBeforeList(phrase: Phrase): Phrase | null {
 /** でも is "even" on an amount or a person: 1日でも遅れる, 子どもでも分かる. */
 export function markExtremeCase(phrase: Phrase): Phrase | null {
   const { kind } = getHeadLexeme(phrase);
-  const isExtreme =
-    kind === 'quantity' ||
-    kind === 'duration' ||
-    (kind === 'noun' && hasClass(getHeadLexeme(phrase), 'person'));
+  const isExtreme = kind === 'quantity' || kind === 'duration' || (kind === 'noun' && isPerson(phrase));
   return isExtreme && hasFocus(phrase, 'でも') && !phrase.marker
     ? { ...phrase, focusParticles: [MINIMUM] }
     : null;

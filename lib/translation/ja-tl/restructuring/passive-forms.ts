@@ -1,20 +1,17 @@
-import { LINKS } from '../grammar/links';
 import { BENEFICIARY } from '../grammar/markers';
-import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase, isTransitive, takesRecipient } from '../semantics';
+import { hasHeadClass, isAnimatePhrase, takesRecipient } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   hasArgument,
   hasFeature,
-  hasModal,
   hasParticle,
   isPlainTopic,
+  replaceDependent,
   type Phrase,
   type Predicate,
   type PredicateFeature,
-  replaceDependent,
 } from '../tree';
 
 /** Verbs of a visitor's own actions, whose れる is respectful: 転入された方, 書かれましたか. */
@@ -28,7 +25,7 @@ function hasAgent(phrase: Phrase): boolean {
     (dependent) =>
       hasParticle(dependent, 'に', 'によって') &&
       (isAnimatePhrase(dependent) ||
-        (hasClass(getHeadLexeme(dependent), 'vehicle') && hasFlag(getHeadLexeme(phrase), 'interpersonal'))),
+        (hasHeadClass(dependent, 'vehicle') && hasFlag(getHeadLexeme(phrase), 'interpersonal'))),
   );
 }
 
@@ -70,42 +67,6 @@ export function reinterpretPassive(phrase: Phrase): Phrase | null {
   return { ...phrase, predicate: { ...phrase.predicate, features } };
 }
 
-/** させてください asks "let me", except in a notice or about someone else: 自宅で待機させてください. */
-export function reinterpretCausativeRequest(phrase: Phrase): Phrase | null {
-  const { predicate, dependents } = phrase;
-  if (!predicate || !hasModal(predicate, MODALS.permission) || !hasFeature(predicate, 'humble')) return null;
-  const isChild = (dependent: Phrase): boolean =>
-    hasParticle(dependent, 'を', 'に') && /子|児童|生徒/.test(getHeadWord(dependent).surface);
-  const isCausee = (dependent: Phrase): boolean =>
-    isChild(dependent) ||
-    (hasParticle(dependent, 'を') &&
-      isAnimatePhrase(dependent) &&
-      getHeadWord(dependent).lexemes[0].tl !== 'ako' &&
-      !isTransitive(getHeadWord(phrase).lexemes)) ||
-    // 登校させず、休ませてください has one causee for both verbs.
-    (dependent.predicate !== null &&
-      dependent.link?.strength !== 3 &&
-      hasFeature(dependent.predicate, 'causative')) ||
-    (dependent.link?.aspect === 'inherited' && dependent.dependents.some(isCausee));
-  if (
-    !dependents.some(
-      (dependent) =>
-        dependent.link?.isOfficial || dependent.link === LINKS.consequence || isCausee(dependent),
-    )
-  )
-    return null;
-  return {
-    ...phrase,
-    predicate: {
-      ...predicate,
-      layers: [predicate.layers[0]],
-      mood: 'request',
-      isQuestion: false,
-      features: ['causative'],
-    },
-  };
-}
-
 /** The person of 未成年者にはカードは発行されない is whom the act is for, and not its agent. */
 export function markPassiveBeneficiary(phrase: Phrase): Phrase | null {
   const person = phrase.dependents.find(
@@ -114,7 +75,7 @@ export function markPassiveBeneficiary(phrase: Phrase): Phrase | null {
   const hasThing = phrase.dependents.some(
     (dependent) =>
       (isPlainTopic(dependent) || hasParticle(dependent, 'が')) &&
-      hasClass(getHeadLexeme(dependent), 'document', 'money'),
+      hasHeadClass(dependent, 'document', 'money'),
   );
   if (!person || !hasThing || !phrase.predicate || !hasFeature(phrase.predicate, 'passive')) return null;
   return replaceDependent(phrase, person, { ...person, marker: BENEFICIARY });

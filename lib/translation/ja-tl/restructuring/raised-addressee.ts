@@ -1,6 +1,6 @@
 import { LINKS } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { isAnimatePhrase, takesRecipient } from '../semantics';
+import { hasHeadClass, isAnimatePhrase, takesRecipient } from '../semantics';
 import { getHeadLexeme, getHeadWord, hasArgument, hasFeature, hasParticle, type Phrase } from '../tree';
 
 /** Whether `clause` names what the person in a に phrase of `head` is told or asked to do. */
@@ -19,11 +19,7 @@ export function raiseAddressee(phrase: Phrase): Phrase | null {
   const clause = phrase.dependents.find((dependent) => isDelegated(dependent, phrase));
   const [person, ...others] = clause?.dependents ?? [];
   if (!clause || !person || hasArgument(phrase, 'に')) return null;
-  if (
-    !hasParticle(person, 'に') ||
-    !isAnimatePhrase(person) ||
-    getHeadLexeme(person).semanticClass === 'organization'
-  )
+  if (!hasParticle(person, 'に') || !isAnimatePhrase(person) || hasHeadClass(person, 'organization'))
     return null;
   return {
     ...phrase,

@@ -11,6 +11,7 @@ import {
   restructureLeadTime,
 } from './amounts';
 import { restructureCausalSequence } from './causal-sequence';
+import { reinterpretCausativeRequest } from './causative-request';
 import { markPersonalCleft, restructureCleft } from './cleft';
 import {
   moveAuxiliaryToFirstClause,
@@ -37,7 +38,7 @@ import {
   subordinateCircumstance,
 } from './negation-scope';
 import { restructureHearsay, restructureOpinion } from './opinion';
-import { markPassiveBeneficiary, reinterpretCausativeRequest, reinterpretPassive } from './passive-forms';
+import { markPassiveBeneficiary, reinterpretPassive } from './passive-forms';
 import { raiseAddressee } from './raised-addressee';
 import { raiseSubject } from './raised-subject';
 import { restructureRange } from './range';

@@ -3,7 +3,7 @@ import { createPronounPhrase } from '../generation/marking';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimate, isTransitive, takesRecipient } from '../semantics';
-import { hasFeature, hasModal } from '../tree';
+import { hasFeature, hasModal, hasNegation, isOrderMood } from '../tree';
 import { findArgument, getMood, type Clause } from './clause-model';
 import { BENEFICIARY, OBJECT, SUBJECT, WISHER } from './role-map';
 
@@ -47,9 +47,7 @@ function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): Nou
   }
   if (hasFeature(predicate, 'favourReceived')) return getExperiencer(clause);
   if (hasFeature(predicate, 'favourGiven')) return createPronounPhrase('ako');
-  const isAsked =
-    ['request', 'command'].includes(getMood(clause)) ||
-    hasModal(predicate, MODALS.thanks, MODALS.wishOfOther);
+  const isAsked = isOrderMood(getMood(clause)) || hasModal(predicate, MODALS.thanks, MODALS.wishOfOther);
   const concernsSpeaker = hasFlag(clause.lexemes[0], 'speaker') && clause.options.position === 'main';
   // In 娘が熱を出したので迎えに来て the request concerns the daughter.
   return isAsked &&
@@ -90,7 +88,7 @@ function findFavouredRole(clause: Clause): string | null {
   const isService =
     hasFeature(predicate, 'favourGiven', 'favourReceived') &&
     findArgument(clause, SUBJECT) !== undefined &&
-    !predicate.layers.some(({ isNegative }) => isNegative) &&
+    !hasNegation(predicate) &&
     !findArgument(clause, 'に') &&
     !object.nounPhrase.isDefinite &&
     !isAnimate(object.nounPhrase.head);

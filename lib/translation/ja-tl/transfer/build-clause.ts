@@ -2,12 +2,13 @@ import type { ClauseOptions, Context, NounPhrase } from '../context';
 import { findDegree } from '../generation/degree';
 import { createAnaphor, createPronounPhrase } from '../generation/marking';
 import { isNounModifier } from '../generation/noun-phrase';
-import { hasClass, isExistential, isTransitive } from '../semantics';
+import { hasHeadClass, isExistential, isTransitive } from '../semantics';
 import {
-  getHeadLexeme,
   getHeadWord,
   hasArgument,
+  hasNegation,
   hasParticle,
+  hasPastTense,
   isComplement,
   type Phrase,
   type Predicate,
@@ -25,13 +26,13 @@ import { resolveRoles } from './roles';
 /** The た of 着いた場合 only orders events, so an adverbial clause is in the past when its main clause is. */
 function isInPast({ link }: Phrase, predicate: Predicate, outerContext: Context): boolean {
   const isDependent = link?.type === 'adverbial' || link?.aspect === 'inherited';
-  return isDependent ? outerContext.isPast : predicate.layers.some((layer) => layer.isPast);
+  return isDependent ? outerContext.isPast : hasPastTense(predicate);
 }
 
 /** Whether the translation holds the subject, as umulan does. With お腹がすく the subject is the belly's owner. */
 function includesSubject(phrase: Phrase, { isAbsorbed, partner, isPotential }: PredicateSense): boolean {
   if (!isAbsorbed || !partner || isPotential || isTransitive(getHeadWord(phrase).lexemes)) return false;
-  return hasParticle(partner, '', '、', 'が', 'の') && !hasClass(getHeadLexeme(partner), 'body');
+  return hasParticle(partner, '', '、', 'が', 'の') && !hasHeadClass(partner, 'body');
 }
 
 function findMatrixSubject(
@@ -66,7 +67,7 @@ export function buildClause(
   const context = {
     ...outerContext,
     isPast: isInPast(phrase, predicate, outerContext),
-    isNegative: source.layers.some((layer) => layer.isNegative),
+    isNegative: hasNegation(source),
   };
 
   const [governingPhrase] = findGoverningPhrase(phrase, source);

@@ -1,7 +1,7 @@
 import type { ClauseOptions, Context, NounPhrase } from '../context';
 import type { Marker } from '../grammar/markers';
 import type { Lexeme } from '../lexicon';
-import { getHeadLexeme, type Mood, type Phrase, type Predicate } from '../tree';
+import { getHeadLexeme, hasFocus, isSequenced, type Mood, type Phrase, type Predicate } from '../tree';
 
 export interface Argument {
   /** `SUBJECT`, `OBJECT`, or the particle of `marker`. */
@@ -58,7 +58,7 @@ export function findArgument(clause: Pick<Clause, 'arguments'>, role: string): A
 
 /** Returns the て clause that opens `clause`, if one does. */
 export function findFirstSequenced({ subordinates }: Clause): Phrase | undefined {
-  return subordinates.find(({ link }) => link?.aspect === 'inherited');
+  return subordinates.find(isSequenced);
 }
 
 /** Whether the clause tells what goes on in its topic: 日本では靴を脱ぐ. */
@@ -70,7 +70,7 @@ export function describesPlace(clause: Clause): boolean {
 
 export function isComparative({ arguments: clauseArguments, phrase, subordinates }: Clause): boolean {
   const isChoice = (dependent: Phrase): boolean =>
-    dependent.focusParticles.some(({ key }) => key === 'ほう') || getHeadLexeme(dependent).tl === 'alin';
+    hasFocus(dependent, 'ほう') || getHeadLexeme(dependent).tl === 'alin';
   const hasStandard =
     clauseArguments.some(({ role }) => role === 'より') ||
     subordinates.some(({ link }) => link?.isComparison);

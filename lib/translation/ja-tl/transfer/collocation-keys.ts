@@ -1,8 +1,7 @@
 import { createCollocationKey } from '../lexicon';
-import { isAnimatePhrase } from '../semantics';
+import { hasHeadClass, isAnimatePhrase } from '../semantics';
 import {
   findSuffix,
-  getHeadLexeme,
   getHeadWord,
   getParticle,
   hasParticle,
@@ -29,7 +28,7 @@ function listParticles(argument: Phrase, head: Phrase): string[] {
   const isDerived =
     head.predicate?.features.some((feature) => feature === 'passive' || feature === 'potential') ||
     head.predicate?.layers.length !== 1;
-  const isPerson = getHeadLexeme(argument).semanticClass === 'person';
+  const isPerson = hasHeadClass(argument, 'person');
   const isUnmarked = particle === '' || particle === '、';
   if (isUnmarked || (particle === 'が' && isDerived)) return isPerson ? ['が'] : ['が', 'を'];
   return [particle];

@@ -1,7 +1,7 @@
 import { ACCUSATIVE } from '../grammar/markers';
 import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme, type Lexicon } from '../lexicon';
-import { hasClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
+import { hasHeadClass, isAnimatePhrase, isExistential, isPronoun, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -52,14 +52,14 @@ function fitsCandidate(
   const isNegative = head.predicate?.layers[0].isNegative ?? false;
   if (lexeme.kind !== 'verb' && lexeme.kind !== 'adjective') return false;
   if (hasFlag(lexeme, 'negative') && !isNegative) return false;
-  // 費用はどのくらいかかる and 3万円かかる name an amount, which "may gastos" has no place for.
+  // 費用はどのくらいかかる and 3万円かかる name an amount, which "may gastos" has no slot for.
   const namesAmount =
     getHeadLexeme(argument).kind === 'quantity' ||
     head.dependents.some((dependent) => /^(gaano|magkano)/.test(getHeadLexeme(dependent).tl));
   if (namesAmount && isExistential([lexeme]) && getHeadWord(head).lemma === 'かかる') return false;
   if (argument.category === 'adverb' && !argument.marker && !lexeme.isCurated) return false;
   if (key.startsWith('@') || hasFlag(lexeme, 'keep')) return true;
-  // A translation that includes the noun has no place for the noun's modifiers.
+  // A translation that includes the noun has no slot for the noun's modifiers.
   const isCounted = head.dependents.some(
     (dependent) =>
       getHeadWord(dependent).lastToken.pos === '名詞,数' &&
@@ -69,7 +69,7 @@ function fitsCandidate(
   return (
     isLexical &&
     !isCounted &&
-    getHeadLexeme(argument).kind !== 'pronoun' &&
+    !isPronoun(argument) &&
     (argument.dependents.length === 0 || (canTakeObject && findActivityObject(argument) !== undefined)) &&
     argument.annotation.length === 0
   );
@@ -93,7 +93,7 @@ function createCollocationSense(
   // 教会へ行く is as much someone's own activity as 行く is.
   const isActivity = hasFlag(word.lexemes[0], 'personal') && !hasParticle(argument, 'が', '');
   // "Malabo ang mata" for 目がかすむ still needs the owner of the eyes.
-  const isSymptom = !keepsNoun && hasClass(getHeadLexeme(argument), 'body') && first.tl.includes(' ang ');
+  const isSymptom = !keepsNoun && hasHeadClass(argument, 'body') && first.tl.includes(' ang ');
   const isPersonal = !first.isCurated && (isActivity || isSymptom);
   const lexeme: Lexeme = isPersonal ? { ...first, flags: [...(first.flags ?? []), 'personal'] } : first;
   return {

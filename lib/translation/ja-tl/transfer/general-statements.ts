@@ -1,9 +1,8 @@
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isTransitive } from '../semantics';
+import { hasClass, hasHeadClass, isTransitive } from '../semantics';
 import {
-  getHeadLexeme,
   getHeadWord,
   getOuterLayer,
   hasArgument,
@@ -29,10 +28,7 @@ function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
   if (hasModal(predicate, MODALS.desire) || hasFlag(lexemes[0], 'stative')) return false;
   const { lemma } = getHeadWord(phrase);
   const { dependents } = phrase;
-  if (
-    SKILL_VERB.test(lemma) ||
-    dependents.some((dependent) => hasClass(getHeadLexeme(dependent), 'language'))
-  )
+  if (SKILL_VERB.test(lemma) || dependents.some((dependent) => hasHeadClass(dependent, 'language')))
     return false;
   // 払えません is the speaker's trouble, where ここでは吸えません is a rule.
   const isDenied =

@@ -3,7 +3,15 @@ import { createAnaphor, createPronounPhrase } from '../generation/marking';
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
+import {
+  hasClass,
+  hasHeadClass,
+  isAnimatePhrase,
+  isExistential,
+  isPerson,
+  isPronoun,
+  isTransitive,
+} from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -11,6 +19,7 @@ import {
   hasModal,
   hasParticle,
   isPlainTopic,
+  isSequenced,
   type Phrase,
 } from '../tree';
 import { getMood, type Clause } from './clause-model';
@@ -25,8 +34,7 @@ function findEarlierTopic(subordinates: Phrase[], isOuterSequence = true): Phras
   for (const subordinate of subordinates
     .filter(({ link }) => link?.type === 'coordinate' || link === LINKS.similarity)
     .reverse()) {
-    const isSequence =
-      isOuterSequence && (subordinate.link?.aspect === 'inherited' || subordinate.link === LINKS.similarity);
+    const isSequence = isOuterSequence && (isSequenced(subordinate) || subordinate.link === LINKS.similarity);
     const isSubject = (phrase: Phrase): boolean =>
       isPlainTopic(phrase) || (isSequence && hasParticle(phrase, 'が') && isAnimatePhrase(phrase));
     const topic =
@@ -38,7 +46,7 @@ function findEarlierTopic(subordinates: Phrase[], isOuterSequence = true): Phras
 
 /** A thing neither acts nor feels, and the first symptom of 熱はあるが、せきはない does not lack the second. */
 function canBeSubject(topic: Phrase, { lexemes, context }: Clause): boolean {
-  if (isExistential(lexemes) && hasClass(getHeadLexeme(topic), 'illness')) return false;
+  if (isExistential(lexemes) && hasHeadClass(topic, 'illness')) return false;
   const isFeeling = hasFlag(lexemes[0], 'personal') && !context.isImpersonal;
   return isAnimatePhrase(topic) || !(isTransitive(lexemes) || isFeeling);
 }
@@ -58,13 +66,9 @@ function referToTopic(topic: Phrase, { subordinates, includesSubject }: Clause):
 function describesEarlierPatient({ phrase, predicate, subordinates }: Clause): boolean {
   const isSymptom =
     SYMPTOM_VERB.test(getHeadWord(phrase).lemma) ||
-    phrase.dependents.some(
-      (dependent) => hasParticle(dependent, 'が') && hasClass(getHeadLexeme(dependent), 'illness'),
-    );
+    phrase.dependents.some((dependent) => hasParticle(dependent, 'が') && hasHeadClass(dependent, 'illness'));
   const isPatient = (dependent: Phrase): boolean =>
-    hasParticle(dependent, 'が') &&
-    hasClass(getHeadLexeme(dependent), 'person') &&
-    getHeadLexeme(dependent).kind !== 'pronoun';
+    hasParticle(dependent, 'が') && isPerson(dependent) && !isPronoun(dependent);
   return (
     isSymptom &&
     predicate.mood === 'statement' &&

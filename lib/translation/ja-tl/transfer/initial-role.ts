@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass } from '../semantics';
+import { hasClass, hasHeadClass } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -58,7 +58,7 @@ function getAccusativeRole(phrase: Phrase, input: RoleInput): string {
 
 /** 先生、質問があります and ママ、お腹すいた address the person, where 彼、来た？ may be about him. */
 function isSpokenTo(phrase: Phrase, { head, predicate }: RoleInput): boolean {
-  const hasBodySubject = head.dependents.some((dependent) => hasClass(getHeadLexeme(dependent), 'body'));
+  const hasBodySubject = head.dependents.some((dependent) => hasHeadClass(dependent, 'body'));
   const isTitle = phrase === head.dependents[0] && ADDRESS_TERM.test(getHeadWord(phrase).surface);
   return (
     predicate.mood !== 'statement' ||

@@ -3,7 +3,7 @@ import { createPronounPhrase } from '../generation/marking';
 import { generateNounPhrase } from '../generation/noun-phrase';
 import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { hasClass, isAnimatePhrase, isExistential, takesRecipient } from '../semantics';
+import { hasClass, hasHeadClass, isAnimatePhrase, isExistential, takesRecipient } from '../semantics';
 import {
   findNominalizedClause,
   getHeadLexeme,
@@ -79,9 +79,7 @@ function isAnyonesBody(object: Phrase, { predicate, head }: ArgumentInput): bool
   const isGeneral =
     (predicate.layers.length === 1 && (predicate.isPolite || head.isAdnominal)) ||
     hasModal(predicate, MODALS.prohibition);
-  return (
-    hasParticle(object, 'を') && hasClass(getHeadLexeme(object), 'body') && isPlainStatement && isGeneral
-  );
+  return hasParticle(object, 'を') && hasHeadClass(object, 'body') && isPlainStatement && isGeneral;
 }
 
 /** Returns the owner that the clause names for `phrase`; null rules one out, and undefined lets it be inferred. */

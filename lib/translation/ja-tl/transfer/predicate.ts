@@ -1,6 +1,6 @@
 import { MODALS, type Modal } from '../grammar/modals';
 import type { Lexeme } from '../lexicon';
-import { isExistential, isPseudoVerb, isTransitive } from '../semantics';
+import { isAmountLexeme, isExistential, isPseudoVerb, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -8,6 +8,8 @@ import {
   hasFeature,
   hasFocus,
   hasParticle,
+  isOrderMood,
+  isSequenced,
   type Phrase,
   type Predicate,
   type PredicateFeature,
@@ -63,7 +65,7 @@ function listLexicalFeatures(phrase: Phrase, sense: PredicateSense): PredicateFe
 /** も is "also" on a noun, but only stresses a number (3時間も) or a negation (一人も). */
 function listFocusClitics({ dependents }: Phrase): string[] {
   return dependents
-    .filter((dependent) => !['quantity', 'duration'].includes(getHeadLexeme(dependent).kind))
+    .filter((dependent) => !isAmountLexeme(getHeadLexeme(dependent)))
     .flatMap((dependent) => dependent.focusParticles.flatMap(({ clitic }) => clitic ?? []));
 }
 
@@ -89,7 +91,7 @@ export function findGoverningPhrase(phrase: Phrase, { layers, mood }: Predicate)
 function listFeatures(phrase: Phrase, source: Predicate, sense: PredicateSense): PredicateFeature[] {
   const features = source.features.filter((feature) => feature !== 'causative' || !sense.holdsCausative);
   // 書いてもらってください tells the listener to have it written.
-  const isDelegation = ['request', 'command'].includes(source.mood) && !source.isQuestion;
+  const isDelegation = isOrderMood(source.mood) && !source.isQuestion;
   return [
     ...features.map((feature) => (feature === 'favourReceived' && isDelegation ? 'causative' : feature)),
     ...listLexicalFeatures(phrase, sense),
@@ -146,7 +148,7 @@ function needsInflection(lexemes: Lexemes, phrase: Phrase, predicate: Predicate)
     return (
       getHeadWord(phrase).lemma === '持つ' &&
       !isProgressive &&
-      (phrase.link?.aspect === 'inherited' ||
+      (isSequenced(phrase) ||
         hasFeature(predicate, 'potential', 'favourOffered', 'favourGiven', 'favourReceived'))
     );
   const isEvent = phrase.category === 'verb' && isPast && !isProgressive && !isNegative;

@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import { LINKS } from '../grammar/links';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase } from '../semantics';
+import { hasClass, isAnimatePhrase, refersToSpeaker } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -36,10 +36,6 @@ type Register = Omit<
 function isTerm({ lemma, lexemes: [{ kind, semanticClass }] }: Word): boolean {
   const isSinoJapanese = kind === 'noun' ? /^[一-鿿]{2}/.test(lemma) : /^[一-鿿]{2}する$/.test(lemma);
   return isSinoJapanese && semanticClass !== 'person' && semanticClass !== 'time';
-}
-
-function refersToSpeaker({ lexemes: [lexeme] }: Word): boolean {
-  return lexeme.tl === 'ako' || (lexeme.semanticClass === 'person' && hasFlag(lexeme, 'owned'));
 }
 
 function isThirdPersonSubject(phrase: Phrase): boolean {

@@ -1,6 +1,6 @@
 import type { Lexeme } from '../lexicon';
-import { hasClass } from '../semantics';
-import { getHeadLexeme, type Phrase, type Predicate } from '../tree';
+import { hasHeadClass } from '../semantics';
+import type { Phrase, Predicate } from '../tree';
 
 /** The two core roles are named by the particles that mark them in an active clause. */
 export const SUBJECT = 'が';
@@ -41,5 +41,5 @@ export function isFilled(roles: RoleMap, role: string, { hasClausalObject }: Rol
 }
 
 export function findBodyObject(roles: RoleMap): Phrase | undefined {
-  return listByRole(roles, OBJECT).find((phrase) => hasClass(getHeadLexeme(phrase), 'body'));
+  return listByRole(roles, OBJECT).find((phrase) => hasHeadClass(phrase, 'body'));
 }

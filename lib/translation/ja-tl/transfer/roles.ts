@@ -1,6 +1,14 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase, isExistential, isTransitive, takesRecipient } from '../semantics';
+import {
+  hasClass,
+  hasHeadClass,
+  isAnimatePhrase,
+  isExistential,
+  isPerson,
+  isTransitive,
+  takesRecipient,
+} from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -39,7 +47,7 @@ function resolveExistence(roles: RoleMap, input: RoleInput): void {
   }
   const entity = listByRole(roles, SUBJECT).pop() ?? listByRole(roles, UNMARKED).pop();
   if (entity && !isFilled(roles, OBJECT, input)) roles.set(entity, OBJECT);
-  const owner = listByRole(roles, 'に').find((phrase) => hasClass(getHeadLexeme(phrase), 'person'));
+  const owner = listByRole(roles, 'に').find(isPerson);
   if (owner && !isFilled(roles, UNMARKED, input)) roles.set(owner, SUBJECT);
 }
 
@@ -60,21 +68,22 @@ function isNominativeObject(
     );
   if (hasClass(lexeme, 'language'))
     return listByRole(roles, UNMARKED).some(isAnimatePhrase) || hasFeature(predicate, 'potential');
-  const hasExperiencer = listByRole(roles, UNMARKED).some((topic) =>
-    hasClass(getHeadLexeme(topic), 'person'),
-  );
-  const isWanted =
+  const hasExperiencer = listByRole(roles, UNMARKED).some(isPerson);
+  const takesNominativeObject =
     hasFeature(predicate, 'potential') || hasModal(predicate, MODALS.desire, MODALS.difficulty);
   if (!isTransitive(lexemes)) return false;
   if (isAnimate)
-    return isWanted && (hasExperiencer || (hasClass(lexeme, 'animal') && !hasArgument(head, 'で', 'に')));
+    return (
+      takesNominativeObject &&
+      (hasExperiencer || (hasClass(lexeme, 'animal') && !hasArgument(head, 'で', 'に')))
+    );
   const isSpontaneous =
     getHeadWord(head).lemma.endsWith('する') &&
     hasClass(lexeme, 'money', 'document', 'event') &&
     !hasFeature(predicate, 'passive') &&
     !head.isAdnominal &&
     roles.size === 1;
-  return isSpontaneous || isWanted;
+  return isSpontaneous || takesNominativeObject;
 }
 
 function resolveNominativeObject(roles: RoleMap, input: RoleInput): void {
@@ -85,7 +94,7 @@ function resolveNominativeObject(roles: RoleMap, input: RoleInput): void {
 
 /** The sum in 3万円送る and 300円しか持っていない is the object. */
 function resolveAmount(roles: RoleMap, input: RoleInput): void {
-  const amount = listByRole(roles, ADVERBIAL).find((phrase) => hasClass(getHeadLexeme(phrase), 'money'));
+  const amount = listByRole(roles, ADVERBIAL).find((phrase) => hasHeadClass(phrase, 'money'));
   const takesObject = isTransitive(input.lexemes) || isExistential(input.lexemes);
   if (amount && takesObject && !isFilled(roles, OBJECT, input) && !hasFeature(input.predicate, 'passive'))
     roles.set(amount, OBJECT);
@@ -95,9 +104,7 @@ function resolveAmount(roles: RoleMap, input: RoleInput): void {
 function resolveDativeSubject(roles: RoleMap, input: RoleInput): void {
   const isExperience =
     input.lexemes[0].roles?.[SUBJECT] === OBJECT || hasFeature(input.predicate, 'potential');
-  const experiencer = listByRole(roles, 'に').find(
-    (phrase) => phrase.isTopic && hasClass(getHeadLexeme(phrase), 'person'),
-  );
+  const experiencer = listByRole(roles, 'に').find((phrase) => phrase.isTopic && isPerson(phrase));
   const isAddressee =
     hasFlag(input.lexemes[0], 'speech') ||
     hasFlag(input.lexemes[0], 'speaker') ||
@@ -142,7 +149,7 @@ function isPassiveAgent(phrase: Phrase, roles: RoleMap, { lexemes }: RoleInput):
 
 /** The friend helps in 友達に手伝ってもらう, but the police are called in 警察に電話してほしい. */
 function isBenefactor(phrase: Phrase, { lexemes }: RoleInput): boolean {
-  const isAddressee = hasClass(getHeadLexeme(phrase), 'organization') && hasFlag(lexemes[0], 'speaker');
+  const isAddressee = hasHeadClass(phrase, 'organization') && hasFlag(lexemes[0], 'speaker');
   return hasParticle(phrase, 'に', 'から') && isAnimatePhrase(phrase) && !isAddressee;
 }
 
@@ -169,9 +176,9 @@ function resolveCausee(roles: RoleMap, input: RoleInput): void {
   if (!hasFeature(input.predicate, 'causative') || isTransitive(input.lexemes)) return;
   // The school in 学校を休ませる is not made to do anything.
   for (const object of listByRole(roles, OBJECT))
-    if (input.lexemes[0].roles?.[OBJECT] === '{sa}' && !hasClass(getHeadLexeme(object), 'person', 'animal'))
+    if (input.lexemes[0].roles?.[OBJECT] === '{sa}' && !hasHeadClass(object, 'person', 'animal'))
       roles.set(object, SETTING);
-  const causee = listByRole(roles, 'に').find((phrase) => hasClass(getHeadLexeme(phrase), 'person'));
+  const causee = listByRole(roles, 'に').find(isPerson);
   if (causee && !isFilled(roles, OBJECT, input)) roles.set(causee, OBJECT);
 }
 

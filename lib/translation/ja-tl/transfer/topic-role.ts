@@ -1,6 +1,6 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase, isTransitive } from '../semantics';
+import { hasClass, hasHeadClass, isAnimatePhrase, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -8,6 +8,7 @@ import {
   hasFeature,
   hasFocus,
   hasModal,
+  isOrderMood,
   type Phrase,
 } from '../tree';
 import {
@@ -39,7 +40,7 @@ function lacksObject(roles: RoleMap, input: RoleInput): boolean {
 /** 休みの日は掃除する says when, where 日は決めた names what was decided. */
 function isOccasion(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const [verb] = input.lexemes;
-  if (!hasClass(getHeadLexeme(topic), 'time') || hasFlag(verb, 'impersonal')) return false;
+  if (!hasHeadClass(topic, 'time') || hasFlag(verb, 'impersonal')) return false;
   if (lacksObject(roles, input))
     return getHeadWord(topic).surface.endsWith('日') && !SCHEDULING_VERB.test(getHeadWord(input.head).lemma);
   return hasFlag(verb, 'personal') || (isFilled(roles, OBJECT, input) && !hasFlag(verb, 'stative'));
@@ -116,7 +117,7 @@ function isObject(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
     isRuledAnimal ||
     (isPotential && lexeme.kind === 'name' && !lexeme.semanticClass);
   // お姉さんも連れて来て and 嘘つきは嫌いだ are not about what the sister or the liar does.
-  const isOrder = predicate.mood === 'request' || predicate.mood === 'command';
+  const isOrder = isOrderMood(predicate.mood);
   const isDisliked =
     lexemes[0].roles?.[SUBJECT] === OBJECT &&
     lexeme.kind === 'noun' &&
@@ -137,7 +138,7 @@ export function resolveTopicRole(topic: Phrase, roles: RoleMap, input: RoleInput
   // The first topic of ペットは犬も飼えない names the kind.
   const isKind =
     !isLast &&
-    listByRole(roles, UNMARKED).every((phrase) => hasClass(getHeadLexeme(phrase), 'animal')) &&
+    listByRole(roles, UNMARKED).every((phrase) => hasHeadClass(phrase, 'animal')) &&
     hasFeature(input.predicate, 'potential');
   if (isKind || isSetting(topic, roles, input)) return SETTING;
   if (isLast && isObject(topic, roles, input)) return OBJECT;
@@ -148,6 +149,6 @@ export function resolveTopicRole(topic: Phrase, roles: RoleMap, input: RoleInput
   if (!subject && isLast) return SUBJECT;
   if (!subject) return !isAnimate ? SETTING : isVerb || lacksObject(roles, input) ? SUBJECT : POSSESSOR;
   if (lacksObject(roles, input)) return OBJECT;
-  const canOwn = getHeadLexeme(subject).kind === 'noun' && !hasClass(getHeadLexeme(topic), 'place', 'time');
+  const canOwn = getHeadLexeme(subject).kind === 'noun' && !hasHeadClass(topic, 'place', 'time');
   return canOwn && (isAnimate || !isVerb) ? POSSESSOR : SETTING;
 }

@@ -15,5 +15,5 @@ export interface Ending {
   feature?: PredicateFeature;
   clitic?: string;
   /** Whether the pattern only looks like an ending, and holds a noun or a verb of its own. */
-  isLookalike?: boolean;
+  isFalseMatch?: boolean;
 }
