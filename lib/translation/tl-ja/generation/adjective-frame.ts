@@ -14,6 +14,13 @@ import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
 import {
+  hasDependent,
+  hasFrontedSubject,
+  hasPastAdverbial,
+  hasPreposition,
+  isProhibited,
+} from '../clause-queries';
+import {
   ACTION_ADJECTIVES,
   ADJECTIVE_PARTICLES,
   FIRST_PERSON_ADJECTIVES,
@@ -21,23 +28,23 @@ import {
   POSTURES,
   THIRD_PERSON_ADJECTIVES,
 } from '../grammar/adjectives';
-import { KAYSA } from '../grammar/prepositions';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
+import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import type { LexiconSense } from '../lexicon/store';
+import { removeModifier } from '../restructuring/editing';
 import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
 import { applyExcess, translateDegree } from './degree';
 import { inflect, join, makeInflectable, translateInStyle } from './phrase';
 import { isNamedTime } from './setting-topic';
-import { hasPastAdverbial } from './tense';
 
 /** A body part's owner becomes the topic: 彼は目が大きい. */
 function splitBodyPart(subject: NounPhrase | undefined): { subject?: NounPhrase; part?: Constituent } {
   if (!subject || !hasClass(subject, 'body', 'illness')) return { subject };
   const owner = listModifiers(subject, 'possessor').find(({ phrase }) => isAnimate(phrase));
-  const phrase = { ...subject, modifiers: subject.modifiers.filter((modifier) => modifier !== owner) };
+  const phrase = removeModifier(subject, owner);
   return owner || hasClass(subject, 'body')
     ? { subject: owner?.phrase, part: { phrase, particle: 'が' } }
     : { subject };
@@ -52,7 +59,7 @@ function selectAdjectiveSense(clause: Clause, sense: LexiconSense, context: Cont
     clause.predicate.lexeme.entry.tl === 'takot' &&
     isAnimate(subject) &&
     (getPronoun(subject)?.person ?? 3) === 3;
-  const hasComplement = listDependents(clause, 'complement').length > 0;
+  const hasComplement = hasDependent(clause, 'complement');
   const word =
     (hasComplement && ACTION_ADJECTIVES.get(sense.ja)) ||
     (isOwnFeeling && FIRST_PERSON_ADJECTIVES.get(sense.ja)) ||
@@ -76,7 +83,7 @@ function isChange(clause: Clause, { wordClass }: LexiconSense): boolean {
     clause.enclitics.includes('na') &&
     (wordClass === 'i-adjective' || wordClass === 'na-adjective') &&
     !isNegated(clause) &&
-    !listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA)
+    !hasPreposition(clause, KAYSA)
   );
 }
 
@@ -91,7 +98,7 @@ function readAsAgeGap(oblique: Oblique): Oblique {
 }
 
 /** Returns the particle of the adjective's sa phrase, or null when the noun of that phrase decides. */
-function getSaParticle(clause: Clause, adjective: Lexeme, sense: LexiconSense): Notation | null {
+function getAdjectiveParticle(clause: Clause, adjective: Lexeme, sense: LexiconSense): Notation | null {
   const listed = sense.particle ?? ADJECTIVE_PARTICLES.get(sense.ja);
   if (listed) return listed;
   if (adjective.steps.includes('superlative')) return 'の 中=なか で';
@@ -133,7 +140,7 @@ function assignArguments(
 
 /** Whether the collocated ang noun is definite, by its modifiers or by ay, and so the topic: 川の水は冷たい. */
 function isDefiniteNoun({ phrase, particle }: Constituent, originalClause: Clause): boolean {
-  const isFronted = listArguments(originalClause, 'ang')[0]?.isTopic === true;
+  const isFronted = hasFrontedSubject(originalClause);
   return particle === 'が' && (isFronted || phrase.modifiers.length > 0);
 }
 
@@ -161,13 +168,12 @@ export function createAdjectiveFrame(
     usesSubject &&
     constituent !== undefined &&
     isDefiniteNoun(constituent, originalClause);
-  const isProhibition =
-    isMain && listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
+  const isProhibition = isMain && isProhibited(clause);
   // 本当に already intensifies.
   const isEmphasized = clause.enclitics.includes('talaga') && adjective.steps.includes('intensive');
   const word = translateInStyle(adjective, sense, context.isFormal);
   const hasChanged = isChange(clause, sense);
-  const particle = getSaParticle(clause, adjective, sense);
+  const particle = getAdjectiveParticle(clause, adjective, sense);
   return {
     subject: isNounTopic ? constituent.phrase : subject,
     isPresentational: describesTime(clause, subject),

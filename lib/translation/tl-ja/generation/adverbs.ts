@@ -9,11 +9,11 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
+import { isProhibited } from '../clause-queries';
 import { IRREGULAR_ADVERBS } from '../grammar/adjectives';
 import { ALL, EVER, EXCESSIVELY, MORE, type Adverb } from '../grammar/adverbs';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
-
 import type { Context } from './context';
 import { isExcessive, translateDegree } from './degree';
 import { EMPTY_PHRASE, inflect, join, translateLexeme, translateSpan, type Phrase } from './phrase';
@@ -51,9 +51,7 @@ function deniesFuture(clause: Clause): boolean {
   const verb = getVerb(clause);
   const aspect = verb && getAspect(verb);
   return (
-    aspect === 'future' ||
-    (aspect === 'ongoing' && !clause.enclitics.includes('pa')) ||
-    listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive')
+    aspect === 'future' || (aspect === 'ongoing' && !clause.enclitics.includes('pa')) || isProhibited(clause)
   );
 }
 

@@ -5,10 +5,10 @@ import { getAspect, getPronoun, getSubject, hasGoverningModal } from '../analysi
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
+import { hasLongDuration, hasPastAdverbial, isHope, isNonVolitional } from '../clause-queries';
 import { GRADUAL_VERBS, INVOLUNTARY_VERBS, RESULT_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
-import { isPotentive } from '../lexicon/senses';
 import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
-import { hasLongDuration, hasPastAdverbial, isHope, type VerbTense } from './tense';
+import type { VerbTense } from './tense';
 import type { VerbUse } from './verb-senses';
 
 /** Whether a maka- or ma- verb means "can" here, rather than "happened to". */
@@ -20,7 +20,7 @@ export function expressesAbility(
   // What two people hope to do together is hoped to be possible: また会えるといい.
   const isSharedHope =
     isHope(clause) && getPronoun(getSubject(clause))?.isInclusive === true && !isNegated(clause);
-  const isAbilityForm = verb.steps.includes('ability') || isPotentive(verb.entry) || isSharedHope;
+  const isAbilityForm = isNonVolitional(verb) || isSharedHope;
   if (!isAbilityForm || hasGoverningModal(clause) || tense.mood !== 'statement' || context.isInfinitive)
     return false;
   if (

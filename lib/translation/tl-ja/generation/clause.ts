@@ -8,18 +8,20 @@ import {
 } from '../analysis/features';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
+import { hasDependent } from '../clause-queries';
 import { AND, OR } from '../grammar/conjunctions';
 import { rewriteClause } from '../restructuring';
 import { createAdjectiveFrame } from './adjective-frame';
 import type { Context, Frame, JapaneseClause } from './context';
 import { createExistentialFrame } from './existential-frame';
 import { applyFocus } from './focus';
-import { identifiesWoman } from './pronouns';
 import { endLinkedClause, endRequest } from './linked-clauses';
 import { createModalFrame } from './modal-frame';
 import { applyModality } from './modality';
-import { createNominalFrame, createObliqueFrame } from './nominal-frame';
+import { createNominalFrame } from './nominal-frame';
+import { createObliqueFrame } from './oblique-frame';
 import { join } from './phrase';
+import { identifiesWoman } from './pronouns';
 import { adoptTopic } from './subject';
 import { inheritsPast } from './tense-sequence';
 import { createVerbFrame } from './verb-frame';
@@ -50,7 +52,7 @@ function isAddressed(clause: Clause): boolean {
     !getSubject(clause) ||
     pronoun?.person === 2 ||
     pronoun?.isInclusive === true ||
-    listDependents(clause, 'modal').length > 0
+    hasDependent(clause, 'modal')
   );
 }
 

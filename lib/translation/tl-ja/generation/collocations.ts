@@ -4,6 +4,7 @@ import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
 import { SA } from '../grammar/prepositions';
 import type { Collocation, LexiconSense } from '../lexicon/store';
+import { removeModifier } from '../restructuring/editing';
 import type { Constituent, Context } from './context';
 import { isInherentlyPassive } from './passive';
 
@@ -59,25 +60,25 @@ function isMatch(
 }
 
 /** The owner of a collocated ang noun is the clause's real subject: masakit ang ulo ko. */
-function releaseModifiers(
+function detachModifiers(
   { marker, phrase }: Candidate,
   collocation: Collocation,
   lexeme: Lexeme,
-): { phrase: NounPhrase; released: Dependent[] } {
+): { phrase: NounPhrase; detached: Dependent[] } {
   const isIdiom = collocation.jaArgument === null;
   const isIntransitive = marker === 'ang' && (lexeme.entry.voice ?? 'actor') === 'actor';
   const owners = listModifiers(phrase, 'possessor').filter(
     (owner) => isIntransitive && (isIdiom || getPronoun(owner.phrase)?.person),
   );
-  const released: Dependent[] = [
+  const detached: Dependent[] = [
     ...owners
       .slice(0, 1)
       .map((owner): Dependent => ({ type: 'argument', case: 'ang', phrase: owner.phrase })),
     ...(isIdiom ? listModifiers(phrase, 'oblique') : []),
   ];
   return {
-    phrase: { ...phrase, modifiers: phrase.modifiers.filter((modifier) => modifier !== owners[0]) },
-    released,
+    phrase: removeModifier(phrase, owners[0]),
+    detached,
   };
 }
 
@@ -123,9 +124,9 @@ export function applyCollocation(clause: Clause, lexeme: Lexeme, context: Contex
     const candidate = candidates.find((each) => isMatch(collocation, lexeme, each));
     if (!candidate) continue;
 
-    const { phrase, released } = releaseModifiers(candidate, collocation, lexeme);
+    const { phrase, detached } = detachModifiers(candidate, collocation, lexeme);
     const dependents = clause.dependents.flatMap((dependent) =>
-      dependent === candidate.dependent ? released : [dependent],
+      dependent === candidate.dependent ? detached : [dependent],
     );
     return {
       clause: replaceSense(

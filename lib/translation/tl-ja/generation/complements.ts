@@ -13,6 +13,7 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, LinkedClause } from '../analysis/tree';
+import { isProhibited } from '../clause-queries';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, OR, type ClauseEnding } from '../grammar/conjunctions';
 import type { Notation } from '../grammar/table';
@@ -76,7 +77,7 @@ export function translateIndirectQuestion(clause: Clause, context: Context): Phr
 /** An -um- verb with a subject of its own is completed rather than an infinitive. */
 function isInfinitiveComplement(complement: Clause): boolean {
   const verb = getVerb(complement);
-  if (listDependents(complement, 'negator').some(({ negation }) => negation === 'prohibitive')) return true;
+  if (isProhibited(complement)) return true;
   return (
     isInfinitiveClause(complement) && !(verb && getAspect(verb) === 'unmarked' && getSubject(complement))
   );

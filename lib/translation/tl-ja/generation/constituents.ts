@@ -3,6 +3,7 @@ import { getHeadLexeme, getPronoun, hasClass, isQuestionPhrase, listModifiers } 
 import type { NounPhrase } from '../analysis/tree';
 import { ANY, EVERYONE, MANY, NOT_EVEN_ONE, SOMEONE, SOMETHING } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
+import { removeModifier } from '../restructuring/editing';
 import type { Constituent, Context } from './context';
 import { translateNounPhrase } from './noun-phrase';
 import { getCounter, isArticle } from './nouns';
@@ -13,10 +14,6 @@ const CORE_PARTICLES = ['は', 'が', 'を'];
 
 /** Splits off the number or quantifier that Japanese puts after the particle: 卵を3個. */
 function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase } {
-  const without = (removed: unknown): NounPhrase => ({
-    ...phrase,
-    modifiers: phrase.modifiers.filter((modifier) => modifier !== removed),
-  });
   const { head } = phrase;
   const [measured] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
   const isMeasure = head.type === 'amount' && hasClass(phrase, 'unit') && !head.quantity.isOrdinal;
@@ -41,16 +38,19 @@ function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase 
   // "Kahit isa" takes the counter of its noun: 1人も, 1本も.
   if (determiner?.determiner.rule === NOT_EVEN_ONE) {
     const one = { digits: '1' };
-    return { noun: without(determiner), amount: join(translateQuantity(one, getCounter(phrase, one)), 'も') };
+    return {
+      noun: removeModifier(phrase, determiner),
+      amount: join(translateQuantity(one, getCounter(phrase, one)), 'も'),
+    };
   }
   if (determiner)
     return {
-      noun: without(determiner),
+      noun: removeModifier(phrase, determiner),
       amount: translateSpan(determiner.determiner.span, determiner.determiner.rule.floated ?? ''),
     };
   if (!quantity || listModifiers(phrase, 'demonstrative').length > 0) return { noun: phrase };
   return {
-    noun: without(quantity),
+    noun: removeModifier(phrase, quantity),
     amount: translateQuantity(quantity.quantity, getCounter(phrase, quantity.quantity)),
   };
 }

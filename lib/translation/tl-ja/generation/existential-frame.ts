@@ -13,12 +13,12 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Clause, Modifier, NounPhrase } from '../analysis/tree';
+import { hasPastAdverbial } from '../clause-queries';
 import type { Existential } from '../grammar/nouns';
 import { replaceNoun } from './collocations';
 import type { Context, Frame } from './context';
 import { isExcessive } from './degree';
 import { createLiteral, join, makeInflectable, type Inflectable } from './phrase';
-import { hasPastAdverbial } from './tense';
 
 type Possession = Pick<Frame, 'predicate' | 'complements'>;
 
@@ -39,8 +39,8 @@ function translateCollocation(phrase: NounPhrase, context: Context): Possession 
   };
 }
 
-function createBeVerb(isBeing: boolean): Inflectable {
-  return isBeing ? makeInflectable('いる', 'ichidan') : makeInflectable('ある', 'godan');
+export function createBeVerb(isSubjectAnimate: boolean): Inflectable {
+  return isSubjectAnimate ? makeInflectable('いる', 'ichidan') : makeInflectable('ある', 'godan');
 }
 
 function translatePossession(

@@ -9,11 +9,11 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Match, NounPhrase } from '../analysis/tree';
+import { hasDependent, hasPastAdverbial } from '../clause-queries';
 import { AVERSION, DESIRE, type Modal } from '../grammar/modals';
 import { SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
 import { join, makeInflectable, translateSpan } from './phrase';
-import { hasPastAdverbial } from './tense';
 
 type ModalPredicate = NonNullable<Modal['predicate']>;
 
@@ -58,9 +58,7 @@ function selectDesire(
       (isQuestionPhrase(phrase) && phrase.head.type === 'grammatical' && !isAnimate(phrase)),
   );
   if (!isWanted) return undefined;
-  return person === 3 && context.level === 'main' && listDependents(clause, 'modal').length === 0
-    ? SHOW_WANT
-    : WANT;
+  return person === 3 && context.level === 'main' && !hasDependent(clause, 'modal') ? SHOW_WANT : WANT;
 }
 
 export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, context: Context): Frame {

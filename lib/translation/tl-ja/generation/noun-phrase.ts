@@ -16,10 +16,10 @@ import { CLASSIFIER_NOUNS, PLURALIZED_NOUNS } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import type { LexiconSense } from '../lexicon/store';
 import { readAgeAttributes } from '../restructuring/ages';
+import { removeModifier } from '../restructuring/editing';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
-import { translatePronoun } from './pronouns';
 import { getModifierRank } from './modifier-order';
 import { getModifierParticle } from './modifier-particles';
 import {
@@ -33,6 +33,7 @@ import {
   translateWord,
 } from './nouns';
 import { EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { translatePronoun } from './pronouns';
 import { translateClockTime, translateDate, translateQuantity } from './values';
 
 function translateRelativeClause(clause: Clause, antecedent: NounPhrase, context: Context): Phrase {
@@ -269,7 +270,7 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
     (head.type === 'date' || head.type === 'grammatical' || head.type === 'list') &&
     hasClass(phrase, 'time')
   ) {
-    const day = { ...phrase, modifiers: phrase.modifiers.filter((modifier) => modifier !== hour) };
+    const day = removeModifier(phrase, hour);
     return join(translateNounPhrase(day, context), 'の', translateNounPhrase(hour.phrase, context));
   }
   const isMeasure =

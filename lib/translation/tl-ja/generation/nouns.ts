@@ -102,12 +102,12 @@ export function getImpliedNoun(clause: Clause, phrase: NounPhrase): Notation {
   return ABSTRACT_OBJECT_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ? 'こと' : 'もの';
 }
 
-/** さん marks a name in Latin letters as a person's, and follows any name when the speaker says po. */
 export function spellName({ text, parts }: Head & { type: 'name' }): Phrase {
   if (!parts) return createLiteral(text);
   return join(...parts.flatMap((part, index) => [index > 0 ? '・' : '', translateLexeme(part)]));
 }
 
+/** さん marks a name in Latin letters as a person's, and follows any name when the speaker says po. */
 export function translateName(head: Head & { type: 'name' }, context: Context): Phrase {
   const { parts, isPersonal, title } = head;
   const needsHonorific = isPersonal && (context.isRespectful || (!parts && !context.isFormal));

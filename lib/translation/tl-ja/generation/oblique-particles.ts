@@ -1,101 +1,32 @@
 // The particle of a sa or prepositional phrase.
-import { getHeadLexeme, getPronoun, hasClass, isAnimate, isGerund } from '../analysis/features';
+import { getPronoun, hasClass, isAnimate, isGerund } from '../analysis/features';
 import type { Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { ADJECTIVE_PARTICLES, POSTURES } from '../grammar/adjectives';
-import { MEANS_NOUNS } from '../grammar/nouns';
+import type { Unit } from '../grammar/numbers';
 import { BY_MEANS_OF, EVERY, NOONG, PARA, SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import { MOTION_VERBS } from '../grammar/verb-complements';
-import {
-  ATTITUDE_VERBS,
-  CHANGE_VERBS,
-  CONTACTING_VERBS,
-  DEADLINE_VERBS,
-  DIRECT_OBJECT_VERBS,
-  DURATIVE_VERBS,
-  GOAL_VERBS,
-  PLACE_PARTICLES,
-  QUOTING_VERBS,
-  RECIPIENT_VERBS,
-  SETTING_PREDICATES,
-  SOURCE_VERBS,
-} from '../grammar/verbs';
+import { ATTITUDE_VERBS, CHANGE_VERBS, DEADLINE_VERBS, DURATIVE_VERBS, GOAL_VERBS } from '../grammar/verbs';
 import type { Constituent, Frame } from './context';
-
-function getTimeParticle(phrase: NounPhrase): Notation {
-  const { head } = phrase;
-  if (head.type === 'grammatical') return head.noun.rule.omitsParticle ? '' : 'に';
-  if (head.type === 'amount')
-    return head.quantity.isOrdinal || head.quantity.approximator?.isAgo
-      ? 'に'
-      : !head.perUnit &&
-          /^(日|年)=/.test(head.unit?.counter ?? '') &&
-          head.quantity.digits !== '1' &&
-          !head.quantity.approximator?.suffix
-        ? '間=かん'
-        : '';
-  return /^(今|毎|最近|当時|将来|昔|朝$|夜$|一日中)/.test(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')
-    ? ''
-    : 'に';
-}
-
-/** Chooses among に, で, を and から for a sa phrase, by its noun and the predicate. */
-function getSaParticle(phrase: NounPhrase, governor: Frame['governor'], isFirst: boolean): Notation {
-  const { head } = phrase;
-  if (head.type === 'grammatical' && head.noun.rule.omitsParticle) return '';
-  if (
-    head.type === 'amount' &&
-    head.unit &&
-    hasClass(phrase, 'unit', 'money') &&
-    CHANGE_VERBS.has(governor?.verb ?? '')
-  )
-    return '';
-  if (hasClass(phrase, 'time')) return getTimeParticle(phrase);
-  const isPlace =
-    hasClass(phrase, 'place', 'organization') ||
-    (head.type === 'name' && !head.isPersonal && !/\d/.test(head.text));
-  if (!governor) return isPlace ? 'で' : 'に';
-  const { particle, hasObject } = governor;
-  // In 行くように言う, the place belongs to the first verb.
-  const verb = governor.verb.replace(/ように言う$/, '');
-  const isGoalVerb = GOAL_VERBS.has(verb);
-  const isSetting =
-    isPlace && !isGoalVerb && (!isFirst || SETTING_PREDICATES.has(verb)) && !hasClass(phrase, 'organization');
-  if (verb === '次第') return '';
-  if (/^(比べる|比較する)$/.test(verb)) return 'と';
-  if (hasClass(phrase, 'language') && /(訳す|翻訳する)$/.test(verb)) return 'に';
-  const isMeans = hasClass(phrase, 'language') && particle !== 'が' && !verb.endsWith('がある');
-  if (isMeans) return 'で';
-  if (particle && (particle !== 'が' || ADJECTIVE_PARTICLES.has(verb)) && !isSetting) return particle;
-  if (
-    isAnimate(phrase) ||
-    (hasClass(phrase, 'organization') && (QUOTING_VERBS.has(verb) || SOURCE_VERBS.has(verb)))
-  ) {
-    if (SOURCE_VERBS.has(verb)) return 'から';
-    const takesRecipient = QUOTING_VERBS.has(verb) || RECIPIENT_VERBS.has(verb) || isGoalVerb;
-    return !hasObject && (DIRECT_OBJECT_VERBS.has(verb) || (governor.isTransitive && !takesRecipient))
-      ? 'を'
-      : 'に';
-  }
-  if (isGoalVerb || (isPlace && isFirst && CONTACTING_VERBS.has(verb))) return 'に';
-  if (verb === '取る' && hasObject && hasClass(phrase, 'thing', 'clothing')) return 'から';
-  const placeParticle = PLACE_PARTICLES.get(verb);
-  if (placeParticle && !(hasObject && placeParticle === 'を')) return placeParticle;
-  if (isPlace || hasClass(phrase, 'vehicle', 'language')) return 'で';
-  if (MEANS_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')) return 'で';
-  if (!hasObject && (governor.isTransitive || DIRECT_OBJECT_VERBS.has(verb)) && isFirst) return 'を';
-  return hasClass(phrase, 'thing', 'event', 'document', 'body', 'plant') &&
-    !(hasObject && QUOTING_VERBS.has(verb) && hasClass(phrase, 'document')) &&
-    !isGerund(phrase)
-    ? 'で'
-    : 'に';
-}
+import { getSaParticle } from './sa-particles';
 
 function getRecurrence({ head }: NounPhrase): Notation {
   if (head.type === 'list' && head.items[0]) return getRecurrence(head.items[0]);
   if (head.type !== 'date') return '';
   if (head.date.weekday) return '毎週=まいしゅう';
   return head.date.month ? '毎年=まいとし' : '毎月=まいつき';
+}
+
+/** The period of "sa loob ng" is how long something lasts, how long a change took, or else a limit. */
+function getPeriodParticle(
+  unit: Unit | undefined,
+  limitParticle: Notation,
+  governor: Frame['governor'],
+  isLastingBan: boolean,
+): Notation {
+  if (!governor || isLastingBan || DURATIVE_VERBS.has(governor.verb))
+    return unit?.counter.includes('間=') ? '' : '間=かん';
+  return CHANGE_VERBS.has(governor.verb) ? 'で' : limitParticle;
 }
 
 function getParticleConstituent(
@@ -112,20 +43,14 @@ function getParticleConstituent(
   if (preposition === EVERY) return { phrase, particle: 'に', prefix: getRecurrence(phrase) };
   if (preposition.deadline && hasClass(phrase, 'time') && DEADLINE_VERBS.has(governor?.verb ?? ''))
     return { phrase, particle: preposition.deadline };
-  if (preposition.needsTime && preposition.deadline && phrase.head.type === 'grammatical')
-    return { phrase, particle: '' };
-  if (
-    preposition.needsTime &&
-    preposition.deadline &&
-    phrase.head.type === 'amount' &&
-    governor &&
-    !isLastingBan &&
-    !DURATIVE_VERBS.has(governor.verb)
-  ) {
-    return { phrase, particle: CHANGE_VERBS.has(governor.verb) ? 'で' : preposition.deadline };
+  if (preposition.needsTime && preposition.deadline) {
+    if (phrase.head.type === 'grammatical') return { phrase, particle: '' };
+    if (phrase.head.type === 'amount')
+      return {
+        phrase,
+        particle: getPeriodParticle(phrase.head.unit, preposition.deadline, governor, isLastingBan),
+      };
   }
-  if (preposition.needsTime && preposition.deadline && phrase.head.type === 'amount')
-    return { phrase, particle: /間=/.test(phrase.head.unit?.counter ?? '') ? '' : '間=かん' };
   if (preposition === BY_MEANS_OF && hasClass(phrase, 'place')) return { phrase, particle: '経由=けいゆ で' };
   if (preposition === BY_MEANS_OF && hasClass(phrase, 'vehicle', 'thing', 'document', 'language'))
     return { phrase, particle: 'で' };

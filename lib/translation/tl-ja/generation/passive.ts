@@ -8,14 +8,14 @@ import {
   hasGoverningModal,
   hasQuestionWord,
   isAnimate,
-  listArguments,
   listDependents,
   listModifiers,
 } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import { hasDependent, hasFrontedSubject, hasPreposition, isNonVolitional } from '../clause-queries';
 import { BODY_PART } from '../grammar/prepositions';
 import { GOAL_VERBS } from '../grammar/verbs';
 import { ESTEEMING_VERBS, HARMFUL_VERBS, TREATMENT_VERBS } from '../grammar/viewpoint-verbs';
-import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
 import { deriveVerb, makeInflectable, type Inflectable } from './phrase';
 import type { Roles } from './roles';
@@ -36,7 +36,7 @@ function canBePassive(sense: LexiconSense, roles: Roles): boolean {
 
 /** Japanese tells what an animal or a vehicle did to a person from the person's side: 犬に噛まれた. */
 function isAdversative({ clause, roles }: VerbUse): boolean {
-  const hasBodyPart = listDependents(clause, 'oblique').some(({ preposition }) => preposition === BODY_PART);
+  const hasBodyPart = hasPreposition(clause, BODY_PART);
   const isPersonAffected = isAnimate(roles.undergoer) && roles.themes.length === 0 && !roles.experiencer;
   return (
     isPersonAffected &&
@@ -48,7 +48,7 @@ function isAdversative({ clause, roles }: VerbUse): boolean {
 
 /** A thing that ay makes the topic stays the topic: この本は有名な作家によって書かれました. */
 function isAboutUndergoer({ clause, roles, tense }: VerbUse): boolean {
-  const isTopic = listArguments(clause, 'ang')[0]?.isTopic === true;
+  const isTopic = hasFrontedSubject(clause);
   const hasNounAgent = hasClass(roles.actor, 'person', 'organization') && !getPronoun(roles.actor);
   return (
     isTopic &&
@@ -56,7 +56,7 @@ function isAboutUndergoer({ clause, roles, tense }: VerbUse): boolean {
     !isAnimate(roles.undergoer) &&
     roles.themes.length === 0 &&
     tense.isFinite &&
-    listDependents(clause, 'complement').length === 0
+    !hasDependent(clause, 'complement')
   );
 }
 
@@ -91,9 +91,9 @@ function isEvent({ clause, verb, roles, tense, context }: VerbUse, sense: Lexico
     context.isFormal &&
     hasClass(roles.undergoer, 'person') &&
     (HARMFUL_VERBS.has(sense.ja) || TREATMENT_VERBS.has(sense.ja)) &&
-    listDependents(clause, 'negator').length === 0 &&
+    !isNegated(clause) &&
     listDependents(clause, 'modal').some(({ modal }) => modal.span.key === 'maaari');
-  const isAccident = isPotentive(verb.entry) || verb.steps.includes('ability');
+  const isAccident = isNonVolitional(verb);
   return (
     tense.isFinite ||
     isWarning ||

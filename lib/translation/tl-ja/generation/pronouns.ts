@@ -1,4 +1,5 @@
-// Pronouns whose translation depends on the sentence. siya has no gender, and is 彼女 only where the sentence itself shows that it is a woman.
+// Pronouns whose translation depends on the sentence.
+// siya has no gender, and is 彼女 only where the sentence itself shows that it is a woman.
 import { getHeadLexeme, getPronoun, getSubject, hasClass } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';

@@ -10,6 +10,7 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { NounPhrase } from '../analysis/tree';
+import { hasFrontedSubject } from '../clause-queries';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
@@ -24,8 +25,8 @@ import {
 import { REGARDING_VERBS } from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
 import type { Constituent } from './context';
-import { type Roles } from './roles';
-import { type VerbUse } from './verb-senses';
+import type { Roles } from './roles';
+import type { VerbUse } from './verb-senses';
 
 export function isAmountOfChange({ head }: NounPhrase, sense: LexiconSense): boolean {
   return head.type === 'amount' && CHANGE_VERBS.has(sense.ja) && sense.ja !== 'なる';
@@ -97,7 +98,7 @@ export function listComplements(
     // What ay puts first stays first when no other topic is said: ごみは収集日に出してください.
     const isTopic =
       context.level === 'main' &&
-      listArguments(clause, 'ang')[0]?.isTopic === true &&
+      hasFrontedSubject(clause) &&
       roles.undergoer.head.type === 'word' &&
       (!roles.actor || getPronoun(roles.actor)?.person === 2) &&
       !isPartialNegation(clause);

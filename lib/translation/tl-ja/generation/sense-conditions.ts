@@ -12,8 +12,8 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { NounPhrase } from '../analysis/tree';
+import { hasDependent, hasLongDuration } from '../clause-queries';
 import { SA } from '../grammar/prepositions';
-import { hasLongDuration } from './tense';
 import type { VerbUse } from './verb-senses';
 
 export function isForSpeaker({ clause, roles }: VerbUse): boolean {
@@ -64,7 +64,7 @@ export function isTakenElsewhere(use: VerbUse): boolean {
 }
 
 export function hasComplement({ clause }: VerbUse): boolean {
-  return listDependents(clause, 'complement').length > 0;
+  return hasDependent(clause, 'complement');
 }
 
 /** gawin with an adjective or an unmarked noun makes its object so: きれいにする. */

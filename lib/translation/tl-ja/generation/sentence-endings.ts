@@ -1,6 +1,8 @@
 // What a main clause adds to its predicate for the listener: のです, でしょう, か and ね.
 import { getAspect, getPronoun, getVerb, isQuestionPhrase, listDependents } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
+import { getActorCase, hasDependent } from '../clause-queries';
 import type { Auxiliary } from '../grammar/modals';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { rewriteClause } from '../restructuring';
@@ -29,17 +31,17 @@ function hasAdverb(clause: Clause, spelling: RegExp): boolean {
 
 function isPlainFuture(clause: Clause): boolean {
   const verb = getVerb(clause);
-  return verb !== undefined && getAspect(verb) === 'future' && listDependents(clause, 'modal').length === 0;
+  return verb !== undefined && getAspect(verb) === 'future' && !hasDependent(clause, 'modal');
 }
 
 /** "Saan tayo kakain?" asks what the two of them shall do. */
 function asksForProposal(clause: Clause, isQuestion: boolean): boolean {
   const verb = getVerb(clause);
-  const actorCase = verb?.entry.voice === 'actor' ? 'ang' : 'ng';
+  const actorCase = getActorCase(verb);
   return (
     isQuestion &&
     isPlainFuture(clause) &&
-    listDependents(clause, 'negator').length === 0 &&
+    !isNegated(clause) &&
     /^(um|mag|in|i)$/.test(verb?.entry.affixClass ?? '') &&
     !INVOLUNTARY_VERBS.has(verb?.entry.senses[0].ja ?? '') &&
     !hasAdverb(clause, /^bakit$/) &&
@@ -73,7 +75,7 @@ function asksForExplanation(clause: Clause, isQuestion: boolean): boolean {
       listDependents(clause, 'oblique').some(({ phrase }) => isQuestionPhrase(phrase))) &&
     isGranted &&
     !clause.enclitics.includes('na') &&
-    listDependents(clause, 'modal').length === 0;
+    !hasDependent(clause, 'modal');
   return (
     isQuestion &&
     (hasAdverb(clause, /^(bakit|ba't)$/) || (asksCircumstance && !clause.enclitics.includes('po')))

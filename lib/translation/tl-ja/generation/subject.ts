@@ -6,19 +6,18 @@ import {
   hasGoverningModal,
   isAnimate,
   isQuestionPhrase,
-  listArguments,
   listDependents,
 } from '../analysis/features';
 import { isPartialNegation } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { hasFrontedSubject, isHope } from '../clause-queries';
 import { IF_I_WERE_YOU } from '../grammar/adverbs';
 import { LISTENER, SPEAKER, type Pronoun } from '../grammar/pronouns';
 import type { Notation } from '../grammar/table';
-import { focusesComplement, hasAdditiveFocus } from './focus';
 import { translateConstituent } from './constituents';
 import { refersToTopic, type Context, type Frame } from './context';
+import { focusesComplement, hasAdditiveFocus } from './focus';
 import { EMPTY_PHRASE, join, type Phrase } from './phrase';
-import { isHope } from './tense';
 
 /** A topic of this many characters is followed by a comma. */
 const LONG_TOPIC_LENGTH = 6;
@@ -116,7 +115,7 @@ function givesReason(clause: Clause, subject: NounPhrase): boolean {
 }
 
 function getSubjectParticle(subject: NounPhrase, clause: Clause, frame: Frame, context: Context): Notation {
-  const isFronted = listArguments(clause, 'ang')[0]?.isTopic;
+  const isFronted = hasFrontedSubject(clause);
   const isKnown = isFronted
     ? !isPartialNegation(clause)
     : !frame.isPresentational && !givesReason(clause, subject);

@@ -1,6 +1,7 @@
 // A state has no aspect in Tagalog, and takes its tense from the event that it goes with.
 import { getPronoun, getSubject, hasClass, listDependents } from '../analysis/features';
 import type { Clause } from '../analysis/tree';
+import { hasDependent } from '../clause-queries';
 import { OBSERVATION_VERBS } from '../grammar/verbs';
 import type { Context } from './context';
 
@@ -10,7 +11,7 @@ export function inheritsPast(clause: Clause, context: Context): boolean {
   const hasOwnTime =
     listDependents(clause, 'oblique').some(({ phrase }) => hasClass(phrase, 'time')) ||
     clause.enclitics.some((enclitic) => enclitic === 'na' || enclitic === 'pa');
-  if (!isState || hasOwnTime || listDependents(clause, 'modal').length > 0) return false;
+  if (!isState || hasOwnTime || hasDependent(clause, 'modal')) return false;
   if (context.explainsPast) return true;
   // "Uminom ako ng gamot pero masakit ang ulo ko" may describe the present, so a state of a person is left as it is.
   const subject = getSubject(clause);

@@ -1,30 +1,16 @@
-// Tense, aspect and mood: Tagalog marks aspect on the verb, and leaves tense and commands to the context.
-
-import {
-  getAspect,
-  getPronoun,
-  hasClass,
-  hasGoverningModal,
-  isAnimate,
-  listDependents,
-} from '../analysis/features';
+// Tagalog marks aspect on the verb, and leaves tense to the context.
+import { getAspect, hasGoverningModal, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import { isNegated, isPartialNegation } from '../analysis/negation';
-import type { Clause, LinkedClause } from '../analysis/tree';
+import { isNegated } from '../analysis/negation';
+import type { Clause } from '../analysis/tree';
+import { hasLongDuration, hasPastAdverbial, isProhibited } from '../clause-queries';
 import { EVER } from '../grammar/adverbs';
-import { IN_ORDER_TO, WHEN } from '../grammar/conjunctions';
-import { HOPE } from '../grammar/modals';
-import { MULA, NOONG, SA } from '../grammar/prepositions';
+import { WHEN } from '../grammar/conjunctions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import {
-  INVOLUNTARY_VERBS,
-  LIFE_EVENT_VERBS,
-  POSTURE_ROOTS,
-  RESULT_VERBS,
-  ROUTINE_VERBS,
-} from '../grammar/verbs';
-import { isPotentive } from '../lexicon/senses';
+import { LIFE_EVENT_VERBS, POSTURE_ROOTS, ROUTINE_VERBS } from '../grammar/verbs';
 import type { Context, Mood } from './context';
+import { hasHabitualAdverb, isHabitual } from './habits';
+import { getCommandMood } from './mood';
 import type { Roles } from './roles';
 
 export interface VerbTense {
@@ -34,76 +20,6 @@ export interface VerbTense {
   isFinite: boolean;
   /** Whether it asks or says that something has ever happened. */
   isExperience?: boolean;
-}
-
-/** Whether a word such as kahapon or dati places the clause in the past. */
-export function hasPastAdverbial(clause: Clause): boolean {
-  return clause.dependents.some((dependent) => {
-    if (dependent.type === 'adverb') return dependent.adverb.rule.isPast;
-    if (dependent.type === 'manner')
-      return /^(昔|かつて|当時|その時|以前)/.test(dependent.lexeme.entry.senses[0].ja);
-    if (dependent.type === 'subordinate') return dependent.conjunction === WHEN;
-    if (dependent.type !== 'oblique') return false;
-    const { preposition, phrase } = dependent;
-    return (
-      preposition === NOONG ||
-      (preposition === SA && phrase.head.type === 'grammatical' && phrase.head.noun.rule.isPast)
-    );
-  });
-}
-
-/** Whether sana opens the clause. */
-export function isHope(clause: Clause): boolean {
-  return listDependents(clause, 'modal').some(({ modal }) => modal.rule === HOPE);
-}
-
-function hasHabitualAdverb(clause: Clause): boolean {
-  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule.isHabitual);
-}
-
-function isHabitual(clause: Clause): boolean {
-  const isRepeated = ({ conjunction }: LinkedClause): boolean =>
-    conjunction.isPunctual === true && conjunction.form !== 'te' && conjunction !== IN_ORDER_TO;
-  const isRecurring = listDependents(clause, 'oblique').some(
-    ({ preposition }) => preposition.attributive === 'ごと の',
-  );
-  return hasHabitualAdverb(clause) || isRecurring || listDependents(clause, 'subordinate').some(isRepeated);
-}
-
-function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, context: Context): Mood {
-  const actor = getPronoun(roles.actor);
-  const isMarkedRequest =
-    listDependents(clause, 'request').length > 0 ||
-    listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
-  if (context.level !== 'main' || hasGoverningModal(clause)) return 'statement';
-
-  if (actor?.isInclusive && !hasPastAdverbial(clause) && !isHope(clause)) return 'invitation';
-  const isWishAboutOther = actor?.person === 3 && (isHope(clause) || clause.enclitics.includes('sana'));
-  if (isMarkedRequest && !isWishAboutOther) return 'request';
-  const isInvoluntary =
-    INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
-    !/^(um|mag)$/.test(actor ? (verb.entry.affixClass ?? '') : '') &&
-    verb.entry.tl !== 'maging';
-  const isAccidental = isPotentive(verb.entry) || verb.steps.includes('ability') || isInvoluntary;
-  if (
-    context.isQuestion ||
-    isAccidental ||
-    hasPastAdverbial(clause) ||
-    listDependents(clause, 'modal').length > 0
-  )
-    return 'statement';
-  if (isNegated(clause) || clause.enclitics.includes('sana')) return 'statement';
-  if (roles.actor) return actor?.person === 2 ? 'request' : 'statement';
-  if (
-    context.precedingFrame &&
-    (context.continuesSeries || (isAnimate(context.precedingFrame.subject) && getAspect(verb) === 'unmarked'))
-  )
-    return context.precedingFrame.mood ?? 'statement';
-  // A weather verb has no actor, and is no command: umulan.
-  const isImpersonal =
-    /が|(なる|られる|まれる|される)$/.test(verb.entry.senses[0].ja.replace(/上が|下が|曲が|ながら/, '')) &&
-    verb.entry.tl !== 'maging';
-  return isImpersonal ? 'statement' : 'request';
 }
 
 function getInfinitiveTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
@@ -143,18 +59,6 @@ function isPosture(clause: Clause, { entry, span }: Lexeme): boolean {
   );
 }
 
-/** Speaking a language, how a thing is done, and drinking or smoking when asked about, are customs rather than what goes on now. */
-function isCustom(clause: Clause, verb: Lexeme, { actor, themes }: Roles, context: Context): boolean {
-  const { ja } = verb.entry.senses[0];
-  if (ja.endsWith('を話す') || (ja === '話す' && themes.some((theme) => hasClass(theme, 'language'))))
-    return true;
-  const asksHow = listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key === 'paano');
-  if (asksHow && !actor) return true;
-  const isConsumed =
-    ja.endsWith('吸う') || /酒|コーヒー|ビール/.test(ja) || themes.some((theme) => hasClass(theme, 'drink'));
-  return context.isQuestion && isConsumed && clause.enclitics.every((enclitic) => /^(ba|po)$/.test(enclitic));
-}
-
 function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
   const createTense = (time: VerbTense['time']): VerbTense => ({ time, mood: 'statement', isFinite: true });
   if (verb.steps.includes('request'))
@@ -163,7 +67,7 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
       mood: context.level === 'main' && !hasGoverningModal(clause) ? 'request' : 'statement',
       isFinite: false,
     };
-  const isProhibition = listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive');
+  const isProhibition = isProhibited(clause);
   switch (isProhibition ? 'infinitive' : getAspect(verb)) {
     case 'completed':
       if (isPosture(clause, verb)) return createTense('progressive');
@@ -174,38 +78,11 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
       return createTense('nonPast');
     case 'stative':
       return createTense(PAST_PSEUDO_VERBS.includes(verb.entry.tl) ? 'past' : 'nonPast');
-    case 'ongoing': {
-      const isGeneric =
-        context.isFormal &&
-        context.level !== 'main' &&
-        !listDependents(clause, 'adverb').length &&
-        !RESULT_VERBS.has(verb.entry.senses[0].ja);
-      const hasClockTime = listDependents(clause, 'oblique').some(
-        ({ preposition, phrase }) => preposition === SA && phrase.head.type === 'clock',
-      );
-      const isTimetable =
-        (hasClockTime || (context.isQuestion && hasClass(roles.actor, 'vehicle'))) &&
-        !clause.enclitics.includes('pa');
-      const isGeneral =
-        isTimetable ||
-        isCustom(clause, verb, roles, context) ||
-        isGeneric ||
-        isHabitual(clause) ||
-        context.isPunctual ||
-        (isNegated(clause) &&
-          !isPartialNegation(clause) &&
-          !context.isFormal &&
-          !listDependents(clause, 'oblique').some(({ preposition }) => preposition === MULA) &&
-          !clause.enclitics.includes('na'));
-      return createTense(isGeneral ? 'nonPast' : 'progressive');
-    }
+    case 'ongoing':
+      return createTense(isHabitual(clause, verb, roles, context) ? 'nonPast' : 'progressive');
     default:
       return getInfinitiveTense(clause, verb, roles, context);
   }
-}
-
-export function hasLongDuration(clause: Clause): boolean {
-  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('matagal na'));
 }
 
 export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {

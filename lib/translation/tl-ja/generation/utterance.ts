@@ -10,10 +10,9 @@ import {
 import type { Chunk, Clause, Dependent, NounPhrase, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
 import { ENDEARMENTS } from '../grammar/nouns';
-import { AMONG } from '../grammar/prepositions';
 import type { Pronoun } from '../grammar/pronouns';
-import { askWhichOfTwo } from '../restructuring/comparison';
 import { translateAdverb } from './adverbs';
+import { frontAlternatives, frontVocative } from './chunk-order';
 import { translateConstituent } from './constituents';
 import type { Context } from './context';
 import { endClause } from './endings';
@@ -181,42 +180,6 @@ function removeFinalMark(phrase: Phrase): Phrase {
     text: phrase.text.replace(/[、。]$/, ''),
     reading: phrase.reading.replace(/ ?[、。]$/, ''),
   };
-}
-
-/** Moves a name that ends the sentence to its start, where Japanese addresses people. */
-function frontVocative(chunks: readonly Chunk[]): readonly Chunk[] {
-  const contentChunks = chunks.filter((chunk) => chunk.type !== 'punctuation');
-  const [clause, last] = contentChunks.slice(-2);
-  return last && clause?.type === 'clause' && isVocative(last)
-    ? [last, ...chunks.filter((chunk) => chunk !== last)]
-    : chunks;
-}
-
-/** Returns the list that is all of `chunk`. */
-function getChoices(chunk: Chunk | undefined): NounPhrase | undefined {
-  if (chunk?.type === 'phrase') return chunk.phrase;
-  const isLoneNoun = chunk?.type === 'clause' && chunk.clause.dependents.length === 0;
-  return isLoneNoun && chunk.clause.predicate.type === 'nominal' ? chunk.clause.predicate.phrase : undefined;
-}
-
-/** Moves the choices of "Alin ang gusto mo, kape o tsaa?" before the question. */
-function frontAlternatives(chunks: readonly Chunk[]): readonly Chunk[] {
-  const [question, last, ...rest] = chunks.filter((chunk) => chunk.type !== 'punctuation');
-  const choices = getChoices(last);
-  if (question?.type !== 'clause' || !hasQuestionWord(question.clause) || rest.length > 0) return chunks;
-  if (choices?.head.type !== 'list') return chunks;
-  const phrase = { ...choices, head: { ...choices.head, conjunction: 'と' } };
-  const { predicate } = question.clause;
-  const clause: Clause =
-    predicate.type === 'nominal' && choices.head.items.length === 2
-      ? { ...question.clause, predicate: { ...predicate, phrase: askWhichOfTwo(predicate.phrase) } }
-      : question.clause;
-  return [
-    { type: 'adjunct', dependent: { type: 'oblique', preposition: AMONG, phrase } },
-    ...chunks
-      .filter((chunk) => chunk !== last)
-      .map((chunk) => (chunk === question ? { ...question, clause } : chunk)),
-  ];
 }
 
 export function translateUtterance(utterance: Utterance, context: Context): Phrase {

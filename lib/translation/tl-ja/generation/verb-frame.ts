@@ -3,16 +3,16 @@ import {
   getVerb,
   hasClass,
   isAnimate,
-  listArguments,
   listDependents,
   listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { hasFrontedSubject } from '../clause-queries';
 import { EVERYONE, EVERYTHING } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
-import { COMMANDING_VERBS, SELF_REPORTING_VERBS } from '../grammar/verb-complements';
+import { SELF_REPORTING_VERBS } from '../grammar/verb-complements';
 import { CHANGE_VERBS, DELIBERATE_MA_VERBS, HUMAN_EVENT_VERBS, INVOLUNTARY_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { applyAspect, expressesAbility } from './aspect';
@@ -135,16 +135,13 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
       usesSubject &&
       !actor &&
       context.level === 'main' &&
-      listArguments(originalClause, 'ang')[0]?.isTopic === true &&
+      hasFrontedSubject(originalClause) &&
       /^[がを]$/.test(constituent.particle) &&
       !isPartialNegation(originalClause);
     if (isTopic) complements.push({ phrase: constituent.phrase, particle: 'は', isTopic });
     else complements.push(isPassive && usesSubject ? { ...constituent, particle: 'が' } : constituent);
   }
-  const subject =
-    isPassive && !COMMANDING_VERBS.has(sense.ja)
-      ? roles.undergoer
-      : readAsPeople(isPassive ? roles.undergoer : actor, sense);
+  const subject = isPassive ? roles.undergoer : readAsPeople(actor, sense);
   return {
     ...applyAspect(predicate, isAbility ? 'できる' : sense.ja, clause, verb, tense),
     subject,

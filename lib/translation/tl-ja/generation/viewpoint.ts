@@ -1,6 +1,7 @@
 // The auxiliaries with which Japanese says how an event concerns the speaker.
 import { getAspect, getPronoun, hasGoverningModal, listDependents } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
+import { hasPreposition } from '../clause-queries';
 import { PARA, SA } from '../grammar/prepositions';
 import { HARMFUL_VERBS, HELPFUL_VERBS, MISHAP_VERBS } from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
@@ -47,13 +48,8 @@ function isMishap(use: VerbUse, japaneseVerb: string): boolean {
 
 /** With no destination named, somebody else returns to where the speaker is. */
 function isArrival(use: VerbUse, japaneseVerb: string): boolean {
-  const hasDestination = listDependents(use.clause, 'oblique').some(({ preposition }) => preposition === SA);
+  const hasDestination = hasPreposition(use.clause, SA);
   return japaneseVerb === '戻る' && !hasDestination && getPronoun(use.roles.actor)?.person !== 1;
-}
-
-function isOnset(use: VerbUse, japaneseVerb: string): boolean {
-  const isSudden = listDependents(use.clause, 'adverb').some(({ adverb }) => adverb.span.key === 'bigla');
-  return japaneseVerb.endsWith('が降る') && isNews(use) && isSudden;
 }
 
 /** The first rule that applies wins. */
@@ -61,7 +57,6 @@ const VIEWPOINT_RULES: readonly ViewpointRule[] = [
   { applies: isFavour, suffix: 'くれる', wordClass: 'ichidan' },
   { applies: isMishap, suffix: 'しまう', wordClass: 'godan' },
   { applies: isArrival, suffix: 'くる', wordClass: 'kuru' },
-  { applies: isOnset, suffix: 'くる', wordClass: 'kuru' },
 ];
 
 export function applyViewpoint(predicate: Inflectable, use: VerbUse, japaneseVerb: string): Inflectable {

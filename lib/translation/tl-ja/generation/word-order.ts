@@ -1,6 +1,7 @@
 // Puts everything before the predicate in Japanese order.
 import { getPronoun, getSubject, getVerb, hasClass, isCopular, listDependents } from '../analysis/features';
 import type { Clause, Dependent, Oblique } from '../analysis/tree';
+import { hasDependent } from '../clause-queries';
 import { SENTENCE_ADVERBS } from '../grammar/adverbs';
 import { BODY_PART, KAYSA, SA, TOPIC } from '../grammar/prepositions';
 import { SPEAKER } from '../grammar/pronouns';
@@ -18,7 +19,7 @@ import { findSettingTopic, markAsTopic } from './setting-topic';
 import { adoptTopic, translateSubject } from './subject';
 import { translateSubordinates } from './subordinates';
 
-/** The places in a clause, from left to right. */
+/** The positions in a clause, from left to right. */
 const POSITIONS = [
   'setOff',
   'subject',
@@ -41,7 +42,7 @@ const POSITIONS = [
   'preverbal',
 ] as const;
 
-interface PlacedPhrase {
+interface PositionedPhrase {
   position: (typeof POSITIONS)[number];
   phrase: Phrase;
 }
@@ -57,7 +58,7 @@ function getObliquePosition(
   { preposition, phrase }: Oblique,
   { particle }: Constituent,
   frame: Frame,
-): PlacedPhrase['position'] {
+): PositionedPhrase['position'] {
   if (particle.endsWith('、')) return 'setOff';
   if (preposition === BODY_PART) return 'bodyPart';
   if (preposition === TOPIC) return 'subject';
@@ -76,19 +77,19 @@ function getObliquePosition(
 function getComplementPosition(
   { phrase, particle, isCollocated, isTopic }: Constituent,
   hasGoal: boolean,
-): PlacedPhrase['position'] {
+): PositionedPhrase['position'] {
   if (isCollocated) return 'collocation';
   if (isTopic) return 'subject';
   const isKnown = hasClass(phrase, 'person') || getPronoun(phrase) !== undefined;
   return hasGoal && isKnown && particle !== 'が' ? 'knownObject' : 'complement';
 }
 
-function placeConstituents(
+function positionConstituents(
   frame: Frame,
   topic: Oblique | undefined,
   isNegative: boolean,
   context: Context,
-): PlacedPhrase[] {
+): PositionedPhrase[] {
   const firstSaPhrase = frame.obliques.find(
     ({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'),
   );
@@ -130,18 +131,18 @@ function isCloseAdverb(dependent: Dependent & { type: 'adverb' | 'manner' }): bo
   return !SENTENCE_ADVERBS.has(dependent.lexeme.entry.senses[0].ja);
 }
 
-/** Places a dependent that the frame has no role for. */
-function placeDependent(
+/** Positions a dependent that the frame has no role for. */
+function positionDependent(
   dependent: Dependent,
   clause: Clause,
   isNegative: boolean,
   context: Context,
-): PlacedPhrase | undefined {
+): PositionedPhrase | undefined {
   switch (dependent.type) {
     case 'adverb':
     case 'manner': {
       // A degree adverb grades the complement of maging: mas naging madali.
-      const gradesComplement = isCopular(getVerb(clause)) && listDependents(clause, 'complement').length > 0;
+      const gradesComplement = isCopular(getVerb(clause)) && hasDependent(clause, 'complement');
       const isFrequency =
         dependent.type === 'adverb' && /^(毎|通常|いつも|どうして|なぜ|以前)/.test(dependent.adverb.rule.ja);
       const phrase = translateAdverb(dependent, clause, isNegative, context);
@@ -186,7 +187,7 @@ function placeDependent(
 }
 
 /** What is news follows its setting (台所でコップが割れた), and 誰も follows もう and まだ. */
-function getSubjectPosition(frame: Frame, hasTopic: boolean, context: Context): PlacedPhrase['position'] {
+function getSubjectPosition(frame: Frame, hasTopic: boolean, context: Context): PositionedPhrase['position'] {
   const head = frame.subject?.head;
   if (head?.type === 'grammatical' && head.noun.rule.negative) return 'indefiniteSubject';
   const isNews = frame.isPresentational && !hasTopic && !frame.subject?.isFocused && context.level === 'main';
@@ -208,9 +209,9 @@ export function translateBody(
     clause.enclitics.includes('talaga') ? '本当に=ほんとうに' : '',
     getAspectualAdverb(clause, frame, isNegative, context),
   );
-  const hasComplement = listDependents(clause, 'complement').length > 0;
+  const hasComplement = hasDependent(clause, 'complement');
   const opensWithCondition = subordinates.text.startsWith('もし');
-  const phrases: PlacedPhrase[] = [
+  const phrases: PositionedPhrase[] = [
     ...(subordinates.text &&
     hasTopic &&
     !hasClass(frame.subject, 'body') &&
@@ -222,8 +223,10 @@ export function translateBody(
           { position: getSubjectPosition(frame, hasTopic, context), phrase: subject },
         ]),
     { position: 'adverb', phrase: encliticAdverbs },
-    ...placeConstituents(frame, findSettingTopic(clause, frame, hasTopic, context), isNegative, context),
-    ...clause.dependents.flatMap((dependent) => placeDependent(dependent, clause, isNegative, context) ?? []),
+    ...positionConstituents(frame, findSettingTopic(clause, frame, hasTopic, context), isNegative, context),
+    ...clause.dependents.flatMap(
+      (dependent) => positionDependent(dependent, clause, isNegative, context) ?? [],
+    ),
     { position: hasComplement ? 'clause' : 'preverbal', phrase: join(frame.preverbal) },
   ];
   phrases.sort((first, second) => POSITIONS.indexOf(first.position) - POSITIONS.indexOf(second.position));

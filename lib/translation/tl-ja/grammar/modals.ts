@@ -77,7 +77,7 @@ function afterClause(
   return { after: { clauseForm }, suffix, wordClass, isNegative };
 }
 
-function report(verb: Notation): Modal {
+function createReportModal(verb: Notation): Modal {
   return { affirmative: afterClause('plain', ` と ${verb}`, 'ichidan'), isEvidential: true, cost: 0.3 };
 }
 
@@ -247,11 +247,11 @@ export const MODALS = createTable<Modal>({
     isEvidential: true,
   },
   // With a linker and no agent, these report what is expected, believed or said.
-  'inaasahang|inaasahan na|nakikinitang|nakikinita na': report('予想される=よそうされる'),
-  'tinatayang|tinataya na|tinatantiyang': report('推定される=すいていされる'),
-  'pinaniniwalaang|pinaniniwalaan na|ipinapalagay na': report('考えられている=かんがえられている'),
-  sinasabing: report('言われている=いわれている'),
-  'iniulat na|naiulat na|napabalitang|napaulat na': report('報じられている=ほうじられている'),
+  'inaasahang|inaasahan na|nakikinitang|nakikinita na': createReportModal('予想される=よそうされる'),
+  'tinatayang|tinataya na|tinatantiyang': createReportModal('推定される=すいていされる'),
+  'pinaniniwalaang|pinaniniwalaan na|ipinapalagay na': createReportModal('考えられている=かんがえられている'),
+  sinasabing: createReportModal('言われている=いわれている'),
+  'iniulat na|naiulat na|napabalitang|napaulat na': createReportModal('報じられている=ほうじられている'),
 });
 
 /** Enclitics that act as modals. */

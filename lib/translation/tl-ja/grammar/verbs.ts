@@ -17,6 +17,9 @@ export const PLACE_PARTICLES = createTable<Notation>({
   '出てくる|離れる|取り出す|取り除く|外す|盗む': 'から',
 });
 
+/** The particle of a sa phrase, whatever its noun. */
+export const FIXED_SA_PARTICLES = createTable<Notation>({ 次第: '', '比べる|比較する': 'と' });
+
 /** A sa phrase of person is the source of these. */
 export const SOURCE_VERBS = createWordSet(
   'もらう 受け取る 借りる 買う 盗む 受ける 学ぶ 習う 取る 採る 奪う 手に入れる 得る',

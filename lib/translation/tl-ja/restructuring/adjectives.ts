@@ -1,25 +1,24 @@
 // Adjectives that Japanese turns into adverbs, suffixes, comparisons or verbs.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
 import {
   getSemanticClass,
   getSubject,
   getVerb,
   hasClass,
   hasComparative,
-  hasQuestionWord,
   isInfinitiveClause,
   listDependents,
 } from '../analysis/features';
-import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
+import { hasDependent } from '../clause-queries';
 import { ADJECTIVE_MODALS, ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
-import { BEFORE, EVEN_IF, IF, UNTIL } from '../grammar/conjunctions';
+import { EVEN_IF, IF } from '../grammar/conjunctions';
 import type { Modal } from '../grammar/modals';
 import { KAYSA, SA } from '../grammar/prepositions';
-import { TAKE_TIME } from '../grammar/pseudo-verbs';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
-import { mergeClauses, NO_SPAN, replaceDependent, type Rewrite } from './editing';
+import { mergeClauses, replaceDependent, type Rewrite } from './editing';
 
 /** "Mabilis siyang tumakbo" describes how: the adjective is an adverb of its complement. */
 export const readAdjectiveAsManner: Rewrite = (clause) => {
@@ -35,10 +34,10 @@ export const readAdjectiveAsManner: Rewrite = (clause) => {
   const isSkill =
     isInfinitiveClause(complement.clause) &&
     /^(速い|遅い)$/.test(sense.ja) &&
-    listDependents(clause, 'modal').length === 0 &&
+    !hasDependent(clause, 'modal') &&
     (hasComparative(clause) ||
       predicate.lexeme.steps.includes('superlative') ||
-      (listDependents(complement.clause, 'oblique').length === 0 && getSubject(clause) === undefined));
+      (!hasDependent(complement.clause, 'oblique') && getSubject(clause) === undefined));
   const isEvaluation =
     (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja)) &&
     (isInfinitiveClause(complement.clause) ||
@@ -50,7 +49,7 @@ export const readAdjectiveAsManner: Rewrite = (clause) => {
     isEvaluation ||
     isDeniedState ||
     isNegated(complement.clause) ||
-    listDependents(complement.clause, 'modal').length > 0 ||
+    hasDependent(complement.clause, 'modal') ||
     (getSubject(clause) && getSubject(complement.clause))
   )
     return undefined;
@@ -109,32 +108,6 @@ export const readSaAsStandard: Rewrite = (clause) => {
     dependents: clause.dependents.map((each) =>
       each === standard ? { ...standard, preposition: KAYSA } : each,
     ),
-  };
-};
-
-/** "Ilang araw bago dumating?" asks how long it takes: 着くまで何日かかりますか. */
-export const readAsDuration: Rewrite = (clause) => {
-  const { predicate } = clause;
-  const limit = listDependents(clause, 'subordinate').find(({ conjunction }) => conjunction === BEFORE);
-  const amount =
-    predicate.type === 'nominal' &&
-    predicate.phrase.head.type === 'amount' &&
-    hasClass(predicate.phrase, 'time')
-      ? predicate.phrase
-      : undefined;
-  const isLong = predicate.type === 'adjective' && predicate.lexeme.entry.tl === 'matagal';
-  if (!limit || getSubject(clause) || !(amount || isLong)) return undefined;
-  const lexeme: Lexeme = { span: NO_SPAN, entry: TAKE_TIME, steps: ['future'], cost: 0 };
-  const durations: Dependent[] = amount
-    ? [{ type: 'oblique', preposition: SA, phrase: amount }]
-    : hasQuestionWord(clause)
-      ? []
-      : [{ type: 'adverb', adverb: { rule: { ja: '長く=ながく' }, span: NO_SPAN } }];
-  const rewritten = replaceDependent(clause, limit, { ...limit, conjunction: UNTIL });
-  return {
-    ...rewritten,
-    predicate: { type: 'verb', lexeme },
-    dependents: [...durations, ...rewritten.dependents],
   };
 };
 

@@ -1,9 +1,7 @@
 // Phrases that belong to another role than their position suggests.
 import {
   addDependents,
-  createNounPhrase,
   getAspect,
-  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -15,12 +13,11 @@ import {
   listDependents,
   listModifiers,
 } from '../analysis/features';
-import type { Dependent, NounPhrase } from '../analysis/tree';
+import type { Dependent } from '../analysis/tree';
 import { AVERSION, DESIRE } from '../grammar/modals';
-import { TODAY } from '../grammar/nouns';
-import { BODY_PART, PARA, SA } from '../grammar/prepositions';
-import { DAILY_EVENTS, LANGUAGE_VERBS } from '../grammar/verbs';
-import { createArgument, replaceDependent, withoutSubject, type Rewrite } from './editing';
+import { BODY_PART, INTERVAL, PARA, SA, TRANSITION } from '../grammar/prepositions';
+import { CHANGE_VERBS } from '../grammar/verbs';
+import { createArgument, removeModifier, replaceDependent, withoutSubject, type Rewrite } from './editing';
 
 /** In "Nagsimulang umiyak ang bata", the subject at the end belongs to the first verb. */
 export const raiseSubject: Rewrite = (clause) => {
@@ -66,7 +63,7 @@ export const mergeBodyPart: Rewrite = (clause) => {
 };
 
 /** In "Ayaw gumana ng makina", the modal's own ng phrase follows the verb. */
-export const findExperiencer: Rewrite = (clause) => {
+export const markExperiencer: Rewrite = (clause) => {
   const verb = getVerb(clause);
   const ngArguments = listArguments(clause, 'ng');
   const lacksExperiencer =
@@ -91,68 +88,6 @@ export const dropPlacePronoun: Rewrite = (clause) => {
   );
   if (!getPronoun(first?.phrase)?.isPlace || !second) return undefined;
   return { ...clause, dependents: clause.dependents.filter((each) => each !== first) };
-};
-
-function selectSense(phrase: NounPhrase, isSuitable: (ja: string) => boolean): NounPhrase {
-  const lexeme = getHeadLexeme(phrase);
-  const sense =
-    lexeme?.entry.senses[0].ja.endsWith('人') && lexeme.entry.senses.find(({ ja }) => isSuitable(ja));
-  if (!lexeme || !sense) return phrase;
-  const semanticClass = sense.ja.endsWith('語') ? 'language' : 'place';
-  return {
-    ...phrase,
-    head: { type: 'word', lexeme: { ...lexeme, entry: { ...lexeme.entry, semanticClass, senses: [sense] } } },
-  };
-}
-
-/** Hapon is the language when it is spoken or learnt, and the country after sa. */
-export const selectNationalitySense: Rewrite = (clause) => {
-  const isLanguageUse =
-    LANGUAGE_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ||
-    (clause.predicate.type === 'modal' && clause.predicate.modal.span.key === 'marunong');
-  const objectCase = (getVerb(clause)?.entry.voice ?? 'actor') === 'actor' ? 'ng' : 'ang';
-  const dependents = clause.dependents.map((each): Dependent => {
-    const isSaPhrase = each.type === 'oblique' && each.preposition === SA;
-    if (
-      !(isSaPhrase || (each.type === 'argument' && each.case === objectCase)) ||
-      each.phrase.isPlural ||
-      listModifiers(each.phrase, 'quantity').length > 0 ||
-      getHeadLexeme(each.phrase)?.entry.pos !== 'name'
-    )
-      return each;
-    return {
-      ...each,
-      phrase: selectSense(each.phrase, (ja) =>
-        isLanguageUse ? ja.endsWith('語') : isSaPhrase && !/[人語の]$/.test(ja),
-      ),
-    };
-  });
-  return { ...clause, dependents };
-};
-
-/** ngayon is "today" rather than "now" with what happens once a day, such as being absent. */
-export const readNgayonAsToday: Rewrite = (clause) => {
-  const { predicate } = clause;
-  const isEarly = [predicate, ...clause.dependents].some(
-    (each) => 'lexeme' in each && each.lexeme.span.key.includes('maaga'),
-  );
-  const word =
-    'lexeme' in predicate
-      ? predicate.lexeme
-      : getHeadLexeme('phrase' in predicate ? predicate.phrase : undefined);
-  const now = listDependents(clause, 'oblique').find(
-    ({ preposition, phrase: { head } }) =>
-      preposition === SA && head.type === 'grammatical' && head.noun.span.key === 'ngayon',
-  );
-  if (
-    now?.phrase.head.type !== 'grammatical' ||
-    !(isEarly || DAILY_EVENTS.has(word?.entry.senses[0].ja ?? ''))
-  )
-    return undefined;
-  return replaceDependent(clause, now, {
-    ...now,
-    phrase: createNounPhrase({ type: 'grammatical', noun: { ...now.phrase.head.noun, rule: TODAY } }),
-  });
 };
 
 /** "Birthday ni Nanay sa Lunes" says what Monday is: 月曜日は母の誕生日です. */
@@ -180,16 +115,22 @@ export const readBareTimeAsAdverbial: Rewrite = (clause) => {
 };
 
 /** In "Maliit ang sapatos na ito para sa akin", the person is who finds it so, not whom the shoes are for. */
-export const releaseEvaluator: Rewrite = (clause) => {
+export const detachEvaluator: Rewrite = (clause) => {
   const [subject] = listArguments(clause, 'ang');
   if (clause.predicate.type !== 'adjective' || !subject || subject.isTopic) return undefined;
   const evaluator = listModifiers(subject.phrase, 'oblique').find(
     ({ preposition, phrase }) => preposition === PARA && getPronoun(phrase)?.person,
   );
   if (!evaluator) return undefined;
-  const phrase = {
-    ...subject.phrase,
-    modifiers: subject.phrase.modifiers.filter((each) => each !== evaluator),
-  };
+  const phrase = removeModifier(subject.phrase, evaluator);
   return addDependents(replaceDependent(clause, subject, { ...subject, phrase }), evaluator);
+};
+
+/** In "tumaas mula 5 hanggang 8", the interval is the old and the new value: 5から8に上がる. */
+export const readIntervalAsChange: Rewrite = (clause) => {
+  const interval = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) => preposition === INTERVAL && !hasClass(phrase, 'time', 'place'),
+  );
+  if (!interval || !CHANGE_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '')) return undefined;
+  return replaceDependent(clause, interval, { ...interval, preposition: TRANSITION });
 };

@@ -10,6 +10,7 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent, Head, NounPhrase } from '../analysis/tree';
+import { hasPreposition } from '../clause-queries';
 import { MORE } from '../grammar/adverbs';
 import { DESIRE, PREFERENCE } from '../grammar/modals';
 import { WHICH_OF_TWO } from '../grammar/nouns';
@@ -52,12 +53,12 @@ function comparesSubject(clause: Clause, subject: NounPhrase): boolean {
 }
 
 /** "Mas mura ito" and "Mas gusto ko ang tsaa" → これの方が安い, お茶の方が好き. */
-export const markFavouredSide: Rewrite = (clause) => {
+export const markPreferredSubject: Rewrite = (clause) => {
   const { predicate } = clause;
   const comparative = findComparative(clause);
   const subject = listDependents(clause, 'argument').find((each) => each.phrase === getSubject(clause));
   if (!comparative || !subject || isNegated(clause)) return undefined;
-  const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  const hasStandard = hasPreposition(clause, KAYSA);
   const isPreference = predicate.type === 'modal' && predicate.modal.rule === DESIRE;
   const isComparison =
     predicate.type === 'adjective' && !hasStandard && comparesSubject(clause, subject.phrase);
@@ -81,7 +82,7 @@ export const readAsPreference: Rewrite = (clause) => {
 export const readAsSlightlyMore: Rewrite = (clause) => {
   const comparative = findComparative(clause);
   const slightly = listDependents(clause, 'adverb').find(({ adverb }) => adverb.span.key.endsWith('kaunti'));
-  const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  const hasStandard = hasPreposition(clause, KAYSA);
   if (!comparative || !slightly || hasStandard) return undefined;
   const adverb = { ...slightly.adverb, rule: { ja: 'もう 少し=すこし', isDegree: true } };
   return removeDependents(replaceDependent(clause, comparative, { type: 'adverb', adverb }), slightly);
@@ -118,7 +119,7 @@ export const readAsAgeComparison: Rewrite = (clause) => {
   if (predicate.type !== 'adjective' || !findComparative(clause) || !isAnimate(getSubject(clause)))
     return undefined;
   const sense = AGE_COMPARATIVES.get(predicate.lexeme.entry.tl);
-  const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  const hasStandard = hasPreposition(clause, KAYSA);
   if (!sense || !hasStandard) return undefined;
   const lexeme: Lexeme = { ...predicate.lexeme, entry: { ...predicate.lexeme.entry, senses: [sense] } };
   return { ...clause, predicate: { ...predicate, lexeme } };

@@ -1,7 +1,7 @@
 // What every rewrite uses to edit a clause.
 import type { Lexeme } from '../analysis/lexemes';
 import type { Span } from '../analysis/spans';
-import type { Argument, Clause, Dependent, NounPhrase } from '../analysis/tree';
+import type { Argument, Clause, Dependent, Modifier, NounPhrase } from '../analysis/tree';
 
 /** Returns the restructured clause, or undefined when `clause` is not its construction. */
 export type Rewrite = (clause: Clause) => Clause | undefined;
@@ -17,6 +17,8 @@ export const NO_SPAN: Span = {
   cost: 0,
 };
 
+export const PLAIN_NEGATOR: Dependent = { type: 'negator', negation: 'plain' };
+
 export function createArgument(argumentCase: 'ang' | 'ng', phrase: NounPhrase): Argument {
   return { type: 'argument', case: argumentCase, phrase };
 }
@@ -27,6 +29,10 @@ export function replaceDependent(clause: Clause, old: Dependent, replacement: De
 
 export function removeDependents(clause: Clause, ...removed: Dependent[]): Clause {
   return { ...clause, dependents: clause.dependents.filter((each) => !removed.includes(each)) };
+}
+
+export function removeModifier(phrase: NounPhrase, removed: Modifier | undefined): NounPhrase {
+  return { ...phrase, modifiers: phrase.modifiers.filter((each) => each !== removed) };
 }
 
 export function replaceVerb(clause: Clause, lexeme: Lexeme): Clause {

@@ -4,12 +4,15 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  hasQuestionWord,
   isAnimate,
   listArguments,
   listDependents,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Dependent, NounPhrase, Predicate } from '../analysis/tree';
+import { findSubordinate } from '../clause-queries';
+import { BEFORE, UNTIL } from '../grammar/conjunctions';
 import { HANGGANG, MULA, NASA, SA } from '../grammar/prepositions';
 import { BECOME, TAKE_TIME } from '../grammar/pseudo-verbs';
 import { NO_SPAN, removeDependents, replaceDependent, type Rewrite } from './editing';
@@ -88,4 +91,44 @@ export const readAsTimeTaken: Rewrite = (clause) => {
   if (duration?.type !== 'adverb' || !hasClass(getSubject(clause), 'event')) return undefined;
   const lexeme: Lexeme = { span: NO_SPAN, entry: TAKE_TIME, steps: ['future'], cost: 0 };
   return { ...addDependents(clause, duration), predicate: { type: 'verb', lexeme } };
+};
+
+/** "Ilang araw bago dumating?" asks how long it takes: 着くまで何日かかりますか. */
+export const readAsDuration: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const limit = findSubordinate(clause, BEFORE);
+  const amount =
+    predicate.type === 'nominal' &&
+    predicate.phrase.head.type === 'amount' &&
+    hasClass(predicate.phrase, 'time')
+      ? predicate.phrase
+      : undefined;
+  const isLong = predicate.type === 'adjective' && predicate.lexeme.entry.tl === 'matagal';
+  if (!limit || getSubject(clause) || !(amount || isLong)) return undefined;
+  const lexeme: Lexeme = { span: NO_SPAN, entry: TAKE_TIME, steps: ['future'], cost: 0 };
+  const durations: Dependent[] = amount
+    ? [{ type: 'oblique', preposition: SA, phrase: amount }]
+    : hasQuestionWord(clause)
+      ? []
+      : [{ type: 'adverb', adverb: { rule: { ja: '長く=ながく' }, span: NO_SPAN } }];
+  const rewritten = replaceDependent(clause, limit, { ...limit, conjunction: UNTIL });
+  return {
+    ...rewritten,
+    predicate: { type: 'verb', lexeme },
+    dependents: [...durations, ...rewritten.dependents],
+  };
+};
+
+/** "Gaano katagal bago gumaling" asks the time until then, where bago is otherwise "before". */
+export const readBagoAsUntil: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const event = listDependents(clause, 'subordinate').find(
+    ({ conjunction, offset }) => conjunction === BEFORE && !offset,
+  );
+  const head = predicate.type === 'nominal' ? predicate.phrase.head : undefined;
+  const isDuration =
+    (head?.type === 'amount' && head.unit?.semanticClass === 'time') ||
+    (head?.type === 'grammatical' && head.noun.span.key === 'gaano katagal') ||
+    getVerb(clause)?.entry.senses[0].ja === 'かかる';
+  return event && isDuration ? replaceDependent(clause, event, { ...event, conjunction: UNTIL }) : undefined;
 };

@@ -3,7 +3,14 @@ import { createNounPhrase, getSubject, getVerb, listDependents, listModifiers } 
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
 import { BUT_RATHER } from '../grammar/conjunctions';
 import { PREPOSITIONS, TOPIC } from '../grammar/prepositions';
-import { createArgument, mergeClauses, removeDependents, withoutSubject, type Rewrite } from './editing';
+import {
+  createArgument,
+  mergeClauses,
+  PLAIN_NEGATOR,
+  removeDependents,
+  withoutSubject,
+  type Rewrite,
+} from './editing';
 
 interface Exception {
   dependent: Dependent;
@@ -42,7 +49,7 @@ export const readAsOnly: Rewrite = (clause) => {
   if (relative && getVerb(relative.clause) && only.head.type !== 'statement') {
     const dependents: Dependent[] = [
       ...withoutSubject(rest),
-      { type: 'negator', negation: 'plain' },
+      PLAIN_NEGATOR,
       ...(owner ? [createArgument('ng', owner)] : []),
       createArgument('ang', only),
     ];

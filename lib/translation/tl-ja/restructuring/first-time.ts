@@ -8,6 +8,7 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { getActorCase } from '../clause-queries';
 import { createArgument, removeDependents, replaceVerb, withoutSubject, type Rewrite } from './editing';
 
 interface FirstTime {
@@ -49,7 +50,7 @@ export const readAsFirstTime: Rewrite = (clause) => {
   if (!verb) return undefined;
   const { phrase, action, rest } = firstTime;
   const actors = listModifiers(phrase, 'possessor').map((owner) =>
-    createArgument(verb.entry.voice === 'actor' ? 'ang' : 'ng', owner.phrase),
+    createArgument(getActorCase(verb), owner.phrase),
   );
   // As a mag- verb in the future, it is neither potential nor past.
   const plainVerb = {

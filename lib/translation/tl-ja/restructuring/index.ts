@@ -5,33 +5,22 @@ import {
   readAdjectiveAsManner,
   readAdjectiveAsModal,
   readAdjectiveAsSuffix,
-  readAsDuration,
   readConditionAsPermission,
   readSaAsStandard,
 } from './adjectives';
 import {
+  detachEvaluator,
   dropPlacePronoun,
-  findExperiencer,
   makeDateTheSubject,
+  markExperiencer,
   mergeBodyPart,
   raiseSubject,
   readBareTimeAsAdverbial,
-  readNgayonAsToday,
-  releaseEvaluator,
-  selectNationalitySense,
+  readIntervalAsChange,
 } from './arguments';
+import { refocusPronoun, undoCleft } from './clefts';
 import {
-  completeModalRelative,
-  readAsNoIntention,
-  refocusPronoun,
-  undoCleft,
-  undoExistentialCleft,
-  undoExistentialRelative,
-  undoExistentialState,
-  undoQuantifierCleft,
-} from './clefts';
-import {
-  markFavouredSide,
+  markPreferredSubject,
   readAsAgeComparison,
   readAsInferiority,
   readAsPreference,
@@ -39,18 +28,26 @@ import {
   readTimesAsRatio,
 } from './comparison';
 import { distributeOperators, listAvoidedActions, readNotOnly, shareSubject } from './coordination';
-import { readAsElapsedTime, readAsStay, readAsTimeTaken, readPaAsSince } from './elapsed-time';
-import { readAsOnly } from './exceptions';
-import { readAsFirstTime } from './first-time';
-import { readBagoAsUntil, readIntervalAsChange } from './intervals';
-import { attachPurposeToNoun, linkExcess, linkPurpose, linkResult } from './links';
 import {
-  dropRepeatedAddressee,
-  lowerObject,
-  readBareVerbAsObjectVoice,
-  readSaAsPartitive,
-  releaseTheme,
-} from './participants';
+  readAsDuration,
+  readAsElapsedTime,
+  readAsStay,
+  readAsTimeTaken,
+  readBagoAsUntil,
+  readPaAsSince,
+} from './elapsed-time';
+import { readAsOnly } from './exceptions';
+import {
+  completeModalRelative,
+  readAsNoIntention,
+  undoExistentialCleft,
+  undoExistentialRelative,
+  undoExistentialState,
+  undoQuantifierCleft,
+} from './existentials';
+import { readAsFirstTime } from './first-time';
+import { attachPurposeToNoun, linkExcess, linkPurpose, linkResult } from './links';
+import { detachTheme, dropRepeatedAddressee, lowerObject, readSaAsPartitive } from './participants';
 import { makePathTheVerb } from './paths';
 import { raisePredicativeSubject, readActionNounAsVerb } from './predicatives';
 import {
@@ -60,7 +57,7 @@ import {
   readQuantityAsPossession,
   readRarelyAsNegative,
 } from './quantifiers';
-import { makePossessionTheSubject, raiseSharedSubject, readLikodAsBack, splitCompanion } from './subjects';
+import { makePossessionTheSubject, raiseSharedSubject, splitCompanion } from './subjects';
 import {
   makeExperiencerUndergo,
   readAsAccident,
@@ -72,6 +69,12 @@ import {
   readVerbAsManner,
   selectDurationSense,
 } from './verbs';
+import {
+  readLikodAsBack,
+  readMissAsObjectVoice,
+  readNgayonAsToday,
+  selectNationalitySense,
+} from './word-senses';
 
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
@@ -110,19 +113,19 @@ const REWRITES = [
   // A cleft or an existential hides these constructions until it is undone.
   readSaAsPartitive,
   readBareTimeAsAdverbial,
-  releaseEvaluator,
+  detachEvaluator,
   readLikodAsBack,
   splitCompanion,
   readActionNounAsVerb,
-  readBareVerbAsObjectVoice,
-  releaseTheme,
+  readMissAsObjectVoice,
+  detachTheme,
   lowerObject,
   dropRepeatedAddressee,
   readRarelyAsNegative,
   readAsAgeComparison,
   readAsSlightlyMore,
   readAsPreference,
-  markFavouredSide,
+  markPreferredSubject,
   readAsInferiority,
   readAsElapsedTime,
   readPaAsSince,
@@ -146,7 +149,7 @@ const REWRITES = [
   distributeOperators,
   mergeBodyPart,
   readAsDuration,
-  findExperiencer,
+  markExperiencer,
   readRefusalAsFailure,
   readAsFirstTime,
 ];

@@ -14,11 +14,12 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier } from '../analysis/tree';
+import { findSubordinate, hasDependent } from '../clause-queries';
 import { IN_ORDER_TO, ON_DOING, RESULT, SUBORDINATORS, WHEN } from '../grammar/conjunctions';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
-import { removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
+import { PLAIN_NEGATOR, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
 
 const WHENEVER = SUBORDINATORS.get('kapag');
 
@@ -48,16 +49,14 @@ export const linkResult: Rewrite = (clause) => {
       (conjunction === ON_DOING && isCompleted(clause)) ||
       (conjunction === WHEN && isImmediate(clause) && !isNegated(clause)),
   );
-  if (!cause || !getVerb(cause.clause) || listDependents(cause.clause, 'modal').length > 0) return undefined;
+  if (!cause || !getVerb(cause.clause) || hasDependent(cause.clause, 'modal')) return undefined;
   const conjunction = { ...RESULT, takesInfinitive: true, isPunctual: true };
   return replaceDependent(clause, cause, { ...cause, conjunction });
 };
 
 /** A purpose is an errand (助けに行く), an act of the same actor (ために), or an outcome (ように). */
 export const linkPurpose: Rewrite = (clause) => {
-  const purpose = listDependents(clause, 'subordinate').find(
-    ({ conjunction }) => conjunction === IN_ORDER_TO,
-  );
+  const purpose = findSubordinate(clause, IN_ORDER_TO);
   const verb = purpose && getVerb(purpose.clause);
   if (!verb || isNegated(purpose.clause)) return undefined;
   const subject = getSubject(purpose.clause);
@@ -89,17 +88,14 @@ export const linkPurpose: Rewrite = (clause) => {
 
 /** "Masyadong mabigat para buhatin" denies the second verb: 重すぎて、持ち上げられません. */
 export const linkExcess: Rewrite = (clause) => {
-  const purpose = listDependents(clause, 'subordinate').find(
-    ({ conjunction }) => conjunction === IN_ORDER_TO,
-  );
+  const purpose = findSubordinate(clause, IN_ORDER_TO);
   const verb = purpose && getVerb(purpose.clause);
   const isExcessive = listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key === 'masyado');
   if (!verb || !isExcessive || clause.predicate.type !== 'adjective') return undefined;
-  if (isNegated(clause) || isNegated(purpose.clause) || listDependents(clause, 'coordinate').length > 0)
-    return undefined;
+  if (isNegated(clause) || isNegated(purpose.clause) || hasDependent(clause, 'coordinate')) return undefined;
   const inability = addDependents(
     { ...purpose.clause, predicate: { type: 'verb', lexeme: { ...verb, steps: ['ability', 'future'] } } },
-    { type: 'negator', negation: 'plain' },
+    PLAIN_NEGATOR,
   );
   return replaceDependent(clause, purpose, {
     type: 'coordinate',
@@ -111,9 +107,7 @@ export const linkExcess: Rewrite = (clause) => {
 /** In "Wala akong oras para magluto", the purpose describes the noun: 料理する時間. */
 export const attachPurposeToNoun: Rewrite = (clause) => {
   const { predicate } = clause;
-  const purpose = listDependents(clause, 'subordinate').find(
-    ({ conjunction }) => conjunction === IN_ORDER_TO,
-  );
+  const purpose = findSubordinate(clause, IN_ORDER_TO);
   if (!purpose || purpose.isFronted || !isInfinitiveClause(purpose.clause)) return undefined;
   if ((predicate.type !== 'existential' && predicate.type !== 'nominal') || !predicate.phrase)
     return undefined;

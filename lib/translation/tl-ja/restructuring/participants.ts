@@ -15,13 +15,13 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
-import { WHAT } from '../grammar/nouns';
+import { getActorCase, isProhibited, isWhat } from '../clause-queries';
 import { SA, type Preposition } from '../grammar/prepositions';
 import { COMMANDING_VERBS, OBJECT_SHARING_VERBS } from '../grammar/verb-complements';
 import { CHANGE_VERBS, HUMAN_EVENT_VERBS } from '../grammar/verbs';
-import { createArgument, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
+import { createArgument, removeDependents, removeModifier, replaceDependent, type Rewrite } from './editing';
 
-const OUT_OF: Preposition = { cases: ['sa'], adverbial: 'の 中=なか で', attributive: 'の 中=なか の' };
+const WITHIN_GROUP: Preposition = { cases: ['sa'], adverbial: 'の 中=なか で', attributive: 'の 中=なか の' };
 
 function takesTwoObjects({ entry }: Lexeme): boolean {
   return (
@@ -54,7 +54,7 @@ function isTheme(possessor: NounPhrase, owner: NounPhrase, verb: Lexeme): boolea
 }
 
 /** In "Pinapirma ako ng amo ko ng kontrata", the last ng phrase is the verb's object, not a possessor. */
-export const releaseTheme: Rewrite = (clause) => {
+export const detachTheme: Rewrite = (clause) => {
   const verb = getVerb(clause);
   const last = listDependents(clause, 'argument').pop();
   if (!verb || !last) return undefined;
@@ -62,24 +62,12 @@ export const releaseTheme: Rewrite = (clause) => {
     isTheme(phrase, last.phrase, verb),
   );
   if (!theme) return undefined;
-  const phrase = { ...last.phrase, modifiers: last.phrase.modifiers.filter((each) => each !== theme) };
+  const phrase = removeModifier(last.phrase, theme);
   return addDependents(
     replaceDependent(clause, last, { ...last, phrase }),
     createArgument('ng', theme.phrase),
   );
 };
-
-/** In "Miss ka ng mga bata", the uninflected verb is in the object voice, as mahal and gusto are. */
-export const readBareVerbAsObjectVoice: Rewrite = (clause) => {
-  const verb = getVerb(clause);
-  const hasAgent = listArguments(clause, 'ng').some(({ phrase }) => hasClass(phrase, 'person'));
-  if (verb?.entry.tl !== 'miss' || !hasAgent) return undefined;
-  return replaceVerb(clause, { ...verb, steps: ['ongoing'], entry: { ...verb.entry, voice: 'object' } });
-};
-
-function isWhat({ head }: NounPhrase): boolean {
-  return head.type === 'grammatical' && head.noun.rule === WHAT;
-}
 
 /** "Sino sa inyo" and "walang nasaktan sa amin" name the group that somebody is selected from. */
 export const readSaAsPartitive: Rewrite = (clause) => {
@@ -105,7 +93,7 @@ export const readSaAsPartitive: Rewrite = (clause) => {
     pronoun?.person === 2
       ? { ...group.phrase, head: { type: 'pronoun', pronoun: { ...pronoun, ja: 'あなたたち' } } }
       : group.phrase;
-  return replaceDependent(clause, group, { ...group, phrase, preposition: OUT_OF, isSetOff: true });
+  return replaceDependent(clause, group, { ...group, phrase, preposition: WITHIN_GROUP, isSetOff: true });
 };
 
 /** In "Sinubukan ko siyang tawagan", the ang phrase is the object of the second verb. */
@@ -136,13 +124,11 @@ export const dropRepeatedAddressee: Rewrite = (clause) => {
   if (!addressee || !innerVerb || verb.entry.voice === 'actor' || !isInfinitiveClause(complement.clause))
     return undefined;
   const person = getPronoun(addressee)?.person ?? 3;
-  const actor = listArguments(complement.clause, innerVerb.entry.voice === 'actor' ? 'ang' : 'ng').find(
+  const actor = listArguments(complement.clause, getActorCase(innerVerb)).find(
     ({ phrase }) => getPronoun(phrase)?.person === person,
   );
   // "Sinabi niya sa guro na umalis siya" may report what the speaker of those words did.
-  const isProhibition = listDependents(complement.clause, 'negator').some(
-    ({ negation }) => negation === 'prohibitive',
-  );
+  const isProhibition = isProhibited(complement.clause);
   const isAmbiguous =
     !isProhibition && getAspect(innerVerb) === 'unmarked' && person === 3 && !addressee.isPlural;
   if (!actor || isAmbiguous) return undefined;

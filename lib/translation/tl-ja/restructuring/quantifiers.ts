@@ -10,13 +10,16 @@ import {
   listModifiers,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
-import type { Dependent, NounPhrase } from '../analysis/tree';
+import type { Dependent } from '../analysis/tree';
+import { hasPreposition } from '../clause-queries';
 import { A_LITTLE, SOMEONE, type Existential } from '../grammar/nouns';
 import { KAYSA, SA, TOPIC } from '../grammar/prepositions';
 import {
   createArgument,
   mergeClauses,
   NO_SPAN,
+  PLAIN_NEGATOR,
+  removeModifier,
   replaceDependent,
   withoutSubject,
   type Rewrite,
@@ -24,10 +27,6 @@ import {
 
 const HAVE: Existential = { takesLinker: false };
 const LACK: Existential = { takesLinker: true, isNegative: true };
-
-function removeModifier(phrase: NounPhrase, removed: unknown): NounPhrase {
-  return { ...phrase, modifiers: phrase.modifiers.filter((each) => each !== removed) };
-}
 
 /** "Mas marami siyang libro" says what he has, not what he is. */
 export const readQuantityAsPossession: Rewrite = (clause) => {
@@ -37,7 +36,7 @@ export const readQuantityAsPossession: Rewrite = (clause) => {
     ({ determiner }) => determiner.span.key === 'mas marami',
   );
   if (!more) return undefined;
-  const hasStandard = listDependents(clause, 'oblique').some(({ preposition }) => preposition === KAYSA);
+  const hasStandard = hasPreposition(clause, KAYSA);
   const existential = { ...HAVE, amount: hasStandard ? 'たくさん' : 'もっと たくさん' };
   return {
     ...clause,
@@ -51,7 +50,7 @@ export const readAsOnlyALittle: Rewrite = (clause) => {
   const subject = getSubject(clause);
   if (predicate.type !== 'adjective' || predicate.lexeme.entry.tl !== 'kaunti' || !enclitics.includes('lang'))
     return undefined;
-  if (!subject || getPronoun(subject) || listDependents(clause, 'negator').length > 0) return undefined;
+  if (!subject || getPronoun(subject) || isNegated(clause)) return undefined;
   const rule = { ...A_LITTLE, semanticClass: isAnimate(subject) ? ('person' as const) : undefined };
   const phrase = {
     ...createNounPhrase({ type: 'grammatical', noun: { rule, span: predicate.lexeme.span } }),
@@ -77,7 +76,7 @@ export const readAsNoneOf: Rewrite = (clause) => {
   if (!group || subject?.head.type !== 'relative' || !hasClass(subject, 'person')) return undefined;
   const dependents: Dependent[] = [
     ...withoutSubject(clause).map((each) => (each === group ? { ...group, preposition: TOPIC } : each)),
-    { type: 'negator', negation: 'plain' },
+    PLAIN_NEGATOR,
     createArgument('ang', createNounPhrase({ type: 'grammatical', noun: { rule: SOMEONE, span: NO_SPAN } })),
   ];
   return mergeClauses(clause, dependents, subject.head.clause);
@@ -108,8 +107,5 @@ export const readRarelyAsNegative: Rewrite = (clause) => {
   const isSimple = clause.dependents.every(({ type }) => type !== 'modal' && type !== 'coordinate');
   if (!rarely || clause.predicate.type !== 'verb' || isNegated(clause) || !isSimple) return undefined;
   const adverb = { ...rarely.adverb, rule: { ja: 'めったに', isHabitual: true } };
-  return addDependents(replaceDependent(clause, rarely, { type: 'adverb', adverb }), {
-    type: 'negator',
-    negation: 'plain',
-  });
+  return addDependents(replaceDependent(clause, rarely, { type: 'adverb', adverb }), PLAIN_NEGATOR);
 };

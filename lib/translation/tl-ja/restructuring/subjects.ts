@@ -1,8 +1,6 @@
 // Which phrase Japanese makes the subject.
 import {
-  getHeadLexeme,
   getPronoun,
-  getSubject,
   getVerb,
   hasClass,
   isAnimate,
@@ -83,23 +81,4 @@ export const makePossessionTheSubject: Rewrite = (clause) => {
     ...replaceDependent(clause, subject, { ...createArgument('ang', predicate.phrase), isTopic: true }),
     predicate: { type: 'nominal', phrase: subject.phrase },
   };
-};
-
-/** As a subject, somebody's likod is their back rather than the place behind them. */
-export const readLikodAsBack: Rewrite = (clause) => {
-  const phrase = getSubject(clause);
-  const lexeme = getHeadLexeme(phrase);
-  const [subject] = listArguments(clause, 'ang');
-  if (!subject || !phrase || lexeme?.entry.tl !== 'likod') return undefined;
-  if (!listModifiers(phrase, 'possessor').some((owner) => hasClass(owner.phrase, 'person', 'animal')))
-    return undefined;
-  const entry: typeof lexeme.entry = {
-    ...lexeme.entry,
-    semanticClass: 'body',
-    senses: [{ ja: '背中', reading: 'せなか', wordClass: 'noun', particle: null }],
-  };
-  return replaceDependent(clause, subject, {
-    ...subject,
-    phrase: { ...phrase, head: { type: 'word', lexeme: { ...lexeme, entry } } },
-  });
 };

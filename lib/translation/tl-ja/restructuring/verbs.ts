@@ -14,14 +14,15 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
+import { findProhibition, getActorCase, hasDependent, isNonVolitional } from '../clause-queries';
 import { AVERSION, DESIRE, OFFER, SUGGESTION } from '../grammar/modals';
 import { ADVERBIAL_VERBS } from '../grammar/verb-complements';
 import { HARMFUL_VERBS, TREATMENT_VERBS } from '../grammar/viewpoint-verbs';
-import { isPotentive } from '../lexicon/senses';
 import type { LexiconSense } from '../lexicon/store';
 import {
   createArgument,
   mergeClauses,
+  PLAIN_NEGATOR,
   removeDependents,
   replaceDependent,
   replaceVerb,
@@ -102,12 +103,9 @@ export const readAsSuggestion: Rewrite = (clause) => {
   const verb = getVerb(clause);
   const why = listDependents(clause, 'adverb').find(({ adverb }) => adverb.span.key === 'bakit');
   const [negator] = listDependents(clause, 'negator');
-  if (!verb || !why || !negator || listDependents(clause, 'modal').length > 0) return undefined;
-  const isDeliberate =
-    ['infinitive', 'unmarked'].includes(getAspect(verb)) &&
-    !isPotentive(verb.entry) &&
-    !verb.steps.includes('ability');
-  const actor = listArguments(clause, verb.entry.voice === 'actor' ? 'ang' : 'ng')
+  if (!verb || !why || !negator || hasDependent(clause, 'modal')) return undefined;
+  const isDeliberate = ['infinitive', 'unmarked'].includes(getAspect(verb)) && !isNonVolitional(verb);
+  const actor = listArguments(clause, getActorCase(verb))
     .map(({ phrase }) => getPronoun(phrase))
     .find((pronoun) => pronoun?.person === 2 || pronoun?.isInclusive);
   if (!isDeliberate || !actor) return undefined;
@@ -125,7 +123,7 @@ export const readAsOffer: Rewrite = (clause) => {
   const desire = listDependents(clause, 'modal').find(({ modal }) => modal.rule === DESIRE);
   const experiencer = listArguments(clause, 'ng').find(({ isExperiencer }) => isExperiencer);
   if (!verb || !desire || !experiencer || getPronoun(experiencer.phrase)?.person !== 2) return undefined;
-  const isSpeakerActor = listArguments(clause, verb.entry.voice === 'actor' ? 'ang' : 'ng').some(
+  const isSpeakerActor = listArguments(clause, getActorCase(verb)).some(
     ({ phrase }) => getPronoun(phrase)?.person === 1,
   );
   if (!isSpeakerActor || !clause.enclitics.includes('ba') || isNegated(clause)) return undefined;
@@ -136,7 +134,7 @@ export const readAsOffer: Rewrite = (clause) => {
 /** "Huwag mong hayaang mabasa ang sugat" asks to make sure that it does not happen: 傷が濡れないようにしてください. */
 export const readAsPrevention: Rewrite = (clause) => {
   const verb = getVerb(clause);
-  const prohibition = listDependents(clause, 'negator').find(({ negation }) => negation === 'prohibitive');
+  const prohibition = findProhibition(clause);
   const [complement] = listDependents(clause, 'complement');
   if (!verb || !/^(hayaan|pabayaan)$/.test(verb.entry.tl) || !prohibition || !complement) return undefined;
   if (
@@ -145,7 +143,7 @@ export const readAsPrevention: Rewrite = (clause) => {
     isNegated(complement.clause)
   )
     return undefined;
-  const prevented = addDependents(complement.clause, { type: 'negator', negation: 'plain' });
+  const prevented = addDependents(complement.clause, PLAIN_NEGATOR);
   const request = replaceDependent(clause, prohibition, { type: 'request' });
   return replaceVerb(replaceDependent(request, complement, { ...complement, clause: prevented }), {
     ...verb,
@@ -160,7 +158,7 @@ export const makeExperiencerUndergo: Rewrite = (clause) => {
   if (!verb || verb.entry.voice === 'actor' || !experiencer?.isExperiencer || agent || getSubject(clause))
     return undefined;
   const { ja } = verb.entry.senses[0];
-  const isUnintended = isPotentive(verb.entry) || verb.steps.includes('ability');
+  const isUnintended = isNonVolitional(verb);
   if (!(isUnintended && (HARMFUL_VERBS.has(ja) || TREATMENT_VERBS.has(ja))) && ja !== '手術する')
     return undefined;
   const undergoing = replaceDependent(clause, experiencer, {
@@ -179,7 +177,7 @@ export const readRefusalAsFailure: Rewrite = (clause) => {
   if (!verb || !refusal || !thing || isNegated(clause) || getSubject(clause)) return undefined;
   if (isAnimate(thing.phrase) || hasClass(thing.phrase, 'organization') || thing.phrase.head.type !== 'word')
     return undefined;
-  const negated = replaceDependent(clause, refusal, { type: 'negator', negation: 'plain' });
+  const negated = replaceDependent(clause, refusal, PLAIN_NEGATOR);
   const subject = createArgument('ang', { ...thing.phrase, isFocused: true });
   return replaceVerb(replaceDependent(negated, thing, subject), { ...verb, steps: ['future'] });
 };
@@ -187,7 +185,7 @@ export const readRefusalAsFailure: Rewrite = (clause) => {
 /** "Huwag mag-atubiling magtanong" asks for the second verb: 遠慮なく質問してください. */
 export const readAsEncouragement: Rewrite = (clause) => {
   const verb = getVerb(clause);
-  const prohibition = listDependents(clause, 'negator').find(({ negation }) => negation === 'prohibitive');
+  const prohibition = findProhibition(clause);
   const [complement] = listDependents(clause, 'complement');
   if (
     !verb ||

@@ -1,0 +1,74 @@
+// Questions about a clause that restructuring and generation both ask.
+import { listArguments, listDependents } from './analysis/features';
+import type { Lexeme } from './analysis/lexemes';
+import type { Clause, Dependent, LinkedClause, NounPhrase } from './analysis/tree';
+import { WHEN, type Conjunction } from './grammar/conjunctions';
+import { HOPE } from './grammar/modals';
+import { WHAT } from './grammar/nouns';
+import { NOONG, SA, type Preposition } from './grammar/prepositions';
+import { isPotentive } from './lexicon/senses';
+
+/** Returns the huwag of `clause`. */
+export function findProhibition(clause: Clause): Dependent | undefined {
+  return listDependents(clause, 'negator').find(({ negation }) => negation === 'prohibitive');
+}
+
+export function isProhibited(clause: Clause): boolean {
+  return findProhibition(clause) !== undefined;
+}
+
+/** Whether ay puts the ang phrase before the predicate. */
+export function hasFrontedSubject(clause: Clause): boolean {
+  return listArguments(clause, 'ang')[0]?.isTopic === true;
+}
+
+export function hasPreposition(clause: Clause, preposition: Preposition): boolean {
+  return listDependents(clause, 'oblique').some((oblique) => oblique.preposition === preposition);
+}
+
+export function hasDependent(clause: Clause, type: Dependent['type']): boolean {
+  return clause.dependents.some((dependent) => dependent.type === type);
+}
+
+export function findSubordinate(clause: Clause, conjunction: Conjunction): LinkedClause | undefined {
+  return listDependents(clause, 'subordinate').find((subordinate) => subordinate.conjunction === conjunction);
+}
+
+/** Returns the case that marks the actor of `verb`. */
+export function getActorCase(verb: Lexeme | undefined): 'ang' | 'ng' {
+  return verb?.entry.voice === 'actor' ? 'ang' : 'ng';
+}
+
+/** Whether `verb` has a ma- or maka- affix, which means "can" or "happens to". */
+export function isNonVolitional(verb: Lexeme): boolean {
+  return isPotentive(verb.entry) || verb.steps.includes('ability');
+}
+
+export function isWhat({ head }: NounPhrase): boolean {
+  return head.type === 'grammatical' && head.noun.rule === WHAT;
+}
+
+/** Whether sana opens the clause. */
+export function isHope(clause: Clause): boolean {
+  return listDependents(clause, 'modal').some(({ modal }) => modal.rule === HOPE);
+}
+
+/** Whether a word such as kahapon or dati places the clause in the past. */
+export function hasPastAdverbial(clause: Clause): boolean {
+  return clause.dependents.some((dependent) => {
+    if (dependent.type === 'adverb') return dependent.adverb.rule.isPast;
+    if (dependent.type === 'manner')
+      return /^(昔|かつて|当時|その時|以前)/.test(dependent.lexeme.entry.senses[0].ja);
+    if (dependent.type === 'subordinate') return dependent.conjunction === WHEN;
+    if (dependent.type !== 'oblique') return false;
+    const { preposition, phrase } = dependent;
+    return (
+      preposition === NOONG ||
+      (preposition === SA && phrase.head.type === 'grammatical' && phrase.head.noun.rule.isPast)
+    );
+  });
+}
+
+export function hasLongDuration(clause: Clause): boolean {
+  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('matagal na'));
+}

@@ -1,0 +1,174 @@
+// Existentials whose relative clause is the real statement.
+import {
+  createNounPhrase,
+  getAspect,
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import type { Dependent, Modifier, NounPhrase } from '../analysis/tree';
+import { hasFrontedSubject } from '../clause-queries';
+import { INTENTION } from '../grammar/modals';
+import { MANY, SOMEONE, SOMETHING, SOMEWHERE } from '../grammar/nouns';
+import { MOTION_VERBS } from '../grammar/verb-complements';
+import { ADDRESSING_VERBS } from '../grammar/verbs';
+import {
+  createArgument,
+  mergeClauses,
+  NO_SPAN,
+  PLAIN_NEGATOR,
+  removeDependents,
+  removeModifier,
+  withoutSubject,
+  type Rewrite,
+} from './editing';
+
+/** "Maraming bata ang dumating" and "Walang bata ang dumating" count the subject of their relative clause. */
+export const undoExistentialCleft: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const subject = getSubject(clause);
+  if (
+    predicate.type !== 'existential' ||
+    !predicate.phrase ||
+    subject?.head.type !== 'relative' ||
+    subject.modifiers.length > 0
+  )
+    return undefined;
+  if (hasFrontedSubject(clause) || !(predicate.existential.amount || predicate.existential.isNegative))
+    return undefined;
+  const { phrase, existential } = predicate;
+  const amounts: Modifier[] = existential.amount
+    ? [{ type: 'determiner', determiner: { rule: MANY, span: NO_SPAN } }]
+    : [];
+  const negators: Dependent[] = existential.isNegative ? [PLAIN_NEGATOR] : [];
+  const counted = createArgument('ang', {
+    ...phrase,
+    modifiers: [...amounts, ...phrase.modifiers],
+    isFocused: !existential.isNegative,
+  });
+  return mergeClauses(clause, [...withoutSubject(clause), ...negators, counted], subject.head.clause);
+};
+
+/** "May binili akong libro" and "Walang dumating" → 本を買いました, 誰も来ませんでした. */
+export const undoExistentialRelative: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'existential' || !predicate.phrase) return undefined;
+  const { existential, phrase } = predicate;
+  const relative = listModifiers(phrase, 'relative').find((modifier) => getVerb(modifier.clause));
+  const inner = phrase.head.type === 'relative' ? phrase.head.clause : relative?.clause;
+  const verb = inner && getVerb(inner);
+  const owner = getSubject(clause);
+  if (!inner || !verb || getSubject(inner) || isNegated(inner)) return undefined;
+  const isActorVoice = verb.entry.voice === 'actor';
+  // What somebody wants or needs to do stays a thing that they have: 食べたいものがあります.
+  if (!isActorVoice && listDependents(inner, 'modal').some(({ modal }) => modal.rule.hasExperiencer))
+    return undefined;
+  const isHeadless = phrase.head.type === 'relative';
+  const isEvent =
+    ['completed', 'unmarked', 'ongoing', 'stative'].includes(getAspect(verb)) ||
+    (isHeadless && (existential.isNegative || (!hasClass(phrase, 'person') && isActorVoice)));
+  if (
+    !isEvent ||
+    (isActorVoice ? owner || (!isHeadless && existential.isNegative) : !owner) ||
+    listArguments(inner, 'ng').some((argument) => !isActorVoice && getPronoun(argument.phrase))
+  )
+    return undefined;
+  // "May nakakaintindi ba ng Ingles?" asks whether such a person is present: 分かる人はいますか.
+  const asksForPerson = isActorVoice && clause.enclitics.includes('ba') && verb.span.key.startsWith('nakaka');
+  if (asksForPerson) return undefined;
+  const isPlace = !isActorVoice && MOTION_VERBS.has(verb.entry.senses[0].ja);
+  const isThing = isActorVoice ? !hasClass(phrase, 'person') : !ADDRESSING_VERBS.has(verb.entry.tl);
+  const indefinite = createNounPhrase({
+    type: 'grammatical',
+    noun: { rule: isPlace ? SOMEWHERE : isThing ? SOMETHING : SOMEONE, span: NO_SPAN },
+  });
+  if (isHeadless && (phrase.modifiers.length > 0 || (existential.amount && isActorVoice))) return undefined;
+  const noun = isHeadless ? indefinite : removeModifier(phrase, relative);
+  const amounts: Dependent[] = existential.amount
+    ? [{ type: 'adverb', adverb: { rule: { ja: existential.amount }, span: NO_SPAN } }]
+    : [];
+  const dependents: Dependent[] = [
+    ...withoutSubject(clause),
+    ...(existential.isNegative ? [PLAIN_NEGATOR] : []),
+    ...(owner ? [createArgument('ng', owner)] : []),
+    ...(existential.amount && isHeadless
+      ? []
+      : [createArgument('ang', { ...noun, isFocused: isActorVoice })]),
+    ...amounts,
+  ];
+  return mergeClauses(clause, dependents, inner);
+};
+
+/** "Marami ang dumating" → 多くの人が来ました. */
+export const undoQuantifierCleft: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const subject = getSubject(clause);
+  if (predicate.type !== 'existential' || !predicate.existential.amount || predicate.phrase || !subject)
+    return undefined;
+  if (getHeadLexeme(subject) === undefined && subject.head.type !== 'relative') return undefined;
+  return { ...clause, predicate: { ...predicate, phrase: subject }, dependents: withoutSubject(clause) };
+};
+
+/** "May nakasulat na pangalan" says that a name is written: 名前が書いてあります. */
+export const undoExistentialState: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (
+    predicate.type !== 'existential' ||
+    !predicate.phrase ||
+    predicate.existential.amount ||
+    getSubject(clause)
+  )
+    return undefined;
+  const { phrase, existential } = predicate;
+  const state = listModifiers(phrase, 'relative').find(
+    ({ clause: inner }) =>
+      inner.predicate.type === 'adjective' &&
+      /^(naka(?!ka)|pa(pa)?rating)/.test(inner.predicate.lexeme.span.key) &&
+      !isNegated(inner) &&
+      !getSubject(inner),
+  );
+  if (!state) return undefined;
+  const subject = createArgument('ang', {
+    ...phrase,
+    modifiers: phrase.modifiers.filter((each) => each !== state),
+    isFocused: !existential.isNegative,
+  });
+  const negators: Dependent[] = existential.isNegative ? [PLAIN_NEGATOR] : [];
+  return mergeClauses(clause, [...clause.dependents, ...negators, subject], state.clause);
+};
+
+/** In "May kailangan akong gawin", the verb completes the modal: する必要があることがあります. */
+export const completeModalRelative: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  if (predicate.type !== 'existential' || predicate.phrase?.head.type !== 'relative' || !complement)
+    return undefined;
+  const relative = predicate.phrase.head.clause;
+  if (relative.predicate.type !== 'modal' || !getVerb(complement.clause)) return undefined;
+  const action = mergeClauses(relative, [relative.predicate, ...relative.dependents], complement.clause);
+  const phrase: NounPhrase = { ...predicate.phrase, head: { type: 'relative', clause: action } };
+  return { ...removeDependents(clause, complement), predicate: { ...predicate, phrase } };
+};
+
+/** "Wala akong balak umuwi" negates the modal: 帰るつもりはありません. */
+export const readAsNoIntention: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const owner = getSubject(clause);
+  if (predicate.type !== 'existential' || predicate.phrase?.head.type !== 'relative' || !owner)
+    return undefined;
+  const action = predicate.phrase.head.clause;
+  const isIntention = listDependents(action, 'modal').some(({ modal }) => modal.rule === INTENTION);
+  if (!isIntention || (getVerb(action)?.entry.voice !== 'actor' && !getSubject(action))) return undefined;
+  const dependents: Dependent[] = [
+    ...withoutSubject(clause),
+    { type: 'argument', case: 'ng', phrase: owner, isExperiencer: true },
+    ...(predicate.existential.isNegative ? [PLAIN_NEGATOR] : []),
+  ];
+  return mergeClauses(clause, dependents, action);
+};

@@ -1,0 +1,105 @@
+// Words whose sense the rest of the clause selects.
+import {
+  createNounPhrase,
+  getHeadLexeme,
+  getSubject,
+  getVerb,
+  hasClass,
+  listArguments,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
+import type { Dependent, NounPhrase } from '../analysis/tree';
+import { TODAY } from '../grammar/nouns';
+import { SA } from '../grammar/prepositions';
+import { DAILY_EVENTS, LANGUAGE_VERBS } from '../grammar/verbs';
+import { replaceDependent, replaceVerb, type Rewrite } from './editing';
+
+function selectSense(phrase: NounPhrase, isSuitable: (ja: string) => boolean): NounPhrase {
+  const lexeme = getHeadLexeme(phrase);
+  const sense =
+    lexeme?.entry.senses[0].ja.endsWith('人') && lexeme.entry.senses.find(({ ja }) => isSuitable(ja));
+  if (!lexeme || !sense) return phrase;
+  const semanticClass = sense.ja.endsWith('語') ? 'language' : 'place';
+  return {
+    ...phrase,
+    head: { type: 'word', lexeme: { ...lexeme, entry: { ...lexeme.entry, semanticClass, senses: [sense] } } },
+  };
+}
+
+/** Hapon is the language when it is spoken or learnt, and the country after sa. */
+export const selectNationalitySense: Rewrite = (clause) => {
+  const isLanguageUse =
+    LANGUAGE_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') ||
+    (clause.predicate.type === 'modal' && clause.predicate.modal.span.key === 'marunong');
+  const objectCase = (getVerb(clause)?.entry.voice ?? 'actor') === 'actor' ? 'ng' : 'ang';
+  const dependents = clause.dependents.map((each): Dependent => {
+    const isSaPhrase = each.type === 'oblique' && each.preposition === SA;
+    if (
+      !(isSaPhrase || (each.type === 'argument' && each.case === objectCase)) ||
+      each.phrase.isPlural ||
+      listModifiers(each.phrase, 'quantity').length > 0 ||
+      getHeadLexeme(each.phrase)?.entry.pos !== 'name'
+    )
+      return each;
+    return {
+      ...each,
+      phrase: selectSense(each.phrase, (ja) =>
+        isLanguageUse ? ja.endsWith('語') : isSaPhrase && !/[人語の]$/.test(ja),
+      ),
+    };
+  });
+  return { ...clause, dependents };
+};
+
+/** ngayon is "today" rather than "now" with what happens once a day, such as being absent. */
+export const readNgayonAsToday: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const isEarly = [predicate, ...clause.dependents].some(
+    (each) => 'lexeme' in each && each.lexeme.span.key.includes('maaga'),
+  );
+  const word =
+    'lexeme' in predicate
+      ? predicate.lexeme
+      : getHeadLexeme('phrase' in predicate ? predicate.phrase : undefined);
+  const now = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase: { head } }) =>
+      preposition === SA && head.type === 'grammatical' && head.noun.span.key === 'ngayon',
+  );
+  if (
+    now?.phrase.head.type !== 'grammatical' ||
+    !(isEarly || DAILY_EVENTS.has(word?.entry.senses[0].ja ?? ''))
+  )
+    return undefined;
+  return replaceDependent(clause, now, {
+    ...now,
+    phrase: createNounPhrase({ type: 'grammatical', noun: { ...now.phrase.head.noun, rule: TODAY } }),
+  });
+};
+
+/** As a subject, somebody's likod is their back rather than the place behind them. */
+export const readLikodAsBack: Rewrite = (clause) => {
+  const phrase = getSubject(clause);
+  const lexeme = getHeadLexeme(phrase);
+  const [subject] = listArguments(clause, 'ang');
+  if (!subject || !phrase || lexeme?.entry.tl !== 'likod') return undefined;
+  if (!listModifiers(phrase, 'possessor').some((owner) => hasClass(owner.phrase, 'person', 'animal')))
+    return undefined;
+  const entry: typeof lexeme.entry = {
+    ...lexeme.entry,
+    semanticClass: 'body',
+    senses: [{ ja: '背中', reading: 'せなか', wordClass: 'noun', particle: null }],
+  };
+  return replaceDependent(clause, subject, {
+    ...subject,
+    phrase: { ...phrase, head: { type: 'word', lexeme: { ...lexeme, entry } } },
+  });
+};
+
+/** In "Miss ka ng mga bata", the uninflected verb is in the object voice, as mahal and gusto are. */
+export const readMissAsObjectVoice: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const hasAgent = listArguments(clause, 'ng').some(({ phrase }) => hasClass(phrase, 'person'));
+  if (verb?.entry.tl !== 'miss' || !hasAgent) return undefined;
+  return replaceVerb(clause, { ...verb, steps: ['ongoing'], entry: { ...verb.entry, voice: 'object' } });
+};
