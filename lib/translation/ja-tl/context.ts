@@ -1,5 +1,3 @@
-import { generateClause } from './generation/clause';
-import { generateSentences } from './generation/sentence';
 import type { Pronoun } from './grammar/pronouns';
 import type { Aspect, Lexeme, Lexicon } from './lexicon';
 import type { Mood, Phrase, Sentence } from './tree';
@@ -60,6 +58,8 @@ export interface Context {
   kinOwner: 'ako' | 'siya';
   /** Whether the sentence mentions illness, the body or treatment. */
   isMedical: boolean;
+  /** Whether the sentence reads as what an examination shows, so that a body part need not be the speaker's. */
+  isFinding: boolean;
   /** Whether the enclosing clause is in the past. */
   isPast: boolean;
   /** Whether the enclosing clause is negated. */

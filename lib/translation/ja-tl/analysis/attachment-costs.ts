@@ -1,5 +1,5 @@
 import { LINKS } from '../grammar/links';
-import { hasHeadClass, isPerson } from '../semantics';
+import { hasHeadClass, isAnimatePhrase, isPerson } from '../semantics';
 import { getHeadLexeme, getHeadWord, getParticle, hasParticle, isComplement, isTemporal } from '../tree';
 import { ARGUMENT_PENALTIES } from './argument-costs';
 import {
@@ -35,6 +35,14 @@ function isGenitiveSubject({ dependent, head, isAdjacent }: Attachment): boolean
   const isAttribute =
     !isSpecific(dependent) && !isPerson(dependent) && /^(高い|低い|長い|短い|強い|弱い)$/.test(lemma);
   return GENITIVE_SUBJECT_ADJECTIVES.test(lemma) || isAttribute;
+}
+
+/** Whether the noun is what a greeting is for, even with a clause after it: 合格おめでとう、よかったね. */
+function isGreetingOccasion({ dependent, head, isAdjacent }: Attachment): boolean {
+  const takesOccasion = head.category === 'interjection' && getHeadLexeme(head).template !== undefined;
+  const isBareNoun =
+    isNoun(dependent) && !dependent.predicate && !dependent.isTopic && hasParticle(dependent, '', 'を');
+  return takesOccasion && isAdjacent && isBareNoun && !isAnimatePhrase(dependent) && !isTemporal(dependent);
 }
 
 const NOUN_MODIFIER_PENALTIES: Penalty[] = [
@@ -133,6 +141,7 @@ export function getAttachmentCost(attachment: Attachment): number {
   const { dependent, head, isAdjacent, isRoot } = attachment;
   if (dependent.category === 'conjunction' || dependent.category === 'interjection')
     return isRoot ? 0 : UNGRAMMATICAL_COST / 2;
+  if (isGreetingOccasion(attachment)) return 0;
   if (dependent.isAdnominal) return sumPenalties(NOUN_MODIFIER_PENALTIES, attachment);
   if (isListItem(dependent, head)) return sumPenalties(LIST_ITEM_PENALTIES, attachment);
   const isDegree = getHeadWord(dependent).lexemes.some(({ kind }) => kind === 'degree') && !dependent.marker;

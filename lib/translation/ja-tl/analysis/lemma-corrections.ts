@@ -13,6 +13,18 @@ interface Correction {
   fields: Partial<Token>;
 }
 
+const CLAUSE_START = '(?:^|ないと|ければ|たら|ので|ても|と、)';
+const ENCLOSURE = '(?:[室場屋家内店国校園館所呂険地域棟]|プール|建物|会社|病院|トイレ)';
+/** What precedes 入れ when someone enters, and nothing is put in. */
+const ENTRY_CONTEXT = new RegExp(
+  [
+    `${CLAUSE_START}[^を]*(?:${ENCLOSURE}(?:の中)?に[はも]?|しか)$`,
+    // 中 is a container after の or a thing's は: 塩は鍋の中に.
+    `${CLAUSE_START}(?:私は)?[^をは]*(?<!の)[中先]に[はも]?$`,
+    '(?:[車人方者員供]|子ども)は$',
+  ].join('|'),
+);
+
 /** Words that IPADIC takes for another word of the same spelling. */
 const MISREAD_WORDS: Correction[] = [
   {
@@ -30,12 +42,11 @@ const MISREAD_WORDS: Correction[] = [
   { surface: 'やら', fields: { lemma: 'やる', pos: '動詞,自立', form: '未然形' } },
   // ございます is the polite ある, except in the copula でございます.
   { surface: 'ござい', preceding: /(?:[^で][はも]|[がに])$/, fields: { lemma: 'ある', pos: '動詞,自立' } },
-  // Without an object, 中に入れない is the potential of 入る, not the verb 入れる.
+  // Without an object in its own clause, 中に入れない is the potential of 入る, not the verb 入れる.
   {
     surface: '入れ',
-    preceding:
-      /(?:^[^を]*(?:(?:[中室場屋家内店国校園館所呂険]|プール|建物|会社)に[はも]?|しか)|(?:[車人方者員供]|子ども)は)$/,
-    following: /^(?:ない(?!で|よう|こと)|ませ)/,
+    preceding: ENTRY_CONTEXT,
+    following: /^(?:ない(?!で|よう|こと)|ませ|ますか)/,
     fields: { lemma: 'はいれる', reading: 'はいれ' },
   },
 ];

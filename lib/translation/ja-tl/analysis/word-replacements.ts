@@ -110,12 +110,20 @@ const mergeAlternativeQuestion: Expansion = (tokens, index) => {
   return { replacement: [word, createImplicitToken('かどうか', '助詞,副助詞')], tokenCount: 5 };
 };
 
-/** 考えれば考えるほど is 考えるにつれて. */
+/** 考えれば考えるほど and 静かなら静かなほど name one word twice, and become that word with one conjunction. */
 const mergeProportion: Expansion = (tokens, index) => {
-  const [word, condition, repeatedWord, degree] = tokens.slice(index, index + 4);
-  if (!repeatedWord || condition?.key !== 'ば' || word?.key !== repeatedWord.key || degree?.key !== 'ほど')
-    return null;
-  return { replacement: [repeatedWord, { ...degree, key: 'につれて' }], tokenCount: 4 };
+  const [word, ...following] = tokens.slice(index, index + 6);
+  const tokenCount = following.findIndex(({ key }) => key === 'ほど') + 2;
+  if (!word || tokenCount < 2) return null;
+  const keys = joinKeys(following.slice(0, tokenCount - 2));
+  const conjunction = createImplicitToken('ばほど', '助詞,接続助詞');
+  const repeatedWord = following[1];
+  if (repeatedWord && keys === `ば${word.key}`)
+    return { replacement: [repeatedWord, conjunction], tokenCount };
+  const isNominal = keys === `なら${word.key}な` || keys === 'であるばある';
+  return isNominal
+    ? { replacement: [word, createImplicitToken('な', '助動詞'), conjunction], tokenCount }
+    : null;
 };
 
 /** Replace a function word or a question word whose meaning depends on its context. */

@@ -1,5 +1,5 @@
 import { hasFlag, type Lexeme } from '../lexicon';
-import { getMood, type Clause } from '../transfer/clause-model';
+import { getMood, isProportional, type Clause } from '../transfer/clause-model';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -100,5 +100,7 @@ export function translateAdverbs(clause: Clause): Adverbs {
     const [position, text] = translateAdverb(phrase, clause);
     adverbs[position].push(text);
   }
+  // An adjective takes mas instead, as a comparative.
+  if (isProportional(clause) && clause.lexemes[0].verb) adverbs.frequencies.push('lalo');
   return adverbs;
 }

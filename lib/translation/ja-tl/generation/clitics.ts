@@ -2,6 +2,9 @@ import { CLITIC_ORDER } from '../grammar/pronouns';
 import type { Head } from '../transfer/clause-model';
 import { joinLinked, joinWords } from './text';
 
+/** These words take the linker only on a clitic: "huwag kumain", but "huwag kang kumain". */
+const UNLINKED_WORD = /^(huwag|dapat|bawal|ayaw|madalas|mahirap|hirap|magaling|masarap|mabilis|mabagal)$/;
+
 /** Orders `clitics`, and fuses ko and ka into kita. */
 function sortClitics(clitics: string[]): string[] {
   const unique = [...new Set(clitics)];
@@ -38,9 +41,10 @@ export function placeClitics(heads: Head[], clitics: string[], rest: string): st
   if (hostIndex < 0) return joinWords(...sortClitics(clitics), rest);
   return visibleHeads.reduceRight((following, { text, attachment }, index) => {
     const hosted = index === hostIndex ? sortClitics(clitics).reduce(appendClitic, text) : text;
-    // These words take the linker only on a clitic: "huwag kumain", but "huwag kang kumain".
+
+    // Without a clitic, mayroon shortens to may.
     if (hosted === 'mayroon' && attachment === 'linked' && following) return joinWords('may', following);
-    const dropsLinker = /^(huwag|dapat|bawal|ayaw|madalas|mahirap|hirap|magaling)$/.test(hosted);
+    const dropsLinker = UNLINKED_WORD.test(hosted);
     return attachment === 'linked' && !dropsLinker
       ? joinLinked(hosted, following)
       : joinWords(hosted, following);

@@ -1,6 +1,6 @@
 import { LINKS } from '../grammar/links';
 import { hasFlag, type LexemeFlag } from '../lexicon';
-import { describesPlace, findArgument, type Clause } from '../transfer/clause-model';
+import { describesPlace, findArgument, isProportional, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { getHeadWord, hasFeature, hasFocus, isSequenced } from '../tree';
 import { findDegree } from './degree';
@@ -27,6 +27,7 @@ const ONGOING_SIGNS: ClauseTest[] = [
   ({ lexemes }) => hasFlag(lexemes[0], 'stative'),
   (clause) => hasModifier(clause, 'habitual'),
   describesPlace,
+  isProportional,
   // 水しか飲まない
   ({ phrase }) => phrase.dependents.some((dependent) => hasFocus(dependent, 'しか')),
   // 食べると吐く, but not the warning 急がないと遅れる

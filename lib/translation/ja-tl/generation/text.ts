@@ -15,9 +15,13 @@ export function countWords(text: string): number {
   return text.split(' ').length;
 }
 
+/** A word that its letters show to be English, and whose final e is silent: certificate, insurance. */
+const SILENT_FINAL_E = /(?:^| )(?=[a-z]*[cfvxz])[a-z]+[^aeiou ]e$/;
+
 /** Joins two parts with the linker, which writing omits after digits: magandang bahay, 20 tao. */
 export function joinLinked(left: string, right: string): string {
   if (!left || !right) return left || right;
+  if (SILENT_FINAL_E.test(left)) return `${left} na ${right}`;
   return `${/[0-9]$/.test(left) ? left : attachLinker(left)} ${right}`;
 }
 

@@ -134,8 +134,11 @@ export function deriveCausativeVerb(lexeme: Lexeme, isTransitive: boolean): Lexe
 
 /** "Kakarating ko lang": the recently completed form does not inflect, and has no ang phrase. */
 export function deriveRecentVerb(lexeme: Lexeme): Lexeme {
-  if (!['um', 'mag', 'in'].includes(getParadigm(lexeme)) || lexeme.tl === 'maging') return lexeme;
-  const stem = getStem(lexeme).replace(/^d(?=ating)/, 'r');
+  const root = lexeme.verb?.root ?? '';
+  const isStateChange = !lexeme.verb?.pivot && getFirstWord(lexeme.tl) === `ma${root}`;
+  const isAction = ['um', 'mag', 'in'].includes(getParadigm(lexeme)) && lexeme.tl !== 'maging';
+  if (!isStateChange && !isAction) return lexeme;
+  const stem = isStateChange ? root : getStem(lexeme).replace(/^d(?=ating)/, 'r');
   return deriveVerb(lexeme, `kaka${stem}`, { affixClass: 'none', pivot: 'none' });
 }
 

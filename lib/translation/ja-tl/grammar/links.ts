@@ -57,6 +57,8 @@ export const LINKS = {
   intent: defineTrailingLink('para {}', { formalTemplate: 'upang {}', strength: 2 }),
   omission: defineTrailingLink('nang hindi {}', { aspect: 'ongoing', omitsSubject: true }),
   simultaneity: defineTrailingLink('habang {}', { aspect: 'ongoing', omitsSubject: true }),
+  /** The main clause grows with this one: 早ければ早いほど. */
+  proportion: defineLeadingLink('habang {},', { aspect: 'ongoing', isComparison: true }),
   similarity: defineTrailingLink('gaya ng kung paanong {}', { strength: 2, aspect: undefined }),
   goal: defineTrailingLink('para {}', { omitsSubject: true, isGoal: true }),
   explanation: defineTrailingLink('dahil {}', { strength: 2, aspect: undefined }),
@@ -78,6 +80,7 @@ export const LINK_RULES = createRuleTable<Link>([
 
   ['拍子 に|はずみ で', defineLeadingLink('nang {},', { aspect: 'completed' })],
   ['たり', LINKS.example],
+  ['ばほど', LINKS.proportion],
   ['中 で', defineTrailingLink('sa lahat ng {}', { aspect: 'completed' })],
   ['し|だけ で なく|だけ で は なく|とともに|と ともに|と 同時に|ほか|上 に', LINKS.addition],
   ['が|けど|の だ が|の だ けど|ものの 、', LINKS.contrast],

@@ -1,4 +1,5 @@
 import type { ClauseOptions, Context, NounPhrase } from '../context';
+import { LINKS } from '../grammar/links';
 import type { Marker } from '../grammar/markers';
 import type { Lexeme } from '../lexicon';
 import { getHeadLexeme, hasFocus, isSequenced, type Mood, type Phrase, type Predicate } from '../tree';
@@ -68,13 +69,18 @@ export function describesPlace(clause: Clause): boolean {
   return hasPlaceTopic && (isProgressive || !(isPast || isNegative || governor));
 }
 
+/** Whether the clause is the second half of "the more, the more". */
+export function isProportional({ subordinates }: Clause): boolean {
+  return subordinates.some(({ link }) => link === LINKS.proportion);
+}
+
 export function isComparative({ arguments: clauseArguments, phrase, subordinates }: Clause): boolean {
   const isChoice = (dependent: Phrase): boolean =>
     hasFocus(dependent, 'ほう') || getHeadLexeme(dependent).tl === 'alin';
   const hasStandard =
     clauseArguments.some(({ role }) => role === 'より') ||
     subordinates.some(({ link }) => link?.isComparison);
-  return hasStandard || phrase.dependents.some(isChoice);
+  return hasStandard || phrase.link === LINKS.proportion || phrase.dependents.some(isChoice);
 }
 
 /** Returns the clause's own mood, or the one that a て clause inherits. Only a verb has a mood. */

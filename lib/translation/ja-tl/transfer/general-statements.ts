@@ -10,16 +10,19 @@ import {
   hasFocus,
   hasModal,
   hasParticle,
+  hasPastTense,
   isComplement,
   type Phrase,
 } from '../tree';
-import { describesPlace, findArgument, type Clause } from './clause-model';
+import { describesPlace, findArgument, isProportional, type Clause } from './clause-model';
 import { OBJECT, SETTING } from './role-map';
 
 /** The potential of these verbs is a person's own ability. */
 const SKILL_VERB = /^(泳ぐ|読む|書く|話す|弾く|来る|行く|眠る|寝る|歩く|帰る|歌う|作る|運転する)$/;
 /** The negative potential of these verbs tells what is not allowed. */
 const RESTRICTED_VERB = /する$|^(使う|入る|もらう|受け付ける)$/;
+/** What the participants of a school day or an event do together. */
+const GROUP_ACTIVITY_VERB = /^(下校|集合|解散|整列|入場|退場|見学)する$/;
 const ATTENDANCE_VERB = /^(行く|来る|出席する)$/;
 
 /** 申請できます and 使えますか are about what anyone may do, where 泳げます tells what the speaker can. */
@@ -30,12 +33,14 @@ function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
   const { dependents } = phrase;
   if (SKILL_VERB.test(lemma) || dependents.some((dependent) => hasHeadClass(dependent, 'language')))
     return false;
-  // 払えません is the speaker's trouble, where ここでは吸えません is a rule.
+  // 払えません is the speaker's trouble, where ここでは吸えません and ここには入れません are rules.
   const isDenied =
     predicate.layers[0].isNegative || dependents.some((dependent) => hasFocus(dependent, 'しか'));
   const isRestriction =
     RESTRICTED_VERB.test(lemma) ||
-    dependents.some((dependent) => dependent.isTopic && hasParticle(dependent, 'で'));
+    dependents.some(
+      (dependent) => dependent.isTopic && hasParticle(dependent, lemma === 'はいる' ? 'に' : 'で'),
+    );
   return predicate.isQuestion || !isDenied || isRestriction;
 }
 
@@ -60,7 +65,9 @@ function statesConsequence({ predicate, subordinates, context }: Clause): boolea
 
 /** Whether the clause holds for anyone, and so stays without a subject even in a question. */
 export function holdsForAnyone(clause: Clause): boolean {
-  return statesRule(clause) || statesConsequence(clause);
+  return (
+    statesRule(clause) || statesConsequence(clause) || (isProportional(clause) && !clause.context.isPast)
+  );
 }
 
 /** Hearsay and guesses are about other people. 帰れないと思う is about the speaker, and 元気そうだ never is. */
@@ -104,6 +111,18 @@ function describesService(clause: Clause): boolean {
   return isService && isRoutine && findArgument(clause, OBJECT)?.isTopic === true;
 }
 
+/** 3時に下校します and 当日はバスで移動します announce what the participants will do. */
+function announcesSchedule({ predicate, phrase }: Clause): boolean {
+  const isAnnouncement = predicate.isPolite && predicate.layers.length === 1 && !hasPastTense(predicate);
+  const isEventDay = (dependent: Phrase): boolean =>
+    dependent.isTopic && getHeadWord(dependent).surface === '当日';
+  const { lemma } = getHeadWord(phrase);
+  return (
+    isAnnouncement &&
+    (GROUP_ACTIVITY_VERB.test(lemma) || (lemma.endsWith('する') && phrase.dependents.some(isEventDay)))
+  );
+}
+
 /** Whether a sentence with the vocabulary of a notice still tells what the speaker does. */
 function isOwnActivity(clause: Clause): boolean {
   const { predicate, lexemes, phrase, subordinates } = clause;
@@ -122,7 +141,14 @@ function isOwnActivity(clause: Clause): boolean {
 }
 
 /** A statement of one of these kinds is about someone or something other than the speaker. */
-const THIRD_PARTY_TESTS = [isGuess, isRelayed, describesPlace, describesEffect, describesService];
+const THIRD_PARTY_TESTS = [
+  isGuess,
+  isRelayed,
+  describesPlace,
+  describesEffect,
+  describesService,
+  announcesSchedule,
+];
 
 /** Whether the speaker is the omitted subject of a statement. */
 export function isAboutSpeaker(clause: Clause): boolean {

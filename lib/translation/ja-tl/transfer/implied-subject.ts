@@ -21,6 +21,7 @@ import {
   isPlainTopic,
   isSequenced,
   type Phrase,
+  type Predicate,
 } from '../tree';
 import { getMood, type Clause } from './clause-model';
 import { holdsForAnyone, isAboutSpeaker } from './general-statements';
@@ -76,6 +77,12 @@ function describesEarlierPatient({ phrase, predicate, subordinates }: Clause): b
   );
 }
 
+/** A notice, and the お呼びするまで of an instruction, say "we". */
+function speaksForOffice({ predicate, context, options }: Clause): boolean {
+  const isInInstruction = context.isAddressed && options.position === 'subordinate';
+  return context.isImpersonal || isInInstruction || (context.isOfficial && !predicate.isQuestion);
+}
+
 /** Returns the pronoun that the mood, the honorifics and the auxiliaries indicate. */
 function inferParticipant(clause: Clause): string | null {
   const { predicate, context } = clause;
@@ -85,8 +92,7 @@ function inferParticipant(clause: Clause): string | null {
   const isOffer = predicate.isQuestion && hasFlag(clause.lexemes[0], 'speaker');
   if (mood === 'hortative') return isHumble || isOffer ? SPEAKER : 'tayo';
   if (mood !== 'statement' || hasFeature(predicate, 'honorific')) return context.listener;
-  if (isHumble)
-    return context.isImpersonal || (context.isOfficial && !predicate.isQuestion) ? 'kami' : SPEAKER;
+  if (isHumble) return speaksForOffice(clause) ? 'kami' : SPEAKER;
   const impliedSubject = predicate.layers.map(({ modal }) => modal?.impliedSubject).find(Boolean);
   if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : context.listener;
   if (impliedSubject === 'none' || holdsForAnyone(clause)) return null;
@@ -103,6 +109,17 @@ function inferParticipant(clause: Clause): string | null {
   return !hasFeature(predicate, 'favourGiven') && isAboutSpeaker(clause) ? SPEAKER : null;
 }
 
+/**
+ * Whether `predicate` can have the `subject` of its main clause. Only the speaker's side acts in the humble
+ * お呼びする, the speaker never does in an honorific verb, and no one does themselves a favour.
+ */
+function canShareSubject(predicate: Predicate, subject: NounPhrase): boolean {
+  if (hasFeature(predicate, 'favourReceived')) return false;
+  if (subject.text === SPEAKER || subject.text === 'kami')
+    return !hasFeature(predicate, 'favourGiven', 'honorific');
+  return !hasFeature(predicate, 'humble');
+}
+
 /** Returns the subject that `clause` omits, or null when Tagalog can omit it too or it is unknown. */
 export function inferSubject(clause: Clause): NounPhrase | null {
   const { options, predicate, subordinates } = clause;
@@ -111,11 +128,8 @@ export function inferSubject(clause: Clause): NounPhrase | null {
   if (topic && canBeSubject(topic, clause)) return referToTopic(topic, clause);
   if (!canHavePersonalSubject(clause)) return null;
   if (describesEarlierPatient(clause)) return createPronounPhrase('siya');
-  // Whoever does someone a favour is not that person.
-  const isSelfFavour =
-    hasFeature(predicate, 'favourReceived') ||
-    (options.impliedSubject?.text === SPEAKER && hasFeature(predicate, 'favourGiven'));
-  if (options.impliedSubject && !isSelfFavour) return options.impliedSubject;
+  if (options.impliedSubject && canShareSubject(predicate, options.impliedSubject))
+    return options.impliedSubject;
   const participant = inferParticipant(clause);
   return participant ? createPronounPhrase(participant) : null;
 }

@@ -2,7 +2,7 @@ import type { NounPhrase } from '../context';
 import { createPronounPhrase } from '../generation/marking';
 import type { Lexeme } from '../lexicon';
 import { isExistential, isPseudoVerb, takesRecipient } from '../semantics';
-import { hasFeature } from '../tree';
+import { hasFeature, joinSurfaces } from '../tree';
 import { inferAffectedPerson } from './affected-person';
 import { findArgument, type Argument, type Clause } from './clause-model';
 import { inferSubject } from './implied-subject';
@@ -30,7 +30,11 @@ function isOwnAction(clause: Clause): boolean {
     context.listener === 'kayo' &&
     !hasFeature(predicate, 'honorific') &&
     !takesRecipient(lexemes);
-  if (isAmbiguous) return false;
+  // 3か月以内に発行した証明書 states a requirement, whoever issues it.
+  const isRequirement = clause.phrase.dependents.some((dependent) =>
+    joinSurfaces(dependent.words).includes('以内'),
+  );
+  if (isAmbiguous || isRequirement) return false;
   return predicate.layers[0].isPast || predicate.layers.length > 1 || isPseudoVerb(lexemes[0]);
 }
 

@@ -28,6 +28,7 @@ const HUMBLE_VERBS = [
   '申し上げる',
   'おる',
   '拝見する',
+  'よろしくお願いする',
   '存じる',
   'いただく',
   '頂く',
@@ -132,7 +133,7 @@ function findStateAdjective(lexemes: Lexemes, phrase: Phrase, predicate: Predica
   const isPlain =
     predicate.mood === 'statement' &&
     predicate.layers[1]?.modal?.attachment !== 'linked' &&
-    predicate.features.every((feature) => feature === 'honorific');
+    predicate.features.every((feature) => feature === 'honorific' || feature === 'shared');
   const fitsArguments =
     adjective.roles !== undefined || (!isTransitive(lexemes) && !hasArgument(phrase, 'を'));
   return phrase.category === 'verb' && isState && isPlain && fitsArguments ? adjective : undefined;

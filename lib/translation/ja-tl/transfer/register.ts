@@ -1,11 +1,13 @@
 import type { Context } from '../context';
 import { LINKS } from '../grammar/links';
+import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, isAnimatePhrase, refersToSpeaker } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   hasFeature,
+  hasModal,
   hasParticle,
   isAddressed,
   isPlainTopic,
@@ -73,6 +75,14 @@ function statesCondition(root: Phrase | null): boolean {
   );
 }
 
+/** 腫れていますね and 折れていないようです observe a body, where 腫れています may be a complaint. */
+function reportsFinding(root: Phrase | null): boolean {
+  if (!root?.predicate?.isPolite || root.predicate.isExplanatory || isAddressed(root)) return false;
+  return (
+    hasFeature(root.predicate, 'shared') || hasModal(root.predicate, MODALS.resemblance, MODALS.appearance)
+  );
+}
+
 function isRespectful({ predicate }: Phrase): boolean {
   if (!predicate) return false;
   // てくれる? is a casual request, and てくれますか a polite one.
@@ -127,5 +137,6 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
     listener: showsRespect ? 'kayo' : 'ikaw',
     kinOwner: phrases.some(isThirdPersonTopic) ? 'siya' : 'ako',
     isMedical: words.some(isMedicalWord),
+    isFinding: !isPersonal && reportsFinding(root),
   };
 }
