@@ -5,12 +5,12 @@ import type { Lattice } from './analysis/lexemes';
 import type { Clause, Utterance } from './analysis/tree';
 import { FUNCTION_WORDS } from './grammar/function-words';
 
-/** A sentence is approximate when its doubts add up to this. No single weak sign reaches it. */
-const DOUBT_LIMIT = 1.2;
-const DOUBTS = {
+/** A sentence is approximate when its risks add up to this. No single weak sign reaches it. */
+const RISK_THRESHOLD = 1.2;
+const RISK_WEIGHTS = {
   /** For each unit by which the structure costs more than a plain sentence of its length. */
   excessCost: 0.5,
-  contestedAnalysis: 0.6,
+  ambiguousAnalysis: 0.6,
   /** For each part of the sentence after the first that no conjunction joins. */
   extraChunk: 0.5,
   /** For each word above `PLAIN_WORD_COUNT`. */
@@ -26,32 +26,35 @@ const PLAIN_COST_PER_COMMA = 1;
 const PLAIN_COST_PER_CLEFT = 1.5;
 const FUNCTION_TOKEN_COST = 0.5;
 
-interface DoubtfulConstruction {
-  doubt: number;
+interface RiskyConstruction {
+  risk: number;
   isPresent: (clause: Clause) => boolean;
 }
 
-const DOUBTFUL_CONSTRUCTIONS: readonly DoubtfulConstruction[] = [
+const RISKY_CONSTRUCTIONS: readonly RiskyConstruction[] = [
   // The verb's sense and voice were derived from its root, since the dictionary lacks this form.
-  { doubt: 0.7, isPresent: (clause) => getVerb(clause)?.steps.includes('affixed') ?? false },
-  { doubt: 0.5, isPresent: (clause) => getVerb(clause)?.steps.includes('root') ?? false },
+  { risk: 0.7, isPresent: (clause) => getVerb(clause)?.steps.includes('affixed') ?? false },
+  { risk: 0.5, isPresent: (clause) => getVerb(clause)?.steps.includes('root') ?? false },
   // Who has whom do what is often misread.
-  { doubt: 0.5, isPresent: (clause) => /(させる|もらう)$/.test(getVerb(clause)?.entry.senses[0].ja ?? '') },
+  { risk: 0.5, isPresent: (clause) => /(させる|もらう)$/.test(getVerb(clause)?.entry.senses[0].ja ?? '') },
   // Many idioms are built on may and wala.
-  { doubt: 0.5, isPresent: ({ predicate }) => predicate.type === 'existential' },
+  { risk: 0.5, isPresent: ({ predicate }) => predicate.type === 'existential' },
   // A ng phrase has no fixed role after a predicate that is no verb.
-  { doubt: 0.9, isPresent: hasUnexplainedNgPhrase },
+  { risk: 0.9, isPresent: hasUnexplainedNgPhrase },
   // The subject of the second clause has to be inferred.
   {
-    doubt: 0.6,
+    risk: 0.6,
     isPresent: (clause) =>
-      listDependents(clause, 'coordinate').some(({ clause: next }) => !hasPersonalPronoun(next) && !getSubject(next)),
+      listDependents(clause, 'coordinate').some(
+        ({ clause: next }) => !hasPersonalPronoun(next) && !getSubject(next),
+      ),
   },
   // sana is a hope, a regret or a polite intention.
   {
-    doubt: 0.6,
+    risk: 0.6,
     isPresent: (clause) =>
-      clause.enclitics.includes('sana') || listDependents(clause, 'modal').some(({ modal }) => modal.span.key === 'sana'),
+      clause.enclitics.includes('sana') ||
+      listDependents(clause, 'modal').some(({ modal }) => modal.span.key === 'sana'),
   },
 ];
 
@@ -59,7 +62,9 @@ function hasUnexplainedNgPhrase(clause: Clause): boolean {
   const { predicate } = clause;
   const isExclamation = predicate.type === 'adjective' && predicate.lexeme.steps.includes('intensive');
   if (predicate.type === 'verb' || predicate.type === 'modal' || isExclamation) return false;
-  return listArguments(clause, 'ng').some(({ phrase, isExperiencer }) => !isExperiencer && phrase.head.type !== 'amount');
+  return listArguments(clause, 'ng').some(
+    ({ phrase, isExperiencer }) => !isExperiencer && phrase.head.type !== 'amount',
+  );
 }
 
 /** Returns what the sentence would cost if each word took its cheapest reading and grammar cost nothing. */
@@ -95,10 +100,12 @@ function isCleft(clause: Clause): boolean {
 }
 
 /** Returns a score that grows with the evidence that the analysis, or its translation, is wrong. */
-function measureDoubt({ node, cost, isContested }: Parse<Utterance>, lattice: Lattice): number {
+function computeRiskScore({ node, cost, isAmbiguous }: Parse<Utterance>, lattice: Lattice): number {
   const wordCount = lattice.tokens.filter(({ type }) => type !== 'punctuation').length;
   const commaCount = lattice.tokens.filter(({ key }) => key === ',').length;
-  const chunkCount = node.chunks.filter(({ type }) => !['punctuation', 'opener', 'tag'].includes(type)).length;
+  const chunkCount = node.chunks.filter(
+    ({ type }) => !['punctuation', 'opener', 'tag'].includes(type),
+  ).length;
   const clauses = listClauses(node);
   const cleftCount = clauses.filter(isCleft).length;
   // A lone adjective is no clause to the reader, and a cleft is only one.
@@ -108,17 +115,17 @@ function measureDoubt({ node, cost, isContested }: Parse<Utterance>, lattice: La
     PLAIN_COST_PER_WORD * wordCount +
     PLAIN_COST_PER_COMMA * commaCount +
     PLAIN_COST_PER_CLEFT * cleftCount;
-  const doubts = [
-    DOUBTS.excessCost * (cost - plainCost),
-    isContested ? DOUBTS.contestedAnalysis : 0,
-    DOUBTS.extraChunk * (chunkCount - 1),
-    DOUBTS.extraWord * (wordCount - PLAIN_WORD_COUNT),
-    DOUBTS.extraClause * (clauseCount - PLAIN_CLAUSE_COUNT),
-    ...DOUBTFUL_CONSTRUCTIONS.map(({ doubt, isPresent }) => (clauses.some(isPresent) ? doubt : 0)),
+  const risks = [
+    RISK_WEIGHTS.excessCost * (cost - plainCost),
+    isAmbiguous ? RISK_WEIGHTS.ambiguousAnalysis : 0,
+    RISK_WEIGHTS.extraChunk * (chunkCount - 1),
+    RISK_WEIGHTS.extraWord * (wordCount - PLAIN_WORD_COUNT),
+    RISK_WEIGHTS.extraClause * (clauseCount - PLAIN_CLAUSE_COUNT),
+    ...RISKY_CONSTRUCTIONS.map(({ risk, isPresent }) => (clauses.some(isPresent) ? risk : 0)),
   ];
-  return doubts.filter((doubt) => doubt > 0).reduce((sum, doubt) => sum + doubt, 0);
+  return risks.filter((risk) => risk > 0).reduce((sum, risk) => sum + risk, 0);
 }
 
 export function isRisky(analysis: Parse<Utterance>, lattice: Lattice): boolean {
-  return measureDoubt(analysis, lattice) >= DOUBT_LIMIT;
+  return computeRiskScore(analysis, lattice) >= RISK_THRESHOLD;
 }

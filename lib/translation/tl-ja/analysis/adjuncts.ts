@@ -5,9 +5,10 @@ import { createTable } from '../grammar/table';
 import { chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
 import { getHeadLexeme, getPronoun, hasClass, isGerund } from './features';
 import type { Lexeme } from './lexemes';
-import { matchTable, matchWords, matchLexemes, matchOptionalLinker } from './matchers';
+import { matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
 import { parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
+import { hasLinker } from './spans';
 import { parseSubordinate } from './subordinates';
 import type { Dependent, NounPhrase } from './tree';
 
@@ -101,7 +102,7 @@ function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
       [...matchTable(chart, position, ADVERBS), ...matchTable(chart, position, SECONDARY_ADVERBS)],
       (adverb): Dependent => ({ type: 'adverb', adverb }),
       ({ rule, span }) =>
-        (rule.cost ?? 0) + (UNLINKED_ADVERBS.includes(span.key) && span.end % 2 === 1 ? 2.5 : 0),
+        (rule.cost ?? 0) + (UNLINKED_ADVERBS.includes(span.key) && hasLinker(span) ? 2.5 : 0),
     ),
     ...mapParses(
       matchLexemes(chart, position, ({ entry }) => entry.pos === 'adverb'),

@@ -7,17 +7,19 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  hasExperiencerModal,
   isAnimate,
   isCopular,
   isGerund,
   isQuestionPhrase,
   isRelational,
+  isTransitiveActorVerb,
   listArguments,
   listDependents,
-  listModifiers,
 } from './features';
 import type { Lexeme } from './lexemes';
-import type { Argument, Clause, NounPhrase } from './tree';
+import { findLastNoun, hasPossessor, isEstablishment } from './noun-features';
+import type { Argument, Clause, NounPhrase, Predicate } from './tree';
 
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
@@ -27,26 +29,26 @@ function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, n
   // The recent past has no ang phrase: kakauwi ko lang.
   if (getAspect(verb) === 'recent' && ngCount === 0 && !getSubject(clause)) return 0;
   if (getPronoun(phrase)?.person) return mayHaveAgent && ngCount === 0 ? 0.8 : 3.5;
-  const awaitsExperiencer =
-    listDependents(clause, 'modal').some(({ modal }) => modal.rule.hasExperiencer) &&
-    !listArguments(clause, 'ng').some((each) => each.isExperiencer);
-  if (ngCount > 0) return awaitsExperiencer && ngCount === 1 ? 0.6 : 2;
+  const lacksExperiencer =
+    hasExperiencerModal(clause) && !listArguments(clause, 'ng').some((each) => each.isExperiencer);
+  if (ngCount > 0) return lacksExperiencer && ngCount === 1 ? 0.6 : 2;
   // After kami or sila, a person is one of them: nag-usap kami ng guro.
   if (getPronoun(getSubject(clause))?.member && hasClass(phrase, 'person') && verb.entry.affixClass === 'mag')
     return 0.8;
   const followsSubject = listArguments(clause, 'ang').some(
     (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',
   );
-  if (!followsSubject)
-    return verb.entry.affixClass === 'ma-an' || verb.entry.senses.some((sense) => sense.isTransitive)
-      ? 0
-      : isAnimate(phrase)
-        ? 1
-        : 0.3;
+  if (followsSubject) return getObjectAfterSubjectCost(clause, phrase);
+  if (verb.entry.affixClass === 'ma-an' || verb.entry.senses.some((sense) => sense.isTransitive)) return 0;
+  return isAnimate(phrase) ? 1 : 0.3;
+}
+
+/** A ng phrase after a noun subject is its possessor, unless the subject can act on it. */
+function getObjectAfterSubjectCost(clause: Clause, object: NounPhrase): number {
   const subject = getSubject(clause);
   const canAct =
     isAnimate(subject) || hasClass(subject, 'organization', 'place') || subject?.head.type !== 'word';
-  return verb.entry.senses[0].isTransitive && canAct && !isAnimate(phrase) ? 0.2 : 1.5;
+  return isTransitiveActorVerb(getVerb(clause)) && canAct && !isAnimate(object) ? 0.2 : 1.5;
 }
 
 function getOtherVoiceNgCost(
@@ -99,11 +101,8 @@ function getNgCost(clause: Clause, phrase: NounPhrase): number {
         : getOtherVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments);
     case 'modal':
       if (getSubject(clause)?.head.type === 'word') return ngArguments.length === 0 ? 1 : Infinity;
-      return ngArguments.length < 2
-        ? getPronoun(ngArguments[0]?.phrase)
-          ? 0
-          : 0.8 * ngArguments.length
-        : Infinity;
+      if (ngArguments.length > 1) return Infinity;
+      return ngArguments.length === 0 || getPronoun(ngArguments[0]?.phrase) ? 0 : 0.8;
     case 'adjective':
       if (ngArguments.length > 0) return Infinity;
       if (phrase.head.type === 'amount') return -0.3;
@@ -116,29 +115,17 @@ function getNgCost(clause: Clause, phrase: NounPhrase): number {
   }
 }
 
-/** Returns the noun that ends `phrase`: tubig in "pag-inom ng tubig". */
-function findLastNoun(phrase: NounPhrase): NounPhrase {
-  if (phrase.head.type === 'list' && phrase.modifiers.length === 0)
-    return findLastNoun(phrase.head.items[phrase.head.items.length - 1] ?? phrase);
-  const last = phrase.modifiers[phrase.modifiers.length - 1];
-  const isNested = (last?.type === 'possessor' || last?.type === 'oblique') && !getPronoun(last.phrase);
-  return isNested ? findLastNoun(last.phrase) : phrase;
-}
-
-function isEstablishment(phrase: NounPhrase): boolean {
-  return hasClass(phrase, 'place', 'organization') && !isRelational(phrase);
-}
-
 function lacksObject(clause: Clause): boolean {
-  const verb = getVerb(clause);
-  const takesObject = verb?.entry.voice === 'actor' && verb.entry.senses[0].isTransitive === true;
-  return takesObject && listArguments(clause, 'ng').every(({ isExperiencer }) => isExperiencer);
+  return (
+    isTransitiveActorVerb(getVerb(clause)) &&
+    listArguments(clause, 'ng').every(({ isExperiencer }) => isExperiencer)
+  );
 }
 
 /** Returns what it costs for the ng phrase `phrase` to skip the noun before it, which it more likely owns: sa loob ng bahay. */
 function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
   const { dependents } = clause;
-  const last = dependents[dependents.length - 1];
+  const last = dependents.at(-1);
   // The dictionary also lists some of these phrases as adverbs: sa labas.
   if (last?.type === 'manner' && RELATIONAL_NOUNS.has(last.lexeme.span.key.replace(/^sa /, ''))) return 1.5;
   const isAdjacent = last?.type === 'oblique' || (last?.type === 'argument' && !last.isTopic);
@@ -149,18 +136,18 @@ function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
     hasClass(phrase, 'place', 'organization') || (phrase.head.type === 'name' && !phrase.head.isPersonal);
   if (isPlace && (!isAnimate(noun) || last.type === 'oblique')) return 1;
   if (noun.head.type !== 'word') return 0;
-  if (isRelational(noun) && listModifiers(noun, 'possessor').length === 0) return 1.5;
+  if (isRelational(noun) && !hasPossessor(noun)) return 1.5;
   if (isAnimate(noun)) return last.type === 'oblique' && isAnimate(phrase) ? 0.8 : 0;
   // A shop or an office is where one gets a thing, and is not its property: bumili sa botika ng gamot.
   if (isEstablishment(noun) && lacksObject(clause) && !hasClass(phrase, 'person', 'animal', 'vehicle'))
     return 0;
-  const isOwned = listModifiers(noun, 'possessor').length > 0 && !hasClass(noun, 'abstract', 'event', 'unit');
+  const isOwned = hasPossessor(noun) && !hasClass(noun, 'abstract', 'event', 'unit');
   if (last.type === 'oblique') return isOwned ? 0 : 1.2;
   return noun !== last.phrase && hasClass(noun, 'abstract', 'event') ? 1 : 0;
 }
 
 /** Returns what it costs for the predicate to be said of `subject`. */
-export function getSubjectCost({ predicate }: Clause, subject: NounPhrase): number {
+export function getSubjectCost(predicate: Predicate, subject: NounPhrase): number {
   if (predicate.type === 'verb')
     return REPORTING_PSEUDO_VERBS.includes(predicate.lexeme.entry.tl) && !getPronoun(subject) ? 2 : 0;
   if (predicate.type !== 'nominal') return 0;
@@ -194,7 +181,8 @@ export function getLatePronounCost(clause: Clause, { phrase }: Argument): number
 export function getArgumentCost(clause: Clause, argument: Argument): number {
   if (argument.case === 'ng')
     return getNgCost(clause, argument.phrase) + getSkippedNounCost(clause, argument.phrase);
-  if (argument.case === 'ang') return getSubject(clause) ? Infinity : getSubjectCost(clause, argument.phrase);
+  if (argument.case === 'ang')
+    return getSubject(clause) ? Infinity : getSubjectCost(clause.predicate, argument.phrase);
   if (isGerund(argument.phrase)) return 0.5;
   return isCopular(getVerb(clause)) && listArguments(clause, 'bare').length === 0 ? 0 : Infinity;
 }

@@ -1,7 +1,7 @@
 // Numbers in digits, words or both.
 import { MULTIPLIERS, NUMBER_WORDS, ORDINAL_WORDS } from '../grammar/numerals';
-import { chain, filterParses, grow, mapParses, memoize, type Chart, type Parse } from './chart';
-import { getToken, getSpans, createSpanParse, matchTable, matchWords, matchOptionalLinker } from './matchers';
+import { chain, filterParses, mapParses, memoize, searchBeam, type Chart, type Parse } from './chart';
+import { createSpanParse, getSpans, getToken, matchOptionalLinker, matchTable, matchWords } from './matchers';
 
 /** A number being read from left to right: 2,300 is `total` 2000 and `group` 300. */
 interface PartialNumber {
@@ -75,7 +75,7 @@ function extendNumber(chart: Chart, position: number, number: PartialNumber): Pa
 /** Parses a cardinal number in digits, words or both, and returns it in digits. */
 export const parseCardinal = memoize<string>((chart, position) => {
   const digits = matchDigits(chart, position);
-  const seeds = [
+  const initialParses = [
     ...mapParses(matchTable(chart, position, NUMBER_WORDS), ({ rule }) =>
       addWord({ total: 0, group: 0, limit: 0 }, rule),
     ),
@@ -86,8 +86,8 @@ export const parseCardinal = memoize<string>((chart, position) => {
       extendNumber(chart, next, { total: 0, group: 0.5, limit: 0 }),
     ),
   ];
-  const numbers = grow(
-    seeds,
+  const numbers = searchBeam(
+    initialParses,
     (next, number) => extendNumber(chart, next, number),
     () => '',
   );

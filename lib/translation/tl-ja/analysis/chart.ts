@@ -8,7 +8,7 @@ export interface Parse<Node> {
   end: number;
   cost: number;
   /** Whether some part of it was chosen over another analysis that cost almost the same. */
-  isContested?: boolean;
+  isAmbiguous?: boolean;
   /** The enclitics that no phrase or clause inside has claimed. */
   enclitics: readonly string[];
 }
@@ -65,7 +65,7 @@ export function chain<First, Next>(
         end: next.end,
         cost: first.cost + next.cost,
         enclitics,
-        isContested: first.isContested || next.isContested,
+        isAmbiguous: first.isAmbiguous || next.isAmbiguous,
       });
     }
   }
@@ -87,7 +87,7 @@ export function mapParses<Input, Output>(
       end: parse.end,
       cost: parse.cost + addedCost,
       enclitics: parse.enclitics,
-      isContested: parse.isContested,
+      isAmbiguous: parse.isAmbiguous,
     });
   }
   return results;
@@ -107,9 +107,9 @@ export function filterParses<Node>(
   return parses.filter((parse) => isAccepted(parse.node));
 }
 
-/** An equal cost is one analysis reached in two ways, and no rival. */
-function isCloseRival(best: Parse<unknown>, rival: Parse<unknown>): boolean {
-  const margin = rival.cost - best.cost;
+/** An equal cost is one analysis reached in two ways, and so no ambiguity. */
+function isNearTie(best: Parse<unknown>, alternative: Parse<unknown>): boolean {
+  const margin = alternative.cost - best.cost;
   return margin > ROUNDING_MARGIN && margin < CLOSE_MARGIN;
 }
 
@@ -124,7 +124,7 @@ function selectBest<Node>(parses: Parse<Node>[], getSignature: (node: Node) => s
     const signature = getSignature(parse.node);
     const best = bestBySignature.get(signature);
     if (!best) bestBySignature.set(signature, parse);
-    else if (isCloseRival(best, parse)) bestBySignature.set(signature, { ...best, isContested: true });
+    else if (isNearTie(best, parse)) bestBySignature.set(signature, { ...best, isAmbiguous: true });
   }
   return [...bestBySignature.values()];
 }
@@ -133,15 +133,15 @@ function selectBest<Node>(parses: Parse<Node>[], getSignature: (node: Node) => s
 export type BeamFilter = <Next>(continuations: readonly Parse<Next>[]) => Parse<Next>[];
 
 /**
- * Returns `seeds` and everything that repeated `extend` steps make of them. Nodes with the same end and
+ * Returns `initialParses` and everything that repeated `extend` steps make of them. Nodes with the same end and
  * signature behave alike from there on, so only the cheapest is kept. Every step must consume input.
  */
-export function grow<Node>(
-  seeds: readonly Parse<Node>[],
+export function searchBeam<Node>(
+  initialParses: readonly Parse<Node>[],
   extend: (position: number, node: Node, cost: number, keepViable: BeamFilter) => readonly Parse<Node>[],
   getSignature: (node: Node) => string,
 ): Parse<Node>[] {
-  if (seeds.length === 0) return [];
+  if (initialParses.length === 0) return [];
   const parsesByEnd: Parse<Node>[][] = [];
   const lowestCosts: number[] = [];
   const isViable = (end: number, cost: number): boolean =>
@@ -155,7 +155,7 @@ export function grow<Node>(
     extend(position, node, cost, (continuations) =>
       continuations.filter((next) => isViable(next.end, cost + next.cost)),
     );
-  seeds.forEach(addParse);
+  initialParses.forEach(addParse);
   const results: Parse<Node>[] = [];
   for (let end = 0; end < parsesByEnd.length; end++) {
     const parses = parsesByEnd[end];
@@ -171,11 +171,11 @@ export function prune<Node>(
   parses: readonly Parse<Node>[],
   getSignature: (node: Node) => string,
 ): Parse<Node>[] {
-  return grow(parses, () => [], getSignature);
+  return searchBeam(parses, () => [], getSignature);
 }
 
 /** Drops the parses that are far costlier than another with the same end, or that cost more than separate words would. */
-function dropHopelessParses<Node>(
+function dropCostlyParses<Node>(
   parses: readonly Parse<Node>[],
   position: number,
   maxLength: number,
@@ -199,7 +199,7 @@ export function memoize<Node>(parser: Parser<Node>): Parser<Node> {
   return (chart, position) => {
     if (chart.remainingWork <= 0 || position >= 2 * chart.tokens.length) return [];
     const parsesByPosition = (chart.cache[parserIndex] ??= []);
-    const parses = (parsesByPosition[position] ??= dropHopelessParses(
+    const parses = (parsesByPosition[position] ??= dropCostlyParses(
       parser(chart, position),
       position,
       chart.maxLength,

@@ -1,19 +1,36 @@
 // The top-level units of a sentence: clauses, phrases, openers, tags and punctuation.
 import { INTERJECTIONS, OPENERS, TAGS } from '../grammar/conjunctions';
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
-import { PRONOUNS } from '../grammar/pronouns';
-import { createWordSet, type Notation } from '../grammar/table';
+import { createWordSet } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
-import { addCost, chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
+import {
+  addCost,
+  chain,
+  filterParses,
+  mapParses,
+  memoize,
+  succeed,
+  type Chart,
+  type Parse,
+  type Parser,
+} from './chart';
 import { parseClause } from './clause';
 import { parseFramedClause } from './clause-frames';
 import { parseAttribution } from './comma-clauses';
 import { getPronoun, getSubject, isQuestionPhrase } from './features';
-import { getToken, getSpans, createSpanParse, matchTable, matchLexemes } from './matchers';
+import { isSelfContained } from './lists';
+import {
+  createSpanParse,
+  getSpans,
+  getToken,
+  matchLexemes,
+  matchTable,
+  precedesLinkedAgent,
+} from './matchers';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { isRootWithAgent } from './predicate-costs';
 import { isHeading } from './register';
-import type { Chunk, Clause, Match, NounPhrase } from './tree';
+import type { Chunk, Clause, NounPhrase } from './tree';
 
 const LONG_SENTENCE_TOKEN_COUNT = 10;
 
@@ -23,8 +40,10 @@ const PREDICATE_ENCLITICS = createWordSet('na pala');
 export const COSTS = {
   /** For two chunks with nothing between them. */
   gap: 6,
+  /** For the same, when one of them addresses the listener. */
+  vocativeGap: 5,
   /** For two chunks with a comma between them. */
-  pause: 2,
+  comma: 2,
   phrase: 1,
   markedPhrase: 2.5,
   adjunct: 2,
@@ -40,11 +59,7 @@ export function isBoundary(chart: Chart, position: number): boolean {
 }
 
 function isLongSentence({ tokens }: Chart): boolean {
-  return (
-    tokens.length >= LONG_SENTENCE_TOKEN_COUNT &&
-    tokens[tokens.length - 1]?.key === '.' &&
-    tokens[1]?.key !== ','
-  );
+  return tokens.length >= LONG_SENTENCE_TOKEN_COUNT && tokens.at(-1)?.key === '.' && tokens[1]?.key !== ',';
 }
 
 function isLonePhrase(clause: Clause): boolean {
@@ -54,105 +69,123 @@ function isLonePhrase(clause: Clause): boolean {
   return clause.predicate.type === 'nominal' && !getSubject(clause) && !hasLinkedClause;
 }
 
-/** Before a linked pronoun, kaya is "can" rather than "so": kaya mo bang buhatin? */
-function isModalKaya(chart: Chart, { node, end }: Parse<Match<Notation>>): boolean {
-  return (
-    node.span.key === 'kaya' &&
-    matchTable(chart, end, PRONOUNS).some(
-      (pronoun) => pronoun.node.rule.case === 'ng' && pronoun.end % 2 === 1,
-    )
+/** A heading is usually a phrase, even when its first word could be a verb: Lalaki. */
+function getHeadingBonus(chart: Chart, position: number): number {
+  return position === 0 && isHeading(chart) ? COSTS.headingBonus : 0;
+}
+
+function getFragmentCost(chart: Chart, position: number): number {
+  return position === 0 && isLongSentence(chart) ? COSTS.fragment : 0;
+}
+
+function parseClauseChunk(chart: Chart, position: number): Parse<Chunk>[] {
+  const clauses = [...parseClause(chart, position), ...parseFramedClause(chart, position)];
+  const reportedClauses = chain(clauses, (next, clause) => parseAttribution(chart, next, clause));
+  return mapParses(
+    [...clauses, ...reportedClauses],
+    (clause) => ({ type: 'clause', clause }),
+    (clause) => (isLonePhrase(clause) ? getFragmentCost(chart, position) : 0),
   );
 }
 
-export const parseChunk = memoize<Chunk>((chart, position) => {
-  const token = getToken(chart, position);
-  if (!token) return [];
-  // A heading is usually a phrase, even when its first word could be a verb: Lalaki.
-  const headingBonus = position === 0 && isHeading(chart) ? COSTS.headingBonus : 0;
-  const fragmentCost = position === 0 && isLongSentence(chart) ? COSTS.fragment : 0;
-  const createPhrase = (phrase: NounPhrase): Chunk => ({ type: 'phrase', phrase });
-  const singleWords = getSpans(chart, position).filter(
-    (span) => span.lastTokenIndex === span.firstTokenIndex && span.cost === 0,
+function parsePhraseChunk(chart: Chart, position: number): Parse<Chunk>[] {
+  const headingBonus = getHeadingBonus(chart, position);
+  const barePhrases = parseNounPhrase(chart, position).filter(
+    ({ node, enclitics }) =>
+      isSelfContained(node) &&
+      !isRootWithAgent(node, enclitics) &&
+      !enclitics.some((each) => PREDICATE_ENCLITICS.has(each)),
   );
+  // "Sinong may alam?" is a question, although it also parses as sino and a relative clause.
+  const getQuestionCost = (phrase: NounPhrase): number =>
+    phrase.head.type === 'grammatical' && phrase.modifiers.length > 0 && isQuestionPhrase(phrase) ? 2 : 0;
+  const phrases = [
+    ...addCost(barePhrases, (phrase) => COSTS.phrase - headingBonus + getQuestionCost(phrase)),
+    ...mapParses(
+      filterParses(parseMarkedPhrase(chart, position), (marked) => marked.case !== 'sa'),
+      (marked) => marked.phrase,
+      (marked) =>
+        COSTS.markedPhrase -
+        2 * headingBonus +
+        (marked.case === 'ng' ? 2 : 0) +
+        (getPronoun(marked.phrase)?.person ? -1 : 0),
+    ),
+  ];
+  return mapParses(phrases, (phrase) => ({ type: 'phrase', phrase }), getFragmentCost(chart, position));
+}
+
+function parseAdjunctChunk(chart: Chart, position: number): Parse<Chunk>[] {
+  const baseCost = COSTS.adjunct - 1.5 * getHeadingBonus(chart, position);
+  return mapParses(
+    parseAdjunct(chart, position),
+    (dependent) => ({ type: 'adjunct', dependent }),
+    // Alone, "ilang araw bago …" asks how long it takes.
+    (dependent) =>
+      baseCost +
+      ('offset' in dependent && dependent.offset && isQuestionPhrase(dependent.offset) ? COSTS.gap : 0),
+  );
+}
+
+function parseOpener(chart: Chart, position: number): Parse<Chunk>[] {
+  // Before a linked pronoun, kaya is "can" rather than "so": kaya mo bang buhatin?
+  const openers = matchTable(chart, position, OPENERS).filter(
+    ({ node, end }) => node.span.key !== 'kaya' || !precedesLinkedAgent(chart, end),
+  );
+  const interjections = matchTable(chart, position, INTERJECTIONS).flatMap((parse) => {
+    if (isBoundary(chart, parse.end)) return [parse];
+    // With no comma after it, such a word is more likely a particle, or no. in "No. 3".
+    const { key } = parse.node.span;
+    return STRUCTURAL_WORDS.has(key) || key === 'no' ? [] : addCost([parse], COSTS.comma);
+  });
+  return mapParses([...openers, ...interjections], (words) => ({ type: 'opener', words }), 0.3);
+}
+
+function parseTag(chart: Chart, position: number): Parse<Chunk>[] {
+  const tags = matchTable(chart, position, TAGS).filter(
+    ({ end }) => position > 0 && end >= 2 * chart.tokens.length - 2 && isBoundary(chart, end),
+  );
+  return mapParses(tags, (words) => ({ type: 'tag', words }));
+}
+
+function parseSetPhrase(chart: Chart, position: number): Parse<Chunk>[] {
   const setPhrases = matchLexemes(
     chart,
     position,
     ({ entry }) => entry.pos === 'interjection' || entry.pos === 'phrase' || entry.pos === 'conjunction',
   );
-  const interjections = matchTable(chart, position, INTERJECTIONS).flatMap((parse) => {
-    if (isBoundary(chart, parse.end)) return [parse];
-    return STRUCTURAL_WORDS.has(parse.node.span.key) || parse.node.span.key === 'no'
-      ? []
-      : addCost([parse], COSTS.pause);
-  });
-  const clauses = [...parseClause(chart, position), ...parseFramedClause(chart, position)];
-  const reportedClauses = chain(clauses, (next, clause) => parseAttribution(chart, next, clause));
-  const openers = [
-    ...matchTable(chart, position, OPENERS).filter((opener) => !isModalKaya(chart, opener)),
-    ...interjections,
-  ];
-  return [
-    ...mapParses(
-      [...clauses, ...reportedClauses],
-      (clause): Chunk => ({ type: 'clause', clause }),
-      (clause) => (isLonePhrase(clause) ? fragmentCost : 0),
-    ),
-    ...mapParses(
-      parseNounPhrase(chart, position).filter(
-        ({ node, enclitics }) =>
-          !node.displacedSubject &&
-          !isRootWithAgent(node, enclitics) &&
-          !enclitics.some((each) => PREDICATE_ENCLITICS.has(each)),
-      ),
-      createPhrase,
-      // "Sinong may alam?" is a question, although it also parses as sino and a relative clause.
-      (phrase) =>
-        COSTS.phrase +
-        fragmentCost -
-        headingBonus +
-        (phrase.head.type === 'grammatical' && phrase.modifiers.length > 0 && isQuestionPhrase(phrase)
-          ? 2
-          : 0),
-    ),
-    ...mapParses(
-      filterParses(parseMarkedPhrase(chart, position), (marked) => marked.case !== 'sa'),
-      (marked) => createPhrase(marked.phrase),
-      (marked) =>
-        (marked.case === 'ng' ? 2 : 0) +
-        (getPronoun(marked.phrase)?.person ? -1 : 0) +
-        fragmentCost +
-        COSTS.markedPhrase -
-        2 * headingBonus,
-    ),
-    ...mapParses(
-      parseAdjunct(chart, position),
-      (dependent): Chunk => ({ type: 'adjunct', dependent }),
-      // Alone, "ilang araw bago …" asks how long it takes.
-      (dependent) =>
-        COSTS.adjunct -
-        1.5 * headingBonus +
-        ('offset' in dependent && dependent.offset && isQuestionPhrase(dependent.offset) ? COSTS.gap : 0),
-    ),
-    ...mapParses(openers, (words): Chunk => ({ type: 'opener', words }), 0.3),
-    ...mapParses(
-      position > 0
-        ? matchTable(chart, position, TAGS).filter(
-            ({ end }) => end >= 2 * chart.tokens.length - 2 && isBoundary(chart, end),
-          )
-        : [],
-      (words): Chunk => ({ type: 'tag', words }),
-    ),
-    ...setPhrases.map((parse) => ({
-      ...parse,
-      node: { type: 'interjection', lexeme: parse.node } as const,
-      cost: parse.cost + (isBoundary(chart, parse.end) || parse.node.entry.pos === 'conjunction' ? 0.3 : 3),
-    })),
-    ...(token.type === 'punctuation'
-      ? succeed<Chunk>(
-          { type: 'punctuation', text: token.text },
-          position + 2,
-          '([“'.includes(token.key) ? COSTS.gap : 0,
-        )
-      : singleWords.map((span) => createSpanParse<Chunk>({ type: 'stray', span }, span, COSTS.strayWord))),
-  ];
-});
+  return mapParses(
+    setPhrases,
+    (lexeme) => ({ type: 'interjection', lexeme }),
+    ({ span, entry }) => (isBoundary(chart, span.end) || entry.pos === 'conjunction' ? 0.3 : 3),
+  );
+}
+
+/** Parses a punctuation mark, or a word that fits no phrase. */
+function parseSingleToken(chart: Chart, position: number): Parse<Chunk>[] {
+  const token = getToken(chart, position);
+  if (token?.type === 'punctuation') {
+    // An opening mark on its own splits the aside or the quotation that it starts.
+    return succeed(
+      { type: 'punctuation', text: token.text },
+      position + 2,
+      '([“'.includes(token.key) ? COSTS.gap : 0,
+    );
+  }
+  return getSpans(chart, position)
+    .filter((span) => span.lastTokenIndex === span.firstTokenIndex && span.cost === 0)
+    .map((span) => createSpanParse<Chunk>({ type: 'stray', span }, span, COSTS.strayWord));
+}
+
+const CHUNK_PARSERS: readonly Parser<Chunk>[] = [
+  parseClauseChunk,
+  parsePhraseChunk,
+  parseAdjunctChunk,
+  parseOpener,
+  parseTag,
+  parseSetPhrase,
+  parseSingleToken,
+];
+
+export const parseChunk = memoize<Chunk>((chart, position) =>
+  getToken(chart, position) ? CHUNK_PARSERS.flatMap((parser) => parser(chart, position)) : [],
+);

@@ -6,12 +6,11 @@ import { NOT_EVEN } from '../grammar/prepositions';
 import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
 import { isAdjective, parseAdjunct } from './adjuncts';
 import {
-  addCost,
   chain,
   filterParses,
-  grow,
   mapParses,
   memoize,
+  searchBeam,
   skip,
   succeed,
   type Chart,
@@ -20,26 +19,29 @@ import {
 import { parseQuotation } from './enclosures';
 import {
   createPronounPhrase,
+  getPronoun,
   getSubject,
   hasClass,
+  hasExperiencerModal,
   isQuestionPhrase,
   listArguments,
   listDependents,
 } from './features';
-import type { Lexeme } from './lexemes';
 import { isSelfContained } from './lists';
 import {
   getToken,
-  matchTable,
-  matchWords,
-  matchOptionalWords,
+  isStop,
+  matchComma,
   matchLexemes,
   matchLinker,
-  matchComma,
   matchOptionalComma,
-  isStop,
+  matchOptionalWords,
+  matchTable,
+  matchWords,
+  precedesLinkedAgent,
 } from './matchers';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
+import { hasLinker } from './spans';
 import { matchAy, parseQualifiedTopic, parseTopic } from './topics';
 import type { Argument, Dependent } from './tree';
 
@@ -80,19 +82,9 @@ function parseScalarPhrase(chart: Chart, position: number): Parse<Dependent>[] {
   );
 }
 
-/** Parses an adjective that describes the verb after a modal or before its agent: kailangang personal na pumunta, maingat niyang binuksan. */
-function parseMannerAdjective(chart: Chart, position: number, hasModal: boolean): Parse<Lexeme>[] {
-  return matchLexemes(chart, position, isAdjective).filter(({ end }) => {
-    const hostsAgent = matchTable(chart, end, PRONOUNS).some(
-      (pronoun) => pronoun.node.rule.case === 'ng' && pronoun.end % 2 === 1,
-    );
-    return hostsAgent || (hasModal && matchLinker(chart, end).length > 0);
-  });
-}
-
 /** Whether a linker here more likely starts a relative clause: para sa mga dayuhang nakatira dito. */
 function endsWithOblique({ dependents }: Opening): boolean {
-  const last = dependents[dependents.length - 1];
+  const last = dependents.at(-1);
   return last?.type === 'oblique' && last.phrase.head.type === 'word' && !hasClass(last.phrase, 'time');
 }
 
@@ -108,18 +100,10 @@ function getFrontingCost(dependent: Dependent): number {
   return dependent.type === 'subordinate' ? 0.8 : 0.3;
 }
 
-function isExperiencerMissing({ dependents }: Opening): boolean {
-  const modalIndex = dependents.findIndex(
-    (dependent) => dependent.type === 'modal' && dependent.modal.rule.hasExperiencer,
-  );
-  return modalIndex >= 0 && listArguments({ dependents }, 'ng').length === 0;
-}
-
 /** Gives the first ng phrase to gusto or its like, whether it stands before the modal (hindi ko gusto) or after. */
 function markExperiencer(dependents: readonly Dependent[]): readonly Dependent[] {
-  const hasModal = listDependents({ dependents }, 'modal').some(({ modal }) => modal.rule.hasExperiencer);
   const [first] = listArguments({ dependents }, 'ng');
-  if (!hasModal || !first || first.isExperiencer) return dependents;
+  if (!hasExperiencerModal({ dependents }) || !first || first.isExperiencer) return dependents;
   return dependents.map((dependent) => (dependent === first ? { ...first, isExperiencer: true } : dependent));
 }
 
@@ -128,117 +112,155 @@ function canAddArguments(opening: Opening, added: readonly Argument[]): boolean 
   return listArguments({ dependents }, 'ang').length <= 1 && listArguments({ dependents }, 'ng').length <= 2;
 }
 
-function extendOpening(chart: Chart, position: number, opening: Opening): Parse<Opening>[] {
-  if (isStop(chart, position) || opening.dependents.length >= MAX_OPENING_LENGTH) return [];
-  const add = (isHost: boolean, ...added: Dependent[]): Opening => ({
-    dependents: markExperiencer([...opening.dependents, ...added]),
-    isHost,
-  });
-  const hasModal = listDependents(opening, 'modal').length > 0;
+/** Parses the next part of `opening`, and returns only that part. */
+type OpeningParser = (chart: Chart, position: number, opening: Opening) => Parse<Opening>[];
+
+function createHost(...dependents: Dependent[]): Opening {
+  return { dependents, isHost: true };
+}
+
+function createNonHost(...dependents: Dependent[]): Opening {
+  return { dependents, isHost: false };
+}
+
+function hasModal(opening: Opening): boolean {
+  return listDependents(opening, 'modal').length > 0;
+}
+
+const parseTopicPart: OpeningParser = (chart, position, opening) => {
+  // After a topic, siyang only points back to it: ang guro ay siyang nagbayad.
+  if (getSubject(opening))
+    return mapParses(opening.isHost ? [] : matchWords(chart, position, 'siyang'), () => createNonHost());
+  return [
+    ...mapParses(parseTopic(chart, position), (topic) => createNonHost(topic)),
+    ...mapParses(parseQualifiedTopic(chart, position), (dependents) => createNonHost(...dependents)),
+  ];
+};
+
+const parseAdjunctPart: OpeningParser = (chart, position, opening) => {
   const adjuncts = mapParses(parseAdjunct(chart, position), (adjunct) =>
     adjunct.type === 'subordinate' ? { ...adjunct, isFronted: true } : adjunct,
   );
-  const fullPhrases = filterParses(
-    opening.isHost && hasModal ? parseMarkedPhrase(chart, position) : [],
-    (marked) =>
-      marked.phrase.head.type !== 'pronoun' &&
-      (marked.case === 'ng' ? isExperiencerMissing(opening) : marked.case === 'ang' && !getSubject(opening)),
-  );
+  const followsOblique = opening.isHost && opening.dependents.at(-1)?.type === 'oblique';
   return [
-    ...mapParses(getSubject(opening) ? [] : parseTopic(chart, position), (topic) => add(false, topic)),
-    ...mapParses(getSubject(opening) ? [] : parseQualifiedTopic(chart, position), (dependents) =>
-      add(false, ...dependents),
-    ),
-    ...mapParses(adjuncts, (adjunct) => add(true, adjunct), getFrontingCost),
-    ...mapParses(
-      opening.isHost && opening.dependents[opening.dependents.length - 1]?.type === 'oblique'
-        ? matchWords(chart, position, 'at')
-        : [],
-      () => add(false),
-      0.5,
-    ),
+    ...mapParses(adjuncts, (adjunct) => createHost(adjunct), getFrontingCost),
+    ...mapParses(followsOblique ? matchWords(chart, position, 'at') : [], () => createNonHost(), 0.5),
     ...mapParses(
       skip(adjuncts, (next) => [...matchComma(chart, next), ...matchAy(chart, next)]),
-      (adjunct) => add(false, adjunct.type === 'oblique' ? { ...adjunct, isSetOff: true } : adjunct),
+      (adjunct) => createNonHost(adjunct.type === 'oblique' ? { ...adjunct, isSetOff: true } : adjunct),
       opening.isHost ? 0.7 : 0.2,
     ),
     ...mapParses(
       skip(parseQuotation(chart, position), (next) => matchOptionalComma(chart, next)),
-      (utterance) => add(false, { type: 'quotation', utterance }),
+      (utterance) => createNonHost({ type: 'quotation', utterance }),
       1,
     ),
+  ];
+};
+
+const parseOperatorPart: OpeningParser = (chart, position) => [
+  ...mapParses(
+    chain(matchOptionalWords(chart, position, 'ni'), (next) => matchTable(chart, next, NEGATORS)),
+    ({ rule }) => createHost({ type: 'negator', negation: rule }),
+  ),
+  ...mapParses(parseScalarPhrase(chart, position), (oblique) => createNonHost(oblique)),
+  ...mapParses(matchTable(chart, position, REQUEST_WORDS), () => createHost({ type: 'request' })),
+  ...mapParses(
+    matchTable(chart, position, MODALS),
+    (modal) => createHost({ type: 'modal', modal }),
+    ({ rule }) => rule.cost ?? 0,
+  ),
+];
+
+/** Parses a pronoun after any host, or a noun after a modal: hindi ako, gusto ng bata. */
+const parseArgumentPart: OpeningParser = (chart, position, opening) => {
+  if (!opening.isHost) return [];
+  const lacksExperiencer = hasExperiencerModal(opening) && listArguments(opening, 'ng').length === 0;
+  const nouns = filterParses(
+    hasModal(opening) ? parseMarkedPhrase(chart, position) : [],
+    (marked) =>
+      !getPronoun(marked.phrase) &&
+      (marked.case === 'ng' ? lacksExperiencer : marked.case === 'ang' && !getSubject(opening)),
+  );
+  const pronouns = filterParses(parsePronounArguments(chart, position), (added) =>
+    canAddArguments(opening, added),
+  );
+  return [
+    ...mapParses(pronouns, (added) => createHost(...added)),
     ...mapParses(
-      chain(matchOptionalWords(chart, position, 'ni'), (next) => matchTable(chart, next, NEGATORS)),
-      ({ rule }) => add(true, { type: 'negator', negation: rule }),
-    ),
-    ...mapParses(parseScalarPhrase(chart, position), (oblique) => add(false, oblique)),
-    ...mapParses(matchTable(chart, position, REQUEST_WORDS), () => add(true, { type: 'request' })),
-    ...mapParses(
-      matchTable(chart, position, MODALS),
-      (modal) => add(true, { type: 'modal', modal }),
-      ({ rule }) => rule.cost ?? 0,
-    ),
-    ...mapParses(
-      opening.isHost ? parsePronounArguments(chart, position) : [],
-      (added) => add(true, ...added),
-      (added) => (canAddArguments(opening, added) ? 0 : Infinity),
-    ),
-    ...mapParses(
-      fullPhrases,
-      ({ case: phraseCase, phrase }) =>
-        add(true, { type: 'argument', case: phraseCase === 'ng' ? 'ng' : 'ang', phrase }),
+      nouns,
+      (marked) =>
+        createHost({ type: 'argument', case: marked.case === 'ng' ? 'ng' : 'ang', phrase: marked.phrase }),
       0.3,
     ),
-    ...mapParses(
-      parseMannerAdjective(chart, position, hasModal),
-      (lexeme) => add(true, { type: 'manner', lexeme }),
-      1.3,
-    ),
-    // After a topic, siyang only points back to it: ang guro ay siyang nagbayad.
-    ...mapParses(getSubject(opening) && !opening.isHost ? matchWords(chart, position, 'siyang') : [], () =>
-      add(false),
-    ),
-    // A pronoun that precedes its verb: aking binili.
-    ...mapParses(
-      skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) =>
-        next % 2 === 1 ? matchLinker(chart, next) : [],
-      ),
-      ({ rule }) => add(false, { type: 'argument', case: 'ng', phrase: createPronounPhrase(rule) }),
-      0.2,
-    ),
-    ...mapParses(
-      opening.isHost && opening.dependents.length > 0
-        ? [
-            ...addCost(matchLinker(chart, position), endsWithOblique(opening) ? 1.5 : 0),
-            ...(hasModal
-              ? addCost(
-                  [
-                    ...matchComma(chart, position),
-                    ...mapParses(
-                      [
-                        ...matchAy(chart, position),
-                        ...(isAdvice(opening) ? matchWords(chart, position, 'kung') : []),
-                      ],
-                      () => null,
-                    ),
-                  ],
-                  // "Ang gusto ko ay …" is a topic and its predicate.
-                  listArguments(opening, 'ng').length > 0 ? 1.5 : 0.5,
-                )
-              : []),
-          ]
-        : [],
-      () => add(false),
-    ),
   ];
+};
+
+/** Parses an adjective that describes the verb after a modal or before its agent: kailangang personal na pumunta, maingat niyang binuksan. */
+const parseMannerPart: OpeningParser = (chart, position, opening) => {
+  const adjectives = matchLexemes(chart, position, isAdjective).filter(
+    ({ end }) => precedesLinkedAgent(chart, end) || (hasModal(opening) && matchLinker(chart, end).length > 0),
+  );
+  return mapParses(adjectives, (lexeme) => createHost({ type: 'manner', lexeme }), 1.3);
+};
+
+/** Parses a pronoun that precedes its verb: aking binili. */
+const parsePreposedAgentPart: OpeningParser = (chart, position) =>
+  mapParses(
+    skip(matchTable(chart, position, OBLIQUE_PRONOUNS).filter(hasLinker), (next) => matchLinker(chart, next)),
+    ({ rule }) => createNonHost({ type: 'argument', case: 'ng', phrase: createPronounPhrase(rule) }),
+    0.2,
+  );
+
+/** Parses what joins the opening to its predicate: a linker, or after a modal a comma, ay or kung. */
+const parseConnectorPart: OpeningParser = (chart, position, opening) => {
+  if (!opening.isHost || opening.dependents.length === 0) return [];
+  const separators = hasModal(opening)
+    ? [
+        ...matchComma(chart, position),
+        ...matchAy(chart, position),
+        ...(isAdvice(opening) ? matchWords(chart, position, 'kung') : []),
+      ]
+    : [];
+  // "Ang gusto ko ay …" is a topic and its predicate.
+  const separatorCost = listArguments(opening, 'ng').length > 0 ? 1.5 : 0.5;
+  return [
+    ...mapParses(matchLinker(chart, position), () => createNonHost(), endsWithOblique(opening) ? 1.5 : 0),
+    ...mapParses(separators, () => createNonHost(), separatorCost),
+  ];
+};
+
+const PART_PARSERS: readonly OpeningParser[] = [
+  parseTopicPart,
+  parseAdjunctPart,
+  parseOperatorPart,
+  parseArgumentPart,
+  parseMannerPart,
+  parsePreposedAgentPart,
+  parseConnectorPart,
+];
+
+function extendOpening(chart: Chart, position: number, opening: Opening): Parse<Opening>[] {
+  if (isStop(chart, position) || opening.dependents.length >= MAX_OPENING_LENGTH) return [];
+  return mapParses(
+    PART_PARSERS.flatMap((parsePart) => parsePart(chart, position, opening)),
+    ({ dependents, isHost }) => ({
+      dependents: markExperiencer([...opening.dependents, ...dependents]),
+      isHost,
+    }),
+  );
 }
 
-function getOpeningSignature(opening: Opening): string {
-  return `${opening.isHost} ${opening.dependents.map((dependent) => (dependent.type === 'argument' ? dependent.case : dependent.type === 'modal' ? 'modal' : '')).join('')}`;
+function getOpeningSignature({ dependents, isHost }: Opening): string {
+  const slots = dependents.map((dependent) => {
+    if (dependent.type === 'argument') return dependent.case;
+    return dependent.type === 'modal' ? 'modal' : '';
+  });
+  return `${isHost} ${slots.join('')}`;
 }
 
 export const parseOpening = memoize<Opening>((chart, position) =>
-  grow(
+  searchBeam(
     succeed<Opening>(
       { dependents: [], isHost: HOSTING_CONJUNCTIONS.has(getToken(chart, position - 2)?.key ?? '') },
       position,

@@ -3,8 +3,26 @@ import { AND, BUT_RATHER, EVEN_IF, SUBORDINATORS, type Conjunction } from '../gr
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createWordSet } from '../grammar/table';
 import { chain, filterParses, mapParses, succeed, type Chart, type Parse } from './chart';
-import { addDependents, getAspect, getPronoun, getSubject, getVerb, hasGoverningModal, isQuoting, listArguments, listDependents } from './features';
-import { getToken, matchWords, matchLexemes, matchLinker, matchComma, matchOptionalComma, isStop } from './matchers';
+import {
+  addDependents,
+  getAspect,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasGoverningModal,
+  isQuoting,
+  listArguments,
+  listDependents,
+} from './features';
+import {
+  getToken,
+  isStop,
+  matchComma,
+  matchLexemes,
+  matchLinker,
+  matchOptionalComma,
+  matchWords,
+} from './matchers';
 import type { Clause, Dependent } from './tree';
 
 const EVER_SINCE: Conjunction = { form: 'attributive', suffix: '頃=ころ から 、' };
@@ -29,10 +47,10 @@ function parseSeriesClause(chart: Chart, position: number): Parse<Dependent>[] {
 
 /** Parses what "hindi lang …," leads up to when kundi is left out: hindi lang mabait, masipag pa. */
 function parseAddition(chart: Chart, start: number, position: number): Parse<Dependent>[] {
-  const isPromised = chart.tokens
+  const followsNotOnly = chart.tokens
     .slice(start / 2, position / 2)
     .some(({ key, enclitics }) => key === 'hindi' && enclitics.includes('lang'));
-  const additions = chain(isPromised ? matchComma(chart, position) : [], (next) =>
+  const additions = chain(followsNotOnly ? matchComma(chart, position) : [], (next) =>
     filterParses(
       chart.parseClause(chart, next),
       ({ enclitics }) => enclitics.includes('pa') || enclitics.includes('rin'),
@@ -106,18 +124,18 @@ export function parseClauseAfterEnclitic(
   position: number,
   first: Clause,
 ): Parse<Dependent>[] {
-  const pauses = [
+  const separators = [
     ...matchComma(chart, position),
     ...mapParses(matchWords(chart, position, 'ay'), () => null),
   ];
-  if (pauses.length === 0) return [];
+  if (separators.length === 0) return [];
   const enclitics = chart.tokens.slice(start / 2, start / 2 + 2).flatMap((token) => token.enclitics);
-  const isYouth =
+  const isSinceChildhood =
     first.predicate.type !== 'verb' && enclitics.includes('pa') && getToken(chart, start)?.key === 'bata';
-  if (!isYouth && !enclitics.includes('man')) return [];
+  if (!isSinceChildhood && !enclitics.includes('man')) return [];
   return mapParses(
-    chain(pauses, (next) => chart.parseClause(chart, next)),
-    (clause) => ({ type: 'coordinate', conjunction: isYouth ? EVER_SINCE : EVEN_IF, clause }),
+    chain(separators, (next) => chart.parseClause(chart, next)),
+    (clause) => ({ type: 'coordinate', conjunction: isSinceChildhood ? EVER_SINCE : EVEN_IF, clause }),
     -0.3,
   );
 }

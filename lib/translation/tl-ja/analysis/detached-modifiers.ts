@@ -5,7 +5,6 @@ import { addCost, chain, filterParses, mapParses, type Chart, type Parse } from 
 import {
   appendCoordinate,
   createNounPhrase,
-  createPronounPhrase,
   getPronoun,
   getSubject,
   getVerb,
@@ -16,7 +15,7 @@ import {
 import { matchLinker } from './matchers';
 import { getModifierCost } from './noun-costs';
 import { attachModifier, parseLinkedModifier } from './noun-modifiers';
-import { parseCase } from './noun-phrase';
+import { parseCase, parseCompanion } from './noun-phrase';
 import type { Clause } from './tree';
 
 /** Parses what describes the noun of may or wala after a sa phrase: may utang ako sa kaniya na dalawang libo. */
@@ -26,7 +25,7 @@ function parseExistentialModifier(chart: Chart, position: number, clause: Clause
   if (
     predicate.type !== 'existential' ||
     phrase?.head.type !== 'word' ||
-    dependents[dependents.length - 1]?.type !== 'oblique'
+    dependents.at(-1)?.type !== 'oblique'
   )
     return [];
   return mapParses(
@@ -40,28 +39,16 @@ function parseExistentialModifier(chart: Chart, position: number, clause: Clause
 }
 
 /** Parses the other member of a plural subject after the predicate: pareho kaming nagtatrabaho ng asawa ko. */
-function parseCompanion(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
+function parseDetachedCompanion(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
   const [subject] = listArguments(clause, 'ang');
-  const member = subject?.phrase.modifiers.length === 0 ? getPronoun(subject.phrase)?.member : undefined;
   const verb = getVerb(clause);
   const takesNgPhrase =
     verb !== undefined && (verb.entry.voice !== 'actor' || verb.entry.senses[0].isTransitive);
-  if (!subject || !member || takesNgPhrase) return [];
-  return mapParses(
-    parseCase(chart, position, 'ng'),
-    (companion) => {
-      const phrase = createNounPhrase({
-        type: 'list',
-        items: [createPronounPhrase(member), companion],
-        conjunction: 'と',
-      });
-      return {
-        ...clause,
-        dependents: clause.dependents.map((each) => (each === subject ? { ...subject, phrase } : each)),
-      };
-    },
-    (companion) => (hasClass(companion, 'person') && !getPronoun(companion) ? 0 : Infinity),
-  );
+  if (!subject || takesNgPhrase) return [];
+  return mapParses(parseCompanion(chart, position, subject.phrase), (phrase) => ({
+    ...clause,
+    dependents: clause.dependents.map((each) => (each === subject ? { ...subject, phrase } : each)),
+  }));
 }
 
 /** Parses a second relative clause on the unnamed subject of may: may tumawag sa akin na humihingi ng pera. */
@@ -111,7 +98,7 @@ export function parseDetachedModifier(chart: Chart, position: number, clause: Cl
       ...parseExistentialModifier(chart, position, clause),
       ...parseStackedRelative(chart, position, clause),
       ...parseWhole(chart, position, clause),
-      ...parseCompanion(chart, position, clause),
+      ...parseDetachedCompanion(chart, position, clause),
     ],
     0.7,
   );

@@ -54,6 +54,19 @@ export function isGerund(phrase: NounPhrase): boolean {
   return getHeadLexeme(phrase)?.steps.includes('gerund') ?? false;
 }
 
+/** Whether a relative clause with no noun stands for a person: ang mga nabakunahan, ang may sakit. */
+function describesPerson(clause: Clause): boolean {
+  const { predicate } = clause;
+  if (predicate.type === 'existential') return true;
+  if (listDependents(clause, 'modal').some(({ modal }) => modal.span.key === 'marunong')) return true;
+  if (predicate.type !== 'verb' && predicate.type !== 'adjective') return false;
+  const { tl, root, voice, senses } = predicate.lexeme.entry;
+  if (predicate.type === 'adjective') return HUMAN_ADJECTIVES.has(tl) || tl.startsWith('may ');
+  const isDeliberate = !INVOLUNTARY_VERBS.has(senses[0].ja) || listArguments(clause, 'ng').length > 0;
+  const hasHumanActor = voice === 'actor' && (isDeliberate || HUMAN_EVENT_VERBS.has(senses[0].ja));
+  return hasHumanActor || HUMAN_PATIENT_ROOTS.has(root ?? '');
+}
+
 export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass | undefined {
   const head = phrase?.head;
   switch (head?.type) {
@@ -71,26 +84,9 @@ export function getSemanticClass(phrase: NounPhrase | undefined): SemanticClass 
     case 'date':
     case 'clock':
       return 'time';
-    case 'relative': {
-      const { predicate } = head.clause;
+    case 'relative':
       if (namesAction(head.clause)) return 'event';
-      if (predicate.type === 'verb' && HUMAN_PATIENT_ROOTS.has(predicate.lexeme.entry.root ?? ''))
-        return 'person';
-      if (
-        predicate.type === 'adjective' &&
-        (HUMAN_ADJECTIVES.has(predicate.lexeme.entry.tl) || predicate.lexeme.entry.tl.startsWith('may '))
-      )
-        return 'person';
-      return predicate.type === 'existential' ||
-        (predicate.type === 'verb' &&
-          predicate.lexeme.entry.voice === 'actor' &&
-          (!INVOLUNTARY_VERBS.has(predicate.lexeme.entry.senses[0].ja) ||
-            listArguments(head.clause, 'ng').length > 0 ||
-            HUMAN_EVENT_VERBS.has(predicate.lexeme.entry.senses[0].ja))) ||
-        listDependents(head.clause, 'modal').some(({ modal }) => modal.span.key === 'marunong')
-        ? 'person'
-        : undefined;
-    }
+      return describesPerson(head.clause) ? 'person' : undefined;
     case 'list':
       return getSemanticClass(head.items[0]);
     default:
@@ -184,6 +180,10 @@ export function addDependents(clause: Clause, ...dependents: Dependent[]): Claus
   return { ...clause, dependents: [...clause.dependents, ...dependents] };
 }
 
+export function isTransitiveActorVerb(verb: Lexeme | undefined): boolean {
+  return verb?.entry.voice === 'actor' && verb.entry.senses[0].isTransitive === true;
+}
+
 /** Verbs whose complement has no marker: maging doktor. */
 export function isCopular(verb: Lexeme | undefined): boolean {
   return verb !== undefined && COPULAR_VERBS.has(verb.entry.tl);
@@ -202,6 +202,11 @@ export function hasComparative(clause: Clause): boolean {
 /** Whether a modal governs the verb as its infinitive. */
 export function hasGoverningModal(clause: Clause): boolean {
   return listDependents(clause, 'modal').some(({ modal }) => !modal.rule.isEvidential);
+}
+
+/** Whether the clause has gusto, kailangan or another modal that takes a ng phrase. */
+export function hasExperiencerModal(clause: Pick<Clause, 'dependents'>): boolean {
+  return listDependents(clause, 'modal').some(({ modal }) => modal.rule.hasExperiencer);
 }
 
 /** Whether pero, kaya or ", at" and a new subject continue the clause. These join whole sentences more often than embedded clauses. */

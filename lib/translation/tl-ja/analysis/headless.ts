@@ -1,6 +1,7 @@
-// Relative clauses that stand for a noun.
-import { filterParses, mapParses, memoize, prune } from './chart';
-import { createNounPhrase, getSubject, hasSentenceCoordinate } from './features';
+// Clauses that stand for a noun.
+import { chain, filterParses, mapParses, memoize, prune, type Chart, type Parse } from './chart';
+import { createNounPhrase, getSubject, hasQuestionWord, hasSentenceCoordinate } from './features';
+import { matchWords } from './matchers';
 import type { Clause, NounPhrase } from './tree';
 
 /** Whether the clause lacks an ang phrase, which a noun outside it can then supply. */
@@ -8,18 +9,34 @@ function hasGap(clause: Clause): boolean {
   return getSubject(clause) === undefined && clause.predicate.type !== 'nominal';
 }
 
+/** A verb, or a state in naka-, stands for a noun more often than an adjective or a phrase does. */
+function isVerbal({ predicate }: Clause): boolean {
+  if (predicate.type === 'adjective') return predicate.lexeme.span.key.startsWith('naka');
+  return predicate.type === 'verb' || predicate.type === 'modal';
+}
+
+function getRelativeCost(clause: Clause): number {
+  const hasLinkedClause = clause.dependents.some(
+    ({ type }) => type === 'coordinate' || type === 'subordinate',
+  );
+  return (
+    (isVerbal(clause) ? 0.8 : 1.5) + (hasLinkedClause ? 0.6 : 0) + (hasSentenceCoordinate(clause) ? 1.5 : 0)
+  );
+}
+
 /** Parses a relative clause that stands for a noun: (ang) binili ko. */
 export const parseHeadlessRelative = memoize<NounPhrase>((chart, position) =>
   mapParses(
     prune(filterParses(chart.parseClause(chart, position), hasGap), (clause) => clause.predicate.type),
     (clause) => createNounPhrase({ type: 'relative', clause }),
-    (clause) =>
-      (clause.predicate.type === 'modal' ||
-      ('lexeme' in clause.predicate &&
-        (clause.predicate.type === 'verb' || clause.predicate.lexeme.span.key.startsWith('naka')))
-        ? 0.8
-        : 1.5) +
-      (clause.dependents.some(({ type }) => type === 'coordinate' || type === 'subordinate') ? 0.6 : 0) +
-      (hasSentenceCoordinate(clause) ? 1.5 : 0),
+    getRelativeCost,
   ),
 );
+
+/** Parses a question that stands for a noun: (tungkol sa) kung saan siya nakatira. */
+export function parseQuestionPhrase(chart: Chart, position: number): Parse<NounPhrase>[] {
+  const questions = chain(matchWords(chart, position, 'kung'), (next) =>
+    filterParses(chart.parseClause(chart, next), hasQuestionWord),
+  );
+  return mapParses(questions, (clause) => createNounPhrase({ type: 'question', clause }));
+}

@@ -1,50 +1,51 @@
 // Extra costs for the less likely readings of a spelling, which only its other readings reveal.
 import type { Lexeme } from './lexemes';
+import { hasLinker } from './spans';
 
 const COMMON_BAND = 3;
 const RARE_BAND_DISTANCE = 2;
 
 interface HomographRule {
   cost: number;
-  isUnlikely: (lexeme: Lexeme, rival: Lexeme) => boolean;
+  isUnlikely: (lexeme: Lexeme, alternative: Lexeme) => boolean;
 }
 
 const RULES: readonly HomographRule[] = [
   // A word that ends in -ng (tulong) is more likely itself than another word (tulo) with a linker.
   {
     cost: 0.7,
-    isUnlikely: ({ span }, rival) =>
-      rival.span.key === `${span.key}ng` &&
-      rival.entry.frequencyBand <= COMMON_BAND &&
-      !rival.steps.includes('root'),
+    isUnlikely: ({ span }, alternative) =>
+      alternative.span.key === `${span.key}ng` &&
+      alternative.entry.frequencyBand <= COMMON_BAND &&
+      !alternative.steps.includes('root'),
   },
   // Of two nouns, the far rarer one is seldom meant: bata is "child", not "bathrobe".
   {
     cost: 1.3,
-    isUnlikely: ({ span, entry }, rival) =>
-      rival.span === span &&
+    isUnlikely: ({ span, entry }, alternative) =>
+      alternative.span === span &&
       entry.pos === 'noun' &&
-      rival.entry.pos === 'noun' &&
-      rival.entry.frequencyBand + RARE_BAND_DISTANCE <= entry.frequencyBand,
+      alternative.entry.pos === 'noun' &&
+      alternative.entry.frequencyBand + RARE_BAND_DISTANCE <= entry.frequencyBand,
   },
   // Without a linker, a word for a kind of person is the noun: dayuhan ako is "a foreigner", not "foreign".
   {
     cost: 0.8,
-    isUnlikely: ({ span, entry }, rival) =>
-      rival.span === span &&
+    isUnlikely: ({ span, entry }, alternative) =>
+      alternative.span === span &&
       entry.pos === 'adjective' &&
-      rival.entry.semanticClass === 'person' &&
-      rival.entry.senses[0].ja === `${entry.senses[0].ja}人` &&
-      span.end % 2 === 0,
+      alternative.entry.semanticClass === 'person' &&
+      alternative.entry.senses[0].ja === `${entry.senses[0].ja}人` &&
+      !hasLinker(span),
   },
   // Inside a sentence, a capital selects the name: sa Hapon is "in Japan", not "in the afternoon".
   {
     cost: 1.3,
-    isUnlikely: ({ span, entry }, rival) =>
-      rival.span === span &&
+    isUnlikely: ({ span, entry }, alternative) =>
+      alternative.span === span &&
       entry.pos === 'noun' &&
       entry.semanticClass === 'time' &&
-      rival.entry.pos === 'name' &&
+      alternative.entry.pos === 'name' &&
       span.firstTokenIndex > 0 &&
       /^[A-Z]/.test(span.text),
   },
@@ -53,7 +54,9 @@ const RULES: readonly HomographRule[] = [
 /** Adds the cost of each rule that applies to one of `lexemes`, which all start at one token. */
 export function penalizeHomographs(lexemes: readonly Lexeme[]): Lexeme[] {
   return lexemes.map((lexeme) => {
-    const rules = RULES.filter(({ isUnlikely }) => lexemes.some((rival) => isUnlikely(lexeme, rival)));
+    const rules = RULES.filter(({ isUnlikely }) =>
+      lexemes.some((alternative) => isUnlikely(lexeme, alternative)),
+    );
     return { ...lexeme, cost: rules.reduce((sum, { cost }) => sum + cost, lexeme.cost) };
   });
 }

@@ -1,13 +1,4 @@
-import { MONTHS, WEEKDAYS } from '../grammar/calendar';
-import {
-  FUNCTION_WORDS,
-  RARE_READINGS,
-  RARELY_LINKED_WORDS,
-  STRUCTURAL_WORDS,
-} from '../grammar/function-words';
-import { MODALS } from '../grammar/modals';
-import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
-import { NUMBER_WORDS } from '../grammar/numerals';
+import { FUNCTION_WORDS, STRUCTURAL_WORDS } from '../grammar/function-words';
 import { PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createUnknownEntry, deriveForms, listDerivationKeys, type FormFinder } from '../lexicon/derivation';
 import type {
@@ -19,6 +10,7 @@ import type {
   LexiconStore,
 } from '../lexicon/store';
 import { penalizeHomographs } from './homographs';
+import { getLexemeCost } from './lexeme-costs';
 import { listSpans, listSplitSpans, type Span } from './spans';
 import type { Token } from './tokens';
 
@@ -42,90 +34,9 @@ export interface Lattice {
   entryIds: ReadonlyMap<string, string | null>;
 }
 
-const COSTS = {
-  word: 0.9,
-  perFrequencyBand: 0.12,
-  /** For a dictionary entry that duplicates a grammar table, which knows more about the word. */
-  functionWord: 2,
-  /** For a content word spelled like a function word: bunga, gamit. */
-  functionWordHomograph: 0.3,
-  lowerCaseName: 1.5,
-  /** For a noun translated as "…こと", which the gerund of the verb translates with its arguments. */
-  nominalizedVerb: 1.5,
-  /** For a linker on a word that ends in n. The dictionary's bands follow spellings, so they miss that "taong" is rarely taon. */
-  nasalStem: 0.15,
-  /** For a set phrase whose last word has a linker, which ties that word to the next: bilang isang guro. */
-  linkedSetPhrase: 0.8,
-  uninflectedLoanVerb: 0.7,
-  rareReading: 1.3,
-  /** Decides between hapon "afternoon" and Hapon "Japan". */
-  capitalisedWord: 0.4,
-  unknownWord: 4,
-};
-const STEP_COSTS: Partial<Record<FormStep, number>> = {
-  root: 2,
-  variant: 0.3,
-  affixed: 1,
-  ability: 0.4,
-  gerund: 1.1,
-  recentlyCompleted: 0.5,
-};
-
-function getFunctionWordCost(key: string, { pos }: LexiconEntry): number {
-  const isTableAdverb = pos === 'adverb' && GRAMMATICAL_NOUNS.has(key.replace(/^(sa|noong) /, ''));
-  if (isTableAdverb) return COSTS.functionWord;
-  if (!FUNCTION_WORDS.has(key)) return 0;
-  const isTableNoun =
-    [GRAMMATICAL_NOUNS, MONTHS, WEEKDAYS, NUMBER_WORDS].some((table) => table.has(key)) && key !== 'linggo';
-  const isHomograph =
-    pos === 'verb'
-      ? !MODALS.has(key)
-      : pos === 'adjective'
-        ? !DETERMINERS.has(key) && !MODALS.get(key)?.predicate && !MODALS.get(key)?.isEvidential
-        : pos === 'noun' && !isTableNoun;
-  return isHomograph ? COSTS.functionWordHomograph : COSTS.functionWord;
-}
-
-/** Whether a linker follows a verb phrase, and so ties its noun to the next word: uminom ng gamot na ito. */
-function isIdiomSplit(span: Span, { pos, tl }: LexiconEntry): boolean {
-  return pos === 'verb' && / (ng|sa|ang) /.test(tl) && (span.end % 2 === 1 || span.enclitics.includes('na'));
-}
-
 function createLexeme(span: Span, { entry, steps }: Omit<LexiconForm, 'key'>): Lexeme {
-  const penalties = [
-    entry.frequencyBand * COSTS.perFrequencyBand,
-    getFunctionWordCost(span.key, entry),
-    span.key.endsWith('n') && span.end % 2 === 1 ? COSTS.nasalStem : 0,
-    span.end % 2 === 1 && RARELY_LINKED_WORDS.has(span.key.replace(/^mga /, '')) ? COSTS.rareReading : 0,
-    span.end % 2 === 1 && entry.pos === 'adverb' && span.key.includes(' ') ? COSTS.linkedSetPhrase : 0,
-    isIdiomSplit(span, entry) ? COSTS.linkedSetPhrase * 2 : 0,
-    entry.isEnglish && entry.affixClass === 'none' ? COSTS.uninflectedLoanVerb : 0,
-    entry.pos === 'name' && span.text === span.key
-      ? COSTS.lowerCaseName * (entry.semanticClass === 'person' ? 2 : 1)
-      : 0,
-    entry.senses[0].ja.endsWith('こと') && entry.root !== null ? COSTS.nominalizedVerb : 0,
-    span.isRepeated && entry.pos === 'noun' ? COSTS.unknownWord : 0,
-    span.isRepeated && steps.includes('root') ? -(STEP_COSTS.root ?? 0) : 0,
-    [entry.tl, span.end % 2 === 1 ? `${span.key}ng` : span.key].some((word) =>
-      RARE_READINGS.has(`${word} ${entry.pos}`),
-    )
-      ? COSTS.rareReading
-      : 0,
-    entry.pos !== 'name' &&
-    span.firstTokenIndex > 0 &&
-    /^[A-Z]/.test(span.text) &&
-    entry.semanticClass !== 'language'
-      ? COSTS.capitalisedWord
-      : 0,
-    entry.isUnknown ? COSTS.unknownWord : 0,
-    ...steps.map((step) => STEP_COSTS[step] ?? 0),
-  ];
-  return {
-    span,
-    entry,
-    steps: span.isRepeated ? [...steps, 'intensive'] : steps,
-    cost: penalties.reduce((sum, penalty) => sum + penalty, COSTS.word + span.cost),
-  };
+  const cost = getLexemeCost({ span, entry, steps });
+  return { span, entry, steps: span.isRepeated ? [...steps, 'intensive'] : steps, cost };
 }
 
 function createFormFinder(forms: readonly LexiconForm[]): FormFinder {

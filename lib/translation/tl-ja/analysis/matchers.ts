@@ -1,8 +1,9 @@
 // The parsers of single words, linkers and commas.
+import { PRONOUNS } from '../grammar/pronouns';
 import type { Table } from '../grammar/table';
 import { addCost, mapParses, succeed, type Chart, type Parse } from './chart';
 import type { Lexeme } from './lexemes';
-import type { Span } from './spans';
+import { hasLinker, type Span } from './spans';
 import type { Token } from './tokens';
 import type { Match } from './tree';
 
@@ -62,6 +63,13 @@ export function matchLinker(chart: Chart, position: number): Parse<null>[] {
   // After a vowel the linker is normally -ng, so na there is more often "already".
   const followsVowel = /[aeiou]$/.test(getToken(chart, position - 2)?.key ?? '');
   return succeed(null, position + 2, followsVowel ? 0.7 : 0.2);
+}
+
+/** Whether a ng pronoun with a linker is at `position`: mong, niyang. */
+export function precedesLinkedAgent(chart: Chart, position: number): boolean {
+  return matchTable(chart, position, PRONOUNS).some(
+    (pronoun) => pronoun.node.rule.case === 'ng' && hasLinker(pronoun),
+  );
 }
 
 /** Matches a linker, or its absence at `omissionCost`. */

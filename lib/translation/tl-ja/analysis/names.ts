@@ -3,8 +3,8 @@ import { TITLES } from '../grammar/nouns';
 import { createWordSet, type Notation } from '../grammar/table';
 import { chain, skip, succeed, type Chart, type Parse } from './chart';
 import type { Lexeme } from './lexemes';
-import { getToken, getSpans, createSpanParse, matchTable, matchWords } from './matchers';
-import type { Span } from './spans';
+import { createSpanParse, getSpans, getToken, matchTable, matchWords } from './matchers';
+import { hasLinker, type Span } from './spans';
 import type { Head } from './tree';
 
 const NAME = /^[A-ZÀ-Þ]\S*(?: (?:(?:de|del|dela|la|delos|los|of|the|van|von|for|&) )*[A-ZÀ-Þ0-9]\S*)*$/;
@@ -47,7 +47,7 @@ function listWordLexemes(chart: Chart, span: Span): Lexeme[][] {
     );
 }
 
-function isPersonalName({ entry }: Lexeme): boolean {
+function isPersonalNameLexeme({ entry }: Lexeme): boolean {
   return entry.pos === 'name' && entry.semanticClass === 'person';
 }
 
@@ -55,7 +55,7 @@ function isPersonalName({ entry }: Lexeme): boolean {
 function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Notation): Head {
   const lexemes = listWordLexemes(chart, span).map(
     (wordLexemes) =>
-      wordLexemes.find(isPersonalName) ??
+      wordLexemes.find(isPersonalNameLexeme) ??
       (span.key.includes(' ') ? wordLexemes.find(({ entry }) => entry.pos === 'name') : undefined),
   );
   const parts = lexemes.every((lexeme) => lexeme !== undefined) ? lexemes : undefined;
@@ -65,7 +65,7 @@ function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Notat
     type: 'name',
     text,
     parts,
-    isPersonal: isPersonal || hasHonorific || (parts?.[0] !== undefined && isPersonalName(parts[0])),
+    isPersonal: isPersonal || hasHonorific || (parts?.[0] !== undefined && isPersonalNameLexeme(parts[0])),
     title: hasHonorific ? 'さん' : title,
   };
 }
@@ -108,8 +108,8 @@ function hasDescriptiveWord(chart: Chart, { firstTokenIndex, lastTokenIndex }: S
     .some(({ entry, span, steps }) => {
       if (entry.isEnglish || entry.pos === 'name' || steps.includes('variant') || steps.includes('root'))
         return false;
-      const hasLinker = span.end % 2 === 1 && span.key.length >= MIN_DESCRIPTIVE_LENGTH;
-      return hasLinker || (span.firstTokenIndex === firstTokenIndex && PLACE_NAME_HEADS.has(span.key));
+      const isLinked = hasLinker(span) && span.key.length >= MIN_DESCRIPTIVE_LENGTH;
+      return isLinked || (span.firstTokenIndex === firstTokenIndex && PLACE_NAME_HEADS.has(span.key));
     });
 }
 
@@ -119,7 +119,7 @@ function getNameCost(chart: Chart, span: Span): number {
     (lexeme) => lexeme.span === span && lexeme.entry.pos === 'name',
   );
   if (wordLexemes.length > 1 && isInLexicon) return Infinity;
-  if (wordLexemes.length > 1 && wordLexemes[0]?.some(isPersonalName))
+  if (wordLexemes.length > 1 && wordLexemes[0]?.some(isPersonalNameLexeme))
     return COSTS.laterWord * wordLexemes.length;
   const knownWordCount = wordLexemes.filter((lexemes) => lexemes.length > 0).length;
   // A heading capitalises its gerunds too: Pagkumpirma.

@@ -1,8 +1,13 @@
+import type { Negation } from '../grammar/modals';
 import { getHeadLexeme, getPronoun, listDependents, listModifiers } from './features';
 import type { Clause, NounPhrase } from './tree';
 
 export function isNegated(clause: Clause): boolean {
   return listDependents(clause, 'negator').length > 0;
+}
+
+export function hasNegator(clause: Pick<Clause, 'dependents'>, negation: Negation): boolean {
+  return listDependents(clause, 'negator').some((negator) => negator.negation === negation);
 }
 
 function isUniversal(phrase: NounPhrase): boolean {

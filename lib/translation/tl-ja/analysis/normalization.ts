@@ -43,7 +43,7 @@ const RESPELLINGS: readonly [RegExp, string][] = [
 ];
 
 /** Whether the text is Tagalog in capitals, where a capital no longer marks a name. */
-function isShouted(sentence: string): boolean {
+function isUpperCaseTagalog(sentence: string): boolean {
   return (
     !/[a-z]/.test(sentence) &&
     /\b(ANG|NG|SA|MGA|AY|BAWAL|HUWAG|WALANG|PO|AKO|HINDI)\b/.test(sentence) &&
@@ -52,7 +52,7 @@ function isShouted(sentence: string): boolean {
 }
 
 export function normalizeSentence(sentence: string): string {
-  const casedText = isShouted(sentence) ? sentence.toLowerCase() : sentence;
+  const casedText = isUpperCaseTagalog(sentence) ? sentence.toLowerCase() : sentence;
   const standardText = standardizeTagalog(casedText.replace(DETACHED_HONORIFIC, '$1-san'));
   return RESPELLINGS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),

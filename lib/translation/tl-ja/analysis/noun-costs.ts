@@ -1,8 +1,7 @@
 // What it costs to attach a modifier to the noun before it. Compare with clause-costs.ts: the cheaper site wins.
 import { CLASSIFIER_NOUNS } from '../grammar/nouns';
-import { YEARS_OF_AGE } from '../grammar/numbers';
-import { HANGGANG, KAYSA, MULA, NOONG, PARA, PER_ITEM, PER_UNIT, SA, TOWARD } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
+import { sumCosts, type CostRule } from './cost-rules';
 import {
   getHeadLexeme,
   getPronoun,
@@ -12,33 +11,31 @@ import {
   hasClass,
   hasQuestionWord,
   hasSentenceCoordinate,
-  isActionNoun,
   isAnimate,
   isGerund,
   isInfinitiveClause,
   isRelational,
+  isTransitiveActorVerb,
   listArguments,
   listDependents,
   listModifiers,
 } from './features';
-import type { Clause, Modifier, NounPhrase, Oblique } from './tree';
+import { hasNegator } from './negation';
+import { isAbstract, isProper } from './noun-features';
+import { getNounObliqueCost } from './oblique-costs';
+import type { Clause, Modifier, NounPhrase } from './tree';
 
 /** Nouns that a whole clause spells out: posibilidad na tumaas ang tubig. */
 const CONTENT_NOUNS = createWordSet(
   'pagkakataon posibilidad panganib tsansa tiyansa balita katotohanan palatandaan senyales ebidensiya ebidensya patunay katibayan pag-asa paniniwala ideya teorya ulat pahayag babala abiso pangako hinala',
 );
 
-/** Whether the phrase names an action or an idea, which takes complements as a verb does. */
-function isAbstract(phrase: NounPhrase): boolean {
-  return hasClass(phrase, 'abstract', 'event', 'illness', 'document', 'money');
-}
-
-function isProper(phrase: NounPhrase): boolean {
-  return (
-    phrase.head.type === 'name' ||
-    phrase.head.type === 'pronoun' ||
-    getHeadLexeme(phrase)?.entry.pos === 'name'
-  );
+/** A name or a question word seldom has a possessor, except for a place in a larger one: Lungsod ng Quezon. */
+function getProperHeadCost(phrase: NounPhrase, possessor: NounPhrase): number {
+  if (phrase.head.type === 'grammatical') return phrase.head.noun.rule.isQuestion ? 3 : 0;
+  if (!isProper(phrase)) return 0;
+  if (isAnimate(phrase)) return 3;
+  return isProper(possessor) ? 0.6 : 1.8;
 }
 
 function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
@@ -57,127 +54,85 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
   )
     return possessor.head.type === 'amount' ? 0.7 : -0.4;
   if (phrase.head.type === 'amount' && getPronoun(possessor)) return 0.8;
-  const baseCost = getPronoun(possessor) ? 0.1 : isRelational(phrase) ? 0.4 : 0.7;
-  const isRestricted =
-    isProper(phrase) || (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isQuestion);
-  const ownerCost =
+  const nounCost = isRelational(phrase) ? 0.4 : 0.7;
+  // A person does not belong to a thing, which is then the verb's object: bumili ang nanay ng gatas.
+  const isOwnedByThing =
     isAnimate(phrase) &&
-    hasClass(possessor, 'animal', 'food', 'drink', 'money', 'clothing', 'substance', 'unit')
-      ? 2
-      : 0;
+    hasClass(possessor, 'animal', 'food', 'drink', 'money', 'clothing', 'substance', 'unit');
   return (
-    ownerCost +
-    baseCost +
+    (isOwnedByThing ? 2 : 0) +
+    (getPronoun(possessor) ? 0.1 : nounCost) +
     possessorCount * 0.9 +
-    (isRestricted
-      ? isAnimate(phrase) || phrase.head.type === 'grammatical'
-        ? 3
-        : isProper(possessor)
-          ? 0.6
-          : 1.8
-      : 0)
+    getProperHeadCost(phrase, possessor)
   );
 }
 
-function getObliqueCost(phrase: NounPhrase, { preposition, phrase: object, offset }: Oblique): number {
-  if (offset || [KAYSA, PER_ITEM, PER_UNIT].includes(preposition)) return Infinity;
-  if (phrase.head.type === 'relative') return 3;
-  if (phrase.head.type === 'pronoun' || (phrase.head.type === 'name' && phrase.head.isPersonal)) return 3;
-  if (isGerund(phrase)) return 0.3;
-  if (
-    preposition === MULA &&
-    phrase.head.type === 'amount' &&
-    phrase.head.unit !== YEARS_OF_AGE &&
-    hasClass(phrase, 'time', 'unit')
-  )
-    return hasClass(object, 'time') && object.head.type !== 'word' ? 1.2 : 0.2;
-  if (hasClass(phrase, 'time') && phrase.head.type !== 'word') return 2;
-  if (preposition === HANGGANG && !hasClass(phrase, 'abstract', 'event', 'money', 'document')) return 2.5;
-  if (preposition === TOWARD) return isAnimate(phrase) ? 1.5 : 0.4;
-  if (preposition === SA && isAnimate(phrase) && listModifiers(phrase, 'possessor').length > 0) return 1.6;
-  if (preposition === PARA && hasClass(object, 'time')) return 0.2;
-  if (preposition === NOONG && hasClass(phrase, 'money', 'event', 'document')) return 0.9;
-  if (preposition === NOONG || hasClass(object, 'time'))
-    return preposition === HANGGANG || preposition === MULA ? 1.2 : 1.6;
-  // A letter or an order comes from its sender, whatever the verb.
-  if (
-    preposition === MULA &&
-    hasClass(phrase, 'abstract', 'document') &&
-    hasClass(object, 'organization', 'person')
-  )
-    return 0.45;
-  if (preposition === PARA && isAnimate(object)) return getPronoun(object)?.person === 1 ? 1.1 : 0.7;
-  // An action is more often the purpose of the clause than of a concrete noun.
-  if (preposition === PARA && isActionNoun(object) && !hasClass(phrase, 'abstract', 'event', 'money'))
-    return 0.65;
-  if (preposition !== SA)
-    return preposition.prefersNoun &&
-      (!isAnimate(phrase) || (isAnimate(object) && preposition.takesList)) &&
-      !getPronoun(object)
-      ? 0.4
-      : 1.2;
-  const isCircumstance = object.head.type === 'amount' || getHeadLexeme(object)?.entry.tl === 'paraan';
-  // A nationality after sa is its country, where the clause takes place.
-  if (getHeadLexeme(object)?.entry.pos === 'name' && isAnimate(object)) return 1.6;
-  if (isActionNoun(phrase) && isAnimate(object)) return 0.45;
-  if (getPronoun(object) || (isCircumstance && phrase.head.type !== 'amount')) return 1.6;
-  if (isProper(phrase) && !isProper(object) && !hasClass(object, 'place')) return 1.4;
-  return isAbstract(phrase) && (isAbstract(object) || hasClass(object, 'body', 'substance')) ? 0.4 : 0.9;
+interface RelativeSite {
+  noun: NounPhrase;
+  clause: Clause;
 }
 
-function getRelativeCost(phrase: NounPhrase, clause: Clause): number {
-  if (clause.predicate.type === 'nominal' && !getSubject(clause)) return Infinity;
-  const linkedClauseCost =
-    listDependents(clause, 'coordinate').reduce(
-      (sum, { clause: next }) => sum + (getSubject(next) ? 2 : 0.1),
-      0,
-    ) +
-    (hasSentenceCoordinate(clause) ? 1.5 : 0) +
-    listDependents(clause, 'subordinate').length * 0.5;
-  if (listDependents(clause, 'negator').some(({ negation }) => negation === 'prohibitive')) return 3;
-  // In "gamot na ito ay …", ito belongs to the noun and starts no clause.
-  if (
-    listArguments(clause, 'ang').some(
-      ({ isTopic, phrase: topic }) => isTopic && getPronoun(topic)?.attributive,
-    ) &&
-    !isAbstract(phrase)
-  )
-    return 4;
-  const headCost =
-    phrase.head.type === 'pronoun'
-      ? 2.5
-      : phrase.head.type === 'amount' && hasClass(phrase, 'time')
-        ? 1.2
-        : 0;
-  // A clause with its own subject states the content of an abstract noun: balita na umalis siya.
-  const gapCost = getSubject(clause)
-    ? hasClass(phrase, 'abstract', 'time', 'document') || clause.predicate.type === 'adjective'
-      ? 0.9
-      : 2.2
-    : 0.4;
-  const contentBonus =
-    getSubject(clause) && CONTENT_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') ? -0.8 : 0;
-  const verb = getVerb(clause);
+const RELATIVE_RULES: readonly CostRule<RelativeSite>[] = [
+  {
+    cost: -0.8,
+    applies: ({ noun, clause }) =>
+      getSubject(clause) !== undefined && CONTENT_NOUNS.has(getHeadLexeme(noun)?.entry.tl ?? ''),
+  },
   // A place has no abilities (matanda sa bahay na hindi makalakad), and a time does nothing.
-  const isAbility =
-    verb?.entry.voice === 'actor' && (verb.entry.affixClass === 'maka' || verb.steps.includes('ability'));
-  const isTimeAsActor =
-    hasClass(phrase, 'time') &&
-    verb?.entry.voice === 'actor' &&
-    verb.entry.senses[0].isTransitive === true &&
-    !getSubject(clause) &&
-    !isInfinitiveClause(clause);
-  const actorCost = (isAbility && hasClass(phrase, 'place')) || isTimeAsActor ? 1.5 : 0;
-  const infinitiveCost =
-    isInfinitiveClause(clause) && isAnimate(phrase) ? (verb?.entry.affixClass === 'um' ? 0.3 : 1) : 0;
+  { cost: 1.5, applies: ({ noun, clause }) => hasClass(noun, 'place') && statesAbility(clause) },
+  { cost: 1.5, applies: ({ noun, clause }) => hasClass(noun, 'time') && lacksTransitiveActor(clause) },
+  { cost: 2.5, applies: ({ noun }) => noun.head.type === 'pronoun' },
+  { cost: 1.2, applies: ({ noun }) => noun.head.type === 'amount' && hasClass(noun, 'time') },
+  { cost: 2, applies: ({ clause }) => hasQuestionWord(clause) },
+];
+
+function statesAbility(clause: Clause): boolean {
+  const verb = getVerb(clause);
   return (
-    gapCost +
-    contentBonus +
-    actorCost +
-    headCost +
-    linkedClauseCost +
-    infinitiveCost +
-    (hasQuestionWord(clause) ? 2 : 0)
+    verb?.entry.voice === 'actor' && (verb.entry.affixClass === 'maka' || verb.steps.includes('ability'))
+  );
+}
+
+function lacksTransitiveActor(clause: Clause): boolean {
+  return isTransitiveActorVerb(getVerb(clause)) && !getSubject(clause) && !isInfinitiveClause(clause);
+}
+
+/** A clause with its own subject has no gap for the noun, and can only state its content: balita na umalis siya. */
+function getGapCost({ noun, clause }: RelativeSite): number {
+  if (!getSubject(clause)) return 0.4;
+  return hasClass(noun, 'abstract', 'time', 'document') || clause.predicate.type === 'adjective' ? 0.9 : 2.2;
+}
+
+/** A linked clause belongs to the main clause more often than to a relative one. */
+function getLinkedClauseCost(clause: Clause): number {
+  const coordinateCost = listDependents(clause, 'coordinate').reduce(
+    (sum, { clause: next }) => sum + (getSubject(next) ? 2 : 0.1),
+    0,
+  );
+  return (
+    coordinateCost +
+    (hasSentenceCoordinate(clause) ? 1.5 : 0) +
+    listDependents(clause, 'subordinate').length * 0.5
+  );
+}
+
+/** An infinitive after a person is what the main verb has them do. An -um- form may also be completed. */
+function getInfinitiveCost({ noun, clause }: RelativeSite): number {
+  if (!isInfinitiveClause(clause) || !isAnimate(noun)) return 0;
+  return getVerb(clause)?.entry.affixClass === 'um' ? 0.3 : 1;
+}
+
+function getRelativeCost(noun: NounPhrase, clause: Clause): number {
+  if (clause.predicate.type === 'nominal' && !getSubject(clause)) return Infinity;
+  if (hasNegator(clause, 'prohibitive')) return 3;
+  // In "gamot na ito ay …", ito belongs to the noun and starts no clause.
+  const hasDemonstrativeTopic = listArguments(clause, 'ang').some(
+    ({ isTopic, phrase }) => isTopic && getPronoun(phrase)?.attributive,
+  );
+  if (hasDemonstrativeTopic && !isAbstract(noun)) return 4;
+  const site = { noun, clause };
+  return (
+    getGapCost(site) + sumCosts(RELATIVE_RULES, site) + getLinkedClauseCost(clause) + getInfinitiveCost(site)
   );
 }
 
@@ -207,7 +162,7 @@ function getAttributeCost(phrase: NounPhrase, attribute: NounPhrase): number {
 function getSkippedModifierCost(phrase: NounPhrase, modifier: Modifier): number {
   if (phrase.head.type === 'list' && (modifier.type === 'relative' || modifier.type === 'attribute'))
     return 0.2;
-  const last = phrase.modifiers[phrase.modifiers.length - 1];
+  const last = phrase.modifiers.at(-1);
   if (last?.type === 'relative' && last.followsHead) {
     const isBareAdjective = last.clause.predicate.type === 'adjective' && last.clause.dependents.length === 0;
     return isBareAdjective && modifier.type !== 'oblique' ? 0 : 0.45;
@@ -223,7 +178,7 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
     case 'possessor':
       return distanceCost + getPossessorCost(phrase, modifier.phrase);
     case 'oblique':
-      return distanceCost + getObliqueCost(phrase, modifier);
+      return distanceCost + getNounObliqueCost(phrase, modifier);
     case 'relative':
       return distanceCost + getRelativeCost(phrase, modifier.clause);
     case 'attribute':
@@ -235,14 +190,9 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
       if (isProper(phrase) && isProper(modifier.phrase)) return distanceCost + 1.2;
       return distanceCost + (isAnimate(modifier.phrase) && !isAnimate(phrase) ? 1.2 : 0);
     case 'apposition':
-      return (
-        distanceCost +
-        (phrase.head.type === 'pronoun' || hasClass(phrase, 'time')
-          ? 1.5
-          : isProper(phrase) !== isProper(modifier.phrase)
-            ? 0
-            : 0.5)
-      );
+      if (phrase.head.type === 'pronoun' || hasClass(phrase, 'time')) return distanceCost + 1.5;
+      // An apposition usually pairs a name with a description.
+      return distanceCost + (isProper(phrase) === isProper(modifier.phrase) ? 0.5 : 0);
     case 'demonstrative':
       // In "empleyado ng kumpanyang ito", ito points to the company and splits the dictionary's compound.
       return distanceCost + (isAnimate(phrase) && getHeadLexeme(phrase)?.span.key.includes(' ng ') ? 2.5 : 0);

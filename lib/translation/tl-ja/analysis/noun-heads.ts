@@ -12,6 +12,7 @@ import type { Lexeme } from './lexemes';
 import { getToken, matchLexemes, matchTable, matchWords } from './matchers';
 import { parseName } from './names';
 import { parseAmount } from './quantities';
+import { hasLinker } from './spans';
 import type { Clause, Head, NounPhrase } from './tree';
 
 /** As an agent, these stand for people: pinipili ng marami. */
@@ -43,7 +44,7 @@ function isPastSecondPosition({ tokens }: Chart, tokenIndex: number): boolean {
 function getNominalCost(chart: Chart, { entry, span }: Lexeme): number {
   const isEmbedded = span.enclitics.includes('na') && isPastSecondPosition(chart, span.firstTokenIndex);
   // After a noun, nang is "when" far more often than na and a linker.
-  const encliticCost = span.enclitics.includes('na') ? (span.end % 2 === 1 || isEmbedded ? 1.5 : 0.2) : 0;
+  const encliticCost = span.enclitics.includes('na') ? (hasLinker(span) || isEmbedded ? 1.5 : 0.2) : 0;
   return encliticCost + (entry.pos === 'root' ? 1.5 : 0);
 }
 

@@ -18,20 +18,25 @@ import {
 import { isSelfContained } from './lists';
 import {
   getToken,
+  matchComma,
+  matchLinker,
+  matchOptionalComma,
+  matchOptionalWords,
   matchTable,
   matchWords,
-  matchOptionalWords,
-  matchLinker,
-  matchComma,
-  matchOptionalComma,
 } from './matchers';
 import { parseModifiedHead } from './premodifiers';
-import type { Clause, Modifier, NounPhrase } from './tree';
+import type { Clause, Head, Modifier, NounPhrase } from './tree';
 
 const NAMED_FEATURES = createWordSet(
   'ilog lawa dagat isla pulo look bulkan istasyon estasyon unibersidad paliparan',
 );
 const CONTENT_QUESTIONS = createTable<string>({ 'dahilan|rason|sanhi': 'kung bakit', paraan: 'kung paano' });
+const UNLINKED_MODIFIER_COSTS: Partial<Record<Head['type'], number>> = {
+  word: 3,
+  grammatical: Infinity,
+  relative: Infinity,
+};
 
 function createRelative(clause: Clause): Modifier {
   return { type: 'relative', clause, followsHead: true };
@@ -131,8 +136,7 @@ export const parseModifier = memoize<Modifier>((chart, position) => [
       (phrase) => phrase.modifiers.length === 0 && !phrase.isPlural,
     ),
     (phrase): Modifier => ({ type: phrase.head.type === 'word' ? 'attribute' : 'label', phrase }),
-    ({ head }) =>
-      head.type === 'grammatical' || head.type === 'relative' ? Infinity : head.type === 'word' ? 3 : 1.8,
+    ({ head }) => UNLINKED_MODIFIER_COSTS[head.type] ?? 1.8,
   ),
 ]);
 

@@ -1,15 +1,48 @@
 // Noun phrases with their following modifiers, their case markers and their prepositions. These nest in each other.
 import { MARKERS, OBLIQUE_PRONOUNS, PRONOUNS, type Case } from '../grammar/pronouns';
 import { createGerundClause } from '../restructuring/gerunds';
-import { addCost, chain, filterParses, grow, mapParses, memoize, prune, skip, succeed, type BeamFilter, type Chart, type Parse, type Parser } from './chart';
-import { addDependents, createNounPhrase, createPronounPhrase, getHeadLexeme, getPronoun, getSubject, getVerb, hasClass, hasQuestionWord, isGerund, namesAction } from './features';
-import { parseHeadlessRelative } from './headless';
+import {
+  addCost,
+  chain,
+  filterParses,
+  mapParses,
+  memoize,
+  prune,
+  searchBeam,
+  skip,
+  succeed,
+  type BeamFilter,
+  type Chart,
+  type Parse,
+  type Parser,
+} from './chart';
+import {
+  addDependents,
+  createNounPhrase,
+  createPronounPhrase,
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  isGerund,
+  namesAction,
+} from './features';
+import { parseHeadlessRelative, parseQuestionPhrase } from './headless';
 import { isSelfContained, parseList } from './lists';
-import { getToken, matchTable, matchWords, matchLinker, isStop } from './matchers';
+import { getToken, isStop, matchLinker, matchTable, matchWords } from './matchers';
 import { parsePersonalName } from './names';
 import { getModifierCost } from './noun-costs';
 import { getPhraseSignature, matchSubjectPronoun } from './noun-heads';
-import { attachModifier, isPlaceName, parseContentQuestion, parseFeatureName, parseLinkedModifier, parseModifier, parseRegion } from './noun-modifiers';
+import {
+  attachModifier,
+  isPlaceName,
+  parseContentQuestion,
+  parseFeatureName,
+  parseLinkedModifier,
+  parseModifier,
+  parseRegion,
+} from './noun-modifiers';
 import { parseModifiedHead } from './premodifiers';
 import type { Modifier, NounPhrase } from './tree';
 
@@ -28,15 +61,15 @@ export function parseCase(chart: Chart, position: number, expectedCase: Case): P
   );
 }
 
-/** In "kami ni Ana" the plural pronoun includes the companion: Ana and I. */
-function parseCompanion(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
+/** Parses the companion that the plural pronoun `phrase` includes: "kami ni Ana" is Ana and I. */
+export function parseCompanion(chart: Chart, position: number, phrase: NounPhrase): Parse<NounPhrase>[] {
   const member = phrase.modifiers.length === 0 ? getPronoun(phrase)?.member : undefined;
   if (!member) return [];
   return mapParses(
     parseCase(chart, position, 'ng'),
     (companion) =>
       createNounPhrase({ type: 'list', items: [createPronounPhrase(member), companion], conjunction: 'と' }),
-    (companion) => (hasClass(companion, 'person') && !getPronoun(companion) ? 0.6 : Infinity),
+    (companion) => (hasClass(companion, 'person') && !getPronoun(companion) ? 0 : Infinity),
   );
 }
 
@@ -73,7 +106,7 @@ function extendPhrase(
     ...chain(subjects, (next, displacedSubject) =>
       attach({ ...phrase, displacedSubject }, parseLinkedModifier(chart, next)),
     ),
-    ...parseCompanion(chart, position, phrase),
+    ...addCost(parseCompanion(chart, position, phrase), 0.6),
     ...(isPronoun
       ? []
       : parseList(chart, position, phrase, (next) => [
@@ -85,8 +118,8 @@ function extendPhrase(
   ];
 }
 
-function growPhrases(chart: Chart, heads: readonly Parse<NounPhrase>[]): Parse<NounPhrase>[] {
-  return grow(
+function extendHeads(chart: Chart, heads: readonly Parse<NounPhrase>[]): Parse<NounPhrase>[] {
+  return searchBeam(
     heads,
     (next, phrase, _cost, keepViable) => extendPhrase(chart, next, phrase, keepViable),
     getPhraseSignature,
@@ -109,7 +142,7 @@ function parseNegatedGerund(chart: Chart, position: number): Parse<NounPhrase>[]
 
 /** Parses a noun phrase with no case marker. */
 export const parseNounPhrase: Parser<NounPhrase> = memoize<NounPhrase>((chart, position) => [
-  ...growPhrases(chart, parseModifiedHead(chart, position)),
+  ...extendHeads(chart, parseModifiedHead(chart, position)),
   ...parseNegatedGerund(chart, position),
 ]);
 
@@ -138,21 +171,16 @@ function parseInfinitivePhrase(chart: Chart, position: number): Parse<NounPhrase
 }
 
 /** Parses what a common case marker introduces. */
-export const parseMarkerObject = memoize<NounPhrase>((chart, position) => {
-  const questions = chain(matchWords(chart, position, 'kung'), (next) =>
-    filterParses(chart.parseClause(chart, next), hasQuestionWord),
-  );
-  return [
-    ...filterParses(parseNounPhrase(chart, position), isSelfContained),
-    ...parseHeadlessRelative(chart, position),
-    ...parseDescribedName(chart, position),
-    ...parseInfinitivePhrase(chart, position),
-    ...mapParses(questions, (clause) => createNounPhrase({ type: 'question', clause })),
-  ];
-});
+export const parseMarkerObject = memoize<NounPhrase>((chart, position) => [
+  ...filterParses(parseNounPhrase(chart, position), isSelfContained),
+  ...parseHeadlessRelative(chart, position),
+  ...parseDescribedName(chart, position),
+  ...parseInfinitivePhrase(chart, position),
+  ...parseQuestionPhrase(chart, position),
+]);
 
 function parsePersonalPhrase(chart: Chart, position: number): Parse<NounPhrase>[] {
-  const names = grow(
+  const names = searchBeam(
     mapParses(parsePersonalName(chart, position), createNounPhrase),
     (next, phrase) =>
       parseList(chart, next, phrase, (itemPosition) =>
@@ -165,7 +193,7 @@ function parsePersonalPhrase(chart: Chart, position: number): Parse<NounPhrase>[
     parseModifiedHead(chart, position),
     (phrase) => getHeadLexeme(phrase)?.entry.pos === 'noun' && hasClass(phrase, 'person'),
   );
-  return growPhrases(chart, [...names, ...addCost(titles, -1.2)]);
+  return extendHeads(chart, [...names, ...addCost(titles, -1.2)]);
 }
 
 function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[] {
@@ -180,7 +208,7 @@ function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[
     ...chain(pronouns, (next, { rule }) =>
       mark(
         rule.case,
-        growPhrases(chart, [{ node: createPronounPhrase(rule.pronoun), end: next, cost: 0, enclitics: [] }]),
+        extendHeads(chart, [{ node: createPronounPhrase(rule.pronoun), end: next, cost: 0, enclitics: [] }]),
       ),
     ),
     // A demonstrative with a linker is its noun's marker: itong bahay.

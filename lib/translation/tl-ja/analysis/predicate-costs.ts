@@ -1,9 +1,10 @@
 // What it costs for a predicate to follow its opening, and for a clause to end.
 import { PREDICATIVE_HOMOGRAPHS } from '../grammar/function-words';
-import { COMPLETION } from '../grammar/modals';
+import { COMPLETION, type Modal } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { getSubjectCost } from './argument-costs';
 import type { Opening } from './clause-opening';
+import { sumCosts, type CostRule } from './cost-rules';
 import {
   getAspect,
   getPronoun,
@@ -16,9 +17,13 @@ import {
   listArguments,
   listDependents,
   listModifiers,
+  type Aspect,
 } from './features';
+import type { Lexeme } from './lexemes';
+import { hasNegator } from './negation';
 import type { PredicateParse } from './predicates';
-import type { Clause, NounPhrase } from './tree';
+import { hasLinker } from './spans';
+import type { Argument, Clause, NounPhrase, Predicate } from './tree';
 
 /** Whether the phrase is "what one does", which an infinitive then names: ang dapat mong gawin ay pumirma. */
 function isTask({ head }: NounPhrase): boolean {
@@ -34,76 +39,107 @@ function isPredicativeHomograph({ head, modifiers }: NounPhrase): boolean {
   );
 }
 
+function listGoverningModals(opening: Opening): Modal[] {
+  return listDependents(opening, 'modal')
+    .map(({ modal }) => modal.rule)
+    .filter((modal) => !modal.isEvidential);
+}
+
+function listAgents(opening: Opening): Argument[] {
+  return listArguments(opening, 'ng').filter((argument) => !argument.isExperiencer);
+}
+
+/** Whether the opening is only a topic that an infinitive then defines: ang plano ko ay umuwi. */
+function isDefinedTopic(opening: Opening, aspect: Aspect): boolean {
+  const [topic] = listArguments(opening, 'ang');
+  if (!topic?.isTopic || opening.dependents.length > 1) return false;
+  if (isTask(topic.phrase)) return aspect === 'infinitive' || aspect === 'unmarked';
+  return aspect === 'infinitive' && hasClass(topic.phrase, 'abstract', 'event');
+}
+
+const VERB_RULES: readonly CostRule<{ opening: Opening; verb: Lexeme }>[] = [
+  { cost: 2, applies: ({ opening, verb }) => isDefinedTopic(opening, getAspect(verb)) },
+  // With no linker and nobody who can, kaya is "so".
+  {
+    cost: 2,
+    applies: ({ opening }) =>
+      listArguments(opening, 'ng').length === 0 &&
+      listDependents(opening, 'modal').some(
+        ({ modal: { span } }) => span.text.toLowerCase() === 'kaya' && !hasLinker(span),
+      ),
+  },
+  // papasukin is both the future of pasukin and the infinitive "let in".
+  {
+    cost: 0.6,
+    applies: ({ opening, verb }) =>
+      getAspect(verb) === 'future' &&
+      (listGoverningModals(opening).length > 0 || hasNegator(opening, 'prohibitive')),
+  },
+  {
+    cost: 1,
+    applies: ({ opening, verb }) =>
+      ['completed', 'stative'].includes(getAspect(verb)) && listGoverningModals(opening).length > 0,
+  },
+  // An actor-voice verb has no agent for a ng pronoun to be.
+  {
+    cost: 1.5,
+    applies: ({ opening, verb }) => {
+      const agents = listAgents(opening);
+      return (
+        verb.entry.voice === 'actor' &&
+        opening.dependents[0] !== agents[0] &&
+        agents.some(({ phrase }) => getPronoun(phrase)?.person)
+      );
+    },
+  },
+];
+
+const NONVERBAL_RULES: readonly CostRule<{ opening: Opening; predicate: Predicate }>[] = [
+  // With no comma, such a phrase is more likely the predicate itself: nakabatay sa kita noong isang taon.
+  {
+    cost: 1.2,
+    applies: ({ opening }) => {
+      const last = opening.dependents.at(-1);
+      return last?.type === 'oblique' && !last.isSetOff && last.preposition.predicate !== undefined;
+    },
+  },
+  // A degree adverb grades an adjective rather than a noun: mas bagay sa iyo.
+  {
+    cost: 1.2,
+    applies: ({ opening, predicate }) =>
+      predicate.type === 'nominal' &&
+      predicate.phrase.head.type === 'word' &&
+      listDependents(opening, 'adverb').some(
+        ({ adverb }) => adverb.rule.isDegree && adverb.span.key !== 'halos',
+      ),
+  },
+  {
+    cost: 2,
+    applies: ({ predicate }) => predicate.type === 'nominal' && isPredicativeHomograph(predicate.phrase),
+  },
+  { cost: 1.5, applies: ({ opening }) => hasNegator(opening, 'prohibitive') },
+];
+
+/** Modals and agents call for a verb. Only may and wala readily follow a modal: kailangang may kasama. */
+function getMissingVerbCost(opening: Opening, predicate: Predicate): number {
+  if (predicate.type === 'existential' && listArguments(opening, 'ng').length === 0) return 0.8;
+  const modals = listGoverningModals(opening);
+  const modalCost = modals.some((modal) => modal.hasExperiencer) ? 4 : modals.length;
+  return modalCost + listAgents(opening).length * (predicate.type === 'nominal' ? 1.5 : 3);
+}
+
 /** Returns what it costs for `predicate` to follow `opening`. */
 export function getPredicateCost(opening: Opening, { predicate, subject }: PredicateParse): number {
   if (subject && getSubject(opening)) return Infinity;
-  const modals = listDependents(opening, 'modal')
-    .map(({ modal }) => modal.rule)
-    .filter((modal) => !modal.isEvidential);
-  const lacksExperiencer = listArguments(opening, 'ng').length === 0;
-  const agents = listArguments(opening, 'ng').filter((argument) => !argument.isExperiencer);
-  if (predicate.type === 'verb') {
-    const aspect = getAspect(predicate.lexeme);
-    const isMismatched = modals.length > 0 && (aspect === 'completed' || aspect === 'stative');
-    const hasStrayAgent =
-      predicate.lexeme.entry.voice === 'actor' &&
-      opening.dependents[0] !== agents[0] &&
-      agents.some(({ phrase }) => getPronoun(phrase)?.person);
-    const hasAbstractTopic = listArguments(opening, 'ang').some(
-      ({ isTopic, phrase }) => isTopic && (hasClass(phrase, 'abstract', 'event') || isTask(phrase)),
-    );
-    const hasTaskTopic = listArguments(opening, 'ang').some(({ phrase }) => isTask(phrase));
-    const topicCost =
-      hasAbstractTopic &&
-      (aspect === 'infinitive' || (aspect === 'unmarked' && hasTaskTopic)) &&
-      opening.dependents.length === 1
-        ? 2
-        : 0;
-    // papasukin is both the future of pasukin and the infinitive "let in".
-    const isGoverned =
-      modals.length > 0 ||
-      listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
-    // With no linker and nobody who can, kaya is "so".
-    const isConjunction = listDependents(opening, 'modal').some(
-      ({ modal }) => modal.span.text.toLowerCase() === 'kaya' && modal.span.end % 2 === 0,
-    );
-    return (
-      topicCost +
-      (isConjunction && lacksExperiencer ? 2 : 0) +
-      (isGoverned && aspect === 'future' ? 0.6 : 0) +
-      (isMismatched ? 1 : 0) +
-      (hasStrayAgent ? 1.5 : 0)
-    );
-  }
+  if (predicate.type === 'verb') return sumCosts(VERB_RULES, { opening, verb: predicate.lexeme });
   if (listDependents(opening, 'manner').some(({ lexeme }) => lexeme.entry.pos === 'adjective'))
     return Infinity;
   if (predicate.type === 'modal') return 0;
-  const isProhibition = listDependents(opening, 'negator').some(({ negation }) => negation === 'prohibitive');
-  const openingSubject = subject ?? getSubject(opening);
-  const subjectCost = openingSubject
-    ? getSubjectCost({ predicate, dependents: [], enclitics: [] }, openingSubject)
-    : 0;
-  // A degree adverb grades an adjective rather than a noun: mas bagay sa iyo.
-  const isGraded = listDependents(opening, 'adverb').some(
-    ({ adverb }) => adverb.rule.isDegree && adverb.span.key !== 'halos',
-  );
-  // With no comma, such a phrase is more likely the predicate itself: nakabatay sa kita noong isang taon.
-  const last = opening.dependents[opening.dependents.length - 1];
-  const followsPrepositionalPhrase =
-    last?.type === 'oblique' && !last.isSetOff && last.preposition.predicate !== undefined;
-  const agentCost = predicate.type === 'nominal' ? 1.5 : 3;
+  const knownSubject = subject ?? getSubject(opening);
   return (
-    subjectCost +
-    (followsPrepositionalPhrase ? 1.2 : 0) +
-    (isGraded && predicate.type === 'nominal' && predicate.phrase.head.type === 'word' ? 1.2 : 0) +
-    agents.length * agentCost +
-    (lacksExperiencer && predicate.type === 'existential'
-      ? 0.8
-      : modals.some((modal) => modal.hasExperiencer)
-        ? 4
-        : modals.length) +
-    (predicate.type === 'nominal' && isPredicativeHomograph(predicate.phrase) ? 2 : 0) +
-    (isProhibition ? 1.5 : 0)
+    (knownSubject ? getSubjectCost(predicate, knownSubject) : 0) +
+    sumCosts(NONVERBAL_RULES, { opening, predicate }) +
+    getMissingVerbCost(opening, predicate)
   );
 }
 
@@ -120,7 +156,6 @@ export function isRootWithAgent(phrase: NounPhrase, enclitics: readonly string[]
 export function getCompletionCost(clause: Clause, enclitics: readonly string[]): number {
   const { predicate } = clause;
   const verb = getVerb(clause);
-  // Without its agent, mahal is the adjective, and mahuli "be late" rather than "catch".
   // Without na or pa, tapos is "and then".
   const isThen =
     listDependents(clause, 'modal').some(({ modal }) => modal.rule === COMPLETION) &&
@@ -132,6 +167,7 @@ export function getCompletionCost(clause: Clause, enclitics: readonly string[]):
     hasQuestionWord(clause);
   if (verb && REPORTING_PSEUDO_VERBS.includes(verb.entry.tl) && !isReported)
     return verb.span.key === 'sabi' ? 1.5 : 3;
+  // Without its agent, mahal is the adjective, and mahuli "be late" rather than "catch".
   if (verb && verb.entry.voice !== 'actor' && listArguments(clause, 'ng').length === 0)
     return verb.entry.affixClass === 'none' ? 1 : 0.15;
   if (predicate.type === 'oblique' && !getSubject(clause)) return 0.3;

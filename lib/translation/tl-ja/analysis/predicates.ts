@@ -8,7 +8,7 @@ import { addCost, chain, filterParses, mapParses, memoize, succeed, type Chart, 
 import { createNounPhrase, createPronounPhrase, hasClass, isAnimate, isQuestionPhrase } from './features';
 import { parseHeadlessRelative } from './headless';
 import type { Lexeme } from './lexemes';
-import { getToken, matchTable, matchWords, matchLexemes, matchOptionalLinker } from './matchers';
+import { getToken, matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
 import { matchSubjectPronoun } from './noun-heads';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
@@ -79,6 +79,12 @@ function isLevel(phrase: NounPhrase): boolean {
 /** Of a thing, "kasama ang X" says that it is included: kasama ba ang almusal? */
 function isInclusion({ preposition, phrase }: Oblique): boolean {
   return preposition === TOGETHER_WITH && phrase.head.type === 'word' && !isAnimate(phrase);
+}
+
+function getObliquePredicateCost({ preposition, offset }: Oblique): number {
+  if (offset) return Infinity;
+  if (preposition === ALSO || preposition === EVEN) return 2.5;
+  return preposition === SA ? 1.5 : 0.6;
 }
 
 function parseLocation(chart: Chart, position: number): Parse<PredicateParse>[] {
@@ -173,8 +179,7 @@ export const parsePredicate = memoize<PredicateParse>((chart, position) => [
     (predicate) => ({
       predicate: isInclusion(predicate) ? { ...predicate, preposition: INCLUDING } : predicate,
     }),
-    ({ preposition, offset }) =>
-      offset ? Infinity : preposition === SA ? 1.5 : preposition === ALSO || preposition === EVEN ? 2.5 : 0.6,
+    getObliquePredicateCost,
   ),
   ...parseLocation(chart, position),
   ...parseExclamation(chart, position),

@@ -7,10 +7,10 @@ import {
   addCost,
   chain,
   filterParses,
-  grow,
   mapParses,
   memoize,
   prune,
+  searchBeam,
   skip,
   succeed,
   type Chart,
@@ -20,13 +20,13 @@ import { matchYear } from './dates';
 import { createNounPhrase, createPronounPhrase, getHeadLexeme, hasClass } from './features';
 import { parseHeadlessRelative } from './headless';
 import {
-  getToken,
   createSpanParse,
-  matchTable,
-  matchWords,
+  getToken,
+  isStop,
   matchLinker,
   matchOptionalLinker,
-  isStop,
+  matchTable,
+  matchWords,
 } from './matchers';
 import { getPhraseSignature, isNominal, parseHead } from './noun-heads';
 import { parseQuantity } from './quantities';
@@ -212,7 +212,7 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
 }
 
 function getHeadCost(prefix: Prefix, head: Head): number {
-  const [lastModifier] = prefix.modifiers.slice(-1);
+  const lastModifier = prefix.modifiers.at(-1);
   const isBeloved = prefix.modifiers.some(
     (each) => each.type === 'determiner' && each.determiner.rule === BELOVED,
   );
@@ -231,7 +231,7 @@ function getHeadCost(prefix: Prefix, head: Head): number {
 }
 
 function getHeadlessCost(head: Head, { modifiers, displacedSubject }: Prefix): number {
-  const lastModifier = modifiers[modifiers.length - 1];
+  const lastModifier = modifiers.at(-1);
   if (lastModifier?.type === 'determiner' && lastModifier.determiner.rule === BELOVED) return Infinity;
   // "May nararamdaman akong kakaiba" needs a head after its pronoun.
   if (displacedSubject && head.type === 'relative' && head.clause.predicate.type === 'adjective') return 0.3;
@@ -242,14 +242,13 @@ function getHeadlessCost(head: Head, { modifiers, displacedSubject }: Prefix): n
 
 /** Parses a head and what precedes it, with none of the modifiers that follow. */
 export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
-  const prefixes = grow(
+  const prefixes = searchBeam(
     succeed(EMPTY_PREFIX, position),
     (next, prefix) => extendPrefix(chart, next, prefix),
-    (prefix) =>
-      `${prefix.displacedSubject !== undefined} ${prefix.modifiers[prefix.modifiers.length - 1]?.type}`,
+    (prefix) => `${prefix.displacedSubject !== undefined} ${prefix.modifiers.at(-1)?.type}`,
   );
   const phrases = chain(prefixes, (next, prefix) => {
-    const [lastModifier] = prefix.modifiers.slice(-1);
+    const lastModifier = prefix.modifiers.at(-1);
     const allowsHeadless =
       next > position && lastModifier?.type !== 'compound' && lastModifier?.type !== 'attribute';
     return [

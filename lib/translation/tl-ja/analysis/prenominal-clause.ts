@@ -3,16 +3,26 @@ import { AND, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { isAdjective } from './adjuncts';
-import { chain, filterParses, grow, mapParses, memoize, prune, skip, succeed, type Parse } from './chart';
+import {
+  chain,
+  filterParses,
+  mapParses,
+  memoize,
+  prune,
+  searchBeam,
+  skip,
+  succeed,
+  type Parse,
+} from './chart';
 import { parsePronounArguments } from './clause-opening';
 import { addDependents, getAspect, getVerb } from './features';
-import { matchTable, matchWords, matchLexemes, matchOptionalLinker } from './matchers';
+import { matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
 import { isFiniteVerb } from './predicates';
 import type { Clause, Dependent, Predicate } from './tree';
 
 /** Parses the short clause that can precede its noun: hindi masarap (na ulam), binili ko(ng libro). */
 export const parsePrenominalClause = memoize<Clause>((chart, position) => {
-  const openings = grow<Clause['dependents']>(
+  const openings = searchBeam<Clause['dependents']>(
     succeed([], position),
     (next, dependents) =>
       dependents.length > 1

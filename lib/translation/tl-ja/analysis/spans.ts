@@ -29,6 +29,11 @@ const MIN_STEM_LENGTH = 2;
 /** ng is often written for nang, which is na and a linker: wala ng pera. */
 const MISSPELLED_NANG_COST = 3;
 
+/** Whether -ng follows the word, which then ends at an odd position. */
+export function hasLinker({ end }: Pick<Span, 'end'>): boolean {
+  return end % 2 === 1;
+}
+
 function getEnd(token: Token, tokenIndex: number): number {
   return 2 * tokenIndex + (token.hasDetachedLinker ? 1 : 2);
 }

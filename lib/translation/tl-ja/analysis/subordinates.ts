@@ -29,13 +29,13 @@ import {
   matchTable,
 } from './matchers';
 import { parseOffsetDuration } from './obliques';
-import type { Span } from './spans';
+import { hasLinker, type Span } from './spans';
 import type { Clause, Dependent, LinkedClause } from './tree';
 
 const FROM_EXCESS: Conjunction = { form: 'past', suffix: 'せい で 、', takesInfinitive: true };
 
 /** Whether a comma follows the first word, and so ends the clause before its supposed predicate: bagaman bihira, maaaring …. */
-function startsWithPause(chart: Chart, position: number, { dependents }: Clause): boolean {
+function hasCommaAfterAdverb(chart: Chart, position: number, { dependents }: Clause): boolean {
   return dependents[0]?.type === 'adverb' && getToken(chart, position + 2)?.key === ',';
 }
 
@@ -73,7 +73,7 @@ function parseSubordinateClause(chart: Chart, position: number): Parse<LinkedCla
   // With a linker, para is parang, "as if".
   const subordinators = filterParses(
     matchTable(chart, position, SUBORDINATORS),
-    ({ span }) => span.key !== 'para' || span.end % 2 === 0,
+    ({ span }) => span.key !== 'para' || !hasLinker(span),
   );
   return chain(subordinators, (next, { rule, span }) =>
     chain(matchOptionalLinker(chart, next, 0), (clausePosition) =>
@@ -94,7 +94,7 @@ function parseSubordinateClause(chart: Chart, position: number): Parse<LinkedCla
         (clause) =>
           (rule.cost ?? 0) +
           (span.key === 'oras na' && position > 0 ? 1.5 : 0) +
-          (startsWithPause(chart, clausePosition, clause) ? 2 : 0) +
+          (hasCommaAfterAdverb(chart, clausePosition, clause) ? 2 : 0) +
           (rule === THAN && !getVerb(clause) ? 1.5 : 0) +
           getSubordinateClauseCost(clause),
       ),

@@ -56,7 +56,7 @@ function scanTokens(text: string): Token[] {
 function balanceQuotationMarks(tokens: Token[]): Token[] {
   const marks = tokens.filter(({ key }) => key === '“' || key === '”');
   if (marks.length % 2 === 0 || tokens.length === 1) return tokens;
-  if (marks[marks.length - 1]?.key === '“') return [...tokens, createToken('"', '”', 'punctuation')];
+  if (marks.at(-1)?.key === '“') return [...tokens, createToken('"', '”', 'punctuation')];
   const closingIndex = tokens.findIndex(({ key }) => key === '”');
   const closesSentence = marks[0]?.key === '”' && tokens[closingIndex - 1]?.type === 'punctuation';
   return closesSentence ? [createToken('"', '“', 'punctuation'), ...tokens] : tokens;
@@ -92,7 +92,7 @@ export function tokenizeSentence(sentence: string): Token[] {
       !/^[a-z]/i.test(scannedTokens[index + 2]?.key ?? '')
     )
       return;
-    const previous = tokens[tokens.length - 1];
+    const previous = tokens.at(-1);
     const isLast = index === scannedTokens.length - 1;
     if (!previous || !(isPartOfWord(token, previous, isLast) || attachEnclitic(token, previous)))
       tokens.push(previous && token.text === 'Linggo' ? { ...token, key: SUNDAY_KEY } : token);

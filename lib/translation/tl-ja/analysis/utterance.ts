@@ -1,5 +1,5 @@
 // The top of the analysis: the cheapest sequence of chunks that covers the sentence.
-import { chain, grow, mapParses, ROUNDING_MARGIN, succeed, type Chart, type Parse } from './chart';
+import { chain, mapParses, ROUNDING_MARGIN, searchBeam, succeed, type Chart, type Parse } from './chart';
 import { COSTS, isBoundary, parseChunk } from './chunks';
 import { parseClause } from './clause';
 import type { Lattice } from './lexemes';
@@ -40,20 +40,17 @@ function appendChunk(
   { chunks, isFragmented }: Utterance,
   chunk: Chunk,
 ): { utterance: Utterance; cost: number } {
-  const previous = chunks[chunks.length - 1];
-  const isGap =
-    isContent(previous) &&
-    chunk.type !== 'punctuation' &&
-    chunk.type !== 'tag' &&
-    !isVocative(chunk) &&
-    !isVocative(previous);
-  const isUnseparated = isContent(previous) && chunk.type !== 'punctuation' && chunk.type !== 'tag';
-  const pauseCost =
-    chunk.type !== 'punctuation' && chunk.type !== 'tag' && chunks.some(isContent) ? COSTS.pause : 0;
-  return {
-    utterance: { chunks: [...chunks, chunk], isFragmented: isFragmented || isGap || chunk.type === 'stray' },
-    cost: isGap ? COSTS.gap : isUnseparated ? COSTS.gap - 1 : pauseCost,
+  const previous = chunks.at(-1);
+  const isBreak = chunk.type !== 'punctuation' && chunk.type !== 'tag' && chunks.some(isContent);
+  const isUnseparated = isBreak && isContent(previous);
+  // A vocative needs no comma.
+  const isGap = isUnseparated && !isVocative(chunk) && !isVocative(previous);
+  const utterance = {
+    chunks: [...chunks, chunk],
+    isFragmented: isFragmented || isGap || chunk.type === 'stray',
   };
+  if (isUnseparated) return { utterance, cost: isGap ? COSTS.gap : COSTS.vocativeGap };
+  return { utterance, cost: isBreak ? COSTS.comma : 0 };
 }
 
 function extendUtterance(
@@ -75,14 +72,11 @@ function estimateRemainingCost(chart: Chart, position: number, end: number, { ch
   const wordCount = chart.tokens
     .slice(Math.ceil(position / 2), end / 2)
     .filter(({ type }) => type !== 'punctuation').length;
-  // Up to two words may be a tag, which needs no pause.
-  const breakCost =
-    wordCount <= 2 || !chunks.some(isContent)
-      ? 0
-      : isContent(chunks[chunks.length - 1]) && !isBoundary(chart, position)
-        ? COSTS.gap - 1
-        : COSTS.pause;
-  return breakCost + MIN_COST_PER_WORD * wordCount;
+  const wordCost = MIN_COST_PER_WORD * wordCount;
+  // Up to two words may be a tag, which needs no comma.
+  if (wordCount <= 2 || !chunks.some(isContent)) return wordCost;
+  const isUnseparated = isContent(chunks.at(-1)) && !isBoundary(chart, position);
+  return wordCost + (isUnseparated ? COSTS.vocativeGap : COSTS.comma);
 }
 
 function parseUtterance(chart: Chart, start: number, end: number): Parse<Utterance> {
@@ -94,7 +88,7 @@ function parseUtterance(chart: Chart, start: number, end: number): Parse<Utteran
   };
   // Most sentences are one clause. Once that is found, no chunk needs to be parsed at any later word.
   let lowestCompleteCost = Infinity;
-  const parses = grow(
+  const parses = searchBeam(
     [empty],
     (position, utterance, cost) => {
       if (
@@ -113,7 +107,7 @@ function parseUtterance(chart: Chart, start: number, end: number): Parse<Utteran
       lowestCompleteCost = Math.min(lowestCompleteCost, ...completeCosts);
       return extensions;
     },
-    ({ chunks }) => `${isContent(chunks[chunks.length - 1])} ${isVocative(chunks[chunks.length - 1])}`,
+    ({ chunks }) => `${isContent(chunks.at(-1))} ${isVocative(chunks.at(-1))}`,
   );
   return parses.find((parse) => parse.end === end) ?? empty;
 }
