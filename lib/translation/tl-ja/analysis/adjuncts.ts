@@ -2,10 +2,11 @@
 import { ADVERBS, MANNER_ADJECTIVES, type Adverb } from '../grammar/adverbs';
 import { SA } from '../grammar/prepositions';
 import { createTable } from '../grammar/table';
-import { chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
+import { addCost, chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
 import { getHeadLexeme, getPronoun, hasClass, isGerund } from './features';
 import type { Lexeme } from './lexemes';
 import { matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
+import { matchSubjectPronoun } from './noun-heads';
 import { parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
 import { hasLinker } from './spans';
@@ -16,6 +17,7 @@ import type { Dependent, NounPhrase } from './tree';
 const UNLINKED_ADVERBS = ['noon', 'kung puwede', 'kung maaari'];
 /** Words that are adverbs only in some sentences: huli kitang nakita, noong bata pa ako. */
 const SECONDARY_ADVERBS = createTable<Adverb>({
+  late: { ja: '遅く=おそく', cost: 1.6 },
   huli: { ja: '最後=さいご に', cost: 1.2 },
   'noong bata ako|noong bata pa ako|noong bata pa lang ako|noong maliit pa ako|noong bata pa kami|noong bata ka pa':
     { ja: '子供=こども の 頃=ころ 、', isPast: true },
@@ -23,6 +25,13 @@ const SECONDARY_ADVERBS = createTable<Adverb>({
 
 export function isAdjective({ entry, steps }: Lexeme): boolean {
   return entry.pos === 'adjective' && !steps.includes('root');
+}
+
+/** Matches an adjective. Before a linked pronoun, one such as "may kasama" is may and a noun: may kasama akong bata. */
+export function matchAdjectives(chart: Chart, position: number): Parse<Lexeme>[] {
+  return addCost(matchLexemes(chart, position, isAdjective), ({ entry, span }) =>
+    entry.tl.startsWith('may ') && matchSubjectPronoun(chart, span.end).some(hasLinker) ? 2 : 0,
+  );
 }
 
 /** Returns what it costs for a phrase with no marker to modify the clause. */

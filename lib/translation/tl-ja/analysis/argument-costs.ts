@@ -18,7 +18,14 @@ import {
   listDependents,
 } from './features';
 import type { Lexeme } from './lexemes';
-import { findLastNoun, hasPossessor, isEstablishment } from './noun-features';
+import {
+  findLastNoun,
+  hasPossessor,
+  isDefinite,
+  isEstablishment,
+  isJurisdiction,
+  isNationality,
+} from './noun-features';
 import type { Argument, Clause, NounPhrase, Predicate } from './tree';
 
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
@@ -43,8 +50,22 @@ function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, n
   return isAnimate(phrase) ? 1 : 0.3;
 }
 
+/** Whether `phrase` is what an institution builds, opens or hires: nagtayo ang lungsod ng bagong tulay. */
+function isInstitutionObject(clause: Clause, phrase: NounPhrase): boolean {
+  const last = clause.dependents.at(-1);
+  if (last?.type !== 'argument' || last.case !== 'ang' || !lacksObject(clause) || isDefinite(phrase))
+    return false;
+  if (hasClass(last.phrase, 'organization')) return !hasClass(phrase, 'organization');
+  // A place may also be part of another (kantina ng paaralan), which is then a bare noun.
+  const isBarePlace =
+    hasClass(phrase, 'place', 'organization') && phrase.modifiers.length === 0 && !phrase.isPlural;
+  return isEstablishment(last.phrase) && !isBarePlace;
+}
+
 /** A ng phrase after a noun subject is its possessor, unless the subject can act on it. */
 function getObjectAfterSubjectCost(clause: Clause, object: NounPhrase): number {
+  if (isInstitutionObject(clause, object)) return 0.2;
+  if (isJurisdiction(object)) return 1.5;
   const subject = getSubject(clause);
   const canAct =
     isAnimate(subject) || hasClass(subject, 'organization', 'place') || subject?.head.type !== 'word';
@@ -129,7 +150,7 @@ function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
   // The dictionary also lists some of these phrases as adverbs: sa labas.
   if (last?.type === 'manner' && RELATIONAL_NOUNS.has(last.lexeme.span.key.replace(/^sa /, ''))) return 1.5;
   const isAdjacent = last?.type === 'oblique' || (last?.type === 'argument' && !last.isTopic);
-  if (!isAdjacent || getPronoun(last.phrase)) return 0;
+  if (!isAdjacent || getPronoun(last.phrase) || isInstitutionObject(clause, phrase)) return 0;
   if (last.type === 'argument' && last.case === 'bare') return 1.2;
   const noun = findLastNoun(last.phrase);
   const isPlace =
@@ -157,9 +178,10 @@ export function getSubjectCost(predicate: Predicate, subject: NounPhrase): numbe
       ? 1.5
       : 0;
   }
-  // A person is Japanese (Hapon) rather than an afternoon.
+  // A person is Japanese (Hapon), and an event is in the afternoon.
   if (predicate.phrase.head.type === 'word' && hasClass(predicate.phrase, 'time') && isAnimate(subject))
     return 1.5;
+  if (isNationality(predicate.phrase) && hasClass(subject, 'event', 'time')) return 1.5;
   // With a person as its subject, a root is a verb (sayaw tayo) rather than a noun.
   return getPronoun(subject)?.person &&
     hasClass(predicate.phrase, 'abstract', 'event', 'thing', 'money', 'document', 'substance') &&

@@ -1,20 +1,33 @@
 // What it costs to attach a dependent to the predicate before it. Compare with noun-costs.ts: the cheaper site wins.
+import type { SemanticClass } from '@/lib/dictionary/entry';
+
 import { AND, OR } from '../grammar/conjunctions';
-import { createWordSet } from '../grammar/table';
-import { LANGUAGE_VERBS } from '../grammar/verbs';
+import { HUMAN_ADJECTIVES } from '../grammar/nouns';
+import { createTable, createWordSet } from '../grammar/table';
+import { ASKING_VERBS, LANGUAGE_VERBS } from '../grammar/verbs';
 import { getArgumentCost, getLatePronounCost } from './argument-costs';
 import { getComplementCost } from './complement-costs';
 import {
   getAspect,
+  getHeadLexeme,
   getSubject,
   getVerb,
   hasClass,
   hasQuestionWord,
   isQuoting,
   listArguments,
+  listDependents,
 } from './features';
 import { getClauseObliqueCost } from './oblique-costs';
 import type { Clause, Dependent, LinkedClause, NounPhrase, Oblique } from './tree';
+
+/** Infinitives that are also nouns (inumin, "a drink"), with the classes of what the verb is done to. */
+const NOUN_HOMOGRAPH_PATIENTS = createTable<SemanticClass[]>({
+  inumin: ['drink', 'substance'],
+  lutuin: ['food', 'plant', 'animal'],
+  labahin: ['clothing'],
+  aralin: ['document', 'abstract', 'language'],
+});
 
 /** The roots of verbs that take a duration as their complement. */
 const DURATION_ROOTS = createWordSet('hintay antay tagal abot pahinga lipas babad gugol iwan palamig');
@@ -25,27 +38,60 @@ function getOffsetCost(clause: Clause, { offset }: Oblique | LinkedClause): numb
   return offset && verb && DURATION_ROOTS.has(verb.entry.root ?? '') ? 4 : 0;
 }
 
+/** Whether the verb asks, knows, tells or writes, and no phrase says what. */
+function lacksQuestion(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  if (!verb || !(isQuoting(verb) || ASKING_VERBS.has(verb.entry.senses[0].ja) || verb.entry.root === 'sulat'))
+    return false;
+  if (listDependents(clause, 'complement').length > 0) return false;
+  return verb.entry.voice === 'actor' ? listArguments(clause, 'ng').length === 0 : !getSubject(clause);
+}
+
 function getSubordinateCost(clause: Clause, subordinate: LinkedClause): number {
   if (subordinate.offset) return 0.3 + getOffsetCost(clause, subordinate);
   if (!hasQuestionWord(subordinate.clause)) return 0.3;
   // An embedded question needs a verb or an adjective, and usually takes the place of its ang phrase.
   if (!getVerb(clause) && clause.predicate.type !== 'adjective') return 2;
+  if (lacksQuestion(clause)) return -0.8;
   return getSubject(clause)?.head.type === 'word' ? 0.9 : 0.3;
+}
+
+/** Decides by its patient whether the word after at is a verb or a listed noun. Returns undefined when nothing tells. */
+function getHomographCost(clause: Clause, next: Clause): number | undefined {
+  const patientClasses = NOUN_HOMOGRAPH_PATIENTS.get(getVerb(next)?.span.key ?? '');
+  if (!patientClasses || listArguments(next, 'ng').length > 0) return undefined;
+  const ownPatient = getSubject(next);
+  const patient = ownPatient ?? (getVerb(clause) ? getSubject(clause) : undefined);
+  if (hasClass(patient, ...patientClasses)) return -0.4;
+  if (ownPatient) return hasClass(ownPatient, 'person') ? 3 : undefined;
+  return getHeadLexeme(patient) ? 1.2 : undefined;
+}
+
+/** Whether the adjective of `next` continues the phrase before it: kumain ng mamantika at maanghang, sa buntis at matatanda. */
+function continuesDescription(clause: Clause, next: Clause): boolean {
+  if (next.predicate.type !== 'adjective' || getSubject(next)) return false;
+  const last = clause.dependents.at(-1);
+  const followsPerson =
+    last?.type === 'oblique' && last.phrase.head.type === 'word' && hasClass(last.phrase, 'person');
+  return (
+    followsBareRelative(clause) || (followsPerson && HUMAN_ADJECTIVES.has(next.predicate.lexeme.entry.tl))
+  );
 }
 
 function getCoordinateCost(clause: Clause, { conjunction, clause: next }: LinkedClause): number {
   const isLoneNoun = (each: Clause): boolean => each.predicate.type === 'nominal' && !getSubject(each);
   if (conjunction !== AND && conjunction !== OR) return 0.3;
   if (isLoneNoun(next) || isLoneNoun(clause)) return 3;
-  // After an object, a lone infinitive that is also a noun is a second object: baon at inumin.
+  const homographCost = getHomographCost(clause, next);
+  if (homographCost !== undefined) return homographCost;
+  // After an object, a lone infinitive is a second object: baon at babasahin.
   if (
     next.dependents.length === 0 &&
     getVerb(next)?.entry.voice === 'object' &&
     listArguments(clause, 'ng').length > 0
   )
     return 1.2;
-  // A second adjective belongs with the one that stands for a noun: kumain ng mamantika at maanghang.
-  if (next.predicate.type === 'adjective' && !getSubject(next) && followsBareRelative(clause)) return 2;
+  if (continuesDescription(clause, next)) return 2;
   const [verb, nextVerb] = [getVerb(clause), getVerb(next)];
   const isParallel =
     verb && nextVerb

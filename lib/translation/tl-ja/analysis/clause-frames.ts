@@ -1,7 +1,5 @@
 // Fixed words around a clause that change what it says.
 import type { Conjunction } from '../grammar/conjunctions';
-import { SOMEONE, SOMETHING } from '../grammar/nouns';
-import { AMONG } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
 import { chain, filterParses, mapParses, skip, succeed, type Chart, type Parse } from './chart';
@@ -9,46 +7,19 @@ import {
   addDependents,
   createNounPhrase,
   getVerb,
-  isAnimate,
   isInfinitiveClause,
   listArguments,
   listDependents,
 } from './features';
 import { matchLexemes, matchLinker, matchOptionalComma, matchWords } from './matchers';
+import { parseNoneOfGroup } from './none-of-group';
 import { parseCase } from './noun-phrase';
-import type { Clause, Dependent, NounPhrase } from './tree';
+import type { Clause, NounPhrase } from './tree';
 
 const AIM_NOUNS = createWordSet(
   'pangarap layunin hangarin ugali kostumbre tungkulin responsibilidad pananagutan obligasyon',
 );
 const DISCLAIMER: Conjunction = { form: 'attributive', suffix: 'わけ で は ありません が 、' };
-
-/** Parses "Wala ni isa (sa amin) ang may sakit": none of them is so. */
-function parseNotOne(chart: Chart, position: number): Parse<Clause>[] {
-  return chain(
-    matchWords(chart, position, 'wala ni isa', 'walang ni isa', 'wala kahit isa', 'walang kahit isa'),
-    (next, span) =>
-      chain([...succeed(undefined, next), ...parseCase(chart, next, 'sa')], (subjectPosition, group) =>
-        chain(parseCase(chart, subjectPosition, 'ang'), (end, description) => {
-          if (description.head.type !== 'relative') return [];
-          const { clause } = description.head;
-          const rule = isAnimate(group ?? description) ? SOMEONE : SOMETHING;
-          const dependents: Dependent[] = [
-            { type: 'negator', negation: 'plain' },
-            {
-              type: 'argument',
-              case: 'ang',
-              phrase: createNounPhrase({ type: 'grammatical', noun: { rule, span } }),
-            },
-            ...(group
-              ? [{ type: 'oblique', preposition: AMONG, phrase: group, isSetOff: true } as const]
-              : []),
-          ];
-          return succeed({ ...clause, dependents: [...dependents, ...clause.dependents] }, end, -1);
-        }),
-      ),
-  );
-}
 
 /** Parses "Kaya ako tumawag ay para magtanong", which gives the reason for its first clause. */
 function parseReasonCleft(chart: Chart, position: number): Parse<Clause>[] {
@@ -142,7 +113,7 @@ function parseCorrelative(chart: Chart, position: number): Parse<Clause>[] {
 
 export function parseFramedClause(chart: Chart, position: number): Parse<Clause>[] {
   return [
-    ...parseNotOne(chart, position),
+    ...parseNoneOfGroup(chart, position),
     ...parseAim(chart, position),
     ...parseCorrelative(chart, position),
     ...parseReasonCleft(chart, position),

@@ -142,9 +142,11 @@ const parseAdjunctPart: OpeningParser = (chart, position, opening) => {
     adjunct.type === 'subordinate' ? { ...adjunct, isFronted: true } : adjunct,
   );
   const followsOblique = opening.isHost && opening.dependents.at(-1)?.type === 'oblique';
+  // at joins two fronted phrases, and never the last of them to the predicate.
+  const conjunctions = (followsOblique ? matchWords(chart, position, 'at') : []).filter(({ end }) => parseAdjunct(chart, end).length > 0);
   return [
     ...mapParses(adjuncts, (adjunct) => createHost(adjunct), getFrontingCost),
-    ...mapParses(followsOblique ? matchWords(chart, position, 'at') : [], () => createNonHost(), 0.5),
+    ...mapParses(conjunctions, () => createNonHost(), 0.5),
     ...mapParses(
       skip(adjuncts, (next) => [...matchComma(chart, next), ...matchAy(chart, next)]),
       (adjunct) => createNonHost(adjunct.type === 'oblique' ? { ...adjunct, isSetOff: true } : adjunct),

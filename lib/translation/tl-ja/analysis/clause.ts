@@ -24,6 +24,7 @@ import {
 } from './features';
 import { parseQuestionPhrase } from './headless';
 import { getToken, isStop, matchWords } from './matchers';
+import { isNationality } from './noun-features';
 import { getCompletionCost, getPredicateCost } from './predicate-costs';
 import { parsePredicate, type PredicateParse } from './predicates';
 import { parseSecondSubject } from './second-subject';
@@ -33,11 +34,17 @@ import { parseUnmarkedArgument } from './unmarked-arguments';
 /** Makes a dependent attach to the nearest predicate that takes it equally well. */
 const DISTANCE_COST = 0.004;
 
+/** Distinguishes the predicates whose dependents cost differently. */
+function getPredicateSignature(clause: Clause): string {
+  const { predicate } = clause;
+  if (predicate.type === 'verb')
+    return `${predicate.lexeme.entry.voice === 'actor'} ${isInfinitiveClause(clause)}`;
+  return predicate.type === 'nominal' && isNationality(predicate.phrase) ? 'nationality' : predicate.type;
+}
+
 function getClauseSignature(clause: Clause): string {
-  const verb = getVerb(clause);
-  const lastType = clause.dependents.at(-1)?.type;
-  const kind = verb ? `${verb.entry.voice === 'actor'} ${isInfinitiveClause(clause)}` : clause.predicate.type;
-  return `${kind} ${getSubject(clause) !== undefined} ${listArguments(clause, 'ng').length} ${lastType === 'coordinate'}`;
+  const endsWithCoordinate = clause.dependents.at(-1)?.type === 'coordinate';
+  return `${getPredicateSignature(clause)} ${getSubject(clause) !== undefined} ${listArguments(clause, 'ng').length} ${endsWithCoordinate}`;
 }
 
 function createClause(opening: Opening, { predicate, subject }: PredicateParse): Clause {

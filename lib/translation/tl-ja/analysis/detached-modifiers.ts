@@ -18,16 +18,13 @@ import { attachModifier, parseLinkedModifier } from './noun-modifiers';
 import { parseCase, parseCompanion } from './noun-phrase';
 import type { Clause } from './tree';
 
-/** Parses what describes the noun of may or wala after a sa phrase: may utang ako sa kaniya na dalawang libo. */
+/** Parses what describes the noun of may or wala after a sa phrase or a noun: may utang ako sa kaniya na dalawang libo. */
 function parseExistentialModifier(chart: Chart, position: number, clause: Clause): Parse<Clause>[] {
   const { predicate, dependents } = clause;
-  const phrase = predicate.type === 'existential' ? predicate.phrase : undefined;
-  if (
-    predicate.type !== 'existential' ||
-    phrase?.head.type !== 'word' ||
-    dependents.at(-1)?.type !== 'oblique'
-  )
-    return [];
+  if (predicate.type !== 'existential' || predicate.phrase?.head.type !== 'word') return [];
+  const { phrase } = predicate;
+  const last = dependents.at(-1);
+  if (last?.type !== 'oblique' && !(last?.type === 'argument' && !getPronoun(last.phrase))) return [];
   return mapParses(
     chain(matchLinker(chart, position), (next) => parseLinkedModifier(chart, next)),
     (modifier) => ({

@@ -1,6 +1,7 @@
 // Noun phrases joined by at, o or commas.
 import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
 import { ATTRIBUTE_NOUNS } from '../grammar/nouns';
+import { PARA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import { chain, mapParses, type Chart, type Parse } from './chart';
 import {
@@ -13,7 +14,7 @@ import {
   isGerund,
   listModifiers,
 } from './features';
-import { matchTable, matchComma, matchOptionalComma } from './matchers';
+import { matchComma, matchOptionalComma, matchTable } from './matchers';
 import type { NounPhrase } from './tree';
 
 const OPEN_CONJUNCTION = 'や';
@@ -26,14 +27,15 @@ export function isSelfContained(phrase: NounPhrase): boolean {
 function sharesModifiers(first: NounPhrase, last: NounPhrase): boolean {
   if (first.modifiers.length > 0 || last.modifiers.length === 0) return false;
   if (!last.modifiers.every(({ type }) => type === 'possessor' || type === 'oblique')) return false;
-  const isRelational =
-    first.head.type === 'date' || ATTRIBUTE_NOUNS.has(getHeadLexeme(first)?.entry.tl ?? '');
+  // A purpose or a period covers the whole list: pagkain at tubig para sa tatlong araw.
+  if (last.modifiers.every((each) => each.type === 'oblique' && each.preposition === PARA)) return true;
+  const isAttribute = first.head.type === 'date' || ATTRIBUTE_NOUNS.has(getHeadLexeme(first)?.entry.tl ?? '');
   const isAlike =
     hasClass(first, 'event', 'abstract') &&
     hasClass(last, 'event', 'abstract') &&
     !isGerund(last) &&
     isActionNoun(first) === isActionNoun(last);
-  return isAlike || (isRelational && last.modifiers.every(({ type }) => type === 'possessor'));
+  return isAlike || (isAttribute && last.modifiers.every(({ type }) => type === 'possessor'));
 }
 
 /** Whether the items are examples of a kind, which や joins, rather than a closed set or a choice. */

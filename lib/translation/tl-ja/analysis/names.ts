@@ -1,5 +1,6 @@
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { TITLES } from '../grammar/nouns';
+import { NUMBER_WORDS } from '../grammar/numerals';
 import { createWordSet, type Notation } from '../grammar/table';
 import { chain, skip, succeed, type Chart, type Parse } from './chart';
 import type { Lexeme } from './lexemes';
@@ -89,7 +90,8 @@ export function parsePersonalName(chart: Chart, position: number): Parse<Head>[]
       (span) =>
         getToken(chart, position)?.type === 'word' &&
         !span.key.includes(' ') &&
-        !STRUCTURAL_WORDS.has(span.key),
+        !STRUCTURAL_WORDS.has(span.key) &&
+        !NUMBER_WORDS.has(span.key),
     )
     .map((span) => createParse(span, COSTS.lowerCase));
   return [

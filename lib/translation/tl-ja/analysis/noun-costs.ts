@@ -21,7 +21,7 @@ import {
   listModifiers,
 } from './features';
 import { hasNegator } from './negation';
-import { isAbstract, isProper } from './noun-features';
+import { isAbstract, isNationality, isProper } from './noun-features';
 import { getNounObliqueCost } from './oblique-costs';
 import type { Clause, Modifier, NounPhrase } from './tree';
 
@@ -59,8 +59,15 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
   const isOwnedByThing =
     isAnimate(phrase) &&
     hasClass(possessor, 'animal', 'food', 'drink', 'money', 'clothing', 'substance', 'unit');
+  // What a nationality owns in the singular belongs to its country: kasaysayan ng Hapon.
+  const namesCountry =
+    isNationality(possessor) &&
+    !possessor.isPlural &&
+    possessor.modifiers.length === 0 &&
+    hasClass(phrase, 'abstract', 'place', 'organization');
   return (
     (isOwnedByThing ? 2 : 0) +
+    (namesCountry ? 0.4 : 0) +
     (getPronoun(possessor) ? 0.1 : nounCost) +
     possessorCount * 0.9 +
     getProperHeadCost(phrase, possessor)

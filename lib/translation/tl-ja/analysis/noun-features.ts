@@ -1,6 +1,12 @@
 // The kinds of noun phrase that the attachment costs distinguish.
-import { getHeadLexeme, getPronoun, hasClass, isRelational, listModifiers } from './features';
+import { createWordSet } from '../grammar/table';
+import { getHeadLexeme, getPronoun, hasClass, isAnimate, isRelational, listModifiers } from './features';
 import type { NounPhrase } from './tree';
+
+/** With no modifier, these name the one area that an official or an office belongs to: alkalde ng lungsod. */
+const JURISDICTION_NOUNS = createWordSet(
+  'lungsod siyudad bayan bansa lalawigan probinsiya probinsya prepektura barangay munisipyo rehiyon estado distrito',
+);
 
 /** Whether the phrase names an action or an idea, which takes complements as a verb does. */
 export function isAbstract(phrase: NounPhrase): boolean {
@@ -19,6 +25,25 @@ export function isPersonalName({ head }: NounPhrase): boolean {
 
 export function hasPossessor(phrase: NounPhrase): boolean {
   return listModifiers(phrase, 'possessor').length > 0;
+}
+
+export function isJurisdiction(phrase: NounPhrase): boolean {
+  return phrase.modifiers.length === 0 && JURISDICTION_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
+}
+
+/** Whether the phrase has a known referent, which the object of an actor-voice verb seldom has. */
+export function isDefinite(phrase: NounPhrase): boolean {
+  return (
+    isProper(phrase) ||
+    isJurisdiction(phrase) ||
+    hasPossessor(phrase) ||
+    listModifiers(phrase, 'demonstrative').length > 0
+  );
+}
+
+/** Whether the phrase is a word such as Hapon, read as a person rather than as the country. */
+export function isNationality(phrase: NounPhrase): boolean {
+  return getHeadLexeme(phrase)?.entry.pos === 'name' && isAnimate(phrase);
 }
 
 /** Whether the phrase is a shop, an office or another place that can also act. */

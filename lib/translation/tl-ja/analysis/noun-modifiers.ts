@@ -4,7 +4,7 @@ import { PEOPLE } from '../grammar/numbers';
 import { MULA, NOONG, ORIGIN, OUT_OF, SA, TOWARD } from '../grammar/prepositions';
 import { DEMONSTRATIVES } from '../grammar/pronouns';
 import { createTable, createWordSet } from '../grammar/table';
-import { chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
+import { addCost, chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
 import { parseAside } from './enclosures';
 import {
   createNounPhrase,
@@ -12,6 +12,7 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  isAnimate,
   isInfinitiveClause,
   listModifiers,
 } from './features';
@@ -26,12 +27,20 @@ import {
   matchWords,
 } from './matchers';
 import { parseModifiedHead } from './premodifiers';
+import { convertYearsToAge } from './quantities';
 import type { Clause, Head, Modifier, NounPhrase } from './tree';
 
 const NAMED_FEATURES = createWordSet(
   'ilog lawa dagat isla pulo look bulkan istasyon estasyon unibersidad paliparan',
 );
 const CONTENT_QUESTIONS = createTable<string>({ 'dahilan|rason|sanhi': 'kung bakit', paraan: 'kung paano' });
+const RELATIVE_WORDS = createTable<(noun: NounPhrase) => boolean>({
+  'kung saan|na kung saan': (noun) => !isAnimate(noun),
+  'kung kailan': (noun) => hasClass(noun, 'time', 'event', 'abstract'),
+  'kung kanino': isAnimate,
+});
+/** After these, a number of years is an age. */
+const CHILD_NOUNS = createWordSet('bata sanggol anak apo');
 const UNLINKED_MODIFIER_COSTS: Partial<Record<Head['type'], number>> = {
   word: 3,
   grammatical: Infinity,
@@ -116,15 +125,6 @@ export const parseModifier = memoize<Modifier>((chart, position) => [
       -0.3,
     ),
   ),
-  ...chain(matchOptionalComma(chart, position, 0.3), (next) =>
-    chain(
-      matchWords(chart, next, 'kung saan', 'na kung saan', 'kung kailan', 'kung kanino'),
-      (clausePosition) =>
-        mapParses(chart.parseClause(chart, clausePosition), createRelative, (clause) =>
-          getSubject(clause) ? -1.6 : 0,
-        ),
-    ),
-  ),
   // Hasty writing omits the linker of a relative clause: mga tao nagtatrabaho dito.
   ...mapParses(position % 2 === 0 ? chart.parseClause(chart, position) : [], createRelative, (clause) =>
     getVerb(clause) && !getSubject(clause) && !isInfinitiveClause(clause) ? 3.8 : Infinity,
@@ -178,6 +178,22 @@ export function parseContentQuestion(chart: Chart, position: number, phrase: Nou
   );
 }
 
+/** Parses a relative clause that a question word opens: ospital kung saan ako ipinanganak. */
+export function parseAdverbialRelative(
+  chart: Chart,
+  position: number,
+  phrase: NounPhrase,
+): Parse<Modifier>[] {
+  const relativeWords = addCost(
+    chain(matchOptionalComma(chart, position, 0.3), (next) => matchTable(chart, next, RELATIVE_WORDS)),
+    // After any other noun, the words open an embedded question: tinanong ng nars kung saan ako nakatira.
+    ({ rule: acceptsNoun }) => (acceptsNoun(phrase) ? 0 : 1.5),
+  );
+  return chain(relativeWords, (next) =>
+    mapParses(chart.parseClause(chart, next), createRelative, (clause) => (getSubject(clause) ? -1.6 : 0)),
+  );
+}
+
 /** Adds `modifier` to `phrase`, in the role that the two give each other. */
 export function attachModifier(phrase: NounPhrase, modifier: Modifier): NounPhrase {
   const { head } = phrase;
@@ -185,6 +201,11 @@ export function attachModifier(phrase: NounPhrase, modifier: Modifier): NounPhra
   // "Sinumang lumabag" is simply the one who does so.
   if (head.type === 'grammatical' && head.noun.span.key === 'sinuman' && modifier.type === 'relative')
     return { ...phrase, head: { type: 'relative', clause: modifier.clause } };
+  if (
+    modifier.type === 'attribute' &&
+    CHILD_NOUNS.has(getHeadLexeme(phrase)?.entry.tl.replace(/^mga /, '') ?? '')
+  )
+    return add({ ...modifier, phrase: convertYearsToAge(modifier.phrase) });
   // An age describes the name after it: ang 21 taong gulang na si Ana.
   if (head.type === 'amount' && modifier.type === 'label' && hasClass(modifier.phrase, 'person'))
     return { ...modifier.phrase, modifiers: [{ type: 'attribute', phrase }, ...modifier.phrase.modifiers] };

@@ -37,6 +37,7 @@ import { getPhraseSignature, matchSubjectPronoun } from './noun-heads';
 import {
   attachModifier,
   isPlaceName,
+  parseAdverbialRelative,
   parseContentQuestion,
   parseFeatureName,
   parseLinkedModifier,
@@ -77,6 +78,16 @@ function isPersonDescription(phrase: NounPhrase): boolean {
   return phrase.head.type === 'relative' && !getVerb(phrase.head.clause) && hasClass(phrase, 'person');
 }
 
+/** Continues `first` as a list with no second case marker. An adjective may stand for people in it: bata at matatanda. */
+function parseListTail(chart: Chart, position: number, first: NounPhrase): Parse<NounPhrase>[] {
+  return parseList(chart, position, first, (next) => [
+    ...filterParses(parseNounPhrase(chart, next), isSelfContained),
+    ...(hasClass(first, 'person')
+      ? filterParses(parseHeadlessRelative(chart, next), isPersonDescription)
+      : []),
+  ]);
+}
+
 function extendPhrase(
   chart: Chart,
   position: number,
@@ -101,20 +112,14 @@ function extendPhrase(
       phrase,
       isPlaceName(phrase) && phrase.modifiers.length === 0 ? parseRegion(chart, position) : [],
     ),
+    ...attach(phrase, parseAdverbialRelative(chart, position, phrase)),
     ...attach(phrase, parseContentQuestion(chart, position, phrase)),
     ...attach(phrase, parseFeatureName(chart, position, phrase)),
     ...chain(subjects, (next, displacedSubject) =>
       attach({ ...phrase, displacedSubject }, parseLinkedModifier(chart, next)),
     ),
     ...addCost(parseCompanion(chart, position, phrase), 0.6),
-    ...(isPronoun
-      ? []
-      : parseList(chart, position, phrase, (next) => [
-          ...filterParses(parseNounPhrase(chart, next), isSelfContained),
-          ...(hasClass(phrase, 'person')
-            ? filterParses(parseHeadlessRelative(chart, next), isPersonDescription)
-            : []),
-        ])),
+    ...(isPronoun ? [] : parseListTail(chart, position, phrase)),
   ];
 }
 
@@ -174,6 +179,9 @@ function parseInfinitivePhrase(chart: Chart, position: number): Parse<NounPhrase
 export const parseMarkerObject = memoize<NounPhrase>((chart, position) => [
   ...filterParses(parseNounPhrase(chart, position), isSelfContained),
   ...parseHeadlessRelative(chart, position),
+  ...chain(filterParses(parseHeadlessRelative(chart, position), isPersonDescription), (next, first) =>
+    parseListTail(chart, next, first),
+  ),
   ...parseDescribedName(chart, position),
   ...parseInfinitivePhrase(chart, position),
   ...parseQuestionPhrase(chart, position),

@@ -17,6 +17,7 @@ import {
   TOWARD,
   type Preposition,
 } from '../grammar/prepositions';
+import { createWordSet } from '../grammar/table';
 import { findCost, type CostRule } from './cost-rules';
 import {
   getAspect,
@@ -33,8 +34,17 @@ import {
   listDependents,
 } from './features';
 import { isNegated } from './negation';
-import { hasPossessor, isAbstract, isPersonalName, isProper } from './noun-features';
+import {
+  hasPossessor,
+  isAbstract,
+  isEstablishment,
+  isNationality,
+  isPersonalName,
+  isProper,
+} from './noun-features';
 import type { Clause, NounPhrase, Oblique } from './tree';
+
+const PURPOSE_ROOTS = createWordSet('gamit laan ipon gastos gugol kailangan');
 
 interface NounSite {
   noun: NounPhrase;
@@ -52,6 +62,12 @@ function isExtent(phrase: NounPhrase): boolean {
 /** Whether the phrase is a date, an hour or a duration rather than a noun such as umaga. */
 function isTimeValue(phrase: NounPhrase): boolean {
   return hasClass(phrase, 'time') && phrase.head.type !== 'word';
+}
+
+function isPosition(phrase: NounPhrase): boolean {
+  return phrase.head.type === 'amount'
+    ? hasClass(phrase, 'place')
+    : isRelational(phrase) && hasPossessor(phrase);
 }
 
 const HEAD_RULES: readonly CostRule<NounSite>[] = [
@@ -128,9 +144,11 @@ const PREPOSITION_RULES: readonly CostRule<NounSite>[] = [
 
 const SA_RULES: readonly CostRule<NounSite>[] = [
   // A nationality after sa is its country, where the clause takes place.
-  { cost: 1.6, applies: ({ object }) => getHeadLexeme(object)?.entry.pos === 'name' && isAnimate(object) },
+  { cost: 1.6, applies: ({ object }) => isNationality(object) },
   { cost: 0.45, applies: ({ noun, object }) => isActionNoun(noun) && isAnimate(object) },
   { cost: 1.6, applies: ({ object }) => getPronoun(object) !== undefined },
+  // A position or a floor tells which place is meant: ilog sa likod ng paaralan.
+  { cost: 0.4, applies: ({ noun, object }) => isEstablishment(noun) && isPosition(object) },
   // An amount or a manner describes the action, unless it is the whole of a part: tatlo sa sampu.
   {
     cost: 1.6,
@@ -185,11 +203,25 @@ function continuesTime({ dependents }: Clause, { preposition, phrase }: Oblique)
   return followsNoun && preposition === SA && phrase.head.type === 'date';
 }
 
+function isStillUndone(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  return verb !== undefined && getAspect(verb) === 'ongoing' && isNegated(clause);
+}
+
+/** Whether the predicate uses, saves or needs something, and so takes a purpose with para sa. */
+function takesPurpose(clause: Clause): boolean {
+  const { predicate } = clause;
+  if (predicate.type === 'modal') return predicate.modal.span.key === 'kailangan';
+  return PURPOSE_ROOTS.has(getVerb(clause)?.entry.root ?? '');
+}
+
 /** Whether the predicate takes `object` as its sa complement. */
-function takesSaComplement({ predicate }: Clause, object: NounPhrase): boolean {
+function takesSaComplement(clause: Clause, object: NounPhrase): boolean {
+  const { predicate } = clause;
   if (predicate.type !== 'verb' && predicate.type !== 'adjective') return false;
   const { senses, conditionalSenses = [], voice, affixClass } = predicate.lexeme.entry;
-  if (predicate.type === 'adjective') return Boolean(senses[0].particle);
+  if (predicate.type === 'adjective')
+    return Boolean(senses[0].particle) && listArguments(clause, 'ng').length === 0;
   // An i- verb moves its subject to or from somewhere.
   if (affixClass === 'i' && !hasClass(object, 'body') && !isRelational(object)) return true;
   const hasSaSense = conditionalSenses.some(
@@ -217,7 +249,10 @@ export function getClauseObliqueCost(clause: Clause, oblique: Oblique): number {
   const { preposition, phrase: object } = oblique;
   if (preposition === RATHER_THAN) return isNegated(clause) ? Infinity : 0.3;
   if (preposition === NOONG && object.head.type !== 'word' && isNonPast(clause)) return 2;
+  // What is still undone is so now, and a past time tells which payment or event is meant: hindi pa nababayaran ang sahod noong Marso.
+  if (preposition === NOONG && isStillUndone(clause)) return 1.2;
   if (hasClass(object, 'time')) return continuesTime(clause, oblique) ? 1.6 : 0.4;
+  if (preposition === PARA && takesPurpose(clause)) return 0.3;
   const repeatCount = listDependents(clause, 'oblique').filter(
     (other) => other.preposition === preposition && !hasClass(other.phrase, 'time'),
   ).length;

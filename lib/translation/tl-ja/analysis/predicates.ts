@@ -1,9 +1,9 @@
 import { MODALS } from '../grammar/modals';
 import { EXISTENTIALS, WHERE, type Existential } from '../grammar/nouns';
-import { ALSO, EVEN, INCLUDING, NASA, SA, TOGETHER_WITH } from '../grammar/prepositions';
+import { ALSO, EVEN, INCLUDED_IN, INCLUDING, NASA, SA, TOGETHER_WITH } from '../grammar/prepositions';
 import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { isAdjective } from './adjuncts';
+import { matchAdjectives } from './adjuncts';
 import { addCost, chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
 import { createNounPhrase, createPronounPhrase, hasClass, isAnimate, isQuestionPhrase } from './features';
 import { parseHeadlessRelative } from './headless';
@@ -79,6 +79,21 @@ function isLevel(phrase: NounPhrase): boolean {
 /** Of a thing, "kasama ang X" says that it is included: kasama ba ang almusal? */
 function isInclusion({ preposition, phrase }: Oblique): boolean {
   return preposition === TOGETHER_WITH && phrase.head.type === 'word' && !isAnimate(phrase);
+}
+
+/** Parses "kasama ang X sa Y", whose subject splits "kasama sa". */
+function parseSplitInclusion(chart: Chart, position: number): Parse<PredicateParse>[] {
+  const subjects = filterParses(
+    chain(matchWords(chart, position, 'kasama', 'kabilang'), (next) => parseCase(chart, next, 'ang')),
+    (subject) => !isAnimate(subject),
+  );
+  return chain(subjects, (next, subject) =>
+    mapParses(
+      parseCase(chart, next, 'sa'),
+      (phrase) => ({ predicate: { type: 'oblique', preposition: INCLUDED_IN, phrase }, subject }),
+      0.6,
+    ),
+  );
 }
 
 function getObliquePredicateCost({ preposition, offset }: Oblique): number {
@@ -163,7 +178,7 @@ export const parsePredicate = memoize<PredicateParse>((chart, position) => [
     ),
     (lexeme): PredicateParse => ({ predicate: { type: 'verb', lexeme } }),
   ),
-  ...mapParses(matchLexemes(chart, position, isAdjective), (lexeme): PredicateParse => ({
+  ...mapParses(matchAdjectives(chart, position), (lexeme): PredicateParse => ({
     predicate: { type: 'adjective', lexeme },
   })),
   ...mapParses(
@@ -181,6 +196,7 @@ export const parsePredicate = memoize<PredicateParse>((chart, position) => [
     }),
     getObliquePredicateCost,
   ),
+  ...parseSplitInclusion(chart, position),
   ...parseLocation(chart, position),
   ...parseExclamation(chart, position),
   ...parseNominalPredicate(chart, position),

@@ -18,6 +18,7 @@ import {
 } from './chart';
 import { matchYear } from './dates';
 import { createNounPhrase, createPronounPhrase, getHeadLexeme, hasClass } from './features';
+import { BELOVED, getHeadCost, getHeadlessCost, isForeign } from './head-costs';
 import { parseHeadlessRelative } from './headless';
 import {
   createSpanParse,
@@ -30,12 +31,12 @@ import {
 } from './matchers';
 import { getPhraseSignature, isNominal, parseHead } from './noun-heads';
 import { parseQuantity } from './quantities';
-import type { Clause, Head, Match, Modifier, NounPhrase } from './tree';
+import type { Clause, Match, Modifier, NounPhrase } from './tree';
 
-type Prefix = Omit<NounPhrase, 'head'>;
+/** A noun phrase whose head is still to come. */
+export type Prefix = Omit<NounPhrase, 'head'>;
 
-const BELOVED: Determiner = { ja: '愛する=あいする' };
-/** Other words that act as determiners: muling pagbabalik, kapwa mga bata at matatanda. */
+/** Words that are determiners only in some phrases, and so are no function words: muling pagbabalik, kapwa mga bata at matatanda. */
 const SECONDARY_DETERMINERS = createTable<Determiner>({
   'gaano karami|gaano kadami': { ja: 'どのくらい の', floated: 'どのくらい', isQuestion: true },
   mahal: BELOVED,
@@ -93,13 +94,6 @@ function parseSplitCompound(chart: Chart, position: number, prefix: Prefix): Par
   );
 }
 
-function isForeign(head: Head): boolean {
-  return (
-    head.type === 'name' ||
-    (head.type === 'word' && (head.lexeme.entry.isEnglish === true || head.lexeme.entry.pos === 'name'))
-  );
-}
-
 /** English compounds and materials put the modifying noun first: health insurance, metal na bagay. */
 function parseModifyingNoun(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
   return chain(parseHead(chart, position), (next, head) => {
@@ -140,47 +134,50 @@ function isEnglishAdjective({ predicate }: Clause): boolean {
   return predicate.type === 'adjective' && predicate.lexeme.entry.isEnglish === true;
 }
 
-function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
-  if (isStop(chart, position) || prefix.modifiers.length >= MAX_PREFIX_MODIFIER_COUNT) return [];
-  const linked = <Node>(parses: Parse<Node>[]): Parse<Node>[] =>
-    skip(parses, (next) => matchLinker(chart, next));
-  const hasUnit = (next: number): boolean =>
-    chain(matchOptionalLinker(chart, next, 0), (unitPosition) => matchTable(chart, unitPosition, UNITS))
-      .length > 0;
+/** Parses mga, a possessive, a demonstrative or a determiner. */
+function parseSpecifier(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
+  const possessives = skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) =>
+    // These pronouns end in a vowel or n, so a separate na is never their linker.
+    next % 2 === 1 ? matchLinker(chart, next) : succeed(null, next, next === position + 2 ? 3 : Infinity),
+  );
+  const demonstratives = skip(matchTable(chart, position, DEMONSTRATIVES), (next) =>
+    matchLinker(chart, next),
+  );
+  const determiners = [
+    ...matchTable(chart, position, DETERMINERS),
+    ...addCost(matchTable(chart, position, SECONDARY_DETERMINERS), ({ rule }) =>
+      rule.isQuestion || rule === BELOVED ? 0 : 1,
+    ),
+  ];
+  const followsMga = prefix.isPlural && prefix.modifiers.length === 0;
   return [
-    ...mapParses(
-      prefix.isPlural && prefix.modifiers.length === 0 ? [] : matchWords(chart, position, 'mga'),
-      () => ({
-        ...prefix,
-        isPlural: true,
-      }),
+    ...mapParses(followsMga ? [] : matchWords(chart, position, 'mga'), () => ({ ...prefix, isPlural: true })),
+    ...mapParses(possessives, ({ rule }) =>
+      addModifier(prefix, { type: 'possessor', phrase: createPronounPhrase(rule) }),
     ),
     ...mapParses(
-      skip(matchTable(chart, position, OBLIQUE_PRONOUNS), (next) =>
-        // These pronouns end in a vowel or n, so a separate na is never their linker.
-        next % 2 === 1 ? matchLinker(chart, next) : succeed(null, next, next === position + 2 ? 3 : Infinity),
-      ),
-      ({ rule }) => addModifier(prefix, { type: 'possessor', phrase: createPronounPhrase(rule) }),
-    ),
-    ...mapParses(
-      linked(matchTable(chart, position, DEMONSTRATIVES)),
+      demonstratives,
       ({ rule }) => addModifier(prefix, { type: 'demonstrative', pronoun: rule }),
       0.5,
     ),
-    ...chain(
-      [
-        ...matchTable(chart, position, DETERMINERS),
-        ...addCost(matchTable(chart, position, SECONDARY_DETERMINERS), ({ rule }) =>
-          rule.isQuestion || rule === BELOVED ? 0 : 1,
-        ),
-      ],
-      (next, determiner) => {
-        const longerPrefix = addModifier(prefix, { type: 'determiner', determiner });
-        return determiner.rule.isComplete
-          ? succeed(longerPrefix, next)
-          : linkModifier(chart, next, longerPrefix, 3);
-      },
-    ),
+    ...chain(determiners, (next, determiner) => {
+      const longerPrefix = addModifier(prefix, { type: 'determiner', determiner });
+      return determiner.rule.isComplete
+        ? succeed(longerPrefix, next)
+        : linkModifier(chart, next, longerPrefix, 3);
+    }),
+  ];
+}
+
+function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
+  if (isStop(chart, position) || prefix.modifiers.length >= MAX_PREFIX_MODIFIER_COUNT) return [];
+  const hasUnit = (next: number): boolean =>
+    chain(matchOptionalLinker(chart, next, 0), (unitPosition) => matchTable(chart, unitPosition, UNITS))
+      .length > 0;
+  // Nothing splits a compound, so "school mamayang alas-tres" is two phrases.
+  const isInsideCompound = prefix.modifiers.at(-1)?.type === 'compound';
+  return [
+    ...(isInsideCompound ? [] : parseSpecifier(chart, position, prefix)),
     ...chain(parseQuantity(chart, position), (next, quantity) =>
       addCost(
         linkModifier(chart, next, addModifier(prefix, { type: 'quantity', quantity }), 0.3),
@@ -209,35 +206,6 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
       /^[A-Z]/.test(getToken(chart, position + 2)?.text ?? '') ? 0 : 1,
     ),
   ].filter((parse) => parse.cost < Infinity);
-}
-
-function getHeadCost(prefix: Prefix, head: Head): number {
-  const lastModifier = prefix.modifiers.at(-1);
-  const isBeloved = prefix.modifiers.some(
-    (each) => each.type === 'determiner' && each.determiner.rule === BELOVED,
-  );
-  // Before anything but a person, mahal is "expensive".
-  if (isBeloved && !hasClass(createNounPhrase(head), 'person')) return Infinity;
-  // Before a thing, "sampung taong" counts years and not people.
-  const countsPeople =
-    lastModifier?.type === 'attribute' &&
-    lastModifier.phrase.head.type === 'amount' &&
-    hasClass(lastModifier.phrase, 'person');
-  if (countsPeople && !hasClass(createNounPhrase(head), 'person')) return 1;
-  if (lastModifier?.type === 'compound') return isForeign(head) || head.type === 'amount' ? 0 : 1.5;
-  if (prefix.isPlural && head.type === 'word' && head.lexeme.entry.semanticClass === 'language') return 1;
-  if (lastModifier?.type === 'relative' && ['amount', 'list', 'clock'].includes(head.type)) return 1;
-  return lastModifier && head.type === 'grammatical' && head.noun.rule.isAdverbial ? 3 : 0;
-}
-
-function getHeadlessCost(head: Head, { modifiers, displacedSubject }: Prefix): number {
-  const lastModifier = modifiers.at(-1);
-  if (lastModifier?.type === 'determiner' && lastModifier.determiner.rule === BELOVED) return Infinity;
-  // "May nararamdaman akong kakaiba" needs a head after its pronoun.
-  if (displacedSubject && head.type === 'relative' && head.clause.predicate.type === 'adjective') return 0.3;
-  if (lastModifier?.type !== 'relative' && lastModifier?.type !== 'quantity') return 0.3;
-  // In "isa sa mga problema", the number itself is the head.
-  return head.type === 'relative' && head.clause.predicate.type === 'oblique' ? Infinity : 1.5;
 }
 
 /** Parses a head and what precedes it, with none of the modifiers that follow. */

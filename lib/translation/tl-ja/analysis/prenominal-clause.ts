@@ -2,7 +2,7 @@ import { ADVERBS } from '../grammar/adverbs';
 import { AND, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { isAdjective } from './adjuncts';
+import { isAdjective, matchAdjectives } from './adjuncts';
 import {
   chain,
   filterParses,
@@ -45,7 +45,7 @@ export const parsePrenominalClause = memoize<Clause>((chart, position) => {
     () => '',
   );
   const parseHead = (next: number): Parse<Predicate>[] => [
-    ...mapParses(matchLexemes(chart, next, isAdjective), (lexeme): Predicate => ({
+    ...mapParses(matchAdjectives(chart, next), (lexeme): Predicate => ({
       type: 'adjective',
       lexeme,
     })),

@@ -1,10 +1,26 @@
 // Numbers with their bounds, units and rates.
-import { AMOUNT_SUFFIXES, APPROXIMATORS, CURRENCY_SIGNS, TIMES, UNITS, YEARS, YEARS_OF_AGE, type Unit } from '../grammar/numbers';
+import {
+  AMOUNT_SUFFIXES,
+  APPROXIMATORS,
+  CURRENCY_SIGNS,
+  TIMES,
+  UNITS,
+  YEARS,
+  YEARS_OF_AGE,
+  type Unit,
+} from '../grammar/numbers';
 import { createTable } from '../grammar/table';
 import { parseCardinal, parseOrdinal } from './cardinals';
 import { chain, filterParses, mapParses, memoize, skip, succeed, type Chart, type Parse } from './chart';
 import { createNounPhrase } from './features';
-import { getToken, matchTable, matchWords, matchOptionalWords, matchLinker, matchOptionalLinker } from './matchers';
+import {
+  getToken,
+  matchLinker,
+  matchOptionalLinker,
+  matchOptionalWords,
+  matchTable,
+  matchWords,
+} from './matchers';
 import type { Head, NounPhrase, Quantity } from './tree';
 
 /** Words between two numbers that make one value of them, with their Japanese sign. */
@@ -147,13 +163,18 @@ const parseSingleAmount = memoize<Head>((chart, position) => {
   ];
 });
 
+export function convertYearsToAge(phrase: NounPhrase): NounPhrase {
+  const { head } = phrase;
+  return head.type === 'amount' && head.unit === YEARS
+    ? { ...phrase, head: { ...head, unit: YEARS_OF_AGE } }
+    : phrase;
+}
+
 /** Parses an amount, or a range whose ends have different units: anim na buwan hanggang dalawang taon. */
 export const parseAmount = memoize<Head>((chart, position) => {
   const isAge = getToken(chart, position)?.key === 'edad';
   const createEnd = (head: Head): NounPhrase =>
-    createNounPhrase(
-      isAge && head.type === 'amount' && head.unit === YEARS ? { ...head, unit: YEARS_OF_AGE } : head,
-    );
+    isAge ? convertYearsToAge(createNounPhrase(head)) : createNounPhrase(head);
   const hasUnit = (head: Head): boolean => head.type === 'amount' && head.unit !== undefined;
   const starts = chain(matchOptionalWords(chart, position, 'edad', 'edad na'), (next) =>
     getToken(chart, position - 2)?.key === 'mula'

@@ -4,6 +4,7 @@ import { chain, filterParses, mapParses, type Chart, type Parse } from './chart'
 import { createNounPhrase, getVerb, isQuestionPhrase, listArguments } from './features';
 import { matchWords } from './matchers';
 import { parsePersonalName } from './names';
+import { parsePostposedGroup } from './none-of-group';
 import { parseMarkerObject } from './noun-phrase';
 import type { Clause, Dependent } from './tree';
 
@@ -56,5 +57,6 @@ export function parseUnmarkedArgument(chart: Chart, position: number, clause: Cl
     ...parseSpeakerName(chart, position, clause),
     ...parseUnmarkedSubject(chart, position, clause),
     ...parseFreeRelative(chart, position, clause),
+    ...parsePostposedGroup(chart, position, clause),
   ];
 }

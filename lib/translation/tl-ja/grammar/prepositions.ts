@@ -89,6 +89,10 @@ export const INCLUDING = withNg('を 含めて=ふくめて', 'を 含む=ふく
   takesList: true,
   predicate: 'が 含まれる=ふくまれる',
 });
+export const INCLUDED_IN = withNg('に 含めて=ふくめて', 'に 含まれる=ふくまれる', {
+  cases: ['bare'],
+  predicate: 'に 含まれる=ふくまれる',
+});
 export const ACCORDING_TO = withSa('に よると 、', 'に よる');
 /** Stands in for ayon when its object is a standard rather than a source. */
 export const IN_LINE_WITH = withSa('に 応じて=おうじて', 'に 応じた=おうじた');
@@ -178,10 +182,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   bilang: withNg('として', 'として の', { cases: ['bare', 'ang'] }),
   'kasama|kasabay': TOGETHER_WITH,
   'kabilang|kasama na|kabilang na': INCLUDING,
-  'kasama sa|kabilang sa': withNg('に 含めて=ふくめて', 'に 含まれる=ふくまれる', {
-    cases: ['bare'],
-    predicate: 'に 含まれる=ふくまれる',
-  }),
+  'kasama sa|kabilang sa': INCLUDED_IN,
   kasunod: withNg('に 続いて=つづいて', 'に 続く=つづく', { predicate: 'に 続く=つづく もの' }),
   malapit: withSa('の 近く=ちかく で', 'の 近く=ちかく の', { prefersNoun: true, cost: 1.2 }),
   gamit: withNg('を 使って=つかって', 'を 使った=つかった', { cases: ['ang'] }),

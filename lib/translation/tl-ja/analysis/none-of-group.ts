@@ -1,0 +1,95 @@
+// "Not one of them": wala ni isa sa amin ang may sakit, ni isa sa kanila ay hindi dumating.
+import { NOT_EVEN_ONE, SOMEONE, SOMETHING, type GrammaticalNoun } from '../grammar/nouns';
+import { TOPIC } from '../grammar/prepositions';
+import { chain, filterParses, mapParses, succeed, type Chart, type Parse, type Parser } from './chart';
+import { createNounPhrase, getSubject, getVerb, isAnimate } from './features';
+import { matchLinker, matchOptionalComma, matchOptionalWords, matchWords } from './matchers';
+import { isNegated } from './negation';
+import type { Span } from './spans';
+import type { Clause, Dependent, NounPhrase } from './tree';
+
+const NOT_ONE = ['ni isa', 'kahit isa'];
+const THERE_IS_NOT_ONE = NOT_ONE.flatMap((words) => [`wala ${words}`, `walang ${words}`]);
+const EVERY_PERSON: GrammaticalNoun = { ja: '全員=ぜんいん', semanticClass: 'person' };
+const EVERY_THING: GrammaticalNoun = { ja: 'すべて' };
+
+/** Parses the clause that describes no member: ang dumating, na marunong, ang Pilipino. */
+function parseDescription(chart: Chart, position: number): Parse<Clause>[] {
+  const markers: Parse<unknown>[] = [...matchWords(chart, position, 'ang'), ...matchLinker(chart, position)];
+  return chain(markers, (next) => chart.parseClause(chart, next));
+}
+
+/** Parses the same clause after its own negator: (ay) hindi dumating, (ay) walang dumating. */
+function parseDeniedDescription(chart: Chart, position: number): Parse<Clause>[] {
+  const starts = chain(matchOptionalComma(chart, position), (next) => matchOptionalWords(chart, next, 'ay'));
+  // "Walang pera" denies having, whereas "walang dumating" denies the verb.
+  const deniedVerbs = filterParses(
+    chain(
+      chain(starts, (next) => matchWords(chart, next, 'walang')),
+      (next) => chart.parseClause(chart, next),
+    ),
+    (clause) => getVerb(clause) !== undefined,
+  );
+  return [
+    ...chain(
+      chain(starts, (next) => matchWords(chart, next, 'hindi')),
+      (next) => chart.parseClause(chart, next),
+    ),
+    ...deniedVerbs,
+  ];
+}
+
+/** Says `clause` of no member of `group`. Two negations cancel: "wala ni isa ang hindi pumasa" is "all passed". */
+function quantifyClause(clause: Clause, group: NounPhrase | undefined, span: Span): Clause {
+  const topics: Dependent[] = group ? [{ type: 'oblique', preposition: TOPIC, phrase: group }] : [];
+  const isPeople = isAnimate(group ?? createNounPhrase({ type: 'relative', clause }));
+  const createSubject = (rule: GrammaticalNoun): Dependent => ({
+    type: 'argument',
+    case: 'ang',
+    phrase: createNounPhrase({ type: 'grammatical', noun: { rule, span } }),
+  });
+  const quantifier: Dependent[] = isNegated(clause)
+    ? [createSubject(isPeople ? EVERY_PERSON : EVERY_THING)]
+    : [{ type: 'negator', negation: 'plain' }, createSubject(isPeople ? SOMEONE : SOMETHING)];
+  return {
+    ...clause,
+    dependents: [...topics, ...quantifier, ...clause.dependents.filter(({ type }) => type !== 'negator')],
+  };
+}
+
+function parseFrame(
+  chart: Chart,
+  openings: readonly Parse<Span>[],
+  parseRest: Parser<Clause>,
+): Parse<Clause>[] {
+  return chain(openings, (next, span) =>
+    chain([...succeed(undefined, next), ...chart.parseCase(chart, next, 'sa')], (clausePosition, group) =>
+      mapParses(
+        filterParses(parseRest(chart, clausePosition), (clause) => !getSubject(clause)),
+        (clause) => quantifyClause(clause, group, span),
+        -0.2,
+      ),
+    ),
+  );
+}
+
+export function parseNoneOfGroup(chart: Chart, position: number): Parse<Clause>[] {
+  return [
+    ...parseFrame(chart, matchWords(chart, position, ...THERE_IS_NOT_ONE), parseDescription),
+    ...parseFrame(chart, matchWords(chart, position, ...NOT_ONE), parseDeniedDescription),
+  ];
+}
+
+/** Parses the group after a negated predicate, as its ang phrase: hindi ko kilala ni isa sa kanila. */
+export function parsePostposedGroup(chart: Chart, position: number, clause: Clause): Parse<Dependent>[] {
+  return chain(isNegated(clause) ? matchWords(chart, position, ...NOT_ONE) : [], (next, span) =>
+    mapParses(chart.parseCase(chart, next, 'sa'), (group): Dependent => ({
+      type: 'argument',
+      case: 'ang',
+      phrase: {
+        ...group,
+        modifiers: [...group.modifiers, { type: 'determiner', determiner: { rule: NOT_EVEN_ONE, span } }],
+      },
+    })),
+  );
+}
