@@ -61,13 +61,19 @@ function glossRemainingToken(tokenIndex: number, lattice: Lattice): SpanGloss | 
   return lexeme && !isName && !lexeme.entry.isUnknown ? translateLexeme(lexeme).glosses[0] : undefined;
 }
 
+/** Lists the words that the gloss of an idiom shows after the tokens of its verb: ang and ulo in "masakit ang ulo". */
+function listIdiomWords({ span }: SpanGloss): string[] {
+  return span.text.split(' ').slice(span.lastTokenIndex - span.firstTokenIndex + 1);
+}
+
 /** Lists the glosses in source order, each in the sense that the translation uses. */
 export function listGlosses(translation: Phrase, lattice: Lattice): Gloss[] {
   const glossesByToken = new Map(translation.glosses.map((gloss) => [gloss.span.firstTokenIndex, gloss]));
+  const idiomWords = new Set(translation.glosses.flatMap(listIdiomWords));
   const glosses: Gloss[] = [];
   for (let tokenIndex = 0; tokenIndex < lattice.tokens.length; tokenIndex++) {
     const gloss = glossesByToken.get(tokenIndex) ?? glossRemainingToken(tokenIndex, lattice);
-    if (!gloss) continue;
+    if (!gloss || (!glossesByToken.has(tokenIndex) && idiomWords.has(gloss.span.key))) continue;
     const { span, target, entryId } = gloss;
     glosses.push({ source: span.text, target, entryId: entryId ?? lattice.entryIds.get(span.key) ?? null });
     tokenIndex = span.lastTokenIndex;

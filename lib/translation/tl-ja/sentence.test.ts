@@ -48,6 +48,11 @@ describe('the result', () => {
     });
   });
 
+  it('does not gloss the noun of an idiom again', async () => {
+    const { glosses } = await translateSentence('Nagbayad siya ng buwis.');
+    expect(glosses.map(({ source }) => source)).toEqual(['Nagbayad ng buwis', 'siya']);
+  });
+
   it('keeps an unknown word and is approximate', async () => {
     expect(await translateSentence('Bumili siya ng xyzzy.')).toMatchObject({
       text: '彼はxyzzyを買いました。',

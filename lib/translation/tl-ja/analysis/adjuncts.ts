@@ -5,7 +5,7 @@ import { createTable } from '../grammar/table';
 import { addCost, chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
 import { getHeadLexeme, getPronoun, hasClass, isGerund } from './features';
 import type { Lexeme } from './lexemes';
-import { matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
+import { canStartPhrase, matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
 import { matchSubjectPronoun } from './noun-heads';
 import { parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
@@ -63,7 +63,7 @@ function getMeasureCost(phrase: NounPhrase, marker: string): number {
   const { type } = phrase.head;
   const isMeasure = hasClass(phrase, 'time') || (marker === 'nang' && type === 'amount');
   if (!isMeasure || phrase.displacedSubject) return Infinity;
-  // Other times more often belong to the noun before them: Marso ng taong ito.
+  // Other times more often belong to the noun before them: umaga ng Sabado.
   return type === 'amount' || type === 'clock' ? -0.7 : 0.8;
 }
 
@@ -120,17 +120,20 @@ function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
   ];
 }
 
-export const parseAdjunct = memoize<Dependent>((chart, position) => [
-  ...parseOblique(chart, position),
-  ...parseAdverb(chart, position),
-  ...parseManner(chart, position),
-  ...parseSubordinate(chart, position),
-  ...mapParses(
-    parseNounPhrase(chart, position),
-    (phrase): Dependent =>
-      isGerund(phrase)
-        ? { type: 'argument', case: 'bare', phrase }
-        : { type: 'oblique', preposition: SA, phrase },
-    getBareAdverbialCost,
-  ),
-]);
+export const parseAdjunct = memoize<Dependent>((chart, position) => {
+  if (!canStartPhrase(chart, position)) return [];
+  return [
+    ...parseOblique(chart, position),
+    ...parseAdverb(chart, position),
+    ...parseManner(chart, position),
+    ...parseSubordinate(chart, position),
+    ...mapParses(
+      parseNounPhrase(chart, position),
+      (phrase): Dependent =>
+        isGerund(phrase)
+          ? { type: 'argument', case: 'bare', phrase }
+          : { type: 'oblique', preposition: SA, phrase },
+      getBareAdverbialCost,
+    ),
+  ];
+});

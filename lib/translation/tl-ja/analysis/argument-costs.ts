@@ -1,6 +1,7 @@
 // What it costs to attach an ang, ng or bare phrase to the predicate before it.
 import { RELATIONAL_NOUNS } from '../grammar/function-words';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { createWordSet } from '../grammar/table';
 import {
   getAspect,
   getPronoun,
@@ -27,6 +28,8 @@ import {
   isNationality,
 } from './noun-features';
 import type { Argument, Clause, NounPhrase, Predicate } from './tree';
+
+const BUILDING_ROOTS = createWordSet('tayo tatag gawa');
 
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
@@ -55,11 +58,11 @@ function isInstitutionObject(clause: Clause, phrase: NounPhrase): boolean {
   const last = clause.dependents.at(-1);
   if (last?.type !== 'argument' || last.case !== 'ang' || !lacksObject(clause) || isDefinite(phrase))
     return false;
-  if (hasClass(last.phrase, 'organization')) return !hasClass(phrase, 'organization');
-  // A place may also be part of another (kantina ng paaralan), which is then a bare noun.
+  // Unless it is what gets built, a bare place contains the subject: nagsara ang kantina ng paaralan.
   const isBarePlace =
     hasClass(phrase, 'place', 'organization') && phrase.modifiers.length === 0 && !phrase.isPlural;
-  return isEstablishment(last.phrase) && !isBarePlace;
+  const isBuilt = BUILDING_ROOTS.has(getVerb(clause)?.entry.root ?? '');
+  return isEstablishment(last.phrase) && (isBuilt || !isBarePlace);
 }
 
 /** A ng phrase after a noun subject is its possessor, unless the subject can act on it. */

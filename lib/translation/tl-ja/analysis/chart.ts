@@ -132,9 +132,27 @@ function selectBest<Node>(parses: Parse<Node>[], getSignature: (node: Node) => s
 /** Keeps the continuations that are cheap enough to enter the beam, so that no node is built for the others. */
 export type BeamFilter = <Next>(continuations: readonly Parse<Next>[]) => Parse<Next>[];
 
+/** The parses that a search has reached, and the lowest of their costs, both by end position. */
+interface Beam<Node> {
+  parses: Parse<Node>[][];
+  lowestCosts: number[];
+}
+
+function isViable(beam: Beam<unknown>, end: number, cost: number): boolean {
+  return cost <= (beam.lowestCosts[end] ?? Infinity) + BEAM_MARGIN;
+}
+
+function addToBeam<Node>(beam: Beam<Node>, parses: readonly Parse<Node>[]): void {
+  for (const parse of parses) {
+    if (!isViable(beam, parse.end, parse.cost)) continue;
+    (beam.parses[parse.end] ??= []).push(parse);
+    beam.lowestCosts[parse.end] = Math.min(beam.lowestCosts[parse.end] ?? Infinity, parse.cost);
+  }
+}
+
 /**
- * Returns `initialParses` and everything that repeated `extend` steps make of them. Nodes with the same end and
- * signature behave alike from there on, so only the cheapest is kept. Every step must consume input.
+ * Returns `initialParses` and everything that repeated `extend` steps make of them. Nodes with the same end
+ * and signature behave alike from there on, so only the cheapest is kept. Every step must consume input.
  */
 export function searchBeam<Node>(
   initialParses: readonly Parse<Node>[],
@@ -142,26 +160,20 @@ export function searchBeam<Node>(
   getSignature: (node: Node) => string,
 ): Parse<Node>[] {
   if (initialParses.length === 0) return [];
-  const parsesByEnd: Parse<Node>[][] = [];
-  const lowestCosts: number[] = [];
-  const isViable = (end: number, cost: number): boolean =>
-    cost <= (lowestCosts[end] ?? Infinity) + BEAM_MARGIN;
-  const addParse = (parse: Parse<Node>): void => {
-    if (!isViable(parse.end, parse.cost)) return;
-    (parsesByEnd[parse.end] ??= []).push(parse);
-    lowestCosts[parse.end] = Math.min(lowestCosts[parse.end] ?? Infinity, parse.cost);
-  };
-  const extendParse = (position: number, node: Node, cost: number): readonly Parse<Node>[] =>
-    extend(position, node, cost, (continuations) =>
-      continuations.filter((next) => isViable(next.end, cost + next.cost)),
-    );
-  initialParses.forEach(addParse);
+  const beam: Beam<Node> = { parses: [], lowestCosts: [] };
+  addToBeam(beam, initialParses);
   const results: Parse<Node>[] = [];
-  for (let end = 0; end < parsesByEnd.length; end++) {
-    const parses = parsesByEnd[end];
-    for (const parse of parses ? selectBest(parses, getSignature) : []) {
+  for (let end = 0; end < beam.parses.length; end++) {
+    const parses = beam.parses[end];
+    if (!parses) continue;
+    for (const parse of selectBest(parses, getSignature)) {
       results.push(parse);
-      chain([parse], extendParse).forEach(addParse);
+      const extensions = chain([parse], (position, node, cost) =>
+        extend(position, node, cost, (continuations) =>
+          continuations.filter((next) => isViable(beam, next.end, cost + next.cost)),
+        ),
+      );
+      addToBeam(beam, extensions);
     }
   }
   return results;
@@ -170,8 +182,8 @@ export function searchBeam<Node>(
 export function prune<Node>(
   parses: readonly Parse<Node>[],
   getSignature: (node: Node) => string,
-): Parse<Node>[] {
-  return searchBeam(parses, () => [], getSignature);
+): readonly Parse<Node>[] {
+  return parses.length <= 1 ? parses : searchBeam(parses, () => [], getSignature);
 }
 
 /** Drops the parses that are far costlier than another with the same end, or that cost more than separate words would. */
@@ -179,8 +191,8 @@ function dropCostlyParses<Node>(
   parses: readonly Parse<Node>[],
   position: number,
   maxLength: number,
-): Parse<Node>[] {
-  if (parses.length === 0) return [];
+): readonly Parse<Node>[] {
+  if (parses.length === 0) return parses;
   const lowestCosts: number[] = [];
   for (const { end, cost } of parses) lowestCosts[end] = Math.min(lowestCosts[end] ?? Infinity, cost);
   return parses.filter(

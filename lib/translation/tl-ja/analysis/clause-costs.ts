@@ -41,8 +41,7 @@ function getOffsetCost(clause: Clause, { offset }: Oblique | LinkedClause): numb
 /** Whether the verb asks, knows, tells or writes, and no phrase says what. */
 function lacksQuestion(clause: Clause): boolean {
   const verb = getVerb(clause);
-  if (!verb || !(isQuoting(verb) || ASKING_VERBS.has(verb.entry.senses[0].ja) || verb.entry.root === 'sulat'))
-    return false;
+  if (!verb || !(isQuoting(verb) || ASKING_VERBS.has(verb.entry.senses[0].ja))) return false;
   if (listDependents(clause, 'complement').length > 0) return false;
   return verb.entry.voice === 'actor' ? listArguments(clause, 'ng').length === 0 : !getSubject(clause);
 }

@@ -29,6 +29,7 @@ import {
 } from './features';
 import { isSelfContained } from './lists';
 import {
+  canStartPhrase,
   getToken,
   isStop,
   matchComma,
@@ -143,7 +144,9 @@ const parseAdjunctPart: OpeningParser = (chart, position, opening) => {
   );
   const followsOblique = opening.isHost && opening.dependents.at(-1)?.type === 'oblique';
   // at joins two fronted phrases, and never the last of them to the predicate.
-  const conjunctions = (followsOblique ? matchWords(chart, position, 'at') : []).filter(({ end }) => parseAdjunct(chart, end).length > 0);
+  const conjunctions = (followsOblique ? matchWords(chart, position, 'at') : []).filter(
+    ({ end }) => parseAdjunct(chart, end).length > 0,
+  );
   return [
     ...mapParses(adjuncts, (adjunct) => createHost(adjunct), getFrontingCost),
     ...mapParses(conjunctions, () => createNonHost(), 0.5),
@@ -232,25 +235,23 @@ const parseConnectorPart: OpeningParser = (chart, position, opening) => {
   ];
 };
 
-const PART_PARSERS: readonly OpeningParser[] = [
-  parseTopicPart,
-  parseAdjunctPart,
-  parseOperatorPart,
-  parseArgumentPart,
-  parseMannerPart,
-  parsePreposedAgentPart,
-  parseConnectorPart,
+const parseWordPart: OpeningParser = (chart, position, opening) => [
+  ...parseTopicPart(chart, position, opening),
+  ...parseAdjunctPart(chart, position, opening),
+  ...parseOperatorPart(chart, position, opening),
+  ...parseArgumentPart(chart, position, opening),
+  ...parseMannerPart(chart, position, opening),
+  ...parsePreposedAgentPart(chart, position, opening),
 ];
 
 function extendOpening(chart: Chart, position: number, opening: Opening): Parse<Opening>[] {
   if (isStop(chart, position) || opening.dependents.length >= MAX_OPENING_LENGTH) return [];
-  return mapParses(
-    PART_PARSERS.flatMap((parsePart) => parsePart(chart, position, opening)),
-    ({ dependents, isHost }) => ({
-      dependents: markExperiencer([...opening.dependents, ...dependents]),
-      isHost,
-    }),
-  );
+  const wordParts = canStartPhrase(chart, position) ? parseWordPart(chart, position, opening) : [];
+  const parts = [...wordParts, ...parseConnectorPart(chart, position, opening)];
+  return mapParses(parts, ({ dependents, isHost }) => ({
+    dependents: markExperiencer([...opening.dependents, ...dependents]),
+    isHost,
+  }));
 }
 
 function getOpeningSignature({ dependents, isHost }: Opening): string {

@@ -23,7 +23,7 @@ import {
   listArguments,
 } from './features';
 import { parseQuestionPhrase } from './headless';
-import { getToken, isStop, matchWords } from './matchers';
+import { canStartPhrase, getToken, isStop, matchWords } from './matchers';
 import { isNationality } from './noun-features';
 import { getCompletionCost, getPredicateCost } from './predicate-costs';
 import { parsePredicate, type PredicateParse } from './predicates';
@@ -112,6 +112,7 @@ function extendClause(
 
 export const parseClause: (chart: Chart, position: number) => readonly Parse<Clause>[] = memoize<Clause>(
   (chart, position) => {
+    if (!canStartPhrase(chart, position)) return [];
     const initialParses = chain(parseOpening(chart, position), (next, opening) =>
       mapParses(
         [...parsePredicate(chart, next), ...parseClausalPredicate(chart, next, opening)],

@@ -1,4 +1,5 @@
 // Clauses that stand for a noun.
+import { HUMAN_ADJECTIVES } from '../grammar/nouns';
 import { chain, filterParses, mapParses, memoize, prune, type Chart, type Parse } from './chart';
 import { createNounPhrase, getSubject, hasQuestionWord, hasSentenceCoordinate } from './features';
 import { matchWords } from './matchers';
@@ -9,10 +10,13 @@ function hasGap(clause: Clause): boolean {
   return getSubject(clause) === undefined && clause.predicate.type !== 'nominal';
 }
 
-/** A verb, or a state in naka-, stands for a noun more often than an adjective or a phrase does. */
-function isVerbal({ predicate }: Clause): boolean {
-  if (predicate.type === 'adjective') return predicate.lexeme.span.key.startsWith('naka');
-  return predicate.type === 'verb' || predicate.type === 'modal';
+/** A verb, a state in naka- or a plural such as matatanda stands for a noun more often than other predicates do. */
+function getPredicateTypeCost({ predicate }: Clause): number {
+  if (predicate.type !== 'adjective')
+    return predicate.type === 'verb' || predicate.type === 'modal' ? 0.8 : 1.5;
+  const { span, steps, entry } = predicate.lexeme;
+  if (steps.includes('plural') && HUMAN_ADJECTIVES.has(entry.tl)) return 0.6;
+  return span.key.startsWith('naka') ? 0.8 : 1.5;
 }
 
 function getRelativeCost(clause: Clause): number {
@@ -20,7 +24,7 @@ function getRelativeCost(clause: Clause): number {
     ({ type }) => type === 'coordinate' || type === 'subordinate',
   );
   return (
-    (isVerbal(clause) ? 0.8 : 1.5) + (hasLinkedClause ? 0.6 : 0) + (hasSentenceCoordinate(clause) ? 1.5 : 0)
+    getPredicateTypeCost(clause) + (hasLinkedClause ? 0.6 : 0) + (hasSentenceCoordinate(clause) ? 1.5 : 0)
   );
 }
 

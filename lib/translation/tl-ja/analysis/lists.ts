@@ -28,7 +28,8 @@ function sharesModifiers(first: NounPhrase, last: NounPhrase): boolean {
   if (first.modifiers.length > 0 || last.modifiers.length === 0) return false;
   if (!last.modifiers.every(({ type }) => type === 'possessor' || type === 'oblique')) return false;
   // A purpose or a period covers the whole list: pagkain at tubig para sa tatlong araw.
-  if (last.modifiers.every((each) => each.type === 'oblique' && each.preposition === PARA)) return true;
+  const hasPurpose = last.modifiers.every((each) => each.type === 'oblique' && each.preposition === PARA);
+  if (hasPurpose && first.head.type === 'word') return true;
   const isAttribute = first.head.type === 'date' || ATTRIBUTE_NOUNS.has(getHeadLexeme(first)?.entry.tl ?? '');
   const isAlike =
     hasClass(first, 'event', 'abstract') &&
@@ -96,7 +97,7 @@ function getItemCost(first: NounPhrase, rest: NounPhrase): number {
     differsIn((phrase) => getPronoun(phrase)?.attributive !== undefined) ? 0.8 : 0,
     differsIn(isActionNoun) ? 0.25 : 0,
     differsIn(({ head }) => head.type === 'relative') && !isSameClass ? 2.5 : 0,
-    // In "sakit sa buto o kalamnan", the list splits the dictionary's compound.
+    // In "sakit sa puso o bato", the list splits the dictionary's compound.
     !isSameClass && / (sa|ng) /.test(firstLexeme?.span.key ?? '') && next.modifiers.length === 0 ? 2 : 0,
     listModifiers(rest, 'relative').some(({ clause }) => clause.predicate.type === 'modal') ? 1.5 : 0,
   ];
@@ -111,13 +112,16 @@ export function parseList(
   parseItem: (position: number) => Parse<NounPhrase>[],
 ): Parse<NounPhrase>[] {
   if (first.head.type === 'list' || !isSelfContained(first)) return [];
-  const getCost = (rest: NounPhrase): number => getItemCost(first, rest);
   const conjunctions = chain(matchOptionalComma(chart, position, 0.3), (next) =>
     matchTable(chart, next, LIST_CONJUNCTIONS),
   );
   return [
     ...chain(conjunctions, (next, { rule }) =>
-      mapParses(parseItem(next), (rest) => createList(first, rest, rule, chart.isWritten), getCost),
+      mapParses(
+        parseItem(next),
+        (rest) => createList(first, rest, rule, chart.isWritten),
+        (rest) => getItemCost(first, rest),
+      ),
     ),
     ...chain(matchComma(chart, position), (next) =>
       mapParses(
@@ -125,7 +129,7 @@ export function parseList(
         (rest) =>
           createList(first, rest, rest.head.type === 'list' ? rest.head.conjunction : '、', chart.isWritten),
         (rest) =>
-          getCost(rest) +
+          getItemCost(first, rest) +
           (first.head.type === 'relative' ? Infinity : 0) +
           (rest.head.type === 'list' || rest.modifiers.some(({ type }) => type === 'etcetera') ? 0 : 3),
       ),

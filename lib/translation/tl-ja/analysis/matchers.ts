@@ -32,9 +32,11 @@ export function matchTable<Rule>(chart: Chart, position: number, table: Table<Ru
 }
 
 export function matchWords(chart: Chart, position: number, ...keys: string[]): Parse<Span>[] {
-  return getSpans(chart, position)
-    .filter((span) => keys.includes(span.key))
-    .map((span) => createSpanParse(span, span));
+  const results: Parse<Span>[] = [];
+  for (const span of getSpans(chart, position)) {
+    if (keys.includes(span.key)) results.push(createSpanParse(span, span));
+  }
+  return results;
 }
 
 /** Matches one of `keys`, or nothing. */
@@ -87,6 +89,11 @@ export function matchComma(chart: Chart, position: number): Parse<null>[] {
 /** Matches nothing, or a comma at `commaCost`. */
 export function matchOptionalComma(chart: Chart, position: number, commaCost = 0): Parse<null>[] {
   return [...succeed(null, position), ...addCost(matchComma(chart, position), commaCost)];
+}
+
+/** Whether a phrase can start at `position`, which it cannot at a linker, a comma or a stop. */
+export function canStartPhrase(chart: Chart, position: number): boolean {
+  return position % 2 === 0 && getToken(chart, position)?.key !== ',' && !isStop(chart, position);
 }
 
 /** Whether a full stop, a closing mark or the end of the sentence is at `position`, so that nothing can continue. */

@@ -1,5 +1,6 @@
 // "Not one of them": wala ni isa sa amin ang may sakit, ni isa sa kanila ay hindi dumating.
-import { NOT_EVEN_ONE, SOMEONE, SOMETHING, type GrammaticalNoun } from '../grammar/nouns';
+import type { Adverb } from '../grammar/adverbs';
+import { NOT_EVEN_ONE, SOMEONE, SOMETHING } from '../grammar/nouns';
 import { TOPIC } from '../grammar/prepositions';
 import { chain, filterParses, mapParses, succeed, type Chart, type Parse, type Parser } from './chart';
 import { createNounPhrase, getSubject, getVerb, isAnimate } from './features';
@@ -10,8 +11,8 @@ import type { Clause, Dependent, NounPhrase } from './tree';
 
 const NOT_ONE = ['ni isa', 'kahit isa'];
 const THERE_IS_NOT_ONE = NOT_ONE.flatMap((words) => [`wala ${words}`, `walang ${words}`]);
-const EVERY_PERSON: GrammaticalNoun = { ja: '全員=ぜんいん', semanticClass: 'person' };
-const EVERY_THING: GrammaticalNoun = { ja: 'すべて' };
+const EVERYONE: Adverb = { ja: '全員=ぜんいん' };
+const EVERYTHING: Adverb = { ja: 'すべて' };
 
 /** Parses the clause that describes no member: ang dumating, na marunong, ang Pilipino. */
 function parseDescription(chart: Chart, position: number): Parse<Clause>[] {
@@ -39,21 +40,29 @@ function parseDeniedDescription(chart: Chart, position: number): Parse<Clause>[]
   ];
 }
 
+function createSubject(phrase: NounPhrase): Dependent {
+  return { type: 'argument', case: 'ang', phrase };
+}
+
 /** Says `clause` of no member of `group`. Two negations cancel: "wala ni isa ang hindi pumasa" is "all passed". */
 function quantifyClause(clause: Clause, group: NounPhrase | undefined, span: Span): Clause {
-  const topics: Dependent[] = group ? [{ type: 'oblique', preposition: TOPIC, phrase: group }] : [];
   const isPeople = isAnimate(group ?? createNounPhrase({ type: 'relative', clause }));
-  const createSubject = (rule: GrammaticalNoun): Dependent => ({
-    type: 'argument',
-    case: 'ang',
-    phrase: createNounPhrase({ type: 'grammatical', noun: { rule, span } }),
-  });
-  const quantifier: Dependent[] = isNegated(clause)
-    ? [createSubject(isPeople ? EVERY_PERSON : EVERY_THING)]
-    : [{ type: 'negator', negation: 'plain' }, createSubject(isPeople ? SOMEONE : SOMETHING)];
+  const groups = group ? [group] : [];
+  const quantifiers: Dependent[] = isNegated(clause)
+    ? [
+        ...groups.map(createSubject),
+        { type: 'adverb', adverb: { rule: isPeople ? EVERYONE : EVERYTHING, span } },
+      ]
+    : [
+        ...groups.map((phrase): Dependent => ({ type: 'oblique', preposition: TOPIC, phrase })),
+        { type: 'negator', negation: 'plain' },
+        createSubject(
+          createNounPhrase({ type: 'grammatical', noun: { rule: isPeople ? SOMEONE : SOMETHING, span } }),
+        ),
+      ];
   return {
     ...clause,
-    dependents: [...topics, ...quantifier, ...clause.dependents.filter(({ type }) => type !== 'negator')],
+    dependents: [...quantifiers, ...clause.dependents.filter(({ type }) => type !== 'negator')],
   };
 }
 

@@ -46,7 +46,7 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
   if (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isAdverbial && !hasClass(possessor, 'time'))
     return Infinity;
   if (isGerund(phrase)) return possessorCount * 0.6;
-  // A date or an hour narrows a day: bukas ng alas-otso, Marso ng taong ito.
+  // A date or an hour narrows a day: bukas ng alas-otso, Hunyo ng susunod na taon.
   if (
     hasClass(phrase, 'time') &&
     ['date', 'grammatical'].includes(phrase.head.type) &&
@@ -155,7 +155,7 @@ function isClassifiedBy(phrase: NounPhrase, member: NounPhrase): boolean {
 function getAttributeCost(phrase: NounPhrase, attribute: NounPhrase): number {
   if (phrase.head.type === 'pronoun') {
     const namesGroup = attribute.isPlural || attribute.head.type !== 'word';
-    return namesGroup && !hasClass(attribute, 'time', 'unit') ? 0.9 : 3;
+    return namesGroup && !hasClass(attribute, 'time', 'unit', 'money') ? 0.9 : 3;
   }
   // In "hepe nitong gusali", nito belongs to the noun after it.
   if (listModifiers(phrase, 'possessor').some((each) => getPronoun(each.phrase)?.attributive)) return 2;
@@ -193,7 +193,7 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
         ? 0.2
         : distanceCost + getAttributeCost(phrase, modifier.phrase);
     case 'label':
-      // A name labels a common noun rather than another name: probinsiya ng Tsina na Fujian.
+      // A name labels a common noun rather than another name: lungsod ng Japan na Nara.
       if (isProper(phrase) && isProper(modifier.phrase)) return distanceCost + 1.2;
       return distanceCost + (isAnimate(modifier.phrase) && !isAnimate(phrase) ? 1.2 : 0);
     case 'apposition':
@@ -201,7 +201,7 @@ export function getModifierCost(phrase: NounPhrase, modifier: Modifier): number 
       // An apposition usually pairs a name with a description.
       return distanceCost + (isProper(phrase) === isProper(modifier.phrase) ? 0.5 : 0);
     case 'demonstrative':
-      // In "empleyado ng kumpanyang ito", ito points to the company and splits the dictionary's compound.
+      // In "may-ari ng bahay na ito", ito points to the house and splits the dictionary's compound.
       return distanceCost + (isAnimate(phrase) && getHeadLexeme(phrase)?.span.key.includes(' ng ') ? 2.5 : 0);
     default:
       return distanceCost;

@@ -65,7 +65,7 @@ export const parseLinkedModifier = memoize<Modifier>((chart, position) => [
     (oblique): Modifier => oblique,
     -0.2,
   ),
-  // siyang only points back to the noun: ang puso na siyang nagbobomba.
+  // siyang only points back to the noun: ang nars na siyang tumawag.
   ...mapParses(
     chain(matchOptionalWords(chart, position, 'siyang'), (next) => chart.parseClause(chart, next)),
     createRelative,
@@ -206,7 +206,7 @@ export function attachModifier(phrase: NounPhrase, modifier: Modifier): NounPhra
     CHILD_NOUNS.has(getHeadLexeme(phrase)?.entry.tl.replace(/^mga /, '') ?? '')
   )
     return add({ ...modifier, phrase: convertYearsToAge(modifier.phrase) });
-  // An age describes the name after it: ang 21 taong gulang na si Ana.
+  // An age describes the name after it: limang taong gulang na si Ben.
   if (head.type === 'amount' && modifier.type === 'label' && hasClass(modifier.phrase, 'person'))
     return { ...modifier.phrase, modifiers: [{ type: 'attribute', phrase }, ...modifier.phrase.modifiers] };
   if (head.type !== 'amount' || modifier.type !== 'oblique') return add(modifier);

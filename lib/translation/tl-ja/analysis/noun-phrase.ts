@@ -88,6 +88,14 @@ function parseListTail(chart: Chart, position: number, first: NounPhrase): Parse
   ]);
 }
 
+function attachModifiers(phrase: NounPhrase, modifiers: readonly Parse<Modifier>[]): Parse<NounPhrase>[] {
+  return mapParses(
+    modifiers,
+    (modifier) => attachModifier(phrase, modifier),
+    (modifier) => getModifierCost(phrase, modifier),
+  );
+}
+
 function extendPhrase(
   chart: Chart,
   position: number,
@@ -95,28 +103,22 @@ function extendPhrase(
   keepViable: BeamFilter,
 ): Parse<NounPhrase>[] {
   if (isStop(chart, position)) return [];
-  const attach = (base: NounPhrase, parses: readonly Parse<Modifier>[]): Parse<NounPhrase>[] =>
-    mapParses(
-      keepViable(parses),
-      (modifier) => attachModifier(base, modifier),
-      (modifier) => getModifierCost(base, modifier),
-    );
+  const modifiers = [
+    ...parseModifier(chart, position),
+    ...(phrase.modifiers.length === 0 && isPlaceName(phrase) ? parseRegion(chart, position) : []),
+    ...parseAdverbialRelative(chart, position, phrase),
+    ...parseContentQuestion(chart, position, phrase),
+    ...parseFeatureName(chart, position, phrase),
+  ];
   const isPronoun = phrase.head.type === 'pronoun';
   const subjects =
     isSelfContained(phrase) && !isPronoun
       ? skip(matchSubjectPronoun(chart, position), (next) => matchLinker(chart, next))
       : [];
   return [
-    ...attach(phrase, parseModifier(chart, position)),
-    ...attach(
-      phrase,
-      isPlaceName(phrase) && phrase.modifiers.length === 0 ? parseRegion(chart, position) : [],
-    ),
-    ...attach(phrase, parseAdverbialRelative(chart, position, phrase)),
-    ...attach(phrase, parseContentQuestion(chart, position, phrase)),
-    ...attach(phrase, parseFeatureName(chart, position, phrase)),
+    ...attachModifiers(phrase, keepViable(modifiers)),
     ...chain(subjects, (next, displacedSubject) =>
-      attach({ ...phrase, displacedSubject }, parseLinkedModifier(chart, next)),
+      attachModifiers({ ...phrase, displacedSubject }, keepViable(parseLinkedModifier(chart, next))),
     ),
     ...addCost(parseCompanion(chart, position, phrase), 0.6),
     ...(isPronoun ? [] : parseListTail(chart, position, phrase)),
@@ -204,9 +206,11 @@ function parsePersonalPhrase(chart: Chart, position: number): Parse<NounPhrase>[
   return extendHeads(chart, [...names, ...addCost(titles, -1.2)]);
 }
 
+function markCase(phraseCase: Case, phrases: readonly Parse<NounPhrase>[], cost = 0): Parse<MarkedPhrase>[] {
+  return mapParses(phrases, (phrase) => ({ case: phraseCase, phrase }), cost);
+}
+
 function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[] {
-  const mark = (phraseCase: Case, phrases: readonly Parse<NounPhrase>[], cost = 0): Parse<MarkedPhrase>[] =>
-    mapParses(phrases, (phrase) => ({ case: phraseCase, phrase }), cost);
   const pronouns = matchTable(chart, position, PRONOUNS);
   // A question word's linker stands for ang: anong pangalan mo.
   const followsQuestionWord =
@@ -214,7 +218,7 @@ function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[
     /^(ano|sino|alin|saan|nasaan|kailan|magkano)n?g$/.test(getToken(chart, position - 1)?.key ?? '');
   return [
     ...chain(pronouns, (next, { rule }) =>
-      mark(
+      markCase(
         rule.case,
         extendHeads(chart, [{ node: createPronounPhrase(rule.pronoun), end: next, cost: 0, enclitics: [] }]),
       ),
@@ -222,22 +226,22 @@ function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[
     // A demonstrative with a linker is its noun's marker: itong bahay.
     ...chain(pronouns, (next, { rule }) =>
       rule.pronoun.attributive && next % 2 === 1
-        ? mark(rule.case, filterParses(parseNounPhrase(chart, position), isSelfContained), -0.5)
+        ? markCase(rule.case, filterParses(parseNounPhrase(chart, position), isSelfContained), -0.5)
         : [],
     ),
     ...chain(matchTable(chart, position, MARKERS), (next, { rule }) => [
-      ...mark(
+      ...markCase(
         rule.case,
         rule.isPersonal ? parsePersonalPhrase(chart, next) : parseMarkerObject(chart, next),
         rule.cost,
       ),
-      ...mark(
+      ...markCase(
         rule.case,
         mapParses(matchTable(chart, next, OBLIQUE_PRONOUNS), (match) => createPronounPhrase(match.rule)),
         rule.case === 'sa' ? 0 : 3,
       ),
     ]),
-    ...(followsQuestionWord ? mark('ang', parseMarkerObject(chart, position + 1), 0.5) : []),
+    ...(followsQuestionWord ? markCase('ang', parseMarkerObject(chart, position + 1), 0.5) : []),
   ];
 }
 

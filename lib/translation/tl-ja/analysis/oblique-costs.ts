@@ -34,14 +34,7 @@ import {
   listDependents,
 } from './features';
 import { isNegated } from './negation';
-import {
-  hasPossessor,
-  isAbstract,
-  isEstablishment,
-  isNationality,
-  isPersonalName,
-  isProper,
-} from './noun-features';
+import { hasPossessor, isAbstract, isNationality, isPersonalName, isProper } from './noun-features';
 import type { Clause, NounPhrase, Oblique } from './tree';
 
 const PURPOSE_ROOTS = createWordSet('gamit laan ipon gastos gugol kailangan');
@@ -148,7 +141,10 @@ const SA_RULES: readonly CostRule<NounSite>[] = [
   { cost: 0.45, applies: ({ noun, object }) => isActionNoun(noun) && isAnimate(object) },
   { cost: 1.6, applies: ({ object }) => getPronoun(object) !== undefined },
   // A position or a floor tells which place is meant: ilog sa likod ng paaralan.
-  { cost: 0.4, applies: ({ noun, object }) => isEstablishment(noun) && isPosition(object) },
+  {
+    cost: 0.4,
+    applies: ({ noun, object }) => hasClass(noun, 'place') && !isRelational(noun) && isPosition(object),
+  },
   // An amount or a manner describes the action, unless it is the whole of a part: tatlo sa sampu.
   {
     cost: 1.6,
@@ -208,16 +204,21 @@ function isStillUndone(clause: Clause): boolean {
   return verb !== undefined && getAspect(verb) === 'ongoing' && isNegated(clause);
 }
 
-/** Whether the predicate uses, saves or needs something, and so takes a purpose with para sa. */
+/** Whether the clause has just named what is used, saved or needed, so that para sa gives the purpose. */
 function takesPurpose(clause: Clause): boolean {
-  const { predicate } = clause;
+  const { predicate, dependents } = clause;
+  const last = dependents.at(-1);
+  if (last?.type !== 'argument') return false;
   if (predicate.type === 'modal') return predicate.modal.span.key === 'kailangan';
-  return PURPOSE_ROOTS.has(getVerb(clause)?.entry.root ?? '');
+  const entry = getVerb(clause)?.entry;
+  return PURPOSE_ROOTS.has(entry?.root ?? '') && last.case === (entry?.voice === 'actor' ? 'ng' : 'ang');
 }
 
 /** Whether the predicate takes `object` as its sa complement. */
 function takesSaComplement(clause: Clause, object: NounPhrase): boolean {
   const { predicate } = clause;
+  // A position tells where something exists: may parke sa tabi ng istasyon.
+  if (predicate.type === 'existential') return isPosition(object);
   if (predicate.type !== 'verb' && predicate.type !== 'adjective') return false;
   const { senses, conditionalSenses = [], voice, affixClass } = predicate.lexeme.entry;
   if (predicate.type === 'adjective')

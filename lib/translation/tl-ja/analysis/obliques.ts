@@ -23,7 +23,7 @@ import { addCost, chain, filterParses, mapParses, memoize, skip, type Chart, typ
 import { parseDateOrTime } from './dates';
 import { createNounPhrase, getPronoun, hasClass, isQuestionPhrase } from './features';
 import { isSelfContained } from './lists';
-import { matchTable, matchWords, matchOptionalWords, matchOptionalLinker } from './matchers';
+import { canStartPhrase, matchOptionalLinker, matchOptionalWords, matchTable, matchWords } from './matchers';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseAmount, parseRate } from './quantities';
 import type { NounPhrase, Oblique } from './tree';
@@ -82,6 +82,14 @@ function parsePrepositionObject(
   });
 }
 
+function createInterval(preposition: Preposition, items: NounPhrase[]): Oblique {
+  return {
+    type: 'oblique',
+    preposition,
+    phrase: createNounPhrase({ type: 'list', items, conjunction: 'から' }),
+  };
+}
+
 /** Parses "mula A hanggang B" as one phrase, AからBまで. Between two times, mula may be left out. */
 function parseInterval(chart: Chart, position: number): Parse<Oblique>[] {
   const markedStarts = chain(
@@ -89,11 +97,6 @@ function parseInterval(chart: Chart, position: number): Parse<Oblique>[] {
     (next) => parsePrepositionObject(chart, next, MULA),
   );
   const starts = [...markedStarts, ...mapParses(parseDateOrTime(chart, position), createNounPhrase)];
-  const createInterval = (preposition: Preposition, items: NounPhrase[]): Oblique => ({
-    type: 'oblique',
-    preposition,
-    phrase: createNounPhrase({ type: 'list', items, conjunction: 'から' }),
-  });
   return [
     ...chain(
       skip(starts, (next) => matchWords(chart, next, 'hanggang', 'hanggang noong', 'to', '-', '–', '~')),
@@ -200,22 +203,25 @@ function interpretAmount(phrase: NounPhrase, preposition: Preposition): NounPhra
 
 /** Parses a sa phrase or a preposition with its object. */
 export const parseOblique: (chart: Chart, position: number) => readonly Parse<Oblique>[] = memoize<Oblique>(
-  (chart, position) => [
-    ...mapParses(parseCase(chart, position, 'sa'), (phrase): Oblique => ({
-      type: 'oblique',
-      preposition: SA,
-      phrase,
-    })),
-    ...parseOffset(chart, position),
-    ...parseInterval(chart, position),
-    ...parseDetachedRate(chart, position),
-    ...parseDetachedPeriod(chart, position),
-    ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
-      mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
+  (chart, position) => {
+    if (!canStartPhrase(chart, position)) return [];
+    return [
+      ...mapParses(parseCase(chart, position, 'sa'), (phrase): Oblique => ({
         type: 'oblique',
-        preposition: chart.isWritten && rule.written ? { ...rule, adverbial: rule.written } : rule,
-        phrase: interpretAmount(phrase, rule),
+        preposition: SA,
+        phrase,
       })),
-    ),
-  ],
+      ...parseOffset(chart, position),
+      ...parseInterval(chart, position),
+      ...parseDetachedRate(chart, position),
+      ...parseDetachedPeriod(chart, position),
+      ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
+        mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
+          type: 'oblique',
+          preposition: chart.isWritten && rule.written ? { ...rule, adverbial: rule.written } : rule,
+          phrase: interpretAmount(phrase, rule),
+        })),
+      ),
+    ];
+  },
 );

@@ -103,7 +103,7 @@ const NONVERBAL_RULES: readonly CostRule<{ opening: Opening; predicate: Predicat
       return last?.type === 'oblique' && !last.isSetOff && last.preposition.predicate !== undefined;
     },
   },
-  // A degree adverb grades an adjective rather than a noun: mas bagay sa iyo.
+  // A degree adverb grades an adjective rather than a noun: medyo bagay sa kaniya.
   {
     cost: 1.2,
     applies: ({ opening, predicate }) =>

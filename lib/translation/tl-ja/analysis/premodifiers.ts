@@ -21,9 +21,9 @@ import { createNounPhrase, createPronounPhrase, getHeadLexeme, hasClass } from '
 import { BELOVED, getHeadCost, getHeadlessCost, isForeign } from './head-costs';
 import { parseHeadlessRelative } from './headless';
 import {
+  canStartPhrase,
   createSpanParse,
   getToken,
-  isStop,
   matchLinker,
   matchOptionalLinker,
   matchTable,
@@ -169,11 +169,12 @@ function parseSpecifier(chart: Chart, position: number, prefix: Prefix): Parse<P
   ];
 }
 
+function precedesUnit(chart: Chart, position: number): boolean {
+  return chain(matchOptionalLinker(chart, position, 0), (next) => matchTable(chart, next, UNITS)).length > 0;
+}
+
 function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Prefix>[] {
-  if (isStop(chart, position) || prefix.modifiers.length >= MAX_PREFIX_MODIFIER_COUNT) return [];
-  const hasUnit = (next: number): boolean =>
-    chain(matchOptionalLinker(chart, next, 0), (unitPosition) => matchTable(chart, unitPosition, UNITS))
-      .length > 0;
+  if (!canStartPhrase(chart, position) || prefix.modifiers.length >= MAX_PREFIX_MODIFIER_COUNT) return [];
   // Nothing splits a compound, so "school mamayang alas-tres" is two phrases.
   const isInsideCompound = prefix.modifiers.at(-1)?.type === 'compound';
   return [
@@ -181,7 +182,7 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
     ...chain(parseQuantity(chart, position), (next, quantity) =>
       addCost(
         linkModifier(chart, next, addModifier(prefix, { type: 'quantity', quantity }), 0.3),
-        hasUnit(next) ? 1 : 0,
+        precedesUnit(chart, next) ? 1 : 0,
       ),
     ),
     ...chain(chart.parsePrenominalClause(chart, position), (next, clause) =>
@@ -210,6 +211,7 @@ function extendPrefix(chart: Chart, position: number, prefix: Prefix): Parse<Pre
 
 /** Parses a head and what precedes it, with none of the modifiers that follow. */
 export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
+  if (!canStartPhrase(chart, position)) return [];
   const prefixes = searchBeam(
     succeed(EMPTY_PREFIX, position),
     (next, prefix) => extendPrefix(chart, next, prefix),

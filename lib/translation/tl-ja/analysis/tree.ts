@@ -84,7 +84,7 @@ export type Modifier =
   | { type: 'possessor'; phrase: NounPhrase }
   /** A noun that describes the head (kutsarang pilak), or forms one word with it (health insurance). */
   | { type: 'attribute' | 'compound' | 'label'; phrase: NounPhrase }
-  /** A second description between commas: Madrid, ang kabisera ng Espanya. */
+  /** A second description between commas: si Ana, ang guro namin. */
   | { type: 'apposition'; phrase: NounPhrase }
   | { type: 'relative'; clause: Clause; followsHead?: boolean }
   | { type: 'determiner'; determiner: Match<Determiner> }

@@ -13,7 +13,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedValue: strin
     ['a spoken decimal', 'Trenta y otso punto singko ang lagnat niya.', '38.5'],
     ['blood pressure', 'Nasa 150 over 95 ito.', '150/95'],
     ['a negative temperature', 'Nasa -5 degrees ito.', 'マイナス5度'],
-    ['a lower bound with hindi', 'Hindi kukulangin sa 100 katao ang pumunta.', '100人以上'],
+    ['a lower bound with hindi', 'Hindi kukulangin sa 30 katao ang umuwi.', '30人以上'],
     ['a part of a counted whole', 'Tatlo sa sampung tao ang umuwi.', '10人のうち3人'],
     ['a range of two units', 'Edad 6 na buwan hanggang 12 taon ang bata.', '6か月～12歳'],
   ],
@@ -44,7 +44,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedValue: strin
     ['an ordinal day', 'Umuwi ako noong ikalima ng Hunyo 1985.', '1985年6月5日'],
     ['a range of days', 'Magtatrabaho ako sa Marso 3 hanggang 5.', '3月3日～5日'],
     ['two weeks of the month', 'Tumatakbo ako tuwing una at ikatlong Miyerkules.', '毎月第1・第3水曜日'],
-    ['a month of this year', 'Umuwi siya noong Marso ng taong ito.', '今年の3月'],
+    ['a month of this year', 'Umuwi siya noong Hunyo ng taong ito.', '今年の6月'],
     ['an era', 'Nagsimula ito noong 356 BCE.', '紀元前356年'],
   ],
 };

@@ -36,7 +36,7 @@ export const distributeOperators: Rewrite = (clause) => {
   const modals = listDependents(clause, 'modal');
   const isGoverned =
     isInfinitiveClause(next) && (modals.length > 0 || listDependents(clause, 'request').length > 0);
-  // "Maaaring hindi gumana o magdulot ng problema" lists two possibilities, and denies only the first.
+  // "Maaaring hindi siya kumain o umuwi" lists two possibilities, and denies only the first.
   const [firstOperator] = clause.dependents.filter(({ type }) => type === 'modal' || type === 'negator');
   const isNegationLocal = firstOperator?.type === 'modal' && firstOperator.modal.span.key === 'maaari';
   const isNegative =
