@@ -5,7 +5,7 @@ import type { Lattice } from './analysis/lexemes';
 import type { Clause, Utterance } from './analysis/tree';
 import { FUNCTION_WORDS } from './grammar/function-words';
 
-/** A sentence is approximate when its risks add up to this. No single weak sign reaches it. */
+/** A sentence is approximate when its risk score reaches this, which no single weak sign does. */
 const RISK_THRESHOLD = 1.2;
 const RISK_WEIGHTS = {
   /** For each unit by which the structure costs more than a plain sentence of its length. */

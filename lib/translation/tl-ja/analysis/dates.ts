@@ -1,8 +1,25 @@
 import { ERAS, JAPANESE_ERAS, MONTHS, WEEKDAYS } from '../grammar/calendar';
 import { matchDigits, parseCardinal, parseInteger, parseOrdinal } from './cardinals';
-import { addCost, chain, filterParses, mapParses, memoize, skip, succeed, type Chart, type Parse } from './chart';
+import {
+  addCost,
+  chain,
+  filterParses,
+  mapParses,
+  memoize,
+  skip,
+  succeed,
+  type Chart,
+  type Parse,
+} from './chart';
 import { parseClockTime } from './clock-times';
-import { getToken, matchTable, matchWords, matchOptionalWords, matchOptionalLinker, matchOptionalComma } from './matchers';
+import {
+  getToken,
+  matchTable,
+  matchWords,
+  matchOptionalWords,
+  matchOptionalLinker,
+  matchOptionalComma,
+} from './matchers';
 import type { CalendarDate, Head } from './tree';
 
 const LAST_DAY = 31;

@@ -38,6 +38,12 @@ const RULES: readonly HomographRule[] = [
       alternative.entry.senses[0].ja === `${entry.senses[0].ja}人` &&
       !hasLinker(span),
   },
+  // On a root in pa-, a repeated syllable is more often the causative prefix: pinapasok is "let in", not "is entering".
+  {
+    cost: 0.2,
+    isUnlikely: ({ span, entry }, alternative) =>
+      alternative.span === span && entry.pos === 'verb' && alternative.entry.tl === `pa${entry.tl}`,
+  },
   // Inside a sentence, a capital selects the name: sa Hapon is "in Japan", not "in the afternoon".
   {
     cost: 1.3,

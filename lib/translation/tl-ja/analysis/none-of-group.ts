@@ -1,18 +1,18 @@
 // "Not one of them": wala ni isa sa amin ang may sakit, ni isa sa kanila ay hindi dumating.
-import type { Adverb } from '../grammar/adverbs';
 import { NOT_EVEN_ONE, SOMEONE, SOMETHING } from '../grammar/nouns';
 import { TOPIC } from '../grammar/prepositions';
+import type { Notation } from '../grammar/table';
 import { chain, filterParses, mapParses, succeed, type Chart, type Parse, type Parser } from './chart';
 import { createNounPhrase, getSubject, getVerb, isAnimate } from './features';
 import { matchLinker, matchOptionalComma, matchOptionalWords, matchWords } from './matchers';
 import { isNegated } from './negation';
 import type { Span } from './spans';
-import type { Clause, Dependent, NounPhrase } from './tree';
+import type { Clause, Dependent, Match, NounPhrase } from './tree';
 
 const NOT_ONE = ['ni isa', 'kahit isa'];
 const THERE_IS_NOT_ONE = NOT_ONE.flatMap((words) => [`wala ${words}`, `walang ${words}`]);
-const EVERYONE: Adverb = { ja: '全員=ぜんいん' };
-const EVERYTHING: Adverb = { ja: 'すべて' };
+const EVERYONE = { ja: '全員=ぜんいん' };
+const EVERYTHING = { ja: 'すべて' };
 
 /** Parses the clause that describes no member: ang dumating, na marunong, ang Pilipino. */
 function parseDescription(chart: Chart, position: number): Parse<Clause>[] {
@@ -44,22 +44,23 @@ function createSubject(phrase: NounPhrase): Dependent {
   return { type: 'argument', case: 'ang', phrase };
 }
 
+/** "All" follows its group as an adverb, and without a group is the subject. */
+function createUniversal(group: NounPhrase | undefined, all: Match<{ ja: Notation }>): Dependent[] {
+  if (group) return [createSubject(group), { type: 'adverb', adverb: all }];
+  return [createSubject(createNounPhrase({ type: 'grammatical', noun: all }))];
+}
+
 /** Says `clause` of no member of `group`. Two negations cancel: "wala ni isa ang hindi pumasa" is "all passed". */
 function quantifyClause(clause: Clause, group: NounPhrase | undefined, span: Span): Clause {
   const isPeople = isAnimate(group ?? createNounPhrase({ type: 'relative', clause }));
-  const groups = group ? [group] : [];
+  const member = createNounPhrase({
+    type: 'grammatical',
+    noun: { rule: isPeople ? SOMEONE : SOMETHING, span },
+  });
+  const topics: Dependent[] = group ? [{ type: 'oblique', preposition: TOPIC, phrase: group }] : [];
   const quantifiers: Dependent[] = isNegated(clause)
-    ? [
-        ...groups.map(createSubject),
-        { type: 'adverb', adverb: { rule: isPeople ? EVERYONE : EVERYTHING, span } },
-      ]
-    : [
-        ...groups.map((phrase): Dependent => ({ type: 'oblique', preposition: TOPIC, phrase })),
-        { type: 'negator', negation: 'plain' },
-        createSubject(
-          createNounPhrase({ type: 'grammatical', noun: { rule: isPeople ? SOMEONE : SOMETHING, span } }),
-        ),
-      ];
+    ? createUniversal(group, { rule: isPeople ? EVERYONE : EVERYTHING, span })
+    : [...topics, { type: 'negator', negation: 'plain' }, createSubject(member)];
   return {
     ...clause,
     dependents: [...quantifiers, ...clause.dependents.filter(({ type }) => type !== 'negator')],

@@ -2,6 +2,7 @@
 import { PREDICATIVE_HOMOGRAPHS } from '../grammar/function-words';
 import { COMPLETION, type Modal } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { createWordSet } from '../grammar/table';
 import { getSubjectCost } from './argument-costs';
 import type { Opening } from './clause-opening';
 import { sumCosts, type CostRule } from './cost-rules';
@@ -24,6 +25,8 @@ import { hasNegator } from './negation';
 import type { PredicateParse } from './predicates';
 import { hasLinker } from './spans';
 import type { Argument, Clause, NounPhrase, Predicate } from './tree';
+
+const SEEMING_WORDS = createWordSet('mukha parang tila');
 
 /** Whether the phrase is "what one does", which an infinitive then names: ang dapat mong gawin ay pumirma. */
 function isTask({ head }: NounPhrase): boolean {
@@ -79,6 +82,13 @@ const VERB_RULES: readonly CostRule<{ opening: Opening; verb: Lexeme }>[] = [
     cost: 1,
     applies: ({ opening, verb }) =>
       ['completed', 'stative'].includes(getAspect(verb)) && listGoverningModals(opening).length > 0,
+  },
+  // What merely seems so is a state or an event, so malungkot after mukhang is the adjective.
+  {
+    cost: 0.3,
+    applies: ({ opening, verb }) =>
+      getAspect(verb) === 'infinitive' &&
+      listDependents(opening, 'modal').some(({ modal }) => SEEMING_WORDS.has(modal.span.key)),
   },
   // An actor-voice verb has no agent for a ng pronoun to be.
   {

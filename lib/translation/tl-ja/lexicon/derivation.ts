@@ -1,7 +1,8 @@
-import type { PartOfSpeech, WordClass } from '@/lib/dictionary/entry';
-import { conjugateWord, isJapaneseVerb, type ConjugationForm } from '@/lib/japanese/conjugation';
+// Dictionary forms for a word that the lexicon lacks.
+import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import { analyzeAffixes, type AffixAnalysis } from './affixes';
+import { createCoerciveSense, deriveSense } from './derived-senses';
 import { listAlternativeSpellings, listCorrections, listUnreduplicatedSpellings } from './spellings';
 import type { FormStep, LexiconEntry, LexiconForm, LexiconSense } from './store';
 
@@ -9,114 +10,6 @@ export type FormFinder = (key: string) => readonly LexiconForm[];
 
 /** An affix with a hyphen shows an English stem, which is kept even when the lexicon lacks it. */
 const AFFIXED_LOANWORD = /^(?:[mn]ag|[mn]a|i|ini|paki|ipa|[mn]akapag|naka|pag|[mn]agpa)[a-z]{0,3}-/;
-
-function extendSense(
-  sense: LexiconSense,
-  form: ConjugationForm,
-  ja: string,
-  reading: string,
-  wordClass: WordClass,
-): LexiconSense {
-  const stem = conjugateWord(sense, form);
-  return { ...sense, ja: stem.text + ja, reading: stem.reading + reading, wordClass };
-}
-
-/** Makes a verb of any root: 予約 → 予約する, 安い → 安くなる or 安くする. */
-function createVerbSense(
-  { pos, semanticClass, senses: [sense] }: LexiconEntry,
-  analysis: AffixAnalysis,
-): LexiconSense {
-  if (isJapaneseVerb(sense)) return sense;
-  if (semanticClass === 'language' || sense.ja.endsWith('語'))
-    return extendSense(sense, 'dictionary', 'を話す', ' を はなす', 'godan');
-  if (semanticClass === 'vehicle') return extendSense(sense, 'dictionary', 'で行く', ' で いく', 'godan');
-  if (pos !== 'adjective') return extendSense(sense, 'dictionary', 'する', 'する', 'suru');
-  const isChange = analysis.voice === 'actor' || analysis.steps.includes('ability');
-  return isChange
-    ? extendSense(sense, 'adverbial', 'なる', 'なる', 'godan')
-    : extendSense(sense, 'adverbial', 'する', 'する', 'suru');
-}
-
-/** A transitive action is had done (直してもらう), and an intransitive one is caused (待たせる). */
-function createCausativeSense(verb: LexiconSense): LexiconSense {
-  const sense =
-    verb.isTransitive || verb.wordClass === 'suru'
-      ? extendSense(verb, 'te', 'もらう', 'もらう', 'godan')
-      : extendSense(verb, 'causative', '', '', 'ichidan');
-  return { ...sense, particle: null, isTransitive: true };
-}
-
-function deriveSense(
-  root: LexiconEntry,
-  analysis: AffixAnalysis,
-): { pos: PartOfSpeech; sense: LexiconSense } | null {
-  const [rootSense] = root.senses;
-  const verb = createVerbSense(root, analysis);
-  switch (analysis.derivation) {
-    case 'verb':
-      return { pos: 'verb', sense: verb };
-    case 'causative':
-      if (root.pos === 'noun' && root.semanticClass !== 'event' && !root.isEnglish) return null;
-      return {
-        pos: 'verb',
-        sense: root.pos === 'adjective' ? verb : createCausativeSense(verb),
-      };
-    case 'acquisition':
-      return {
-        pos: 'verb',
-        sense:
-          root.pos === 'noun'
-            ? extendSense(rootSense, 'dictionary', 'ができる', 'が できる', 'ichidan')
-            : verb,
-      };
-    case 'state':
-      if (root.semanticClass === 'clothing')
-        return {
-          pos: 'adjective',
-          sense: extendSense(rootSense, 'dictionary', 'を着た', 'を きた', 'past-verb'),
-        };
-      return {
-        pos: 'adjective',
-        sense: extendSense(
-          root.voice === 'object' ? extendSense(verb, 'passive', '', '', 'ichidan') : verb,
-          'past',
-          '',
-          '',
-          'past-verb',
-        ),
-      };
-    case 'adjective':
-      return root.pos === 'adjective' ? { pos: 'adjective', sense: rootSense } : null;
-    case 'negative':
-      return root.pos === 'adjective'
-        ? { pos: 'adjective', sense: extendSense(rootSense, 'negative', '', '', 'i-adjective') }
-        : null;
-    case 'imminent':
-      return root.pos === 'verb'
-        ? { pos: 'adjective', sense: extendSense(verb, 'dictionary', 'ところ', ' ところ', 'noun') }
-        : null;
-    case 'equative':
-      if (root.pos !== 'adjective') return null;
-      return {
-        pos: 'adjective',
-        sense: {
-          ...rootSense,
-          ja: `同じくらい${rootSense.ja}`,
-          reading: `おなじ くらい ${rootSense.reading}`,
-          particle: 'と',
-        },
-      };
-    case 'agent':
-      return root.pos === 'verb'
-        ? { pos: 'noun', sense: extendSense(verb, 'dictionary', '人', ' ひと', 'noun') }
-        : null;
-    case 'purpose':
-      if (root.pos === 'adjective') return { pos: 'adjective', sense: rootSense };
-      return root.pos === 'noun'
-        ? { pos: 'adjective', sense: extendSense(rootSense, 'dictionary', '用', 'よう', 'no-adjective') }
-        : null;
-  }
-}
 
 /** Ranks the entries that a root spells: a verb of the same voice, any verb, an adjective, then a noun. */
 function getRootRank({ entry }: LexiconForm, analysis: AffixAnalysis): number {
@@ -148,6 +41,8 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
     analysis.steps.includes('ability') &&
     (root.pos === 'adjective' ||
       (root.voice === 'actor' && analysis.voice === 'object' && !derived.sense.isTransitive));
+  const affixClass = /^[^aeiou]*um/.test(key) ? 'um' : 'mag';
+  const voice = isChange ? 'actor' : analysis.voice;
   const entry: LexiconEntry = {
     ...root,
     // Only a verb in the same voice shares the collocations of its root.
@@ -155,9 +50,9 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
     conditionalSenses: undefined,
     pos: derived.pos,
     root: analysis.root,
-    affixClass: isVerb ? (/^[^aeiou]*um/.test(key) ? 'um' : 'mag') : null,
+    affixClass: isVerb ? affixClass : null,
     isGuessed: isVerb && isDoubtfulVerbRoot(root),
-    voice: isVerb ? (isChange ? 'actor' : analysis.voice) : null,
+    voice: isVerb ? voice : null,
     semanticClass: analysis.derivation === 'agent' ? 'person' : null,
     senses: [
       {
@@ -167,10 +62,7 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
     ],
   };
   if (analysis.derivation === 'causative' && entry.senses[0].ja.endsWith('もらう')) {
-    entry.senses.push({
-      ...extendSense(createVerbSense(root, analysis), 'causative', '', '', 'ichidan'),
-      particle: 'に',
-    });
+    entry.senses.push(createCoerciveSense(root, analysis));
   }
   return [
     { key, entry, steps: [...analysis.steps.filter((step) => !isChange || step !== 'ability'), 'affixed'] },

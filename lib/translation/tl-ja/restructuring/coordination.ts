@@ -2,17 +2,14 @@
 import {
   createNounPhrase,
   getAspect,
-  getPronoun,
   getSubject,
   getVerb,
   hasClass,
   isInfinitiveClause,
-  listArguments,
   listDependents,
 } from '../analysis/features';
-import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause, Dependent } from '../analysis/tree';
+import type { Dependent } from '../analysis/tree';
 import { AND, BUT_RATHER, NOT_ONLY, OR } from '../grammar/conjunctions';
 import { SA } from '../grammar/prepositions';
 import { replaceDependent, type Rewrite } from './editing';
@@ -114,42 +111,3 @@ export const listAvoidedActions: Rewrite = (clause) => {
   });
   return replaceDependent(clause, complement, { ...complement, clause: actions });
 };
-
-/** In "nawala o nanakaw ang card", the ang phrase after the second verb belongs to both, and Japanese says it first. */
-export const shareSubject: Rewrite = (clause) => {
-  const [coordinate] = listDependents(clause, 'coordinate');
-  if (!coordinate || coordinate.followsComma || ![AND, OR].includes(coordinate.conjunction)) return undefined;
-  const next = coordinate.clause;
-  const [subject] = listArguments(next, 'ang');
-  const isBare = clause.dependents.every(({ type }) =>
-    ['coordinate', 'modal', 'negator', 'adverb'].includes(type),
-  );
-  if (
-    !isBare ||
-    !subject ||
-    subject.isTopic ||
-    getPronoun(subject.phrase)?.person ||
-    !isParallelPredicate(clause, next)
-  )
-    return undefined;
-  const shared = {
-    ...coordinate,
-    clause: { ...next, dependents: next.dependents.filter((each) => each !== subject) },
-  };
-  return replaceDependent({ ...clause, dependents: [subject, ...clause.dependents] }, coordinate, shared);
-};
-
-function isParallelPredicate(first: Clause, second: Clause): boolean {
-  const [firstVerb, secondVerb] = [getVerb(first), getVerb(second)];
-  if (!firstVerb || !secondVerb)
-    return first.predicate.type === 'adjective' && second.predicate.type === 'adjective';
-  // A verb such as umulan, 雨が降る, has its subject inside.
-  const isImpersonal = firstVerb.entry.senses[0].ja.includes('が');
-  const isActorVoice = (verb: Lexeme): boolean => verb.entry.voice === 'actor';
-  return (
-    !isImpersonal &&
-    isActorVoice(firstVerb) &&
-    isActorVoice(secondVerb) &&
-    getAspect(firstVerb) === getAspect(secondVerb)
-  );
-}

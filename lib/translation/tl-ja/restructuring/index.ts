@@ -27,7 +27,7 @@ import {
   readAsSlightlyMore,
   readTimesAsRatio,
 } from './comparison';
-import { distributeOperators, listAvoidedActions, readNotOnly, shareSubject } from './coordination';
+import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
 import {
   readAsDuration,
   readAsElapsedTime,
@@ -145,7 +145,6 @@ const REWRITES = [
   readIntervalAsChange,
   readBagoAsUntil,
   listAvoidedActions,
-  shareSubject,
   distributeOperators,
   mergeBodyPart,
   readAsDuration,

@@ -32,7 +32,10 @@ function isParallel(first: Clause, second: Clause, subject: NounPhrase): boolean
 /** In "Mura at masarap ang pagkain", the subject at the end belongs to both predicates. */
 export const raiseSharedSubject: Rewrite = (clause) => {
   const [coordinate] = listDependents(clause, 'coordinate');
-  if (!coordinate || clause.dependents.some(({ type }) => type !== 'coordinate' && type !== 'adverb'))
+  if (
+    !coordinate ||
+    clause.dependents.some(({ type }) => !['coordinate', 'adverb', 'modal', 'negator'].includes(type))
+  )
     return undefined;
   const { conjunction } = coordinate;
   const isSeries = conjunction === AND || conjunction === OR || conjunction.suffix.startsWith('が');
