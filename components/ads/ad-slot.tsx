@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -53,6 +53,6 @@ function BannerStrip(): ReactElement | null {
 }
 
 /** The last child of a list or result screen. It leaves the space above an open keyboard to the content. */
-export function AdSlot(): ReactElement | null {
+export const AdSlot = memo(function AdSlot(): ReactElement | null {
   return useSetting('adsRemoved') ? null : <BannerStrip />;
-}
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SpeakButton } from '@/components/ui/speak-button';
 import type { SwipeButtonProps } from '@/components/ui/swipe-row';
@@ -17,6 +17,12 @@ interface EntryRowProps extends EntrySummaryProps, SwipeButtonProps {
   /** Replaces the speak button, as part of the row's own button. */
   trailing?: ReactNode;
 }
+
+// Every keystroke renders this for a screenful of rows, so it avoids NativeWind's cost per element.
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
+  button: { flex: 1, minHeight: 60, justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 8 },
+});
 
 /** A word in a list; a press opens its Word Detail. */
 export function EntryRow({
@@ -46,8 +52,8 @@ export function EntryRow({
     );
   }
   return (
-    <View className="flex-row items-center pr-2">
-      <Touchable {...buttonProps} className="min-h-[60px] flex-1 justify-center px-4 py-2">
+    <View cssInterop={false} style={styles.row}>
+      <Touchable {...buttonProps} cssInterop={false} style={styles.button}>
         {summary}
       </Touchable>
       <SpeakButton

@@ -6,6 +6,8 @@ import { mergeClassNames } from './class-names';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
+const DEFAULT_SIZE = 44;
+
 const VARIANTS = {
   outlined: { fill: 'border border-border bg-surface', color: 'text' },
   raised: { fill: 'bg-raised', color: 'text' },
@@ -33,7 +35,7 @@ export function IconButton({
   onPress,
   variant = 'outlined',
   color,
-  size = 44,
+  size = DEFAULT_SIZE,
   isSelected,
   isDisabled,
 }: IconButtonProps): ReactElement {
@@ -45,11 +47,11 @@ export function IconButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={mergeClassNames(
-        'items-center justify-center rounded-full',
+        'h-11 w-11 items-center justify-center rounded-full',
         VARIANTS[variant].fill,
         isDisabled && 'opacity-50',
       )}
-      style={{ width: size, height: size }}
+      style={size === DEFAULT_SIZE ? undefined : { width: size, height: size }}
     >
       <Icon name={icon} size={Math.round(size * 0.46)} color={color ?? VARIANTS[variant].color} />
     </Touchable>

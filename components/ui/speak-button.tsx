@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSpeech } from '@/hooks/use-speech';
@@ -12,7 +12,12 @@ interface SpeakButtonProps extends Pick<IconButtonProps, 'variant' | 'size'> {
   language: Language;
 }
 
-export function SpeakButton({ text, language, variant = 'plain', size }: SpeakButtonProps): ReactElement {
+export const SpeakButton = memo(function SpeakButton({
+  text,
+  language,
+  variant = 'plain',
+  size,
+}: SpeakButtonProps): ReactElement {
   const { t } = useTranslation();
   const speakText = useSpeech();
   return (
@@ -24,4 +29,4 @@ export function SpeakButton({ text, language, variant = 'plain', size }: SpeakBu
       onPress={() => void speakText(text, language)}
     />
   );
-}
+});
