@@ -9,7 +9,9 @@ import {
   type Penalty,
 } from './attachment';
 
-const isTime = (phrase: Phrase): boolean => isTemporal(phrase) || hasHeadClass(phrase, 'time');
+function isTime(phrase: Phrase): boolean {
+  return isTemporal(phrase) || hasHeadClass(phrase, 'time');
+}
 
 /** Whether `verb` takes a thing with と: 牛乳と混ぜる, 原因となる. */
 export function takesPartner(verb: Phrase): boolean {

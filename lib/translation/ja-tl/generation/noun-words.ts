@@ -73,6 +73,6 @@ export function translateNounWords(phrase: Phrase, context: Context): Lexeme {
     selectLexeme(word, index, phrase, context),
   );
   const noun = combineNouns([first, ...others]);
-  const isPerson = noun.kind === 'name' && !noun.semanticClass && isPersonByPosition(phrase, context);
-  return isPerson ? { ...noun, semanticClass: 'person' } : noun;
+  const isPersonalName = noun.kind === 'name' && !noun.semanticClass && isPersonByPosition(phrase, context);
+  return isPersonalName ? { ...noun, semanticClass: 'person' } : noun;
 }

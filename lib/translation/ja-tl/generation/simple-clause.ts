@@ -89,8 +89,8 @@ function getBodyRank({ role, nounPhrase: { head, isClause } }: Argument): number
 }
 
 function isPronounRecipient({ role, nounPhrase }: Argument, { lexemes }: Clause): boolean {
-  const isPronoun = nounPhrase.pronoun?.possessive !== undefined && !nounPhrase.listItems;
-  return role === 'に' && isPronoun && (takesRecipient(lexemes) || hasFlag(lexemes[0], 'speech'));
+  const isLonePronoun = nounPhrase.pronoun?.possessive !== undefined && !nounPhrase.listItems;
+  return role === 'に' && isLonePronoun && (takesRecipient(lexemes) || hasFlag(lexemes[0], 'speech'));
 }
 
 /** A short adverb of manner stays with a verb that has no object: "Tumakbo nang mabilis ang bata". */

@@ -3,7 +3,7 @@ import { hasFlag, type Lexeme } from '../lexicon';
 import { hasClass, isTransitive } from '../semantics';
 import { findArgument, getMood, type Clause } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { hasFeature, isOrderMood } from '../tree';
+import { hasFeature, isOrderMood, type Predicate } from '../tree';
 import {
   deriveAbilityVerb,
   deriveActorVerb,
@@ -96,6 +96,14 @@ function selectListedVerb(clause: Clause, requiredPivot: string | null): Lexeme 
   return candidates.sort((left, right) => left.cost - right.cost)[0]?.lexeme ?? first;
 }
 
+/** The ability form also tells an accident (割ってしまった, nabasag) and an experience (行ったことがある, nakapunta). */
+function takesAbilityForm(verb: Lexeme, predicate: Predicate): boolean {
+  const canBeAccidental = Boolean(verb.verb?.pivot) || verb.tl === 'matulog';
+  if (hasFeature(predicate, 'unintended') && predicate.layers[0].isPast && canBeAccidental) return true;
+  const isDeliberate = !['ma', 'magka'].includes(verb.verb?.affixClass ?? '') && !hasFlag(verb, 'impersonal');
+  return hasFeature(predicate, 'experiential') && isDeliberate && !verb.tl.includes(' ');
+}
+
 /** Chooses among the verbs of one sense, and derives the voice or the form that none of them has. */
 export function selectVerb(clause: Clause): Lexeme {
   const { features } = clause.predicate;
@@ -114,17 +122,5 @@ export function selectVerb(clause: Clause): Lexeme {
   if (requiredPivot === SUBJECT) verb = deriveActorVerb(verb);
   if (features.includes('recent') && !requiredPivot && clause.predicate.layers.length === 1)
     return deriveRecentVerb(verb);
-  // 割ってしまった was not on purpose: nabasag, as opposed to binasag.
-  if (
-    features.includes('unintended') &&
-    clause.predicate.layers[0].isPast &&
-    (verb.verb?.pivot || verb.tl === 'matulog')
-  )
-    return deriveAbilityVerb(verb);
-  return features.includes('experiential') &&
-    !verb.tl.includes(' ') &&
-    !['ma', 'magka'].includes(verb.verb?.affixClass ?? '') &&
-    !hasFlag(verb, 'impersonal')
-    ? deriveAbilityVerb(verb)
-    : verb;
+  return takesAbilityForm(verb, clause.predicate) ? deriveAbilityVerb(verb) : verb;
 }

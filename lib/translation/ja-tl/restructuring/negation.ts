@@ -1,7 +1,6 @@
 import { isListItem } from '../analysis/list-items';
-import { LINKS } from '../grammar/links';
-import type { FocusParticle, Marker } from '../grammar/markers';
-import { isExistential, isPerson } from '../semantics';
+import type { Marker } from '../grammar/markers';
+import { isExistential } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -14,7 +13,6 @@ import {
 } from '../tree';
 
 const EXCEPTION: Marker = { particle: 'を除くて', template: 'maliban {sa}' };
-const MINIMUM: FocusParticle = { key: 'さえ', template: 'kahit {}' };
 
 /** めったに食べない is "bihirang kumain", whose adverb holds the negation. */
 export function restructureRarity(phrase: Phrase): Phrase | null {
@@ -41,21 +39,6 @@ export function restructureException(phrase: Phrase): Phrase | null {
   return replaceDependent(phrase, exception, { ...exception, focusParticles: [], marker: EXCEPTION });
 }
 
-/** 半分も食べない is "not even half". With ている a duration is how long the state has lasted: 3日も食べていない. */
-export function markUnreachedAmount(phrase: Phrase): Phrase | null {
-  const layer = phrase.predicate?.layers[0];
-  const amount = phrase.dependents.find((dependent) => {
-    const { kind } = getHeadLexeme(dependent);
-    const isAmount =
-      kind === 'quantity' ||
-      (kind === 'duration' &&
-        /^(かかる|続く|たつ|経つ|ある|ない|もつ|眠る)$/.test(getHeadWord(phrase).lemma));
-    return hasFocus(dependent, 'さえ') || (isAmount && hasFocus(dependent, 'も') && !dependent.marker);
-  });
-  if (!layer?.isNegative || !amount || phrase.link === LINKS.condition) return null;
-  return replaceDependent(phrase, amount, { ...amount, focusParticles: [MINIMUM] });
-}
-
 function addToFirstItem(item: Phrase, suffix: Word): Phrase {
   const earlierItem = item.dependents.find((dependent) => isListItem(dependent, item));
   return earlierItem
@@ -74,13 +57,4 @@ export function moveExceptionBeforeList(phrase: Phrase): Phrase | null {
   )
     return null;
   return addToFirstItem({ ...phrase, words: [noun, ...others] }, suffix);
-}
-
-/** でも is "even" on an amount or a person: 1日でも遅れる, 子どもでも分かる. */
-export function markExtremeCase(phrase: Phrase): Phrase | null {
-  const { kind } = getHeadLexeme(phrase);
-  const isExtreme = kind === 'quantity' || kind === 'duration' || (kind === 'noun' && isPerson(phrase));
-  return isExtreme && hasFocus(phrase, 'でも') && !phrase.marker
-    ? { ...phrase, focusParticles: [MINIMUM] }
-    : null;
 }

@@ -24,13 +24,8 @@ import { restructureDelegation } from './delegation';
 import { restructureElapsedTime } from './elapsed-time';
 import { dropAnnouncingIndefinite } from './indefinites';
 import { restructureInvitation, restructureOffer } from './invitation';
-import {
-  markExtremeCase,
-  markUnreachedAmount,
-  moveExceptionBeforeList,
-  restructureException,
-  restructureRarity,
-} from './negation';
+import { markExtremeCase, markUnreachedAmount } from './minimum';
+import { moveExceptionBeforeList, restructureException, restructureRarity } from './negation';
 import {
   distributeNegation,
   moveNegativeOrderToFirstClause,

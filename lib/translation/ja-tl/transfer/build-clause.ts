@@ -13,7 +13,7 @@ import {
   type Phrase,
   type Predicate,
 } from '../tree';
-import type { Argument, Clause } from './clause-model';
+import { resolveMood, type Argument, type Clause } from './clause-model';
 import { findActivityObject, selectSense, type PredicateSense } from './collocations';
 import { createComplement, findInfinitivePhrase, generateInfinitive } from './complements';
 import { createNominalArguments } from './nominal-arguments';
@@ -91,10 +91,9 @@ export function buildClause(
   const isDescribed = isExistential(lexemes) && hasArgument(phrase, 'が');
   const hasClausalObject = (complements.length > 0 && !isDescribed) || infinitivePhrase !== undefined;
 
-  const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
   const roles = resolveRoles({
     head: phrase,
-    predicate: { ...predicate, mood },
+    predicate: { ...predicate, mood: resolveMood(predicate, options) },
     lexemes,
     nominals,
     hasClausalObject,

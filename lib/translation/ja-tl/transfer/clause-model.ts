@@ -83,10 +83,14 @@ export function isComparative({ arguments: clauseArguments, phrase, subordinates
   return hasStandard || phrase.link === LINKS.proportion || phrase.dependents.some(isChoice);
 }
 
-/** Returns the clause's own mood, or the one that a て clause inherits. Only a verb has a mood. */
+/** Returns the predicate's own mood, or the one that a て clause inherits. */
+export function resolveMood({ mood }: Predicate, options: ClauseOptions): Mood {
+  return mood === 'statement' ? (options.mood ?? 'statement') : mood;
+}
+
+/** Returns the mood of `clause`. Only a verb has one. */
 export function getMood({ predicate, options, lexemes, phrase }: Clause): Mood {
-  const mood = predicate.mood === 'statement' ? (options.mood ?? 'statement') : predicate.mood;
-  return lexemes[0].verb || phrase.category === 'verb' ? mood : 'statement';
+  return lexemes[0].verb || phrase.category === 'verb' ? resolveMood(predicate, options) : 'statement';
 }
 
 /** Returns `clause` with `argument` standing outside it. */

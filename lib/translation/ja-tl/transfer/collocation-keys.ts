@@ -1,5 +1,5 @@
 import { createCollocationKey } from '../lexicon';
-import { hasHeadClass, isAnimatePhrase } from '../semantics';
+import { isAnimatePhrase, isPerson } from '../semantics';
 import {
   findSuffix,
   getHeadWord,
@@ -28,9 +28,9 @@ function listParticles(argument: Phrase, head: Phrase): string[] {
   const isDerived =
     head.predicate?.features.some((feature) => feature === 'passive' || feature === 'potential') ||
     head.predicate?.layers.length !== 1;
-  const isPerson = hasHeadClass(argument, 'person');
+
   const isUnmarked = particle === '' || particle === '、';
-  if (isUnmarked || (particle === 'が' && isDerived)) return isPerson ? ['が'] : ['が', 'を'];
+  if (isUnmarked || (particle === 'が' && isDerived)) return isPerson(argument) ? ['が'] : ['が', 'を'];
   return [particle];
 }
 

@@ -37,6 +37,11 @@ describe('the subject in service language', () => {
       'Hindi maaaring pumasok sa lugar na ito.',
     ],
     ['one is glad to have met the listener', 'また会えてよかった。', 'Mabuti at nakita kita ulit.'],
+    [
+      'a humble condition of a request has no subject',
+      'ご相談したいときは、電話してください。',
+      'Kapag gustong kumonsulta, tumawag po kayo.',
+    ],
   ])('%s', async (_, source, expected) => {
     expect((await translateSentence(source)).text).toBe(expected);
   });

@@ -120,6 +120,12 @@ function canShareSubject(predicate: Predicate, subject: NounPhrase): boolean {
   return !hasFeature(predicate, 'humble');
 }
 
+/** Before a request, お呼びしたら is what the office does, but お会いしたら is what the listener does for someone else. */
+function isAmbiguousHumbleCondition({ phrase, predicate, context }: Clause): boolean {
+  const isCondition = /^(kapag|kung) /.test(phrase.link?.template ?? '');
+  return isCondition && context.isAddressed && hasFeature(predicate, 'humble');
+}
+
 /** Returns the subject that `clause` omits, or null when Tagalog can omit it too or it is unknown. */
 export function inferSubject(clause: Clause): NounPhrase | null {
   const { options, predicate, subordinates } = clause;
@@ -130,6 +136,7 @@ export function inferSubject(clause: Clause): NounPhrase | null {
   if (describesEarlierPatient(clause)) return createPronounPhrase('siya');
   if (options.impliedSubject && canShareSubject(predicate, options.impliedSubject))
     return options.impliedSubject;
+  if (isAmbiguousHumbleCondition(clause)) return null;
   const participant = inferParticipant(clause);
   return participant ? createPronounPhrase(participant) : null;
 }

@@ -2,7 +2,7 @@ import type { NounPhrase } from '../context';
 import { createPronounPhrase } from '../generation/marking';
 import type { Lexeme } from '../lexicon';
 import { isExistential, isPseudoVerb, takesRecipient } from '../semantics';
-import { hasFeature, joinSurfaces } from '../tree';
+import { hasFeature, hasFocus, joinSurfaces } from '../tree';
 import { inferAffectedPerson } from './affected-person';
 import { findArgument, type Argument, type Clause } from './clause-model';
 import { inferSubject } from './implied-subject';
@@ -11,6 +11,12 @@ import { SUBJECT } from './role-map';
 
 function createImpliedArgument(role: string, nounPhrase: NounPhrase): Argument {
   return { role, marker: null, nounPhrase, isTopic: false, isImplied: true };
+}
+
+/** 3か月以内に発行した証明書 and ペンで書いた申請書だけです tell what is accepted, whoever made it. */
+function statesRequirement({ phrase, options: { antecedentPhrase } }: Clause): boolean {
+  const hasTimeLimit = phrase.dependents.some(({ words }) => joinSurfaces(words).includes('以内'));
+  return hasTimeLimit || (!!antecedentPhrase?.predicate && hasFocus(antecedentPhrase, 'だけ'));
 }
 
 /** In conversation, 買った本 is the book that the speaker bought, or in a question the listener, unless it was handed over (貸した本). */
@@ -30,11 +36,7 @@ function isOwnAction(clause: Clause): boolean {
     context.listener === 'kayo' &&
     !hasFeature(predicate, 'honorific') &&
     !takesRecipient(lexemes);
-  // 3か月以内に発行した証明書 states a requirement, whoever issues it.
-  const isRequirement = clause.phrase.dependents.some((dependent) =>
-    joinSurfaces(dependent.words).includes('以内'),
-  );
-  if (isAmbiguous || isRequirement) return false;
+  if (isAmbiguous || statesRequirement(clause)) return false;
   return predicate.layers[0].isPast || predicate.layers.length > 1 || isPseudoVerb(lexemes[0]);
 }
 
@@ -46,18 +48,9 @@ function listRelativeArguments(clause: Clause, antecedent: Lexeme): Argument[] {
     isGap: true,
   };
   if (role === SUBJECT || !isOwnAction(clause)) return [gap];
-  return [
-    gap,
-    createImpliedArgument(
-      SUBJECT,
-      createPronounPhrase(
-        (clause.context.isAddressed && !takesRecipient(clause.lexemes)) ||
-          hasFeature(clause.predicate, 'honorific')
-          ? clause.context.listener
-          : 'ako',
-      ),
-    ),
-  ];
+  const { context, lexemes, predicate } = clause;
+  const isListener = (context.isAddressed && !takesRecipient(lexemes)) || hasFeature(predicate, 'honorific');
+  return [gap, createImpliedArgument(SUBJECT, createPronounPhrase(isListener ? context.listener : 'ako'))];
 }
 
 /** Returns the arguments that Tagalog needs and the Japanese clause leaves out. */

@@ -69,11 +69,11 @@ function isThingBeforePersonalVerb(topic: Phrase, { lexemes, predicate }: RoleIn
     hasClass(lexeme, 'substance', 'food', 'drink', 'thing');
   const isRated = hasModal(predicate, MODALS.ease, MODALS.difficulty);
   const isWish = ['gusto', 'ayaw'].includes(verb.tl) && lexeme.kind === 'noun';
-  const isAddressed =
+  const isSubjectMatter =
     lexemes.some((each) => each.verb?.pivot === 'に') &&
     !hasFeature(predicate, 'passive') &&
     hasClass(lexeme, 'abstract', 'event', 'document');
-  return (hasFlag(verb, 'personal') && (isFelt || isRated)) || isWish || isAddressed;
+  return (hasFlag(verb, 'personal') && (isFelt || isRated)) || isWish || isSubjectMatter;
 }
 
 function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
