@@ -139,7 +139,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a request for advice', 'Saan ako dapat pumunta?', 'どこに行けばいいですか。'],
     ['an offer', 'Gusto mo bang habulin ko ang aso?', '犬を追いかけましょうか。'],
     ['a discovery', 'Uuwi ka pala.', 'あなたは帰るんですね。'],
-    ['an order for a drink', 'Isang baso ng tubig po.', '水を1杯お願いします。'],
+    ['an order for a drink', 'Tatlong baso ng tubig po.', '水を3杯お願いします。'],
   ],
   'topics and focus': [
     [

@@ -26,6 +26,7 @@ import {
   FIRST_PERSON_ADJECTIVES,
   PERSONAL_ADJECTIVES,
   POSTURES,
+  RESULT_STATE_VERBS,
   THIRD_PERSON_ADJECTIVES,
 } from '../grammar/adjectives';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
@@ -37,7 +38,7 @@ import { applyCollocation } from './collocations';
 import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
 import { applyExcess, translateDegree } from './degree';
-import { inflect, join, makeInflectable, translateInStyle } from './phrase';
+import { deriveVerb, inflect, join, makeInflectable, translateInStyle } from './phrase';
 import { isNamedTime } from './setting-topic';
 
 /** A body part's owner becomes the topic: 彼は目が大きい. */
@@ -171,7 +172,8 @@ export function createAdjectiveFrame(
   const isProhibition = isMain && isProhibited(clause);
   // 本当に already intensifies.
   const isEmphasized = clause.enclitics.includes('talaga') && adjective.steps.includes('intensive');
-  const word = translateInStyle(adjective, sense, context.isFormal);
+  const translation = translateInStyle(adjective, sense, context.isFormal);
+  const word = RESULT_STATE_VERBS.has(sense.ja) ? deriveVerb(translation, 'progressive') : translation;
   const hasChanged = isChange(clause, sense);
   const particle = getAdjectiveParticle(clause, adjective, sense);
   return {

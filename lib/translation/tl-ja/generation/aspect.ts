@@ -6,7 +6,14 @@ import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { hasLongDuration, hasPastAdverbial, isHope, isNonVolitional } from '../clause-queries';
-import { GRADUAL_VERBS, INVOLUNTARY_VERBS, RESULT_VERBS, SKILL_VERBS, STATIVE_VERBS } from '../grammar/verbs';
+import {
+  GRADUAL_VERBS,
+  INVOLUNTARY_VERBS,
+  RECEIVING_VERBS,
+  RESULT_VERBS,
+  SKILL_VERBS,
+  STATIVE_VERBS,
+} from '../grammar/verbs';
 import { attach, deriveVerb, inflect, join, makeInflectable, type Inflectable } from './phrase';
 import type { VerbTense } from './tense';
 import type { VerbUse } from './verb-senses';
@@ -30,6 +37,8 @@ export function expressesAbility(
     return false;
   // "Hindi ako nababayaran" is what happens to the speaker, not what somebody is unable to do.
   if (tense.isExperience || (!hasActor && getPronoun(roles.undergoer)?.person === 1)) return false;
+  // What was not received did not come; the recipient did not fail.
+  if (tense.time !== 'nonPast' && RECEIVING_VERBS.has(japaneseVerb)) return false;
   if (isNegated(clause))
     return !(clause.enclitics.includes('pa') || hasLongDuration(clause)) || tense.time === 'nonPast';
   if (getAspect(verb) === 'ongoing') return SKILL_VERBS.has(japaneseVerb) && verb.entry.voice === 'actor';

@@ -11,6 +11,7 @@ import {
   isQuoting,
   listModifiers,
 } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { hasPastAdverbial } from '../clause-queries';
 import { AVERSION, DESIRE, type Modal } from '../grammar/modals';
@@ -42,6 +43,8 @@ function translatePa(clause: Clause, frame: Frame, isNegated: boolean, context: 
   if (clause.enclitics.includes('lang')) return verb && getAspect(verb) === 'future' ? 'これから' : 'まだ';
   if (isNegated) return 'まだ';
   const isPersistent = clause.enclitics.includes('rin');
+  // "Pumasok pa rin siya" happened in spite of something, and does not go on.
+  if (isPersistent && verb && frame.isPast && getAspect(verb) !== 'ongoing') return '';
   const increment = isPersistent ? undefined : getIncrementAdverb(clause, frame);
   const isState =
     ((!verb || hasGoverningModal(clause)) && !hasQuestionWord(clause)) ||

@@ -48,7 +48,8 @@ function isGenericEvent({ predicate, isPast }: Frame, context: Context): boolean
 function isThirdPersonAction({ subject, predicate }: Frame): boolean {
   const isThirdPerson =
     subject !== undefined && (getPronoun(subject)?.person ?? 3) === 3 && !isQuestionPhrase(subject);
-  return isThirdPerson && isJapaneseVerb(predicate);
+  const isPassive = /(ら|さ|か|ま|た)れる$/.test(predicate.text);
+  return isThirdPerson && isJapaneseVerb(predicate) && !isPassive;
 }
 
 function selectAuxiliary(

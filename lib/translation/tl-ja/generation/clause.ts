@@ -10,6 +10,7 @@ import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { hasDependent } from '../clause-queries';
 import { AND, OR } from '../grammar/conjunctions';
+import { AVERSION } from '../grammar/modals';
 import { rewriteClause } from '../restructuring';
 import { createAdjectiveFrame } from './adjective-frame';
 import type { Context, Frame, JapaneseClause } from './context';
@@ -56,13 +57,19 @@ function isAddressed(clause: Clause): boolean {
   );
 }
 
+/** Whether indefinites take their negative form (誰も), as they do under hindi and ayaw. */
+function hasNegativePolarity(clause: Clause): boolean {
+  if (isNegated(clause)) return !isPartialNegation(clause);
+  return listDependents(clause, 'modal').some(({ modal }) => modal.rule === AVERSION);
+}
+
 function translateSingleClause(clause: Clause, frame: Frame, context: Context): JapaneseClause {
   const { predicate, isNegated: isInherentlyNegated = false, mood = 'statement' } = frame;
   const isPast = frame.isPast === true || inheritsPast(clause, context);
   const body = translateBody(
     clause,
     applyFocus(clause, frame, context),
-    isInherentlyNegated || (isNegated(clause) && !isPartialNegation(clause)),
+    isInherentlyNegated || hasNegativePolarity(clause),
     context,
   );
   return applyModality(

@@ -24,6 +24,7 @@ import {
   FACTIVE_VERBS,
   INFINITIVE_ENDINGS,
   MOTION_VERBS,
+  PROSPECTIVE_VERBS,
 } from '../grammar/verb-complements';
 import { ASKING_VERBS, PERCEPTION_VERBS, QUOTING_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
@@ -132,7 +133,8 @@ export function completeVerb(
       : sense.ja,
   );
   const isInfinitive =
-    isInfinitiveComplement(complement) || (auxiliary !== undefined && isInfinitiveClause(complement));
+    isInfinitiveComplement(complement) ||
+    ((auxiliary !== undefined || PROSPECTIVE_VERBS.has(sense.ja)) && isInfinitiveClause(complement));
   const inner = context.translateClause(
     complement,
     createInnerContext(context, { isInfinitive, isPunctual: !isInfinitive && MOTION_VERBS.has(sense.ja) }),

@@ -73,13 +73,17 @@ function floatUniversal(phrase: NounPhrase): { noun: NounPhrase; amount: Phrase 
   return undefined;
 }
 
-/** Adds の方が for mas, しか for kundi, だけ for lang and も for rin. しか and も replace は, が and を. */
+/** Adds の方が for mas, しか for kundi, だけ for lang and も for rin. しか and も replace は, が, を and の, and だけ precedes them. */
 function getFocusedParticle({ enclitics = [] }: NounPhrase, particle: Notation): Notation {
+  const [oblique, core] = [...CORE_PARTICLES, 'の'].includes(particle) ? ['', particle] : [particle, ''];
   if (enclitics.includes('mas')) return 'の 方=ほう が';
-  if (enclitics.includes('kundi')) return `${CORE_PARTICLES.includes(particle) ? '' : particle} しか`;
-  const restriction = enclitics.includes('lang') ? 'だけ ' : '';
-  if (!enclitics.includes('rin')) return restriction + particle;
-  return `${restriction}${CORE_PARTICLES.includes(particle) ? '' : particle} も`;
+  if (enclitics.includes('kundi')) return `${oblique} しか`;
+  const endings = [
+    oblique,
+    enclitics.includes('lang') ? 'だけ' : '',
+    enclitics.includes('rin') ? 'も' : core,
+  ];
+  return endings.filter(Boolean).join(' ');
 }
 
 /** Whether the phrase has "kahit anong", which takes も when it is denied. */

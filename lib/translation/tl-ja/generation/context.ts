@@ -113,7 +113,7 @@ export function createInnerContext(context: Context, overrides: Partial<Context>
 /** Whether `pronoun` stands for the subject so far. */
 export function refersToTopic(pronoun: Pronoun | undefined, context: Context): boolean {
   if (!pronoun?.person) return false;
-  if (pronoun === context.topic) return true;
+  if (pronoun === context.topic || (pronoun.person === 2 && context.topic?.person === 2)) return true;
   const agrees = pronoun.member !== undefined || !context.isTopicPlural;
   return pronoun.person === 3 && context.hasNounTopic === true && agrees;
 }

@@ -1,9 +1,22 @@
 // Which phrase takes the も of rin or the だけ of lang, which Tagalog puts in second position whatever they focus.
-import { getPronoun, isAnimate, listDependents, listModifiers } from '../analysis/features';
-import type { Clause, NounPhrase } from '../analysis/tree';
-import { PREPOSITIONS } from '../grammar/prepositions';
+import {
+  getAspect,
+  getPronoun,
+  getVerb,
+  hasClass,
+  hasPersonalPronoun,
+  isAnimate,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import type { Clause, LinkedClause, NounPhrase, Oblique } from '../analysis/tree';
+import { hasPreposition } from '../clause-queries';
+import { EVERY, PARA, PREPOSITIONS, SA } from '../grammar/prepositions';
+import { USAGE_VERBS } from '../grammar/verbs';
 import { isAdditive } from './aspectual-adverbs';
-import type { Context, Frame } from './context';
+import { isIndirectQuestion } from './complements';
+import type { Constituent, Context, Frame } from './context';
 import { isArticle } from './nouns';
 
 const BESIDES = PREPOSITIONS.get('bukod');
@@ -30,7 +43,7 @@ export function focusesComplement(clause: Clause, { subject, complements, mood }
 
 function addEnclitic<Role extends { phrase: NounPhrase }>(
   roles: readonly Role[],
-  focus: Role | undefined,
+  focus: { phrase: NounPhrase } | undefined,
   enclitic: string,
 ): Role[] {
   return roles.map((each) =>
@@ -45,20 +58,90 @@ function isCounted({ phrase }: { phrase: NounPhrase }): boolean {
   );
 }
 
-/** lang restricts a number in the clause: 1回だけ行きました. */
-function applyRestriction(clause: Clause, frame: Frame): Frame {
-  const { enclitics } = clause;
-  const isRestrictive = enclitics.includes('lang') && !enclitics.includes('na') && !enclitics.includes('pa');
-  if (!isRestrictive || clause.predicate.type !== 'verb' || frame.subject?.enclitics?.length) return frame;
-  const oblique = frame.obliques.find(isCounted);
-  return oblique
-    ? { ...frame, obliques: addEnclitic(frame.obliques, oblique, 'lang') }
-    : { ...frame, complements: addEnclitic(frame.complements, frame.complements.find(isCounted), 'lang') };
+/** With na or pa, lang means "instead" or "only just". */
+export function isRestrictive({ enclitics }: Clause): boolean {
+  return enclitics.includes('lang') && !enclitics.includes('na') && !enclitics.includes('pa');
+}
+
+function isPermission(clause: Clause): boolean {
+  return listDependents(clause, 'modal').some(({ modal }) => modal.rule.request !== undefined);
+}
+
+/** Returns the purpose or the recurring time, or where or when something is allowed. */
+function findLimit(clause: Clause, frame: Frame): Oblique | undefined {
+  return frame.obliques.find(
+    ({ preposition }) =>
+      preposition === PARA || preposition === EVERY || (preposition === SA && isPermission(clause)),
+  );
+}
+
+/** Returns the object of what is allowed or usually done. */
+function findRestrictedObject(clause: Clause, frame: Frame): Constituent | undefined {
+  const verb = getVerb(clause);
+  const isPolicy = isPermission(clause) || (verb !== undefined && getAspect(verb) === 'ongoing');
+  return frame.complements.find(({ particle }) => isPolicy && particle === 'を');
+}
+
+/** Returns the phrase that lang restricts. In a request, a question or a denial, it softens unless there is a number. */
+function findRestrictedPhrase(
+  clause: Clause,
+  frame: Frame,
+  context: Context,
+): Oblique | Constituent | undefined {
+  if (!isRestrictive(clause) || frame.subject?.enclitics?.length) return undefined;
+  const counted = getVerb(clause) && [...frame.obliques, ...frame.complements].find(isCounted);
+  const isAssertion =
+    (frame.mood ?? 'statement') === 'statement' && !context.isQuestion && !isNegated(clause);
+  // "Okay lang para sa akin" restricts nothing.
+  const isOpinion = clause.predicate.type === 'adjective' && hasPreposition(clause, PARA);
+  if (counted || !isAssertion || isOpinion || !('lexeme' in clause.predicate)) return counted;
+  if (findRestrictedCondition(clause, frame)) return undefined;
+  return findLimit(clause, frame) ?? findRestrictedObject(clause, frame);
+}
+
+/** Returns the kapag or kung clause that lang makes the only case. "Tumawag ka lang kung…" merely encourages. */
+export function findRestrictedCondition(clause: Clause, frame: Frame): LinkedClause | undefined {
+  if (!isRestrictive(clause) || !getVerb(clause) || isNegated(clause)) return undefined;
+  if (frame.mood === 'request' && !USAGE_VERBS.has(frame.governor?.verb ?? '')) return undefined;
+  if ([...frame.obliques, ...frame.complements].some(isCounted)) return undefined;
+  return listDependents(clause, 'subordinate').find(
+    (each) => each.conjunction.form === 'conditional' && !each.isFronted && !isIndirectQuestion(each, clause),
+  );
+}
+
+/** In "Nagbibiro lang siya" and "Bumili lang ako ng gatas", lang restricts the whole action: だけです. */
+export function isMereAction(clause: Clause, frame: Frame, context: Context): boolean {
+  const verb = getVerb(clause);
+  if (!verb || !isRestrictive(clause) || context.level !== 'main' || frame.mood !== 'statement') return false;
+  const isPlain = clause.dependents.every((each) =>
+    each.type === 'argument'
+      ? !each.phrase.isFocused
+      : each.type === 'oblique' && !hasClass(each.phrase, 'time'),
+  );
+  const isActual = ['ongoing', 'completed', 'unmarked'].includes(getAspect(verb));
+  const hasPersonalActor = hasPersonalPronoun(clause) || isAnimate(frame.subject);
+  const hasOtherEnclitic = clause.enclitics.some((each) => !['lang', 'po', 'naman'].includes(each));
+  return (
+    isPlain &&
+    isActual &&
+    hasPersonalActor &&
+    !hasOtherEnclitic &&
+    !findRestrictedPhrase(clause, frame, context)
+  );
+}
+
+function applyRestriction(clause: Clause, frame: Frame, context: Context): Frame {
+  const focus = findRestrictedPhrase(clause, frame, context);
+  return {
+    ...frame,
+    obliques: addEnclitic(frame.obliques, focus, 'lang'),
+    complements: addEnclitic(frame.complements, focus, 'lang'),
+  };
 }
 
 /** Moves rin and lang from the clause to the phrase of `frame` that they focus. */
 export function applyFocus(clause: Clause, frame: Frame, context: Context): Frame {
   if (!hasAdditiveFocus(clause, context) || !focusesComplement(clause, frame))
-    return applyRestriction(clause, frame);
+    return applyRestriction(clause, frame, context);
   return { ...frame, complements: addEnclitic(frame.complements, frame.complements.at(-1), 'rin') };
 }

@@ -1,14 +1,19 @@
 // The ongoing aspect is progressive (食べています) unless it states a habit or a general fact (食べます).
-import { hasClass, listDependents } from '../analysis/features';
+import { getHeadLexeme, hasClass, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { hasDependent, hasPreposition } from '../clause-queries';
-import { IN_ORDER_TO } from '../grammar/conjunctions';
 import { MULA, SA } from '../grammar/prepositions';
+import { createWordSet } from '../grammar/table';
 import { RESULT_VERBS } from '../grammar/verbs';
 import type { Context } from './context';
 import type { Roles } from './roles';
+
+const PURPOSE_SUFFIX = /^(ため|よう) に/;
+/** Japanese words for times that come round again. */
+const RECURRING_TIMES = createWordSet('食前に 食後に 食間に 寝る前に 春 夏 秋 冬 雨季 乾季');
+const CELESTIAL_NOUNS = createWordSet('araw buwan mundo daigdig planeta');
 
 export function hasHabitualAdverb(clause: Clause): boolean {
   return listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule.isHabitual);
@@ -16,7 +21,7 @@ export function hasHabitualAdverb(clause: Clause): boolean {
 
 function isRecurrent(clause: Clause): boolean {
   const isRepeated = ({ conjunction }: LinkedClause): boolean =>
-    conjunction.isPunctual === true && conjunction.form !== 'te' && conjunction !== IN_ORDER_TO;
+    conjunction.isPunctual === true && conjunction.form !== 'te' && !PURPOSE_SUFFIX.test(conjunction.suffix);
   const isRecurring = listDependents(clause, 'oblique').some(
     ({ preposition }) => preposition.attributive === 'ごと の',
   );
@@ -33,6 +38,26 @@ function isCustom(clause: Clause, verb: Lexeme, { actor, themes }: Roles, contex
   const isConsumed =
     ja.endsWith('吸う') || /酒|コーヒー|ビール/.test(ja) || themes.some((theme) => hasClass(theme, 'drink'));
   return context.isQuestion && isConsumed && clause.enclitics.every((enclitic) => /^(ba|po)$/.test(enclitic));
+}
+
+/** Whether `actor` is a whole kind: a people, or a species with what it eats or makes. */
+function isKind({ actor, themes }: Roles): boolean {
+  if (!actor?.isPlural || actor.modifiers.length > 0) return false;
+  return getHeadLexeme(actor)?.entry.pos === 'name' || (hasClass(actor, 'animal') && themes.length > 0);
+}
+
+function isGeneralFact(clause: Clause, roles: Roles): boolean {
+  const obliques = listDependents(clause, 'oblique').map(({ phrase }) => phrase);
+  const isAboutNow =
+    clause.enclitics.some((each) => each === 'na' || each === 'pa') ||
+    obliques.some(({ head }) => head.type === 'grammatical');
+  const adverbials = [
+    ...listDependents(clause, 'manner').map(({ lexeme }) => lexeme),
+    ...obliques.map(getHeadLexeme),
+  ];
+  const hasRecurringTime = adverbials.some((lexeme) => RECURRING_TIMES.has(lexeme?.entry.senses[0].ja ?? ''));
+  const isOrbit = CELESTIAL_NOUNS.has(getHeadLexeme(roles.actor)?.entry.tl ?? '') && obliques.length > 0;
+  return !isAboutNow && (isKind(roles) || hasRecurringTime || isOrbit);
 }
 
 function isTimetable(clause: Clause, { actor }: Roles, context: Context): boolean {
@@ -64,6 +89,7 @@ export function isHabitual(clause: Clause, verb: Lexeme, roles: Roles, context: 
   return (
     context.isPunctual === true ||
     isRecurrent(clause) ||
+    isGeneralFact(clause, roles) ||
     isTimetable(clause, roles, context) ||
     isCustom(clause, verb, roles, context) ||
     isNoticeCase(clause, verb, context) ||

@@ -7,6 +7,7 @@ import { ADVICE, ENCLITIC_MODALS, HOPE, NOT_NECESSARILY, OFFER, ONLY, type Modal
 import { applyModal, selectByPredicate } from './auxiliaries';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
+import { isMereAction } from './focus';
 import { applyHope } from './hope';
 import { translateSpan } from './phrase';
 
@@ -28,20 +29,6 @@ function asksForMethod(clause: Clause, frame: Frame): boolean {
     !isReceived &&
     questionAdverb !== 'bakit' &&
     hasQuestionWord(clause)
-  );
-}
-
-/** In "Nagbibiro lang siya", lang has no phrase to restrict but the action. */
-function isMereAction(clause: Clause, context: Context): boolean {
-  const verb = getVerb(clause);
-  return (
-    verb !== undefined &&
-    getAspect(verb) === 'ongoing' &&
-    context.level === 'main' &&
-    clause.enclitics.filter((enclitic) => enclitic !== 'po').join() === 'lang' &&
-    clause.dependents.every(
-      (each) => each.type === 'argument' && each.case === 'ang' && !each.phrase.isFocused,
-    )
   );
 }
 
@@ -87,7 +74,7 @@ export function applyModality(
     result.predicate = { ...result.predicate, glosses: [...result.predicate.glosses, ...glosses] };
   }
   if (asksForMethod(clause, frame)) result = addAuxiliary(result, ADVICE);
-  if (isMereAction(clause, context)) result = addAuxiliary(result, ONLY);
+  if (isMereAction(clause, frame, context)) result = addAuxiliary(result, ONLY);
   if (isHope(clause) || clause.enclitics.includes('sana')) result = applyHope(result, clause, frame, context);
   const evidentials =
     result.mood === 'statement' && !result.finalParticle ? listEncliticModals(clause, context) : [];

@@ -18,8 +18,10 @@ import type { LexiconSense } from '../lexicon/store';
 import { readAgeAttributes } from '../restructuring/ages';
 import { removeModifier } from '../restructuring/editing';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
+import { readPossessorAsCountry } from '../restructuring/word-senses';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
+import { applyHonorific } from './honorifics';
 import { getModifierRank } from './modifier-order';
 import { getModifierParticle } from './modifier-particles';
 import {
@@ -122,7 +124,7 @@ function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: C
       return join(
         getPronoun(modifier.phrase)?.attributive
           ? 'その'
-          : join(translateNounPhrase(modifier.phrase, context), 'の'),
+          : join(translateNounPhrase(readPossessorAsCountry(modifier.phrase, phrase), context), 'の'),
       );
     case 'attribute':
       return join(translateNounPhrase(modifier.phrase, context), 'の');
@@ -280,5 +282,6 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
     !head.quantity.isOrdinal;
   if (isMeasure && possessor && !getPronoun(possessor.phrase))
     return translateMeasure(phrase, possessor.phrase, context);
-  return applyModifiers(translateHead(phrase, context), readAgeAttributes(phrase), context);
+  const noun = applyHonorific(readAgeAttributes(phrase), context);
+  return applyModifiers(translateHead(noun, context), noun, context);
 }

@@ -45,6 +45,8 @@ export function isArticle({ digits, approximator, isOrdinal, isWrittenInDigits }
 export function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Context): boolean {
   const pronoun = getPronoun(possessor);
   if (!pronoun?.person || possessor.modifiers.length > 0) return false;
+  // 自分 needs no owner.
+  if (phrase.head.type === 'grammatical' && phrase.head.noun.span.key === 'sarili') return true;
   const isKin = KINSHIP_TERMS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
   // An unowned body part would be the subject's: 彼は私の手を握った.
   const hasOtherSubject =

@@ -8,6 +8,7 @@ import type { Notation } from '../grammar/table';
 import { removeDependents } from '../restructuring/editing';
 import type { Context, Frame } from './context';
 import { createBeVerb } from './existential-frame';
+import { isRestrictive } from './focus';
 import { restoreModifiers } from './nominal-frame';
 import { translateNounPhrase } from './noun-phrase';
 import { join, makeInflectable, type Inflectable } from './phrase';
@@ -88,6 +89,13 @@ export function createObliqueFrame(clause: Clause, predicate: Oblique, context: 
   const isWhere = phrase.head.type === 'grammatical' && phrase.head.noun.rule === WHERE;
   const asksWhereThingIs = isWhere && !isSubjectAnimate && context.level === 'main';
   const isRequest = isStayRequest(clause, predicate, context);
+  if (predicate.preposition === PARA && (isRestrictive(clause) || phrase.enclitics?.includes('lang'))) {
+    const ending = isAnimate(phrase) ? '専用=せんよう' : 'の ため だけ';
+    return {
+      ...frame,
+      predicate: makeInflectable(join(translateNounPhrase(phrase, context), ending), 'noun'),
+    };
+  }
   if (asksWhereThingIs || (predicate.preposition !== NASA && !isRequest))
     return {
       ...frame,

@@ -14,12 +14,13 @@ import {
 import { isNegated } from '../analysis/negation';
 import { hasDependent, hasFrontedSubject, hasPreposition, isNonVolitional } from '../clause-queries';
 import { BODY_PART } from '../grammar/prepositions';
-import { GOAL_VERBS } from '../grammar/verbs';
+import { GOAL_VERBS, SUMMONING_VERBS } from '../grammar/verbs';
 import { ESTEEMING_VERBS, HARMFUL_VERBS, TREATMENT_VERBS } from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
-import { deriveVerb, makeInflectable, type Inflectable } from './phrase';
+import { attach, deriveVerb, inflect, makeInflectable, type Inflectable } from './phrase';
 import type { Roles } from './roles';
 import type { VerbUse } from './verb-senses';
+import { isRefusal } from './viewpoint';
 
 /** A verb with its own を, an auxiliary or a passive ending takes no passive. */
 const UNPASSIVIZABLE_VERB =
@@ -74,10 +75,11 @@ function isSuffered({ roles: { actor, undergoer, experiencer } }: VerbUse, sense
 }
 
 /** Whether the actor is unsaid only because it is obvious: the speaker asking how, or the actor of the clause before. */
-function hasImpliedActor({ clause, tense, context }: VerbUse): boolean {
+function hasImpliedActor({ clause, roles, tense, context }: VerbUse): boolean {
   const isHeadless = context.antecedent !== undefined && !getHeadLexeme(context.antecedent);
   const isOwnAction =
     tense.time === 'nonPast' &&
+    getPronoun(roles.undergoer)?.person !== 1 &&
     !context.isFormal &&
     (context.isQuestion || isHeadless || hasQuestionWord(clause));
   const previous = context.precedingFrame?.subject;
@@ -94,9 +96,11 @@ function isEvent({ clause, verb, roles, tense, context }: VerbUse, sense: Lexico
     !isNegated(clause) &&
     listDependents(clause, 'modal').some(({ modal }) => modal.span.key === 'maaari');
   const isAccident = isNonVolitional(verb);
+  const isAwaited = context.isPunctual === true && !roles.undergoer && SUMMONING_VERBS.has(sense.ja);
   return (
     tense.isFinite ||
     isWarning ||
+    isAwaited ||
     (context.isPunctual === true && getPronoun(roles.undergoer)?.person !== undefined) ||
     (isAccident && roles.undergoer !== undefined && (hasGoverningModal(clause) || isAnimate(roles.undergoer)))
   );
@@ -119,13 +123,15 @@ export function needsPassive(use: VerbUse, sense: LexiconSense): boolean {
 }
 
 /** Returns the passive of `verb`, or the active verb that Japanese prefers to it: 手術を受ける, 捕まる. */
-export function makePassive(verb: Inflectable, sense: LexiconSense, { roles }: VerbUse): Inflectable {
+export function makePassive(verb: Inflectable, sense: LexiconSense, { clause, roles }: VerbUse): Inflectable {
   const replaceEnding = (ending: RegExp, text: string, reading: string): Inflectable => ({
     ...verb,
     text: verb.text.replace(ending, text),
     reading: verb.reading.replace(ending, reading),
   });
   if (isInherentlyPassive(sense)) return verb;
+  if (isRefusal(clause, sense.ja) && hasClass(roles.undergoer, 'person'))
+    return makeInflectable(attach(inflect(verb, 'te'), 'もらえる'), 'ichidan');
   if (verb.text === '捕まえる') return makeInflectable(replaceEnding(/える$/, 'る', 'る'), 'godan');
   const isPatient = hasClass(roles.undergoer, 'person') && !roles.actor && roles.themes.length === 0;
   return isPatient && TREATMENT_VERBS.has(verb.text)

@@ -69,8 +69,15 @@ function getUndergoerParticle(
   if (sense.ja === '分かる' && hasClass(undergoer, 'person') && isNegative) return 'の 言う=いう こと が';
   if (REGARDING_VERBS.has(sense.ja) && hasClass(undergoer, 'person') && getPronoun(undergoer))
     return `の こと ${sense.particle ?? 'を'}`;
-  if (hasTheme)
-    return sense.particle ?? (SOURCE_VERBS.has(sense.ja) && verb.entry.tl !== 'bilhan' ? 'から' : 'に');
+  // With bilhan, and in a request with paki-, the person is whom it is got for.
+  const isSource =
+    SOURCE_VERBS.has(sense.ja) && verb.entry.tl !== 'bilhan' && !verb.steps.includes('request');
+  if (hasTheme) return sense.particle ?? (isSource ? 'から' : 'に');
+  // The に of pahiramin or pakainin is for a person; a thing as its ang phrase is what is lent or fed.
+  const isCausedObject =
+    verb.entry.affixClass === 'pa-in' &&
+    hasClass(undergoer, 'thing', 'vehicle', 'document', 'money', 'clothing', 'food');
+  if (isCausedObject && sense.isTransitive) return 'を';
   return sense.particle ?? (verb.entry.voice === 'actor' && !sense.isTransitive ? 'が' : 'を');
 }
 

@@ -2,12 +2,15 @@
 import { getHeadLexeme, hasClass, isAnimate, isGerund } from '../analysis/features';
 import type { Head, NounPhrase } from '../analysis/tree';
 import { ADJECTIVE_PARTICLES } from '../grammar/adjectives';
-import { MEANS_NOUNS } from '../grammar/nouns';
+import { MEANS_NOUNS, VENUE_NOUNS } from '../grammar/nouns';
+import { YEARS_OF_AGE } from '../grammar/numbers';
 import type { Notation } from '../grammar/table';
 import {
   CHANGE_VERBS,
   CONTACTING_VERBS,
+  DELIVERY_VERBS,
   DIRECT_OBJECT_VERBS,
+  EXCHANGE_VERBS,
   FIXED_SA_PARTICLES,
   GOAL_VERBS,
   PLACE_PARTICLES,
@@ -22,6 +25,9 @@ type Governor = NonNullable<Frame['governor']>;
 
 /** Japanese nouns of time that take no に. */
 const ADVERBIAL_TIME = /^(今|毎|最近|当時|将来|昔|朝$|夜$|一日中)/;
+
+/** Verbs that contain a judgement of their sa phrase: おいしいと思う. */
+const JUDGEMENT_VERB = /[いだ]と(思う|感じる)$/;
 
 function getDurationParticle({ quantity, unit, perUnit }: Head & { type: 'amount' }): Notation {
   if (quantity.isOrdinal || quantity.approximator?.isAgo) return 'に';
@@ -39,6 +45,16 @@ function isLocation(phrase: NounPhrase): boolean {
   const { head } = phrase;
   const isPlaceName = head.type === 'name' && !head.isPersonal && !/\d/.test(head.text);
   return isPlaceName || hasClass(phrase, 'place', 'organization');
+}
+
+/** Whether `phrase` is an age, the medium of a delivery or the venue of writing, rather than a goal. */
+function isCircumstance(phrase: NounPhrase, verb: string): boolean {
+  const { head } = phrase;
+  if (head.type === 'amount') return head.unit === YEARS_OF_AGE && !/(なる|達する)$/.test(verb);
+  const entry = getHeadLexeme(phrase)?.entry;
+  const noun = entry?.senses[0].ja ?? '';
+  if (DELIVERY_VERBS.has(verb)) return MEANS_NOUNS.has(noun) && phrase.modifiers.length === 0;
+  return verb === '書く' && (VENUE_NOUNS.has(noun) || (entry?.pos === 'name' && hasClass(phrase, 'place')));
 }
 
 function getLanguageParticle({ verb, particle }: Governor): Notation | undefined {
@@ -64,6 +80,7 @@ function getListedParticle(
 
 function getPersonParticle({ verb, hasObject, isTransitive }: Governor): Notation {
   if (SOURCE_VERBS.has(verb)) return 'から';
+  if (EXCHANGE_VERBS.has(verb)) return 'と';
   const takesRecipient = QUOTING_VERBS.has(verb) || RECIPIENT_VERBS.has(verb) || GOAL_VERBS.has(verb);
   return !hasObject && (DIRECT_OBJECT_VERBS.has(verb) || (isTransitive && !takesRecipient)) ? 'を' : 'に';
 }
@@ -97,6 +114,8 @@ function getDefaultParticle(
 
 function getGovernedParticle(phrase: NounPhrase, governor: Governor, isFirst: boolean): Notation {
   const { verb } = governor;
+  if (isCircumstance(phrase, verb)) return 'で';
+  if (isFirst && JUDGEMENT_VERB.test(verb) && !isLocation(phrase)) return 'を';
   const particle =
     FIXED_SA_PARTICLES.get(verb) ??
     (hasClass(phrase, 'language') ? getLanguageParticle(governor) : undefined) ??

@@ -1,11 +1,14 @@
 // The conditions under which a Japanese verb is replaced by another.
 import {
   getAspect,
+  getHeadLexeme,
   getPronoun,
   hasClass,
   hasGoverningModal,
+  hasQuestionWord,
   isAnimate,
   isCopular,
+  isInfinitiveClause,
   listArguments,
   listDependents,
   listModifiers,
@@ -133,8 +136,12 @@ export function isReported({ roles, tense, context }: VerbUse): boolean {
   return context.isFormal && tense.time === 'past' && roles.actor !== undefined && !getPronoun(roles.actor);
 }
 
+/** "Hindi ko alam kung…" leaves a question open, where "hindi niya alam na…" is ignorance of a fact. */
 export function isUncertainty({ clause, verb, roles }: VerbUse): boolean {
-  return getAspect(verb) === 'stative' && isNegated(clause) && !roles.undergoer;
+  const deniesFact = listDependents(clause, 'complement').some(
+    (each) => !hasQuestionWord(each.clause) && !isInfinitiveClause(each.clause),
+  );
+  return getAspect(verb) === 'stative' && isNegated(clause) && !roles.undergoer && !deniesFact;
 }
 
 export function isMislaid({ verb, roles }: VerbUse): boolean {
@@ -151,8 +158,8 @@ export function isOwnRequest(use: VerbUse): boolean {
   return getPronoun(use.roles.actor)?.person === 1 && use.tense.time !== 'past' && hasComplement(use);
 }
 
-/** A request to say something to a third person asks for it to be passed on. */
-export function isMessage(use: VerbUse): boolean {
+/** A request that names a recipient asks for something to be passed on. */
+export function isRelayRequest(use: VerbUse): boolean {
   return (
     use.tense.mood === 'request' &&
     !isNegated(use.clause) &&
@@ -162,4 +169,27 @@ export function isMessage(use: VerbUse): boolean {
 
 export function isUnrecalled({ clause, verb }: VerbUse): boolean {
   return isNegated(clause) && verb.span.key === 'matandaan';
+}
+
+export function hasRequestPrefix({ verb }: VerbUse): boolean {
+  return verb.steps.includes('request');
+}
+
+/** Going in early, with no place named, is going to work or school. */
+export function isAttendance(use: VerbUse): boolean {
+  const isEarly = listDependents(use.clause, 'manner').some(({ lexeme }) =>
+    lexeme.span.key.endsWith('maaga'),
+  );
+  return isEarly && hasClass(use.roles.actor, 'person') && listPlaces(use).length === 0;
+}
+
+export function isBankTransfer(use: VerbUse): boolean {
+  const isAccount = (phrase: NounPhrase): boolean =>
+    getHeadLexeme(phrase)?.entry.senses[0].ja.endsWith('口座') ?? false;
+  return !use.roles.isActorVoice && listPlaces(use).some(isAccount);
+}
+
+/** "Hindi mabubuhay" denies that living is possible. */
+export function isDeniedFuture({ clause, verb }: VerbUse): boolean {
+  return isNegated(clause) && getAspect(verb) === 'future';
 }

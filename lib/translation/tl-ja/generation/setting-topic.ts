@@ -31,7 +31,10 @@ export function findSettingTopic(
     ({ preposition, phrase }) => preposition === SA && hasClass(phrase, 'place') && !isQuestionPhrase(phrase),
   );
   if ((place && isLocated) || frame.complements.some(({ particle }) => particle === 'は')) return undefined;
-  return (frame.subject ? undefined : place) ?? frame.obliques.find(isNamedTime);
+  return (
+    (frame.subject ? undefined : place) ??
+    frame.obliques.find((each) => isNamedTime(each) && !each.phrase.enclitics?.includes('lang'))
+  );
 }
 
 export function markAsTopic(constituent: Constituent): Constituent {

@@ -94,8 +94,9 @@ function isSubjectOmitted(subject: NounPhrase, clause: Clause, frame: Frame, con
   if (!pronoun?.person || subject.isFocused || subject.modifiers.length > 0 || subject.enclitics?.length)
     return false;
   if ((frame.mood ?? 'statement') !== 'statement') return pronoun.person !== 3;
-  if (pronoun === context.topic) return true;
-  if (pronoun.person === 3) return refersToTopic(pronoun, context) && !context.hasRivalTopic;
+  if (refersToTopic(pronoun, context))
+    return pronoun === context.topic || pronoun.person === 2 || !context.hasRivalTopic;
+  if (pronoun.person === 3) return false;
   return pronoun.person === 2
     ? isListenerOmitted(clause, frame, context)
     : isSpeakerOmitted(pronoun, clause, frame, context);

@@ -4,13 +4,15 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import { getPronoun, getSubject, getVerb, isAnimate } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
-import { IF, SUBORDINATORS } from '../grammar/conjunctions';
+import { IF, SUBORDINATORS, type Conjunction } from '../grammar/conjunctions';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { createInnerContext, refersToTopic, type Context, type Frame } from './context';
+import { findRestrictedCondition } from './focus';
 import { listSubordinates, translateSubordinateClause } from './linked-clauses';
 import { inflect, join, type Phrase } from './phrase';
 
 const WHILE = SUBORDINATORS.get('habang');
+const ONLY_WHEN: Conjunction = { form: 'attributive', suffix: 'とき だけ 、', isPunctual: true };
 
 function isDeliberateAction(clause: Clause): boolean {
   const verb = getVerb(clause);
@@ -61,6 +63,8 @@ function translateSubordinate(
     );
     return join(body, inflect(predicate, 'continuative'), 'ながら');
   }
+  if (subordinate === findRestrictedCondition(clause, frame))
+    return translateSubordinateClause({ ...subordinate, conjunction: ONLY_WHEN }, context);
   const explainsPast = frame.isPast === true && subordinate.conjunction.form === 'explanatory';
   const isSupposition = subordinate.conjunction === IF && context.level === 'main' && !context.isFormal;
   return join(

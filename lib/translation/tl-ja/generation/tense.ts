@@ -3,11 +3,11 @@ import { getAspect, hasGoverningModal, listDependents } from '../analysis/featur
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
-import { hasLongDuration, hasPastAdverbial, isProhibited } from '../clause-queries';
+import { hasLongDuration, hasPastAdverbial, isNonVolitional, isProhibited } from '../clause-queries';
 import { EVER } from '../grammar/adverbs';
 import { WHEN } from '../grammar/conjunctions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { LIFE_EVENT_VERBS, POSTURE_ROOTS, ROUTINE_VERBS } from '../grammar/verbs';
+import { LIFE_EVENT_VERBS, POSTURE_ROOTS, RECEIVING_VERBS, ROUTINE_VERBS } from '../grammar/verbs';
 import type { Context, Mood } from './context';
 import { hasHabitualAdverb, isHabitual } from './habits';
 import { getCommandMood } from './mood';
@@ -114,5 +114,11 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
     verb.span.key.startsWith('naka') &&
     clause.enclitics.includes('na') &&
     listDependents(clause, 'subordinate').some(({ conjunction }) => conjunction === WHEN);
-  return isPending || isAnterior ? { ...tense, time: 'progressive' } : tense;
+  // 受け取りませんでした would be a refusal.
+  const isUnreceived =
+    tense.time === 'past' &&
+    isNegated(clause) &&
+    isNonVolitional(verb) &&
+    RECEIVING_VERBS.has(verb.entry.senses[0].ja);
+  return isPending || isAnterior || isUnreceived ? { ...tense, time: 'progressive' } : tense;
 }

@@ -21,6 +21,7 @@ import { translateNounPhrase } from './noun-phrase';
 import { getObliqueConstituent } from './oblique-particles';
 import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
 import { applySentenceEnding } from './sentence-endings';
+import { translateThanks } from './thanks';
 
 const JAPANESE_PUNCTUATION: Record<string, string> = {
   ',': '、',
@@ -121,10 +122,13 @@ function isOrder(phrase: NounPhrase, chunks: readonly Chunk[], context: Context)
 function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], context: Context): Phrase {
   switch (chunk.type) {
     case 'clause':
-      return translateMainClause(chunk.clause, index, chunks, {
-        ...context,
-        topic: findTopic(chunks) ?? context.topic,
-      });
+      return (
+        translateThanks(chunk.clause, context) ??
+        translateMainClause(chunk.clause, index, chunks, {
+          ...context,
+          topic: findTopic(chunks) ?? context.topic,
+        })
+      );
     case 'phrase':
       if (
         isVocative(chunk) &&

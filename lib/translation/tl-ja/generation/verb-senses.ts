@@ -11,19 +11,23 @@ import {
   hasComplement,
   hasIndefiniteObject,
   hasPlaceObject,
+  hasRequestPrefix,
+  isAttendance,
   isAttentive,
+  isBankTransfer,
   isCaughtFromPerson,
   isCausation,
   isDeliberate,
+  isDeniedFuture,
   isForSpeaker,
   isFoundOut,
   isManufacture,
   isMeeting,
-  isMessage,
   isMislaid,
   isOwnFeeling,
   isOwnRequest,
   isPassedOn,
+  isRelayRequest,
   isReported,
   isRequestForSpeaker,
   isRetained,
@@ -33,7 +37,7 @@ import {
   isUncertainty,
   isUnrecalled,
 } from './sense-conditions';
-import { type VerbTense } from './tense';
+import type { VerbTense } from './tense';
 
 function createSense(
   notation: Notation,
@@ -139,13 +143,18 @@ const SENSE_RULES: readonly SenseRule[] = [
   },
   { verbs: ['思い出す'], applies: isRetained, sense: createSense('覚える=おぼえる', 'ichidan') },
   { verbs: ['求める'], applies: isOwnRequest, sense: createSense('お願いする=おねがいする', 'suru', 'に') },
-  { verbs: ['言う'], applies: isMessage, sense: createSense('伝える=つたえる', 'ichidan') },
+  { verbs: ['言う'], applies: isRelayRequest, sense: createSense('伝える=つたえる', 'ichidan') },
   { verbs: ['覚える'], applies: isUnrecalled, sense: createSense('思い出す=おもいだす', 'godan') },
   {
     verbs: ['出かける'],
     applies: ({ roles }) => hasClass(roles.actor, 'vehicle'),
     sense: createSense('出発する=しゅっぱつする', 'suru'),
   },
+  { verbs: ['手を伸ばす'], applies: isRelayRequest, sense: createSense('渡す=わたす', 'godan', 'を') },
+  { verbs: ['手を伸ばす'], applies: hasRequestPrefix, sense: createSense('取る=とる', 'godan', 'を') },
+  { verbs: ['入る'], applies: isAttendance, sense: createSense('行く=いく', 'godan', 'に') },
+  { verbs: ['預金する'], applies: isBankTransfer, sense: createSense('振り込む=ふりこむ', 'godan') },
+  { verbs: ['生きる'], applies: isDeniedFuture, sense: createSense('生きていける=いきていける', 'ichidan') },
   { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['する'], applies: isManufacture, sense: createSense('作る=つくる', 'godan') },
   {

@@ -1,9 +1,10 @@
 // The auxiliaries with which Japanese says how an event concerns the speaker.
 import { getAspect, getPronoun, hasGoverningModal, listDependents } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
+import type { Clause } from '../analysis/tree';
 import { hasPreposition } from '../clause-queries';
 import { PARA, SA } from '../grammar/prepositions';
-import { HARMFUL_VERBS, HELPFUL_VERBS, MISHAP_VERBS } from '../grammar/viewpoint-verbs';
+import { CAUSATIVE_ENDING, HARMFUL_VERBS, HELPFUL_VERBS, MISHAP_VERBS } from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { attach, inflect, makeInflectable, type Inflectable } from './phrase';
 import type { VerbUse } from './verb-senses';
@@ -14,6 +15,11 @@ interface ViewpointRule {
   wordClass: LexiconSense['wordClass'];
 }
 
+/** A denied causative withholds permission: 外出させてくれません. */
+export function isRefusal(clause: Clause, japaneseVerb: string): boolean {
+  return isNegated(clause) && CAUSATIVE_ENDING.test(japaneseVerb);
+}
+
 function isFavour({ clause, verb, roles, tense, context }: VerbUse, japaneseVerb: string): boolean {
   const recipients = listDependents(clause, 'oblique')
     .filter(({ preposition }) => preposition === SA || preposition === PARA)
@@ -22,6 +28,7 @@ function isFavour({ clause, verb, roles, tense, context }: VerbUse, japaneseVerb
   const isAsked = context.isQuestion && getAspect(verb) === 'future' && getPronoun(roles.actor)?.person === 2;
   const isHelpful =
     HELPFUL_VERBS.has(japaneseVerb) ||
+    isRefusal(clause, japaneseVerb) ||
     verb.entry.voice === 'beneficiary' ||
     (isAsked && !HARMFUL_VERBS.has(japaneseVerb));
   return (

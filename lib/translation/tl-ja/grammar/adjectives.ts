@@ -99,3 +99,8 @@ export const ADJECTIVE_MODALS = createTable<Modal>({
     },
   },
 });
+
+/** The verbs that translate an adjective in a word pair, and name its state only with ている: 部屋が散らかっている. */
+export const RESULT_STATE_VERBS = createWordSet(
+  '散らかる 詰まる 乾燥する 混む 分かれる しわになる 適する 限られる 精通する 開かれる さらされる',
+);

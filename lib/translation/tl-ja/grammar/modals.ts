@@ -101,6 +101,9 @@ export const REGRET: Auxiliary = { ...afterVerb('conditional', ' よい', 'i-adj
 export const ABOUT_TO: Auxiliary = { ...afterVerb('dictionary', ' ところ', 'noun'), isPast: true };
 export const SUGGESTION: Modal = { affirmative: afterClause('conditional', ' どう', 'noun') };
 
+export const NOTHING_BUT = afterVerb('te', ' ばかり いる', 'ichidan');
+export const NO_CHOICE_BUT = afterVerb('dictionary', ' しか ある', 'godan', true);
+
 export const DESIRE: Modal = {
   affirmative: WANT,
   beforeNegation: { ...WANT, isNegative: true },

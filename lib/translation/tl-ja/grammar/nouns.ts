@@ -266,6 +266,7 @@ export const NOUN_SENSES = createTable<Partial<Record<SemanticClass, Notation>>>
   timbang: { person: '体重=たいじゅう' },
   taas: { person: '身長=しんちょう' },
   makina: { vehicle: 'エンジン' },
+  talatanungan: { illness: '問診票=もんしんひょう', body: '問診票=もんしんひょう' },
 
   buhay: { animal: '命=いのち' },
   'pinuno|ulo': { organization: '長=ちょう' },
@@ -284,8 +285,11 @@ export const HUMAN_ADJECTIVES = createWordSet(
 
 /** After sa, these Japanese nouns are the means of an action rather than its object. */
 export const MEANS_NOUNS = createWordSet(
-  '電話 携帯電話 メール インターネット ネット テレビ ラジオ アプリ ウェブサイト',
+  '電話 携帯電話 メール インターネット ネット テレビ ラジオ アプリ ウェブサイト 郵便 ファックス',
 );
+
+/** Somebody writes in these, rather than on or to them. */
+export const VENUE_NOUNS = createWordSet('家 部屋 教室 図書館 公園 台所 カフェ 喫茶店 ホテル 電車 待合室');
 
 /** Nouns that are always somebody's or something's, and so share the possessor of the next noun in a list. */
 export const ATTRIBUTE_NOUNS = createWordSet(

@@ -17,6 +17,8 @@ export interface Pronoun {
 
 export const SPEAKER: Pronoun = { ja: '私=わたし', person: 1 };
 export const LISTENER: Pronoun = { ja: 'あなた', person: 2 };
+/** inyo, with which notices and staff name what belongs to the reader. */
+export const POLITE_LISTENER: Pronoun = { ...LISTENER };
 const SPEAKERS: Pronoun = { ja: '私たち=わたしたち', person: 1, member: SPEAKER };
 const SPEAKER_AND_LISTENER: Pronoun = { ja: SPEAKERS.ja, person: 1, isInclusive: true };
 const THIRD_PERSON: Pronoun = { ja: '彼=かれ', person: 3 };
@@ -54,7 +56,8 @@ export const PRONOUNS = createTable<PronounForm>({
 /** The forms that follow sa (sa akin) or precede what is owned (aking bahay). */
 export const OBLIQUE_PRONOUNS = createTable<Pronoun>({
   akin: SPEAKER,
-  'iyo|inyo': LISTENER,
+  iyo: LISTENER,
+  inyo: POLITE_LISTENER,
   kaniya: THIRD_PERSON,
   amin: SPEAKERS,
   atin: SPEAKER_AND_LISTENER,

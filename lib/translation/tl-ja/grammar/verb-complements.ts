@@ -85,3 +85,8 @@ export const MANNER_VERBS = createTable<Notation>({
   higpitan: 'しっかり',
   'husayan|galingan|pagbutihin': 'しっかり',
 });
+
+/** Their complement has yet to happen, so an -um- verb in it is an infinitive even with a subject of its own. */
+export const PROSPECTIVE_VERBS = createWordSet(
+  '許可する 禁じる 禁止する 防ぐ 待つ 頼む 命じる 求める お願いする 要求する 勧める 指示する',
+);

@@ -159,7 +159,7 @@ export const OBSERVATION_VERBS = createWordSet(
 
 /** The Tagalog verbs whose ang phrase is a person, so that an unnamed one is 誰か rather than 何か. */
 export const ADDRESSING_VERBS = createWordSet(
-  'sabihan tawagan tanungin kausapin makausap kasama makilala lapitan hingan utangan pagkatiwalaan sulatan',
+  'sabihan tawagan tanungin kausapin makausap kasama makilala lapitan hingan utangan pagkatiwalaan sulatan tulungan matulungan saktan masaktan imbitahin imbitahan anyayahan yayain pagalitan sisihin samahan dalawin bisitahin sunduin lokohin pilitin turuan',
 );
 
 /** Their ng phrase is what caused the harm, or where it struck. */
@@ -193,3 +193,20 @@ export const CONTACTING_VERBS = createWordSet(
 
 /** The Tagalog roots of accusing and punishing, whose abstract ng phrase is the charge or the penalty. */
 export const CHARGING_ROOTS = createWordSet('akusa kaso hatol pataw parusa bintang');
+
+/** A request to do these with lang and a condition forbids them otherwise. */
+export const USAGE_VERBS = createWordSet(
+  '飲む 服用する 使う 使用する 利用する 押す 開ける 塗る 入る 記入する 署名する 渡る',
+);
+
+/** With no agent and no object, these are what is done to the person who waits: 呼ばれるまで. */
+export const SUMMONING_VERBS = createWordSet('呼ぶ 呼び出す 許可する 指示する 案内する');
+
+/** A sa phrase that names a medium is how these deliver, not where: メールで送る. */
+export const DELIVERY_VERBS = createWordSet('送る 届く 提出する 申請する');
+
+/** Their sa phrase of person is the other party, and takes と. */
+export const EXCHANGE_VERBS = createWordSet('交換する 交代する');
+
+/** With ma- and hindi, these say that something has not come. */
+export const RECEIVING_VERBS = createWordSet('受け取る もらう');

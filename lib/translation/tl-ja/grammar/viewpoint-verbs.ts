@@ -29,3 +29,5 @@ export const REGARDING_VERBS = createWordSet('忘れる 分かる 心配する �
 export const TREATMENT_VERBS = createWordSet(
   '手術する 治療する 検査する 診察する 輸血する 注射する 麻酔する 面接する',
 );
+
+export const CAUSATIVE_ENDING = /[かがさたなばまらわ]せる$/;

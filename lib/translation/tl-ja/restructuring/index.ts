@@ -10,6 +10,7 @@ import {
 } from './adjectives';
 import {
   detachEvaluator,
+  detachRestrictedPurpose,
   dropPlacePronoun,
   makeDateTheSubject,
   markExperiencer,
@@ -36,7 +37,7 @@ import {
   readBagoAsUntil,
   readPaAsSince,
 } from './elapsed-time';
-import { readAsOnly } from './exceptions';
+import { readAsCorrection, readAsOnly, readAsOnlyAction } from './exceptions';
 import {
   completeModalRelative,
   readAsNoIntention,
@@ -55,7 +56,7 @@ import {
   readAsNoneOf,
   readAsOnlyALittle,
   readQuantityAsPossession,
-  readRarelyAsNegative,
+  translateRarely,
 } from './quantifiers';
 import { makePossessionTheSubject, raiseSharedSubject, splitCompanion } from './subjects';
 import {
@@ -82,7 +83,9 @@ const REWRITES = [
   makePossessionTheSubject,
   readAsStay,
   readAsTimeTaken,
+  readAsOnlyAction,
   readAsOnly,
+  readAsCorrection,
   readAsOnlyALittle,
   readAsNoneOf,
   readAsBoth,
@@ -114,6 +117,7 @@ const REWRITES = [
   readSaAsPartitive,
   readBareTimeAsAdverbial,
   detachEvaluator,
+  detachRestrictedPurpose,
   readLikodAsBack,
   splitCompanion,
   readActionNounAsVerb,
@@ -121,7 +125,7 @@ const REWRITES = [
   detachTheme,
   lowerObject,
   dropRepeatedAddressee,
-  readRarelyAsNegative,
+  translateRarely,
   readAsAgeComparison,
   readAsSlightlyMore,
   readAsPreference,
@@ -143,11 +147,11 @@ const REWRITES = [
   readAsAccident,
   selectDurationSense,
   readIntervalAsChange,
+  readAsDuration,
   readBagoAsUntil,
   listAvoidedActions,
   distributeOperators,
   mergeBodyPart,
-  readAsDuration,
   markExperiencer,
   readRefusalAsFailure,
   readAsFirstTime,

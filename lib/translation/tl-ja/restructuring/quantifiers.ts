@@ -4,23 +4,28 @@ import {
   createNounPhrase,
   getPronoun,
   getSubject,
+  getVerb,
   hasClass,
   isAnimate,
+  isInfinitiveClause,
   listDependents,
   listModifiers,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
-import type { Dependent } from '../analysis/tree';
-import { hasPreposition } from '../clause-queries';
+import type { Clause, Dependent } from '../analysis/tree';
+import { hasDependent, hasPreposition } from '../clause-queries';
 import { A_LITTLE, SOMEONE, type Existential } from '../grammar/nouns';
 import { KAYSA, SA, TOPIC } from '../grammar/prepositions';
+import type { Notation } from '../grammar/table';
 import {
   createArgument,
   mergeClauses,
   NO_SPAN,
   PLAIN_NEGATOR,
+  removeDependents,
   removeModifier,
   replaceDependent,
+  replaceVerb,
   withoutSubject,
   type Rewrite,
 } from './editing';
@@ -99,13 +104,26 @@ export const readAsBoth: Rewrite = (clause) => {
   };
 };
 
-/** Japanese says "rarely" with a negative verb: めったに飲みません. */
-export const readRarelyAsNegative: Rewrite = (clause) => {
+/** Japanese says "rarely" with a negative verb (めったに飲みません), and "not rarely" as "often". */
+export const translateRarely: Rewrite = (clause) => {
+  const verb = getVerb(clause);
   const rarely = listDependents(clause, 'adverb').find(({ adverb }) =>
     /^(bihira|madalang)$/.test(adverb.span.key),
   );
-  const isSimple = clause.dependents.every(({ type }) => type !== 'modal' && type !== 'coordinate');
-  if (!rarely || clause.predicate.type !== 'verb' || isNegated(clause) || !isSimple) return undefined;
-  const adverb = { ...rarely.adverb, rule: { ja: 'めったに', isHabitual: true } };
-  return addDependents(replaceDependent(clause, rarely, { type: 'adverb', adverb }), PLAIN_NEGATOR);
+  if (!rarely) return undefined;
+  const replaceAdverb = (ja: Notation): Clause =>
+    replaceDependent(clause, rarely, {
+      type: 'adverb',
+      adverb: { ...rarely.adverb, rule: { ja, isHabitual: true } },
+    });
+  const [negator] = listDependents(clause, 'negator');
+  if (!negator) {
+    const isSimple = !hasDependent(clause, 'modal') && !hasDependent(clause, 'coordinate');
+    return verb && isSimple ? addDependents(replaceAdverb('めったに'), PLAIN_NEGATOR) : undefined;
+  }
+  // In "Bihirang hindi umulan", hindi denies the verb.
+  if (clause.dependents.indexOf(negator) > clause.dependents.indexOf(rarely)) return undefined;
+  const often = removeDependents(replaceAdverb('よく'), negator);
+  // Without its negator, an infinitive would be taken for a command.
+  return verb && isInfinitiveClause(clause) ? replaceVerb(often, { ...verb, steps: ['ongoing'] }) : often;
 };

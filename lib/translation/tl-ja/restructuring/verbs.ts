@@ -86,7 +86,10 @@ export const readVerbAsManner: Rewrite = (clause) => {
   const adverb = ADVERBIAL_VERBS.get(verb?.entry.senses[0].ja ?? '');
   const [complement] = listDependents(clause, 'complement');
   const action = complement && getVerb(complement.clause);
-  if (!verb || !adverb || !action || !isInfinitiveClause(complement.clause)) return undefined;
+  if (!verb || !adverb || !action) return undefined;
+  // In "nagmamadaling nagbihis", the second verb has the aspect.
+  const hasOwnAspect = getAspect(action) === 'completed';
+  if (!hasOwnAspect && !isInfinitiveClause(complement.clause)) return undefined;
   if (isNegated(clause) || isNegated(complement.clause)) return undefined;
   const hasActorSubject = verb.entry.voice === 'actor' && action.entry.voice !== 'actor';
   const dependents = clause.dependents.map((each): Dependent => {
@@ -95,7 +98,11 @@ export const readVerbAsManner: Rewrite = (clause) => {
     return isActor ? { ...each, case: 'ng' } : each;
   });
   const steps = verb.steps.filter((step) => step === 'completed' || step === 'ongoing' || step === 'future');
-  return mergeClauses(clause, dependents, replaceVerb(complement.clause, { ...action, steps }));
+  return mergeClauses(
+    clause,
+    dependents,
+    replaceVerb(complement.clause, hasOwnAspect ? action : { ...action, steps }),
+  );
 };
 
 /** "Bakit hindi mo tawagan?" suggests doing it, where the completed aspect would ask for a reason. */
@@ -151,16 +158,18 @@ export const readAsPrevention: Rewrite = (clause) => {
   });
 };
 
-/** In "Ayaw kong maturukan", the verb has no ang phrase because the one who does not want it undergoes it. */
+/** In "Ayaw kong maturukan" and "Ayaw kong saktan ng amo", the modal's experiencer is the missing ang phrase. */
 export const makeExperiencerUndergo: Rewrite = (clause) => {
   const verb = getVerb(clause);
   const [experiencer, agent] = listArguments(clause, 'ng');
-  if (!verb || verb.entry.voice === 'actor' || !experiencer?.isExperiencer || agent || getSubject(clause))
+  if (!verb || verb.entry.voice === 'actor' || !experiencer?.isExperiencer || getSubject(clause))
     return undefined;
   const { ja } = verb.entry.senses[0];
-  const isUnintended = isNonVolitional(verb);
-  if (!(isUnintended && (HARMFUL_VERBS.has(ja) || TREATMENT_VERBS.has(ja))) && ja !== '手術する')
-    return undefined;
+
+  const isUndergone = agent
+    ? HARMFUL_VERBS.has(ja) && isAnimate(agent.phrase) && !getPronoun(agent.phrase)
+    : ja === '手術する' || (isNonVolitional(verb) && (HARMFUL_VERBS.has(ja) || TREATMENT_VERBS.has(ja)));
+  if (!isUndergone) return undefined;
   const undergoing = replaceDependent(clause, experiencer, {
     ...experiencer,
     case: 'ang',

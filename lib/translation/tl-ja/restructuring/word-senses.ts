@@ -9,11 +9,16 @@ import {
   listDependents,
   listModifiers,
 } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Dependent, NounPhrase } from '../analysis/tree';
 import { TODAY } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import { DAILY_EVENTS, LANGUAGE_VERBS } from '../grammar/verbs';
 import { replaceDependent, replaceVerb, type Rewrite } from './editing';
+
+function isCountry(ja: string): boolean {
+  return !/[人語の]$/.test(ja);
+}
 
 function selectSense(phrase: NounPhrase, isSuitable: (ja: string) => boolean): NounPhrase {
   const lexeme = getHeadLexeme(phrase);
@@ -25,6 +30,15 @@ function selectSense(phrase: NounPhrase, isSuitable: (ja: string) => boolean): N
     ...phrase,
     head: { type: 'word', lexeme: { ...lexeme, entry: { ...lexeme.entry, semanticClass, senses: [sense] } } },
   };
+}
+
+/** In "kasaysayan ng Hapon", a nationality with no mga is the country that `noun` belongs to. */
+export function readPossessorAsCountry(possessor: NounPhrase, noun: NounPhrase): NounPhrase {
+  const isBareName =
+    getHeadLexeme(possessor)?.entry.pos === 'name' && !possessor.isPlural && possessor.modifiers.length === 0;
+  return isBareName && hasClass(noun, 'abstract', 'place', 'organization')
+    ? selectSense(possessor, isCountry)
+    : possessor;
 }
 
 /** Hapon is the language when it is spoken or learnt, and the country after sa. */
@@ -45,7 +59,7 @@ export const selectNationalitySense: Rewrite = (clause) => {
     return {
       ...each,
       phrase: selectSense(each.phrase, (ja) =>
-        isLanguageUse ? ja.endsWith('語') : isSaPhrase && !/[人語の]$/.test(ja),
+        isLanguageUse ? ja.endsWith('語') : isSaPhrase && isCountry(ja),
       ),
     };
   });
@@ -62,13 +76,14 @@ export const readNgayonAsToday: Rewrite = (clause) => {
     'lexeme' in predicate
       ? predicate.lexeme
       : getHeadLexeme('phrase' in predicate ? predicate.phrase : undefined);
+  const isAttendance = word?.entry.root === 'pasok' && word.entry.voice === 'actor' && isNegated(clause);
   const now = listDependents(clause, 'oblique').find(
     ({ preposition, phrase: { head } }) =>
       preposition === SA && head.type === 'grammatical' && head.noun.span.key === 'ngayon',
   );
   if (
     now?.phrase.head.type !== 'grammatical' ||
-    !(isEarly || DAILY_EVENTS.has(word?.entry.senses[0].ja ?? ''))
+    !(isEarly || isAttendance || DAILY_EVENTS.has(word?.entry.senses[0].ja ?? ''))
   )
     return undefined;
   return replaceDependent(clause, now, {
