@@ -89,6 +89,11 @@ const RELATIVE_RULES: readonly CostRule<RelativeSite>[] = [
   { cost: 1.5, applies: ({ noun, clause }) => hasClass(noun, 'place') && statesAbility(clause) },
   { cost: 1.5, applies: ({ noun, clause }) => hasClass(noun, 'time') && lacksTransitiveActor(clause) },
   { cost: 2.5, applies: ({ noun }) => noun.head.type === 'pronoun' },
+  // The linker of a question word stands for ang, so the clause is its subject: sinong may susi?
+  {
+    cost: 2,
+    applies: ({ noun }) => noun.head.type === 'grammatical' && noun.head.noun.rule.isQuestion === true,
+  },
   { cost: 1.2, applies: ({ noun }) => noun.head.type === 'amount' && hasClass(noun, 'time') },
   { cost: 2, applies: ({ clause }) => hasQuestionWord(clause) },
 ];

@@ -15,6 +15,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['sinuman with a relative clause', 'Ang sinumang umuwi ay magbabayad.', '帰った人'],
     ['a name after its description', 'Umuwi ang kumain na si Mori.', '食べたMori'],
     ['mahal before a person', 'Umuwi ang mahal kong kapatid.', '愛する'],
+    ['the linker of sino as ang', 'Sinong may pera?', '誰にお金がありますか'],
     ['a negated gerund', 'Masakit ang hindi pagkain ng tinapay.', 'パンを食べないこと'],
     ['a relative clause with siyang', 'Umuwi ang guro na siyang bumili ng libro.', '本を買った先生'],
   ],

@@ -18,7 +18,8 @@ function takesExcessSuffix({ predicate }: Clause): boolean {
   if (predicate.type === 'existential') return predicate.existential.amount !== undefined;
   if (!('lexeme' in predicate)) return false;
   const [sense] = predicate.lexeme.entry.senses;
-  if (predicate.type === 'adjective') return sense.wordClass === 'i-adjective' || sense.wordClass === 'na-adjective';
+  if (predicate.type === 'adjective')
+    return sense.wordClass === 'i-adjective' || sense.wordClass === 'na-adjective';
   return isJapaneseVerb(sense) && !INVOLUNTARY_VERBS.has(sense.ja) && !/(れる|いる)$/.test(sense.ja);
 }
 
