@@ -11,7 +11,6 @@ import {
   isQuoting,
   listModifiers,
 } from '../analysis/features';
-import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { hasPastAdverbial } from '../clause-queries';
 import { AVERSION, DESIRE, type Modal } from '../grammar/modals';

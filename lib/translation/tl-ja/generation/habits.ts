@@ -40,10 +40,10 @@ function isCustom(clause: Clause, verb: Lexeme, { actor, themes }: Roles, contex
   return context.isQuestion && isConsumed && clause.enclitics.every((enclitic) => /^(ba|po)$/.test(enclitic));
 }
 
-/** Whether `actor` is a whole kind: a people, or a species with what it eats or makes. */
-function isKind({ actor, themes }: Roles): boolean {
-  if (!actor?.isPlural || actor.modifiers.length > 0) return false;
-  return getHeadLexeme(actor)?.entry.pos === 'name' || (hasClass(actor, 'animal') && themes.length > 0);
+/** Whether `actor` is a whole people or species, named with what it eats, makes or keeps. */
+function isKind({ actor, undergoer, themes }: Roles): boolean {
+  if (!actor?.isPlural || actor.modifiers.length > 0 || (!undergoer && themes.length === 0)) return false;
+  return getHeadLexeme(actor)?.entry.pos === 'name' || hasClass(actor, 'animal');
 }
 
 function isGeneralFact(clause: Clause, roles: Roles): boolean {

@@ -77,7 +77,7 @@ function getUndergoerParticle(
   const isCausedObject =
     verb.entry.affixClass === 'pa-in' &&
     hasClass(undergoer, 'thing', 'vehicle', 'document', 'money', 'clothing', 'food');
-  if (isCausedObject && sense.isTransitive) return 'を';
+  if (isCausedObject) return 'を';
   return sense.particle ?? (verb.entry.voice === 'actor' && !sense.isTransitive ? 'が' : 'を');
 }
 

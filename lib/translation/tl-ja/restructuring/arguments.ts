@@ -13,7 +13,7 @@ import {
   listDependents,
   listModifiers,
 } from '../analysis/features';
-import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import type { Dependent } from '../analysis/tree';
 import { AVERSION, DESIRE } from '../grammar/modals';
 import { BODY_PART, INTERVAL, PARA, SA, TRANSITION } from '../grammar/prepositions';
 import { CHANGE_VERBS } from '../grammar/verbs';
@@ -114,31 +114,17 @@ export const readBareTimeAsAdverbial: Rewrite = (clause) => {
   return time && replaceDependent(clause, time, { type: 'oblique', preposition: SA, phrase: time.phrase });
 };
 
-/** Moves the para phrase of the subject to the clause, if `isClausal` accepts its noun. */
-function detachParaPhrase(clause: Clause, isClausal: (phrase: NounPhrase) => boolean): Clause | undefined {
-  const [subject] = listArguments(clause, 'ang');
-  if (!subject || subject.isTopic) return undefined;
-  const oblique = listModifiers(subject.phrase, 'oblique').find(
-    ({ preposition, phrase }) => preposition === PARA && isClausal(phrase),
-  );
-  if (!oblique) return undefined;
-  return addDependents(
-    replaceDependent(clause, subject, { ...subject, phrase: removeModifier(subject.phrase, oblique) }),
-    oblique,
-  );
-}
-
 /** In "Maliit ang sapatos na ito para sa akin", the person is who finds it so, not whom the shoes are for. */
-export const detachEvaluator: Rewrite = (clause) =>
-  clause.predicate.type === 'adjective'
-    ? detachParaPhrase(clause, (phrase) => getPronoun(phrase)?.person !== undefined)
-    : undefined;
-
-/** In "Ginagamit lang ang silid para sa pulong", the purpose is what lang restricts the verb to. */
-export const detachRestrictedPurpose: Rewrite = (clause) =>
-  getVerb(clause) && clause.enclitics.includes('lang')
-    ? detachParaPhrase(clause, (phrase) => !isAnimate(phrase))
-    : undefined;
+export const detachEvaluator: Rewrite = (clause) => {
+  const [subject] = listArguments(clause, 'ang');
+  if (clause.predicate.type !== 'adjective' || !subject || subject.isTopic) return undefined;
+  const evaluator = listModifiers(subject.phrase, 'oblique').find(
+    ({ preposition, phrase }) => preposition === PARA && getPronoun(phrase)?.person,
+  );
+  if (!evaluator) return undefined;
+  const phrase = removeModifier(subject.phrase, evaluator);
+  return addDependents(replaceDependent(clause, subject, { ...subject, phrase }), evaluator);
+};
 
 /** In "tumaas mula 5 hanggang 8", the interval is the old and the new value: 5から8に上がる. */
 export const readIntervalAsChange: Rewrite = (clause) => {

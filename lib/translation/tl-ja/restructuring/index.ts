@@ -10,7 +10,6 @@ import {
 } from './adjectives';
 import {
   detachEvaluator,
-  detachRestrictedPurpose,
   dropPlacePronoun,
   makeDateTheSubject,
   markExperiencer,
@@ -48,7 +47,13 @@ import {
 } from './existentials';
 import { readAsFirstTime } from './first-time';
 import { attachPurposeToNoun, linkExcess, linkPurpose, linkResult } from './links';
-import { detachTheme, dropRepeatedAddressee, lowerObject, readSaAsPartitive } from './participants';
+import {
+  detachTheme,
+  dropRepeatedAddressee,
+  lowerObject,
+  readSaAsPartitive,
+  swapNeedRoles,
+} from './participants';
 import { makePathTheVerb } from './paths';
 import { raisePredicativeSubject, readActionNounAsVerb } from './predicatives';
 import {
@@ -117,12 +122,12 @@ const REWRITES = [
   readSaAsPartitive,
   readBareTimeAsAdverbial,
   detachEvaluator,
-  detachRestrictedPurpose,
   readLikodAsBack,
   splitCompanion,
   readActionNounAsVerb,
   readMissAsObjectVoice,
   detachTheme,
+  swapNeedRoles,
   lowerObject,
   dropRepeatedAddressee,
   translateRarely,

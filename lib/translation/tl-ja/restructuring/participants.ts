@@ -2,6 +2,7 @@
 import {
   addDependents,
   getAspect,
+  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -17,11 +18,17 @@ import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
 import { getActorCase, isProhibited, isWhat } from '../clause-queries';
 import { SA, type Preposition } from '../grammar/prepositions';
+import { createWordSet } from '../grammar/table';
 import { COMMANDING_VERBS, OBJECT_SHARING_VERBS } from '../grammar/verb-complements';
 import { CHANGE_VERBS, HUMAN_EVENT_VERBS } from '../grammar/verbs';
 import { createArgument, removeDependents, removeModifier, replaceDependent, type Rewrite } from './editing';
 
 const WITHIN_GROUP: Preposition = { cases: ['sa'], adverbial: 'の 中=なか で', attributive: 'の 中=なか の' };
+
+/** People who are never "of" a thing, as an owner or a seller is. */
+const GENERIC_PERSONS = createWordSet('lalaki babae tao bata binata dalaga matanda pulis nars');
+/** People who are needed as a service is. */
+const ATTENDANTS = createWordSet('kasama bantay katulong tagapag-alaga tagasalin interpreter');
 
 function takesTwoObjects({ entry }: Lexeme): boolean {
   return (
@@ -36,6 +43,7 @@ function isTheme(possessor: NounPhrase, owner: NounPhrase, verb: Lexeme): boolea
   const isAmount = possessor.head.type === 'amount' && !hasClass(possessor, 'time');
   if (CHANGE_VERBS.has(verb.entry.senses[0].ja)) return isAmount && owner.head.type !== 'amount';
   const hasOtherPossessor = listModifiers(owner, 'possessor').some(({ phrase }) => getPronoun(phrase));
+  const isUnowned = GENERIC_PERSONS.has(getHeadLexeme(owner)?.entry.tl ?? '');
   const isTransferable = hasClass(
     possessor,
     'money',
@@ -49,7 +57,7 @@ function isTheme(possessor: NounPhrase, owner: NounPhrase, verb: Lexeme): boolea
   return (
     takesTwoObjects(verb) &&
     hasClass(owner, 'person', 'organization') &&
-    (isAmount || (hasOtherPossessor && isTransferable))
+    (isAmount || ((hasOtherPossessor || isUnowned) && isTransferable))
   );
 }
 
@@ -136,4 +144,22 @@ export const dropRepeatedAddressee: Rewrite = (clause) => {
     ...complement,
     clause: removeDependents(complement.clause, actor),
   });
+};
+
+/** In "Kailangan ng kasama ang bata", the ang phrase has the need, since what the ng phrase names has none. */
+export const swapNeedRoles: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [subject] = listArguments(clause, 'ang');
+  const [need, otherNgArgument] = listArguments(clause, 'ng');
+  if (predicate.type !== 'modal' || predicate.modal.span.key !== 'kailangan') return undefined;
+  if (!subject || !need || otherNgArgument || !hasClass(subject.phrase, 'person')) return undefined;
+  const isAttendant =
+    ATTENDANTS.has(getHeadLexeme(need.phrase)?.entry.tl ?? '') && need.phrase.modifiers.length === 0;
+  if (!isAttendant && !hasClass(need.phrase, 'substance', 'money', 'food', 'drink', 'document'))
+    return undefined;
+  return replaceDependent(
+    replaceDependent(clause, subject, createArgument('ng', subject.phrase)),
+    need,
+    createArgument('ang', need.phrase),
+  );
 };
