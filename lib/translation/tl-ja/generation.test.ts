@@ -41,7 +41,6 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a softened request without だけ', 'Bumili ka lang ng tubig.', '水を買ってください。'],
   ],
   particles: [
-    ['an object after a generic agent', 'Binigyan ako ng bata ng tinapay.', '子供はパンをくれました。'],
     ['a need whose ang phrase has it', 'Kailangan ng gamot ang bata.', '子供は薬が必要です。'],
     ['a thing that is lent', 'Pinahiram niya sa guro ang libro.', '彼は先生に本を貸しました。'],
     ['the venue of writing', 'Sumulat siya ng libro sa bahay.', '彼は家で本を書きました。'],

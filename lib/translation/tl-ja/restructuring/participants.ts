@@ -25,8 +25,6 @@ import { createArgument, removeDependents, removeModifier, replaceDependent, typ
 
 const WITHIN_GROUP: Preposition = { cases: ['sa'], adverbial: 'の 中=なか で', attributive: 'の 中=なか の' };
 
-/** People who are never "of" a thing, as an owner or a seller is. */
-const GENERIC_PERSONS = createWordSet('lalaki babae tao bata binata dalaga matanda pulis nars');
 /** People who are needed as a service is. */
 const ATTENDANTS = createWordSet('kasama bantay katulong tagapag-alaga tagasalin interpreter');
 
@@ -43,7 +41,7 @@ function isTheme(possessor: NounPhrase, owner: NounPhrase, verb: Lexeme): boolea
   const isAmount = possessor.head.type === 'amount' && !hasClass(possessor, 'time');
   if (CHANGE_VERBS.has(verb.entry.senses[0].ja)) return isAmount && owner.head.type !== 'amount';
   const hasOtherPossessor = listModifiers(owner, 'possessor').some(({ phrase }) => getPronoun(phrase));
-  const isUnowned = GENERIC_PERSONS.has(getHeadLexeme(owner)?.entry.tl ?? '');
+
   const isTransferable = hasClass(
     possessor,
     'money',
@@ -57,7 +55,7 @@ function isTheme(possessor: NounPhrase, owner: NounPhrase, verb: Lexeme): boolea
   return (
     takesTwoObjects(verb) &&
     hasClass(owner, 'person', 'organization') &&
-    (isAmount || ((hasOtherPossessor || isUnowned) && isTransferable))
+    (isAmount || (hasOtherPossessor && isTransferable))
   );
 }
 
