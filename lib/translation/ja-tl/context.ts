@@ -60,6 +60,8 @@ export interface Context {
   isMedical: boolean;
   /** Whether the sentence reads as what an examination shows, so that a body part need not be the speaker's. */
   isFinding: boolean;
+  /** Whether the enclosing independent clause may describe the listener, so that "I" and "my" are not supplied. */
+  mayDescribeListener: boolean;
   /** Whether the enclosing clause is in the past. */
   isPast: boolean;
   /** Whether the enclosing clause is negated. */

@@ -55,6 +55,8 @@ export interface Predicate {
   isPolite: boolean;
   /** Whether the predicate ends with the の of 行かないんですか, which asks about or gives a reason. */
   isExplanatory?: boolean;
+  /** Whether the predicate ends with よ, which tells the listener something new. */
+  isAssertive?: boolean;
   /** Whether the predicate has たり, and so is an item of a list of actions. */
   isListed?: boolean;
   /** Whether the negation precedes たり, and so belongs to this item alone: 眠れなかったりする. */

@@ -38,6 +38,8 @@ const MISREAD_WORDS: Correction[] = [
     preceding: /(?:歳(?:まで|以上|以下|未満)?|課税|対象|対象外|在住|希望|国籍)の$/,
     fields: { reading: 'かた' },
   },
+  // After a genitive, お迎え is the noun even before a comma.
+  { surface: '迎え', preceding: /のお?$/, fields: { lemma: '迎え', pos: '名詞,一般', form: '' } },
   // The particle やら is rare, and the verb of やらない and やらなきゃ common.
   { surface: 'やら', fields: { lemma: 'やる', pos: '動詞,自立', form: '未然形' } },
   // ございます is the polite ある, except in the copula でございます.

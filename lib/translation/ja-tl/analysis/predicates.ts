@@ -156,6 +156,7 @@ function applyInflection(predicate: Predicate, tokens: SourceToken[], link: Link
   const listIndex = tokens.findIndex(({ key }) => key === 'たり');
   predicate.isPolite = tokens.some(({ lemma }) => lemma === 'ます' || lemma === 'です');
   predicate.isExplanatory = tokens.some(({ key }) => key === 'の');
+  predicate.isAssertive = tokens.some(({ key }) => key === 'よ');
   predicate.isListed = listIndex >= 0;
   predicate.isNegatedItem = tokens[listIndex - 1]?.key === 'ない';
   if (predicate.mood === 'statement' && isImperative(tokens, link)) predicate.mood = 'command';

@@ -11,6 +11,7 @@ import {
   type Argument,
   type Clause,
 } from '../transfer/clause-model';
+import { mayDescribeListener } from '../transfer/listener-evidence';
 import { REASON_NOUNS } from '../transfer/relative-gap';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { findSharedSubject } from '../transfer/shared-subject';
@@ -70,7 +71,11 @@ function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): s
   if (link.strength === 3) {
     return generateClause(
       subordinate,
-      { ...context, isAddressed: isAddressed(subordinate) },
+      {
+        ...context,
+        isAddressed: isAddressed(subordinate),
+        mayDescribeListener: mayDescribeListener(subordinate, clause.phrase),
+      },
       { position: 'main', impliedSubject },
     );
   }

@@ -110,7 +110,7 @@ function inferPossessor({ words: [word] }: Phrase, head: Lexeme, context: Contex
   if (context.isImpersonal || !hasFlag(head, 'owned') || (context.isOfficial && !context.isAddressed))
     return null;
   if (hasClass(head, 'person')) return createPronounPhrase(context.kinOwner);
-  if (context.isFinding) return null;
+  if (context.isFinding || context.mayDescribeListener) return null;
   if (context.hasThirdPerson) return context.kinOwner === 'siya' ? createPronounPhrase('siya') : null;
   return createPronounPhrase(context.isAddressed ? context.listener : 'ako');
 }

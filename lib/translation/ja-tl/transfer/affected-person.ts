@@ -28,7 +28,7 @@ function isDirectedAtPerson({ lexemes: [lexeme] }: Clause): boolean {
 /** 夫に殴られた, 叱られた and 休むように言われた happen to someone, where 中止された happens to something. */
 function isPersonalPassive(clause: Clause, agent: NounPhrase | undefined): boolean {
   const { lexemes, context } = clause;
-  if (context.isImpersonal) return false;
+  if (context.isImpersonal || context.mayDescribeListener) return false;
   if (agent) return isAnimate(agent.head) || hasClass(agent.head, 'vehicle');
   const isTold = hasFlag(lexemes[0], 'speech') && context.isPast && !findArgument(clause, OBJECT)?.isTopic;
   return isTold || (hasFlag(lexemes[0], 'interpersonal') && !context.isOfficial);

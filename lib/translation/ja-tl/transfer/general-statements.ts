@@ -154,6 +154,7 @@ const THIRD_PARTY_TESTS = [
 export function isAboutSpeaker(clause: Clause): boolean {
   const { predicate, context, options } = clause;
   if (hasModal(predicate, MODALS.desire, MODALS.intention) && options.position === 'main') return true;
-  if (context.isImpersonal || THIRD_PARTY_TESTS.some((applies) => applies(clause))) return false;
+  if (context.isImpersonal || context.mayDescribeListener) return false;
+  if (THIRD_PARTY_TESTS.some((applies) => applies(clause))) return false;
   return !context.isOfficial || isOwnActivity(clause);
 }

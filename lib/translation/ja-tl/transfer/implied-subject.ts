@@ -29,6 +29,7 @@ import { canHavePersonalSubject } from './personal-predicates';
 
 const SPEAKER = 'ako';
 const SYMPTOM_VERB = /^(吐く|倒れる|震える|痛がる|気絶する|けいれんする|入院する|発熱する)$/;
+const ERRAND_VERB = /^(買|持|取|作|届け)/;
 
 /** The topic of an earlier clause stays the subject of the clauses that follow it. */
 function findEarlierTopic(subordinates: Phrase[], isOuterSequence = true): Phrase | undefined {
@@ -83,6 +84,18 @@ function speaksForOffice({ predicate, context, options }: Clause): boolean {
   return context.isImpersonal || isInInstruction || (context.isOfficial && !predicate.isQuestion);
 }
 
+/** After the speaker's own plan (寄るけど), a casual 何か買ってくる？ is as often an offer as a question. */
+function mayOfferErrand({ phrase, predicate, subordinates, context }: Clause): boolean {
+  const isCasualQuestion = predicate.isQuestion && !predicate.isPolite && !predicate.isExplanatory;
+  return (
+    isCasualQuestion &&
+    !context.isPast &&
+    predicate.layers.length === 1 &&
+    ERRAND_VERB.test(getHeadWord(phrase).lemma) &&
+    subordinates.some(({ link }) => link === LINKS.contrast || link === LINKS.reason)
+  );
+}
+
 /** Returns the pronoun that the mood, the honorifics and the auxiliaries indicate. */
 function inferParticipant(clause: Clause): string | null {
   const { predicate, context } = clause;
@@ -95,7 +108,7 @@ function inferParticipant(clause: Clause): string | null {
   if (isHumble) return speaksForOffice(clause) ? 'kami' : SPEAKER;
   const impliedSubject = predicate.layers.map(({ modal }) => modal?.impliedSubject).find(Boolean);
   if (impliedSubject === 'reversed') return predicate.isQuestion ? SPEAKER : context.listener;
-  if (impliedSubject === 'none' || holdsForAnyone(clause)) return null;
+  if (impliedSubject === 'none' || holdsForAnyone(clause) || mayOfferErrand(clause)) return null;
   if (hasFeature(predicate, 'thirdPerson')) return 'siya';
   // 持ってこなければなりませんか asks what the speaker must do.
   if (predicate.isQuestion && predicate.isPolite && hasModal(predicate, MODALS.obligation)) return SPEAKER;

@@ -59,7 +59,8 @@ function inferVictim(
     hasParticle(object, 'を') &&
     object.dependents.length === 0 &&
     getHeadLexeme(object).kind === 'noun';
-  if (!isLoss || isVictimNamed || isTransfer || context.isImpersonal) return undefined;
+  if (!isLoss || isVictimNamed || isTransfer || context.isImpersonal || context.mayDescribeListener)
+    return undefined;
   if (context.isAddressed) return createPronounPhrase(context.listener);
   // 罰金を科されます tells what happens to anyone.
   const hasHappened =

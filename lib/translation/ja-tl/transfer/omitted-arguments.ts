@@ -25,6 +25,7 @@ function isOwnAction(clause: Clause): boolean {
   if (
     findArgument(clause, SUBJECT) ||
     context.isImpersonal ||
+    context.mayDescribeListener ||
     context.namesOwner ||
     hasFeature(predicate, 'passive', 'favourGiven', 'favourReceived') ||
     isExistential(lexemes)

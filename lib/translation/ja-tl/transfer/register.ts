@@ -15,6 +15,7 @@ import {
   type Sentence,
   type Word,
 } from '../tree';
+import { mayDescribeListener } from './listener-evidence';
 import { listSpeechLevels } from './predicate';
 
 /** Sentences with more phrases or more Sino-Japanese terms than these are notices or reports. */
@@ -138,5 +139,6 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
     kinOwner: phrases.some(isThirdPersonTopic) ? 'siya' : 'ako',
     isMedical: words.some(isMedicalWord),
     isFinding: !isPersonal && reportsFinding(root),
+    mayDescribeListener: root !== null && mayDescribeListener(root),
   };
 }

@@ -36,6 +36,10 @@ import {
 } from './role-map';
 import { resolveTopicRole } from './topic-role';
 
+const GRANTING_VERB = /^(適用|支給|給付|交付|配布|配付|還付|付与|授与|貸与|提供|発行|課税)する$/;
+const DELIVERY_VERB =
+  /^(配る|知らす|知らせる|伝える|送る|贈る|届ける|渡す|返す|払う|支払う|振り込む|与える|課す|義務付ける|(通知|送付|郵送|返却|返金|報告|連絡|請求|公開|処方)する)$/;
+
 /** ある and いる: the thing that exists is the object of "may", and its owner is the subject. */
 function resolveExistence(roles: RoleMap, input: RoleInput): void {
   const [holder] = listByRole(roles, SUBJECT);
@@ -133,7 +137,16 @@ function promoteAgent(agent: Phrase | undefined, roles: RoleMap, input: RoleInpu
   if (agent) roles.set(agent, SUBJECT);
 }
 
-function isPassiveAgent(phrase: Phrase, roles: RoleMap, { lexemes }: RoleInput): boolean {
+/** The に of 労働者に適用される marks the goal, and so does that of 結果は家族に知らされる, whose subject is a thing. */
+function hasPassiveGoal(roles: RoleMap, { head }: RoleInput): boolean {
+  const { lemma } = getHeadWord(head);
+  const hasThingSubject = listByRole(roles, SUBJECT).some((patient) => !isAnimatePhrase(patient));
+  return GRANTING_VERB.test(lemma) || (hasThingSubject && DELIVERY_VERB.test(lemma));
+}
+
+function isPassiveAgent(phrase: Phrase, roles: RoleMap, input: RoleInput): boolean {
+  const { lexemes } = input;
+  if (hasParticle(phrase, 'に') && hasPassiveGoal(roles, input)) return false;
   const lexeme = getHeadLexeme(phrase);
   const canAct = isAnimatePhrase(phrase) || hasClass(lexeme, 'vehicle');
   if (hasParticle(phrase, 'によって')) return canAct;

@@ -10,10 +10,14 @@ import {
   hasFeature,
   hasParticle,
   isPlainTopic,
+  isSequenced,
   type Phrase,
 } from '../tree';
 import { findArgument, type Clause } from './clause-model';
+import { hasHonorificPrefix } from './register';
 import { OBJECT, SUBJECT } from './role-map';
+
+const CUE_VERB = /^(呼ぶ|言う|合図する|指示する)$/;
 
 function listLaterPhrases({ phrase: { dependents } }: Clause, subordinate: Phrase): Phrase[] {
   return dependents.slice(dependents.indexOf(subordinate) + 1);
@@ -26,13 +30,29 @@ function hasNewSubject(clause: Clause, subordinate: Phrase): boolean {
   );
 }
 
+/** Someone else acts while the listener waits (点滴を外すまで), gives the cue (呼んだら), or handles what is the listener's. */
+function isOtherPartyAction({ context }: Clause, subordinate: Phrase, link: Link): boolean {
+  const { predicate, dependents } = subordinate;
+  if (!context.isAddressed || link.type !== 'adverbial' || !predicate) return false;
+  if (hasFeature(predicate, 'humble', 'honorific', 'passive')) return false;
+  const hasListenerObject = dependents.some(
+    (dependent) => hasParticle(dependent, OBJECT) && hasHonorificPrefix(dependent.words[0]),
+  );
+  return (
+    link === LINKS.until ||
+    link === LINKS.during ||
+    hasListenerObject ||
+    CUE_VERB.test(getHeadWord(subordinate).lemma)
+  );
+}
+
 /** The furniture falls in 倒れないように家具を固定する, and whoever is told acts in 寝るように言う. */
 function hasOtherSubject(clause: Clause, subordinate: Phrase, link: Link): boolean {
   const { lexemes, predicate, context } = clause;
   // The one kept home has the fever in 熱が出たら休ませてください.
   if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return true;
   // Either party may be the one in 脱水しているので点滴しましょう or 帰るとき返してもらえますか.
-  if (predicate.mood === 'hortative' && link.strength === 3 && context.isMedical) return true;
+  if (predicate.mood === 'hortative' && !isSequenced(subordinate) && context.isMedical) return true;
   if (
     predicate.mood === 'request' &&
     predicate.isQuestion &&
@@ -98,7 +118,8 @@ export function findSharedSubject(
   const subject = findArgument(clause, SUBJECT);
   if (hasFeature(predicate, 'governed')) return options.impliedSubject;
   if (link.omitsSubject || subject?.isGap || options.impliedSubject === null) return null;
-  if (hasOtherSubject(clause, subordinate, link)) return null;
+  if (hasOtherSubject(clause, subordinate, link) || isOtherPartyAction(clause, subordinate, link))
+    return null;
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
   const owner = findSubjectOwner(clause);
   if (owner) return owner;
