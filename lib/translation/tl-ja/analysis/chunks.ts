@@ -1,5 +1,5 @@
 // The top-level units of a sentence: clauses, phrases, openers, tags and punctuation.
-import { INTERJECTIONS, OPENERS, TAGS } from '../grammar/conjunctions';
+import { ELLIPTICAL_QUESTIONS, INTERJECTIONS, OPENERS, TAGS } from '../grammar/conjunctions';
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { createWordSet } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
@@ -140,6 +140,22 @@ function parseOpener(chart: Chart, position: number): Parse<Chunk>[] {
   return mapParses([...openers, ...interjections], (words) => ({ type: 'opener', words }), 0.3);
 }
 
+/** Parses a question that ends at its hindi: Bakit hindi? */
+function parseEllipticalQuestion(chart: Chart, position: number): Parse<Chunk>[] {
+  if (!chart.isQuestion || (position > 0 && !isBoundary(chart, position - 2))) return [];
+  const questions = matchTable(chart, position, ELLIPTICAL_QUESTIONS).filter(
+    ({ end }) => (getToken(chart, end)?.key ?? '?') === '?',
+  );
+  return mapParses(
+    questions,
+    ({ rule, span }) => ({
+      type: 'opener',
+      words: { rule: span.enclitics.includes('pa') ? rule.pending : rule.plain, span },
+    }),
+    0.2,
+  );
+}
+
 function parseTag(chart: Chart, position: number): Parse<Chunk>[] {
   const tags = matchTable(chart, position, TAGS).filter(
     ({ end }) => position > 0 && end >= 2 * chart.tokens.length - 2 && isBoundary(chart, end),
@@ -181,6 +197,7 @@ const CHUNK_PARSERS: readonly Parser<Chunk>[] = [
   parsePhraseChunk,
   parseAdjunctChunk,
   parseOpener,
+  parseEllipticalQuestion,
   parseTag,
   parseSetPhrase,
   parseSingleToken,

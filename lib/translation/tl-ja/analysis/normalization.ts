@@ -28,6 +28,8 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/^(ano|sino|saan) ?man(?= [^,]+,)/i, 'kahit $1'],
   [/^anuman(?= ang [^,]+,)/i, 'kahit ano'],
   [/\bgaano man(?= ka)/gi, 'kahit gaano'],
+  // With no predicate, both conditionals mean "otherwise".
+  [/\bkapag hindi,/gi, 'kung hindi,'],
   // After wala, kung hindi before a phrase is kundi, "except".
   [/^(wala.*) kung hindi (?=(?:ang|si|ikaw|siya|sarili)\b)/i, '$1 kundi '],
   // An English plural possessive in a name.

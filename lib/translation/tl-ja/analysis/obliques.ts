@@ -1,4 +1,5 @@
 // sa phrases and prepositional phrases.
+import type { Conjunction } from '../grammar/conjunctions';
 import { WHAT, type GrammaticalNoun } from '../grammar/nouns';
 import { TIMES, YEARS_OF_AGE, type Unit } from '../grammar/numbers';
 import {
@@ -121,30 +122,42 @@ function parseInterval(chart: Chart, position: number): Parse<Oblique>[] {
   ];
 }
 
-/** Parses the duration before bago or pagkatapos: walong oras (bago ang pagsusuri). */
-export const parseOffsetDuration = memoize<NounPhrase>((chart, position) =>
-  mapParses(
-    chain(matchOptionalWords(chart, position, 'nang', 'ng', 'sa loob ng'), (next) =>
-      parseAmount(chart, next),
-    ),
-    createNounPhrase,
+interface Offset {
+  offset: NounPhrase;
+  isWithinOffset: boolean;
+}
+
+function parseDuration(chart: Chart, position: number, isWithinOffset: boolean): Parse<Offset>[] {
+  return mapParses(
+    parseAmount(chart, position),
+    (head) => ({ offset: createNounPhrase(head), isWithinOffset }),
     (head) =>
       head.type === 'amount' && head.unit?.semanticClass === 'time' && head.unit !== TIMES && !head.perUnit
         ? OFFSET_COST
         : Infinity,
-  ),
-);
+  );
+}
+
+/** Parses the duration before bago, pagkatapos or mula: (sa loob ng) walong oras (bago ang pagsusuri). */
+export const parseOffsetDuration = memoize<Offset>((chart, position) => [
+  ...chain(matchOptionalWords(chart, position, 'nang', 'ng'), (next) => parseDuration(chart, next, false)),
+  ...chain(matchWords(chart, position, 'sa loob ng'), (next) => parseDuration(chart, next, true)),
+]);
+
+export function acceptsOffset(rule: Preposition | Conjunction, { isWithinOffset }: Offset): boolean {
+  return (isWithinOffset ? rule.beforePeriod : rule.afterOffset) !== undefined;
+}
 
 function parseOffset(chart: Chart, position: number): Parse<Oblique>[] {
   return chain(parseOffsetDuration(chart, position), (next, offset) =>
     chain(
-      filterParses(matchTable(chart, next, PREPOSITIONS), ({ rule }) => rule.afterOffset !== undefined),
+      filterParses(matchTable(chart, next, PREPOSITIONS), ({ rule }) => acceptsOffset(rule, offset)),
       (objectPosition, { rule }) =>
         mapParses(parsePrepositionObject(chart, objectPosition, rule), (phrase): Oblique => ({
           type: 'oblique',
           preposition: rule,
           phrase,
-          offset,
+          ...offset,
         })),
     ),
   );

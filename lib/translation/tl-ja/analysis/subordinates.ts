@@ -28,7 +28,7 @@ import {
   matchOptionalWords,
   matchTable,
 } from './matchers';
-import { parseOffsetDuration } from './obliques';
+import { acceptsOffset, parseOffsetDuration } from './obliques';
 import { hasLinker, type Span } from './spans';
 import type { Clause, Dependent, LinkedClause } from './tree';
 
@@ -156,11 +156,10 @@ export function parseSubordinate(chart: Chart, position: number): Parse<LinkedCl
     ...parseSubordinateSeries(chart, position),
     ...chain(parseOffsetDuration(chart, position), (next, offset) =>
       mapParses(
-        filterParses(
-          parseSubordinateClause(chart, next),
-          ({ conjunction }) => conjunction.afterOffset !== undefined,
+        filterParses(parseSubordinateClause(chart, next), ({ conjunction }) =>
+          acceptsOffset(conjunction, offset),
         ),
-        (subordinate) => ({ ...subordinate, offset }),
+        (subordinate) => ({ ...subordinate, ...offset }),
       ),
     ),
     ...parseExcess(chart, position),

@@ -71,6 +71,8 @@ export interface Oblique {
   phrase: NounPhrase;
   /** How long before or after `phrase`. */
   offset?: NounPhrase;
+  /** Whether `offset` is a period (sa loob ng) rather than the distance to a point in time. */
+  isWithinOffset?: boolean;
   /** Whether it precedes the clause with a comma or ay. */
   isSetOff?: boolean;
 }
@@ -127,6 +129,8 @@ export interface LinkedClause {
   followsComma?: boolean;
   /** How long before or after `clause`. */
   offset?: NounPhrase;
+  /** Whether `offset` is a period (sa loob ng) rather than the distance to a point in time. */
+  isWithinOffset?: boolean;
   clause: Clause;
 }
 

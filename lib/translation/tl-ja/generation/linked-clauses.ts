@@ -28,6 +28,7 @@ import { createGerundClause } from '../restructuring/gerunds';
 import { isIndirectQuestion } from './complements';
 import { createInnerContext, type Context, type JapaneseClause } from './context';
 import { applyEnding, endClause } from './endings';
+import { getPeriodSuffix } from './periods';
 import { deriveVerb, join, type Phrase } from './phrase';
 import { translateQuantity } from './values';
 
@@ -58,19 +59,23 @@ export function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction
   );
 }
 
+/** `isLasting` says that the main clause holds throughout the period of "sa loob ng". */
 export function translateSubordinateClause(
-  { conjunction, clause, offset }: LinkedClause,
+  { conjunction, clause, offset, isWithinOffset }: LinkedClause,
   context: Context,
+  isLasting = false,
 ): Phrase {
   const innerContext = createInnerContext(context, {
     isInfinitive: conjunction.takesInfinitive,
     isPunctual: conjunction.isPunctual,
   });
   const translation = context.translateClause(clause, innerContext);
-  if (offset?.head.type !== 'amount' || !conjunction.afterOffset)
-    return endLinkedClause(translation, conjunction, context);
-  const { form, suffix } = conjunction.afterOffset;
+  const ending = isWithinOffset ? conjunction.beforePeriod : conjunction.afterOffset;
+  if (offset?.head.type !== 'amount' || !ending) return endLinkedClause(translation, conjunction, context);
+  const { form, suffix } = ending;
   const duration = translateQuantity(offset.head.quantity, offset.head.unit?.counter ?? '');
+  if (isWithinOffset)
+    return join(endClause(translation, form), suffix, duration, getPeriodSuffix(offset, isLasting));
   return join(endClause(translation, form), duration, suffix, conjunction === FROM_BEFORE ? 'から' : 'に');
 }
 
@@ -84,12 +89,16 @@ function listTemporalGerunds(clause: Clause): LinkedClause[] {
   });
 }
 
+export function isBan(clause: Clause): boolean {
+  return (
+    isNegated(clause) ||
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule.affirmative.isNegative)
+  );
+}
+
 /** What is forbidden two hours before an event is so from that time on. */
 function extendBan(subordinate: LinkedClause, clause: Clause): LinkedClause {
-  const isBan =
-    isNegated(clause) ||
-    listDependents(clause, 'modal').some(({ modal }) => modal.rule.affirmative.isNegative);
-  return isBan && subordinate.offset && subordinate.conjunction === BEFORE
+  return isBan(clause) && subordinate.offset && subordinate.conjunction === BEFORE
     ? { ...subordinate, conjunction: FROM_BEFORE }
     : subordinate;
 }

@@ -1,5 +1,13 @@
 // Clauses whose predicate is a location or a prepositional phrase.
-import { getPronoun, getSubject, hasClass, isAnimate, listDependents } from '../analysis/features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  getSubject,
+  hasClass,
+  isAnimate,
+  listDependents,
+} from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
 import { hasPastAdverbial } from '../clause-queries';
 import { WHERE } from '../grammar/nouns';
@@ -22,6 +30,18 @@ function isStayRequest(clause: Clause, { preposition, phrase }: Oblique, context
     !context.isQuestion &&
     context.level === 'main' &&
     clause.enclitics.some((each) => each === 'muna' || each === 'lang')
+  );
+}
+
+/** "Sa parke na lang tayo" proposes a place. */
+function isPlaceProposal(clause: Clause, { preposition, phrase }: Oblique, context: Context): boolean {
+  return (
+    preposition === SA &&
+    hasClass(phrase, 'place', 'organization') &&
+    getPronoun(getSubject(clause))?.isInclusive === true &&
+    context.level === 'main' &&
+    !isNegated(clause) &&
+    [...clause.enclitics, ...(phrase.enclitics ?? [])].includes('lang')
   );
 }
 
@@ -84,6 +104,12 @@ export function createObliqueFrame(clause: Clause, predicate: Oblique, context: 
     obliques: listDependents(clause, 'oblique'),
     isPast: hasPastAdverbial(clause),
   };
+  if (isPlaceProposal(clause, predicate, context)) {
+    // One stays at home (家にいる), and decides on any other place (公園にする).
+    const isHome = getHeadLexeme(phrase)?.entry.tl === 'bahay' && phrase.modifiers.length === 0;
+    const verb = isHome ? createBeVerb(true) : makeInflectable(join('する'), 'suru');
+    return { ...frame, complements: [{ phrase, particle: 'に' }], predicate: verb, mood: 'invitation' };
+  }
   const referent = subject ?? context.antecedent;
   const isSubjectAnimate = referent ? isAnimate(referent) : context.topic !== undefined;
   const isWhere = phrase.head.type === 'grammatical' && phrase.head.noun.rule === WHERE;

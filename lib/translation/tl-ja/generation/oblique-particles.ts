@@ -8,6 +8,7 @@ import type { Notation } from '../grammar/table';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { ATTITUDE_VERBS, CHANGE_VERBS, DEADLINE_VERBS, DURATIVE_VERBS, GOAL_VERBS } from '../grammar/verbs';
 import type { Constituent, Frame } from './context';
+import { getPeriodSuffix, lastsThroughPeriod } from './periods';
 import { getSaParticle } from './sa-particles';
 
 function getRecurrence({ head }: NounPhrase): Notation {
@@ -83,6 +84,12 @@ export function getObliqueConstituent(
   isFirst: boolean,
   isNegative = false,
 ): Constituent {
+  if (oblique.offset && oblique.isWithinOffset)
+    return createPeriodConstituent(
+      oblique,
+      oblique.offset,
+      lastsThroughPeriod(oblique.offset, governor, isNegative),
+    );
   if (oblique.offset) return createOffsetConstituent(oblique, oblique.offset, isNegative);
   const constituent = adaptToPlace(
     getParticleConstituent(
@@ -116,4 +123,17 @@ function createOffsetConstituent(
     phrase: { ...offset, modifiers },
     particle: `${preposition.afterOffset} ${isBan ? 'から' : 'に'}`,
   };
+}
+
+/** 手術の後24時間以内に, or 手術の後2日間 when `isLasting`. */
+function createPeriodConstituent(
+  { preposition, phrase }: Oblique,
+  period: NounPhrase,
+  isLasting: boolean,
+): Constituent {
+  const attributive = preposition.beforePeriod ?? preposition.attributive;
+  const modifiers: Modifier[] = [
+    { type: 'oblique', preposition: { cases: preposition.cases, attributive }, phrase },
+  ];
+  return { phrase: { ...period, modifiers }, particle: getPeriodSuffix(period, isLasting) };
 }

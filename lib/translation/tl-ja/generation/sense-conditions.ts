@@ -175,14 +175,6 @@ export function hasRequestPrefix({ verb }: VerbUse): boolean {
   return verb.steps.includes('request');
 }
 
-/** Going in early, with no place named, is going to work or school. */
-export function isAttendance(use: VerbUse): boolean {
-  const isEarly = listDependents(use.clause, 'manner').some(({ lexeme }) =>
-    lexeme.span.key.endsWith('maaga'),
-  );
-  return isEarly && hasClass(use.roles.actor, 'person') && listPlaces(use).length === 0;
-}
-
 export function isBankTransfer(use: VerbUse): boolean {
   const isAccount = (phrase: NounPhrase): boolean =>
     getHeadLexeme(phrase)?.entry.senses[0].ja.endsWith('口座') ?? false;

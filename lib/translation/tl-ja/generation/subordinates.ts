@@ -8,7 +8,8 @@ import { IF, SUBORDINATORS, type Conjunction } from '../grammar/conjunctions';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { createInnerContext, refersToTopic, type Context, type Frame } from './context';
 import { findRestrictedCondition } from './focus';
-import { listSubordinates, translateSubordinateClause } from './linked-clauses';
+import { isBan, listSubordinates, translateSubordinateClause } from './linked-clauses';
+import { lastsThroughPeriod } from './periods';
 import { inflect, join, type Phrase } from './phrase';
 
 const WHILE = SUBORDINATORS.get('habang');
@@ -65,6 +66,10 @@ function translateSubordinate(
   }
   if (subordinate === findRestrictedCondition(clause, frame))
     return translateSubordinateClause({ ...subordinate, conjunction: ONLY_WHEN }, context);
+  if (subordinate.offset && subordinate.isWithinOffset) {
+    const isLasting = lastsThroughPeriod(subordinate.offset, frame.governor, isBan(clause));
+    return translateSubordinateClause(subordinate, context, isLasting);
+  }
   const explainsPast = frame.isPast === true && subordinate.conjunction.form === 'explanatory';
   const isSupposition = subordinate.conjunction === IF && context.level === 'main' && !context.isFormal;
   return join(

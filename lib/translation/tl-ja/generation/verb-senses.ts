@@ -12,7 +12,6 @@ import {
   hasIndefiniteObject,
   hasPlaceObject,
   hasRequestPrefix,
-  isAttendance,
   isAttentive,
   isBankTransfer,
   isCaughtFromPerson,
@@ -109,7 +108,11 @@ const SENSE_RULES: readonly SenseRule[] = [
     applies: isTowardSpeaker,
     sense: createSense('連れてくる=つれてくる', 'kuru'),
   },
-  { verbs: ['ついていく'], applies: isForSpeaker, sense: createSense('ついてくる', 'kuru', 'に') },
+  {
+    verbs: ['ついていく', 'ついて行く'],
+    applies: isForSpeaker,
+    sense: createSense('ついてくる', 'kuru', 'に'),
+  },
   { verbs: ['持ってくる'], applies: isTakenElsewhere, sense: createSense('持っていく=もっていく', 'godan') },
   { verbs: ['出かける'], applies: hasPlaceObject, sense: createSense('出る=でる', 'ichidan', 'を') },
   {
@@ -152,7 +155,6 @@ const SENSE_RULES: readonly SenseRule[] = [
   },
   { verbs: ['手を伸ばす'], applies: isRelayRequest, sense: createSense('渡す=わたす', 'godan', 'を') },
   { verbs: ['手を伸ばす'], applies: hasRequestPrefix, sense: createSense('取る=とる', 'godan', 'を') },
-  { verbs: ['入る'], applies: isAttendance, sense: createSense('行く=いく', 'godan', 'に') },
   { verbs: ['預金する'], applies: isBankTransfer, sense: createSense('振り込む=ふりこむ', 'godan') },
   { verbs: ['生きる'], applies: isDeniedFuture, sense: createSense('生きていける=いきていける', 'ichidan') },
   { verbs: ['助ける'], applies: hasComplement, sense: createSense('手伝う=てつだう', 'godan') },

@@ -18,7 +18,7 @@ export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
   '本当|明らか|はっきりした|驚くべき|意外|確か|確実': { form: 'explanatory', suffix: 'の は' },
   'もったいない|おかしい|不思議': { form: 'explanatory', suffix: 'の は' },
   '嬉しい|うれしい|幸せ|悲しい|残念|心配|寂しい': { form: 'te', suffix: '' },
-  '慣れた|慣れている|疲れた|飽きた|飽きている|忙しい': { form: 'nonPast', suffix: 'の に' },
+  '慣れた|慣れている|疲れた|飽きた|飽きている|忙しい|苦労している': { form: 'nonPast', suffix: 'の に' },
   '準備ができた|準備ができている': { form: 'nonPast', suffix: '' },
   '怖がっている|楽しみにしている|恥ずかしがっている': { form: 'nonPast', suffix: 'の を' },
   '待ち遠しい|待ちきれない|楽しみ': { form: 'nonPast', suffix: 'の が' },

@@ -38,6 +38,8 @@ export interface Conjunction extends ClauseEnding {
   isPunctual?: boolean;
   /** Ends the clause before the duration in "two hours before", and follows that duration. */
   afterOffset?: ClauseEnding;
+  /** Ends the clause before the duration in "within two hours after". */
+  beforePeriod?: ClauseEnding;
   /** An extra parsing cost for a word that is more often something else. */
   cost?: number;
 }
@@ -66,14 +68,21 @@ export const BEFORE: Conjunction = {
   form: 'nonPast',
   suffix: '前=まえ に 、',
   afterOffset: { form: 'nonPast', suffix: '前=まえ' },
+  beforePeriod: { form: 'nonPast', suffix: '前=まえ の' },
   takesInfinitive: true,
   isPunctual: true,
 };
-export const UNTIL: Conjunction = { ...BEFORE, suffix: 'まで', afterOffset: undefined };
+export const UNTIL: Conjunction = {
+  ...BEFORE,
+  suffix: 'まで',
+  afterOffset: undefined,
+  beforePeriod: undefined,
+};
 const AFTER: Conjunction = {
   form: 'past',
   suffix: '後=あと 、',
   afterOffset: { form: 'past', suffix: '後=ご' },
+  beforePeriod: { form: 'te', suffix: 'から' },
   takesInfinitive: true,
   isPunctual: true,
 };
@@ -111,6 +120,7 @@ export const SUBORDINATORS = createTable<Conjunction>({
   'mula nang|mula noong|simula nang|simula noong|magmula nang|buhat nang|mula ng|simula ng|magmula noong': {
     form: 'te',
     suffix: 'から 、',
+    beforePeriod: { form: 'te', suffix: 'から' },
     isPunctual: true,
   },
   'kahit|kahit na|maski|kahit pa': EVEN_IF,
@@ -118,7 +128,12 @@ export const SUBORDINATORS = createTable<Conjunction>({
   'maliban kung|maliban na lang kung': { form: 'attributive', suffix: '場合=ばあい を 除き=のぞき 、' },
   'sa halip na|imbes na|imbis na': { form: 'nonPast', suffix: '代わり=かわり に 、', takesInfinitive: true },
   'kaysa|kaysa sa|kesa': THAN,
-  'bago at pagkatapos|bago at matapos': { ...BEFORE, suffix: '前後=ぜんご に 、', afterOffset: undefined },
+  'bago at pagkatapos|bago at matapos': {
+    ...BEFORE,
+    suffix: '前後=ぜんご に 、',
+    afterOffset: undefined,
+    beforePeriod: undefined,
+  },
   'na parang|na para bang|na tila': { form: 'attributive', suffix: 'よう に' },
   'nang hindi|ng hindi': WITHOUT,
   'tulad ng|gaya ng': { form: 'attributive', suffix: 'よう に 、', cost: 2 },
@@ -187,6 +202,27 @@ export const OPENERS = createTable<Notation>({
   'sa kabilang dako|sa kabilang banda': '一方=いっぽう',
   'bilang resulta|bilang bunga': 'その 結果=けっか',
   'sa halip': 'その 代わり=かわり に',
+});
+
+/** Subordinators that the analysis left with no clause of their own, as in "dahil kung hindi, …". */
+export const DETACHED_SUBORDINATORS = createTable<Notation>({ 'dahil|sapagkat': 'なぜなら' });
+
+/** Questions whose hindi negates a predicate of the sentence before. `pending` is the form with pa. */
+export const ELLIPTICAL_QUESTIONS = createTable<{ plain: Notation; pending: Notation }>({
+  hindi: { plain: '違います=ちがいます か 。', pending: 'まだ です か 。' },
+  'bakit hindi': { plain: 'どうして です か 。', pending: 'どうして まだ な の です か 。' },
+  'paano kung hindi': {
+    plain: 'そう で なかったら どう します か 。',
+    pending: 'まだ だったら どう します か 。',
+  },
+  'sino ang hindi': {
+    plain: 'そう で ない の は 誰=だれ です か 。',
+    pending: 'まだ な の は 誰=だれ です か 。',
+  },
+  'alin ang hindi|ano ang hindi': {
+    plain: 'そう で ない の は どれ です か 。',
+    pending: 'まだ な の は どれ です か 。',
+  },
 });
 
 /** Words that stand alone between pauses. Elsewhere, they are more often something else. */

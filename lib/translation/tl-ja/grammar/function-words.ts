@@ -60,6 +60,7 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
   'lalaking verb',
   'kung paano adverb',
   'looban verb',
+  'kinatawan verb',
 ]);
 
 /** Words whose linked form is far more often that of another word: taong is tao, not taon. */

@@ -24,6 +24,8 @@ export interface Preposition {
   takesList?: boolean;
   /** What follows the duration in "two hours before". */
   afterOffset?: Notation;
+  /** What joins the object to the duration in "within two hours after". */
+  beforePeriod?: Notation;
   /** Replaces `adverbial` when the clause sets a deadline. */
   deadline?: Notation;
   /** An extra parsing cost for a word that is more often something else. */
@@ -56,7 +58,12 @@ export const RATHER_THAN: Preposition = {
 export const NASA: Preposition = { cases: ['bare'], attributive: 'に ある' };
 export const KAYSA: Preposition = { cases: ['sa', 'bare', 'ang'], adverbial: 'より', attributive: 'より' };
 export const NOONG: Preposition = { cases: ['bare'], attributive: 'の', needsTime: true };
-export const MULA: Preposition = { cases: ['sa', 'bare'], adverbial: 'から', attributive: 'から の' };
+export const MULA: Preposition = {
+  cases: ['sa', 'bare'],
+  adverbial: 'から',
+  attributive: 'から の',
+  beforePeriod: 'から',
+};
 export const HANGGANG: Preposition = {
   cases: ['sa', 'bare', 'ng'],
   adverbial: 'まで',
@@ -146,6 +153,10 @@ export const PREPOSITIONS = createTable<Preposition>({
   'sa halip|imbes|imbis': withNg('の 代わり=かわり に', 'の 代わり=かわり の', { cases: ['ng', 'sa'] }),
   'sa pamamagitan': BY_MEANS_OF,
   'sa kabila': withNg('にも かかわらず', 'にも かかわらず', { needsAbstract: true }),
+  'anuman|ano man': withNg('に 関係なく=かんけいなく', 'に 関係ない=かんけいない', {
+    cases: ['ang'],
+    takesList: true,
+  }),
   'sa panahon|during': withNg('中=ちゅう に', '中=ちゅう の'),
   'sa oras': withNg('の 時=とき に', 'の 時=とき の'),
   'sa kaso': withNg('の 場合=ばあい', 'の 場合=ばあい の'),
@@ -156,8 +167,13 @@ export const PREPOSITIONS = createTable<Preposition>({
     written: 'の 後=あと に',
     temporal: '後=ご に',
     afterOffset: '後=ご',
+    beforePeriod: 'の 後=あと',
   }),
-  bago: withNg('の 前=まえ に', 'の 前=まえ の', { cases: ['ang', 'ng', 'sa'], afterOffset: '前=まえ' }),
+  bago: withNg('の 前=まえ に', 'の 前=まえ の', {
+    cases: ['ang', 'ng', 'sa'],
+    afterOffset: '前=まえ',
+    beforePeriod: 'の 前=まえ の',
+  }),
   'bago at pagkatapos|bago at matapos': withNg('の 前後=ぜんご に', 'の 前後=ぜんご の', {
     cases: ['ng', 'ang'],
   }),

@@ -132,6 +132,9 @@ export const DURATIVE_VERBS = createWordSet(
   '働く 住む 待つ 休む 続く 続ける 寝る とどまる 滞在する 勉強する 飲む 食べる 使う ある いる 避ける 保管する 保つ 押さえる 冷やす 煮る 有効 入院する 暮らす',
 );
 
+/** With a period that starts at an event, these durative verbs mean "use up": 開けてから3日以内に使う. */
+export const CONSUMPTION_VERBS = createWordSet('食べる 使う');
+
 /** "Already?" with these asks whether it has ever happened. */
 export const LIFE_EVENT_VERBS = createWordSet(
   '診断する 診断される 入院する 手術する 手術を受ける 輸血する 妊娠する 外国に行く',

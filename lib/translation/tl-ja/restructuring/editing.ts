@@ -2,6 +2,7 @@
 import type { Lexeme } from '../analysis/lexemes';
 import type { Span } from '../analysis/spans';
 import type { Argument, Clause, Dependent, Modifier, NounPhrase } from '../analysis/tree';
+import type { LexiconSense } from '../lexicon/store';
 
 /** Returns the restructured clause, or undefined when `clause` is not its construction. */
 export type Rewrite = (clause: Clause) => Clause | undefined;
@@ -37,6 +38,11 @@ export function removeModifier(phrase: NounPhrase, removed: Modifier | undefined
 
 export function replaceVerb(clause: Clause, lexeme: Lexeme): Clause {
   return { ...clause, predicate: { type: 'verb', lexeme } };
+}
+
+/** Returns `lexeme` with `sense` alone, so that no noun class selects another. */
+export function withSense(lexeme: Lexeme, sense: LexiconSense): Lexeme {
+  return { ...lexeme, entry: { ...lexeme.entry, senses: [sense], conditionalSenses: [] } };
 }
 
 export function withoutSubject(clause: Clause): Dependent[] {

@@ -7,6 +7,7 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  isInfinitiveClause,
   listArguments,
   listDependents,
   listModifiers,
@@ -16,6 +17,7 @@ import type { Dependent, Modifier, NounPhrase } from '../analysis/tree';
 import { hasFrontedSubject } from '../clause-queries';
 import { INTENTION } from '../grammar/modals';
 import { MANY, SOMEONE, SOMETHING, SOMEWHERE } from '../grammar/nouns';
+import { createWordSet } from '../grammar/table';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { ADDRESSING_VERBS } from '../grammar/verbs';
 import {
@@ -25,9 +27,14 @@ import {
   PLAIN_NEGATOR,
   removeDependents,
   removeModifier,
+  replaceDependent,
+  replaceVerb,
   withoutSubject,
   type Rewrite,
 } from './editing';
+
+/** Nouns that an infinitive completes. */
+const ENTITLEMENT_NOUNS = createWordSet('karapatan obligasyon tungkulin pananagutan pahintulot pagkakataon');
 
 /** "Maraming bata ang dumating" and "Walang bata ang dumating" count the subject of their relative clause. */
 export const undoExistentialCleft: Rewrite = (clause) => {
@@ -171,4 +178,26 @@ export const readAsNoIntention: Rewrite = (clause) => {
     ...(predicate.existential.isNegative ? [PLAIN_NEGATOR] : []),
   ];
   return mergeClauses(clause, dependents, action);
+};
+
+/** In "May karapatan ang bata na pumili", the verb completes the right and not its owner: 選ぶ権利. */
+export const attachInfinitiveToEntitlement: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [owner] = listArguments(clause, 'ang');
+  if (predicate.type !== 'existential' || !predicate.phrase || !owner) return undefined;
+  const { phrase } = predicate;
+  if (!ENTITLEMENT_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') || phrase.modifiers.length > 0)
+    return undefined;
+  const action = listModifiers(owner.phrase, 'relative')
+    .filter((each) => isInfinitiveClause(each.clause))
+    .at(-1);
+  const verb = action && getVerb(action.clause);
+  if (!action || !verb) return undefined;
+  const modifiers: Modifier[] = [
+    { ...action, clause: replaceVerb(action.clause, { ...verb, steps: ['future'] }) },
+  ];
+  return {
+    ...replaceDependent(clause, owner, { ...owner, phrase: removeModifier(owner.phrase, action) }),
+    predicate: { ...predicate, phrase: { ...phrase, modifiers } },
+  };
 };

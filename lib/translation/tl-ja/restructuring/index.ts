@@ -18,6 +18,7 @@ import {
   readBareTimeAsAdverbial,
   readIntervalAsChange,
 } from './arguments';
+import { readAsAttendance } from './attendance';
 import { refocusPronoun, undoCleft } from './clefts';
 import {
   markPreferredSubject,
@@ -38,6 +39,7 @@ import {
 } from './elapsed-time';
 import { readAsCorrection, readAsOnly, readAsOnlyAction } from './exceptions';
 import {
+  attachInfinitiveToEntitlement,
   completeModalRelative,
   readAsNoIntention,
   undoExistentialCleft,
@@ -76,9 +78,12 @@ import {
   selectDurationSense,
 } from './verbs';
 import {
+  readDatnanAsMenstruation,
+  readHuliAsLate,
   readLikodAsBack,
   readMissAsObjectVoice,
   readNgayonAsToday,
+  readSagotAsExpense,
   selectNationalitySense,
 } from './word-senses';
 
@@ -97,6 +102,7 @@ const REWRITES = [
   readQuantityAsPossession,
   completeModalRelative,
   readAsNoIntention,
+  attachInfinitiveToEntitlement,
   readSaAsPartitive,
   undoExistentialState,
   makeDateTheSubject,
@@ -123,6 +129,10 @@ const REWRITES = [
   readBareTimeAsAdverbial,
   detachEvaluator,
   readLikodAsBack,
+  readHuliAsLate,
+  readSagotAsExpense,
+  readDatnanAsMenstruation,
+  readAsAttendance,
   splitCompanion,
   readActionNounAsVerb,
   readMissAsObjectVoice,

@@ -5,16 +5,28 @@ import {
   getSubject,
   getVerb,
   hasClass,
+  isAnimate,
   listArguments,
   listDependents,
   listModifiers,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Dependent, NounPhrase } from '../analysis/tree';
+import { findSubordinate, hasDependent } from '../clause-queries';
+import { IN_ORDER_TO } from '../grammar/conjunctions';
 import { TODAY } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import { DAILY_EVENTS, LANGUAGE_VERBS } from '../grammar/verbs';
-import { replaceDependent, replaceVerb, type Rewrite } from './editing';
+import type { LexiconSense } from '../lexicon/store';
+import { replaceDependent, replaceVerb, withSense, type Rewrite } from './editing';
+
+const LATE: LexiconSense = {
+  ja: '遅れている',
+  reading: 'おくれている',
+  wordClass: 'ichidan',
+  particle: 'に',
+};
+const EXPENSE: LexiconSense = { ja: '負担', reading: 'ふたん', wordClass: 'noun', particle: null };
 
 function isCountry(ja: string): boolean {
   return !/[人語の]$/.test(ja);
@@ -117,4 +129,43 @@ export const readMissAsObjectVoice: Rewrite = (clause) => {
   const hasAgent = listArguments(clause, 'ng').some(({ phrase }) => hasClass(phrase, 'person'));
   if (verb?.entry.tl !== 'miss' || !hasAgent) return undefined;
   return replaceVerb(clause, { ...verb, steps: ['ongoing'], entry: { ...verb.entry, voice: 'object' } });
+};
+
+/** Of a person or a vehicle, "huli na" is "late" rather than "last" or "too late". */
+export const readHuliAsLate: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'adjective' || !hasClass(getSubject(clause), 'person', 'vehicle')) return undefined;
+  const { tl } = predicate.lexeme.entry;
+  const isHuliNa = tl === 'huli na' || (tl === 'huli' && clause.enclitics.includes('na'));
+  if (!isHuliNa || hasDependent(clause, 'complement') || findSubordinate(clause, IN_ORDER_TO))
+    return undefined;
+  return { ...clause, predicate: { ...predicate, lexeme: withSense(predicate.lexeme, LATE) } };
+};
+
+/** "Sagot ng kumpanya ang pamasahe" says who pays: 会社の負担です. */
+export const readSagotAsExpense: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'nominal' || predicate.isDefinite) return undefined;
+  const lexeme = getHeadLexeme(predicate.phrase);
+  const hasPayer =
+    listModifiers(predicate.phrase, 'possessor').length + listArguments(clause, 'ng').length > 0;
+  const subject = getSubject(clause);
+  if (lexeme?.entry.tl !== 'sagot' || !hasPayer || !getHeadLexeme(subject) || hasClass(subject, 'person'))
+    return undefined;
+  const phrase: NounPhrase = {
+    ...predicate.phrase,
+    head: { type: 'word', lexeme: withSense(lexeme, EXPENSE) },
+  };
+  return { ...clause, predicate: { ...predicate, phrase } };
+};
+
+/** With no agent, datnan is said of menstruation: hindi pa ako dinadatnan. */
+export const readDatnanAsMenstruation: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  if (verb?.entry.tl !== 'datnan' || verb.steps.includes('ability')) return undefined;
+  const sense = verb.entry.senses.find(({ ja }) => ja.startsWith('生理'));
+  const hasObject = listArguments(clause, 'ng').length > 0 || hasDependent(clause, 'complement');
+  return sense && isAnimate(getSubject(clause)) && !hasObject
+    ? replaceVerb(clause, withSense(verb, sense))
+    : undefined;
 };
