@@ -7,7 +7,7 @@ describe('the approximate mark', () => {
     ['an unknown word', '彼は韜晦した。'],
     ['a compound that no table lists', '鉛筆政策が変わった。'],
     ['a verb with many senses and no collocation', '彼は線をかけた。'],
-    ['a speaker that a polite instruction does not name', '階段を上ると疲れます。'],
+    ['a speaker that a polite instruction does not name', '手術の後は歩けません。'],
     ['a subject that two verbs could take', '妹が借りた本を読んだ。'],
     ['a negation that may cover the verb before it', '手を洗って寝なかった。'],
   ])('is set for %s', async (_, source) => {

@@ -36,7 +36,7 @@ export const MANNER: Marker = { particle: 'に', template: 'nang {}' };
 export const LIKENESS: Marker = { particle: 'ほど', template: 'tulad {ng}' };
 export const BENEFICIARY: Marker = { particle: 'のために', template: 'para {sa}' };
 export const OWNER: Marker = { particle: 'のもの', template: '{sa}' };
-const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
+export const REASON_MARKER: Marker = { particle: 'のせいで', template: 'dahil {sa}' };
 export const RANGE_START: Marker = { particle: 'や', template: '{}', conjunction: 'hanggang' };
 export const LIST_ITEM: Marker = { particle: '、', template: '{}', conjunction: 'at' };
 

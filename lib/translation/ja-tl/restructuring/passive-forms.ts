@@ -1,4 +1,5 @@
-import { BENEFICIARY } from '../grammar/markers';
+import { BENEFICIARY, REASON_MARKER } from '../grammar/markers';
+import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasHeadClass, isAnimatePhrase, takesRecipient } from '../semantics';
 import {
@@ -6,6 +7,7 @@ import {
   getHeadWord,
   hasArgument,
   hasFeature,
+  hasModal,
   hasParticle,
   isPlainTopic,
   replaceDependent,
@@ -79,4 +81,13 @@ export function markPassiveBeneficiary(phrase: Phrase): Phrase | null {
   );
   if (!person || !hasThing || !phrase.predicate || !hasFeature(phrase.predicate, 'passive')) return null;
   return replaceDependent(phrase, person, { ...person, marker: BENEFICIARY });
+}
+
+/** Of the two に phrases in 上司に書類にサインさせられた, the first person compels and the other belongs to the verb. */
+export function markCoercer(phrase: Phrase): Phrase | null {
+  if (!phrase.predicate || !hasModal(phrase.predicate, MODALS.compulsion)) return null;
+  const datives = phrase.dependents.filter((dependent) => hasParticle(dependent, 'に'));
+  const coercer = datives.find(isAnimatePhrase);
+  if (!coercer || datives.length < 2) return null;
+  return replaceDependent(phrase, coercer, { ...coercer, marker: REASON_MARKER });
 }

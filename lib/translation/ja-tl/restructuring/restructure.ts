@@ -33,7 +33,7 @@ import {
   subordinateCircumstance,
 } from './negation-scope';
 import { restructureHearsay, restructureOpinion } from './opinion';
-import { markPassiveBeneficiary, reinterpretPassive } from './passive-forms';
+import { markCoercer, markPassiveBeneficiary, reinterpretPassive } from './passive-forms';
 import { raiseAddressee } from './raised-addressee';
 import { raiseSubject } from './raised-subject';
 import { restructureRange } from './range';
@@ -52,6 +52,7 @@ const CLAUSE_RESTRUCTURINGS = [
   restructureDelegation,
   restructureAdversative,
   markPassiveBeneficiary,
+  markCoercer,
   reinterpretPassive,
   reinterpretCausativeRequest,
   restructureInvitation,

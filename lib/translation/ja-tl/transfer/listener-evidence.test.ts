@@ -15,6 +15,9 @@ describe('a clause that may describe the listener', () => {
     ['the reason for a reassurance', '足は腫れていないので、安心してください。'],
     ['advice with ましょう', '指を切らないように気をつけましょう。'],
     ['a finding about an organ', '肺に影があります。'],
+    ['a polite statement about the body', '耳の中に水がたまっています。'],
+    ['polite news with よ', '合格しましたよ。'],
+    ['a consequence with よ', '夜更かしすると、朝起きられないよ。'],
     ['a general consequence', 'タバコを吸うと、肺が悪くなります。'],
   ])('has no speaker pronoun in %s', async (_, source) => {
     expect((await translateSentence(source)).text).not.toMatch(SPEAKER_PRONOUN);
@@ -59,8 +62,16 @@ describe('the に of a passive', () => {
   it.each([
     ['the goal of a grant', '手当は住民に支給されます。', 'sa residente'],
     ['the goal of a delivered thing', '資料は参加者に配られました。', 'sa kalahok'],
+    ['the coercer beside another に phrase', '部長に書類にサインさせられました。', 'dahil sa manager'],
     ['the agent when the speaker receives', '先生に手紙を渡されました。', 'ng guro'],
   ])('marks %s', async (_, source, expected) => {
     expect((await translateSentence(source)).text).toContain(expected);
+  });
+});
+
+describe('a topic that names an errand', () => {
+  it('is not the action of its genitive', async () => {
+    const { text } = await translateSentence('学校のお迎え、明日は私が行くよ。');
+    expect(text).toContain('Ako ang pupunta sa pagsundo');
   });
 });

@@ -9,6 +9,7 @@ import {
   hasArgument,
   hasFeature,
   hasParticle,
+  isOrderMood,
   isPlainTopic,
   isSequenced,
   type Phrase,
@@ -17,7 +18,7 @@ import { findArgument, type Clause } from './clause-model';
 import { hasHonorificPrefix } from './register';
 import { OBJECT, SUBJECT } from './role-map';
 
-const CUE_VERB = /^(呼ぶ|言う|合図する|指示する)$/;
+const CUE_VERB = /^(言う|合図する|指示する|案内する)$/;
 
 function listLaterPhrases({ phrase: { dependents } }: Clause, subordinate: Phrase): Phrase[] {
   return dependents.slice(dependents.indexOf(subordinate) + 1);
@@ -30,20 +31,21 @@ function hasNewSubject(clause: Clause, subordinate: Phrase): boolean {
   );
 }
 
-/** Someone else acts while the listener waits (点滴を外すまで), gives the cue (呼んだら), or handles what is the listener's. */
-function isOtherPartyAction({ context }: Clause, subordinate: Phrase, link: Link): boolean {
+/** Someone else acts while the listener waits (点滴を外すまで), gives the cue (配ったら), or handles what is the listener's. */
+function isOtherPartyAction(clause: Clause, subordinate: Phrase, link: Link): boolean {
+  const { context } = clause;
   const { predicate, dependents } = subordinate;
   if (!context.isAddressed || link.type !== 'adverbial' || !predicate) return false;
   if (hasFeature(predicate, 'humble', 'honorific', 'passive')) return false;
   const hasListenerObject = dependents.some(
     (dependent) => hasParticle(dependent, OBJECT) && hasHonorificPrefix(dependent.words[0]),
   );
-  return (
-    link === LINKS.until ||
-    link === LINKS.during ||
-    hasListenerObject ||
-    CUE_VERB.test(getHeadWord(subordinate).lemma)
-  );
+  const { lemma, lexemes } = getHeadWord(subordinate);
+  const isCue =
+    isOrderMood(clause.predicate.mood) &&
+    link.template === LINKS.consequence.template &&
+    (isTransitive(lexemes) || CUE_VERB.test(lemma));
+  return link === LINKS.until || link === LINKS.during || hasListenerObject || isCue;
 }
 
 /** The furniture falls in 倒れないように家具を固定する, and whoever is told acts in 寝るように言う. */
