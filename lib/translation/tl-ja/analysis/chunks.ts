@@ -1,5 +1,12 @@
 // The top-level units of a sentence: clauses, phrases, openers, tags and punctuation.
-import { ELLIPTICAL_QUESTIONS, INTERJECTIONS, OPENERS, TAGS } from '../grammar/conjunctions';
+import {
+  DETACHED_SUBORDINATORS,
+  ELLIPTICAL_QUESTIONS,
+  INTERJECTIONS,
+  OPENERS,
+  SUBORDINATORS,
+  TAGS,
+} from '../grammar/conjunctions';
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { createWordSet } from '../grammar/table';
 import { parseAdjunct } from './adjuncts';
@@ -48,6 +55,7 @@ export const COSTS = {
   markedPhrase: 2.5,
   adjunct: 2,
   strayWord: 5,
+  detachedSubordinator: 4,
   headingBonus: 1.2,
   /** For a long sentence that starts with a phrase and no predicate. */
   fragment: 1,
@@ -140,6 +148,16 @@ function parseOpener(chart: Chart, position: number): Parse<Chunk>[] {
   return mapParses([...openers, ...interjections], (words) => ({ type: 'opener', words }), 0.3);
 }
 
+function parseDetachedSubordinator(chart: Chart, position: number): Parse<Chunk>[] {
+  const subordinators = matchTable(chart, position, DETACHED_SUBORDINATORS).filter(
+    ({ end }) =>
+      getToken(chart, end)?.key === ',' ||
+      matchTable(chart, end, OPENERS).length > 0 ||
+      matchTable(chart, end, SUBORDINATORS).length > 0,
+  );
+  return mapParses(subordinators, (words) => ({ type: 'opener', words }), COSTS.detachedSubordinator);
+}
+
 /** Parses a question that ends at its hindi: Bakit hindi? */
 function parseEllipticalQuestion(chart: Chart, position: number): Parse<Chunk>[] {
   if (!chart.isQuestion || (position > 0 && !isBoundary(chart, position - 2))) return [];
@@ -197,6 +215,7 @@ const CHUNK_PARSERS: readonly Parser<Chunk>[] = [
   parsePhraseChunk,
   parseAdjunctChunk,
   parseOpener,
+  parseDetachedSubordinator,
   parseEllipticalQuestion,
   parseTag,
   parseSetPhrase,

@@ -123,6 +123,10 @@ export function applyCollocation(clause: Clause, lexeme: Lexeme, context: Contex
   for (const collocation of context.collocations) {
     const candidate = candidates.find((each) => isMatch(collocation, lexeme, each));
     if (!candidate) continue;
+    // A row for this very verb overrides one for another voice of its root.
+    const isOwnRow = (row: Collocation): boolean =>
+      row.predicate === lexeme.entry.tl && isMatch(row, lexeme, candidate);
+    if (!isOwnRow(collocation) && context.collocations.some(isOwnRow)) continue;
 
     const { phrase, detached } = detachModifiers(candidate, collocation, lexeme);
     const dependents = clause.dependents.flatMap((dependent) =>

@@ -70,13 +70,16 @@ export function translateSubordinateClause(
     isPunctual: conjunction.isPunctual,
   });
   const translation = context.translateClause(clause, innerContext);
-  const ending = isWithinOffset ? conjunction.beforePeriod : conjunction.afterOffset;
+  // What lasts until an event holds from the start of the period: 寝る2時間前から.
+  const lastsUntilEvent = conjunction === FROM_BEFORE || (conjunction === BEFORE && isLasting);
+  const isPeriod = isWithinOffset && !lastsUntilEvent;
+  const ending = isPeriod ? conjunction.beforePeriod : conjunction.afterOffset;
   if (offset?.head.type !== 'amount' || !ending) return endLinkedClause(translation, conjunction, context);
   const { form, suffix } = ending;
   const duration = translateQuantity(offset.head.quantity, offset.head.unit?.counter ?? '');
-  if (isWithinOffset)
+  if (isPeriod)
     return join(endClause(translation, form), suffix, duration, getPeriodSuffix(offset, isLasting));
-  return join(endClause(translation, form), duration, suffix, conjunction === FROM_BEFORE ? 'から' : 'に');
+  return join(endClause(translation, form), duration, suffix, lastsUntilEvent ? 'から' : 'に');
 }
 
 /** A gerund with no marker says when: pagdating ko sa bahay. */

@@ -125,12 +125,11 @@ function createOffsetConstituent(
   };
 }
 
-/** 手術の後24時間以内に, or 手術の後2日間 when `isLasting`. */
-function createPeriodConstituent(
-  { preposition, phrase }: Oblique,
-  period: NounPhrase,
-  isLasting: boolean,
-): Constituent {
+/** 手術の後24時間以内に, or 手術の後2日間 and 手術の8時間前から when `isLasting`. */
+function createPeriodConstituent(oblique: Oblique, period: NounPhrase, isLasting: boolean): Constituent {
+  const { preposition, phrase } = oblique;
+  if (isLasting && preposition.afterOffset?.startsWith('前'))
+    return createOffsetConstituent(oblique, period, true);
   const attributive = preposition.beforePeriod ?? preposition.attributive;
   const modifiers: Modifier[] = [
     { type: 'oblique', preposition: { cases: preposition.cases, attributive }, phrase },

@@ -9,7 +9,6 @@ import {
 } from '../analysis/features';
 import type { Chunk, Clause, Dependent, NounPhrase, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
-import { DETACHED_SUBORDINATORS } from '../grammar/conjunctions';
 import { ENDEARMENTS } from '../grammar/nouns';
 import type { Pronoun } from '../grammar/pronouns';
 import { translateAdverb } from './adverbs';
@@ -160,10 +159,8 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
       return translateSpan(chunk.words.span, chunk.words.rule);
     case 'tag':
       return EMPTY_PHRASE;
-    case 'interjection': {
-      const connective = DETACHED_SUBORDINATORS.get(chunk.lexeme.span.key);
-      return connective ? translateSpan(chunk.lexeme.span, connective) : translateLexeme(chunk.lexeme);
-    }
+    case 'interjection':
+      return translateLexeme(chunk.lexeme);
     case 'punctuation':
       return createLiteral(JAPANESE_PUNCTUATION[chunk.text] ?? chunk.text);
     case 'stray':

@@ -204,13 +204,14 @@ export const OPENERS = createTable<Notation>({
   'sa halip': 'その 代わり=かわり に',
 });
 
-/** Subordinators that the analysis left with no clause of their own, as in "dahil kung hindi, …". */
+/** Subordinators that open a sentence when a comma or another conjunction follows them, as in "dahil kung hindi, …". */
 export const DETACHED_SUBORDINATORS = createTable<Notation>({ 'dahil|sapagkat': 'なぜなら' });
 
 /** Questions whose hindi negates a predicate of the sentence before. `pending` is the form with pa. */
 export const ELLIPTICAL_QUESTIONS = createTable<{ plain: Notation; pending: Notation }>({
   hindi: { plain: '違います=ちがいます か 。', pending: 'まだ です か 。' },
   'bakit hindi': { plain: 'どうして です か 。', pending: 'どうして まだ な の です か 。' },
+  'oo o hindi': { plain: 'はい です か 、 いいえ です か 。', pending: 'はい です か 、 まだ です か 。' },
   'paano kung hindi': {
     plain: 'そう で なかったら どう します か 。',
     pending: 'まだ だったら どう します か 。',

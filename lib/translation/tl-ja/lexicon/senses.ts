@@ -30,7 +30,10 @@ export function createSenseConverter(entries: readonly Entry[]): SenseConverter 
     // The generator adds the potential where the sentence needs it, so makapunta is stored as 行く, not 行ける.
     const isPotential = entry.verb && isPotentive(entry.verb) && sense.ja !== 'できる';
     const base = (isPotential && basesByPotential.get(`${entry.root} ${sense.ja}`)) || sense;
-    const { ja, reading, wordClass, particle } = base;
+    const { ja, reading, wordClass } = base;
+    // The で of an -an verb (inuman) marks a vessel or a place, and never the object of mainom.
+    const marksVessel = base !== sense && base.particle === 'で' && entry.verb?.voice === 'object';
+    const particle = marksVessel ? null : base.particle;
     return { ja, reading, wordClass, particle, ...(transitiveVerbs.has(ja) && { isTransitive: true }) };
   };
 }
