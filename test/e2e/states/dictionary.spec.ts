@@ -37,13 +37,14 @@ test('Word Detail', async ({ app, capture, page }) => {
   await capture('dictionary-recent');
 });
 
-test('Add Word', async ({ app, capture }) => {
+test('Add Word', async ({ app, capture, page }) => {
   await app.open('/word/new?tl=kapehan');
   await app.getButton(app.t('word.save')).click();
   await capture('word-form-invalid');
   await app.getButton(new RegExp(`^${app.t('word.category')}:`)).click();
   await capture('word-form-category');
   await app.getRadio(app.t('word.noCategory')).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await fillWordForm(app, 'bahay', '家');
   await app.getButton(app.t('common.close')).click();
   await capture('word-form-discard');
