@@ -20,6 +20,11 @@ export interface SearchResults {
   reverseMatches: SearchMatch[];
 }
 
+/** Suggestions alone do not count as matches. */
+export function hasMatches(matches: readonly SearchMatch[]): boolean {
+  return matches.some(({ matchType }) => matchType !== 'suggestion');
+}
+
 /**
  * Returns new results one debounce interval after `inputTime` (a `performance.now()` value); the search runs
  * during that wait. Each request has its own cache key, so a superseded response is never shown.
@@ -39,8 +44,7 @@ export function useSearch(
       const debounce = new Promise((resolve) => setTimeout(resolve, Math.max(0, remainingMs)));
       const request = { query, direction, limit: SEARCH_LIMIT, userEntries };
       const matches = await dictionary.searchEntries(request);
-      const isUnmatched = matches.every(({ matchType }) => matchType === 'suggestion');
-      const reverseMatches = isUnmatched ? await findReverseMatches(dictionary, request) : [];
+      const reverseMatches = hasMatches(matches) ? [] : await findReverseMatches(dictionary, request);
       await debounce;
       return { query, direction, matches, reverseMatches };
     },

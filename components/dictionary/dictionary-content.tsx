@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AdSlot } from '@/components/ads/ad-slot';
 import { QueryView } from '@/components/ui/query-view';
-import { useSearch, type SearchResults } from '@/hooks/use-search';
+import { hasMatches, useSearch, type SearchResults } from '@/hooks/use-search';
 
 import { DictionaryHome, type DictionaryHomeProps } from './dictionary-home';
 import { MatchList } from './match-list';
@@ -17,24 +17,21 @@ interface DictionaryContentProps extends DictionaryHomeProps {
   inputTime: number;
 }
 
-function hasMatches({ matches }: SearchResults): boolean {
-  return matches.some((match) => match.matchType !== 'suggestion');
-}
-
 /** The results of the empty query stay while the first keystroke's are loading. */
 function isNoMatch(results: SearchResults): boolean {
-  return results.query !== '' && !hasMatches(results);
+  return results.query !== '' && !hasMatches(results.matches);
 }
 
 /**
  * The area below the search field: the home content, or the results of `query`. The last list of matches
- * stays mounted while it is hidden, because updating its rows takes half the time of mounting them.
+ * stays mounted while it is hidden, because updating its rows is faster than mounting them.
  */
 export function DictionaryContent({ query, inputTime, ...homeProps }: DictionaryContentProps): ReactElement {
   const search = useSearch(query, homeProps.direction, inputTime);
   const [height, setHeight] = useState(INITIAL_HEIGHT);
   const [listResults, setListResults] = useState<SearchResults>();
-  if (search.data && hasMatches(search.data) && search.data !== listResults) setListResults(search.data);
+  if (search.data && hasMatches(search.data.matches) && search.data !== listResults)
+    setListResults(search.data);
   const isListVisible = query !== '' && search.isSuccess && search.data === listResults;
 
   return (

@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useSpeech } from '@/hooks/use-speech';
 import type { Language } from '@/lib/language';
 
+import type { IconName } from './icon';
 import { IconButton, type IconButtonProps } from './icon-button';
 
 interface SpeakButtonProps extends Pick<IconButtonProps, 'variant' | 'size'> {
   /** For a Japanese word, its reading: engines misread kanji that have several. */
   text: string;
   language: Language;
+}
+
+export function getSpeakIcon(variant: IconButtonProps['variant']): IconName {
+  return variant === 'plain' ? 'volume-medium-outline' : 'volume-high';
 }
 
 export const SpeakButton = memo(function SpeakButton({
@@ -22,7 +27,7 @@ export const SpeakButton = memo(function SpeakButton({
   const speakText = useSpeech();
   return (
     <IconButton
-      icon={variant === 'plain' ? 'volume-medium-outline' : 'volume-high'}
+      icon={getSpeakIcon(variant)}
       label={t('common.speakText', { text })}
       variant={variant}
       size={size}

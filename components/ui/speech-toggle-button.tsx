@@ -5,6 +5,7 @@ import { useSpeechToggle } from '@/hooks/use-speech';
 import type { Language } from '@/lib/language';
 
 import { IconButton, type IconButtonProps } from './icon-button';
+import { getSpeakIcon } from './speak-button';
 
 interface SpeechToggleButtonProps extends Pick<IconButtonProps, 'variant' | 'size' | 'isDisabled'> {
   text: string;
@@ -22,11 +23,10 @@ export function SpeechToggleButton({
 }: SpeechToggleButtonProps): ReactElement {
   const { t } = useTranslation();
   const { isSpeaking, toggleSpeech } = useSpeechToggle(text, language);
-  const speakIcon = buttonProps.variant === 'plain' ? 'volume-medium-outline' : 'volume-high';
   return (
     <IconButton
       {...buttonProps}
-      icon={isSpeaking ? 'stop' : speakIcon}
+      icon={isSpeaking ? 'stop' : getSpeakIcon(buttonProps.variant)}
       label={isSpeaking ? t('speech.stop') : label}
       onPress={toggleSpeech}
     />
