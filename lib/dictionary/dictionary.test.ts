@@ -140,6 +140,11 @@ describe('lookups', () => {
     const bands = (await dictionary.getStudyEntries({ limit: 100 })).map((entry) => entry.frequencyBand);
     expect([...new Set(bands)]).toEqual([1, 2, 3, 4]);
   });
+
+  test('filterFamilySafeIds applies the limit to the matching ids, in the requested order', async () => {
+    const entryIds = ['gágo', 'tinápay', 'báhay', 'súsì'];
+    expect(await dictionary.filterFamilySafeIds(entryIds, { limit: 2 })).toEqual(['tinápay', 'báhay']);
+  });
 });
 
 describe('getWordOfDay', () => {

@@ -25,12 +25,13 @@ const ENTRIES_BY_ID_QUERY = `
 const WORD_OF_DAY_QUERY =
   'SELECT entry FROM entries WHERE day_order = ? % (SELECT max(day_order) + 1 FROM entries)';
 
+// json_each yields its rows in rowid order, so SQLite needs no sort and stops at the limit.
 const FAMILY_SAFE_IDS_QUERY = `
   SELECT entry_ids.id FROM json_each(?1) AS requested
   CROSS JOIN entry_ids ON entry_ids.id = requested.value
   CROSS JOIN entries ON rank = entry_rank
   WHERE day_order IS NOT NULL AND (?2 IS NULL OR category = ?2)
-  ORDER BY requested.key`;
+  ORDER BY requested.rowid LIMIT ?3`;
 
 // The subquery sorts ranks alone, so only the entries of the page are read.
 const CATEGORY_PAGE_QUERY = `
@@ -77,10 +78,11 @@ export function createDictionary(database: SqlDatabase): Dictionary {
     getEntriesByCategory: (categoryId, page) =>
       queryEntries(CATEGORY_PAGE_QUERY, [categoryId, page?.limit ?? NO_LIMIT, page?.offset ?? 0]),
     getStudyEntries: async (filter) => getEntries(await listStudyIds(database, filter)),
-    async filterFamilySafeIds(entryIds, categoryId) {
+    async filterFamilySafeIds(entryIds, { categoryId, limit = NO_LIMIT }) {
       const rows = await database.queryRows<{ id: string }>(FAMILY_SAFE_IDS_QUERY, [
         JSON.stringify(entryIds),
         categoryId ?? null,
+        limit,
       ]);
       return rows.map(({ id }) => id);
     },
@@ -102,7 +104,7 @@ export function createDictionary(database: SqlDatabase): Dictionary {
 
 /** Excludes ids here instead of in SQL, where each of a learner's thousands of words would be a lookup. */
 async function listStudyIds(database: SqlDatabase, filter: StudyEntryFilter): Promise<string[]> {
-  const { categoryId, pos, excludedIds = [], offset = 0, limit } = filter;
+  const { categoryId, pos, excludedIds = new Set(), limit } = filter;
   // The unary plus keeps SQLite on the category's index, which is the more selective one.
   const posCondition = categoryId ? 'AND +pos = ?2' : 'AND pos = ?2';
   const [row] = await database.queryRows<{ ids: string }>(
@@ -110,11 +112,10 @@ async function listStudyIds(database: SqlDatabase, filter: StudyEntryFilter): Pr
        SELECT id FROM entries
        WHERE study_order IS NOT NULL ${categoryId ? 'AND category = ?1' : ''} ${pos ? posCondition : ''}
        ORDER BY study_order LIMIT ?3)`,
-    [categoryId ?? null, pos ?? null, offset + limit + excludedIds.length],
+    [categoryId ?? null, pos ?? null, limit + excludedIds.size],
   );
-  const excludedIdSet = new Set(excludedIds);
   const entryIds = JSON.parse(row?.ids ?? '[]') as string[];
-  return entryIds.filter((id) => !excludedIdSet.has(id)).slice(offset, offset + limit);
+  return entryIds.filter((id) => !excludedIds.has(id)).slice(0, limit);
 }
 
 async function findSortedRanks(store: SearchStore, keys: string[]): Promise<number[]> {

@@ -64,8 +64,7 @@ export interface TextSegment {
 export interface StudyEntryFilter {
   categoryId?: CategoryId;
   pos?: PartOfSpeech;
-  excludedIds?: readonly string[];
-  offset?: number;
+  excludedIds?: ReadonlySet<string>;
   limit: number;
 }
 
@@ -82,8 +81,11 @@ export interface Dictionary {
   getEntriesByCategory(categoryId: CategoryId, page?: { offset: number; limit: number }): Promise<Entry[]>;
   /** Returns family-safe content words in frequency order, for games. */
   getStudyEntries(filter: StudyEntryFilter): Promise<Entry[]>;
-  /** Returns those of `entryIds` that name a family-safe entry, of `categoryId` if given, keeping their order. */
-  filterFamilySafeIds(entryIds: readonly string[], categoryId?: CategoryId): Promise<string[]>;
+  /** Returns the first `limit` of `entryIds` that name a family-safe entry, of `categoryId` if given. */
+  filterFamilySafeIds(
+    entryIds: readonly string[],
+    filter: { categoryId?: CategoryId; limit?: number },
+  ): Promise<string[]>;
   getCategoryCounts(): Promise<Partial<Record<CategoryId, number>>>;
   getEntryCount(): Promise<number>;
   /** `localDate` is YYYY-MM-DD. */

@@ -36,7 +36,8 @@ export interface DeckStatus {
 async function listNewEntries({ database, now }: StudyContext, pool: WordPool): Promise<Entry[]> {
   const count = NEW_CARDS_PER_DAY - (await countCardsStartedOn(database, getLocalDate(now)));
   if (count <= 0) return [];
-  const candidates = await pool.listEntries({ excludedIds: await listCardIds(database), limit: 2 * count });
+  const excludedIds = new Set(await listCardIds(database));
+  const candidates = await pool.listEntries({ excludedIds, limit: 2 * count });
   return pickVariedEntries(candidates, count);
 }
 
@@ -64,8 +65,8 @@ export async function countDueCards(context: StudyContext): Promise<number> {
 
 export async function loadDeckStatus(context: StudyContext): Promise<DeckStatus> {
   const pool = await openWordPool(context);
-  const upcomingIds = await pool.filterIds(await listUpcomingCardIds(context.database, context.now));
-  const [nextCard] = (await getCards(context.database, upcomingIds.slice(0, 1))).values();
+  const nextIds = await pool.filterIds(await listUpcomingCardIds(context.database, context.now), 1);
+  const [nextCard] = (await getCards(context.database, nextIds)).values();
   return {
     availableCount: (await listDueIds(context, pool)).length + (await listNewEntries(context, pool)).length,
     nextDueTime: nextCard ? getDueTime(nextCard) : null,

@@ -1,9 +1,13 @@
-import { createLearner, getSampleEntry, type Learner } from '@/test/fixtures/study';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { createLearner, getSampleEntry, NOON, type Learner } from '@/test/fixtures/study';
 
 import { loadMatchRound } from './match';
 import { loadQuizRound } from './quiz';
 import { listRetryQuestions } from './rounds';
 import { parseStudySource } from './sources';
+import { openWordPool } from './word-pool';
+import { listCandidates } from './word-selection';
 
 const DISTINCT_IDS = ['báhay', 'ospitál', 'súsì', 'tinápay'];
 const SYNONYM_IDS = ['báhay', 'tahánan', 'súsì', 'tinápay'];
@@ -51,6 +55,16 @@ it('a missed word returns in the next round', async () => {
   const entry = getSampleEntry('íbon');
   await learner.recordAnswer(entry, { answer: { entry, isCorrect: false } });
   expect((await loadQuizRound(learner.getContext()))!.map((question) => question.entry.id)).toContain('íbon');
+});
+
+it('a missed word returns although older mistakes are outside the source', async () => {
+  const missedEntries = ['íbon', 'ospitál', 'súsì', 'tinápay', 'báhay'].map(getSampleEntry);
+  for (const [index, entry] of missedEntries.entries()) {
+    await learner.recordAnswer(entry, { answer: { entry, isCorrect: false } }, addMinutes(NOON, index));
+  }
+  const context = learner.getContext('home');
+  const [firstCandidate] = await listCandidates(context, await openWordPool(context), 'quiz');
+  expect(firstCandidate!.id).toBe('báhay');
 });
 
 it('a source whose words were all answered can be played again', async () => {

@@ -1,4 +1,5 @@
 import type { Entry } from '@/lib/dictionary/entry';
+import type { StudyEntryFilter } from '@/lib/dictionary/types';
 import { sortByScore } from '@/lib/sort-by-score';
 
 import type { StudyContext } from './context';
@@ -16,24 +17,37 @@ export interface QuizQuestion {
 const DISTRACTOR_COUNT = 3;
 const DISTRACTOR_CANDIDATE_COUNT = 30;
 
-/** Distractors come from the pool, with the answer's part of speech first, and from the dictionary as a last resort. */
+function getDistractorFilter(pos: Entry['pos']): StudyEntryFilter {
+  return { pos: pos ?? undefined, limit: DISTRACTOR_CANDIDATE_COUNT };
+}
+
+/** Maps each part of speech in `words` to the first entries of `pool` that have it. */
+async function listEntriesByPos(
+  pool: WordPool,
+  words: readonly StudyWord[],
+): Promise<Map<Entry['pos'], Entry[]>> {
+  const entriesByPos = new Map<Entry['pos'], Entry[]>();
+  for (const pos of new Set(words.map(({ entry }) => entry.pos))) {
+    entriesByPos.set(pos, await pool.listEntries(getDistractorFilter(pos)));
+  }
+  return entriesByPos;
+}
+
+/** Distractors come from `poolEntries`, with the answer's part of speech first, and from the dictionary as a last resort. */
 async function pickDistractors(
   { dictionary, random }: StudyContext,
-  pool: WordPool,
-  candidates: readonly Entry[],
+  poolEntries: readonly Entry[],
   word: StudyWord,
 ): Promise<Entry[]> {
-  const filter = { pos: word.entry.pos ?? undefined, limit: DISTRACTOR_CANDIDATE_COUNT };
-  const poolEntries = sortByScore(
-    shuffleItems([...candidates, ...(await pool.listEntries(filter))], random),
-    ({ pos }) => (pos === word.entry.pos ? 0 : 1),
+  const orderedEntries = sortByScore(shuffleItems(poolEntries, random), ({ pos }) =>
+    pos === word.entry.pos ? 0 : 1,
   );
   const relatedEntries = listRelatedEntries(word);
-  const distractors = pickDistinctEntries(poolEntries, DISTRACTOR_COUNT, relatedEntries);
+  const distractors = pickDistinctEntries(orderedEntries, DISTRACTOR_COUNT, relatedEntries);
   if (distractors.length === DISTRACTOR_COUNT) return distractors;
 
   const dictionaryEntries = [
-    ...shuffleItems(await dictionary.getStudyEntries(filter), random),
+    ...shuffleItems(await dictionary.getStudyEntries(getDistractorFilter(word.entry.pos)), random),
     ...(await dictionary.getStudyEntries({ limit: DISTRACTOR_CANDIDATE_COUNT })),
   ];
   return pickDistinctEntries([...distractors, ...dictionaryEntries], DISTRACTOR_COUNT, relatedEntries);
@@ -45,9 +59,11 @@ export async function loadQuizRound(context: StudyContext): Promise<QuizQuestion
   const candidates = await listCandidates(context, pool, 'quiz');
   const words = await selectQuestionWords(context, candidates, 'quiz');
   if (!words) return null;
+  const entriesByPos = await listEntriesByPos(pool, words);
   const questions: QuizQuestion[] = [];
   for (const word of words) {
-    const distractors = await pickDistractors(context, pool, candidates, word);
+    const poolEntries = [...candidates, ...(entriesByPos.get(word.entry.pos) ?? [])];
+    const distractors = await pickDistractors(context, poolEntries, word);
     questions.push({
       entry: word.entry,
       options: shuffleItems([word.entry, ...distractors], context.random),

@@ -12,9 +12,9 @@ import { findCategoryId } from './sources';
 /** The family-safe words of one study source. Games ask about the first sense of each. */
 export interface WordPool {
   /** Lists the user's own words, then the dictionary's in frequency order. */
-  listEntries(filter: Pick<StudyEntryFilter, 'pos' | 'excludedIds' | 'limit'>): Promise<Entry[]>;
-  /** Returns those of `entryIds` that are in the pool, keeping their order. */
-  filterIds(entryIds: readonly string[]): Promise<string[]>;
+  listEntries(filter: Omit<StudyEntryFilter, 'categoryId'>): Promise<Entry[]>;
+  /** Returns the first `limit` of `entryIds` that are in the pool; without `limit`, all of them. */
+  filterIds(entryIds: readonly string[], limit?: number): Promise<string[]>;
   /** Returns the entries of ids that `filterIds` has kept, in their order. */
   getEntries(entryIds: readonly string[]): Promise<Entry[]>;
 }
@@ -30,12 +30,12 @@ function createListPool(entries: readonly Entry[]): WordPool {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   return {
     async listEntries({ pos, excludedIds, limit }) {
-      const excludedIdSet = new Set(excludedIds);
       return entries
-        .filter((entry) => !excludedIdSet.has(entry.id) && (!pos || entry.pos === pos))
+        .filter((entry) => !excludedIds?.has(entry.id) && (!pos || entry.pos === pos))
         .slice(0, limit);
     },
-    filterIds: async (entryIds) => entryIds.filter((entryId) => entriesById.has(entryId)),
+    filterIds: async (entryIds, limit) =>
+      entryIds.filter((entryId) => entriesById.has(entryId)).slice(0, limit),
     getEntries: async (entryIds) => entryIds.flatMap((entryId) => entriesById.get(entryId) ?? []),
   };
 }
@@ -50,10 +50,10 @@ function createDictionaryPool({ dictionary, source }: StudyContext, userEntries:
       const builtInEntries = await dictionary.getStudyEntries({ ...filter, categoryId });
       return [...(await userPool.listEntries(filter)), ...builtInEntries].slice(0, filter.limit);
     },
-    async filterIds(entryIds) {
-      const builtInIds = await dictionary.filterFamilySafeIds(entryIds, categoryId);
+    async filterIds(entryIds, limit) {
+      const builtInIds = await dictionary.filterFamilySafeIds(entryIds, { categoryId, limit });
       const poolIds = new Set([...builtInIds, ...(await userPool.filterIds(entryIds))]);
-      return entryIds.filter((entryId) => poolIds.has(entryId));
+      return entryIds.filter((entryId) => poolIds.has(entryId)).slice(0, limit);
     },
     async getEntries(entryIds) {
       const records = await attachEntries(

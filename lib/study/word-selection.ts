@@ -19,20 +19,23 @@ export async function listCandidates(
   game: Game,
 ): Promise<Entry[]> {
   const missedIds = await listAnsweredIds(database, game, false);
-  const knownIds = await listAnsweredIds(database, game, true);
+  const answeredIds = missedIds.concat(await listAnsweredIds(database, game, true));
   const unaskedEntries = await pool.listEntries({
-    excludedIds: [...missedIds, ...knownIds],
+    excludedIds: new Set(answeredIds),
     limit: CANDIDATE_COUNT,
   });
   const hasEnoughUnasked = unaskedEntries.length === CANDIDATE_COUNT;
-  const poolMissedIds = await pool.filterIds(missedIds);
+  const reviewIds = await pool.filterIds(missedIds, MISSED_WORDS_PER_ROUND);
   const otherIds = hasEnoughUnasked
     ? []
-    : [...poolMissedIds.slice(MISSED_WORDS_PER_ROUND), ...(await pool.filterIds(knownIds))];
+    : await pool.filterIds(
+        answeredIds.filter((entryId) => !reviewIds.includes(entryId)),
+        CANDIDATE_COUNT,
+      );
   return [
-    ...(await pool.getEntries(poolMissedIds.slice(0, MISSED_WORDS_PER_ROUND))),
+    ...(await pool.getEntries(reviewIds)),
     ...shuffleItems(unaskedEntries, random),
-    ...(await pool.getEntries(otherIds.slice(0, CANDIDATE_COUNT))),
+    ...(await pool.getEntries(otherIds)),
   ];
 }
 
