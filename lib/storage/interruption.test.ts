@@ -2,6 +2,7 @@ import { openNodeDatabase } from '@/adapters/node/sqlite';
 import type { SqlDatabase } from '@/lib/services/database';
 import { BACKUP_V1_TEXT, connectToUserDatabaseV1 } from '@/test/fixtures/formats';
 import { createEntry, createSense } from '@/test/fixtures/sample-entries';
+import { PERFECT_QUIZ } from '@/test/fixtures/study';
 import { createTranslationRecord } from '@/test/fixtures/translation-record';
 
 import { claimAchievements } from './achievements';
@@ -25,15 +26,7 @@ const LAST_ANSWER: AnswerRecord = {
   game: 'quiz',
   answer: { entry: createEntry('báhay', createSense('家', 'いえ')), isCorrect: true },
   dailyGoal: 1,
-  result: {
-    game: 'quiz',
-    source: 'all',
-    total: 10,
-    correct: 10,
-    durationSeconds: 60,
-    mistakenEntryIds: [],
-    isRetry: false,
-  },
+  result: PERFECT_QUIZ,
 };
 const DELETED_ROWS = ['97', '98'].map((entryId) => ({
   table: 'favourites',

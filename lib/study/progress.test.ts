@@ -7,23 +7,13 @@ import { deleteFavourite } from '@/lib/storage/favourites';
 import { getBestMatchTime } from '@/lib/storage/game-results';
 import { clearHistory, recordLookup } from '@/lib/storage/history';
 import { deleteUserWord, listUserEntries } from '@/lib/storage/user-words';
-import { createLearner, getSampleEntry, NOON, type Learner } from '@/test/fixtures/study';
+import { createLearner, getSampleEntry, NOON, PERFECT_QUIZ, type Learner } from '@/test/fixtures/study';
 
 import type { BadgeId } from './badges';
 import { loadDailySummary, loadProgress } from './progress';
-import type { RoundResult } from './rounds';
 
 const BAHAY = getSampleEntry('báhay');
 const TODAY = '2027-01-10';
-const PERFECT_QUIZ: RoundResult = {
-  game: 'quiz',
-  source: 'all',
-  total: 10,
-  correct: 10,
-  durationSeconds: 60,
-  mistakenEntryIds: [],
-  isRetry: false,
-};
 
 let learner: Learner;
 beforeEach(async () => {
