@@ -138,6 +138,14 @@ export function findNominalizedClause(phrase: Phrase): Phrase | undefined {
   return phrase.dependents.filter((dependent) => dependent.predicate && dependent.isAdnominal).pop();
 }
 
+/** In 私のものです and 祭りのためのものです, もの adds nothing to the phrase before it. */
+export function findPredicativeModifier(phrase: Phrase): Phrase | undefined {
+  const modifiers = phrase.dependents.filter((dependent) => dependent.isAdnominal);
+  const [modifier] = modifiers;
+  const isDummy = phrase.words.length === 1 && getHeadWord(phrase).lastToken.key === 'もの';
+  return isDummy && modifiers.length === 1 && modifier?.marker && !modifier.predicate ? modifier : undefined;
+}
+
 /** Whether `phrase` is a quoted statement or an indirect question. */
 export function isComplement({ link }: Phrase): boolean {
   return link?.type === 'quotation' || link?.type === 'question';

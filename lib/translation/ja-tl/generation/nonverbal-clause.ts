@@ -8,18 +8,14 @@ import {
   type ClausePlan,
 } from '../transfer/clause-model';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
-import { findNominalizedClause, getHeadLexeme, getHeadWord, hasFeature, type Phrase } from '../tree';
-import { addCoreArgument, isFrontedSubject } from './arguments';
-import { hasGenitiveAuxiliary } from './auxiliaries';
+import { findPredicativeModifier, getHeadLexeme, hasFeature } from '../tree';
 import { applyDegree, applyDegrees } from './degree';
 import { createLocativePredicate } from './existence';
-import { applyMarker, applyTemplate, createPronounPhrase, markNounPhrase } from './marking';
+import { applyMarker, applyTemplate, markNounPhrase } from './marking';
 import { listNonverbalHeads } from './nonverbal-heads';
+import { addSubject } from './nonverbal-subject';
 import { generateNounPhrase } from './noun-phrase';
-import { countWords, splitPredicate } from './text';
-
-/** A nominal predicate of more words than this follows its subject, after ay. */
-const MAX_LEADING_PREDICATE_LENGTH = 3;
+import { splitPredicate } from './text';
 
 function translateAdjective(clause: Clause): string {
   const { phrase, lexemes, predicate, context, adverbs } = clause;
@@ -30,14 +26,6 @@ function translateAdjective(clause: Clause): string {
   const text = applyDegrees(adverbs, adjective);
   if (hasFeature(predicate, 'excessive')) return applyDegree('masyadong {}', text);
   return isComparative(clause) && !/\bmas |pinaka/.test(text) ? `mas ${text}` : text;
-}
-
-/** In 私のものです and 祭りのためのものです, もの adds nothing to the phrase before it. */
-function findPredicativeModifier(phrase: Phrase): Phrase | undefined {
-  const modifiers = phrase.dependents.filter((dependent) => dependent.isAdnominal);
-  const [modifier] = modifiers;
-  const isDummy = phrase.words.length === 1 && getHeadWord(phrase).lastToken.key === 'もの';
-  return isDummy && modifiers.length === 1 && modifier?.marker && !modifier.predicate ? modifier : undefined;
 }
 
 function translateNoun(
@@ -82,71 +70,6 @@ function translateNoun(
   return markNounPhrase(nounPhrase, isPersonalName && !isNaming ? 'ang' : null);
 }
 
-/** これが私の本です singles out its subject: "Ito ang libro ko". */
-function isIdentifying(clause: Clause, subject: Argument, nounPhrase: NounPhrase): boolean {
-  const isPlain =
-    clause.predicate.layers.length === 1 && !clause.predicate.layers[0].isNegative && !clause.phrase.marker;
-  const isEquation = subject.nounPhrase.pronoun !== undefined || subject.nounPhrase.isPersonalName;
-  return (
-    isPlain &&
-    isEquation &&
-    (!subject.isTopic || nounPhrase.isDefinite) &&
-    nounPhrase.head.kind === 'noun' &&
-    !nounPhrase.isQuestion &&
-    !subject.isImplied &&
-    subject.nounPhrase.head.semanticClass !== 'place' &&
-    !findPredicativeModifier(clause.phrase)
-  );
-}
-
-function addSubject(
-  plan: ClausePlan,
-  clause: Clause,
-  subject: Argument,
-  text: string,
-  nounPhrase: NounPhrase | null,
-): void {
-  const [tail = ''] = plan.body;
-  const canLead = !subject.isGap && !subject.nounPhrase.isClause && clause.options.position !== 'relative';
-  const { isNegative } = clause.predicate.layers[0];
-  const isIndefinite =
-    !nounPhrase &&
-    clause.predicate.layers.length === 1 &&
-    subject.nounPhrase.text === subject.nounPhrase.head.tl &&
-    hasFlag(subject.nounPhrase.head, isNegative ? 'negative' : 'indefinite');
-  if (isIndefinite) {
-    // 誰も住んでいない is "walang nakatira".
-    plan.heads = [
-      { text: isNegative ? 'wala' : 'mayroon', attachment: 'linked' },
-      ...plan.heads.slice(Number(isNegative)),
-    ];
-  } else if (tail.startsWith('ang ') && !subject.isGap) {
-    // The subject of "masama ang pakiramdam" owns the feeling.
-    plan.body[0] = `${tail} ${markNounPhrase(subject.nounPhrase, 'ng')}`;
-  } else if (nounPhrase && canLead && isIdentifying(clause, subject, nounPhrase)) {
-    plan.heads = [
-      {
-        text: markNounPhrase(subject.nounPhrase, subject.nounPhrase.isPersonalName ? 'ang' : null),
-        attachment: 'host',
-      },
-    ];
-    plan.body = [markNounPhrase(nounPhrase, 'ang')];
-    plan.clitics = [];
-  } else if (
-    isFrontedSubject(clause, subject) ||
-    (canLead && findNominalizedClause(clause.phrase) !== undefined) ||
-    (canLead && nounPhrase && !nounPhrase.isQuestion && countWords(text) > MAX_LEADING_PREDICATE_LENGTH)
-  ) {
-    plan.frontedSubject = markNounPhrase(subject.nounPhrase, 'ang');
-  } else {
-    const isExclamation =
-      !nounPhrase &&
-      text.startsWith('napaka') &&
-      plan.heads.filter(({ attachment }) => attachment !== 'opener').length === 1;
-    addCoreArgument(plan, subject, isExclamation || hasGenitiveAuxiliary(clause) ? 'ng' : 'ang');
-  }
-}
-
 /** Plans a clause whose predicate is an adjective or a noun. */
 export function planNonverbalClause(clause: Clause): [ClausePlan, Argument[]] {
   const { phrase, context, lexemes } = clause;
@@ -170,16 +93,7 @@ export function planNonverbalClause(clause: Clause): [ClausePlan, Argument[]] {
     clitics,
     body: [tail, ...complementTexts],
   };
-  // ここは教室です is "Silid-aralan ito", where ここは寒い is "Malamig dito".
-  const isThisPlace = nounPhrase !== null && subject?.nounPhrase.text === 'dito' && !nounPhrase.isQuestion;
-  if (subject)
-    addSubject(
-      plan,
-      clause,
-      isThisPlace ? { ...subject, nounPhrase: createPronounPhrase('ito') } : subject,
-      text,
-      nounPhrase,
-    );
+  if (subject) addSubject(plan, clause, subject, { text, nounPhrase });
 
   const object = clause.arguments.find(
     (argument) =>

@@ -1,6 +1,6 @@
 import type { Lexeme } from '../lexicon';
-import { hasHeadClass } from '../semantics';
-import type { Phrase, Predicate } from '../tree';
+import { hasHeadClass, isTransitive } from '../semantics';
+import { hasFeature, type Phrase, type Predicate } from '../tree';
 
 /** The two core roles are named by the particles that mark them in an active clause. */
 export const SUBJECT = 'が';
@@ -38,6 +38,14 @@ export function listByRole(roles: RoleMap, role: string): Phrase[] {
 
 export function isFilled(roles: RoleMap, role: string, { hasClausalObject }: RoleInput): boolean {
   return (role === OBJECT && hasClausalObject) || listByRole(roles, role).length > 0;
+}
+
+/** Whether the predicate takes an object and has none yet. */
+export function lacksObject(roles: RoleMap, input: RoleInput): boolean {
+  const { lexemes, predicate } = input;
+  const takesObject =
+    isTransitive(lexemes) || hasFeature(predicate, 'causative') || lexemes[0].roles?.[SUBJECT] === OBJECT;
+  return takesObject && !hasFeature(predicate, 'passive') && !isFilled(roles, OBJECT, input);
 }
 
 export function findBodyObject(roles: RoleMap): Phrase | undefined {
