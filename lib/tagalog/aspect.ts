@@ -1,6 +1,8 @@
 import type { AffixClass } from '@/lib/dictionary/entry';
 
 import {
+  acceptsInfix,
+  attachPrefix,
   insertInfix,
   listSuffixStems,
   markBegun,
@@ -53,7 +55,7 @@ export const PARADIGMS: Record<Verb['affixClass'], Paradigm> = {
 const OUTER_PREFIXES: Partial<Record<Paradigm, RegExp>> = {
   mag: /^mag-?/,
   // A nasal that replaced the root's consonant is reduplicated with it: ma-mimili, but man-liligaw.
-  mang: /^(mang-|mang(?=[^aeiou])|man(?=[^aeioug])|mam(?=[^aeiou])|ma)/,
+  mang: /^(mang-|man-|mam-|mang(?=[^aeiou])|man(?=[^aeioug])|mam(?=[bp])|ma)/,
   ma: /^ma-?/,
   i: /^i-?/,
 };
@@ -101,11 +103,16 @@ function listInnerPrefixes(stem: string, root: string): string[] {
   return prefixes;
 }
 
-/** A hyphen before a consonant marks an English stem, and follows the repeated syllable: magte-text. */
+/**
+ * A hyphen that a Tagalog stem would not need (mag-text, ma-approve, but mag-aral) marks an English
+ * stem, and follows the repeated syllable: magte-text, maa-approve.
+ */
 function reduplicateAfter(prefix: string, stem: string): string[] {
-  const isLoan = prefix.endsWith('-') && !startsWithVowel(stem);
-  const stems = isLoan ? reduplicateLoan(stem) : reduplicate(stem);
-  return stems.map((reduplicated) => (isLoan ? prefix.slice(0, -1) : prefix) + reduplicated);
+  const barePrefix = prefix.replace(/-$/, '');
+  const nativeForms = reduplicate(stem).map((form) => prefix + form);
+  if (prefix === barePrefix || attachPrefix(barePrefix, stem) === prefix + stem) return nativeForms;
+  const loanForms = reduplicateLoan(stem).map((form) => attachPrefix(barePrefix, form));
+  return startsWithVowel(stem) ? [...loanForms, ...nativeForms] : loanForms;
 }
 
 /** Reduplicates a prefix (casual: makakatulong) or the root (formal: makatutulong). */
@@ -126,14 +133,16 @@ function listReduplications(prefix: string, stem: string, { affixClass, root }: 
   );
 }
 
-/** ibinigay, inilagay; speech drops the i- (binigay, nilagay), and English stems always do (tinext). */
+/** ibinigay, inilagay; speech drops the i- (binigay, nilagay), as do English stems that accept an infix (tinext). */
 function markBegunAfterI(word: string, isLoan: boolean): string[] {
   const stem = word.replace(/^i-?/, '');
   const shortForms = markBegun(stem);
   const prefixedForm = `ini${word.slice(1)}`;
   if (/^[aeiouhlnrwy]/.test(stem)) return [prefixedForm, ...shortForms];
   const infixedForms = shortForms.map((form) => `i${form}`);
-  return isLoan ? [...shortForms, prefixedForm, ...infixedForms] : [...infixedForms, ...shortForms];
+  if (!isLoan) return [...infixedForms, ...shortForms];
+  const loanForms = acceptsInfix(stem) ? [...shortForms, prefixedForm] : [prefixedForm, ...shortForms];
+  return [...loanForms, ...infixedForms];
 }
 
 /** Generates the aspects of a regular verb. */
@@ -157,8 +166,11 @@ export function inflectAspects(verb: Verb): AspectSpellings {
     case 'mang':
     case 'ma':
       return createAspects((word) => [`n${word.slice(1)}`]);
-    case 'i':
-      return createAspects((word) => markBegunAfterI(word, prefix.endsWith('-')));
+    case 'i': {
+      const { completed, ongoing } = createAspects((word) => markBegunAfterI(word, prefix.endsWith('-')));
+      // Without its i-, the ongoing inii-scan would be spelt like the completed ini-scan.
+      return { completed, ongoing: ongoing.filter((form) => !completed.includes(form)), future };
+    }
     case 'an':
       return createAspects(markBegun);
     case 'in': {

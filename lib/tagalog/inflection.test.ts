@@ -56,6 +56,7 @@ describe('listWordForms', () => {
     ['ipinakikita', ['ongoing'], createVerbEntry('ipakita', 'ipa', 'kita')],
     ['linuto', ['completed'], createVerbEntry('lutuin', 'in', 'luto')],
     ['binigay', ['completed'], createVerbEntry('ibigay', 'i', 'bigay')],
+    ['ini-eedit', ['ongoing'], createVerbEntry('i-edit', 'i', 'edit')],
     ['dadating', ['future'], createVerbEntry('dumating', 'um', 'dating')],
     ['kararating', ['recentlyCompleted'], createVerbEntry('dumating', 'um', 'dating')],
     ['pag-aaral', ['gerund'], createVerbEntry('mag-aral', 'mag', 'aral')],
@@ -72,6 +73,11 @@ describe('listWordForms', () => {
     ['pinakamalaki', ['superlative'], createAdjective('malaki', 'laki')],
   ])('generates %s as %j', (form, steps, entry) => {
     expect(listWordForms(entry)).toContainEqual({ form, steps });
+  });
+
+  test('does not list the completed form of an English stem as ongoing', () => {
+    const forms = listWordForms(createVerbEntry('i-scan', 'i', 'scan'));
+    expect(forms).not.toContainEqual({ form: 'ini-scan', steps: ['ongoing'] });
   });
 
   test('gives a noun no form but its headword', () => {

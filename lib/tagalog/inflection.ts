@@ -28,7 +28,8 @@ type InflectableEntry = Pick<Entry, 'tl' | 'root' | 'verb'>;
 export function inflectVerb(entry: InflectableEntry): VerbForms | null {
   const spellings = getAspectSpellings(entry);
   if (!spellings) return null;
-  const getForm = (aspect: Aspect): string => `${spellings[aspect][0]}${getComplement(entry.tl)}`;
+  const getForm = (aspect: Aspect): string =>
+    restoreCapitals(spellings[aspect][0] ?? '', entry.tl) + getComplement(entry.tl);
   return {
     infinitive: entry.tl,
     completed: getForm('completed'),
@@ -86,6 +87,12 @@ function getComplement(phrase: string): string {
 
 function getFirstWord(phrase: string): string {
   return phrase.replace(/\s.*/, '').toLowerCase();
+}
+
+/** Gives the stem of a lower-case `form` the capitals that it has in `headword`: nagta-Tagalog, but nag-iingles. */
+function restoreCapitals(form: string, headword: string): string {
+  const stem = /^[a-z]+-([A-Z]\S*)/.exec(headword)?.[1];
+  return stem && form.endsWith(`-${stem.toLowerCase()}`) ? form.slice(0, -stem.length) + stem : form;
 }
 
 /** Returns the first word of a verb entry, or null unless it has an affix class. */

@@ -1,13 +1,18 @@
 // The sound changes of affixation. A function that returns a list puts the standard spelling first.
 
 /** Roots whose d becomes r after reduplication in the standard spelling: darating, but dadalhin. */
-const FLAPPING_STEM = /^(dating|datn|dami|daing|daan|dasal|diwang)/;
+const FLAPPING_STEM = /^(dating|datn|dami|daing|daan|dasal|diwang|daos|danas|damdam|dusa)/;
 const SYLLABLE_START = /^([^aeiou]*)([aeiou])/;
 const DIGRAPH = /^(ng|ts|ch|sh)/;
+/** An English cluster that is spoken with an i before it: iskan, istart. */
+const S_CLUSTER = /^s[cklmnpqt]/;
+/** A stem without vowels, which is spoken letter by letter: cr, pm. */
+const INITIALISM = /^[^aeiouy]+$/;
 
 /** How a Tagalog speaker hears the first vowel of an English stem: nagda-drive, nale-late. */
 const ENGLISH_VOWELS: readonly [RegExp, string][] = [
-  [/^[^aeiouy]*([iy][^aeiou]e$|y$|ig[hn]|u[^aeiou]{2}|u[^aeiou]$)/, 'a'],
+  [/^[^aeiouy]*([iy][^aeiou]e$|y$|igh|ign$|ind$|ia)/, 'a'],
+  [/^[^aeiouy]*u(?!ll)([^aeiouy]{2}|[^aeiou]$)/, 'a'],
   [/^[^aeiou]*(a[^aeiou]e$|a[iy])/, 'e'],
   [/^[^aeiou]*e[ea]/, 'i'],
   [/^[^aeiou]*oo/, 'u'],
@@ -43,14 +48,28 @@ export function reduplicate(stem: string): string[] {
   return FLAPPING_STEM.test(stem) ? [flapped, ...forms] : [...forms, flapped];
 }
 
-/** Repeats the first syllable of an English stem, by sound and by spelling: te-text, ko-copy. */
+function getSoundOfC(stem: string): string {
+  return /^c[eiy]/.test(stem) || INITIALISM.test(stem) ? 's' : 'k';
+}
+
+/** Repeats the first syllable of an English stem, by sound and by spelling: te-text, ko-copy, i-scan. */
 export function reduplicateLoan(stem: string): string[] {
   const spelledVowel = SYLLABLE_START.exec(stem)?.[2] ?? 'i';
   const spokenVowel = ENGLISH_VOWELS.find(([pattern]) => pattern.test(stem))?.[1] ?? spelledVowel;
   const consonant = getFirstConsonant(stem);
-  const spokenConsonant = consonant === 'c' ? (/^c[eiy]/.test(stem) ? 's' : 'k') : consonant;
-  const syllables = [spokenConsonant + spokenVowel, consonant + spokenVowel, consonant + spelledVowel];
+  const spokenConsonant = consonant === 'c' ? getSoundOfC(stem) : consonant;
+  const syllables = [
+    ...(S_CLUSTER.test(stem) ? ['i'] : []),
+    spokenConsonant + spokenVowel,
+    consonant + spokenVowel,
+    consonant + spelledVowel,
+  ];
   return [...new Set(syllables)].map((syllable) => `${syllable}-${stem}`);
+}
+
+/** Whether an English stem stays readable with -in- after its first letter: tinext, but not sincan or cinlick. */
+export function acceptsInfix(stem: string): boolean {
+  return !S_CLUSTER.test(stem) && !INITIALISM.test(stem) && !/^c[lr]/.test(stem);
 }
 
 /** Inserts -um- or -in- after the first consonant, or after a whole cluster: tinrabaho, trinabaho. */

@@ -62,7 +62,7 @@ export function inflectStressedVerb(entry: Entry, relatedWords: readonly string[
   const regularSpellings = inflectAspects(verb);
   const markForm = (aspect: Aspect): string => {
     const [form = ''] = forms[aspect].split(' ');
-    if (!regularSpellings[aspect].includes(form)) return forms[aspect];
+    if (!regularSpellings[aspect].includes(form.toLowerCase())) return forms[aspect];
     const dropsSuffix = PARADIGMS[verb.affixClass] === 'in' && aspect !== 'future';
     const stressedWord = dropsSuffix
       ? markBareStem(verb, stressedInfinitive, relatedWords)
