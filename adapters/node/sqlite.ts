@@ -1,15 +1,23 @@
 import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { Database } from 'node-sqlite3-wasm';
+import { Database, type Statement } from 'node-sqlite3-wasm';
 
 import type { SqlDatabase, SqlValue } from '@/lib/services/database';
 
-/** Opens or creates the database at `filePath`, or an in-memory one. */
-export function openNodeDatabase(filePath = ':memory:'): SqlDatabase {
+function connectDatabase(filePath: string): Database {
   const database = new Database(filePath);
   // Without this, node-sqlite3-wasm creates and removes a lock directory for every statement.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return database;
+}
+
+/** Opens or creates the database at `filePath`, or an in-memory one. */
+export function openNodeDatabase(filePath = ':memory:'): SqlDatabase {
+  return wrapDatabase(connectDatabase(filePath));
+}
+
+function wrapDatabase(database: Database): SqlDatabase {
   return {
     queryRows: async <Row>(sql: string, parameters?: SqlValue[]) => database.all(sql, parameters) as Row[],
     runStatement: async (sql, parameters) => void database.run(sql, parameters),
@@ -26,11 +34,19 @@ export function openNodeDatabaseCopy(filePath: string): SqlDatabase {
   const directory = mkdtempSync(path.join(tmpdir(), 'tulay-'));
   const copyPath = path.join(directory, path.basename(filePath));
   copyFileSync(filePath, copyPath);
-  const database = openNodeDatabase(copyPath);
+  const database = connectDatabase(copyPath);
+  // A built database gets the same few queries for every sentence or keystroke.
+  const statements = new Map<string, Statement>();
   return {
-    ...database,
+    ...wrapDatabase(database),
+    async queryRows<Row>(sql: string, parameters?: SqlValue[]) {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      return statement.all(parameters) as Row[];
+    },
     async close() {
-      await database.close();
+      for (const statement of statements.values()) statement.finalize();
+      database.close();
       rmSync(directory, { recursive: true });
     },
   };

@@ -89,6 +89,7 @@ export function applyPatterns(
     const firstLiteral = pattern.literals[0] ?? '';
     const isCandidate =
       lowerCaseText.startsWith(firstLiteral) &&
+      lowerCaseText.endsWith(pattern.literals[pattern.slots.length] ?? '') &&
       pattern.literals.every((literal) => lowerCaseText.includes(literal)) &&
       fitsSentenceType(sentence, pattern.isQuestion);
     const values = isCandidate && fillSlots(pattern, 0, text.slice(firstLiteral.length), translateSlot);

@@ -6,7 +6,7 @@ import type { Morpheme, MorphemesBySurface, TokenizerModel } from './types';
 export interface MorphemeStore {
   loadTokenizerModel(): Promise<TokenizerModel>;
   /** Returns the morphemes of those `surfaces` that are words. */
-  findMorphemes(surfaces: string[]): Promise<MorphemesBySurface>;
+  findMorphemes(surfaces: readonly string[]): Promise<MorphemesBySurface>;
 }
 
 export const MORPHEME_SCHEMA = `

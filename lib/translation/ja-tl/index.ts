@@ -1,6 +1,7 @@
 import { createSqlMorphemeStore } from '@/lib/japanese/tokenization/morpheme-store';
 import type { SqlDatabase } from '@/lib/services/database';
 
+import { createCachedLookup } from '../cached-lookup';
 import { loadPatterns } from '../patterns';
 import type { SentenceTranslator } from '../sentence-translator';
 import { createSqlLexiconStore } from './lexicon';
@@ -11,9 +12,10 @@ const PAGE_CACHE_KIBIBYTES = 8192;
 
 export async function createJapaneseSentenceTranslator(pack: SqlDatabase): Promise<SentenceTranslator> {
   await pack.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
+  const morphemes = createSqlMorphemeStore(pack);
   return createSentenceTranslator({
-    morphemes: createSqlMorphemeStore(pack),
-    findLexemes: createSqlLexiconStore(pack),
+    morphemes: { ...morphemes, findMorphemes: createCachedLookup(morphemes.findMorphemes) },
+    findLexemes: createCachedLookup(createSqlLexiconStore(pack)),
     patterns: await loadPatterns(pack),
   });
 }

@@ -90,7 +90,7 @@ export interface Lexeme {
 export type Lexicon = ReadonlyMap<string, Lexeme[]>;
 
 /** Returns the lexemes of those `keys` that exist. */
-export type LexiconStore = (keys: string[]) => Promise<Lexicon>;
+export type LexiconStore = (keys: readonly string[]) => Promise<Lexicon>;
 
 export const LEXICON_SCHEMA =
   'CREATE TABLE lexicon (key TEXT PRIMARY KEY, lexemes TEXT NOT NULL) WITHOUT ROWID';
@@ -113,7 +113,7 @@ export function createSqlLexiconStore(database: SqlDatabase): LexiconStore {
   return async (keys) => {
     const rows = await database.queryRows<{ key: string; lexemes: string }>(
       'SELECT lexicon.key, lexemes FROM json_each(?) CROSS JOIN lexicon ON lexicon.key = value',
-      [JSON.stringify([...new Set(keys)])],
+      [JSON.stringify(keys)],
     );
     return new Map(rows.map(({ key, lexemes }) => [key, JSON.parse(lexemes)]));
   };

@@ -3,6 +3,7 @@ import {
   convertStemToVerb,
   createImplicitToken,
   createStemVerb,
+  createTokenWindow,
   type Expansion,
   isVerbalNoun,
   clearTokenKey,
@@ -51,10 +52,9 @@ function createVerbTokens(
 }
 
 /** お待ちください, お送りします, お読みになる and ご確認ください, around the plain verb. */
-export const expandHonorificVerb: Expansion = (tokens, index) => {
-  const [previous, token, next, afterNext] = [-1, 0, 1, 2].map((offset) => tokens[index + offset]);
+export const expandHonorificVerb: Expansion = ({ previous, token, next, afterNext, tokens, index }) => {
   if (isHonorificPrefix(token)) {
-    const expansion = expandHonorificVerb(tokens, index + 1);
+    const expansion = expandHonorificVerb(createTokenWindow(tokens, index + 1));
     return expansion && { ...expansion, tokenCount: expansion.tokenCount + 1 };
   }
   if (
@@ -93,7 +93,7 @@ export const expandHonorificVerb: Expansion = (tokens, index) => {
 };
 
 /** お持ちですか is the respectful 持っていますか, and 口座振替をご希望の方 means 希望している方. */
-export const expandHonorificState: Expansion = (tokens, index) => {
+export const expandHonorificState: Expansion = ({ tokens, index }) => {
   const prefixCount = isHonorificPrefix(tokens[index]) ? 1 : 0;
   const [token, next, noun] = tokens.slice(index + prefixCount, index + prefixCount + 3);
   if (!token || (prefixCount === 0 && !/^お[一-鿿]/.test(token.surface))) return null;
@@ -110,7 +110,7 @@ export const expandHonorificState: Expansion = (tokens, index) => {
 };
 
 /** 書類の提出をお願いします asks the reader to act, as 書類を提出してください does. */
-export const expandRequestedAction: Expansion = (tokens, index) => {
+export const expandRequestedAction: Expansion = ({ tokens, index }) => {
   const hasObject = tokens[index]?.key === 'の';
   const prefixIndex = index + Number(hasObject);
   const nounIndex = prefixIndex + Number(isHonorificPrefix(tokens[prefixIndex]));

@@ -4,6 +4,7 @@ import {
   convertStemToVerb,
   createImplicitToken,
   createStemVerb,
+  createTokenWindow,
   isVerbalNoun,
   SURU,
   type Expansion,
@@ -26,8 +27,7 @@ const SHORT_CAUSATIVES = new Map(
 );
 
 /** In 彼を助けに来る and 書類を提出に行く, the noun before に is a verb with its own object. */
-const expandPurposeNoun: Expansion = (tokens, index) => {
-  const [previous, token, next, verb] = [-1, 0, 1, 2].map((offset) => tokens[index + offset]);
+const expandPurposeNoun: Expansion = ({ previous, token, next, afterNext: verb }) => {
   const isPurpose =
     previous?.key === 'を' && next?.key === 'に' && /^(いく|くる|出かける|帰る)$/.test(verb?.key ?? '');
   if (!isPurpose || !token?.pos.startsWith('名詞')) return null;
@@ -37,8 +37,7 @@ const expandPurposeNoun: Expansion = (tokens, index) => {
 };
 
 /** 授乳中です and 治療中の病気 mean 授乳している and 治療している. */
-const expandOngoingNoun: Expansion = (tokens, index) => {
-  const [token, suffix, next] = tokens.slice(index, index + 3);
+const expandOngoingNoun: Expansion = ({ token, next: suffix, afterNext: next, tokens, index }) => {
   if (!isVerbalNoun(token) || suffix?.surface !== '中' || !next) return null;
   const isRelative =
     next.key === 'の' && /^(人|方|病気|薬|場合|女性|建物|車)$/.test(tokens[index + 3]?.surface ?? '');
@@ -49,8 +48,7 @@ const expandOngoingNoun: Expansion = (tokens, index) => {
 };
 
 /** Notices and headlines omit する after a noun that has an object: 情報を確認。 */
-const expandBareVerbalNoun: Expansion = (tokens, index) => {
-  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+const expandBareVerbalNoun: Expansion = ({ previous, token, next }) => {
   const isAtEnd = !next || next.key === '。';
   const hasArgument = previous?.key === 'を' || (isAtEnd && next && /^[がでに]$/.test(previous?.key ?? ''));
   if (!isVerbalNoun(token) || !hasArgument || !(isAtEnd || next.key === '、')) return null;
@@ -58,8 +56,7 @@ const expandBareVerbalNoun: Expansion = (tokens, index) => {
 };
 
 /** 必要事項を記入のうえ means 記入してから. */
-const expandPriorAction: Expansion = (tokens, index) => {
-  const [token, particle, noun] = tokens.slice(index, index + 3);
+const expandPriorAction: Expansion = ({ token, next: particle, afterNext: noun, tokens, index }) => {
   const isPrior =
     particle?.key === 'の' &&
     /^(うえ|上)$/.test(noun?.surface ?? '') &&
@@ -70,8 +67,7 @@ const expandPriorAction: Expansion = (tokens, index) => {
 };
 
 /** The prefix of 再検査する is an adverb in Tagalog. */
-const expandRepetition: Expansion = (tokens, index) => {
-  const [token, noun, verb] = tokens.slice(index, index + 3);
+const expandRepetition: Expansion = ({ token, next: noun, afterNext: verb }) => {
   if (token?.surface !== '再' || !isVerbalNoun(noun) || verb?.key !== 'する') return null;
   return {
     replacement: [{ ...token, surface: '再び', lemma: '再び', key: '再び', pos: '副詞,一般' }],
@@ -80,8 +76,7 @@ const expandRepetition: Expansion = (tokens, index) => {
 };
 
 /** The verb stem and 方 of ごみの出し方 are one noun. */
-const expandMannerNoun: Expansion = (tokens, index) => {
-  const [token, next] = tokens.slice(index, index + 2);
+const expandMannerNoun: Expansion = ({ token, next }) => {
   if (token?.pos !== '動詞,自立' || token.form !== '連用形' || next?.surface !== '方' || token.key === 'する')
     return null;
   const surface = `${token.surface}方`;
@@ -103,8 +98,7 @@ const expandMannerNoun: Expansion = (tokens, index) => {
 };
 
 /** Notices say 変更になる for 変更される. */
-const expandResultingNoun: Expansion = (tokens, index) => {
-  const [token, particle, verb] = tokens.slice(index, index + 3);
+const expandResultingNoun: Expansion = ({ token, next: particle, afterNext: verb }) => {
   const isResult = /^(変更|中止|延期|開始|廃止|追加|免除|支給|発行|適用|延長|再開|キャンセル)$/.test(
     token?.surface ?? '',
   );
@@ -113,8 +107,7 @@ const expandResultingNoun: Expansion = (tokens, index) => {
 };
 
 /** 待たされる is short for 待たせられる. */
-const expandShortCausative: Expansion = (tokens, index) => {
-  const [token, next] = tokens.slice(index, index + 2);
+const expandShortCausative: Expansion = ({ token, next }) => {
   const lemma = token && next?.key === 'れる' ? SHORT_CAUSATIVES.get(token.lemma) : undefined;
   if (!token || !lemma) return null;
   return {
@@ -124,8 +117,7 @@ const expandShortCausative: Expansion = (tokens, index) => {
 };
 
 /** The final ない of 暑くも寒くもない negates both adjectives. */
-const expandSharedNegation: Expansion = (tokens, index) => {
-  const [token, particle] = tokens.slice(index, index + 2);
+const expandSharedNegation: Expansion = ({ token, next: particle, tokens, index }) => {
   if (!token?.pos.startsWith('形容詞') || !token.surface.endsWith('く') || particle?.key !== 'も')
     return null;
   const followingText = joinSurfaces(tokens.slice(index + 2, index + 8));
@@ -138,8 +130,7 @@ const expandSharedNegation: Expansion = (tokens, index) => {
 };
 
 /** つけっぱなし means つけたまま. */
-const expandUnchangedState: Expansion = (tokens, index) => {
-  const [token, suffix] = tokens.slice(index, index + 2);
+const expandUnchangedState: Expansion = ({ token, next: suffix }) => {
   const lemma = token && suffix?.surface === 'っぱなし' ? convertStemToVerb(token.surface) : null;
   if (!token || !lemma) return null;
   return {
@@ -173,7 +164,8 @@ const EXPANSIONS = [
 export function addImplicitWords(tokens: SourceToken[]): SourceToken[] {
   const result: SourceToken[] = [];
   for (let index = 0; index < tokens.length;) {
-    const expansion = EXPANSIONS.map((expand) => expand(tokens, index)).find(Boolean);
+    const window = createTokenWindow(tokens, index);
+    const expansion = EXPANSIONS.map((expand) => expand(window)).find(Boolean);
     result.push(...(expansion?.replacement ?? tokens.slice(index, index + 1)));
     index += expansion?.tokenCount ?? 1;
   }

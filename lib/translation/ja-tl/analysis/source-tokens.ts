@@ -8,6 +8,9 @@ import { getTokenKey } from './token-keys';
 
 const QUOTATION_BRACKETS = ['「」', '『』', '“”', '""'];
 const ANNOTATION_BRACKETS = ['()', '<>', '〈〉', '[]', '【】', '〔〕'];
+const BRACKETS_BY_OPENING = new Map(
+  [...QUOTATION_BRACKETS, ...ANNOTATION_BRACKETS].map((pair) => [pair.charAt(0), pair]),
+);
 const MAX_BRACKET_DEPTH = 3;
 
 function findClosingIndex(tokens: Token[], openingIndex: number, closing: string): number {
@@ -42,12 +45,11 @@ function foldBrackets(tokens: Token[], depth: number): SourceToken[] {
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index];
     if (!token) break;
-    const brackets =
-      [...QUOTATION_BRACKETS, ...ANNOTATION_BRACKETS].find((pair) => pair.charAt(0) === token.surface) ?? '';
+    const brackets = BRACKETS_BY_OPENING.get(token.surface) ?? '';
     const closing = brackets.charAt(1);
     const closingIndex = closing && depth < MAX_BRACKET_DEPTH ? findClosingIndex(tokens, index, closing) : -1;
-    const span = concatenateTokens(tokens.slice(index, closingIndex + 1));
-    if (closingIndex < 0 || /^\([月火水木金土日](曜日?)?\)$/.test(span.surface)) {
+    const span = closingIndex < 0 ? null : concatenateTokens(tokens.slice(index, closingIndex + 1));
+    if (!span || /^\([月火水木金土日](曜日?)?\)$/.test(span.surface)) {
       result.push({ ...token, key: getTokenKey(token, tokens[index - 1], tokens[index + 1]) });
       continue;
     }

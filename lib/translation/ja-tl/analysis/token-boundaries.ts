@@ -57,13 +57,14 @@ function continuesAddress(previous: Token, token: Token): boolean {
 
 /** Tags both parts of ジョン・レノン, but not the items of a list such as フランス・ドイツ. */
 function tagDottedName(token: Token, index: number, tokens: Token[]): Token {
+  if (!isKatakana(token)) return token;
   const partners = [-1, 1].flatMap((step) =>
     /^[・=]$/.test(tokens[index + step]?.surface ?? '') ? (tokens[index + 2 * step] ?? []) : [],
   );
   const isPersonal = (part: Token): boolean => !part.isKnown || part.pos.includes('人名');
-  const isName =
-    isKatakana(token) &&
-    partners.some((partner) => isKatakana(partner) && (isPersonal(partner) || isPersonal(token)));
+  const isName = partners.some(
+    (partner) => isKatakana(partner) && (isPersonal(partner) || isPersonal(token)),
+  );
   return isName ? { ...token, pos: FOREIGN_NAME_POS } : token;
 }
 

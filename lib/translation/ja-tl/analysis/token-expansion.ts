@@ -1,10 +1,17 @@
 import type { SourceToken } from '../tree';
 
-/** Replaces the tokens from `index` on. Returns null when the construction is not there. */
-export type Expansion = (
-  tokens: SourceToken[],
-  index: number,
-) => { replacement: SourceToken[]; tokenCount: number } | null;
+/** The token at `index` of `tokens`, with its neighbours. */
+export interface TokenWindow {
+  tokens: SourceToken[];
+  index: number;
+  previous: SourceToken | undefined;
+  token: SourceToken | undefined;
+  next: SourceToken | undefined;
+  afterNext: SourceToken | undefined;
+}
+
+/** Replaces the tokens from `window.index` on. Returns null when the construction is not there. */
+export type Expansion = (window: TokenWindow) => { replacement: SourceToken[]; tokenCount: number } | null;
 
 const U_ROW_BY_I_ROW: Record<string, string> = {
   い: 'う',
@@ -17,6 +24,17 @@ const U_ROW_BY_I_ROW: Record<string, string> = {
   り: 'る',
 };
 const ICHIDAN_I_STEMS = ['借り', '降り', '起き', '浴び'];
+
+export function createTokenWindow(tokens: SourceToken[], index: number): TokenWindow {
+  return {
+    tokens,
+    index,
+    previous: tokens[index - 1],
+    token: tokens[index],
+    next: tokens[index + 1],
+    afterNext: tokens[index + 2],
+  };
+}
 
 export function createImplicitToken(lemma: string, pos: string, form = ''): SourceToken {
   return { surface: '', lemma, key: lemma, reading: '', pos, conjugation: '', form, isKnown: true };

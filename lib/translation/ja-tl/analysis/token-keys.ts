@@ -1,5 +1,9 @@
 import type { Token } from '@/lib/japanese/tokenization/types';
 
+import { findContextualKey } from './contextual-keys';
+
+const HEARSAY_POS = '名詞,特殊,助動詞語幹';
+
 /** The spelling that the grammar tables use for each variant. */
 const STANDARD_SPELLINGS = new Map(
   Object.entries({
@@ -54,14 +58,6 @@ const COPULA_KEYS: Record<string, string> = {
   でしょ: 'だろ',
 };
 
-/** These forms do not inflect as their dictionary form does, so the tables name them as written. */
-const FIXED_FORMS = new Map([
-  ['ください', 'ください'],
-  ['下さい', 'ください'],
-  ['なさい', 'なさい'],
-  ['なきゃ', 'ないば'],
-]);
-
 function getAuxiliaryKey({ surface, lemma, conjugation }: Token): string | undefined {
   if (lemma === 'ます') return '';
   if (lemma === 'ん') return 'ない';
@@ -70,62 +66,16 @@ function getAuxiliaryKey({ surface, lemma, conjugation }: Token): string | undef
   return undefined;
 }
 
-function isPlainVerb(token: Token | undefined): boolean {
-  return token?.pos.startsWith('動詞') === true && token.form === '基本形';
-}
-
-function getParticleKey({ surface, pos }: Token, previous?: Token, next?: Token): string | undefined {
-  const isConjunctive = pos === '助詞,接続助詞';
-  const isBeforeEnd =
-    !next || /^(と|って|なんて)$/.test(next.surface) || /^(記号|助詞,終助詞)/.test(next.pos);
-  if (surface === 'で' && isConjunctive) return previous?.lemma === 'ない' ? 'で' : 'て';
-  // 分かってます drops the い of ています.
-  if (surface === 'て' && isConjunctive && next?.lemma === 'ます') return 'ている';
-  if (surface === 'ちゃ') return 'ては';
-  // After a finished predicate じゃない is a tag question, not a negation: いいじゃない.
-  if (surface === 'じゃ' && previous?.form === '基本形') return 'じゃ(確認)';
-  if (surface === 'じゃ') return isConjunctive ? 'ては' : 'では';
-  // 食べな is short for 食べなさい.
-  if (surface === 'な' && previous?.pos.startsWith('動詞') && previous.form === '連用形' && isBeforeEnd)
-    return 'なさい';
-  if (surface === 'な' && isPlainVerb(previous) && isBeforeEnd && previous?.lemma !== 'ある')
-    return 'な(禁止)';
-  return undefined;
-}
-
-/** なく means "not A but" after では, and "without" after a noun. Elsewhere it is an ordinary form of ない. */
-function isContrastiveNegation({ surface }: Token, previous?: Token, next?: Token): boolean {
-  if (surface !== 'なく' || !previous || next?.lemma === 'なる' || next?.surface === 'て') return false;
-  return ['で', 'は', 'じゃ'].includes(previous.surface) || previous.pos.startsWith('名詞');
-}
-
 /** Returns the key by which the grammar tables match `token`. The polite ます has the empty key. */
 export function getTokenKey(token: Token, previous?: Token, next?: Token): string {
   // ん negates only after ませ or a negative stem; in するんだ it is の.
   if (token.surface === 'ん' && !previous?.form.startsWith('未然')) return 'の';
-  if (token.pos.startsWith('助動詞')) {
-    const key = getAuxiliaryKey(token);
-    if (key !== undefined) return key;
-  }
-  // くださいました reports a favour, where ください and くださいませ ask for one.
-  const isStem = next?.lemma === 'ます' && !next.form.startsWith('命令');
-  const fixedForm = isStem ? undefined : FIXED_FORMS.get(token.surface);
-  if (fixedForm) return fixedForm;
-  if (token.surface === 'なし' && /^[でに]$/.test(next?.surface ?? '')) return 'なし';
-  if (isContrastiveNegation(token, previous, next)) return 'なく';
-  if (token.surface === 'くれ' && (token.form.startsWith('命令') || /^[。!よ]?$/.test(next?.surface ?? '')))
-    return 'くれ';
-  // Hearsay そう shares its spelling with "looks like", and its meaning with とのこと.
-  if (
-    token.pos === '名詞,特殊,助動詞語幹' ||
-    (token.surface === 'そう' && previous?.form === '基本形' && /^(だ|です)$/.test(next?.lemma ?? ''))
-  )
-    return 'とのこと';
-
-  if (/^[!.…]$/.test(token.surface)) return '。';
-  if (token.surface === ',') return '、';
-  if (token.surface === 'せ' && previous?.pos.startsWith('動詞') && previous.form === '未然形') return 'せる';
-  if (/^(すぎ|過ぎ)$/.test(token.surface) && /^(形容詞|動詞)/.test(previous?.pos ?? '')) return 'すぎる';
-  if (token.surface === '方' && token.reading === 'かた') return '方';
-  return getParticleKey(token, previous, next) ?? STANDARD_SPELLINGS.get(token.lemma) ?? token.lemma;
+  if (token.pos === HEARSAY_POS) return 'とのこと';
+  const auxiliaryKey = token.pos.startsWith('助動詞') ? getAuxiliaryKey(token) : undefined;
+  return (
+    auxiliaryKey ??
+    findContextualKey({ token, previous, next }) ??
+    STANDARD_SPELLINGS.get(token.lemma) ??
+    token.lemma
+  );
 }

@@ -64,8 +64,11 @@ export function getStateKey(span: Span): string {
   return span.surface + (isVoiced ? 'だ' : 'た');
 }
 
+function getOkurigana(text: string): string {
+  return /[ぁ-ん]*$/.exec(text)?.[0] ?? '';
+}
+
 function getLemmaReading({ surface, lemma, reading }: SourceToken): string {
-  const getOkurigana = (text: string): string => /[ぁ-ん]*$/.exec(text)?.[0] ?? '';
   if (!containsKanji(lemma)) return convertToHiragana(lemma);
   return reading.slice(0, reading.length - getOkurigana(surface).length) + getOkurigana(lemma);
 }

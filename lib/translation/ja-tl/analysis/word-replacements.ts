@@ -3,8 +3,7 @@ import { createImplicitToken, findPrecedingFunctionWord, type Expansion } from '
 import { isInflected } from './word-keys';
 
 /** 大きいほう is "the big one", as 大きいの is, and 大きいほうの箱 is 大きい箱. */
-const replaceAlternativeNoun: Expansion = (tokens, index) => {
-  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+const replaceAlternativeNoun: Expansion = ({ previous, token, next }) => {
   if (token?.surface !== 'ほう' || !/[いな]$/.test(previous?.surface ?? '')) return null;
   if (next?.key === 'の') return { replacement: [], tokenCount: 2 };
   return next?.key === 'を'
@@ -13,10 +12,9 @@ const replaceAlternativeNoun: Expansion = (tokens, index) => {
 };
 
 /** 2名までに限ります means 2名までだけです. */
-const replaceRestriction: Expansion = (tokens, index) => {
-  const [particle, verb, ending, next] = tokens.slice(index, index + 4);
-  const isFinal = ending?.surface === 'ます' && (!next || next.key === '。');
-  if (particle?.key !== 'に' || verb?.key !== '限る' || !isFinal) return null;
+const replaceRestriction: Expansion = ({ token, next, afterNext, tokens, index }) => {
+  const isFinal = afterNext?.surface === 'ます' && (tokens[index + 3]?.key ?? '。') === '。';
+  if (token?.key !== 'に' || next?.key !== '限る' || !isFinal) return null;
   return {
     replacement: [createImplicitToken('だけ', '助詞,副助詞'), createImplicitToken('だ', '助動詞')],
     tokenCount: 2,
@@ -24,8 +22,7 @@ const replaceRestriction: Expansion = (tokens, index) => {
 };
 
 /** どちら is "which" as a subject or an object, and いくら "however much" before ても. */
-const replaceQuestionWord: Expansion = (tokens, index) => {
-  const [token, next] = tokens.slice(index, index + 2);
+const replaceQuestionWord: Expansion = ({ token, next, tokens, index }) => {
   const isChoice = token?.surface === 'どちら' && /^[がをの]$/.test(next?.key ?? '');
   const isConcessive =
     token?.surface === 'いくら' &&
@@ -37,8 +34,7 @@ const replaceQuestionWord: Expansion = (tokens, index) => {
 };
 
 /** ずっと is "far" in a comparison, and otherwise "all along". */
-const replaceIntensifier: Expansion = (tokens, index) => {
-  const token = tokens[index];
+const replaceIntensifier: Expansion = ({ token, tokens, index }) => {
   if (
     token?.surface !== 'ずっと' ||
     !tokens.slice(0, index).some(({ key }) => key === 'より' || key === 'ほう')
@@ -51,8 +47,7 @@ const replaceIntensifier: Expansion = (tokens, index) => {
 };
 
 /** どうする, どうなる and 何と言う ask "what", where どう is otherwise "how". */
-const expandWhatQuestion: Expansion = (tokens, index) => {
-  const [token, next, afterNext] = tokens.slice(index, index + 3);
+const expandWhatQuestion: Expansion = ({ token, next, afterNext, tokens, index }) => {
   if (!token || !next) return null;
   const what = { ...token, surface: '何', lemma: '何', key: '何', pos: '名詞,代名詞,一般' };
   if (
@@ -74,8 +69,7 @@ const expandWhatQuestion: Expansion = (tokens, index) => {
 };
 
 /** The の of 所得が100万円以下の場合 is the copula, because the noun before it has a subject. */
-const replaceCopularNo: Expansion = (tokens, index) => {
-  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+const replaceCopularNo: Expansion = ({ previous, token, next, tokens, index }) => {
   if (token?.key !== 'の' || !previous || !/^(場合|とき|際|方|ほう|人|世帯|ため)$/.test(next?.key ?? ''))
     return null;
   const isValue =
@@ -88,31 +82,30 @@ const replaceCopularNo: Expansion = (tokens, index) => {
 };
 
 /** 行っても行かなくても names one verb twice, and becomes that verb with one conjunction. */
-const mergeAlternativeConcession: Expansion = (tokens, index) => {
-  const [verb, ...following] = tokens.slice(index, index + 7);
-  if (!verb?.pos.startsWith('動詞') || joinKeys(following) !== `ても${verb.key}ないても`) return null;
+const mergeAlternativeConcession: Expansion = ({ token: verb, tokens, index }) => {
+  if (!verb?.pos.startsWith('動詞')) return null;
+  if (joinKeys(tokens.slice(index + 1, index + 7)) !== `ても${verb.key}ないても`) return null;
   return { replacement: [verb, createImplicitToken('てもなくても', '助詞,接続助詞')], tokenCount: 7 };
 };
 
 /** 降ろうが降るまいが is the same concession. */
-const mergeVolitionalConcession: Expansion = (tokens, index) => {
-  const [verb, ...following] = tokens.slice(index, index + 6);
-  const keys = joinKeys(following);
-  if (!verb || !['が', 'と'].some((particle) => keys === `う${particle}${verb.key}まい${particle}`))
-    return null;
+const mergeVolitionalConcession: Expansion = ({ token: verb, next, tokens, index }) => {
+  if (!verb || next?.key !== 'う') return null;
+  const keys = joinKeys(tokens.slice(index + 1, index + 6));
+  if (!['が', 'と'].some((particle) => keys === `う${particle}${verb.key}まい${particle}`)) return null;
   return { replacement: [verb, createImplicitToken('てもなくても', '助詞,接続助詞')], tokenCount: 6 };
 };
 
 /** 来るか来ないか is 来るかどうか. */
-const mergeAlternativeQuestion: Expansion = (tokens, index) => {
-  const [word, ...following] = tokens.slice(index, index + 5);
-  if (!word || !isInflected(word) || joinKeys(following) !== `か${word.key}ないか`) return null;
+const mergeAlternativeQuestion: Expansion = ({ token: word, next, tokens, index }) => {
+  if (!word || next?.key !== 'か' || !isInflected(word)) return null;
+  if (joinKeys(tokens.slice(index + 1, index + 5)) !== `か${word.key}ないか`) return null;
   return { replacement: [word, createImplicitToken('かどうか', '助詞,副助詞')], tokenCount: 5 };
 };
 
 /** 考えれば考えるほど and 静かなら静かなほど name one word twice, and become that word with one conjunction. */
-const mergeProportion: Expansion = (tokens, index) => {
-  const [word, ...following] = tokens.slice(index, index + 6);
+const mergeProportion: Expansion = ({ token: word, tokens, index }) => {
+  const following = tokens.slice(index + 1, index + 6);
   const tokenCount = following.findIndex(({ key }) => key === 'ほど') + 2;
   if (!word || tokenCount < 2) return null;
   const keys = joinKeys(following.slice(0, tokenCount - 2));

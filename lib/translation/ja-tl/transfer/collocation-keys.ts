@@ -103,8 +103,7 @@ function listAdverbCandidates(head: Phrase): Candidate[] {
     }));
 }
 
-/** Returns the collocations that `head` may be part of: words before classes, and the nearest argument first. */
-export function listCandidates(head: Phrase): Candidate[] {
+function createCandidates(head: Phrase): Candidate[] {
   const candidates = [...head.dependents]
     .reverse()
     .flatMap((argument) => listArgumentCandidates(argument, head));
@@ -113,6 +112,16 @@ export function listCandidates(head: Phrase): Candidate[] {
     ...candidates.filter(({ isLexical }) => !isLexical),
     ...listAdverbCandidates(head),
   ];
+}
+
+/** A tree is not mutated after analysis, and the lookup, transfer, confidence and glosses all need its candidates. */
+const candidatesByHead = new WeakMap<Phrase, Candidate[]>();
+
+/** Returns the collocations that `head` may be part of: words before classes, and the nearest argument first. */
+export function listCandidates(head: Phrase): readonly Candidate[] {
+  const candidates = candidatesByHead.get(head) ?? createCandidates(head);
+  candidatesByHead.set(head, candidates);
+  return candidates;
 }
 
 /** Returns every lexicon key that `selectSense` may look up for `phrases`. */
