@@ -23,11 +23,15 @@ const SENSE_FIELDS: readonly (keyof Sense)[] = [
   'isPreferred',
   'variants',
   'note',
+  // Optional, and so last.
+  'phraseRomaji',
 ];
 
 /** Returns a JSON array of the entry's values, followed by one array per sense. */
 export function encodeEntry(entry: Entry): string {
-  const senses = entry.senses.map((sense) => SENSE_FIELDS.map((field) => sense[field]));
+  const senses = entry.senses.map((sense) =>
+    SENSE_FIELDS.filter((field) => field in sense).map((field) => sense[field]),
+  );
   return JSON.stringify([ENTRY_FIELDS.map((field) => entry[field]), ...senses]);
 }
 

@@ -111,6 +111,8 @@ export interface Sense {
   variants: string[];
   /** A usage note in Japanese. */
   note: string | null;
+  /** Set by the dictionary build for a sense of several words; `getSenseRomaji` derives any other. */
+  phraseRomaji?: string;
 }
 
 export interface Example {

@@ -1,5 +1,7 @@
 import { toRomaji } from 'wanakana';
 
+import type { Sense } from '@/lib/dictionary/entry';
+
 import { alignFurigana } from './furigana';
 import { containsJapanese, containsKanji, convertToHiragana } from './kana';
 import type { JapaneseWord } from './verb-stems';
@@ -102,7 +104,9 @@ function convertMarkedReading(reading: string): string {
 }
 
 /** Like `convertToRomaji`, but uses the spelling to find particles and verb endings: onaka ga suku, ou. */
-export function getSenseRomaji({ ja, reading, wordClass }: JapaneseWord): string {
+export function getSenseRomaji(sense: JapaneseWord & Pick<Sense, 'phraseRomaji'>): string {
+  const { ja, reading, wordClass, phraseRomaji } = sense;
+  if (phraseRomaji) return phraseRomaji;
   const kana = reading || ja;
   if (!containsJapanese(kana) || containsKanji(kana)) return reading;
   // A word that is spelt with a kanji is not a particle: 歯 is ha.

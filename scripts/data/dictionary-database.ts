@@ -2,12 +2,15 @@ import { openNodeDatabase } from '@/adapters/node/sqlite';
 import type { Entry } from '@/lib/dictionary/entry';
 import { encodeEntry } from '@/lib/dictionary/entry-codec';
 import { buildSearchIndex } from '@/lib/dictionary/search/search-index';
+import { createSqlMorphemeStore } from '@/lib/japanese/tokenization/morpheme-store';
+import { addPhraseRomaji } from '@/lib/japanese/word-spacing';
 import type { SqlDatabase } from '@/lib/services/database';
 
 import { buildIfStale } from './build-cache';
 import { findCommonPrefixes } from './common-prefixes';
 import { orderStudyEntries, orderWordsOfDay } from './entry-order';
 import { insertRows } from './insert-rows';
+import { writeIpadicTables } from './ipadic';
 import { resolveProjectPath } from './paths';
 import { DICTIONARY_DIRECTORY, readDictionaryEntries } from './read-dictionary';
 import { readReplacedIds, REPLACED_IDS_PATH } from './released-ids';
@@ -36,8 +39,8 @@ const CODE_PATHS = [
   'lib/dictionary',
   'lib/sort-by-score.ts',
   'lib/tagalog',
-  ...['furigana', 'kana', 'romaji', 'romaji-spelling'].map((name) => `lib/japanese/${name}.ts`),
-  ...['common-prefixes', 'dictionary-database', 'entry-order', 'read-dictionary'].map(
+  'lib/japanese',
+  ...['common-prefixes', 'dictionary-database', 'entry-order', 'ipadic', 'read-dictionary'].map(
     (name) => `scripts/data/${name}.ts`,
   ),
 ].map((codePath) => resolveProjectPath(codePath));
@@ -50,7 +53,7 @@ export function buildDictionaryDatabase(): Promise<string> {
     outputPath: resolveProjectPath('assets/generated/dictionary.db'),
     inputPaths: [DICTIONARY_DIRECTORY, REPLACED_IDS_PATH, ...CODE_PATHS],
     async writeOutput(temporaryPath) {
-      const entries = readDictionaryEntries();
+      const entries = await readEntriesWithRomaji();
       const replacedIds = readReplacedIds(new Set(entries.map(({ id }) => id)));
       const database = openNodeDatabase(temporaryPath);
       try {
@@ -60,6 +63,16 @@ export function buildDictionaryDatabase(): Promise<string> {
       }
     },
   });
+}
+
+async function readEntriesWithRomaji(): Promise<Entry[]> {
+  const ipadicDatabase = openNodeDatabase();
+  try {
+    await writeIpadicTables(ipadicDatabase);
+    return await addPhraseRomaji(readDictionaryEntries(), createSqlMorphemeStore(ipadicDatabase));
+  } finally {
+    await ipadicDatabase.close();
+  }
 }
 
 /** Fills an empty `database` with the tables that `createDictionary` reads. */
