@@ -8,6 +8,8 @@ describe('the approximate mark', () => {
     ['a compound that no table lists', '鉛筆政策が変わった。'],
     ['a verb with many senses and no collocation', '彼は線をかけた。'],
     ['a speaker that a polite instruction does not name', '手術の後は歩けません。'],
+    ['a record that may concern either party', '家賃を滞納しています。'],
+    ['leave that may be for the parent or the child', '娘が風邪をひいたので、休ませてください。'],
     ['a subject that two verbs could take', '妹が借りた本を読んだ。'],
     ['a negation that may cover the verb before it', '手を洗って寝なかった。'],
   ])('is set for %s', async (_, source) => {
@@ -16,6 +18,7 @@ describe('the approximate mark', () => {
 
   it.each([
     ['a plain statement', '私は毎朝パンを食べます。'],
+    ['a record that names its subject', '父は家賃を滞納しています。'],
     ['a verb whose sense a collocation selects', '彼は電話をかけた。'],
   ])('is not set for %s', async (_, source) => {
     expect((await translateSentence(source)).isApproximate).toBe(false);

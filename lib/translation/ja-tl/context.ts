@@ -52,6 +52,8 @@ export interface Context {
   hasThirdPerson: boolean;
   /** Whether the sentence asks or tells the listener something, or is about the listener. */
   isAddressed: boolean;
+  /** Whether the sentence instructs, advises or reassures the listener, as opposed to asking a favour. */
+  isInstruction: boolean;
   /** The pronoun for the listener: kayo when the sentence is honorific, humble or a polite request. */
   listener: 'ikaw' | 'kayo';
   /** Whose relatives 息子 and 妻 are: the speaker's, or those of the 彼 that the sentence is about. */

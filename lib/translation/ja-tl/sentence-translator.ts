@@ -12,7 +12,7 @@ import { listWordKeys } from './analysis/word-keys';
 import { isApproximate } from './confidence';
 import { generateSentences } from './generation/sentence';
 import { capitalize, fillTemplate } from './generation/text';
-import { hasGuessedSpeaker } from './guessed-speaker';
+import { hasUncertainPerson } from './guessed-speaker';
 import type { Lexicon, LexiconStore } from './lexicon';
 import { standardizeText } from './normalization/standardize-text';
 import { formatReading } from './reading';
@@ -119,7 +119,7 @@ export async function createSentenceTranslator(stores: JapaneseStores): Promise<
       glosses: listGlosses(analysis),
       isApproximate:
         patternText === null &&
-        (analysis.isApproximate || hasGuessedSpeaker(analysis.phrases, generatedText)),
+        (analysis.isApproximate || hasUncertainPerson(analysis.phrases, generatedText)),
     };
   };
 }

@@ -85,6 +85,8 @@ export type PredicateFeature =
   // がる: the feeling is someone else's.
   | 'thirdPerson'
   | 'appositive'
+  // ことになる: someone else has decided it.
+  | 'arranged'
   // An infinitive that shares the auxiliary and the subject of the clause before it.
   | 'governed'
   | 'conjecture'
@@ -149,6 +151,11 @@ export function findPredicativeModifier(phrase: Phrase): Phrase | undefined {
 /** Whether `phrase` is a quoted statement or an indirect question. */
 export function isComplement({ link }: Phrase): boolean {
   return link?.type === 'quotation' || link?.type === 'question';
+}
+
+/** Whether `phrase` is an "if" or a "when" clause. */
+export function isCondition({ link }: Phrase): boolean {
+  return link?.type === 'adverbial' && /^(kapag|kung) /.test(link.template);
 }
 
 /** Whether `phrase` asks or tells the listener something. */
@@ -234,4 +241,14 @@ export function joinSurfaces(parts: { surface: string }[]): string {
 
 export function joinKeys(tokens: SourceToken[]): string {
   return tokens.map(({ key }) => key).join('');
+}
+
+/** Returns the nouns of the clause itself with their modifiers, without those of its subordinate clauses. */
+export function listNouns({ dependents }: Phrase): Phrase[] {
+  return dependents.filter(({ predicate }) => !predicate).flatMap(listTreePhrases);
+}
+
+/** Whether a noun of the clause matches `pattern`. */
+export function hasNoun(phrase: Phrase, pattern: RegExp): boolean {
+  return listNouns(phrase).some(({ words }) => pattern.test(joinSurfaces(words)));
 }

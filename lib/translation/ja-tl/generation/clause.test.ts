@@ -19,3 +19,32 @@ describe('clause links', () => {
     expect((await translateSentence(source)).text).toBe(expected);
   });
 });
+
+describe('an exclusive condition', () => {
+  it.each([
+    [
+      'ときだけ limits the occasion and not the object',
+      '熱があるときだけ、この薬を飲んでください。',
+      'saka lang po ninyo inumin ang gamot na ito.',
+    ],
+    [
+      'ときに限り is as exclusive as ときだけ',
+      '痛いときに限り、使ってください。',
+      'Kapag masakit, saka lang',
+    ],
+    [
+      'ときしか holds the negation of the request',
+      'かゆいときしか使わないでください。',
+      'saka lang po ninyo gamitin',
+    ],
+    ['ある時 after a subject is a condition', '熱がある時は、休んでください。', 'Kapag may lagnat'],
+  ])('%s', async (_, source, expected) => {
+    expect((await translateSentence(source)).text).toContain(expected);
+  });
+});
+
+describe('だけは in a request', () => {
+  it('excludes nothing', async () => {
+    expect((await translateSentence('この薬だけは続けてください。')).text).not.toContain('lang');
+  });
+});

@@ -11,7 +11,7 @@ import {
   type Argument,
   type Clause,
 } from '../transfer/clause-model';
-import { mayDescribeListener } from '../transfer/listener-evidence';
+import { isConditionOfGuidance, mayDescribeListener } from '../transfer/listener-evidence';
 import { REASON_NOUNS } from '../transfer/relative-gap';
 import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { findSharedSubject } from '../transfer/shared-subject';
@@ -82,7 +82,8 @@ function generateSubordinate(subordinate: Phrase, link: Link, clause: Clause): s
   // The question word of 何をしても comes first, as in a question: "kahit ano ang gawin".
   const isEmbeddedQuestion = link === LINKS.concession;
   const form = context.isPast && link.pastTemplate ? 'completed' : link.aspect;
-  return generateClause(subordinate, context, {
+  const isAboutListener = !context.isAddressed && isConditionOfGuidance(subordinate, clause.phrase);
+  return generateClause(subordinate, isAboutListener ? { ...context, mayDescribeListener: true } : context, {
     position: 'subordinate',
     mood: isReportedProhibition(subordinate, link, clause) ? 'command' : undefined,
     form,

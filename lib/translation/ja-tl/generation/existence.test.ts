@@ -15,3 +15,9 @@ describe('existence', () => {
     expect((await translateSentence(source)).text).toBe(expected);
   });
 });
+
+describe('a question about a described person', () => {
+  it('asks whether there is one', async () => {
+    expect((await translateSentence('会社に英語を話す人はいますか。')).text).toMatch(/^Mayroon bang tao/);
+  });
+});

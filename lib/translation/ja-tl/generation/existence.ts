@@ -19,6 +19,8 @@ const LOCATIVE_PREDICATES: Record<string, string> = {
   saan: 'nasaan',
 };
 
+const GENERIC_NOUNS = ['tao', 'bagay'];
+
 /** Turns "sa bahay" into "nasa bahay", and "dito" into "narito". */
 export function createLocativePredicate(location: string): string {
   return LOCATIVE_PREDICATES[location] ?? location.replace(/^sa /, 'nasa ').replace(/^kay /, 'na kay ');
@@ -31,8 +33,11 @@ function isLocative(clause: Clause, entity: Argument | undefined): boolean {
   if (!entity || entity.isGap) return location !== undefined;
   const { pronoun, isPersonalName, isDefinite } = entity.nounPhrase;
   if (pronoun?.possessive || isPersonalName) return true;
+  // 家族にがんになった人はいますか asks whether there is any such person.
+  const isSought = clause.predicate.isQuestion && GENERIC_NOUNS.includes(entity.nounPhrase.head.tl);
   const isKnown =
     entity.isTopic &&
+    !isSought &&
     (isDefinite ||
       !(location?.isTopic || clause.predicate.isQuestion || clause.predicate.layers[0].isNegative));
   return location !== undefined && (location.nounPhrase.isQuestion || isKnown);

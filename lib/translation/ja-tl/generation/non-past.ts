@@ -47,7 +47,7 @@ const ONGOING_SIGNS: ClauseTest[] = [
 /** Signs of a plan or a prediction. */
 const FUTURE_SIGNS: ClauseTest[] = [
   (clause) => hasFlag(clause.lexemes[0], 'future') || hasModifier(clause, 'future'),
-  ({ predicate }) => hasFeature(predicate, 'conjecture', 'favourReceived'),
+  ({ predicate }) => hasFeature(predicate, 'conjecture', 'favourReceived', 'arranged'),
   // 来るかもしれない
   ({ predicate }) => predicate.layers.some(({ modal }) => modal?.attachment === 'opener'),
   // 帰れないと思う

@@ -139,18 +139,22 @@ function selectNoun(head: Lexeme, dependents: NounDependents, isOwned: boolean, 
   return ((isOwned || hasOwner) && head.noun) || head.tl;
 }
 
-/** In 一人も来ない, も is "not even". */
+/** In 一人も来ない, も is "not even". In the request これだけは守って, だけは is "at least", and excludes nothing. */
 function applyFocusParticles(
-  { focusParticles }: Phrase,
+  { focusParticles, isTopic }: Phrase,
   head: Lexeme,
   text: string,
-  { isNegative }: Context,
+  { isNegative, isAddressed }: Context,
 ): string {
   const isMinimum = isNegative && head.kind !== 'noun' && /^isa(ng)?\b/.test(text);
-  return focusParticles.reduce(
-    (focused, { key, template }) => fillTemplate(key === 'も' && isMinimum ? 'kahit {}' : template, focused),
-    text,
-  );
+  const isPriority = isTopic && isAddressed;
+  return focusParticles
+    .filter(({ key }) => !(isPriority && key === 'だけ'))
+    .reduce(
+      (focused, { key, template }) =>
+        fillTemplate(key === 'も' && isMinimum ? 'kahit {}' : template, focused),
+      text,
+    );
 }
 
 function isInherentlyDefinite(head: Lexeme): boolean {

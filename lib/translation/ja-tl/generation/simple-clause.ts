@@ -3,6 +3,7 @@ import { hasClass, isExistential, takesRecipient } from '../semantics';
 import {
   findArgument,
   findFirstSequenced,
+  hasExclusiveCondition,
   markAsGap,
   type Argument,
   type Clause,
@@ -55,7 +56,8 @@ function listClitics(clause: Clause, adverbs: Adverbs): string[] {
   const hasPo = listAuxiliaryHeads(clause).some(({ text }) => text.includes(' po '));
   const respect = options.takesPo && !findFirstSequenced(clause) && !hasPo ? ['po'] : [];
   const experience = hasFeature(predicate, 'experiential') ? [hasNegation(predicate) ? 'pa' : 'na'] : [];
-  const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience, ...respect];
+  const restriction = hasExclusiveCondition(clause) ? ['lang'] : [];
+  const clitics = [...predicate.clitics, ...adverbs.clitics, ...experience, ...restriction, ...respect];
   const isMarkedOtherwise = clitics.includes('kaya') || holdsQuestionWord(phrase) || hasQuestionOpener;
   return predicate.isQuestion && !options.isEmbeddedQuestion && !isMarkedOtherwise
     ? [...clitics, 'ba']
@@ -170,7 +172,8 @@ export function generateSimpleClause(source: Clause): ClauseText {
   const obliques = arrangeObliques(remaining, clause);
   const [preposed, clitics] = generatePreposedPhrase(plan, cleft, [...plan.clitics, ...clauseClitics]);
 
-  const leadingHeads = [options.host ?? '', ...obliques.questions, ...adverbs.questions].map(
+  const resumption = hasExclusiveCondition(clause) ? 'saka' : '';
+  const leadingHeads = [options.host ?? resumption, ...obliques.questions, ...adverbs.questions].map(
     (text): Head => ({
       text: text === 'gaano katagal' && isAboutMoney(clause) ? 'magkano' : text,
       attachment: 'host',

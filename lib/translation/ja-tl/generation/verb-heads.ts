@@ -1,6 +1,13 @@
 import type { NounPhrase } from '../context';
 import { hasFlag, type Lexeme, type LexemeFlag } from '../lexicon';
-import { findArgument, getMood, isComparative, type Clause, type Head } from '../transfer/clause-model';
+import {
+  findArgument,
+  getMood,
+  hasExclusiveCondition,
+  isComparative,
+  type Clause,
+  type Head,
+} from '../transfer/clause-model';
 import { SUBJECT } from '../transfer/role-map';
 import { getHeadWord, hasFeature, isSequenced } from '../tree';
 import { selectAspect } from './aspect';
@@ -50,6 +57,8 @@ export function listRequestHeads(clause: Clause, verb: Lexeme): Head[] | null {
     getMood(clause) === 'request' || (getMood(clause) === 'command' && hasAdverb(clause, 'imperative'));
   const isPlain = !predicate.isQuestion && predicate.layers.length === 1 && !predicate.layers[0].isNegative;
   if (!isRequest || !isPlain || !findArgument(clause, SUBJECT)?.isImplied) return null;
+  // The saka of "saka lang po ninyo inumin" takes the pronoun.
+  if (hasExclusiveCondition(clause)) return null;
   const infinitive: Head = { text: inflectLexeme(verb, 'infinitive'), attachment: 'host' };
   // Only the first verb of a series is marked, and "siguraduhing" is a request by itself.
   const isIntroduced = subordinates.some(isSequenced) || hasAdverb(clause, 'imperative');

@@ -45,9 +45,10 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['て ある', { isPast: true, feature: 'passive' }],
   ['て しまう', { feature: 'unintended' }],
   [
-    'て おく|て いく|て くる|て まいる|て みせる|きる|切る|込む|こむ|たり する|たり は する|たり も する|こと に なる|こと と なる|こと と する|もの と する',
+    'て おく|て いく|て くる|て まいる|て みせる|きる|切る|込む|こむ|たり する|たり は する|たり も する|こと と する|もの と する',
     {},
   ],
+  ['こと に なる|こと と なる', { feature: 'arranged' }],
   ['がる', { feature: 'thirdPerson' }],
   ['て あげる|て やる|て さしあげる', { feature: 'favourOffered' }],
   ['て くれる|て くださる', { feature: 'favourGiven' }],

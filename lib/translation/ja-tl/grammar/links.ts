@@ -25,6 +25,10 @@ export interface Link {
   isOfficial?: boolean;
   /** Whether the main predicate is a comparative. */
   isComparison?: boolean;
+  /** Whether the main clause holds in no other case, and so opens with "saka lang". */
+  isExclusive?: boolean;
+  /** Whether the link includes the negation of the main clause, as しか does. */
+  holdsNegation?: boolean;
 }
 
 function defineLeadingLink(template: string, details: Partial<Link> = {}): Link {
@@ -33,6 +37,15 @@ function defineLeadingLink(template: string, details: Partial<Link> = {}): Link 
 
 function defineTrailingLink(template: string, details: Partial<Link> = {}): Link {
   return { type: 'adverbial', template, position: 'after', strength: 1, aspect: 'infinitive', ...details };
+}
+
+/** Expands "only" after each of `occasions`: ときだけ, 場合に限り. */
+function listRestrictions(occasions: string): string {
+  const restrictions = ['だけ', 'だけ に', 'に だけ', 'のみ', 'に のみ', 'に 限る', 'に 限る て', 'に 限り'];
+  return occasions
+    .split('|')
+    .flatMap((occasion) => restrictions.map((restriction) => `${occasion} ${restriction}`))
+    .join('|');
 }
 
 export const LINKS = {
@@ -71,6 +84,8 @@ export const LINKS = {
   question: defineTrailingLink('kung {}', { type: 'question', strength: 3, aspect: undefined }),
 } satisfies Record<string, Link>;
 
+const EXCLUSIVE_CONDITION = defineLeadingLink('kapag {},', { isExclusive: true });
+
 export const LINK_RULES = createRuleTable<Link>([
   ['て|で', LINKS.sequence],
   ['どころか|どころ か', LINKS.replacement],
@@ -102,10 +117,8 @@ export const LINK_RULES = createRuleTable<Link>([
     'とき|とき に|とき は|とき に は|際|際 に|際 は|際 に は|ころ|ころ に|ころ は|ところ 、',
     { ...LINKS.consequence, aspect: undefined },
   ],
-  [
-    'とき だけ|とき のみ|場合 のみ|場合 だけ|場合 に 限る',
-    defineTrailingLink('lamang kapag {}', { strength: 2, aspect: undefined }),
-  ],
+  [listRestrictions('とき|場合|際'), EXCLUSIVE_CONDITION],
+  ['とき しか|とき に しか|場合 しか|場合 に しか', { ...EXCLUSIVE_CONDITION, holdsNegation: true }],
   ['て も|で も|と する て も|として も|場合 で も|場合 も|とき で も|と は いえ', LINKS.concession],
   [
     'のに|に も かかわる ない|に も 関わる ない|くせ に|割 に|わり に|割に|割 に は|ながら も|から と いう て|から といって|からといって|から と 言う て|から って',

@@ -197,7 +197,7 @@ export const MARKERS = createRuleTable<Marker>([
   definePostposition('を通じて|を通して|を 通す て|を 介する て|経由 で', 'sa pamamagitan {ng}'),
   definePostposition('に基づいて|に 基づく て|に 基づく|を もと に', 'batay {sa}'),
   definePostposition('に応じて|に 応じる て|に 応じる|次第 で', 'depende {sa}'),
-  definePostposition('に従って|に 従う て|に 沿う て', 'ayon {sa}'),
+  definePostposition('に従って|に 従う て|に 沿う て|に 合わせる て', 'ayon {sa}'),
   definePostposition(
     'に 比べる て|と 比べる て|に 比べる|と 比べる|と 比べる と|と 比較 する て',
     'kumpara {sa}',

@@ -10,11 +10,19 @@ function listRefusals(conditions: string): string {
     .join('|');
 }
 
+/** Expands each of `wishes` with the と思う that only softens it. */
+function listWishes(wishes: string): string {
+  return wishes
+    .split('|')
+    .flatMap((wish) => [wish, `${wish} と 思う`, `${wish} と 思う て いる`, `${wish} と 考える て いる`])
+    .join('|');
+}
+
 export const MODALITY: [string, Ending][] = [
   ['たい|て みたい|たい と 思う|たい と 思う て いる|たい なる', { modal: MODALS.desire }],
-  ['て ほしい|て もらう たい|て いただく たい|いただく たい', { modal: MODALS.wishOfOther }],
+  [listWishes('て ほしい|て もらう たい|て いただく たい|いただく たい'), { modal: MODALS.wishOfOther }],
   [
-    'ない で ほしい|ない で いただく たい|ない で もらう たい',
+    listWishes('ない で ほしい|ない で いただく たい|ない で もらう たい'),
     { modal: MODALS.wishOfOther, isNegative: true },
   ],
   [listRefusals('ない ば|ない て は|ない と'), { modal: MODALS.obligation }],
@@ -92,6 +100,14 @@ export const MODALITY: [string, Ending][] = [
   [
     'ない ば だめ だ よ|ない て は だめ だ よ|ない と だめ だ よ|ない ば だめ よ|ない と だめ よ',
     { modal: MODALS.exemption },
+  ],
+  [
+    'て もらう ない と 困る|て くれる ない と 困る|て もらう ない ば なる ない|て もらう 必要 が ある',
+    { modal: MODALS.exemption },
+  ],
+  [
+    'て いただく ない と 困る|て いただく 必要 が ある|いただく 必要 が ある',
+    { modal: MODALS.exemption, feature: 'honorific' },
   ],
   ['こと が 可能|こと も 可能|こと は 可能|える|うる|かねる ない', { modal: MODALS.possibility }],
   [

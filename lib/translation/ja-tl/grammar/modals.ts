@@ -106,6 +106,7 @@ export const MODALS = {
     question: 'gusto mo bang',
     respectful: { question: 'gusto po ba ninyong' },
     negative: 'ayaw kong',
+    coversSequence: true,
     attachment: 'opener',
     aspect: 'infinitive',
     impliedSubject: 'reversed',

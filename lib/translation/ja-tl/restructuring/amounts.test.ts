@@ -22,3 +22,9 @@ describe('amounts in a clause', () => {
     expect((await translateSentence(source)).text).toMatch(expected);
   });
 });
+
+describe('続けて after a duration', () => {
+  it('is the verb of a request', async () => {
+    expect((await translateSentence('この薬は7日間続けてください。')).text).toContain('Ipagpatuloy');
+  });
+});

@@ -1,6 +1,6 @@
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
-import { isAnimatePhrase, isTransitive } from '../semantics';
+import { hasHeadClass, isAnimatePhrase, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -12,6 +12,19 @@ import {
 } from '../tree';
 
 const CHILD_NOUN = /子|児童|生徒/;
+/** A school asks a parent to have a child do these. */
+const PUPIL_VERB = /^(登校|登園|下校|持参)する$/;
+/** よかったら and できたら only soften a request. */
+const SOFTENING_PREDICATE = /^(よい|いい|良い|よろしい|できる|出来る)$/;
+
+/** Whether `dependent` is the condition of a rule: 熱が下がっても, 帰ったら. */
+function isRuleCondition(dependent: Phrase): boolean {
+  const { link, dependents } = dependent;
+  if (link?.isOfficial) return true;
+  if (link === LINKS.consequence) return !SOFTENING_PREDICATE.test(getHeadWord(dependent).lemma);
+  const concernsSymptom = dependents.some((noun) => hasHeadClass(noun, 'illness'));
+  return concernsSymptom && link?.type === 'adverbial' && link !== LINKS.cause;
+}
 
 /** Whether `dependent` shows that someone other than the speaker is made to perform `verb`. */
 function indicatesCausee(dependent: Phrase, verb: Phrase): boolean {
@@ -38,7 +51,7 @@ function indicatesCausee(dependent: Phrase, verb: Phrase): boolean {
 export function reinterpretCausativeRequest(phrase: Phrase): Phrase | null {
   const { predicate, dependents } = phrase;
   if (!predicate || !hasModal(predicate, MODALS.permission) || !hasFeature(predicate, 'humble')) return null;
-  const isInstruction = dependents.some(({ link }) => link?.isOfficial || link === LINKS.consequence);
+  const isInstruction = dependents.some(isRuleCondition) || PUPIL_VERB.test(getHeadWord(phrase).lemma);
   if (!isInstruction && !dependents.some((dependent) => indicatesCausee(dependent, phrase))) return null;
   return {
     ...phrase,

@@ -16,6 +16,10 @@ const ELAPSING_VERBS = /^(なる|経つ|たつ|経過する|過ぎる)$/;
 /** 歩いて10分 tells how far, not how long ago. */
 const TRAVEL_VERBS = /^(歩く|走る)$/;
 
+function isDuration(phrase: Phrase): boolean {
+  return getHeadLexeme(phrase).kind === 'duration' || getHeadLexeme(phrase).tl === 'gaano katagal';
+}
+
 function isStartingEvent(phrase: Phrase): boolean {
   return (
     phrase.link === LINKS.after ||
@@ -29,7 +33,7 @@ export function restructureElapsedTime(phrase: Phrase): Phrase | null {
   const start = phrase.dependents.find(isStartingEvent);
   if (!predicate || !start) return null;
   const { dependents } = replaceDependent(phrase, start, { ...start, link: LINKS.since });
-  if (getHeadLexeme(phrase).kind === 'duration' && start.category === 'verb')
+  if (isDuration(phrase) && start.category === 'verb')
     return { ...phrase, predicate: addAlready(predicate), dependents };
 
   const duration = dependents[dependents.length - 1];
@@ -37,7 +41,7 @@ export function restructureElapsedTime(phrase: Phrase): Phrase | null {
     ELAPSING_VERBS.test(getHeadWord(phrase).lemma) &&
     predicate.layers.length === 1 &&
     !hasNegation(predicate);
-  if (!isElapsing || !duration || getHeadLexeme(duration).kind !== 'duration') return null;
+  if (!isElapsing || !duration || !isDuration(duration)) return null;
   return {
     ...duration,
     marker: null,

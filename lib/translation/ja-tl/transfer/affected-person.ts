@@ -7,6 +7,8 @@ import { hasFeature, hasModal, hasNegation, isOrderMood } from '../tree';
 import { findArgument, getMood, type Clause } from './clause-model';
 import { BENEFICIARY, OBJECT, SUBJECT, WISHER } from './role-map';
 
+const ESCORT_VERB = /^(sumundo|sunduin|isama|magsama|ihatid|maghatid)$/;
+
 export interface AffectedPerson {
   role: string;
   nounPhrase: NounPhrase;
@@ -34,6 +36,12 @@ function isPersonalPassive(clause: Clause, agent: NounPhrase | undefined): boole
   return isTold || (hasFlag(lexemes[0], 'interpersonal') && !context.isOfficial);
 }
 
+/** The request concerns the daughter in 娘が熱を出したので迎えに来て, and a patient in せきが続いたら連れて行って. */
+function mayConcernThirdPerson({ context, lexemes, subordinates }: Clause): boolean {
+  const isCareInstruction = context.isMedical && subordinates.length > 0 && ESCORT_VERB.test(lexemes[0].tl);
+  return !takesRecipient(lexemes) && (context.hasThirdPerson || isCareInstruction);
+}
+
 function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): NounPhrase | null {
   const { predicate, context } = clause;
   if (context.isImpersonal) return null;
@@ -45,17 +53,14 @@ function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): Nou
         hasFlag(clause.lexemes[0], 'speaker'));
     return isOffer && isDirectedAtPerson(clause) ? createPronounPhrase(context.listener) : null;
   }
+  // The speaker never receives the favour of 電話してあげて.
+  if (hasFeature(predicate, 'favourOffered')) return null;
   if (hasFeature(predicate, 'favourReceived')) return getExperiencer(clause);
   if (hasFeature(predicate, 'favourGiven')) return createPronounPhrase('ako');
   const isAsked = isOrderMood(getMood(clause)) || hasModal(predicate, MODALS.thanks, MODALS.wishOfOther);
   const concernsSpeaker = hasFlag(clause.lexemes[0], 'speaker') && clause.options.position === 'main';
-  // In 娘が熱を出したので迎えに来て the request concerns the daughter.
-  return isAsked &&
-    concernsSpeaker &&
-    !context.isOfficial &&
-    !(context.hasThirdPerson && !takesRecipient(clause.lexemes))
-    ? createPronounPhrase('ako')
-    : null;
+  const isForSpeaker = isAsked && concernsSpeaker && !context.isOfficial && !mayConcernThirdPerson(clause);
+  return isForSpeaker ? createPronounPhrase('ako') : null;
 }
 
 /** 父は兄に手伝ってほしい is not about helping the speaker. */

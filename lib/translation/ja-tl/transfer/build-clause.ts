@@ -32,7 +32,7 @@ function isInPast({ link }: Phrase, predicate: Predicate, outerContext: Context)
 /** Whether the translation holds the subject, as umulan does. With お腹がすく the subject is the belly's owner. */
 function includesSubject(phrase: Phrase, { isAbsorbed, partner, isPotential }: PredicateSense): boolean {
   if (!isAbsorbed || !partner || isPotential || isTransitive(getHeadWord(phrase).lexemes)) return false;
-  return hasParticle(partner, '', '、', 'が', 'の') && !hasHeadClass(partner, 'body');
+  return !partner.link && hasParticle(partner, '', '、', 'が', 'の') && !hasHeadClass(partner, 'body');
 }
 
 function findMatrixSubject(

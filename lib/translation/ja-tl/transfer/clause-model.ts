@@ -74,6 +74,11 @@ export function isProportional({ subordinates }: Clause): boolean {
   return subordinates.some(({ link }) => link === LINKS.proportion);
 }
 
+/** Whether the clause holds only under its condition: 痛いときだけ飲む. */
+export function hasExclusiveCondition({ subordinates }: Clause): boolean {
+  return subordinates.some(({ link }) => link?.isExclusive);
+}
+
 export function isComparative({ arguments: clauseArguments, phrase, subordinates }: Clause): boolean {
   const isChoice = (dependent: Phrase): boolean =>
     hasFocus(dependent, 'ほう') || getHeadLexeme(dependent).tl === 'alin';

@@ -153,7 +153,9 @@ const THIRD_PARTY_TESTS = [
 /** Whether the speaker is the omitted subject of a statement. */
 export function isAboutSpeaker(clause: Clause): boolean {
   const { predicate, context, options } = clause;
-  if (hasModal(predicate, MODALS.desire, MODALS.intention) && options.position === 'main') return true;
+  const isWish = hasModal(predicate, MODALS.desire, MODALS.intention) && options.position === 'main';
+  // 行きたいそうです passes on the wish of someone else.
+  if (isWish) return !predicate.clitics.includes('raw');
   if (context.isImpersonal || context.mayDescribeListener) return false;
   if (THIRD_PARTY_TESTS.some((applies) => applies(clause))) return false;
   return !context.isOfficial || isOwnActivity(clause);

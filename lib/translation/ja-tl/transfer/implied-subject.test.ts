@@ -46,3 +46,15 @@ describe('the subject in service language', () => {
     expect((await translateSentence(source)).text).toBe(expected);
   });
 });
+
+describe('the listener as the omitted subject', () => {
+  it.each([
+    ['a wish with a goal of motion', '学校まで迎えに来てほしい。', 'sunduin mo ako'],
+    ['a wish softened by と思う', 'お酒をやめてほしいと思っています。', 'tumigil ka'],
+    ['both verbs of a wish', '家に帰って寝てほしい。', 'Gusto kong umuwi ka sa bahay at matulog'],
+    ['the event before a question about elapsed time', '結婚してから何年になりますか。', 'nagpakasal ka'],
+    ['a demand with てもらわないと困る', '明日払ってもらわないと困ります。', 'Kailangan mong'],
+  ])('acts in %s', async (_, source, expected) => {
+    expect((await translateSentence(source)).text).toContain(expected);
+  });
+});

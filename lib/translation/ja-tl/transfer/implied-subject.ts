@@ -18,6 +18,7 @@ import {
   hasFeature,
   hasModal,
   hasParticle,
+  isCondition,
   isPlainTopic,
   isSequenced,
   type Phrase,
@@ -96,6 +97,11 @@ function mayOfferErrand({ phrase, predicate, subordinates, context }: Clause): b
   );
 }
 
+/** 言ったでしょ is "I told you" as often as "you said so". */
+function recallsRemark({ predicate, lexemes, context }: Clause): boolean {
+  return context.isPast && hasFeature(predicate, 'confirmation') && hasFlag(lexemes[0], 'speech');
+}
+
 /** Returns the pronoun that the mood, the honorifics and the auxiliaries indicate. */
 function inferParticipant(clause: Clause): string | null {
   const { predicate, context } = clause;
@@ -118,7 +124,10 @@ function inferParticipant(clause: Clause): string | null {
     (!clause.lexemes[0].verb || isExistential(clause.lexemes) || predicate.layers[0].isPast);
   // The listener receives the favour of 見てもらいましたか, so someone else acts.
   if (hasFeature(predicate, 'favourReceived')) return null;
+  if (recallsRemark(clause)) return null;
   if (predicate.isQuestion || hasFeature(predicate, 'confirmation') || isObservation) return context.listener;
+  // The patient takes the medicine in 飲んでも熱が下がらなければ、来てください.
+  if (context.isInstruction && clause.options.position === 'subordinate') return null;
   return !hasFeature(predicate, 'favourGiven') && isAboutSpeaker(clause) ? SPEAKER : null;
 }
 
@@ -135,14 +144,28 @@ function canShareSubject(predicate: Predicate, subject: NounPhrase): boolean {
 
 /** Before a request, お呼びしたら is what the office does, but お会いしたら is what the listener does for someone else. */
 function isAmbiguousHumbleCondition({ phrase, predicate, context }: Clause): boolean {
-  const isCondition = /^(kapag|kung) /.test(phrase.link?.template ?? '');
-  return isCondition && context.isAddressed && hasFeature(predicate, 'humble');
+  return isCondition(phrase) && context.isAddressed && hasFeature(predicate, 'humble');
+}
+
+/** Without its own subject, the verb of "gusto kong tumigil" would be the speaker's act. */
+function addressesWishToListener({ predicate, options, lexemes, includesSubject }: Clause): boolean {
+  const isSpeakerWish = options.wisher === undefined || options.wisher.text === SPEAKER;
+  return (
+    hasModal(predicate, MODALS.wishOfOther) &&
+    options.impliedSubject === null &&
+    isSpeakerWish &&
+    !includesSubject &&
+    !hasFeature(predicate, 'passive') &&
+    !hasFlag(lexemes[0], 'impersonal')
+  );
 }
 
 /** Returns the subject that `clause` omits, or null when Tagalog can omit it too or it is unknown. */
 export function inferSubject(clause: Clause): NounPhrase | null {
   const { options, predicate, subordinates } = clause;
-  if (options.impliedSubject === null || hasFeature(predicate, 'governed')) return null;
+  if (hasFeature(predicate, 'governed')) return null;
+  if (addressesWishToListener(clause)) return createPronounPhrase(clause.context.listener);
+  if (options.impliedSubject === null) return null;
   const topic = predicate.mood === 'statement' ? findEarlierTopic(subordinates) : undefined;
   if (topic && canBeSubject(topic, clause)) return referToTopic(topic, clause);
   if (!canHavePersonalSubject(clause)) return null;

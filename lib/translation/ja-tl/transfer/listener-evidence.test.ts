@@ -18,6 +18,11 @@ describe('a clause that may describe the listener', () => {
     ['a polite statement about the body', '耳の中に水がたまっています。'],
     ['polite news with よ', '合格しましたよ。'],
     ['a consequence with よ', '夜更かしすると、朝起きられないよ。'],
+    ['a remark before a question', '顔色が悪いけど、どうしたの？'],
+    ['a clause inside the condition of an instruction', '薬を飲んでも治らなければ、受診してください。'],
+    ['the reason for a pickup', '熱があるので、迎えに来ていただけますか。'],
+    ['a favour for a third person', 'おばあちゃんに電話してあげて。'],
+    ['a reported wish', '大学に行きたいと言っています。'],
     ['a general consequence', 'タバコを吸うと、肺が悪くなります。'],
   ])('has no speaker pronoun in %s', async (_, source) => {
     expect((await translateSentence(source)).text).not.toMatch(SPEAKER_PRONOUN);

@@ -10,40 +10,29 @@ import {
   hasNegation,
   hasParticle,
   hasPastTense,
+  isCondition,
   isOrderMood,
-  joinSurfaces,
-  listTreePhrases,
+  hasNoun,
+  listNouns,
   type Phrase,
   type Predicate,
 } from '../tree';
+import {
+  announcesArrangement,
+  isAmbiguousReport,
+  isDirective,
+  mayReportRecord,
+  predictsEffectOfTreatment,
+  statesDosage,
+} from './service-statements';
+import { isSubjective } from './subjective-predicates';
 
-/** Japanese states these sensations and attitudes directly only of the speaker. */
-const SUBJECTIVE_PREDICATE =
-  /^(痛い|いたい|痛む|(痛|かゆ|苦し)くなる|かゆい|痒い|苦しい|だるい|眠い|つらい|辛い|しびれる|すく|空く|渇く|うれしい|嬉しい|寂しい|さびしい|悲しい|怖い|忙しい|好き|大好き|嫌い|苦手|元気|幸せ|楽しみ|困る|待つ|知る|分かる|わかる|思う|覚える|愛する|信じる|急ぐ|向かう|住む|(応援|感謝|心配|期待)する)$/;
-/** A patient reports these symptoms, whatever the verb: せきが出る. */
-const FELT_SYMPTOM = /^(せき|咳|めまい|吐き気|動悸|息切れ)$/;
 /** These events are not deliberate, so their non-past is a warning and not a plan. */
 const INVOLUNTARY_VERB =
   /(忘れる|間違える|なる)$|^(落とす|挟む|ひねる|太る|やせる|痩せる|転ぶ|滑る|倒れる|痛める|壊す|ひく|引く|かかる|治る|疲れる|酔う|慣れる|(けが|怪我|やけど|火傷|骨折|感染|後悔|損|失敗|ミス)する)$/;
 /** What an examination shows and a patient cannot see. */
 const EXAMINED_NOUN = /肺|肝臓|腎臓|心臓|血管|腸|骨|虫歯|腫瘍|炎症|ポリープ|鼓膜|甲状腺/;
 const GUIDANCE_WORD = /^(心配|安心|大丈夫|必要|異常|治る|受け付ける)/;
-
-/** Returns the nouns of the clause itself with their modifiers, without those of its subordinate clauses. */
-function listNouns({ dependents }: Phrase): Phrase[] {
-  return dependents.filter(({ predicate }) => !predicate).flatMap(listTreePhrases);
-}
-
-function isSubjective(phrase: Phrase, predicate: Predicate): boolean {
-  return (
-    SUBJECTIVE_PREDICATE.test(getHeadWord(phrase).lemma) ||
-    phrase.dependents.some((dependent) => FELT_SYMPTOM.test(getHeadWord(dependent).surface)) ||
-    predicate.isExplanatory === true ||
-    hasFeature(predicate, 'humble', 'favourOffered', 'favourGiven', 'favourReceived', 'unintended') ||
-    hasModal(predicate, MODALS.desire, MODALS.intention) ||
-    (hasFeature(predicate, 'potential') && hasNegation(predicate))
-  );
-}
 
 /** In the non-past, 目を検査する is the speaker's act, where 目が赤い and けがをする are a condition. */
 function describesHealth({ dependents, words }: Phrase, predicate: Predicate): boolean {
@@ -69,11 +58,15 @@ function isObservable(phrase: Phrase): boolean {
   );
 }
 
-/** A polite statement about the body in the present may be a finding as well as a complaint. */
+/** A polite statement about an organ, or about the body in the present, may be a finding as well as a complaint. */
 function mayReportFinding(phrase: Phrase, predicate: Predicate): boolean {
-  const isExamined = (noun: Phrase): boolean =>
-    hasHeadClass(noun, 'body') || EXAMINED_NOUN.test(joinSurfaces(noun.words));
-  return predicate.isPolite && !hasPastTense(predicate) && listNouns(phrase).some(isExamined);
+  // 指は腫れていませんでした rules something out.
+  const isResult = !hasPastTense(predicate) || (predicate.layers[0].isProgressive && hasNegation(predicate));
+  const namesBodyPart = listNouns(phrase).some((noun) => hasHeadClass(noun, 'body'));
+  const namesOrgan = hasNoun(phrase, EXAMINED_NOUN);
+  return (
+    predicate.isPolite && (isResult ? namesBodyPart || namesOrgan : namesOrgan && phrase.category !== 'verb')
+  );
 }
 
 /** よ and ね point a state out. The polite 合格しましたよ also brings news of what someone else did. */
@@ -86,13 +79,15 @@ function isObservation(phrase: Phrase): boolean {
 }
 
 /** Whether `phrase` instructs, advises or reassures. 助けてください and 見てもらえますか ask for a favour instead. */
-function givesGuidance(phrase: Phrase): boolean {
+export function givesGuidance(phrase: Phrase): boolean {
   const { predicate } = phrase;
   if (!predicate || predicate.isQuestion) return false;
   const lexeme = getHeadLexeme(phrase);
   if (isOrderMood(predicate.mood)) return !hasFlag(lexeme, 'speaker') && lexeme.tl !== 'pahingi';
   return (
     predicate.mood === 'hortative' ||
+    isDirective(phrase) ||
+    hasFeature(predicate, 'favourOffered') ||
     hasModal(predicate, MODALS.recommendation, MODALS.advice, MODALS.prohibition, MODALS.permission) ||
     [phrase, ...listNouns(phrase)].some((each) => GUIDANCE_WORD.test(getHeadWord(each).lemma)) ||
     isObservation(phrase)
@@ -110,12 +105,53 @@ function isWarning(phrase: Phrase): boolean {
   );
 }
 
+function isAdvice({ predicate }: Phrase): boolean {
+  return predicate?.mood === 'hortative' && predicate.isPolite;
+}
+
+function justifiesGuidance(phrase: Phrase, mainPhrase: Phrase): boolean {
+  return isObservable(phrase) && givesGuidance(mainPhrase);
+}
+
+/** 申告していないので、証明書は出せません gives the reason for an office's decision. */
+function justifiesDecision(phrase: Phrase, { predicate }: Phrase): boolean {
+  return predicate?.isPolite === true && mayReportRecord(phrase);
+}
+
+/** 顔色が悪いけど、大丈夫？ remarks on the listener, where 熱があるけど、行ってもいい？ asks for the speaker. */
+function promptsQuestion(phrase: Phrase, { predicate }: Phrase): boolean {
+  const asksAboutListener =
+    predicate?.isQuestion && predicate.mood === 'statement' && predicate.layers.length === 1;
+  return asksAboutListener === true && phrase.link === LINKS.contrast && isObservable(phrase);
+}
+
+/** A school or a nursery calls a parent with 熱があるので、迎えに来てもらえますか. */
+function justifiesPickup(phrase: Phrase, mainPhrase: Phrase): boolean {
+  const isPickup = mainPhrase.dependents.some(({ words }) => words[0].surface.includes('迎え'));
+  return isPickup && mainPhrase.predicate?.mood === 'request' && isObservable(phrase);
+}
+
+const LEAD_IN_TESTS = [justifiesGuidance, justifiesDecision, promptsQuestion, justifiesPickup];
+const IMPERSONAL_STATEMENT_TESTS = [
+  isAdvice,
+  isObservation,
+  isWarning,
+  isAmbiguousReport,
+  statesDosage,
+  announcesArrangement,
+  predictsEffectOfTreatment,
+];
+
 /**
  * Whether the independent clause `phrase` may describe the listener, so that "I" and "my" must not be supplied.
  * `mainPhrase` is the clause that it leads to, if any: 折れていないので安心してください.
  */
 export function mayDescribeListener(phrase: Phrase, mainPhrase?: Phrase): boolean {
-  const justifiesGuidance = mainPhrase !== undefined && isObservable(phrase) && givesGuidance(mainPhrase);
-  const isAdvice = phrase.predicate?.mood === 'hortative' && phrase.predicate.isPolite;
-  return justifiesGuidance || isAdvice || isObservation(phrase) || isWarning(phrase);
+  if (mainPhrase && LEAD_IN_TESTS.some((applies) => applies(phrase, mainPhrase))) return true;
+  return IMPERSONAL_STATEMENT_TESTS.some((applies) => applies(phrase));
+}
+
+/** Whether `condition` is that of an instruction or an offer, and so is not about the speaker: 痛いなら、送ってあげる. */
+export function isConditionOfGuidance(condition: Phrase, mainPhrase: Phrase): boolean {
+  return isCondition(condition) && givesGuidance(mainPhrase);
 }

@@ -1,7 +1,7 @@
 import type { NounPhrase } from '../context';
 import { createPronounPhrase } from '../generation/marking';
-import type { Lexeme } from '../lexicon';
-import { isExistential, isPseudoVerb, takesRecipient } from '../semantics';
+import { hasFlag, type Lexeme } from '../lexicon';
+import { hasHeadClass, isExistential, isPseudoVerb, takesRecipient } from '../semantics';
 import { hasFeature, hasFocus, joinSurfaces } from '../tree';
 import { inferAffectedPerson } from './affected-person';
 import { findArgument, type Argument, type Clause } from './clause-model';
@@ -19,6 +19,13 @@ function statesRequirement({ phrase, options: { antecedentPhrase } }: Clause): b
   return hasTimeLimit || (!!antecedentPhrase?.predicate && hasFocus(antecedentPhrase, 'だけ'));
 }
 
+/** A clerk says 払いすぎた税金は戻ります of what the listener paid. */
+function describesTransaction({ context, options: { antecedentPhrase } }: Clause): boolean {
+  return (
+    context.isOfficial && !!antecedentPhrase?.isTopic && hasHeadClass(antecedentPhrase, 'money', 'document')
+  );
+}
+
 /** In conversation, 買った本 is the book that the speaker bought, or in a question the listener, unless it was handed over (貸した本). */
 function isOwnAction(clause: Clause): boolean {
   const { predicate, lexemes, context } = clause;
@@ -27,6 +34,7 @@ function isOwnAction(clause: Clause): boolean {
     context.isImpersonal ||
     context.mayDescribeListener ||
     context.namesOwner ||
+    (context.isInstruction && !context.isAddressed) ||
     hasFeature(predicate, 'passive', 'favourGiven', 'favourReceived') ||
     isExistential(lexemes)
   )
@@ -37,7 +45,9 @@ function isOwnAction(clause: Clause): boolean {
     context.listener === 'kayo' &&
     !hasFeature(predicate, 'honorific') &&
     !takesRecipient(lexemes);
-  if (isAmbiguous || statesRequirement(clause)) return false;
+  // Either party may have spoken in 昨日言ったこと、覚えてる？
+  const isRecalled = context.isAddressed && hasFlag(lexemes[0], 'speech');
+  if (isAmbiguous || isRecalled || statesRequirement(clause) || describesTransaction(clause)) return false;
   return predicate.layers[0].isPast || predicate.layers.length > 1 || isPseudoVerb(lexemes[0]);
 }
 

@@ -103,7 +103,8 @@ function listFeatures(phrase: Phrase, source: Predicate, sense: PredicateSense):
 export function completePredicate(phrase: Phrase, source: Predicate, sense: PredicateSense): Predicate {
   // しか becomes lang, and so holds the negation too.
   const holdsNegation =
-    sense.holdsNegation || phrase.dependents.some((dependent) => hasFocus(dependent, 'しか'));
+    sense.holdsNegation ||
+    phrase.dependents.some((dependent) => hasFocus(dependent, 'しか') || dependent.link?.holdsNegation);
   const heldLayer = holdsNegation ? source.layers.find((layer) => layer.isNegative) : undefined;
   const [verbLayer = source.layers[0], ...outerLayers] = source.layers.map((layer) =>
     layer === heldLayer ? { ...layer, isNegative: false } : layer,

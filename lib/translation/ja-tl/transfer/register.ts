@@ -2,21 +2,24 @@ import type { Context } from '../context';
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasClass, isAnimatePhrase, refersToSpeaker } from '../semantics';
+import { hasClass, hasHeadClass, isAnimatePhrase, refersToSpeaker } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   hasFeature,
   hasModal,
+  hasNegation,
   hasParticle,
+  hasPastTense,
   isAddressed,
   isPlainTopic,
   type Phrase,
   type Sentence,
   type Word,
 } from '../tree';
-import { mayDescribeListener } from './listener-evidence';
+import { givesGuidance, mayDescribeListener } from './listener-evidence';
 import { listSpeechLevels } from './predicate';
+import { announcesTreatment } from './service-statements';
 
 /** Sentences with more phrases or more Sino-Japanese terms than these are notices or reports. */
 const MAX_CONVERSATIONAL_PHRASE_COUNT = 7;
@@ -26,7 +29,9 @@ const MAX_NARRATIVE_PHRASE_COUNT = 11;
 
 const MEDICAL_WORD = /薬|病院|医|診|検査|手術|注射|治療|入院|退院|看護|処方|運動|安静|点滴|血|痛|妊娠/;
 
-const TREATMENT_VERB = /^(縫う|診る|(固定|治療|消毒|切除|処方|検査|診察|麻酔)する)$/;
+/** What an office does with the applications, documents and money of the public. */
+const OFFICE_VERB =
+  /^(返す|払い戻す|受け付ける|預かる|認める|(返却|返金|返還|還付|受付|受理|発行|再発行|交付|支給|許可|対応)する)$/;
 
 const BODILY_VERB = /^(眠る|寝る|歩く|食べる|飲む|立つ|動く|動かす|起きる|話す|読む|書く)$/;
 const CONDITIONAL_LINKS = [LINKS.condition, LINKS.generalCondition, LINKS.consequence, LINKS.concession];
@@ -54,16 +59,6 @@ function isThirdPersonTopic(phrase: Phrase): boolean {
   return isPlainTopic(phrase) && isAnimatePhrase(phrase) && (lexeme.tl === 'siya' || lexeme.kind === 'name');
 }
 
-/** A clinician's 固定します is about the patient's body, not the speaker's. */
-function announcesTreatment(root: Phrase | null): boolean {
-  if (!root?.predicate || root.predicate.layers.length > 1 || root.predicate.layers[0].isProgressive)
-    return false;
-  const [{ lemma }] = root.words;
-  const isPrescription =
-    lemma === '出す' && root.dependents.some((dependent) => getHeadWord(dependent).surface.endsWith('薬'));
-  return isPrescription || TREATMENT_VERB.test(lemma);
-}
-
 /** 申請しないと支給されません and 期限を過ぎると受け取れません are rules, where 飲んでも眠れません is a complaint. */
 function statesCondition(root: Phrase | null): boolean {
   if (!root?.predicate?.isPolite || root.predicate.isExplanatory) return false;
@@ -73,6 +68,21 @@ function statesCondition(root: Phrase | null): boolean {
     hasFeature(predicate, 'passive', 'potential') && !BODILY_VERB.test(getHeadWord(root).lemma);
   return (
     isTimeless && isRuling && dependents.some(({ link }) => link !== null && CONDITIONAL_LINKS.includes(link))
+  );
+}
+
+/** 料金は返しません and 土日は受け付けていません state what an office does about their topic. */
+function statesPolicy(root: Phrase | null): boolean {
+  if (!root?.predicate?.isPolite || root.predicate.isExplanatory || hasPastTense(root.predicate))
+    return false;
+  const { predicate, dependents } = root;
+  const isSubjectMatter = (dependent: Phrase): boolean =>
+    dependent.isTopic &&
+    (hasHeadClass(dependent, 'money', 'document') || (hasNegation(predicate) && !isAnimatePhrase(dependent)));
+  return (
+    OFFICE_VERB.test(getHeadWord(root).lemma) &&
+    !hasModal(predicate, MODALS.desire, MODALS.intention) &&
+    dependents.some(isSubjectMatter)
   );
 }
 
@@ -113,7 +123,8 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
 
   const isLabel = punctuation === '' && !isPolite && !isAddressedSentence;
   const isRule =
-    !isAddressedSentence && (phrases.some(({ link }) => link?.isOfficial) || statesCondition(root));
+    !isAddressedSentence &&
+    (phrases.some(({ link }) => link?.isOfficial) || statesCondition(root) || statesPolicy(root));
   const isNarrative =
     isPast &&
     isPolite &&
@@ -128,12 +139,14 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
     (isPolite && words.some(hasHonorificPrefix));
   return {
     isImpersonal: !isPersonal && (isLabel || isRule || (isLong && !isNarrative)),
-    isOfficial: !isPersonal && isPolite && !isPast && (termCount >= 2 || announcesTreatment(root)),
+    isOfficial:
+      !isPersonal && isPolite && !isPast && (termCount >= 2 || (root !== null && announcesTreatment(root))),
     isGeneral:
       phrases.length > MAX_CONVERSATIONAL_PHRASE_COUNT && !!predicate && !isAddressedSentence && !isPast,
     isAddressed:
       isAddressedSentence ||
       phrases.some((phrase) => isPlainTopic(phrase) && getHeadLexeme(phrase).tl === 'ikaw'),
+    isInstruction: root !== null && givesGuidance(root),
     hasThirdPerson: phrases.some(isThirdPersonSubject),
     listener: showsRespect ? 'kayo' : 'ikaw',
     kinOwner: phrases.some(isThirdPersonTopic) ? 'siya' : 'ako',

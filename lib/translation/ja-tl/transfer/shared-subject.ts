@@ -53,6 +53,8 @@ function hasOtherSubject(clause: Clause, subordinate: Phrase, link: Link): boole
   const { lexemes, predicate, context } = clause;
   // The one kept home has the fever in 熱が出たら休ませてください.
   if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return true;
+  // The shop may be busy in 忙しいときだけ手伝う, and anyone may have the need in 必要なときだけ電話する.
+  if (link.isExclusive && subordinate.category !== 'verb') return true;
   // Either party may be the one in 脱水しているので点滴しましょう or 帰るとき返してもらえますか.
   if (predicate.mood === 'hortative' && !isSequenced(subordinate) && context.isMedical) return true;
   if (
@@ -66,6 +68,8 @@ function hasOtherSubject(clause: Clause, subordinate: Phrase, link: Link): boole
   const isContrast = link.template.startsWith('kahit na') || (link === LINKS.consequence && context.isPast);
   const isLaterTopic = (dependent: Phrase): boolean =>
     isPlainTopic(dependent) && getHeadLexeme(dependent).tl !== 'ako';
+  // The speaker waited in 待っていたのに、なぜ来なかったの, and the listener promised in 約束したのに.
+  if (isContrast && predicate.isQuestion && link !== LINKS.consequence) return true;
   if (
     isContrast &&
     subordinate.category === 'verb' &&
@@ -125,6 +129,8 @@ export function findSharedSubject(
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
   const owner = findSubjectOwner(clause);
   if (owner) return owner;
+  // 日本に来て何年ですか asks about the listener.
+  if (link === LINKS.since && predicate.isQuestion) return createPronounPhrase(context.listener);
   // A clause joined by "but" or "so" is as independent as a sentence.
   if (link.strength === 3 || link === LINKS.since) return undefined;
   if (hasFeature(predicate, 'passive') && !context.isImpersonal) return findPatient(clause);

@@ -95,10 +95,13 @@ export const RATE_RULES: ValueRule[] = [
     tl: `nang may pagitang ${convertCount(groups)?.tl}`,
     flags: ['habitual'],
   })),
-  defineValueRule(`(${NUMBER})(${COUNTER})(?:連続で?|続けて)`, (groups) => ({
-    kind: 'adverb',
-    tl: `nang ${joinLinked(convertCount(groups)?.tl ?? '', 'sunod-sunod')}`,
-  })),
+  defineValueRule(
+    `(${NUMBER})(${COUNTER})(?:連続で?|続けて(?!くだ|下さ|ほし|欲し|もら|いただ|い[るまな]|み[るまて]|[もはねよ。]))`,
+    (groups) => ({
+      kind: 'adverb',
+      tl: `nang ${joinLinked(convertCount(groups)?.tl ?? '', 'sunod-sunod')}`,
+    }),
+  ),
   defineValueRule(`(${LABELED_AMOUNT}(?:[、と×]?${LABELED_AMOUNT})+)`, convertLabeledAmounts),
   defineValueRule(
     `(${NUMBER})(人|名|回)(に|中|のうち)(${AMOUNT})\\2`,
