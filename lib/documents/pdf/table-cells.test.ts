@@ -103,6 +103,24 @@ test.each([
   expect(await readPdf(bytes)).toEqual(['在留カード', '３００円', ...expectedParagraphs, '３００円']);
 });
 
+test('joins the cells of a row in which every cell wraps', async () => {
+  const bytes = createPdf([
+    ...layOutTable([['書類', '窓口']], [50, 120]),
+    ...layOutLines(['印鑑登録証', '明書'], 50, 760),
+    ...layOutLines(['市役所の市', '民課'], 120, 760),
+  ]);
+  expect(await readPdf(bytes)).toEqual(['書類', '窓口', '印鑑登録証明書', '市役所の市民課']);
+});
+
+test('does not join the labels of columns that are drawn whole under a heading row', async () => {
+  const bytes = createPdf([
+    ...layOutTable([['支給', '金額']], [50, 200]),
+    ...layOutLines(['基本給', '残業代'], 50, 760),
+    ...layOutLines(['200,000', '18,500'], 200, 760),
+  ]);
+  expect(await readPdf(bytes)).toEqual(['支給', '金額', '基本給', '残業代', '200,000', '18,500']);
+});
+
 test('does not join the labels of a table that is drawn column by column', async () => {
   const [labels, amounts] = [
     ['基本給', '残業代'],

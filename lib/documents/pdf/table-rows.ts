@@ -4,9 +4,25 @@ import type { PageLine } from './text-lines';
 
 /** Lines that lie under one another. */
 type Block = readonly PageLine[];
+/** Blocks that lie side by side. */
+type Row = readonly Block[];
 
 /** How many rows before and after a cell show the width of its column. */
 const NEARBY_ROW_COUNT = 5;
+
+/** Starts a new group at each item for which `continuesGroup` is false. */
+function groupConsecutive<Item>(
+  items: readonly Item[],
+  continuesGroup: (previous: Item, item: Item) => boolean,
+): Item[][] {
+  const groups: Item[][] = [];
+  items.forEach((item, index) => {
+    const previous = items[index - 1];
+    if (!previous || !continuesGroup(previous, item)) groups.push([]);
+    groups[groups.length - 1]?.push(item);
+  });
+  return groups;
+}
 
 /** Whether `block` lies beside `previous`, further along the same row. */
 function isNextCell(previous: Block, block: Block): boolean {
@@ -18,15 +34,34 @@ function isNextCell(previous: Block, block: Block): boolean {
   return block.every(({ start }) => start > previousEnd) && block.some(isBeside);
 }
 
-/** A row needs a cell of one line, which tells it from columns of text and from a table drawn column by column. */
-function listTableRows(blocks: readonly Block[]): Block[][] {
-  const rows: Block[][] = [];
-  blocks.forEach((block, index) => {
-    const previous = blocks[index - 1];
-    if (!previous || !isNextCell(previous, block)) rows.push([]);
-    rows[rows.length - 1]?.push(block);
-  });
-  return rows.filter((cells) => cells.length > 1 && cells.some((cell) => cell.length === 1));
+function groupIntoRows(blocks: readonly Block[]): Row[] {
+  return groupConsecutive(blocks, isNextCell).filter((cells) => cells.length > 1);
+}
+
+function hasSameColumns(previous: Row, row: Row): boolean {
+  const isUnderPreviousCell = (cell: Block, index: number): boolean =>
+    cell.some((line) => previous[index]?.some((other) => areInSameColumn(line, other)));
+  return row.length === previous.length && row.every(isUnderPreviousCell);
+}
+
+function hasOneLineCell(row: Row): boolean {
+  return row.some((cell) => cell.length === 1);
+}
+
+/** Whether `cell` has a number on every line, as the amounts of a table drawn column by column do. */
+function isValueColumn(cell: Block): boolean {
+  return cell.every(({ text }) => /[\d０-９]/.test(text));
+}
+
+/**
+ * A cell of one line tells a table from columns of text, and from a table drawn column by column.
+ * A row in which every cell wraps counts when it continues the columns of a row that has such a cell.
+ */
+function listTableRows(blocks: readonly Block[]): Row[] {
+  return groupConsecutive(groupIntoRows(blocks), hasSameColumns)
+    .filter((table) => table.some(hasOneLineCell))
+    .flat()
+    .filter((row) => hasOneLineCell(row) || !row.some(isValueColumn));
 }
 
 /** Maps each of `blocks` that is a table cell of several lines to the end of the longest line in its column. */
