@@ -1,11 +1,12 @@
 // Questions about a clause that restructuring and generation both ask.
-import { listArguments, listDependents } from './analysis/features';
+import { getPronoun, getVerb, listArguments, listDependents } from './analysis/features';
 import type { Lexeme } from './analysis/lexemes';
 import type { Clause, Dependent, LinkedClause, NounPhrase } from './analysis/tree';
 import { WHEN, type Conjunction } from './grammar/conjunctions';
-import { HOPE } from './grammar/modals';
+import { HOPE, type Modal } from './grammar/modals';
 import { WHAT } from './grammar/nouns';
 import { NOONG, SA, type Preposition } from './grammar/prepositions';
+import type { Pronoun } from './grammar/pronouns';
 import { isPotentive } from './lexicon/senses';
 
 /** Returns the huwag of `clause`. */
@@ -71,4 +72,22 @@ export function hasPastAdverbial(clause: Clause): boolean {
 
 export function hasLongDuration(clause: Clause): boolean {
   return listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('matagal na'));
+}
+
+/** Whether `rule` is the predicate of `clause` or one of its modals. */
+export function hasModal({ predicate, dependents }: Clause, rule: Modal): boolean {
+  return [predicate, ...dependents].some((each) => each.type === 'modal' && each.modal.rule === rule);
+}
+
+/** Returns the Japanese of the first sense of the clause's verb or adjective, or '' for another predicate. */
+export function getPredicateWord({ predicate }: Clause): string {
+  return 'lexeme' in predicate ? predicate.lexeme.entry.senses[0].ja : '';
+}
+
+/** Returns the pronoun that is the actor of the clause's verb, or the subject of another predicate. */
+export function getActorPronoun(clause: Clause): Pronoun | undefined {
+  const verb = getVerb(clause);
+  return listArguments(clause, verb ? getActorCase(verb) : 'ang')
+    .map(({ phrase }) => getPronoun(phrase))
+    .find((pronoun) => pronoun?.person);
 }

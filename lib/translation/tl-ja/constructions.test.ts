@@ -13,7 +13,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['ay inversion', 'Ang guro ay bumili ng tinapay.', '先生はパンを買いました。'],
     ['a beneficiary', 'Ipinagbayad ko ang guro.', '私は先生のために払いました。'],
     ['an age as an attribute', 'Natutulog ang batang wala pang anim na taon.', '6歳未満の子供は寝ています。'],
-    ['kita', 'Hahabulin kita.', '私はあなたを追いかけます。'],
+    ['kita', 'Hahabulin kita.', 'あなたを追いかけます。'],
   ],
   'aspect and mood': [
     ['the ongoing aspect', 'Natutulog ang bata.', '子供は寝ています。'],
@@ -94,7 +94,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ],
     ["the speaker's own family", 'Doktor ang nanay ko.', '母は医者です。'],
     ['a compound that a pronoun splits', 'Guro ang kapatid kong babae.', '私の姉妹は先生です。'],
-    ['a list', 'Bumili siya ng tinapay, mangga at tubig.', '彼はパン、マンゴー、水を買いました。'],
+    ['a list', 'Bumili siya ng tinapay, mangga at tubig.', '彼はパンとマンゴーと水を買いました。'],
     ['a label', 'Gamot ng bata', '子供の薬'],
   ],
   values: [

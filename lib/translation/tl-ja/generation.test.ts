@@ -31,7 +31,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
   lang: [
     ['the object of a habit', 'Kumakain lang siya ng mangga.', '彼はマンゴーだけを食べています。'],
     ['a whole past action', 'Bumili lang siya ng gamot.', '彼は薬を買っただけです。'],
-    ['where something is allowed', 'Dito lang puwedeng kumain.', 'ここでだけ食べることができます。'],
+    ['where something is allowed', 'Dito lang puwedeng kumain.', 'ここでだけ食べられます。'],
     [
       'the only case for a use',
       'Gamitin lang ang gamot kapag may lagnat.',
@@ -56,7 +56,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     [
       'a location that explains a past event',
       'Hindi ako kumain dahil nasa palengke ako.',
-      '私は市場にいたので、食べませんでした。',
+      '市場にいたので、食べませんでした。',
     ],
     ['what a species eats', 'Kumakain ng tinapay ang mga aso.', '犬はパンを食べます。'],
     [

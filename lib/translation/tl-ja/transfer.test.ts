@@ -109,7 +109,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a verb of manner', 'Nagmadali siyang umuwi.', '彼は急いで帰りました。'],
     ['elapsed time', 'Tatlong taon na mula nang umuwi siya.', '彼が帰ってから、3年になります。'],
     ['a state since a past time', 'Kahapon pa masakit ang ulo ko.', '昨日から頭が痛いです。'],
-    ['the reason for a past event', 'Umuwi ako dahil mainit.', '暑かったので、私は帰りました。'],
+    ['the reason for a past event', 'Umuwi ako dahil mainit.', '暑かったので、帰りました。'],
   ],
   'wishes and counterfactuals': [
     ['a hope with huwag', 'Huwag sana siyang umiyak.', '彼が泣かないといいですね。'],
@@ -117,7 +117,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     [
       'what the speaker would have done',
       'Kung may pera ako, bibili sana ako ng libro.',
-      'もしお金があったら、私は本を買ったのですが。',
+      'もしお金があったら、本を買ったのですが。',
     ],
     [
       'what somebody else would have done',

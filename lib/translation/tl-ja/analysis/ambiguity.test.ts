@@ -65,10 +65,10 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['the years of a child as an age', 'Umuwi ang batang wala pang limang taon.', '5歳未満'],
     ['batang before a noun as young', 'Umuwi ang batang guro.', '若い先生'],
     ['pinapasok as a causative', 'Pinapasok ng doktor ang guro.', '通しました'],
-    ['an adjective after mukhang', 'Mukhang malungkot ang guro.', '悲しい'],
+    ['an adjective after mukhang', 'Mukhang malungkot ang guro.', '悲しそう'],
     ['Hapon as said of a person', 'Hapon ang guro ko.', '日本人です'],
     ['hapon as said of an event', 'Hapon ang reserba ko.', '午後です'],
-    ['may kasama before a linked pronoun', 'May kasama ka bang marunong magbayad?', 'できる連れ'],
+    ['may kasama before a linked pronoun', 'May kasama ka bang marunong magbayad?', '払える連れ'],
   ],
   'may with a detached amount': [
     ['after a name', 'May utang si Mori na limang daang yen.', '500円の借金'],

@@ -14,6 +14,7 @@ import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
 import {
+  getPredicateWord,
   hasDependent,
   hasFrontedSubject,
   hasPastAdverbial,
@@ -32,6 +33,7 @@ import {
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
+import { TASTING_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { removeModifier } from '../restructuring/editing';
 import { applyCollocation } from './collocations';
@@ -39,7 +41,7 @@ import { completeAdjective } from './complements';
 import type { Constituent, Context, Frame } from './context';
 import { applyExcess, translateDegree } from './degree';
 import { deriveVerb, inflect, join, makeInflectable, translateInStyle } from './phrase';
-import { isNamedTime } from './setting-topic';
+import { isNamedPlace, isNamedTime } from './setting-topic';
 
 /** A body part's owner becomes the topic: 彼は目が大きい. */
 function splitBodyPart(subject: NounPhrase | undefined): { subject?: NounPhrase; part?: Constituent } {
@@ -145,10 +147,30 @@ function isDefiniteNoun({ phrase, particle }: Constituent, originalClause: Claus
   return particle === 'が' && (isFronted || phrase.modifiers.length > 0);
 }
 
-/** Whether the clause describes a time, so that its subject takes が: 今年は野菜が高い. */
-function describesTime(clause: Clause, subject: NounPhrase | undefined): boolean {
+/** Whether the clause describes a time or a place, so that its subject takes が: 今年は野菜が高い. */
+function describesSetting(
+  clause: Clause,
+  subject: NounPhrase | undefined,
+  particle: Notation | null,
+): boolean {
   const isGeneric = subject?.head.type === 'word' && subject.modifiers.length === 0 && !isAnimate(subject);
-  return isGeneric && listDependents(clause, 'oblique').some(isNamedTime);
+  return (
+    isGeneric &&
+    listDependents(clause, 'oblique').some(
+      (each) => isNamedTime(each) || (particle === null && isNamedPlace(each)),
+    )
+  );
+}
+
+/** "Masarap ang kinain ko kagabi" judges an experience that is over: おいしかったです. */
+function judgesPastExperience(subject: NounPhrase | undefined): boolean {
+  if (!subject) return false;
+  return [subject.head, ...subject.modifiers].some(
+    (each) =>
+      each.type === 'relative' &&
+      TASTING_VERBS.has(getPredicateWord(each.clause)) &&
+      hasPastAdverbial(each.clause),
+  );
 }
 
 export function createAdjectiveFrame(
@@ -178,7 +200,7 @@ export function createAdjectiveFrame(
   const particle = getAdjectiveParticle(clause, adjective, sense);
   return {
     subject: isNounTopic ? constituent.phrase : subject,
-    isPresentational: describesTime(clause, subject),
+    isPresentational: describesSetting(clause, subject, particle),
     mood: isProhibition && isAnimate(subject) ? 'request' : 'statement',
     omitsSubject: usesSubject || part !== undefined || sense.ja.includes('が'),
     complements: [
@@ -197,6 +219,6 @@ export function createAdjectiveFrame(
       ? makeInflectable(join(inflect(word, 'adverbial'), 'なる'), 'godan')
       : applyExcess(word, clause),
     governor: particle ? { verb: sense.ja, particle, hasObject: true } : undefined,
-    isPast: hasChanged || hasPastAdverbial(clause),
+    isPast: hasChanged || hasPastAdverbial(clause) || judgesPastExperience(getSubject(originalClause)),
   };
 }

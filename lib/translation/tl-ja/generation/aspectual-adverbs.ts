@@ -12,15 +12,11 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Clause } from '../analysis/tree';
-import { hasPastAdverbial } from '../clause-queries';
-import { AVERSION, DESIRE, type Modal } from '../grammar/modals';
+import { hasModal, hasPastAdverbial } from '../clause-queries';
+import { AVERSION, DESIRE } from '../grammar/modals';
 import type { Notation } from '../grammar/table';
 import { PAUSE_VERBS } from '../grammar/verbs';
 import type { Context, Frame } from './context';
-
-function hasModal({ predicate, dependents }: Clause, rule: Modal): boolean {
-  return [predicate, ...dependents].some((each) => each.type === 'modal' && each.modal.rule === rule);
-}
 
 /** Whether rin adds the whole event (また) rather than its subject (も). */
 export function isAdditive(clause: Clause, context: Context): boolean {

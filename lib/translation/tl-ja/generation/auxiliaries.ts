@@ -11,14 +11,18 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
-import type { Auxiliary, Modal } from '../grammar/modals';
+import { REPORTED_WISH, type Auxiliary, type Modal } from '../grammar/modals';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
+import { preferPotential } from './potential';
 
 function selectStatementAuxiliary(modal: Modal, frame: Frame, context: Context): Auxiliary {
-  const isListener = getPronoun(frame.subject)?.person === 2;
-  const isSpoken = !context.isFormal && !context.isQuestion && context.level === 'main';
-  return (isSpoken && ((isListener && modal.listener) || modal.spoken)) || modal.affirmative;
+  const actor = getPronoun(frame.subject);
+  if (context.isFormal || context.isQuestion || context.level !== 'main') return modal.affirmative;
+  if (modal.listener && actor?.person === 2) return modal.listener;
+  const isAdvice =
+    !context.isRespectful && (actor?.person === 2 || actor?.person === 3 || actor?.isInclusive);
+  return (isAdvice && modal.casual) || modal.spoken || modal.affirmative;
 }
 
 /** Returns the auxiliary that the kind of predicate or of question selects, whoever the actor is. */
@@ -94,6 +98,12 @@ export function applyModal(
   if (isOuterNegated && clause.isNegated && modal.betweenNegations)
     return addAuxiliary({ ...clause, isNegated: false }, modal.betweenNegations);
   if (isOuterNegated && modal.negated && isPlain) return addAuxiliary(clause, modal.negated);
-  const result = addAuxiliary(clause, auxiliary);
-  return { ...result, isNegated: result.isNegated !== isOuterNegated };
+  const modalized = addAuxiliary(
+    clause,
+    modal.isFormal ? auxiliary : preferPotential(auxiliary, clause, context),
+  );
+  const result = { ...modalized, isNegated: modalized.isNegated !== isOuterNegated };
+  const isOthersWish =
+    auxiliary === modal.otherActor && context.level === 'main' && isThirdPersonAction(frame);
+  return isOthersWish ? addAuxiliary(result, REPORTED_WISH) : result;
 }

@@ -22,6 +22,7 @@ import { applyModality } from './modality';
 import { createNominalFrame } from './nominal-frame';
 import { createObliqueFrame } from './oblique-frame';
 import { join } from './phrase';
+import { markSkillObject } from './potential';
 import { identifiesWoman } from './pronouns';
 import { adoptTopic } from './subject';
 import { inheritsPast } from './tense-sequence';
@@ -68,7 +69,7 @@ function translateSingleClause(clause: Clause, frame: Frame, context: Context): 
   const isPast = frame.isPast === true || inheritsPast(clause, context);
   const body = translateBody(
     clause,
-    applyFocus(clause, frame, context),
+    applyFocus(clause, markSkillObject(clause, frame, context), context),
     isInherentlyNegated || hasNegativePolarity(clause),
     context,
   );

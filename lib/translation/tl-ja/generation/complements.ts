@@ -16,21 +16,36 @@ import type { Clause, LinkedClause } from '../analysis/tree';
 import { isProhibited } from '../clause-queries';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, OR, type ClauseEnding } from '../grammar/conjunctions';
+import type { Auxiliary } from '../grammar/modals';
 import type { Notation } from '../grammar/table';
 import {
   AUXILIARY_VERBS,
   COMMANDING_VERBS,
+  DECIDE,
   ENSURE,
   FACTIVE_VERBS,
   INFINITIVE_ENDINGS,
+  LEARN,
+  LET,
+  METHOD,
   MOTION_VERBS,
   PROSPECTIVE_VERBS,
+  SAME_ACTOR_AUXILIARIES,
 } from '../grammar/verb-complements';
 import { ASKING_VERBS, PERCEPTION_VERBS, QUOTING_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { createInnerContext, type Context, type JapaneseClause } from './context';
-import { addAuxiliary, applyEnding, endClause } from './endings';
-import { EMPTY_PHRASE, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
+import { addAuxiliary, applyEnding, endClause, replaceEnding } from './endings';
+import {
+  attach,
+  EMPTY_PHRASE,
+  inflect,
+  join,
+  makeInflectable,
+  type Inflectable,
+  type Phrase,
+} from './phrase';
+import { hasPotentialForm } from './potential';
 
 export interface Completion {
   preverbal?: Phrase;
@@ -116,6 +131,34 @@ function getObjectParticle({ suffix }: ClauseEnding, sense: LexiconSense): Notat
   return suffix === 'よう に' && COMMANDING_VERBS.has(sense.ja) ? 'に' : undefined;
 }
 
+function selectVerbAuxiliary(verb: Lexeme, sense: LexiconSense, complement: Clause): Auxiliary | undefined {
+  const aspect = getAspect(verb);
+  // A past attempt says only that it was tried, where てみた would say that it was done.
+  if (sense.ja === '試す' && aspect !== 'infinitive' && aspect !== 'future')
+    return AUXILIARY_VERBS.get('試みる');
+  const hasOwnActor = getVerb(complement)?.entry.voice === 'actor' && getSubject(complement) !== undefined;
+  if (hasOwnActor || (sense.ja === '学ぶ' && aspect === 'ongoing')) return AUXILIARY_VERBS.get(sense.ja);
+  return SAME_ACTOR_AUXILIARIES.get(sense.ja) ?? AUXILIARY_VERBS.get(sense.ja);
+}
+
+function acceptsAuxiliary({ predicate, isNegated }: JapaneseClause, auxiliary: Auxiliary): boolean {
+  if (isNegated) return auxiliary === ENSURE || auxiliary === DECIDE;
+  return auxiliary !== LEARN || hasPotentialForm(predicate);
+}
+
+/** Returns the noun for how to do `inner` (箸の使い方), unless `complement` has more than an object. */
+function translateMethod(inner: JapaneseClause, complement: Clause): Phrase | undefined {
+  const { body, predicate } = inner;
+  const isSimple =
+    complement.dependents.length === 0 || (complement.dependents.length === 1 && body.text.endsWith('を'));
+  if (!isSimple || !isJapaneseVerb(predicate) || /[をにが]./.test(predicate.text)) return undefined;
+  const method =
+    predicate.wordClass === 'suru'
+      ? join(replaceEnding(predicate, /する$/, predicate.text === 'する' ? '' : 'の'), '仕方=しかた')
+      : attach(inflect(predicate, 'continuative'), '方=かた');
+  return join(replaceEnding(body, /を$/, 'の'), method);
+}
+
 export function completeVerb(
   clause: Clause,
   verb: Lexeme,
@@ -126,18 +169,17 @@ export function completeVerb(
   const complement = listDependents(clause, 'complement')[0]?.clause;
   if (!complement) return {};
   if (hasQuestionWord(complement)) return { preverbal: translateIndirectQuestion(complement, context) };
-  // A past attempt says only that it was tried, where てみた would say that it was done.
-  const auxiliary = AUXILIARY_VERBS.get(
-    sense.ja === '試す' && getAspect(verb) !== 'infinitive' && getAspect(verb) !== 'future'
-      ? '試みる'
-      : sense.ja,
-  );
+  const auxiliary = selectVerbAuxiliary(verb, sense, complement);
   const isInfinitive =
     isInfinitiveComplement(complement) ||
     ((auxiliary !== undefined || PROSPECTIVE_VERBS.has(sense.ja)) && isInfinitiveClause(complement));
   const inner = context.translateClause(
     complement,
-    createInnerContext(context, { isInfinitive, isPunctual: !isInfinitive && MOTION_VERBS.has(sense.ja) }),
+    createInnerContext(context, {
+      isInfinitive,
+      isPunctual: !isInfinitive && MOTION_VERBS.has(sense.ja),
+      isQuoted: !isInfinitive && !context.isFormal && getFiniteEnding(sense, hasObject).suffix === 'と',
+    }),
   );
   // "Nananatiling tahimik" is 静かなままです.
   if (verb.entry.tl === 'manatili' && complement.predicate.type === 'adjective') {
@@ -160,11 +202,18 @@ export function completeVerb(
     };
   }
   if (MOTION_VERBS.has(sense.ja)) return { preverbal: completeMotion(inner, complement, isInfinitive) };
-  if (isInfinitive && auxiliary && (!inner.isNegated || auxiliary === ENSURE))
-    return { preverbal: inner.body, predicate: addAuxiliary(inner, auxiliary).predicate };
+  if (isInfinitive && auxiliary && acceptsAuxiliary(inner, auxiliary)) {
+    const isCausee = auxiliary === LET && getVerb(complement)?.entry.senses[0].isTransitive;
+    return {
+      preverbal: inner.body,
+      predicate: addAuxiliary(inner, auxiliary).predicate,
+      objectParticle: isCausee ? 'に' : undefined,
+    };
+  }
   const ending = isInfinitive ? getInfinitiveEnding(sense, hasObject) : getFiniteEnding(sense, hasObject);
+  const method = ending === METHOD ? translateMethod(inner, complement) : undefined;
   return {
-    preverbal: applyEnding(inner, ending),
+    preverbal: method ? join(method, 'を') : applyEnding(inner, ending),
     objectParticle: getObjectParticle(ending, sense),
   };
 }

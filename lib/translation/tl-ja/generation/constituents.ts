@@ -1,7 +1,7 @@
 // Noun phrases with their particles.
 import { getHeadLexeme, getPronoun, hasClass, isQuestionPhrase, listModifiers } from '../analysis/features';
 import type { NounPhrase } from '../analysis/tree';
-import { ANY, EVERYONE, MANY, NOT_EVEN_ONE, SOMEONE, SOMETHING } from '../grammar/nouns';
+import { ANY, EVERYONE, MANY, NOT_EVEN_ONE, SOMEONE, SOMETHING, WHAT } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
 import { removeModifier } from '../restructuring/editing';
 import type { Constituent, Context } from './context';
@@ -110,12 +110,23 @@ export function translateConstituent(
           ? rule.negative.replace(/も=(.*)も/, `${particle}も=$1${particle}も`)
           : rule.negative,
       );
+    if (rule === WHAT && particle === 'と') return translateSpan(span, '何=なん と');
     const isAsked = (rule === SOMETHING || rule === SOMEONE) && particle === 'が' && context.isQuestion;
     const isAdverbLike =
       isAsked || (rule === SOMETHING && particle === 'を') || (rule === EVERYONE && particle === 'は');
     if (isAdverbLike || (rule.omitsParticle && (!rule.isAdverbial || particle === 'を')))
       return translateSpan(span, rule.ja);
   }
+  // A denied choice denies every item: コーヒーもお茶も飲みません.
+  if (
+    isNegated &&
+    head.type === 'list' &&
+    head.conjunction === 'または' &&
+    phrase.modifiers.length === 0 &&
+    CORE_PARTICLES.includes(particle) &&
+    context.level === 'main'
+  )
+    return join(...head.items.flatMap((item) => [translateNounPhrase(item, context), 'も']));
   // 誰も already ends in a particle, and takes が where a noun would take は.
   if (particle === 'は' && getHeadLexeme(phrase)?.entry.senses[0].ja === '誰も')
     return join(translateNounPhrase(phrase, context), 'が');

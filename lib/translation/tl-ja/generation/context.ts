@@ -82,6 +82,8 @@ export interface Context {
   explainsPast?: boolean;
   /** Whether the noun phrase says who the subject is, so that its possessor is the point: 私の母です. */
   isIdentification?: boolean;
+  /** Whether と quotes the clause as what somebody says or thinks. */
+  isQuoted?: boolean;
   /** Whether a governing word makes the verb an infinitive. */
   isInfinitive?: boolean;
   /** Whether the clause names a point in time, so that its verb is not progressive. */
@@ -104,6 +106,7 @@ export function createInnerContext(context: Context, overrides: Partial<Context>
     isQuestion: false,
     isInfinitive: false,
     isPunctual: false,
+    isQuoted: false,
     precedingFrame: undefined,
     antecedent: undefined,
   };

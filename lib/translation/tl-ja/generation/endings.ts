@@ -51,7 +51,7 @@ function endPolitely({ predicate, isNegated, isPast, mood }: JapaneseClause): Ph
   return inflect(word, isPast ? 'politePast' : 'polite');
 }
 
-function replaceEnding(phrase: Phrase, ending: RegExp, kana: string): Phrase {
+export function replaceEnding(phrase: Phrase, ending: RegExp, kana: string): Phrase {
   return {
     ...phrase,
     text: phrase.text.replace(ending, kana),

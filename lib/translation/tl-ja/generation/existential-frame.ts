@@ -25,13 +25,18 @@ type Possession = Pick<Frame, 'predicate' | 'complements'>;
 const EXISTENTIAL_HEADWORD = 'may';
 
 /** Finds a collocation of may: may sipon is 風邪をひいている. */
-function translateCollocation(phrase: NounPhrase, context: Context): Possession | undefined {
+function translateCollocation(
+  phrase: NounPhrase,
+  isOwned: boolean,
+  context: Context,
+): Possession | undefined {
   const noun = getHeadLexeme(phrase)?.entry.tl;
   const collocation = context.collocations.find(
     (each) => each.predicate === EXISTENTIAL_HEADWORD && each.noun === noun,
   );
   const constituent = collocation && replaceNoun(phrase, collocation);
-  if (!constituent) return undefined;
+  // With no owner, an animal is present rather than kept.
+  if (!constituent || (!isOwned && hasClass(phrase, 'animal'))) return undefined;
   const { ja, reading, wordClass } = collocation.jaPredicate;
   return {
     predicate: makeInflectable({ ...createLiteral(ja), reading }, wordClass),
@@ -94,7 +99,8 @@ export function createExistentialFrame(
   // With no object the subject is what is present or absent, unless it is asked whether it has some.
   const isAbsentee = !phrase && (existential.isNegative || !getPronoun(subject)?.person);
   const possession = phrase
-    ? (translateCollocation(phrase, context) ?? translatePossession(phrase, subject, context))
+    ? (translateCollocation(phrase, (subject ?? context.antecedent) !== undefined, context) ??
+      translatePossession(phrase, subject, context))
     : { predicate: createBeVerb(isAbsentee && isAnimate(subject ?? context.antecedent)), complements: [] };
   const isSetting = context.level === 'main' && !subject && !context.isQuestion;
   const isExcess = isExcessive(clause);

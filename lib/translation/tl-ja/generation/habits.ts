@@ -1,5 +1,5 @@
 // The ongoing aspect is progressive (食べています) unless it states a habit or a general fact (食べます).
-import { getHeadLexeme, hasClass, listDependents } from '../analysis/features';
+import { getHeadLexeme, getPronoun, hasClass, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
@@ -13,6 +13,7 @@ import type { Roles } from './roles';
 const PURPOSE_SUFFIX = /^(ため|よう) に/;
 /** Japanese words for times that come round again. */
 const RECURRING_TIMES = createWordSet('食前に 食後に 食間に 寝る前に 春 夏 秋 冬 雨季 乾季');
+const PASTIME_VERBS = createWordSet('食べる 弾く 読む 見る 料理する 運転する 泳ぐ 踊る 歌う');
 const CELESTIAL_NOUNS = createWordSet('araw buwan mundo daigdig planeta');
 
 export function hasHabitualAdverb(clause: Clause): boolean {
@@ -85,10 +86,36 @@ function isDeniedHabit(clause: Clause, context: Context): boolean {
   return isNegated(clause) && !isPartialNegation(clause) && !context.isFormal && !hasStopped;
 }
 
+/** "Kumakain ka ba ng isda?" asks what the listener does in general, since the speaker sees what goes on now. */
+function asksAboutPastime(clause: Clause, verb: Lexeme, { actor }: Roles, context: Context): boolean {
+  const isPlain =
+    clause.enclitics.every((enclitic) => /^(ba|po|rin)$/.test(enclitic)) && !hasDependent(clause, 'oblique');
+  const isAboutListener =
+    context.isQuestion && getPronoun(actor)?.person === 2 && verb.entry.voice === 'actor';
+  return isPlain && isAboutListener && PASTIME_VERBS.has(verb.entry.senses[0].ja);
+}
+
+/** What is done early or late is a routine. */
+function isRoutine(clause: Clause): boolean {
+  return (
+    listDependents(clause, 'manner').some(({ lexeme }) => lexeme.span.key.includes('maaga')) &&
+    !clause.enclitics.includes('na')
+  );
+}
+
+/** The second verb of "Tuwing Linggo, naglilinis ako at naglalaba" shares the habit of the first. */
+function continuesHabit({ actor }: Roles, { precedingFrame, continuesSeries }: Context): boolean {
+  if (!continuesSeries || !precedingFrame?.isVolitional || actor) return false;
+  return !precedingFrame.predicate.text.endsWith('いる');
+}
+
 export function isHabitual(clause: Clause, verb: Lexeme, roles: Roles, context: Context): boolean {
   return (
     context.isPunctual === true ||
     isRecurrent(clause) ||
+    isRoutine(clause) ||
+    continuesHabit(roles, context) ||
+    asksAboutPastime(clause, verb, roles, context) ||
     isGeneralFact(clause, roles) ||
     isTimetable(clause, roles, context) ||
     isCustom(clause, verb, roles, context) ||

@@ -3,13 +3,25 @@ import { getAspect, getPronoun, getVerb, hasQuestionWord, listDependents } from 
 import { isPartialNegation } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
 import { isHope, isNonVolitional } from '../clause-queries';
-import { ADVICE, ENCLITIC_MODALS, HOPE, NOT_NECESSARILY, OFFER, ONLY, type Modal } from '../grammar/modals';
+import {
+  ADVICE,
+  ENCLITIC_MODALS,
+  HAS_BECOME,
+  HOPE,
+  LOOK,
+  NOT_NECESSARILY,
+  OFFER,
+  ONLY,
+  type Modal,
+} from '../grammar/modals';
+import { applyAppearance } from './appearance';
 import { applyModal, selectByPredicate } from './auxiliaries';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
 import { isMereAction } from './focus';
 import { applyHope } from './hope';
 import { translateSpan } from './phrase';
+import { isNewSkill } from './potential';
 
 /** "Paano gamitin ito?" and "Saan ako pipirma?" ask what one should do: どこに署名すればいいですか. */
 function asksForMethod(clause: Clause, frame: Frame): boolean {
@@ -67,12 +79,15 @@ export function applyModality(
     const isOuterNegated = takesNegation(operator) && operators[index - 1]?.type === 'negator';
     const auxiliary = selectByPredicate(rule, clause, frame);
     const modalFrame = operator === innermostModal ? frame : { ...frame, isVolitional: false };
+    const appearance = rule === LOOK && operator === innermostModal ? applyAppearance(result) : undefined;
     if (rule === OFFER) result = { ...result, mood: 'invitation' };
+    else if (appearance) result = appearance;
     else if (auxiliary && operator === innermostModal) result = addAuxiliary(result, auxiliary);
     else result = applyModal(result, rule, isOuterNegated, modalFrame, context);
     const { glosses } = translateSpan(span, rule.gloss ?? rule.affirmative.suffix);
     result.predicate = { ...result.predicate, glosses: [...result.predicate.glosses, ...glosses] };
   }
+  if (isNewSkill(clause)) result = addAuxiliary(result, HAS_BECOME);
   if (asksForMethod(clause, frame)) result = addAuxiliary(result, ADVICE);
   if (isMereAction(clause, frame, context)) result = addAuxiliary(result, ONLY);
   if (isHope(clause) || clause.enclitics.includes('sana')) result = applyHope(result, clause, frame, context);

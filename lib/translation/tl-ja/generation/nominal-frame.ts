@@ -2,11 +2,13 @@
 import {
   getPronoun,
   getSubject,
+  getVerb,
   hasClass,
   isAnimate,
   isQuestionPhrase,
   listArguments,
   listDependents,
+  listModifiers,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
@@ -54,6 +56,15 @@ export function restoreModifiers(
   return { ...phrase, modifiers: [...phrase.modifiers, ...possessors, ...obliques] };
 }
 
+/** "Ito ang librong binili ko" says what this is, rather than which one it is: これは私が買った本です. */
+function isIntroduction(phrase: NounPhrase, description: NounPhrase): boolean {
+  return (
+    getPronoun(phrase)?.attributive !== undefined &&
+    !hasClass(description, 'abstract') &&
+    listModifiers(description, 'relative').some(({ clause }) => getVerb(clause))
+  );
+}
+
 export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, context: Context): Frame {
   const subject = getSubject(clause);
   const allObliques = listDependents(clause, 'oblique');
@@ -85,7 +96,10 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
   if (isIdentifying)
     return {
       ...frame,
-      subject: { ...phrase, isFocused: phrase.head.type !== 'word' && !context.isFormal },
+      subject: {
+        ...phrase,
+        isFocused: phrase.head.type !== 'word' && !context.isFormal && !isIntroduction(phrase, subject),
+      },
       predicate: makeInflectable(
         translateNounPhrase(subject, { ...context, isIdentification: true }),
         'noun',

@@ -31,6 +31,7 @@ import {
   isImplied,
   isReflexive,
   isTimeOfDay,
+  joinItems,
   translateName,
   translateWord,
 } from './nouns';
@@ -105,13 +106,7 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
       return join('「', context.translateUtterance(head.utterance, context), '」');
     case 'list': {
       const items = head.items.map((item) => translateNounPhrase(item, context));
-      const isShort = items.length === 2 || head.conjunction !== 'と';
-      return join(
-        ...items.flatMap((item, index) => [
-          index === 0 ? '' : isShort && index === items.length - 1 ? head.conjunction : '、',
-          item,
-        ]),
-      );
+      return joinItems(items, head.conjunction, context);
     }
   }
 }

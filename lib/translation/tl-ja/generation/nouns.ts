@@ -122,3 +122,17 @@ export function isTimeOfDay(phrase: NounPhrase): boolean {
     /^(umaga|tanghali|hapon|gabi|madaling-araw)$/.test(getHeadLexeme(phrase)?.entry.tl ?? '')
   );
 }
+
+/** Talk repeats と between up to this many items. */
+const SPOKEN_LIST_LENGTH = 3;
+
+/** Joins the items of a list. Talk says か for または. */
+export function joinItems(items: readonly Phrase[], conjunction: Notation, context: Context): Phrase {
+  const isSpoken = !context.isFormal && !context.isHeading;
+  const getSeparator = (index: number): Notation => {
+    if (conjunction === 'と') return items.length <= (isSpoken ? SPOKEN_LIST_LENGTH : 2) ? 'と' : '、';
+    if (index < items.length - 1) return '、';
+    return isSpoken && conjunction === 'または' ? 'か' : conjunction;
+  };
+  return join(...items.flatMap((item, index) => [index === 0 ? '' : getSeparator(index), item]));
+}

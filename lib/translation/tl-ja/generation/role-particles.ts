@@ -10,7 +10,7 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { NounPhrase } from '../analysis/tree';
-import { hasFrontedSubject } from '../clause-queries';
+import { hasFrontedSubject, isWhat } from '../clause-queries';
 import { SA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
@@ -66,6 +66,7 @@ function getUndergoerParticle(
 ): Notation {
   if (verb.entry.voice === 'beneficiary' && isAnimate(undergoer)) return sense.particle ?? 'の ため に';
   if (hasTheme && sense.ja === '撮る') return 'の';
+  if (isWhat(undergoer) && /^(言う|答える)$/.test(sense.ja)) return 'と';
   if (sense.ja === '分かる' && hasClass(undergoer, 'person') && isNegative) return 'の 言う=いう こと が';
   if (REGARDING_VERBS.has(sense.ja) && hasClass(undergoer, 'person') && getPronoun(undergoer))
     return `の こと ${sense.particle ?? 'を'}`;

@@ -2,7 +2,7 @@
 import { getHeadLexeme, hasClass, isAnimate, isGerund } from '../analysis/features';
 import type { Head, NounPhrase } from '../analysis/tree';
 import { ADJECTIVE_PARTICLES } from '../grammar/adjectives';
-import { MEANS_NOUNS, VENUE_NOUNS } from '../grammar/nouns';
+import { HOLIDAY_NOUNS, MEANS_NOUNS, VENUE_NOUNS } from '../grammar/nouns';
 import { YEARS_OF_AGE } from '../grammar/numbers';
 import type { Notation } from '../grammar/table';
 import {
@@ -106,6 +106,7 @@ function getDefaultParticle(
     hasClass(phrase, 'vehicle', 'language') ||
     MEANS_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '');
   if (isLocation(phrase) || isMeans) return 'で';
+  if (HOLIDAY_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')) return 'に';
   if (!hasObject && isFirst && (isTransitive || DIRECT_OBJECT_VERBS.has(verb))) return 'を';
   const isWrittenOn = hasObject && QUOTING_VERBS.has(verb) && hasClass(phrase, 'document');
   const isConcrete = hasClass(phrase, 'thing', 'event', 'document', 'body', 'plant') && !isGerund(phrase);

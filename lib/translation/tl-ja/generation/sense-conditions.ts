@@ -6,6 +6,7 @@ import {
   hasClass,
   hasGoverningModal,
   hasQuestionWord,
+  isActionNoun,
   isAnimate,
   isCopular,
   isInfinitiveClause,
@@ -184,4 +185,13 @@ export function isBankTransfer(use: VerbUse): boolean {
 /** "Hindi mabubuhay" denies that living is possible. */
 export function isDeniedFuture({ clause, verb }: VerbUse): boolean {
   return isNegated(clause) && getAspect(verb) === 'future';
+}
+
+export function hasAgentAndObject({ roles }: VerbUse): boolean {
+  return roles.actor !== undefined && roles.undergoer !== undefined;
+}
+
+/** Help with a chore is 手伝う, where 助ける would be a rescue. */
+export function namesTask(use: VerbUse): boolean {
+  return listPlaces(use).some((phrase) => isActionNoun(phrase) || hasClass(phrase, 'document'));
 }

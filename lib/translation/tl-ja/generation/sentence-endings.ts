@@ -1,13 +1,22 @@
 // What a main clause adds to its predicate for the listener: のです, でしょう, か and ね.
-import { getAspect, getPronoun, getVerb, isQuestionPhrase, listDependents } from '../analysis/features';
+import {
+  getAspect,
+  getPronoun,
+  getVerb,
+  hasClass,
+  isQuestionPhrase,
+  listDependents,
+  listModifiers,
+} from '../analysis/features';
 import { isNegated } from '../analysis/negation';
-import type { Clause } from '../analysis/tree';
+import type { Clause, NounPhrase } from '../analysis/tree';
 import { getActorCase, hasDependent } from '../clause-queries';
 import type { Auxiliary } from '../grammar/modals';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { rewriteClause } from '../restructuring';
 import type { JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
+import { hasHabitualAdverb } from './habits';
 
 interface SentenceEnding {
   applies: (clause: Clause, isQuestion: boolean) => boolean;
@@ -60,16 +69,29 @@ function isPrediction(clause: Clause, isQuestion: boolean): boolean {
   return !isQuestion && !hasSpeaker && isOpen && hasAdverb(clause, /^(tiyak|sigurado)/);
 }
 
+/** The listener cannot agree about what only the speaker has or feels. */
+function concernsSpeaker(phrase: NounPhrase): boolean {
+  const people = [phrase, ...listModifiers(phrase, 'possessor').map((owner) => owner.phrase)];
+  return people.some((each) => getPronoun(each)?.person === 1) || hasClass(phrase, 'illness');
+}
+
 /** "Ang ganda naman!" invites the listener to agree. */
-function isAdmiration({ predicate, enclitics }: Clause, isQuestion: boolean): boolean {
-  const isIntensive = predicate.type === 'adjective' && predicate.lexeme.steps.includes('intensive');
-  return !isQuestion && isIntensive && enclitics.includes('naman');
+function isAdmiration(clause: Clause, isQuestion: boolean): boolean {
+  const { predicate, enclitics } = clause;
+  if (isQuestion || predicate.type !== 'adjective' || !predicate.lexeme.steps.includes('intensive'))
+    return false;
+  const [subject] = listDependents(clause, 'argument').map(({ phrase }) => phrase);
+  const isShared = subject !== undefined && !concernsSpeaker(subject);
+  return enclitics.includes('naman') || (isShared && predicate.lexeme.span.key.startsWith('ang '));
 }
 
 /** A question that takes the event for granted, and asks why, where, when or how, ends in のですか. */
 function asksForExplanation(clause: Clause, isQuestion: boolean): boolean {
   const verb = getVerb(clause);
-  const isGranted = verb !== undefined && ['completed', 'unmarked', 'ongoing'].includes(getAspect(verb));
+  const isGranted =
+    verb !== undefined &&
+    !hasHabitualAdverb(clause) &&
+    ['completed', 'unmarked', 'ongoing'].includes(getAspect(verb));
   const asksCircumstance =
     (hasAdverb(clause, /^paano$/) ||
       listDependents(clause, 'oblique').some(({ phrase }) => isQuestionPhrase(phrase))) &&

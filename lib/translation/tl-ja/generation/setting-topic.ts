@@ -16,6 +16,10 @@ export function isNamedTime({ preposition, phrase }: Oblique): boolean {
     : head.type === 'date' || head.type === 'word';
 }
 
+export function isNamedPlace({ preposition, phrase }: Oblique): boolean {
+  return preposition === SA && hasClass(phrase, 'place') && !isQuestionPhrase(phrase);
+}
+
 /** Returns the phrase of time or place that `clause` describes. `hasTopic` says whether its subject takes は. */
 export function findSettingTopic(
   clause: Clause,
@@ -27,12 +31,10 @@ export function findSettingTopic(
   if (hasTopic || context.level !== 'main' || (type !== 'adjective' && type !== 'existential'))
     return undefined;
   const isLocated = type === 'existential' || /[がに](いる|ある)$/.test(frame.predicate.text);
-  const place = frame.obliques.find(
-    ({ preposition, phrase }) => preposition === SA && hasClass(phrase, 'place') && !isQuestionPhrase(phrase),
-  );
+  const place = frame.obliques.find(isNamedPlace);
   if ((place && isLocated) || frame.complements.some(({ particle }) => particle === 'は')) return undefined;
   return (
-    (frame.subject ? undefined : place) ??
+    (frame.subject && !frame.isPresentational ? undefined : place) ??
     frame.obliques.find((each) => isNamedTime(each) && !each.phrase.enclitics?.includes('lang'))
   );
 }

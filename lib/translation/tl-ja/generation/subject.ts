@@ -1,19 +1,25 @@
 // The subject: whether Japanese says it, and with which particle.
 import {
+  getAspect,
   getPronoun,
   getSubject,
+  getVerb,
   hasClass,
   hasGoverningModal,
   isAnimate,
   isQuestionPhrase,
   listDependents,
 } from '../analysis/features';
-import { isPartialNegation } from '../analysis/negation';
+import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { hasFrontedSubject, isHope } from '../clause-queries';
+import { FEELINGS } from '../grammar/adjectives';
 import { IF_I_WERE_YOU } from '../grammar/adverbs';
+import { IN_ORDER_TO } from '../grammar/conjunctions';
+import { SOMEONE } from '../grammar/nouns';
 import { LISTENER, SPEAKER, type Pronoun } from '../grammar/pronouns';
 import type { Notation } from '../grammar/table';
+import { MENTAL_VERBS } from '../grammar/verbs';
 import { translateConstituent } from './constituents';
 import { refersToTopic, type Context, type Frame } from './context';
 import { focusesComplement, hasAdditiveFocus } from './focus';
@@ -23,7 +29,41 @@ import { EMPTY_PHRASE, join, type Phrase } from './phrase';
 const LONG_TOPIC_LENGTH = 6;
 
 function isUnderstood(clause: Clause, frame: Frame, context: Context): boolean {
-  return frame.omitsSubject === true || hasGoverningModal(clause) || context.isQuestion;
+  return (
+    frame.omitsSubject === true ||
+    FEELINGS.has(frame.predicate.text) ||
+    hasGoverningModal(clause) ||
+    context.isQuestion
+  );
+}
+
+/** ほうがいい and てもいい are said to the listener. */
+function isAdvice(clause: Clause): boolean {
+  return !isNegated(clause) && listDependents(clause, 'modal').some(({ modal }) => modal.rule.listener);
+}
+
+/** What will be done to or for the listener is the speaker's promise: 外であなたを待ちます. */
+function isPromise(clause: Clause, { complements, obliques }: Frame): boolean {
+  const verb = getVerb(clause);
+  return (
+    verb !== undefined &&
+    getAspect(verb) === 'future' &&
+    [...complements, ...obliques].some(({ phrase }) => getPronoun(phrase)?.person === 2)
+  );
+}
+
+/** Whether a condition or a reason opens the sentence, and names nobody who could be taken for the speaker. */
+function followsOwnCircumstance(clause: Clause, context: Context): boolean {
+  const circumstances = listDependents(clause, 'subordinate').filter(
+    ({ conjunction }) => conjunction !== IN_ORDER_TO,
+  );
+  const namesOther = circumstances.some(({ clause: inner }) =>
+    listDependents(inner, 'argument').some(
+      ({ phrase }) => isAnimate(phrase) && getPronoun(phrase) !== SPEAKER,
+    ),
+  );
+  const followsSetting = context.precedingFrame !== undefined && !context.precedingFrame.subject;
+  return (circumstances.length > 0 || followsSetting) && !namesOther;
 }
 
 function namesOtherPerson({ complements, obliques }: Frame): boolean {
@@ -37,21 +77,29 @@ function namesThirdPerson({ complements, obliques }: Frame): boolean {
   );
 }
 
-function hasInnerClause({ dependents }: Clause): boolean {
-  return dependents.some((each) => 'clause' in each && each.type !== 'coordinate' && getSubject(each.clause));
+function hasOtherInnerSubject({ dependents }: Clause): boolean {
+  return dependents.some((each) => {
+    const subject = 'clause' in each && each.type !== 'coordinate' ? getSubject(each.clause) : undefined;
+    return subject !== undefined && getPronoun(subject)?.person !== 2;
+  });
 }
 
 function isListenerOmitted(clause: Clause, frame: Frame, context: Context): boolean {
   // Left unsaid, it would be taken for the subject of the main clause.
   if (context.level === 'subordinate') return context.topic === undefined && !context.hasNounTopic;
-  if (context.isFormal) return true;
+  if (context.isFormal || (context.level === 'main' && isAdvice(clause))) return true;
   // A casual question about what somebody is needs its あなたは, having no verb to imply it.
-  const isDescription = clause.predicate.type !== 'verb' && !frame.omitsSubject && !hasGoverningModal(clause);
+  const isDescription =
+    clause.predicate.type !== 'verb' &&
+    clause.predicate.type !== 'modal' &&
+    !frame.omitsSubject &&
+    !hasGoverningModal(clause);
   // A statement with no subject is about the speaker, and a question that names somebody else may be about them.
   const isAmbiguous = context.isQuestion
     ? clause.predicate.type === 'verb' &&
       !hasGoverningModal(clause) &&
-      (namesThirdPerson(frame) || hasInnerClause(clause))
+      !MENTAL_VERBS.has(frame.governor?.verb ?? '') &&
+      (namesThirdPerson(frame) || hasOtherInnerSubject(clause))
     : context.level === 'main';
   return isUnderstood(clause, frame, context) && (context.isRespectful || !(isDescription || isAmbiguous));
 }
@@ -72,7 +120,8 @@ function isSpeakerOmitted(pronoun: Pronoun, clause: Clause, frame: Frame, contex
   if (!context.isQuestion && (pronoun !== SPEAKER || (namesThirdPerson(frame) && !context.isRespectful)))
     return false;
   const isAlone = pronoun === SPEAKER && !hasOtherPerson && clause.predicate.type !== 'nominal';
-  return isUnderstood(clause, frame, context) || (isAlone && context.isRespectful);
+  const hasCue = context.isRespectful || followsOwnCircumstance(clause, context);
+  return isUnderstood(clause, frame, context) || isPromise(clause, frame) || (isAlone && hasCue);
 }
 
 /** Whether ito stands for the thing that the clause around it, or the condition before it, is about. */
@@ -122,8 +171,18 @@ function getSubjectParticle(subject: NounPhrase, clause: Clause, frame: Frame, c
     : !frame.isPresentational && !givesReason(clause, subject);
   // The subject of what is hoped for belongs inside the hope: 雨がやむといい.
   const isHoped = isHope(clause) && getPronoun(subject)?.person !== 1;
+  // A quoted description keeps the は that it would have as a sentence: 彼は親切だと思います.
+  const isQuotedDescription =
+    context.isQuoted === true &&
+    context.topic?.person !== 3 &&
+    !context.hasNounTopic &&
+    /^(adjective|nominal)$/.test(clause.predicate.type);
   const isTopic =
-    context.level === 'main' && !isHoped && isKnown && !subject.isFocused && !isQuestionPhrase(subject);
+    (context.level === 'main' || isQuotedDescription) &&
+    !isHoped &&
+    isKnown &&
+    !subject.isFocused &&
+    !isQuestionPhrase(subject);
   // An owner takes に where が would come twice: 子供に熱がある.
   const isOwner =
     frame.complements.some(({ particle }) => particle === 'が') &&
@@ -161,12 +220,15 @@ export function adoptTopic({ subject, mood, complements = [] }: Partial<Frame>, 
   if (pronoun?.person) return { ...context, topic: pronoun };
   const topic = mood === 'request' ? LISTENER : context.topic;
   if (!subject || pronoun) return { ...context, topic };
+  // 誰 and 誰も range over a group, to which niya does not refer.
+  const isIndefinite =
+    subject.head.type === 'grammatical' && (subject.head.noun.rule === SOMEONE || isQuestionPhrase(subject));
   return {
     ...context,
     topic,
     hasNounTopic: isAnimate(subject) || hasClass(subject, 'organization') || subject.isPlural === true,
     hasThingTopic: isThing(subject) && complements.length === 0,
-    isTopicPlural: subject.isPlural,
+    isTopicPlural: subject.isPlural || isIndefinite,
     hasRivalTopic: complements.some(({ phrase }) => hasClass(phrase, 'person') && !getPronoun(phrase)),
   };
 }

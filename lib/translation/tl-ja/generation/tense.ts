@@ -1,17 +1,26 @@
 // Tagalog marks aspect on the verb, and leaves tense to the context.
-import { getAspect, hasGoverningModal, listDependents } from '../analysis/features';
+import { getAspect, getHeadLexeme, hasClass, hasGoverningModal, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause } from '../analysis/tree';
-import { hasLongDuration, hasPastAdverbial, isNonVolitional, isProhibited } from '../clause-queries';
+import type { Clause, NounPhrase } from '../analysis/tree';
+import {
+  getPredicateWord,
+  hasLongDuration,
+  hasPastAdverbial,
+  isNonVolitional,
+  isProhibited,
+} from '../clause-queries';
 import { EVER } from '../grammar/adverbs';
 import { WHEN } from '../grammar/conjunctions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { createWordSet } from '../grammar/table';
 import { LIFE_EVENT_VERBS, POSTURE_ROOTS, RECEIVING_VERBS, ROUTINE_VERBS } from '../grammar/verbs';
 import type { Context, Mood } from './context';
 import { hasHabitualAdverb, isHabitual } from './habits';
 import { getCommandMood } from './mood';
 import type { Roles } from './roles';
+
+const MEALS = createWordSet('almusal agahan tanghalian hapunan meryenda kanin pagkain lugaw');
 
 export interface VerbTense {
   /** `nonPast` covers the future, habits and infinitives. */
@@ -85,6 +94,18 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
   }
 }
 
+/** Whether the clause names a particular dish or a named place, which somebody may never have tried. */
+function isNovelty(clause: Clause, { themes }: Roles): boolean {
+  const isDish = (phrase: NounPhrase): boolean =>
+    hasClass(phrase, 'food') && !MEALS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
+  const visitsNamedPlace =
+    getPredicateWord(clause) === '行く' &&
+    listDependents(clause, 'oblique').some(
+      ({ phrase }) => getHeadLexeme(phrase)?.entry.pos === 'name' && hasClass(phrase, 'place'),
+    );
+  return (themes.some(isDish) && getPredicateWord(clause) === '食べる') || visitsNamedPlace;
+}
+
 export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
   const tense = getUnadjustedTense(clause, verb, roles, context);
   const isAttainment =
@@ -93,16 +114,18 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
     (verb.steps.includes('ability') && verb.entry.voice === 'actor') ||
     /^(maranasan|masubukan|matikman)$/.test(verb.entry.tl) ||
     LIFE_EVENT_VERBS.has(verb.entry.senses[0].ja);
+  const isNovel = isNovelty(clause, roles);
   const isOpenEnded =
     clause.enclitics.includes(isNegated(clause) ? 'pa' : 'na') &&
     (context.isQuestion || isNegated(clause)) &&
-    !ROUTINE_VERBS.has(verb.entry.senses[0].ja);
+    (!ROUTINE_VERBS.has(verb.entry.senses[0].ja) || isNovel);
   // "Nakita ko na noon" has happened at some time, rather than at a named one.
   const saysEver = listDependents(clause, 'adverb').some(
     ({ adverb }) => adverb.rule === EVER || (adverb.rule.isPast && clause.enclitics.includes('na')),
   );
-  if (tense.time === 'past' && (saysEver || (isAttainment && isOpenEnded)))
-    return { ...tense, isExperience: true };
+  const isUntried = getAspect(verb) === 'ongoing' && isNegated(clause) && isNovel;
+  if ((tense.time === 'past' || isUntried) && ((saysEver && !isUntried) || (isAttainment && isOpenEnded)))
+    return { ...tense, time: 'past', isExperience: true };
   // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".
   const isPending =
     isNegated(clause) &&

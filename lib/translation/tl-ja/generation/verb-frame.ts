@@ -146,7 +146,10 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
     ...applyAspect(predicate, isAbility ? 'できる' : sense.ja, clause, verb, tense),
     subject,
     isPresentational: (isPassive || !hasObject) && isAnnouncement(use, subject, sense),
-    omitsSubject: hasCollocatedSubject || sense.ja === '分かる',
+    omitsSubject:
+      hasCollocatedSubject ||
+      sense.ja === '分かる' ||
+      (sense.ja === '思う' && completion.preverbal !== undefined),
     complements,
     obliques: listDependents(clause, 'oblique'),
     preverbal: join(completion.preverbal, getRepetitionAdverb(verb)),

@@ -8,6 +8,7 @@ import type { Context } from './context';
 import { join } from './phrase';
 import type { Roles } from './roles';
 import {
+  hasAgentAndObject,
   hasComplement,
   hasIndefiniteObject,
   hasPlaceObject,
@@ -35,6 +36,7 @@ import {
   isTowardSpeaker,
   isUncertainty,
   isUnrecalled,
+  namesTask,
 } from './sense-conditions';
 import type { VerbTense } from './tense';
 
@@ -73,6 +75,8 @@ interface SenseRule {
 
 /** The first rule that applies wins. */
 const SENSE_RULES: readonly SenseRule[] = [
+  { verbs: ['なくなる'], applies: hasAgentAndObject, sense: createSense('なくす', 'godan') },
+  { verbs: ['助ける'], applies: namesTask, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['見える'], applies: isMeeting, sense: createSense('会う=あう', 'godan', 'に') },
   { verbs: ['見える'], applies: isAttentive, sense: createSense('見る=みる', 'ichidan') },
   { verbs: ['聞こえる'], applies: isAttentive, sense: createSense('聞く=きく', 'godan') },

@@ -7,7 +7,7 @@ import { createTable, createWordSet, type Notation } from './table';
 
 /** Adjectives that evaluate their complement, which is then their subject. Others describe its manner. */
 export const EVALUATIVE_ADJECTIVES = createTable<ClauseEnding>({
-  '難しい|簡単|易しい|やさしい|大変|安全|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
+  '難しい|簡単|易しい|やさしい|大変|安全|危険|危ない|楽しい|不可能|無理|可能|便利|つらい|辛い|面白い|悪い|普通|当然|自然|恥ずかしい|おいしい|美味しい|困難|違法|大丈夫|無料':
     { form: 'nonPast', suffix: 'の は' },
   '上手|優れた|素晴らしい|得意|下手|苦手|好き|怖い|嫌い|うまい|面倒|痛い': {
     form: 'nonPast',
@@ -66,6 +66,7 @@ export const ACTION_ADJECTIVES = createTable<JapaneseWord>({
   もったいない: { ja: '残念', reading: 'ざんねん', wordClass: 'na-adjective' },
   '優れた|素晴らしい|優秀': { ja: '上手', reading: 'じょうず', wordClass: 'na-adjective' },
   きれい: { ja: 'いい', reading: 'いい', wordClass: 'i-adjective' },
+  自然: { ja: '当然', reading: 'とうぜん', wordClass: 'no-adjective' },
 });
 
 /** What an adjective becomes when it is said of the speaker, or asked of the listener. */
@@ -104,3 +105,11 @@ export const ADJECTIVE_MODALS = createTable<Modal>({
 export const RESULT_STATE_VERBS = createWordSet(
   '散らかる 詰まる 乾燥する 混む 分かれる しわになる 適する 限られる 精通する 開かれる さらされる',
 );
+
+/** Qualities that are seen rather than guessed from appearance, and so take 見える rather than そう. */
+export const VISIBLE_ADJECTIVES = createWordSet(
+  '若い きれい 美しい かわいい 大きい 小さい 長い 短い 細い 太い 赤い 青い 白い 黒い 黄色い ハンサム',
+);
+
+/** What the speaker is understood to feel when no subject is said. */
+export const FEELINGS = createWordSet('うれしい 嬉しい 悲しい 寂しい 恥ずかしい 残念 眠い');

@@ -33,6 +33,8 @@ export interface Modal {
   spoken?: Auxiliary;
   /** For a statement in talk whose actor is the listener. */
   listener?: Auxiliary;
+  /** For advice in talk without po, as opposed to a rule. */
+  casual?: Auxiliary;
   /** For a verb whose event is still to come. */
   prospective?: Auxiliary;
   /** In a question with a question word, which asks for advice. */
@@ -49,6 +51,8 @@ export interface Modal {
   generic?: Auxiliary;
   /** Its translation with a noun and no verb: gusto ko ng kape. */
   predicate?: { ja: Notation; wordClass: WordClass; particle: Notation };
+  /** Whether it belongs to notices, and so keeps ことができる in a short sentence too. */
+  isFormal?: boolean;
   /** Whether it takes a ng phrase of its own. */
   hasExperiencer?: boolean;
   /** Whether it comments on a whole clause, which keeps its own tense, rather than govern an infinitive. */
@@ -86,7 +90,16 @@ const WANT_OTHER = afterVerb('te', ' ほしい', 'i-adjective');
 const MUST_NOT = afterVerb('te', 'は いける', 'ichidan', true);
 const MUST = afterVerb('negativeStem', 'なければ なる', 'godan', true);
 const MAY = afterVerb('te', 'も いい', 'i-adjective');
-const CAN = afterVerb('dictionary', ' こと が できる', 'ichidan');
+export const CAN = afterVerb('dictionary', ' こと が できる', 'ichidan');
+/** Replaces `CAN` in talk. */
+export const POTENTIAL = afterVerb('potential', '', 'ichidan');
+/** For a state that is new: 泳げるようになりました. */
+export const HAS_BECOME: Auxiliary = { ...afterVerb('dictionary', ' よう に なる', 'godan'), isPast: true };
+const SHOULD = afterVerb('dictionary', ' べき', 'noun');
+const HAD_BETTER = afterVerb('past', ' ほう が いい', 'i-adjective');
+const LIKELY_TO = afterVerb('continuative', 'そう', 'na-adjective');
+/** Follows てほしい when the wish is somebody else's. */
+export const REPORTED_WISH = afterClause('plain', ' と 思っている=おもっている', 'ichidan');
 const POSSIBLY = afterClause('attributive', ' 可能性=かのうせい が ある', 'godan');
 const THINK = afterClause('plain', ' と 思う=おもう', 'godan');
 
@@ -133,13 +146,17 @@ export const INTENTION: Modal = {
   cost: 0.5,
 };
 export const COMPLETION: Modal = {
-  affirmative: { ...afterVerb('continuative', '終える=おえる', 'ichidan'), isPast: true },
-  negated: afterVerb('continuative', '終えている=おえている', 'ichidan', true),
+  affirmative: { ...afterVerb('continuative', '終わる=おわる', 'godan'), isPast: true },
+  negated: afterVerb('continuative', '終わっている=おわっている', 'ichidan', true),
   hasExperiencer: true,
 };
 export const HOPE: Modal = {
   gloss: 'といいな',
   affirmative: afterClause('plain', ' と いい', 'i-adjective'),
+  isEvidential: true,
+};
+export const DISBELIEF: Modal = {
+  affirmative: afterClause('attributive', ' はず が ある', 'godan', true),
   isEvidential: true,
 };
 const HEARSAY: Modal = {
@@ -148,7 +165,16 @@ const HEARSAY: Modal = {
 };
 const APPEARANCE: Modal = {
   affirmative: afterClause('attributive', ' よう', 'na-adjective'),
+  prospective: LIKELY_TO,
   isEvidential: true,
+};
+export const LOOK: Modal = {
+  ...APPEARANCE,
+  descriptive: afterClause('attributive', ' よう に 見える=みえる', 'ichidan'),
+};
+export const SKILL: Modal = {
+  affirmative: CAN,
+  predicate: { ja: 'できる', wordClass: 'ichidan', particle: 'が' },
 };
 const PERMISSION: Modal = {
   affirmative: CAN,
@@ -182,16 +208,18 @@ export const MODALS = createTable<Modal>({
   },
   'dapat|nararapat|marapat': {
     affirmative: MUST,
-    unfulfilled: afterVerb('dictionary', ' べき', 'noun'),
+    casual: SHOULD,
+    unfulfilled: SHOULD,
     gloss: 'べき',
     advice: ADVICE,
     negated: MUST_NOT,
     beforeNegation: MUST_NOT,
-    permission: afterVerb('dictionary', ' べき', 'noun'),
+    permission: SHOULD,
   },
   puwede: PERMISSION,
   maaari: {
     ...PERMISSION,
+    isFormal: true,
     generic: afterClause('attributive', ' こと が ある', 'godan'),
     beforeNegation: afterVerb('negative', ' 場合=ばあい が ある', 'godan'),
   },
@@ -207,9 +235,10 @@ export const MODALS = createTable<Modal>({
     hasExperiencer: true,
     cost: 0.8,
   },
-  marunong: { affirmative: CAN, predicate: { ja: 'できる', wordClass: 'ichidan', particle: 'が' } },
+  marunong: SKILL,
   'mas mabuti|mas mabuti pa|mas maganda|mas mainam|mas maigi|mabuti pa|mas makabubuti': {
-    affirmative: afterVerb('past', ' ほう が いい', 'i-adjective'),
+    affirmative: HAD_BETTER,
+    listener: HAD_BETTER,
     beforeNegation: afterVerb('negative', ' ほう が いい', 'i-adjective'),
     cost: 0.5,
   },
@@ -217,6 +246,7 @@ export const MODALS = createTable<Modal>({
   'balak|plano': INTENTION,
   'muntik|muntikan|kamuntik': {
     affirmative: ABOUT_TO,
+    adverb: 'もう 少し=すこし で',
   },
   baka: {
     gloss: 'かもしれない',
@@ -225,11 +255,7 @@ export const MODALS = createTable<Modal>({
   },
   posible: { affirmative: POSSIBLY, isEvidential: true, cost: 0.3 },
   'parang|tila|para bang|animo': APPEARANCE,
-  mukha: {
-    ...APPEARANCE,
-    prospective: afterVerb('continuative', 'そう', 'na-adjective'),
-    descriptive: afterClause('attributive', ' よう に 見える=みえる', 'ichidan'),
-  },
+  mukha: LOOK,
   'siguro|marahil|malamang|maybe': { affirmative: THINK, adverb: 'たぶん', isEvidential: true },
   'sa tingin ko|sa palagay ko|tingin ko|palagay ko|sa aking palagay|i think|sa opinyon ko': {
     affirmative: THINK,

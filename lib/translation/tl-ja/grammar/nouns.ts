@@ -288,6 +288,8 @@ export const MEANS_NOUNS = createWordSet(
   '電話 携帯電話 メール インターネット ネット テレビ ラジオ アプリ ウェブサイト 郵便 ファックス',
 );
 
+/** After sa, these Japanese nouns say when rather than where. */
+export const HOLIDAY_NOUNS = createWordSet('休み 休暇 夏休み 冬休み 連休 誕生日 クリスマス 正月 お正月 新年');
 /** Somebody writes in these, rather than on or to them. */
 export const VENUE_NOUNS = createWordSet('家 部屋 教室 図書館 公園 台所 カフェ 喫茶店 ホテル 電車 待合室');
 

@@ -3,6 +3,8 @@ import type { ClauseEnding } from './conjunctions';
 import type { Auxiliary } from './modals';
 import { createTable, createWordSet, type Notation } from './table';
 
+export const METHOD: ClauseEnding = { form: 'nonPast', suffix: '方法=ほうほう を' };
+
 /** How an infinitive complement attaches to the verb that governs it. The default is ことを. */
 export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'nonPast', suffix: 'ため に' },
@@ -11,7 +13,7 @@ export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '禁じる|禁止する|許可する|許す|拒否する|断る|認める': { form: 'nonPast', suffix: 'こと を' },
   '防ぐ|止める|避ける|妨げる|忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
   '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
-  '学ぶ|覚える|習う|教える': { form: 'nonPast', suffix: '方法=ほうほう を' },
+  '学ぶ|覚える|習う|教える|勉強する': METHOD,
   '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
   約束する: { form: 'nonPast', suffix: 'と' },
   'うれしく思う|喜ぶ|疲れる|驚く|感謝する|楽しむ|安心する': { form: 'te', suffix: '' },
@@ -24,6 +26,25 @@ export const ENSURE: Auxiliary = {
   wordClass: 'suru',
 };
 
+export const LET: Auxiliary = { after: { verbForm: 'causative' }, suffix: '', wordClass: 'ichidan' };
+export const DECIDE: Auxiliary = {
+  after: { verbForm: 'dictionary' },
+  suffix: ' こと に する',
+  wordClass: 'suru',
+};
+export const LEARN: Auxiliary = {
+  after: { verbForm: 'potential' },
+  suffix: ' よう に なる',
+  wordClass: 'godan',
+};
+
+/** Verbs that become an auxiliary only when their actor is the complement's too. */
+export const SAME_ACTOR_AUXILIARIES = createTable<Auxiliary>({
+  決める: DECIDE,
+  学ぶ: LEARN,
+  '考える|思いつく': { after: { verbForm: 'volitional' }, suffix: ' と 思う=おもう', wordClass: 'godan' },
+});
+
 /** Verbs that become an auxiliary of their complement: nagsimulang umulan, 降り始めた. */
 export const AUXILIARY_VERBS = createTable<Auxiliary>({
   '始まる|始める|開始する': {
@@ -32,7 +53,7 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
     wordClass: 'ichidan',
   },
   '続く|続ける': { after: { verbForm: 'continuative' }, suffix: '続ける=つづける', wordClass: 'ichidan' },
-  '終わる|終える': { after: { verbForm: 'continuative' }, suffix: '終える=おえる', wordClass: 'ichidan' },
+  '終わる|終える': { after: { verbForm: 'continuative' }, suffix: '終わる=おわる', wordClass: 'godan' },
   '試みる|努力する': { after: { verbForm: 'volitional' }, suffix: ' と する', wordClass: 'suru' },
   '試す|挑戦する': { after: { verbForm: 'te' }, suffix: 'みる', wordClass: 'ichidan' },
   恥ずかしがる: {
@@ -45,7 +66,7 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
     suffix: ' の が 怖い=こわい',
     wordClass: 'i-adjective',
   },
-  放っておく: { after: { verbForm: 'causative' }, suffix: '', wordClass: 'ichidan' },
+  放っておく: LET,
   できる: { after: { verbForm: 'dictionary' }, suffix: ' こと が できる', wordClass: 'ichidan' },
   '確かめる|確認する|保証する': ENSURE,
 });

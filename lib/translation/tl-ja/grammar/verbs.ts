@@ -213,3 +213,9 @@ export const EXCHANGE_VERBS = createWordSet('交換する 交代する');
 
 /** With ma- and hindi, these say that something has not come. */
 export const RECEIVING_VERBS = createWordSet('受け取る もらう');
+
+/** What is said of their object afterwards is said of that occasion. */
+export const TASTING_VERBS = createWordSet('食べる 飲む 見る 読む 聞く 受ける 泊まる');
+
+/** A question with these is about the listener's mind, whoever else it names. */
+export const MENTAL_VERBS = createWordSet('知る 分かる 覚える 思い出す 思う 信じる');

@@ -15,9 +15,9 @@ import type { Dependent } from '../analysis/tree';
 import { hasDependent } from '../clause-queries';
 import { ADJECTIVE_MODALS, ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { EVEN_IF, IF } from '../grammar/conjunctions';
-import type { Modal } from '../grammar/modals';
+import { DISBELIEF, type Modal } from '../grammar/modals';
 import { KAYSA, SA } from '../grammar/prepositions';
-import { INVOLUNTARY_VERBS } from '../grammar/verbs';
+import { DELIBERATE_MA_VERBS, INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { mergeClauses, replaceDependent, type Rewrite } from './editing';
 
 /** "Mabilis siyang tumakbo" describes how: the adjective is an adverb of its complement. */
@@ -77,6 +77,9 @@ export const readAdjectiveAsSuffix: Rewrite = (clause) => {
     !INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
     !/^(ma|magka|ma-an)$/.test(verb.entry.affixClass ?? '')
   )
+    return undefined;
+  // "Mahirap matuto ng Hapon" evaluates an action that has no subject: 日本語を学ぶのは難しい.
+  if (DELIBERATE_MA_VERBS.has(verb.entry.tl) && !getSubject(clause) && !getSubject(complement.clause))
     return undefined;
   const rule: Modal = {
     affirmative: { after: { verbForm: 'continuative' }, suffix, wordClass: 'i-adjective' },
@@ -155,4 +158,14 @@ export const readAdjectiveAsCertainty: Rewrite = (clause) => {
   if (!complement || clause.dependents.length > 1) return undefined;
   const adverb = { rule: { ja: 'きっと' }, span: predicate.lexeme.span };
   return mergeClauses(clause, [{ type: 'adverb', adverb }], complement.clause);
+};
+
+/** "Imposibleng nagsinungaling siya" rules out a fact: 嘘をついたはずがありません. */
+export const readAdjectiveAsDisbelief: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  if (predicate.type !== 'adjective' || predicate.lexeme.entry.tl !== 'imposible') return undefined;
+  if (!complement || isInfinitiveClause(complement.clause) || isNegated(clause)) return undefined;
+  const modal: Dependent = { type: 'modal', modal: { rule: DISBELIEF, span: predicate.lexeme.span } };
+  return mergeClauses(clause, replaceDependent(clause, complement, modal).dependents, complement.clause);
 };

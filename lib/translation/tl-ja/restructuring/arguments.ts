@@ -14,6 +14,8 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Dependent } from '../analysis/tree';
+import { getPredicateWord } from '../clause-queries';
+import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { AVERSION, DESIRE } from '../grammar/modals';
 import { BODY_PART, INTERVAL, PARA, SA, TRANSITION } from '../grammar/prepositions';
 import { CHANGE_VERBS } from '../grammar/verbs';
@@ -28,7 +30,9 @@ export const raiseSubject: Rewrite = (clause) => {
   const isOuterIntransitive =
     clause.predicate.type === 'adjective' || getVerb(clause)?.entry.voice === 'actor';
   if (!isOuterIntransitive || getVerb(complement.clause)?.entry.voice !== 'actor') return undefined;
-  if (clause.predicate.type === 'adjective' && !isAnimate(subject)) return undefined;
+  // のは evaluates the whole event, with its subject: 彼が怒るのは当然です.
+  const evaluatesEvent = EVALUATIVE_ADJECTIVES.get(getPredicateWord(clause))?.suffix === 'の は';
+  if (clause.predicate.type === 'adjective' && (!isAnimate(subject) || evaluatesEvent)) return undefined;
   const inner: Dependent = {
     type: 'complement',
     clause: { ...complement.clause, dependents: withoutSubject(complement.clause) },

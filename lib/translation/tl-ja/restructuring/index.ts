@@ -2,6 +2,7 @@
 import type { Clause } from '../analysis/tree';
 import {
   readAdjectiveAsCertainty,
+  readAdjectiveAsDisbelief,
   readAdjectiveAsManner,
   readAdjectiveAsModal,
   readAdjectiveAsSuffix,
@@ -47,25 +48,28 @@ import {
   undoExistentialState,
   undoQuantifierCleft,
 } from './existentials';
+import { linkFeelingCause } from './feelings';
 import { readAsFirstTime } from './first-time';
-import { attachPurposeToNoun, linkExcess, linkPurpose, linkResult } from './links';
+import { attachPurposeToNoun, linkConcession, linkExcess, linkPurpose, linkResult } from './links';
 import {
+  detachSource,
   detachTheme,
   dropRepeatedAddressee,
   lowerObject,
   readSaAsPartitive,
   swapNeedRoles,
 } from './participants';
-import { makePathTheVerb } from './paths';
+import { makeGoingTheVerb, makePathTheVerb } from './paths';
 import { raisePredicativeSubject, readActionNounAsVerb } from './predicatives';
 import {
   readAsBoth,
   readAsNoneOf,
   readAsOnlyALittle,
+  readAsShortfall,
   readQuantityAsPossession,
   translateRarely,
 } from './quantifiers';
-import { makePossessionTheSubject, raiseSharedSubject, splitCompanion } from './subjects';
+import { makeOwnerTheVictim, makePossessionTheSubject, raiseSharedSubject, splitCompanion } from './subjects';
 import {
   makeExperiencerUndergo,
   readAsAccident,
@@ -118,6 +122,8 @@ const REWRITES = [
   readAdjectiveAsSuffix,
   readAdjectiveAsModal,
   readAdjectiveAsCertainty,
+  readAdjectiveAsDisbelief,
+  linkFeelingCause,
   undoCleft,
   undoQuantifierCleft,
   undoExistentialRelative,
@@ -137,6 +143,9 @@ const REWRITES = [
   readActionNounAsVerb,
   readMissAsObjectVoice,
   detachTheme,
+  detachSource,
+  makeOwnerTheVictim,
+  readAsShortfall,
   swapNeedRoles,
   lowerObject,
   dropRepeatedAddressee,
@@ -152,10 +161,12 @@ const REWRITES = [
   attachPurposeToNoun,
   linkPurpose,
   linkResult,
+  linkConcession,
   readVerbAsManner,
   readAsSuggestion,
   readAsOffer,
   makePathTheVerb,
+  makeGoingTheVerb,
   readAsPrevention,
   readAsEncouragement,
   makeExperiencerUndergo,

@@ -7,6 +7,7 @@ import {
   getVerb,
   hasClass,
   hasGoverningModal,
+  hasQuestionWord,
   isAnimate,
   isInfinitiveClause,
   listArguments,
@@ -14,14 +15,23 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier } from '../analysis/tree';
-import { findSubordinate, hasDependent } from '../clause-queries';
-import { IN_ORDER_TO, ON_DOING, RESULT, SUBORDINATORS, WHEN } from '../grammar/conjunctions';
+import { findSubordinate, getActorPronoun, hasDependent, isProhibited } from '../clause-queries';
+import {
+  EVEN_IF,
+  IN_ORDER_TO,
+  ON_DOING,
+  RESULT,
+  SUBORDINATORS,
+  WHEN,
+  type Conjunction,
+} from '../grammar/conjunctions';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import { PLAIN_NEGATOR, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
 
 const WHENEVER = SUBORDINATORS.get('kapag');
+const ALTHOUGH: Conjunction = { form: 'explanatory', suffix: 'のに 、' };
 
 function isCompleted(clause: Clause): boolean {
   const verb = getVerb(clause);
@@ -122,3 +132,28 @@ export const attachPurposeToNoun: Rewrite = (clause) => {
     predicate: { ...predicate, phrase: { ...predicate.phrase, modifiers } },
   };
 };
+
+/** kahit concedes a fact (のに) rather than a possibility (ても) when either clause is actual. */
+export const linkConcession: Rewrite = (clause) => {
+  const concession = findSubordinate(clause, EVEN_IF);
+  if (!concession || hasDependent(clause, 'modal') || isProhibited(clause)) return undefined;
+  const inner = concession.clause;
+  const isOpenChoice =
+    hasQuestionWord(inner) || hasDependent(inner, 'coordinate') || !isPlainPredicate(inner);
+  if (isOpenChoice) return undefined;
+  const verb = getVerb(clause);
+  const aspect = verb && getAspect(verb);
+  const isPastAction =
+    aspect === 'unmarked' &&
+    getActorPronoun(clause)?.person !== 2 &&
+    !getActorPronoun(clause)?.isInclusive &&
+    getSubject(clause) !== undefined;
+  const isPast = aspect === 'completed' || isPastAction;
+  const isPresent = aspect === undefined || aspect === 'ongoing' || aspect === 'stative';
+  if (!isPast && !(isPresent && isCompleted(inner))) return undefined;
+  return replaceDependent(clause, concession, { ...concession, conjunction: ALTHOUGH });
+};
+
+function isPlainPredicate({ predicate }: Clause): boolean {
+  return predicate.type !== 'nominal' && predicate.type !== 'oblique';
+}

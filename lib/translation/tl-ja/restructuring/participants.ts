@@ -16,11 +16,11 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
-import { getActorCase, isProhibited, isWhat } from '../clause-queries';
+import { getActorCase, getPredicateWord, isProhibited, isWhat } from '../clause-queries';
 import { SA, type Preposition } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { COMMANDING_VERBS, OBJECT_SHARING_VERBS } from '../grammar/verb-complements';
-import { CHANGE_VERBS, HUMAN_EVENT_VERBS } from '../grammar/verbs';
+import { CHANGE_VERBS, HUMAN_EVENT_VERBS, SOURCE_VERBS } from '../grammar/verbs';
 import { createArgument, removeDependents, removeModifier, replaceDependent, type Rewrite } from './editing';
 
 const WITHIN_GROUP: Preposition = { cases: ['sa'], adverbial: 'の 中=なか で', attributive: 'の 中=なか の' };
@@ -160,4 +160,16 @@ export const swapNeedRoles: Rewrite = (clause) => {
     need,
     createArgument('ang', need.phrase),
   );
+};
+
+/** In "Nakatanggap ako ng sulat mula kay Ana", the source belongs to the verb: アナから手紙を受け取りました. */
+export const detachSource: Rewrite = (clause) => {
+  const object = listDependents(clause, 'argument').pop();
+  if (!object || !SOURCE_VERBS.has(getPredicateWord(clause)) || isAnimate(object.phrase)) return undefined;
+  const source = listModifiers(object.phrase, 'oblique').find(
+    ({ preposition }) => preposition.adverbial === 'から',
+  );
+  if (!source) return undefined;
+  const phrase = removeModifier(object.phrase, source);
+  return addDependents(replaceDependent(clause, object, { ...object, phrase }), source);
 };

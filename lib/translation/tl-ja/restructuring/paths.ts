@@ -1,9 +1,11 @@
 // Tagalog puts the manner of a movement in the verb and its path in an adverb, and Japanese does the reverse.
-import { getVerb, listDependents } from '../analysis/features';
+import { addDependents, getVerb, hasClass, listArguments, listDependents } from '../analysis/features';
 import type { Dependent } from '../analysis/tree';
+import { getPredicateWord } from '../clause-queries';
+import { BY_MEANS_OF, SA, TOWARD } from '../grammar/prepositions';
 import { createTable, type Notation } from '../grammar/table';
 import type { LexiconSense } from '../lexicon/store';
-import { replaceDependent, replaceVerb, type Rewrite } from './editing';
+import { NO_SPAN, replaceDependent, replaceVerb, withSense, type Rewrite } from './editing';
 
 const MANNERS = createTable<Notation>({
   歩く: '歩いて=あるいて',
@@ -35,5 +37,28 @@ export const makePathTheVerb: Rewrite = (clause) => {
     ...verb,
     span: path.lexeme.span,
     entry: { ...verb.entry, id, tl, senses: [sense], conditionalSenses: undefined },
+  });
+};
+
+const GO: LexiconSense = { ja: '行く', reading: 'いく', wordClass: 'godan', particle: 'に' };
+
+/** "Naglakad siya papunta sa paaralan" → 歩いて学校に行きました; "sumakay ng bus papunta sa…" → バスで…に行きました. */
+export const makeGoingTheVerb: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const goal = listDependents(clause, 'oblique').find(({ preposition }) => preposition === TOWARD);
+  if (!verb || !goal) return undefined;
+  const going = replaceVerb(
+    replaceDependent(clause, goal, { ...goal, preposition: SA }),
+    withSense(verb, GO),
+  );
+  const manner = MANNERS.get(getPredicateWord(clause));
+  if (manner)
+    return addDependents(going, { type: 'adverb', adverb: { rule: { ja: manner }, span: NO_SPAN } });
+  const vehicle = listArguments(clause, 'ng').find(({ phrase }) => hasClass(phrase, 'vehicle'));
+  if (!vehicle || getPredicateWord(clause) !== '乗る') return undefined;
+  return replaceDependent(going, vehicle, {
+    type: 'oblique',
+    preposition: BY_MEANS_OF,
+    phrase: vehicle.phrase,
   });
 };

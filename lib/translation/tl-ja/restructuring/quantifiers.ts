@@ -2,6 +2,7 @@
 import {
   addDependents,
   createNounPhrase,
+  getAspect,
   getPronoun,
   getSubject,
   getVerb,
@@ -126,4 +127,21 @@ export const translateRarely: Rewrite = (clause) => {
   const often = removeDependents(replaceAdverb('よく'), negator);
   // Without its negator, an infinitive would be taken for a command.
   return verb && isInfinitiveClause(clause) ? replaceVerb(often, { ...verb, steps: ['ongoing'] }) : often;
+};
+
+/** "Dalawang oras lang ako natulog" finds the amount too small: 2時間しか寝ませんでした. */
+export const readAsShortfall: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [amount] = clause.dependents;
+  if (!verb || amount?.type !== 'oblique' || amount.preposition !== SA) return undefined;
+  if (amount.phrase.head.type !== 'amount' || amount.phrase.head.quantity.approximator) return undefined;
+  const isActual = getAspect(verb) === 'completed' || getAspect(verb) === 'ongoing';
+  const isSimple = clause.dependents.every(
+    ({ type }) => type === 'argument' || type === 'oblique' || type === 'adverb',
+  );
+  const enclitics = clause.enclitics.filter((enclitic) => enclitic !== 'lang');
+  if (!isActual || !isSimple || !clause.enclitics.includes('lang') || enclitics.some((each) => each !== 'po'))
+    return undefined;
+  const only = { ...amount, phrase: { ...amount.phrase, enclitics: ['kundi'] } };
+  return { ...addDependents(replaceDependent(clause, amount, only), PLAIN_NEGATOR), enclitics };
 };

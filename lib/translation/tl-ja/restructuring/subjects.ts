@@ -1,5 +1,7 @@
 // Which phrase Japanese makes the subject.
 import {
+  addDependents,
+  getAspect,
   getPronoun,
   getVerb,
   hasClass,
@@ -10,10 +12,20 @@ import {
   namesAction,
 } from '../analysis/features';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import { getPredicateWord } from '../clause-queries';
 import { AND, OR } from '../grammar/conjunctions';
 import { WITH } from '../grammar/prepositions';
 import { RECIPROCAL_VERBS } from '../grammar/verbs';
-import { createArgument, removeDependents, replaceDependent, type Rewrite } from './editing';
+import type { LexiconSense } from '../lexicon/store';
+import {
+  createArgument,
+  removeDependents,
+  removeModifier,
+  replaceDependent,
+  replaceVerb,
+  withSense,
+  type Rewrite,
+} from './editing';
 
 /** Whether `first`, which has no arguments, is said of the subject of `second`. "Mainit pero masaya ako" is not. */
 function isParallel(first: Clause, second: Clause, subject: NounPhrase): boolean {
@@ -84,4 +96,27 @@ export const makePossessionTheSubject: Rewrite = (clause) => {
     ...replaceDependent(clause, subject, { ...createArgument('ang', predicate.phrase), isTopic: true }),
     predicate: { type: 'nominal', phrase: subject.phrase },
   };
+};
+
+const HAVE_STOLEN: LexiconSense = {
+  ja: '盗まれる',
+  reading: 'ぬすまれる',
+  wordClass: 'ichidan',
+  particle: null,
+};
+
+/** "Ninakaw ang bag ko" is told from the side of the owner: 私はかばんを盗まれました. */
+export const makeOwnerTheVictim: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [subject] = listArguments(clause, 'ang');
+  if (!verb || !subject || !/^盗(む|まれる)$/.test(getPredicateWord(clause))) return undefined;
+  const owner = listModifiers(subject.phrase, 'possessor').find(({ phrase }) => hasClass(phrase, 'person'));
+  const hasThief = isAnimate(subject.phrase) || listArguments(clause, 'ng').length > 0;
+  if (!owner || hasThief || getAspect(verb) !== 'completed') return undefined;
+  const { entry } = withSense(verb, HAVE_STOLEN);
+  const property = createArgument('ng', removeModifier(subject.phrase, owner));
+  return replaceVerb(
+    addDependents(replaceDependent(clause, subject, createArgument('ang', owner.phrase)), property),
+    { ...verb, steps: ['completed'], entry: { ...entry, voice: 'actor', affixClass: 'ma' } },
+  );
 };
