@@ -1,4 +1,4 @@
-import { openNodeDatabase } from '@/adapters/node/sqlite';
+import { openNodeDatabase, openNodeDatabaseCopy } from '@/adapters/node/sqlite';
 import type { Entry } from '@/lib/dictionary/entry';
 import { encodeEntry } from '@/lib/dictionary/entry-codec';
 import { buildSearchIndex } from '@/lib/dictionary/search/search-index';
@@ -10,7 +10,7 @@ import { buildIfStale } from './build-cache';
 import { findCommonPrefixes } from './common-prefixes';
 import { orderStudyEntries, orderWordsOfDay } from './entry-order';
 import { insertRows } from './insert-rows';
-import { writeIpadicTables } from './ipadic';
+import { buildIpadicDatabase } from './ipadic';
 import { resolveProjectPath } from './paths';
 import { DICTIONARY_DIRECTORY, readDictionaryEntries } from './read-dictionary';
 import { readReplacedIds, REPLACED_IDS_PATH } from './released-ids';
@@ -66,9 +66,8 @@ export function buildDictionaryDatabase(): Promise<string> {
 }
 
 async function readEntriesWithRomaji(): Promise<Entry[]> {
-  const ipadicDatabase = openNodeDatabase();
+  const ipadicDatabase = openNodeDatabaseCopy(await buildIpadicDatabase());
   try {
-    await writeIpadicTables(ipadicDatabase);
     return await addPhraseRomaji(readDictionaryEntries(), createSqlMorphemeStore(ipadicDatabase));
   } finally {
     await ipadicDatabase.close();

@@ -1,4 +1,4 @@
-import { openNodeDatabase, openNodeDatabaseCopy } from '@/adapters/node/sqlite';
+import { openNodeDatabaseCopy } from '@/adapters/node/sqlite';
 import type { Entry } from '@/lib/dictionary/entry';
 import { encodeMorphemes, MORPHEME_SCHEMA } from '@/lib/japanese/tokenization/morpheme-store';
 import { isSearchableSurface } from '@/lib/japanese/tokenization/tokenize';
@@ -7,9 +7,8 @@ import type { SqlDatabase } from '@/lib/services/database';
 import type { WordPair } from '@/lib/translation/collocations';
 import { LEXICON_SCHEMA, type Lexicon } from '@/lib/translation/ja-tl/lexicon';
 
-import { buildIfStale } from './build-cache';
 import { insertRows } from './insert-rows';
-import { IPADIC_DIRECTORY, writeIpadicTables } from './ipadic';
+import { buildIpadicDatabase } from './ipadic';
 import {
   listDictionaryLexemes,
   listLightVerbLexemes,
@@ -17,27 +16,9 @@ import {
   mergeLexemes,
 } from './japanese-lexicon';
 import { readTransferTable } from './japanese-transfer-table';
-import { resolveProjectPath } from './paths';
 
 /** About the cost of an average IPADIC noun. */
 const ADDED_NOUN_COST = 5000;
-
-/** Parsing IPADIC takes most of a pack build, so its tables are cached apart from the lexicon. */
-function buildIpadicDatabase(): Promise<string> {
-  return buildIfStale({
-    outputPath: resolveProjectPath('build/ipadic.db'),
-    inputPaths: [
-      `${IPADIC_DIRECTORY}/../../package.json`,
-      resolveProjectPath('scripts/data/ipadic.ts'),
-      resolveProjectPath('lib/japanese/tokenization'),
-    ],
-    async writeOutput(temporaryPath) {
-      const database = openNodeDatabase(temporaryPath);
-      await writeIpadicTables(database);
-      await database.close();
-    },
-  });
-}
 
 /** Copies the cached IPADIC tables, and returns the id of the common-noun tag. */
 async function copyIpadicTables(database: SqlDatabase): Promise<number> {
