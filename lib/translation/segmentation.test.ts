@@ -12,6 +12,8 @@ it.each([
   ['lines', 'Pangalan\nTirahan', ['Pangalan', 'Tirahan']],
   ['a label from its value', 'Oras: 7:30', ['Oras', '7:30']],
   ['nothing at a title', 'Si Dr. Cruz ito.', ['Si Dr. Cruz ito.']],
+  ['nothing between a month and its day', 'Sa Sept. 12 ang uwi ko.', ['Sa Sept. 12 ang uwi ko.']],
+  ['after a name that is spelt like a month', 'Ako si Jun. Salamat.', ['Ako si Jun.', 'Salamat.']],
   ['nothing at a decimal point', '38.5 ang lagnat.', ['38.5 ang lagnat.']],
   [
     'nothing inside a URL',

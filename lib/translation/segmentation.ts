@@ -20,6 +20,8 @@ const SUFFIX = new RegExp(`(?:\\s*${EMOJI})+$|[:：]$`);
 const TRAILING_MARKS = new RegExp(`^[.!?。！？…"”’'」』)）]*(?:\\s*${EMOJI})*`);
 const ABBREVIATION =
   /(?:^|[\s(./])(?:[a-z]|mr|mrs|ms|dr|dra|gng|bb|sr|jr|st|sta|sto|no|blg|brgy|atty|engr|prof|hal|vs|tel|inc|gen)$/i;
+const MONTH_ABBREVIATION =
+  /\b(?:ene|jan|peb|feb|mar|abr|apr|hun|jun|hul|jul|ago|aug|set|sept?|okt|oct|nob|nov|dis|dec)$/i;
 const OPENING_BRACKETS = '「『（(“';
 const CLOSING_BRACKETS = '」』）)”';
 
@@ -33,6 +35,7 @@ function isSentenceEnd(text: string, index: number): boolean {
   if (character !== '.') return isBeforeBoundary || /[\u3040-\u9fff]/.test(text.charAt(index + 1));
   const precedingText = text.slice(Math.max(0, index - 8), index);
   if (/atbp$|etc$/.test(precedingText)) return /^\s+[A-Z]/.test(text.slice(index + 1, index + 4));
+  if (MONTH_ABBREVIATION.test(precedingText) && /^ \d/.test(text.slice(index + 1, index + 3))) return false;
   return isBeforeBoundary && !ABBREVIATION.test(precedingText);
 }
 
