@@ -91,3 +91,13 @@ export function getActorPronoun(clause: Clause): Pronoun | undefined {
     .map(({ phrase }) => getPronoun(phrase))
     .find((pronoun) => pronoun?.person);
 }
+
+/** Whether the adjective has nakaka-, and so says how something makes people feel. */
+export function causesFeeling({ entry }: Lexeme): boolean {
+  return entry.tl.startsWith('nakaka');
+}
+
+/** naka- with na says that something is over by now, where the plain completed aspect announces it. */
+export function isOverByNow(clause: Clause): boolean {
+  return clause.enclitics.includes('na') && (getVerb(clause)?.span.key.startsWith('naka') ?? false);
+}

@@ -1,7 +1,14 @@
 // The potential, progressive and perfect forms that a verb's tense calls for.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { getAspect, getPronoun, getSubject, hasGoverningModal } from '../analysis/features';
+import {
+  getAspect,
+  getPronoun,
+  getSubject,
+  hasClass,
+  hasGoverningModal,
+  isAnimate,
+} from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
@@ -37,6 +44,8 @@ export function expressesAbility(
     return false;
   // "Hindi ako nababayaran" is what happens to the speaker, not what somebody is unable to do.
   if (tense.isExperience || (!hasActor && getPronoun(roles.undergoer)?.person === 1)) return false;
+  // A train that leaves somebody behind shows no ability.
+  if (hasClass(roles.actor, 'vehicle') && isAnimate(roles.undergoer)) return false;
   // What was not received did not come; the recipient did not fail.
   if (tense.time !== 'nonPast' && RECEIVING_VERBS.has(japaneseVerb)) return false;
   if (isNegated(clause))

@@ -12,7 +12,7 @@ import {
   listModifiers,
 } from '../analysis/features';
 import type { Clause } from '../analysis/tree';
-import { hasModal, hasPastAdverbial } from '../clause-queries';
+import { hasModal, hasPastAdverbial, isOverByNow } from '../clause-queries';
 import { AVERSION, DESIRE } from '../grammar/modals';
 import type { Notation } from '../grammar/table';
 import { PAUSE_VERBS } from '../grammar/verbs';
@@ -71,7 +71,11 @@ function translateNa(clause: Clause, frame: Frame, isNegated: boolean, context: 
     context.level === 'main' &&
     !context.isFormal &&
     !hasGoverningModal(clause);
-  const isNews = clause.predicate.type === 'verb' && !context.isQuestion && !getPronoun(frame.subject);
+  const isNews =
+    clause.predicate.type === 'verb' &&
+    !isOverByNow(clause) &&
+    !context.isQuestion &&
+    !getPronoun(frame.subject);
   return isSpokenStatement && !isNews && !frame.subject?.isFocused && !impliesChange(clause, frame)
     ? 'もう'
     : '';

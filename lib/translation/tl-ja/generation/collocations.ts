@@ -68,7 +68,11 @@ function detachModifiers(
   const isIdiom = collocation.jaArgument === null;
   const isIntransitive = marker === 'ang' && (lexeme.entry.voice ?? 'actor') === 'actor';
   const owners = listModifiers(phrase, 'possessor').filter(
-    (owner) => isIntransitive && (isIdiom || getPronoun(owner.phrase)?.person),
+    (owner) =>
+      isIntransitive &&
+      (isIdiom ||
+        getPronoun(owner.phrase)?.person ||
+        (hasClass(phrase, 'body') && hasClass(owner.phrase, 'person'))),
   );
   const detached: Dependent[] = [
     ...owners
@@ -111,9 +115,13 @@ function applyConditionalSense(clause: Clause, lexeme: Lexeme, candidates: reado
   const senses = [...(lexeme.entry.conditionalSenses ?? [])].sort(
     (first, second) => Number(first.nounClass === 'time') - Number(second.nounClass === 'time'),
   );
-  const selected = senses.find(({ marker, nounClass }) =>
-    candidates.some((candidate) => candidate.marker === marker && fitsClass(candidate.phrase, nounClass)),
-  );
+  const hasObject = lexeme.entry.voice === 'actor' && candidates.some(({ marker }) => marker === 'ng');
+  // A sense with an object of its own (手紙を書く) leaves no room for the clause's.
+  const selected = senses
+    .filter(({ marker, sense }) => !(hasObject && marker === 'sa' && sense.ja.includes('を')))
+    .find(({ marker, nounClass }) =>
+      candidates.some((candidate) => candidate.marker === marker && fitsClass(candidate.phrase, nounClass)),
+    );
   return selected ? replaceSense(clause, lexeme, selected.sense) : clause;
 }
 

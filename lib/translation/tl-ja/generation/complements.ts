@@ -13,10 +13,11 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, LinkedClause } from '../analysis/tree';
-import { isProhibited } from '../clause-queries';
+import { causesFeeling, isProhibited } from '../clause-queries';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, OR, type ClauseEnding } from '../grammar/conjunctions';
 import type { Auxiliary } from '../grammar/modals';
+import { PREPOSITIONS } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
   AUXILIARY_VERBS,
@@ -64,6 +65,8 @@ export function isIndirectQuestion(subordinate: LinkedClause, clause: Clause): b
   if (subordinate.conjunction !== IF) return false;
   if (hasQuestionWord(subordinate.clause)) return true;
   const { predicate, dependents } = clause;
+  if (predicate.type === 'oblique' && predicate.preposition === PREPOSITIONS.get('depende'))
+    return !getSubject(clause);
   if (subordinate.isFronted || (predicate.type !== 'verb' && predicate.type !== 'adjective')) return false;
   const hasObject =
     predicate.lexeme.entry.voice !== 'actor' &&
@@ -233,8 +236,9 @@ export function completeAdjective(
         isInfinitive && (isInfinitiveComplement(complement) || listArguments(clause, 'ang').length === 0),
     }),
   );
+  const isJudged = 'lexeme' in clause.predicate && causesFeeling(clause.predicate.lexeme);
   const defaultEnding: ClauseEnding = isInfinitive
-    ? { form: 'nonPast', suffix: 'の が' }
+    ? { form: 'nonPast', suffix: isJudged ? 'の は' : 'の が' }
     : { form: 'explanatory', suffix: 'の は' };
   return applyEnding(inner, EVALUATIVE_ADJECTIVES.get(japaneseAdjective) ?? defaultEnding);
 }

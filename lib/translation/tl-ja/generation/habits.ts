@@ -1,5 +1,12 @@
 // The ongoing aspect is progressive (食べています) unless it states a habit or a general fact (食べます).
-import { getHeadLexeme, getPronoun, hasClass, listDependents } from '../analysis/features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  hasClass,
+  isGerund,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
@@ -26,7 +33,13 @@ function isRecurrent(clause: Clause): boolean {
   const isRecurring = listDependents(clause, 'oblique').some(
     ({ preposition }) => preposition.attributive === 'ごと の',
   );
-  return hasHabitualAdverb(clause) || isRecurring || listDependents(clause, 'subordinate').some(isRepeated);
+  const followsAction = listArguments(clause, 'bare').some(({ phrase }) => isGerund(phrase));
+  return (
+    hasHabitualAdverb(clause) ||
+    isRecurring ||
+    followsAction ||
+    listDependents(clause, 'subordinate').some(isRepeated)
+  );
 }
 
 /** Speaking a language, how a thing is done, and drinking or smoking when asked about, are customs rather than what goes on now. */

@@ -1,5 +1,5 @@
 // What belongs to a listener who is addressed with inyo or po takes お or ご in place of あなたの.
-import { getHeadLexeme, getPronoun, isGerund, listModifiers } from '../analysis/features';
+import { getHeadLexeme, getPronoun, hasClass, isGerund, listModifiers } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Modifier, NounPhrase } from '../analysis/tree';
 import { LISTENER, POLITE_LISTENER } from '../grammar/pronouns';
@@ -45,7 +45,10 @@ function addPrefix(phrase: NounPhrase): NounPhrase | undefined {
 function findPolitePossessor(phrase: NounPhrase, context: Context): Modifier | undefined {
   return listModifiers(phrase, 'possessor').find((owner) => {
     const pronoun = getPronoun(owner.phrase);
-    return pronoun === POLITE_LISTENER || (pronoun === LISTENER && context.isRespectful);
+    return (
+      pronoun === POLITE_LISTENER ||
+      (pronoun === LISTENER && (context.isRespectful || (context.isQuestion && hasClass(phrase, 'person'))))
+    );
   });
 }
 

@@ -1,9 +1,12 @@
 // Subordinate and coordinate clauses, with the endings that join them.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
+
 import {
+  getAspect,
   getHeadLexeme,
   getPronoun,
   getSubject,
+  getVerb,
   hasGoverningModal,
   isGerund,
   listArguments,
@@ -11,6 +14,7 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
+import { getActorPronoun, hasDependent } from '../clause-queries';
 import {
   BEFORE,
   EVEN_IF,
@@ -84,10 +88,18 @@ export function translateSubordinateClause(
 
 /** A gerund with no marker says when: pagdating ko sa bahay. */
 function listTemporalGerunds(clause: Clause): LinkedClause[] {
+  const verb = getVerb(clause);
+  const isRequest = getActorPronoun(clause)?.person === 2 || getActorPronoun(clause)?.isInclusive;
+  const isActual =
+    verb &&
+    !isRequest &&
+    !hasDependent(clause, 'modal') &&
+    ['completed', 'ongoing', 'unmarked'].includes(getAspect(verb));
+  const conjunction = isActual ? { ...ON_DOING, ...RESULT } : ON_DOING;
   return listArguments(clause, 'bare').flatMap(({ phrase }) => {
     const lexeme = getHeadLexeme(phrase);
     return lexeme && isGerund(phrase)
-      ? [{ type: 'subordinate', conjunction: ON_DOING, clause: createGerundClause(phrase, lexeme) }]
+      ? [{ type: 'subordinate', conjunction, clause: createGerundClause(phrase, lexeme) }]
       : [];
   });
 }

@@ -13,7 +13,7 @@ import { hasDependent, hasPastAdverbial } from '../clause-queries';
 import { AVERSION, DESIRE, type Modal } from '../grammar/modals';
 import { SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
-import { join, makeInflectable, translateSpan } from './phrase';
+import { makeInflectable, translateSpan } from './phrase';
 
 type ModalPredicate = NonNullable<Modal['predicate']>;
 
@@ -57,7 +57,8 @@ function selectDesire(
       (phrase !== getSubject(clause) && !phrase.isPlural) ||
       (isQuestionPhrase(phrase) && phrase.head.type === 'grammatical' && !isAnimate(phrase)),
   );
-  if (!isWanted) return undefined;
+  const isPreferred = objects.some(({ enclitics }) => enclitics?.includes('mas'));
+  if (!isWanted || isPreferred) return undefined;
   return person === 3 && context.level === 'main' && !hasDependent(clause, 'modal') ? SHOW_WANT : WANT;
 }
 
@@ -82,7 +83,7 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
     omitsSubject: (rule !== DESIRE && rule !== AVERSION) || desire !== undefined,
     complements: objects.map((phrase) => ({ phrase, particle: isContrasted ? 'は' : particle })),
     obliques: listDependents(clause, 'oblique').filter((oblique) => !targets.includes(oblique)),
-    preverbal: join(rule.adverb),
+
     predicate: makeInflectable(translateSpan(span, ja), wordClass),
     isPast: hasPastAdverbial(clause),
   };

@@ -8,6 +8,7 @@ import {
   ENCLITIC_MODALS,
   HAS_BECOME,
   HOPE,
+  INVITATION,
   LOOK,
   NOT_NECESSARILY,
   OFFER,
@@ -81,6 +82,7 @@ export function applyModality(
     const modalFrame = operator === innermostModal ? frame : { ...frame, isVolitional: false };
     const appearance = rule === LOOK && operator === innermostModal ? applyAppearance(result) : undefined;
     if (rule === OFFER) result = { ...result, mood: 'invitation' };
+    else if (rule === INVITATION) result = { ...result, isNegated: true };
     else if (appearance) result = appearance;
     else if (auxiliary && operator === innermostModal) result = addAuxiliary(result, auxiliary);
     else result = applyModal(result, rule, isOuterNegated, modalFrame, context);

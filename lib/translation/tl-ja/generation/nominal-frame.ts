@@ -1,5 +1,6 @@
 // Clauses whose predicate is a noun.
 import {
+  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -13,6 +14,7 @@ import {
 import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { hasDependent, hasFrontedSubject, hasPastAdverbial, isWhat } from '../clause-queries';
+import { SENSATION_NOUNS } from '../grammar/nouns';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import { SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
@@ -68,8 +70,11 @@ function isIntroduction(phrase: NounPhrase, description: NounPhrase): boolean {
 export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, context: Context): Frame {
   const subject = getSubject(clause);
   const allObliques = listDependents(clause, 'oblique');
+  const { head } = predicatePhrase;
+  // isa sa is "one of": 一番美しい場所の1つ.
+  const isMember = head.type === 'amount' && !head.unit && head.quantity.digits === '1';
   const modifiers =
-    predicatePhrase.head.type === 'word'
+    head.type === 'word' || isMember
       ? allObliques.filter(({ preposition, phrase }) => preposition === SA && !hasClass(phrase, 'time'))
       : [];
   const phrase = restoreModifiers(selectCounter(predicatePhrase, clause), clause, modifiers);
@@ -116,6 +121,12 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     return { ...frame, subject, predicate: makeInflectable(join(noun, 'する'), 'suru'), mood: 'invitation' };
   }
 
+  // "Amoy usok" and "lasang manok" say what is perceived: 煙のにおいがします.
+  if (
+    SENSATION_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') &&
+    listModifiers(phrase, 'attribute').length > 0
+  )
+    return { ...frame, subject, predicate: makeInflectable(join(noun, 'が する'), 'suru') };
   const isWhose = phrase.head.type === 'grammatical' && phrase.head.noun.span.key === 'kanino';
   const restriction =
     [...clause.enclitics, ...(phrase.enclitics ?? [])].includes('lang') &&

@@ -270,6 +270,15 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
     const day = removeModifier(phrase, hour);
     return join(translateNounPhrase(day, context), 'の', translateNounPhrase(hour.phrase, context));
   }
+  // aming tatlo is 私たち3人.
+  if (
+    head.type === 'amount' &&
+    !head.unit &&
+    possessor &&
+    getPronoun(possessor.phrase)?.person &&
+    phrase.modifiers.length === 1
+  )
+    return join(translateNounPhrase(possessor.phrase, context), translateQuantity(head.quantity, '人=にん'));
   const isMeasure =
     head.type === 'amount' &&
     head.unit !== undefined &&

@@ -57,6 +57,8 @@ export function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Co
   return (
     isOwn ||
     refersToTopic(pronoun, context) ||
+    // In a question, お父さん can only be the listener's.
+    (pronoun.person === 2 && isKin && context.isQuestion && !context.isIdentification) ||
     (pronoun.person === 2 &&
       (context.isQuestion || context.isFormal) &&
       context.level !== 'relative' &&

@@ -42,6 +42,7 @@ export function identifiesWoman(clause: Clause): boolean {
 export function translatePronoun(pronoun: Pronoun, context: Context): Notation {
   // ito that repeats the object of the clause before points at nothing nearby.
   const hasAntecedent = context.precedingFrame?.complements.some(({ phrase }) => phrase.head.type === 'word');
-  if (pronoun.ja === 'これ' && hasAntecedent) return 'それ';
+  if (pronoun.ja === 'これ' && (hasAntecedent || (context.precedingFrame && context.hasThingTopic)))
+    return 'それ';
   return context.refersToWoman && pronoun.person === 3 && !pronoun.member ? '彼女=かのじょ' : pronoun.ja;
 }

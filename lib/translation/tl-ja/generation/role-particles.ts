@@ -47,6 +47,7 @@ function getThemeParticle(
 ): Notation {
   if (theme.head.type === 'clock' || theme.head.type === 'date') return 'に';
   if (isAmountOfChange(theme, sense)) return '';
+  if (sense.ja === 'する' && sense.particle === 'と') return 'を';
   if (!roles.isActorVoice) return isInstrument(theme, sense, roles) ? 'で' : 'を';
   if (theme.head.type === 'amount' && !sense.isTransitive && !hasClass(theme, 'money')) return '';
   if (hasClass(theme, 'place') && GOAL_VERBS.has(sense.ja) && !sense.isTransitive) return 'に';

@@ -2,6 +2,7 @@
 import { getAspect, getPronoun, getSubject, hasClass, isAnimate, listArguments } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
+import { EVERYTHING } from '../grammar/nouns';
 import { CHARGING_ROOTS } from '../grammar/verbs';
 
 export interface Roles {
@@ -19,6 +20,10 @@ function isPersonalPronoun(phrase: NounPhrase): boolean {
   return getPronoun(phrase)?.person !== undefined;
 }
 
+function isEverything({ head }: NounPhrase): boolean {
+  return head.type === 'grammatical' && head.noun.rule === EVERYTHING;
+}
+
 /** The recent past marks its actor with ng: kakaalis lang ng tren. */
 function isRecentActor(phrase: NounPhrase): boolean {
   return isAnimate(phrase) || hasClass(phrase, 'vehicle', 'event');
@@ -30,7 +35,10 @@ function findAgent(
   phrases: readonly NounPhrase[],
   undergoer: NounPhrase | undefined,
 ): NounPhrase | undefined {
-  const agent = phrases.find(isPersonalPronoun) ?? phrases.find(isAnimate);
+  const agent =
+    phrases.find(isPersonalPronoun) ??
+    phrases.find(isAnimate) ??
+    (isAnimate(undergoer) ? undefined : phrases.find(isEverything));
   if (agent || phrases.length > 1) return agent ?? phrases[0];
   if (phrases[0]?.head.type === 'amount' && phrases[0].head.unit) return undefined;
   if (verb.steps.includes('request') || (getAspect(verb) === 'infinitive' && !undergoer)) return undefined;

@@ -2,7 +2,7 @@
 import { getHeadLexeme, hasClass, isAnimate, isGerund } from '../analysis/features';
 import type { Head, NounPhrase } from '../analysis/tree';
 import { ADJECTIVE_PARTICLES } from '../grammar/adjectives';
-import { HOLIDAY_NOUNS, MEANS_NOUNS, VENUE_NOUNS } from '../grammar/nouns';
+import { HOLIDAY_NOUNS, MEANS_NOUNS, VENUE_NOUNS, WEATHER_NOUNS } from '../grammar/nouns';
 import { YEARS_OF_AGE } from '../grammar/numbers';
 import type { Notation } from '../grammar/table';
 import {
@@ -13,6 +13,7 @@ import {
   EXCHANGE_VERBS,
   FIXED_SA_PARTICLES,
   GOAL_VERBS,
+  OUTDOOR_VERBS,
   PLACE_PARTICLES,
   QUOTING_VERBS,
   RECIPIENT_VERBS,
@@ -116,6 +117,8 @@ function getDefaultParticle(
 function getGovernedParticle(phrase: NounPhrase, governor: Governor, isFirst: boolean): Notation {
   const { verb } = governor;
   if (isCircumstance(phrase, verb)) return 'で';
+  if (WEATHER_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '') && OUTDOOR_VERBS.has(verb))
+    return `の 中=なか ${PLACE_PARTICLES.get(verb) ?? 'で'}`;
   if (isFirst && JUDGEMENT_VERB.test(verb) && !isLocation(phrase)) return 'を';
   const particle =
     FIXED_SA_PARTICLES.get(verb) ??

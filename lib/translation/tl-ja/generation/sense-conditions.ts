@@ -34,7 +34,7 @@ export function isDeliberate({ clause, tense }: VerbUse): boolean {
 }
 
 export function isAttentive(use: VerbUse): boolean {
-  const isEvent = use.tense.time === 'past' || use.context.isPunctual === true;
+  const isEvent = use.tense.time === 'past' || use.tense.time === 'recent' || use.context.isPunctual === true;
   return isDeliberate(use) || (isEvent && use.roles.actor !== undefined && !isNegated(use.clause));
 }
 
@@ -194,4 +194,19 @@ export function hasAgentAndObject({ roles }: VerbUse): boolean {
 /** Help with a chore is 手伝う, where 助ける would be a rescue. */
 export function namesTask(use: VerbUse): boolean {
   return listPlaces(use).some((phrase) => isActionNoun(phrase) || hasClass(phrase, 'document'));
+}
+
+/** "Tumawag ka pagdating mo" is about getting there, not about coming to the speaker. */
+export function isOwnArrival(use: VerbUse): boolean {
+  const isParticipant = (getPronoun(use.roles.actor)?.person ?? 3) !== 3;
+  return (
+    isParticipant &&
+    use.verb.span.key.startsWith('pag') &&
+    use.context.isPunctual === true &&
+    !isTowardSpeaker(use)
+  );
+}
+
+export function playsGame({ roles }: VerbUse): boolean {
+  return roles.themes.some((theme) => hasClass(theme, 'event'));
 }

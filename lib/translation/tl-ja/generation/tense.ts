@@ -8,10 +8,11 @@ import {
   hasLongDuration,
   hasPastAdverbial,
   isNonVolitional,
+  isOverByNow,
   isProhibited,
 } from '../clause-queries';
 import { EVER } from '../grammar/adverbs';
-import { WHEN } from '../grammar/conjunctions';
+import { SUBORDINATORS, WHEN } from '../grammar/conjunctions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createWordSet } from '../grammar/table';
 import { LIFE_EVENT_VERBS, POSTURE_ROOTS, RECEIVING_VERBS, ROUTINE_VERBS } from '../grammar/verbs';
@@ -94,6 +95,13 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
   }
 }
 
+/** Whether mula nang starts a period that lasts until now. */
+function hasStartingPoint(clause: Clause): boolean {
+  return listDependents(clause, 'subordinate').some(
+    ({ conjunction }) => conjunction === SUBORDINATORS.get('mula nang'),
+  );
+}
+
 /** Whether the clause names a particular dish or a named place, which somebody may never have tried. */
 function isNovelty(clause: Clause, { themes }: Roles): boolean {
   const isDish = (phrase: NounPhrase): boolean =>
@@ -129,13 +137,12 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
   // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".
   const isPending =
     isNegated(clause) &&
-    (clause.enclitics.includes('pa') || hasLongDuration(clause)) &&
+    (clause.enclitics.includes('pa') || hasLongDuration(clause) || hasStartingPoint(clause)) &&
     (tense.time === 'past' || getAspect(verb) === 'ongoing');
   // "Nakaalis na nang dumating ako" was over by then: もう出ていました.
   const isAnterior =
     tense.time === 'past' &&
-    verb.span.key.startsWith('naka') &&
-    clause.enclitics.includes('na') &&
+    isOverByNow(clause) &&
     listDependents(clause, 'subordinate').some(({ conjunction }) => conjunction === WHEN);
   // 受け取りませんでした would be a refusal.
   const isUnreceived =

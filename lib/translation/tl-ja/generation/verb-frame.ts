@@ -9,7 +9,8 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
-import { hasFrontedSubject } from '../clause-queries';
+import { hasDependent, hasFrontedSubject, isOverByNow } from '../clause-queries';
+import { RESULT, SUBORDINATORS } from '../grammar/conjunctions';
 import { EVERYONE, EVERYTHING } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
 import { SELF_REPORTING_VERBS } from '../grammar/verb-complements';
@@ -56,6 +57,19 @@ function isVolitional({ verb, roles, tense }: VerbUse, sense: LexiconSense): boo
   return hasAgent && !isAccident && tense.time !== 'past' && !INVOLUNTARY_VERBS.has(sense.ja);
 }
 
+/** What follows from a condition or a recurring time is news each time: 雨が降るたびに、膝が痛みます. */
+function isConsequence(clause: Clause): boolean {
+  const isPlain =
+    !hasDependent(clause, 'modal') && !hasFrontedSubject(clause) && getVerb(clause)?.entry.voice === 'actor';
+  return (
+    isPlain &&
+    listDependents(clause, 'subordinate').some(
+      ({ conjunction }) =>
+        conjunction.suffix === RESULT.suffix || conjunction === SUBORDINATORS.get('tuwing'),
+    )
+  );
+}
+
 /** Whether the clause announces that something happened to a thing, which then takes が. */
 function isAnnouncement(
   { clause, roles, tense, context }: VerbUse,
@@ -67,12 +81,13 @@ function isAnnouncement(
   return (
     (!isAnimate(subject) || changesInNumber) &&
     !hasDuration &&
+    !isOverByNow(clause) &&
     !getPronoun(subject) &&
     !(subject && listModifiers(subject, 'demonstrative').length > 0) &&
     !(tense.time === 'progressive' && !roles.isActorVoice) &&
     !isNegated(clause) &&
     !context.isQuestion &&
-    tense.time !== 'nonPast'
+    (tense.time !== 'nonPast' || isConsequence(clause))
   );
 }
 

@@ -24,6 +24,7 @@ import {
   isManufacture,
   isMeeting,
   isMislaid,
+  isOwnArrival,
   isOwnFeeling,
   isOwnRequest,
   isPassedOn,
@@ -37,6 +38,7 @@ import {
   isUncertainty,
   isUnrecalled,
   namesTask,
+  playsGame,
 } from './sense-conditions';
 import type { VerbTense } from './tense';
 
@@ -77,6 +79,8 @@ interface SenseRule {
 const SENSE_RULES: readonly SenseRule[] = [
   { verbs: ['なくなる'], applies: hasAgentAndObject, sense: createSense('なくす', 'godan') },
   { verbs: ['助ける'], applies: namesTask, sense: createSense('手伝う=てつだう', 'godan') },
+  { verbs: ['来る'], applies: isOwnArrival, sense: createSense('着く=つく', 'godan', 'に') },
+  { verbs: ['遊ぶ'], applies: playsGame, sense: createSense('する', 'suru', 'と') },
   { verbs: ['見える'], applies: isMeeting, sense: createSense('会う=あう', 'godan', 'に') },
   { verbs: ['見える'], applies: isAttentive, sense: createSense('見る=みる', 'ichidan') },
   { verbs: ['聞こえる'], applies: isAttentive, sense: createSense('聞く=きく', 'godan') },

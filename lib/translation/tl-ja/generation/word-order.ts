@@ -125,6 +125,16 @@ function adoptAddressee(clause: Clause, context: Context): Context {
   return addressee?.person ? { ...context, topic: addressee } : context;
 }
 
+/** A question is the topic of a description that has no subject: 誰が勝つかは大切ではありません. */
+function positionIndirectQuestion(question: Clause, clause: Clause, context: Context): PositionedPhrase {
+  const phrase = translateIndirectQuestion(question, adoptAddressee(clause, context));
+  const isTopic =
+    /^(adjective|oblique)$/.test(clause.predicate.type) &&
+    !hasDependent(clause, 'argument') &&
+    context.level === 'main';
+  return isTopic ? { position: 'subject', phrase: join(phrase, 'は') } : { position: 'clause', phrase };
+}
+
 /** Manner and degree stand by the predicate, and time and attitude early in the clause. */
 function isCloseAdverb(dependent: Dependent & { type: 'adverb' | 'manner' }): boolean {
   if (dependent.type === 'adverb') return dependent.adverb.rule.isDegree === true;
@@ -168,10 +178,7 @@ function positionDependent(
       };
     case 'subordinate':
       return isIndirectQuestion(dependent, clause)
-        ? {
-            position: 'clause',
-            phrase: translateIndirectQuestion(dependent.clause, adoptAddressee(clause, context)),
-          }
+        ? positionIndirectQuestion(dependent.clause, clause, context)
         : undefined;
     case 'complement': {
       if ('lexeme' in clause.predicate) return undefined;

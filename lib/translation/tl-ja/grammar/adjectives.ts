@@ -112,4 +112,7 @@ export const VISIBLE_ADJECTIVES = createWordSet(
 );
 
 /** What the speaker is understood to feel when no subject is said. */
-export const FEELINGS = createWordSet('うれしい 嬉しい 悲しい 寂しい 恥ずかしい 残念 眠い');
+export const FEELINGS = createWordSet('うれしい 嬉しい 悲しい 寂しい 恥ずかしい 残念 眠い 心配している');
+
+/** With no subject, these describe the weather of a day. */
+export const WEATHER_ADJECTIVES = createWordSet('暑い 寒い 涼しい 暖かい 蒸し暑い');

@@ -127,6 +127,8 @@ export const DESIRE: Modal = {
 };
 /** The speaker's offer, which a question ends with ましょうか in place of an auxiliary. */
 export const OFFER: Modal = { affirmative: WANT_OTHER, gloss: 'ましょうか' };
+/** An invitation is a negative question: 行きませんか. */
+export const INVITATION: Modal = { affirmative: WANT, gloss: 'ませんか', hasExperiencer: true };
 export const PREFERENCE: Modal = {
   affirmative: afterVerb('dictionary', ' 方=ほう が いい', 'i-adjective'),
   hasExperiencer: true,
@@ -159,7 +161,7 @@ export const DISBELIEF: Modal = {
   affirmative: afterClause('attributive', ' はず が ある', 'godan', true),
   isEvidential: true,
 };
-const HEARSAY: Modal = {
+export const HEARSAY: Modal = {
   affirmative: afterClause('plain', ' そう', 'na-adjective'),
   isEvidential: true,
 };
@@ -190,8 +192,17 @@ const PERMISSION: Modal = {
 
 export const MODALS = createTable<Modal>({
   'gusto|nais|ibig|want': DESIRE,
-  'gustong-gusto|gustung-gusto|gusto na gusto': { ...DESIRE, adverb: 'とても' },
+  'gustong-gusto|gustung-gusto|gusto na gusto': {
+    ...DESIRE,
+    adverb: 'とても',
+    predicate: { ja: '大好き=だいすき', wordClass: 'na-adjective', particle: 'が' },
+  },
   'ayaw|ayaw na ayaw': AVERSION,
+  hilig: {
+    affirmative: afterVerb('dictionary', ' の が 好き=すき', 'na-adjective'),
+    hasExperiencer: true,
+    cost: 0.5,
+  },
   'kailangan|kinakailangan|kakailanganin|kailanganin|need': {
     affirmative: afterVerb('dictionary', ' 必要=ひつよう が ある', 'godan'),
     spoken: MUST,

@@ -290,6 +290,10 @@ export const MEANS_NOUNS = createWordSet(
 
 /** After sa, these Japanese nouns say when rather than where. */
 export const HOLIDAY_NOUNS = createWordSet('休み 休暇 夏休み 冬休み 連休 誕生日 クリスマス 正月 お正月 新年');
+/** As a predicate, these are perceived (がする) rather than what the subject is. */
+export const SENSATION_NOUNS = createWordSet('amoy lasa');
+/** After sa, these Japanese nouns surround the action: 雨の中を歩く. */
+export const WEATHER_NOUNS = createWordSet('雨 雪 嵐 霧 暗闇');
 /** Somebody writes in these, rather than on or to them. */
 export const VENUE_NOUNS = createWordSet('家 部屋 教室 図書館 公園 台所 カフェ 喫茶店 ホテル 電車 待合室');
 

@@ -38,6 +38,7 @@ export const PSEUDO_VERBS = createTable<LexiconEntry>({
   dagdag: createPseudoVerb('sabi', '付け加える', 'つけくわえる', 'ichidan'),
   alam: createPseudoVerb('alam', '知る', 'しる', 'godan'),
   suot: createPseudoVerb('isuot', '着る', 'きる', 'ichidan'),
+  nakasuot: createPseudoVerb('magsuot', '着る', 'きる', 'ichidan', null, 'actor'),
   'dala|hawak|bitbit': createPseudoVerb('dala', '持つ', 'もつ', 'godan'),
   kasama: createPseudoVerb('kasama', '一緒にいる', 'いっしょ に いる', 'ichidan', 'と'),
   binubuo: createPseudoVerb('binubuo', '構成されている', 'こうせいされている', 'ichidan', 'で', 'actor'),

@@ -10,8 +10,11 @@ export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '行く|来る|帰る|戻る|出かける|出る|寄る': { form: 'nonPast', suffix: 'ため に' },
   '言う|アドバイスする|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
     { form: 'nonPast', suffix: 'よう に' },
-  '禁じる|禁止する|許可する|許す|拒否する|断る|認める': { form: 'nonPast', suffix: 'こと を' },
-  '防ぐ|止める|避ける|妨げる|忘れる|手伝う|やめる|待つ|助ける|見る': { form: 'nonPast', suffix: 'の を' },
+  '禁じる|禁止する|許可する|許す|拒否する|認める': { form: 'nonPast', suffix: 'こと を' },
+  '防ぐ|止める|避ける|妨げる|断る|忘れる|手伝う|やめる|待つ|助ける|見る': {
+    form: 'nonPast',
+    suffix: 'の を',
+  },
   '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
   '学ぶ|覚える|習う|教える|勉強する': METHOD,
   '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
@@ -83,7 +86,7 @@ export const MOTION_VERBS = createWordSet('行く 来る 帰る 戻る 出かけ
 
 /** Their infinitive complement is what the addressee is to do. */
 export const COMMANDING_VERBS = createWordSet(
-  '言う 伝える 頼む お願いする 助言する 命じる 指示する 求める 勧める 注意する アドバイスする 説得する 促す',
+  '言う 伝える 頼む お願いする 助言する 命じる 指示する 求める 勧める 注意する アドバイスする 説得する 促す 誘う',
 );
 
 /** Their ang phrase is the object of a complement that lacks one. */

@@ -219,3 +219,6 @@ export const TASTING_VERBS = createWordSet('食べる 飲む 見る 読む 聞�
 
 /** A question with these is about the listener's mind, whoever else it names. */
 export const MENTAL_VERBS = createWordSet('知る 分かる 覚える 思い出す 思う 信じる');
+
+/** People do these in the rain or the snow, rather than to it. */
+export const OUTDOOR_VERBS = createWordSet('歩く 走る 散歩する 遊ぶ 待つ 踊る 働く 運転する');

@@ -8,11 +8,12 @@ import {
   hasClass,
   hasComparative,
   isInfinitiveClause,
+  listArguments,
   listDependents,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
-import { hasDependent } from '../clause-queries';
+import { causesFeeling, getPredicateWord, hasDependent } from '../clause-queries';
 import { ADJECTIVE_MODALS, ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { EVEN_IF, IF } from '../grammar/conjunctions';
 import { DISBELIEF, type Modal } from '../grammar/modals';
@@ -39,7 +40,7 @@ export const readAdjectiveAsManner: Rewrite = (clause) => {
       predicate.lexeme.steps.includes('superlative') ||
       (!hasDependent(complement.clause, 'oblique') && getSubject(clause) === undefined));
   const isEvaluation =
-    (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja)) &&
+    (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja) || causesFeeling(predicate.lexeme)) &&
     (isInfinitiveClause(complement.clause) ||
       (getSubject(complement.clause) !== undefined &&
         (getSubject(clause) !== undefined || EVALUATIVE_ADJECTIVES.get(sense.ja)?.form === 'explanatory')));
@@ -168,4 +169,23 @@ export const readAdjectiveAsDisbelief: Rewrite = (clause) => {
   if (!complement || isInfinitiveClause(complement.clause) || isNegated(clause)) return undefined;
   const modal: Dependent = { type: 'modal', modal: { rule: DISBELIEF, span: predicate.lexeme.span } };
   return mergeClauses(clause, replaceDependent(clause, complement, modal).dependents, complement.clause);
+};
+
+/** In "Mahirap ang gumising nang maaga", the -um- verb names the action rather than who did it. */
+export const readSubjectAsAction: Rewrite = (clause) => {
+  const [subject] = listArguments(clause, 'ang');
+  const head = subject?.phrase.head;
+  if (!subject || head?.type !== 'relative' || subject.phrase.modifiers.length > 0 || subject.phrase.isPlural)
+    return undefined;
+  const ending =
+    clause.predicate.type === 'adjective' ? EVALUATIVE_ADJECTIVES.get(getPredicateWord(clause)) : undefined;
+  const evaluatesAction = ending?.form === 'nonPast' && /^(の は|こと が)$/.test(ending.suffix);
+  if (
+    !evaluatesAction ||
+    !isInfinitiveClause(head.clause) ||
+    hasDependent(clause, 'complement') ||
+    hasComparative(clause)
+  )
+    return undefined;
+  return replaceDependent(clause, subject, { type: 'complement', clause: head.clause });
 };

@@ -10,8 +10,9 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent, Head, NounPhrase } from '../analysis/tree';
-import { hasPreposition } from '../clause-queries';
+import { findSubordinate, getPredicateWord, hasPreposition } from '../clause-queries';
 import { MORE } from '../grammar/adverbs';
+import { THAN } from '../grammar/conjunctions';
 import { DESIRE, PREFERENCE } from '../grammar/modals';
 import { WHICH_OF_TWO } from '../grammar/nouns';
 import { KAYSA } from '../grammar/prepositions';
@@ -63,9 +64,11 @@ export const markPreferredSubject: Rewrite = (clause) => {
   const isComparison =
     predicate.type === 'adjective' && !hasStandard && comparesSubject(clause, subject.phrase);
   if (!isPreference && !isComparison) return undefined;
-  const phrase = isQuestionPhrase(subject.phrase)
-    ? askWhichOfTwo(subject.phrase)
-    : { ...subject.phrase, isFocused: true, enclitics: ['mas'] };
+  const compared = askWhichOfTwo(subject.phrase);
+  const phrase =
+    isQuestionPhrase(compared) && !isPreference
+      ? compared
+      : { ...compared, isFocused: true, enclitics: ['mas'] };
   return removeDependents(replaceDependent(clause, subject, { ...subject, phrase }), comparative);
 };
 
@@ -138,4 +141,15 @@ export const readTimesAsRatio: Rewrite = (clause) => {
     replaceDependent(clause, times, { ...times, phrase: { ...times.phrase, head } }),
     comparative,
   );
+};
+
+/** What somebody expected was thought before: 思ったより. */
+export const linkExpectation: Rewrite = (clause) => {
+  const standard = findSubordinate(clause, THAN);
+  if (!standard || !/^(思う|期待する|予想する|想像する|考える)$/.test(getPredicateWord(standard.clause)))
+    return undefined;
+  return replaceDependent(clause, standard, {
+    ...standard,
+    conjunction: { ...THAN, form: 'past', isPunctual: true },
+  });
 };

@@ -79,6 +79,7 @@ export const undoExistentialRelative: Rewrite = (clause) => {
   const isHeadless = phrase.head.type === 'relative';
   const isEvent =
     ['completed', 'unmarked', 'ongoing', 'stative'].includes(getAspect(verb)) ||
+    (isActorVoice && getAspect(verb) === 'future' && hasClass(phrase, 'event', 'vehicle')) ||
     (isHeadless && (existential.isNegative || (!hasClass(phrase, 'person') && isActorVoice)));
   if (
     !isEvent ||

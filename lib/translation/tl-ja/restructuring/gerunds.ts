@@ -18,7 +18,9 @@ export function createGerundClause(phrase: NounPhrase, lexeme: Lexeme): Clause {
       (!isTransitive && !hasClass(modifier.phrase, 'place'));
     return [{ type: 'argument', case: isActor ? 'ang' : 'ng', phrase: modifier.phrase }];
   });
-  return { predicate: { type: 'verb', lexeme: { ...lexeme, steps: [] } }, dependents, enclitics: [] };
+  // A gerund has no voice, and the cases above are those of the actor voice.
+  const entry: Lexeme['entry'] = { ...lexeme.entry, voice: 'actor' };
+  return { predicate: { type: 'verb', lexeme: { ...lexeme, entry, steps: [] } }, dependents, enclitics: [] };
 }
 
 export function isClausalModifier(modifier: Modifier): boolean {

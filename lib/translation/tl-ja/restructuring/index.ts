@@ -8,7 +8,9 @@ import {
   readAdjectiveAsSuffix,
   readConditionAsPermission,
   readSaAsStandard,
+  readSubjectAsAction,
 } from './adjectives';
+import { readNumberAsAge } from './ages';
 import {
   detachEvaluator,
   dropPlacePronoun,
@@ -20,8 +22,10 @@ import {
   readIntervalAsChange,
 } from './arguments';
 import { readAsAttendance } from './attendance';
+import { readAsApprehension, readAsHearsay, readAsUncertainty } from './attitudes';
 import { refocusPronoun, undoCleft } from './clefts';
 import {
+  linkExpectation,
   markPreferredSubject,
   readAsAgeComparison,
   readAsInferiority,
@@ -50,7 +54,16 @@ import {
 } from './existentials';
 import { linkFeelingCause } from './feelings';
 import { readAsFirstTime } from './first-time';
-import { attachPurposeToNoun, linkConcession, linkExcess, linkPurpose, linkResult } from './links';
+import { addRequestedActor, readAsInvitation } from './invitations';
+import {
+  attachPurposeToNoun,
+  linkConcession,
+  linkExcess,
+  linkPurpose,
+  linkResult,
+  linkWarning,
+  readGaanoAsHowever,
+} from './links';
 import {
   detachSource,
   detachTheme,
@@ -60,13 +73,14 @@ import {
   swapNeedRoles,
 } from './participants';
 import { makeGoingTheVerb, makePathTheVerb } from './paths';
-import { raisePredicativeSubject, readActionNounAsVerb } from './predicatives';
+import { raisePredicativeSubject, readActionNounAsVerb, readAsKeeping } from './predicatives';
 import {
   readAsBoth,
   readAsNoneOf,
   readAsOnlyALittle,
   readAsShortfall,
   readQuantityAsPossession,
+  readSaAsCountedGroup,
   translateRarely,
 } from './quantifiers';
 import { makeOwnerTheVictim, makePossessionTheSubject, raiseSharedSubject, splitCompanion } from './subjects';
@@ -93,8 +107,14 @@ import {
 
 /** Applied in this order, each to the result of the one before. */
 const REWRITES = [
+  readAsHearsay,
   raiseSharedSubject,
   makePossessionTheSubject,
+  readSaAsCountedGroup,
+  readSubjectAsAction,
+  readAsApprehension,
+  readAsUncertainty,
+  readAsKeeping,
   readAsStay,
   readAsTimeTaken,
   readAsOnlyAction,
@@ -162,6 +182,12 @@ const REWRITES = [
   linkPurpose,
   linkResult,
   linkConcession,
+  readGaanoAsHowever,
+  linkWarning,
+  linkExpectation,
+  readNumberAsAge,
+  readAsInvitation,
+  addRequestedActor,
   readVerbAsManner,
   readAsSuggestion,
   readAsOffer,

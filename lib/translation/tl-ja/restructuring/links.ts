@@ -15,9 +15,17 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier } from '../analysis/tree';
-import { findSubordinate, getActorPronoun, hasDependent, isProhibited } from '../clause-queries';
+import {
+  findSubordinate,
+  getActorCase,
+  getActorPronoun,
+  getPredicateWord,
+  hasDependent,
+  isProhibited,
+} from '../clause-queries';
 import {
   EVEN_IF,
+  IF,
   IN_ORDER_TO,
   ON_DOING,
   RESULT,
@@ -25,12 +33,18 @@ import {
   WHEN,
   type Conjunction,
 } from '../grammar/conjunctions';
+import { createWordSet } from '../grammar/table';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import { PLAIN_NEGATOR, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
 
 const WHENEVER = SUBORDINATORS.get('kapag');
+const FOR_DOING: Conjunction = { form: 'nonPast', suffix: 'の に', takesInfinitive: true };
+/** Its verb is no infinitive, so that ma- and maka- mean "can". */
+const SO_THAT_ONE_CAN: Conjunction = { form: 'nonPast', suffix: 'よう に' };
+/** What these say is needed or enough takes のに for its purpose. */
+const NEED_WORDS = createWordSet('かかる 十分 足りる 便利');
 const ALTHOUGH: Conjunction = { form: 'explanatory', suffix: 'のに 、' };
 
 function isCompleted(clause: Clause): boolean {
@@ -71,6 +85,12 @@ export const linkPurpose: Rewrite = (clause) => {
   if (!verb || isNegated(purpose.clause)) return undefined;
   const subject = getSubject(purpose.clause);
   const isActorVoice = verb.entry.voice === 'actor';
+  if (NEED_WORDS.has(getPredicateWord(clause)) || getVerb(clause)?.entry.root === 'abot')
+    return replaceDependent(clause, purpose, { ...purpose, conjunction: FOR_DOING });
+  const [actor] = listArguments(purpose.clause, getActorCase(verb));
+  const hasOtherActor = actor !== undefined && getPronoun(actor.phrase) !== getActorPronoun(clause);
+  if (isPotentive(verb.entry) && hasOtherActor)
+    return replaceDependent(clause, purpose, { ...purpose, conjunction: SO_THAT_ONE_CAN });
   const isOutcome =
     subject !== undefined &&
     (isActorVoice
@@ -157,3 +177,35 @@ export const linkConcession: Rewrite = (clause) => {
 function isPlainPredicate({ predicate }: Clause): boolean {
   return predicate.type !== 'nominal' && predicate.type !== 'oblique';
 }
+
+/** "Kahit gaano kahirap" asks nothing: どんなに難しくても. */
+export const readGaanoAsHowever: Rewrite = (clause) => {
+  const concession = findSubordinate(clause, EVEN_IF);
+  const degree =
+    concession &&
+    listDependents(concession.clause, 'adverb').find(({ adverb }) => adverb.span.key === 'gaano');
+  if (!concession || !degree) return undefined;
+  const however = { ...degree, adverb: { ...degree.adverb, rule: { ja: 'どんなに' } } };
+  return replaceDependent(clause, concession, {
+    ...concession,
+    clause: replaceDependent(concession.clause, degree, however),
+  });
+};
+
+/** What will befall the listener unless they act is a warning: 急がないと、遅れます. */
+export const linkWarning: Rewrite = (clause) => {
+  const condition = findSubordinate(clause, IF) ?? (WHENEVER && findSubordinate(clause, WHENEVER));
+  const verb = getVerb(clause);
+  if (!condition || !verb || !isNegated(condition.clause) || hasDependent(clause, 'modal')) return undefined;
+  const befallsListener =
+    getAspect(verb) === 'future' &&
+    verb.span.key.startsWith('ma') &&
+    verb.entry.affixClass !== 'mag' &&
+    getPronoun(getSubject(clause))?.person === 2;
+  if (!befallsListener || clause.enclitics.includes('ba') || getActorPronoun(condition.clause)?.person !== 2)
+    return undefined;
+  return replaceDependent(clause, condition, {
+    ...condition,
+    conjunction: { ...RESULT, takesInfinitive: true, isPunctual: true },
+  });
+};

@@ -1,8 +1,10 @@
 // An adjective after a verb, which says how the action is done or what it leaves its object like.
 import {
+  addDependents,
   getHeadLexeme,
   getSubject,
   getVerb,
+  isAnimate,
   isCopular,
   isGerund,
   isQuoting,
@@ -10,14 +12,17 @@ import {
   listDependents,
 } from '../analysis/features';
 import type { Dependent } from '../analysis/tree';
+import { createWordSet } from '../grammar/table';
 import { MANNER_VERBS } from '../grammar/verb-complements';
 import { PERCEPTION_VERBS } from '../grammar/verbs';
+import type { LexiconSense } from '../lexicon/store';
 import {
   createArgument,
   mergeClauses,
   replaceDependent,
   replaceVerb,
   withoutSubject,
+  withSense,
   type Rewrite,
 } from './editing';
 import { createGerundClause } from './gerunds';
@@ -67,4 +72,40 @@ export const readActionNounAsVerb: Rewrite = (clause) => {
     dependents,
     replaceVerb({ ...action, dependents: actor ? withoutSubject(action) : action.dependents }, lexeme),
   );
+};
+
+const KEEPING_VERBS = createWordSet('iwan iwanan panatilihin hayaan');
+const KEEP: LexiconSense = {
+  ja: 'しておく',
+  reading: 'しておく',
+  wordClass: 'godan',
+  particle: null,
+  isTransitive: true,
+};
+
+/** Returns the adverb of a state that is kept: きれいに, 開いたままに. */
+function toKeptState(sense: LexiconSense): LexiconSense {
+  if (sense.wordClass === 'i-adjective' || sense.wordClass === 'na-adjective') return sense;
+  const toAdverb = (word: string): string => {
+    const state = word.replace(/ている$/, 'た').replace(/でいる$/, 'だ');
+    return `${state}${/[ただる]$/.test(state) ? '' : 'の'}ままに`;
+  };
+  return { ja: toAdverb(sense.ja), reading: toAdverb(sense.reading), wordClass: 'adverb', particle: null };
+}
+
+/** "Panatilihing malinis ang kuwarto" → 部屋をきれいにしておいてください. */
+export const readAsKeeping: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [complement] = listDependents(clause, 'complement');
+  if (!verb || !KEEPING_VERBS.has(verb.entry.tl) || complement?.clause.predicate.type !== 'adjective')
+    return undefined;
+  const { predicate, dependents } = complement.clause;
+  if (
+    !dependents.every(({ type }) => type === 'argument' || type === 'oblique') ||
+    isAnimate(getSubject(clause))
+  )
+    return undefined;
+  const lexeme = withSense(predicate.lexeme, toKeptState(predicate.lexeme.entry.senses[0]));
+  const kept = addDependents(replaceDependent(clause, complement, { type: 'manner', lexeme }), ...dependents);
+  return replaceVerb(kept, withSense(verb, KEEP));
 };

@@ -12,7 +12,8 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Dependent, NounPhrase } from '../analysis/tree';
-import { findSubordinate, hasDependent } from '../clause-queries';
+import { findSubordinate, getPredicateWord, hasDependent } from '../clause-queries';
+import { WEATHER_ADJECTIVES } from '../grammar/adjectives';
 import { IN_ORDER_TO } from '../grammar/conjunctions';
 import { TODAY } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
@@ -95,7 +96,12 @@ export const readNgayonAsToday: Rewrite = (clause) => {
   );
   if (
     now?.phrase.head.type !== 'grammatical' ||
-    !(isEarly || isAttendance || DAILY_EVENTS.has(word?.entry.senses[0].ja ?? ''))
+    !(
+      isEarly ||
+      isAttendance ||
+      (WEATHER_ADJECTIVES.has(getPredicateWord(clause)) && !getSubject(clause)) ||
+      DAILY_EVENTS.has(word?.entry.senses[0].ja ?? '')
+    )
   )
     return undefined;
   return replaceDependent(clause, now, {

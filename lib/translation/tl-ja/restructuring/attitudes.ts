@@ -1,0 +1,72 @@
+// Reports, doubts and fears, which Japanese ends in a set expression.
+import {
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasPersonalPronoun,
+  isAnimate,
+  isInfinitiveClause,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
+import { isNegated } from '../analysis/negation';
+import type { Dependent } from '../analysis/tree';
+import { findSubordinate, getActorPronoun, getPredicateWord, hasDependent } from '../clause-queries';
+import { IF, type Conjunction } from '../grammar/conjunctions';
+import { HEARSAY } from '../grammar/modals';
+import type { LexiconSense } from '../lexicon/store';
+import { mergeClauses, removeDependents, replaceDependent, withSense, type Rewrite } from './editing';
+
+const FEARED_OUTCOME: Conjunction = { form: 'explanatory', suffix: 'の で は ない か と' };
+const WORRIED: LexiconSense = {
+  ja: '心配している',
+  reading: 'しんぱいしている',
+  wordClass: 'ichidan',
+  particle: null,
+};
+const KNOW: LexiconSense = { ja: '分かる', reading: 'わかる', wordClass: 'godan', particle: 'が' };
+
+/** "Sabi nila, masarap daw" names no particular source: おいしいそうです. */
+export const readAsHearsay: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [source] = listArguments(clause, 'ng');
+  const [complement] = listDependents(clause, 'complement');
+  const pronoun = getPronoun(source?.phrase);
+  if (verb?.span.key !== 'sabi' || !source || !complement || pronoun?.person !== 3 || !pronoun.member)
+    return undefined;
+  const report = complement.clause;
+  const isAboutParticipant = hasPersonalPronoun(report) && getActorPronoun(report) !== pronoun.member;
+  const isSimple =
+    !hasDependent(report, 'coordinate') && !isNegated(clause) && !hasDependent(clause, 'modal');
+  if (isAboutParticipant || !isSimple || isInfinitiveClause(report)) return undefined;
+  const hearsay: Dependent = { type: 'modal', modal: { rule: HEARSAY, span: verb.span } };
+  return mergeClauses(clause, [hearsay, ...removeDependents(clause, source, complement).dependents], report);
+};
+
+/** "Natatakot akong baka umulan" → 雨が降るのではないかと心配しています. */
+export const readAsApprehension: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const [complement] = listDependents(clause, 'complement');
+  if (!complement || !('lexeme' in predicate) || !/^(怖が|心配|恐れ)/.test(getPredicateWord(clause)))
+    return undefined;
+  const maybe = listDependents(complement.clause, 'modal').find(({ modal }) => modal.span.key === 'baka');
+  if (!maybe) return undefined;
+  const outcome: Dependent = {
+    type: 'subordinate',
+    conjunction: { ...FEARED_OUTCOME, takesInfinitive: true },
+    clause: removeDependents(complement.clause, maybe),
+  };
+  return {
+    ...replaceDependent(clause, complement, outcome),
+    predicate: { ...predicate, lexeme: withSense(predicate.lexeme, WORRIED) },
+  };
+};
+
+/** Somebody who is not sure does not know: 来るかどうか分かりません. */
+export const readAsUncertainty: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const question = findSubordinate(clause, IF);
+  if (predicate.type !== 'adjective' || getPredicateWord(clause) !== '確か' || !question) return undefined;
+  if (!isNegated(clause) || !isAnimate(getSubject(clause))) return undefined;
+  return { ...clause, predicate: { ...predicate, lexeme: withSense(predicate.lexeme, KNOW) } };
+};

@@ -1,0 +1,66 @@
+// Questions that invite or ask the listener, whom the Tagalog leaves to a modal or a prefix.
+import {
+  addDependents,
+  createPronounPhrase,
+  getPronoun,
+  getSubject,
+  getVerb,
+  hasClass,
+  hasGoverningModal,
+  hasQuestionWord,
+  listArguments,
+  listDependents,
+} from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
+import type { Clause } from '../analysis/tree';
+import { getActorCase, getActorPronoun, hasDependent } from '../clause-queries';
+import { DESIRE, INVITATION } from '../grammar/modals';
+import { TOGETHER_WITH } from '../grammar/prepositions';
+import { LISTENER } from '../grammar/pronouns';
+import { createWordSet } from '../grammar/table';
+import { createArgument, replaceDependent, type Rewrite } from './editing';
+
+/** What people invite each other to do at a named time. */
+const LEISURE_ROOTS = createWordSet('nood kain inom labas pasyal laro sayaw kape');
+
+function isJointAction(clause: Clause, verb: Lexeme): boolean {
+  const obliques = listDependents(clause, 'oblique');
+  const hasSpeakerAsCompanion = obliques.some(
+    ({ preposition, phrase }) => preposition === TOGETHER_WITH && getPronoun(phrase)?.person === 1,
+  );
+  const isOuting =
+    LEISURE_ROOTS.has(verb.entry.root ?? '') && obliques.some(({ phrase }) => hasClass(phrase, 'time'));
+  return /^(sumama|sumabay)$/.test(verb.entry.tl) || hasSpeakerAsCompanion || isOuting;
+}
+
+/** "Gusto mo bang sumama?" invites with a negative question: 一緒に行きませんか. */
+export const readAsInvitation: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [desire, otherModal] = listDependents(clause, 'modal');
+  const listener = listArguments(clause, 'ng').find(({ isExperiencer }) => isExperiencer);
+  if (verb?.entry.voice !== 'actor' || desire?.modal.rule !== DESIRE || otherModal) return undefined;
+  const isAsked =
+    clause.enclitics.includes('ba') && !clause.enclitics.includes('pa') && !hasQuestionWord(clause);
+  if (!isAsked || !listener || getPronoun(listener.phrase)?.person !== 2) return undefined;
+  if (
+    getSubject(clause) ||
+    isNegated(clause) ||
+    hasDependent(clause, 'coordinate') ||
+    !isJointAction(clause, verb)
+  )
+    return undefined;
+  const invitation = replaceDependent(clause, desire, {
+    ...desire,
+    modal: { ...desire.modal, rule: INVITATION },
+  });
+  return { ...invitation, enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'na') };
+};
+
+/** paki- is always said to the listener, so "Puwede bang pakibuksan?" asks for no permission. */
+export const addRequestedActor: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  if (!verb?.steps.includes('request') || !hasGoverningModal(clause) || getActorPronoun(clause))
+    return undefined;
+  return addDependents(clause, createArgument(getActorCase(verb), createPronounPhrase(LISTENER)));
+};
