@@ -44,6 +44,8 @@ const SPELLING_VARIANTS: Record<string, string> = {
   nandiyan: 'andyan andiyan nandyan anjan nanjan nariyan',
   nandoon: 'andun nandun andoon naroon naroroon',
   hindi: "d di 'di hnd hndi hinde indi",
+  'hindi ko': 'dko',
+  'hindi pa': 'dpa',
   'hindi ba': 'diba dba',
   huwag: "wag 'wag hwag",
   wala: 'wla',
@@ -149,7 +151,8 @@ function standardizeWord(word: string, precedingText: string, followingText: str
   const isLetter = word.length === 1 && (word !== spelling || /^[.)]/.test(followingText));
   const isName = isLetter || NAME_HOMOGRAPHS.has(word) || (word === 'San' && /^ [A-Z]/.test(followingText));
   const isUnit = /\d ?$/.test(precedingText) && /^(mg|to|s|k)$/.test(spelling);
-  if (isName || isUnit) return word;
+  const isMarkedName = /^[A-Z][a-z]+$/.test(word) && /\b(si|ni|kay) $/i.test(precedingText);
+  if (isName || isMarkedName || isUnit) return word;
   const standard = STANDARD_SPELLINGS.get(spelling);
   if (standard) return standard;
   const [, stem, contraction] = /^(.+[aeiou])['’]([yt])$/i.exec(word) ?? [];
@@ -164,7 +167,7 @@ export function standardizeTagalog(text: string): string {
   const standardText = plainText.replace(WORD, (word: string, index: number) =>
     standardizeWord(
       word,
-      plainText.slice(Math.max(0, index - 2), index),
+      plainText.slice(Math.max(0, index - 5), index),
       plainText.slice(index + word.length, index + word.length + 2),
     ),
   );

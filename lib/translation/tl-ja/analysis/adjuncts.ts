@@ -1,11 +1,20 @@
 // What modifies a clause wherever it stands: adverbs, times, places and subordinate clauses.
 import { ADVERBS, MANNER_ADJECTIVES, type Adverb } from '../grammar/adverbs';
 import { SA } from '../grammar/prepositions';
-import { createTable } from '../grammar/table';
+import { PRONOUNS } from '../grammar/pronouns';
+import { createTable, createWordSet } from '../grammar/table';
 import { addCost, chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
 import { getHeadLexeme, getPronoun, hasClass, isGerund } from './features';
 import type { Lexeme } from './lexemes';
-import { canStartPhrase, matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
+import {
+  canStartPhrase,
+  getToken,
+  isNangAfterWala,
+  matchLexemes,
+  matchOptionalLinker,
+  matchTable,
+  matchWords,
+} from './matchers';
 import { matchSubjectPronoun } from './noun-heads';
 import { parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
@@ -18,10 +27,24 @@ const UNLINKED_ADVERBS = ['noon', 'kung puwede', 'kung maaari'];
 /** Words that are adverbs only in some sentences: huli kitang nakita, noong bata pa ako. */
 const SECONDARY_ADVERBS = createTable<Adverb>({
   late: { ja: '遅く=おそく', cost: 1.6 },
+  'ni isa': { ja: 'まったく', cost: 1 },
+  'minsan na|minsan nang': { ja: '以前=いぜん 一度=いちど', isPast: true },
+  una: { ja: '初めて=はじめて', cost: 1.6 },
+  'halos araw-araw': { ja: 'ほぼ 毎日=まいにち', isHabitual: true },
   huli: { ja: '最後=さいご に', cost: 1.2 },
   'noong bata ako|noong bata pa ako|noong bata pa lang ako|noong maliit pa ako|noong bata pa kami|noong bata ka pa':
     { ja: '子供=こども の 頃=ころ 、', isPast: true },
 });
+/** Before a comma or ay at the start of a sentence, these set a scene and measure no time. */
+const NARRATIVE_ADVERBS = createTable<Adverb>({
+  'isang araw': { ja: 'ある 日=ひ 、' },
+  'isang gabi': { ja: 'ある 夜=よる 、' },
+  'isang umaga': { ja: 'ある 朝=あさ 、' },
+  'ilang sandali pa|maya-maya pa': { ja: 'しばらく して 、' },
+});
+const DEGREE_WORDS = createWordSet('gaano ganito ganiyan ganyan ganoon ganon ganun');
+const IN_PERSON: Adverb = { ja: '自分=じぶん で' };
+const PRECISELY: Adverb = { ja: 'まさに' };
 
 export function isAdjective({ entry, steps }: Lexeme): boolean {
   return entry.pos === 'adjective' && !steps.includes('root');
@@ -29,9 +52,11 @@ export function isAdjective({ entry, steps }: Lexeme): boolean {
 
 /** Matches an adjective. Before a linked pronoun, one such as "may kasama" is may and a noun: may kasama akong bata. */
 export function matchAdjectives(chart: Chart, position: number): Parse<Lexeme>[] {
-  return addCost(matchLexemes(chart, position, isAdjective), ({ entry, span }) =>
-    entry.tl.startsWith('may ') && matchSubjectPronoun(chart, span.end).some(hasLinker) ? 2 : 0,
-  );
+  return addCost(matchLexemes(chart, position, isAdjective), ({ entry, span }) => {
+    if (entry.tl.startsWith('may ') && matchSubjectPronoun(chart, span.end).some(hasLinker)) return 2;
+    // After a word of degree, ka- grades a ma- adjective and starts no other word: ganito kalaki.
+    return entry.tl.startsWith('ka') && DEGREE_WORDS.has(getToken(chart, position - 2)?.key ?? '') ? 1.5 : 0;
+  });
 }
 
 /** Returns what it costs for a phrase with no marker to modify the clause. */
@@ -93,7 +118,7 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
       [...manners, ...amounts, ...adverbs],
       (dependent) => dependent,
       (dependent) => {
-        if (key !== 'ng') return 0;
+        if (key !== 'ng') return isNangAfterWala(chart, position) ? 3 : 0;
         return dependent.type === 'manner' &&
           isAdjective(dependent.lexeme) &&
           !MANNER_ADJECTIVES.has(dependent.lexeme.entry.tl)
@@ -104,9 +129,25 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
   });
 }
 
+/** Parses mismo, which is "in person" after a personal pronoun and "precisely" after anything else. */
+function parseEmphasis(chart: Chart, position: number): Parse<Dependent>[] {
+  return mapParses(matchWords(chart, position, 'mismo'), (span): Dependent => {
+    const followsPerson =
+      PRONOUNS.get(getToken(chart, position - 2)?.key ?? '')?.pronoun.person !== undefined;
+    return { type: 'adverb', adverb: { rule: followsPerson ? IN_PERSON : PRECISELY, span } };
+  });
+}
+
 /** Parses an adverb of the grammar tables or of the dictionary. */
 function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
   return [
+    ...parseEmphasis(chart, position),
+    ...mapParses(
+      (position === 0 ? matchTable(chart, position, NARRATIVE_ADVERBS) : []).filter(({ end }) =>
+        [',', 'ay'].includes(getToken(chart, end)?.key ?? ''),
+      ),
+      (adverb): Dependent => ({ type: 'adverb', adverb }),
+    ),
     ...mapParses(
       [...matchTable(chart, position, ADVERBS), ...matchTable(chart, position, SECONDARY_ADVERBS)],
       (adverb): Dependent => ({ type: 'adverb', adverb }),
@@ -116,6 +157,9 @@ function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
     ...mapParses(
       matchLexemes(chart, position, ({ entry }) => entry.pos === 'adverb'),
       (lexeme): Dependent => ({ type: 'manner', lexeme }),
+      // Before a linked pronoun, noong starts a clause: noong una tayong nagkita.
+      ({ span }) =>
+        span.key.startsWith('noong ') && matchSubjectPronoun(chart, span.end).some(hasLinker) ? 2.5 : 0,
     ),
   ];
 }

@@ -29,7 +29,10 @@ import {
 } from './noun-features';
 import type { Argument, Clause, NounPhrase, Predicate } from './tree';
 
+const NAMING_VERBS = createWordSet('tawagin ituring');
 const BUILDING_ROOTS = createWordSet('tayo tatag gawa');
+/** A ng phrase after these names what is compared: pareho kami ng paaralan. */
+const COMPARING_ADJECTIVES = createWordSet('pareho magkapareho magkaiba magkatulad');
 
 function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, ngCount: number): number {
   // The dictionary lists some ma- verbs as intransitive that also take an agent: natapos ko ang trabaho.
@@ -129,7 +132,10 @@ function getNgCost(clause: Clause, phrase: NounPhrase): number {
       return ngArguments.length === 0 || getPronoun(ngArguments[0]?.phrase) ? 0 : 0.8;
     case 'adjective':
       if (ngArguments.length > 0) return Infinity;
-      if (phrase.head.type === 'amount') return -0.3;
+      // After an adjective of likeness, a bare number is no difference: pareho ang presyo ng dalawa.
+      if (phrase.head.type === 'amount')
+        return !phrase.head.unit && COMPARING_ADJECTIVES.has(predicate.lexeme.entry.tl) ? 1.8 : -0.3;
+      if (COMPARING_ADJECTIVES.has(predicate.lexeme.entry.tl) && getPronoun(getSubject(clause))) return 0;
       return predicate.lexeme.steps.includes('intensive') && !getSubject(clause) ? 0 : 1.8;
     case 'nominal':
       // The subject pronoun splits a noun from its possessor: anak siya ni Ana.
@@ -154,7 +160,12 @@ function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
   if (last?.type === 'manner' && RELATIONAL_NOUNS.has(last.lexeme.span.key.replace(/^sa /, ''))) return 1.5;
   const isAdjacent = last?.type === 'oblique' || (last?.type === 'argument' && !last.isTopic);
   if (!isAdjacent || getPronoun(last.phrase) || isInstitutionObject(clause, phrase)) return 0;
-  if (last.type === 'argument' && last.case === 'bare') return 1.2;
+  if (last.type === 'argument' && last.case === 'bare') {
+    // The agent follows the name that it gives: tinatawag siyang Totoy ng mga kaibigan niya.
+    const lacksAgent =
+      NAMING_VERBS.has(getVerb(clause)?.entry.tl ?? '') && listArguments(clause, 'ng').length === 0;
+    return lacksAgent && isAnimate(phrase) ? 0 : 1.2;
+  }
   const noun = findLastNoun(last.phrase);
   const isPlace =
     hasClass(phrase, 'place', 'organization') || (phrase.head.type === 'name' && !phrase.head.isPersonal);

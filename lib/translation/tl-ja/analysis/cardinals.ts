@@ -9,6 +9,8 @@ interface PartialNumber {
   group: number;
   /** The next word must be worth less than this: after dalawampu, less than 10. */
   limit: number;
+  /** The product of the multipliers that end the number: 100,000 for tatlong daang libo. */
+  scale: number;
 }
 
 const JAPANESE_MAGNITUDES = [
@@ -25,10 +27,18 @@ function formatNumber(value: number): string {
   return `${(value - remainder) / magnitude.value}${magnitude.name}${remainder > 0 ? formatNumber(remainder) : ''}`;
 }
 
+function parseDigits(text: string): number {
+  return Number(text.replace(/,/g, ''));
+}
+
+function createPartialNumber(group: number): PartialNumber {
+  return { total: 0, group, limit: 0, scale: 1 };
+}
+
 /** Writes an ascending pair as a range (3-5), and leaves a score or a code (7-2) as it is. */
 function formatDigits(text: string): string {
-  const [lower, upper] = text.split(/[-–~]/);
-  return Number(lower) < Number(upper) ? `${lower}～${upper}` : text;
+  const [lower = '', upper = ''] = text.split(/[-–~]/);
+  return parseDigits(lower) < parseDigits(upper) ? `${lower}～${upper}` : text;
 }
 
 /** Matches a token of digits. */
@@ -45,12 +55,14 @@ function addWord(number: PartialNumber, value: number): PartialNumber {
     total: number.total,
     group: number.group + value,
     limit: value >= 10 && value % 10 === 0 ? magnitude : 0,
+    scale: 1,
   };
 }
 
-function multiply({ total, group }: PartialNumber, multiplier: number): PartialNumber {
-  if (multiplier === 100) return { total, group: group * multiplier, limit: multiplier };
-  return { total: total + Math.round(group * multiplier), group: 0, limit: multiplier };
+function multiply({ total, group, scale }: PartialNumber, multiplier: number): PartialNumber {
+  const bounds = { limit: multiplier, scale: scale * multiplier };
+  if (multiplier === 100) return { total, group: group * multiplier, ...bounds };
+  return { total: total + Math.round(group * multiplier), group: 0, ...bounds };
 }
 
 function extendNumber(chart: Chart, position: number, number: PartialNumber): Parse<PartialNumber>[] {
@@ -59,7 +71,7 @@ function extendNumber(chart: Chart, position: number, number: PartialNumber): Pa
   );
   const joiners = [
     ...matchOptionalLinker(chart, position, 0),
-    ...mapParses(matchWords(chart, position, 'at', 'y'), () => null, -0.5),
+    ...mapParses(matchWords(chart, position, 'at', 'y', 'and'), () => null, -0.5),
   ];
   const words = chain(joiners, (next) => matchTable(chart, next, NUMBER_WORDS));
   return [
@@ -72,30 +84,43 @@ function extendNumber(chart: Chart, position: number, number: PartialNumber): Pa
   ];
 }
 
-/** Parses a cardinal number in digits, words or both, and returns it in digits. */
-export const parseCardinal = memoize<string>((chart, position) => {
-  const digits = matchDigits(chart, position);
+/** Parses a number that has at least one word. */
+const parseSpelledNumber = memoize<PartialNumber>((chart, position) => {
   const initialParses = [
     ...mapParses(matchTable(chart, position, NUMBER_WORDS), ({ rule }) =>
-      addWord({ total: 0, group: 0, limit: 0 }, rule),
+      addWord(createPartialNumber(0), rule),
     ),
-    ...chain(digits, (next, text) =>
-      extendNumber(chart, next, { total: 0, group: Number(text.replace(/,/g, '')), limit: 0 }),
+    ...chain(matchDigits(chart, position), (next, text) =>
+      extendNumber(chart, next, createPartialNumber(parseDigits(text))),
     ),
     ...chain(matchWords(chart, position, 'kalahati'), (next) =>
-      extendNumber(chart, next, { total: 0, group: 0.5, limit: 0 }),
+      extendNumber(chart, next, createPartialNumber(0.5)),
     ),
   ];
-  const numbers = searchBeam(
+  return searchBeam(
     initialParses,
     (next, number) => extendNumber(chart, next, number),
     () => '',
   );
-  return [
-    ...mapParses(digits, formatDigits),
-    ...mapParses(numbers, ({ total, group }) => formatNumber(total + group)),
-  ];
 });
+
+/** Parses a cardinal number in digits, words or both, and returns it in digits. */
+export const parseCardinal = memoize<string>((chart, position) => [
+  ...mapParses(matchDigits(chart, position), formatDigits),
+  ...mapParses(parseSpelledNumber(chart, position), ({ total, group }) => formatNumber(total + group)),
+]);
+
+/** Parses the upper end of a range, and returns both ends. `lower` may share its multiplier: dalawa hanggang tatlong libo. */
+export function parseUpperBound(chart: Chart, position: number, lower: string): Parse<[string, string]>[] {
+  return [
+    ...mapParses(matchDigits(chart, position), (upper): [string, string] => [lower, formatDigits(upper)]),
+    ...mapParses(parseSpelledNumber(chart, position), ({ total, group, scale }): [string, string] => {
+      const scaledLower = Math.round(parseDigits(lower) * scale);
+      const isShared = scale > 1 && scaledLower < total + group;
+      return [isShared ? formatNumber(scaledLower) : lower, formatNumber(total + group)];
+    }),
+  ];
+}
 
 export function parseInteger(
   chart: Chart,

@@ -24,6 +24,7 @@ import {
 import { parseClause } from './clause';
 import { parseFramedClause } from './clause-frames';
 import { parseAttribution } from './comma-clauses';
+import { markPhraseDeadlines } from './deadlines';
 import { getPronoun, getSubject, isQuestionPhrase } from './features';
 import { isSelfContained } from './lists';
 import {
@@ -119,7 +120,11 @@ function parsePhraseChunk(chart: Chart, position: number): Parse<Chunk>[] {
         (getPronoun(marked.phrase)?.person ? -1 : 0),
     ),
   ];
-  return mapParses(phrases, (phrase) => ({ type: 'phrase', phrase }), getFragmentCost(chart, position));
+  return mapParses(
+    phrases,
+    (phrase) => ({ type: 'phrase', phrase: markPhraseDeadlines(phrase) }),
+    getFragmentCost(chart, position),
+  );
 }
 
 function parseAdjunctChunk(chart: Chart, position: number): Parse<Chunk>[] {

@@ -1,9 +1,7 @@
 // What it costs to attach a dependent to the predicate before it. Compare with noun-costs.ts: the cheaper site wins.
-import type { SemanticClass } from '@/lib/dictionary/entry';
-
 import { AND, OR } from '../grammar/conjunctions';
 import { HUMAN_ADJECTIVES } from '../grammar/nouns';
-import { createTable, createWordSet } from '../grammar/table';
+import { createWordSet } from '../grammar/table';
 import { ASKING_VERBS, LANGUAGE_VERBS } from '../grammar/verbs';
 import { getArgumentCost, getLatePronounCost } from './argument-costs';
 import { getComplementCost } from './complement-costs';
@@ -18,16 +16,9 @@ import {
   listArguments,
   listDependents,
 } from './features';
+import { NOUN_HOMOGRAPH_PATIENTS } from './noun-features';
 import { getClauseObliqueCost } from './oblique-costs';
 import type { Clause, Dependent, LinkedClause, NounPhrase, Oblique } from './tree';
-
-/** Infinitives that are also nouns (inumin, "a drink"), with the classes of what the verb is done to. */
-const NOUN_HOMOGRAPH_PATIENTS = createTable<SemanticClass[]>({
-  inumin: ['drink', 'substance'],
-  lutuin: ['food', 'plant', 'animal'],
-  labahin: ['clothing'],
-  aralin: ['document', 'abstract', 'language'],
-});
 
 /** The roots of verbs that take a duration as their complement. */
 const DURATION_ROOTS = createWordSet('hintay antay tagal abot pahinga lipas babad gugol iwan palamig');

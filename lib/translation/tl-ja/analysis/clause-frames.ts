@@ -11,6 +11,7 @@ import {
   listArguments,
   listDependents,
 } from './features';
+import { parseHeadlessRelative } from './headless';
 import { matchLexemes, matchLinker, matchOptionalComma, matchWords } from './matchers';
 import { parseNoneOfGroup } from './none-of-group';
 import { parseCase } from './noun-phrase';
@@ -93,8 +94,11 @@ function parseAim(chart: Chart, position: number): Parse<Clause>[] {
 
 /** Parses "Kung sino ang mauna, siya ang bibigyan", where the pronoun stands for the first clause. */
 function parseCorrelative(chart: Chart, position: number): Parse<Clause>[] {
-  const parseDescription = (start: number): Parse<NounPhrase>[] =>
-    filterParses(parseCase(chart, start, 'ang'), ({ head }) => head.type === 'relative');
+  // A linker may stand for ang: siya ring aanihin.
+  const parseDescription = (start: number): Parse<NounPhrase>[] => [
+    ...filterParses(parseCase(chart, start, 'ang'), ({ head }) => head.type === 'relative'),
+    ...chain(matchLinker(chart, start), (next) => parseHeadlessRelative(chart, next)),
+  ];
   const antecedents = skip(
     chain(matchWords(chart, position, 'kung sino', 'kung ano', 'kung alin'), parseDescription),
     (next) =>

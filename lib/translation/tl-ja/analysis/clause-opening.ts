@@ -83,10 +83,15 @@ function parseScalarPhrase(chart: Chart, position: number): Parse<Dependent>[] {
   );
 }
 
-/** Whether a linker here more likely starts a relative clause: para sa mga dayuhang nakatira dito. */
-function endsWithOblique({ dependents }: Opening): boolean {
+/** Returns what it costs for a linker to end `opening`, rather than continue its last part. */
+function getLinkerCost({ dependents }: Opening): number {
+  // The linker belongs to the subordinate clause: basta maaga kang umuwi.
+  if (dependents.filter(({ type }) => type !== 'argument').at(-1)?.type === 'subordinate') return 2.5;
+  // The linker starts a relative clause: para sa mga dayuhang nakatira dito.
   const last = dependents.at(-1);
-  return last?.type === 'oblique' && last.phrase.head.type === 'word' && !hasClass(last.phrase, 'time');
+  return last?.type === 'oblique' && last.phrase.head.type === 'word' && !hasClass(last.phrase, 'time')
+    ? 1.5
+    : 0;
 }
 
 /** "Mas mabuti kung …" advises what follows, where kung would otherwise start a condition. */
@@ -151,7 +156,14 @@ const parseAdjunctPart: OpeningParser = (chart, position, opening) => {
     ...mapParses(adjuncts, (adjunct) => createHost(adjunct), getFrontingCost),
     ...mapParses(conjunctions, () => createNonHost(), 0.5),
     ...mapParses(
-      skip(adjuncts, (next) => [...matchComma(chart, next), ...matchAy(chart, next)]),
+      [
+        // With na, a time before a comma is a clause of its own: gabi na, matulog ka na.
+        ...skip(
+          adjuncts.filter(({ node, enclitics }) => node.type !== 'oblique' || !enclitics.includes('na')),
+          (next) => matchComma(chart, next),
+        ),
+        ...skip(adjuncts, (next) => matchAy(chart, next)),
+      ],
       (adjunct) => createNonHost(adjunct.type === 'oblique' ? { ...adjunct, isSetOff: true } : adjunct),
       opening.isHost ? 0.7 : 0.2,
     ),
@@ -230,7 +242,7 @@ const parseConnectorPart: OpeningParser = (chart, position, opening) => {
   // "Ang gusto ko ay …" is a topic and its predicate.
   const separatorCost = listArguments(opening, 'ng').length > 0 ? 1.5 : 0.5;
   return [
-    ...mapParses(matchLinker(chart, position), () => createNonHost(), endsWithOblique(opening) ? 1.5 : 0),
+    ...mapParses(matchLinker(chart, position), () => createNonHost(), getLinkerCost(opening)),
     ...mapParses(separators, () => createNonHost(), separatorCost),
   ];
 };

@@ -11,6 +11,7 @@ import {
 import { getDependentCost } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
 import { parseClauseAfterEnclitic, parseCommaClause } from './comma-clauses';
+import { markDeadlines } from './deadlines';
 import { parseDependent, parseUnlinkedComplement } from './dependents';
 import { parseDetachedModifier } from './detached-modifiers';
 import {
@@ -127,7 +128,7 @@ export const parseClause: (chart: Chart, position: number) => readonly Parse<Cla
     );
     return clauses.map(({ node, end, cost, enclitics, isAmbiguous }) => ({
       isAmbiguous,
-      node: { ...node, enclitics },
+      node: { ...markDeadlines(node), enclitics },
       end,
       cost: cost + getCompletionCost(node, enclitics),
       enclitics: [],

@@ -1,17 +1,23 @@
-import { DAY_PERIODS, TIME_QUALIFIERS } from '../grammar/calendar';
+import {
+  DAY_PERIODS,
+  POSTPOSED_TIME_QUALIFIERS,
+  TIME_QUALIFIERS,
+  TWELVE_O_CLOCK_PERIODS,
+} from '../grammar/calendar';
 import { HOUR_WORDS } from '../grammar/numerals';
+import type { Notation } from '../grammar/table';
 import { matchDigits, parseInteger } from './cardinals';
 import { chain, mapParses, skip, succeed, type Chart, type Parse } from './chart';
 import { getToken, matchTable, matchWords, matchOptionalWords, matchOptionalLinker } from './matchers';
 import type { ClockTime } from './tree';
 
-const CLOCK_DIGITS = /^([01]?\d|2[0-4])(?::([0-5]\d))?$/;
+const CLOCK_DIGITS = /^([01]?\d|2[0-4])(?:[:.]([0-5]\d))?$/;
 const HALF_PAST = ['y medya', 'i medya', 'imedya', 'medya', 'y media', 'ay medya', 'at kalahati'];
 /** A smaller number after the hour more often counts the next noun. */
 const FIRST_SPOKEN_MINUTE = 5;
 const LAST_MINUTE = 59;
 
-function parseClockDigits(chart: Chart, position: number): Parse<ClockTime>[] {
+export function parseClockDigits(chart: Chart, position: number): Parse<ClockTime>[] {
   return chain(matchDigits(chart, position), (next, digits) => {
     const [, hour, minute = '0'] = CLOCK_DIGITS.exec(digits) ?? [];
     return hour ? succeed({ hour: Number(hour), minute: Number(minute) }, next) : [];
@@ -48,6 +54,10 @@ function parseSpanishClock(chart: Chart, position: number): Parse<ClockTime>[] {
   ]);
 }
 
+function addPeriod(time: ClockTime, period: Notation): ClockTime {
+  return { ...time, period: time.hour === 12 ? (TWELVE_O_CLOCK_PERIODS.get(period) ?? period) : period };
+}
+
 function parsePlainTime(chart: Chart, position: number): Parse<ClockTime>[] {
   const spanishTimes = parseSpanishClock(chart, position);
   const digitTimes = chain(matchOptionalWords(chart, position, 'ika'), (next) =>
@@ -57,7 +67,7 @@ function parsePlainTime(chart: Chart, position: number): Parse<ClockTime>[] {
     ...spanishTimes,
     ...(getToken(chart, position)?.key.includes(':') ? digitTimes : []),
     ...chain([...spanishTimes, ...digitTimes], (next, time) =>
-      mapParses(matchTable(chart, next, DAY_PERIODS), ({ rule }) => ({ ...time, period: rule }), -0.3),
+      mapParses(matchTable(chart, next, DAY_PERIODS), ({ rule }) => addPeriod(time, rule), -0.3),
     ),
   ];
 }
@@ -73,11 +83,30 @@ function parseTimeBeforeHour(chart: Chart, position: number): Parse<ClockTime>[]
 }
 
 export function parseClockTime(chart: Chart, position: number): Parse<ClockTime>[] {
+  const plainTimes = parsePlainTime(chart, position);
   return [
-    ...parsePlainTime(chart, position),
+    ...plainTimes,
+    ...chain(plainTimes, (next, time) =>
+      mapParses(
+        matchTable(chart, next, POSTPOSED_TIME_QUALIFIERS),
+        ({ rule }) => ({ ...time, qualifier: rule }),
+        -0.2,
+      ),
+    ),
     ...parseTimeBeforeHour(chart, position),
     ...chain(matchTable(chart, position, TIME_QUALIFIERS), (next, { rule }) =>
       mapParses(parsePlainTime(chart, next), (time) => ({ ...time, qualifier: rule }), -0.2),
     ),
   ];
+}
+
+/** Moves the period of the day to the start of an interval that lies within it: 8 to 10 pm is 午後8時から10時. */
+export function placeSharedPeriod(start: ClockTime, end: ClockTime): ClockTime[] {
+  const isShared = start.hour < end.hour && end.hour < 12;
+  return isShared
+    ? [
+        { ...start, period: end.period },
+        { ...end, period: undefined },
+      ]
+    : [start, end];
 }

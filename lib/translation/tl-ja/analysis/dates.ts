@@ -1,4 +1,6 @@
 import { ERAS, JAPANESE_ERAS, MONTHS, WEEKDAYS } from '../grammar/calendar';
+import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
+import { UNITS } from '../grammar/numbers';
 import { matchDigits, parseCardinal, parseInteger, parseOrdinal } from './cardinals';
 import {
   addCost,
@@ -12,8 +14,10 @@ import {
   type Parse,
 } from './chart';
 import { parseClockTime } from './clock-times';
+import { createNounPhrase } from './features';
 import {
   getToken,
+  matchLinker,
   matchTable,
   matchWords,
   matchOptionalWords,
@@ -26,6 +30,7 @@ const LAST_DAY = 31;
 const LAST_WEEK = 5;
 /** Words after which four digits are a year rather than an amount. */
 const YEAR_MARKERS = ['noong', 'noon', 'taong', 'mula', 'hanggang', 'sa', 'ng', 'at', 'nitong', 'ngayong'];
+const DAY_MARKERS = ['sa', 'tuwing', 'noong', 'mula', 'hanggang'];
 
 export function matchYear(chart: Chart, position: number): Parse<string>[] {
   return filterParses(matchDigits(chart, position), (digits) => /^(1\d|20)\d\d$/.test(digits));
@@ -191,13 +196,53 @@ function parseDate(chart: Chart, position: number): Parse<CalendarDate>[] {
     ...parseMonthDate(chart, position),
     ...addCost(monthlyDays, -0.5),
     ...mapParses(parseSpanishDay(chart, position), (day) => ({ day })),
+    ...parseOrdinalDay(chart, position),
     ...parseYear(chart, position),
     ...parseWeekday(chart, position),
     ...parseMonthlyWeekday(chart, position),
   ];
 }
 
+/** Whether a linker or a unit is at `position`, so that the number before it is no day. */
+function precedesCountedNoun(chart: Chart, position: number): boolean {
+  return matchLinker(chart, position).length > 0 || matchTable(chart, position, UNITS).length > 0;
+}
+
+/** Parses a day that only its preposition tells from an ordinal: sa ika-15. */
+function parseOrdinalDay(chart: Chart, position: number): Parse<CalendarDate>[] {
+  const isDay =
+    getToken(chart, position)?.key === 'ika' &&
+    DAY_MARKERS.includes(getToken(chart, position - 2)?.key ?? '');
+  const days = (isDay ? parseOrdinal(chart, position) : []).filter(
+    ({ node, end }) => node <= LAST_DAY && !precedesCountedNoun(chart, end),
+  );
+  return mapParses(days, (day) => ({ day }), 0.3);
+}
+
+/** Parses two days, of which the second omits its month: Marso 3 at 4. */
+function parseDayPair(chart: Chart, position: number): Parse<Head>[] {
+  const firstDates = filterParses(
+    [...parseMonthAndDay(chart, position), ...parseOrdinalDay(chart, position)],
+    ({ day }) => day !== undefined,
+  );
+  return chain(firstDates, (next, first) =>
+    chain(matchTable(chart, next, LIST_CONJUNCTIONS), (dayPosition, { rule: conjunction }) =>
+      mapParses(
+        parseDay(chart, dayPosition).filter(
+          ({ node, end }) => node > (first.day ?? 0) && !precedesCountedNoun(chart, end),
+        ),
+        (day): Head => ({
+          type: 'list',
+          items: [first, { day }].map((date) => createNounPhrase({ type: 'date', date })),
+          conjunction,
+        }),
+      ),
+    ),
+  );
+}
+
 export const parseDateOrTime = memoize<Head>((chart, position) => [
+  ...parseDayPair(chart, position),
   ...mapParses(parseDate(chart, position), (date): Head => ({ type: 'date', date })),
   ...mapParses(parseClockTime(chart, position), (time): Head => ({ type: 'clock', time })),
 ]);

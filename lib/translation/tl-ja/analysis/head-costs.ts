@@ -1,5 +1,5 @@
 // What it costs for a head to follow its premodifiers.
-import type { Determiner } from '../grammar/nouns';
+import { EVERYTHING, type Determiner } from '../grammar/nouns';
 import { createNounPhrase, hasClass } from './features';
 import type { Prefix } from './premodifiers';
 import type { Head, Modifier } from './tree';
@@ -19,6 +19,13 @@ function isYoung(modifier: Modifier | undefined): boolean {
   return predicate?.type === 'adjective' && predicate.lexeme.entry.tl === 'bata';
 }
 
+/** Whether the head is lahat or a bare number, which can follow a plural pronoun. */
+export function isGroupSize(head: Head): boolean {
+  if (head.type === 'amount') return head.unit === undefined && !head.quantity.isOrdinal;
+  if (head.type === 'word') return head.lexeme.entry.pos === 'numeral';
+  return head.type === 'grammatical' && head.noun.rule === EVERYTHING;
+}
+
 export function getHeadCost(prefix: Prefix, head: Head): number {
   const lastModifier = prefix.modifiers.at(-1);
   const isBeloved = prefix.modifiers.some(
@@ -32,7 +39,16 @@ export function getHeadCost(prefix: Prefix, head: Head): number {
     lastModifier.phrase.head.type === 'amount' &&
     hasClass(lastModifier.phrase, 'person');
   if (countsPeople && !hasClass(createNounPhrase(head), 'person')) return 1;
+  // In "ligtas kayong lahat" and "sa aming tatlo", the last word belongs to the pronoun.
+  if (
+    isGroupSize(head) &&
+    (lastModifier?.type === 'possessor' || (prefix.displacedSubject && head.type !== 'amount'))
+  )
+    return 3;
   if (prefix.modifiers.some(isYoung) && head.type !== 'word' && head.type !== 'name') return 2.5;
+  // After an English verb, kita is the pronoun: chat kita.
+  if (lastModifier?.type === 'compound' && head.type === 'word' && head.lexeme.span.key === 'kita')
+    return Infinity;
   if (lastModifier?.type === 'compound') return isForeign(head) || head.type === 'amount' ? 0 : 1.5;
   if (prefix.isPlural && head.type === 'word' && head.lexeme.entry.semanticClass === 'language') return 1;
   if (lastModifier?.type === 'relative' && ['amount', 'list', 'clock'].includes(head.type)) return 1;

@@ -1,13 +1,17 @@
 // Clauses that stand for a noun.
 import { HUMAN_ADJECTIVES } from '../grammar/nouns';
 import { chain, filterParses, mapParses, memoize, prune, type Chart, type Parse } from './chart';
-import { createNounPhrase, getSubject, hasQuestionWord, hasSentenceCoordinate } from './features';
+import { createNounPhrase, getSubject, getVerb, hasQuestionWord, hasSentenceCoordinate } from './features';
 import { matchWords } from './matchers';
 import type { Clause, NounPhrase } from './tree';
 
 /** Whether the clause lacks an ang phrase, which a noun outside it can then supply. */
 function hasGap(clause: Clause): boolean {
-  return getSubject(clause) === undefined && clause.predicate.type !== 'nominal';
+  return (
+    getSubject(clause) === undefined &&
+    clause.predicate.type !== 'nominal' &&
+    !getVerb(clause)?.steps.includes('request')
+  );
 }
 
 /** A verb, a state in naka- or a plural such as matatanda stands for a noun more often than other predicates do. */

@@ -44,6 +44,15 @@ const RULES: readonly HomographRule[] = [
     isUnlikely: ({ span, entry }, alternative) =>
       alternative.span === span && entry.pos === 'verb' && alternative.entry.tl === `pa${entry.tl}`,
   },
+  // naka- is more often a state than an ability: nakabukas is "is open", not "managed to open".
+  {
+    cost: 0.45,
+    isUnlikely: ({ span, steps }, alternative) =>
+      alternative.span === span &&
+      steps.includes('ability') &&
+      alternative.entry.tl === span.key &&
+      alternative.entry.pos === 'adjective',
+  },
   // Inside a sentence, a capital selects the name: sa Hapon is "in Japan", not "in the afternoon".
   {
     cost: 1.3,

@@ -4,6 +4,7 @@ import { FUNCTION_WORDS, RARE_READINGS, RARELY_LINKED_WORDS } from '../grammar/f
 import { MODALS } from '../grammar/modals';
 import { DETERMINERS, GRAMMATICAL_NOUNS } from '../grammar/nouns';
 import { NUMBER_WORDS } from '../grammar/numerals';
+import { PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import type { FormStep, LexiconEntry } from '../lexicon/store';
 import { sumCosts, type CostRule } from './cost-rules';
 import type { Lexeme } from './lexemes';
@@ -82,8 +83,18 @@ const RULES: readonly CostRule<Reading>[] = [
   { cost: 1.5, applies: ({ entry }) => entry.root !== null && entry.senses[0].ja.endsWith('こと') },
   // What is repeated for emphasis is a root (iyak nang iyak), and no noun.
   { cost: 4, applies: ({ span, entry }) => span.isRepeated === true && entry.pos === 'noun' },
+  {
+    cost: 2,
+    applies: ({ span, entry }) =>
+      span.isRepeated === true && PSEUDO_VERBS.get(span.key) === entry && !span.text.includes(' na '),
+  },
   { cost: -ROOT_COST, applies: ({ span, steps }) => span.isRepeated === true && steps.includes('root') },
   { cost: 1.3, applies: isRareReading },
+  // The recent past drops the affix, and is more often that of the -um- verb: katatapos.
+  {
+    cost: -0.05,
+    applies: ({ entry, steps }) => entry.affixClass === 'um' && steps.includes('recentlyCompleted'),
+  },
   // Inside a sentence, a capital marks a name or a language.
   {
     cost: 0.4,

@@ -9,6 +9,7 @@ import type {
   LexiconForm,
   LexiconStore,
 } from '../lexicon/store';
+import { findRequestKey, listBareRequests } from './bare-requests';
 import { penalizeHomographs } from './homographs';
 import { getLexemeCost } from './lexeme-costs';
 import { listSpans, listSplitSpans, type Span } from './spans';
@@ -46,7 +47,12 @@ function createFormFinder(forms: readonly LexiconForm[]): FormFinder {
     const pseudoVerb = PSEUDO_VERBS.get(key);
     const keyForms = STRUCTURAL_WORDS.has(key) ? [] : (formsByKey.get(key) ?? []);
     return pseudoVerb
-      ? [{ key, entry: pseudoVerb, steps: [] }, ...keyForms.filter((form) => !form.entry.voice)]
+      ? [
+          { key, entry: pseudoVerb, steps: [] },
+          ...keyForms.filter(
+            ({ entry, steps }) => !entry.voice || (entry.voice === 'actor' && steps.includes('root')),
+          ),
+        ]
       : keyForms;
   };
 }
@@ -83,7 +89,10 @@ export async function loadVocabulary(
   spans: readonly Span[][],
   store: LexiconStore,
 ): Promise<Lexicon> {
-  const keys = new Set([...spans, ...listSplitSpans(tokens, spans)].flat().map((span) => span.key));
+  const keys = new Set([
+    ...[...spans, ...listSplitSpans(tokens, spans)].flat().map((span) => span.key),
+    ...spans.flat().flatMap((span) => findRequestKey(span, tokens) ?? []),
+  ]);
   const { forms, collocations } = await store([...keys]);
   const findForms = createFormFinder(forms);
   const derivationKeys = spans
@@ -106,7 +115,11 @@ export function buildLattice(
   const findForms = createFormFinder(forms);
   const lexemes = spans.map((tokenSpans, index) => [
     ...penalizeHomographs(
-      tokenSpans.flatMap((span) => findForms(span.key).map((form) => createLexeme(span, form))),
+      tokenSpans.flatMap((span) =>
+        [...findForms(span.key), ...listBareRequests(span, tokens, findForms)].map((form) =>
+          createLexeme(span, form),
+        ),
+      ),
     ),
     ...guessLexemes(listUnknownSpans(tokens[index], tokenSpans, findForms), findForms),
   ]);

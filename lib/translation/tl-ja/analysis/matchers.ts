@@ -100,3 +100,8 @@ export function canStartPhrase(chart: Chart, position: number): boolean {
 export function isStop(chart: Chart, position: number): boolean {
   return position % 2 === 0 && '.!?;)”'.includes(getToken(chart, position)?.key ?? '.');
 }
+
+/** Whether nang at `position` follows wala, and so is na and a linker rather than a conjunction. */
+export function isNangAfterWala(chart: Chart, position: number): boolean {
+  return getToken(chart, position)?.key === 'nang' && getToken(chart, position - 2)?.key === 'wala';
+}

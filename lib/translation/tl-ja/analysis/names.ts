@@ -1,6 +1,7 @@
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { TITLES } from '../grammar/nouns';
 import { NUMBER_WORDS } from '../grammar/numerals';
+import { MARKERS } from '../grammar/pronouns';
 import { createWordSet, type Notation } from '../grammar/table';
 import { chain, skip, succeed, type Chart, type Parse } from './chart';
 import type { Lexeme } from './lexemes';
@@ -29,7 +30,10 @@ function listCapitalisedSpans(chart: Chart, position: number): Span[] {
     const keys = span.key.split(' ');
     const isWhole = keys.length === span.lastTokenIndex - span.firstTokenIndex + 1;
     if (keys.length > 1 && ABBREVIATED_TITLES.has(keys[0] ?? '')) return false;
-    return isWhole && NAME.test(span.text) && !keys.some((key) => STRUCTURAL_WORDS.has(key));
+    // After a personal marker, a capital makes even a function word a name: si May, kay Nina.
+    const isMarked =
+      keys.length === 1 && MARKERS.get(getToken(chart, position - 2)?.key ?? '')?.isPersonal === true;
+    return isWhole && NAME.test(span.text) && (isMarked || !keys.some((key) => STRUCTURAL_WORDS.has(key)));
   });
 }
 

@@ -1,10 +1,14 @@
 // Respells a sentence so that each word of the grammar is one token.
 import { standardizeTagalog } from '@/lib/translation/tagalog-spelling';
 
-import { separateNumerals } from './numeral-spelling';
+import { expandFractionSigns, separateNumerals } from './numeral-spelling';
 
 /** After si, ni or kay and a name, san is the Japanese honorific rather than a clipped saan. */
 const DETACHED_HONORIFIC = /\b((?:[Ss]i|ni|kay) [A-Z][a-z]*) san\b/g;
+
+/** After an exclamation, an adjective or a modal, palang is pala and a linker rather than pa lang. */
+const LINKED_PALA =
+  /\b((?:^ang [a-z]+|ma(?!ma)[a-z]{3,}|wala|meron|pu?wede|bawal|dapat|hindi)(?: (?:ako|ka|siya|kami|tayo|kayo|sila|ko|mo|niya))?) palang (?!(?:ako|siya|sya|kami|tayo|kayo|sila|ang|yung|ito)\b)(?=[a-z]{3})/gi;
 
 /** Applied in this order to the standard spelling. */
 const RESPELLINGS: readonly [RegExp, string][] = [
@@ -17,6 +21,22 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/\b(pinaka|napaka) (?=[a-z]{3})/gi, '$1-'],
   // After an agent, ko is a clipped ako: hintayin mo ko.
   [/\b(mo|niya|nila|ninyo) ko\b/g, '$1 ako'],
+  // Pronouns and enclitics split a repeated root: iyak siya nang iyak.
+  [
+    /\b([a-z]{3,})((?: (?:na|pa|po|ba|rin|lang|raw|naman|kasi|ako|ka|siya|kami|tayo|kayo|sila))+) n(?:an)?g \1\b/gi,
+    '$1 nang $1$2',
+  ],
+  // After a pronoun or a question word, 'ng is ang: sino'ng nagsabi?
+  [/\b(sino|alin|ako|siya|ito|kami|tayo|kayo|sila|magkano|kumusta|ba)['’]ng\b/gi, '$1 ang'],
+  [/\bhindi bakit\b/gi, 'hindi ba'],
+  [/\bewan(?: ko)?(?: lang| ba)? (?=kung\b)/gi, 'hindi ko alam '],
+  // What one has is an acquaintance, and not somebody famous: wala akong kilala.
+  [
+    /\b(may(?= kilala )|(?:wala|mayroon|marami)(?: [a-z]{2,5}){0,2}? (?:ako|ka|siya|kami|tayo|kayo|sila|po|ba)ng) kilala/gi,
+    '$1 kakilala',
+  ],
+  [/\b(dito|diyan|doon) banda\b|\bbanda (dito|diyan|doon)\b/g, '$1$2'],
+  [/\b(kita|tayo|ka|ako|lang) maya(?=[.!?,]|$)/g, '$1 mamaya'],
   // A tag before a comma only softens its clause.
   [/([a-z]) ha,/g, '$1,'],
   // With a linked pronoun, para is parang: para akong nahihilo.
@@ -25,7 +45,7 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/\b(sa|ang|ng) kung (?=(?:anu|sinu|alin|saan)man)/g, '$1 '],
   [/\bni kahit\b/g, 'kahit'],
   [/\bsa yung\b/g, 'sa iyong'],
-  [/^(ano|sino|saan) ?man(?= [^,]+,)/i, 'kahit $1'],
+  [/^(ano|sino|saan)( (?:ako|ka|siya|kami|tayo|kayo|sila))? ?man(?= [^,]+,)/i, 'kahit $1$2'],
   [/^anuman(?= ang [^,]+,)/i, 'kahit ano'],
   [/\bgaano man(?= ka)/gi, 'kahit gaano'],
   // With no predicate, both conditionals mean "otherwise".
@@ -55,7 +75,9 @@ function isUpperCaseTagalog(sentence: string): boolean {
 
 export function normalizeSentence(sentence: string): string {
   const casedText = isUpperCaseTagalog(sentence) ? sentence.toLowerCase() : sentence;
-  const standardText = standardizeTagalog(casedText.replace(DETACHED_HONORIFIC, '$1-san'));
+  const standardText = standardizeTagalog(
+    expandFractionSigns(casedText).replace(DETACHED_HONORIFIC, '$1-san').replace(LINKED_PALA, '$1 pala na '),
+  );
   return RESPELLINGS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     separateNumerals(standardText),

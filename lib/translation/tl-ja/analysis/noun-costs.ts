@@ -21,7 +21,7 @@ import {
   listModifiers,
 } from './features';
 import { hasNegator } from './negation';
-import { isAbstract, isNationality, isProper } from './noun-features';
+import { isAbstract, isNationality, isProper, NOUN_HOMOGRAPH_PATIENTS } from './noun-features';
 import { getNounObliqueCost } from './oblique-costs';
 import type { Clause, Modifier, NounPhrase } from './tree';
 
@@ -29,6 +29,8 @@ import type { Clause, Modifier, NounPhrase } from './tree';
 const CONTENT_NOUNS = createWordSet(
   'pagkakataon posibilidad panganib tsansa tiyansa balita katotohanan palatandaan senyales ebidensiya ebidensya patunay katibayan pag-asa paniniwala ideya teorya ulat pahayag babala abiso pangako hinala',
 );
+
+const PARTICIPLE_ROOTS = createWordSet('gawa luto bili bigay kuha sulat tanim');
 
 /** A name or a question word seldom has a possessor, except for a place in a larger one: Lungsod ng Quezon. */
 function getProperHeadCost(phrase: NounPhrase, possessor: NounPhrase): number {
@@ -46,6 +48,12 @@ function getPossessorCost(phrase: NounPhrase, possessor: NounPhrase): number {
   if (phrase.head.type === 'grammatical' && phrase.head.noun.rule.isAdverbial && !hasClass(possessor, 'time'))
     return Infinity;
   if (isGerund(phrase)) return possessorCount * 0.6;
+  // With mo, a noun that is also an infinitive (inumin, "a drink") is an instruction: isang tableta ang inumin mo.
+  if (
+    NOUN_HOMOGRAPH_PATIENTS.has(getHeadLexeme(phrase)?.span.key ?? '') &&
+    getPronoun(possessor)?.person === 2
+  )
+    return 1.2;
   // A date or an hour narrows a day: bukas ng alas-otso, Hunyo ng susunod na taon.
   if (
     hasClass(phrase, 'time') &&
@@ -89,6 +97,8 @@ const RELATIVE_RULES: readonly CostRule<RelativeSite>[] = [
   { cost: 1.5, applies: ({ noun, clause }) => hasClass(noun, 'place') && statesAbility(clause) },
   { cost: 1.5, applies: ({ noun, clause }) => hasClass(noun, 'time') && lacksTransitiveActor(clause) },
   { cost: 2.5, applies: ({ noun }) => noun.head.type === 'pronoun' },
+  // The root of a verb of making or giving describes a thing by its agent: adobong luto ni Nanay.
+  { cost: -2.2, applies: ({ noun, clause }) => !isAnimate(noun) && isRootParticiple(clause) },
   // The linker of a question word stands for ang, so the clause is its subject: sinong may susi?
   {
     cost: 2,
@@ -97,6 +107,16 @@ const RELATIVE_RULES: readonly CostRule<RelativeSite>[] = [
   { cost: 1.2, applies: ({ noun }) => noun.head.type === 'amount' && hasClass(noun, 'time') },
   { cost: 2, applies: ({ clause }) => hasQuestionWord(clause) },
 ];
+
+export function isRootParticiple(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  return (
+    verb !== undefined &&
+    verb.entry.voice !== 'actor' &&
+    PARTICIPLE_ROOTS.has(verb.span.key) &&
+    listArguments(clause, 'ng').some(({ phrase }) => isAnimate(phrase))
+  );
+}
 
 function statesAbility(clause: Clause): boolean {
   const verb = getVerb(clause);

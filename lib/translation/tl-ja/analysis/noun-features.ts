@@ -1,5 +1,7 @@
 // The kinds of noun phrase that the attachment costs distinguish.
-import { createWordSet } from '../grammar/table';
+import type { SemanticClass } from '@/lib/dictionary/entry';
+
+import { createTable, createWordSet } from '../grammar/table';
 import { getHeadLexeme, getPronoun, hasClass, isAnimate, isRelational, listModifiers } from './features';
 import type { NounPhrase } from './tree';
 
@@ -7,6 +9,14 @@ import type { NounPhrase } from './tree';
 const JURISDICTION_NOUNS = createWordSet(
   'lungsod siyudad bayan bansa lalawigan probinsiya probinsya prepektura barangay munisipyo rehiyon estado distrito',
 );
+
+/** Infinitives that are also nouns (inumin, "a drink"), with the classes of what the verb is done to. */
+export const NOUN_HOMOGRAPH_PATIENTS = createTable<SemanticClass[]>({
+  inumin: ['drink', 'substance'],
+  lutuin: ['food', 'plant', 'animal'],
+  labahin: ['clothing'],
+  aralin: ['document', 'abstract', 'language'],
+});
 
 /** Whether the phrase names an action or an idea, which takes complements as a verb does. */
 export function isAbstract(phrase: NounPhrase): boolean {

@@ -26,6 +26,7 @@ import {
   matchTable,
   matchWords,
 } from './matchers';
+import { isRootParticiple } from './noun-costs';
 import { parseModifiedHead } from './premodifiers';
 import { convertYearsToAge } from './quantities';
 import type { Clause, Head, Modifier, NounPhrase } from './tree';
@@ -47,8 +48,16 @@ const UNLINKED_MODIFIER_COSTS: Partial<Record<Head['type'], number>> = {
   relative: Infinity,
 };
 
+/** A bare root with its agent is a past participle: relong bigay ni Tatay. */
+function completeRoot(clause: Clause): Clause {
+  const verb = getVerb(clause);
+  return verb && isRootParticiple(clause)
+    ? { ...clause, predicate: { type: 'verb', lexeme: { ...verb, steps: ['completed'] } } }
+    : clause;
+}
+
 function createRelative(clause: Clause): Modifier {
-  return { type: 'relative', clause, followsHead: true };
+  return { type: 'relative', clause: completeRoot(clause), followsHead: true };
 }
 
 /** Parses a modifier that a linker introduces. */

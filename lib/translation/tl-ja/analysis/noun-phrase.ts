@@ -28,12 +28,13 @@ import {
   isGerund,
   namesAction,
 } from './features';
+import { isGroupSize } from './head-costs';
 import { parseHeadlessRelative, parseQuestionPhrase } from './headless';
 import { isSelfContained, parseList } from './lists';
 import { getToken, isStop, matchLinker, matchTable, matchWords } from './matchers';
 import { parsePersonalName } from './names';
 import { getModifierCost } from './noun-costs';
-import { getPhraseSignature, matchSubjectPronoun } from './noun-heads';
+import { getPhraseSignature, matchSubjectPronoun, parseHead } from './noun-heads';
 import {
   attachModifier,
   isPlaceName,
@@ -210,6 +211,21 @@ function markCase(phraseCase: Case, phrases: readonly Parse<NounPhrase>[], cost 
   return mapParses(phrases, (phrase) => ({ case: phraseCase, phrase }), cost);
 }
 
+/** Parses the pronoun after sa, alone or with the size of its group: sa inyong lahat, sa aming tatlo. */
+function parseObliquePronoun(chart: Chart, position: number): Parse<NounPhrase>[] {
+  const pronouns = mapParses(matchTable(chart, position, OBLIQUE_PRONOUNS), ({ rule }) =>
+    createPronounPhrase(rule),
+  );
+  const groups = chain(
+    skip(pronouns, (next) => matchLinker(chart, next)),
+    (next, pronoun) =>
+      mapParses(filterParses(parseHead(chart, next), isGroupSize), (head) =>
+        attachModifier(pronoun, { type: 'attribute', phrase: createNounPhrase(head) }),
+      ),
+  );
+  return [...pronouns, ...groups];
+}
+
 function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[] {
   const pronouns = matchTable(chart, position, PRONOUNS);
   // A question word's linker stands for ang: anong pangalan mo.
@@ -235,11 +251,7 @@ function parseSinglePhrase(chart: Chart, position: number): Parse<MarkedPhrase>[
         rule.isPersonal ? parsePersonalPhrase(chart, next) : parseMarkerObject(chart, next),
         rule.cost,
       ),
-      ...markCase(
-        rule.case,
-        mapParses(matchTable(chart, next, OBLIQUE_PRONOUNS), (match) => createPronounPhrase(match.rule)),
-        rule.case === 'sa' ? 0 : 3,
-      ),
+      ...markCase(rule.case, parseObliquePronoun(chart, next), rule.case === 'sa' ? 0 : 3),
     ]),
     ...(followsQuestionWord ? markCase('ang', parseMarkerObject(chart, position + 1), 0.5) : []),
   ];

@@ -136,6 +136,11 @@ const PREPOSITION_RULES: readonly CostRule<NounSite>[] = [
 ];
 
 const SA_RULES: readonly CostRule<NounSite>[] = [
+  // A bare number is a part of the plural after it: tatlo sa mga katrabaho ko.
+  {
+    cost: 0.2,
+    applies: ({ noun, object }) => noun.head.type === 'amount' && !noun.head.unit && object.isPlural === true,
+  },
   // A nationality after sa is its country, where the clause takes place.
   { cost: 1.6, applies: ({ object }) => isNationality(object) },
   { cost: 0.45, applies: ({ noun, object }) => isActionNoun(noun) && isAnimate(object) },
@@ -156,6 +161,8 @@ const SA_RULES: readonly CostRule<NounSite>[] = [
     cost: 1.4,
     applies: ({ noun, object }) => isProper(noun) && !isProper(object) && !hasClass(object, 'place'),
   },
+  // A medicine is for an illness: gamot sa altapresyon.
+  { cost: 0.2, applies: ({ noun, object }) => hasClass(noun, 'substance') && hasClass(object, 'illness') },
   // An abstract noun takes a complement: sakit sa puso, karapatan sa edukasyon.
   {
     cost: 0.4,
@@ -195,7 +202,7 @@ function continuesTime({ dependents }: Clause, { preposition, phrase }: Oblique)
   const followsNoun =
     last?.type === 'oblique' &&
     last.phrase.head.type === 'word' &&
-    !hasClass(last.phrase, 'place', 'organization');
+    !hasClass(last.phrase, 'place', 'organization', 'person', 'animal', 'thing', 'vehicle');
   return followsNoun && preposition === SA && phrase.head.type === 'date';
 }
 

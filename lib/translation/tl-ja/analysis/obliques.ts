@@ -21,16 +21,19 @@ import {
 import type { Case } from '../grammar/pronouns';
 import { parseCardinal } from './cardinals';
 import { addCost, chain, filterParses, mapParses, memoize, skip, type Chart, type Parse } from './chart';
+import { parseClockDigits, parseClockTime, placeSharedPeriod } from './clock-times';
 import { parseDateOrTime } from './dates';
 import { createNounPhrase, getPronoun, hasClass, isQuestionPhrase } from './features';
 import { isSelfContained } from './lists';
 import { canStartPhrase, matchOptionalLinker, matchOptionalWords, matchTable, matchWords } from './matchers';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseAmount, parseRate } from './quantities';
-import type { NounPhrase, Oblique } from './tree';
+import type { ClockTime, NounPhrase, Oblique } from './tree';
 
 /** Outweighs a dictionary phrase such as "bago kumain", which would leave the duration on its own. */
 const OFFSET_COST = -1.6;
+
+const INTERVAL_JOINERS = ['hanggang', 'hanggang noong', 'to', '-', '–', '~'];
 
 const WHOM: GrammaticalNoun = { ja: '誰=だれ', semanticClass: 'person', isQuestion: true };
 
@@ -91,6 +94,21 @@ function createInterval(preposition: Preposition, items: NounPhrase[]): Oblique 
   };
 }
 
+/** Parses "(mula) 8 hanggang 10 ng umaga", where only the end shows that the start is an hour. */
+function parseHourInterval(chart: Chart, position: number): Parse<Oblique>[] {
+  const createClockPhrase = (time: ClockTime): NounPhrase => createNounPhrase({ type: 'clock', time });
+  const starts = chain(matchOptionalWords(chart, position, 'mula'), (next) => parseClockDigits(chart, next));
+  return chain(
+    skip(starts, (next) => matchWords(chart, next, ...INTERVAL_JOINERS)),
+    (next, start) =>
+      mapParses(
+        parseClockTime(chart, next),
+        (end) => createInterval(INTERVAL, placeSharedPeriod(start, end).map(createClockPhrase)),
+        -0.5,
+      ),
+  );
+}
+
 /** Parses "mula A hanggang B" as one phrase, AからBまで. Between two times, mula may be left out. */
 function parseInterval(chart: Chart, position: number): Parse<Oblique>[] {
   const markedStarts = chain(
@@ -100,7 +118,7 @@ function parseInterval(chart: Chart, position: number): Parse<Oblique>[] {
   const starts = [...markedStarts, ...mapParses(parseDateOrTime(chart, position), createNounPhrase)];
   return [
     ...chain(
-      skip(starts, (next) => matchWords(chart, next, 'hanggang', 'hanggang noong', 'to', '-', '–', '~')),
+      skip(starts, (next) => matchWords(chart, next, ...INTERVAL_JOINERS)),
       (next, start) =>
         mapParses(
           parsePrepositionObject(chart, next, HANGGANG),
@@ -226,6 +244,7 @@ export const parseOblique: (chart: Chart, position: number) => readonly Parse<Ob
       })),
       ...parseOffset(chart, position),
       ...parseInterval(chart, position),
+      ...parseHourInterval(chart, position),
       ...parseDetachedRate(chart, position),
       ...parseDetachedPeriod(chart, position),
       ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>

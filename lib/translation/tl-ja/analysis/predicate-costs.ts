@@ -128,6 +128,15 @@ const NONVERBAL_RULES: readonly CostRule<{ opening: Opening; predicate: Predicat
     applies: ({ predicate }) => predicate.type === 'nominal' && isPredicativeHomograph(predicate.phrase),
   },
   { cost: 1.5, applies: ({ opening }) => hasNegator(opening, 'prohibitive') },
+  // A question word before a noun is itself the predicate: magkano lahat ang babayaran ko?
+  {
+    cost: 2,
+    applies: ({ opening, predicate }) =>
+      predicate.type === 'nominal' &&
+      listDependents(opening, 'oblique').some(
+        ({ phrase }) => isQuestionPhrase(phrase) && !hasClass(phrase, 'time', 'place'),
+      ),
+  },
 ];
 
 /** Modals and agents call for a verb. Only may and wala readily follow a modal: kailangang may kasama. */

@@ -129,13 +129,22 @@ function parseExclamation(chart: Chart, position: number): Parse<PredicateParse>
     position <= 2 * MAX_EXCLAMATION_INDEX ||
     getToken(chart, position)?.key !== 'ang' ||
     ['kasi', 'pero', ','].includes(getToken(chart, position - 2)?.key ?? '');
-  return chain(matchWords(chart, position, 'ang', 'sobrang', 'ubod ng', 'napaka'), (next) =>
+  return chain(matchWords(chart, position, 'ang', 'sobrang', 'ubod ng', 'napaka', 'kay'), (next) =>
     mapParses(
       matchLexemes(chart, next, ({ entry }) => entry.pos === 'adjective'),
       (lexeme) => ({ predicate: { type: 'adjective', lexeme: { ...lexeme, steps: ['intensive'] } } }),
       ({ steps }) => (steps.includes('root') ? -1 : 1.5) + (startsUtterance ? 0 : 1.5),
     ),
   );
+}
+
+function getNominalPredicateCost(phrase: NounPhrase): number {
+  if (isQuestionPhrase(phrase)) return 0;
+  // A verb before the subject pronoun is the predicate itself: umuwi siyang lasing.
+  const [first] = phrase.modifiers;
+  const startsWithVerb =
+    first?.type === 'relative' && !first.followsHead && first.clause.predicate.type === 'verb';
+  return phrase.displacedSubject && startsWithVerb ? 2 : 0.5;
 }
 
 function parseNominalPredicate(chart: Chart, position: number): Parse<PredicateParse>[] {
@@ -152,7 +161,7 @@ function parseNominalPredicate(chart: Chart, position: number): Parse<PredicateP
     ...mapParses(
       parseNounPhrase(chart, position),
       (phrase) => extractSubject(phrase, createPredicate),
-      (phrase) => (isQuestionPhrase(phrase) ? 0 : 0.5),
+      getNominalPredicateCost,
     ),
     ...mapParses(
       definitePhrases,
@@ -167,16 +176,19 @@ export const parsePredicate = memoize<PredicateParse>((chart, position) => [
   ...mapParses(matchLexemes(chart, position, isFiniteVerb), (lexeme): PredicateParse => ({
     predicate: { type: 'verb', lexeme },
   })),
-  // "Ang sabi niya, …" reports as "sabi niya" does.
+  // "Ang sabi niya, …" and "sa tingin niya, …" report as "sabi niya" does.
   ...mapParses(
-    chain(matchWords(chart, position, 'ang'), (next) =>
+    chain(matchWords(chart, position, 'ang', 'sa'), (next, marker) =>
       matchLexemes(
         chart,
         next,
-        ({ entry }) => entry.pos === 'verb' && REPORTING_PSEUDO_VERBS.includes(entry.tl),
+        ({ entry }) =>
+          entry.pos === 'verb' &&
+          (marker.key === 'sa' ? entry.tl === 'isip' : REPORTING_PSEUDO_VERBS.includes(entry.tl)),
       ),
     ),
     (lexeme): PredicateParse => ({ predicate: { type: 'verb', lexeme } }),
+    ({ entry }) => (entry.tl === 'isip' ? -0.3 : 0),
   ),
   ...mapParses(matchAdjectives(chart, position), (lexeme): PredicateParse => ({
     predicate: { type: 'adjective', lexeme },

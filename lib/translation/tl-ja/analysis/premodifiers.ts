@@ -62,6 +62,12 @@ function addInnerPronoun(prefix: Prefix, { pronoun, case: pronounCase }: Pronoun
     : addModifier(prefix, { type: 'possessor', phrase });
 }
 
+function endsWithIntensive({ modifiers }: Prefix): boolean {
+  const last = modifiers.at(-1);
+  const predicate = last?.type === 'relative' ? last.clause.predicate : undefined;
+  return predicate?.type === 'adjective' && predicate.lexeme.span.key.startsWith('napaka');
+}
+
 /** Continues after a modifier with its linker, before which a pronoun may stand. */
 function linkModifier(chart: Chart, position: number, prefix: Prefix, omissionCost: number): Parse<Prefix>[] {
   const pronouns = skip(matchTable(chart, position, PRONOUNS), (next) => matchLinker(chart, next));
@@ -77,6 +83,12 @@ function linkModifier(chart: Chart, position: number, prefix: Prefix, omissionCo
   return [
     ...mapParses(matchOptionalLinker(chart, position, omissionCost), () => prefix),
     ...mapParses(pronouns, ({ rule }) => addInnerPronoun(prefix, rule), getPronounCost),
+    // An intensive adjective marks its subject with ng: napakabait niyang tao.
+    ...mapParses(
+      endsWithIntensive(prefix) ? filterParses(pronouns, ({ rule }) => rule.case === 'ng') : [],
+      ({ rule }) => addInnerPronoun(prefix, { ...rule, case: 'ang' }),
+      0.3,
+    ),
   ];
 }
 
@@ -228,6 +240,14 @@ export const parseModifiedHead = memoize<NounPhrase>((chart, position) => {
         (head) => getHeadCost(prefix, head),
       ),
       ...parseSplitCompound(chart, next, prefix),
+      // A quantifier with its own marker also takes a demonstrative: lahat ng ito.
+      ...mapParses(
+        lastModifier?.type === 'determiner' && lastModifier.determiner.rule.isComplete
+          ? matchTable(chart, next, DEMONSTRATIVES)
+          : [],
+        ({ rule }) => ({ ...createPronounPhrase(rule), ...prefix }),
+        0.5,
+      ),
       ...mapParses(
         allowsHeadless ? parseHeadlessRelative(chart, next) : [],
         ({ head }) => ({ ...prefix, head }),

@@ -10,7 +10,7 @@ import {
   type Unit,
 } from '../grammar/numbers';
 import { createTable } from '../grammar/table';
-import { parseCardinal, parseOrdinal } from './cardinals';
+import { parseCardinal, parseOrdinal, parseUpperBound } from './cardinals';
 import { chain, filterParses, mapParses, memoize, skip, succeed, type Chart, type Parse } from './chart';
 import { createNounPhrase } from './features';
 import {
@@ -31,6 +31,7 @@ const NUMBER_JOINERS = createTable<string>({
   'punto|point|tuldok': '.',
   'by|×': '×',
 });
+const RANGE_SIGNS = ['～', 'か'];
 /** Words that count occasions without a number: minsan sa isang linggo. */
 const OCCASION_COUNTS = createTable<string>({ 'minsan|once': '1', 'makalawa|twice': '2', makaitlo: '3' });
 
@@ -39,10 +40,12 @@ function parseRange(chart: Chart, position: number): Parse<Quantity>[] {
     ...succeed({ digits, isWrittenInDigits: getToken(chart, position)?.type === 'number' }, next),
     ...chain(matchTable(chart, next, NUMBER_JOINERS), (secondPosition, { rule: sign }) =>
       mapParses(
-        parseCardinal(chart, secondPosition),
-        (second) => {
-          const isConsecutive = sign === 'か' && Number(second) - Number(digits) === 1;
-          return { digits: digits + (isConsecutive ? '～' : sign) + second };
+        RANGE_SIGNS.includes(sign)
+          ? parseUpperBound(chart, secondPosition, digits)
+          : mapParses(parseCardinal(chart, secondPosition), (second) => [digits, second]),
+        ([first, second]) => {
+          const isConsecutive = sign === 'か' && Number(second) - Number(first) === 1;
+          return { digits: first + (isConsecutive ? '～' : sign) + second };
         },
         // "Mula 5 hanggang 8" has a start and an end, and is no range.
         getToken(chart, position - 2)?.key === 'mula' ? 2 : -0.3,

@@ -25,6 +25,8 @@ const MAX_SPAN_TOKEN_COUNT = 6;
 /** A table or dictionary key that contains its enclitic (isa pa) is preferred to the word without it. */
 const FIXED_PHRASE_COST = -0.1;
 const COMPOUND_VARIANT_COST = 0.3;
+/** niyang is niya and a linker far more often than niyan and one. */
+const RARE_STEM_COST = 1.2;
 const MIN_STEM_LENGTH = 2;
 /** ng is often written for nang, which is na and a linker: wala ng pera. */
 const MISSPELLED_NANG_COST = 3;
@@ -56,7 +58,11 @@ function absorbEnclitics(span: Span, tokens: readonly Token[]): Span[] {
 
 function addRepetitionReadings(span: Span): Span[] {
   const [, emphasized] = /^(\S{3,})(?: na| nang| ng|ng|g) \1$/.exec(span.key) ?? [];
-  if (emphasized) return [span, { ...span, key: emphasized, isRepeated: true }];
+  // "Palaki nang palaki" is the verb of the root, which keeps growing.
+  if (emphasized) {
+    const keys = /^pa\S{4,} n(an)?g /.test(span.key) ? [emphasized, emphasized.slice(2)] : [emphasized];
+    return [span, ...keys.map((key) => ({ ...span, key, isRepeated: true }))];
+  }
   // Chat omits the hyphen of a doubled word: sabay sabay.
   return /^(\S{3,}) \1$/.test(span.key) ? [{ ...span, key: span.key.replace(' ', '-') }] : [span];
 }
@@ -82,6 +88,14 @@ function addCompoundVariants(span: Span): Span[] {
   return [span, ...variants];
 }
 
+/** Reads pa as a part of the word although other enclitics follow: "isa pa nga" is isa pa and nga. */
+function listPartialEncliticReadings(word: Span): Span[] {
+  const [first, ...rest] = word.enclitics.filter((enclitic) => enclitic !== 'po');
+  return first === 'pa' && rest.length > 0 && !rest.some((each) => each === 'lang' || each === 'rin')
+    ? [{ ...word, key: `${word.key} pa`, enclitics: rest }]
+    : [];
+}
+
 /** Lists the spans of exactly `spanTokens`: whole, without the last linker, and with enclitics in the key (isa pa). */
 function listReadings(spanTokens: readonly Token[], last: Token, firstTokenIndex: number): Span[] {
   const lastTokenIndex = firstTokenIndex + spanTokens.length - 1;
@@ -103,6 +117,7 @@ function listReadings(spanTokens: readonly Token[], last: Token, firstTokenIndex
       key: leadingKey + base,
       text: whole.text.slice(0, base.length - last.key.length),
       end: 2 * lastTokenIndex + 1,
+      cost: base === 'niyan' ? RARE_STEM_COST : 0,
     }));
   if (whole.enclitics.length === 0) return [whole, ...stems].flatMap(addRepetitionReadings);
   const words = spanTokens
@@ -113,10 +128,10 @@ function listReadings(spanTokens: readonly Token[], last: Token, firstTokenIndex
     ? [{ ...whole, key: `${fullKey}ng`, end: whole.end + 1, enclitics: [] }]
     : [];
   return [
-    whole,
-    ...stems,
+    ...[whole, ...stems].flatMap(addRepetitionReadings),
     ...(fullKey === whole.key ? [] : [{ ...whole, key: fullKey, enclitics: [], cost: FIXED_PHRASE_COST }]),
     ...linkedSpans,
+    ...(spanTokens.length === 1 ? listPartialEncliticReadings(whole) : []),
   ];
 }
 

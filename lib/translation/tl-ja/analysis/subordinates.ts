@@ -22,6 +22,7 @@ import {
 } from './features';
 import {
   getToken,
+  isNangAfterWala,
   matchLexemes,
   matchOptionalComma,
   matchOptionalLinker,
@@ -94,6 +95,7 @@ function parseSubordinateClause(chart: Chart, position: number): Parse<LinkedCla
         (clause) =>
           (rule.cost ?? 0) +
           (span.key === 'oras na' && position > 0 ? 1.5 : 0) +
+          (isNangAfterWala(chart, position) ? 3 : 0) +
           (hasCommaAfterAdverb(chart, clausePosition, clause) ? 2 : 0) +
           (rule === THAN && !getVerb(clause) ? 1.5 : 0) +
           getSubordinateClauseCost(clause),

@@ -22,6 +22,21 @@ export const MONTHS = createTable<number>(
   ),
 );
 
+/** Months only when they are capitalised and a day follows. */
+export const MONTH_ABBREVIATIONS = createTable<string>({
+  'Ene|Jan': 'Enero',
+  'Peb|Feb': 'Pebrero',
+  Mar: 'Marso',
+  'Abr|Apr': 'Abril',
+  'Hun|Jun': 'Hunyo',
+  'Hul|Jul': 'Hulyo',
+  'Ago|Aug': 'Agosto',
+  'Sep|Sept': 'Setyembre',
+  'Okt|Oct': 'Oktubre',
+  'Nob|Nov': 'Nobyembre',
+  'Dis|Dec': 'Disyembre',
+});
+
 export const WEEKDAYS = createTable<Notation>({
   'lunes|monday': '月曜日=げつようび',
   'martes|tuesday': '火曜日=かようび',
@@ -32,13 +47,21 @@ export const WEEKDAYS = createTable<Notation>({
   'linggo|sunday': '日曜日=にちようび',
 });
 
+const BEFORE_NOON = '午前=ごぜん';
+const AFTER_NOON = '午後=ごご';
+const NOON = '昼=ひる の';
+const MIDNIGHT = '夜中=よなか の';
+
 export const DAY_PERIODS = createTable<Notation>({
-  'ng umaga|ng madaling-araw|ng madaling araw|am|a.m|n.u': '午前=ごぜん',
-  'ng hapon|pm|p.m|n.h': '午後=ごご',
-  'ng tanghali': '昼=ひる の',
+  'ng umaga|ng madaling-araw|ng madaling araw|am|a.m|n.u': BEFORE_NOON,
+  'ng hapon|pm|p.m|n.h': AFTER_NOON,
+  'ng tanghali|nn': NOON,
   'ng gabi|n.g': '夜=よる',
-  'ng hatinggabi|ng hating-gabi': '夜中=よなか の',
+  'ng hatinggabi|ng hating-gabi': MIDNIGHT,
 });
+
+/** The periods of twelve o'clock, since Japanese readers disagree on whether 午前12時 is noon or midnight. */
+export const TWELVE_O_CLOCK_PERIODS = createTable<Notation>({ [BEFORE_NOON]: MIDNIGHT, [AFTER_NOON]: NOON });
 
 /** Words after a year. */
 export const ERAS = createTable<Notation>({
@@ -57,4 +80,11 @@ export const JAPANESE_ERAS = createTable<Notation>({
 export const TIME_QUALIFIERS = createTable<Notation>({
   'pasado|lampas|lagpas': '過ぎ=すぎ',
   'mga|bandang|dakong|around': 'ごろ',
+  'malapit nang mag': '前=まえ',
+});
+
+/** The words after a clock time that qualify it. */
+export const POSTPOSED_TIME_QUALIFIERS = createTable<Notation>({
+  pasado: '過ぎ=すぎ',
+  'impunto|en punto|sharp': 'ちょうど',
 });

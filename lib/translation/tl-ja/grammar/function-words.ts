@@ -54,6 +54,8 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
     .split(' ')
     .map((word) => `${word} noun`),
   'magulang adjective',
+  'papuntang adjective',
+  'dapat sana adverb',
   'bilang isa adverb',
   'pinunong verb',
   'kakaunti verb',
@@ -72,4 +74,4 @@ export const RELATIONAL_NOUNS = createWordSet(
 );
 
 /** Words that are adjectives or verbs as a predicate, and nouns only after a marker: puno ng tubig, bagay sa iyo. */
-export const PREDICATIVE_HOMOGRAPHS = createWordSet('bagay puno kita iba');
+export const PREDICATIVE_HOMOGRAPHS = createWordSet('bagay puno kita iba katabi katapat');

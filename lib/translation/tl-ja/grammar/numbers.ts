@@ -112,6 +112,7 @@ export const UNITS = createTable<Unit>({
   bote: measure('本=ほん'),
   kahon: measure('箱=はこ'),
   'tableta|tablet|tablets': measure('錠=じょう'),
+  dosena: measure('ダース'),
   pares: measure('組=くみ'),
   kopya: measure('部=ぶ'),
   pahina: measure('ページ'),

@@ -100,6 +100,13 @@ export const INCLUDED_IN = withNg('に 含めて=ふくめて', 'に 含まれ�
   cases: ['bare'],
   predicate: 'に 含まれる=ふくまれる',
 });
+/** Stands in for "sa loob ng" when the period is a deadline that no verb shows. */
+export const WITHIN = withNg('以内=いない に', '以内=いない の');
+export const DURING = withNg('の 間=あいだ', 'の 間=あいだ の', {
+  needsTime: true,
+  deadline: '以内=いない に',
+  predicate: '以内=いない',
+});
 export const ACCORDING_TO = withSa('に よると 、', 'に よる');
 /** Stands in for ayon when its object is a standard rather than a source. */
 export const IN_LINE_WITH = withSa('に 応じて=おうじて', 'に 応じた=おうじた');
@@ -125,6 +132,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     predicate: 'に 関係している=かんけいしている',
   }),
   dahil: withSa('の ため', 'に よる', { cases: ['sa', 'ng'], predicate: 'の ため', written: 'に より' }),
+  'kung hindi dahil': withSa('なし で は 、', 'なし の'),
   'dulot|sanhi|bunga': withNg('に より', 'に よる', {
     prefersNoun: true,
     predicate: 'が 原因=げんいん',
@@ -160,7 +168,7 @@ export const PREPOSITIONS = createTable<Preposition>({
   'sa panahon|during': withNg('中=ちゅう に', '中=ちゅう の'),
   'sa oras': withNg('の 時=とき に', 'の 時=とき の'),
   'sa kaso': withNg('の 場合=ばあい', 'の 場合=ばあい の'),
-  'sa loob': withNg('の 間=あいだ', 'の 間=あいだ の', { needsTime: true, deadline: '以内=いない に' }),
+  'sa loob': DURING,
   'sa ngalan': withNg('を 代表して=だいひょうして', 'を 代表する=だいひょうする'),
   'pagkatapos|matapos|pagkaraan|makalipas|pagkalipas|makaraan': withNg('の 後=あと で', 'の 後=あと の', {
     cases: ['ng', 'ang', 'bare'],
@@ -199,12 +207,21 @@ export const PREPOSITIONS = createTable<Preposition>({
   'kasama|kasabay': TOGETHER_WITH,
   'kabilang|kasama na|kabilang na': INCLUDING,
   'kasama sa|kabilang sa': INCLUDED_IN,
+  katabi: withNg('の 隣=となり で', 'の 隣=となり の'),
+  'katapat|kaharap': withNg('の 向かい=むかい で', 'の 向かい=むかい の'),
+  puro: withNg('ばかり', 'ばかり の', { cases: ['bare'], cost: 0.5 }),
+  nagngangalang: withNg('と いう 名前=なまえ で', 'と いう', {
+    cases: ['bare'],
+    prefersNoun: true,
+    predicate: 'と いう 名前=なまえ',
+  }),
   kasunod: withNg('に 続いて=つづいて', 'に 続く=つづく', { predicate: 'に 続く=つづく もの' }),
   malapit: withSa('の 近く=ちかく で', 'の 近く=ちかく の', { prefersNoun: true, cost: 1.2 }),
   gamit: withNg('を 使って=つかって', 'を 使った=つかった', { cases: ['ang'] }),
   'dala|dala-dala|bitbit': withNg('を 持って=もって', 'を 持った=もった', { cases: ['ang'] }),
   sakay: withNg('で', 'に 乗った=のった', { predicate: 'に 乗っている=のっている' }),
   'nang walang|ng walang': withNg('なし で', 'なし の', { cases: ['bare'] }),
+  'nang wala': withNg('なし で', 'なし の', { cases: ['ang'] }),
   'kahit|kahit na': EVEN,
   buong: withNg('の 間=あいだ ずっと', 'の 間=あいだ の', {
     cases: ['bare'],

@@ -108,7 +108,10 @@ export function listDerivationKeys(word: string): string[] {
 export function deriveForms(word: string, findForms: FormFinder): LexiconForm[] {
   const respelledForms = listAlternativeSpellings(word)
     .flatMap(findForms)
-    .filter((form) => !form.steps.includes('root'));
+    // Only an adjective's root is doubled on its own: ang bait-bait.
+    .filter(
+      ({ entry, steps }) => !steps.includes('root') || (entry.pos === 'adjective' && word.includes('-')),
+    );
   if (respelledForms.length > 0)
     return respelledForms.map((form) => ({ ...form, key: word, steps: [...form.steps, 'variant'] }));
   const [reduplicatedForm] = listUnreduplicatedSpellings(word)

@@ -32,12 +32,17 @@ function createVerbSense(
     : extendSense(sense, 'adverbial', 'する', 'する', 'suru');
 }
 
+/** Returns the Japanese causative of `verb`: 使う → 使わせる. */
+export function createCausativeVerbSense(verb: LexiconSense): LexiconSense {
+  return extendSense(verb, 'causative', '', '', 'ichidan');
+}
+
 /** A transitive action is had done (直してもらう), and an intransitive one is caused (待たせる). */
 function createCausativeSense(verb: LexiconSense): LexiconSense {
   const sense =
     verb.isTransitive || verb.wordClass === 'suru'
       ? extendSense(verb, 'te', 'もらう', 'もらう', 'godan')
-      : extendSense(verb, 'causative', '', '', 'ichidan');
+      : createCausativeVerbSense(verb);
   return { ...sense, particle: null, isTransitive: true };
 }
 
@@ -115,5 +120,5 @@ export function deriveSense(
 
 /** The second sense of a causative that is had done: the recipient is made to do it. */
 export function createCoerciveSense(root: LexiconEntry, analysis: AffixAnalysis): LexiconSense {
-  return { ...extendSense(createVerbSense(root, analysis), 'causative', '', '', 'ichidan'), particle: 'に' };
+  return { ...createCausativeVerbSense(createVerbSense(root, analysis)), particle: 'に' };
 }
