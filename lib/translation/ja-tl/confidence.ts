@@ -1,6 +1,8 @@
+import { isQuantityPhrase } from './analysis/attachment';
+import { isListItem } from './analysis/list-items';
 import { LINKS } from './grammar/links';
 import type { Lexicon } from './lexicon';
-import { isAnimatePhrase, isPronoun } from './semantics';
+import { isAnimatePhrase, isPronoun, isQuestionWord } from './semantics';
 import { selectSense } from './transfer/collocations';
 import {
   findSuffix,
@@ -113,6 +115,24 @@ const hasUnattachedArgument: ReliabilityCheck = (phrase) =>
 const hasDeniedAdverb: ReliabilityCheck = (phrase) =>
   phrase.category === 'adverb' && hasParticle(phrase, 'の代わりに');
 
+/** An amount that is listed with something else belongs to a verb that the source omits: 朝は1錠、夜は2錠飲む. */
+const hasMisplacedAmount: ReliabilityCheck = (phrase) =>
+  phrase.dependents.some(
+    (item) =>
+      isListItem(item, phrase) &&
+      isQuantityPhrase(item) &&
+      !isQuantityPhrase(phrase) &&
+      item.dependents.length === 0,
+  );
+
+/** The か of 本人か家族の方 is "or", when the predicate after it takes no question. */
+const hasUnaskedQuestion: ReliabilityCheck = (phrase) =>
+  phrase.category !== 'verb' &&
+  phrase.dependents.some(
+    (dependent) =>
+      dependent.link === LINKS.question && dependent.category === 'noun' && !isQuestionWord(dependent),
+  );
+
 const RELIABILITY_CHECKS = [
   hasUnreliableWord,
   isIrregular,
@@ -126,6 +146,8 @@ const RELIABILITY_CHECKS = [
   hasRepeatedParticle,
   hasUnattachedArgument,
   hasDeniedAdverb,
+  hasMisplacedAmount,
+  hasUnaskedQuestion,
 ];
 
 /**

@@ -1,21 +1,44 @@
 import { MODALS } from './grammar/modals';
 import { isAnimatePhrase, isPerson, isPronoun, refersToSpeaker } from './semantics';
+import { isMedicalWord } from './transfer/register';
 import { isAmbiguousReport } from './transfer/service-statements';
-import { hasFeature, hasModal, hasParticle, listTreePhrases, type Phrase, type Predicate } from './tree';
+import { isSubjective } from './transfer/subjective-predicates';
+import {
+  hasFeature,
+  hasModal,
+  hasParticle,
+  listTreePhrases,
+  type Phrase,
+  type Predicate,
+  type Word,
+} from './tree';
 
 const SPEAKER_PRONOUN = /\ba?ko(?:ng)?\b/i;
 
-/** Questions, wishes and reports of what happened show by their form whom they concern. */
+/** The settings in which one person reports on another: a school, a workplace, an office. */
+const SERVICE_WORD = /学校|授業|宿題|遅刻|欠席|欠勤|残業|出勤|契約|申請|手続き|保険|年金|税|口座|家賃/;
+
+/** Questions, wishes and explanations show by their form whom they concern. */
 function indicatesSubject(predicate: Predicate): boolean {
-  const isReport =
-    predicate.isPolite && predicate.layers.some(({ isPast, isProgressive }) => isPast || isProgressive);
   return (
-    isReport ||
     predicate.isQuestion ||
     predicate.isExplanatory === true ||
     hasFeature(predicate, 'humble') ||
     hasModal(predicate, MODALS.desire, MODALS.intention, MODALS.wishOfOther)
   );
+}
+
+function isReport({ isPolite, layers }: Predicate): boolean {
+  return isPolite && layers.some(({ isPast, isProgressive }) => isPast || isProgressive);
+}
+
+/** A report is the speaker's own, unless it is one that staff make about a patient, a pupil or a client. */
+function mayReportOnClient(phrases: Phrase[]): boolean {
+  const isServiceWord = (word: Word): boolean => isMedicalWord(word) || SERVICE_WORD.test(word.surface);
+  const isExperienced = (phrase: Phrase): boolean =>
+    phrase.predicate !== null &&
+    (isSubjective(phrase, phrase.predicate) || hasFeature(phrase.predicate, 'passive'));
+  return phrases.some(({ words }) => words.some(isServiceWord)) && !phrases.some(isExperienced);
 }
 
 /** Conditions, requests, potentials and passives are the forms of rules and instructions. */
@@ -27,7 +50,7 @@ function isInstructive({ link, predicate }: Phrase): boolean {
 }
 
 /**
- * Whether `translation` says "I" for a polite instruction that names nobody. At a counter or a clinic such a
+ * Whether `translation` says "I" for a polite instruction or report that names nobody. At a counter or a clinic such a
  * sentence is as often about the listener: 手術の後は歩けません.
  */
 function hasGuessedSpeaker(phrases: Phrase[], translation: string): boolean {
@@ -35,7 +58,7 @@ function hasGuessedSpeaker(phrases: Phrase[], translation: string): boolean {
   return (
     SPEAKER_PRONOUN.test(translation) &&
     predicates.some(({ isPolite, mood }) => isPolite || mood === 'request') &&
-    phrases.some(isInstructive) &&
+    (predicates.some(isReport) ? mayReportOnClient(phrases) : phrases.some(isInstructive)) &&
     !predicates.some(indicatesSubject)
   );
 }

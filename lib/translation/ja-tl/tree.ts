@@ -57,6 +57,8 @@ export interface Predicate {
   isExplanatory?: boolean;
   /** Whether the predicate ends with よ, which tells the listener something new. */
   isAssertive?: boolean;
+  /** Whether the passive is that of てある, whose に phrase is never the agent: 先生には伝えてある. */
+  isAgentless?: boolean;
   /** Whether the predicate has たり, and so is an item of a list of actions. */
   isListed?: boolean;
   /** Whether the negation precedes たり, and so belongs to this item alone: 眠れなかったりする. */

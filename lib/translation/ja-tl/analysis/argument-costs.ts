@@ -251,7 +251,9 @@ export const ARGUMENT_PENALTIES: Penalty[] = [
   // A phrase such as 天気予報によると covers a whole clause.
   [
     4,
-    ({ dependent, head }) => !!dependent.marker?.isFronted && (isRelative(head) || head.link?.strength === 1),
+    ({ dependent, head }) =>
+      !!dependent.marker?.isFronted &&
+      (isRelative(head) || head.link?.strength === 1 || head.link === LINKS.concession),
   ],
   // An argument rarely reaches across a clause that ends with a comma.
   [

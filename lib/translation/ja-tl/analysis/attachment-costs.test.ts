@@ -20,3 +20,9 @@ describe('a set phrase inside a sentence', () => {
     expect((await translateSentence(source)).text).toBe(expected);
   });
 });
+
+describe('a person before a comma and an order', () => {
+  it('is spoken to, and not listed with the object', async () => {
+    expect((await translateSentence('お母さん、鍵をかけるのを忘れないでね。')).text).toMatch(/^Nanay, huwag/);
+  });
+});

@@ -1,6 +1,14 @@
 import { LINKS } from '../grammar/links';
 import { hasHeadClass, isAnimatePhrase, isPerson } from '../semantics';
-import { getHeadLexeme, getHeadWord, getParticle, hasParticle, isComplement, isTemporal } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  getParticle,
+  hasParticle,
+  isComplement,
+  isOrderMood,
+  isTemporal,
+} from '../tree';
 import { ARGUMENT_PENALTIES } from './argument-costs';
 import {
   GENITIVE_SUBJECT_ADJECTIVES,
@@ -43,6 +51,14 @@ function isGreetingOccasion({ dependent, head, isAdjacent }: Attachment): boolea
   const isBareNoun =
     isNoun(dependent) && !dependent.predicate && !dependent.isTopic && hasParticle(dependent, '', 'を');
   return takesOccasion && isAdjacent && isBareNoun && !isAnimatePhrase(dependent) && !isTemporal(dependent);
+}
+
+/** The father is spoken to in お父さん、薬を飲むのを忘れないで, and is not listed with the medicine. */
+function isVocative({ dependent, head, previous, next, isRoot }: Attachment): boolean {
+  const isOpeningPerson = !previous && isPerson(dependent) && hasParticle(dependent, '、');
+  return (
+    isOpeningPerson && isRoot && !isAnimatePhrase(next) && isOrderMood(head.predicate?.mood ?? 'statement')
+  );
 }
 
 const NOUN_MODIFIER_PENALTIES: Penalty[] = [
@@ -141,7 +157,7 @@ export function getAttachmentCost(attachment: Attachment): number {
   const { dependent, head, isAdjacent, isRoot } = attachment;
   if (dependent.category === 'conjunction' || dependent.category === 'interjection')
     return isRoot ? 0 : UNGRAMMATICAL_COST / 2;
-  if (isGreetingOccasion(attachment)) return 0;
+  if (isGreetingOccasion(attachment) || isVocative(attachment)) return 0;
   if (dependent.isAdnominal) return sumPenalties(NOUN_MODIFIER_PENALTIES, attachment);
   if (isListItem(dependent, head)) return sumPenalties(LIST_ITEM_PENALTIES, attachment);
   const isDegree = getHeadWord(dependent).lexemes.some(({ kind }) => kind === 'degree') && !dependent.marker;

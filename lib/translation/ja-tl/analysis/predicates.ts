@@ -46,6 +46,7 @@ function applyEnding(predicate: Predicate, ending: Ending): void {
   layer.isPast ||= ending.isPast ?? false;
   layer.isProgressive ||= ending.isProgressive ?? false;
   predicate.isQuestion ||= ending.isQuestion ?? false;
+  predicate.isAgentless ||= ending.isAgentless;
   predicate.mood = ending.mood ?? predicate.mood;
   if (ending.feature) predicate.features.push(ending.feature);
   if (ending.clitic) predicate.clitics.push(ending.clitic);

@@ -2,11 +2,11 @@ import { attachLinker } from '@/lib/tagalog/linker';
 
 import type { NounPhrase } from '../context';
 import { MODALS } from '../grammar/modals';
-import { findArgument, getMood, type Clause, type Head } from '../transfer/clause-model';
-import { WISHER } from '../transfer/role-map';
+import { getMood, type Clause, type Head } from '../transfer/clause-model';
+import { findWisher } from '../transfer/wisher';
 import type { PredicateLayer } from '../tree';
 import { selectAspect } from './aspect';
-import { markNounPhrase } from './marking';
+import { createPronounPhrase, markNounPhrase } from './marking';
 
 /** Returns hindi, or huwag in an order. */
 export function createNegator(clause: Clause, index: number): Head {
@@ -30,9 +30,16 @@ function listLayerHeads(
   if (!layer.modal) return [];
   const modal = clause.options.takesPo ? { ...layer.modal, ...layer.modal.respectful } : layer.modal;
   const { negative, attachment, question } = modal;
-  const wisher = findArgument(clause, WISHER)?.nounPhrase ?? clause.options.wisher;
+  const wisher = findWisher(clause);
   if (layer.modal === MODALS.wishOfOther && wisher && !clause.predicate.isQuestion)
     return [{ text: expressWish(wisher, isNegative), attachment }];
+  // A question word takes no ba: "Ano ang gusto mong bilhin ko?"
+  if (
+    layer.modal === MODALS.wishOfOther &&
+    clause.predicate.isQuestion &&
+    clause.arguments.some(({ nounPhrase }) => nounPhrase.isQuestion)
+  )
+    return [{ text: expressWish(createPronounPhrase(clause.context.listener), isNegative), attachment }];
   const tl = (isObjectVoice && modal.objectVoice) || modal.tl;
   if (clause.predicate.isQuestion && question && !isNegative) return [{ text: question, attachment }];
   if (isNegative && negative) return [{ text: negative, attachment }];

@@ -11,6 +11,7 @@ export interface Ending {
   isPast?: boolean;
   isProgressive?: boolean;
   isQuestion?: boolean;
+  isAgentless?: boolean;
   mood?: Mood;
   feature?: PredicateFeature;
   clitic?: string;

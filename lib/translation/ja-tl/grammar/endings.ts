@@ -42,7 +42,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ],
   ['て いらっしゃる|て らっしゃる|て らする', { isProgressive: true, feature: 'honorific' }],
   ['て ない|て なんか いる ない|て など いる ない|ない で いる', { isProgressive: true, isNegative: true }],
-  ['て ある', { isPast: true, feature: 'passive' }],
+  ['て ある', { isPast: true, feature: 'passive', isAgentless: true }],
   ['て しまう', { feature: 'unintended' }],
   [
     'て おく|て いく|て くる|て まいる|て みせる|きる|切る|込む|こむ|たり する|たり は する|たり も する|こと と する|もの と する',

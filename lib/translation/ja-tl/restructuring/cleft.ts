@@ -72,7 +72,8 @@ export function restructureCleft(phrase: Phrase): Phrase | null {
   const clause = topic && findNominalizedClause(topic);
   const adverbial = topic?.dependents.length === 1 && convertToAdverbial(phrase, topic);
   if (!clause?.predicate || !adverbial || !phrase.predicate) return null;
-  const predicate = { ...clause.predicate, isQuestion: phrase.predicate.isQuestion };
+  const { isQuestion, isPolite } = phrase.predicate;
+  const predicate = { ...clause.predicate, isQuestion, isPolite };
   return {
     ...clause,
     isAdnominal: phrase.isAdnominal,

@@ -10,3 +10,9 @@ describe('れる without an agent', () => {
     expect((await translateSentence(source)).text).toMatch(expected);
   });
 });
+
+describe('a passive question with a quotation', () => {
+  it('asks what the listener was told', async () => {
+    expect((await translateSentence('血圧が高いと言われたことはありますか。')).text).toContain('sa iyo');
+  });
+});

@@ -1,3 +1,4 @@
+import { LINKS } from '../grammar/links';
 import { BENEFICIARY, REASON_MARKER } from '../grammar/markers';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
@@ -52,10 +53,13 @@ function findPassiveMeaning(phrase: Phrase): PredicateFeature | null {
   if (/^(認める|禁じる)$/.test(getHeadWord(phrase).lemma)) return null;
   if (sharesPotentialForm && !isProgressive && (isNegative || !isPast)) return 'potential';
   const hasPatient = hasArgument(phrase, 'が') || phrase.dependents.some(isPlainTopic);
-  // 財布をとられましたか and 医師から止められていますか have no respectful reading.
+  // 財布をとられましたか, 高いと言われましたか and 医師から止められていますか have no respectful reading.
   const { lemma, lexemes } = getHeadWord(phrase);
   const isHarm =
-    hasFlag(lexemes[0], 'interpersonal') || takesRecipient(lexemes) || /^(とる|盗む|盗る|奪う)$/.test(lemma);
+    phrase.dependents.some(({ link }) => link === LINKS.quotation || link === LINKS.intent) ||
+    hasFlag(lexemes[0], 'interpersonal') ||
+    takesRecipient(lexemes) ||
+    /^(とる|盗む|盗る|奪う)$/.test(lemma);
   return predicate.isPolite && predicate.isQuestion && !hasPatient && !isHarm && !hasArgument(phrase, 'から')
     ? 'honorific'
     : null;

@@ -37,6 +37,7 @@ import { markCoercer, markPassiveBeneficiary, reinterpretPassive } from './passi
 import { raiseAddressee } from './raised-addressee';
 import { raiseSubject } from './raised-subject';
 import { restructureRange } from './range';
+import { restructureReportedWish } from './reported-wish';
 
 /** Each returns the clause in the shape that Tagalog gives it, or null when it does not apply. */
 const CLAUSE_RESTRUCTURINGS = [
@@ -49,6 +50,7 @@ const CLAUSE_RESTRUCTURINGS = [
   markPersonalCleft,
   restructureElapsedTime,
   raiseAddressee,
+  restructureReportedWish,
   restructureDelegation,
   restructureAdversative,
   markPassiveBeneficiary,

@@ -6,6 +6,7 @@ import { hasClass, isAnimate, isTransitive, takesRecipient } from '../semantics'
 import { hasFeature, hasModal, hasNegation, isOrderMood } from '../tree';
 import { findArgument, getMood, type Clause } from './clause-model';
 import { BENEFICIARY, OBJECT, SUBJECT, WISHER } from './role-map';
+import { findWisher } from './wisher';
 
 const ESCORT_VERB = /^(sumundo|sunduin|isama|magsama|ihatid|maghatid)$/;
 
@@ -30,7 +31,7 @@ function isDirectedAtPerson({ lexemes: [lexeme] }: Clause): boolean {
 /** 夫に殴られた, 叱られた and 休むように言われた happen to someone, where 中止された happens to something. */
 function isPersonalPassive(clause: Clause, agent: NounPhrase | undefined): boolean {
   const { lexemes, context } = clause;
-  if (context.isImpersonal || context.mayDescribeListener) return false;
+  if (context.isImpersonal || context.mayDescribeListener || clause.predicate.isAgentless) return false;
   if (agent) return isAnimate(agent.head) || hasClass(agent.head, 'vehicle');
   const isTold = hasFlag(lexemes[0], 'speech') && context.isPast && !findArgument(clause, OBJECT)?.isTopic;
   return isTold || (hasFlag(lexemes[0], 'interpersonal') && !context.isOfficial);
@@ -65,7 +66,7 @@ function inferFavouredPerson(clause: Clause, agent: NounPhrase | undefined): Nou
 
 /** 父は兄に手伝ってほしい is not about helping the speaker. */
 function hasOtherWisher(clause: Clause): boolean {
-  const wisher = findArgument(clause, WISHER)?.nounPhrase ?? clause.options.wisher;
+  const wisher = findWisher(clause);
   return hasModal(clause.predicate, MODALS.wishOfOther) && wisher !== undefined && wisher.text !== 'ako';
 }
 

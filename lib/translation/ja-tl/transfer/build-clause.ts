@@ -47,7 +47,7 @@ function findMatrixSubject(
 }
 
 /** Returns who has the wish of a quoted てほしい: the subject of the verb that quotes it. */
-function findWisher(nominalArguments: Argument[]): NounPhrase | undefined {
+function findQuotedWisher(nominalArguments: Argument[]): NounPhrase | undefined {
   const subject = nominalArguments.find(({ role }) => role === SUBJECT)?.nounPhrase;
   return subject && (createAnaphor(subject) ?? createPronounPhrase('sila'));
 }
@@ -111,7 +111,7 @@ export function buildClause(
     arguments: [
       ...nominalArguments,
       ...complements.map((complement) =>
-        createComplement(complement, matrixSubject, context, findWisher(nominalArguments)),
+        createComplement(complement, matrixSubject, context, findQuotedWisher(nominalArguments)),
       ),
     ],
     adverbs: dependents.filter((dependent) => !dependent.predicate && isAdverb(dependent)),

@@ -3,6 +3,7 @@ import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, hasHeadClass, isTransitive } from '../semantics';
 import {
+  getHeadLexeme,
   getHeadWord,
   getOuterLayer,
   hasArgument,
@@ -38,6 +39,7 @@ function statesRule({ predicate, phrase, lexemes }: Clause): boolean {
     predicate.layers[0].isNegative || dependents.some((dependent) => hasFocus(dependent, 'しか'));
   const isRestriction =
     RESTRICTED_VERB.test(lemma) ||
+    dependents.some((dependent) => hasParticle(dependent, 'まで') && hasFocus(dependent, 'しか')) ||
     dependents.some(
       (dependent) => dependent.isTopic && hasParticle(dependent, lemma === 'はいる' ? 'に' : 'で'),
     );
@@ -140,6 +142,16 @@ function isOwnActivity(clause: Clause): boolean {
   );
 }
 
+/** Whoever was told is the one who went in 行かないでと言ったのに、行ってしまった. */
+function defiesRequest({ subordinates }: Clause): boolean {
+  return subordinates.some(
+    (clause) =>
+      clause.link?.template.startsWith('kahit na') === true &&
+      hasFlag(getHeadLexeme(clause), 'speech') &&
+      clause.predicate?.features.length === 0,
+  );
+}
+
 /** A statement of one of these kinds is about someone or something other than the speaker. */
 const THIRD_PARTY_TESTS = [
   isGuess,
@@ -148,6 +160,7 @@ const THIRD_PARTY_TESTS = [
   describesEffect,
   describesService,
   announcesSchedule,
+  defiesRequest,
 ];
 
 /** Whether the speaker is the omitted subject of a statement. */

@@ -126,8 +126,9 @@ function inferParticipant(clause: Clause): string | null {
   if (hasFeature(predicate, 'favourReceived')) return null;
   if (recallsRemark(clause)) return null;
   if (predicate.isQuestion || hasFeature(predicate, 'confirmation') || isObservation) return context.listener;
-  // The patient takes the medicine in 飲んでも熱が下がらなければ、来てください.
-  if (context.isInstruction && clause.options.position === 'subordinate') return null;
+  // The listener takes the medicine in 飲んでも熱が下がらなければ、来てください and 飲んだら楽になりましたか.
+  if ((context.isInstruction || context.isAddressed) && clause.options.position === 'subordinate')
+    return null;
   return !hasFeature(predicate, 'favourGiven') && isAboutSpeaker(clause) ? SPEAKER : null;
 }
 

@@ -23,6 +23,9 @@ describe('a clause that may describe the listener', () => {
     ['the reason for a pickup', '熱があるので、迎えに来ていただけますか。'],
     ['a favour for a third person', 'おばあちゃんに電話してあげて。'],
     ['a reported wish', '大学に行きたいと言っています。'],
+    ['a clause inside a question', '薬を飲んだら、よくなりましたか。'],
+    ['the reason for news about others', '昨日休んだから、みんな心配していたよ。'],
+    ['an act against a request', '触らないでと言ったのに、触ってしまった。'],
     ['a general consequence', 'タバコを吸うと、肺が悪くなります。'],
   ])('has no speaker pronoun in %s', async (_, source) => {
     expect((await translateSentence(source)).text).not.toMatch(SPEAKER_PRONOUN);

@@ -1,7 +1,7 @@
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import { hasHeadClass } from '../semantics';
+import { hasHeadClass, isAnimatePhrase } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -24,6 +24,8 @@ import {
   mayReportRecord,
   predictsEffectOfTreatment,
   statesDosage,
+  statesProcedure,
+  statesRuling,
 } from './service-statements';
 import { isSubjective } from './subjective-predicates';
 
@@ -113,16 +115,26 @@ function justifiesGuidance(phrase: Phrase, mainPhrase: Phrase): boolean {
   return isObservable(phrase) && givesGuidance(mainPhrase);
 }
 
-/** 申告していないので、証明書は出せません gives the reason for an office's decision. */
-function justifiesDecision(phrase: Phrase, { predicate }: Phrase): boolean {
-  return predicate?.isPolite === true && mayReportRecord(phrase);
+/** 申告していないので、証明書は出せません and 日本にいなかったので、税金はかかりません explain a decision. */
+function justifiesDecision(phrase: Phrase, mainPhrase: Phrase): boolean {
+  const isReason = phrase.link === LINKS.reason && !phrase.predicate?.isExplanatory;
+  return (
+    (isReason && statesRuling(mainPhrase)) ||
+    (mainPhrase.predicate?.isPolite === true && [phrase, mainPhrase].some(mayReportRecord))
+  );
 }
 
 /** 顔色が悪いけど、大丈夫？ remarks on the listener, where 熱があるけど、行ってもいい？ asks for the speaker. */
-function promptsQuestion(phrase: Phrase, { predicate }: Phrase): boolean {
+function promptsQuestion(phrase: Phrase, { predicate, words }: Phrase): boolean {
   const asksAboutListener =
     predicate?.isQuestion && predicate.mood === 'statement' && predicate.layers.length === 1;
-  return asksAboutListener === true && phrase.link === LINKS.contrast && isObservable(phrase);
+  // 学校では話しませんが、家ではどうですか asks about the same person.
+  const asksForComparison = words[0].surface === 'どう' && !phrase.predicate?.isExplanatory;
+  return (
+    asksAboutListener === true &&
+    phrase.link === LINKS.contrast &&
+    (isObservable(phrase) || asksForComparison)
+  );
 }
 
 /** A school or a nursery calls a parent with 熱があるので、迎えに来てもらえますか. */
@@ -131,13 +143,23 @@ function justifiesPickup(phrase: Phrase, mainPhrase: Phrase): boolean {
   return isPickup && mainPhrase.predicate?.mood === 'request' && isObservable(phrase);
 }
 
-const LEAD_IN_TESTS = [justifiesGuidance, justifiesDecision, promptsQuestion, justifiesPickup];
+/** 昨日来なかったから、みんな困っていたよ tells the listener what came of an act, which may be the listener's. */
+function explainsNews(phrase: Phrase, mainPhrase: Phrase): boolean {
+  const isPastReason = phrase.link === LINKS.reason && !!phrase.predicate && hasPastTense(phrase.predicate);
+  const isAboutOthers = listNouns(mainPhrase).some(
+    (noun) => isAnimatePhrase(noun) && hasParticle(noun, '', 'が'),
+  );
+  return isPastReason && isAboutOthers && mainPhrase.predicate?.isAssertive === true;
+}
+
+const LEAD_IN_TESTS = [explainsNews, justifiesGuidance, justifiesDecision, promptsQuestion, justifiesPickup];
 const IMPERSONAL_STATEMENT_TESTS = [
   isAdvice,
   isObservation,
   isWarning,
   isAmbiguousReport,
   statesDosage,
+  statesProcedure,
   announcesArrangement,
   predictsEffectOfTreatment,
 ];

@@ -118,6 +118,9 @@ function expressFreeChoice(nounPhrase: NounPhrase, predicate: Predicate): NounPh
 function createArgument(phrase: Phrase, role: string, nounPhrase: NounPhrase, roles: RoleMap): Argument {
   const isQuotation =
     role === 'と' && getHeadWord(phrase).quotation !== undefined && phrase.dependents.length === 0;
+  // The こちら of こちらを飲む is a thing, and not a place.
+  if (role === OBJECT && nounPhrase.text === 'dito' && getHeadWord(phrase).surface !== 'ここ')
+    return { role, marker: phrase.marker, nounPhrase: createPronounPhrase('ito'), isTopic: phrase.isTopic };
   if (!isQuotation) return { role, marker: phrase.marker, nounPhrase, isTopic: phrase.isTopic };
   const quotation = { ...nounPhrase, text: `na ${nounPhrase.text}`, isClause: true };
   return {

@@ -8,6 +8,7 @@ import { findArgument, type Argument, type Clause } from './clause-model';
 import { inferSubject } from './implied-subject';
 import { findGapRole } from './relative-gap';
 import { SUBJECT } from './role-map';
+import { asksForWish } from './wisher';
 
 function createImpliedArgument(role: string, nounPhrase: NounPhrase): Argument {
   return { role, marker: null, nounPhrase, isTopic: false, isImplied: true };
@@ -58,6 +59,8 @@ function listRelativeArguments(clause: Clause, antecedent: Lexeme): Argument[] {
     ...createImpliedArgument(role, { ...createPronounPhrase(''), head: antecedent }),
     isGap: true,
   };
+  if (role !== SUBJECT && asksForWish(clause) && !findArgument(clause, SUBJECT))
+    return [gap, createImpliedArgument(SUBJECT, createPronounPhrase('ako'))];
   if (role === SUBJECT || !isOwnAction(clause)) return [gap];
   const { context, lexemes, predicate } = clause;
   const isListener = (context.isAddressed && !takesRecipient(lexemes)) || hasFeature(predicate, 'honorific');

@@ -108,7 +108,7 @@ export function hasHonorificPrefix({ surface, lexemes: [lexeme] }: Word): boolea
   );
 }
 
-function isMedicalWord({ surface, lexemes: [lexeme] }: Word): boolean {
+export function isMedicalWord({ surface, lexemes: [lexeme] }: Word): boolean {
   return hasClass(lexeme, 'illness', 'body') || MEDICAL_WORD.test(surface);
 }
 

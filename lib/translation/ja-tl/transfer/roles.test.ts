@@ -27,3 +27,12 @@ describe('roles', () => {
     expect((await translateSentence(source)).text).toBe(expected);
   });
 });
+
+describe('a person with に who does not act', () => {
+  it.each([
+    ['the recipient of てある', '母には伝えてあります。', 'sa nanay'],
+    ['the target of an effect', '子どもには影響がありません。', 'epekto sa bata'],
+  ])('is %s', async (_, source, expected) => {
+    expect((await translateSentence(source)).text).toContain(expected);
+  });
+});

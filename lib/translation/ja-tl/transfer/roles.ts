@@ -40,6 +40,9 @@ const GRANTING_VERB = /^(適用|支給|給付|交付|配布|配付|還付|付与
 const DELIVERY_VERB =
   /^(配る|知らす|知らせる|伝える|送る|贈る|届ける|渡す|返す|払う|支払う|振り込む|与える|課す|義務付ける|(通知|送付|郵送|返却|返金|報告|連絡|請求|公開|処方)する)$/;
 
+/** The person with に is the target of these, and not their owner: 赤ちゃんには影響がない. */
+const EFFECT_NOUN = /^(影響|悪影響|効果|効き目|害)$/;
+
 /** ある and いる: the thing that exists is the object of "may", and its owner is the subject. */
 function resolveExistence(roles: RoleMap, input: RoleInput): void {
   const [holder] = listByRole(roles, SUBJECT);
@@ -52,7 +55,8 @@ function resolveExistence(roles: RoleMap, input: RoleInput): void {
   const entity = listByRole(roles, SUBJECT).pop() ?? listByRole(roles, UNMARKED).pop();
   if (entity && !isFilled(roles, OBJECT, input)) roles.set(entity, OBJECT);
   const owner = listByRole(roles, 'に').find(isPerson);
-  if (owner && !isFilled(roles, UNMARKED, input)) roles.set(owner, SUBJECT);
+  const isEffect = entity !== undefined && EFFECT_NOUN.test(getHeadWord(entity).lemma);
+  if (owner && !isEffect && !isFilled(roles, UNMARKED, input)) roles.set(owner, SUBJECT);
 }
 
 /** Whether the が phrase `candidate` undergoes the predicate: 水が飲みたい, 彼が好き, 税額が決定した. */
@@ -146,7 +150,8 @@ function hasPassiveGoal(roles: RoleMap, { head }: RoleInput): boolean {
 
 function isPassiveAgent(phrase: Phrase, roles: RoleMap, input: RoleInput): boolean {
   const { lexemes } = input;
-  if (hasParticle(phrase, 'に') && hasPassiveGoal(roles, input)) return false;
+  if (input.predicate.isAgentless || (hasParticle(phrase, 'に') && hasPassiveGoal(roles, input)))
+    return false;
   const lexeme = getHeadLexeme(phrase);
   const canAct = isAnimatePhrase(phrase) || hasClass(lexeme, 'vehicle');
   if (hasParticle(phrase, 'によって')) return canAct;

@@ -1,6 +1,6 @@
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
-import { isAnimatePhrase, isExistential } from '../semantics';
+import { hasHeadClass, isAnimatePhrase, isExistential } from '../semantics';
 import {
   getHeadWord,
   hasFeature,
@@ -25,6 +25,7 @@ const SCHOOLWORK_NOUN = /^(宿題|忘れ物|授業|給食)/;
 const DOSING_VERB = /^(飲む|塗る|貼る|使う|さす|(服用|内服|使用|吸入|点眼)する)$/;
 const MEDICINE_NOUN = /薬$|剤$|錠$|湿布|シロップ|カプセル|軟膏|抗生物質|痛み止め/;
 const TREATMENT_VERB = /^(縫う|診る|(固定|治療|消毒|切除|処方|検査|診察|麻酔)する)$/;
+const PROCEDURE_WORD = /^(手術|検査|入院|通院|治療|申請|申告|手続き|更新)/;
 const TREATMENT_NOUN = /^(麻酔|消毒|点滴|注射)$/;
 
 /** 税金を滞納しています and 資格がありません are as often said to someone as about oneself. */
@@ -33,7 +34,7 @@ export function mayReportRecord(phrase: Phrase): boolean {
   if (predicate?.mood !== 'statement' || predicate.isQuestion || isSubjective(phrase, predicate))
     return false;
   const { lemma, lexemes } = getHeadWord(phrase);
-  if (isExistential(lexemes)) return hasNoun(phrase, RECORDED_NOUN);
+  if (isExistential(lexemes) || lemma === 'なくなる') return hasNoun(phrase, RECORDED_NOUN);
   return (
     predicate.layers[0].isProgressive && (RECORDED_VERB.test(lemma) || hasFeature(predicate, 'excessive'))
   );
@@ -104,4 +105,22 @@ export function predictsEffectOfTreatment({ dependents }: Phrase): boolean {
       !hasPastTense(reason.predicate) &&
       announcesTreatment(reason),
   );
+}
+
+/** 住民税はかかりません rules on a payment or a document. */
+export function statesRuling(phrase: Phrase): boolean {
+  const { predicate, dependents } = phrase;
+  if (!predicate?.isPolite || predicate.isQuestion || hasPastTense(predicate)) return false;
+  const hasSubjectMatter = dependents.some((noun) => noun.isTopic && hasHeadClass(noun, 'money', 'document'));
+  return hasSubjectMatter && predicate.layers.length === 1;
+}
+
+/** 歯を抜かないといけません and 届けを出さなければなりません tell what a case requires of anyone. */
+export function statesProcedure(phrase: Phrase): boolean {
+  const { predicate } = phrase;
+  if (!predicate?.isPolite || predicate.isQuestion || predicate.isExplanatory || hasPastTense(predicate))
+    return false;
+  const isProcedure = (each: Phrase): boolean =>
+    hasHeadClass(each, 'body', 'document') || PROCEDURE_WORD.test(getHeadWord(each).lemma);
+  return hasModal(predicate, MODALS.obligation) && [phrase, ...listNouns(phrase)].some(isProcedure);
 }

@@ -19,6 +19,8 @@ import { hasHonorificPrefix } from './register';
 import { OBJECT, SUBJECT } from './role-map';
 
 const CUE_VERB = /^(言う|合図する|指示する|案内する)$/;
+/** The lexicon lists these causatives as verbs of their own. */
+const LISTED_CAUSATIVE = /^(飲ませる|食べさせる|寝かせる|寝かす|持たせる|通わせる)$/;
 
 function listLaterPhrases({ phrase: { dependents } }: Clause, subordinate: Phrase): Phrase[] {
   return dependents.slice(dependents.indexOf(subordinate) + 1);
@@ -48,11 +50,15 @@ function isOtherPartyAction(clause: Clause, subordinate: Phrase, link: Link): bo
   return link === LINKS.until || link === LINKS.during || hasListenerObject || isCue;
 }
 
+function isCausative({ predicate, phrase }: Clause): boolean {
+  return hasFeature(predicate, 'causative') || LISTED_CAUSATIVE.test(getHeadWord(phrase).lemma);
+}
+
 /** The furniture falls in 倒れないように家具を固定する, and whoever is told acts in 寝るように言う. */
 function hasOtherSubject(clause: Clause, subordinate: Phrase, link: Link): boolean {
   const { lexemes, predicate, context } = clause;
   // The one kept home has the fever in 熱が出たら休ませてください.
-  if (hasFeature(predicate, 'causative') && link.type === 'adverbial') return true;
+  if (isCausative(clause) && link.type === 'adverbial') return true;
   // The shop may be busy in 忙しいときだけ手伝う, and anyone may have the need in 必要なときだけ電話する.
   if (link.isExclusive && subordinate.category !== 'verb') return true;
   // Either party may be the one in 脱水しているので点滴しましょう or 帰るとき返してもらえますか.
