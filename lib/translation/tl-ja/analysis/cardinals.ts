@@ -41,6 +41,14 @@ function formatDigits(text: string): string {
   return parseDigits(lower) < parseDigits(upper) ? `${lower}～${upper}` : text;
 }
 
+/** Returns a cheap test for whether a number or one of `otherKeys` is at a position, since most positions start no value. */
+export function createValueTest(otherKeys: readonly string[]): (chart: Chart, position: number) => boolean {
+  const keys = new Set([...NUMBER_WORDS.keys(), ...ORDINAL_WORDS.keys(), 'ika', 'kalahati', ...otherKeys]);
+  return (chart, position) =>
+    getToken(chart, position)?.type === 'number' ||
+    getSpans(chart, position).some(({ key }) => keys.has(key));
+}
+
 /** Matches a token of digits. */
 export function matchDigits(chart: Chart, position: number): Parse<string>[] {
   if (getToken(chart, position)?.type !== 'number') return [];

@@ -1,7 +1,7 @@
-import { ERAS, JAPANESE_ERAS, MONTHS, WEEKDAYS } from '../grammar/calendar';
+import { ERAS, JAPANESE_ERAS, MONTHS, TIME_QUALIFIERS, WEEKDAYS } from '../grammar/calendar';
 import { LIST_CONJUNCTIONS } from '../grammar/conjunctions';
 import { UNITS } from '../grammar/numbers';
-import { matchDigits, parseCardinal, parseInteger, parseOrdinal } from './cardinals';
+import { createValueTest, matchDigits, parseCardinal, parseInteger, parseOrdinal } from './cardinals';
 import {
   addCost,
   chain,
@@ -241,8 +241,16 @@ function parseDayPair(chart: Chart, position: number): Parse<Head>[] {
   );
 }
 
-export const parseDateOrTime = memoize<Head>((chart, position) => [
-  ...parseDayPair(chart, position),
-  ...mapParses(parseDate(chart, position), (date): Head => ({ type: 'date', date })),
-  ...mapParses(parseClockTime(chart, position), (time): Head => ({ type: 'clock', time })),
+const canStartDateOrTime = createValueTest([
+  ...[MONTHS, WEEKDAYS, JAPANESE_ERAS, TIME_QUALIFIERS].flatMap((table) => [...table.keys()]),
+  ...['a', 'una', 'buwan ng', 'araw ng', 'taon', 'dekada', 'alas', 'ala', 'menos'],
 ]);
+
+export const parseDateOrTime = memoize<Head>((chart, position) => {
+  if (!canStartDateOrTime(chart, position)) return [];
+  return [
+    ...parseDayPair(chart, position),
+    ...mapParses(parseDate(chart, position), (date): Head => ({ type: 'date', date })),
+    ...mapParses(parseClockTime(chart, position), (time): Head => ({ type: 'clock', time })),
+  ];
+});

@@ -10,7 +10,7 @@ import {
   type Unit,
 } from '../grammar/numbers';
 import { createTable } from '../grammar/table';
-import { parseCardinal, parseOrdinal, parseUpperBound } from './cardinals';
+import { createValueTest, parseCardinal, parseOrdinal, parseUpperBound } from './cardinals';
 import { chain, filterParses, mapParses, memoize, skip, succeed, type Chart, type Parse } from './chart';
 import { createNounPhrase } from './features';
 import {
@@ -35,6 +35,11 @@ const RANGE_SIGNS = ['～', 'か'];
 /** Words that count occasions without a number: minsan sa isang linggo. */
 const OCCASION_COUNTS = createTable<string>({ 'minsan|once': '1', 'makalawa|twice': '2', makaitlo: '3' });
 
+const canStartAmount = createValueTest([
+  ...[APPROXIMATORS, OCCASION_COUNTS, CURRENCY_SIGNS].flatMap((table) => [...table.keys()]),
+  ...['ilan', 'edad'],
+]);
+
 function parseRange(chart: Chart, position: number): Parse<Quantity>[] {
   return chain(parseCardinal(chart, position), (next, digits) => [
     ...succeed({ digits, isWrittenInDigits: getToken(chart, position)?.type === 'number' }, next),
@@ -57,26 +62,29 @@ function parseRange(chart: Chart, position: number): Parse<Quantity>[] {
   ]);
 }
 
-export const parseQuantity = memoize<Quantity>((chart, position) => [
-  ...parseRange(chart, position),
-  ...chain(matchTable(chart, position, APPROXIMATORS), (next, { rule }) =>
-    chain(matchOptionalLinker(chart, next, 0), (numberPosition) =>
-      mapParses(
-        parseRange(chart, numberPosition),
-        (quantity) => ({ ...quantity, approximator: rule }),
-        (rule.cost ?? 0) - 0.6,
+export const parseQuantity = memoize<Quantity>((chart, position) => {
+  if (!canStartAmount(chart, position)) return [];
+  return [
+    ...parseRange(chart, position),
+    ...chain(matchTable(chart, position, APPROXIMATORS), (next, { rule }) =>
+      chain(matchOptionalLinker(chart, next, 0), (numberPosition) =>
+        mapParses(
+          parseRange(chart, numberPosition),
+          (quantity) => ({ ...quantity, approximator: rule }),
+          (rule.cost ?? 0) - 0.6,
+        ),
       ),
     ),
-  ),
-  ...mapParses(parseOrdinal(chart, position), (value) => ({ digits: String(value), isOrdinal: true })),
-  // ilan asks "how many" at the start of a question or after kung, and is "some" elsewhere.
-  ...mapParses(matchWords(chart, position, 'ilan'), () => {
-    const previousKey = getToken(chart, position - 2)?.key;
-    const isQuestion =
-      previousKey === 'kung' || (chart.isQuestion && !['ng', 'ang', 'may'].includes(previousKey ?? ''));
-    return { digits: null, isQuestion };
-  }),
-]);
+    ...mapParses(parseOrdinal(chart, position), (value) => ({ digits: String(value), isOrdinal: true })),
+    // ilan asks "how many" at the start of a question or after kung, and is "some" elsewhere.
+    ...mapParses(matchWords(chart, position, 'ilan'), () => {
+      const previousKey = getToken(chart, position - 2)?.key;
+      const isQuestion =
+        previousKey === 'kung' || (chart.isQuestion && !['ng', 'ang', 'may'].includes(previousKey ?? ''));
+      return { digits: null, isQuestion };
+    }),
+  ];
+});
 
 /** Parses the "per day" of a frequency or a price. */
 export function parseRate(chart: Chart, position: number): Parse<Unit>[] {
@@ -175,6 +183,7 @@ export function convertYearsToAge(phrase: NounPhrase): NounPhrase {
 
 /** Parses an amount, or a range whose ends have different units: anim na buwan hanggang dalawang taon. */
 export const parseAmount = memoize<Head>((chart, position) => {
+  if (!canStartAmount(chart, position)) return [];
   const isAge = getToken(chart, position)?.key === 'edad';
   const createEnd = (head: Head): NounPhrase =>
     isAge ? convertYearsToAge(createNounPhrase(head)) : createNounPhrase(head);
