@@ -1,15 +1,19 @@
 import { isQuantityPhrase } from './analysis/attachment';
 import { isListItem } from './analysis/list-items';
 import { LINKS } from './grammar/links';
+import { MODALS } from './grammar/modals';
 import type { Lexicon } from './lexicon';
-import { isAnimatePhrase, isPronoun, isQuestionWord } from './semantics';
+import { isAnimatePhrase, isPerson, isPronoun, isQuestionWord, takesRecipient } from './semantics';
 import { selectSense } from './transfer/collocations';
+import { announcesTreatment } from './transfer/service-statements';
 import {
   findSuffix,
   getHeadWord,
   hasArgument,
+  hasModal,
   hasParticle,
   isPlainTopic,
+  isSequenced,
   isTemporal,
   type Phrase,
 } from './tree';
@@ -133,6 +137,20 @@ const hasUnaskedQuestion: ReliabilityCheck = (phrase) =>
       dependent.link === LINKS.question && dependent.category === 'noun' && !isQuestionWord(dependent),
   );
 
+/** The person in 母に電話してほしい is the one who calls, or the one who is called. */
+const hasAmbiguousDative: ReliabilityCheck = (phrase) =>
+  phrase.predicate !== null &&
+  hasModal(phrase.predicate, MODALS.wishOfOther) &&
+  takesRecipient(getHeadWord(phrase).lexemes) &&
+  phrase.dependents.some(
+    (dependent) => hasParticle(dependent, 'に') && isPerson(dependent) && !isPronoun(dependent),
+  );
+
+/** The clinician gives the drip in 点滴をして、明日また来てください, although the request covers both verbs. */
+const hasRequestedTreatment: ReliabilityCheck = ({ predicate, dependents }) =>
+  predicate?.mood === 'request' &&
+  dependents.some((clause) => isSequenced(clause) && announcesTreatment(clause));
+
 const RELIABILITY_CHECKS = [
   hasUnreliableWord,
   isIrregular,
@@ -148,6 +166,8 @@ const RELIABILITY_CHECKS = [
   hasDeniedAdverb,
   hasMisplacedAmount,
   hasUnaskedQuestion,
+  hasAmbiguousDative,
+  hasRequestedTreatment,
 ];
 
 /**

@@ -37,6 +37,7 @@ describe('an exclusive condition', () => {
       'かゆいときしか使わないでください。',
       'saka lang po ninyo gamitin',
     ],
+    ['日だけ limits the day', '痛い日だけ、この薬を飲んでください。', 'Sa araw na masakit, saka lang'],
     ['ある時 after a subject is a condition', '熱がある時は、休んでください。', 'Kapag may lagnat'],
   ])('%s', async (_, source, expected) => {
     expect((await translateSentence(source)).text).toContain(expected);

@@ -118,6 +118,7 @@ export const LINK_RULES = createRuleTable<Link>([
     { ...LINKS.consequence, aspect: undefined },
   ],
   [listRestrictions('とき|場合|際'), EXCLUSIVE_CONDITION],
+  [listRestrictions('日'), { ...EXCLUSIVE_CONDITION, template: 'sa araw na {},' }],
   ['とき しか|とき に しか|場合 しか|場合 に しか', { ...EXCLUSIVE_CONDITION, holdsNegation: true }],
   ['て も|で も|と する て も|として も|場合 で も|場合 も|とき で も|と は いえ', LINKS.concession],
   [

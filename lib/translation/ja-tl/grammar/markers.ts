@@ -166,6 +166,9 @@ export const MARKERS = createRuleTable<Marker>([
       food: 'bago {ang}',
     },
   }),
+  definePostposition('の 間 は', 'sa pagitan {ng}', {
+    variants: { event: 'sa panahon {ng}', abstract: 'sa panahon {ng}', time: 'sa panahon {ng}' },
+  }),
   definePostposition('の 後|の 後 で|の 後 に', 'pagkatapos {ng}'),
   definePostposition('の とき|の とき に|の 際|の 際 に|の ころ|の ころ に', 'sa panahon {ng}', {
     variants: {

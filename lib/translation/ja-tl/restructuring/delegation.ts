@@ -1,6 +1,7 @@
 import { LINKS } from '../grammar/links';
 import type { Lexeme } from '../lexicon';
 import { isAnimatePhrase } from '../semantics';
+import { isDirective } from '../transfer/service-statements';
 import { getHeadWord, hasFeature, hasParticle, isOrderMood, type Phrase } from '../tree';
 
 const ASKING_VERB: Lexeme = {
@@ -37,4 +38,14 @@ export function restructureDelegation(phrase: Phrase): Phrase | null {
     dependents: [...dependents.filter(isOuter), task],
     predicate: { ...predicate, features: [] },
   };
+}
+
+/** In a rule, 休む場合は診断書を出してもらいます tells what the listener is to do, as ていただきます does. */
+export function reinterpretDirective(phrase: Phrase): Phrase | null {
+  const { predicate, dependents } = phrase;
+  if (!predicate || !dependents.some(({ link }) => link?.isOfficial) || !isDirective(phrase)) return null;
+  const features = predicate.features.map((feature) =>
+    feature === 'favourReceived' ? 'honorific' : feature,
+  );
+  return { ...phrase, predicate: { ...predicate, features } };
 }

@@ -20,7 +20,7 @@ import {
   subordinateSequenceOfQuestion,
 } from './coordination';
 import { restructureCounterfactual } from './counterfactual';
-import { restructureDelegation } from './delegation';
+import { reinterpretDirective, restructureDelegation } from './delegation';
 import { restructureElapsedTime } from './elapsed-time';
 import { dropAnnouncingIndefinite } from './indefinites';
 import { restructureInvitation, restructureOffer } from './invitation';
@@ -52,6 +52,7 @@ const CLAUSE_RESTRUCTURINGS = [
   raiseAddressee,
   restructureReportedWish,
   restructureDelegation,
+  reinterpretDirective,
   restructureAdversative,
   markPassiveBeneficiary,
   markCoercer,

@@ -139,7 +139,7 @@ function selectWordLexemes(head: Phrase, isOrder: boolean): Word['lexemes'] {
     isOrder ||
     (predicate !== null &&
       (predicate.mood !== 'statement' ||
-        hasModal(predicate, MODALS.attempt, MODALS.permission) ||
+        hasModal(predicate, MODALS.attempt, MODALS.permission, MODALS.wishOfOther) ||
         hasFeature(predicate, 'humble') ||
         isWishToAsk ||
         isWatching));

@@ -53,6 +53,8 @@ describe('the listener as the omitted subject', () => {
     ['a wish softened by と思う', 'お酒をやめてほしいと思っています。', 'tumigil ka'],
     ['both verbs of a wish', '家に帰って寝てほしい。', 'Gusto kong umuwi ka sa bahay at matulog'],
     ['the event before a question about elapsed time', '結婚してから何年になりますか。', 'nagpakasal ka'],
+    ['a wish with a verb that a thing also does', 'ここに残ってほしい。', 'manatili ka'],
+    ['a rule with てもらいます', '壊した場合は、払ってもらいます。', 'magbabayad ka'],
     ['a demand with てもらわないと困る', '明日払ってもらわないと困ります。', 'Kailangan mong'],
   ])('acts in %s', async (_, source, expected) => {
     expect((await translateSentence(source)).text).toContain(expected);

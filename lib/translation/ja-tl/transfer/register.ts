@@ -31,7 +31,7 @@ const MEDICAL_WORD = /薬|病院|医|診|検査|手術|注射|治療|入院|退�
 
 /** What an office does with the applications, documents and money of the public. */
 const OFFICE_VERB =
-  /^(返す|払い戻す|受け付ける|預かる|認める|(返却|返金|返還|還付|受付|受理|発行|再発行|交付|支給|許可|対応)する)$/;
+  /^(返す|払い戻す|受け付ける|預かる|認める|取り消す|(返却|返金|返還|還付|受付|受理|発行|再発行|交付|支給|許可|対応)する)$/;
 
 const BODILY_VERB = /^(眠る|寝る|歩く|食べる|飲む|立つ|動く|動かす|起きる|話す|読む|書く)$/;
 const CONDITIONAL_LINKS = [LINKS.condition, LINKS.generalCondition, LINKS.consequence, LINKS.concession];

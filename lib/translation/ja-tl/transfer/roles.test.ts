@@ -31,6 +31,7 @@ describe('roles', () => {
 describe('a person with に who does not act', () => {
   it.each([
     ['the recipient of てある', '母には伝えてあります。', 'sa nanay'],
+    ['the addressee of a wished message', '父には言わないでほしい。', 'sa tatay'],
     ['the target of an effect', '子どもには影響がありません。', 'epekto sa bata'],
   ])('is %s', async (_, source, expected) => {
     expect((await translateSentence(source)).text).toContain(expected);

@@ -36,6 +36,7 @@ import {
 } from './role-map';
 import { resolveTopicRole } from './topic-role';
 
+const MESSAGE_VERB = /^(言う|伝える|知らせる|渡す|見せる)$/;
 const GRANTING_VERB = /^(適用|支給|給付|交付|配布|配付|還付|付与|授与|貸与|提供|発行|課税)する$/;
 const DELIVERY_VERB =
   /^(配る|知らす|知らせる|伝える|送る|贈る|届ける|渡す|返す|払う|支払う|振り込む|与える|課す|義務付ける|(通知|送付|郵送|返却|返金|報告|連絡|請求|公開|処方)する)$/;
@@ -165,10 +166,16 @@ function isPassiveAgent(phrase: Phrase, roles: RoleMap, input: RoleInput): boole
   return hasParticle(phrase, 'に', 'から') && canAct && !isRecipient && !isRangeStart;
 }
 
-/** The friend helps in 友達に手伝ってもらう, but the police are called in 警察に電話してほしい. */
-function isBenefactor(phrase: Phrase, { lexemes }: RoleInput): boolean {
-  const isAddressee = hasHeadClass(phrase, 'organization') && hasFlag(lexemes[0], 'speaker');
-  return hasParticle(phrase, 'に', 'から') && isAnimatePhrase(phrase) && !isAddressee;
+/** The police are called in 警察に電話してほしい, and the mother is not to be told in 母には言わないでほしい. */
+function isAddressee(phrase: Phrase, { head, lexemes, predicate }: RoleInput): boolean {
+  if (hasHeadClass(phrase, 'organization') && hasFlag(lexemes[0], 'speaker')) return true;
+  const isMessage = hasModal(predicate, MODALS.wishOfOther) && MESSAGE_VERB.test(getHeadWord(head).lemma);
+  return isMessage && getHeadLexeme(phrase).tl !== 'ikaw';
+}
+
+/** The friend helps in 友達に手伝ってもらう. */
+function isBenefactor(phrase: Phrase, input: RoleInput): boolean {
+  return hasParticle(phrase, 'に', 'から') && isAnimatePhrase(phrase) && !isAddressee(phrase, input);
 }
 
 /** 通訳に来てもらえますか asks for the interpreter to come, because 来る has no other use for a person with に. */

@@ -35,8 +35,11 @@ export function mayReportRecord(phrase: Phrase): boolean {
     return false;
   const { lemma, lexemes } = getHeadWord(phrase);
   if (isExistential(lexemes) || lemma === 'なくなる') return hasNoun(phrase, RECORDED_NOUN);
+  // 申告がされている is 申告する.
+  const verbs = [lemma, ...phrase.dependents.map((noun) => getHeadWord(noun).lemma + lemma)];
   return (
-    predicate.layers[0].isProgressive && (RECORDED_VERB.test(lemma) || hasFeature(predicate, 'excessive'))
+    predicate.layers[0].isProgressive &&
+    (verbs.some((verb) => RECORDED_VERB.test(verb)) || hasFeature(predicate, 'excessive'))
   );
 }
 
@@ -122,5 +125,8 @@ export function statesProcedure(phrase: Phrase): boolean {
     return false;
   const isProcedure = (each: Phrase): boolean =>
     hasHeadClass(each, 'body', 'document') || PROCEDURE_WORD.test(getHeadWord(each).lemma);
-  return hasModal(predicate, MODALS.obligation) && [phrase, ...listNouns(phrase)].some(isProcedure);
+  return (
+    hasModal(predicate, MODALS.obligation, MODALS.necessity) &&
+    [phrase, ...listNouns(phrase)].some(isProcedure)
+  );
 }

@@ -132,6 +132,8 @@ export function findSharedSubject(
   if (link.omitsSubject || subject?.isGap || options.impliedSubject === null) return null;
   if (hasOtherSubject(clause, subordinate, link) || isOtherPartyAction(clause, subordinate, link))
     return null;
+  // Someone else called in 電話したのに誰も出なかった.
+  if (link.type === 'adverbial' && hasFlag(subject?.nounPhrase.head, 'negative')) return null;
   if (subject?.isTopic) return createAnaphor(subject.nounPhrase);
   const owner = findSubjectOwner(clause);
   if (owner) return owner;
