@@ -31,6 +31,12 @@ const SECONDARY_ADVERBS = createTable<Adverb>({
   'minsan na|minsan nang': { ja: '以前=いぜん 一度=いちど', isPast: true },
   una: { ja: '初めて=はじめて', cost: 1.6 },
   'halos araw-araw': { ja: 'ほぼ 毎日=まいにち', isHabitual: true },
+  'ngayon rin|ngayon na rin': { ja: '今すぐ=いますぐ' },
+  'bukas na bukas rin': { ja: '明日=あした すぐ に' },
+  'buong buhay ko|sa buong buhay ko': {
+    ja: '生まれて=うまれて から ずっと',
+    negative: '生まれて=うまれて から 一度=いちど も',
+  },
   huli: { ja: '最後=さいご に', cost: 1.2 },
   'noong bata ako|noong bata pa ako|noong bata pa lang ako|noong maliit pa ako|noong bata pa kami|noong bata ka pa':
     { ja: '子供=こども の 頃=ころ 、', isPast: true },
@@ -129,6 +135,13 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
   });
 }
 
+/** Whether a pronoun shows that the adverb's first word is a conjunction: noong una tayong nagkita, kahit ilang beses ko basahin. */
+function startsClause(chart: Chart, { span }: Lexeme): boolean {
+  const pronouns = matchTable(chart, span.end, PRONOUNS);
+  if (span.key.startsWith('kahit ilan')) return pronouns.length > 0;
+  return span.key.startsWith('noong ') && pronouns.some(hasLinker);
+}
+
 /** Parses mismo, which is "in person" after a personal pronoun and "precisely" after anything else. */
 function parseEmphasis(chart: Chart, position: number): Parse<Dependent>[] {
   return mapParses(matchWords(chart, position, 'mismo'), (span): Dependent => {
@@ -157,9 +170,7 @@ function parseAdverb(chart: Chart, position: number): Parse<Dependent>[] {
     ...mapParses(
       matchLexemes(chart, position, ({ entry }) => entry.pos === 'adverb'),
       (lexeme): Dependent => ({ type: 'manner', lexeme }),
-      // Before a linked pronoun, noong starts a clause: noong una tayong nagkita.
-      ({ span }) =>
-        span.key.startsWith('noong ') && matchSubjectPronoun(chart, span.end).some(hasLinker) ? 2.5 : 0,
+      (lexeme) => (startsClause(chart, lexeme) ? 2.5 : 0),
     ),
   ];
 }

@@ -195,7 +195,11 @@ function parseSetPhrase(chart: Chart, position: number): Parse<Chunk>[] {
   return mapParses(
     setPhrases,
     (lexeme) => ({ type: 'interjection', lexeme }),
-    ({ span, entry }) => (isBoundary(chart, span.end) || entry.pos === 'conjunction' ? 0.3 : 3),
+    ({ span, entry }) => {
+      // A set phrase has no place for an aspect: hindi ko pa rin maintindihan.
+      const encliticCost = entry.pos === 'phrase' && span.enclitics.includes('pa') ? 3 : 0;
+      return encliticCost + (isBoundary(chart, span.end) || entry.pos === 'conjunction' ? 0.3 : 3);
+    },
   );
 }
 

@@ -1,8 +1,8 @@
 // What precedes a clause's predicate: topics, fronted adjuncts, negators, modals and the pronouns that they attract.
 import { POSTPOSED_ADVERBS } from '../grammar/adverbs';
-import { HOSTING_CONJUNCTIONS } from '../grammar/conjunctions';
+import { BECAUSE, HOSTING_CONJUNCTIONS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS, REQUEST_WORDS } from '../grammar/modals';
-import { NOT_EVEN } from '../grammar/prepositions';
+import { BECAUSE_OF, NOT_EVEN } from '../grammar/prepositions';
 import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
 import { isAdjective, parseAdjunct } from './adjuncts';
 import {
@@ -247,6 +247,15 @@ const parseConnectorPart: OpeningParser = (chart, position, opening) => {
   ];
 };
 
+/** Parses a kaya that only repeats the dahil before it: dahil sa ulan kaya ako nahuli. */
+const parseResumptivePart: OpeningParser = (chart, position, { dependents }) => {
+  const last = dependents.at(-1);
+  const isReason =
+    (last?.type === 'oblique' && last.preposition === BECAUSE_OF) ||
+    (last?.type === 'subordinate' && last.conjunction === BECAUSE);
+  return mapParses(isReason ? matchWords(chart, position, 'kaya') : [], () => createHost(), -0.5);
+};
+
 const parseWordPart: OpeningParser = (chart, position, opening) => [
   ...parseTopicPart(chart, position, opening),
   ...parseAdjunctPart(chart, position, opening),
@@ -254,6 +263,7 @@ const parseWordPart: OpeningParser = (chart, position, opening) => [
   ...parseArgumentPart(chart, position, opening),
   ...parseMannerPart(chart, position, opening),
   ...parsePreposedAgentPart(chart, position, opening),
+  ...parseResumptivePart(chart, position, opening),
 ];
 
 function extendOpening(chart: Chart, position: number, opening: Opening): Parse<Opening>[] {

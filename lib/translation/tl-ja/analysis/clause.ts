@@ -28,6 +28,7 @@ import { canStartPhrase, getToken, isStop, matchWords } from './matchers';
 import { isNationality } from './noun-features';
 import { getCompletionCost, getPredicateCost } from './predicate-costs';
 import { parsePredicate, type PredicateParse } from './predicates';
+import { restrictFrontedPhrase, restrictNegatedFocus } from './restriction';
 import { parseSecondSubject } from './second-subject';
 import type { Clause, Dependent } from './tree';
 import { parseUnmarkedArgument } from './unmarked-arguments';
@@ -114,7 +115,7 @@ function extendClause(
 export const parseClause: (chart: Chart, position: number) => readonly Parse<Clause>[] = memoize<Clause>(
   (chart, position) => {
     if (!canStartPhrase(chart, position)) return [];
-    const initialParses = chain(parseOpening(chart, position), (next, opening) =>
+    const initialParses = chain(parseOpening(chart, position).map(restrictFrontedPhrase), (next, opening) =>
       mapParses(
         [...parsePredicate(chart, next), ...parseClausalPredicate(chart, next, opening)],
         (parse) => createClause(opening, parse),
@@ -128,7 +129,7 @@ export const parseClause: (chart: Chart, position: number) => readonly Parse<Cla
     );
     return clauses.map(({ node, end, cost, enclitics, isAmbiguous }) => ({
       isAmbiguous,
-      node: { ...markDeadlines(node), enclitics },
+      node: restrictNegatedFocus(markDeadlines({ ...node, enclitics })),
       end,
       cost: cost + getCompletionCost(node, enclitics),
       enclitics: [],

@@ -56,10 +56,11 @@ const FORM_RULES: readonly CostRule<ComplementSite>[] = [
     cost: Infinity,
     applies: ({ complement }) => complement.predicate.type === 'nominal' && !getSubject(complement),
   },
+  // Only a verb of speech reports a request: pakisamahan after an adjective is an infinitive.
   {
     cost: 3,
     applies: ({ clause, complement }) =>
-      clause.predicate.type === 'existential' && getVerb(complement)?.steps.includes('request') === true,
+      !isQuoting(getVerb(clause)) && getVerb(complement)?.steps.includes('request') === true,
   },
   // A command that is reported takes huwag, so hindi after a noun starts a relative clause.
   {

@@ -38,11 +38,23 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['an enclitic after the second word', 'Mura na mura po ang mangga.', 'とても安い'],
     ['a gradual change', 'Palaki nang palaki ang aso.', '大きくなっています'],
   ],
+  lang: [
+    ['a fronted phrase', 'Sa guro ko lang ito sasabihin.', '先生にだけ'],
+    ['the pronoun of a negated cleft', 'Hindi lang ako ang bumili.', '私だけではありません'],
+    ['the noun of a negated cleft', 'Hindi lang ang guro ang bumili.', '先生だけではありません'],
+  ],
+  'linked clauses': [
+    ['kaya after dahil as one reason', 'Dahil umulan, kaya umuwi ako.', '雨が降ったので、帰りました'],
+    ['a ba question as the predicate', 'Ang plano ay kung uuwi ba siya.', '帰るかです'],
+    ['kung sino man as the topic', 'Kung sino man ang bumili nito ay magbabayad.', 'これを買った人は'],
+  ],
   names: [
+    ['a name after na kay', 'Na kay Mori ang libro.', 'のところにあります'],
     ['a name spelled as a marker', 'Bumili ako ng libro kay Nina.', 'Nina'],
     ['a name spelled as a chat word', 'Umuwi si Kana.', 'Kana'],
   ],
   times: [
+    ['buong inside a duration', 'Dalawang buong araw akong natulog.', '丸2日'],
     ['isang araw before a comma', 'Isang araw, umuwi ang guro.', 'ある日'],
     ['a count that is nearly reached', 'Magtatatlong buwan na akong nagtatrabaho.', '約3か月'],
   ],

@@ -44,7 +44,10 @@ export const parseHeadlessRelative = memoize<NounPhrase>((chart, position) =>
 /** Parses a question that stands for a noun: (tungkol sa) kung saan siya nakatira. */
 export function parseQuestionPhrase(chart: Chart, position: number): Parse<NounPhrase>[] {
   const questions = chain(matchWords(chart, position, 'kung'), (next) =>
-    filterParses(chart.parseClause(chart, next), hasQuestionWord),
+    filterParses(
+      chart.parseClause(chart, next),
+      (clause) => hasQuestionWord(clause) || clause.enclitics.includes('ba'),
+    ),
   );
   return mapParses(questions, (clause) => createNounPhrase({ type: 'question', clause }));
 }

@@ -44,6 +44,16 @@ const RULES: readonly HomographRule[] = [
     isUnlikely: ({ span, entry }, alternative) =>
       alternative.span === span && entry.pos === 'verb' && alternative.entry.tl === `pa${entry.tl}`,
   },
+  // With no aspect, a ma- word is its adjective rather than an infinitive: malungkot ang kanta.
+  {
+    cost: 0.4,
+    isUnlikely: ({ span, entry, steps }, alternative) =>
+      alternative.span === span &&
+      entry.affixClass === 'ma' &&
+      steps.length === 0 &&
+      alternative.entry.pos === 'adjective' &&
+      alternative.entry.tl === entry.tl,
+  },
   // naka- is more often a state than an ability: nakabukas is "is open", not "managed to open".
   {
     cost: 0.45,

@@ -48,6 +48,10 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/^(ano|sino|saan)( (?:ako|ka|siya|kami|tayo|kayo|sila))? ?man(?= [^,]+,)/i, 'kahit $1$2'],
   [/^anuman(?= ang [^,]+,)/i, 'kahit ano'],
   [/\bgaano man(?= ka)/gi, 'kahit gaano'],
+  [/^kung sino ?man ang (?=[^,]+ ay )/i, 'ang sinumang '],
+  // At the start of a sentence, iyong is "that" rather than "your".
+  [/^iyong (?=\S+ \S)/i, 'yung '],
+  [/^kakaunti(?= ang | lang ang )/i, 'kaunti'],
   // With no predicate, both conditionals mean "otherwise".
   [/\bkapag hindi,/gi, 'kung hindi,'],
   // After wala, kung hindi before a phrase is kundi, "except".

@@ -151,7 +151,8 @@ function getLinkedClauseCost(clause: Clause): number {
 /** An infinitive after a person is what the main verb has them do. An -um- form may also be completed. */
 function getInfinitiveCost({ noun, clause }: RelativeSite): number {
   if (!isInfinitiveClause(clause) || !isAnimate(noun)) return 0;
-  return getVerb(clause)?.entry.affixClass === 'um' ? 0.3 : 1;
+  if (getVerb(clause)?.entry.affixClass === 'um') return 0.3;
+  return isProper(noun) ? 3 : 1;
 }
 
 function getRelativeCost(noun: NounPhrase, clause: Clause): number {

@@ -57,6 +57,11 @@ function isTimeValue(phrase: NounPhrase): boolean {
   return hasClass(phrase, 'time') && phrase.head.type !== 'word';
 }
 
+function isGroup(phrase: NounPhrase): boolean {
+  const pronoun = getPronoun(phrase);
+  return pronoun ? pronoun.member !== undefined || pronoun.isInclusive === true : phrase.isPlural === true;
+}
+
 function isPosition(phrase: NounPhrase): boolean {
   return phrase.head.type === 'amount'
     ? hasClass(phrase, 'place')
@@ -138,8 +143,8 @@ const PREPOSITION_RULES: readonly CostRule<NounSite>[] = [
 const SA_RULES: readonly CostRule<NounSite>[] = [
   // A bare number is a part of the plural after it: tatlo sa mga katrabaho ko.
   {
-    cost: 0.2,
-    applies: ({ noun, object }) => noun.head.type === 'amount' && !noun.head.unit && object.isPlural === true,
+    cost: 0.4,
+    applies: ({ noun, object }) => noun.head.type === 'amount' && !noun.head.unit && isGroup(object),
   },
   // A nationality after sa is its country, where the clause takes place.
   { cost: 1.6, applies: ({ object }) => isNationality(object) },

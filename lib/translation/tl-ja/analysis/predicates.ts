@@ -9,6 +9,7 @@ import { createNounPhrase, createPronounPhrase, hasClass, isAnimate, isQuestionP
 import { parseHeadlessRelative } from './headless';
 import type { Lexeme } from './lexemes';
 import { getToken, matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
+import { parsePersonalName } from './names';
 import { matchSubjectPronoun } from './noun-heads';
 import { parseCase, parseNounPhrase } from './noun-phrase';
 import { parseOblique } from './obliques';
@@ -113,6 +114,10 @@ function parseLocation(chart: Chart, position: number): Parse<PredicateParse>[] 
         predicate: locate(createPronounPhrase(rule)),
       })),
     ]),
+    // nasa before a name: na kay Ana ang susi.
+    ...chain(matchWords(chart, position, 'na kay', 'nakay', 'nasa kay'), (next) =>
+      mapParses(parsePersonalName(chart, next), (head) => ({ predicate: locate(createNounPhrase(head)) })),
+    ),
     ...mapParses(matchTable(chart, position, LOCATIVE_PRONOUNS), ({ rule }) => ({
       predicate: locate(createPronounPhrase(rule)),
     })),

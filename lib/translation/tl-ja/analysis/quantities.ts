@@ -5,6 +5,7 @@ import {
   CURRENCY_SIGNS,
   TIMES,
   UNITS,
+  WHOLE,
   YEARS,
   YEARS_OF_AGE,
   type Unit,
@@ -76,11 +77,13 @@ export const parseQuantity = memoize<Quantity>((chart, position) => {
       ),
     ),
     ...mapParses(parseOrdinal(chart, position), (value) => ({ digits: String(value), isOrdinal: true })),
-    // ilan asks "how many" at the start of a question or after kung, and is "some" elsewhere.
+    // ilan asks "how many" at the start of a question or after kung or kahit, and is "some" elsewhere.
     ...mapParses(matchWords(chart, position, 'ilan'), () => {
       const previousKey = getToken(chart, position - 2)?.key;
       const isQuestion =
-        previousKey === 'kung' || (chart.isQuestion && !['ng', 'ang', 'may'].includes(previousKey ?? ''));
+        previousKey === 'kung' ||
+        previousKey === 'kahit' ||
+        (chart.isQuestion && !['ng', 'ang', 'may'].includes(previousKey ?? ''));
       return { digits: null, isQuestion };
     }),
   ];
@@ -162,6 +165,20 @@ const parseSingleAmount = memoize<Head>((chart, position) => {
           parseUnitSuffix(chart, end, quantity, rule),
         ),
       ),
+    ),
+    // buong stands between a number and its unit: isang buong linggo.
+    ...chain(
+      skip(quantities, (next) =>
+        chain(matchOptionalLinker(chart, next, 0), (wordPosition) =>
+          matchWords(chart, wordPosition, 'buong'),
+        ),
+      ),
+      (next, quantity) =>
+        mapParses(matchTable(chart, next, UNITS), ({ rule: unit }): Head => ({
+          type: 'amount',
+          quantity: { ...quantity, approximator: WHOLE },
+          unit,
+        })),
     ),
     ...chain(matchWords(chart, position, 'edad', 'edad na'), (next) =>
       chain(parseQuantity(chart, next), (end, quantity) =>

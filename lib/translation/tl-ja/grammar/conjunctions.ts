@@ -52,7 +52,7 @@ export const IF: Conjunction = {
   formal: { form: 'attributive', suffix: '場合=ばあい は 、' },
   isPunctual: true,
 };
-const BECAUSE: Conjunction = {
+export const BECAUSE: Conjunction = {
   form: 'explanatory',
   suffix: 'ので 、',
 };

@@ -34,6 +34,8 @@ export const APPROXIMATORS = createTable<Approximator>({
   'noong nakaraan|noong nakalipas': { suffix: '前=まえ', isAgo: true },
 });
 
+export const WHOLE: Approximator = { prefix: '丸=まる' };
+
 /** Words after an amount and its unit. */
 export const AMOUNT_SUFFIXES = createTable<Approximator>({
   'pataas|o higit pa|o mahigit|o mahigit pa|mahigit|o higit|at pataas|o pataas|o mas mataas|o mas matagal': {

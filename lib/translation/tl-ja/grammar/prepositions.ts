@@ -111,6 +111,11 @@ export const ACCORDING_TO = withSa('に よると 、', 'に よる');
 /** Stands in for ayon when its object is a standard rather than a source. */
 export const IN_LINE_WITH = withSa('に 応じて=おうじて', 'に 応じた=おうじた');
 export const PARA = withSa('の ため に', 'の ため の', { prefersNoun: true });
+export const BECAUSE_OF = withSa('の ため', 'に よる', {
+  cases: ['sa', 'ng'],
+  predicate: 'の ため',
+  written: 'に より',
+});
 export const BY_MEANS_OF = withNg('に よって', 'に よる');
 
 export const PREPOSITIONS = createTable<Preposition>({
@@ -131,7 +136,7 @@ export const PREPOSITIONS = createTable<Preposition>({
     prefersNoun: true,
     predicate: 'に 関係している=かんけいしている',
   }),
-  dahil: withSa('の ため', 'に よる', { cases: ['sa', 'ng'], predicate: 'の ため', written: 'に より' }),
+  dahil: BECAUSE_OF,
   'kung hindi dahil': withSa('なし で は 、', 'なし の'),
   'dulot|sanhi|bunga': withNg('に より', 'に よる', {
     prefersNoun: true,

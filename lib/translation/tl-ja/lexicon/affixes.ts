@@ -97,7 +97,7 @@ function listRootSpellings(stem: string): string[] {
     stem.replace(/^r/, 'd'),
     stem.replace(/-/g, ' '),
     // A verb's mang- becomes pang- under another prefix: kakapanganak.
-    stem.replace(/^p(?=a[mn].{4})/, 'm'),
+    stem.replace(/^p(?=a[mn].{3})/, 'm'),
   ];
   return [...new Set(stems.flatMap((each) => [each, each.replace(/u(?=[^aeiou]*$)/, 'o')]))];
 }
