@@ -17,6 +17,7 @@ import { OBJECT, SUBJECT } from '../transfer/role-map';
 import { findSharedSubject } from '../transfer/shared-subject';
 import {
   getHeadLexeme,
+  getHeadWord,
   getOuterLayer,
   hasFeature,
   hasParticle,
@@ -28,6 +29,13 @@ import { selectAspect } from './aspect';
 import { generateSimpleClause } from './simple-clause';
 import { fillTemplate, joinWords } from './text';
 
+const ACCIDENT_VERB = /^(倒れる|転ぶ|ぶつかる|おぼれる|溺れる)$/;
+
+function isMishap(phrase: Phrase): boolean {
+  const isUndergone = !!phrase.predicate && hasFeature(phrase.predicate, 'passive', 'unintended');
+  return isUndergone || (phrase.link === LINKS.sequence && ACCIDENT_VERB.test(getHeadWord(phrase).lemma));
+}
+
 /** A て clause has the tense and the mood of the clause that it leads to. */
 function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOptions, 'form' | 'mood'> {
   const { predicate, options, context } = clause;
@@ -38,13 +46,12 @@ function getSequenceOptions(subordinate: Phrase, clause: Clause): Pick<ClauseOpt
   const isState = clause.lexemes[0].kind === 'adjective' || isExistential(clause.lexemes);
   const isAftermath = isState && predicate.layers.length === 1 && !context.isImpersonal;
   // So has the cause of a present state: かまれて腫れている.
-  const isMishap = !!subordinate.predicate && hasFeature(subordinate.predicate, 'passive', 'unintended');
   const isCause = predicate.layers[0].isProgressive
-    ? isMishap ||
+    ? isMishap(subordinate) ||
       hasFlag(clause.lexemes[0], 'impersonal') ||
       hasFlag(getHeadLexeme(subordinate), 'resultative') ||
       hasFlag(getHeadLexeme(subordinate), 'impersonal')
-    : isMishap && !context.isImpersonal;
+    : isMishap(subordinate) && !context.isImpersonal;
   const aspect =
     context.isPast || isAftermath || isCause ? 'completed' : selectAspect(clause, predicate.layers[0], 0);
   return { form: aspect === 'infinitive' && options.form !== 'infinitive' ? undefined : aspect };

@@ -18,3 +18,9 @@ describe('the non-past', () => {
     expect((await translateSentence(source)).text).toBe(expected);
   });
 });
+
+describe('a negation after a failed attempt to rouse someone', () => {
+  it('is in the present', async () => {
+    expect((await translateSentence('父は呼んでも起きません。')).text).toContain('gumigising');
+  });
+});

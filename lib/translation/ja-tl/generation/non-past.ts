@@ -8,6 +8,7 @@ import { findDegree } from './degree';
 type ClauseTest = (clause: Clause) => boolean;
 
 const CURRENT_PERIOD = /^(今日|きょう|本日|今夜|今晩|今週|今月)$/;
+const ROUSING_VERB = /^(呼ぶ|呼びかける|起こす|たたく|叩く|ゆする|揺する|押す|電話する)$/;
 const HABIT_NOUN = /^(たばこ|タバコ|煙草|お?酒|アルコール|運動|スポーツ|運転|料理)$/;
 
 /** Whether a modifier of the clause has `flag`. The 毎朝 of 毎朝起きて出かける covers both verbs. */
@@ -34,6 +35,12 @@ const ONGOING_SIGNS: ClauseTest[] = [
   ({ subordinates }) =>
     subordinates.some(
       ({ link, predicate }) => link === LINKS.generalCondition && !predicate?.layers[0].isNegative,
+    ),
+  // 呼んでも起きない tells what fails now.
+  ({ predicate, subordinates }) =>
+    predicate.layers[0].isNegative &&
+    subordinates.some(
+      (attempt) => attempt.link === LINKS.concession && ROUSING_VERB.test(getHeadWord(attempt).lemma),
     ),
   // 払ってもらえない and 開かない tell what keeps failing to happen.
   (clause) =>

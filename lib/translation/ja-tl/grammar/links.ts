@@ -138,7 +138,7 @@ export const LINK_RULES = createRuleTable<Link>([
   ['たび に|たび|度 に', defineLeadingLink('tuwing {},', { aspect: 'ongoing' })],
   [
     'て から で ない と|て から で ない ば',
-    defineLeadingLink("hangga't hindi {},", { aspect: 'ongoing', omitsSubject: true }),
+    defineLeadingLink("hangga't hindi {},", { aspect: 'ongoing', omitsSubject: true, isOfficial: true }),
   ],
   ['限り|かぎり', defineLeadingLink("hangga't {},", { aspect: 'ongoing' })],
   ['につれて|につれ|に つれる て|に従って', defineLeadingLink('habang {},', { aspect: 'ongoing' })],

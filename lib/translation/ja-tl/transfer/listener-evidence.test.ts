@@ -26,6 +26,7 @@ describe('a clause that may describe the listener', () => {
     ['a clause inside a question', '薬を飲んだら、よくなりましたか。'],
     ['the reason for news about others', '昨日休んだから、みんな心配していたよ。'],
     ['an act against a request', '触らないでと言ったのに、触ってしまった。'],
+    ['what an examination found', '胃にポリープが見つかりました。'],
     ['a general consequence', 'タバコを吸うと、肺が悪くなります。'],
   ])('has no speaker pronoun in %s', async (_, source) => {
     expect((await translateSentence(source)).text).not.toMatch(SPEAKER_PRONOUN);

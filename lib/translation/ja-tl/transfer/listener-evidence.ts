@@ -62,8 +62,11 @@ function isObservable(phrase: Phrase): boolean {
 
 /** A polite statement about an organ, or about the body in the present, may be a finding as well as a complaint. */
 function mayReportFinding(phrase: Phrase, predicate: Predicate): boolean {
-  // 指は腫れていませんでした rules something out.
-  const isResult = !hasPastTense(predicate) || (predicate.layers[0].isProgressive && hasNegation(predicate));
+  // 見つかりました reports a result, and 指は腫れていませんでした rules something out.
+  const isResult =
+    !hasPastTense(predicate) ||
+    getHeadWord(phrase).lemma === '見つかる' ||
+    (predicate.layers[0].isProgressive && hasNegation(predicate));
   const namesBodyPart = listNouns(phrase).some((noun) => hasHeadClass(noun, 'body'));
   const namesOrgan = hasNoun(phrase, EXAMINED_NOUN);
   return (
@@ -149,7 +152,9 @@ function explainsNews(phrase: Phrase, mainPhrase: Phrase): boolean {
   const isAboutOthers = listNouns(mainPhrase).some(
     (noun) => isAnimatePhrase(noun) && hasParticle(noun, '', 'が'),
   );
-  return isPastReason && isAboutOthers && mainPhrase.predicate?.isAssertive === true;
+  return (
+    isPastReason && (isAboutOthers || mayReportRecord(phrase)) && mainPhrase.predicate?.isAssertive === true
+  );
 }
 
 const LEAD_IN_TESTS = [explainsNews, justifiesGuidance, justifiesDecision, promptsQuestion, justifiesPickup];

@@ -12,6 +12,7 @@ import {
   hasParticle,
   hasPastTense,
   isAddressed,
+  isCondition,
   isPlainTopic,
   type Phrase,
   type Sentence,
@@ -59,13 +60,19 @@ function isThirdPersonTopic(phrase: Phrase): boolean {
   return isPlainTopic(phrase) && isAnimatePhrase(phrase) && (lexeme.tl === 'siya' || lexeme.kind === 'name');
 }
 
+/** Whether `phrase` is a ないと or なければ clause. */
+function isRequirement(phrase: Phrase): boolean {
+  return isCondition(phrase) && phrase.predicate !== null && hasNegation(phrase.predicate);
+}
+
 /** 申請しないと支給されません and 期限を過ぎると受け取れません are rules, where 飲んでも眠れません is a complaint. */
 function statesCondition(root: Phrase | null): boolean {
   if (!root?.predicate?.isPolite || root.predicate.isExplanatory) return false;
   const { predicate, dependents } = root;
   const isTimeless = predicate.layers.every(({ isPast, isProgressive }) => !isPast && !isProgressive);
   const isRuling =
-    hasFeature(predicate, 'passive', 'potential') && !BODILY_VERB.test(getHeadWord(root).lemma);
+    (hasFeature(predicate, 'passive', 'potential') && !BODILY_VERB.test(getHeadWord(root).lemma)) ||
+    (hasFeature(predicate, 'favourReceived') && dependents.some(isRequirement));
   return (
     isTimeless && isRuling && dependents.some(({ link }) => link !== null && CONDITIONAL_LINKS.includes(link))
   );

@@ -14,6 +14,8 @@ describe('a statement of an office, a clinic or a school', () => {
     ['a record in a cleft', '払っていないのは、3月です。'],
     ['the reason for a ruling', '働いていなかったので、税金はかかりません。'],
     ['a required procedure', '手術をしなければなりません。'],
+    ['a requirement with てからでないと', '予約してからでないと借りられません。'],
+    ['a requirement with てもらえません', '契約しないと、働いてもらえません。'],
     ['a dosage', 'この薬は朝に2錠飲みます。'],
     ['an arrangement', '来週から入院することになります。'],
     ['the condition of a directive', 'また遅刻したら、辞めてもらいます。'],

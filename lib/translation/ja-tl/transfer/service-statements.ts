@@ -20,7 +20,7 @@ const RECORDED_VERB =
 const RECORDED_NOUN = /資格$|^(未納|滞納|前科|記録|加入歴)/;
 /** A teacher reports to a parent what a child did on these occasions. */
 const SCHOOL_OCCASION =
-  /^(給食|体育|保健室|休み時間|授業中|昼休み|お昼寝|園庭|校庭|お友達|保育園|幼稚園|子$)/;
+  /^(給食|体育|保健室|休み時間|授業中|昼休み|お昼寝|園庭|校庭|お友達|保育園|幼稚園|目を離した|子$)/;
 const SCHOOLWORK_NOUN = /^(宿題|忘れ物|授業|給食)/;
 const DOSING_VERB = /^(飲む|塗る|貼る|使う|さす|(服用|内服|使用|吸入|点眼)する)$/;
 const MEDICINE_NOUN = /薬$|剤$|錠$|湿布|シロップ|カプセル|軟膏|抗生物質|痛み止め/;
