@@ -1,11 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
-  withDelay,
   withRepeat,
   withSequence,
   withTiming,
@@ -32,9 +31,7 @@ function SkeletonRow({ index }: { index: number }): ReactElement {
   );
 }
 
-/** Pulses placeholder shapes. They stay invisible at first, so that a quick load does not flash. */
-export function Skeleton({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+function PulsingView({ children }: { children: ReactNode }): ReactElement {
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(0);
   useEffect(() => {
@@ -42,13 +39,24 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
       withTiming(1),
       withRepeat(withTiming(0.55, { duration: HALF_PULSE_MS }), -1, true),
     );
-    opacity.set(isMotionReduced ? 1 : withDelay(APPEAR_DELAY_MS, pulse));
+    opacity.set(isMotionReduced ? 1 : pulse);
   }, [opacity, isMotionReduced]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return <Animated.View style={pulseStyle}>{children}</Animated.View>;
+}
+
+/** Pulses placeholder shapes. They mount after a delay, so that a quick load neither shows nor renders them. */
+export function Skeleton({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEAR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={pulseStyle}>
-      {children}
-    </Animated.View>
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      {isVisible && <PulsingView>{children}</PulsingView>}
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -54,7 +54,8 @@ export function TranslationRow({ entry, index }: { entry: Entry; index: number }
   );
 }
 
-export function JapaneseWord({
+/** Memoised, because scrolling past the hero changes only the screen's header. */
+export const JapaneseWord = memo(function JapaneseWord({
   details,
   searchedForm,
 }: {
@@ -100,4 +101,4 @@ export function JapaneseWord({
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryRow } from '@/components/dictionary/entry-row';
@@ -61,7 +61,8 @@ function RelatedWords({ entry, relatedEntries }: TagalogWordDetails): ReactEleme
   );
 }
 
-export function TagalogWord({
+/** Memoised, because scrolling past the hero changes only the screen's header. */
+export const TagalogWord = memo(function TagalogWord({
   details,
   searchedForm,
 }: {
@@ -104,4 +105,4 @@ export function TagalogWord({
       {relatedEntries.length > 0 && <RelatedWords {...details} />}
     </>
   );
-}
+});

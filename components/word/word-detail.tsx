@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SpeakButton } from '@/components/ui/speak-button';
 import { useUserMutation } from '@/hooks/use-user-data';
 import { getDetailsReference, getSpokenHeadword, type WordDetails } from '@/lib/dictionary/word-details';
+import type { WordReference } from '@/lib/dictionary/word-reference';
 import { recordLookup } from '@/lib/storage/history';
 
 import { JapaneseWord } from './japanese-word';
@@ -18,6 +19,13 @@ import { WordActionBar } from './word-action-bar';
 
 /** Past this scroll offset the hero is hidden, and the header shows the headword. */
 const HERO_HIDDEN_OFFSET = 110;
+
+/** A component of its own, so that each status change of the mutation does not render the screen again. */
+function LookupRecorder({ entryId, japaneseWord }: WordReference): null {
+  const { mutate: saveLookup } = useUserMutation(recordLookup);
+  useEffect(() => saveLookup({ entryId, japaneseWord }), [saveLookup, entryId, japaneseWord]);
+  return null;
+}
 
 export function WordDetail({
   details,
@@ -30,8 +38,6 @@ export function WordDetail({
   const [isHeroHidden, setIsHeroHidden] = useState(false);
   const { entry } = details;
   const { entryId, japaneseWord } = getDetailsReference(details);
-  const { mutate: saveLookup } = useUserMutation(recordLookup);
-  useEffect(() => saveLookup({ entryId, japaneseWord }), [saveLookup, entryId, japaneseWord]);
 
   const headwordHeader = japaneseWord
     ? { title: japaneseWord, subtitle: entry.stressedTl }
@@ -70,6 +76,7 @@ export function WordDetail({
         )}
       </ScreenScrollView>
       <WordActionBar details={details} />
+      <LookupRecorder entryId={entryId} japaneseWord={japaneseWord} />
     </>
   );
 }
