@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/ui/action-bar';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { ToastClearance } from '@/components/ui/toast-clearance';
 import { useFavourite } from '@/hooks/use-favourite';
 import { useSetting } from '@/hooks/use-settings';
 import { useTextActions } from '@/hooks/use-text-actions';
@@ -15,6 +16,9 @@ import {
 
 import { SpeechRateControl } from './speech-rate-control';
 
+/** The bar's height until large text wraps it. */
+const SINGLE_ROW_HEIGHT = 61;
+
 export function WordActionBar({ details }: { details: WordDetails }): ReactElement {
   const { t } = useTranslation();
   const { copyText, shareText } = useTextActions();
@@ -23,28 +27,34 @@ export function WordActionBar({ details }: { details: WordDetails }): ReactEleme
   const [isSpeedSheetVisible, setIsSpeedSheetVisible] = useState(false);
   return (
     <>
-      <ActionBar
-        actions={[
-          {
-            icon: isFavourite ? 'heart' : 'heart-outline',
-            color: isFavourite ? 'pink' : undefined,
-            label: t('word.favourite'),
-            isSelected: isFavourite,
-            onPress: toggleFavourite,
-          },
-          { icon: 'copy-outline', label: t('common.copy'), onPress: () => copyText(formatWordText(details)) },
-          {
-            icon: 'share-social-outline',
-            label: t('common.share'),
-            onPress: () => shareText(formatWordText(details)),
-          },
-          {
-            icon: 'speedometer-outline',
-            label: t('speech.speedValue', { rate: speechRate }),
-            onPress: () => setIsSpeedSheetVisible(true),
-          },
-        ]}
-      />
+      <ToastClearance clearedHeight={SINGLE_ROW_HEIGHT}>
+        <ActionBar
+          actions={[
+            {
+              icon: isFavourite ? 'heart' : 'heart-outline',
+              color: isFavourite ? 'pink' : undefined,
+              label: t('word.favourite'),
+              isSelected: isFavourite,
+              onPress: toggleFavourite,
+            },
+            {
+              icon: 'copy-outline',
+              label: t('common.copy'),
+              onPress: () => copyText(formatWordText(details)),
+            },
+            {
+              icon: 'share-social-outline',
+              label: t('common.share'),
+              onPress: () => shareText(formatWordText(details)),
+            },
+            {
+              icon: 'speedometer-outline',
+              label: t('speech.speedValue', { rate: speechRate }),
+              onPress: () => setIsSpeedSheetVisible(true),
+            },
+          ]}
+        />
+      </ToastClearance>
       <BottomSheet
         isVisible={isSpeedSheetVisible}
         title={t('speech.speed')}
