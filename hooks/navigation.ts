@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import type { CategoryId } from '@/lib/dictionary/categories';
 import type { WordReference } from '@/lib/dictionary/word-reference';
 import type { LinkPath } from '@/lib/links';
 import type { TranslationRecord } from '@/lib/translation/result';
@@ -31,6 +32,10 @@ export function openWord({ entryId, japaneseWord }: WordReference, searchedForm?
       ...(searchedForm && { form: searchedForm }),
     },
   });
+}
+
+export function openCategory(categoryId: CategoryId): void {
+  router.push({ pathname: '/categories/[id]', params: { id: categoryId } });
 }
 
 export function openTranslate(request: TranslateRequest): void {

@@ -3,17 +3,19 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
 import { ChoiceChip } from '@/components/ui/choice-chip';
 import { GroupLabel } from '@/components/ui/group-label';
 import { Typography } from '@/components/ui/typography';
 import { useRecordsWithEntries } from '@/hooks/use-entries';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import type { Direction } from '@/lib/language';
 import { listHistory } from '@/lib/storage/history';
 
+import { CategoryShortcuts } from './category-shortcuts';
 import { EntryRow } from './entry-row';
+import { SeeAllLabel } from './see-all-label';
 import { WordOfDayCard } from './word-of-day-card';
 
 const RECENT_ITEM_COUNT = 20;
@@ -59,6 +61,7 @@ export const DictionaryHome = memo(function DictionaryHome({
   onSearch,
 }: DictionaryHomeProps): ReactElement {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const { data: recentItems = [], isPending } = useRecordsWithEntries(['recent'], (database) =>
     listHistory(database, RECENT_ITEM_COUNT),
   );
@@ -67,24 +70,20 @@ export const DictionaryHome = memo(function DictionaryHome({
   const header = (
     <View className="gap-2">
       {showsWordOfDay && <WordOfDayCard />}
-      {recentItems.length > 0 && (
-        <GroupLabel label={t('dictionary.recent')} className="pt-0">
-          <Button
-            label={t('dictionary.seeAll')}
-            variant="ghost"
-            isCompact
-            className="-mr-3"
-            onPress={openHistory}
-          />
-        </GroupLabel>
-      )}
+      {recentItems.length > 0 && <SeeAllLabel label={t('dictionary.recent')} onPress={openHistory} />}
+    </View>
+  );
+  const footer = (
+    <View className="gap-2">
+      {showsSuggestions && <SearchSuggestions direction={direction} onSearch={onSearch} />}
+      {isTablet && !isPending && <CategoryShortcuts />}
     </View>
   );
   return (
     <CardList
       items={recentItems}
       header={header}
-      footer={showsSuggestions ? <SearchSuggestions direction={direction} onSearch={onSearch} /> : null}
+      footer={footer}
       getKey={(item) => item.entryId}
       renderRow={(item) => <EntryRow entry={item.entry} japaneseWord={item.japaneseWord} />}
     />

@@ -8,14 +8,17 @@ import { HeroPanel } from '@/components/ui/hero-panel';
 import { SpeakButton } from '@/components/ui/speak-button';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
+import { ExampleCard } from '@/components/word/example-card';
 import { FavouriteButton } from '@/components/word/favourite-button';
 import { getHeadwordVariant } from '@/components/word/headword-variant';
 import { openWord } from '@/hooks/navigation';
 import { useAppData } from '@/hooks/use-app-data';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { useReadingAids } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import type { Entry } from '@/lib/dictionary/entry';
 import { getSpokenText } from '@/lib/dictionary/sense-text';
+import { findExampleForm } from '@/lib/dictionary/word-details';
 import { getSenseRomaji } from '@/lib/japanese/romaji';
 import { getKatakanaGuide } from '@/lib/tagalog/pronunciation';
 
@@ -74,11 +77,24 @@ function WordOfDayContent({ entry }: { entry: Entry }): ReactElement {
 export function WordOfDayCard(): ReactElement {
   const { dictionary } = useAppData();
   const today = useToday();
+  const isTablet = useIsTablet();
   const { data: entry } = useQuery({
     queryKey: ['word-of-day', today],
     queryFn: () => dictionary.getWordOfDay(today),
   });
   return (
-    <HeroPanel className="min-h-[176px] py-[18px]">{entry && <WordOfDayContent entry={entry} />}</HeroPanel>
+    <HeroPanel className="min-h-[176px] py-[18px] md:p-7">
+      {entry && <WordOfDayContent entry={entry} />}
+      {isTablet && entry?.example && (
+        <View className="mt-4">
+          <ExampleCard
+            isInset
+            example={entry.example}
+            leadingLanguage="tl"
+            highlightedForm={findExampleForm(entry)}
+          />
+        </View>
+      )}
+    </HeroPanel>
   );
 }

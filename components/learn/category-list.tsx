@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { CATEGORY_ICONS } from '@/components/dictionary/category-icons';
 import { CardList } from '@/components/ui/card-list';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
+import { openCategory } from '@/hooks/navigation';
 import { useCategoryCounts } from '@/hooks/use-categories';
 import { useSetting } from '@/hooks/use-settings';
 import { CATEGORY_NAMES, type CategoryId } from '@/lib/dictionary/categories';
@@ -37,7 +37,7 @@ export function CategoryList(): ReactElement {
               {...CATEGORY_ICONS[categoryId]}
               title={getTitles(categoryId).title}
               subtitle={`${getTitles(categoryId).subtitle} · ${t('learn.wordCount', { count: wordCount })}`}
-              onPress={() => router.push({ pathname: '/categories/[id]', params: { id: categoryId } })}
+              onPress={() => openCategory(categoryId)}
             />
           )}
         />

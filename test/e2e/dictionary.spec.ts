@@ -172,3 +172,23 @@ test('the Word of the Day changes when the app resumes on the next date', async 
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(speakButton).not.toHaveAccessibleName(previousLabel!);
 });
+
+test('on a tablet, a category shortcut on the Dictionary opens its words', async ({ app, page }) => {
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await app.open();
+  await app.getButton(/^Health & hospital/).click();
+  await expect(page).toHaveURL('/categories/health');
+});
+
+test('a toast stays above an action bar that has wrapped', async ({ app, page }) => {
+  // Too narrow for the four actions in one row.
+  await page.setViewportSize({ width: 240, height: 640 });
+  await app.open();
+  await openSearchResult(app, 'bahay', 'báhay');
+  await app.getButton('Copy').click();
+  const actionBox = (await app.getButton('Copy').boundingBox())!;
+  await expect(async () => {
+    const toastBox = (await page.getByRole('status').boundingBox())!;
+    expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(actionBox.y);
+  }).toPass({ timeout: 5000 });
+});

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { mergeClassNames } from '@/components/ui/class-names';
 import { HeroPanel } from '@/components/ui/hero-panel';
 import { Typography } from '@/components/ui/typography';
 import { getHeadwordVariant } from '@/components/word/headword-variant';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import type { Entry } from '@/lib/dictionary/entry';
 import type { Language } from '@/lib/language';
 import { getWordText } from '@/lib/study/word-text';
@@ -21,11 +23,13 @@ export function InstructionLabel({ instruction }: { instruction: string }): Reac
 }
 
 export function PromptWord({ entry, language }: { entry: Entry; language: Language }): ReactElement {
+  const isTablet = useIsTablet();
   return (
     <WordText
       entry={entry}
       language={language}
-      variant={getHeadwordVariant(getWordText(entry, language))}
+      variant={isTablet ? 'displayLarge' : getHeadwordVariant(getWordText(entry, language))}
+      isCentered={isTablet}
       color="white"
       showsPartOfSpeech
     />
@@ -36,15 +40,17 @@ interface PromptCardProps {
   instruction: string;
   /** Audio buttons. They move below a word that is too long to share the row. */
   controls: ReactNode;
+  className?: string;
   children: ReactNode;
 }
 
-export function PromptCard({ instruction, controls, children }: PromptCardProps): ReactElement {
+/** On a tablet, the word is centred above its controls. */
+export function PromptCard({ instruction, controls, className, children }: PromptCardProps): ReactElement {
   return (
-    <HeroPanel className="gap-3 p-5 md:p-8">
+    <HeroPanel className={mergeClassNames('gap-3 p-5 md:p-8', className)}>
       <InstructionLabel instruction={instruction} />
-      <View className="min-h-[72px] flex-row flex-wrap content-center items-center justify-end gap-2 md:min-h-40">
-        <View className="max-w-full grow">{children}</View>
+      <View className="min-h-[72px] flex-row flex-wrap content-center items-center justify-end gap-2 md:min-h-40 md:grow md:flex-col md:flex-nowrap md:justify-center md:gap-5">
+        <View className="max-w-full grow md:grow-0">{children}</View>
         <View className="flex-row items-center gap-2">{controls}</View>
       </View>
     </HeroPanel>

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { useSetting } from '@/hooks/use-settings';
 import { useSpeech } from '@/hooks/use-speech';
 import type { SpellingQuestion } from '@/lib/study/spelling';
@@ -27,6 +28,7 @@ export function SpellingPrompt({
 }: SpellingPromptProps): ReactElement {
   const { t } = useTranslation();
   const language = useSetting('studyLanguage');
+  const isTablet = useIsTablet();
   const speakText = useSpeech();
   const { entry, prompt, hasVoice } = question;
   const playWord = (rate?: number): void =>
@@ -50,7 +52,7 @@ export function SpellingPrompt({
         icon="volume-high"
         label={t('games.playWord')}
         variant="onHero"
-        size={56}
+        size={isTablet ? 88 : 56}
         onPress={() => playWord()}
       />
     </>
@@ -59,6 +61,7 @@ export function SpellingPrompt({
     <PromptCard
       instruction={t(isMeaningVisible ? `games.typeIn-${language}` : 'games.typeWhatYouHear')}
       controls={controls}
+      className="md:grow"
     >
       {isMeaningVisible ? (
         <PromptWord entry={entry} language={getMeaningLanguage(language)} />

@@ -110,7 +110,7 @@ function SpellingQuestionView({
                 autoComplete="off"
                 autoCorrect={false}
                 spellCheck={false}
-                className="min-h-14 px-4 py-3"
+                className="min-h-14 px-4 py-3 md:min-h-20 md:px-6"
               />
             </View>
             <HintRow entry={entry} />
