@@ -2,8 +2,8 @@
 const SPELLING_VARIANTS: Record<string, string> = {
   ako: 'aq ak0 aku',
   akong: 'aqng akng',
-  ko: 'q qo',
-  kong: 'qng',
+  ko: "q qo 'ko",
+  kong: "qng 'kong",
   ikaw: 'ikw',
   siya: 'sya xa cya sha',
   siyang: 'syang xang cyang',
@@ -79,6 +79,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   'na naman': 'nanaman',
   'ka na': 'kana',
   'ka ba': 'kba',
+  'mo ba': 'moba',
   'na ba': 'naba',
   'pa ba': 'paba',
   rin: 'din',

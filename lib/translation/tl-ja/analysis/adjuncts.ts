@@ -37,13 +37,15 @@ const SECONDARY_ADVERBS = createTable<Adverb>({
     ja: '生まれて=うまれて から ずっと',
     negative: '生まれて=うまれて から 一度=いちど も',
   },
+  'saka na': { ja: 'また 今度=こんど' },
   huli: { ja: '最後=さいご に', cost: 1.2 },
   'noong bata ako|noong bata pa ako|noong bata pa lang ako|noong maliit pa ako|noong bata pa kami|noong bata ka pa':
     { ja: '子供=こども の 頃=ころ 、', isPast: true },
 });
-/** Before a comma or ay at the start of a sentence, these set a scene and measure no time. */
+/** Before a comma or ay at the start of a sentence, these only lead into what follows. */
 const NARRATIVE_ADVERBS = createTable<Adverb>({
   'isang araw': { ja: 'ある 日=ひ 、' },
+  'alam mo': { ja: '実は=じつは 、' },
   'isang gabi': { ja: 'ある 夜=よる 、' },
   'isang umaga': { ja: 'ある 朝=あさ 、' },
   'ilang sandali pa|maya-maya pa': { ja: 'しばらく して 、' },
@@ -192,3 +194,8 @@ export const parseAdjunct = memoize<Dependent>((chart, position) => {
     ),
   ];
 });
+
+/** With na, a phrase beside a comma is a clause of its own: gabi na, matulog ka na. */
+export function canBeSetOff({ node, enclitics }: Parse<Dependent>): boolean {
+  return node.type !== 'oblique' || !enclitics.includes('na');
+}

@@ -12,6 +12,7 @@ import {
   isAnimate,
   isCopular,
   isGerund,
+  isInfinitiveClause,
   isQuestionPhrase,
   isRelational,
   isTransitiveActorVerb,
@@ -127,6 +128,8 @@ function getNgCost(clause: Clause, phrase: NounPhrase): number {
         ? getActorVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments.length)
         : getOtherVoiceNgCost(clause, predicate.lexeme, phrase, ngArguments);
     case 'modal':
+      // Before an infinitive, ng is a misspelled nang: ayaw ko ng kumain.
+      if (phrase.head.type === 'relative' && isInfinitiveClause(phrase.head.clause)) return 4;
       if (getSubject(clause)?.head.type === 'word') return ngArguments.length === 0 ? 1 : Infinity;
       if (ngArguments.length > 1) return Infinity;
       return ngArguments.length === 0 || getPronoun(ngArguments[0]?.phrase) ? 0 : 0.8;
@@ -183,8 +186,12 @@ function getSkippedNounCost(clause: Clause, phrase: NounPhrase): number {
 
 /** Returns what it costs for the predicate to be said of `subject`. */
 export function getSubjectCost(predicate: Predicate, subject: NounPhrase): number {
-  if (predicate.type === 'verb')
-    return REPORTING_PSEUDO_VERBS.includes(predicate.lexeme.entry.tl) && !getPronoun(subject) ? 2 : 0;
+  if (predicate.type === 'verb') {
+    const { entry, steps } = predicate.lexeme;
+    // tayo after a root is its actor: nood tayo.
+    if (steps.includes('root') && entry.voice !== 'actor' && getPronoun(subject)?.isInclusive) return 2;
+    return REPORTING_PSEUDO_VERBS.includes(entry.tl) && !getPronoun(subject) ? 2 : 0;
+  }
   if (predicate.type !== 'nominal') return 0;
   // A shop is open (bukas) rather than tomorrow.
   if (predicate.phrase.head.type === 'grammatical' && hasClass(predicate.phrase, 'time')) {
@@ -198,7 +205,17 @@ export function getSubjectCost(predicate: Predicate, subject: NounPhrase): numbe
   if (isNationality(predicate.phrase) && hasClass(subject, 'event', 'time')) return 1.5;
   // With a person as its subject, a root is a verb (sayaw tayo) rather than a noun.
   return getPronoun(subject)?.person &&
-    hasClass(predicate.phrase, 'abstract', 'event', 'thing', 'money', 'document', 'substance') &&
+    hasClass(
+      predicate.phrase,
+      'abstract',
+      'event',
+      'thing',
+      'money',
+      'document',
+      'substance',
+      'food',
+      'plant',
+    ) &&
     predicate.phrase.head.type === 'word' &&
     !isQuestionPhrase(predicate.phrase)
     ? 2

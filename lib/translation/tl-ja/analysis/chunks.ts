@@ -181,7 +181,11 @@ function parseEllipticalQuestion(chart: Chart, position: number): Parse<Chunk>[]
 
 function parseTag(chart: Chart, position: number): Parse<Chunk>[] {
   const tags = matchTable(chart, position, TAGS).filter(
-    ({ end }) => position > 0 && end >= 2 * chart.tokens.length - 2 && isBoundary(chart, end),
+    ({ end, enclitics }) =>
+      position > 0 &&
+      !enclitics.includes('lang') &&
+      end >= 2 * chart.tokens.length - 2 &&
+      isBoundary(chart, end),
   );
   return mapParses(tags, (words) => ({ type: 'tag', words }));
 }

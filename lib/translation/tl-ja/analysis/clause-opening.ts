@@ -4,7 +4,7 @@ import { BECAUSE, HOSTING_CONJUNCTIONS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS, REQUEST_WORDS } from '../grammar/modals';
 import { BECAUSE_OF, NOT_EVEN } from '../grammar/prepositions';
 import { LISTENER, OBLIQUE_PRONOUNS, PRONOUNS, SPEAKER } from '../grammar/pronouns';
-import { isAdjective, parseAdjunct } from './adjuncts';
+import { canBeSetOff, isAdjective, parseAdjunct } from './adjuncts';
 import {
   chain,
   filterParses,
@@ -157,11 +157,7 @@ const parseAdjunctPart: OpeningParser = (chart, position, opening) => {
     ...mapParses(conjunctions, () => createNonHost(), 0.5),
     ...mapParses(
       [
-        // With na, a time before a comma is a clause of its own: gabi na, matulog ka na.
-        ...skip(
-          adjuncts.filter(({ node, enclitics }) => node.type !== 'oblique' || !enclitics.includes('na')),
-          (next) => matchComma(chart, next),
-        ),
+        ...skip(adjuncts.filter(canBeSetOff), (next) => matchComma(chart, next)),
         ...skip(adjuncts, (next) => matchAy(chart, next)),
       ],
       (adjunct) => createNonHost(adjunct.type === 'oblique' ? { ...adjunct, isSetOff: true } : adjunct),

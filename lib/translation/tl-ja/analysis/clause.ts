@@ -40,7 +40,7 @@ const DISTANCE_COST = 0.004;
 function getPredicateSignature(clause: Clause): string {
   const { predicate } = clause;
   if (predicate.type === 'verb')
-    return `${predicate.lexeme.entry.voice === 'actor'} ${isInfinitiveClause(clause)}`;
+    return `${predicate.lexeme.entry.voice === 'actor'} ${isInfinitiveClause(clause)} ${predicate.lexeme.steps.includes('request')}`;
   return predicate.type === 'nominal' && isNationality(predicate.phrase) ? 'nationality' : predicate.type;
 }
 

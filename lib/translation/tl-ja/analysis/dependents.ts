@@ -2,7 +2,7 @@
 import { COORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
 import { ACCORDING_TO, IN_LINE_WITH } from '../grammar/prepositions';
-import { parseAdjunct } from './adjuncts';
+import { canBeSetOff, parseAdjunct } from './adjuncts';
 import { addCost, chain, filterParses, mapParses, memoize, skip, type Chart, type Parse } from './chart';
 import { parseAside, parseQuotation } from './enclosures';
 import {
@@ -102,7 +102,9 @@ export const parseDependent = memoize<Dependent>((chart, position) => [
   ),
   ...mapParses(parseAdjunct(chart, position), readAsStandard),
   ...chain(matchComma(chart, position), (next) =>
-    addCost(parseAdjunct(chart, next), ({ type }) => (type === 'subordinate' ? 0.2 : 0.9)),
+    addCost(parseAdjunct(chart, next).filter(canBeSetOff), ({ type }) =>
+      type === 'subordinate' ? 0.2 : 0.9,
+    ),
   ),
   ...chain(matchLinker(chart, position), (next) => parseLinkedDependent(chart, next)),
   ...parseCoordinate(chart, position),

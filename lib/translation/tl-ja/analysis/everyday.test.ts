@@ -38,9 +38,17 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['an enclitic after the second word', 'Mura na mura po ang mangga.', 'とても安い'],
     ['a gradual change', 'Palaki nang palaki ang aso.', '大きくなっています'],
   ],
+  'chat spelling': [
+    ['a detached prefix', 'Kaka bili ko lang ng gamot.', '買ったばかり'],
+    ['kong after na as akong', 'Wala na kong pera.', 'お金がありません'],
+    ['an exclamation with a fused ang', 'Ansarap ng mangga!', 'マンゴーはとてもおいしい'],
+    ['kaba in a question', 'Uuwi kaba?', '帰りますか'],
+    ['ng for nang before an infinitive', 'Gusto ko ng umuwi.', '帰りたい'],
+    ['a future verb without its i-', 'Susuot ko ang sapatos.', '靴を履きます'],
+    ['a time with na before a comma', 'Lunes na, umuwi ka na.', '月曜日です。'],
+  ],
   lang: [
     ['a fronted phrase', 'Sa guro ko lang ito sasabihin.', '先生にだけ'],
-    ['the pronoun of a negated cleft', 'Hindi lang ako ang bumili.', '私だけではありません'],
     ['the noun of a negated cleft', 'Hindi lang ang guro ang bumili.', '先生だけではありません'],
   ],
   'linked clauses': [

@@ -51,6 +51,14 @@ function isLowerCaseName({ span, entry }: Reading): boolean {
 }
 
 function isRareReading({ span, entry }: Reading): boolean {
+  // A first word with na and another enclitic is a state that has been reached: bayad na ba?
+  if (
+    entry.pos === 'adjective' &&
+    span.firstTokenIndex === 0 &&
+    span.enclitics.includes('na') &&
+    span.enclitics.length > 1
+  )
+    return false;
   return [entry.tl, hasLinker(span) ? `${span.key}ng` : span.key].some((word) =>
     RARE_READINGS.has(`${word} ${entry.pos}`),
   );

@@ -84,8 +84,22 @@ function parseTitledName(chart: Chart, position: number): Parse<Head>[] {
   );
 }
 
+/** Whether the lone word of a pattern's slot is a verb or an adjective that only its position capitalises: Mali ang pangalan ko. */
+function isInitialPredicate(chart: Chart, span: Span): boolean {
+  if (span.firstTokenIndex > 0 || chart.tokens.length > 1) return false;
+  const lexemes = listWordLexemes(chart, span).flat();
+  return (
+    !lexemes.some(isPersonalNameLexeme) &&
+    lexemes.some(
+      ({ entry, steps }) =>
+        ['verb', 'adjective'].includes(entry.pos ?? '') && !entry.isEnglish && !steps.includes('root'),
+    )
+  );
+}
+
 /** Parses what follows si, ni or kay. It is a name even when it spells a word (Rosa) or has no capital. */
 export function parsePersonalName(chart: Chart, position: number): Parse<Head>[] {
+  if (getSpans(chart, position).some((span) => isInitialPredicate(chart, span))) return [];
   const createParse = (span: Span, cost: number): Parse<Head> =>
     createSpanParse(createName(chart, span, true), span, cost);
   const names = listCapitalisedSpans(chart, position).map((span) => createParse(span, 0.9));

@@ -1,6 +1,7 @@
 // Respells a sentence so that each word of the grammar is one token.
 import { standardizeTagalog } from '@/lib/translation/tagalog-spelling';
 
+import { CHAT_RESPELLINGS } from './chat-spelling';
 import { expandFractionSigns, separateNumerals } from './numeral-spelling';
 
 /** After si, ni or kay and a name, san is the Japanese honorific rather than a clipped saan. */
@@ -12,15 +13,7 @@ const LINKED_PALA =
 
 /** Applied in this order to the standard spelling. */
 const RESPELLINGS: readonly [RegExp, string][] = [
-  // Chat writes a verb's prefix as a word: mag text.
-  [/(^|\s)([mn]ag|[mn]agpa|[mn]akapag|pinag|ipag|paki|ipa) (?=[a-z]{3})/gi, '$1$2-'],
-  // At the start of a predicate, kasing is "as … as" rather than kasi and a linker.
-  [/(^|\b(?:ay|hindi|halos) )((?:mag)?kasing) (?=[a-z]{3})/gi, '$1$2-'],
-  // After a marker, pag (standardised to kapag) is the prefix of a gerund: ang pag sulat.
-  [/\b([Aa]ng|ng|sa) kapag (?=[a-z]{3,}(?: ng| ko| mo|[.,?]|$))/g, '$1 pag-'],
-  [/\b(pinaka|napaka) (?=[a-z]{3})/gi, '$1-'],
-  // After an agent, ko is a clipped ako: hintayin mo ko.
-  [/\b(mo|niya|nila|ninyo) ko\b/g, '$1 ako'],
+  ...CHAT_RESPELLINGS,
   // Pronouns and enclitics split a repeated root: iyak siya nang iyak.
   [
     /\b([a-z]{3,})((?: (?:na|pa|po|ba|rin|lang|raw|naman|kasi|ako|ka|siya|kami|tayo|kayo|sila))+) n(?:an)?g \1\b/gi,
@@ -36,7 +29,6 @@ const RESPELLINGS: readonly [RegExp, string][] = [
     '$1 kakilala',
   ],
   [/\b(dito|diyan|doon) banda\b|\bbanda (dito|diyan|doon)\b/g, '$1$2'],
-  [/\b(kita|tayo|ka|ako|lang) maya(?=[.!?,]|$)/g, '$1 mamaya'],
   // A tag before a comma only softens its clause.
   [/([a-z]) ha,/g, '$1,'],
   // With a linked pronoun, para is parang: para akong nahihilo.
@@ -51,6 +43,7 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/^kung sino ?man ang (?=[^,]+ ay )/i, 'ang sinumang '],
   // At the start of a sentence, iyong is "that" rather than "your".
   [/^iyong (?=\S+ \S)/i, 'yung '],
+  [/\bpagka([a-z]{3,})-\1\b/gi, 'napaka$1'],
   [/^kakaunti(?= ang | lang ang )/i, 'kaunti'],
   // With no predicate, both conditionals mean "otherwise".
   [/\bkapag hindi,/gi, 'kung hindi,'],
@@ -60,9 +53,6 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/([a-z]s)['’](?= [A-Z])/g, '$1'],
   // Forms write an optional plural in brackets.
   [/\(mga\)/gi, 'mga'],
-  [/\bding\b/g, 'ring'],
-  [/\bsakani?yang\b/g, 'sa kaniyang'],
-  [/\bsa(kanila|kanilang|aking|aming|ating|inyong|labas|loob|bahay|trabaho)\b/g, 'sa $1'],
   [/\bkaya['’]y\b/g, 'kaya'],
   [/\bumano(?:y| ay)\b/g, 'umano'],
   [/\u00ad/g, ''],

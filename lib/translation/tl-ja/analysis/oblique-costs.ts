@@ -143,7 +143,7 @@ const PREPOSITION_RULES: readonly CostRule<NounSite>[] = [
 const SA_RULES: readonly CostRule<NounSite>[] = [
   // A bare number is a part of the plural after it: tatlo sa mga katrabaho ko.
   {
-    cost: 0.4,
+    cost: 0.2,
     applies: ({ noun, object }) => noun.head.type === 'amount' && !noun.head.unit && isGroup(object),
   },
   // A nationality after sa is its country, where the clause takes place.

@@ -8,6 +8,7 @@ import type { Opening } from './clause-opening';
 import { sumCosts, type CostRule } from './cost-rules';
 import {
   getAspect,
+  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -26,11 +27,20 @@ import type { PredicateParse } from './predicates';
 import { hasLinker } from './spans';
 import type { Argument, Clause, NounPhrase, Predicate } from './tree';
 
+const COMMAND_ROOTS = createWordSet('balik bigay lagay tapon tago hatid abot');
 const SEEMING_WORDS = createWordSet('mukha parang tila');
 
 /** Whether the phrase is "what one does", which an infinitive then names: ang dapat mong gawin ay pumirma. */
 function isTask({ head }: NounPhrase): boolean {
   return head.type === 'relative' && getVerb(head.clause)?.entry.tl === 'gawin';
+}
+
+/** Whether the noun is also a root that, with mo, gives a command: balik mo iyan. */
+function isCommandRoot(phrase: NounPhrase): boolean {
+  return (
+    COMMAND_ROOTS.has(getHeadLexeme(phrase)?.span.key ?? '') &&
+    listModifiers(phrase, 'possessor').some((possessor) => getPronoun(possessor.phrase)?.person === 2)
+  );
 }
 
 function isPredicativeHomograph({ head, modifiers }: NounPhrase): boolean {
@@ -113,6 +123,16 @@ const NONVERBAL_RULES: readonly CostRule<{ opening: Opening; predicate: Predicat
       return last?.type === 'oblique' && !last.isSetOff && last.preposition.predicate !== undefined;
     },
   },
+  { cost: 3, applies: ({ predicate }) => predicate.type === 'nominal' && isCommandRoot(predicate.phrase) },
+  // After parang, ang starts an exclamation: parang ang hirap niyan.
+  {
+    cost: 1,
+    applies: ({ opening, predicate }) =>
+      predicate.type === 'nominal' &&
+      predicate.isDefinite === true &&
+      predicate.phrase.head.type === 'word' &&
+      listDependents(opening, 'modal').some(({ modal }) => SEEMING_WORDS.has(modal.span.key)),
+  },
   // A degree adverb grades an adjective rather than a noun: medyo bagay sa kaniya.
   {
     cost: 1.2,
@@ -183,7 +203,8 @@ export function getCompletionCost(clause: Clause, enclitics: readonly string[]):
   if (isThen) return 3;
   const isReported =
     listDependents(clause, 'complement').length + listDependents(clause, 'quotation').length > 0 ||
-    hasQuestionWord(clause);
+    hasQuestionWord(clause) ||
+    (verb?.span.key === 'tanong' && listDependents(clause, 'subordinate').length > 0);
   if (verb && REPORTING_PSEUDO_VERBS.includes(verb.entry.tl) && !isReported)
     return verb.span.key === 'sabi' ? 1.5 : 3;
   // Without its agent, mahal is the adjective, and mahuli "be late" rather than "catch".
@@ -192,5 +213,8 @@ export function getCompletionCost(clause: Clause, enclitics: readonly string[]):
   if (predicate.type === 'oblique' && !getSubject(clause)) return 0.3;
   if (predicate.type !== 'nominal' || getSubject(clause)) return 0;
   if (isRootWithAgent(predicate.phrase, enclitics)) return 3.5;
+  // A lone person after a comma is addressed: salamat sa tulong, pare.
+  if (isAnimate(predicate.phrase) && listDependents(clause, 'oblique').some(({ isSetOff }) => isSetOff))
+    return 4;
   return isQuestionPhrase(predicate.phrase) && predicate.phrase.modifiers.length === 0 ? 0.3 : 1.2;
 }

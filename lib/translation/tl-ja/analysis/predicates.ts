@@ -134,12 +134,14 @@ function parseExclamation(chart: Chart, position: number): Parse<PredicateParse>
     position <= 2 * MAX_EXCLAMATION_INDEX ||
     getToken(chart, position)?.key !== 'ang' ||
     ['kasi', 'pero', ','].includes(getToken(chart, position - 2)?.key ?? '');
-  return chain(matchWords(chart, position, 'ang', 'sobrang', 'ubod ng', 'napaka', 'kay'), (next) =>
-    mapParses(
-      matchLexemes(chart, next, ({ entry }) => entry.pos === 'adjective'),
-      (lexeme) => ({ predicate: { type: 'adjective', lexeme: { ...lexeme, steps: ['intensive'] } } }),
-      ({ steps }) => (steps.includes('root') ? -1 : 1.5) + (startsUtterance ? 0 : 1.5),
-    ),
+  return chain(
+    matchWords(chart, position, 'ang', 'sobrang', 'ubod ng', 'saksakan ng', 'napaka', 'kay'),
+    (next) =>
+      mapParses(
+        matchLexemes(chart, next, ({ entry }) => entry.pos === 'adjective'),
+        (lexeme) => ({ predicate: { type: 'adjective', lexeme: { ...lexeme, steps: ['intensive'] } } }),
+        ({ steps }) => (steps.includes('root') ? -1 : 1.5) + (startsUtterance ? 0 : 1.5),
+      ),
   );
 }
 

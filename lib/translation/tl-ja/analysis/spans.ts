@@ -27,6 +27,8 @@ const FIXED_PHRASE_COST = -0.1;
 const COMPOUND_VARIANT_COST = 0.3;
 /** niyang is niya and a linker far more often than niyan and one. */
 const RARE_STEM_COST = 1.2;
+const DROPPED_PREFIX_COST = 0.6;
+const REDUPLICATED_STEM = /^([^aeiou][aeiou])\1[a-z]{2,}(?<![ia]n)$/;
 const MIN_STEM_LENGTH = 2;
 /** ng is often written for nang, which is na and a linker: wala ng pera. */
 const MISSPELLED_NANG_COST = 3;
@@ -65,6 +67,14 @@ function addRepetitionReadings(span: Span): Span[] {
   }
   // Chat omits the hyphen of a doubled word: sabay sabay.
   return /^(\S{3,}) \1$/.test(span.key) ? [{ ...span, key: span.key.replace(' ', '-') }] : [span];
+}
+
+/** Talk drops the i- of a future verb, which its agent still shows: bibigay ko. */
+function addDroppedPrefix(span: Span, tokens: readonly Token[]): Span[] {
+  const next = PRONOUNS.get(tokens[span.lastTokenIndex + 1]?.key ?? '');
+  const isFuture =
+    next?.case === 'ng' && next.pronoun.person !== undefined && REDUPLICATED_STEM.test(span.key);
+  return isFuture ? [span, { ...span, key: `i${span.key}`, cost: span.cost + DROPPED_PREFIX_COST }] : [span];
 }
 
 /** How a compound in a sentence may differ from its key in the lexicon. */
@@ -144,6 +154,7 @@ export function listSpans(tokens: readonly Token[]): Span[][] {
       .slice(0, commaIndex < 0 ? undefined : commaIndex)
       .flatMap((last, index) => listReadings(followingTokens.slice(0, index + 1), last, firstTokenIndex))
       .flatMap(addCompoundVariants)
+      .flatMap((span) => addDroppedPrefix(span, tokens))
       .flatMap((span) => absorbEnclitics(span, tokens));
   });
 }

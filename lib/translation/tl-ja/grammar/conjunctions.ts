@@ -192,7 +192,7 @@ export const OPENERS = createTable<Notation>({
   'maliban dito|bukod dito|bukod pa rito|bukod pa dito|dagdag pa dito|dagdag pa|isa pa|gayundin|bilang karagdagan':
     'また',
   'halimbawa|bilang halimbawa|hal': '例えば=たとえば',
-  'siyanga pala|siya nga pala|nga pala|maiba ako': 'ところで',
+  'siyanga pala|siya nga pala|nga pala|oo nga pala|maiba ako': 'ところで',
   'sa totoo lang|sa katunayan|ang totoo|ang totoo niyan|actually': '実は=じつは',
   'sa madaling salita|ibig sabihin': 'つまり',
   'buti na lang|buti na lang at|mabuti na lang|mabuti na lang at|mabuti at|buti at': '幸い=さいわい',
