@@ -26,3 +26,11 @@ describe('a person before a comma and an order', () => {
     expect((await translateSentence('お母さん、鍵をかけるのを忘れないでね。')).text).toMatch(/^Nanay, huwag/);
   });
 });
+
+describe('a reason before an indirect question', () => {
+  it('belongs to the request', async () => {
+    expect((await translateSentence('書類を渡しますので、間違いがないか見てください。')).text).toMatch(
+      /kaya pakitingnan/,
+    );
+  });
+});

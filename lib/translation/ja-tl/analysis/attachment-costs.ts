@@ -141,6 +141,12 @@ const CLAUSE_PENALTIES: Penalty[] = [
       return head.link.strength < link.strength || (hasComma && isWithinClause && head.link.strength < 3);
     },
   ],
+  // The reason of 渡しますので、あるか見てください is that of the request, and is not asked about.
+  [
+    3,
+    ({ dependent, head }) =>
+      dependent.hasComma && dependent.link === LINKS.reason && head.link === LINKS.question,
+  ],
   // An independent clause before a comma stays outside a quotation.
   [
     3,

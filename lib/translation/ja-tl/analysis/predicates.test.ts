@@ -39,3 +39,11 @@ describe('endings that look alike', () => {
     expect((await translateSentence(source)).text).toBe(expected);
   });
 });
+
+describe('ようとしないでください', () => {
+  it('forbids the attempt', async () => {
+    expect((await translateSentence('一人で立とうとしないでください。')).text).toMatch(
+      /^Huwag po ninyong subukan/,
+    );
+  });
+});

@@ -88,6 +88,11 @@ export const MODALITY: [string, Ending][] = [
   ['て から で は 遅い', { modal: MODALS.lateness }],
   ['ところ だ た|そう に なる た', { modal: MODALS.nearMiss, isPast: true }],
   ['う と する ない|う と は する ない|う と も する ない', { modal: MODALS.desire, isNegative: true }],
+  ['う と する ない で ください', { modal: MODALS.attempt, isNegative: true, mood: 'request' }],
+  [
+    'う と する ない で 。|う と する ない で ね 。',
+    { modal: MODALS.attempt, isNegative: true, mood: 'command' },
+  ],
   ['う と は 思う ない|う と 思う ない', { modal: MODALS.intention, isNegative: true }],
   [
     'で ない て も いい|で ない て も かまう ない|で ない て も 大丈夫|で ない て も 結構|で は ない て も いい|で は ない て も 大丈夫',

@@ -27,6 +27,7 @@ describe('a clause that may describe the listener', () => {
     ['the reason for news about others', '昨日休んだから、みんな心配していたよ。'],
     ['an act against a request', '触らないでと言ったのに、触ってしまった。'],
     ['what an examination found', '胃にポリープが見つかりました。'],
+    ['a prognosis', '骨が折れているので、運動はできません。'],
     ['a general consequence', 'タバコを吸うと、肺が悪くなります。'],
   ])('has no speaker pronoun in %s', async (_, source) => {
     expect((await translateSentence(source)).text).not.toMatch(SPEAKER_PRONOUN);

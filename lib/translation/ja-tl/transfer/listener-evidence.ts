@@ -157,11 +157,35 @@ function explainsNews(phrase: Phrase, mainPhrase: Phrase): boolean {
   );
 }
 
-const LEAD_IN_TESTS = [explainsNews, justifiesGuidance, justifiesDecision, promptsQuestion, justifiesPickup];
+/** 骨がついていないので、運動はできません draws a conclusion from what an examination shows. */
+function justifiesPrognosis(phrase: Phrase, { predicate }: Phrase): boolean {
+  const isPrediction =
+    predicate?.isPolite === true &&
+    !predicate.isExplanatory &&
+    predicate.layers.length === 1 &&
+    !hasPastTense(predicate);
+  return (
+    isPrediction && phrase.link === LINKS.reason && hasNoun(phrase, EXAMINED_NOUN) && isObservable(phrase)
+  );
+}
+
+function isPrognosis(phrase: Phrase): boolean {
+  return phrase.dependents.some((reason) => justifiesPrognosis(reason, phrase));
+}
+
+const LEAD_IN_TESTS = [
+  justifiesPrognosis,
+  explainsNews,
+  justifiesGuidance,
+  justifiesDecision,
+  promptsQuestion,
+  justifiesPickup,
+];
 const IMPERSONAL_STATEMENT_TESTS = [
   isAdvice,
   isObservation,
   isWarning,
+  isPrognosis,
   isAmbiguousReport,
   statesDosage,
   statesProcedure,

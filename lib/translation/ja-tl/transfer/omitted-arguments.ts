@@ -21,10 +21,9 @@ function statesRequirement({ phrase, options: { antecedentPhrase } }: Clause): b
 }
 
 /** A clerk says 払いすぎた税金は戻ります of what the listener paid. */
-function describesTransaction({ context, options: { antecedentPhrase } }: Clause): boolean {
-  return (
-    context.isOfficial && !!antecedentPhrase?.isTopic && hasHeadClass(antecedentPhrase, 'money', 'document')
-  );
+function describesTransaction({ predicate, options: { antecedentPhrase } }: Clause): boolean {
+  if (!antecedentPhrase?.isTopic || hasFeature(predicate, 'honorific', 'humble')) return false;
+  return hasHeadClass(antecedentPhrase, 'money', 'document');
 }
 
 /** In conversation, 買った本 is the book that the speaker bought, or in a question the listener, unless it was handed over (貸した本). */

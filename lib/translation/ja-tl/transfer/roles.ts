@@ -15,6 +15,7 @@ import {
   hasArgument,
   hasFeature,
   hasModal,
+  hasNoun,
   hasParticle,
   isTemporal,
   type Phrase,
@@ -36,7 +37,8 @@ import {
 } from './role-map';
 import { resolveTopicRole } from './topic-role';
 
-const MESSAGE_VERB = /^(言う|伝える|知らせる|渡す|見せる)$/;
+const MESSAGE_VERB = /^(言う|伝える|知らせる|渡す|見せる|黙る)$/;
+const SECRET_NOUN = /^(内緒|ないしょ|秘密)$/;
 const GRANTING_VERB = /^(適用|支給|給付|交付|配布|配付|還付|付与|授与|貸与|提供|発行|課税)する$/;
 const DELIVERY_VERB =
   /^(配る|知らす|知らせる|伝える|送る|贈る|届ける|渡す|返す|払う|支払う|振り込む|与える|課す|義務付ける|(通知|送付|郵送|返却|返金|報告|連絡|請求|公開|処方)する)$/;
@@ -169,7 +171,9 @@ function isPassiveAgent(phrase: Phrase, roles: RoleMap, input: RoleInput): boole
 /** The police are called in 警察に電話してほしい, and the mother is not to be told in 母には言わないでほしい. */
 function isAddressee(phrase: Phrase, { head, lexemes, predicate }: RoleInput): boolean {
   if (hasHeadClass(phrase, 'organization') && hasFlag(lexemes[0], 'speaker')) return true;
-  const isMessage = hasModal(predicate, MODALS.wishOfOther) && MESSAGE_VERB.test(getHeadWord(head).lemma);
+  const isMessage =
+    hasModal(predicate, MODALS.wishOfOther) &&
+    (MESSAGE_VERB.test(getHeadWord(head).lemma) || hasNoun(head, SECRET_NOUN));
   return isMessage && getHeadLexeme(phrase).tl !== 'ikaw';
 }
 

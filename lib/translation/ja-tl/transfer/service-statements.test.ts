@@ -16,6 +16,8 @@ describe('a statement of an office, a clinic or a school', () => {
     ['a required procedure', '手術をしなければなりません。'],
     ['a requirement with てからでないと', '予約してからでないと借りられません。'],
     ['a requirement with てもらえません', '契約しないと、働いてもらえません。'],
+    ['a record of an absence', '昨日も無断で休んでいます。'],
+    ['a payment in a rule', '払った料金は戻りません。'],
     ['a dosage', 'この薬は朝に2錠飲みます。'],
     ['an arrangement', '来週から入院することになります。'],
     ['the condition of a directive', 'また遅刻したら、辞めてもらいます。'],

@@ -17,7 +17,7 @@ import { isSubjective } from './subjective-predicates';
 /** What an office, a clinic, a school or an employer finds in its records, and tells the person concerned. */
 const RECORDED_VERB =
   /^(滞納|違反|加入|申告|登録|提出|申請|納付|更新|記入|受給|超過|遅刻|欠席|欠勤|早退|感染|骨折|脱水|妊娠|発症)する$|^(納める|払う|支払う|届け出る|超える|間違える|忘れる|かかる|起こす)$/;
-const RECORDED_NOUN = /資格$|^(未納|滞納|前科|記録|加入歴)/;
+const RECORDED_NOUN = /資格$|^(未納|滞納|前科|無断|記録|加入歴)/;
 /** A teacher reports to a parent what a child did on these occasions. */
 const SCHOOL_OCCASION =
   /^(給食|体育|保健室|休み時間|授業中|昼休み|お昼寝|園庭|校庭|お友達|保育園|幼稚園|目を離した|子$)/;
@@ -39,7 +39,9 @@ export function mayReportRecord(phrase: Phrase): boolean {
   const verbs = [lemma, ...phrase.dependents.map((noun) => getHeadWord(noun).lemma + lemma)];
   return (
     predicate.layers[0].isProgressive &&
-    (verbs.some((verb) => RECORDED_VERB.test(verb)) || hasFeature(predicate, 'excessive'))
+    (verbs.some((verb) => RECORDED_VERB.test(verb)) ||
+      hasNoun(phrase, RECORDED_NOUN) ||
+      hasFeature(predicate, 'excessive'))
   );
 }
 
@@ -67,7 +69,8 @@ export function statesDosage(phrase: Phrase): boolean {
   const [{ isPast, isProgressive, isNegative }] = predicate.layers;
   const isMedicineTopic = (noun: Phrase): boolean =>
     noun.isTopic && MEDICINE_NOUN.test(joinSurfaces(noun.words));
-  const isDose = (noun: Phrase): boolean => /^[1一]日.回|^[1一]回.[錠包滴]/.test(joinSurfaces(noun.words));
+  const isDose = (noun: Phrase): boolean =>
+    /^[1一]日.回|[1-9一二三四半][錠包滴]/.test(joinSurfaces(noun.words));
   return (
     !(isPast || isProgressive || isNegative) && (dependents.some(isMedicineTopic) || dependents.some(isDose))
   );
