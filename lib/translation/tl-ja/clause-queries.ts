@@ -1,5 +1,5 @@
 // Questions about a clause that restructuring and generation both ask.
-import { getPronoun, getVerb, listArguments, listDependents } from './analysis/features';
+import { getPronoun, getSubject, getVerb, listArguments, listDependents } from './analysis/features';
 import type { Lexeme } from './analysis/lexemes';
 import type { Clause, Dependent, LinkedClause, NounPhrase } from './analysis/tree';
 import { WHEN, type Conjunction } from './grammar/conjunctions';
@@ -100,4 +100,17 @@ export function causesFeeling({ entry }: Lexeme): boolean {
 /** naka- with na says that something is over by now, where the plain completed aspect announces it. */
 export function isOverByNow(clause: Clause): boolean {
   return clause.enclitics.includes('na') && (getVerb(clause)?.span.key.startsWith('naka') ?? false);
+}
+
+export function isImminent(clause: Clause): boolean {
+  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('malapit'));
+}
+
+/** Whether the adjective is the bare root after ang, with a ng phrase for its subject: Ang ganda ng bahay! */
+export function isExclamation(clause: Clause): boolean {
+  if (clause.predicate.type !== 'adjective' || listArguments(clause, 'ng').length === 0) return false;
+  const { steps, span } = clause.predicate.lexeme;
+  return (
+    steps.includes('intensive') && !span.isRepeated && !span.key.startsWith('napaka') && !getSubject(clause)
+  );
 }

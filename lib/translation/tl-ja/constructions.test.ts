@@ -62,7 +62,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a comparison', 'Mas mura ang tinapay kaysa sa mangga.', 'パンはマンゴーより安いです。'],
     ['a comparison with sa', 'Mas malaki ang aso sa pusa.', '犬は猫より大きいです。'],
     ['an excess', 'Masyadong malaki ang sapatos.', '靴は大きすぎます。'],
-    ['an exclamation', 'Ang sarap ng mangga!', 'マンゴーはとてもおいしいです！'],
+    ['an exclamation', 'Ang sarap ng mangga!', 'マンゴーはとてもおいしいですね！'],
     ['a repeated adjective', 'Pagod na pagod siya.', '彼はとても疲れています。'],
     ['a manner', 'Mabilis siyang tumatakbo.', '彼は速く走っています。'],
     ['a tendency', 'Madaling mabasag ang baso.', 'コップは割れやすいです。'],

@@ -1,3 +1,4 @@
+import { createEntry, createSense } from '@/test/fixtures/sample-entries';
 import {
   createAdjective,
   createNoun,
@@ -16,6 +17,16 @@ const translateSentence = createSampleTranslator(
     createVerb(['nakawin', 'nakaw', 'in', 'object', '盗む', 'ぬすむ', 'godan']),
     createVerb(['turuan', 'turo', 'an', 'location', '教える', 'おしえる', 'ichidan', 'に']),
     createVerb(['gumamit', 'gamit', 'um', 'actor', '使う', 'つかう', 'godan']),
+    createVerb(['sumama', 'sama', 'um', 'actor', '一緒に行く', 'いっしょにいく', 'godan', 'と']),
+    createVerb(['mahulog', 'hulog', 'ma', 'actor', '落ちる', 'おちる', 'ichidan', 'に']),
+    createVerb(['matakot', 'takot', 'ma', 'actor', '怖がる', 'こわがる', 'godan']),
+    createVerb(['iwan', 'iwan', 'an', 'object', '置いていく', 'おいていく', 'godan']),
+    createVerb(['tanungin', 'tanong', 'in', 'object', '聞く', 'きく', 'godan', 'に']),
+    createVerb(['mahuli', 'huli', 'ma', 'actor', '遅れる', 'おくれる', 'ichidan', 'に']),
+    createEntry('patuloy', createSense('引き続き', 'ひきつづき', 'adverb'), { pos: 'adverb' }),
+    createNoun('paglilinis', 'event', '掃除', 'そうじ'),
+    createAdjective('malinis', 'linis', 'きれい', 'きれい', 'na-adjective'),
+    createVerb(['maging', 'maging', 'none', 'actor', 'なる', 'なる', 'godan', 'に']),
     createNoun('dyip', 'vehicle', 'ジープ'),
     createAdjective('mabuti', 'buti', 'いい', 'いい'),
     createAdjective('imposible', null, '不可能', 'ふかのう', 'na-adjective'),
@@ -57,6 +68,13 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
   ],
   roles: [
     ['the owner of a stolen thing', 'Ninakaw ang pera ng guro.', '先生はお金を盗まれました。'],
+    ['an accident with an agent', 'Nahulog niya ang baso.', '彼はコップを落としてしまいました。'],
+    [
+      'the task that somebody is helped with',
+      'Tinulungan niya ang guro sa paglilinis.',
+      '彼は先生の掃除を手伝いました。',
+    ],
+    ['may gusto with a person', 'May gusto siya sa guro.', '彼は先生が好きです。'],
     [
       'a vehicle as the means',
       'Sumakay ng dyip si Ana papunta sa palengke.',
@@ -76,6 +94,55 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
       'Uuwi ako dahil pagod siya.',
       '彼が疲れているので、私は帰ります。',
     ],
+  ],
+  'questions and requests': [
+    ['an invitation', 'Gusto mo bang sumama?', '一緒に行きませんか。'],
+    ['a wish that invites to nothing', 'Gusto mo bang magtrabaho?', '働きたいですか。'],
+    ['paki- under puwede as a request', 'Puwede bang pakibili ang gamot?', '薬を買ってもらえますか。'],
+    ['baka puwede as a request', 'Baka naman puwede kang bumili ng tubig.', '水を買ってください。'],
+    ['a negative question with のですか', 'Hindi ka ba uuwi?', '帰らないのですか。'],
+    ['a state that is kept', 'Iwan mong malinis ang bahay.', '家をきれいにしておいてください。'],
+    ['a negated attempt', 'Subukan mong huwag umiyak.', '泣かないようにしてください。'],
+  ],
+  attitudes: [
+    ['sabi nila as hearsay', 'Sabi nila, masarap daw ang mangga.', 'マンゴーはおいしいそうです。'],
+    ['a feared outcome', 'Natatakot akong baka umulan.', '雨が降るのではないかと心配しています。'],
+    ['sana with the future as a wish', 'Bibili sana ako ng gamot.', '私は薬を買いたいのですが。'],
+    ['sana as a reproach', 'Sana nagbayad ka.', '払ってほしかったです。'],
+    ['an inquiry as an attempt', 'Tatanungin ko kung uuwi siya.', '私は彼が帰るかどうか聞いてみます。'],
+  ],
+  'time and aspect': [
+    ['a chance that will end', 'Umuwi ka habang mainit pa.', '暑いうちに、帰ってください。'],
+    ['a warning', 'Kung hindi ka tatakbo, mahuhuli ka.', 'あなたは走らないと、遅れます。'],
+    ['patuloy as a suffix', 'Patuloy siyang tumakbo.', '彼は走り続けました。'],
+    ['the number that a person becomes', 'Magiging dalawampu na siya.', '彼はもう20歳になります。'],
+  ],
+  'reactions and contrasts': [
+    ['relief after its cause', 'Mabuti at hindi umulan.', '雨が降らなくてよかったです。'],
+    ['an apology after its cause', 'Pasensiya na kung umiyak ako.', '泣いてすみません。'],
+    ['a reason as a whole sentence', 'Dahil umulan.', '雨が降ったからです。'],
+    [
+      'contrasted objects',
+      'Bumili siya ng mangga pero hindi siya bumili ng tinapay.',
+      '彼はマンゴーは買いましたが、パンは買いませんでした。',
+    ],
+    ['a choice between two plans', 'Uuwi ka ba o magtatrabaho?', '帰りますか、それとも働きますか。'],
+    ['an offer of food', 'Gusto mo ba ng tinapay?', 'パンはいかがですか。'],
+    ['ayaw with no object', 'Ayaw ng guro.', '先生は嫌がっています。'],
+  ],
+  quantities: [
+    [
+      'isang beside another number',
+      'Bumili siya ng tatlong aso at isang pusa.',
+      '彼は3匹の犬と1匹の猫を買いました。',
+    ],
+    [
+      'a counted experience',
+      'Dalawang beses na siyang nakapunta sa palengke.',
+      '彼は2回市場に行ったことがあります。',
+    ],
+    ['minsan na as once', 'Minsan na siyang umiyak.', '彼は一度泣いたことがあります。'],
+    ['a rate as a habit', 'Dalawang beses sa isang linggo siya tumatakbo.', '彼は1週間に2回走ります。'],
   ],
   habits: [
     ['a question about a taste', 'Kumakain ka ba ng mangga?', 'マンゴーを食べますか。'],

@@ -70,7 +70,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a denied implication', 'Hindi ibig sabihin na uuwi siya.', '彼は帰るというわけではありません。'],
   ],
   viewpoint: [
-    ['a favour', 'Tinulungan ako ng guro.', '先生は私を助けてくれました。'],
+    ['a favour', 'Tinulungan ako ng guro.', '先生は助けてくれました。'],
     ['a mishap', 'Nabasag ang baso sa palengke.', '市場でコップが割れてしまいました。'],
     ['a return toward the speaker', 'Bumalik ang doktor.', '医者は戻ってきました。'],
     ["somebody else's wish", 'Gusto niya ng sapatos.', '彼は靴を欲しがっています。'],
@@ -102,7 +102,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a reason with another subject', 'Tumakbo siya kaya umiyak ako.', '彼が走ったので、私は泣きました。'],
     ['the length of a stay', 'Tatlong araw na siya sa palengke.', '彼は3日間市場にいます。'],
     ['an errand', 'Pumunta siya sa palengke para bumili ng gamot.', '彼は市場に薬を買いに行きました。'],
-    ['an outcome', 'Tumakbo ako para matulog ang aso.', '犬が寝るように私は走りました。'],
+    ['an outcome', 'Tumakbo ako para matulog ang aso.', '私は犬が寝るように走りました。'],
     ['the purpose of a noun', 'Wala akong pera para bumili ng gamot.', '薬を買うお金がありません。'],
     ['a general result', 'Kapag tumatakbo ako, masakit ang ulo ko.', '走ると、頭が痛いです。'],
     ['two actions at once', 'Bumili siya ng libro habang kumakain.', '彼は食べながら本を買いました。'],

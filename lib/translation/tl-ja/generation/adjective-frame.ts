@@ -27,6 +27,7 @@ import {
   FIRST_PERSON_ADJECTIVES,
   PERSONAL_ADJECTIVES,
   POSTURES,
+  PREDICATIVE_ADJECTIVES,
   RESULT_STATE_VERBS,
   THIRD_PERSON_ADJECTIVES,
 } from '../grammar/adjectives';
@@ -64,6 +65,7 @@ function selectAdjectiveSense(clause: Clause, sense: LexiconSense, context: Cont
     (getPronoun(subject)?.person ?? 3) === 3;
   const hasComplement = hasDependent(clause, 'complement');
   const word =
+    (context.level !== 'relative' && subject && PREDICATIVE_ADJECTIVES.get(sense.ja)) ||
     (hasComplement && ACTION_ADJECTIVES.get(sense.ja)) ||
     (isOwnFeeling && FIRST_PERSON_ADJECTIVES.get(sense.ja)) ||
     (isOthersFeeling && THIRD_PERSON_ADJECTIVES.get(sense.ja)) ||

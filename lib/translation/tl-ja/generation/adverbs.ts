@@ -15,20 +15,30 @@ import { ALL, EVER, EXCESSIVELY, MORE, type Adverb } from '../grammar/adverbs';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import type { Context } from './context';
-import { isExcessive, translateDegree } from './degree';
-import { EMPTY_PHRASE, inflect, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { isContinued, isExcessive, translateDegree } from './degree';
+import {
+  EMPTY_PHRASE,
+  inflect,
+  join,
+  translateLexeme,
+  translateSpan,
+  type Inflectable,
+  type Phrase,
+} from './phrase';
+
+function toAdverb(word: Inflectable, { entry, span }: Lexeme): Phrase {
+  const irregularAdverb = IRREGULAR_ADVERBS.get(word.text);
+  const { wordClass } = entry.senses[0];
+  if (irregularAdverb) return { ...join(irregularAdverb), glosses: word.glosses };
+  // A naka- state accompanies the action: 笑顔で, 裸足で.
+  if (/^(noun|no-adjective)$/.test(wordClass) && span.key.startsWith('naka')) return join(word, 'で');
+  return ['adverb', 'expression', 'prenominal'].includes(wordClass) ? word : inflect(word, 'adverbial');
+}
 
 function translateManner(lexeme: Lexeme, context: Context): Phrase {
   const word = translateLexeme(lexeme);
   if (lexeme.entry.pos === 'adverb') return word;
-  const irregularAdverb = IRREGULAR_ADVERBS.get(word.text);
-  const isInflected = !['adverb', 'expression', 'prenominal'].includes(lexeme.entry.senses[0].wordClass);
-  const adverb = irregularAdverb
-    ? { ...join(irregularAdverb), glosses: word.glosses }
-    : isInflected
-      ? inflect(word, 'adverbial')
-      : word;
-  return join(translateDegree(lexeme, context), adverb);
+  return join(translateDegree(lexeme, context), toAdverb(word, lexeme));
 }
 
 function getComparativeAdverb(clause: Clause | undefined, context: Context): Notation {
@@ -96,6 +106,8 @@ export function translateAdverb(
   context: Context,
 ): Phrase {
   if (dependent.type === 'manner') {
+    if (dependent.lexeme.entry.tl === 'patuloy' && clause && isContinued(clause))
+      return { ...translateLexeme(dependent.lexeme), text: '', reading: '' };
     const degree =
       dependent.degree &&
       translateAdverb({ type: 'adverb', adverb: dependent.degree }, clause, isNegated, context);

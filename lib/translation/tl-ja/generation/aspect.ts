@@ -8,11 +8,19 @@ import {
   hasClass,
   hasGoverningModal,
   isAnimate,
+  listArguments,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
-import { hasLongDuration, hasPastAdverbial, isHope, isNonVolitional } from '../clause-queries';
+import {
+  getActorCase,
+  getActorPronoun,
+  hasLongDuration,
+  hasPastAdverbial,
+  isHope,
+  isNonVolitional,
+} from '../clause-queries';
 import {
   GRADUAL_VERBS,
   INVOLUNTARY_VERBS,
@@ -38,7 +46,7 @@ export function expressesAbility(
   if (!isAbilityForm || hasGoverningModal(clause) || tense.mood !== 'statement' || context.isInfinitive)
     return false;
   if (
-    INVOLUNTARY_VERBS.has(japaneseVerb) ||
+    (INVOLUNTARY_VERBS.has(japaneseVerb) && !(japaneseVerb === '動く' && isAnimate(roles.actor))) ||
     /が(?!る)|(できる|られる|忘れる|しまう|なる|聞く|邪魔する)$/.test(japaneseVerb)
   )
     return false;
@@ -46,6 +54,15 @@ export function expressesAbility(
   if (tense.isExperience || (!hasActor && getPronoun(roles.undergoer)?.person === 1)) return false;
   // A train that leaves somebody behind shows no ability.
   if (hasClass(roles.actor, 'vehicle') && isAnimate(roles.undergoer)) return false;
+  // That nobody saw or heard something is no failure of theirs.
+  if (
+    tense.time === 'past' &&
+    roles.actor?.head.type === 'grammatical' &&
+    /^(見る|見かける|聞く)$/.test(japaneseVerb)
+  )
+    return false;
+  // "Hindi ko naisip na…" never came to mind, where 思えなかった would be disbelief.
+  if (tense.time === 'past' && japaneseVerb === '思う') return false;
   // What was not received did not come; the recipient did not fail.
   if (tense.time !== 'nonPast' && RECEIVING_VERBS.has(japaneseVerb)) return false;
   if (isNegated(clause))
@@ -94,8 +111,14 @@ export function applyAspect(
     return { predicate: deriveVerb(predicate, 'progressive'), isPast: false };
   // Living somewhere is a state in the past too: 住んでいました.
   const isPastState = tense.time === 'past' && japaneseVerb === '住む';
+  // 思います is the speaker's own opinion; somebody else's is 思っています.
+  const hasThirdPersonActor =
+    listArguments(clause, getActorCase(verb)).length > 0 && (getActorPronoun(clause)?.person ?? 3) === 3;
+  const isOthersOpinion =
+    japaneseVerb === '思う' && hasThirdPersonActor && ['stative', 'ongoing'].includes(getAspect(verb));
   const isProgressive =
-    isJapaneseVerb(predicate) && (isState || isPastState || (tense.time === 'progressive' && !isStative));
+    isJapaneseVerb(predicate) &&
+    (isState || isOthersOpinion || isPastState || (tense.time === 'progressive' && !isStative));
   const isPast =
     tense.time === 'past' ||
     (tense.mood === 'statement' && getAspect(verb) !== 'future' && hasPastAdverbial(clause));

@@ -13,7 +13,10 @@ import { AND, OR } from '../grammar/conjunctions';
 import { AVERSION } from '../grammar/modals';
 import { rewriteClause } from '../restructuring';
 import { createAdjectiveFrame } from './adjective-frame';
+import { makeTaskTheObject } from './assistance';
 import type { Context, Frame, JapaneseClause } from './context';
+import { asksAlternative, contrastsObjects, markContrast } from './contrast';
+import { endClause } from './endings';
 import { createExistentialFrame } from './existential-frame';
 import { applyFocus } from './focus';
 import { endLinkedClause, endRequest } from './linked-clauses';
@@ -33,7 +36,7 @@ function createFrame(clause: Clause, context: Context): Frame {
   const { predicate } = clause;
   switch (predicate.type) {
     case 'verb':
-      return createVerbFrame(clause, predicate.lexeme, context);
+      return makeTaskTheObject(createVerbFrame(clause, predicate.lexeme, context));
     case 'adjective':
       return createAdjectiveFrame(clause, predicate.lexeme, context);
     case 'nominal':
@@ -69,7 +72,7 @@ function translateSingleClause(clause: Clause, frame: Frame, context: Context): 
   const isPast = frame.isPast === true || inheritsPast(clause, context);
   const body = translateBody(
     clause,
-    applyFocus(clause, markSkillObject(clause, frame, context), context),
+    applyFocus(clause, markContrast(markSkillObject(clause, frame, context), context), context),
     isInherentlyNegated || hasNegativePolarity(clause),
     context,
   );
@@ -102,14 +105,20 @@ export function translateClause(originalClause: Clause, outerContext: Context): 
     isInfinitive,
     isQuestion: context.isQuestion && continuesSeries,
   };
+  const isContrasted = contrastsObjects(clause, coordinate);
   const frame = createFrame(clause, firstContext);
-  const first = translateSingleClause(clause, frame, firstContext);
+  const first = translateSingleClause(clause, frame, { ...firstContext, isContrasted });
   const next = translateClause(coordinate.clause, {
     ...adoptTopic(frame, context),
     precedingFrame: frame,
     continuesSeries,
+    isContrasted,
   });
-  const changesMood = coordinate.conjunction === AND && first.mood === 'request' && next.mood === 'statement';
+  // Each choice is a question of its own: 歩きますか、それともバスに乗りますか.
+  if (asksAlternative(originalClause, coordinate, context))
+    return { ...next, body: join(endClause(first, 'polite'), 'か 、 それとも', next.body) };
+  const changesMood =
+    coordinate.conjunction === AND && first.mood !== 'statement' && next.mood === 'statement';
   const link =
     changesMood && !isInfinitive
       ? endRequest(first, coordinate.clause)

@@ -12,8 +12,9 @@ import {
   listDependents,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
-import { causesFeeling, isProhibited } from '../clause-queries';
+import { causesFeeling, isNonVolitional, isProhibited } from '../clause-queries';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { IF, OR, type ClauseEnding } from '../grammar/conjunctions';
 import type { Auxiliary } from '../grammar/modals';
@@ -103,7 +104,7 @@ function isInfinitiveComplement(complement: Clause): boolean {
 }
 
 function getFiniteEnding(sense: LexiconSense, hasObject: boolean): ClauseEnding {
-  if (sense.ja === 'ふりをする') return { form: 'attributive', suffix: '' };
+  if (sense.ja === 'ふりをする' || sense.ja === '夢を見る') return { form: 'attributive', suffix: '' };
   if (PERCEPTION_VERBS.has(sense.ja)) return { form: 'explanatory', suffix: `の ${sense.particle ?? 'を'}` };
   if (sense.ja === '聞く' && hasObject) return { form: 'explanatory', suffix: 'の を' };
   if (FACTIVE_VERBS.has(sense.ja)) return { form: 'nominalized', suffix: 'こと を' };
@@ -136,8 +137,9 @@ function getObjectParticle({ suffix }: ClauseEnding, sense: LexiconSense): Notat
 
 function selectVerbAuxiliary(verb: Lexeme, sense: LexiconSense, complement: Clause): Auxiliary | undefined {
   const aspect = getAspect(verb);
+  if (sense.ja === '試す' && isNegated(complement)) return ENSURE;
   // A past attempt says only that it was tried, where てみた would say that it was done.
-  if (sense.ja === '試す' && aspect !== 'infinitive' && aspect !== 'future')
+  if (sense.ja === '試す' && aspect !== 'infinitive' && aspect !== 'future' && !isNonVolitional(verb))
     return AUXILIARY_VERBS.get('試みる');
   const hasOwnActor = getVerb(complement)?.entry.voice === 'actor' && getSubject(complement) !== undefined;
   if (hasOwnActor || (sense.ja === '学ぶ' && aspect === 'ongoing')) return AUXILIARY_VERBS.get(sense.ja);
@@ -172,7 +174,9 @@ export function completeVerb(
   const complement = listDependents(clause, 'complement')[0]?.clause;
   if (!complement) return {};
   if (hasQuestionWord(complement)) return { preverbal: translateIndirectQuestion(complement, context) };
-  const auxiliary = selectVerbAuxiliary(verb, sense, complement);
+  // のが怖い is a feeling, which nobody can be told not to have.
+  const auxiliary =
+    isProhibited(clause) && sense.ja === '怖がる' ? undefined : selectVerbAuxiliary(verb, sense, complement);
   const isInfinitive =
     isInfinitiveComplement(complement) ||
     ((auxiliary !== undefined || PROSPECTIVE_VERBS.has(sense.ja)) && isInfinitiveClause(complement));
@@ -181,6 +185,8 @@ export function completeVerb(
     createInnerContext(context, {
       isInfinitive,
       isPunctual: !isInfinitive && MOTION_VERBS.has(sense.ja),
+      antecedent:
+        isCopular(verb) && complement.predicate.type === 'adjective' ? getSubject(clause) : undefined,
       isQuoted: !isInfinitive && !context.isFormal && getFiniteEnding(sense, hasObject).suffix === 'と',
     }),
   );
@@ -214,6 +220,18 @@ export function completeVerb(
     };
   }
   const ending = isInfinitive ? getInfinitiveEnding(sense, hasObject) : getFiniteEnding(sense, hasObject);
+  // A state of something else goes on during the action: 電気がついたまま寝る.
+  if (
+    ending.form === 'te' &&
+    !isInfinitive &&
+    getSubject(complement) &&
+    !inner.isNegated &&
+    inner.predicate.text.endsWith('ている') &&
+    complement.predicate.type === 'adjective'
+  )
+    return { preverbal: join(inner.body, replaceEnding(inner.predicate, /ている$/, 'た'), 'まま') };
+  if (ending.suffix === 'と' && /^思(う|っている)$/.test(sense.ja) && isNegated(clause))
+    return { preverbal: join(applyEnding(inner, ending), 'は') };
   const method = ending === METHOD ? translateMethod(inner, complement) : undefined;
   return {
     preverbal: method ? join(method, 'を') : applyEnding(inner, ending),

@@ -1,12 +1,20 @@
 // Noun phrases with their particles.
-import { getHeadLexeme, getPronoun, hasClass, isQuestionPhrase, listModifiers } from '../analysis/features';
+import {
+  getHeadLexeme,
+  getPronoun,
+  hasClass,
+  isAnimate,
+  isGerund,
+  isQuestionPhrase,
+  listModifiers,
+} from '../analysis/features';
 import type { NounPhrase } from '../analysis/tree';
 import { ANY, EVERYONE, MANY, NOT_EVEN_ONE, SOMEONE, SOMETHING, WHAT } from '../grammar/nouns';
 import type { Notation } from '../grammar/table';
 import { removeModifier } from '../restructuring/editing';
 import type { Constituent, Context } from './context';
 import { translateNounPhrase } from './noun-phrase';
-import { getCounter, isArticle } from './nouns';
+import { getCounter, isArticle, joinItems } from './nouns';
 import { join, translateSpan, type Phrase } from './phrase';
 import { translateQuantity } from './values';
 
@@ -26,6 +34,20 @@ function floatQuantity(phrase: NounPhrase): { noun: NounPhrase; amount?: Phrase 
     head.unit.counter !== '%'
   )
     return { noun: measured.phrase, amount: translateQuantity(head.quantity, head.unit.counter) };
+  const container = listModifiers(phrase, 'attribute').find(
+    (each) => each.phrase.head.type === 'amount' && hasClass(each.phrase, 'unit'),
+  );
+  if (
+    container?.phrase.head.type === 'amount' &&
+    hasClass(phrase, 'food', 'drink') &&
+    phrase.modifiers.length === 1
+  ) {
+    const { quantity, unit } = container.phrase.head;
+    return {
+      noun: removeModifier(phrase, container),
+      amount: translateQuantity(quantity, unit?.counter ?? ''),
+    };
+  }
   const quantity = listModifiers(phrase, 'quantity').find(
     (modifier) =>
       getCounter(phrase, modifier.quantity) !== '' &&
@@ -110,6 +132,7 @@ export function translateConstituent(
           ? rule.negative.replace(/も=(.*)も/, `${particle}も=$1${particle}も`)
           : rule.negative,
       );
+
     if (rule === WHAT && particle === 'と') return translateSpan(span, '何=なん と');
     const isAsked = (rule === SOMETHING || rule === SOMEONE) && particle === 'が' && context.isQuestion;
     const isAdverbLike =
@@ -117,16 +140,21 @@ export function translateConstituent(
     if (isAdverbLike || (rule.omitsParticle && (!rule.isAdverbial || particle === 'を')))
       return translateSpan(span, rule.ja);
   }
+  const isChoice = head.type === 'list' && head.conjunction === 'または' && phrase.modifiers.length === 0;
   // A denied choice denies every item: コーヒーもお茶も飲みません.
-  if (
-    isNegated &&
-    head.type === 'list' &&
-    head.conjunction === 'または' &&
-    phrase.modifiers.length === 0 &&
-    CORE_PARTICLES.includes(particle) &&
-    context.level === 'main'
-  )
+  if (isChoice && isNegated && CORE_PARTICLES.includes(particle) && context.level === 'main')
     return join(...head.items.flatMap((item) => [translateNounPhrase(item, context), 'も']));
+  // A focused choice in a question asks which: コーヒーとお茶のどちらが好きですか.
+  if (isChoice && phrase.isFocused && context.isQuestion && head.items.length === 2)
+    return join(
+      joinItems(
+        head.items.map((item) => translateNounPhrase(item, context)),
+        'と',
+        context,
+      ),
+      'の どちら',
+      particle,
+    );
   // 誰も already ends in a particle, and takes が where a noun would take は.
   if (particle === 'は' && getHeadLexeme(phrase)?.entry.senses[0].ja === '誰も')
     return join(translateNounPhrase(phrase, context), 'が');
@@ -148,10 +176,17 @@ export function translateConstituent(
     listModifiers(phrase, 'determiner').some(({ determiner }) => determiner.rule === MANY);
   const { noun, amount } =
     universal ?? (floats && !isWritten ? floatQuantity(phrase) : { noun: phrase, amount: undefined });
+  const hasPersonalPossessor = listModifiers(phrase, 'possessor').some((owner) => isAnimate(owner.phrase));
+  // Talk names an action with の rather than こと: 泣くのをやめる.
+  const isSpokenAction =
+    isGerund(phrase) &&
+    (CORE_PARTICLES.includes(particle) || (particle === 'に' && !hasPersonalPossessor)) &&
+    !context.isFormal &&
+    !context.isHeading;
   const focused = isNegated && hasFreeChoice(phrase) ? { ...phrase, enclitics: ['rin'] } : phrase;
   return join(
     prefix,
-    translateNounPhrase(noun, context),
+    translateNounPhrase(isSpokenAction ? { ...noun, isCleft: true } : noun, context),
     getFocusedParticle(focused, takesNoParticle ? '' : particle),
     amount,
     // Under a negation, は denies only the "all": 薬をすべては飲めなかった.

@@ -82,6 +82,8 @@ export interface Context {
   explainsPast?: boolean;
   /** Whether the noun phrase says who the subject is, so that its possessor is the point: 私の母です. */
   isIdentification?: boolean;
+  /** Whether the object is contrasted with that of the coordinated clause, and so takes は. */
+  isContrasted?: boolean;
   /** Whether と quotes the clause as what somebody says or thinks. */
   isQuoted?: boolean;
   /** Whether a governing word makes the verb an infinitive. */
@@ -107,6 +109,7 @@ export function createInnerContext(context: Context, overrides: Partial<Context>
     isInfinitive: false,
     isPunctual: false,
     isQuoted: false,
+    isContrasted: false,
     precedingFrame: undefined,
     antecedent: undefined,
   };

@@ -1,11 +1,12 @@
-// Superlatives, intensives and excess.
+// Superlatives, intensives, excess and continuation.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { listDependents } from '../analysis/features';
+import { getVerb, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { EXCESSIVELY } from '../grammar/adverbs';
-import { INVOLUNTARY_VERBS } from '../grammar/verbs';
+import { INVOLUNTARY_VERBS, STATIVE_VERBS } from '../grammar/verbs';
 import type { Context } from './context';
 import { attach, inflect, join, makeInflectable, type Inflectable, type Phrase } from './phrase';
 
@@ -35,5 +36,26 @@ export function isExcessive(clause: Clause): boolean {
 export function applyExcess(predicate: Inflectable, clause: Clause): Inflectable {
   return isExcessive(clause)
     ? makeInflectable(attach(inflect(predicate, 'continuative'), 'すぎる'), 'ichidan')
+    : predicate;
+}
+
+/** Whether patuloy becomes the suffix 続ける. */
+export function isContinued(clause: Clause): boolean {
+  const sense = getVerb(clause)?.entry.senses[0];
+  const isAction =
+    sense !== undefined &&
+    isJapaneseVerb(sense) &&
+    !STATIVE_VERBS.has(sense.ja) &&
+    !/(いる|続く|続ける|れる)$/.test(sense.ja);
+  return (
+    isAction &&
+    !isNegated(clause) &&
+    listDependents(clause, 'manner').some(({ lexeme }) => lexeme.entry.tl === 'patuloy')
+  );
+}
+
+export function applyContinuation(predicate: Inflectable, clause: Clause): Inflectable {
+  return isContinued(clause) && isJapaneseVerb(predicate)
+    ? makeInflectable(attach(inflect(predicate, 'continuative'), '続ける=つづける'), 'ichidan')
     : predicate;
 }

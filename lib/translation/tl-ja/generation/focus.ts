@@ -11,7 +11,8 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, LinkedClause, NounPhrase, Oblique } from '../analysis/tree';
-import { hasPreposition } from '../clause-queries';
+import { hasModal, hasPreposition } from '../clause-queries';
+import { DESIRE } from '../grammar/modals';
 import { EVERY, PARA, PREPOSITIONS, SA } from '../grammar/prepositions';
 import { USAGE_VERBS } from '../grammar/verbs';
 import { isAdditive } from './aspectual-adverbs';
@@ -113,6 +114,11 @@ export function findRestrictedCondition(clause: Clause, frame: Frame): LinkedCla
 export function isMereAction(clause: Clause, frame: Frame, context: Context): boolean {
   const verb = getVerb(clause);
   if (!verb || !isRestrictive(clause) || context.level !== 'main' || frame.mood !== 'statement') return false;
+  // "Gusto ko lang matulog" wants no more than that; with po, lang only softens.
+  if (hasModal(clause, DESIRE))
+    return (
+      clause.enclitics.length === 1 && !isNegated(clause) && !findRestrictedPhrase(clause, frame, context)
+    );
   const isPlain = clause.dependents.every((each) =>
     each.type === 'argument'
       ? !each.phrase.isFocused

@@ -31,7 +31,8 @@ function isRecurrent(clause: Clause): boolean {
   const isRepeated = ({ conjunction }: LinkedClause): boolean =>
     conjunction.isPunctual === true && conjunction.form !== 'te' && !PURPOSE_SUFFIX.test(conjunction.suffix);
   const isRecurring = listDependents(clause, 'oblique').some(
-    ({ preposition }) => preposition.attributive === 'ごと の',
+    ({ preposition, phrase: { head } }) =>
+      preposition.attributive === 'ごと の' || (head.type === 'amount' && head.perUnit !== undefined),
   );
   const followsAction = listArguments(clause, 'bare').some(({ phrase }) => isGerund(phrase));
   return (
@@ -95,7 +96,10 @@ function isNoticeCase(clause: Clause, verb: Lexeme, context: Context): boolean {
 
 /** In talk, "Hindi ako umiinom" denies a habit, unless na or mula says that something has stopped. */
 function isDeniedHabit(clause: Clause, context: Context): boolean {
-  const hasStopped = hasPreposition(clause, MULA) || clause.enclitics.includes('na');
+  const isSince = listDependents(clause, 'manner').some(({ lexeme }) =>
+    lexeme.entry.senses[0].ja.endsWith('から'),
+  );
+  const hasStopped = isSince || hasPreposition(clause, MULA) || clause.enclitics.includes('na');
   return isNegated(clause) && !isPartialNegation(clause) && !context.isFormal && !hasStopped;
 }
 

@@ -1,10 +1,22 @@
 // The endings for sana.
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
-import { getPronoun, getVerb, hasGoverningModal, listDependents } from '../analysis/features';
+import { getAspect, getPronoun, getVerb, hasGoverningModal, listDependents } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
+import { hasDependent, isHope } from '../clause-queries';
 import { IF, WHEN } from '../grammar/conjunctions';
-import { ABOUT_TO, HOPE, REGRET, SOFTENER, WISH } from '../grammar/modals';
+import {
+  ABOUT_TO,
+  DESIRE,
+  HOPE,
+  INTENTION,
+  REGRET,
+  SOFTENER,
+  WISH,
+  WISHED_OF_LISTENER,
+} from '../grammar/modals';
+import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
 
@@ -14,6 +26,28 @@ function applyCounterfactual(result: JapaneseClause, isSpeaker: boolean): Japane
   return isSpeaker
     ? { ...addAuxiliary(past, SOFTENER), finalParticle: 'が' }
     : { ...past, mood: 'conjecture' };
+}
+
+/** "Tatawag sana ako" is a tentative wish, or before kaso a plan that failed. */
+function applyIntention(result: JapaneseClause, clause: Clause): JapaneseClause {
+  if (hasDependent(clause, 'coordinate'))
+    return { ...addAuxiliary(result, INTENTION.affirmative), isPast: true };
+  return { ...addAuxiliary(addAuxiliary(result, DESIRE.affirmative), SOFTENER), finalParticle: 'が' };
+}
+
+/** Whether the speaker wishes that the listener had done something: 言ってほしかったです. */
+export function isReproach(clause: Clause, frame: Frame): boolean {
+  const hasSana = isHope(clause) || clause.enclitics.includes('sana');
+  const isDeliberate = isJapaneseVerb(frame.predicate) && !INVOLUNTARY_VERBS.has(frame.governor?.verb ?? '');
+  return (
+    hasSana &&
+    isDeliberate &&
+    frame.isPast === true &&
+    getPronoun(frame.subject)?.person === 2 &&
+    !hasDependent(clause, 'subordinate') &&
+    !isNegated(clause) &&
+    !hasGoverningModal(clause)
+  );
 }
 
 /** sana softens a wish (…たいのですが), says what did not come about, regrets a past event, and otherwise hopes. */
@@ -38,9 +72,21 @@ export function applyHope(
     return isJapaneseVerb(result.predicate) && !result.isNegated
       ? addAuxiliary(result, ABOUT_TO)
       : { ...result, isPast: true };
-  if (isEnclitic && conjunctions.includes(IF)) return applyCounterfactual(result, isSpeaker);
-  if (result.isPast) return addAuxiliary(result, REGRET);
-  const isUnreal = isSkill || (isSpeaker && !getVerb(clause));
+  const verb = getVerb(clause);
+  const aspect = verb && getAspect(verb);
+  if (
+    isSpeaker &&
+    isEnclitic &&
+    aspect === 'future' &&
+    frame.isVolitional &&
+    !conjunctions.includes(IF) &&
+    !result.isNegated
+  )
+    return applyIntention(result, clause);
+  if ((isEnclitic || (isSpeaker && aspect === 'unmarked')) && conjunctions.includes(IF))
+    return applyCounterfactual(result, isSpeaker);
+  if (result.isPast) return addAuxiliary(result, isReproach(clause, frame) ? WISHED_OF_LISTENER : REGRET);
+  const isUnreal = isSkill || (isSpeaker && !verb);
   const hope = addAuxiliary(result, isUnreal ? WISH : HOPE.affirmative);
   // ね shares a hope with the listener, so the speaker's own takes のですが.
   return isSpeaker && !getPronoun(frame.subject)?.isInclusive

@@ -14,11 +14,12 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
-import { getActorPronoun, hasDependent } from '../clause-queries';
+import { getActorPronoun, getPredicateWord, hasDependent, isNonVolitional } from '../clause-queries';
 import {
   BEFORE,
   EVEN_IF,
   IN_ORDER_TO,
+  NOT_ONLY,
   ON_DOING,
   OR,
   RESULT,
@@ -28,6 +29,7 @@ import {
   type Conjunction,
 } from '../grammar/conjunctions';
 import { LISTENER } from '../grammar/pronouns';
+import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { createGerundClause } from '../restructuring/gerunds';
 import { isIndirectQuestion } from './complements';
 import { createInnerContext, type Context, type JapaneseClause } from './context';
@@ -51,6 +53,8 @@ export function endLinkedClause(clause: JapaneseClause, conjunction: Conjunction
   const endsSentence =
     clause.mood !== 'statement' && (clause.isNegated || !SERIES_FORMS.includes(ending.form));
   if (endsSentence) return join(endClause(clause, 'polite'), '。');
+  if (conjunction === NOT_ONLY && clause.predicate.wordClass === 'na-adjective')
+    return applyEnding(clause, { ...NOT_ONLY, form: 'attributive' });
   // In a condition, alternatives are examples: 転んだり、ぶつけた場合.
   const listsExamples =
     conjunction === OR && context.level !== 'main' && context.isFormal && context.isPunctual;
@@ -86,16 +90,20 @@ export function translateSubordinateClause(
   return join(endClause(translation, form), duration, suffix, lastsUntilEvent ? 'から' : 'に');
 }
 
+/** たら leads to what is still to come, てから to the speaker's next action, and と to any other fact. */
+function selectGerundConjunction(clause: Clause): Conjunction {
+  const verb = getVerb(clause);
+  const actor = getActorPronoun(clause);
+  if (!verb || actor?.person === 2 || actor?.isInclusive || hasDependent(clause, 'modal')) return ON_DOING;
+  if (!['completed', 'ongoing', 'unmarked'].includes(getAspect(verb))) return ON_DOING;
+  const isOwnAction =
+    actor?.person === 1 && !isNonVolitional(verb) && !INVOLUNTARY_VERBS.has(getPredicateWord(clause));
+  return isOwnAction ? { ...ON_DOING, form: 'te', suffix: 'から 、' } : { ...ON_DOING, ...RESULT };
+}
+
 /** A gerund with no marker says when: pagdating ko sa bahay. */
 function listTemporalGerunds(clause: Clause): LinkedClause[] {
-  const verb = getVerb(clause);
-  const isRequest = getActorPronoun(clause)?.person === 2 || getActorPronoun(clause)?.isInclusive;
-  const isActual =
-    verb &&
-    !isRequest &&
-    !hasDependent(clause, 'modal') &&
-    ['completed', 'ongoing', 'unmarked'].includes(getAspect(verb));
-  const conjunction = isActual ? { ...ON_DOING, ...RESULT } : ON_DOING;
+  const conjunction = selectGerundConjunction(clause);
   return listArguments(clause, 'bare').flatMap(({ phrase }) => {
     const lexeme = getHeadLexeme(phrase);
     return lexeme && isGerund(phrase)
@@ -150,6 +158,7 @@ export function isSubjectFirst(clause: Clause, context: Context): boolean {
 /** Ends a request that "at" joins to a statement. "Kumanan ka at makikita mo" promises a result: 曲がると、見えます. */
 export function endRequest(request: JapaneseClause, next: Clause): Phrase {
   const isPromise =
+    request.mood === 'request' &&
     !request.isNegated &&
     !hasGoverningModal(next) &&
     listDependents(next, 'argument').some(({ phrase }) => getPronoun(phrase) === LISTENER);

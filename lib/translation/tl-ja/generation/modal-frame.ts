@@ -2,6 +2,7 @@
 import {
   getPronoun,
   getSubject,
+  hasClass,
   isAnimate,
   isQuestionPhrase,
   listArguments,
@@ -9,9 +10,9 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Match, NounPhrase } from '../analysis/tree';
-import { hasDependent, hasPastAdverbial } from '../clause-queries';
+import { hasDependent, hasPastAdverbial, hasPreposition } from '../clause-queries';
 import { AVERSION, DESIRE, type Modal } from '../grammar/modals';
-import { SA } from '../grammar/prepositions';
+import { PARA, SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
 import { makeInflectable, translateSpan } from './phrase';
 
@@ -27,6 +28,14 @@ const SHOW_WANT: ModalPredicate = {
 /** "Kung gusto mo" has no object: よかったら. */
 const PLEASE: ModalPredicate = { ja: 'いい', wordClass: 'i-adjective', particle: 'が' };
 
+const OFFERED: ModalPredicate = { ja: 'いかが', wordClass: 'noun', particle: 'は' };
+const RELUCTANCE: ModalPredicate = { ja: '嫌=いや', wordClass: 'na-adjective', particle: 'が' };
+const SHOW_RELUCTANCE: ModalPredicate = {
+  ja: '嫌がっている=いやがっている',
+  wordClass: 'ichidan',
+  particle: 'を',
+};
+
 function findExperiencer(clause: Clause, rule: Modal, context: Context): NounPhrase | undefined {
   const angPhrase = getSubject(clause);
   if (!rule.hasExperiencer) return angPhrase;
@@ -35,6 +44,7 @@ function findExperiencer(clause: Clause, rule: Modal, context: Context): NounPhr
     angPhrase !== undefined ||
     context.antecedent !== undefined ||
     ngPhrases.length > 1 ||
+    (rule === AVERSION && hasClass(ngPhrases[0], 'person')) ||
     (rule === AVERSION && listDependents(clause, 'oblique').some(({ phrase }) => isAnimate(phrase)));
   return (
     ngPhrases.find((phrase) => getPronoun(phrase)?.person) ??
@@ -59,7 +69,25 @@ function selectDesire(
   );
   const isPreferred = objects.some(({ enclitics }) => enclitics?.includes('mas'));
   if (!isWanted || isPreferred) return undefined;
+  const isOffer =
+    context.isQuestion &&
+    person === 2 &&
+    !isNegated(clause) &&
+    objects.every((phrase) => hasClass(phrase, 'food', 'drink') && !isQuestionPhrase(phrase));
+  if (isOffer) return OFFERED;
   return person === 3 && context.level === 'main' && !hasDependent(clause, 'modal') ? SHOW_WANT : WANT;
+}
+
+/** ayaw with no object refuses what was mentioned, rather than dislikes it. */
+function selectRefusal(
+  rule: Modal,
+  experiencer: NounPhrase | undefined,
+  objects: readonly NounPhrase[],
+  context: Context,
+): ModalPredicate | undefined {
+  if (rule !== AVERSION || objects.length > 0 || context.antecedent || !isAnimate(experiencer))
+    return undefined;
+  return (getPronoun(experiencer)?.person ?? 3) === 3 ? SHOW_RELUCTANCE : RELUCTANCE;
 }
 
 export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, context: Context): Frame {
@@ -75,7 +103,10 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
       .map(({ phrase }) => phrase)
       .filter((phrase) => phrase !== experiencer),
   ];
-  const desire = rule === DESIRE ? selectDesire(clause, experiencer, objects, context) : undefined;
+  const desire =
+    rule === DESIRE
+      ? selectDesire(clause, experiencer, objects, context)
+      : selectRefusal(rule, experiencer, objects, context);
   const { ja = '', wordClass = 'noun', particle = 'が' } = desire ?? rule.predicate ?? {};
   const isContrasted = ja.startsWith('必要') && isNegated(clause) && context.level === 'main';
   return {
@@ -85,6 +116,11 @@ export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, c
     obliques: listDependents(clause, 'oblique').filter((oblique) => !targets.includes(oblique)),
 
     predicate: makeInflectable(translateSpan(span, ja), wordClass),
+    // With a governor, para names whom the object is for (のために) rather than who judges it.
+    governor:
+      experiencer && objects.length > 0 && hasPreposition(clause, PARA)
+        ? { verb: 'ある', particle: null, hasObject: true }
+        : undefined,
     isPast: hasPastAdverbial(clause),
   };
 }

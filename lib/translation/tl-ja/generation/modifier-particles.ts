@@ -27,6 +27,9 @@ export function getModifierParticle(
   if (preposition.attributive === 'について の' && (context.isFormal || context.isHeading))
     return 'に 関する=かんする';
   if (preposition === TOWARD && hasClass(noun, 'vehicle', 'document')) return '行き=ゆき の';
+  // A particular person or thing is a likeness, where a common noun would be an example.
+  if (preposition.attributive === 'など の' && phrase.head.type !== 'word' && phrase.head.type !== 'list')
+    return 'の よう な';
   if (preposition === PARA) return getParaParticle(phrase, noun);
   if (preposition !== SA) return preposition.attributive;
   if (hasClass(phrase, 'place', 'organization') && hasSuperlative(noun)) return 'で';

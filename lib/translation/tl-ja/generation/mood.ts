@@ -3,7 +3,14 @@ import { getAspect, getPronoun, hasGoverningModal, isAnimate } from '../analysis
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
-import { hasDependent, hasPastAdverbial, isHope, isNonVolitional, isProhibited } from '../clause-queries';
+import {
+  hasDependent,
+  hasPastAdverbial,
+  isHope,
+  isImminent,
+  isNonVolitional,
+  isProhibited,
+} from '../clause-queries';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import type { Context, Mood } from './context';
 import type { Roles } from './roles';
@@ -23,7 +30,7 @@ export function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, conte
   const isAccidental = isNonVolitional(verb) || isInvoluntary;
   if (context.isQuestion || isAccidental || hasPastAdverbial(clause) || hasDependent(clause, 'modal'))
     return 'statement';
-  if (isNegated(clause) || clause.enclitics.includes('sana')) return 'statement';
+  if (isNegated(clause) || clause.enclitics.includes('sana') || isImminent(clause)) return 'statement';
   if (roles.actor) return actor?.person === 2 ? 'request' : 'statement';
   if (
     context.precedingFrame &&

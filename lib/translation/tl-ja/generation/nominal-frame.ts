@@ -14,7 +14,7 @@ import {
 import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { hasDependent, hasFrontedSubject, hasPastAdverbial, isWhat } from '../clause-queries';
-import { SENSATION_NOUNS } from '../grammar/nouns';
+import { QUESTION_WORDS_BY_NOUN, SENSATION_NOUNS } from '../grammar/nouns';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import { SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
@@ -127,6 +127,16 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     listModifiers(phrase, 'attribute').length > 0
   )
     return { ...frame, subject, predicate: makeInflectable(join(noun, 'が する'), 'suru') };
+  const questionWord =
+    isWhat(phrase) &&
+    phrase.modifiers.length === 0 &&
+    QUESTION_WORDS_BY_NOUN.get(getHeadLexeme(subject)?.entry.tl ?? '');
+  if (questionWord)
+    return {
+      ...frame,
+      subject,
+      predicate: makeInflectable({ ...join(questionWord), glosses: noun.glosses }, 'noun'),
+    };
   const isWhose = phrase.head.type === 'grammatical' && phrase.head.noun.span.key === 'kanino';
   const restriction =
     [...clause.enclitics, ...(phrase.enclitics ?? [])].includes('lang') &&

@@ -25,6 +25,7 @@ import { applyHonorific } from './honorifics';
 import { getModifierRank } from './modifier-order';
 import { getModifierParticle } from './modifier-particles';
 import {
+  countEveryItem,
   getCounter,
   getImpliedNoun,
   isArticle,
@@ -105,7 +106,7 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
     case 'quotation':
       return join('「', context.translateUtterance(head.utterance, context), '」');
     case 'list': {
-      const items = head.items.map((item) => translateNounPhrase(item, context));
+      const items = countEveryItem(head.items).map((item) => translateNounPhrase(item, context));
       return joinItems(items, head.conjunction, context);
     }
   }
@@ -181,7 +182,11 @@ function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): 
     createInnerContext(context, { isInfinitive: true }),
   );
   const modifiers = phrase.modifiers.filter((modifier) => !isClausalModifier(modifier));
-  return applyModifiers(join(endClause(clause, 'nonPast'), 'こと'), { ...phrase, modifiers }, context);
+  return applyModifiers(
+    join(endClause(clause, 'nonPast'), phrase.isCleft ? 'の' : 'こと'),
+    { ...phrase, modifiers },
+    context,
+  );
 }
 
 function applyModifiers(head: Phrase, phrase: NounPhrase, context: Context): Phrase {

@@ -9,7 +9,7 @@ import {
   namesAction,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import type { Clause, Head, NounPhrase, Quantity } from '../analysis/tree';
+import type { Clause, Head, Modifier, NounPhrase, Quantity } from '../analysis/tree';
 import { KINSHIP_TERMS, NOUN_SENSES } from '../grammar/nouns';
 import { COUNTERS_BY_CLASS, COUNTERS_BY_NOUN } from '../grammar/numbers';
 import type { Notation } from '../grammar/table';
@@ -137,4 +137,16 @@ export function joinItems(items: readonly Phrase[], conjunction: Notation, conte
     return isSpoken && conjunction === 'または' ? 'か' : conjunction;
   };
   return join(...items.flatMap((item, index) => [index === 0 ? '' : getSeparator(index), item]));
+}
+
+/** Beside another number, isang is "one" rather than the article: 3本の鉛筆と1冊のノート. */
+export function countEveryItem(items: readonly NounPhrase[]): readonly NounPhrase[] {
+  const isCounted = items.some((item) =>
+    listModifiers(item, 'quantity').some(({ quantity }) => !isArticle(quantity)),
+  );
+  const keepNumber = (modifier: Modifier): Modifier =>
+    modifier.type === 'quantity'
+      ? { ...modifier, quantity: { ...modifier.quantity, isWrittenInDigits: true } }
+      : modifier;
+  return isCounted ? items.map((item) => ({ ...item, modifiers: item.modifiers.map(keepNumber) })) : items;
 }

@@ -9,7 +9,7 @@ import { MOTION_VERBS } from '../grammar/verb-complements';
 import { ATTITUDE_VERBS, CHANGE_VERBS, DEADLINE_VERBS, DURATIVE_VERBS, GOAL_VERBS } from '../grammar/verbs';
 import type { Constituent, Frame } from './context';
 import { getPeriodSuffix, lastsThroughPeriod } from './periods';
-import { getSaParticle } from './sa-particles';
+import { getSaParticle, isHoliday } from './sa-particles';
 
 function getRecurrence({ head }: NounPhrase): Notation {
   if (head.type === 'list' && head.items[0]) return getRecurrence(head.items[0]);
@@ -55,6 +55,12 @@ function getParticleConstituent(
   if (preposition === BY_MEANS_OF && hasClass(phrase, 'place')) return { phrase, particle: '経由=けいゆ で' };
   if (preposition === BY_MEANS_OF && hasClass(phrase, 'vehicle', 'thing', 'document', 'language'))
     return { phrase, particle: 'で' };
+  const isGoodFor =
+    preposition === PARA &&
+    !isAnimate(phrase) &&
+    !isGerund(phrase) &&
+    /^(いい|良い|悪い)$/.test(governor?.verb ?? '');
+  if (isGoodFor || (preposition === PARA && isHoliday(phrase))) return { phrase, particle: 'に' };
   const isBeneficiary =
     preposition === PARA && isAnimate(phrase) && (!governor || ADJECTIVE_PARTICLES.has(governor.verb));
   return { phrase, particle: isBeneficiary ? 'に とって' : (preposition.adverbial ?? 'に') };

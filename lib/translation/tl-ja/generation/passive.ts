@@ -77,11 +77,13 @@ function isSuffered({ roles: { actor, undergoer, experiencer } }: VerbUse, sense
 /** Whether the actor is unsaid only because it is obvious: the speaker asking how, or the actor of the clause before. */
 function hasImpliedActor({ clause, roles, tense, context }: VerbUse): boolean {
   const isHeadless = context.antecedent !== undefined && !getHeadLexeme(context.antecedent);
+  // The verb of "paraan para ayusin ito" has its own object, and says what the noun is for.
+  const describesMeans = context.antecedent !== undefined && roles.undergoer !== undefined;
   const isOwnAction =
     tense.time === 'nonPast' &&
     getPronoun(roles.undergoer)?.person !== 1 &&
     !context.isFormal &&
-    (context.isQuestion || isHeadless || hasQuestionWord(clause));
+    (context.isQuestion || isHeadless || describesMeans || hasQuestionWord(clause));
   const previous = context.precedingFrame?.subject;
   return isOwnAction || isAnimate(previous) || hasClass(previous, 'organization');
 }

@@ -35,7 +35,11 @@ export function isAmountOfChange({ head }: NounPhrase, sense: LexiconSense): boo
 /** "Pinunasan ng basahan ang mesa" does it with the ng phrase, where a verb of putting or giving would move it. */
 export function isInstrument(theme: NounPhrase, sense: LexiconSense, roles: Roles): boolean {
   return (
-    !roles.isActorVoice && INSTRUMENT_VERBS.has(sense.ja) && !isAnimate(theme) && theme.head.type !== 'amount'
+    !roles.isActorVoice &&
+    (roles.undergoer ?? roles.actor) !== undefined &&
+    INSTRUMENT_VERBS.has(sense.ja) &&
+    !isAnimate(theme) &&
+    theme.head.type !== 'amount'
   );
 }
 
@@ -66,6 +70,8 @@ function getUndergoerParticle(
   isNegative: boolean,
 ): Notation {
   if (verb.entry.voice === 'beneficiary' && isAnimate(undergoer)) return sense.particle ?? 'の ため に';
+  // The で of 覆う or 包む is for what it is done with.
+  if (sense.particle === 'で' && INSTRUMENT_VERBS.has(sense.ja)) return 'を';
   if (hasTheme && sense.ja === '撮る') return 'の';
   if (isWhat(undergoer) && /^(言う|答える)$/.test(sense.ja)) return 'と';
   if (sense.ja === '分かる' && hasClass(undergoer, 'person') && isNegative) return 'の 言う=いう こと が';

@@ -42,6 +42,10 @@ function getTimeParticle(phrase: NounPhrase): Notation {
   return ADVERBIAL_TIME.test(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '') ? '' : 'に';
 }
 
+export function isHoliday(phrase: NounPhrase): boolean {
+  return HOLIDAY_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '');
+}
+
 function isLocation(phrase: NounPhrase): boolean {
   const { head } = phrase;
   const isPlaceName = head.type === 'name' && !head.isPersonal && !/\d/.test(head.text);
@@ -76,7 +80,10 @@ function getListedParticle(
     (!isFirst || SETTING_PREDICATES.has(verb));
   // The が of a verb belongs to its ang or ng phrase.
   const isForOtherPhrase = particle === 'が' && !ADJECTIVE_PARTICLES.has(verb);
-  return isSetting || isForOtherPhrase ? null : particle;
+  // Somebody goes with people, and to places and events.
+  const isDestination =
+    particle === 'と' && GOAL_VERBS.has(verb) && (isLocation(phrase) || hasClass(phrase, 'event'));
+  return isSetting || isForOtherPhrase || isDestination ? null : particle;
 }
 
 function getPersonParticle({ verb, hasObject, isTransitive }: Governor): Notation {
@@ -107,7 +114,7 @@ function getDefaultParticle(
     hasClass(phrase, 'vehicle', 'language') ||
     MEANS_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '');
   if (isLocation(phrase) || isMeans) return 'で';
-  if (HOLIDAY_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '')) return 'に';
+  if (isHoliday(phrase)) return 'に';
   if (!hasObject && isFirst && (isTransitive || DIRECT_OBJECT_VERBS.has(verb))) return 'を';
   const isWrittenOn = hasObject && QUOTING_VERBS.has(verb) && hasClass(phrase, 'document');
   const isConcrete = hasClass(phrase, 'thing', 'event', 'document', 'body', 'plant') && !isGerund(phrase);

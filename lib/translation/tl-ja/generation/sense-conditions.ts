@@ -6,7 +6,6 @@ import {
   hasClass,
   hasGoverningModal,
   hasQuestionWord,
-  isActionNoun,
   isAnimate,
   isCopular,
   isInfinitiveClause,
@@ -18,6 +17,7 @@ import { isNegated } from '../analysis/negation';
 import type { NounPhrase } from '../analysis/tree';
 import { hasDependent, hasLongDuration } from '../clause-queries';
 import { SA } from '../grammar/prepositions';
+import { isTask } from './assistance';
 import type { VerbUse } from './verb-senses';
 
 export function isForSpeaker({ clause, roles }: VerbUse): boolean {
@@ -38,9 +38,10 @@ export function isAttentive(use: VerbUse): boolean {
   return isDeliberate(use) || (isEvent && use.roles.actor !== undefined && !isNegated(use.clause));
 }
 
-export function isMeeting({ clause, verb, roles }: VerbUse): boolean {
+export function isMeeting({ clause, verb, roles, context }: VerbUse): boolean {
   const isPlanned = hasGoverningModal(clause) || getAspect(verb) === 'future' || hasLongDuration(clause);
-  return isPlanned && roles.actor !== undefined && hasClass(roles.undergoer, 'person');
+  const isAwaited = context.isInfinitive === true && !context.isPunctual;
+  return (isAwaited || (isPlanned && roles.actor !== undefined)) && hasClass(roles.undergoer, 'person');
 }
 
 function listPlaces({ clause }: VerbUse): NounPhrase[] {
@@ -188,12 +189,23 @@ export function isDeniedFuture({ clause, verb }: VerbUse): boolean {
 }
 
 export function hasAgentAndObject({ roles }: VerbUse): boolean {
-  return roles.actor !== undefined && roles.undergoer !== undefined;
+  return isAnimate(roles.actor) && roles.undergoer !== undefined && !hasClass(roles.undergoer, 'event');
 }
 
 /** Help with a chore is 手伝う, where 助ける would be a rescue. */
-export function namesTask(use: VerbUse): boolean {
-  return listPlaces(use).some((phrase) => isActionNoun(phrase) || hasClass(phrase, 'document'));
+export function namesTask({ clause }: VerbUse): boolean {
+  return listDependents(clause, 'oblique').some(isTask);
+}
+
+/** "Puwede ko bang malaman…?" asks the listener to say it. */
+export function asksToBeTold({ clause, roles, context }: VerbUse): boolean {
+  const asksPermission = listDependents(clause, 'modal').some(({ modal }) => modal.rule.request);
+  return (
+    context.isQuestion &&
+    asksPermission &&
+    !hasQuestionWord(clause) &&
+    (getPronoun(roles.actor)?.person ?? 1) === 1
+  );
 }
 
 /** "Tumawag ka pagdating mo" is about getting there, not about coming to the speaker. */
@@ -209,4 +221,16 @@ export function isOwnArrival(use: VerbUse): boolean {
 
 export function playsGame({ roles }: VerbUse): boolean {
   return roles.themes.some((theme) => hasClass(theme, 'event'));
+}
+
+export function hasFiniteComplement({ clause }: VerbUse): boolean {
+  return listDependents(clause, 'complement').some((each) => !isInfinitiveClause(each.clause));
+}
+
+export function listensToPerson(use: VerbUse): boolean {
+  return (
+    use.verb.entry.tl === 'makinig' &&
+    use.roles.themes.length === 0 &&
+    listPlaces(use).some((phrase) => hasClass(phrase, 'person'))
+  );
 }

@@ -4,14 +4,23 @@ import {
   getPronoun,
   getVerb,
   hasClass,
+  hasQuestionWord,
   isQuestionPhrase,
   listDependents,
   listModifiers,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
-import { getActorCase, hasDependent } from '../clause-queries';
-import type { Auxiliary } from '../grammar/modals';
+import {
+  getActorCase,
+  getActorPronoun,
+  getPredicateWord,
+  hasDependent,
+  hasModal,
+  isExclamation,
+  isNonVolitional,
+} from '../clause-queries';
+import { AVERSION, type Auxiliary } from '../grammar/modals';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { rewriteClause } from '../restructuring';
 import type { JapaneseClause } from './context';
@@ -69,10 +78,10 @@ function isPrediction(clause: Clause, isQuestion: boolean): boolean {
   return !isQuestion && !hasSpeaker && isOpen && hasAdverb(clause, /^(tiyak|sigurado)/);
 }
 
-/** The listener cannot agree about what only the speaker has or feels. */
-function concernsSpeaker(phrase: NounPhrase): boolean {
+/** The listener cannot agree about somebody else's affairs, or about a symptom. */
+function isPrivateMatter(phrase: NounPhrase): boolean {
   const people = [phrase, ...listModifiers(phrase, 'possessor').map((owner) => owner.phrase)];
-  return people.some((each) => getPronoun(each)?.person === 1) || hasClass(phrase, 'illness');
+  return people.some((each) => (getPronoun(each)?.person ?? 2) !== 2) || hasClass(phrase, 'illness', 'body');
 }
 
 /** "Ang ganda naman!" invites the listener to agree. */
@@ -81,8 +90,8 @@ function isAdmiration(clause: Clause, isQuestion: boolean): boolean {
   if (isQuestion || predicate.type !== 'adjective' || !predicate.lexeme.steps.includes('intensive'))
     return false;
   const [subject] = listDependents(clause, 'argument').map(({ phrase }) => phrase);
-  const isShared = subject !== undefined && !concernsSpeaker(subject);
-  return enclitics.includes('naman') || (isShared && predicate.lexeme.span.key.startsWith('ang '));
+  const isShared = subject !== undefined && !isPrivateMatter(subject);
+  return enclitics.includes('naman') || (isShared && isExclamation(clause));
 }
 
 /** A question that takes the event for granted, and asks why, where, when or how, ends in のですか. */
@@ -104,6 +113,22 @@ function asksForExplanation(clause: Clause, isQuestion: boolean): boolean {
   );
 }
 
+/** ませんか would invite, where "Hindi ka ba kumakain?" and "Ayaw mo ba?" ask with surprise. */
+function asksToConfirmDenial(clause: Clause, isQuestion: boolean): boolean {
+  const verb = getVerb(clause);
+  if (!isQuestion || hasQuestionWord(clause) || clause.enclitics.includes('po')) return false;
+  if (hasModal(clause, AVERSION)) return true;
+  const isDeliberate = verb !== undefined && !isNonVolitional(verb) && verb.entry.affixClass !== 'ma';
+  const isOpinion = /^(思う|考える)$/.test(getPredicateWord(clause));
+  return (
+    isDeliberate &&
+    !isOpinion &&
+    isNegated(clause) &&
+    !hasDependent(clause, 'modal') &&
+    !getActorPronoun(clause)?.isInclusive
+  );
+}
+
 /** The first ending that applies wins. */
 const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
   {
@@ -113,7 +138,8 @@ const SENTENCE_ENDINGS: readonly SentenceEnding[] = [
   { applies: isPrediction, end: (translation) => ({ ...translation, mood: 'conjecture' }) },
   { applies: asksForProposal, end: (translation) => ({ ...translation, mood: 'invitation' }) },
   {
-    applies: asksForExplanation,
+    applies: (clause, isQuestion) =>
+      asksForExplanation(clause, isQuestion) || asksToConfirmDenial(clause, isQuestion),
     end: (translation) => addAuxiliary(translation, EXPLANATION),
   },
   {

@@ -23,6 +23,7 @@ import { MENTAL_VERBS } from '../grammar/verbs';
 import { translateConstituent } from './constituents';
 import { refersToTopic, type Context, type Frame } from './context';
 import { focusesComplement, hasAdditiveFocus } from './focus';
+import { isReproach } from './hope';
 import { EMPTY_PHRASE, join, type Phrase } from './phrase';
 
 /** A topic of this many characters is followed by a comma. */
@@ -86,12 +87,15 @@ function hasOtherInnerSubject({ dependents }: Clause): boolean {
 
 function isListenerOmitted(clause: Clause, frame: Frame, context: Context): boolean {
   // Left unsaid, it would be taken for the subject of the main clause.
-  if (context.level === 'subordinate') return context.topic === undefined && !context.hasNounTopic;
-  if (context.isFormal || (context.level === 'main' && isAdvice(clause))) return true;
+  if (context.level === 'subordinate')
+    return context.topic === undefined && !context.hasNounTopic && !context.isQuoted;
+  if (context.isFormal || (context.level === 'main' && (isAdvice(clause) || isReproach(clause, frame))))
+    return true;
   // A casual question about what somebody is needs its あなたは, having no verb to imply it.
   const isDescription =
     clause.predicate.type !== 'verb' &&
     clause.predicate.type !== 'modal' &&
+    frame.predicate.text !== 'いる' &&
     !frame.omitsSubject &&
     !hasGoverningModal(clause);
   // A statement with no subject is about the speaker, and a question that names somebody else may be about them.
@@ -108,7 +112,7 @@ function isSpeakerOmitted(pronoun: Pronoun, clause: Clause, frame: Frame, contex
   if (context.level !== 'main')
     return (
       context.level === 'subordinate' &&
-      context.isPunctual === true &&
+      (context.isPunctual === true || frame.predicate.text.includes('が')) &&
       !context.topic &&
       !context.hasNounTopic
     );
@@ -174,7 +178,7 @@ function getSubjectParticle(subject: NounPhrase, clause: Clause, frame: Frame, c
   // A quoted description keeps the は that it would have as a sentence: 彼は親切だと思います.
   const isQuotedDescription =
     context.isQuoted === true &&
-    context.topic?.person !== 3 &&
+    (context.topic?.person ?? 3) !== 3 &&
     !context.hasNounTopic &&
     /^(adjective|nominal)$/.test(clause.predicate.type);
   const isTopic =

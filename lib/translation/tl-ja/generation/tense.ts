@@ -2,11 +2,12 @@
 import { getAspect, getHeadLexeme, hasClass, hasGoverningModal, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause, NounPhrase } from '../analysis/tree';
+import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
 import {
   getPredicateWord,
   hasLongDuration,
   hasPastAdverbial,
+  isImminent,
   isNonVolitional,
   isOverByNow,
   isProhibited,
@@ -44,7 +45,7 @@ function getInfinitiveTense(clause: Clause, verb: Lexeme, roles: Roles, context:
     getAspect(verb) === 'unmarked' &&
     !isGoverned &&
     !isWish &&
-    !listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('malapit')) &&
+    !isImminent(clause) &&
     !(hasHabitualAdverb(clause) && !hasPastAdverbial(clause)) &&
     !(context.precedingFrame && !context.precedingFrame.isPast && !roles.actor);
   return { time: isCompleted ? 'past' : 'nonPast', mood, isFinite: isCompleted || (isWish && !isGoverned) };
@@ -77,6 +78,8 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
       mood: context.level === 'main' && !hasGoverningModal(clause) ? 'request' : 'statement',
       isFinite: false,
     };
+  // "Hindi ko akalain" looks back on a surprise.
+  if (verb.span.key.startsWith('akalain') && isNegated(clause)) return createTense('past');
   const isProhibition = isProhibited(clause);
   switch (isProhibition ? 'infinitive' : getAspect(verb)) {
     case 'completed':
@@ -93,6 +96,10 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
     default:
       return getInfinitiveTense(clause, verb, roles, context);
   }
+}
+
+function isOccasionCount({ phrase: { head } }: Oblique): boolean {
+  return head.type === 'amount' && (head.unit?.counter.startsWith('回') ?? false);
 }
 
 /** Whether mula nang starts a period that lasts until now. */
@@ -131,6 +138,12 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
   const saysEver = listDependents(clause, 'adverb').some(
     ({ adverb }) => adverb.rule === EVER || (adverb.rule.isPast && clause.enclitics.includes('na')),
   );
+  // "Dalawang beses na akong nakapunta" counts the times in a life, unless it names a period.
+  const times = listDependents(clause, 'oblique').filter(
+    ({ phrase }) => phrase.head.type === 'amount' || hasClass(phrase, 'time'),
+  );
+  const countsOccasions = isOverByNow(clause) && times.length === 1 && times.some(isOccasionCount);
+  if (tense.time === 'past' && countsOccasions) return { ...tense, isExperience: true };
   const isUntried = getAspect(verb) === 'ongoing' && isNegated(clause) && isNovel;
   if ((tense.time === 'past' || isUntried) && ((saysEver && !isUntried) || (isAttainment && isOpenEnded)))
     return { ...tense, time: 'past', isExperience: true };

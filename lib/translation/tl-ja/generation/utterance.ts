@@ -20,6 +20,7 @@ import { translateSubordinateClause } from './linked-clauses';
 import { translateNounPhrase } from './noun-phrase';
 import { getObliqueConstituent } from './oblique-particles';
 import { createLiteral, EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { findReaction, translateLoneReason, translateReaction } from './reactions';
 import { applySentenceEnding } from './sentence-endings';
 import { translateThanks } from './thanks';
 
@@ -121,7 +122,9 @@ function isOrder(phrase: NounPhrase, chunks: readonly Chunk[], context: Context)
 
 function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], context: Context): Phrase {
   switch (chunk.type) {
-    case 'clause':
+    case 'clause': {
+      const reaction = findReaction(chunks[index - 1], chunk);
+      if (reaction) return translateReaction(chunk.clause, reaction, context);
       return (
         translateThanks(chunk.clause, context) ??
         translateMainClause(chunk.clause, index, chunks, {
@@ -129,6 +132,7 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
           topic: findTopic(chunks) ?? context.topic,
         })
       );
+    }
     case 'phrase':
       if (
         isVocative(chunk) &&
@@ -154,9 +158,11 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
           : '',
       );
     case 'adjunct':
-      return translateAdjunct(chunk.dependent, context);
-    case 'opener':
-      return translateSpan(chunk.words.span, chunk.words.rule);
+      return translateLoneReason(chunks, context) ?? translateAdjunct(chunk.dependent, context);
+    case 'opener': {
+      const opener = translateSpan(chunk.words.span, chunk.words.rule);
+      return findReaction(chunk, chunks[index + 1]) ? { ...opener, text: '', reading: '' } : opener;
+    }
     case 'tag':
       return EMPTY_PHRASE;
     case 'interjection':

@@ -20,7 +20,7 @@ import { applyAspect, expressesAbility } from './aspect';
 import { applyCollocation } from './collocations';
 import { completeVerb } from './complements';
 import type { Context, Frame } from './context';
-import { applyExcess } from './degree';
+import { applyContinuation, applyExcess } from './degree';
 import { makePassive, needsPassive } from './passive';
 import { deriveVerb, join, translateInStyle } from './phrase';
 import { isAmountOfChange, isInstrument, listComplements } from './role-particles';
@@ -138,7 +138,7 @@ export function createVerbFrame(originalClause: Clause, originalVerb: Lexeme, co
   const active = isAbility
     ? deriveVerb(base, 'potential')
     : applyViewpoint(applyExcess(base, clause), use, sense.ja);
-  const predicate = isPassive ? makePassive(base, sense, use) : active;
+  const predicate = applyContinuation(isPassive ? makePassive(base, sense, use) : active, clause);
 
   const complements = listComplements(use, sense, isPassive, hasTheme).map((each) =>
     completion.objectParticle && each.phrase === roles.undergoer

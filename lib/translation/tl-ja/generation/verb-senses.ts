@@ -1,15 +1,19 @@
 // Selects a verb's sense from its roles, and from who speaks to whom.
 import { hasClass, isAnimate } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
+import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import type { Notation } from '../grammar/table';
+import { TRANSITIVE_COUNTERPARTS } from '../grammar/transitive-verbs';
 import type { LexiconSense } from '../lexicon/store';
 import type { Context } from './context';
 import { join } from './phrase';
 import type { Roles } from './roles';
 import {
+  asksToBeTold,
   hasAgentAndObject,
   hasComplement,
+  hasFiniteComplement,
   hasIndefiniteObject,
   hasPlaceObject,
   hasRequestPrefix,
@@ -37,6 +41,7 @@ import {
   isTowardSpeaker,
   isUncertainty,
   isUnrecalled,
+  listensToPerson,
   namesTask,
   playsGame,
 } from './sense-conditions';
@@ -77,10 +82,29 @@ interface SenseRule {
 
 /** The first rule that applies wins. */
 const SENSE_RULES: readonly SenseRule[] = [
-  { verbs: ['なくなる'], applies: hasAgentAndObject, sense: createSense('なくす', 'godan') },
+  { verbs: ['知る'], applies: asksToBeTold, sense: createSense('伺う=うかがう', 'godan') },
+  { verbs: ['うらやむ'], applies: isOwnFeeling, sense: createSense('うらやましい', 'i-adjective', 'が') },
+  {
+    verbs: ['恋しく思う'],
+    applies: isOwnFeeling,
+    sense: createSense('恋しい=こいしい', 'i-adjective', 'が'),
+  },
+  {
+    verbs: ['かわいそうに思う'],
+    applies: isOwnFeeling,
+    sense: createSense('かわいそう', 'na-adjective', 'が'),
+  },
   { verbs: ['助ける'], applies: namesTask, sense: createSense('手伝う=てつだう', 'godan') },
   { verbs: ['来る'], applies: isOwnArrival, sense: createSense('着く=つく', 'godan', 'に') },
   { verbs: ['遊ぶ'], applies: playsGame, sense: createSense('する', 'suru', 'と') },
+  { verbs: ['思いつく'], applies: hasFiniteComplement, sense: createSense('思う=おもう', 'godan') },
+  {
+    verbs: ['期待する'],
+    applies: (use) => hasFiniteComplement(use) && isNegated(use.clause),
+    sense: createSense('思う=おもう', 'godan'),
+  },
+  { verbs: ['大切にする'], applies: hasComplement, sense: createSense('気をつける=きをつける', 'ichidan') },
+  { verbs: ['聞く'], applies: listensToPerson, sense: createSense('話=はなし を 聞く=きく', 'godan', 'の') },
   { verbs: ['見える'], applies: isMeeting, sense: createSense('会う=あう', 'godan', 'に') },
   { verbs: ['見える'], applies: isAttentive, sense: createSense('見る=みる', 'ichidan') },
   { verbs: ['聞こえる'], applies: isAttentive, sense: createSense('聞く=きく', 'godan') },
@@ -213,6 +237,8 @@ export function selectVerbSense(use: VerbUse): LexiconSense {
       reading: sense.reading.replace(/あげる$/, 'くれる'),
     };
   }
+  const transitive = TRANSITIVE_COUNTERPARTS.get(sense.ja);
+  if (transitive && hasAgentAndObject(use)) return { ...transitive, particle: null, isTransitive: true };
   const rule = SENSE_RULES.find(({ verbs, applies }) => verbs.includes(sense.ja) && applies(use));
   if (!rule) return sense;
   // The particle of a recipient stays, as in bigyan; the が of perception does not.

@@ -4,8 +4,15 @@ import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { hasPreposition } from '../clause-queries';
 import { PARA, SA } from '../grammar/prepositions';
-import { CAUSATIVE_ENDING, HARMFUL_VERBS, HELPFUL_VERBS, MISHAP_VERBS } from '../grammar/viewpoint-verbs';
+import {
+  CAUSATIVE_ENDING,
+  HARMFUL_VERBS,
+  HELPFUL_VERBS,
+  INQUIRING_VERBS,
+  MISHAP_VERBS,
+} from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
+import { isIndirectQuestion } from './complements';
 import { attach, inflect, makeInflectable, type Inflectable } from './phrase';
 import type { VerbUse } from './verb-senses';
 
@@ -59,10 +66,21 @@ function isArrival(use: VerbUse, japaneseVerb: string): boolean {
   return japaneseVerb === '戻る' && !hasDestination && getPronoun(use.roles.actor)?.person !== 1;
 }
 
+/** What is done to find something out is a try: 聞いてみます, 見てみましょう. */
+function isInquiry({ clause, verb, roles, tense, context }: VerbUse, japaneseVerb: string): boolean {
+  const isOwnPlan =
+    getPronoun(roles.actor)?.person === 1 && (getAspect(verb) === 'future' || tense.mood === 'invitation');
+  const hasQuestion = listDependents(clause, 'subordinate').some((each) => isIndirectQuestion(each, clause));
+  return (
+    isOwnPlan && hasQuestion && INQUIRING_VERBS.has(japaneseVerb) && !isNegated(clause) && !context.isQuestion
+  );
+}
+
 /** The first rule that applies wins. */
 const VIEWPOINT_RULES: readonly ViewpointRule[] = [
   { applies: isFavour, suffix: 'くれる', wordClass: 'ichidan' },
   { applies: isMishap, suffix: 'しまう', wordClass: 'godan' },
+  { applies: isInquiry, suffix: 'みる', wordClass: 'ichidan' },
   { applies: isArrival, suffix: 'くる', wordClass: 'kuru' },
 ];
 

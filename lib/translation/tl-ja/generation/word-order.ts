@@ -49,8 +49,12 @@ interface PositionedPhrase {
 
 /** A request or くれる implies that it is for the speaker. */
 function isImpliedSpeaker({ phrase, particle }: Constituent, frame: Frame): boolean {
-  const isFavour = frame.mood === 'request' || frame.predicate.text === 'くれる';
-  const isRecipient = particle === 'に' || FAVOUR_VERBS.has(frame.predicate.text);
+  const isOwnFavour = FAVOUR_VERBS.has(frame.governor?.verb ?? '');
+  const isFavour =
+    frame.mood === 'request' ||
+    frame.predicate.text === 'くれる' ||
+    (isOwnFavour && frame.predicate.text.endsWith('くれる'));
+  const isRecipient = particle === 'に' || isOwnFavour;
   return isFavour && isRecipient && getPronoun(phrase) === SPEAKER && phrase.modifiers.length === 0;
 }
 
@@ -68,6 +72,7 @@ function getObliquePosition(
   if (phrase.head.type === 'amount' && (isDuration || isDifference)) return 'extent';
   // The hour follows the day: 収集日に8時までに.
   if (phrase.head.type === 'clock') return 'hour';
+  if (phrase.head.type === 'grammatical' && phrase.head.noun.rule.ja.includes('中=')) return 'hour';
   if (hasClass(phrase, 'time')) return 'time';
   if (CONVERTING_VERBS.has(frame.governor?.verb ?? '') && /^[にと]$/.test(particle)) return 'collocation';
   return hasClass(phrase, 'person') ? 'person' : 'oblique';
@@ -138,7 +143,8 @@ function positionIndirectQuestion(question: Clause, clause: Clause, context: Con
 /** Manner and degree stand by the predicate, and time and attitude early in the clause. */
 function isCloseAdverb(dependent: Dependent & { type: 'adverb' | 'manner' }): boolean {
   if (dependent.type === 'adverb') return dependent.adverb.rule.isDegree === true;
-  return !SENTENCE_ADVERBS.has(dependent.lexeme.entry.senses[0].ja);
+  const { ja } = dependent.lexeme.entry.senses[0];
+  return !SENTENCE_ADVERBS.has(ja) && !/.(後|後で|後に|前に)$/.test(ja);
 }
 
 /** Positions a dependent that the frame has no role for. */
@@ -223,7 +229,7 @@ export function translateBody(
     hasTopic &&
     !hasClass(frame.subject, 'body') &&
     !opensWithCondition &&
-    (isSubjectFirst(clause, context) || subordinates.text.endsWith('ながら'))
+    (isSubjectFirst(clause, context) || !subordinates.text.endsWith('、'))
       ? [{ position: 'subject' as const, phrase: join(subject, subordinates) }]
       : [
           { position: 'subject' as const, phrase: subordinates },

@@ -39,7 +39,8 @@ export const IRREGULAR_ADVERBS = createTable<Notation>({
 
 /** The particle of an adjective's sa phrase, where the dictionary gives none. */
 export const ADJECTIVE_PARTICLES = createTable<Notation>({
-  '好き|上手|得意|下手|苦手|怖い|嫌い|うまい|心配|大好き|悲しい|うれしい|恥ずかしい': 'が',
+  '好き|上手|得意|下手|苦手|怖い|嫌い|うまい|心配|大好き|悲しい|うれしい|恥ずかしい|うらやましい|かわいそう':
+    'が',
   '怖がっている|心配している|担当している': 'を',
   遠い: 'から',
   '違う|同じ|異なる|反対|仲がいい': 'と',
@@ -112,7 +113,18 @@ export const VISIBLE_ADJECTIVES = createWordSet(
 );
 
 /** What the speaker is understood to feel when no subject is said. */
-export const FEELINGS = createWordSet('うれしい 嬉しい 悲しい 寂しい 恥ずかしい 残念 眠い 心配している');
+export const FEELINGS = createWordSet(
+  'うれしい 嬉しい 悲しい 寂しい 恥ずかしい 残念 眠い 心配している うらやましい 恋しい',
+);
 
 /** With no subject, these describe the weather of a day. */
 export const WEATHER_ADJECTIVES = createWordSet('暑い 寒い 涼しい 暖かい 蒸し暑い');
+
+/** These say how somebody treats people. */
+export const SOCIAL_ADJECTIVES = createWordSet('親切 優しい 厳しい 丁寧 失礼 冷たい 正直 公平');
+
+/** What a word that mostly precedes a noun becomes as a predicate. */
+export const PREDICATIVE_ADJECTIVES = createTable<JapaneseWord>({
+  他: { ja: '違う', reading: 'ちがう', wordClass: 'godan' },
+  少し: { ja: '少ない', reading: 'すくない', wordClass: 'i-adjective' },
+});

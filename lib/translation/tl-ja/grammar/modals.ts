@@ -111,10 +111,12 @@ export const ADVICE = afterVerb('conditional', ' いい', 'i-adjective');
 export const ONLY = afterClause('attributive', ' だけ', 'noun');
 export const SOFTENER = afterClause('explanatory', ' の', 'noun');
 export const REGRET: Auxiliary = { ...afterVerb('conditional', ' よい', 'i-adjective'), isPast: true };
+export const WISHED_OF_LISTENER: Auxiliary = { ...WANT_OTHER, isPast: true };
 export const ABOUT_TO: Auxiliary = { ...afterVerb('dictionary', ' ところ', 'noun'), isPast: true };
 export const SUGGESTION: Modal = { affirmative: afterClause('conditional', ' どう', 'noun') };
 
 export const NOTHING_BUT = afterVerb('te', ' ばかり いる', 'ichidan');
+export const CANNOT_HELP = afterVerb('negative', 'で は いられる', 'ichidan', true);
 export const NO_CHOICE_BUT = afterVerb('dictionary', ' しか ある', 'godan', true);
 
 export const DESIRE: Modal = {

@@ -209,6 +209,8 @@ export const KINSHIP_TERMS = createTable<{ own: Notation; other: Notation }>({
   magulang: { own: '両親=りょうしん', other: '両親=りょうしん' },
   kuya: { own: '兄=あに', other: 'お兄さん=おにいさん' },
   ate: { own: '姉=あね', other: 'お姉さん=おねえさん' },
+  'tita|tiya|tiyahin': { own: 'おば', other: 'おばさん' },
+  'tito|tiyo|tiyuhin': { own: 'おじ', other: 'おじさん' },
   lolo: { own: '祖父=そふ', other: 'おじいさん' },
   lola: { own: '祖母=そぼ', other: 'おばあさん' },
   'misis|maybahay': { own: '妻=つま', other: '奥さん=おくさん' },
@@ -257,13 +259,15 @@ export const CLASSIFIER_NOUNS = createWordSet('wika bansa lengguwahe');
 /** Nouns whose sense depends on the class of the noun that modifies them. */
 export const NOUN_SENSES = createTable<Partial<Record<SemanticClass, Notation>>>({
   sakit: { body: '痛み=いたみ' },
-  salamin: { place: 'ガラス', thing: 'ガラス', vehicle: 'ガラス' },
+  balat: { food: '皮=かわ', plant: '皮=かわ' },
+  kabataan: { person: '若い=わかい 頃=ころ' },
+  salamin: { person: '眼鏡=めがね', place: 'ガラス', thing: 'ガラス', vehicle: 'ガラス' },
   'dami|bilang': { person: '数=かず', animal: '数=かず', vehicle: '数=かず', thing: '数=かず' },
   halaga: { money: '金額=きんがく', thing: '値段=ねだん', food: '値段=ねだん' },
 
   presyon: { person: '血圧=けつあつ' },
   temperatura: { person: '体温=たいおん', body: '体温=たいおん' },
-  timbang: { person: '体重=たいじゅう' },
+  timbang: { person: '体重=たいじゅう', thing: '重さ=おもさ', food: '重さ=おもさ' },
   taas: { person: '身長=しんちょう' },
   makina: { vehicle: 'エンジン' },
   talatanungan: { illness: '問診票=もんしんひょう', body: '問診票=もんしんひょう' },
@@ -294,6 +298,16 @@ export const HOLIDAY_NOUNS = createWordSet('休み 休暇 夏休み 冬休み �
 export const SENSATION_NOUNS = createWordSet('amoy lasa');
 /** After sa, these Japanese nouns surround the action: 雨の中を歩く. */
 export const WEATHER_NOUNS = createWordSet('雨 雪 嵐 霧 暗闇');
+/** As an object, these say how rather than what: そう思います. */
+export const MANNER_PRONOUNS = createTable<Notation>({
+  ganito: 'こう',
+  'ganiyan|ganyan|ganoon|ganon|ganun|gayon': 'そう',
+});
+/** What ano becomes when it asks for one of these. */
+export const QUESTION_WORDS_BY_NOUN = createTable<Notation>({
+  'taas|tangkad|timbang|bigat|haba|lalim|lapad|laki|layo|bilis': 'どのくらい',
+  'lasa|lagay|kalagayan|pakiramdam|panahon|resulta': 'どう',
+});
 /** Somebody writes in these, rather than on or to them. */
 export const VENUE_NOUNS = createWordSet('家 部屋 教室 図書館 公園 台所 カフェ 喫茶店 ホテル 電車 待合室');
 

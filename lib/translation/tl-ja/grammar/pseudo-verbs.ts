@@ -41,6 +41,7 @@ export const PSEUDO_VERBS = createTable<LexiconEntry>({
   nakasuot: createPseudoVerb('magsuot', '着る', 'きる', 'ichidan', null, 'actor'),
   'dala|hawak|bitbit': createPseudoVerb('dala', '持つ', 'もつ', 'godan'),
   kasama: createPseudoVerb('kasama', '一緒にいる', 'いっしょ に いる', 'ichidan', 'と'),
+  kausap: createPseudoVerb('kausap', '話している', 'はなしている', 'ichidan', 'と'),
   binubuo: createPseudoVerb('binubuo', '構成されている', 'こうせいされている', 'ichidan', 'で', 'actor'),
   'kabilang dito|kasama dito': createPseudoVerb(
     'kabilang',

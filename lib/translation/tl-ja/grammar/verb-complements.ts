@@ -11,13 +11,13 @@ export const INFINITIVE_ENDINGS = createTable<ClauseEnding>({
   '言う|アドバイスする|助言する|忠告する|警告する|招く|させる|頼む|命じる|命令する|求める|お願いする|伝える|勧める|促す|説得する|要求する|指示する|注意する|誘う|招待する|強制する|依頼する|呼びかける|努める|気をつける':
     { form: 'nonPast', suffix: 'よう に' },
   '禁じる|禁止する|許可する|許す|拒否する|認める': { form: 'nonPast', suffix: 'こと を' },
-  '防ぐ|止める|避ける|妨げる|断る|忘れる|手伝う|やめる|待つ|助ける|見る': {
+  '防ぐ|止める|避ける|妨げる|怖がる|楽しみにする|断る|忘れる|手伝う|やめる|待つ|助ける|見る': {
     form: 'nonPast',
     suffix: 'の を',
   },
   '決める|決定する|同意する|成功する|慣れる|失敗する': { form: 'nonPast', suffix: 'こと に' },
   '学ぶ|覚える|習う|教える|勉強する': METHOD,
-  '苦労する|役に立つ|役立つ|使う|かかる': { form: 'nonPast', suffix: 'の に' },
+  '苦労する|役に立つ|役立つ|使う|かかる|付き添う': { form: 'nonPast', suffix: 'の に' },
   約束する: { form: 'nonPast', suffix: 'と' },
   'うれしく思う|喜ぶ|疲れる|驚く|感謝する|楽しむ|安心する': { form: 'te', suffix: '' },
   '飽きる|慣れている': { form: 'nonPast', suffix: 'の に' },
@@ -64,6 +64,11 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
     suffix: ' の が 恥ずかしい=はずかしい',
     wordClass: 'i-adjective',
   },
+  やる気がなくなる: {
+    after: { verbForm: 'dictionary' },
+    suffix: ' の が 面倒=めんどう',
+    wordClass: 'na-adjective',
+  },
   '怖がる|恐れる': {
     after: { verbForm: 'dictionary' },
     suffix: ' の が 怖い=こわい',
@@ -77,6 +82,7 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
 /** Verbs that become an adverb of their complement: nagmadaling umuwi, 急いで帰った. */
 export const ADVERBIAL_VERBS = createTable<Notation>({
   急ぐ: '急いで=いそいで',
+  やむを得ずする: '仕方なく=しかたなく',
   '間違える|間違う': '間違えて=まちがえて',
   覚えておく: '忘れず=わすれず に',
 });

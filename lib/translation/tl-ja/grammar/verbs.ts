@@ -115,7 +115,7 @@ export const DELIBERATE_MA_VERBS = createWordSet(
 export const EXPERIENCE_VERBS = createWordSet('失う なくす 感じる 経験する');
 
 /** A request to do these is for the speaker, who then goes unsaid. */
-export const FAVOUR_VERBS = createWordSet('手伝う 助ける 待つ');
+export const FAVOUR_VERBS = createWordSet('手伝う 助ける 待つ 付き添う');
 
 /** What is said of a whole day. */
 export const DAILY_EVENTS = createWordSet(

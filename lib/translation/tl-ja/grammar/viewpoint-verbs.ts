@@ -31,3 +31,6 @@ export const TREATMENT_VERBS = createWordSet(
 );
 
 export const CAUSATIVE_ENDING = /[かがさたなばまらわ]せる$/;
+
+/** With a question as their object, these are an attempt to find out, and take てみる. */
+export const INQUIRING_VERBS = createWordSet('見る 聞く 尋ねる 考える 調べる 確かめる');

@@ -13,7 +13,7 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
-import { causesFeeling, getPredicateWord, hasDependent } from '../clause-queries';
+import { causesFeeling, getPredicateWord, hasDependent, isExclamation } from '../clause-queries';
 import { ADJECTIVE_MODALS, ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { EVEN_IF, IF } from '../grammar/conjunctions';
 import { DISBELIEF, type Modal } from '../grammar/modals';
@@ -40,7 +40,10 @@ export const readAdjectiveAsManner: Rewrite = (clause) => {
       predicate.lexeme.steps.includes('superlative') ||
       (!hasDependent(complement.clause, 'oblique') && getSubject(clause) === undefined));
   const isEvaluation =
-    (isSkill || EVALUATIVE_ADJECTIVES.has(sense.ja) || causesFeeling(predicate.lexeme)) &&
+    (isSkill ||
+      isExclamation(clause) ||
+      EVALUATIVE_ADJECTIVES.has(sense.ja) ||
+      causesFeeling(predicate.lexeme)) &&
     (isInfinitiveClause(complement.clause) ||
       (getSubject(complement.clause) !== undefined &&
         (getSubject(clause) !== undefined || EVALUATIVE_ADJECTIVES.get(sense.ja)?.form === 'explanatory')));

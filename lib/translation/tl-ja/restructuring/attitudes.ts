@@ -1,5 +1,6 @@
 // Reports, doubts and fears, which Japanese ends in a set expression.
 import {
+  getAspect,
   getPronoun,
   getSubject,
   getVerb,
@@ -13,7 +14,7 @@ import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
 import { findSubordinate, getActorPronoun, getPredicateWord, hasDependent } from '../clause-queries';
 import { IF, type Conjunction } from '../grammar/conjunctions';
-import { HEARSAY } from '../grammar/modals';
+import { CANNOT_HELP, HEARSAY, type Modal } from '../grammar/modals';
 import type { LexiconSense } from '../lexicon/store';
 import { mergeClauses, removeDependents, replaceDependent, withSense, type Rewrite } from './editing';
 
@@ -69,4 +70,27 @@ export const readAsUncertainty: Rewrite = (clause) => {
   if (predicate.type !== 'adjective' || getPredicateWord(clause) !== '確か' || !question) return undefined;
   if (!isNegated(clause) || !isAnimate(getSubject(clause))) return undefined;
   return { ...clause, predicate: { ...predicate, lexeme: withSense(predicate.lexeme, KNOW) } };
+};
+
+/** "Hindi ko mapigilang umiyak" → 泣かないではいられません. */
+export const readAsCompulsion: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [negator] = listDependents(clause, 'negator');
+  const [complement] = listDependents(clause, 'complement');
+  if (!verb || !/^(mapigilan|mapigil|maiwasan)$/.test(verb.entry.tl) || !negator || !complement)
+    return undefined;
+  if (getSubject(clause) || getSubject(complement.clause) || !isInfinitiveClause(complement.clause))
+    return undefined;
+  const rule: Modal = {
+    affirmative: { ...CANNOT_HELP, isPast: getAspect(verb) === 'completed' },
+    hasExperiencer: true,
+  };
+  const dependents = removeDependents(clause, negator, complement).dependents.map((each) =>
+    each.type === 'argument' ? { ...each, isExperiencer: true } : each,
+  );
+  return mergeClauses(
+    clause,
+    [...dependents, { type: 'modal', modal: { rule, span: verb.span } }],
+    complement.clause,
+  );
 };

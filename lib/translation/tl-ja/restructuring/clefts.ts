@@ -1,6 +1,9 @@
 // Clefts, whose relative clause is the real statement.
 import {
+  addDependents,
+  createNounPhrase,
   getAspect,
+  getHeadLexeme,
   getPronoun,
   getVerb,
   hasClass,
@@ -12,6 +15,7 @@ import {
 import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { hasDependent } from '../clause-queries';
+import { createTable, type Notation } from '../grammar/table';
 import { createArgument, mergeClauses, replaceDependent, withoutSubject, type Rewrite } from './editing';
 
 /** "Ikaw ba ang tumawag?" asks who it was, and keeps its cleft: 電話したのはあなたですか. */
@@ -98,4 +102,24 @@ export const refocusPronoun: Rewrite = (clause) => {
     ...replaceDependent(clause, subject, { ...subject, phrase: predicate.phrase }),
     predicate: { ...predicate, phrase: subject.phrase },
   };
+};
+
+const ORDINAL_ADVERBS = createTable<Notation>({ una: '最初=さいしょ に', huli: '最後=さいご に' });
+
+/** In "Ako ang huling umalis", huli says when the action was done: 最後に出たのは私です. */
+export const readOrdinalAsAdverb: Rewrite = (clause) => {
+  const [subject] = listArguments(clause, 'ang');
+  const ordinal = getHeadLexeme(subject?.phrase);
+  const ja = ORDINAL_ADVERBS.get(ordinal?.entry.tl ?? '');
+  const [action, other] = subject?.phrase.modifiers ?? [];
+  if (clause.predicate.type !== 'nominal' || !subject || !ordinal || !ja) return undefined;
+  if (other || action?.type !== 'relative' || !getVerb(action.clause)) return undefined;
+  const ordered = addDependents(action.clause, {
+    type: 'adverb',
+    adverb: { rule: { ja }, span: ordinal.span },
+  });
+  return replaceDependent(clause, subject, {
+    ...subject,
+    phrase: createNounPhrase({ type: 'relative', clause: ordered }),
+  });
 };

@@ -48,7 +48,9 @@ export const readAsElapsedTime: Rewrite = (clause) => {
 export const readPaAsSince: Rewrite = (clause) => {
   const start = listDependents(clause, 'oblique').find(
     ({ preposition, phrase: { head } }) =>
-      preposition === SA && head.type === 'grammatical' && head.noun.rule.isPast,
+      preposition === SA &&
+      head.type === 'grammatical' &&
+      (head.noun.rule.isPast || head.noun.span.key === 'kailan'),
   );
   const isLasting = getVerb(clause)?.steps.includes('ongoing') ?? clause.predicate.type !== 'nominal';
   const isFirst = start !== undefined && clause.dependents[0] === start;

@@ -14,9 +14,10 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Dependent, Modifier, NounPhrase } from '../analysis/tree';
-import { hasFrontedSubject } from '../clause-queries';
-import { INTENTION } from '../grammar/modals';
+import { hasDependent, hasFrontedSubject, hasModal, isNonVolitional } from '../clause-queries';
+import { DESIRE, INTENTION } from '../grammar/modals';
 import { MANY, SOMEONE, SOMETHING, SOMEWHERE } from '../grammar/nouns';
+import { SA } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { ADDRESSING_VERBS } from '../grammar/verbs';
@@ -35,6 +36,9 @@ import {
 
 /** Nouns that an infinitive completes. */
 const ENTITLEMENT_NOUNS = createWordSet('karapatan obligasyon tungkulin pananagutan pahintulot pagkakataon');
+
+/** With wala and ma-, these fail to come up with their noun: wala akong maisip na regalo. */
+const SEARCH_ROOTS = createWordSet('isip hanap kita alala');
 
 /** "Maraming bata ang dumating" and "Walang bata ang dumating" count the subject of their relative clause. */
 export const undoExistentialCleft: Rewrite = (clause) => {
@@ -73,6 +77,8 @@ export const undoExistentialRelative: Rewrite = (clause) => {
   const owner = getSubject(clause);
   if (!inner || !verb || getSubject(inner) || isNegated(inner)) return undefined;
   const isActorVoice = verb.entry.voice === 'actor';
+  // A time is when the event happens, and takes no part in it: 起きたくない日があります.
+  if (isActorVoice && phrase.head.type === 'word' && hasClass(phrase, 'time')) return undefined;
   // What somebody wants or needs to do stays a thing that they have: 食べたいものがあります.
   if (!isActorVoice && listDependents(inner, 'modal').some(({ modal }) => modal.rule.hasExperiencer))
     return undefined;
@@ -80,6 +86,10 @@ export const undoExistentialRelative: Rewrite = (clause) => {
   const isEvent =
     ['completed', 'unmarked', 'ongoing', 'stative'].includes(getAspect(verb)) ||
     (isActorVoice && getAspect(verb) === 'future' && hasClass(phrase, 'event', 'vehicle')) ||
+    (!isHeadless &&
+      existential.isNegative &&
+      isNonVolitional(verb) &&
+      SEARCH_ROOTS.has(verb.entry.root ?? '')) ||
     (isHeadless && (existential.isNegative || (!hasClass(phrase, 'person') && isActorVoice)));
   if (
     !isEvent ||
@@ -201,4 +211,28 @@ export const attachInfinitiveToEntitlement: Rewrite = (clause) => {
     ...replaceDependent(clause, owner, { ...owner, phrase: removeModifier(owner.phrase, action) }),
     predicate: { ...predicate, phrase: { ...phrase, modifiers } },
   };
+};
+
+/** "May gusto siya kay Ana" says whom he likes. */
+export const readAsAffection: Rewrite = (clause) => {
+  const { predicate } = clause;
+  const head = predicate.type === 'existential' ? predicate.phrase?.head : undefined;
+  const [admirer] = listArguments(clause, 'ang');
+  const admired = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) => preposition === SA && hasClass(phrase, 'person'),
+  );
+  if (predicate.type !== 'existential' || head?.type !== 'relative' || !admirer || !admired) return undefined;
+  if (
+    head.clause.predicate.type !== 'modal' ||
+    !hasModal(head.clause, DESIRE) ||
+    hasDependent(clause, 'complement')
+  )
+    return undefined;
+  const dependents: Dependent[] = [
+    ...(predicate.existential.isNegative ? [PLAIN_NEGATOR] : []),
+    createArgument('ng', admirer.phrase),
+    createArgument('ang', admired.phrase),
+    ...removeDependents(clause, admirer, admired).dependents,
+  ];
+  return mergeClauses(clause, dependents, head.clause);
 };

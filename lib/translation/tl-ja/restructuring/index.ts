@@ -22,8 +22,8 @@ import {
   readIntervalAsChange,
 } from './arguments';
 import { readAsAttendance } from './attendance';
-import { readAsApprehension, readAsHearsay, readAsUncertainty } from './attitudes';
-import { refocusPronoun, undoCleft } from './clefts';
+import { readAsApprehension, readAsCompulsion, readAsHearsay, readAsUncertainty } from './attitudes';
+import { readOrdinalAsAdverb, refocusPronoun, undoCleft } from './clefts';
 import {
   linkExpectation,
   markPreferredSubject,
@@ -46,6 +46,7 @@ import { readAsCorrection, readAsOnly, readAsOnlyAction } from './exceptions';
 import {
   attachInfinitiveToEntitlement,
   completeModalRelative,
+  readAsAffection,
   readAsNoIntention,
   undoExistentialCleft,
   undoExistentialRelative,
@@ -54,7 +55,7 @@ import {
 } from './existentials';
 import { linkFeelingCause } from './feelings';
 import { readAsFirstTime } from './first-time';
-import { addRequestedActor, readAsInvitation } from './invitations';
+import { addRequestedActor, readAsInvitation, readAsTentativeRequest } from './invitations';
 import {
   attachPurposeToNoun,
   linkConcession,
@@ -68,7 +69,9 @@ import {
   detachSource,
   detachTheme,
   dropRepeatedAddressee,
+  lowerDestination,
   lowerObject,
+  raiseCausee,
   readSaAsPartitive,
   swapNeedRoles,
 } from './participants';
@@ -85,6 +88,13 @@ import {
 } from './quantifiers';
 import { makeOwnerTheVictim, makePossessionTheSubject, raiseSharedSubject, splitCompanion } from './subjects';
 import {
+  linkComparedClause,
+  linkPeriod,
+  linkProportion,
+  readMinsanAsOnce,
+  readNangAsPurpose,
+} from './time-links';
+import {
   makeExperiencerUndergo,
   readAsAccident,
   readAsEncouragement,
@@ -97,7 +107,10 @@ import {
 } from './verbs';
 import {
   readDatnanAsMenstruation,
+  readGanoonAsManner,
+  readHalagaAsPrice,
   readHuliAsLate,
+  readLahatAsEveryone,
   readLikodAsBack,
   readMissAsObjectVoice,
   readNgayonAsToday,
@@ -114,6 +127,8 @@ const REWRITES = [
   readSubjectAsAction,
   readAsApprehension,
   readAsUncertainty,
+  readAsCompulsion,
+  readAsAffection,
   readAsKeeping,
   readAsStay,
   readAsTimeTaken,
@@ -131,6 +146,7 @@ const REWRITES = [
   undoExistentialState,
   makeDateTheSubject,
   refocusPronoun,
+  readOrdinalAsAdverb,
   selectNationalitySense,
   readNgayonAsToday,
   undoExistentialCleft,
@@ -168,6 +184,9 @@ const REWRITES = [
   readAsShortfall,
   swapNeedRoles,
   lowerObject,
+  lowerDestination,
+  raiseCausee,
+  readHalagaAsPrice,
   dropRepeatedAddressee,
   translateRarely,
   readAsAgeComparison,
@@ -177,6 +196,9 @@ const REWRITES = [
   readAsInferiority,
   readAsElapsedTime,
   readPaAsSince,
+  selectDurationSense,
+  readMinsanAsOnce,
+  linkProportion,
   linkExcess,
   attachPurposeToNoun,
   linkPurpose,
@@ -184,10 +206,16 @@ const REWRITES = [
   linkConcession,
   readGaanoAsHowever,
   linkWarning,
+  linkPeriod,
+  readNangAsPurpose,
+  linkComparedClause,
+  readLahatAsEveryone,
+  readGanoonAsManner,
   linkExpectation,
   readNumberAsAge,
   readAsInvitation,
   addRequestedActor,
+  readAsTentativeRequest,
   readVerbAsManner,
   readAsSuggestion,
   readAsOffer,
@@ -197,7 +225,6 @@ const REWRITES = [
   readAsEncouragement,
   makeExperiencerUndergo,
   readAsAccident,
-  selectDurationSense,
   readIntervalAsChange,
   readAsDuration,
   readBagoAsUntil,

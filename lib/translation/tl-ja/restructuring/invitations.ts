@@ -19,7 +19,7 @@ import { DESIRE, INVITATION } from '../grammar/modals';
 import { TOGETHER_WITH } from '../grammar/prepositions';
 import { LISTENER } from '../grammar/pronouns';
 import { createWordSet } from '../grammar/table';
-import { createArgument, replaceDependent, type Rewrite } from './editing';
+import { createArgument, removeDependents, replaceDependent, type Rewrite } from './editing';
 
 /** What people invite each other to do at a named time. */
 const LEISURE_ROOTS = createWordSet('nood kain inom labas pasyal laro sayaw kape');
@@ -63,4 +63,16 @@ export const addRequestedActor: Rewrite = (clause) => {
   if (!verb?.steps.includes('request') || !hasGoverningModal(clause) || getActorPronoun(clause))
     return undefined;
   return addDependents(clause, createArgument(getActorCase(verb), createPronounPhrase(LISTENER)));
+};
+
+/** "Baka puwede mo akong ihatid" is a tentative request rather than a guess. */
+export const readAsTentativeRequest: Rewrite = (clause) => {
+  const [maybe, permission] = listDependents(clause, 'modal');
+  if (maybe?.modal.span.key !== 'baka' || !permission?.modal.rule.request || isNegated(clause))
+    return undefined;
+  const isFavour =
+    clause.enclitics.includes('naman') ||
+    listDependents(clause, 'argument').some(({ phrase }) => getPronoun(phrase)?.person === 1);
+  if (!isFavour || !getVerb(clause) || getActorPronoun(clause)?.person !== 2) return undefined;
+  return removeDependents(replaceDependent(clause, permission, { type: 'request' }), maybe);
 };

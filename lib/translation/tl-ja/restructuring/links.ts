@@ -33,18 +33,21 @@ import {
   WHEN,
   type Conjunction,
 } from '../grammar/conjunctions';
-import { createWordSet } from '../grammar/table';
+import { createTable, type Notation } from '../grammar/table';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import { PLAIN_NEGATOR, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
 
 const WHENEVER = SUBORDINATORS.get('kapag');
-const FOR_DOING: Conjunction = { form: 'nonPast', suffix: 'の に', takesInfinitive: true };
+
 /** Its verb is no infinitive, so that ma- and maka- mean "can". */
-const SO_THAT_ONE_CAN: Conjunction = { form: 'nonPast', suffix: 'よう に' };
-/** What these say is needed or enough takes のに for its purpose. */
-const NEED_WORDS = createWordSet('かかる 十分 足りる 便利');
+export const SO_THAT_ONE_CAN: Conjunction = { form: 'nonPast', suffix: 'よう に' };
+/** The predicates that measure something against a purpose, with what replaces ために. */
+const PURPOSE_SUFFIXES = createTable<Notation>({
+  'かかる|十分|足りる|便利': 'の に',
+  '手遅れ|遅い|早い|足りない': 'に は',
+});
 const ALTHOUGH: Conjunction = { form: 'explanatory', suffix: 'のに 、' };
 
 function isCompleted(clause: Clause): boolean {
@@ -85,8 +88,15 @@ export const linkPurpose: Rewrite = (clause) => {
   if (!verb || isNegated(purpose.clause)) return undefined;
   const subject = getSubject(purpose.clause);
   const isActorVoice = verb.entry.voice === 'actor';
-  if (NEED_WORDS.has(getPredicateWord(clause)) || getVerb(clause)?.entry.root === 'abot')
-    return replaceDependent(clause, purpose, { ...purpose, conjunction: FOR_DOING });
+  const isVisit = verb.entry.tl === 'makita' && hasClass(subject, 'person');
+  // In "Umuwi ako para maalagaan ang anak ko", the unsaid agent is the subject.
+  const isOwnAction = isVisit || (getActorPronoun(clause) !== undefined && !getPronoun(subject));
+  const suffix = PURPOSE_SUFFIXES.get(getPredicateWord(clause));
+  if (suffix)
+    return replaceDependent(clause, purpose, {
+      ...purpose,
+      conjunction: { form: 'nonPast', suffix, takesInfinitive: true },
+    });
   const [actor] = listArguments(purpose.clause, getActorCase(verb));
   const hasOtherActor = actor !== undefined && getPronoun(actor.phrase) !== getActorPronoun(clause);
   if (isPotentive(verb.entry) && hasOtherActor)
@@ -95,7 +105,7 @@ export const linkPurpose: Rewrite = (clause) => {
     subject !== undefined &&
     (isActorVoice
       ? !getPronoun(subject)?.person || getPronoun(subject)?.person === 2
-      : isPotentive(verb.entry) && isAnimate(subject));
+      : isPotentive(verb.entry) && isAnimate(subject) && !isOwnAction);
   if (isOutcome)
     return replaceDependent(clause, purpose, {
       ...purpose,
@@ -105,8 +115,7 @@ export const linkPurpose: Rewrite = (clause) => {
   if (hasOwnActor || !isInfinitiveClause(purpose.clause)) return undefined;
   const isErrand =
     MOTION_VERBS.has(getVerb(clause)?.entry.senses[0].ja ?? '') &&
-    !isPotentive(verb.entry) &&
-    !INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
+    (isVisit || (!isPotentive(verb.entry) && !INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja))) &&
     purpose.clause.dependents.length <= 1;
   if (isErrand) return replaceDependent(clause, purpose, { type: 'complement', clause: purpose.clause });
   // Without `isPunctual`, the verb is not taken for an event that befalls its object.

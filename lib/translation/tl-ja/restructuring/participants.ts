@@ -16,12 +16,25 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
-import { getActorCase, getPredicateWord, isProhibited, isWhat } from '../clause-queries';
+import { getActorCase, getPredicateWord, hasDependent, isProhibited, isWhat } from '../clause-queries';
 import { SA, type Preposition } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { COMMANDING_VERBS, OBJECT_SHARING_VERBS } from '../grammar/verb-complements';
-import { CHANGE_VERBS, HUMAN_EVENT_VERBS, SOURCE_VERBS } from '../grammar/verbs';
-import { createArgument, removeDependents, removeModifier, replaceDependent, type Rewrite } from './editing';
+import {
+  CHANGE_VERBS,
+  GOAL_VERBS,
+  HUMAN_EVENT_VERBS,
+  PERCEPTION_VERBS,
+  SOURCE_VERBS,
+} from '../grammar/verbs';
+import {
+  createArgument,
+  removeDependents,
+  removeModifier,
+  replaceDependent,
+  withoutSubject,
+  type Rewrite,
+} from './editing';
 
 const WITHIN_GROUP: Preposition = { cases: ['sa'], adverbial: 'の 中=なか で', attributive: 'の 中=なか の' };
 
@@ -172,4 +185,31 @@ export const detachSource: Rewrite = (clause) => {
   if (!source) return undefined;
   const phrase = removeModifier(object.phrase, source);
   return addDependents(replaceDependent(clause, object, { ...object, phrase }), source);
+};
+
+/** In "Nakita kong pumasok siya sa tindahan", the place is where the second verb goes. */
+export const lowerDestination: Rewrite = (clause) => {
+  const [complement] = listDependents(clause, 'complement');
+  const place = clause.dependents.at(-1);
+  if (!complement || place?.type !== 'oblique' || !hasClass(place.phrase, 'place', 'vehicle'))
+    return undefined;
+  const movesThere =
+    GOAL_VERBS.has(getPredicateWord(complement.clause)) && !hasDependent(complement.clause, 'oblique');
+  if (!movesThere || !PERCEPTION_VERBS.has(getPredicateWord(clause))) return undefined;
+  const inner: Dependent = { ...complement, clause: addDependents(complement.clause, place) };
+  return removeDependents(replaceDependent(clause, complement, inner), place);
+};
+
+/** In "Hayaan mong magpaliwanag ako", the subject of the second verb is who is allowed. */
+export const raiseCausee: Rewrite = (clause) => {
+  const [complement] = listDependents(clause, 'complement');
+  const causee = complement && getSubject(complement.clause);
+  if (getVerb(clause)?.entry.tl !== 'hayaan' || !complement || !causee || getSubject(clause))
+    return undefined;
+  if (getVerb(complement.clause)?.entry.voice !== 'actor' || isProhibited(clause)) return undefined;
+  const inner: Dependent = {
+    ...complement,
+    clause: { ...complement.clause, dependents: withoutSubject(complement.clause) },
+  };
+  return addDependents(replaceDependent(clause, complement, inner), createArgument('ang', causee));
 };

@@ -11,7 +11,6 @@ import {
   listArguments,
   listDependents,
 } from '../analysis/features';
-import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
 import { findProhibition, getActorCase, hasDependent, isNonVolitional } from '../clause-queries';
@@ -27,6 +26,7 @@ import {
   replaceDependent,
   replaceVerb,
   withoutSubject,
+  withSense,
   type Rewrite,
 } from './editing';
 
@@ -51,8 +51,7 @@ export const selectDurationSense: Rewrite = (clause) => {
   const [first] = listArguments(clause, 'ng');
   if (!verb || !sense || first?.phrase.head.type !== 'amount' || !hasClass(first.phrase, 'time'))
     return undefined;
-  const lexeme: Lexeme = { ...verb, entry: { ...verb.entry, voice: 'actor', senses: [sense] } };
-  return { ...clause, predicate: { type: 'verb', lexeme } };
+  return replaceVerb(clause, withSense({ ...verb, entry: { ...verb.entry, voice: 'actor' } }, sense));
 };
 
 /** "Hindi ko sinasadyang mabasag" denies the intention, and affirms that it happened. */

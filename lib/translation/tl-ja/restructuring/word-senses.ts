@@ -13,11 +13,11 @@ import {
 import { isNegated } from '../analysis/negation';
 import type { Dependent, NounPhrase } from '../analysis/tree';
 import { findSubordinate, getPredicateWord, hasDependent } from '../clause-queries';
-import { WEATHER_ADJECTIVES } from '../grammar/adjectives';
+import { SOCIAL_ADJECTIVES, WEATHER_ADJECTIVES } from '../grammar/adjectives';
 import { IN_ORDER_TO } from '../grammar/conjunctions';
-import { TODAY } from '../grammar/nouns';
+import { EVERYONE, EVERYTHING, MANNER_PRONOUNS, TODAY } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
-import { DAILY_EVENTS, LANGUAGE_VERBS } from '../grammar/verbs';
+import { DAILY_EVENTS, LANGUAGE_VERBS, QUOTING_VERBS, RECIPIENT_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { replaceDependent, replaceVerb, withSense, type Rewrite } from './editing';
 
@@ -174,4 +174,57 @@ export const readDatnanAsMenstruation: Rewrite = (clause) => {
   return sense && isAnimate(getSubject(clause)) && !hasObject
     ? replaceVerb(clause, withSense(verb, sense))
     : undefined;
+};
+
+/** Whoever is told something or treated kindly is people, so "sa lahat" is みんなに. */
+export const readLahatAsEveryone: Rewrite = (clause) => {
+  const word = getPredicateWord(clause);
+  if (!QUOTING_VERBS.has(word) && !RECIPIENT_VERBS.has(word) && !SOCIAL_ADJECTIVES.has(word))
+    return undefined;
+  const all = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) =>
+      preposition === SA &&
+      phrase.modifiers.length === 0 &&
+      phrase.head.type === 'grammatical' &&
+      phrase.head.noun.rule === EVERYTHING,
+  );
+  if (all?.phrase.head.type !== 'grammatical') return undefined;
+  const phrase = createNounPhrase({ type: 'grammatical', noun: { ...all.phrase.head.noun, rule: EVERYONE } });
+  return replaceDependent(clause, all, { ...all, phrase });
+};
+
+/** "Sa halagang 500 piso" is the price of a sale: 500ペソで. */
+export const readHalagaAsPrice: Rewrite = (clause) => {
+  const price = listDependents(clause, 'oblique').find(
+    ({ preposition, phrase }) => preposition === SA && getHeadLexeme(phrase)?.entry.tl === 'halaga',
+  );
+  const [amount, other] = price?.phrase.modifiers ?? [];
+  if (
+    !price ||
+    !getVerb(clause) ||
+    other ||
+    amount?.type !== 'attribute' ||
+    !hasClass(amount.phrase, 'money')
+  )
+    return undefined;
+  return replaceDependent(clause, price, {
+    ...price,
+    preposition: { ...SA, adverbial: 'で' },
+    phrase: amount.phrase,
+  });
+};
+
+/** What is thought, said or done "like that" takes an adverb: そう思います. */
+export const readGanoonAsManner: Rewrite = (clause) => {
+  const [object] = listArguments(clause, 'ang');
+  const head = object?.phrase.head;
+  const ja = head?.type === 'grammatical' && MANNER_PRONOUNS.get(head.noun.span.key);
+  const word = getPredicateWord(clause);
+  if (!object || !ja || object.phrase.modifiers.length > 0 || getVerb(clause)?.entry.voice === 'actor')
+    return undefined;
+  if (!/^(思う|考える|言う|する|感じる)$/.test(word)) return undefined;
+  return replaceDependent(clause, object, {
+    type: 'adverb',
+    adverb: { rule: { ja, isDegree: true }, span: head.noun.span },
+  });
 };
