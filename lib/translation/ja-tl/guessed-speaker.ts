@@ -16,7 +16,7 @@ import {
 const SPEAKER_PRONOUN = /\ba?ko(?:ng)?\b/i;
 
 /** The settings in which one person reports on another: a school, a workplace, an office. */
-const SERVICE_WORD = /学校|授業|宿題|遅刻|欠席|欠勤|残業|出勤|契約|申請|手続き|保険|年金|税|口座|家賃/;
+const SERVICE_WORD = /学校|授業|宿題|遅刻|欠席|欠勤|休ん|残業|出勤|契約|申請|手続き|保険|年金|税|口座|家賃/;
 
 /** Questions, wishes and explanations show by their form whom they concern. */
 function indicatesSubject(predicate: Predicate): boolean {

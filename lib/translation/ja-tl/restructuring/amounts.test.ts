@@ -28,3 +28,9 @@ describe('続けて after a duration', () => {
     expect((await translateSentence('この薬は7日間続けてください。')).text).toContain('Ipagpatuloy');
   });
 });
+
+describe('分けて after a number of times', () => {
+  it('is the verb of a request', async () => {
+    expect((await translateSentence('この薬は2回に分けてください。')).text).toMatch(/^(Pakihati|Hatiin)/);
+  });
+});

@@ -28,6 +28,7 @@ describe('a clause that may describe the listener', () => {
     ['an act against a request', '触らないでと言ったのに、触ってしまった。'],
     ['what an examination found', '胃にポリープが見つかりました。'],
     ['a prognosis', '骨が折れているので、運動はできません。'],
+    ['a cough that prompts a question', 'せきをしているけど、薬は飲んだの？'],
     ['a general consequence', 'タバコを吸うと、肺が悪くなります。'],
   ])('has no speaker pronoun in %s', async (_, source) => {
     expect((await translateSentence(source)).text).not.toMatch(SPEAKER_PRONOUN);

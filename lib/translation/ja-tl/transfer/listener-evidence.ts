@@ -26,6 +26,7 @@ import {
   statesDosage,
   statesProcedure,
   statesRuling,
+  statesSideEffect,
 } from './service-statements';
 import { isSubjective } from './subjective-predicates';
 
@@ -186,6 +187,7 @@ const IMPERSONAL_STATEMENT_TESTS = [
   isObservation,
   isWarning,
   isPrognosis,
+  statesSideEffect,
   isAmbiguousReport,
   statesDosage,
   statesProcedure,

@@ -3,7 +3,14 @@ import { createPronounPhrase } from '../generation/marking';
 import { generateNounPhrase } from '../generation/noun-phrase';
 import { MODALS } from '../grammar/modals';
 import { hasFlag, type Lexeme } from '../lexicon';
-import { hasClass, hasHeadClass, isAnimatePhrase, isExistential, takesRecipient } from '../semantics';
+import {
+  hasClass,
+  hasHeadClass,
+  isAnimatePhrase,
+  isExistential,
+  isPerson,
+  takesRecipient,
+} from '../semantics';
 import {
   findNominalizedClause,
   getHeadLexeme,
@@ -27,11 +34,13 @@ interface ArgumentInput extends PredicateSense {
 const PENDING_ROOTS = ['hintay', 'tulong', 'iwas', 'pigil', 'payag'];
 
 /** 本を3冊 counts the object, and 学生が3人 the subject. */
-function findCountedPhrase(quantity: Phrase, roles: RoleMap): Phrase | undefined {
+function findCountedPhrase(quantity: Phrase, roles: RoleMap, { lexemes }: ArgumentInput): Phrase | undefined {
   const lexeme = getHeadLexeme(quantity);
   if (lexeme.kind !== 'quantity' || hasFlag(lexeme, 'measure')) return undefined;
   return [...listByRole(roles, OBJECT), ...listByRole(roles, SUBJECT)].find((phrase) => {
     const isCountable = getHeadLexeme(phrase).kind === 'noun' && !findNominalizedClause(phrase);
+    // The 少し of 父が少し熱を出した is a degree.
+    if (lexeme.tl === 'kaunti' && isPerson(phrase) && !isExistential(lexemes)) return false;
     return isCountable && (!hasClass(lexeme, 'person') || isAnimatePhrase(phrase));
   });
 }
@@ -135,7 +144,7 @@ function createArgument(phrase: Phrase, role: string, nounPhrase: NounPhrase, ro
 export function createNominalArguments(roles: RoleMap, sense: ArgumentInput, context: Context): Argument[] {
   const [lexeme] = sense.lexemes;
   const quantities = lexeme.verb
-    ? listByRole(roles, ADVERBIAL).filter((phrase) => findCountedPhrase(phrase, roles))
+    ? listByRole(roles, ADVERBIAL).filter((phrase) => findCountedPhrase(phrase, roles, sense))
     : [];
   const possessors = listByRole(roles, SUBJECT).length > 0 ? listByRole(roles, POSSESSOR).slice(0, 1) : [];
   return [...roles]
@@ -147,7 +156,7 @@ export function createNominalArguments(roles: RoleMap, sense: ArgumentInput, con
         phrase,
         { ...context, namesOwner },
         {
-          quantities: quantities.filter((quantity) => findCountedPhrase(quantity, roles) === phrase),
+          quantities: quantities.filter((quantity) => findCountedPhrase(quantity, roles, sense) === phrase),
           possessor: findPossessor(phrase, roles, sense, context),
           noun: phrase === sense.partner ? lexeme.noun : undefined,
           isIdentified:

@@ -37,3 +37,11 @@ describe('a person with に who does not act', () => {
     expect((await translateSentence(source)).text).toContain(expected);
   });
 });
+
+describe('少し after a person', () => {
+  it('does not count the person', async () => {
+    expect((await translateSentence('父は少し熱を出しています。')).text).toContain(
+      'ang tatay ko nang kaunti',
+    );
+  });
+});

@@ -18,6 +18,7 @@ describe('a statement of an office, a clinic or a school', () => {
     ['a requirement with てもらえません', '契約しないと、働いてもらえません。'],
     ['a record of an absence', '昨日も無断で休んでいます。'],
     ['a payment in a rule', '払った料金は戻りません。'],
+    ['a side effect', 'のどが渇くことがあります。'],
     ['a dosage', 'この薬は朝に2錠飲みます。'],
     ['an arrangement', '来週から入院することになります。'],
     ['the condition of a directive', 'また遅刻したら、辞めてもらいます。'],

@@ -133,3 +133,9 @@ export function statesProcedure(phrase: Phrase): boolean {
     [phrase, ...listNouns(phrase)].some(isProcedure)
   );
 }
+
+/** 口が渇くことがあります tells what may happen to anyone. */
+export function statesSideEffect({ predicate }: Phrase): boolean {
+  if (!predicate?.isPolite || predicate.isQuestion || predicate.isExplanatory) return false;
+  return hasModal(predicate, MODALS.occasion, MODALS.risk, MODALS.danger);
+}

@@ -5,6 +5,9 @@ import { AMOUNT, convertCount, formatAmount } from './counts';
 import { formatCardinal, NUMBER, parseNumber } from './numbers';
 import { defineValueRule, type ValueRule } from './value-rule';
 
+/** Before these, the て form that ends a value is the verb of its clause: 5日間続けてください. */
+const NOT_PREDICATE = '(?!くだ|下さ|ほし|欲し|もら|いただ|い[るまな]|み[るまて]|[もはねよ。])';
+
 const PERIODS: Record<string, string> = { 週: 'linggo', 月: 'buwan', 年: 'taon', 日: 'araw' };
 
 const PERIOD = '週間?|[かヶカ]?月|年|日|時間';
@@ -95,13 +98,10 @@ export const RATE_RULES: ValueRule[] = [
     tl: `nang may pagitang ${convertCount(groups)?.tl}`,
     flags: ['habitual'],
   })),
-  defineValueRule(
-    `(${NUMBER})(${COUNTER})(?:連続で?|続けて(?!くだ|下さ|ほし|欲し|もら|いただ|い[るまな]|み[るまて]|[もはねよ。]))`,
-    (groups) => ({
-      kind: 'adverb',
-      tl: `nang ${joinLinked(convertCount(groups)?.tl ?? '', 'sunod-sunod')}`,
-    }),
-  ),
+  defineValueRule(`(${NUMBER})(${COUNTER})(?:連続で?|続けて${NOT_PREDICATE})`, (groups) => ({
+    kind: 'adverb',
+    tl: `nang ${joinLinked(convertCount(groups)?.tl ?? '', 'sunod-sunod')}`,
+  })),
   defineValueRule(`(${LABELED_AMOUNT}(?:[、と×]?${LABELED_AMOUNT})+)`, convertLabeledAmounts),
   defineValueRule(
     `(${NUMBER})(人|名|回)(に|中|のうち)(${AMOUNT})\\2`,
@@ -116,7 +116,7 @@ export const RATE_RULES: ValueRule[] = [
         : { kind: 'noun', tl, semanticClass: 'person' };
     },
   ),
-  defineValueRule(`([年月]|[1一]日)?(${AMOUNT})回に分けて`, ([period = '', count = '']) => ({
+  defineValueRule(`([年月]|[1一]日)?(${AMOUNT})回に分けて${NOT_PREDICATE}`, ([period = '', count = '']) => ({
     kind: 'adverb',
     tl: `nang hinati sa ${(period ? convertRate(['', period.slice(-1), '', count, '回']) : convertCount([count, '回']))?.tl}`,
   })),
