@@ -11,7 +11,7 @@ describe('the approximate mark', () => {
     ['a record that may concern either party', '家賃を滞納しています。'],
     ['leave that may be for the parent or the child', '娘が風邪をひいたので、休ませてください。'],
     ['a report that staff may make about someone', '今週は3回遅刻しました。'],
-    ['an amount whose verb is omitted', '最初の2日間は1錠、3日目からは3錠飲んでください。'],
+    ['an amount whose verb is omitted', '最初の2日間に1錠、3日目から3錠飲んでください。'],
     ['a person who may act or receive in a wish', '兄に電話してほしい。'],
     ['a treatment inside a request', '点滴をして、明日来てください。'],
     ['a subject that two verbs could take', '妹が借りた本を読んだ。'],

@@ -11,3 +11,9 @@ describe('と after a predicate', () => {
     expect((await translateSentence(source)).text).toMatch(expected);
   });
 });
+
+describe('と before 心配する', () => {
+  it('is a condition', async () => {
+    expect((await translateSentence('連絡がないと心配するよ。')).text).toMatch(/^Kapag/);
+  });
+});

@@ -42,6 +42,8 @@ export function isConditionalTo(
   if (isNegative && !isSaying && following.slice(index, index + 4).some(({ key }) => key === 'ない'))
     return true;
   if (SPEECH_VERBS.test(next?.surface ?? '')) return false;
+  // 遅いと心配する tells when one worries, where 遅いと心配している tells what about.
+  if (noun?.surface === '心配' && next?.surface === 'する') return true;
   if (isNegative && following.some(({ key }) => key === 'できる')) return true;
   if (SPEECH_NOUNS.has(noun?.surface ?? '') && (next?.key === 'する' || word.category !== 'verb'))
     return false;

@@ -10,3 +10,10 @@ describe('amounts that share a verb', () => {
     expect((await translateSentence(source)).text).toMatch(expected);
   });
 });
+
+describe('amounts after two times with は', () => {
+  it('stay with their own time', async () => {
+    const { text } = await translateSentence('最初の2日間は1錠、3日目からは3錠飲んでください。');
+    expect(text).toMatch(/isang tableta.*dalawang araw.*tatlong tableta.*ikatlong araw/);
+  });
+});

@@ -1,6 +1,6 @@
 import { LINKS } from '../grammar/links';
 import { isAmountLexeme } from '../semantics';
-import { getParticle, hasParticle, isPlainTopic, type Phrase } from '../tree';
+import { getParticle, hasParticle, type Phrase } from '../tree';
 
 function isAmount(phrase: Phrase | undefined): phrase is Phrase {
   return (
@@ -12,7 +12,7 @@ function isAmount(phrase: Phrase | undefined): phrase is Phrase {
 }
 
 function getCase(phrase: Phrase): string {
-  return isPlainTopic(phrase) ? 'は' : getParticle(phrase);
+  return phrase.isTopic ? 'は' : getParticle(phrase);
 }
 
 /** Returns the verb that the argument and the amount at `index` share with a later pair of the same case. */

@@ -23,3 +23,9 @@ describe('入れる', () => {
     expect((await translateSentence(source)).text).toBe(expected);
   });
 });
+
+describe('入れません after a described person', () => {
+  it('is the potential of 入る', async () => {
+    expect((await translateSentence('マスクをしていない人は、中に入れません。')).text).toContain('pumasok');
+  });
+});

@@ -21,7 +21,7 @@ const ENTRY_CONTEXT = new RegExp(
     `${CLAUSE_START}[^を]*(?:${ENCLOSURE}(?:の中)?に[はも]?|しか)$`,
     // 中 is a container after の or a thing's は: 塩は鍋の中に.
     `${CLAUSE_START}(?:私は)?[^をは]*(?<!の)[中先]に[はも]?$`,
-    '(?:[車人方者員供]|子ども)は$',
+    '(?:[車人方者員供]|子ども)は、?(?:中に)?$',
   ].join('|'),
 );
 
