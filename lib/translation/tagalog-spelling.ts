@@ -143,6 +143,13 @@ const CONTRACTED_STEMS: Partial<Record<string, string>> = {
   doo: 'doon',
   iya: 'iyan',
   aki: 'akin',
+  ami: 'amin',
+  ati: 'atin',
+  nama: 'naman',
+  minsa: 'minsan',
+  kahapo: 'kahapon',
+  nami: 'namin',
+  nati: 'natin',
 };
 const WORD = /['’]?[A-Za-zÑñ0-9]+(?:['’\-./@:_][A-Za-zÑñ0-9]+)*/g;
 const STRESS_MARK = /[\u0300-\u0302]/g;

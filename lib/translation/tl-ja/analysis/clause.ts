@@ -12,7 +12,7 @@ import { getDependentCost } from './clause-costs';
 import { parseOpening, parsePronounArguments, type Opening } from './clause-opening';
 import { parseClauseAfterEnclitic, parseCommaClause } from './comma-clauses';
 import { markDeadlines } from './deadlines';
-import { parseDependent, parseUnlinkedComplement } from './dependents';
+import { parseDependent, parseNor, parseUnlinkedComplement } from './dependents';
 import { parseDetachedModifier } from './detached-modifiers';
 import {
   addDependents,
@@ -88,6 +88,7 @@ function extendClause(
     ...parseCommaClause(chart, start, position, clause),
     ...parseClauseAfterEnclitic(chart, start, position, clause),
     ...parseUnmarkedArgument(chart, position, clause),
+    ...parseNor(chart, position, clause),
   ];
   const distanceCost = DISTANCE_COST * (position - start);
   const pronounPairs =

@@ -1,5 +1,5 @@
 // What follows a clause's predicate.
-import { COORDINATORS } from '../grammar/conjunctions';
+import { AND, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
 import { ACCORDING_TO, IN_LINE_WITH } from '../grammar/prepositions';
 import { canBeSetOff, parseAdjunct } from './adjuncts';
@@ -27,6 +27,7 @@ import {
   matchTable,
   matchWords,
 } from './matchers';
+import { isNegated } from './negation';
 import { parseMarkedPhrase, parseNounPhrase } from './noun-phrase';
 import { parseRejectedAlternative } from './rejected-alternative';
 import type { Clause, Dependent, NounPhrase } from './tree';
@@ -87,6 +88,25 @@ function parseCoordinate(chart: Chart, position: number): Parse<Dependent>[] {
       (clause): Dependent => ({ type: 'coordinate', conjunction: rule, clause, followsComma }),
       rule.cost,
     ),
+  );
+}
+
+/** Parses ni, "nor", and a predicate that it denies as well: hindi siya kumain ni uminom. */
+export function parseNor(chart: Chart, position: number, first: Clause): Parse<Dependent>[] {
+  const starts = matchWords(chart, position, 'ni').filter(
+    ({ end }) => isNegated(first) && getToken(chart, end)?.text === getToken(chart, end)?.key,
+  );
+  return mapParses(
+    filterParses(
+      chain(starts, (next) => chart.parseClause(chart, next)),
+      (clause) => clause.predicate.type === first.predicate.type && !isNegated(clause),
+    ),
+    (clause): Dependent => ({
+      type: 'coordinate',
+      conjunction: AND,
+      clause: { ...clause, dependents: [...listDependents(first, 'negator'), ...clause.dependents] },
+    }),
+    -0.5,
   );
 }
 

@@ -51,7 +51,19 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['a fronted phrase', 'Sa guro ko lang ito sasabihin.', '先生にだけ'],
     ['the noun of a negated cleft', 'Hindi lang ang guro ang bumili.', '先生だけではありません'],
   ],
+  derivations: [
+    ['magka- on a person', 'Magkakakilala sila.', '知り合い同士'],
+    ['pampa- on an adjective', 'Bumili ako ng pampamura.', '安くするもの'],
+  ],
+  existentials: [
+    ['marami with one owner', 'Marami akong kakilala.', '知り合いがたくさんいます'],
+    ['masyado before a noun', 'Wala akong masyadong tinapay.', 'パンがあまりありません'],
+    ['ni isa before a noun', 'Wala ni isang libro sa bahay.', '1冊もありません'],
+  ],
   'linked clauses': [
+    ['ni as nor', 'Hindi siya kumain ni natulog.', '食べず、寝ませんでした'],
+    ['a clause after a name', 'Sinabi ni Mori na wala siyang binili.', '何も買わなかった'],
+    ['basta as a condition', 'Uuwi ako basta may pera.', 'お金があるなら'],
     ['kaya after dahil as one reason', 'Dahil umulan, kaya umuwi ako.', '雨が降ったので、帰りました'],
     ['a ba question as the predicate', 'Ang plano ay kung uuwi ba siya.', '帰るかです'],
     ['kung sino man as the topic', 'Kung sino man ang bumili nito ay magbabayad.', 'これを買った人は'],
@@ -62,6 +74,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['a name spelled as a chat word', 'Umuwi si Kana.', 'Kana'],
   ],
   times: [
+    ['sa isang buwan after ilan as a rate', 'Ilang libro ang binibili mo sa isang buwan?', '1か月に'],
     ['buong inside a duration', 'Dalawang buong araw akong natulog.', '丸2日'],
     ['isang araw before a comma', 'Isang araw, umuwi ang guro.', 'ある日'],
     ['a count that is nearly reached', 'Magtatatlong buwan na akong nagtatrabaho.', '約3か月'],

@@ -54,6 +54,15 @@ const RULES: readonly HomographRule[] = [
       alternative.entry.pos === 'adjective' &&
       alternative.entry.tl === entry.tl,
   },
+  // On a root in na-, a repeated syllable is more often the prefix of an accident: nanakawan is "was robbed".
+  {
+    cost: 0.5,
+    isUnlikely: ({ span, steps }, alternative) =>
+      alternative.span === span &&
+      steps.includes('future') &&
+      alternative.entry.affixClass === 'ma-an' &&
+      alternative.steps.includes('completed'),
+  },
   // naka- is more often a state than an ability: nakabukas is "is open", not "managed to open".
   {
     cost: 0.45,

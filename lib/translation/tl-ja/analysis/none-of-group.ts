@@ -16,8 +16,14 @@ const EVERYTHING = { ja: 'すべて' };
 
 /** Parses the clause that describes no member: ang dumating, na marunong, ang Pilipino. */
 function parseDescription(chart: Chart, position: number): Parse<Clause>[] {
-  const markers: Parse<unknown>[] = [...matchWords(chart, position, 'ang'), ...matchLinker(chart, position)];
-  return chain(markers, (next) => chart.parseClause(chart, next));
+  return [
+    ...chain(matchWords(chart, position, 'ang'), (next) => chart.parseClause(chart, next)),
+    // A noun after the linker is what isa counts: wala ni isang tao.
+    ...filterParses(
+      chain(matchLinker(chart, position), (next) => chart.parseClause(chart, next)),
+      ({ predicate }) => predicate.type !== 'nominal',
+    ),
+  ];
 }
 
 /** Parses the same clause after its own negator: (ay) hindi dumating, (ay) walang dumating. */

@@ -39,10 +39,11 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/\bsa yung\b/g, 'sa iyong'],
   [/^(ano|sino|saan)( (?:ako|ka|siya|kami|tayo|kayo|sila))? ?man(?= [^,]+,)/i, 'kahit $1$2'],
   [/^anuman(?= ang [^,]+,)/i, 'kahit ano'],
+  [/\bpalibhasa ay\b/gi, 'palibhasa'],
   [/\bgaano man(?= ka)/gi, 'kahit gaano'],
   [/^kung sino ?man ang (?=[^,]+ ay )/i, 'ang sinumang '],
-  // At the start of a sentence, iyong is "that" rather than "your".
-  [/^iyong (?=\S+ \S)/i, 'yung '],
+  // At the start of a sentence or after sino or nasaan, iyong is "that" rather than "your".
+  [/^((?:sino|nasaan) (?:ba |na )?)?iyong (?=\S+ \S)/i, '$1yung '],
   [/\bpagka([a-z]{3,})-\1\b/gi, 'napaka$1'],
   [/^kakaunti(?= ang | lang ang )/i, 'kaunti'],
   // With no predicate, both conditionals mean "otherwise".

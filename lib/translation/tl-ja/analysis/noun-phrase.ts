@@ -204,7 +204,7 @@ function parsePersonalPhrase(chart: Chart, position: number): Parse<NounPhrase>[
     parseModifiedHead(chart, position),
     (phrase) => getHeadLexeme(phrase)?.entry.pos === 'noun' && hasClass(phrase, 'person'),
   );
-  return extendHeads(chart, [...names, ...addCost(titles, -1.2)]);
+  return filterParses(extendHeads(chart, [...names, ...addCost(titles, -1.2)]), isSelfContained);
 }
 
 function markCase(phraseCase: Case, phrases: readonly Parse<NounPhrase>[], cost = 0): Parse<MarkedPhrase>[] {

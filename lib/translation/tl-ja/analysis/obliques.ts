@@ -35,6 +35,8 @@ const OFFSET_COST = -1.6;
 
 const INTERVAL_JOINERS = ['hanggang', 'hanggang noong', 'to', '-', '–', '~'];
 
+const NUMBER_QUESTIONS = ['ilang', 'ilan', 'magkano'];
+
 const WHOM: GrammaticalNoun = { ja: '誰=だれ', semanticClass: 'person', isQuestion: true };
 
 function getObjectCost(preposition: Preposition, objectCase: Case | 'bare', phrase: NounPhrase): number {
@@ -147,7 +149,10 @@ interface Offset {
 
 function parseDuration(chart: Chart, position: number, isWithinOffset: boolean): Parse<Offset>[] {
   return mapParses(
-    parseAmount(chart, position),
+    // With pa or na lang, the duration is the time that remains: dalawang araw pa bago ang sahod.
+    parseAmount(chart, position).filter(
+      ({ enclitics }) => !enclitics.includes('pa') && !enclitics.includes('na'),
+    ),
     (head) => ({ offset: createNounPhrase(head), isWithinOffset }),
     (head) =>
       head.type === 'amount' && head.unit?.semanticClass === 'time' && head.unit !== TIMES && !head.perUnit
@@ -212,11 +217,13 @@ function parseDetachedRate(chart: Chart, position: number): Parse<Oblique>[] {
   ];
 }
 
-/** After a number of times, "sa isang linggo" is per week and not next week: tatlong beses akong naglalaba sa isang linggo. */
+/** After a number of times or a question about a number, "sa isang linggo" is per week and not next week: tatlong beses akong naglalaba sa isang linggo. */
 function parseDetachedPeriod(chart: Chart, position: number): Parse<Oblique>[] {
+  if (matchWords(chart, position, 'sa isang').length === 0) return [];
+  const keys = chart.tokens.slice(0, position / 2).map(({ key }) => key);
+  const isFuture = chart.lexemes.flat().some(({ steps }) => steps.includes('future'));
   const isCounted =
-    matchWords(chart, position, 'sa isang').length > 0 &&
-    chart.tokens.slice(0, position / 2).some(({ key }) => key === 'beses');
+    keys.includes('beses') || (!isFuture && keys.some((key) => NUMBER_QUESTIONS.includes(key)));
   return mapParses(isCounted ? parseRate(chart, position) : [], (unit) => createRate(unit, PER_PERIOD), 0.2);
 }
 

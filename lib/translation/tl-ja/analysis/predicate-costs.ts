@@ -133,6 +133,14 @@ const NONVERBAL_RULES: readonly CostRule<{ opening: Opening; predicate: Predicat
       predicate.phrase.head.type === 'word' &&
       listDependents(opening, 'modal').some(({ modal }) => SEEMING_WORDS.has(modal.span.key)),
   },
+  // After a duration, bago is "until" rather than "new".
+  {
+    cost: 3,
+    applies: ({ opening, predicate }) =>
+      predicate.type === 'adjective' &&
+      predicate.lexeme.span.key === 'bago' &&
+      listDependents(opening, 'oblique').some(({ phrase }) => phrase.head.type === 'amount'),
+  },
   // A degree adverb grades an adjective rather than a noun: medyo bagay sa kaniya.
   {
     cost: 1.2,

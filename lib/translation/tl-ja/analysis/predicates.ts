@@ -1,11 +1,18 @@
 import { MODALS } from '../grammar/modals';
-import { EXISTENTIALS, WHERE, type Existential } from '../grammar/nouns';
+import { EXISTENTIALS, MANY, WHERE, type Existential } from '../grammar/nouns';
 import { ALSO, EVEN, INCLUDED_IN, INCLUDING, NASA, SA, TOGETHER_WITH } from '../grammar/prepositions';
 import { LOCATIVE_PRONOUNS, OBLIQUE_PRONOUNS, PRONOUNS } from '../grammar/pronouns';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { matchAdjectives } from './adjuncts';
 import { addCost, chain, filterParses, mapParses, memoize, succeed, type Chart, type Parse } from './chart';
-import { createNounPhrase, createPronounPhrase, hasClass, isAnimate, isQuestionPhrase } from './features';
+import {
+  createNounPhrase,
+  createPronounPhrase,
+  getPronoun,
+  hasClass,
+  isAnimate,
+  isQuestionPhrase,
+} from './features';
 import { parseHeadlessRelative } from './headless';
 import type { Lexeme } from './lexemes';
 import { getToken, matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
@@ -151,7 +158,12 @@ function getNominalPredicateCost(phrase: NounPhrase): number {
   const [first] = phrase.modifiers;
   const startsWithVerb =
     first?.type === 'relative' && !first.followsHead && first.clause.predicate.type === 'verb';
-  return phrase.displacedSubject && startsWithVerb ? 2 : 0.5;
+  // One person is not many: marami siyang kakilala says what that person has.
+  const isPossession =
+    first?.type === 'determiner' &&
+    first.determiner.rule === MANY &&
+    !getPronoun(phrase.displacedSubject)?.member;
+  return phrase.displacedSubject && (startsWithVerb || isPossession) ? 2 : 0.5;
 }
 
 function parseNominalPredicate(chart: Chart, position: number): Parse<PredicateParse>[] {

@@ -39,6 +39,7 @@ export type Prefix = Omit<NounPhrase, 'head'>;
 /** Words that are determiners only in some phrases, and so are no function words: muling pagbabalik, kapwa mga bata at matatanda. */
 const SECONDARY_DETERMINERS = createTable<Determiner>({
   'gaano karami|gaano kadami': { ja: 'どのくらい の', floated: 'どのくらい', isQuestion: true },
+  masyado: { ja: 'あまり 多く=おおく の', floated: 'あまり' },
   mahal: BELOVED,
   muli: { ja: '再度=さいど の' },
   kapwa: { ja: '', isComplete: true },

@@ -116,7 +116,8 @@ export const SUBORDINATORS = createTable<Conjunction>({
   bago: BEFORE,
   'pagkatapos|matapos|pagkaraan|makaraan|pagkaraang|matapos na|pagkatapos na': AFTER,
   'hanggang|hanggang sa': UNTIL,
-  "hangga't|hanggat|basta|basta't": { form: 'nonPast', suffix: '限り=かぎり 、' },
+  "hangga't|hanggat": { form: 'nonPast', suffix: '限り=かぎり 、' },
+  "basta|basta't": { form: 'bare', suffix: 'なら 、', isPunctual: true, takesInfinitive: true },
   'mula nang|mula noong|simula nang|simula noong|magmula nang|buhat nang|mula ng|simula ng|magmula noong': {
     form: 'te',
     suffix: 'から 、',
@@ -236,7 +237,7 @@ export const INTERJECTIONS = createTable<Notation>({
   'sige|o sige|okay': 'わかりました 。',
   'teka|teka muna|sandali|sandali lang|wait': 'ちょっと 待って=まって ください 。',
   'salamat|thanks|thank you|maraming salamat': 'ありがとう ございます 。',
-  'pasensiya|pasensiya na|sorry|paumanhin|excuse me': 'すみません',
+  'pasensiya|pasensiya na|pasensiya ka na|pasensiya na kayo|sorry|paumanhin|excuse me': 'すみません',
   'ang alam ko|ang pagkakaalam ko': '私=わたし の 知る=しる 限り=かぎり',
   'hi|hello': 'こんにちは',
   'uy|oy|hoy': 'ねえ',

@@ -60,6 +60,7 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
   'pinunong verb',
   'kakaunti verb',
   'lalaking verb',
+  'lalaki verb',
   'kung paano adverb',
   'looban verb',
   'kinatawan verb',

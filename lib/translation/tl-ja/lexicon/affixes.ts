@@ -13,6 +13,8 @@ export type Derivation =
   | 'imminent'
   | 'equative'
   | 'agent'
+  | 'mutual'
+  | 'remedy'
   | 'purpose';
 
 export interface AffixAnalysis {
@@ -51,6 +53,7 @@ const AFFIX_RULES: readonly AffixRule[] = [
   { pattern: /^naka-?(.+)$/, derivation: 'state', voice: 'actor' },
   ...listPrefixRules('aka(?:ka)?(?:pag)?', { derivation: 'verb', voice: 'actor', steps: ['ability'] }),
   ...listPrefixRules('agpa(?:pa)?', { derivation: 'causative', voice: 'actor' }),
+  { pattern: /^mag(?:ka)?(ka.+)$/, derivation: 'mutual', voice: 'actor' },
   ...listPrefixRules('agka(?:ka)?', { derivation: 'acquisition', voice: 'actor' }),
   ...listPrefixRules('aki(?:ki)?(?:pag)?', { derivation: 'verb', voice: 'actor' }),
   ...listPrefixRules('ag(?:si)?', { derivation: 'verb', voice: 'actor' }),
@@ -66,6 +69,7 @@ const AFFIX_RULES: readonly AffixRule[] = [
   { pattern: /^pag(?:ka)?-?(.+)$/, derivation: 'verb', voice: 'actor', steps: ['gerund'] },
   { pattern: /^kaka-?(.+)$/, derivation: 'verb', voice: 'actor', steps: ['recentlyCompleted'] },
   { pattern: /^taga(?:pag)?-?(.+)$/, derivation: 'agent', voice: 'actor' },
+  { pattern: /^pampa-?(.+)$/, derivation: 'remedy', voice: 'actor' },
   { pattern: /^pa(?:ng|n|m)-?(.+)$/, derivation: 'purpose', voice: 'actor' },
   { pattern: /^i?ni-?(.+?)(?:an)?$/, derivation: 'verb', voice: 'object', aspect: 'begun' },
   { pattern: /^i?([^aeiou]*)in-?(.+?)(?:an)?$/, derivation: 'verb', voice: 'object', aspect: 'begun' },

@@ -13,9 +13,15 @@ const AFFIXED_LOANWORD = /^(?:[mn]ag|[mn]a|i|ini|paki|ipa|[mn]akapag|naka|pag|[m
 
 /** Ranks the entries that a root spells: a verb of the same voice, any verb, an adjective, then a noun. */
 function getRootRank({ entry }: LexiconForm, analysis: AffixAnalysis): number {
-  const needsVerb = !['adjective', 'negative', 'equative', 'purpose', 'acquisition'].includes(
-    analysis.derivation,
-  );
+  const needsVerb = ![
+    'adjective',
+    'negative',
+    'equative',
+    'purpose',
+    'acquisition',
+    'mutual',
+    'remedy',
+  ].includes(analysis.derivation);
   if (entry.pos !== 'verb') return entry.pos === 'adjective' ? 2 : 3;
   if (!needsVerb) return 4;
   const needsObject = analysis.voice !== 'actor' && !analysis.steps.includes('ability');
@@ -53,7 +59,7 @@ function deriveForm(key: string, root: LexiconEntry, analysis: AffixAnalysis): L
     affixClass: isVerb ? affixClass : null,
     isGuessed: isVerb && isDoubtfulVerbRoot(root),
     voice: isVerb ? voice : null,
-    semanticClass: analysis.derivation === 'agent' ? 'person' : null,
+    semanticClass: ['agent', 'mutual'].includes(analysis.derivation) ? 'person' : null,
     senses: [
       {
         ...derived.sense,

@@ -110,6 +110,18 @@ export function deriveSense(
       return root.pos === 'verb'
         ? { pos: 'noun', sense: extendSense(verb, 'dictionary', '人', ' ひと', 'noun') }
         : null;
+    case 'mutual':
+      return root.semanticClass === 'person'
+        ? { pos: 'noun', sense: extendSense(rootSense, 'dictionary', '同士', ' どうし', 'noun') }
+        : null;
+    case 'remedy': {
+      if (root.pos === 'noun') return null;
+      const effect =
+        root.pos === 'adjective'
+          ? extendSense(rootSense, 'adverbial', 'する', 'する', 'suru')
+          : createCausativeVerbSense(verb);
+      return { pos: 'noun', sense: extendSense(effect, 'dictionary', 'もの', ' もの', 'noun') };
+    }
     case 'purpose':
       if (root.pos === 'adjective') return { pos: 'adjective', sense: rootSense };
       return root.pos === 'noun'
