@@ -114,3 +114,7 @@ export function isExclamation(clause: Clause): boolean {
     steps.includes('intensive') && !span.isRepeated && !span.key.startsWith('napaka') && !getSubject(clause)
   );
 }
+
+export function asksClockTime({ head }: NounPhrase): boolean {
+  return head.type === 'grammatical' && head.noun.span.key === 'anong oras';
+}

@@ -39,6 +39,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['the object of a skill with が', 'Marunong siyang gumamit ng kutsilyo.', '彼はナイフが使えます。'],
     ['a new skill', 'Marunong nang tumakbo ang bata.', '子供は走れるようになりました。'],
     ['maaari in the style of a notice', 'Maaaring magbayad ang guro.', '先生は払うことができます。'],
+    ['kaya with gawin', 'Kaya niyang gawin ito.', '彼はこれができます。'],
     ['learning as a change', 'Natuto siyang tumakbo.', '彼は走れるようになりました。'],
     [
       'a taught action as a noun',
@@ -52,6 +53,11 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a visible quality', 'Mukhang malaki ang bahay.', '家は大きく見えます。'],
     ['a fact that is ruled out', 'Imposibleng nagbayad siya.', '彼は払ったはずがありません。'],
     ['dapat as advice', 'Dapat kang umuwi.', 'あなたは帰るべきです。'],
+    [
+      'dapat about medicine as an obligation',
+      'Dapat kang bumili ng gamot.',
+      'あなたは薬を買わなければなりません。',
+    ],
     ['dapat with po as an obligation', 'Dapat po kayong magbayad.', '払わなければなりません。'],
     [
       'an experience that is over',
@@ -63,11 +69,22 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['the cause of a feeling', 'Natutuwa akong makita ka.', 'あなたに会えてうれしいです。'],
     ['a conceded fact', 'Kahit pagod siya, nagtrabaho siya.', '彼は疲れていたのに、働きました。'],
     ['a conceded possibility', 'Kahit pagod siya, magtatrabaho siya.', '彼は疲れていても、働きます。'],
+    [
+      'advice on a plan',
+      'Kung pupunta ka sa palengke, bumili ka ng tubig.',
+      '市場に行くなら、水を買ってください。',
+    ],
+    [
+      'a state under which something always happens',
+      'Umiiyak ang bata kapag mainit.',
+      '暑いと、子供は泣きます。',
+    ],
     ['a decision', 'Nagpasya siyang umuwi.', '彼は帰ることにしました。'],
     ['the wish of a third person', 'Gusto ng guro na umuwi ako.', '先生は私に帰ってほしいと思っています。'],
   ],
   roles: [
     ['the owner of a stolen thing', 'Ninakaw ang pera ng guro.', '先生はお金を盗まれました。'],
+    ['an accident whose agent is a noun', 'Nabasag ng bata ang baso.', '子供はコップを割ってしまいました。'],
     ['an accident with an agent', 'Nahulog niya ang baso.', '彼はコップを落としてしまいました。'],
     [
       'the task that somebody is helped with',
@@ -102,6 +119,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['baka puwede as a request', 'Baka naman puwede kang bumili ng tubig.', '水を買ってください。'],
     ['a negative question with のですか', 'Hindi ka ba uuwi?', '帰らないのですか。'],
     ['a state that is kept', 'Iwan mong malinis ang bahay.', '家をきれいにしておいてください。'],
+    ['a doctor who is addressed', 'Doktor, uuwi na po siya.', '先生、彼はもう帰ります。'],
     ['a negated attempt', 'Subukan mong huwag umiyak.', '泣かないようにしてください。'],
   ],
   attitudes: [
@@ -136,15 +154,22 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
       'Bumili siya ng tatlong aso at isang pusa.',
       '彼は3匹の犬と1匹の猫を買いました。',
     ],
+    ['lang in a denied cleft', 'Hindi lang ako ang bumili.', '買ったのは私だけではありません。'],
+    [
+      'a count of routine actions as no experience',
+      'Dalawang beses na siyang nakakain.',
+      '彼は2回食べました。',
+    ],
     [
       'a counted experience',
       'Dalawang beses na siyang nakapunta sa palengke.',
       '彼は2回市場に行ったことがあります。',
     ],
-    ['minsan na as once', 'Minsan na siyang umiyak.', '彼は一度泣いたことがあります。'],
+    ['minsan na as once', 'Minsan na siyang umiyak.', '彼は以前一度泣いたことがあります。'],
     ['a rate as a habit', 'Dalawang beses sa isang linggo siya tumatakbo.', '彼は1週間に2回走ります。'],
   ],
   habits: [
+    ['a question about appetite', 'Kumakain ka ba?', '食べていますか。'],
     ['a question about a taste', 'Kumakain ka ba ng mangga?', 'マンゴーを食べますか。'],
     [
       'a dish that was never tried',

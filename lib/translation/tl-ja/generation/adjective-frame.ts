@@ -116,7 +116,7 @@ function getAdjectiveParticle(clause: Clause, adjective: Lexeme, sense: LexiconS
 function getNgParticle({ head }: NounPhrase, sense: LexiconSense): Notation {
   if (head.type === 'amount') return '';
   if (sense.particle) return sense.particle;
-  if (/^(足りない|必要)/.test(sense.ja)) return 'が';
+  if (/^(足りない|必要|同じ$)/.test(sense.ja)) return 'が';
   return sense.wordClass === 'past-verb' ? 'を' : 'で';
 }
 

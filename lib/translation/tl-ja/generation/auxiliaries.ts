@@ -5,13 +5,15 @@ import {
   getAspect,
   getPronoun,
   getVerb,
+  hasClass,
   hasQuestionWord,
   isQuestionPhrase,
   listDependents,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
-import { REPORTED_WISH, type Auxiliary, type Modal } from '../grammar/modals';
+import { REPORTED_WISH, type Auxiliary } from '../grammar/auxiliaries';
+import type { Modal } from '../grammar/modals';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
 import { preferPotential } from './potential';
@@ -20,8 +22,14 @@ function selectStatementAuxiliary(modal: Modal, frame: Frame, context: Context):
   const actor = getPronoun(frame.subject);
   if (context.isFormal || context.isQuestion || context.level !== 'main') return modal.affirmative;
   if (modal.listener && actor?.person === 2) return modal.listener;
+  // What concerns papers, payments or medicine is a requirement, whoever says it.
+  const isRequirement = frame.complements.some(({ phrase }) =>
+    hasClass(phrase, 'document', 'money', 'substance'),
+  );
   const isAdvice =
-    !context.isRespectful && (actor?.person === 2 || actor?.person === 3 || actor?.isInclusive);
+    !context.isRespectful &&
+    !isRequirement &&
+    (actor?.person === 2 || actor?.person === 3 || actor?.isInclusive);
   return (isAdvice && modal.casual) || modal.spoken || modal.affirmative;
 }
 

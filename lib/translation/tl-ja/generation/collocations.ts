@@ -2,6 +2,7 @@
 import { getHeadLexeme, getPronoun, getSemanticClass, hasClass, listModifiers } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import { hasDependent, isExclamation } from '../clause-queries';
 import { SA } from '../grammar/prepositions';
 import type { Collocation, LexiconSense } from '../lexicon/store';
 import { removeModifier } from '../restructuring/editing';
@@ -28,7 +29,7 @@ function listCandidates(clause: Clause, antecedent: NounPhrase | undefined): Can
     if (dependent.type === 'oblique' && dependent.preposition === SA)
       return [{ dependent, marker: 'sa', phrase: dependent.phrase }];
     return dependent.type === 'argument' && dependent.case !== 'bare' && !dependent.isExperiencer
-      ? [{ dependent, marker: dependent.case, phrase: dependent.phrase }]
+      ? [{ dependent, marker: isExclamation(clause) ? 'ang' : dependent.case, phrase: dependent.phrase }]
       : [];
   });
   return antecedent ? [...candidates, { marker: 'ang', phrase: antecedent }] : candidates;
@@ -115,6 +116,8 @@ function applyConditionalSense(clause: Clause, lexeme: Lexeme, candidates: reado
   const senses = [...(lexeme.entry.conditionalSenses ?? [])].sort(
     (first, second) => Number(first.nounClass === 'time') - Number(second.nounClass === 'time'),
   );
+  // An adjective with a complement describes the action, whatever its subject is.
+  if (lexeme.entry.pos === 'adjective' && hasDependent(clause, 'complement')) return clause;
   const hasObject = lexeme.entry.voice === 'actor' && candidates.some(({ marker }) => marker === 'ng');
   // A sense with an object of its own (手紙を書く) leaves no room for the clause's.
   const selected = senses

@@ -1,4 +1,4 @@
-// A clause that completes a verb or an adjective: gustong sabihin na…, mahirap gawin, alam kung saan…
+// A clause that completes a verb or an adjective: gustong sabihin na…, mahirap gawin…
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import {
@@ -6,6 +6,7 @@ import {
   getSubject,
   getVerb,
   hasQuestionWord,
+  isAnimate,
   isCopular,
   isInfinitiveClause,
   listArguments,
@@ -13,12 +14,11 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause, LinkedClause } from '../analysis/tree';
+import type { Clause } from '../analysis/tree';
 import { causesFeeling, isNonVolitional, isProhibited } from '../clause-queries';
 import { EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
-import { IF, OR, type ClauseEnding } from '../grammar/conjunctions';
-import type { Auxiliary } from '../grammar/modals';
-import { PREPOSITIONS } from '../grammar/prepositions';
+import type { Auxiliary } from '../grammar/auxiliaries';
+import type { ClauseEnding } from '../grammar/conjunctions';
 import type { Notation } from '../grammar/table';
 import {
   AUXILIARY_VERBS,
@@ -34,10 +34,11 @@ import {
   PROSPECTIVE_VERBS,
   SAME_ACTOR_AUXILIARIES,
 } from '../grammar/verb-complements';
-import { ASKING_VERBS, PERCEPTION_VERBS, QUOTING_VERBS } from '../grammar/verbs';
+import { PERCEPTION_VERBS, QUOTING_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { createInnerContext, type Context, type JapaneseClause } from './context';
 import { addAuxiliary, applyEnding, endClause, replaceEnding } from './endings';
+import { translateIndirectQuestion } from './indirect-questions';
 import {
   attach,
   EMPTY_PHRASE,
@@ -55,43 +56,6 @@ export interface Completion {
   predicate?: Inflectable;
   /** The particle of the governing verb's object, when that is the complement's actor: 彼が運ぶのを手伝う. */
   objectParticle?: Notation;
-}
-
-function hasAlternative(clause: Clause): boolean {
-  return listDependents(clause, 'coordinate').some(({ conjunction }) => conjunction === OR);
-}
-
-/** Whether a kung clause of `clause` is a question that its predicate reports, not a condition. */
-export function isIndirectQuestion(subordinate: LinkedClause, clause: Clause): boolean {
-  if (subordinate.conjunction !== IF) return false;
-  if (hasQuestionWord(subordinate.clause)) return true;
-  const { predicate, dependents } = clause;
-  if (predicate.type === 'oblique' && predicate.preposition === PREPOSITIONS.get('depende'))
-    return !getSubject(clause);
-  if (subordinate.isFronted || (predicate.type !== 'verb' && predicate.type !== 'adjective')) return false;
-  const hasObject =
-    predicate.lexeme.entry.voice !== 'actor' &&
-    dependents.some(
-      (each) => each.type === 'argument' && each.case === 'ang' && each.phrase.head.type === 'word',
-    );
-  const isAsking = predicate.lexeme.entry.senses.some(
-    ({ ja }) =>
-      ASKING_VERBS.has(ja) ||
-      ja === '確か' ||
-      (hasAlternative(subordinate.clause) && /^(大切|重要)$/.test(ja)),
-  );
-  return (
-    dependents.indexOf(subordinate) === dependents.length - 1 &&
-    ((isAsking && !hasObject) || subordinate.clause.enclitics.includes('ba'))
-  );
-}
-
-export function translateIndirectQuestion(clause: Clause, context: Context): Phrase {
-  const question = context.translateClause(clause, createInnerContext(context));
-  return join(
-    endClause(question, 'bare'),
-    hasQuestionWord(clause) || hasAlternative(clause) ? 'か' : 'か どう か',
-  );
 }
 
 /** An -um- verb with a subject of its own is completed rather than an infinitive. */
@@ -258,5 +222,9 @@ export function completeAdjective(
   const defaultEnding: ClauseEnding = isInfinitive
     ? { form: 'nonPast', suffix: isJudged ? 'の は' : 'の が' }
     : { form: 'explanatory', suffix: 'の は' };
-  return applyEnding(inner, EVALUATIVE_ADJECTIVES.get(japaneseAdjective) ?? defaultEnding);
+  const ending = EVALUATIVE_ADJECTIVES.get(japaneseAdjective) ?? defaultEnding;
+  // The subject already has は: 彼は付き合うのが難しい.
+  const followsTopic =
+    ending.suffix === 'の は' && ending.form === 'nonPast' && isAnimate(getSubject(clause));
+  return applyEnding(inner, followsTopic ? { ...ending, suffix: 'の が' } : ending);
 }

@@ -1,7 +1,7 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
+import type { Auxiliary } from '../grammar/auxiliaries';
 import type { ClauseEnding, ClauseForm } from '../grammar/conjunctions';
-import type { Auxiliary } from '../grammar/modals';
 import type { JapaneseClause } from './context';
 import {
   attach,

@@ -37,6 +37,8 @@ function translateCollocation(
   const constituent = collocation && replaceNoun(phrase, collocation);
   // With no owner, an animal is present rather than kept.
   if (!constituent || (!isOwned && hasClass(phrase, 'animal'))) return undefined;
+  // "May araw" is the sun, and "may mga araw na…" are days.
+  if (hasClass(phrase, 'time') && phrase.isPlural) return undefined;
   const { ja, reading, wordClass } = collocation.jaPredicate;
   return {
     predicate: makeInflectable({ ...createLiteral(ja), reading }, wordClass),
@@ -65,6 +67,8 @@ function translatePossession(
       predicate: makeInflectable('飼っている=かっている', 'ichidan'),
       complements: [{ phrase, particle: 'を' }],
     };
+  const isUnnamedThing =
+    phrase.head.type === 'relative' && getVerb(phrase.head.clause) !== undefined && !isAnimate(phrase);
   if (isOwned)
     return {
       predicate: makeInflectable('持っている=もっている', 'ichidan'),
@@ -72,7 +76,13 @@ function translatePossession(
     };
   return {
     predicate: createBeVerb(isAnimate(phrase)),
-    complements: [{ phrase, particle: isAsked && !isQuestionPhrase(phrase) ? 'は' : 'が' }],
+    complements: [
+      {
+        phrase,
+        particle: isAsked && !isQuestionPhrase(phrase) ? 'は' : 'が',
+        prefix: isAsked && isUnnamedThing ? '何か=なにか' : undefined,
+      },
+    ],
   };
 }
 

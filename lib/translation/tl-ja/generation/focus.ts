@@ -16,8 +16,8 @@ import { DESIRE } from '../grammar/modals';
 import { EVERY, PARA, PREPOSITIONS, SA } from '../grammar/prepositions';
 import { USAGE_VERBS } from '../grammar/verbs';
 import { isAdditive } from './aspectual-adverbs';
-import { isIndirectQuestion } from './complements';
 import type { Constituent, Context, Frame } from './context';
+import { isIndirectQuestion } from './indirect-questions';
 import { isArticle } from './nouns';
 
 const BESIDES = PREPOSITIONS.get('bukod');

@@ -10,7 +10,7 @@ import {
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
-import { hasDependent, hasPreposition } from '../clause-queries';
+import { asksClockTime, hasDependent, hasPreposition } from '../clause-queries';
 import { MULA, SA } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { RESULT_VERBS } from '../grammar/verbs';
@@ -77,7 +77,8 @@ function isGeneralFact(clause: Clause, roles: Roles): boolean {
 
 function isTimetable(clause: Clause, { actor }: Roles, context: Context): boolean {
   const hasClockTime = listDependents(clause, 'oblique').some(
-    ({ preposition, phrase }) => preposition === SA && phrase.head.type === 'clock',
+    ({ preposition, phrase }) =>
+      preposition === SA && (phrase.head.type === 'clock' || asksClockTime(phrase)),
   );
   return (
     (hasClockTime || (context.isQuestion && hasClass(actor, 'vehicle'))) && !clause.enclitics.includes('pa')
@@ -104,12 +105,16 @@ function isDeniedHabit(clause: Clause, context: Context): boolean {
 }
 
 /** "Kumakain ka ba ng isda?" asks what the listener does in general, since the speaker sees what goes on now. */
-function asksAboutPastime(clause: Clause, verb: Lexeme, { actor }: Roles, context: Context): boolean {
+function asksAboutPastime(clause: Clause, verb: Lexeme, { actor, themes }: Roles, context: Context): boolean {
+  const { ja } = verb.entry.senses[0];
+  // With no food named, a nurse asks whether the patient has been eating.
+  if (ja === '食べる' && themes.length === 0) return false;
   const isPlain =
-    clause.enclitics.every((enclitic) => /^(ba|po|rin)$/.test(enclitic)) && !hasDependent(clause, 'oblique');
+    clause.enclitics.every((enclitic) => /^(ba|po|rin)$/.test(enclitic)) &&
+    clause.dependents.every(({ type }) => type === 'argument');
   const isAboutListener =
     context.isQuestion && getPronoun(actor)?.person === 2 && verb.entry.voice === 'actor';
-  return isPlain && isAboutListener && PASTIME_VERBS.has(verb.entry.senses[0].ja);
+  return isPlain && isAboutListener && PASTIME_VERBS.has(ja);
 }
 
 /** What is done early or late is a routine. */

@@ -2,11 +2,12 @@
 import { getHeadLexeme, getPronoun, hasClass, isGerund, listModifiers } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Modifier, NounPhrase } from '../analysis/tree';
+import { ENDEARMENTS } from '../grammar/noun-classes';
 import { LISTENER, POLITE_LISTENER } from '../grammar/pronouns';
 import { createTable, type Notation } from '../grammar/table';
 import { removeModifier } from '../restructuring/editing';
 import type { Context } from './context';
-import { parseNotation } from './phrase';
+import { EMPTY_PHRASE, parseNotation, translateLexeme, type Phrase } from './phrase';
 
 const HONORIFIC_NOUNS = createTable<Notation>({
   名前: 'お名前=おなまえ',
@@ -61,4 +62,14 @@ export function applyHonorific(phrase: NounPhrase, context: Context): NounPhrase
   }
   const owner = findPolitePossessor(phrase, context);
   return (owner && addPrefix(removeModifier(phrase, owner))) ?? phrase;
+}
+
+/** Returns what Japanese calls the person whom `phrase` addresses, where that is not the noun's own translation. */
+export function translateAddress(phrase: NounPhrase, context: Context): Phrase | undefined {
+  const lexeme = getHeadLexeme(phrase);
+  if (!lexeme) return undefined;
+  if (ENDEARMENTS.has(lexeme.entry.tl)) return EMPTY_PHRASE;
+  return context.isRespectful && /^(医者|医師|女医)$/.test(lexeme.entry.senses[0].ja)
+    ? translateLexeme(lexeme, { ja: '先生', reading: 'せんせい', wordClass: 'noun' })
+    : undefined;
 }

@@ -5,17 +5,9 @@ import { getAspect, getPronoun, getVerb, hasGoverningModal, listDependents } fro
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
 import { hasDependent, isHope } from '../clause-queries';
+import { ABOUT_TO, REGRET, SOFTENER, WISH, WISHED_OF_LISTENER } from '../grammar/auxiliaries';
 import { IF, WHEN } from '../grammar/conjunctions';
-import {
-  ABOUT_TO,
-  DESIRE,
-  HOPE,
-  INTENTION,
-  REGRET,
-  SOFTENER,
-  WISH,
-  WISHED_OF_LISTENER,
-} from '../grammar/modals';
+import { DESIRE, HOPE, INTENTION } from '../grammar/modals';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import type { Context, Frame, JapaneseClause } from './context';
 import { addAuxiliary } from './endings';
@@ -85,6 +77,8 @@ export function applyHope(
     return applyIntention(result, clause);
   if ((isEnclitic || (isSpeaker && aspect === 'unmarked')) && conjunctions.includes(IF))
     return applyCounterfactual(result, isSpeaker);
+  const isWithout = frame.obliques.some(({ preposition }) => preposition.adverbial?.includes('なし'));
+  if (isEnclitic && isWithout) return applyCounterfactual(result, false);
   if (result.isPast) return addAuxiliary(result, isReproach(clause, frame) ? WISHED_OF_LISTENER : REGRET);
   const isUnreal = isSkill || (isSpeaker && !verb);
   const hope = addAuxiliary(result, isUnreal ? WISH : HOPE.affirmative);

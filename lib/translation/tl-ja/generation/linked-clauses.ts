@@ -31,9 +31,9 @@ import {
 import { LISTENER } from '../grammar/pronouns';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { createGerundClause } from '../restructuring/gerunds';
-import { isIndirectQuestion } from './complements';
 import { createInnerContext, type Context, type JapaneseClause } from './context';
 import { applyEnding, endClause } from './endings';
+import { isIndirectQuestion } from './indirect-questions';
 import { getPeriodSuffix } from './periods';
 import { deriveVerb, join, type Phrase } from './phrase';
 import { translateQuantity } from './values';

@@ -3,18 +3,8 @@ import { getAspect, getPronoun, getVerb, hasQuestionWord, listDependents } from 
 import { isPartialNegation } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
 import { isHope, isNonVolitional } from '../clause-queries';
-import {
-  ADVICE,
-  ENCLITIC_MODALS,
-  HAS_BECOME,
-  HOPE,
-  INVITATION,
-  LOOK,
-  NOT_NECESSARILY,
-  OFFER,
-  ONLY,
-  type Modal,
-} from '../grammar/modals';
+import { ADVICE, HAS_BECOME, NOT_NECESSARILY, ONLY } from '../grammar/auxiliaries';
+import { ENCLITIC_MODALS, HOPE, INVITATION, LOOK, OFFER, type Modal } from '../grammar/modals';
 import { applyAppearance } from './appearance';
 import { applyModal, selectByPredicate } from './auxiliaries';
 import type { Context, Frame, JapaneseClause } from './context';

@@ -19,10 +19,14 @@ const MODIFIER_RANKS: Record<Modifier['type'], number> = {
 
 const SHORT_ADJECTIVE_RANK = 7;
 
-export function getModifierRank(modifier: Modifier): number {
-  const isShortAdjective =
+export function isShortAdjective(modifier: Modifier): boolean {
+  return (
     modifier.type === 'relative' &&
     modifier.clause.predicate.type === 'adjective' &&
-    modifier.clause.dependents.every(({ type }) => type === 'adverb');
-  return isShortAdjective ? SHORT_ADJECTIVE_RANK : MODIFIER_RANKS[modifier.type];
+    modifier.clause.dependents.every(({ type }) => type === 'adverb')
+  );
+}
+
+export function getModifierRank(modifier: Modifier): number {
+  return isShortAdjective(modifier) ? SHORT_ADJECTIVE_RANK : MODIFIER_RANKS[modifier.type];
 }

@@ -1,5 +1,5 @@
 // What joins a sa or prepositional phrase to the noun that it modifies.
-import { hasClass, isAnimate, isGerund, listModifiers } from '../analysis/features';
+import { getPronoun, hasClass, isAnimate, isGerund, listModifiers } from '../analysis/features';
 import type { NounPhrase, Oblique } from '../analysis/tree';
 import { PARA, SA, TOWARD } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
@@ -32,6 +32,7 @@ export function getModifierParticle(
     return 'の よう な';
   if (preposition === PARA) return getParaParticle(phrase, noun);
   if (preposition !== SA) return preposition.attributive;
+  if (noun.head.type === 'amount' && !noun.head.unit && getPronoun(phrase)?.person) return 'の うち の';
   if (hasClass(phrase, 'place', 'organization') && hasSuperlative(noun)) return 'で';
   return isAnimate(phrase) && hasClass(noun, 'abstract', 'event', 'document') ? 'へ の' : 'の';
 }

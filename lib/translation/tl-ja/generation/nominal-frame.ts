@@ -14,7 +14,7 @@ import {
 import { isNegated } from '../analysis/negation';
 import type { Clause, Modifier, NounPhrase, Oblique } from '../analysis/tree';
 import { hasDependent, hasFrontedSubject, hasPastAdverbial, isWhat } from '../clause-queries';
-import { QUESTION_WORDS_BY_NOUN, SENSATION_NOUNS } from '../grammar/nouns';
+import { QUESTION_WORDS_BY_NOUN, SENSATION_NOUNS } from '../grammar/noun-classes';
 import { YEARS, YEARS_OF_AGE } from '../grammar/numbers';
 import { SA } from '../grammar/prepositions';
 import type { Context, Frame } from './context';
@@ -83,11 +83,16 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
     obliques: allObliques.filter((oblique) => !modifiers.includes(oblique)),
     isPast: hasPastAdverbial(clause),
   };
+  const isOnly =
+    [...clause.enclitics, ...(phrase.enclitics ?? [])].includes('lang') && !clause.enclitics.includes('na');
   const isCleftFocus =
     getPronoun(phrase)?.person || (hasFrontedSubject(clause) && /^(word|name)$/.test(phrase.head.type));
   // What "Ako ang tumawag" identifies ends in の: 電話したのは私です.
   if (subject?.head.type === 'relative' && subject.modifiers.length === 0 && isCleftFocus) {
-    const predicate = makeInflectable(translateNounPhrase(phrase, context), 'noun');
+    const predicate = makeInflectable(
+      join(translateNounPhrase(phrase, context), isOnly ? 'だけ' : ''),
+      'noun',
+    );
     return { ...frame, subject: { ...subject, isCleft: true }, predicate };
   }
   // "Ito ang susi" picks out which one is the key: これが鍵です.
@@ -138,13 +143,7 @@ export function createNominalFrame(clause: Clause, predicatePhrase: NounPhrase, 
       predicate: makeInflectable({ ...join(questionWord), glosses: noun.glosses }, 'noun'),
     };
   const isWhose = phrase.head.type === 'grammatical' && phrase.head.noun.span.key === 'kanino';
-  const restriction =
-    [...clause.enclitics, ...(phrase.enclitics ?? [])].includes('lang') &&
-    !clause.enclitics.includes('na') &&
-    subject?.head.type !== 'pronoun' &&
-    !isQuestionPhrase(phrase)
-      ? 'だけ'
-      : '';
+  const restriction = isOnly && subject?.head.type !== 'pronoun' && !isQuestionPhrase(phrase) ? 'だけ' : '';
   const predicate = join(
     isWhat(phrase) ? { ...noun, reading: noun.reading.replace(/なに$/, 'なん') } : noun,
     isWhose ? 'の' : restriction,

@@ -4,6 +4,7 @@ import {
   getHeadLexeme,
   getPronoun,
   getSubject,
+  getVerb,
   hasClass,
   isAnimate,
   isGerund,
@@ -12,7 +13,8 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Modifier, NounPhrase } from '../analysis/tree';
-import { CLASSIFIER_NOUNS, PLURALIZED_NOUNS } from '../grammar/nouns';
+import { PLURALIZED_NOUNS } from '../grammar/noun-classes';
+import { CLASSIFIER_NOUNS } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import type { LexiconSense } from '../lexicon/store';
 import { readAgeAttributes } from '../restructuring/ages';
@@ -22,7 +24,7 @@ import { readPossessorAsCountry } from '../restructuring/word-senses';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
 import { applyHonorific } from './honorifics';
-import { getModifierRank } from './modifier-order';
+import { getModifierRank, isShortAdjective } from './modifier-order';
 import { getModifierParticle } from './modifier-particles';
 import {
   countEveryItem,
@@ -257,6 +259,17 @@ export function translateNounPhrase(phrase: NounPhrase, context: Context): Phras
   const { head } = phrase;
   if (head.type === 'word' && isGerund(phrase)) return translateGerund(phrase, head.lexeme, context);
   if (head.type === 'pronoun') return translateModifiedPronoun(phrase, context);
+  // An adjective stands by the noun that a clause implies: 私が食べた一番おいしいもの.
+  if (
+    head.type === 'relative' &&
+    getVerb(head.clause) &&
+    phrase.modifiers.length > 0 &&
+    phrase.modifiers.every(isShortAdjective)
+  )
+    return join(
+      translateRelativeClause(head.clause, phrase, context),
+      applyModifiers(join(getImpliedNoun(head.clause, phrase)), phrase, context),
+    );
   const [member] = [...listModifiers(phrase, 'attribute'), ...listModifiers(phrase, 'label')];
   if (member && CLASSIFIER_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') && !isAnimate(member.phrase)) {
     const modifiers = phrase.modifiers.filter((modifier) => modifier !== member);

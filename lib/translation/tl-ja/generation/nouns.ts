@@ -10,7 +10,8 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Head, Modifier, NounPhrase, Quantity } from '../analysis/tree';
-import { KINSHIP_TERMS, NOUN_SENSES } from '../grammar/nouns';
+import { NOUN_SENSES } from '../grammar/noun-classes';
+import { KINSHIP_TERMS } from '../grammar/nouns';
 import { COUNTERS_BY_CLASS, COUNTERS_BY_NOUN } from '../grammar/numbers';
 import type { Notation } from '../grammar/table';
 import { ABSTRACT_OBJECT_VERBS } from '../grammar/verbs';

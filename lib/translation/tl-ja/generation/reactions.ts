@@ -1,6 +1,7 @@
 // An opener that reacts to its clause follows the て form in Japanese: 雨が降らなくてよかったです.
 import type { Chunk, Clause } from '../analysis/tree';
 import { hasDependent } from '../clause-queries';
+import { SPEAKER } from '../grammar/pronouns';
 import { createTable, type Notation } from '../grammar/table';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
@@ -8,6 +9,7 @@ import { join, type Phrase } from './phrase';
 
 const REACTIONS = createTable<Notation>({
   'buti na lang at|mabuti na lang at|mabuti at|buti at': 'よかったです',
+  'sayang at': '残念=ざんねん です',
   'pasensiya na kung|pasensiya kung|pasensiya na at|sorry kung|paumanhin kung': 'すみません',
 });
 
@@ -19,7 +21,10 @@ export function findReaction(opener: Chunk | undefined, next: Chunk | undefined)
 }
 
 export function translateReaction(clause: Clause, reaction: Notation, context: Context): Phrase {
-  const cause = context.translateClause(clause, createInnerContext(context, { isPunctual: true }));
+  const cause = context.translateClause(
+    clause,
+    createInnerContext(context, { isPunctual: true, topic: SPEAKER }),
+  );
   return join(endClause(cause, 'te'), reaction, '。');
 }
 

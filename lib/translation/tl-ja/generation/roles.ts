@@ -3,6 +3,7 @@ import { getAspect, getPronoun, getSubject, hasClass, isAnimate, listArguments }
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import { EVERYTHING } from '../grammar/nouns';
+import { TRANSITIVE_COUNTERPARTS } from '../grammar/transitive-verbs';
 import { CHARGING_ROOTS } from '../grammar/verbs';
 
 export interface Roles {
@@ -70,10 +71,15 @@ export function assignRoles(clause: Clause, verb: Lexeme): Roles {
     .filter((argument) => !argument.isExperiencer)
     .map((argument) => argument.phrase);
   const subject = getSubject(clause);
+  // "Nawala ng bata ang susi" names who caused the accident.
+  const hasPersonalCause =
+    TRANSITIVE_COUNTERPARTS.has(verb.entry.senses[0].ja) &&
+    !isAnimate(subject) &&
+    phrases.some((phrase) => hasClass(phrase, 'person'));
   // A personal ng pronoun is never an object, so the verb has an agent whatever voice the dictionary gives.
   const isActorVoice =
     verb.entry.voice === 'actor'
-      ? !(subject && phrases.some(isPersonalPronoun))
+      ? !(subject && (phrases.some(isPersonalPronoun) || hasPersonalCause))
       : ngArguments.length === 0 && isAnimate(subject) && isExperienced(verb);
   const ownActor = isActorVoice
     ? (subject ?? phrases.find(getAspect(verb) === 'recent' ? isRecentActor : isPersonalPronoun))

@@ -2,7 +2,7 @@
 import { getHeadLexeme, hasClass, isAnimate, isGerund } from '../analysis/features';
 import type { Head, NounPhrase } from '../analysis/tree';
 import { ADJECTIVE_PARTICLES } from '../grammar/adjectives';
-import { HOLIDAY_NOUNS, MEANS_NOUNS, VENUE_NOUNS, WEATHER_NOUNS } from '../grammar/nouns';
+import { HOLIDAY_NOUNS, MEANS_NOUNS, VENUE_NOUNS, WEATHER_NOUNS } from '../grammar/noun-classes';
 import { YEARS_OF_AGE } from '../grammar/numbers';
 import type { Notation } from '../grammar/table';
 import {
@@ -126,6 +126,7 @@ function getGovernedParticle(phrase: NounPhrase, governor: Governor, isFirst: bo
   if (isCircumstance(phrase, verb)) return 'で';
   if (WEATHER_NOUNS.has(getHeadLexeme(phrase)?.entry.senses[0].ja ?? '') && OUTDOOR_VERBS.has(verb))
     return `の 中=なか ${PLACE_PARTICLES.get(verb) ?? 'で'}`;
+  if (isAnimate(phrase) && /^(大切|重要|大事)$/.test(verb)) return 'に とって';
   if (isFirst && JUDGEMENT_VERB.test(verb) && !isLocation(phrase)) return 'を';
   const particle =
     FIXED_SA_PARTICLES.get(verb) ??

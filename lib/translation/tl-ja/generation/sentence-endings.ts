@@ -12,6 +12,7 @@ import {
 import { isNegated } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import {
+  asksClockTime,
   getActorCase,
   getActorPronoun,
   getPredicateWord,
@@ -20,7 +21,8 @@ import {
   isExclamation,
   isNonVolitional,
 } from '../clause-queries';
-import { AVERSION, type Auxiliary } from '../grammar/modals';
+import type { Auxiliary } from '../grammar/auxiliaries';
+import { AVERSION } from '../grammar/modals';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { rewriteClause } from '../restructuring';
 import type { JapaneseClause } from './context';
@@ -103,7 +105,9 @@ function asksForExplanation(clause: Clause, isQuestion: boolean): boolean {
     ['completed', 'unmarked', 'ongoing'].includes(getAspect(verb));
   const asksCircumstance =
     (hasAdverb(clause, /^paano$/) ||
-      listDependents(clause, 'oblique').some(({ phrase }) => isQuestionPhrase(phrase))) &&
+      listDependents(clause, 'oblique').some(
+        ({ phrase }) => isQuestionPhrase(phrase) && !asksClockTime(phrase),
+      )) &&
     isGranted &&
     !clause.enclitics.includes('na') &&
     !hasDependent(clause, 'modal');

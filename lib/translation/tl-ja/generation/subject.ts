@@ -38,6 +38,11 @@ function isUnderstood(clause: Clause, frame: Frame, context: Context): boolean {
   );
 }
 
+/** Where or how somebody is now is asked of the listener: 疲れていますか, 忙しいですか. */
+function isPassingState({ predicate }: Frame): boolean {
+  return predicate.wordClass === 'past-verb' || /(いる|^忙しい|^暇|^大丈夫)$/.test(predicate.text);
+}
+
 /** ほうがいい and てもいい are said to the listener. */
 function isAdvice(clause: Clause): boolean {
   return !isNegated(clause) && listDependents(clause, 'modal').some(({ modal }) => modal.rule.listener);
@@ -95,7 +100,7 @@ function isListenerOmitted(clause: Clause, frame: Frame, context: Context): bool
   const isDescription =
     clause.predicate.type !== 'verb' &&
     clause.predicate.type !== 'modal' &&
-    frame.predicate.text !== 'いる' &&
+    !isPassingState(frame) &&
     !frame.omitsSubject &&
     !hasGoverningModal(clause);
   // A statement with no subject is about the speaker, and a question that names somebody else may be about them.

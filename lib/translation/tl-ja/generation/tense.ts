@@ -7,6 +7,7 @@ import {
   getPredicateWord,
   hasLongDuration,
   hasPastAdverbial,
+  hasPreposition,
   isImminent,
   isNonVolitional,
   isOverByNow,
@@ -14,9 +15,16 @@ import {
 } from '../clause-queries';
 import { EVER } from '../grammar/adverbs';
 import { SUBORDINATORS, WHEN } from '../grammar/conjunctions';
+import { HANGGANG, MULA } from '../grammar/prepositions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
 import { createWordSet } from '../grammar/table';
-import { LIFE_EVENT_VERBS, POSTURE_ROOTS, RECEIVING_VERBS, ROUTINE_VERBS } from '../grammar/verbs';
+import {
+  LIFE_EVENT_VERBS,
+  POSTURE_ROOTS,
+  RECEIVING_VERBS,
+  ROUTINE_VERBS,
+  VISITING_VERBS,
+} from '../grammar/verbs';
 import type { Context, Mood } from './context';
 import { hasHabitualAdverb, isHabitual } from './habits';
 import { getCommandMood } from './mood';
@@ -102,10 +110,16 @@ function isOccasionCount({ phrase: { head } }: Oblique): boolean {
   return head.type === 'amount' && (head.unit?.counter.startsWith('回') ?? false);
 }
 
-/** Whether mula nang starts a period that lasts until now. */
+/** Whether mula starts a period that lasts until now. */
 function hasStartingPoint(clause: Clause): boolean {
-  return listDependents(clause, 'subordinate').some(
-    ({ conjunction }) => conjunction === SUBORDINATORS.get('mula nang'),
+  const hasStartTime = listDependents(clause, 'oblique').some(
+    ({ preposition, phrase }) => preposition === MULA && hasClass(phrase, 'time'),
+  );
+  return (
+    (hasStartTime && !hasPreposition(clause, HANGGANG)) ||
+    listDependents(clause, 'subordinate').some(
+      ({ conjunction }) => conjunction === SUBORDINATORS.get('mula nang'),
+    )
   );
 }
 
@@ -136,13 +150,20 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
     (!ROUTINE_VERBS.has(verb.entry.senses[0].ja) || isNovel);
   // "Nakita ko na noon" has happened at some time, rather than at a named one.
   const saysEver = listDependents(clause, 'adverb').some(
-    ({ adverb }) => adverb.rule === EVER || (adverb.rule.isPast && clause.enclitics.includes('na')),
+    ({ adverb }) =>
+      adverb.rule === EVER ||
+      adverb.span.key.startsWith('minsan n') ||
+      (adverb.rule.isPast && clause.enclitics.includes('na')),
   );
   // "Dalawang beses na akong nakapunta" counts the times in a life, unless it names a period.
   const times = listDependents(clause, 'oblique').filter(
     ({ phrase }) => phrase.head.type === 'amount' || hasClass(phrase, 'time'),
   );
-  const countsOccasions = isOverByNow(clause) && times.length === 1 && times.some(isOccasionCount);
+  const countsOccasions =
+    isOverByNow(clause) &&
+    VISITING_VERBS.has(verb.entry.senses[0].ja) &&
+    times.length === 1 &&
+    times.some(isOccasionCount);
   if (tense.time === 'past' && countsOccasions) return { ...tense, isExperience: true };
   const isUntried = getAspect(verb) === 'ongoing' && isNegated(clause) && isNovel;
   if ((tense.time === 'past' || isUntried) && ((saysEver && !isUntried) || (isAttainment && isOpenEnded)))

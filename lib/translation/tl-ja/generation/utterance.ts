@@ -1,21 +1,14 @@
 // Joins the chunks of a sentence, and ends it.
-import {
-  getHeadLexeme,
-  getPronoun,
-  hasClass,
-  hasQuestionWord,
-  listDependents,
-  listModifiers,
-} from '../analysis/features';
+import { getPronoun, hasClass, hasQuestionWord, listDependents, listModifiers } from '../analysis/features';
 import type { Chunk, Clause, Dependent, NounPhrase, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
-import { ENDEARMENTS } from '../grammar/nouns';
 import type { Pronoun } from '../grammar/pronouns';
 import { translateAdverb } from './adverbs';
 import { frontAlternatives, frontVocative } from './chunk-order';
 import { translateConstituent } from './constituents';
 import type { Context } from './context';
 import { endClause } from './endings';
+import { translateAddress } from './honorifics';
 import { translateSubordinateClause } from './linked-clauses';
 import { translateNounPhrase } from './noun-phrase';
 import { getObliqueConstituent } from './oblique-particles';
@@ -134,12 +127,10 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
       );
     }
     case 'phrase':
-      if (
-        isVocative(chunk) &&
-        ENDEARMENTS.has(getHeadLexeme(chunk.phrase)?.entry.tl ?? '') &&
-        chunks.some(({ type }) => type === 'clause')
-      )
-        return EMPTY_PHRASE;
+      if (isVocative(chunk) && chunks.some(({ type }) => type === 'clause')) {
+        const address = translateAddress(chunk.phrase, context);
+        if (address) return address;
+      }
       if (isOrder(chunk.phrase, chunks, context))
         return join(
           translateConstituent({ phrase: chunk.phrase, particle: 'を' }, false, context),

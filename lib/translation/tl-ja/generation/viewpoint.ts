@@ -12,7 +12,7 @@ import {
   MISHAP_VERBS,
 } from '../grammar/viewpoint-verbs';
 import type { LexiconSense } from '../lexicon/store';
-import { isIndirectQuestion } from './complements';
+import { isIndirectQuestion } from './indirect-questions';
 import { attach, inflect, makeInflectable, type Inflectable } from './phrase';
 import type { VerbUse } from './verb-senses';
 

@@ -1,6 +1,6 @@
 // How a Japanese verb takes a clause as its complement.
+import type { Auxiliary } from './auxiliaries';
 import type { ClauseEnding } from './conjunctions';
-import type { Auxiliary } from './modals';
 import { createTable, createWordSet, type Notation } from './table';
 
 export const METHOD: ClauseEnding = { form: 'nonPast', suffix: '方法=ほうほう を' };

@@ -103,7 +103,7 @@ export const SETTING_PREDICATES = createWordSet(
 
 /** Done every day, so that "already?" asks about today rather than about ever. */
 export const ROUTINE_VERBS = createWordSet(
-  '食べる 寝る 眠る 払う 帰る 着く たどり着く 受け取る もらう 買う 決める 送る 送金する',
+  '食べる 寝る 眠る 払う 帰る 着く たどり着く 受け取る もらう 買う 決める 送る 送金する 出発する 出かける 戻る 起きる',
 );
 
 /** The actions that people choose although Tagalog gives them the ma- of accidents, by their Tagalog headword. */
@@ -222,3 +222,6 @@ export const MENTAL_VERBS = createWordSet('知る 分かる 覚える 思い出�
 
 /** People do these in the rain or the snow, rather than to it. */
 export const OUTDOOR_VERBS = createWordSet('歩く 走る 散歩する 遊ぶ 待つ 踊る 働く 運転する');
+
+/** With a number of times and no period, these count the visits of a lifetime. */
+export const VISITING_VERBS = createWordSet('行く 来る 登る 訪れる 訪ねる 旅行する 乗る 会う');

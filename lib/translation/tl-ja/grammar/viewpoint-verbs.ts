@@ -4,7 +4,7 @@ import { createWordSet } from './table';
 /** Done to the speaker, these are a favour, and take てくれる. */
 export const HELPFUL_VERBS = createWordSet(`
   見せる 教える 貸す 送る 送金する 手伝う 助ける 救う 作る 料理する 紹介する 招待する 誘う 待つ 直す 修理する 払う 支払う 返す 許す 許可する 説明する
-  連れて行く 連れていく 連れてくる 迎えに行く 迎えに来る 案内する 付き添う 世話をする 世話する 持ってくる 届ける 贈る おごる 守る 励ます 信じる 知らせる 助言する 診る
+  連れて行く 連れていく 連れてくる 迎えに行く 迎えに来る 案内する 付き添う 世話をする 世話する 持ってくる 届ける 贈る おごる 守る 励ます 信じる 知らせる 助言する 診る 打ち明ける
 `);
 
 /** Done to a person, these are told from that person's side, in the passive. */

@@ -2,17 +2,20 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import {
+  getAspect,
+  getPronoun,
   getSemanticClass,
   getSubject,
   getVerb,
   hasClass,
   hasComparative,
+  isAnimate,
   isInfinitiveClause,
   listArguments,
   listDependents,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
-import type { Dependent } from '../analysis/tree';
+import type { Clause, Dependent } from '../analysis/tree';
 import { causesFeeling, getPredicateWord, hasDependent, isExclamation } from '../clause-queries';
 import { ADJECTIVE_MODALS, ADJECTIVE_SUFFIXES, EVALUATIVE_ADJECTIVES } from '../grammar/adjectives';
 import { EVEN_IF, IF } from '../grammar/conjunctions';
@@ -20,6 +23,16 @@ import { DISBELIEF, type Modal } from '../grammar/modals';
 import { KAYSA, SA } from '../grammar/prepositions';
 import { DELIBERATE_MA_VERBS, INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { mergeClauses, replaceDependent, type Rewrite } from './editing';
+
+/** With a form that is only an infinitive, "Mabagal siyang magsalita" describes the person. Said to the listener, it needs a degree. */
+function isTrait(clause: Clause, action: Clause): boolean {
+  const verb = getVerb(action);
+  const isListener = getPronoun(getSubject(clause))?.person === 2;
+  const hasDegree = listDependents(clause, 'adverb').some(({ adverb }) => adverb.rule.isDegree);
+  return isListener
+    ? hasDegree
+    : verb !== undefined && getAspect(verb) === 'infinitive' && isAnimate(getSubject(clause));
+}
 
 /** "Mabilis siyang tumakbo" describes how: the adjective is an adverb of its complement. */
 export const readAdjectiveAsManner: Rewrite = (clause) => {
@@ -37,6 +50,7 @@ export const readAdjectiveAsManner: Rewrite = (clause) => {
     /^(速い|遅い)$/.test(sense.ja) &&
     !hasDependent(clause, 'modal') &&
     (hasComparative(clause) ||
+      isTrait(clause, complement.clause) ||
       predicate.lexeme.steps.includes('superlative') ||
       (!hasDependent(complement.clause, 'oblique') && getSubject(clause) === undefined));
   const isEvaluation =

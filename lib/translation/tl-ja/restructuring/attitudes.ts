@@ -1,6 +1,7 @@
 // Reports, doubts and fears, which Japanese ends in a set expression.
 import {
   getAspect,
+  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -10,13 +11,22 @@ import {
   listArguments,
   listDependents,
 } from '../analysis/features';
+import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Dependent } from '../analysis/tree';
 import { findSubordinate, getActorPronoun, getPredicateWord, hasDependent } from '../clause-queries';
+import { CANNOT_HELP } from '../grammar/auxiliaries';
 import { IF, type Conjunction } from '../grammar/conjunctions';
-import { CANNOT_HELP, HEARSAY, type Modal } from '../grammar/modals';
+import { HEARSAY, type Modal } from '../grammar/modals';
 import type { LexiconSense } from '../lexicon/store';
-import { mergeClauses, removeDependents, replaceDependent, withSense, type Rewrite } from './editing';
+import {
+  mergeClauses,
+  removeDependents,
+  replaceDependent,
+  replaceVerb,
+  withSense,
+  type Rewrite,
+} from './editing';
 
 const FEARED_OUTCOME: Conjunction = { form: 'explanatory', suffix: 'の で は ない か と' };
 const WORRIED: LexiconSense = {
@@ -93,4 +103,20 @@ export const readAsCompulsion: Rewrite = (clause) => {
     [...dependents, { type: 'modal', modal: { rule, span: verb.span } }],
     complement.clause,
   );
+};
+
+const BE_ABLE: LexiconSense = { ja: 'できる', reading: 'できる', wordClass: 'ichidan', particle: 'が' };
+
+/** "Kaya kong gawin ito" is one verb in Japanese: これができます. */
+export const readAsBeingAble: Rewrite = (clause) => {
+  const verb = getVerb(clause);
+  const [ability, otherModal] = listDependents(clause, 'modal');
+  if (verb?.entry.tl !== 'gawin' || ability?.modal.span.key !== 'kaya' || otherModal) return undefined;
+  const isPlain =
+    listArguments(clause, 'bare').length === 0 &&
+    !hasDependent(clause, 'complement') &&
+    !hasDependent(clause, 'coordinate');
+  if (!isPlain || getHeadLexeme(getSubject(clause))) return undefined;
+  const able: Lexeme = { ...withSense(verb, BE_ABLE), steps: ['future'] };
+  return replaceVerb(removeDependents(clause, ability), able);
 };

@@ -13,8 +13,8 @@ import {
 } from '../analysis/features';
 import type { Argument, Clause, Dependent, NounPhrase, Oblique } from '../analysis/tree';
 import { getActorCase, isNonVolitional } from '../clause-queries';
+import { NO_CHOICE_BUT, NOTHING_BUT } from '../grammar/auxiliaries';
 import { BUT_RATHER } from '../grammar/conjunctions';
-import { NO_CHOICE_BUT, NOTHING_BUT } from '../grammar/modals';
 import { PREPOSITIONS, TOPIC, type Preposition } from '../grammar/prepositions';
 import {
   createArgument,

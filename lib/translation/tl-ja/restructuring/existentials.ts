@@ -109,7 +109,7 @@ export const undoExistentialRelative: Rewrite = (clause) => {
   if (isHeadless && (phrase.modifiers.length > 0 || (existential.amount && isActorVoice))) return undefined;
   const noun = isHeadless ? indefinite : removeModifier(phrase, relative);
   const amounts: Dependent[] = existential.amount
-    ? [{ type: 'adverb', adverb: { rule: { ja: existential.amount }, span: NO_SPAN } }]
+    ? [{ type: 'adverb', adverb: { rule: { ja: existential.amount, isDegree: true }, span: NO_SPAN } }]
     : [];
   const dependents: Dependent[] = [
     ...withoutSubject(clause),

@@ -22,7 +22,13 @@ import {
   readIntervalAsChange,
 } from './arguments';
 import { readAsAttendance } from './attendance';
-import { readAsApprehension, readAsCompulsion, readAsHearsay, readAsUncertainty } from './attitudes';
+import {
+  readAsApprehension,
+  readAsBeingAble,
+  readAsCompulsion,
+  readAsHearsay,
+  readAsUncertainty,
+} from './attitudes';
 import { readOrdinalAsAdverb, refocusPronoun, undoCleft } from './clefts';
 import {
   linkExpectation,
@@ -33,6 +39,7 @@ import {
   readAsSlightlyMore,
   readTimesAsRatio,
 } from './comparison';
+import { linkRecurringState, linkSupposedPlan, linkWarning } from './conditions';
 import { distributeOperators, listAvoidedActions, readNotOnly } from './coordination';
 import {
   readAsDuration,
@@ -62,7 +69,6 @@ import {
   linkExcess,
   linkPurpose,
   linkResult,
-  linkWarning,
   readGaanoAsHowever,
 } from './links';
 import {
@@ -83,17 +89,10 @@ import {
   readAsOnlyALittle,
   readAsShortfall,
   readQuantityAsPossession,
-  readSaAsCountedGroup,
   translateRarely,
 } from './quantifiers';
 import { makeOwnerTheVictim, makePossessionTheSubject, raiseSharedSubject, splitCompanion } from './subjects';
-import {
-  linkComparedClause,
-  linkPeriod,
-  linkProportion,
-  readMinsanAsOnce,
-  readNangAsPurpose,
-} from './time-links';
+import { linkComparedClause, linkPeriod, linkProportion, readNangAsPurpose } from './time-links';
 import {
   makeExperiencerUndergo,
   readAsAccident,
@@ -123,7 +122,6 @@ const REWRITES = [
   readAsHearsay,
   raiseSharedSubject,
   makePossessionTheSubject,
-  readSaAsCountedGroup,
   readSubjectAsAction,
   readAsApprehension,
   readAsUncertainty,
@@ -197,7 +195,6 @@ const REWRITES = [
   readAsElapsedTime,
   readPaAsSince,
   selectDurationSense,
-  readMinsanAsOnce,
   linkProportion,
   linkExcess,
   attachPurposeToNoun,
@@ -206,6 +203,9 @@ const REWRITES = [
   linkConcession,
   readGaanoAsHowever,
   linkWarning,
+  linkSupposedPlan,
+  linkRecurringState,
+  readAsBeingAble,
   linkPeriod,
   readNangAsPurpose,
   linkComparedClause,

@@ -25,7 +25,6 @@ import {
 } from '../clause-queries';
 import {
   EVEN_IF,
-  IF,
   IN_ORDER_TO,
   ON_DOING,
   RESULT,
@@ -39,7 +38,7 @@ import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
 import { PLAIN_NEGATOR, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
 
-const WHENEVER = SUBORDINATORS.get('kapag');
+export const WHENEVER = SUBORDINATORS.get('kapag');
 
 /** Its verb is no infinitive, so that ma- and maka- mean "can". */
 export const SO_THAT_ONE_CAN: Conjunction = { form: 'nonPast', suffix: 'よう に' };
@@ -198,23 +197,5 @@ export const readGaanoAsHowever: Rewrite = (clause) => {
   return replaceDependent(clause, concession, {
     ...concession,
     clause: replaceDependent(concession.clause, degree, however),
-  });
-};
-
-/** What will befall the listener unless they act is a warning: 急がないと、遅れます. */
-export const linkWarning: Rewrite = (clause) => {
-  const condition = findSubordinate(clause, IF) ?? (WHENEVER && findSubordinate(clause, WHENEVER));
-  const verb = getVerb(clause);
-  if (!condition || !verb || !isNegated(condition.clause) || hasDependent(clause, 'modal')) return undefined;
-  const befallsListener =
-    getAspect(verb) === 'future' &&
-    verb.span.key.startsWith('ma') &&
-    verb.entry.affixClass !== 'mag' &&
-    getPronoun(getSubject(clause))?.person === 2;
-  if (!befallsListener || clause.enclitics.includes('ba') || getActorPronoun(condition.clause)?.person !== 2)
-    return undefined;
-  return replaceDependent(clause, condition, {
-    ...condition,
-    conjunction: { ...RESULT, takesInfinitive: true, isPunctual: true },
   });
 };

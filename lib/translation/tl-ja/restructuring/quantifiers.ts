@@ -3,7 +3,6 @@ import {
   addDependents,
   createNounPhrase,
   getAspect,
-  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -17,7 +16,7 @@ import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
 import { hasDependent, hasPreposition } from '../clause-queries';
 import { A_LITTLE, SOMEONE, type Existential } from '../grammar/nouns';
-import { KAYSA, OUT_OF, SA, TOPIC } from '../grammar/prepositions';
+import { KAYSA, SA, TOPIC } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
 import {
   createArgument,
@@ -145,21 +144,4 @@ export const readAsShortfall: Rewrite = (clause) => {
     return undefined;
   const only = { ...amount, phrase: { ...amount.phrase, enclitics: ['kundi'] } };
   return { ...addDependents(replaceDependent(clause, amount, only), PLAIN_NEGATOR), enclitics };
-};
-
-/** In "Dalawa sa kanila ang babae", the sa phrase is the group that is counted. */
-export const readSaAsCountedGroup: Rewrite = (clause) => {
-  const head = clause.predicate.type === 'nominal' ? clause.predicate.phrase.head : undefined;
-  if (
-    head?.type !== 'amount' ||
-    head.unit ||
-    head.quantity.digits === '1' ||
-    !getHeadLexeme(getSubject(clause))
-  )
-    return undefined;
-  const group = listDependents(clause, 'oblique').find(
-    ({ preposition, phrase }) =>
-      preposition === SA && hasClass(phrase, 'person') && (phrase.isPlural || getPronoun(phrase)?.member),
-  );
-  return group && replaceDependent(clause, group, { ...group, preposition: OUT_OF });
 };

@@ -55,7 +55,8 @@ export const raiseSharedSubject: Rewrite = (clause) => {
   if (!isSeries || !subject || subject.isTopic || !isParallel(clause, coordinate.clause, subject.phrase))
     return undefined;
   const settings = listDependents(coordinate.clause, 'oblique').filter(
-    ({ phrase }) => clause.predicate.type === 'adjective' && hasClass(phrase, 'place', 'time'),
+    ({ phrase }) =>
+      hasClass(phrase, 'time') || (clause.predicate.type === 'adjective' && hasClass(phrase, 'place')),
   );
   const rest = { ...coordinate, clause: removeDependents(coordinate.clause, subject, ...settings) };
   const { dependents } = replaceDependent(clause, coordinate, rest);

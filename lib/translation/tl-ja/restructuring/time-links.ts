@@ -2,7 +2,7 @@
 import { getAspect, getVerb, isInfinitiveClause, listDependents } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
-import { findSubordinate, getActorPronoun, hasDependent, isNonVolitional } from '../clause-queries';
+import { findSubordinate, getActorPronoun, isNonVolitional } from '../clause-queries';
 import { SUBORDINATORS, WHEN, type Conjunction } from '../grammar/conjunctions';
 import { removeDependents, replaceDependent, type Rewrite } from './editing';
 import { SO_THAT_ONE_CAN } from './links';
@@ -59,25 +59,6 @@ export const linkComparedClause: Rewrite = (clause) => {
     type: 'subordinate',
     conjunction: JUST_AS,
     clause: head.clause,
-  });
-};
-
-/** "Minsan na akong tumira roon" has happened once, where minsan is otherwise "sometimes". */
-export const readMinsanAsOnce: Rewrite = (clause) => {
-  const verb = getVerb(clause);
-  const minsan = listDependents(clause, 'adverb').find(({ adverb }) => adverb.span.key === 'minsan');
-  if (
-    !verb ||
-    !minsan ||
-    !clause.enclitics.includes('na') ||
-    isNegated(clause) ||
-    hasDependent(clause, 'modal')
-  )
-    return undefined;
-  if (!['completed', 'unmarked'].includes(getAspect(verb))) return undefined;
-  return replaceDependent(clause, minsan, {
-    ...minsan,
-    adverb: { ...minsan.adverb, rule: { ja: '一度=いちど', isPast: true } },
   });
 };
 

@@ -48,7 +48,9 @@ const BY_MISTAKE: LexiconSense = { ja: 'うっかり', reading: 'うっかり', 
 export const selectDurationSense: Rewrite = (clause) => {
   const verb = getVerb(clause);
   const sense = DURATION_SENSES.get(verb?.entry.root ?? '');
-  const [first] = listArguments(clause, 'ng');
+  // With sa or nang, the time is a duration only for an event.
+  const obliques = hasClass(getSubject(clause), 'event') ? listDependents(clause, 'oblique') : [];
+  const [first] = [...listArguments(clause, 'ng'), ...obliques];
   if (!verb || !sense || first?.phrase.head.type !== 'amount' || !hasClass(first.phrase, 'time'))
     return undefined;
   return replaceVerb(clause, withSense({ ...verb, entry: { ...verb.entry, voice: 'actor' } }, sense));
