@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { mergeClassNames } from './class-names';
 import { Icon } from './icon';
@@ -13,9 +13,13 @@ interface SearchFieldProps extends Pick<TextFieldProps, 'value' | 'ref' | 'isJap
   onFocus?(): void;
 }
 
-export function SearchField({ onFocus, ...fieldProps }: SearchFieldProps): ReactElement {
+/** Above this font scale, a placeholder of several words overflows the field of a small phone. */
+const MAX_FONT_SCALE_FOR_FULL_PLACEHOLDER = 1.1;
+
+export function SearchField({ placeholder, onFocus, ...fieldProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const isTextLarge = PixelRatio.getFontScale() > MAX_FONT_SCALE_FOR_FULL_PLACEHOLDER;
   return (
     <View
       className={mergeClassNames(
@@ -27,7 +31,8 @@ export function SearchField({ onFocus, ...fieldProps }: SearchFieldProps): React
       <TextField
         {...fieldProps}
         role="searchbox"
-        aria-label={fieldProps.placeholder}
+        aria-label={placeholder}
+        placeholder={isTextLarge ? t('common.search') : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

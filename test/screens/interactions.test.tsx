@@ -1,3 +1,5 @@
+import { PixelRatio } from 'react-native';
+
 import { getFontStyle } from '@/components/ui/fonts';
 import { CodedError } from '@/lib/errors';
 import { MAX_TEXT_LENGTH } from '@/lib/translation/types';
@@ -26,6 +28,16 @@ describe('Dictionary', () => {
     await openRoute('/', { settings: { isFirstRunComplete: false, studyLanguage: 'tl' } });
     await pressControl('button', 'Get started');
     expect(await screen.findByRole('radio', { name: 'Japanese to Tagalog' })).toBeChecked();
+  });
+
+  it.each([
+    [1, 'Search in Tagalog'],
+    [2, 'Search'],
+  ])('fits the placeholder to a font scale of %d', async (fontScale, expected) => {
+    const getFontScale = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+    await openRoute('/');
+    expect(await screen.findByLabelText('Search in Tagalog')).toHaveProp('placeholder', expected);
+    getFontScale.mockRestore();
   });
 
   it('lists recent lookups while the query is empty', async () => {

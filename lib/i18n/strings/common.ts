@@ -8,6 +8,7 @@ export const common = {
   cancel: { en: 'Cancel', tl: 'Kanselahin', ja: 'キャンセル' },
   delete: { en: 'Delete', tl: 'Burahin', ja: '削除' },
   undo: { en: 'Undo', tl: 'Ibalik', ja: '元に戻す' },
+  search: { en: 'Search', tl: 'Maghanap', ja: '検索' },
   clear: { en: 'Clear', tl: 'Burahin', ja: '消去' },
   retry: { en: 'Try again', tl: 'Subukan ulit', ja: 'もう一度試す' },
   copy: { en: 'Copy', tl: 'Kopyahin', ja: 'コピー' },
