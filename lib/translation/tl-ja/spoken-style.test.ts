@@ -91,6 +91,12 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
       'Tinulungan niya ang guro sa paglilinis.',
       '彼は先生の掃除を手伝いました。',
     ],
+    ['many actors', 'Maraming gurong nagtatrabaho.', '多くの先生が働いています。'],
+    [
+      'a wanted thing after a possessed noun',
+      'Gusto ng kapatid ko ng tinapay.',
+      '私の兄弟はパンを欲しがっています。',
+    ],
     ['may gusto with a person', 'May gusto siya sa guro.', '彼は先生が好きです。'],
     [
       'a vehicle as the means',
@@ -132,6 +138,12 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
   'time and aspect': [
     ['a chance that will end', 'Umuwi ka habang mainit pa.', '暑いうちに、帰ってください。'],
     ['a warning', 'Kung hindi ka tatakbo, mahuhuli ka.', 'あなたは走らないと、遅れます。'],
+    ['a wish of long standing', 'Matagal na niyang gustong umuwi.', '彼はずっと帰りたがっていました。'],
+    [
+      'a period in which something gets done',
+      'Habang natutulog ang bata, nagbayad ako.',
+      '子供が寝ている間に、私は払いました。',
+    ],
     ['patuloy as a suffix', 'Patuloy siyang tumakbo.', '彼は走り続けました。'],
     ['the number that a person becomes', 'Magiging dalawampu na siya.', '彼はもう20歳になります。'],
   ],

@@ -12,7 +12,7 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
+import type { Clause, NounPhrase } from '../analysis/tree';
 import {
   getPredicateWord,
   hasDependent,
@@ -93,12 +93,12 @@ function isChange(clause: Clause, { wordClass }: LexiconSense): boolean {
 }
 
 /** In "mas matanda nang dalawang taon" the years are a difference in age. */
-function readAsAgeGap(oblique: Oblique): Oblique {
-  const { head } = oblique.phrase;
-  if (head.type !== 'amount' || head.unit !== YEARS) return oblique;
+function readAsAgeGap<Role extends { phrase: NounPhrase }>(role: Role, sense: LexiconSense): Role {
+  const { head } = role.phrase;
+  if (head.type !== 'amount' || head.unit !== YEARS || !/^年(上|下|を取った)/.test(sense.ja)) return role;
   return {
-    ...oblique,
-    phrase: { ...oblique.phrase, head: { ...head, unit: { ...YEARS_OF_AGE, semanticClass: 'time' } } },
+    ...role,
+    phrase: { ...role.phrase, head: { ...head, unit: { ...YEARS_OF_AGE, semanticClass: 'time' } } },
   };
 }
 
@@ -206,13 +206,11 @@ export function createAdjectiveFrame(
     mood: isProhibition && isAnimate(subject) ? 'request' : 'statement',
     omitsSubject: usesSubject || part !== undefined || sense.ja.includes('が'),
     complements: [
-      ...complements,
+      ...complements.map((each) => readAsAgeGap(each, sense)),
       ...(part ? [part] : []),
       ...(constituent && !isNounTopic ? [constituent] : []),
     ],
-    obliques: listDependents(clause, 'oblique').map((oblique) =>
-      /^年[上下]/.test(sense.ja) || sense.ja === '年を取った' ? readAsAgeGap(oblique) : oblique,
-    ),
+    obliques: listDependents(clause, 'oblique').map((oblique) => readAsAgeGap(oblique, sense)),
     preverbal: join(
       completeAdjective(clause, sense.ja, { ...context, topic: getPronoun(subject) ?? context.topic }),
       isEmphasized ? '' : translateDegree(adjective, context),

@@ -9,13 +9,15 @@ import {
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent } from '../analysis/tree';
-import { isProhibited } from '../clause-queries';
-import { IRREGULAR_ADVERBS } from '../grammar/adjectives';
+import { getPredicateWord, isProhibited } from '../clause-queries';
+import { IRREGULAR_ADVERBS, POSTURES } from '../grammar/adjectives';
 import { ALL, EVER, EXCESSIVELY, MORE, type Adverb } from '../grammar/adverbs';
 import { KAYSA } from '../grammar/prepositions';
 import type { Notation } from '../grammar/table';
+import { GOAL_VERBS } from '../grammar/verbs';
 import type { Context } from './context';
 import { isContinued, isExcessive, translateDegree } from './degree';
+import { replaceEnding } from './endings';
 import {
   EMPTY_PHRASE,
   inflect,
@@ -25,6 +27,8 @@ import {
   type Inflectable,
   type Phrase,
 } from './phrase';
+
+const PLACE_ADVERB = /[外内国所]で$/;
 
 function toAdverb(word: Inflectable, { entry, span }: Lexeme): Phrase {
   const irregularAdverb = IRREGULAR_ADVERBS.get(word.text);
@@ -108,6 +112,12 @@ export function translateAdverb(
   if (dependent.type === 'manner') {
     if (dependent.lexeme.entry.tl === 'patuloy' && clause && isContinued(clause))
       return { ...translateLexeme(dependent.lexeme), text: '', reading: '' };
+    // "Sa ibang bansa" is 海外で in the dictionary, and 海外に where somebody lives or ends up.
+    const word = clause ? getPredicateWord(clause) : '';
+    const isPlace =
+      dependent.lexeme.entry.tl.startsWith('sa ') && PLACE_ADVERB.test(dependent.lexeme.entry.senses[0].ja);
+    if (isPlace && (GOAL_VERBS.has(word) || POSTURES.has(word)))
+      return replaceEnding(translateLexeme(dependent.lexeme), /で$/, 'に');
     const degree =
       dependent.degree &&
       translateAdverb({ type: 'adverb', adverb: dependent.degree }, clause, isNegated, context);

@@ -17,10 +17,12 @@ import {
   getActorCase,
   getActorPronoun,
   hasLongDuration,
+  hasModal,
   hasPastAdverbial,
   isHope,
   isNonVolitional,
 } from '../clause-queries';
+import { DESIRE } from '../grammar/modals';
 import {
   GRADUAL_VERBS,
   INVOLUNTARY_VERBS,
@@ -119,8 +121,11 @@ export function applyAspect(
   const isProgressive =
     isJapaneseVerb(predicate) &&
     (isState || isOthersOpinion || isPastState || (tense.time === 'progressive' && !isStative));
+  // A wish of long standing is past in Japanese: ずっと来たかったです.
+  const isOldWish = hasLongDuration(clause) && hasModal(clause, DESIRE);
   const isPast =
     tense.time === 'past' ||
+    isOldWish ||
     (tense.mood === 'statement' && getAspect(verb) !== 'future' && hasPastAdverbial(clause));
   return { predicate: isProgressive ? deriveVerb(predicate, 'progressive') : predicate, isPast };
 }

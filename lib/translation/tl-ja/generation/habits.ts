@@ -15,6 +15,7 @@ import { MULA, SA } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { RESULT_VERBS } from '../grammar/verbs';
 import type { Context } from './context';
+import { isIndirectQuestion } from './indirect-questions';
 import type { Roles } from './roles';
 
 const PURPOSE_SUFFIX = /^(ため|よう) に/;
@@ -39,7 +40,9 @@ function isRecurrent(clause: Clause): boolean {
     hasHabitualAdverb(clause) ||
     isRecurring ||
     followsAction ||
-    listDependents(clause, 'subordinate').some(isRepeated)
+    listDependents(clause, 'subordinate').some(
+      (each) => isRepeated(each) && !isIndirectQuestion(each, clause),
+    )
   );
 }
 

@@ -1,5 +1,5 @@
 // A question that another predicate reports: alam kung saan…
-import { getSubject, hasQuestionWord, listDependents } from '../analysis/features';
+import { getSubject, hasQuestionWord, isAnimate, listDependents } from '../analysis/features';
 import type { Clause, LinkedClause } from '../analysis/tree';
 import { IF, OR } from '../grammar/conjunctions';
 import { PREPOSITIONS } from '../grammar/prepositions';
@@ -23,7 +23,11 @@ export function isIndirectQuestion(subordinate: LinkedClause, clause: Clause): b
   const hasObject =
     predicate.lexeme.entry.voice !== 'actor' &&
     dependents.some(
-      (each) => each.type === 'argument' && each.case === 'ang' && each.phrase.head.type === 'word',
+      (each) =>
+        each.type === 'argument' &&
+        each.case === 'ang' &&
+        each.phrase.head.type === 'word' &&
+        !(predicate.lexeme.entry.root === 'tanong' && isAnimate(each.phrase)),
     );
   const isAsking = predicate.lexeme.entry.senses.some(
     ({ ja }) =>

@@ -1,5 +1,5 @@
 // Whether an infinitive is a command, an invitation or a statement.
-import { getAspect, getPronoun, hasGoverningModal, isAnimate } from '../analysis/features';
+import { getAspect, getPronoun, hasGoverningModal, isAnimate, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
@@ -27,7 +27,11 @@ export function getCommandMood(clause: Clause, verb: Lexeme, roles: Roles, conte
     INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja) &&
     !/^(um|mag)$/.test(actor ? (verb.entry.affixClass ?? '') : '') &&
     verb.entry.tl !== 'maging';
-  const isAccidental = isNonVolitional(verb) || isInvoluntary;
+  // "Lalo kang gumanda" reports a change.
+  const isChange =
+    verb.entry.senses[0].ja.endsWith('なる') &&
+    listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.endsWith('lalo'));
+  const isAccidental = isNonVolitional(verb) || isInvoluntary || isChange;
   if (context.isQuestion || isAccidental || hasPastAdverbial(clause) || hasDependent(clause, 'modal'))
     return 'statement';
   if (isNegated(clause) || clause.enclitics.includes('sana') || isImminent(clause)) return 'statement';

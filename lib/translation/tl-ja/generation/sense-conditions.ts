@@ -35,10 +35,7 @@ export function isDeliberate({ clause, tense }: VerbUse): boolean {
 
 export function isAttentive(use: VerbUse): boolean {
   const isEvent = use.tense.time === 'past' || use.tense.time === 'recent' || use.context.isPunctual === true;
-  const sharesActor = use.context.isPunctual === true && use.context.hasNounTopic === true;
-  return (
-    isDeliberate(use) || (isEvent && (use.roles.actor !== undefined || sharesActor) && !isNegated(use.clause))
-  );
+  return isDeliberate(use) || (isEvent && use.roles.actor !== undefined && !isNegated(use.clause));
 }
 
 export function isMeeting({ clause, verb, roles, context }: VerbUse): boolean {

@@ -12,7 +12,7 @@ import {
 } from '../analysis/features';
 import { isNegated, isPartialNegation } from '../analysis/negation';
 import type { Clause, NounPhrase } from '../analysis/tree';
-import { hasFrontedSubject, isHope } from '../clause-queries';
+import { hasFrontedSubject, isHope, isProhibited } from '../clause-queries';
 import { FEELINGS } from '../grammar/adjectives';
 import { IF_I_WERE_YOU } from '../grammar/adverbs';
 import { IN_ORDER_TO } from '../grammar/conjunctions';
@@ -45,7 +45,10 @@ function isPassingState({ predicate }: Frame): boolean {
 
 /** ほうがいい and てもいい are said to the listener. */
 function isAdvice(clause: Clause): boolean {
-  return !isNegated(clause) && listDependents(clause, 'modal').some(({ modal }) => modal.rule.listener);
+  return (
+    (!isNegated(clause) || isProhibited(clause)) &&
+    listDependents(clause, 'modal').some(({ modal }) => modal.rule.listener)
+  );
 }
 
 /** What will be done to or for the listener is the speaker's promise: 外であなたを待ちます. */

@@ -123,16 +123,17 @@ function hasStartingPoint(clause: Clause): boolean {
   );
 }
 
-/** Whether the clause names a particular dish or a named place, which somebody may never have tried. */
+/** Whether the clause names a dish, a sight or a named place, which somebody may never have tried. */
 function isNovelty(clause: Clause, { themes }: Roles): boolean {
   const isDish = (phrase: NounPhrase): boolean =>
     hasClass(phrase, 'food') && !MEALS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
+  const isSight = getPredicateWord(clause) === '見る' && themes.length > 0;
   const visitsNamedPlace =
     getPredicateWord(clause) === '行く' &&
     listDependents(clause, 'oblique').some(
       ({ phrase }) => getHeadLexeme(phrase)?.entry.pos === 'name' && hasClass(phrase, 'place'),
     );
-  return (themes.some(isDish) && getPredicateWord(clause) === '食べる') || visitsNamedPlace;
+  return (themes.some(isDish) && getPredicateWord(clause) === '食べる') || isSight || visitsNamedPlace;
 }
 
 export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
@@ -152,7 +153,7 @@ export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context
   const saysEver = listDependents(clause, 'adverb').some(
     ({ adverb }) =>
       adverb.rule === EVER ||
-      adverb.span.key.startsWith('minsan n') ||
+      (adverb.span.key.startsWith('minsan n') && !isNegated(clause)) ||
       (adverb.rule.isPast && clause.enclitics.includes('na')),
   );
   // "Dalawang beses na akong nakapunta" counts the times in a life, unless it names a period.

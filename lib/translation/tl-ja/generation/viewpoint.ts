@@ -2,7 +2,7 @@
 import { getAspect, getPronoun, hasGoverningModal, listDependents } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause } from '../analysis/tree';
-import { hasPreposition } from '../clause-queries';
+import { hasPreposition, isNonVolitional } from '../clause-queries';
 import { PARA, SA } from '../grammar/prepositions';
 import {
   CAUSATIVE_ENDING,
@@ -32,7 +32,10 @@ function isFavour({ clause, verb, roles, tense, context }: VerbUse, japaneseVerb
     .filter(({ preposition }) => preposition === SA || preposition === PARA)
     .map(({ phrase }) => phrase);
   // "Tatawagan mo ba ako?" asks for a favour, whatever the verb.
-  const isAsked = context.isQuestion && getAspect(verb) === 'future' && getPronoun(roles.actor)?.person === 2;
+  const isAsked =
+    context.isQuestion &&
+    (getAspect(verb) === 'future' || (isNegated(clause) && !isNonVolitional(verb))) &&
+    getPronoun(roles.actor)?.person === 2;
   const isHelpful =
     HELPFUL_VERBS.has(japaneseVerb) ||
     isRefusal(clause, japaneseVerb) ||

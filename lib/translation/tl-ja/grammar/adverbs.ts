@@ -85,7 +85,7 @@ export const ADVERBS = createTable<Adverb>({
   'sa ngayon': { ja: '今=いま の ところ' },
   'hanggang ngayon': { ja: '今=いま でも' },
   'malapit nang|malapit na': { ja: 'もうすぐ' },
-  'matagal nang|matagal na': { ja: '長い=ながい 間=あいだ', cost: 0.3 },
+  'matagal nang|matagal na': { ja: '長い=ながい 間=あいだ', requested: 'ずっと', cost: 0.3 },
   'mag-isa|nang mag-isa|ng mag-isa': { ja: '一人=ひとり で' },
   'sabay|sabay-sabay|magkasama|sama-sama|nang sabay|nang magkasama': { ja: '一緒=いっしょ に' },
   'dahan-dahan': { ja: 'ゆっくり' },

@@ -56,7 +56,11 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
     wordClass: 'ichidan',
   },
   '続く|続ける': { after: { verbForm: 'continuative' }, suffix: '続ける=つづける', wordClass: 'ichidan' },
-  '終わる|終える': { after: { verbForm: 'continuative' }, suffix: '終わる=おわる', wordClass: 'godan' },
+  '終わる|終える|終わらせる': {
+    after: { verbForm: 'continuative' },
+    suffix: '終わる=おわる',
+    wordClass: 'godan',
+  },
   '試みる|努力する': { after: { verbForm: 'volitional' }, suffix: ' と する', wordClass: 'suru' },
   '試す|挑戦する': { after: { verbForm: 'te' }, suffix: 'みる', wordClass: 'ichidan' },
   恥ずかしがる: {

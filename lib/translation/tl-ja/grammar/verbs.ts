@@ -94,7 +94,7 @@ export const LANGUAGE_VERBS = createWordSet(
 );
 
 /** These take a clause as their object, without quoting it. */
-export const KNOWING_VERBS = createWordSet('知る 不思議に思う 覚える 思い出す 気づく');
+export const KNOWING_VERBS = createWordSet('知る 不思議に思う 覚える 思い出す 気づく 発見する');
 
 /** Their particle is for a person or a thing, so a sa phrase of place only says where. */
 export const SETTING_PREDICATES = createWordSet(

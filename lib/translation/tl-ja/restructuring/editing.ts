@@ -1,7 +1,9 @@
 // What every rewrite uses to edit a clause.
+import { addDependents, createPronounPhrase, getPronoun, getVerb, listArguments } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Span } from '../analysis/spans';
 import type { Argument, Clause, Dependent, Modifier, NounPhrase } from '../analysis/tree';
+import { PRONOUNS } from '../grammar/pronouns';
 import type { LexiconSense } from '../lexicon/store';
 
 /** Returns the restructured clause, or undefined when `clause` is not its construction. */
@@ -61,4 +63,14 @@ export function mergeClauses(outer: Clause, outerDependents: readonly Dependent[
     ],
     enclitics: [...outer.enclitics, ...inner.enclitics],
   };
+}
+
+/** Gives `inner` the pronoun of `actor`, when its verb is not in the actor voice and has no agent. */
+export function shareActor(inner: Clause, actor: NounPhrase): Clause {
+  const pronoun = getPronoun(actor) ?? PRONOUNS.get('niya')?.pronoun;
+  const lacksAgent =
+    (getVerb(inner)?.entry.voice ?? 'actor') !== 'actor' && listArguments(inner, 'ng').length === 0;
+  return pronoun && lacksAgent
+    ? addDependents(inner, createArgument('ng', createPronounPhrase(pronoun)))
+    : inner;
 }

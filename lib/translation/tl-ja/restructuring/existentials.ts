@@ -34,6 +34,8 @@ import {
   type Rewrite,
 } from './editing';
 
+const MANY_MODIFIER: Modifier = { type: 'determiner', determiner: { rule: MANY, span: NO_SPAN } };
+
 /** Nouns that an infinitive completes. */
 const ENTITLEMENT_NOUNS = createWordSet('karapatan obligasyon tungkulin pananagutan pahintulot pagkakataon');
 
@@ -54,9 +56,7 @@ export const undoExistentialCleft: Rewrite = (clause) => {
   if (hasFrontedSubject(clause) || !(predicate.existential.amount || predicate.existential.isNegative))
     return undefined;
   const { phrase, existential } = predicate;
-  const amounts: Modifier[] = existential.amount
-    ? [{ type: 'determiner', determiner: { rule: MANY, span: NO_SPAN } }]
-    : [];
+  const amounts: Modifier[] = existential.amount ? [MANY_MODIFIER] : [];
   const negators: Dependent[] = existential.isNegative ? [PLAIN_NEGATOR] : [];
   const counted = createArgument('ang', {
     ...phrase,
@@ -107,10 +107,14 @@ export const undoExistentialRelative: Rewrite = (clause) => {
     noun: { rule: isPlace ? SOMEWHERE : isThing ? SOMETHING : SOMEONE, span: NO_SPAN },
   });
   if (isHeadless && (phrase.modifiers.length > 0 || (existential.amount && isActorVoice))) return undefined;
-  const noun = isHeadless ? indefinite : removeModifier(phrase, relative);
-  const amounts: Dependent[] = existential.amount
-    ? [{ type: 'adverb', adverb: { rule: { ja: existential.amount, isDegree: true }, span: NO_SPAN } }]
-    : [];
+  const bareNoun = isHeadless ? indefinite : removeModifier(phrase, relative);
+  // Many actors are 多くの人が, and many objects 本をたくさん.
+  const countsActors = existential.amount !== undefined && isActorVoice;
+  const noun = countsActors ? { ...bareNoun, modifiers: [MANY_MODIFIER, ...bareNoun.modifiers] } : bareNoun;
+  const amounts: Dependent[] =
+    existential.amount && !countsActors
+      ? [{ type: 'adverb', adverb: { rule: { ja: existential.amount, isDegree: true }, span: NO_SPAN } }]
+      : [];
   const dependents: Dependent[] = [
     ...withoutSubject(clause),
     ...(existential.isNegative ? [PLAIN_NEGATOR] : []),

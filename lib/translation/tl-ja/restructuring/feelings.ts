@@ -6,17 +6,24 @@ import {
   getSubject,
   getVerb,
   hasClass,
-  listArguments,
+  isInfinitiveClause,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
+import type { Clause, Dependent } from '../analysis/tree';
 import { getActorPronoun, getPredicateWord, hasDependent, isNonVolitional } from '../clause-queries';
 import { AND, WHEN, type Conjunction } from '../grammar/conjunctions';
 import { SPEAKER } from '../grammar/pronouns';
 import { createWordSet } from '../grammar/table';
 import type { LexiconSense } from '../lexicon/store';
-import { createArgument, replaceDependent, replaceVerb, withSense, type Rewrite } from './editing';
+import {
+  createArgument,
+  replaceDependent,
+  replaceVerb,
+  shareActor,
+  withSense,
+  type Rewrite,
+} from './editing';
 
 const FEELING_CAUSE: Conjunction = { form: 'te', suffix: '', isPunctual: true };
 const GLAD: LexiconSense = { ja: 'うれしい', reading: 'うれしい', wordClass: 'i-adjective', particle: null };
@@ -42,20 +49,13 @@ function isCause(dependent: Dependent, feeling: Lexeme): dependent is Dependent 
 }
 
 /** Seeing somebody, as a reason to be glad, is a chance to meet. */
-function readAsMeeting(cause: Clause, feeler: NounPhrase): Clause {
+function readAsMeeting(cause: Clause): Clause {
   const verb = getVerb(cause);
   const isMeeting = /^(見える|会う)$/.test(getPredicateWord(cause)) && hasClass(getSubject(cause), 'person');
   if (!verb || !isMeeting || !isNonVolitional(verb) || isNegated(cause)) return cause;
   // The sense is already potential, so the affix must not add another.
   const { entry } = withSense(verb, CAN_MEET);
-  const meeting = replaceVerb(cause, {
-    ...verb,
-    steps: ['completed'],
-    entry: { ...entry, affixClass: 'in' },
-  });
-  return listArguments(cause, 'ng').length > 0
-    ? meeting
-    : addDependents(meeting, createArgument('ng', feeler));
+  return replaceVerb(cause, { ...verb, steps: ['completed'], entry: { ...entry, affixClass: 'in' } });
 }
 
 /** "Natutuwa akong makita ka" and "Nagulat siya nang marinig iyon" name what caused the feeling. */
@@ -72,11 +72,16 @@ export const linkFeelingCause: Rewrite = (clause) => {
   const isPastTime = cause.type === 'subordinate' && cause.conjunction === WHEN;
   // "Masaya ako noong bata ako" says when, and its conjunction is the only sign of the past.
   if (isPastTime && (predicate.type === 'adjective' || !getVerb(cause.clause))) return undefined;
-  const felt = getSubject(clause) ? clause : addDependents(clause, createArgument('ang', feeler));
+  const event = isInfinitiveClause(cause.clause) ? shareActor(cause.clause, feeler) : cause.clause;
+  // The na of "nang malaman" may have been read as "already".
+  const felt = {
+    ...(getSubject(clause) ? clause : addDependents(clause, createArgument('ang', feeler))),
+    enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'na'),
+  };
   const linked = replaceDependent(felt, cause, {
     type: 'subordinate',
     conjunction: FEELING_CAUSE,
-    clause: isGlad ? readAsMeeting(cause.clause, feeler) : cause.clause,
+    clause: isGlad ? readAsMeeting(event) : event,
   });
   return isGlad && isOwn
     ? { ...linked, predicate: { ...predicate, lexeme: withSense(lexeme, GLAD) } }

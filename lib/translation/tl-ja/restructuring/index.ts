@@ -74,6 +74,7 @@ import {
 import {
   detachSource,
   detachTheme,
+  detachWantedThing,
   dropRepeatedAddressee,
   lowerDestination,
   lowerObject,
@@ -177,6 +178,7 @@ const REWRITES = [
   readActionNounAsVerb,
   readMissAsObjectVoice,
   detachTheme,
+  detachWantedThing,
   detachSource,
   makeOwnerTheVictim,
   readAsShortfall,

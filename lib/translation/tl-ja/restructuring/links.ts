@@ -1,6 +1,7 @@
 // Subordinate clauses whose Japanese ending depends on the main clause.
 import {
   addDependents,
+  createPronounPhrase,
   getAspect,
   getPronoun,
   getSubject,
@@ -36,7 +37,14 @@ import { createTable, type Notation } from '../grammar/table';
 import { MOTION_VERBS } from '../grammar/verb-complements';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { isPotentive } from '../lexicon/senses';
-import { PLAIN_NEGATOR, removeDependents, replaceDependent, replaceVerb, type Rewrite } from './editing';
+import {
+  PLAIN_NEGATOR,
+  removeDependents,
+  replaceDependent,
+  replaceVerb,
+  shareActor,
+  type Rewrite,
+} from './editing';
 
 export const WHENEVER = SUBORDINATORS.get('kapag');
 
@@ -60,7 +68,11 @@ function isGeneralResult(clause: Clause): boolean {
   if (hasGoverningModal(clause)) return false;
   if (!verb) return clause.predicate.type === 'adjective';
   const aspect = getAspect(verb);
-  return aspect === 'ongoing' || (aspect === 'future' && INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja));
+  const isAutomatic = verb.entry.voice === 'actor' && hasClass(getSubject(clause), 'thing');
+  return (
+    aspect === 'ongoing' ||
+    (aspect === 'future' && (isAutomatic || INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja)))
+  );
 }
 
 function isImmediate(clause: Clause): boolean {
@@ -117,10 +129,14 @@ export const linkPurpose: Rewrite = (clause) => {
     (isVisit || (!isPotentive(verb.entry) && !INVOLUNTARY_VERBS.has(verb.entry.senses[0].ja))) &&
     purpose.clause.dependents.length <= 1;
   if (isErrand) return replaceDependent(clause, purpose, { type: 'complement', clause: purpose.clause });
+  const mainActor = getActorPronoun(clause);
+  const action =
+    mainActor && isOwnAction ? shareActor(purpose.clause, createPronounPhrase(mainActor)) : purpose.clause;
   // Without `isPunctual`, the verb is not taken for an event that befalls its object.
   return replaceDependent(clause, purpose, {
     ...purpose,
     conjunction: { ...IN_ORDER_TO, isPunctual: isActorVoice },
+    clause: action,
   });
 };
 

@@ -1,14 +1,23 @@
 // habang, nang and tulad ng, whose Japanese ending depends on the two clauses.
-import { getAspect, getVerb, isInfinitiveClause, listDependents } from '../analysis/features';
+import {
+  getAspect,
+  getHeadLexeme,
+  getSubject,
+  getVerb,
+  isInfinitiveClause,
+  listDependents,
+} from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
-import { findSubordinate, getActorPronoun, isNonVolitional } from '../clause-queries';
+import { findSubordinate, getActorPronoun, getPredicateWord, isNonVolitional } from '../clause-queries';
 import { SUBORDINATORS, WHEN, type Conjunction } from '../grammar/conjunctions';
+import { DURATIVE_VERBS } from '../grammar/verbs';
 import { removeDependents, replaceDependent, type Rewrite } from './editing';
 import { SO_THAT_ONE_CAN } from './links';
 
 const WHILE = SUBORDINATORS.get('habang');
 const WHILE_STILL: Conjunction = { form: 'nonPast', suffix: 'うち に 、' };
+const WITHIN: Conjunction = { form: 'nonPast', suffix: '間=あいだ に 、' };
 const IN_THE_MIDDLE: Conjunction = { form: 'nonPast', suffix: 'とき 、' };
 const IN_PROPORTION: Conjunction = { form: 'nonPast', suffix: 'に つれて 、', isPunctual: true };
 const JUST_AS: Conjunction = { form: 'attributive', suffix: 'よう に 、' };
@@ -25,6 +34,14 @@ export const linkPeriod: Rewrite = (clause) => {
   if (!period) return undefined;
   if (period.clause.enclitics.includes('pa') && !getVerb(period.clause) && getVerb(clause))
     return replaceDependent(clause, period, { ...period, conjunction: WHILE_STILL });
+  // Another actor's activity is the window in which something gets done: 赤ちゃんが寝ている間に.
+  const isWindow =
+    getHeadLexeme(getSubject(period.clause)) !== undefined &&
+    getActorPronoun(clause) !== undefined &&
+    getVerb(clause)?.steps.includes('completed') &&
+    !DURATIVE_VERBS.has(getPredicateWord(clause)) &&
+    !isNegated(clause);
+  if (isWindow) return replaceDependent(clause, period, { ...period, conjunction: WITHIN });
   return isSuddenEvent(clause) && getVerb(period.clause)
     ? replaceDependent(clause, period, { ...period, conjunction: IN_THE_MIDDLE })
     : undefined;
