@@ -28,7 +28,6 @@ const UNLINKED_ADVERBS = ['noon', 'kung puwede', 'kung maaari'];
 const SECONDARY_ADVERBS = createTable<Adverb>({
   late: { ja: '遅く=おそく', cost: 1.6 },
   'ni isa': { ja: 'まったく', cost: 1 },
-  'minsan na|minsan nang': { ja: '以前=いぜん 一度=いちど', isPast: true },
   una: { ja: '最初=さいしょ に', cost: 1.3 },
   pauwi: { ja: '帰り=かえり に', cost: 2 },
   'halos araw-araw': { ja: 'ほぼ 毎日=まいにち', isHabitual: true },
@@ -39,6 +38,7 @@ const SECONDARY_ADVERBS = createTable<Adverb>({
     negative: '生まれて=うまれて から 一度=いちど も',
   },
   'saka na': { ja: 'また 今度=こんど' },
+  'minsan na|minsan nang': { ja: '以前=いぜん 一度=いちど', isPast: true },
   huli: { ja: '最後=さいご に', cost: 1.2 },
   'noong bata ako|noong bata pa ako|noong bata pa lang ako|noong maliit pa ako|noong bata pa kami|noong bata ka pa':
     { ja: '子供=こども の 頃=ころ 、', isPast: true },

@@ -23,7 +23,7 @@ const CONVERSE_VERBS = createTable<string>({
   hiram: 'pahiramin',
   utang: 'pautangin',
   tingin: 'ipakita',
-  'hingi|bili': 'ibigay',
+  'hingi|bili|suyo': 'ibigay',
 });
 
 /** Returns the lexicon key of the requested verb, if `span` has the prefix pa- and starts a clause. */

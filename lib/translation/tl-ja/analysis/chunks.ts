@@ -83,8 +83,21 @@ function getHeadingBonus(chart: Chart, position: number): number {
   return position === 0 && isHeading(chart) ? COSTS.headingBonus : 0;
 }
 
-function getFragmentCost(chart: Chart, position: number): number {
-  return position === 0 && isLongSentence(chart) ? COSTS.fragment : 0;
+/** Whether the phrase is a predicate, na and a subject that lacks its ang: dumating na package mo. */
+function isClauseWithoutAng({ tokens }: Chart, { modifiers: [first, second] }: NounPhrase): boolean {
+  return (
+    tokens[1]?.key === 'na' &&
+    first?.type === 'relative' &&
+    !first.followsHead &&
+    second?.type === 'possessor' &&
+    getPronoun(second.phrase) !== undefined
+  );
+}
+
+function getFragmentCost(chart: Chart, position: number, phrase: NounPhrase): number {
+  if (position > 0) return 0;
+  if (isClauseWithoutAng(chart, phrase)) return COSTS.markedPhrase;
+  return isLongSentence(chart) ? COSTS.fragment : 0;
 }
 
 function parseClauseChunk(chart: Chart, position: number): Parse<Chunk>[] {
@@ -93,7 +106,10 @@ function parseClauseChunk(chart: Chart, position: number): Parse<Chunk>[] {
   return mapParses(
     [...clauses, ...reportedClauses],
     (clause) => ({ type: 'clause', clause }),
-    (clause) => (isLonePhrase(clause) ? getFragmentCost(chart, position) : 0),
+    (clause) =>
+      clause.predicate.type === 'nominal' && isLonePhrase(clause)
+        ? getFragmentCost(chart, position, clause.predicate.phrase)
+        : 0,
   );
 }
 
@@ -123,7 +139,7 @@ function parsePhraseChunk(chart: Chart, position: number): Parse<Chunk>[] {
   return mapParses(
     phrases,
     (phrase) => ({ type: 'phrase', phrase: markPhraseDeadlines(phrase) }),
-    getFragmentCost(chart, position),
+    (phrase) => getFragmentCost(chart, position, phrase),
   );
 }
 
@@ -141,9 +157,10 @@ function parseAdjunctChunk(chart: Chart, position: number): Parse<Chunk>[] {
 
 function parseOpener(chart: Chart, position: number): Parse<Chunk>[] {
   // Before a linked pronoun, kaya is "can" rather than "so": kaya mo bang buhatin?
-  const openers = matchTable(chart, position, OPENERS).filter(
-    ({ node, end }) => node.span.key !== 'kaya' || !precedesLinkedAgent(chart, end),
-  );
+  const openers = matchTable(chart, position, OPENERS)
+    .filter(({ node, end }) => node.span.key !== 'kaya' || !precedesLinkedAgent(chart, end))
+    // With na, tapos is "finished" rather than "and then".
+    .filter(({ node, enclitics }) => node.span.key !== 'tapos' || !enclitics.includes('na'));
   const interjections = matchTable(chart, position, INTERJECTIONS).flatMap((parse) => {
     if (isBoundary(chart, parse.end)) return [parse];
     // With no comma after it, such a word is more likely a particle, or no. in "No. 3".

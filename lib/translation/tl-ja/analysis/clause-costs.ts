@@ -72,6 +72,10 @@ function getCoordinateCost(clause: Clause, { conjunction, clause: next }: Linked
   const isLoneNoun = (each: Clause): boolean => each.predicate.type === 'nominal' && !getSubject(each);
   if (conjunction !== AND && conjunction !== OR) return 0.3;
   if (isLoneNoun(next) || isLoneNoun(clause)) return 3;
+  // A list splits an adjective such as "may lagnat" into may and a noun: may lagnat o ubo ba kayo?
+  const startsWithMay =
+    clause.predicate.type === 'adjective' && clause.predicate.lexeme.entry.tl.startsWith('may ');
+  if (startsWithMay && !getSubject(clause) && next.predicate.type === 'nominal') return 3;
   const homographCost = getHomographCost(clause, next);
   if (homographCost !== undefined) return homographCost;
   // After an object, a lone infinitive is a second object: baon at babasahin.

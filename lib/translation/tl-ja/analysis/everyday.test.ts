@@ -12,6 +12,8 @@ const translateSentence = createSampleTranslator(
     createVerb(['inumin', 'inom', 'in', 'object', '飲む', 'のむ', 'godan']),
     createAdjective('ubos', null, '品切れ', 'しなぎれ', 'no-adjective'),
     createAdjective('kilala', null, '有名', 'ゆうめい', 'na-adjective'),
+    createAdjective('may lagnat', null, '熱っぽい', 'ねつっぽい'),
+    createNoun('ubo', 'illness', '咳', 'せき'),
     createNoun('kakilala', 'person', '知り合い', 'しりあい'),
     createNoun('inumin', 'drink', '飲み物', 'のみもの'),
     createNoun('bayad', 'money', '支払い', 'しはらい'),
@@ -39,6 +41,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['a gradual change', 'Palaki nang palaki ang aso.', '大きくなっています'],
   ],
   'chat spelling': [
+    ['na before a subject that lacks its ang', 'Umuwi na kapatid ko.', '帰りました'],
     ['a detached prefix', 'Kaka bili ko lang ng gamot.', '買ったばかり'],
     ['kong after na as akong', 'Wala na kong pera.', 'お金がありません'],
     ['an exclamation with a fused ang', 'Ansarap ng mangga!', 'マンゴーはとてもおいしい'],
@@ -49,6 +52,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
   ],
   lang: [
     ['a fronted phrase', 'Sa guro ko lang ito sasabihin.', '先生にだけ'],
+    ['the pronoun of a negated cleft', 'Hindi lang ako ang bumili.', '私だけではありません'],
     ['the noun of a negated cleft', 'Hindi lang ang guro ang bumili.', '先生だけではありません'],
   ],
   derivations: [
@@ -56,6 +60,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedText: string
     ['pampa- on an adjective', 'Bumili ako ng pampamura.', '安くするもの'],
   ],
   existentials: [
+    ['a list that splits an adjective in may', 'May lagnat o ubo ba kayo?', '熱か咳'],
     ['marami with one owner', 'Marami akong kakilala.', '知り合いがたくさんいます'],
     ['masyado before a noun', 'Wala akong masyadong tinapay.', 'パンがあまりありません'],
     ['ni isa before a noun', 'Wala ni isang libro sa bahay.', '1冊もありません'],

@@ -144,7 +144,8 @@ const SA_RULES: readonly CostRule<NounSite>[] = [
   // A bare number is a part of the plural after it: tatlo sa mga katrabaho ko.
   {
     cost: 0.2,
-    applies: ({ noun, object }) => noun.head.type === 'amount' && !noun.head.unit && isGroup(object),
+    applies: ({ noun, object }) =>
+      noun.head.type === 'amount' && !noun.head.unit && noun.modifiers.length === 0 && isGroup(object),
   },
   // A nationality after sa is its country, where the clause takes place.
   { cost: 1.6, applies: ({ object }) => isNationality(object) },

@@ -1,146 +1,29 @@
 // sa phrases and prepositional phrases.
 import type { Conjunction } from '../grammar/conjunctions';
-import { WHAT, type GrammaticalNoun } from '../grammar/nouns';
 import { TIMES, YEARS_OF_AGE, type Unit } from '../grammar/numbers';
 import {
-  EVEN,
   EVERY,
-  HANGGANG,
-  INTERVAL,
-  MULA,
-  NOONG,
   PER_ITEM,
   PER_PERIOD,
   PER_UNIT,
   PREPOSITIONS,
   SA,
-  TOWARD,
-  TRANSITION,
   type Preposition,
 } from '../grammar/prepositions';
-import type { Case } from '../grammar/pronouns';
 import { parseCardinal } from './cardinals';
-import { addCost, chain, filterParses, mapParses, memoize, skip, type Chart, type Parse } from './chart';
-import { parseClockDigits, parseClockTime, placeSharedPeriod } from './clock-times';
-import { parseDateOrTime } from './dates';
-import { createNounPhrase, getPronoun, hasClass, isQuestionPhrase } from './features';
-import { isSelfContained } from './lists';
-import { canStartPhrase, matchOptionalLinker, matchOptionalWords, matchTable, matchWords } from './matchers';
-import { parseCase, parseNounPhrase } from './noun-phrase';
+import { chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
+import { createNounPhrase, hasClass } from './features';
+import { parseHourInterval, parseInterval } from './intervals';
+import { canStartPhrase, matchOptionalWords, matchTable, matchWords } from './matchers';
+import { parseCase } from './noun-phrase';
+import { parsePrepositionObject } from './preposition-objects';
 import { parseAmount, parseRate } from './quantities';
-import type { ClockTime, NounPhrase, Oblique } from './tree';
+import type { NounPhrase, Oblique } from './tree';
 
 /** Outweighs a dictionary phrase such as "bago kumain", which would leave the duration on its own. */
 const OFFSET_COST = -1.6;
 
-const INTERVAL_JOINERS = ['hanggang', 'hanggang noong', 'to', '-', '–', '~'];
-
 const NUMBER_QUESTIONS = ['ilang', 'ilan', 'magkano'];
-
-const WHOM: GrammaticalNoun = { ja: '誰=だれ', semanticClass: 'person', isQuestion: true };
-
-function getObjectCost(preposition: Preposition, objectCase: Case | 'bare', phrase: NounPhrase): number {
-  if (preposition.needsTime && !hasClass(phrase, 'time')) return Infinity;
-  // "Kahit anong gawin ko" is a concessive clause.
-  if (preposition === EVEN && isQuestionPhrase(phrase)) return Infinity;
-  // "Noong isang taon" is last year, and no duration.
-  if (
-    preposition === NOONG &&
-    phrase.head.type === 'amount' &&
-    phrase.head.quantity.digits === '1' &&
-    !phrase.head.quantity.approximator
-  )
-    return 3;
-  if (preposition.needsAbstract && hasClass(phrase, 'place', 'thing', 'organization')) return Infinity;
-  // After a word that is also a conjunction, a pronoun starts a clause: bago ka umalis.
-  const startsClause =
-    objectCase !== 'sa' &&
-    preposition.cases.includes('ang') &&
-    (getPronoun(phrase)?.person !== undefined || phrase.head.type === 'relative');
-  return (preposition.cost ?? 0) + (startsClause ? 1.5 : 0) + (objectCase === 'bare' ? 0.2 : 0);
-}
-
-/** kanino and saan contain their own sa: para kanino, tungkol saan. */
-function parseSaQuestion(chart: Chart, position: number, preposition: Preposition): Parse<NounPhrase>[] {
-  // A preposition that takes a bare place reads saan as "where" by itself.
-  const keys = preposition.cases.includes('bare') ? ['kanino'] : ['kanino', 'saan'];
-  return mapParses(matchWords(chart, position, ...keys), (span) =>
-    createNounPhrase({ type: 'grammatical', noun: { rule: span.key === 'saan' ? WHAT : WHOM, span } }),
-  );
-}
-
-function parsePrepositionObject(
-  chart: Chart,
-  position: number,
-  preposition: Preposition,
-): Parse<NounPhrase>[] {
-  return preposition.cases.flatMap((objectCase) => {
-    const objects =
-      objectCase === 'bare'
-        ? chain(matchOptionalLinker(chart, position, 0), (next) =>
-            filterParses(parseNounPhrase(chart, next), isSelfContained),
-          )
-        : [
-            ...parseCase(chart, position, objectCase),
-            ...(objectCase === 'sa' ? parseSaQuestion(chart, position, preposition) : []),
-          ];
-    return addCost(objects, (phrase) => getObjectCost(preposition, objectCase, phrase));
-  });
-}
-
-function createInterval(preposition: Preposition, items: NounPhrase[]): Oblique {
-  return {
-    type: 'oblique',
-    preposition,
-    phrase: createNounPhrase({ type: 'list', items, conjunction: 'から' }),
-  };
-}
-
-/** Parses "(mula) 8 hanggang 10 ng umaga", where only the end shows that the start is an hour. */
-function parseHourInterval(chart: Chart, position: number): Parse<Oblique>[] {
-  const createClockPhrase = (time: ClockTime): NounPhrase => createNounPhrase({ type: 'clock', time });
-  const starts = chain(matchOptionalWords(chart, position, 'mula'), (next) => parseClockDigits(chart, next));
-  return chain(
-    skip(starts, (next) => matchWords(chart, next, ...INTERVAL_JOINERS)),
-    (next, start) =>
-      mapParses(
-        parseClockTime(chart, next),
-        (end) => createInterval(INTERVAL, placeSharedPeriod(start, end).map(createClockPhrase)),
-        -0.5,
-      ),
-  );
-}
-
-/** Parses "mula A hanggang B" as one phrase, AからBまで. Between two times, mula may be left out. */
-function parseInterval(chart: Chart, position: number): Parse<Oblique>[] {
-  const markedStarts = chain(
-    filterParses(matchTable(chart, position, PREPOSITIONS), ({ rule }) => rule === MULA),
-    (next) => parsePrepositionObject(chart, next, MULA),
-  );
-  const starts = [...markedStarts, ...mapParses(parseDateOrTime(chart, position), createNounPhrase)];
-  return [
-    ...chain(
-      skip(starts, (next) => matchWords(chart, next, ...INTERVAL_JOINERS)),
-      (next, start) =>
-        mapParses(
-          parsePrepositionObject(chart, next, HANGGANG),
-          (end) => createInterval(INTERVAL, [start, end]),
-          -0.5,
-        ),
-    ),
-    ...chain(
-      skip(markedStarts, (next) =>
-        filterParses(matchTable(chart, next, PREPOSITIONS), ({ rule }) => rule === TOWARD),
-      ),
-      (next, start) =>
-        mapParses(
-          parsePrepositionObject(chart, next, TOWARD),
-          (end) => createInterval(TRANSITION, [start, end]),
-          -0.5,
-        ),
-    ),
-  ];
-}
 
 interface Offset {
   offset: NounPhrase;

@@ -72,6 +72,16 @@ function isDefinedTopic(opening: Opening, aspect: Aspect): boolean {
 
 const VERB_RULES: readonly CostRule<{ opening: Opening; verb: Lexeme }>[] = [
   { cost: 2, applies: ({ opening, verb }) => isDefinedTopic(opening, getAspect(verb)) },
+  // After "when", a root and its pronoun are a noun and its owner: kailan alis mo?
+  {
+    cost: 2.5,
+    applies: ({ opening, verb }) =>
+      verb.steps.includes('root') &&
+      verb.entry.voice !== 'actor' &&
+      listDependents(opening, 'oblique').some(
+        ({ phrase }) => isQuestionPhrase(phrase) && hasClass(phrase, 'time'),
+      ),
+  },
   // With no linker and nobody who can, kaya is "so".
   {
     cost: 2,

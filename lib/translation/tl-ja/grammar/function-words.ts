@@ -54,6 +54,7 @@ export const RARE_READINGS: ReadonlySet<string> = new Set([
     .split(' ')
     .map((word) => `${word} noun`),
   'magulang adjective',
+  'mapuno adjective',
   'papuntang adjective',
   'dapat sana adverb',
   'bilang isa adverb',
