@@ -71,7 +71,14 @@ export function hasPastAdverbial(clause: Clause): boolean {
 }
 
 export function hasLongDuration(clause: Clause): boolean {
-  return listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('matagal na'));
+  // A pronoun separates the two words in "matagal ko nang".
+  const isSeparated =
+    clause.enclitics.includes('na') &&
+    listDependents(clause, 'manner').some(({ lexeme }) => lexeme.entry.tl === 'matagal');
+  return (
+    isSeparated ||
+    listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('matagal na'))
+  );
 }
 
 /** Whether `rule` is the predicate of `clause` or one of its modals. */

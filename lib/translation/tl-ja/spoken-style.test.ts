@@ -51,6 +51,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ['a guessed quality', 'Mukhang masarap ang mangga.', 'マンゴーはおいしそうです。'],
     ['a guessed いい', 'Mukhang mabuti ang plano.', '計画はよさそうです。'],
     ['a visible quality', 'Mukhang malaki ang bahay.', '家は大きく見えます。'],
+    ['a comparison inside an opinion', 'Sa tingin ko, mas mura ang tinapay.', 'パンの方が安いと思います。'],
     ['a fact that is ruled out', 'Imposibleng nagbayad siya.', '彼は払ったはずがありません。'],
     ['dapat as advice', 'Dapat kang umuwi.', 'あなたは帰るべきです。'],
     [

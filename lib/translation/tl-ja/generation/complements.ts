@@ -128,6 +128,27 @@ function translateMethod(inner: JapaneseClause, complement: Clause): Phrase | un
   return join(replaceEnding(body, /を$/, 'の'), method);
 }
 
+/** Completes maging or manatili with the adjective `inner`: 静かになる, 静かなままでいる. */
+function completeCopular(verb: Lexeme, inner: JapaneseClause): Completion {
+  if (verb.entry.tl === 'manatili') {
+    const state = endClause({ ...inner, body: EMPTY_PHRASE }, 'attributive');
+    return { preverbal: inner.body, predicate: makeInflectable(join(state, 'まま で いる'), 'ichidan') };
+  }
+  if (isJapaneseVerb(inner.predicate)) return { preverbal: join(endClause(inner, 'nonPast'), 'よう に') };
+  if (inner.isNegated) return { preverbal: endClause(inner, 'continuative') };
+  const predicate =
+    inner.predicate.wordClass === 'past-verb'
+      ? join(inner.predicate, '状態=じょうたい に')
+      : inflect(inner.predicate, 'adverbial');
+  return { preverbal: join(inner.body, predicate) };
+}
+
+/** Whether a state of something else goes on during the action: 電気がついたまま寝る. */
+function isAccompanyingState(complement: Clause, { predicate, isNegated }: JapaneseClause): boolean {
+  const hasOwnSubject = complement.predicate.type === 'adjective' && getSubject(complement) !== undefined;
+  return hasOwnSubject && !isNegated && predicate.text.endsWith('ている');
+}
+
 export function completeVerb(
   clause: Clause,
   verb: Lexeme,
@@ -154,26 +175,7 @@ export function completeVerb(
       isQuoted: !isInfinitive && !context.isFormal && getFiniteEnding(sense, hasObject).suffix === 'と',
     }),
   );
-  // "Nananatiling tahimik" is 静かなままです.
-  if (verb.entry.tl === 'manatili' && complement.predicate.type === 'adjective') {
-    return {
-      preverbal: inner.body,
-      predicate: makeInflectable(
-        join(endClause({ ...inner, body: EMPTY_PHRASE }, 'attributive'), 'まま で いる'),
-        'ichidan',
-      ),
-    };
-  }
-  if (isCopular(verb) && complement.predicate.type === 'adjective') {
-    if (isJapaneseVerb(inner.predicate)) return { preverbal: join(endClause(inner, 'nonPast'), 'よう に') };
-    const predicate =
-      inner.predicate.wordClass === 'past-verb'
-        ? join(inner.predicate, '状態=じょうたい に')
-        : inflect(inner.predicate, 'adverbial');
-    return {
-      preverbal: inner.isNegated ? join(endClause(inner, 'continuative')) : join(inner.body, predicate),
-    };
-  }
+  if (isCopular(verb) && complement.predicate.type === 'adjective') return completeCopular(verb, inner);
   if (MOTION_VERBS.has(sense.ja)) return { preverbal: completeMotion(inner, complement, isInfinitive) };
   if (isInfinitive && auxiliary && acceptsAuxiliary(inner, auxiliary)) {
     const isCausee = auxiliary === LET && getVerb(complement)?.entry.senses[0].isTransitive;
@@ -184,16 +186,9 @@ export function completeVerb(
     };
   }
   const ending = isInfinitive ? getInfinitiveEnding(sense, hasObject) : getFiniteEnding(sense, hasObject);
-  // A state of something else goes on during the action: 電気がついたまま寝る.
-  if (
-    ending.form === 'te' &&
-    !isInfinitive &&
-    getSubject(complement) &&
-    !inner.isNegated &&
-    inner.predicate.text.endsWith('ている') &&
-    complement.predicate.type === 'adjective'
-  )
+  if (ending.form === 'te' && isAccompanyingState(complement, inner))
     return { preverbal: join(inner.body, replaceEnding(inner.predicate, /ている$/, 'た'), 'まま') };
+  // What was never expected takes とは.
   if (ending.suffix === 'と' && /^思(う|っている)$/.test(sense.ja) && isNegated(clause))
     return { preverbal: join(applyEnding(inner, ending), 'は') };
   const method = ending === METHOD ? translateMethod(inner, complement) : undefined;

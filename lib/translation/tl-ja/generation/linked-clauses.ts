@@ -39,7 +39,7 @@ import { deriveVerb, join, type Phrase } from './phrase';
 import { translateQuantity } from './values';
 
 /** ために is for what one does, and ように for what becomes possible. */
-const POSSIBILITY = /(できる|られる|分かる|見える|くなる)$/;
+const POSSIBILITY = /(できる|られる|分かる|見える|くなる|間に合う)$/;
 const FOR_EXAMPLE: ClauseEnding = { form: 'past', suffix: 'り 、' };
 const FROM_BEFORE: Conjunction = { ...BEFORE, suffix: '前=まえ から' };
 

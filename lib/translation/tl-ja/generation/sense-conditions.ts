@@ -40,7 +40,8 @@ export function isAttentive(use: VerbUse): boolean {
 
 export function isMeeting({ clause, verb, roles, context }: VerbUse): boolean {
   const isPlanned = hasGoverningModal(clause) || getAspect(verb) === 'future' || hasLongDuration(clause);
-  const isAwaited = context.isInfinitive === true && !context.isPunctual;
+  const isAwaited =
+    context.isInfinitive === true && !context.isPunctual && getHeadLexeme(roles.undergoer) === undefined;
   return (isAwaited || (isPlanned && roles.actor !== undefined)) && hasClass(roles.undergoer, 'person');
 }
 

@@ -1,10 +1,9 @@
 // Tagalog marks aspect on the verb, and leaves tense to the context.
-import { getAspect, getHeadLexeme, hasClass, hasGoverningModal, listDependents } from '../analysis/features';
+import { getAspect, hasClass, hasGoverningModal, listDependents } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import { isNegated } from '../analysis/negation';
-import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
+import type { Clause } from '../analysis/tree';
 import {
-  getPredicateWord,
   hasLongDuration,
   hasPastAdverbial,
   hasPreposition,
@@ -13,24 +12,15 @@ import {
   isOverByNow,
   isProhibited,
 } from '../clause-queries';
-import { EVER } from '../grammar/adverbs';
 import { SUBORDINATORS, WHEN } from '../grammar/conjunctions';
 import { HANGGANG, MULA } from '../grammar/prepositions';
 import { PAST_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
-import { createWordSet } from '../grammar/table';
-import {
-  LIFE_EVENT_VERBS,
-  POSTURE_ROOTS,
-  RECEIVING_VERBS,
-  ROUTINE_VERBS,
-  VISITING_VERBS,
-} from '../grammar/verbs';
+import { POSTURE_ROOTS, RECEIVING_VERBS } from '../grammar/verbs';
 import type { Context, Mood } from './context';
+import { isExperience } from './experience';
 import { hasHabitualAdverb, isHabitual } from './habits';
 import { getCommandMood } from './mood';
 import type { Roles } from './roles';
-
-const MEALS = createWordSet('almusal agahan tanghalian hapunan meryenda kanin pagkain lugaw');
 
 export interface VerbTense {
   /** `nonPast` covers the future, habits and infinitives. */
@@ -106,10 +96,6 @@ function getUnadjustedTense(clause: Clause, verb: Lexeme, roles: Roles, context:
   }
 }
 
-function isOccasionCount({ phrase: { head } }: Oblique): boolean {
-  return head.type === 'amount' && (head.unit?.counter.startsWith('回') ?? false);
-}
-
 /** Whether mula starts a period that lasts until now. */
 function hasStartingPoint(clause: Clause): boolean {
   const hasStartTime = listDependents(clause, 'oblique').some(
@@ -123,51 +109,9 @@ function hasStartingPoint(clause: Clause): boolean {
   );
 }
 
-/** Whether the clause names a dish, a sight or a named place, which somebody may never have tried. */
-function isNovelty(clause: Clause, { themes }: Roles): boolean {
-  const isDish = (phrase: NounPhrase): boolean =>
-    hasClass(phrase, 'food') && !MEALS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
-  const isSight = getPredicateWord(clause) === '見る' && themes.length > 0;
-  const visitsNamedPlace =
-    getPredicateWord(clause) === '行く' &&
-    listDependents(clause, 'oblique').some(
-      ({ phrase }) => getHeadLexeme(phrase)?.entry.pos === 'name' && hasClass(phrase, 'place'),
-    );
-  return (themes.some(isDish) && getPredicateWord(clause) === '食べる') || isSight || visitsNamedPlace;
-}
-
 export function getVerbTense(clause: Clause, verb: Lexeme, roles: Roles, context: Context): VerbTense {
   const tense = getUnadjustedTense(clause, verb, roles, context);
-  const isAttainment =
-    verb.entry.affixClass === 'maka' ||
-    verb.entry.affixClass === 'magka' ||
-    (verb.steps.includes('ability') && verb.entry.voice === 'actor') ||
-    /^(maranasan|masubukan|matikman)$/.test(verb.entry.tl) ||
-    LIFE_EVENT_VERBS.has(verb.entry.senses[0].ja);
-  const isNovel = isNovelty(clause, roles);
-  const isOpenEnded =
-    clause.enclitics.includes(isNegated(clause) ? 'pa' : 'na') &&
-    (context.isQuestion || isNegated(clause)) &&
-    (!ROUTINE_VERBS.has(verb.entry.senses[0].ja) || isNovel);
-  // "Nakita ko na noon" has happened at some time, rather than at a named one.
-  const saysEver = listDependents(clause, 'adverb').some(
-    ({ adverb }) =>
-      adverb.rule === EVER ||
-      (adverb.span.key.startsWith('minsan n') && !isNegated(clause)) ||
-      (adverb.rule.isPast && clause.enclitics.includes('na')),
-  );
-  // "Dalawang beses na akong nakapunta" counts the times in a life, unless it names a period.
-  const times = listDependents(clause, 'oblique').filter(
-    ({ phrase }) => phrase.head.type === 'amount' || hasClass(phrase, 'time'),
-  );
-  const countsOccasions =
-    isOverByNow(clause) &&
-    VISITING_VERBS.has(verb.entry.senses[0].ja) &&
-    times.length === 1 &&
-    times.some(isOccasionCount);
-  if (tense.time === 'past' && countsOccasions) return { ...tense, isExperience: true };
-  const isUntried = getAspect(verb) === 'ongoing' && isNegated(clause) && isNovel;
-  if ((tense.time === 'past' || isUntried) && ((saysEver && !isUntried) || (isAttainment && isOpenEnded)))
+  if (isExperience(clause, verb, roles, tense.time === 'past', context))
     return { ...tense, time: 'past', isExperience: true };
   // hindi pa kumain and hindi pa kumakain both mean "has not eaten yet".
   const isPending =

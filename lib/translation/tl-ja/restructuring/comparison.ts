@@ -45,7 +45,7 @@ function comparesSubject(clause: Clause, subject: NounPhrase): boolean {
   const hasSetting = clause.dependents.some(
     (each) =>
       each.type === 'subordinate' ||
-      each.type === 'modal' ||
+      (each.type === 'modal' && !each.modal.rule.isEvidential) ||
       each.type === 'coordinate' ||
       (each.type === 'oblique' && !hasClass(each.phrase, 'person')),
   );

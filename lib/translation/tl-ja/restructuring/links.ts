@@ -177,30 +177,31 @@ export const attachPurposeToNoun: Rewrite = (clause) => {
   };
 };
 
-/** kahit concedes a fact (のに) rather than a possibility (ても) when either clause is actual. */
+/** Whether the clause reports something done. An -um- verb without a subject, or with ka or tayo, is a command. */
+export function isPastEvent(clause: Clause): boolean {
+  const verb = getVerb(clause);
+  const actor = getActorPronoun(clause);
+  const isCommand = !getSubject(clause) || actor?.person === 2 || actor?.isInclusive;
+  return isCompleted(clause) || (verb !== undefined && getAspect(verb) === 'unmarked' && !isCommand);
+}
+
+/** kahit concedes a fact (のに) rather than a possibility (ても) when either clause is past. */
 export const linkConcession: Rewrite = (clause) => {
   const concession = findSubordinate(clause, EVEN_IF);
   if (!concession || hasDependent(clause, 'modal') || isProhibited(clause)) return undefined;
   const inner = concession.clause;
-  const isOpenChoice =
-    hasQuestionWord(inner) || hasDependent(inner, 'coordinate') || !isPlainPredicate(inner);
-  if (isOpenChoice) return undefined;
+  // "Kahit sino" and "kahit A o B" leave the choice open.
+  if (
+    hasQuestionWord(inner) ||
+    hasDependent(inner, 'coordinate') ||
+    /^(nominal|oblique)$/.test(inner.predicate.type)
+  )
+    return undefined;
   const verb = getVerb(clause);
-  const aspect = verb && getAspect(verb);
-  const isPastAction =
-    aspect === 'unmarked' &&
-    getActorPronoun(clause)?.person !== 2 &&
-    !getActorPronoun(clause)?.isInclusive &&
-    getSubject(clause) !== undefined;
-  const isPast = aspect === 'completed' || isPastAction;
-  const isPresent = aspect === undefined || aspect === 'ongoing' || aspect === 'stative';
-  if (!isPast && !(isPresent && isCompleted(inner))) return undefined;
-  return replaceDependent(clause, concession, { ...concession, conjunction: ALTHOUGH });
+  const isPresent = !verb || getAspect(verb) === 'ongoing' || getAspect(verb) === 'stative';
+  const isFact = isPastEvent(clause) || (isPresent && isCompleted(inner));
+  return isFact ? replaceDependent(clause, concession, { ...concession, conjunction: ALTHOUGH }) : undefined;
 };
-
-function isPlainPredicate({ predicate }: Clause): boolean {
-  return predicate.type !== 'nominal' && predicate.type !== 'oblique';
-}
 
 /** "Kahit gaano kahirap" asks nothing: どんなに難しくても. */
 export const readGaanoAsHowever: Rewrite = (clause) => {

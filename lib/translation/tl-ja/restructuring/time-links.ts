@@ -1,19 +1,12 @@
 // habang, nang and tulad ng, whose Japanese ending depends on the two clauses.
-import {
-  getAspect,
-  getHeadLexeme,
-  getSubject,
-  getVerb,
-  isInfinitiveClause,
-  listDependents,
-} from '../analysis/features';
+import { getAspect, getSubject, getVerb, isInfinitiveClause, listDependents } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
 import { findSubordinate, getActorPronoun, getPredicateWord, isNonVolitional } from '../clause-queries';
 import { SUBORDINATORS, WHEN, type Conjunction } from '../grammar/conjunctions';
 import { DURATIVE_VERBS } from '../grammar/verbs';
 import { removeDependents, replaceDependent, type Rewrite } from './editing';
-import { SO_THAT_ONE_CAN } from './links';
+import { isPastEvent, SO_THAT_ONE_CAN } from './links';
 
 const WHILE = SUBORDINATORS.get('habang');
 const WHILE_STILL: Conjunction = { form: 'nonPast', suffix: 'うち に 、' };
@@ -34,11 +27,14 @@ export const linkPeriod: Rewrite = (clause) => {
   if (!period) return undefined;
   if (period.clause.enclitics.includes('pa') && !getVerb(period.clause) && getVerb(clause))
     return replaceDependent(clause, period, { ...period, conjunction: WHILE_STILL });
+  const actor = getActorPronoun(period.clause);
+  const hasOtherActor =
+    actor?.person === 3 ? getActorPronoun(clause)?.person === 1 : actor !== getActorPronoun(clause);
   // Another actor's activity is the window in which something gets done: 赤ちゃんが寝ている間に.
   const isWindow =
-    getHeadLexeme(getSubject(period.clause)) !== undefined &&
-    getActorPronoun(clause) !== undefined &&
-    getVerb(clause)?.steps.includes('completed') &&
+    getSubject(period.clause) !== undefined &&
+    hasOtherActor &&
+    isPastEvent(clause) &&
     !DURATIVE_VERBS.has(getPredicateWord(clause)) &&
     !isNegated(clause);
   if (isWindow) return replaceDependent(clause, period, { ...period, conjunction: WITHIN });
