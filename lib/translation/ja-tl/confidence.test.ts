@@ -14,6 +14,7 @@ describe('the approximate mark', () => {
     ['an amount whose verb is omitted', '最初の2日間に1錠、3日目から3錠飲んでください。'],
     ['a person who may act or receive in a wish', '兄に電話してほしい。'],
     ['a treatment inside a request', '点滴をして、明日来てください。'],
+    ['casual news of several clauses that names nobody', '朝は来たけど、昼に帰ったよ。'],
     ['a subject that two verbs could take', '妹が借りた本を読んだ。'],
     ['a negation that may cover the verb before it', '手を洗って寝なかった。'],
   ])('is set for %s', async (_, source) => {
@@ -23,6 +24,7 @@ describe('the approximate mark', () => {
   it.each([
     ['a plain statement', '私は毎朝パンを食べます。'],
     ['a record that names its subject', '父は家賃を滞納しています。'],
+    ['a casual report of a deliberate act', '安かったから、靴を買った。'],
     ['a verb whose sense a collocation selects', '彼は電話をかけた。'],
   ])('is not set for %s', async (_, source) => {
     expect((await translateSentence(source)).isApproximate).toBe(false);

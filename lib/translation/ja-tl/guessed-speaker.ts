@@ -1,12 +1,15 @@
 import { MODALS } from './grammar/modals';
-import { isAnimatePhrase, isPerson, isPronoun, refersToSpeaker } from './semantics';
+import { isAnimatePhrase, isPerson, isPronoun, isTransitive, refersToSpeaker } from './semantics';
 import { isMedicalWord } from './transfer/register';
 import { isAmbiguousReport } from './transfer/service-statements';
 import { isSubjective } from './transfer/subjective-predicates';
 import {
+  getHeadWord,
   hasFeature,
   hasModal,
+  hasNegation,
   hasParticle,
+  hasPastTense,
   listTreePhrases,
   type Phrase,
   type Predicate,
@@ -63,6 +66,38 @@ function hasGuessedSpeaker(phrases: Phrase[], translation: string): boolean {
   );
 }
 
+/** Casual 買った and 連絡した nearly always tell the speaker's own act, where anyone may have come, left or not eaten. */
+function isCasualNews(phrase: Phrase): boolean {
+  const { predicate } = phrase;
+  if (!predicate || predicate.isPolite || predicate.mood !== 'statement' || indicatesSubject(predicate))
+    return false;
+  if (hasNegation(predicate)) return true;
+  return hasPastTense(predicate)
+    ? !isTransitive(getHeadWord(phrase).lexemes)
+    : predicate.isAssertive === true;
+}
+
+/** The regret of 帰っちゃった is the speaker's, but the act may be anyone's. */
+function statesOwnFeeling(phrase: Phrase): boolean {
+  const { predicate } = phrase;
+  return predicate !== null && isSubjective(phrase, predicate) && !hasFeature(predicate, 'unintended');
+}
+
+/**
+ * Whether `translation` says "I" for casual news or encouragement of several clauses that names nobody:
+ * さっき来たけど、すぐ帰った is as often about a third person, and 練習したから、きっと勝てるよ about the listener.
+ */
+function hasGuessedCasualSpeaker(phrases: Phrase[], translation: string): boolean {
+  const main = phrases.at(-1);
+  return (
+    main !== undefined &&
+    isCasualNews(main) &&
+    phrases.some(({ link }) => link?.strength === 3) &&
+    !phrases.some(statesOwnFeeling) &&
+    SPEAKER_PRONOUN.test(translation)
+  );
+}
+
 /** The translation of 保険料を滞納しています names nobody, and the reader may supply the wrong person. */
 function hasUnknownSubject(phrase: Phrase): boolean {
   const { predicate, dependents } = phrase;
@@ -86,5 +121,9 @@ function hasAmbiguousCausee(phrase: Phrase): boolean {
 export function hasUncertainPerson(phrases: Phrase[], translation: string): boolean {
   if (phrases.some(hasAmbiguousCausee)) return true;
   if (phrases.some(({ words }) => words.some(refersToSpeaker))) return false;
-  return hasGuessedSpeaker(phrases, translation) || phrases.some(hasUnknownSubject);
+  return (
+    hasGuessedSpeaker(phrases, translation) ||
+    hasGuessedCasualSpeaker(phrases, translation) ||
+    phrases.some(hasUnknownSubject)
+  );
 }

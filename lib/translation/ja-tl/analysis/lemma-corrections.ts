@@ -73,6 +73,7 @@ const AMBIGUOUS_FORMS: Correction[] = [
   { surface: 'いっ', preceding: /(?:と|って|を|そう)$/, fields: { lemma: '言う' } },
   { surface: 'いっ', fields: { lemma: '行く' } },
   { surface: 'あっ', preceding: /(?:[人達彼女]に|と)$/, fields: { lemma: '会う' } },
+  { surface: 'あっ', preceding: /(?:事故|被害|詐欺|災害|盗難)に$/, fields: { lemma: '遭う' } },
   { surface: 'あっ', fields: { lemma: 'ある' } },
   { surface: 'かか', preceding: /かゆ|痒|傷|患部/, fields: { lemma: '掻く' } },
   { surface: 'いり', fields: { lemma: '要る' } },

@@ -1,3 +1,5 @@
+import type { SemanticClass } from '@/lib/dictionary/entry';
+
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
@@ -24,6 +26,8 @@ const SKILL_VERB = /^(泳ぐ|読む|書く|話す|弾く|来る|行く|眠る|�
 const RESTRICTED_VERB = /する$|^(使う|入る|もらう|受け付ける)$/;
 /** What the participants of a school day or an event do together. */
 const GROUP_ACTIVITY_VERB = /^(下校|集合|解散|整列|入場|退場|見学)する$/;
+/** What an office or a school announces that it does. */
+const ANNOUNCED_VERB = /^(受け付ける|(実施|開催|募集|停止|一時停止|休止|徴収|配布|収集|撤去)する)$/;
 const ATTENDANCE_VERB = /^(行く|来る|出席する)$/;
 
 /** 申請できます and 使えますか are about what anyone may do, where 泳げます tells what the speaker can. */
@@ -125,6 +129,19 @@ function announcesSchedule({ predicate, phrase }: Clause): boolean {
   );
 }
 
+/** 申請を受け付けています, 説明会を開きます and 千円を集めます are the words of an office. */
+function announcesOfficeAction({ predicate, phrase }: Clause): boolean {
+  if (!predicate.isPolite || predicate.layers.length > 1 || hasPastTense(predicate)) return false;
+  const { lemma } = getHeadWord(phrase);
+  const hasNounOfClass = (semanticClass: SemanticClass): boolean =>
+    phrase.dependents.some((noun) => hasHeadClass(noun, semanticClass));
+  return (
+    ANNOUNCED_VERB.test(lemma) ||
+    (lemma === '開く' && hasNounOfClass('event')) ||
+    (lemma === '集める' && hasNounOfClass('money'))
+  );
+}
+
 /** Whether a sentence with the vocabulary of a notice still tells what the speaker does. */
 function isOwnActivity(clause: Clause): boolean {
   const { predicate, lexemes, phrase, subordinates } = clause;
@@ -160,6 +177,7 @@ const THIRD_PARTY_TESTS = [
   describesEffect,
   describesService,
   announcesSchedule,
+  announcesOfficeAction,
   defiesRequest,
 ];
 

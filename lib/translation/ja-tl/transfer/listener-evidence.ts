@@ -12,6 +12,7 @@ import {
   hasPastTense,
   isCondition,
   isOrderMood,
+  isPlainTopic,
   hasNoun,
   listNouns,
   type Phrase,
@@ -35,6 +36,9 @@ const INVOLUNTARY_VERB =
   /(忘れる|間違える|なる)$|^(落とす|挟む|ひねる|太る|やせる|痩せる|転ぶ|滑る|倒れる|痛める|壊す|ひく|引く|かかる|治る|疲れる|酔う|慣れる|(けが|怪我|やけど|火傷|骨折|感染|後悔|損|失敗|ミス)する)$/;
 /** What an examination shows and a patient cannot see. */
 const EXAMINED_NOUN = /肺|肝臓|腎臓|心臓|血管|腸|骨|虫歯|腫瘍|炎症|ポリープ|鼓膜|甲状腺/;
+/** Modesty keeps speakers from saying these of themselves. */
+const PRAISE_WORD =
+  /^(優しい|やさしい|親切|真面目|まじめ|偉い|えらい|賢い|かわいい|可愛い|かっこいい|上手|優秀|頭がいい)$/;
 const GUIDANCE_WORD = /^(心配|安心|大丈夫|必要|異常|治る|受け付ける)/;
 
 /** In the non-past, 目を検査する is the speaker's act, where 目が赤い and けがをする are a condition. */
@@ -174,7 +178,27 @@ function isPrognosis(phrase: Phrase): boolean {
   return phrase.dependents.some((reason) => justifiesPrognosis(reason, phrase));
 }
 
+function isPraise(phrase: Phrase): boolean {
+  const { predicate, dependents } = phrase;
+  if (!predicate || hasNegation(predicate) || predicate.layers.length > 1) return false;
+  const { lemma } = getHeadWord(phrase);
+  const subject = dependents.find((noun) => hasParticle(noun, 'が') || isPlainTopic(noun));
+  if (subject && isAnimatePhrase(subject)) return false;
+  return (
+    PRAISE_WORD.test(lemma) || (!!subject && PRAISE_WORD.test(`${getHeadWord(subject).lemma}が${lemma}`))
+  );
+}
+
+/** Every clause of 優しいし、よく働くし、みんなに好かれている is about the person who is praised. */
+function continuesPraise(phrase: Phrase): boolean {
+  if (!phrase.predicate || isSubjective(phrase, phrase.predicate)) return false;
+  return phrase.dependents.some(
+    (clause) => clause.link?.strength === 3 && (isPraise(clause) || continuesPraise(clause)),
+  );
+}
+
 const LEAD_IN_TESTS = [
+  isPraise,
   justifiesPrognosis,
   explainsNews,
   justifiesGuidance,
@@ -183,6 +207,7 @@ const LEAD_IN_TESTS = [
   justifiesPickup,
 ];
 const IMPERSONAL_STATEMENT_TESTS = [
+  continuesPraise,
   isAdvice,
   isObservation,
   isWarning,

@@ -34,6 +34,7 @@ const MEDICAL_WORD = /薬|病院|医|診|検査|手術|注射|治療|入院|退�
 const OFFICE_VERB =
   /^(返す|払い戻す|受け付ける|預かる|認める|取り消す|(返却|返金|返還|還付|受付|受理|発行|再発行|交付|支給|許可|対応)する)$/;
 
+const PERSONAL_EXCUSE_VERB = /^(休む|遅れる|行く|来る|帰る|(欠席|遅刻|早退|出席|参加|帰国|退職)する)$/;
 const BODILY_VERB = /^(眠る|寝る|歩く|食べる|飲む|立つ|動く|動かす|起きる|話す|読む|書く)$/;
 const CONDITIONAL_LINKS = [LINKS.condition, LINKS.generalCondition, LINKS.consequence, LINKS.concession];
 
@@ -93,6 +94,16 @@ function statesPolicy(root: Phrase | null): boolean {
   );
 }
 
+/** 工事のため、通れません and 安全のため、門を閉めます give the formal reason of a notice. 風邪のため休みます is an excuse. */
+function statesFormalReason(root: Phrase | null): boolean {
+  if (!root?.predicate?.isPolite || root.predicate.layers.length > 1 || hasPastTense(root.predicate))
+    return false;
+  const isFormalReason = (dependent: Phrase): boolean =>
+    dependent.link === LINKS.cause || hasParticle(dependent, 'のため');
+  const isExcuse = PERSONAL_EXCUSE_VERB.test(getHeadWord(root).lemma);
+  return !isExcuse && root.dependents.some(isFormalReason);
+}
+
 /** 腫れていますね and 折れていないようです observe a body, where 腫れています may be a complaint. */
 function reportsFinding(root: Phrase | null): boolean {
   if (!root?.predicate?.isPolite || root.predicate.isExplanatory || isAddressed(root)) return false;
@@ -131,7 +142,10 @@ export function inferRegister({ root, phrases, punctuation }: Sentence): Registe
   const isLabel = punctuation === '' && !isPolite && !isAddressedSentence;
   const isRule =
     !isAddressedSentence &&
-    (phrases.some(({ link }) => link?.isOfficial) || statesCondition(root) || statesPolicy(root));
+    (phrases.some(({ link }) => link?.isOfficial) ||
+      statesCondition(root) ||
+      statesPolicy(root) ||
+      statesFormalReason(root));
   const isNarrative =
     isPast &&
     isPolite &&

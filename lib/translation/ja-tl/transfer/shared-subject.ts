@@ -75,7 +75,8 @@ function hasOtherSubject(clause: Clause, subordinate: Phrase, link: Link): boole
   const isLaterTopic = (dependent: Phrase): boolean =>
     isPlainTopic(dependent) && getHeadLexeme(dependent).tl !== 'ako';
   // The speaker waited in 待っていたのに、なぜ来なかったの, and the listener promised in 約束したのに.
-  if (isContrast && predicate.isQuestion && link !== LINKS.consequence) return true;
+  const isReproach = predicate.isQuestion || hasFeature(predicate, 'shared');
+  if (isContrast && isReproach && link !== LINKS.consequence) return true;
   if (
     isContrast &&
     subordinate.category === 'verb' &&

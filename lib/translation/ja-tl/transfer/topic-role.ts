@@ -1,7 +1,15 @@
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
 import { hasClass, hasHeadClass, isAnimatePhrase } from '../semantics';
-import { getHeadLexeme, getHeadWord, hasArgument, hasFeature, hasModal, type Phrase } from '../tree';
+import {
+  getHeadLexeme,
+  getHeadWord,
+  hasArgument,
+  hasFeature,
+  hasModal,
+  hasParticle,
+  type Phrase,
+} from '../tree';
 import {
   isFilled,
   lacksObject,
@@ -36,9 +44,10 @@ function isLocation(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
     hasClass(lexeme, 'place', 'organization') && /^(行く|通う)$/.test(getHeadWord(head).lemma);
   if (isDestination && !isFilled(roles, 'に', input)) return true;
   if (hasClass(lexeme, 'place')) return hasArgument(head, 'が') && !isFilled(roles, OBJECT, input);
-  return (
-    hasClass(lexeme, 'organization') && hasFeature(predicate, 'potential') && !predicate.layers[0].isPast
-  );
+  // The company acts in 会社は労働者を解雇できない.
+  const actsOnPerson = head.dependents.some((noun) => hasParticle(noun, 'を') && isAnimatePhrase(noun));
+  const statesPossibility = hasFeature(predicate, 'potential') && !predicate.layers[0].isPast;
+  return hasClass(lexeme, 'organization') && statesPossibility && !actsOnPerson;
 }
 
 /** A thing neither feels (この薬は眠くなる), walks (この靴は歩きやすい), wants nor answers (その件は返事する). */
