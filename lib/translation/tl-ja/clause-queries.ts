@@ -113,13 +113,17 @@ export function isImminent(clause: Clause): boolean {
   return listDependents(clause, 'adverb').some(({ adverb }) => adverb.span.key.startsWith('malapit'));
 }
 
-/** Whether the adjective is the bare root after ang, with a ng phrase for its subject: Ang ganda ng bahay! */
-export function isExclamation(clause: Clause): boolean {
+/** Whether the predicate is an intensive adjective, which marks its subject with ng: Napakalamig ng tubig. */
+export function hasNgSubject(clause: Clause): boolean {
   if (clause.predicate.type !== 'adjective' || listArguments(clause, 'ng').length === 0) return false;
   const { steps, span } = clause.predicate.lexeme;
-  return (
-    steps.includes('intensive') && !span.isRepeated && !span.key.startsWith('napaka') && !getSubject(clause)
-  );
+  return steps.includes('intensive') && !span.isRepeated && !getSubject(clause);
+}
+
+/** Whether the adjective is the bare root after ang: Ang ganda ng bahay! */
+export function isExclamation(clause: Clause): boolean {
+  const { predicate } = clause;
+  return hasNgSubject(clause) && 'lexeme' in predicate && !predicate.lexeme.span.key.startsWith('napaka');
 }
 
 export function asksClockTime({ head }: NounPhrase): boolean {

@@ -48,6 +48,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ],
   ],
   'appearance and judgement': [
+    ['a word pair under napaka-', 'Napakagulo ng bahay.', '家がとても散らかっています。'],
     ['a guessed quality', 'Mukhang masarap ang mangga.', 'マンゴーはおいしそうです。'],
     ['a guessed いい', 'Mukhang mabuti ang plano.', '計画はよさそうです。'],
     ['a visible quality', 'Mukhang malaki ang bahay.', '家は大きく見えます。'],

@@ -2,7 +2,7 @@
 import { getHeadLexeme, getPronoun, getSemanticClass, hasClass, listModifiers } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, Dependent, NounPhrase } from '../analysis/tree';
-import { hasDependent, isExclamation } from '../clause-queries';
+import { hasDependent, hasNgSubject } from '../clause-queries';
 import { SA } from '../grammar/prepositions';
 import type { Collocation, LexiconSense } from '../lexicon/store';
 import { removeModifier } from '../restructuring/editing';
@@ -29,7 +29,7 @@ function listCandidates(clause: Clause, antecedent: NounPhrase | undefined): Can
     if (dependent.type === 'oblique' && dependent.preposition === SA)
       return [{ dependent, marker: 'sa', phrase: dependent.phrase }];
     return dependent.type === 'argument' && dependent.case !== 'bare' && !dependent.isExperiencer
-      ? [{ dependent, marker: isExclamation(clause) ? 'ang' : dependent.case, phrase: dependent.phrase }]
+      ? [{ dependent, marker: hasNgSubject(clause) ? 'ang' : dependent.case, phrase: dependent.phrase }]
       : [];
   });
   return antecedent ? [...candidates, { marker: 'ang', phrase: antecedent }] : candidates;
