@@ -9,6 +9,7 @@ import { analyzeSentence, createChart } from './analysis/utterance';
 import { isRisky } from './confidence';
 import { translateClause } from './generation/clause';
 import type { Context } from './generation/context';
+import { translateNounPhrase } from './generation/noun-phrase';
 import { createLiteral, formatReading } from './generation/phrase';
 import { translateEnclosedUtterance, translateUtterance } from './generation/utterance';
 import { listGlosses, translateStrayWord } from './glosses';
@@ -24,6 +25,7 @@ function createContext(lattice: Lattice): Context {
     isHeading: isHeading(lattice),
     level: 'main',
     translateClause,
+    translateNounPhrase,
     translateUtterance: translateEnclosedUtterance,
     translateStrayWord: (span) => translateStrayWord(span, lattice),
   };

@@ -98,6 +98,7 @@ export interface Context {
   antecedent?: NounPhrase;
   /** Passed in, because clauses contain phrases and phrases contain clauses. */
   translateClause: (clause: Clause, context: Context) => JapaneseClause;
+  translateNounPhrase: (phrase: NounPhrase, context: Context) => Phrase;
   translateUtterance: (utterance: Utterance, context: Context) => Phrase;
   translateStrayWord: (span: Span) => Phrase;
 }

@@ -8,54 +8,32 @@ import {
   hasClass,
   isAnimate,
   isGerund,
-  isInfinitiveClause,
   listModifiers,
 } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
-import type { Clause, Modifier, NounPhrase } from '../analysis/tree';
-import { PLURALIZED_NOUNS } from '../grammar/noun-classes';
+import type { NounPhrase } from '../analysis/tree';
 import { CLASSIFIER_NOUNS } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
 import type { LexiconSense } from '../lexicon/store';
 import { readAgeAttributes } from '../restructuring/ages';
 import { removeModifier } from '../restructuring/editing';
 import { createGerundClause, isClausalModifier } from '../restructuring/gerunds';
-import { readPossessorAsCountry } from '../restructuring/word-senses';
 import { createInnerContext, type Context } from './context';
 import { endClause } from './endings';
 import { applyHonorific } from './honorifics';
-import { getModifierRank, isShortAdjective } from './modifier-order';
-import { getModifierParticle } from './modifier-particles';
+import { isShortAdjective } from './modifier-order';
+import { applyModifiers, translateRelativeClause } from './noun-modifiers';
 import {
   countEveryItem,
-  getCounter,
   getImpliedNoun,
-  isArticle,
-  isImplied,
-  isReflexive,
   isTimeOfDay,
   joinItems,
   translateName,
   translateWord,
 } from './nouns';
-import { EMPTY_PHRASE, join, translateLexeme, translateSpan, type Phrase } from './phrase';
+import { join, translateLexeme, translateSpan, type Phrase } from './phrase';
 import { translatePronoun } from './pronouns';
 import { translateClockTime, translateDate, translateQuantity } from './values';
-
-function translateRelativeClause(clause: Clause, antecedent: NounPhrase, context: Context): Phrase {
-  return endClause(
-    context.translateClause(
-      clause,
-      createInnerContext(context, {
-        level: 'relative',
-        antecedent,
-        isInfinitive:
-          isInfinitiveClause(clause) && hasClass(antecedent, 'abstract', 'time') && !getSubject(clause),
-      }),
-    ),
-    'attributive',
-  );
-}
 
 function translateHead(phrase: NounPhrase, context: Context): Phrase {
   const { head } = phrase;
@@ -114,60 +92,6 @@ function translateHead(phrase: NounPhrase, context: Context): Phrase {
   }
 }
 
-function translatePremodifier(modifier: Modifier, phrase: NounPhrase, context: Context): Phrase {
-  switch (modifier.type) {
-    case 'possessor':
-      if (isReflexive(modifier.phrase, phrase, context)) return join('自分=じぶん の');
-      if (isImplied(modifier.phrase, phrase, context)) return EMPTY_PHRASE;
-      return join(
-        getPronoun(modifier.phrase)?.attributive
-          ? 'その'
-          : join(translateNounPhrase(readPossessorAsCountry(modifier.phrase, phrase), context), 'の'),
-      );
-    case 'attribute':
-      return join(translateNounPhrase(modifier.phrase, context), 'の');
-    case 'apposition':
-      return modifier.phrase.head.type === 'name'
-        ? EMPTY_PHRASE
-        : join(translateNounPhrase(modifier.phrase, context), 'で ある');
-    case 'compound':
-      return translateNounPhrase(modifier.phrase, context);
-    case 'relative':
-      return translateRelativeClause(modifier.clause, phrase, context);
-    case 'oblique':
-      return join(
-        translateNounPhrase(modifier.phrase, context),
-        getModifierParticle(modifier, phrase, context),
-      );
-    case 'demonstrative':
-      return join(
-        phrase.isPlural && (context.isFormal || !isAnimate(phrase))
-          ? `${modifier.pronoun.ja}ら の`
-          : modifier.pronoun.attributive,
-      );
-    case 'determiner': {
-      const { span, rule } = modifier.determiner;
-      return translateSpan(span, rule.ja);
-    }
-    case 'quantity':
-      return isArticle(modifier.quantity)
-        ? EMPTY_PHRASE
-        : join(translateQuantity(modifier.quantity, getCounter(phrase, modifier.quantity)), 'の');
-    default:
-      return EMPTY_PHRASE;
-  }
-}
-
-/** Adds a name or number to its noun: Hakata駅, 友達のAnaさん, レベル4. */
-function addLabel(noun: Phrase, label: NounPhrase, phrase: NounPhrase, context: Context): Phrase {
-  const text = translateNounPhrase(label, context);
-  if (label.head.type === 'date') return join(text, 'の', noun);
-  if (label.head.type === 'amount' || phrase.head.type === 'name' || phrase.head.type === 'pronoun')
-    return join(noun, text);
-  if (hasClass(phrase, 'person')) return join(noun, 'の', text);
-  return join(text, label.head.type === 'name' ? '' : 'の', noun);
-}
-
 /** A する verb becomes its noun (薬の服用), and any other a clause with こと. */
 function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): Phrase {
   const hasVerbalNoun = (each: LexiconSense): boolean =>
@@ -191,40 +115,6 @@ function translateGerund(phrase: NounPhrase, lexeme: Lexeme, context: Context): 
   );
 }
 
-function applyModifiers(head: Phrase, phrase: NounPhrase, context: Context): Phrase {
-  const [, repeatedDemonstrative] = listModifiers(phrase, 'demonstrative');
-  // buong follows its noun in Japanese: 山全体.
-  const whole = listModifiers(phrase, 'relative').find(
-    ({ clause: { predicate } }) =>
-      predicate.type === 'adjective' && predicate.lexeme.entry.senses[0].ja === '全体',
-  );
-  const modifiers = phrase.modifiers
-    .filter((modifier) => modifier !== repeatedDemonstrative && modifier !== whole)
-    .sort((first, second) => getModifierRank(first) - getModifierRank(second));
-  const labels = [
-    ...listModifiers(phrase, 'label'),
-    ...listModifiers(phrase, 'apposition').filter((each) => each.phrase.head.type === 'name'),
-  ];
-  const labelledHead = labels.reduce((noun, label) => addLabel(noun, label.phrase, phrase, context), head);
-  const isGroup =
-    phrase.isPlural &&
-    phrase.head.type === 'word' &&
-    hasClass(phrase, 'person') &&
-    !context.isFormal &&
-    phrase.modifiers.length === 0 &&
-    PLURALIZED_NOUNS.has(head.text);
-  return join(
-    ...modifiers.map((modifier) => translatePremodifier(modifier, phrase, context)),
-    labelledHead,
-    isGroup ? 'たち' : '',
-    whole && '全体=ぜんたい',
-    ...listModifiers(phrase, 'aside').map(({ utterance }) =>
-      join('（', context.translateUtterance(utterance, context), '）'),
-    ),
-    listModifiers(phrase, 'etcetera').length > 0 ? 'など' : '',
-  );
-}
-
 /** A pronoun precedes what describes it: tayong lahat is 私たちみんな, kaming mga Pilipino is 私たちフィリピン人. */
 function translateModifiedPronoun(phrase: NounPhrase, context: Context): Phrase {
   const descriptions = listModifiers(phrase, 'attribute').map(({ phrase: attribute }) => {
@@ -243,67 +133,68 @@ function translateModifiedPronoun(phrase: NounPhrase, context: Context): Phrase 
   );
 }
 
-/** An amount precedes what it measures: dalawang bote ng tubig is 2本の水. */
-function translateMeasure(phrase: NounPhrase, measured: NounPhrase, context: Context): Phrase {
-  const modifiers = phrase.modifiers.filter(
-    (modifier) => !('phrase' in modifier) || modifier.phrase !== measured,
+/** Translates one construction, or returns null when `phrase` is another. */
+type ConstructionTranslator = (phrase: NounPhrase, context: Context) => Phrase | null;
+
+/** An adjective stands by the noun that a clause implies: 私が食べた一番おいしいもの. */
+const translateDescribedClause: ConstructionTranslator = (phrase, context) => {
+  const { head, modifiers } = phrase;
+  if (head.type !== 'relative' || !getVerb(head.clause)) return null;
+  if (modifiers.length === 0 || !modifiers.every(isShortAdjective)) return null;
+  return join(
+    translateRelativeClause(head.clause, phrase, context),
+    applyModifiers(join(getImpliedNoun(head.clause, phrase)), phrase, context),
   );
+};
+
+/** A noun that only classifies its attribute is left out. */
+const translateClassifiedNoun: ConstructionTranslator = (phrase, context) => {
+  const [member] = [...listModifiers(phrase, 'attribute'), ...listModifiers(phrase, 'label')];
+  const isClassifier = CLASSIFIER_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
+  if (!member || !isClassifier || isAnimate(member.phrase)) return null;
+  return applyModifiers(translateNounPhrase(member.phrase, context), removeModifier(phrase, member), context);
+};
+
+/** A day precedes its hour: Martes ng hapon is 火曜日の午後. */
+const translateDayWithHour: ConstructionTranslator = (phrase, context) => {
+  const hour = phrase.modifiers.filter((each) => 'phrase' in each).find((each) => isTimeOfDay(each.phrase));
+  if (!hour || !['date', 'grammatical', 'list'].includes(phrase.head.type) || !hasClass(phrase, 'time'))
+    return null;
+  const day = removeModifier(phrase, hour);
+  return join(translateNounPhrase(day, context), 'の', translateNounPhrase(hour.phrase, context));
+};
+
+/** An amount precedes what it measures (dalawang bote ng tubig is 2本の水), and follows a pronoun (aming tatlo is 私たち3人). */
+const translateMeasure: ConstructionTranslator = (phrase, context) => {
+  const { head } = phrase;
+  const [measured] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
+  if (head.type !== 'amount' || !measured) return null;
+  const pronoun = getPronoun(measured.phrase);
+  if (!head.unit && pronoun?.person && phrase.modifiers.length === 1)
+    return join(translateNounPhrase(measured.phrase, context), translateQuantity(head.quantity, '人=にん'));
+  if (pronoun || !head.unit || head.unit.counter === '%' || head.quantity.isOrdinal) return null;
   return applyModifiers(
-    join(translateHead(phrase, context), 'の', translateNounPhrase(measured, context)),
-    { ...phrase, modifiers },
+    join(translateHead(phrase, context), 'の', translateNounPhrase(measured.phrase, context)),
+    removeModifier(phrase, measured),
     context,
   );
-}
+};
+
+const CONSTRUCTION_TRANSLATORS = [
+  translateDescribedClause,
+  translateClassifiedNoun,
+  translateDayWithHour,
+  translateMeasure,
+];
 
 export function translateNounPhrase(phrase: NounPhrase, context: Context): Phrase {
   const { head } = phrase;
   if (head.type === 'word' && isGerund(phrase)) return translateGerund(phrase, head.lexeme, context);
   if (head.type === 'pronoun') return translateModifiedPronoun(phrase, context);
-  // An adjective stands by the noun that a clause implies: 私が食べた一番おいしいもの.
-  if (
-    head.type === 'relative' &&
-    getVerb(head.clause) &&
-    phrase.modifiers.length > 0 &&
-    phrase.modifiers.every(isShortAdjective)
-  )
-    return join(
-      translateRelativeClause(head.clause, phrase, context),
-      applyModifiers(join(getImpliedNoun(head.clause, phrase)), phrase, context),
-    );
-  const [member] = [...listModifiers(phrase, 'attribute'), ...listModifiers(phrase, 'label')];
-  if (member && CLASSIFIER_NOUNS.has(getHeadLexeme(phrase)?.entry.tl ?? '') && !isAnimate(member.phrase)) {
-    const modifiers = phrase.modifiers.filter((modifier) => modifier !== member);
-    return applyModifiers(translateNounPhrase(member.phrase, context), { ...phrase, modifiers }, context);
+  for (const translateConstruction of CONSTRUCTION_TRANSLATORS) {
+    const translation = translateConstruction(phrase, context);
+    if (translation) return translation;
   }
-  const [possessor] = [...listModifiers(phrase, 'possessor'), ...listModifiers(phrase, 'attribute')];
-  // A day precedes its hour: Martes ng hapon is 火曜日の午後.
-  const [hour] = phrase.modifiers
-    .filter((each) => 'phrase' in each)
-    .filter((each) => isTimeOfDay(each.phrase));
-  if (
-    hour &&
-    (head.type === 'date' || head.type === 'grammatical' || head.type === 'list') &&
-    hasClass(phrase, 'time')
-  ) {
-    const day = removeModifier(phrase, hour);
-    return join(translateNounPhrase(day, context), 'の', translateNounPhrase(hour.phrase, context));
-  }
-  // aming tatlo is 私たち3人.
-  if (
-    head.type === 'amount' &&
-    !head.unit &&
-    possessor &&
-    getPronoun(possessor.phrase)?.person &&
-    phrase.modifiers.length === 1
-  )
-    return join(translateNounPhrase(possessor.phrase, context), translateQuantity(head.quantity, '人=にん'));
-  const isMeasure =
-    head.type === 'amount' &&
-    head.unit !== undefined &&
-    head.unit.counter !== '%' &&
-    !head.quantity.isOrdinal;
-  if (isMeasure && possessor && !getPronoun(possessor.phrase))
-    return translateMeasure(phrase, possessor.phrase, context);
   const noun = applyHonorific(readAgeAttributes(phrase), context);
   return applyModifiers(translateHead(noun, context), noun, context);
 }
