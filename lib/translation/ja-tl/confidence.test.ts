@@ -15,6 +15,7 @@ describe('the approximate mark', () => {
     ['a person who may act or receive in a wish', '兄に電話してほしい。'],
     ['a treatment inside a request', '点滴をして、明日来てください。'],
     ['casual news of several clauses that names nobody', '朝は来たけど、昼に帰ったよ。'],
+    ['a speaker in a sentence with the terms of a notice', '水道の点検で台所に入ります。'],
     ['a subject that two verbs could take', '妹が借りた本を読んだ。'],
     ['a negation that may cover the verb before it', '手を洗って寝なかった。'],
   ])('is set for %s', async (_, source) => {

@@ -1,6 +1,6 @@
 import { MODALS } from './grammar/modals';
 import { isAnimatePhrase, isPerson, isPronoun, isTransitive, refersToSpeaker } from './semantics';
-import { isMedicalWord } from './transfer/register';
+import { isMedicalWord, isTerm } from './transfer/register';
 import { isAmbiguousReport } from './transfer/service-statements';
 import { isSubjective } from './transfer/subjective-predicates';
 import {
@@ -17,6 +17,8 @@ import {
 } from './tree';
 
 const SPEAKER_PRONOUN = /\ba?ko(?:ng)?\b/i;
+
+const MIN_NOTICE_TERM_COUNT = 2;
 
 /** The settings in which one person reports on another: a school, a workplace, an office. */
 const SERVICE_WORD = /学校|授業|宿題|遅刻|欠席|欠勤|休ん|残業|出勤|契約|申請|手続き|保険|年金|税|口座|家賃/;
@@ -52,6 +54,11 @@ function isInstructive({ link, predicate }: Phrase): boolean {
   );
 }
 
+/** 設備の点検で部屋に入ります has the Sino-Japanese terms of a notice. */
+function hasNoticeVocabulary(phrases: Phrase[]): boolean {
+  return phrases.flatMap(({ words }) => words).filter(isTerm).length >= MIN_NOTICE_TERM_COUNT;
+}
+
 /**
  * Whether `translation` says "I" for a polite instruction or report that names nobody. At a counter or a clinic such a
  * sentence is as often about the listener: 手術の後は歩けません.
@@ -61,7 +68,9 @@ function hasGuessedSpeaker(phrases: Phrase[], translation: string): boolean {
   return (
     SPEAKER_PRONOUN.test(translation) &&
     predicates.some(({ isPolite, mood }) => isPolite || mood === 'request') &&
-    (predicates.some(isReport) ? mayReportOnClient(phrases) : phrases.some(isInstructive)) &&
+    (predicates.some(isReport)
+      ? mayReportOnClient(phrases)
+      : phrases.some(isInstructive) || hasNoticeVocabulary(phrases)) &&
     !predicates.some(indicatesSubject)
   );
 }

@@ -27,6 +27,9 @@ export interface PhraseReading {
 /** The words that continue an adjective's く form: 高くない, 高くても. */
 const ADJECTIVE_ENDINGS = ['て', 'ては', 'ない', 'なく', 'は', 'も', 'ある', '、'];
 
+const OCCUPATION = /(?:[学校年習]生|[社店務職]員|医者|[護教容理]師|主婦)$/;
+const EQUATION = /^[^、。はがを]{1,8}は[^、。はがを]{1,12}(?:です|でした|だ|だった)[よね]?。?$/;
+
 /** The で at `tokens[index]` is the copula after a topic and its value: 熱は37度で、せきはない. */
 function endsEquation(tokens: SourceToken[], index: number): boolean {
   const [next, afterNext] = tokens.slice(index + 1, index + 3);
@@ -34,6 +37,14 @@ function endsEquation(tokens: SourceToken[], index: number): boolean {
   const isValue = /[はが](?:[0-9][0-9.,]*[^ぁ-ん]{0,3}|私|僕|あなた|彼女?)$/.test(precedingText);
   const isCleftFocus = /のは[^、をがに]{1,6}(?:さん|様)$/.test(precedingText);
   return (isValue || isCleftFocus) && (next?.key === '、' || /^[はが]$/.test(afterNext?.key ?? ''));
+}
+
+/** The で at `tokens[index]` is the copula after someone's occupation, or before a parallel equation: 兄は学生で、弟は3歳です. */
+function endsDescription(tokens: SourceToken[], index: number): boolean {
+  if (tokens[index + 1]?.key !== '、') return false;
+  const precedingText = joinSurfaces(tokens.slice(Math.max(0, index - 6), index));
+  if (!/は[^、はがをにで]{1,10}$/.test(precedingText)) return false;
+  return OCCUPATION.test(precedingText) || EQUATION.test(joinSurfaces(tokens.slice(index + 2)));
 }
 
 /** Whether the function word at `tokens[index]` makes the noun before it a predicate. */
@@ -45,7 +56,10 @@ function startsCopula(tokens: SourceToken[], index: number): boolean {
   if (token.key === 'なら') return /^(が|もし)$/.test(findPrecedingFunctionWord(tokens, index)?.key ?? '');
   if (token.key === 'か') return !next?.pos.startsWith('名詞') && next?.key !== '、';
   return (
-    token.key === 'で' && ((token.pos === '助動詞' && next?.key === '、') || endsEquation(tokens, index))
+    token.key === 'で' &&
+    ((token.pos === '助動詞' && next?.key === '、') ||
+      endsEquation(tokens, index) ||
+      endsDescription(tokens, index))
   );
 }
 

@@ -21,6 +21,8 @@ const ENTRY_CONTEXT = new RegExp(
     `${CLAUSE_START}[^を]*(?:${ENCLOSURE}(?:の中)?に[はも]?|しか)$`,
     // 中 is a container after の or a thing's は: 塩は鍋の中に.
     `${CLAUSE_START}(?:私は)?[^をは]*(?<!の)[中先]に[はも]?$`,
+    // Someone works a shift.
+    `${CLAUSE_START}[^を]*(?:時から|シフトに[はも]?)$`,
     '(?:[車人方者員供]|子ども)は、?(?:中に)?$',
   ].join('|'),
 );
@@ -35,7 +37,8 @@ const MISREAD_WORDS: Correction[] = [
   // After an age or a status 方 is かた, a person, and not the ほう of a comparison.
   {
     surface: '方',
-    preceding: /(?:歳(?:まで|以上|以下|未満)?|課税|対象|対象外|在住|希望|国籍)の$/,
+    preceding:
+      /(?:歳(?:まで|以上|以下|未満)?|課税|対象|対象外|在住|希望|国籍|世帯|家族|代理|保護者|初めて|一般)の$/,
     fields: { reading: 'かた' },
   },
   // After a genitive, お迎え is the noun even before a comma.
@@ -60,7 +63,7 @@ const AMBIGUOUS_FORMS: Correction[] = [
   {
     surface: '行っ',
     preceding:
-      /(?:手続き?|作業|点検|申請|検査|確認|清掃|操作|消毒|介助|支払い|会計|受付|変更|登録|届出|予約|更新)[はも](?:[^にへ]|(?:以内|まで|前|後)に)*$/,
+      /(?:手続き?|作業|点検|申請|検査|確認|清掃|操作|消毒|介助|支払い|会計|受付|変更|登録|届出|予約|更新|業務)(?:[はも]|のみ|だけ)(?:[^にへ]|(?:以内|まで|前|後)に)*$/,
     fields: { lemma: '行う', reading: 'おこなっ' },
   },
   { surface: '行っ', fields: { lemma: '行く', reading: 'いっ' } },
@@ -76,6 +79,7 @@ const AMBIGUOUS_FORMS: Correction[] = [
   { surface: 'あっ', preceding: /(?:事故|被害|詐欺|災害|盗難)に$/, fields: { lemma: '遭う' } },
   { surface: 'あっ', fields: { lemma: 'ある' } },
   { surface: 'かか', preceding: /かゆ|痒|傷|患部/, fields: { lemma: '掻く' } },
+  { surface: 'ふい', preceding: /^[^風笛息]*$/, fields: { lemma: '拭く' } },
   { surface: 'いり', fields: { lemma: '要る' } },
   { surface: 'いら', fields: { lemma: '要る' } },
   { surface: 'まっ', fields: { lemma: '待つ' } },

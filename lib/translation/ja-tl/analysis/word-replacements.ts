@@ -73,7 +73,7 @@ const replaceCopularNo: Expansion = ({ previous, token, next, tokens, index }) =
   if (token?.key !== 'の' || !previous || !/^(場合|とき|際|方|ほう|人|世帯|ため)$/.test(next?.key ?? ''))
     return null;
   const isValue =
-    /^(以上|以下|未満|以内|病気|留守|不在|休み|未成年|雨)$/.test(previous.surface) ||
+    /^(以上|以下|未満|以内|病気|留守|不在|休み|未成年|雨|赤|緑)$/.test(previous.surface) ||
     /助数詞|形容動詞語幹/.test(previous.pos);
 
   return isValue && findPrecedingFunctionWord(tokens, index)?.key === 'が'

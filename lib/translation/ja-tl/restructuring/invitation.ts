@@ -8,6 +8,7 @@ import {
   hasFocus,
   hasModal,
   hasParticle,
+  isComplement,
   type Phrase,
 } from '../tree';
 
@@ -55,6 +56,8 @@ export function restructureInvitation(phrase: Phrase): Phrase | null {
 export function restructureOffer(phrase: Phrase): Phrase | null {
   const { predicate, dependents } = phrase;
   if (predicate?.mood !== 'hortative' || !predicate.isQuestion || predicate.layers.length > 1) return null;
+  // 変えようか迷っている deliberates, and offers nothing.
+  if (isComplement(phrase)) return null;
   const { lexemes } = getHeadWord(phrase);
   const isShared = dependents.some((dependent) => suggestsInvitation(dependent) || isQuestionWord(dependent));
   if (

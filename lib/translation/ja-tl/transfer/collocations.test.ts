@@ -24,6 +24,7 @@ describe('the sense of a verb', () => {
     ['上がる ends a shift', '先に上がってください。', 'Umuwi po muna kayo.'],
     ['上がる climbs to a floor', '屋上に上がってください。', 'Umakyat po kayo sa rooftop.'],
     ['あう suffers an accident', '父が事故にあった。', 'Naaksidente ang tatay ko.'],
+    ['ふく wipes what is not blown', '鏡をふいてください。', 'Pakipunasan po ang salamin.'],
     ['話せる is a skill with a language', '韓国語が話せますか。', 'Nakakapagsalita ka ba ng wikang Koreano?'],
   ])('%s', async (_, source, expected) => {
     expect((await translateSentence(source)).text).toBe(expected);

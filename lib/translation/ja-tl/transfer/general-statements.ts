@@ -27,7 +27,8 @@ const RESTRICTED_VERB = /する$|^(使う|入る|もらう|受け付ける)$/;
 /** What the participants of a school day or an event do together. */
 const GROUP_ACTIVITY_VERB = /^(下校|集合|解散|整列|入場|退場|見学)する$/;
 /** What an office or a school announces that it does. */
-const ANNOUNCED_VERB = /^(受け付ける|(実施|開催|募集|停止|一時停止|休止|徴収|配布|収集|撤去)する)$/;
+const ANNOUNCED_VERB =
+  /^(受け付ける|行う|配る|引き渡す|禁じる|(実施|開催|募集|停止|一時停止|休止|禁止|徴収|配布|収集|撤去|発行|通知)する)$/;
 const ATTENDANCE_VERB = /^(行く|来る|出席する)$/;
 
 /** 申請できます and 使えますか are about what anyone may do, where 泳げます tells what the speaker can. */

@@ -43,7 +43,7 @@ type Register = Omit<
   'collocations' | 'isPast' | 'isNegative' | 'generateClause' | 'generateSentences'
 >;
 
-function isTerm({ lemma, lexemes: [{ kind, semanticClass }] }: Word): boolean {
+export function isTerm({ lemma, lexemes: [{ kind, semanticClass }] }: Word): boolean {
   const isSinoJapanese = kind === 'noun' ? /^[一-鿿]{2}/.test(lemma) : /^[一-鿿]{2}する$/.test(lemma);
   return isSinoJapanese && semanticClass !== 'person' && semanticClass !== 'time';
 }

@@ -44,10 +44,12 @@ function isLocation(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
     hasClass(lexeme, 'place', 'organization') && /^(行く|通う)$/.test(getHeadWord(head).lemma);
   if (isDestination && !isFilled(roles, 'に', input)) return true;
   if (hasClass(lexeme, 'place')) return hasArgument(head, 'が') && !isFilled(roles, OBJECT, input);
-  // The company acts in 会社は労働者を解雇できない.
-  const actsOnPerson = head.dependents.some((noun) => hasParticle(noun, 'を') && isAnimatePhrase(noun));
+  // The company acts in 会社は労働者を解雇できない and 会社は罰金を引けない.
+  const isAgent = head.dependents.some(
+    (noun) => hasParticle(noun, 'を') && hasHeadClass(noun, 'person', 'money'),
+  );
   const statesPossibility = hasFeature(predicate, 'potential') && !predicate.layers[0].isPast;
-  return hasClass(lexeme, 'organization') && statesPossibility && !actsOnPerson;
+  return hasClass(lexeme, 'organization') && statesPossibility && !isAgent;
 }
 
 /** A thing neither feels (この薬は眠くなる), walks (この靴は歩きやすい), wants nor answers (その件は返事する). */
