@@ -56,9 +56,10 @@ function isGreetingOccasion({ dependent, head, isAdjacent }: Attachment): boolea
 /** The father is spoken to in お父さん、薬を飲むのを忘れないで, and is not listed with the medicine. */
 function isVocative({ dependent, head, previous, next, isRoot }: Attachment): boolean {
   const isOpeningPerson = !previous && isPerson(dependent) && hasParticle(dependent, '、');
-  return (
-    isOpeningPerson && isRoot && !isAnimatePhrase(next) && isOrderMood(head.predicate?.mood ?? 'statement')
-  );
+  if (!isOpeningPerson || !isRoot) return false;
+  // The speaker of ママ、私の靴はどこ？ is an owner, and not the second item of a list.
+  if (getHeadLexeme(next).tl === 'ako' && isGenitive(next)) return head.predicate?.isQuestion === true;
+  return !isAnimatePhrase(next) && isOrderMood(head.predicate?.mood ?? 'statement');
 }
 
 const NOUN_MODIFIER_PENALTIES: Penalty[] = [

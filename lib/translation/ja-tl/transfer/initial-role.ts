@@ -15,7 +15,7 @@ import {
 } from '../tree';
 import { ADVERBIAL, OBJECT, SETTING, SUBJECT, UNMARKED, VOCATIVE, type RoleInput } from './role-map';
 
-const ADDRESS_TERM = /(先生|さん|様|ママ|パパ|長)$/;
+const ADDRESS_TERM = /(先生|さん|ちゃん|様|ママ|パパ|長)$/;
 
 function isAdverbial(phrase: Phrase, { head, nominals }: RoleInput): boolean {
   const { kind } = getHeadLexeme(phrase);
@@ -60,9 +60,13 @@ function getAccusativeRole(phrase: Phrase, input: RoleInput): string {
 function isSpokenTo(phrase: Phrase, { head, predicate }: RoleInput): boolean {
   const hasBodySubject = head.dependents.some((dependent) => hasHeadClass(dependent, 'body'));
   const isTitle = phrase === head.dependents[0] && ADDRESS_TERM.test(getHeadWord(phrase).surface);
+  // お父さん、鍵を知らない？ and ママ、私の靴はどこ？ ask that person about a thing.
+  const isThing = (dependent: Phrase): boolean =>
+    hasParticle(dependent, OBJECT) || dependent.dependents.some((owner) => getHeadLexeme(owner).tl === 'ako');
+  const asksAboutThing = predicate.isQuestion && head.dependents.some(isThing);
   return (
     predicate.mood !== 'statement' ||
-    (isTitle && (predicate.isPolite || (hasBodySubject && !predicate.isQuestion)))
+    (isTitle && (predicate.isPolite || asksAboutThing || (hasBodySubject && !predicate.isQuestion)))
   );
 }
 

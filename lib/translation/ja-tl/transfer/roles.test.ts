@@ -18,6 +18,12 @@ describe('roles', () => {
       '父は兄に働いてほしい。',
       'Gusto ng tatay ko na magtrabaho ang kuya ko.',
     ],
+    [
+      'a relative who is asked about a thing is a vocative',
+      'ママ、私の帽子はどこ？',
+      'Nanay, nasaan ang sombrero ko?',
+    ],
+    ['a relative is otherwise the subject of a question', 'お父さん、もう帰った？', 'Umuwi na ba ang tatay?'],
     ['a title with a comma is a vocative', '田中さん、問題があります。', 'Tanaka, may problema ako.'],
     ['the genitive of an activity is its object', '台所の掃除をしてください。', 'Pakilinis po ang kusina.'],
     ['an antecedent selects the sense', '押したボタンは赤い。', 'Pula ang butones na pinindot ko.'],
