@@ -15,7 +15,7 @@ const { appId, ...buildSettings } = readBuildEnvironment(process.env);
 const colors = PALETTES.dark;
 
 /** Raise it for every upload to a store. */
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 
 const SHARED_WIDGET_OPTIONS = {
   label: '@string/widget_label',
