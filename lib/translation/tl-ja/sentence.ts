@@ -4,7 +4,7 @@ import type { SentenceTranslator } from '@/lib/translation/sentence-translator';
 import { buildLattice, loadVocabulary, type Lattice } from './analysis/lexemes';
 import { isHeading, isWrittenStyle } from './analysis/register';
 import { listSpans } from './analysis/spans';
-import { tokenizeSentence } from './analysis/tokens';
+import { tokenizeSentence, type Token } from './analysis/tokens';
 import { analyzeSentence, createChart } from './analysis/utterance';
 import { isRisky } from './confidence';
 import { translateClause } from './generation/clause';
@@ -31,6 +31,10 @@ function createContext(lattice: Lattice): Context {
   };
 }
 
+function joinKeys(tokens: readonly Token[]): string {
+  return tokens.map(({ key }) => key).join(' ');
+}
+
 /** Returns the Tagalog→Japanese translator. Only `loadVocabulary` reads `store`; every later stage is pure. */
 export function createSentenceTranslator(
   store: LexiconStore,
@@ -43,8 +47,14 @@ export function createSentenceTranslator(
     const lattice = buildLattice(tokens, vocabulary, spans);
     const analysis = analyzeSentence(lattice);
     const translation = translateUtterance(analysis.node, createContext(lattice));
+    const isSplitByComma = analysis.node.chunks.some(
+      (chunk) => chunk.type === 'punctuation' && chunk.text === ',',
+    );
     const formula = applyPatterns(patterns, source, 'tl', (type, text) => {
-      const slotLattice = buildLattice(tokenizeSentence(text), vocabulary);
+      const slotTokens = tokenizeSentence(text);
+      // Patterns ignore commas, but a slot never spans the one between two clauses or before a term of address.
+      if (isSplitByComma && !joinKeys(tokens).includes(joinKeys(slotTokens))) return null;
+      const slotLattice = buildLattice(slotTokens, vocabulary);
       return translateSlot(type, createChart(slotLattice), createContext(slotLattice));
     });
     // A sentence of nothing but particles has no translation, and is copied.

@@ -27,6 +27,7 @@ const UNLINKED_ADVERBS = ['noon', 'kung puwede', 'kung maaari'];
 /** Words that are adverbs only in some sentences: huli kitang nakita, noong bata pa ako. */
 const SECONDARY_ADVERBS = createTable<Adverb>({
   late: { ja: '遅く=おそく', cost: 1.6 },
+  online: { ja: 'オンライン で', cost: 0.8 },
   'ni isa': { ja: 'まったく', cost: 1 },
   una: { ja: '最初=さいしょ に', cost: 1.3 },
   pauwi: { ja: '帰り=かえり に', cost: 2 },
@@ -52,6 +53,8 @@ const NARRATIVE_ADVERBS = createTable<Adverb>({
   'ilang sandali pa|maya-maya pa': { ja: 'しばらく して 、' },
 });
 const DEGREE_WORDS = createWordSet('gaano ganito ganiyan ganyan ganoon ganon ganun');
+/** With one of these, a phrase after a comma is a predicate: …, sa Lunes pa. */
+const PREDICATE_ENCLITICS = createWordSet('na pa pala');
 const IN_PERSON: Adverb = { ja: '自分=じぶん で' };
 const PRECISELY: Adverb = { ja: 'まさに' };
 
@@ -199,4 +202,13 @@ export const parseAdjunct = memoize<Dependent>((chart, position) => {
 /** With na, a phrase beside a comma is a clause of its own: gabi na, matulog ka na. */
 export function canBeSetOff({ node, enclitics }: Parse<Dependent>): boolean {
   return node.type !== 'oblique' || !enclitics.includes('na');
+}
+
+/** Whether a phrase after a comma belongs to the clause before it. One with a pronoun after it starts its own: …, nandito ka pala. */
+export function continuesClause(chart: Chart, { node, end, enclitics }: Parse<Dependent>): boolean {
+  if (node.type === 'subordinate') return true;
+  return (
+    !enclitics.some((enclitic) => PREDICATE_ENCLITICS.has(enclitic)) &&
+    !PRONOUNS.get(getToken(chart, end)?.key ?? '')?.pronoun.person
+  );
 }

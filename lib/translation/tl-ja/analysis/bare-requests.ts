@@ -45,7 +45,8 @@ export function listBareRequests(span: Span, tokens: readonly Token[], findForms
     ({ entry }) =>
       entry.pos !== 'phrase' && entry.pos !== 'interjection' && !(takesObject && entry.pos === 'adjective'),
   );
-  if (isWord && !span.enclitics.some((enclitic) => SOFTENERS.has(enclitic))) return [];
+  const isConverseRequest = takesObject && CONVERSE_VERBS.has(span.key.slice('pa'.length));
+  if (isWord && !isConverseRequest && !span.enclitics.some((enclitic) => SOFTENERS.has(enclitic))) return [];
   const verbs = findForms(key).filter(
     ({ entry, steps }) => entry.pos === 'verb' && steps.every((step) => step === 'root'),
   );

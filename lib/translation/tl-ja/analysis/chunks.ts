@@ -9,6 +9,7 @@ import {
 } from '../grammar/conjunctions';
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { createWordSet } from '../grammar/table';
+import { parseAddress } from './address';
 import { parseAdjunct } from './adjuncts';
 import {
   addCost,
@@ -43,7 +44,7 @@ import type { Chunk, Clause, NounPhrase } from './tree';
 const LONG_SENTENCE_TOKEN_COUNT = 10;
 
 /** A noun with one of these is a predicate: Pasko na naman. */
-const PREDICATE_ENCLITICS = createWordSet('na pala');
+const PREDICATE_ENCLITICS = createWordSet('na pala raw');
 
 export const COSTS = {
   /** For two chunks with nothing between them. */
@@ -57,6 +58,7 @@ export const COSTS = {
   adjunct: 2,
   strayWord: 5,
   detachedSubordinator: 4,
+  unlikelyHomograph: 2,
   headingBonus: 1.2,
   /** For a long sentence that starts with a phrase and no predicate. */
   fragment: 1,
@@ -100,16 +102,27 @@ function getFragmentCost(chart: Chart, position: number, phrase: NounPhrase): nu
   return isLongSentence(chart) ? COSTS.fragment : 0;
 }
 
+/** With no subject, bukas is "tomorrow" before lang, and before pala unless it corrects sarado. */
+function isTomorrowReadAsOpen({ tokens }: Chart, clause: Clause): boolean {
+  const { predicate, enclitics } = clause;
+  if (predicate.type !== 'adjective' || predicate.lexeme.span.key !== 'bukas' || getSubject(clause))
+    return false;
+  if (enclitics.includes('lang')) return true;
+  return enclitics.includes('pala') && !tokens.some(({ key }) => key === 'sarado' || key === 'nakasara');
+}
+
 function parseClauseChunk(chart: Chart, position: number): Parse<Chunk>[] {
   const clauses = [...parseClause(chart, position), ...parseFramedClause(chart, position)];
   const reportedClauses = chain(clauses, (next, clause) => parseAttribution(chart, next, clause));
   return mapParses(
     [...clauses, ...reportedClauses],
     (clause) => ({ type: 'clause', clause }),
-    (clause) =>
-      clause.predicate.type === 'nominal' && isLonePhrase(clause)
+    (clause) => {
+      if (isTomorrowReadAsOpen(chart, clause)) return COSTS.unlikelyHomograph;
+      return clause.predicate.type === 'nominal' && isLonePhrase(clause)
         ? getFragmentCost(chart, position, clause.predicate.phrase)
-        : 0,
+        : 0;
+    },
   );
 }
 
@@ -248,6 +261,7 @@ const CHUNK_PARSERS: readonly Parser<Chunk>[] = [
   parseDetachedSubordinator,
   parseEllipticalQuestion,
   parseTag,
+  parseAddress,
   parseSetPhrase,
   parseSingleToken,
 ];

@@ -14,6 +14,7 @@ import { parseClauseAfterEnclitic, parseCommaClause } from './comma-clauses';
 import { markDeadlines } from './deadlines';
 import { parseDependent, parseNor, parseUnlinkedComplement } from './dependents';
 import { parseDetachedModifier } from './detached-modifiers';
+import { parseEllipticalContrast } from './ellipsis';
 import {
   addDependents,
   createNounPhrase,
@@ -89,6 +90,7 @@ function extendClause(
     ...parseClauseAfterEnclitic(chart, start, position, clause),
     ...parseUnmarkedArgument(chart, position, clause),
     ...parseNor(chart, position, clause),
+    ...parseEllipticalContrast(chart, position, clause),
   ];
   const distanceCost = DISTANCE_COST * (position - start);
   const pronounPairs =

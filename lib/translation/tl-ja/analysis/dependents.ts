@@ -2,7 +2,7 @@
 import { AND, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS } from '../grammar/modals';
 import { ACCORDING_TO, IN_LINE_WITH } from '../grammar/prepositions';
-import { canBeSetOff, parseAdjunct } from './adjuncts';
+import { continuesClause, parseAdjunct } from './adjuncts';
 import { addCost, chain, filterParses, mapParses, memoize, skip, type Chart, type Parse } from './chart';
 import { parseAside, parseQuotation } from './enclosures';
 import {
@@ -122,8 +122,9 @@ export const parseDependent = memoize<Dependent>((chart, position) => [
   ),
   ...mapParses(parseAdjunct(chart, position), readAsStandard),
   ...chain(matchComma(chart, position), (next) =>
-    addCost(parseAdjunct(chart, next).filter(canBeSetOff), ({ type }) =>
-      type === 'subordinate' ? 0.2 : 0.9,
+    addCost(
+      parseAdjunct(chart, next).filter((parse) => continuesClause(chart, parse)),
+      ({ type }) => (type === 'subordinate' ? 0.2 : 0.9),
     ),
   ),
   ...chain(matchLinker(chart, position), (next) => parseLinkedDependent(chart, next)),
@@ -146,8 +147,23 @@ export const parseDependent = memoize<Dependent>((chart, position) => [
   ),
 ]);
 
+/** Whether a verb of speech or knowledge that ends at `position` introduces nothing: hindi ko alam, …; alam ko na, …. */
+function isCompleteStatement(chart: Chart, position: number, clause: Clause): boolean {
+  return (
+    isNegated(clause) ||
+    listDependents(clause, 'complement').length > 0 ||
+    getToken(chart, position - 2)?.key === 'na'
+  );
+}
+
 /** Parses what a verb of speech reports with no linker: sabi niya uuwi siya. */
-function parseUnlinkedReport(chart: Chart, position: number, verb: Lexeme): Parse<Dependent>[] {
+function parseUnlinkedReport(
+  chart: Chart,
+  position: number,
+  clause: Clause,
+  verb: Lexeme,
+): Parse<Dependent>[] {
+  if (getToken(chart, position)?.key === ',' && isCompleteStatement(chart, position, clause)) return [];
   const separators: Parse<unknown>[] = [
     ...matchOptionalComma(chart, position),
     ...matchWords(chart, position, 'ay'),
@@ -155,7 +171,11 @@ function parseUnlinkedReport(chart: Chart, position: number, verb: Lexeme): Pars
   return mapParses(
     chain(separators, (next) => chart.parseClause(chart, next)),
     createComplement,
-    (complement) => (verb.entry.affixClass === 'none' || hasQuestionWord(complement) ? 0.6 : 2.2),
+    (complement) => {
+      // After akala, pala marks the truth rather than what was believed.
+      if (verb.entry.tl === 'akala' && complement.enclitics.includes('pala')) return Infinity;
+      return verb.entry.affixClass === 'none' || hasQuestionWord(complement) ? 0.6 : 2.2;
+    },
   );
 }
 
@@ -183,7 +203,7 @@ export function parseUnlinkedComplement(chart: Chart, position: number, clause: 
   if (!verb && clause.predicate.type !== 'adjective') return [];
   return [
     ...(verb && isQuoting(verb)
-      ? parseUnlinkedReport(chart, position, verb)
+      ? parseUnlinkedReport(chart, position, clause, verb)
       : parseSerialPredicate(chart, position, verb)),
     ...(isCopular(verb) ? parseCopularNoun(chart, position) : []),
   ];

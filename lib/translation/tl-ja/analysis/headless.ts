@@ -1,7 +1,14 @@
 // Clauses that stand for a noun.
 import { HUMAN_ADJECTIVES } from '../grammar/nouns';
 import { chain, filterParses, mapParses, memoize, prune, type Chart, type Parse } from './chart';
-import { createNounPhrase, getSubject, getVerb, hasQuestionWord, hasSentenceCoordinate } from './features';
+import {
+  createNounPhrase,
+  getSubject,
+  getVerb,
+  hasQuestionWord,
+  hasSentenceCoordinate,
+  listDependents,
+} from './features';
 import { matchWords } from './matchers';
 import type { Clause, NounPhrase } from './tree';
 
@@ -23,7 +30,9 @@ function getPredicateTypeCost({ predicate }: Clause): number {
   return span.key.startsWith('naka') ? 0.8 : 1.5;
 }
 
-function getRelativeCost(clause: Clause): number {
+function getRelativeCost(chart: Chart, clause: Clause): number {
+  // In talk, a phrase before a comma opens a main clause only.
+  if (!chart.isWritten && listDependents(clause, 'oblique').some(({ isSetOff }) => isSetOff)) return Infinity;
   const hasLinkedClause = clause.dependents.some(
     ({ type }) => type === 'coordinate' || type === 'subordinate',
   );
@@ -37,7 +46,7 @@ export const parseHeadlessRelative = memoize<NounPhrase>((chart, position) =>
   mapParses(
     prune(filterParses(chart.parseClause(chart, position), hasGap), (clause) => clause.predicate.type),
     (clause) => createNounPhrase({ type: 'relative', clause }),
-    getRelativeCost,
+    (clause) => getRelativeCost(chart, clause),
   ),
 );
 

@@ -104,6 +104,11 @@ function getItemCost(first: NounPhrase, rest: NounPhrase): number {
   return costs.reduce((sum, cost) => sum + cost);
 }
 
+/** With no conjunction, a verb or a word with an enclitic after a comma starts a clause rather than an item. */
+function canFollowComma({ node, enclitics }: Parse<NounPhrase>): boolean {
+  return node.head.type === 'list' || (node.head.type !== 'relative' && enclitics.length === 0);
+}
+
 /** Continues `first` as a list whose other items `parseItem` parses. */
 export function parseList(
   chart: Chart,
@@ -125,7 +130,7 @@ export function parseList(
     ),
     ...chain(matchComma(chart, position), (next) =>
       mapParses(
-        parseItem(next),
+        parseItem(next).filter(canFollowComma),
         (rest) =>
           createList(first, rest, rest.head.type === 'list' ? rest.head.conjunction : '、', chart.isWritten),
         (rest) =>

@@ -1,3 +1,4 @@
+import { FEMALE_NAMES, FEMALE_TITLES } from '../grammar/female-names';
 import { STRUCTURAL_WORDS } from '../grammar/function-words';
 import { TITLES } from '../grammar/nouns';
 import { NUMBER_WORDS } from '../grammar/numerals';
@@ -7,7 +8,7 @@ import { chain, skip, succeed, type Chart, type Parse } from './chart';
 import type { Lexeme } from './lexemes';
 import { createSpanParse, getSpans, getToken, matchTable, matchWords } from './matchers';
 import { hasLinker, type Span } from './spans';
-import type { Head } from './tree';
+import type { Head, Match } from './tree';
 
 const NAME = /^[A-ZÀ-Þ]\S*(?: (?:(?:de|del|dela|la|delos|los|of|the|van|von|for|&) )*[A-ZÀ-Þ0-9]\S*)*$/;
 const ABBREVIATED_TITLES = createWordSet('mr mrs ms dr dra gng bb');
@@ -57,7 +58,7 @@ function isPersonalNameLexeme({ entry }: Lexeme): boolean {
 }
 
 /** A name has a Japanese spelling only when the lexicon has one for each of its words. */
-function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Notation): Head {
+function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Match<Notation>): Head {
   const lexemes = listWordLexemes(chart, span).map(
     (wordLexemes) =>
       wordLexemes.find(isPersonalNameLexeme) ??
@@ -71,15 +72,16 @@ function createName(chart: Chart, span: Span, isPersonal: boolean, title?: Notat
     text,
     parts,
     isPersonal: isPersonal || hasHonorific || (parts?.[0] !== undefined && isPersonalNameLexeme(parts[0])),
-    title: hasHonorific ? 'さん' : title,
+    title: hasHonorific ? 'さん' : title?.rule,
+    isFemale: FEMALE_TITLES.has(title?.span.key ?? '') || FEMALE_NAMES.has(span.key.split(/[ -]/)[0] ?? ''),
   };
 }
 
 /** Parses a title and a name: Dr. Santos. */
 function parseTitledName(chart: Chart, position: number): Parse<Head>[] {
-  return chain(matchTable(chart, position, TITLES), (next, { rule }) =>
+  return chain(matchTable(chart, position, TITLES), (next, title) =>
     listCapitalisedSpans(chart, next).map((span) =>
-      createSpanParse(createName(chart, span, true, rule), span, 0.3),
+      createSpanParse(createName(chart, span, true, title), span, 0.3),
     ),
   );
 }

@@ -4,6 +4,7 @@ import { PEOPLE } from '../grammar/numbers';
 import { MULA, NOONG, ORIGIN, OUT_OF, SA, TOWARD } from '../grammar/prepositions';
 import { DEMONSTRATIVES } from '../grammar/pronouns';
 import { createTable, createWordSet } from '../grammar/table';
+import { continuesClause } from './adjuncts';
 import { addCost, chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
 import { parseAside } from './enclosures';
 import {
@@ -115,7 +116,9 @@ export const parseModifier = memoize<Modifier>((chart, position) => [
     (next) => parseLinkedModifier(chart, next),
   ),
   ...mapParses(chart.parseCase(chart, position, 'ng'), (phrase): Modifier => ({ type: 'possessor', phrase })),
-  ...chain(matchOptionalComma(chart, position, 1.2), (next) => chart.parseOblique(chart, next)),
+  ...chain(matchOptionalComma(chart, position, 1.2), (next) =>
+    chart.parseOblique(chart, next).filter((parse) => next === position || continuesClause(chart, parse)),
+  ),
   ...mapParses(
     filterParses(matchTable(chart, position, GRAMMATICAL_NOUNS), ({ rule }) => rule.isPast === true),
     (noun): Modifier => ({

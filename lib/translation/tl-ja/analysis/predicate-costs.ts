@@ -219,6 +219,12 @@ export function getCompletionCost(clause: Clause, enclitics: readonly string[]):
     !enclitics.includes('na') &&
     !enclitics.includes('pa');
   if (isThen) return 3;
+  // A bare root with raw and no participant reports an event, and commands nothing: baha raw.
+  const isBareVerb =
+    verb !== undefined &&
+    verb.span.key === (verb.entry.root ?? verb.entry.tl) &&
+    getAspect(verb) !== 'stative';
+  if (isBareVerb && enclitics.includes('raw') && listDependents(clause, 'argument').length === 0) return 3;
   const isReported =
     listDependents(clause, 'complement').length + listDependents(clause, 'quotation').length > 0 ||
     hasQuestionWord(clause) ||

@@ -3,6 +3,7 @@ import {
   AMOUNT_SUFFIXES,
   APPROXIMATORS,
   CURRENCY_SIGNS,
+  SCHOOL_GRADE,
   TIMES,
   UNITS,
   WHOLE,
@@ -16,6 +17,7 @@ import { chain, filterParses, mapParses, memoize, skip, succeed, type Chart, typ
 import { createNounPhrase } from './features';
 import {
   getToken,
+  matchLexemes,
   matchLinker,
   matchOptionalLinker,
   matchOptionalWords,
@@ -32,13 +34,14 @@ const NUMBER_JOINERS = createTable<string>({
   'punto|point|tuldok': '.',
   'by|×': '×',
 });
+const LAST_SCHOOL_GRADE = 12;
 const RANGE_SIGNS = ['～', 'か'];
 /** Words that count occasions without a number: minsan sa isang linggo. */
 const OCCASION_COUNTS = createTable<string>({ 'minsan|once': '1', 'makalawa|twice': '2', makaitlo: '3' });
 
 const canStartAmount = createValueTest([
   ...[APPROXIMATORS, OCCASION_COUNTS, CURRENCY_SIGNS].flatMap((table) => [...table.keys()]),
-  ...['ilan', 'edad'],
+  ...['ilan', 'edad', 'grade'],
 ]);
 
 function parseRange(chart: Chart, position: number): Parse<Quantity>[] {
@@ -138,6 +141,20 @@ function parseUnitSuffix(chart: Chart, position: number, quantity: Quantity, uni
   ];
 }
 
+/** Parses "grade three", unless it grades the illness after it. */
+function parseSchoolGrade(chart: Chart, position: number): Parse<Head>[] {
+  const precedesIllness = (end: number): boolean =>
+    chain(matchOptionalLinker(chart, end, 0), (next) =>
+      matchLexemes(chart, next, ({ entry }) => entry.semanticClass === 'illness'),
+    ).length > 0;
+  const grades = chain(matchWords(chart, position, 'grade'), (next) => parseCardinal(chart, next));
+  return mapParses(
+    grades.filter(({ node, end }) => Number(node) <= LAST_SCHOOL_GRADE && !precedesIllness(end)),
+    (digits): Head => ({ type: 'amount', quantity: { digits }, unit: SCHOOL_GRADE }),
+    -0.5,
+  );
+}
+
 /** Parses a number with its unit (tatlong araw, ¥500), or alone. */
 const parseSingleAmount = memoize<Head>((chart, position) => {
   const quantities = parseQuantity(chart, position);
@@ -185,6 +202,7 @@ const parseSingleAmount = memoize<Head>((chart, position) => {
         parseUnitSuffix(chart, end, quantity, YEARS_OF_AGE),
       ),
     ),
+    ...parseSchoolGrade(chart, position),
     ...chain(matchTable(chart, position, CURRENCY_SIGNS), (next, { rule }) =>
       mapParses(parseQuantity(chart, next), (quantity): Head => ({ type: 'amount', quantity, unit: rule })),
     ),

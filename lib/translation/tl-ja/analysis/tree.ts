@@ -52,7 +52,14 @@ export type Head =
   | { type: 'word'; lexeme: Lexeme }
   | { type: 'pronoun'; pronoun: Pronoun }
   | { type: 'grammatical'; noun: Match<GrammaticalNoun> }
-  | { type: 'name'; text: string; parts?: Lexeme[]; isPersonal: boolean; title?: Notation }
+  | {
+      type: 'name';
+      text: string;
+      parts?: Lexeme[];
+      isPersonal: boolean;
+      title?: Notation;
+      isFemale?: boolean;
+    }
   | { type: 'amount'; quantity: Quantity; unit?: Unit; perUnit?: Unit }
   | { type: 'date'; date: CalendarDate }
   | { type: 'clock'; time: ClockTime }
@@ -166,7 +173,7 @@ export type Chunk =
   | { type: 'clause'; clause: Clause }
   | { type: 'phrase'; phrase: NounPhrase }
   | { type: 'adjunct'; dependent: Dependent }
-  | { type: 'opener' | 'tag'; words: Match<Notation> }
+  | { type: 'opener' | 'tag' | 'address'; words: Match<Notation> }
   | { type: 'interjection'; lexeme: Lexeme }
   | { type: 'punctuation'; text: string }
   /** A word that fits no phrase. */

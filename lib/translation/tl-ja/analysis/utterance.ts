@@ -26,6 +26,7 @@ function isContent(chunk: Chunk | undefined): boolean {
 
 /** Whether the phrase addresses the listener: Ana, Sir. */
 export function isVocative(chunk: Chunk | undefined): boolean {
+  if (chunk?.type === 'address') return true;
   if (chunk?.type !== 'phrase' || chunk.phrase.modifiers.length > 0) return false;
   const { head } = chunk.phrase;
   return (

@@ -9,7 +9,7 @@ import { askWhichOfTwo } from '../restructuring/comparison';
 export function frontVocative(chunks: readonly Chunk[]): readonly Chunk[] {
   const contentChunks = chunks.filter((chunk) => chunk.type !== 'punctuation');
   const [clause, last] = contentChunks.slice(-2);
-  return last && clause?.type === 'clause' && isVocative(last)
+  return last && (last.type === 'address' || (clause?.type === 'clause' && isVocative(last)))
     ? [last, ...chunks.filter((chunk) => chunk !== last)]
     : chunks;
 }

@@ -14,6 +14,7 @@ import { asksClockTime, hasDependent, hasPreposition } from '../clause-queries';
 import { MULA, SA } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import { RESULT_VERBS } from '../grammar/verbs';
+import { EXISTENTIAL_NEGATOR } from '../restructuring/editing';
 import type { Context } from './context';
 import { isIndirectQuestion } from './indirect-questions';
 import type { Roles } from './roles';
@@ -100,6 +101,7 @@ function isNoticeCase(clause: Clause, verb: Lexeme, context: Context): boolean {
 
 /** In talk, "Hindi ako umiinom" denies a habit, unless na or mula says that something has stopped. */
 function isDeniedHabit(clause: Clause, context: Context): boolean {
+  if (clause.dependents.includes(EXISTENTIAL_NEGATOR)) return false;
   const isSince = listDependents(clause, 'manner').some(({ lexeme }) =>
     lexeme.entry.senses[0].ja.endsWith('から'),
   );

@@ -46,6 +46,8 @@ export function isArticle({ digits, approximator, isOrdinal, isWrittenInDigits }
 export function isImplied(possessor: NounPhrase, phrase: NounPhrase, context: Context): boolean {
   const pronoun = getPronoun(possessor);
   if (!pronoun?.person || possessor.modifiers.length > 0) return false;
+  // せい always names whose fault it is.
+  if (getHeadLexeme(phrase)?.entry.senses[0].ja === 'せい') return false;
   // 自分 needs no owner.
   if (phrase.head.type === 'grammatical' && phrase.head.noun.span.key === 'sarili') return true;
   const isKin = KINSHIP_TERMS.has(getHeadLexeme(phrase)?.entry.tl ?? '');
@@ -89,7 +91,8 @@ export function translateWord(lexeme: Lexeme, phrase: NounPhrase, context: Conte
     kinshipTerm &&
     possessor &&
     (getPronoun(possessor.phrase)?.person === 1 ? kinshipTerm.own : kinshipTerm.other);
-  const ownerClass = modifierClass ?? getSemanticClass(possessor?.phrase);
+  const ownerClass =
+    modifierClass ?? getSemanticClass((possessor ?? listModifiers(phrase, 'attribute')[0])?.phrase);
   const notation = kinshipNotation ?? (ownerClass && NOUN_SENSES.get(lexeme.entry.tl)?.[ownerClass]);
   // 人々 is people at large; those whom a clause describes are 人.
   if (lexeme.entry.senses[0].ja === '人々' && listModifiers(phrase, 'relative').length > 0)

@@ -36,7 +36,9 @@ export function identifiesWoman(clause: Clause): boolean {
   const isSiyasRelative = person?.modifiers.some(
     (modifier) => 'phrase' in modifier && isSiya(modifier.phrase),
   );
-  return others.length === 1 && isFemale(getHeadLexeme(person)) && !isSiyasRelative;
+  const isWoman =
+    person?.head.type === 'name' ? person.head.isFemale === true : isFemale(getHeadLexeme(person));
+  return others.length === 1 && isWoman && !isSiyasRelative;
 }
 
 export function translatePronoun(pronoun: Pronoun, context: Context): Notation {

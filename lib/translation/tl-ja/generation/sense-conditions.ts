@@ -15,8 +15,9 @@ import {
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { NounPhrase } from '../analysis/tree';
-import { hasDependent, hasLongDuration } from '../clause-queries';
+import { hasDependent, hasLongDuration, isProhibited } from '../clause-queries';
 import { SA } from '../grammar/prepositions';
+import { isPupil } from '../restructuring/attendance';
 import { isTask } from './assistance';
 import type { VerbUse } from './verb-senses';
 
@@ -234,4 +235,25 @@ export function listensToPerson(use: VerbUse): boolean {
     use.roles.themes.length === 0 &&
     listPlaces(use).some((phrase) => hasClass(phrase, 'person'))
   );
+}
+
+/** One enrols in an insurance or a pension as a member, and not as a pupil. */
+export function joinsScheme(use: VerbUse): boolean {
+  return [...listPlaces(use), ...use.roles.themes].some((phrase) =>
+    /保険|年金|組合/.test(getHeadLexeme(phrase)?.entry.senses[0].ja ?? ''),
+  );
+}
+
+/** A request to padalhan a child asks that the child carry the thing, unless it is money. */
+export function isCarriedByChild({ verb, roles, tense }: VerbUse): boolean {
+  return (
+    verb.entry.tl === 'padalhan' &&
+    tense.mood === 'request' &&
+    isPupil(roles.undergoer) &&
+    !roles.themes.some((theme) => getHeadLexeme(theme)?.entry.tl === 'pera')
+  );
+}
+
+export function forbidsTouching({ clause, verb }: VerbUse): boolean {
+  return verb.entry.tl === 'hawakan' && isProhibited(clause);
 }

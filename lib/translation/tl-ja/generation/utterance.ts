@@ -3,6 +3,7 @@ import { getPronoun, hasClass, hasQuestionWord, listDependents, listModifiers } 
 import type { Chunk, Clause, Dependent, NounPhrase, Utterance } from '../analysis/tree';
 import { isVocative } from '../analysis/utterance';
 import type { Pronoun } from '../grammar/pronouns';
+import { readAsHeatWarning } from '../restructuring/everyday-senses';
 import { translateAdverb } from './adverbs';
 import { frontAlternatives, frontVocative } from './chunk-order';
 import { translateConstituent } from './constituents';
@@ -118,9 +119,12 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
     case 'clause': {
       const reaction = findReaction(chunks[index - 1], chunk);
       if (reaction) return translateReaction(chunk.clause, reaction, context);
+      const previous = chunks[index - 2];
+      const warning =
+        previous?.type === 'clause' ? readAsHeatWarning(previous.clause, chunk.clause) : undefined;
       return (
         translateThanks(chunk.clause, context) ??
-        translateMainClause(chunk.clause, index, chunks, {
+        translateMainClause(warning ?? chunk.clause, index, chunks, {
           ...context,
           topic: findTopic(chunks) ?? context.topic,
         })
@@ -154,6 +158,8 @@ function translateChunk(chunk: Chunk, index: number, chunks: readonly Chunk[], c
       const opener = translateSpan(chunk.words.span, chunk.words.rule);
       return findReaction(chunk, chunks[index + 1]) ? { ...opener, text: '', reading: '' } : opener;
     }
+    case 'address':
+      return translateSpan(chunk.words.span, chunk.words.rule);
     case 'tag':
       return EMPTY_PHRASE;
     case 'interjection':

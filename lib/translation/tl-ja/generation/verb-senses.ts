@@ -11,6 +11,7 @@ import { join } from './phrase';
 import type { Roles } from './roles';
 import {
   asksToBeTold,
+  forbidsTouching,
   hasAgentAndObject,
   hasComplement,
   hasFiniteComplement,
@@ -19,6 +20,7 @@ import {
   hasRequestPrefix,
   isAttentive,
   isBankTransfer,
+  isCarriedByChild,
   isCaughtFromPerson,
   isCausation,
   isDeliberate,
@@ -41,6 +43,7 @@ import {
   isTowardSpeaker,
   isUncertainty,
   isUnrecalled,
+  joinsScheme,
   listensToPerson,
   namesTask,
   playsGame,
@@ -208,6 +211,13 @@ const SENSE_RULES: readonly SenseRule[] = [
   },
   { verbs: ['感染する'], applies: isCaughtFromPerson, sense: createSense('うつされる', 'ichidan') },
   { verbs: ['感染する'], applies: isPassedOn, sense: createSense('うつす', 'godan', 'に') },
+  {
+    verbs: ['入学する', '入学してもらう'],
+    applies: joinsScheme,
+    sense: createSense('加入する=かにゅうする', 'suru', 'に'),
+  },
+  { verbs: ['送る'], applies: isCarriedByChild, sense: createSense('持たせる=もたせる', 'ichidan') },
+  { verbs: ['つかまる', '持つ'], applies: forbidsTouching, sense: createSense('触る=さわる', 'godan') },
   { verbs: ['知る'], applies: isFoundOut, sense: createSense('分かる=わかる', 'godan', 'が') },
   { verbs: ['知る'], applies: isUncertainty, sense: createSense('分かる=わかる', 'godan', 'が') },
 ];

@@ -149,6 +149,7 @@ export const AND: Conjunction = {
   formal: { form: 'continuative', suffix: '、' },
   negative: { form: 'continuative', suffix: '、' },
 };
+export const BUT: Conjunction = { form: 'polite', suffix: 'が 、' };
 export const BUT_RATHER: Conjunction = { form: 'continuative', suffix: '、' };
 export const NOT_ONLY: Conjunction = { form: 'bare', suffix: 'だけ で なく 、' };
 export const RESULT: ClauseEnding = { form: 'nonPast', suffix: 'と 、' };
@@ -162,10 +163,7 @@ export const COORDINATORS = createTable<Conjunction>({
   'at|at saka|saka|tapos|at pagkatapos|and': AND,
   pagkatapos: { ...AND, cost: 2 },
   'o|o kaya|o hindi kaya|or': OR,
-  "pero|ngunit|subalit|kaso|datapwat|kaya lang|nguni't|subali't|but|kaso lang": {
-    form: 'polite',
-    suffix: 'が 、',
-  },
+  "pero|ngunit|subalit|kaso|datapwat|kaya lang|nguni't|subali't|but|kaso lang": BUT,
   "kaya|kaya't|kaya naman|kung kaya|kung kaya't|so|kayat|at kaya|sa gayon|at sa gayon|dahil dito|at dahil dito|samakatuwid":
     BECAUSE,
   'kundi|bagkus|kundi pati|kundi pati na|kundi maging': BUT_RATHER,

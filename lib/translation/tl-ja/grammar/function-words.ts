@@ -47,7 +47,7 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
 
 /** Dictionary entries, as headword or form and part of speech, that are far rarer than a homograph in their frequency band. */
 export const RARE_READINGS: ReadonlySet<string> = new Set([
-  ...'bagay sunog gamit pasok tuloy dala butas gawa sakay lamang bayad kulay hirap bukod'
+  ...'bagay sunog gamit pasok tuloy dala butas gawa sakay lamang bayad kulay hirap bukod baboy'
     .split(' ')
     .map((word) => `${word} adjective`),
   ...'tuluyan pagpasok akala sabi gawi tuyo gaya ayos alis balik punta pito dali sama buti kapwa salat nakatira'

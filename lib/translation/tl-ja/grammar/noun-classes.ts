@@ -7,6 +7,9 @@ import { createTable, createWordSet, type Notation } from './table';
 export const NOUN_SENSES = createTable<Partial<Record<SemanticClass, Notation>>>({
   sakit: { body: '痛み=いたみ' },
   balat: { food: '皮=かわ', plant: '皮=かわ' },
+  baboy: { unit: '豚肉=ぶたにく' },
+  baka: { unit: '牛肉=ぎゅうにく' },
+  manok: { unit: '鶏肉=とりにく' },
   kabataan: { person: '若い=わかい 頃=ころ' },
   salamin: { person: '眼鏡=めがね', place: 'ガラス', thing: 'ガラス', vehicle: 'ガラス' },
   'dami|bilang': { person: '数=かず', animal: '数=かず', vehicle: '数=かず', thing: '数=かず' },

@@ -66,6 +66,7 @@ function measure(counter: Notation, semanticClass: SemanticClass = 'unit'): Unit
 
 export const YEARS = duration('年=ねん');
 export const YEARS_OF_AGE = measure('歳=さい');
+export const SCHOOL_GRADE = measure('年生=ねんせい');
 export const PEOPLE = measure('人=にん', 'person');
 export const TIMES = duration('回=かい');
 
@@ -80,7 +81,7 @@ export const UNITS = createTable<Unit>({
   gabi: duration('晩=ばん'),
   'oras|hour|hours|hrs|hr': duration('時間=じかん'),
   'minuto|minute|minutes|mins|min': duration('分=ふん'),
-  'segundo|seconds': duration('秒=びょう'),
+  'segundo|second|seconds': duration('秒=びょう'),
   'beses|ulit|times|x': TIMES,
   'piso|peso|pesos|php': measure('ペソ', 'money'),
   'yen|en': measure('円=えん', 'money'),
@@ -120,7 +121,7 @@ export const UNITS = createTable<Unit>({
   pahina: measure('ページ'),
   'palapag|floor': measure('階=かい', 'place'),
   siglo: duration('世紀=せいき'),
-  'baitang|baytang': measure('年生=ねんせい'),
+  'baitang|baytang': SCHOOL_GRADE,
   'kilo|kilos|kg|kilogramo': measure('キロ'),
   'kilometro|km': measure('km'),
   'metro|m|meters': measure('メートル'),

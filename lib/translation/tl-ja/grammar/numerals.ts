@@ -129,4 +129,5 @@ export const ORDINAL_WORDS = createTable<number>({
   'pangwalo|ikawalo': 8,
   'pansiyam|ikasiyam': 9,
   'pansampu|ikasampu': 10,
+  ...numberWords('second third fourth fifth sixth seventh eighth ninth tenth'.split(' '), 2),
 });

@@ -23,6 +23,7 @@ import { MOTION_VERBS } from '../grammar/verb-complements';
 import { ADDRESSING_VERBS } from '../grammar/verbs';
 import {
   createArgument,
+  EXISTENTIAL_NEGATOR,
   mergeClauses,
   NO_SPAN,
   PLAIN_NEGATOR,
@@ -117,7 +118,7 @@ export const undoExistentialRelative: Rewrite = (clause) => {
       : [];
   const dependents: Dependent[] = [
     ...withoutSubject(clause),
-    ...(existential.isNegative ? [PLAIN_NEGATOR] : []),
+    ...(existential.isNegative ? [owner ? EXISTENTIAL_NEGATOR : PLAIN_NEGATOR] : []),
     ...(owner ? [createArgument('ng', owner)] : []),
     ...(existential.amount && isHeadless
       ? []

@@ -21,7 +21,7 @@ import {
   readBareTimeAsAdverbial,
   readIntervalAsChange,
 } from './arguments';
-import { readAsAttendance } from './attendance';
+import { readAsAttendance, readAsSendingToSchool } from './attendance';
 import {
   readAsApprehension,
   readAsBeingAble,
@@ -49,6 +49,14 @@ import {
   readBagoAsUntil,
   readPaAsSince,
 } from './elapsed-time';
+import {
+  makeEventPlaceTheSubject,
+  readKasalananAsFault,
+  readKatapusanAsMonthEnd,
+  readMainitAsHotToTouch,
+  readPaAsNotUntil,
+  selectMakasamaSense,
+} from './everyday-senses';
 import { readAsCorrection, readAsOnly, readAsOnlyAction } from './exceptions';
 import {
   attachInfinitiveToEntitlement,
@@ -62,7 +70,12 @@ import {
 } from './existentials';
 import { linkFeelingCause } from './feelings';
 import { readAsFirstTime } from './first-time';
-import { addRequestedActor, readAsInvitation, readAsTentativeRequest } from './invitations';
+import {
+  addRequestedActor,
+  readAsInvitation,
+  readAsMealInvitation,
+  readAsTentativeRequest,
+} from './invitations';
 import {
   attachPurposeToNoun,
   linkConcession,
@@ -173,7 +186,15 @@ const REWRITES = [
   readHuliAsLate,
   readSagotAsExpense,
   readDatnanAsMenstruation,
+  readKasalananAsFault,
+  readMainitAsHotToTouch,
+  readKatapusanAsMonthEnd,
+  readPaAsNotUntil,
+  makeEventPlaceTheSubject,
+  selectMakasamaSense,
+  readAsMealInvitation,
   readAsAttendance,
+  readAsSendingToSchool,
   splitCompanion,
   readActionNounAsVerb,
   readMissAsObjectVoice,

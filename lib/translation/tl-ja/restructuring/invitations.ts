@@ -2,6 +2,7 @@
 import {
   addDependents,
   createPronounPhrase,
+  getHeadLexeme,
   getPronoun,
   getSubject,
   getVerb,
@@ -19,10 +20,33 @@ import { DESIRE, INVITATION } from '../grammar/modals';
 import { TOGETHER_WITH } from '../grammar/prepositions';
 import { LISTENER } from '../grammar/pronouns';
 import { createWordSet } from '../grammar/table';
-import { createArgument, removeDependents, replaceDependent, type Rewrite } from './editing';
+import type { LexiconSense } from '../lexicon/store';
+import {
+  createArgument,
+  NO_SPAN,
+  removeDependents,
+  replaceDependent,
+  replaceVerb,
+  type Rewrite,
+} from './editing';
 
 /** What people invite each other to do at a named time. */
 const LEISURE_ROOTS = createWordSet('nood kain inom labas pasyal laro sayaw kape');
+
+const EAT: LexiconSense = {
+  ja: '食べる',
+  reading: 'たべる',
+  wordClass: 'ichidan',
+  particle: null,
+  isTransitive: true,
+};
+const DRINK: LexiconSense = {
+  ja: '飲む',
+  reading: 'のむ',
+  wordClass: 'godan',
+  particle: null,
+  isTransitive: true,
+};
 
 function isJointAction(clause: Clause, verb: Lexeme): boolean {
   const obliques = listDependents(clause, 'oblique');
@@ -75,4 +99,20 @@ export const readAsTentativeRequest: Rewrite = (clause) => {
     listDependents(clause, 'argument').some(({ phrase }) => getPronoun(phrase)?.person === 1);
   if (!isFavour || !getVerb(clause) || getActorPronoun(clause)?.person !== 2) return undefined;
   return removeDependents(replaceDependent(clause, permission, { type: 'request' }), maybe);
+};
+
+/** A food or a drink with tayo invites the listener to have it: Pizza tayo → ピザを食べましょう. */
+export const readAsMealInvitation: Rewrite = (clause) => {
+  const { predicate } = clause;
+  if (predicate.type !== 'nominal' || !getPronoun(getSubject(clause))?.isInclusive) return undefined;
+  const noun = getHeadLexeme(predicate.phrase);
+  if (!noun || !hasClass(predicate.phrase, 'food', 'drink') || isNegated(clause)) return undefined;
+  const senses: [LexiconSense] = [hasClass(predicate.phrase, 'drink') ? DRINK : EAT];
+  const verb: Lexeme = {
+    ...noun,
+    span: NO_SPAN,
+    steps: [],
+    entry: { ...noun.entry, pos: 'verb', affixClass: 'mag', voice: 'actor', senses, conditionalSenses: [] },
+  };
+  return addDependents(replaceVerb(clause, verb), createArgument('ng', predicate.phrase));
 };
