@@ -89,6 +89,8 @@ export type PredicateFeature =
   | 'appositive'
   // ことになる: someone else has decided it.
   | 'arranged'
+  // たままだ: the result of the action still holds.
+  | 'unchanged'
   // An infinitive that shares the auxiliary and the subject of the clause before it.
   | 'governed'
   | 'conjecture'

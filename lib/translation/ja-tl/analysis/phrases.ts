@@ -6,6 +6,7 @@ import {
   findSuffix,
   getHeadLexeme,
   getHeadWord,
+  hasParticle,
   isTemporal,
   type Phrase,
   type SourceToken,
@@ -145,8 +146,8 @@ function isUnlistedCompoundStem(
   );
 }
 
-/** A bare noun before a comma is an item of a list, unless it tells the time. */
-function addComma(phrase: Phrase, next: SourceToken | undefined): void {
+/** A bare noun before a comma is an item of a list, unless it tells the time or counts the noun `before` it. */
+function addComma(phrase: Phrase, before: Phrase | undefined, next: SourceToken | undefined): void {
   const isBareNoun =
     phrase.category === 'noun' &&
     !phrase.marker &&
@@ -156,8 +157,10 @@ function addComma(phrase: Phrase, next: SourceToken | undefined): void {
   const isListOfDays =
     /曜日?$/.test(getHeadWord(phrase).surface) && /曜日?$|^祝日$/.test(next?.surface ?? '');
   phrase.hasComma = true;
-  const isAmount =
-    hasFlag(getHeadLexeme(phrase), 'measure') && !/^[0-9一二三四五六七八九十週月]/.test(next?.surface ?? '');
+  const lexeme = getHeadLexeme(phrase);
+  const isAmount = hasFlag(lexeme, 'measure')
+    ? !/^[0-9一二三四五六七八九十週月]/.test(next?.surface ?? '')
+    : lexeme.kind === 'quantity' && before !== undefined && hasParticle(before, 'を', 'が');
   if (isBareNoun && !isAmount && (!isTemporal(phrase) || isListOfDays)) phrase.marker = LIST_ITEM;
 }
 
@@ -192,7 +195,7 @@ export function readPhrases(
       // A label before a colon is the topic of its value.
       if (token.key === ':' && previous.category === 'noun' && !previous.marker && !previous.predicate)
         previous.isTopic = true;
-      if (/^[、\s;:]/.test(token.key)) addComma(previous, tokens[index + 1]);
+      if (/^[、\s;:]/.test(token.key)) addComma(previous, phrases[phrases.length - 2], tokens[index + 1]);
       previous.isIrregular ||= token.key !== '' && /^助(動詞|詞,(格|接続|並立))/.test(token.pos);
     }
     index++;

@@ -115,8 +115,10 @@ export function selectVerb(clause: Clause): Lexeme {
     verb = { ...verb, tl: 'kilala' };
   // 開けたまま is a state: "habang nakabukas".
   const [{ isPast, isNegative }] = clause.predicate.layers;
-  if (clause.phrase.link === LINKS.simultaneity && isPast && !isNegative)
-    return deriveStateVerb(verb, isTransitive(clause.lexemes));
+  const isState =
+    clause.phrase.link === LINKS.simultaneity ||
+    (features.includes('unchanged') && !isTransitive(clause.lexemes));
+  if (isState && isPast && !isNegative) return deriveStateVerb(verb, isTransitive(clause.lexemes));
   if (features.includes('causative')) verb = deriveCausativeVerb(verb, isTransitive(clause.lexemes));
   if (requiredPivot === OBJECT && !hasFlag(verb, 'impersonal')) verb = deriveObjectVerb(verb);
   if (requiredPivot === SUBJECT) verb = deriveActorVerb(verb);

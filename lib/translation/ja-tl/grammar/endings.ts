@@ -74,7 +74,7 @@ const TENSE_AND_VOICE: [string, Ending][] = [
   ['すぎる|て たまる ない|て 仕方 が ない|て しかた が ない', { feature: 'excessive' }],
   ['よう に なる', { clitic: 'na' }],
   ['ない なる', { isNegative: true, clitic: 'na' }],
-  ['た まま だ', { isPast: true, clitic: 'pa rin' }],
+  ['た まま だ', { isPast: true, clitic: 'pa rin', feature: 'unchanged' }],
 ];
 
 const MOOD: [string, Ending][] = [

@@ -139,6 +139,8 @@ export const MARKERS = createRuleTable<Marker>([
       ]),
     ),
   }),
+  definePostposition('の 間隔 で', 'nang may pagitang {}'),
+  definePostposition('を 初日 に', 'simula {sa} bilang unang araw'),
   definePostposition('の うち|の うち で|の 中 で も|の 中 から', '{sa}'),
   definePostposition('の 中 で', '{sa}', {
     variants: { place: 'sa loob {ng}', vehicle: 'sa loob {ng}', thing: 'sa loob {ng}' },

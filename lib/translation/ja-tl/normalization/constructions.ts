@@ -117,10 +117,49 @@ const WORD_SENSES: Rewrite[] = [
   ],
   // Whoever does not answer a call does not "come out".
   [
-    /(電話(?:を?し|をかけ)(?:た(?:のに|けど|が|んだけど|ら)|ても)、?(?:全然|誰も)?)出(?=な|ま|て|た)/g,
+    /(電話(?:を?し|をかけ)(?:(?:まし)?た(?:のに|けど|が|ん(?:だけど|ですが)|ら)|ても)、?(?:全然|誰も)?)出(?=な|ま|て|た)/g,
     '$1電話に出',
     '電話したのに出ない',
   ],
+  // A member of the family is late, and not slow.
+  [
+    /((?:主人|夫|妻|父|母|息子|娘|パパ|ママ)[はが](?:今[日夜晩]は?)?)遅い(?=ので|から)/g,
+    '$1遅くなる',
+    '夫は遅いから',
+  ],
+  // A 便 that is boarded or has a destination is a flight, and not a stool.
+  [/((?:行き|発|着|航空)の)便(?![利秘器所])/g, '$1フライト', '成田行きの便'],
+  [/(?<![一-鿿])便(?=に(?:乗|変更|間に合)|[はが](?:欠航|満席|遅れ)|を予約)/g, 'フライト', '朝の便に乗る'],
+  // Without a noun, 高い tells the price of what is bought.
+  [/(^|、)高(?=(?:い|かった|くて|すぎ)[^。がをは]{0,10}買)/g, '$1値段が高', '高くて買えない'],
+  // An outing to a meal or a drink is one to eat or to drink.
+  [/(ご飯|ごはん|ランチ)(?:でも|に)(?=行)/g, '$1を食べに', 'ランチに行く'],
+  [/(お茶|コーヒー)(?:でも|に)(?=行)/g, '$1を飲みに', 'お茶に行く'],
+  // An appliance that was left on is still on.
+  [
+    /(電気|テレビ|エアコン|クーラー|暖房|冷房|ストーブ|ライト|パソコン)[がはを、]?(?:つけ|点け)っぱなし(?=だ|です|でし)/g,
+    '$1がついたまま',
+    '電気つけっぱなしだよ',
+  ],
+  // What is explained is how to read a document, and not a point of view.
+  [/の見方(?=が(?:よく)?(?:分|わ)か|を(?:教え|説明))/g, 'の読み方', '表の見方を教えて'],
+  // Lost property is found, where a parcel arrives.
+  [
+    /((?:忘れ|落とし|なくし)[^。]*)届いて(?=い?ま(?:す|せん)か)/g,
+    '$1見つかって',
+    '鍵を落としましたが届いていますか',
+  ],
+  // A vehicle that has gone has left.
+  [/((?:バス|電車)[がは]、?(?:もう)?)行っ(?=てしま|ちゃ)/g, '$1出発し', 'バスが行ってしまった'],
+  [/側の席(?=がいい)/g, '側', '通路側の席がいい'],
+  // Only the speaker's plan follows たい.
+  [/たいと考えて/g, 'たいと思って', '働きたいと考えています'],
+  [/((?:店|工場|会社|学校|教室|営業)[をは])(?:お?休み|休業)にし(?=ま)/g, '$1休みになり', '店を休みにします'],
+  // Among siblings, 上 and 下 are ages.
+  [/((?:兄弟|姉妹|きょうだい)[^。]*)[1一]番(上|下)(?=です|だ|。)/g, '$1$2の子', '姉妹で一番上です'],
+  // で is the copula after an origin, and く joins two descriptions.
+  [/出身で、/g, '出身であり、', '大阪出身で、'],
+  [/(が(?:少な|多))く(?=[^ぁ-ん、。][^、。]{0,10}が)/g, '$1くて', '雨が少なく水が足りない'],
   // Without a noun before it, 前に in a past sentence is a time and not a position.
   [/(^|[、は])前に(?=[^、。]{1,12}(?:たこと|だこと))/g, '$1以前', '前に見たことがある'],
   // Something is needed, where only a person or an animal "is there".

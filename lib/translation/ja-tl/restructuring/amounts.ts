@@ -6,6 +6,7 @@ import {
   findSuffix,
   getHeadLexeme,
   getHeadWord,
+  hasNoun,
   hasParticle,
   isPlainTopic,
   isTemporal,
@@ -15,6 +16,9 @@ import {
 
 const APPOSITION: Marker = { particle: '同格', template: '({})', isAdnominal: true };
 const TARGET_VALUE: Marker = { particle: 'まで', template: 'tungo {sa}' };
+const TARGET_DATE: Marker = { particle: '変更先', template: 'sa {}' };
+const SCHEDULED_NOUN = /予約|予定|日程|会議|面談|面接|診察|検査|試験|試合|シフト|時間/;
+const RESCHEDULING_VERB = /^(変更する|変える|延期する|ずらす)$/;
 
 function isAmount(phrase: Phrase): boolean {
   return isAmountLexeme(phrase.words[0].lexemes[0]) && !phrase.predicate;
@@ -42,6 +46,15 @@ export function markTargetValue(phrase: Phrase): Phrase | null {
   const isResult = getHeadLexeme(phrase).roles?.['に'] === '{}';
   if (!target || isResult || !amounts.some((amount) => hasParticle(amount, 'から'))) return null;
   return replaceDependent(phrase, target, { ...target, marker: TARGET_VALUE });
+}
+
+/** The に of 予約を月曜日に変更した marks the new date, and not when it was changed. */
+export function markTargetDate(phrase: Phrase): Phrase | null {
+  if (!RESCHEDULING_VERB.test(getHeadWord(phrase).lemma) || !hasNoun(phrase, SCHEDULED_NOUN)) return null;
+  const target = phrase.dependents.at(-1);
+  return target && hasParticle(target, 'に') && getHeadLexeme(target).kind === 'date'
+    ? replaceDependent(phrase, target, { ...target, marker: TARGET_DATE })
+    : null;
 }
 
 /** 妻と息子の2人 counts the listed people, where 学生の2人 selects among them. */

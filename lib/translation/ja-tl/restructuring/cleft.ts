@@ -12,14 +12,22 @@ import {
   type Word,
 } from '../tree';
 
-function isOpener({ category }: Phrase): boolean {
-  return category === 'conjunction' || category === 'interjection';
+/** An opening word, or a clause with "so" or "but", belongs to the whole sentence. */
+function isOutsideCleft({ category, link }: Phrase): boolean {
+  return (
+    category === 'conjunction' ||
+    category === 'interjection' ||
+    link === LINKS.reason ||
+    link === LINKS.contrast
+  );
 }
 
 /** Returns the predicate of a cleft as a dependent of the clefted clause, or null when it is no adverbial. */
 function convertToAdverbial(focus: Phrase, topic: Phrase): Phrase | null {
   const { predicate } = focus;
-  const dependents = focus.dependents.filter((dependent) => dependent !== topic && !isOpener(dependent));
+  const dependents = focus.dependents.filter(
+    (dependent) => dependent !== topic && !isOutsideCleft(dependent),
+  );
   if (!predicate) return null;
   if (predicate.layers.length === 2 && predicate.layers[1]?.modal === MODALS.reason) {
     return {
@@ -79,6 +87,6 @@ export function restructureCleft(phrase: Phrase): Phrase | null {
     isAdnominal: phrase.isAdnominal,
     link: phrase.link,
     predicate,
-    dependents: [...phrase.dependents.filter(isOpener), ...clause.dependents, adverbial],
+    dependents: [...phrase.dependents.filter(isOutsideCleft), ...clause.dependents, adverbial],
   };
 }

@@ -5,6 +5,7 @@ import { joinAlternativeQuestions, markAlternatives, reinterpretQuestionAsAltern
 import {
   demoteAmountObject,
   markCountedList,
+  markTargetDate,
   markTargetValue,
   promoteCountedSubject,
   restructureDelay,
@@ -67,6 +68,7 @@ const CLAUSE_RESTRUCTURINGS = [
   restructureException,
   markUnreachedAmount,
   demoteAmountObject,
+  markTargetDate,
   markTargetValue,
   promoteCountedSubject,
   restructureCorrection,

@@ -3,15 +3,7 @@ import { createAnaphor, createPronounPhrase } from '../generation/marking';
 import { LINKS } from '../grammar/links';
 import { MODALS } from '../grammar/modals';
 import { hasFlag } from '../lexicon';
-import {
-  hasClass,
-  hasHeadClass,
-  isAnimatePhrase,
-  isExistential,
-  isPerson,
-  isPronoun,
-  isTransitive,
-} from '../semantics';
+import { hasClass, hasHeadClass, isAnimatePhrase, isExistential, isTransitive } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
@@ -25,11 +17,11 @@ import {
   type Predicate,
 } from '../tree';
 import { getMood, type Clause } from './clause-model';
+import { actsWithoutAbsentPerson, describesEarlierPatient, findContactedPerson } from './earlier-participant';
 import { holdsForAnyone, isAboutSpeaker } from './general-statements';
 import { canHavePersonalSubject } from './personal-predicates';
 
 const SPEAKER = 'ako';
-const SYMPTOM_VERB = /^(吐く|倒れる|震える|痛がる|気絶する|けいれんする|入院する|発熱する)$/;
 const ERRAND_VERB = /^(買|持|取|作|届け)/;
 
 /** The topic of an earlier clause stays the subject of the clauses that follow it. */
@@ -63,20 +55,6 @@ function referToTopic(topic: Phrase, { subordinates, includesSubject }: Clause):
     (predicate !== null && hasFeature(predicate, 'passive', 'favourReceived') && isAnimatePhrase(topic));
   if (includesSubject || !subordinates.some(needsPronoun)) return null;
   return createPronounPhrase(isAnimatePhrase(topic) && !hasClass(head, 'organization') ? 'siya' : 'ito');
-}
-
-/** It is the child who vomits in 子どもが頭を打ったあと吐いた. */
-function describesEarlierPatient({ phrase, predicate, subordinates }: Clause): boolean {
-  const isSymptom =
-    SYMPTOM_VERB.test(getHeadWord(phrase).lemma) ||
-    phrase.dependents.some((dependent) => hasParticle(dependent, 'が') && hasHeadClass(dependent, 'illness'));
-  const isPatient = (dependent: Phrase): boolean =>
-    hasParticle(dependent, 'が') && isPerson(dependent) && !isPronoun(dependent);
-  return (
-    isSymptom &&
-    predicate.mood === 'statement' &&
-    subordinates.some(({ dependents }) => dependents.some(isPatient))
-  );
 }
 
 /** A notice, and the お呼びするまで of an instruction, say "we". */
@@ -167,7 +145,10 @@ export function inferSubject(clause: Clause): NounPhrase | null {
   if (hasFeature(predicate, 'governed')) return null;
   if (addressesWishToListener(clause)) return createPronounPhrase(clause.context.listener);
   if (options.impliedSubject === null) return null;
-  const topic = predicate.mood === 'statement' ? findEarlierTopic(subordinates) : undefined;
+  const contactedPerson = findContactedPerson(clause);
+  if (contactedPerson !== undefined) return contactedPerson;
+  const keepsTopic = predicate.mood === 'statement' && !actsWithoutAbsentPerson(clause);
+  const topic = keepsTopic ? findEarlierTopic(subordinates) : undefined;
   if (topic && canBeSubject(topic, clause)) return referToTopic(topic, clause);
   if (!canHavePersonalSubject(clause)) return null;
   if (describesEarlierPatient(clause)) return createPronounPhrase('siya');

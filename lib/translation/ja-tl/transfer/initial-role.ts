@@ -45,8 +45,9 @@ function getDativeRole(phrase: Phrase, input: RoleInput): string {
   if (isPermittedSpeaker(phrase, input)) return SUBJECT;
   const isPointInTime = isTemporal(phrase) && (lexeme.kind !== 'duration' || phrase.words.length > 1);
   if (isPointInTime && listedRole !== '{}') return ADVERBIAL;
-  // The に of もらう names the giver, which 誕生日に is not.
-  return listedRole?.startsWith('mula') && hasClass(lexeme, 'time', 'event') ? SETTING : 'に';
+  // The に of もらう names the giver and that of くれる the recipient, which 誕生日に is not.
+  const namesPerson = listedRole?.startsWith('mula') || getHeadWord(input.head).lemma === 'くれる';
+  return namesPerson && hasClass(lexeme, 'time', 'event') ? SETTING : 'に';
 }
 
 function getAccusativeRole(phrase: Phrase, input: RoleInput): string {

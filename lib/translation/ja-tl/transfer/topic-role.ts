@@ -26,6 +26,9 @@ import { isObject } from './topic-object';
 
 /** A day is the object of these verbs, and tells when with any other. */
 const SCHEDULING_VERB = /^(決|変|選|知|覚|忘|教|書|記入|確認|伝|分か|わか|指定)/;
+/** An event or a thing is the cause of these feelings: あの試合は興奮した. */
+const EMOTION_VERB =
+  /^(驚く|泣く|困る|疲れる|焦る|慌てる|怒る|飽きる|迷う|悩む|(?:びっくり|がっかり|感動|緊張|興奮|安心|心配|苦労|退屈|後悔|満足|ほっと|いらいら|イライラ)する)$/;
 
 /** 休みの日は掃除する says when, where 日は決めた names what was decided. */
 function isOccasion(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
@@ -53,20 +56,22 @@ function isLocation(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {
 }
 
 /** A thing neither feels (この薬は眠くなる), walks (この靴は歩きやすい), wants nor answers (その件は返事する). */
-function isThingBeforePersonalVerb(topic: Phrase, { lexemes, predicate }: RoleInput): boolean {
+function isThingBeforePersonalVerb(topic: Phrase, { head, lexemes, predicate }: RoleInput): boolean {
   const [verb] = lexemes;
   const lexeme = getHeadLexeme(topic);
   if (isAnimatePhrase(topic)) return false;
   const isFelt =
     ['ma', 'in', 'an'].includes(verb.verb?.affixClass ?? '') &&
     hasClass(lexeme, 'substance', 'food', 'drink', 'thing');
+  const isStimulus =
+    EMOTION_VERB.test(getHeadWord(head).lemma) && hasClass(lexeme, 'event', 'abstract', 'document', 'thing');
   const isRated = hasModal(predicate, MODALS.ease, MODALS.difficulty);
   const isWish = ['gusto', 'ayaw'].includes(verb.tl) && lexeme.kind === 'noun';
   const isSubjectMatter =
     lexemes.some((each) => each.verb?.pivot === 'に') &&
     !hasFeature(predicate, 'passive') &&
     hasClass(lexeme, 'abstract', 'event', 'document');
-  return (hasFlag(verb, 'personal') && (isFelt || isRated)) || isWish || isSubjectMatter;
+  return (hasFlag(verb, 'personal') && (isFelt || isRated)) || isStimulus || isWish || isSubjectMatter;
 }
 
 function isSetting(topic: Phrase, roles: RoleMap, input: RoleInput): boolean {

@@ -24,7 +24,7 @@ function listCounters(
 export const COUNTERS = new Map([
   ...listCounters('classifier', { '人|名|名様': 'tao' }, 'person'),
   ...listCounters('classifier', {
-    'つ|個|本|匹|頭|羽|台|機|隻|両|着|足|通|部|軒|棟|基|校|社|曲|問|点': '',
+    'つ|個|本|匹|頭|羽|台|機|隻|両|着|足|脚|通|部|軒|棟|基|校|社|曲|問|点': '',
     枚: 'piraso',
     冊: 'libro',
     件: 'kaso',

@@ -18,6 +18,22 @@ function createNoun(tl: string): Lexeme {
 
 const SCHOOLS: Record<string, string> = { 小: 'elementarya', 中: 'junior high school', 高: 'high school' };
 
+/** The places that a number with 番 names: 3番窓口. */
+const NUMBERED_PLACES: Record<string, string> = {
+  線: 'platform',
+  ホーム: 'platform',
+  窓口: 'counter',
+  カウンター: 'counter',
+  受付: 'reception',
+  レジ: 'kahera',
+  出口: 'exit',
+  ゲート: 'gate',
+  搭乗口: 'gate',
+  乗り場: 'sakayan',
+  のりば: 'sakayan',
+  テーブル: 'mesa',
+};
+
 /** The units that add up to one duration: 1時間30分, 2泊3日. */
 const DURATION_PAIRS = [
   ['時間', '分'],
@@ -128,7 +144,16 @@ export const QUANTITY_RULES: ValueRule[] = [
     tl: 'para sa ilang araw',
     flags: ['question', 'measure'],
   })),
-  defineValueRule(`(${NUMBER})番線`, ([number = '']) => createNoun(`platform ${formatDigits(number)}`)),
+  defineValueRule(
+    `(${NUMBER})番(${Object.keys(NUMBERED_PLACES).join('|')})`,
+    ([number = '', place = '']) => ({
+      ...createNoun(`${NUMBERED_PLACES[place]} ${formatDigits(number)}`),
+      semanticClass: 'place',
+    }),
+  ),
+  defineValueRule(`([1-6一二三四五六])年(?:([A-Z])|(${NUMBER}))組`, ([grade = '', letter, number = '']) =>
+    createNoun(`Grade ${formatDigits(grade)}, Section ${letter || formatDigits(number)}`),
+  ),
   defineValueRule(`(${NUMBER})号室`, ([number = '']) => createNoun(`kuwarto ${formatDigits(number)}`)),
   defineValueRule(`([0-9]+)[番号]`, ([number = '']) => ({
     kind: 'quantity',
