@@ -49,6 +49,8 @@ const CASES: Record<string, [name: string, tagalog: string, expectedPart: string
     ['siya after a female title', 'Tinulungan ko si Mrs. Cruz at umuwi siya.', '彼女'],
     ['the heat of a demonstrative', 'Mainit ito.', '熱い'],
     ['the heat of what is not to be touched', 'Huwag mong hawakan ang baso, mainit.', '熱い'],
+    ['a difference after nang', 'Mas malaki nang dalawang metro ang bahay.', '2メートルもっと大きい'],
+    ['pinag- as a causative', 'Pinagtrabaho ako ng guro.', '働かせ'],
     ['a reported event at a place', 'Baha raw sa palengke.', '市場は洪水だそうです'],
   ],
 };

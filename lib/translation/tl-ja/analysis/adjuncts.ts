@@ -119,7 +119,7 @@ function parseManner(chart: Chart, position: number): Parse<Dependent>[] {
     );
     const amounts = mapParses(
       parseNounPhrase(chart, next),
-      (phrase): Dependent => ({ type: 'oblique', preposition: SA, phrase }),
+      (phrase): Dependent => ({ type: 'oblique', preposition: SA, phrase, isMeasure: true }),
       (phrase) => getMeasureCost(phrase, key),
     );
     const adverbs = mapParses(matchTable(chart, next, ADVERBS), (adverb): Dependent => ({

@@ -36,7 +36,9 @@ function parseReasonCleft(chart: Chart, position: number): Parse<Clause>[] {
 
 /** Parses "Hindi sa nagrereklamo ako, pero …", which denies only an impression. */
 function parseDisclaimer(chart: Chart, position: number): Parse<Clause>[] {
-  const clauses = chain(matchWords(chart, position, 'hindi sa'), (next) => chart.parseClause(chart, next));
+  const clauses = chain(matchWords(chart, position, 'hindi sa', 'hindi dahil sa'), (next) =>
+    chart.parseClause(chart, next),
+  );
   return chain(clauses, (end, clause) => {
     const [coordinate] = listDependents(clause, 'coordinate');
     if (coordinate?.conjunction.form !== 'polite' || clause.predicate.type === 'nominal') return [];

@@ -80,6 +80,8 @@ export interface Oblique {
   offset?: NounPhrase;
   /** Whether `offset` is a period (sa loob ng) rather than the distance to a point in time. */
   isWithinOffset?: boolean;
+  /** Whether nang marks it, so that it says by how much. */
+  isMeasure?: boolean;
   /** Whether it precedes the clause with a comma or ay. */
   isSetOff?: boolean;
 }

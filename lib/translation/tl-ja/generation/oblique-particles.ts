@@ -97,6 +97,8 @@ export function getObliqueConstituent(
       lastsThroughPeriod(oblique.offset, governor, isNegative),
     );
   if (oblique.offset) return createOffsetConstituent(oblique, oblique.offset, isNegative);
+  // A difference takes no particle: 2キロ重い.
+  if (oblique.isMeasure && !hasClass(oblique.phrase, 'time')) return { phrase: oblique.phrase, particle: '' };
   const constituent = adaptToPlace(
     getParticleConstituent(
       oblique,

@@ -98,7 +98,7 @@ export const KNOWING_VERBS = createWordSet('知る 不思議に思う 覚える 
 
 /** Their particle is for a person or a thing, so a sa phrase of place only says where. */
 export const SETTING_PREDICATES = createWordSet(
-  '会う 話す 結婚する 出会う 遊ぶ 勝つ 負ける 好き 上手 危険 必要 大切 弱い 強い 悪い いい 便利',
+  '加入する 会う 話す 結婚する 出会う 遊ぶ 勝つ 負ける 好き 上手 危険 必要 大切 弱い 強い 悪い いい 便利',
 );
 
 /** Done every day, so that "already?" asks about today rather than about ever. */

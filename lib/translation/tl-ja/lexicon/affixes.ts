@@ -61,6 +61,7 @@ const AFFIX_RULES: readonly AffixRule[] = [
   ...listPrefixRules('a(?:i|ipa|pa|pag)?', { derivation: 'verb', voice: 'object', steps: ['ability'] }),
   ...listPrefixRules('a(?:pa|pag)?', { derivation: 'verb', voice: 'object', steps: ['ability'] }, 'an'),
   { pattern: /^ipinag-?(.+)$/, derivation: 'verb', voice: 'beneficiary', aspect: 'begun' },
+  { pattern: /^pinag-?(?!.*an$)(.+)$/, derivation: 'causative', voice: 'object', aspect: 'begun' },
   { pattern: /^i?pinag-?(.+?)(?:an)?$/, derivation: 'verb', voice: 'object', aspect: 'begun' },
   { pattern: /^i?pina(?:pa)?-?(.+?)(?:an)?$/, derivation: 'causative', voice: 'object', aspect: 'begun' },
   { pattern: /^ipag-?(.+)$/, derivation: 'verb', voice: 'beneficiary', aspect: 'unbegun' },

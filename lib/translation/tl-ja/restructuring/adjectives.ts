@@ -119,8 +119,9 @@ export const readSaAsStandard: Rewrite = (clause) => {
     return undefined;
   const subjectClass = getSemanticClass(getSubject(clause));
   const standard = obliques.find(
-    ({ preposition, phrase }) =>
+    ({ preposition, phrase, isMeasure }) =>
       preposition === SA &&
+      !isMeasure &&
       (phrase.head.type === 'amount' || (subjectClass !== undefined && hasClass(phrase, subjectClass))),
   );
   if (!standard || /^(近い|遠い)$/.test(clause.predicate.lexeme.entry.senses[0].ja)) return undefined;

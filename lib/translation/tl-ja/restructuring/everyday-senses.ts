@@ -1,6 +1,7 @@
 // Words of everyday talk whose sense the participants of the clause select.
 import {
   addDependents,
+  getAspect,
   getHeadLexeme,
   getPronoun,
   getSubject,
@@ -37,6 +38,12 @@ const HOT_TO_TOUCH: LexiconSense = {
   particle: null,
 };
 const DO_HARM: LexiconSense = { ja: '害になる', reading: 'がい に なる', wordClass: 'godan', particle: 'の' };
+const BE_TOGETHER: LexiconSense = {
+  ja: '一緒になる',
+  reading: 'いっしょ に なる',
+  wordClass: 'godan',
+  particle: 'と',
+};
 const COME_ALONG: LexiconSense = {
   ja: '一緒に行く',
   reading: 'いっしょ に いく',
@@ -67,7 +74,11 @@ export const selectMakasamaSense: Rewrite = (clause) => {
   const verb = getVerb(clause);
   if (verb?.entry.tl !== 'makasama') return undefined;
   const subject = getSubject(clause);
-  if (listArguments(clause, 'ng').length > 0) return undefined;
+  // With an agent, the sa phrase only says where the two were together.
+  if (listArguments(clause, 'ng').length > 0)
+    return isAnimate(subject) && getAspect(verb) === 'completed' && hasPreposition(clause, SA)
+      ? replaceVerb(clause, withSense(verb, BE_TOGETHER))
+      : undefined;
   if (hasClass(subject, 'food', 'drink', 'substance')) return replaceVerb(clause, withSense(verb, DO_HARM));
   return isAnimate(subject) && !hasPreposition(clause, SA)
     ? replaceVerb(clause, withSense(verb, COME_ALONG))
