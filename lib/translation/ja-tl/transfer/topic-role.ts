@@ -64,7 +64,8 @@ function isThingBeforePersonalVerb(topic: Phrase, { head, lexemes, predicate }: 
     ['ma', 'in', 'an'].includes(verb.verb?.affixClass ?? '') &&
     hasClass(lexeme, 'substance', 'food', 'drink', 'thing');
   const isStimulus =
-    EMOTION_VERB.test(getHeadWord(head).lemma) && hasClass(lexeme, 'event', 'abstract', 'document', 'thing');
+    EMOTION_VERB.test(getHeadWord(head).lemma) &&
+    hasClass(lexeme, 'event', 'abstract', 'document', 'thing', 'money');
   const isRated = hasModal(predicate, MODALS.ease, MODALS.difficulty);
   const isWish = ['gusto', 'ayaw'].includes(verb.tl) && lexeme.kind === 'noun';
   const isSubjectMatter =
