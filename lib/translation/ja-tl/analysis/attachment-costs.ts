@@ -1,11 +1,14 @@
 import { LINKS } from '../grammar/links';
+import { hasFlag } from '../lexicon';
 import { hasHeadClass, isAnimatePhrase, isPerson } from '../semantics';
 import {
   getHeadLexeme,
   getHeadWord,
   getParticle,
+  hasFeature,
   hasParticle,
   isComplement,
+  isCondition,
   isOrderMood,
   isTemporal,
 } from '../tree';
@@ -62,6 +65,30 @@ function isVocative({ dependent, head, previous, next, isRoot }: Attachment): bo
   return !isAnimatePhrase(next) && isOrderMood(head.predicate?.mood ?? 'statement');
 }
 
+/** Whether the clause reports what nobody chooses (熱が下がらず, 歩けず), and so cannot be an order as 無理せず can. */
+function isInvoluntary({ dependent, previous }: Attachment): boolean {
+  const { isPotential, lexemes } = getHeadWord(dependent);
+  return (
+    isPotential ||
+    dependent.category !== 'verb' ||
+    hasFlag(lexemes[0], 'impersonal') ||
+    lexemes[0].tl.startsWith('maka') ||
+    (dependent.predicate !== null && hasFeature(dependent.predicate, 'potential')) ||
+    (previous !== undefined && hasParticle(previous, 'が'))
+  );
+}
+
+/** Whether a negative clause passes over the condition that it is part of: 眠れず、痛む場合は、来てください. */
+function skipsOwnCondition(attachment: Attachment): boolean {
+  const { dependent, head, siblings } = attachment;
+  const isNegativeClause = dependent.link === LINKS.sequence && dependent.predicate?.layers[0].isNegative;
+  const condition = isNegativeClause ? siblings.find(isCondition) : undefined;
+  if (!condition || head.predicate?.layers[0].isPast) return false;
+  // 予約せず、来院した場合 describes one past case.
+  const isPastCase = condition.link?.isOfficial === true && condition.predicate?.layers[0].isPast === true;
+  return isPastCase || isInvoluntary(attachment);
+}
+
 const NOUN_MODIFIER_PENALTIES: Penalty[] = [
   [UNGRAMMATICAL_COST, (attachment) => !isNoun(attachment.head) && !isGenitiveSubject(attachment)],
   // A modifier before a comma skips the next modifier.
@@ -93,6 +120,7 @@ const NOUN_MODIFIER_PENALTIES: Penalty[] = [
 ];
 
 const CLAUSE_PENALTIES: Penalty[] = [
+  [6, skipsOwnCondition],
   // Being busy is the reason for the whole of 忙しくて寝る時間がない.
   [
     2,

@@ -21,7 +21,7 @@ const HONORIFIC_AUXILIARIES = [
   'できる',
 ];
 /** These are nouns or verbs of their own, although they look like お and a verb stem. */
-const FIXED_HONORIFICS = /願い|世話|すすめ|勧め|しゃれ|かげ|祝い|見舞い|茶|金|腹/;
+const FIXED_HONORIFICS = /願い|世話|すすめ|勧め|しゃれ|かげ|祝い|見舞い|花見|茶|金|腹/;
 const HONORIFIC_STATES = [
   '持ち',
   '待ち',

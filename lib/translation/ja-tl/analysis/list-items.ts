@@ -63,6 +63,16 @@ export const LIST_ITEM_PENALTIES: Penalty[] = [
         isPronoun(head) ||
         (isPerson(dependent) && !isPerson(head) && !isSpecific(head))),
   ],
+  // In ケーキ、妹が食べた the thing is not a second subject.
+  [
+    8,
+    ({ dependent, previous, head }) =>
+      hasParticle(dependent, '、') &&
+      !isAnimatePhrase(dependent) &&
+      !(previous && hasParticle(previous, '、')) &&
+      hasParticle(head, 'が') &&
+      hasHeadClass(head, 'person', 'animal'),
+  ],
   // Distant items of a list share a semantic class.
   [
     6,

@@ -70,4 +70,20 @@ const QUANTITIES: Rewrite[] = [
   [/(は[^、。はがを]{1,8}曜日?)、(?=[^、。]{1,12}は[^、。]{1,8}曜)/g, '$1であり、', '紙は火曜、缶は水曜です'],
 ];
 
-export const AMOUNTS = [...BLOOD_PRESSURE, ...TIMES, ...QUANTITIES];
+/** ミリ abbreviates the unit of what is measured. 薬 alone does not tell a weight from a volume. */
+const ABBREVIATED_UNITS: Rewrite[] = [
+  [/ミリ(?=の(?:錠剤|カプセル))/g, 'ミリグラム', '5ミリの錠剤'],
+  [
+    /ミリ(?![ァ-ヶ])(?<=(?:ミルク|母乳|牛乳|シロップ|水薬|ジュース|お茶|お湯|水分|(?<![一-鿿])水[をは])[はを]?、?[^。、]{0,12}[0-9十百]ミリ)/g,
+    'ミリリットル',
+    'ミルクを80ミリ',
+  ],
+  [
+    /ミリ(?=の(?:ミルク|母乳|牛乳|シロップ|水薬|ジュース|お茶|お湯|水[をでに]))/g,
+    'ミリリットル',
+    '100ミリのお湯',
+  ],
+  [/ミリ(?=(?:ずつ|だけ|[くぐ]らい)?飲ませ)(?<!(?:錠|カプセル)[^。]*)/g, 'ミリリットル', '5ミリずつ飲ませる'],
+];
+
+export const AMOUNTS = [...BLOOD_PRESSURE, ...TIMES, ...QUANTITIES, ...ABBREVIATED_UNITS];

@@ -22,6 +22,9 @@ describe('standardizeText', () => {
     ['a respectful potential', 'お使いになれません。', 'お使いいただけません。'],
     ['both blood pressure readings', '上が120で下が70です。', '120/70です。'],
     ['one blood pressure reading', '下が100以上です。', '最低血圧が100以上です。'],
+    ['the ミリ of a liquid as a volume', 'シロップは1回5ミリです。', 'シロップは1回5ミリリットルです。'],
+    ['the ミリ of a tablet as a weight', '5ミリの錠剤です。', '5ミリグラムの錠剤です。'],
+    ['a plain apology', '申し訳ないのですが、休みます。', '申し訳ありませんが、休みます。'],
     ['a quoted prohibition', '来ないでと頼んだ。', '来ないように頼んだ。'],
   ])('rewrites %s', async (_, text, expected) => {
     expect((await standardizeWithPack(text)).text).toBe(expected);
@@ -30,6 +33,7 @@ describe('standardizeText', () => {
   it.each([
     ['a space between a family name and a given name', '山田 花子です。'],
     ['the 上 of a length', '上が12センチです。'],
+    ['the ミリ of rainfall', '降水量は50ミリです。'],
     ['a stem that ends in て', 'ごみを捨ててね。'],
     ['the 満 of 未満', '6歳未満3歳以上'],
     ['限り as a noun', '数に限りがあります。'],

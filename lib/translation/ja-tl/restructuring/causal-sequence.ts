@@ -8,6 +8,7 @@ import {
   hasArgument,
   hasFeature,
   hasModal,
+  isCondition,
   replaceDependent,
   type Phrase,
   type Predicate,
@@ -55,6 +56,8 @@ function isCause(phrase: Phrase, predicate: Predicate): boolean {
 export function restructureCausalSequence(phrase: Phrase): Phrase | null {
   const first = phrase.dependents.find(({ link }) => link === LINKS.sequence);
   if (!phrase.predicate || !first?.predicate || phrase.isAdnominal) return null;
+  // Both clauses of 薬が効かず、眠れない場合 are conditions.
+  if (isCondition(phrase) && first.predicate.layers[0].isNegative) return null;
   // 若くて元気だ lists two qualities.
   if (phrase.category === 'adjective' && first.category !== 'verb') return null;
   if (!isEffect(phrase, phrase.predicate) || !isCause(first, first.predicate)) return null;

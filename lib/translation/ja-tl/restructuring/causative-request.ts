@@ -6,6 +6,7 @@ import {
   getHeadWord,
   hasFeature,
   hasModal,
+  hasNoun,
   hasParticle,
   isSequenced,
   type Phrase,
@@ -14,6 +15,8 @@ import {
 const CHILD_NOUN = /子|児童|生徒/;
 /** A school asks a parent to have a child do these. */
 const PUPIL_VERB = /^(登校|登園|下校|持参)する$/;
+const PRESCHOOL_NOUN = /^(保育園|保育所|幼稚園|こども園|園)$/;
+const SCHOOL_NOUN = /^[小中]?学校$/;
 /** よかったら and できたら only soften a request. */
 const SOFTENING_PREDICATE = /^(よい|いい|良い|よろしい|できる|出来る)$/;
 
@@ -47,11 +50,27 @@ function indicatesCausee(dependent: Phrase, verb: Phrase): boolean {
   );
 }
 
+/** Whether `dependent` is a diagnosis (水ぼうそうなので) or a length of time (3日間). */
+function isDiagnosisOrDuration(dependent: Phrase): boolean {
+  if (dependent.link === LINKS.reason) return hasHeadClass(dependent, 'illness');
+  return dependent.words.some(({ lexemes }) => lexemes[0].kind === 'duration');
+}
+
+/** Whether `verb` keeps a child home. 学校を休ませてください alone may be a student's own request. */
+function isChildAbsence(verb: Phrase): boolean {
+  if (getHeadWord(verb).lemma !== '休む') return false;
+  return (
+    hasNoun(verb, PRESCHOOL_NOUN) ||
+    (hasNoun(verb, SCHOOL_NOUN) && verb.dependents.some(isDiagnosisOrDuration))
+  );
+}
+
 /** させてください asks "let me", except in a notice or about someone else: 自宅で待機させてください. */
 export function reinterpretCausativeRequest(phrase: Phrase): Phrase | null {
   const { predicate, dependents } = phrase;
   if (!predicate || !hasModal(predicate, MODALS.permission) || !hasFeature(predicate, 'humble')) return null;
-  const isInstruction = dependents.some(isRuleCondition) || PUPIL_VERB.test(getHeadWord(phrase).lemma);
+  const isInstruction =
+    dependents.some(isRuleCondition) || PUPIL_VERB.test(getHeadWord(phrase).lemma) || isChildAbsence(phrase);
   if (!isInstruction && !dependents.some((dependent) => indicatesCausee(dependent, phrase))) return null;
   return {
     ...phrase,

@@ -11,11 +11,14 @@ import {
   hasModal,
   hasParticle,
   isTemporal,
+  joinSurfaces,
   type Phrase,
 } from '../tree';
 import { ADVERBIAL, OBJECT, SETTING, SUBJECT, UNMARKED, VOCATIVE, type RoleInput } from './role-map';
 
 const ADDRESS_TERM = /(先生|さん|ちゃん|様|ママ|パパ|長)$/;
+/** The listener's children are spoken about with these nouns, and not called by them. */
+const LISTENER_CHILD = /^(お子|息子|娘|お孫|赤)(さん|様|さま|ちゃん)$/;
 
 function isAdverbial(phrase: Phrase, { head, nominals }: RoleInput): boolean {
   const { kind } = getHeadLexeme(phrase);
@@ -60,7 +63,10 @@ function getAccusativeRole(phrase: Phrase, input: RoleInput): string {
 /** 先生、質問があります and ママ、お腹すいた address the person, where 彼、来た？ may be about him. */
 function isSpokenTo(phrase: Phrase, { head, predicate }: RoleInput): boolean {
   const hasBodySubject = head.dependents.some((dependent) => hasHeadClass(dependent, 'body'));
-  const isTitle = phrase === head.dependents[0] && ADDRESS_TERM.test(getHeadWord(phrase).surface);
+  const isTitle =
+    phrase === head.dependents[0] &&
+    ADDRESS_TERM.test(getHeadWord(phrase).surface) &&
+    !LISTENER_CHILD.test(joinSurfaces(phrase.words));
   // お父さん、鍵を知らない？ and ママ、私の靴はどこ？ ask that person about a thing.
   const isThing = (dependent: Phrase): boolean =>
     hasParticle(dependent, OBJECT) || dependent.dependents.some((owner) => getHeadLexeme(owner).tl === 'ako');
