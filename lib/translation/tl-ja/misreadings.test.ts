@@ -14,6 +14,10 @@ const translateSentence = createSampleTranslator(
     createVerb(['inumin', 'inom', 'in', 'object', '飲む', 'のむ', 'godan']),
     createVerb(['inuman', 'inom', 'an', 'location', '飲む', 'のむ', 'godan', 'で']),
     createVerb(['mainom', 'inom', 'ma', 'object', '飲める', 'のめる', 'ichidan', 'が']),
+    createVerb(['mauna', 'una', 'ma', 'actor', '先に行く', 'さきにいく', 'godan']),
+    createVerb(['maghanap', 'hanap', 'mag', 'actor', '探す', 'さがす', 'godan']),
+    createVerb(['hanapin', 'hanap', 'in', 'object', '探す', 'さがす', 'godan']),
+    createAdjective('magaling', 'galing', '上手', 'じょうず', 'na-adjective'),
     createAdjective('huli', null, '最後', 'さいご', 'no-adjective'),
     createAdjective('hirap', null, '苦労している', 'くろうしている', 'ichidan'),
     createNoun('operasyon', 'event', '手術', 'しゅじゅつ'),
@@ -25,6 +29,27 @@ const translateSentence = createSampleTranslator(
 );
 
 const CASES: Record<string, [name: string, tagalog: string, expectedPart: string][]> = {
+  'a range of days after mula': [
+    ['an end with no month', 'Magtatrabaho ako mula Mayo 3 hanggang 6.', '5月3日から6日まで'],
+    ['a hyphenated range', 'Magtatrabaho ako mula Hulyo 5-12.', '7月5日から12日まで'],
+  ],
+  'an existential': [
+    ['kasi with a linker before a verb', 'Wala kasing kakain ng tinapay.', '食べないんです'],
+    ['a fronted ni phrase for a thing', 'Ni tubig ay wala kami.', '水さえありません'],
+    ['a fronted ni phrase for a person', 'Ni kapatid ay wala ako.', '兄弟さえいません'],
+    ['a ni phrase after the subject', 'Wala kami ni tinapay.', 'パンさえありません'],
+    ['ulit between the verb and its noun', 'May umiyak ulit na bata.', '子供がまた泣きました'],
+  ],
+  magaling: [
+    ['na as recovery', 'Magaling na ang bata.', '治っています'],
+    ['hindi pa as no recovery yet', 'Hindi pa ako magaling.', '治っていません'],
+    ['an infinitive as a skill', 'Magaling na siyang sumulat.', '上手'],
+  ],
+  'a verb with a plural subject': [
+    ['mauna as an adverb of its complement', 'Mauna na kayong umuwi.', '先に帰って'],
+    ['nang after mauna as na and a linker', 'Mauna kayo nang umuwi.', '先に帰って'],
+    ['a person as the object of maghanap', 'Naghahanap kami ng doktor.', '医者を探して'],
+  ],
   'a period at an event': [
     ['a deadline after a clause', 'Magbayad ka sa loob ng 10 araw matapos umuwi.', '帰ってから10日以内に'],
     [

@@ -89,6 +89,14 @@ describe('a slotted pattern', () => {
     });
   });
 
+  it('does not apply when a location follows the date in its slot', async () => {
+    const translateWithDate = createSampleTranslator([
+      compilePattern('Sarado sa {date}.', 'tl', '{date}は休業です。', '{date} は きゅうぎょう です。'),
+    ]);
+    const { text } = await translateWithDate('Sarado sa Abril sa bahay ng guro.');
+    expect(text).not.toContain('休業');
+  });
+
   it('does not apply when the slot holds more than a phrase', async () => {
     expect((await translateWithPattern('Pahingi ng gamot kasi masakit ang ulo ko.')).text).not.toContain(
       'をください',

@@ -49,12 +49,20 @@ function isPlainNoun(phrase: NounPhrase): boolean {
   });
 }
 
+/** Only another time narrows a date or an hour; any other phrase or clause after it belongs to the sentence. */
+function hasOnlyTimeModifiers({ modifiers }: NounPhrase): boolean {
+  return modifiers.every((modifier) =>
+    'phrase' in modifier ? hasClass(modifier.phrase, 'time') : modifier.type !== 'relative',
+  );
+}
+
 const NOUN_SLOT_TESTS: Record<'noun' | 'date' | 'time', (phrase: NounPhrase) => boolean> = {
   // A sa phrase or a relative clause after the noun may belong to the pattern's verb instead.
   noun: isPlainNoun,
   date: (phrase) =>
-    phrase.head.type === 'date' || (phrase.head.type === 'grammatical' && hasClass(phrase, 'time')),
-  time: (phrase) => phrase.head.type === 'clock',
+    (phrase.head.type === 'date' || (phrase.head.type === 'grammatical' && hasClass(phrase, 'time'))) &&
+    hasOnlyTimeModifiers(phrase),
+  time: (phrase) => phrase.head.type === 'clock' && hasOnlyTimeModifiers(phrase),
 };
 
 function parseSlot(type: SlotType, chart: Chart, context: Context): Parse<PendingTranslation>[] {

@@ -32,6 +32,8 @@ import type { Argument, Clause, NounPhrase, Predicate } from './tree';
 
 const NAMING_VERBS = createWordSet('tawagin ituring');
 const BUILDING_ROOTS = createWordSet('tayo tatag gawa');
+/** The object of these is usually a person: naghahanap kami ng doktor. */
+const PERSON_OBJECT_ROOTS = createWordSet('hanap alaga sundo');
 /** A ng phrase after these names what is compared: pareho kami ng paaralan. */
 const COMPARING_ADJECTIVES = createWordSet('pareho magkapareho magkaiba magkatulad');
 
@@ -46,8 +48,14 @@ function getActorVoiceNgCost(clause: Clause, verb: Lexeme, phrase: NounPhrase, n
   const lacksExperiencer =
     hasExperiencerModal(clause) && !listArguments(clause, 'ng').some((each) => each.isExperiencer);
   if (ngCount > 0) return lacksExperiencer && ngCount === 1 ? 0.6 : 2;
+  const isPersonObject = PERSON_OBJECT_ROOTS.has(verb.entry.root ?? '') && !isDefinite(phrase);
   // After kami or sila, a person is one of them: nag-usap kami ng guro.
-  if (getPronoun(getSubject(clause))?.member && hasClass(phrase, 'person') && verb.entry.affixClass === 'mag')
+  if (
+    getPronoun(getSubject(clause))?.member &&
+    hasClass(phrase, 'person') &&
+    verb.entry.affixClass === 'mag' &&
+    !isPersonObject
+  )
     return 0.8;
   const followsSubject = listArguments(clause, 'ang').some(
     (subject) => !subject.isTopic && subject.phrase.head.type !== 'pronoun',

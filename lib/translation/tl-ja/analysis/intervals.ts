@@ -26,6 +26,18 @@ function createInterval(preposition: Preposition, items: NounPhrase[]): Oblique 
   };
 }
 
+/** Turns mula with a range of days into an interval, so that `lastDay` is its end: mula Mayo 3 hanggang 6. */
+export function expandDayRange(oblique: Oblique): Oblique {
+  const { preposition, phrase } = oblique;
+  if (preposition !== MULA || phrase.head.type !== 'date') return oblique;
+  const { lastDay, ...firstDate } = phrase.head.date;
+  if (lastDay === undefined) return oblique;
+  return createInterval(INTERVAL, [
+    { ...phrase, head: { type: 'date', date: firstDate } },
+    createNounPhrase({ type: 'date', date: { day: lastDay } }),
+  ]);
+}
+
 /** Parses "(mula) 8 hanggang 10 ng umaga", where only the end shows that the start is an hour. */
 export function parseHourInterval(chart: Chart, position: number): Parse<Oblique>[] {
   const createClockPhrase = (time: ClockTime): NounPhrase => createNounPhrase({ type: 'clock', time });

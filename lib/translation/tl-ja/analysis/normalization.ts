@@ -50,6 +50,13 @@ const RESPELLINGS: readonly [RegExp, string][] = [
   [/\bkapag hindi,/gi, 'kung hindi,'],
   // After wala, kung hindi before a phrase is kundi, "except".
   [/^(wala.*) kung hindi (?=(?:ang|si|ikaw|siya|sarili)\b)/i, '$1 kundi '],
+  // After mauna and its pronoun, nang is na and a linker rather than a conjunction.
+  [/\b(mauna) (ka|kayo) nang\b/gi, '$1 na $2ng'],
+  // After wala and its pronoun, ni before a common noun is "not even", which the grammar reads in front.
+  [
+    /^[Ww](ala(?: na| po)* (?:ako|ka|siya|kami|tayo|kayo|sila)) ni (?!isa|minsan|an[ou]|sin[ou])([a-z]+)(?=[.,!]|$)/,
+    'ni $2 ay w$1',
+  ],
   // An English plural possessive in a name.
   [/([a-z]s)['’](?= [A-Z])/g, '$1'],
   // Forms write an optional plural in brackets.

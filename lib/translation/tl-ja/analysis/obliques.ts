@@ -13,7 +13,7 @@ import {
 import { parseCardinal } from './cardinals';
 import { chain, filterParses, mapParses, memoize, type Chart, type Parse } from './chart';
 import { createNounPhrase, hasClass } from './features';
-import { parseHourInterval, parseInterval } from './intervals';
+import { expandDayRange, parseHourInterval, parseInterval } from './intervals';
 import { canStartPhrase, matchOptionalWords, matchTable, matchWords } from './matchers';
 import { parseCase } from './noun-phrase';
 import { parsePrepositionObject } from './preposition-objects';
@@ -138,11 +138,13 @@ export const parseOblique: (chart: Chart, position: number) => readonly Parse<Ob
       ...parseDetachedRate(chart, position),
       ...parseDetachedPeriod(chart, position),
       ...chain(matchTable(chart, position, PREPOSITIONS), (next, { rule }) =>
-        mapParses(parsePrepositionObject(chart, next, rule), (phrase): Oblique => ({
-          type: 'oblique',
-          preposition: chart.isWritten && rule.written ? { ...rule, adverbial: rule.written } : rule,
-          phrase: interpretAmount(phrase, rule),
-        })),
+        mapParses(parsePrepositionObject(chart, next, rule), (phrase) =>
+          expandDayRange({
+            type: 'oblique',
+            preposition: chart.isWritten && rule.written ? { ...rule, adverbial: rule.written } : rule,
+            phrase: interpretAmount(phrase, rule),
+          }),
+        ),
       ),
     ];
   },

@@ -2,6 +2,7 @@ import { ADVERBS } from '../grammar/adverbs';
 import { AND, COORDINATORS } from '../grammar/conjunctions';
 import { MODALS, NEGATORS } from '../grammar/modals';
 import { REPORTING_PSEUDO_VERBS } from '../grammar/pseudo-verbs';
+import { createWordSet } from '../grammar/table';
 import { isAdjective, matchAdjectives } from './adjuncts';
 import {
   chain,
@@ -19,6 +20,9 @@ import { addDependents, getAspect, getVerb } from './features';
 import { matchLexemes, matchOptionalLinker, matchTable, matchWords } from './matchers';
 import { isFiniteVerb } from './predicates';
 import type { Clause, Dependent, Predicate } from './tree';
+
+/** These can stand between a verb and the linker of its noun: dumating ulit na sulat. */
+const REPETITION_ADVERBS = createWordSet('ulit uli');
 
 /** Parses the short clause that can precede its noun: hindi masarap (na ulam), binili ko(ng libro). */
 export const parsePrenominalClause = memoize<Clause>((chart, position) => {
@@ -82,9 +86,15 @@ export const parsePrenominalClause = memoize<Clause>((chart, position) => {
       parsePronounArguments(chart, next),
       ([agent, patient]) => agent?.case === 'ng' && !patient,
     );
-    return mapParses(getVerb(clause)?.entry.voice === 'actor' ? [] : agents, (agent) =>
-      addDependents(clause, ...agent),
+    const repetitions = filterParses(matchTable(chart, next, ADVERBS), ({ span }) =>
+      REPETITION_ADVERBS.has(span.key),
     );
+    return [
+      ...mapParses(getVerb(clause)?.entry.voice === 'actor' ? [] : agents, (agent) =>
+        addDependents(clause, ...agent),
+      ),
+      ...mapParses(repetitions, (adverb) => addDependents(clause, { type: 'adverb', adverb })),
+    ];
   });
   return prune([...clauses, ...extensions], (clause) => clause.predicate.type);
 });

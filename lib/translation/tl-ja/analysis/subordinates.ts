@@ -8,6 +8,7 @@ import {
   type Conjunction,
 } from '../grammar/conjunctions';
 import { SOMETHING } from '../grammar/nouns';
+import { createWordSet } from '../grammar/table';
 import { chain, filterParses, mapParses, prune, succeed, type Chart, type Parse } from './chart';
 import {
   addDependents,
@@ -32,6 +33,9 @@ import {
 import { acceptsOffset, parseOffsetDuration } from './obliques';
 import { hasLinker, type Span } from './spans';
 import type { Clause, Dependent, LinkedClause } from './tree';
+
+/** With a linker these are no subordinators: parang is "as if", and kasing is the enclitic kasi. */
+const UNLINKED_SUBORDINATORS = createWordSet('para kasi');
 
 const FROM_EXCESS: Conjunction = { form: 'past', suffix: 'せい で 、', takesInfinitive: true };
 
@@ -71,10 +75,9 @@ function readAsUndoneAction(clause: Clause, span: Span): LinkedClause | undefine
 }
 
 function parseSubordinateClause(chart: Chart, position: number): Parse<LinkedClause>[] {
-  // With a linker, para is parang, "as if".
   const subordinators = filterParses(
     matchTable(chart, position, SUBORDINATORS),
-    ({ span }) => span.key !== 'para' || !hasLinker(span),
+    ({ span }) => !UNLINKED_SUBORDINATORS.has(span.key) || !hasLinker(span),
   );
   return chain(subordinators, (next, { rule, span }) =>
     chain(matchOptionalLinker(chart, next, 0), (clausePosition) =>

@@ -15,6 +15,7 @@ import {
 import type { Clause, Modifier, NounPhrase } from '../analysis/tree';
 import { hasPastAdverbial } from '../clause-queries';
 import type { Existential } from '../grammar/nouns';
+import { NOT_EVEN } from '../grammar/prepositions';
 import { replaceNoun } from './collocations';
 import type { Context, Frame } from './context';
 import { isExcessive } from './degree';
@@ -108,10 +109,13 @@ export function createExistentialFrame(
   const phrase = object ? { ...object, modifiers: [...object.modifiers, ...possessors] } : ngPhrases[0];
   // With no object the subject is what is present or absent, unless it is asked whether it has some.
   const isAbsentee = !phrase && (existential.isNegative || !getPronoun(subject)?.person);
+  // In "ni kotse ay wala kami", the ni phrase is what is missing, and its animacy selects the verb.
+  const scalar = listDependents(clause, 'oblique').find(({ preposition }) => preposition === NOT_EVEN);
+  const absentee = scalar?.phrase ?? subject ?? context.antecedent;
   const possession = phrase
     ? (translateCollocation(phrase, (subject ?? context.antecedent) !== undefined, context) ??
       translatePossession(phrase, subject, context))
-    : { predicate: createBeVerb(isAbsentee && isAnimate(subject ?? context.antecedent)), complements: [] };
+    : { predicate: createBeVerb(isAbsentee && isAnimate(absentee)), complements: [] };
   const isSetting = context.level === 'main' && !subject && !context.isQuestion;
   const isExcess = isExcessive(clause);
   // A denied description is contrasted with what there is: 健康より大切なものはありません.

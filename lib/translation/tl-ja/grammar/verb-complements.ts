@@ -86,6 +86,7 @@ export const AUXILIARY_VERBS = createTable<Auxiliary>({
 /** Verbs that become an adverb of their complement: nagmadaling umuwi, 急いで帰った. */
 export const ADVERBIAL_VERBS = createTable<Notation>({
   急ぐ: '急いで=いそいで',
+  先に行く: '先に=さきに',
   やむを得ずする: '仕方なく=しかたなく',
   '間違える|間違う': '間違えて=まちがえて',
   覚えておく: '忘れず=わすれず に',

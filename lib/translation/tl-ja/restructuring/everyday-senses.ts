@@ -12,13 +12,15 @@ import {
   listDependents,
   listModifiers,
 } from '../analysis/features';
+import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent, Head, Modifier, NounPhrase, Predicate } from '../analysis/tree';
-import { getPredicateWord, hasPreposition, isProhibited } from '../clause-queries';
+import { getPredicateWord, hasDependent, hasPreposition, isProhibited } from '../clause-queries';
 import { SA } from '../grammar/prepositions';
 import { createWordSet } from '../grammar/table';
 import type { LexiconSense } from '../lexicon/store';
 import {
   createArgument,
+  PLAIN_NEGATOR,
   removeDependents,
   removeModifier,
   replaceVerb,
@@ -49,6 +51,31 @@ const COME_ALONG: LexiconSense = {
   reading: 'いっしょ に いく',
   wordClass: 'godan',
   particle: 'に',
+};
+const RECOVERED: LexiconSense = {
+  ja: '治っている',
+  reading: 'なおっている',
+  wordClass: 'ichidan',
+  particle: null,
+};
+
+/** With no skill named, "magaling na" and "hindi pa magaling" are about recovery from an illness. */
+export const readMagalingAsRecovered: Rewrite = (clause) => {
+  const { predicate, enclitics } = clause;
+  if (predicate.type !== 'adjective') return undefined;
+  // The lexicon also lists the negation as one word, 下手.
+  const includesNegator = predicate.lexeme.entry.tl === 'hindi magaling';
+  if (predicate.lexeme.entry.tl !== 'magaling' && !includesNegator) return undefined;
+  const isChangeOfState = enclitics.includes(includesNegator || isNegated(clause) ? 'pa' : 'na');
+  const namesSkill =
+    hasDependent(clause, 'complement') ||
+    listDependents(clause, 'oblique').some(({ phrase }) => !hasClass(phrase, 'time', 'illness'));
+  const canRecover = hasClass(getSubject(clause), 'person', 'animal', 'body', 'illness');
+  if (!isChangeOfState || namesSkill || !canRecover) return undefined;
+  return {
+    ...(includesNegator ? addDependents(clause, PLAIN_NEGATOR) : clause),
+    predicate: { ...predicate, lexeme: withSense(predicate.lexeme, RECOVERED) },
+  };
 };
 
 /** As a predicate, somebody's kasalanan is their fault rather than a sin: 私のせいではありません. */

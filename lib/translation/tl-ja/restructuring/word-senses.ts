@@ -18,6 +18,7 @@ import { IN_ORDER_TO } from '../grammar/conjunctions';
 import { MANNER_PRONOUNS } from '../grammar/noun-classes';
 import { EVERYONE, EVERYTHING, TODAY } from '../grammar/nouns';
 import { SA } from '../grammar/prepositions';
+import { createWordSet } from '../grammar/table';
 import { DAILY_EVENTS, LANGUAGE_VERBS, QUOTING_VERBS, RECIPIENT_VERBS } from '../grammar/verbs';
 import type { LexiconSense } from '../lexicon/store';
 import { replaceDependent, replaceVerb, withSense, type Rewrite } from './editing';
@@ -29,6 +30,8 @@ const LATE: LexiconSense = {
   particle: 'に',
 };
 const EXPENSE: LexiconSense = { ja: '負担', reading: 'ふたん', wordClass: 'noun', particle: null };
+
+const LESSON_NOUNS = createWordSet('klase leksiyon aralin');
 
 function isCountry(ja: string): boolean {
   return !/[人語の]$/.test(ja);
@@ -46,10 +49,12 @@ function selectSense(phrase: NounPhrase, isSuitable: (ja: string) => boolean): N
   };
 }
 
-/** In "kasaysayan ng Hapon", a nationality with no mga is the country that `noun` belongs to. */
+/** In "kasaysayan ng Hapon", a nationality with no mga is the country that `noun` belongs to; after a lesson noun it is the language. */
 export function readPossessorAsCountry(possessor: NounPhrase, noun: NounPhrase): NounPhrase {
   const isBareName =
     getHeadLexeme(possessor)?.entry.pos === 'name' && !possessor.isPlural && possessor.modifiers.length === 0;
+  if (isBareName && LESSON_NOUNS.has(getHeadLexeme(noun)?.entry.tl ?? ''))
+    return selectSense(possessor, (ja) => ja.endsWith('語'));
   return isBareName && hasClass(noun, 'abstract', 'place', 'organization')
     ? selectSense(possessor, isCountry)
     : possessor;
