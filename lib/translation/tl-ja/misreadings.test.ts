@@ -14,6 +14,7 @@ const translateSentence = createSampleTranslator(
     createVerb(['inumin', 'inom', 'in', 'object', '飲む', 'のむ', 'godan']),
     createVerb(['inuman', 'inom', 'an', 'location', '飲む', 'のむ', 'godan', 'で']),
     createVerb(['mainom', 'inom', 'ma', 'object', '飲める', 'のめる', 'ichidan', 'が']),
+    createVerb(['mahulog', 'hulog', 'ma', 'actor', '落ちる', 'おちる', 'ichidan']),
     createVerb(['mauna', 'una', 'ma', 'actor', '先に行く', 'さきにいく', 'godan']),
     createVerb(['maghanap', 'hanap', 'mag', 'actor', '探す', 'さがす', 'godan']),
     createVerb(['hanapin', 'hanap', 'in', 'object', '探す', 'さがす', 'godan']),
@@ -38,6 +39,7 @@ const CASES: Record<string, [name: string, tagalog: string, expectedPart: string
     ['a fronted ni phrase for a thing', 'Ni tubig ay wala kami.', '水さえありません'],
     ['a fronted ni phrase for a person', 'Ni kapatid ay wala ako.', '兄弟さえいません'],
     ['a ni phrase after the subject', 'Wala kami ni tinapay.', 'パンさえありません'],
+    ['a lost object', 'May nahulog na libro ang guro.', '先生は本を落と'],
     ['ulit between the verb and its noun', 'May umiyak ulit na bata.', '子供がまた泣きました'],
   ],
   magaling: [

@@ -85,6 +85,7 @@ import {
   linkResult,
   readGaanoAsHowever,
 } from './links';
+import { readAsLoss } from './losses';
 import {
   detachSource,
   detachTheme,
@@ -175,6 +176,7 @@ const REWRITES = [
   linkFeelingCause,
   undoCleft,
   undoQuantifierCleft,
+  readAsLoss,
   undoExistentialRelative,
   readAdjectiveAsManner,
   raiseSubject,
