@@ -3,7 +3,7 @@ import { isListItem } from './analysis/list-items';
 import { LINKS } from './grammar/links';
 import { MODALS } from './grammar/modals';
 import type { Lexicon } from './lexicon';
-import { isAnimatePhrase, isPerson, isPronoun, isQuestionWord, takesRecipient } from './semantics';
+import { isAnimatePhrase, isPersonNoun, isPronoun, isQuestionWord, takesRecipient } from './semantics';
 import { selectSense } from './transfer/collocations';
 import { announcesTreatment } from './transfer/service-statements';
 import {
@@ -142,9 +142,7 @@ const hasAmbiguousDative: ReliabilityCheck = (phrase) =>
   phrase.predicate !== null &&
   hasModal(phrase.predicate, MODALS.wishOfOther) &&
   takesRecipient(getHeadWord(phrase).lexemes) &&
-  phrase.dependents.some(
-    (dependent) => hasParticle(dependent, 'に') && isPerson(dependent) && !isPronoun(dependent),
-  );
+  phrase.dependents.some((dependent) => hasParticle(dependent, 'に') && isPersonNoun(dependent));
 
 /** The clinician gives the drip in 点滴をして、明日また来てください, although the request covers both verbs. */
 const hasRequestedTreatment: ReliabilityCheck = ({ predicate, dependents }) =>

@@ -1,5 +1,5 @@
 import { MODALS } from './grammar/modals';
-import { isAnimatePhrase, isPerson, isPronoun, isTransitive, refersToSpeaker } from './semantics';
+import { isAnimatePhrase, isPersonNoun, isTransitive, refersToSpeaker } from './semantics';
 import { isMedicalWord, isTerm } from './transfer/register';
 import { isAmbiguousReport } from './transfer/service-statements';
 import { isSubjective } from './transfer/subjective-predicates';
@@ -121,8 +121,7 @@ function hasUnknownSubject(phrase: Phrase): boolean {
 function hasAmbiguousCausee(phrase: Phrase): boolean {
   const { predicate } = phrase;
   if (!predicate || !hasModal(predicate, MODALS.permission) || !hasFeature(predicate, 'humble')) return false;
-  const isOtherSubject = (each: Phrase): boolean =>
-    hasParticle(each, 'が') && isPerson(each) && !isPronoun(each);
+  const isOtherSubject = (each: Phrase): boolean => hasParticle(each, 'が') && isPersonNoun(each);
   return listTreePhrases(phrase).some(isOtherSubject);
 }
 

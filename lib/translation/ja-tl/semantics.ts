@@ -64,3 +64,8 @@ export function isAmountLexeme({ kind }: Lexeme): boolean {
 export function refersToSpeaker({ lexemes: [lexeme] }: Word): boolean {
   return lexeme.tl === 'ako' || (hasClass(lexeme, 'person') && hasFlag(lexeme, 'owned'));
 }
+
+/** Whether `phrase` names a person with a noun or a name, and not a pronoun. */
+export function isPersonNoun(phrase: Phrase): boolean {
+  return isPerson(phrase) && !isPronoun(phrase);
+}

@@ -2,7 +2,7 @@
 import type { NounPhrase } from '../context';
 import { createPronounPhrase } from '../generation/marking';
 import { LINKS } from '../grammar/links';
-import { hasHeadClass, isPerson, isPronoun } from '../semantics';
+import { hasHeadClass, isPersonNoun } from '../semantics';
 import {
   getHeadWord,
   hasFeature,
@@ -24,16 +24,12 @@ const RESPONSE_VERB = /^(出る|来る|くる|答える|応じる|起きる|現�
 const ABSENCE = /^(遅い|遅くなる|留守|出張|出張中|残業|夜勤)$/;
 const SUBSTITUTION_ADVERB = /^(先に?|代わりに?|[1一]人で?)$/;
 
-function isThirdPerson(phrase: Phrase): boolean {
-  return isPerson(phrase) && !isPronoun(phrase);
-}
-
 /** Whether `phrase`, or a て clause before it, names a person with が. */
 function namesPatient({ dependents }: Phrase): boolean {
   return dependents.some((dependent) =>
     isSequenced(dependent)
       ? namesPatient(dependent)
-      : hasParticle(dependent, 'が') && isThirdPerson(dependent),
+      : hasParticle(dependent, 'が') && isPersonNoun(dependent),
   );
 }
 
@@ -70,7 +66,7 @@ function findContactClause({ phrase, predicate, subordinates }: Clause): Phrase 
       CONTACT_VERB.test(getHeadWord(subordinate).lemma) &&
       subordinate.predicate !== null &&
       !hasFeature(subordinate.predicate, 'passive', 'favourGiven', 'favourReceived') &&
-      !subordinate.dependents.some((dependent) => hasParticle(dependent, 'が') && isThirdPerson(dependent)),
+      !subordinate.dependents.some((dependent) => hasParticle(dependent, 'が') && isPersonNoun(dependent)),
   );
 }
 
@@ -79,7 +75,7 @@ export function findContactedPerson(clause: Clause): NounPhrase | null | undefin
   const contact = findContactClause(clause);
   if (!contact) return undefined;
   const isNamed = contact.dependents.some(
-    (dependent) => hasParticle(dependent, 'に', 'を') && isThirdPerson(dependent),
+    (dependent) => hasParticle(dependent, 'に', 'を') && isPersonNoun(dependent),
   );
   if (isNamed) return createPronounPhrase('siya');
   return clause.predicate.isQuestion ? undefined : null;

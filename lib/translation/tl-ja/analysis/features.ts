@@ -46,6 +46,11 @@ export function getPronoun(phrase: NounPhrase | undefined): Pronoun | undefined 
   return phrase?.head.type === 'pronoun' ? phrase.head.pronoun : undefined;
 }
 
+/** Returns the grammatical person of `phrase`, which is 3 for anything but a personal pronoun. */
+export function getPerson(phrase: NounPhrase | undefined): number {
+  return getPronoun(phrase)?.person ?? 3;
+}
+
 export function getHeadLexeme(phrase: NounPhrase | undefined): Lexeme | undefined {
   return phrase?.head.type === 'word' ? phrase.head.lexeme : undefined;
 }

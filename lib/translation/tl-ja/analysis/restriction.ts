@@ -6,7 +6,7 @@ import { hasNegator } from './negation';
 import type { Clause, NounPhrase } from './tree';
 
 /** With na or pa, lang means "instead" or "only just". */
-function isRestrictive(enclitics: readonly string[]): boolean {
+export function isRestrictive({ enclitics }: Pick<Clause, 'enclitics'>): boolean {
   return enclitics.includes('lang') && !enclitics.includes('na') && !enclitics.includes('pa');
 }
 
@@ -21,7 +21,7 @@ function removeLang(enclitics: readonly string[]): string[] {
 /** Gives lang to a fronted phrase: sa iyo ko lang ito sasabihin. After a time, lang is "only just". */
 export function restrictFrontedPhrase(parse: Parse<Opening>): Parse<Opening> {
   const [first, ...rest] = parse.node.dependents;
-  if (first?.type !== 'oblique' || first.isSetOff || !isRestrictive(parse.enclitics)) return parse;
+  if (first?.type !== 'oblique' || first.isSetOff || !isRestrictive(parse)) return parse;
   if (hasClass(first.phrase, 'time') || isQuestionPhrase(first.phrase)) return parse;
   // "Dito ka lang maghintay" only softens its request.
   if (first.phrase.head.type === 'pronoun' && first.phrase.head.pronoun.isPlace) return parse;
@@ -32,7 +32,7 @@ export function restrictFrontedPhrase(parse: Parse<Opening>): Parse<Opening> {
 /** Gives lang to the focus of a negated cleft, which denies only that it is alone: hindi lang ikaw ang pagod. */
 export function restrictNegatedFocus(clause: Clause): Clause {
   const { predicate, enclitics } = clause;
-  if (predicate.type !== 'nominal' || !isRestrictive(enclitics) || !hasNegator(clause, 'plain'))
+  if (predicate.type !== 'nominal' || !isRestrictive({ enclitics }) || !hasNegator(clause, 'plain'))
     return clause;
   const subject = getSubject(clause);
   if (!subject || listDependents(clause, 'coordinate').length > 0) return clause;

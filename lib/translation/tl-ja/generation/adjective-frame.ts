@@ -1,6 +1,7 @@
 import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import {
+  getPerson,
   getPronoun,
   getSubject,
   hasClass,
@@ -62,7 +63,7 @@ function selectAdjectiveSense(clause: Clause, sense: LexiconSense, context: Cont
     clause.predicate.type === 'adjective' &&
     clause.predicate.lexeme.entry.tl === 'takot' &&
     isAnimate(subject) &&
-    (getPronoun(subject)?.person ?? 3) === 3;
+    getPerson(subject) === 3;
   const hasComplement = hasDependent(clause, 'complement');
   const word =
     (context.level !== 'relative' && subject && PREDICATIVE_ADJECTIVES.get(sense.ja)) ||

@@ -1,5 +1,5 @@
 // Tagalog helps a person with a task, and Japanese helps the person's task: 母の料理を手伝う.
-import { getPronoun, hasClass, isActionNoun, isAnimate } from '../analysis/features';
+import { getPerson, getPronoun, hasClass, isActionNoun, isAnimate } from '../analysis/features';
 import type { Modifier, Oblique } from '../analysis/tree';
 import { SA } from '../grammar/prepositions';
 import type { Frame } from './context';
@@ -14,7 +14,7 @@ export function makeTaskTheObject(frame: Frame): Frame {
   const [helped, other] = frame.complements;
   if (frame.governor?.verb !== '手伝う' || !task || other || !isAnimate(helped?.phrase) || !helped)
     return frame;
-  const isParticipant = (getPronoun(helped.phrase)?.person ?? 3) !== 3;
+  const isParticipant = getPerson(helped.phrase) !== 3;
   const modifiers: readonly Modifier[] = isParticipant
     ? task.phrase.modifiers
     : [

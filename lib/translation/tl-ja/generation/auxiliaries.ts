@@ -3,6 +3,7 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 
 import {
   getAspect,
+  getPerson,
   getPronoun,
   getVerb,
   hasClass,
@@ -58,8 +59,7 @@ function isGenericEvent({ predicate, isPast }: Frame, context: Context): boolean
 }
 
 function isThirdPersonAction({ subject, predicate }: Frame): boolean {
-  const isThirdPerson =
-    subject !== undefined && (getPronoun(subject)?.person ?? 3) === 3 && !isQuestionPhrase(subject);
+  const isThirdPerson = subject !== undefined && getPerson(subject) === 3 && !isQuestionPhrase(subject);
   const isPassive = /(ら|さ|か|ま|た)れる$/.test(predicate.text);
   return isThirdPerson && isJapaneseVerb(predicate) && !isPassive;
 }

@@ -10,6 +10,7 @@ import {
   listModifiers,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
+import { isRestrictive } from '../analysis/restriction';
 import type { Clause, LinkedClause, NounPhrase, Oblique } from '../analysis/tree';
 import { hasModal, hasPreposition } from '../clause-queries';
 import { DESIRE } from '../grammar/modals';
@@ -57,11 +58,6 @@ function isCounted({ phrase }: { phrase: NounPhrase }): boolean {
     phrase.head.type === 'amount' ||
     listModifiers(phrase, 'quantity').some(({ quantity }) => !isArticle(quantity))
   );
-}
-
-/** With na or pa, lang means "instead" or "only just". */
-export function isRestrictive({ enclitics }: Clause): boolean {
-  return enclitics.includes('lang') && !enclitics.includes('na') && !enclitics.includes('pa');
 }
 
 function isPermission(clause: Clause): boolean {

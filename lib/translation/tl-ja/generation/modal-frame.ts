@@ -1,5 +1,6 @@
 // A modal that has a noun and no verb: gusto ko ng kape, bawal ang aso.
 import {
+  getPerson,
   getPronoun,
   getSubject,
   hasClass,
@@ -59,7 +60,7 @@ function selectDesire(
   objects: readonly NounPhrase[],
   context: Context,
 ): ModalPredicate | undefined {
-  const person = experiencer && (getPronoun(experiencer)?.person ?? 3);
+  const person = experiencer && getPerson(experiencer);
   if (objects.length === 0)
     return context.isPunctual && person === 2 && !isNegated(clause) ? PLEASE : undefined;
   const isWanted = objects.some(
@@ -87,7 +88,7 @@ function selectRefusal(
 ): ModalPredicate | undefined {
   if (rule !== AVERSION || objects.length > 0 || context.antecedent || !isAnimate(experiencer))
     return undefined;
-  return (getPronoun(experiencer)?.person ?? 3) === 3 ? SHOW_RELUCTANCE : RELUCTANCE;
+  return getPerson(experiencer) === 3 ? SHOW_RELUCTANCE : RELUCTANCE;
 }
 
 export function createModalFrame(clause: Clause, { rule, span }: Match<Modal>, context: Context): Frame {

@@ -8,6 +8,7 @@ import {
   listDependents,
 } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
+import { isRestrictive } from '../analysis/restriction';
 import type { Clause, NounPhrase, Oblique } from '../analysis/tree';
 import { hasPastAdverbial } from '../clause-queries';
 import { WHERE } from '../grammar/nouns';
@@ -16,7 +17,6 @@ import type { Notation } from '../grammar/table';
 import { removeDependents } from '../restructuring/editing';
 import type { Context, Frame } from './context';
 import { createBeVerb } from './existential-frame';
-import { isRestrictive } from './focus';
 import { restoreModifiers } from './nominal-frame';
 import { translateNounPhrase } from './noun-phrase';
 import { join, makeInflectable, type Inflectable } from './phrase';

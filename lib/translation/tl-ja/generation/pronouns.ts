@@ -1,6 +1,6 @@
 // Pronouns whose translation depends on the sentence.
 // siya has no gender, and is 彼女 only where the sentence itself shows that it is a woman.
-import { getHeadLexeme, getPronoun, getSubject, hasClass } from '../analysis/features';
+import { getHeadLexeme, getPerson, getPronoun, getSubject, hasClass } from '../analysis/features';
 import type { Lexeme } from '../analysis/lexemes';
 import type { Clause, NounPhrase } from '../analysis/tree';
 import type { Pronoun } from '../grammar/pronouns';
@@ -31,7 +31,7 @@ export function identifiesWoman(clause: Clause): boolean {
   if (isSiya(predicatePhrase)) return isFemale(getHeadLexeme(subject));
   const others = clause.dependents
     .flatMap((dependent) => ('phrase' in dependent ? [dependent.phrase] : []))
-    .filter((phrase) => hasClass(phrase, 'person') && (getPronoun(phrase)?.person ?? 3) === 3);
+    .filter((phrase) => hasClass(phrase, 'person') && getPerson(phrase) === 3);
   const [person] = others;
   const isSiyasRelative = person?.modifiers.some(
     (modifier) => 'phrase' in modifier && isSiya(modifier.phrase),

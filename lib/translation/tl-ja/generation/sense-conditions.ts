@@ -2,6 +2,7 @@
 import {
   getAspect,
   getHeadLexeme,
+  getPerson,
   getPronoun,
   hasClass,
   hasGoverningModal,
@@ -212,7 +213,7 @@ export function asksToBeTold({ clause, roles, context }: VerbUse): boolean {
 
 /** "Tumawag ka pagdating mo" is about getting there, not about coming to the speaker. */
 export function isOwnArrival(use: VerbUse): boolean {
-  const isParticipant = (getPronoun(use.roles.actor)?.person ?? 3) !== 3;
+  const isParticipant = getPerson(use.roles.actor) !== 3;
   return (
     isParticipant &&
     use.verb.span.key.startsWith('pag') &&

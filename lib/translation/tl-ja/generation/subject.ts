@@ -1,6 +1,7 @@
 // The subject: whether Japanese says it, and with which particle.
 import {
   getAspect,
+  getPerson,
   getPronoun,
   getSubject,
   getVerb,
@@ -81,8 +82,7 @@ function namesOtherPerson({ complements, obliques }: Frame): boolean {
 
 function namesThirdPerson({ complements, obliques }: Frame): boolean {
   return [...complements, ...obliques].some(
-    ({ phrase }) =>
-      hasClass(phrase, 'person') && (getPronoun(phrase)?.person ?? 3) === 3 && !isQuestionPhrase(phrase),
+    ({ phrase }) => hasClass(phrase, 'person') && getPerson(phrase) === 3 && !isQuestionPhrase(phrase),
   );
 }
 
@@ -170,7 +170,7 @@ function givesReason(clause: Clause, subject: NounPhrase): boolean {
     ({ conjunction }) => conjunction.form === 'explanatory',
   );
   if (!result) return clause.enclitics.includes('kasi') && isThing(subject);
-  const person = getPronoun(subject)?.person ?? 3;
+  const person = getPerson(subject);
   return listDependents(result.clause, 'argument').some(
     ({ phrase }) => (getPronoun(phrase)?.person ?? person) !== person,
   );

@@ -4,7 +4,7 @@ import { isJapaneseVerb } from '@/lib/japanese/conjugation';
 import { getPronoun, getSubject, getVerb, isAnimate } from '../analysis/features';
 import { isNegated } from '../analysis/negation';
 import type { Clause, LinkedClause } from '../analysis/tree';
-import { IF, SUBORDINATORS, type Conjunction } from '../grammar/conjunctions';
+import { IF, WHILE, type Conjunction } from '../grammar/conjunctions';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { createInnerContext, refersToTopic, type Context, type Frame } from './context';
 import { findRestrictedCondition } from './focus';
@@ -12,7 +12,6 @@ import { isBan, listSubordinates, translateSubordinateClause } from './linked-cl
 import { lastsThroughPeriod } from './periods';
 import { inflect, join, type Phrase } from './phrase';
 
-const WHILE = SUBORDINATORS.get('habang');
 const ONLY_WHEN: Conjunction = { form: 'attributive', suffix: 'とき だけ 、', isPunctual: true };
 
 function isDeliberateAction(clause: Clause): boolean {

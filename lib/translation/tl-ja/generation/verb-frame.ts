@@ -1,4 +1,5 @@
 import {
+  getPerson,
   getPronoun,
   getVerb,
   hasClass,
@@ -103,7 +104,7 @@ function getComplementContext({ clause, roles, context }: VerbUse, sense: Lexico
   const hasAddressee = [
     roles.undergoer,
     ...listDependents(clause, 'oblique').map(({ phrase }) => phrase),
-  ].some((phrase) => isAnimate(phrase) && (getPronoun(phrase)?.person ?? 3) === 3);
+  ].some((phrase) => isAnimate(phrase) && getPerson(phrase) === 3);
   return SELF_REPORTING_VERBS.has(sense.ja) && !hasAddressee
     ? adoptTopic({ subject: actor }, context)
     : { ...context, topic: getPronoun(actor) ?? context.topic };

@@ -45,12 +45,17 @@ export interface Conjunction extends ClauseEnding {
 }
 
 export const WHEN: Conjunction = { form: 'past', suffix: 'とき 、', takesInfinitive: true, cost: 0.5 };
+export const WHILE: Conjunction = { form: 'nonPast', suffix: '間=あいだ 、' };
 export const EVEN_IF: Conjunction = { form: 'te', suffix: 'も 、', isPunctual: true };
 export const IF: Conjunction = {
   form: 'conditional',
   suffix: '、',
   formal: { form: 'attributive', suffix: '場合=ばあい は 、' },
   isPunctual: true,
+};
+export const WHENEVER: Conjunction = {
+  ...IF,
+  formal: { form: 'attributive', suffix: 'とき は 、' },
 };
 export const BECAUSE: Conjunction = {
   form: 'explanatory',
@@ -103,16 +108,13 @@ export const WITHOUT: Conjunction = {
 
 export const SUBORDINATORS = createTable<Conjunction>({
   'kung|kung sakali|sakali|kung sakaling|sakaling|if': IF,
-  'kapag|kapagka|oras na|sa oras na|sa sandaling': {
-    ...IF,
-    formal: { form: 'attributive', suffix: 'とき は 、' },
-  },
+  'kapag|kapagka|oras na|sa oras na|sa sandaling': WHENEVER,
   'hindi sa|hindi naman sa': { form: 'attributive', suffix: 'わけ で は なく 、', cost: 0.5 },
   'dahil|kasi|sapagkat|dahil sa|palibhasa|gawa ng|because|porke|yamang|yayamang': BECAUSE,
   'para|upang|nang sa gayon|nang sa ganoon|nang sa ganon': IN_ORDER_TO,
   'noong|nang': WHEN,
   'tuwing|sa tuwing': { form: 'nonPast', suffix: 'たび に 、', isPunctual: true },
-  'habang|samantalang|habang ang': { form: 'nonPast', suffix: '間=あいだ 、' },
+  'habang|samantalang|habang ang': WHILE,
   bago: BEFORE,
   'pagkatapos|matapos|pagkaraan|makaraan|pagkaraang|matapos na|pagkatapos na': AFTER,
   'hanggang|hanggang sa': UNTIL,

@@ -19,11 +19,10 @@ import {
   hasModal,
   isNonVolitional,
 } from '../clause-queries';
-import { IF, RESULT, type Conjunction } from '../grammar/conjunctions';
+import { IF, RESULT, WHENEVER, type Conjunction } from '../grammar/conjunctions';
 import { DESIRE } from '../grammar/modals';
 import { INVOLUNTARY_VERBS } from '../grammar/verbs';
 import { replaceDependent, type Rewrite } from './editing';
-import { WHENEVER } from './links';
 
 const SUPPOSING: Conjunction = { ...IF, form: 'bare', suffix: 'なら 、' };
 const AT_TIMES_WHEN: Conjunction = { form: 'attributive', suffix: 'とき は 、', isPunctual: true };
@@ -53,7 +52,7 @@ export const linkSupposedPlan: Rewrite = (clause) => {
 
 /** A state under which something always happens takes と, and one in which somebody does something ときは. */
 export const linkRecurringState: Rewrite = (clause) => {
-  const state = WHENEVER && findSubordinate(clause, WHENEVER);
+  const state = findSubordinate(clause, WHENEVER);
   const verb = getVerb(clause);
   if (
     !state ||
@@ -69,7 +68,7 @@ export const linkRecurringState: Rewrite = (clause) => {
 
 /** What will befall the listener unless they act is a warning: 急がないと、遅れます. */
 export const linkWarning: Rewrite = (clause) => {
-  const condition = findSubordinate(clause, IF) ?? (WHENEVER && findSubordinate(clause, WHENEVER));
+  const condition = findSubordinate(clause, IF) ?? findSubordinate(clause, WHENEVER);
   const verb = getVerb(clause);
   if (!condition || !verb || !isNegated(condition.clause) || hasDependent(clause, 'modal')) return undefined;
   const befallsListener =

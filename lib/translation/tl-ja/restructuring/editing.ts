@@ -22,7 +22,7 @@ export const NO_SPAN: Span = {
 
 export const PLAIN_NEGATOR: Dependent = { type: 'negator', negation: 'plain' };
 
-/** The negator that wala leaves on its verb, which denies a present state rather than a habit. */
+/** The negator that wala leaves on its verb, which denies a present state rather than a habit. Compared by identity. */
 export const EXISTENTIAL_NEGATOR: Dependent = { type: 'negator', negation: 'plain' };
 
 export function createArgument(argumentCase: 'ang' | 'ng', phrase: NounPhrase): Argument {

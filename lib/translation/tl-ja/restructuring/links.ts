@@ -29,8 +29,8 @@ import {
   IN_ORDER_TO,
   ON_DOING,
   RESULT,
-  SUBORDINATORS,
   WHEN,
+  WHENEVER,
   type Conjunction,
 } from '../grammar/conjunctions';
 import { createTable, type Notation } from '../grammar/table';
@@ -45,8 +45,6 @@ import {
   shareActor,
   type Rewrite,
 } from './editing';
-
-export const WHENEVER = SUBORDINATORS.get('kapag');
 
 /** Its verb is no infinitive, so that ma- and maka- mean "can". */
 export const SO_THAT_ONE_CAN: Conjunction = { form: 'nonPast', suffix: 'よう に' };

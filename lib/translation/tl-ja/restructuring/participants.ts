@@ -3,6 +3,7 @@ import {
   addDependents,
   getAspect,
   getHeadLexeme,
+  getPerson,
   getPronoun,
   getSubject,
   getVerb,
@@ -142,7 +143,7 @@ export const dropRepeatedAddressee: Rewrite = (clause) => {
   const innerVerb = getVerb(complement.clause);
   if (!addressee || !innerVerb || verb.entry.voice === 'actor' || !isInfinitiveClause(complement.clause))
     return undefined;
-  const person = getPronoun(addressee)?.person ?? 3;
+  const person = getPerson(addressee);
   const actor = listArguments(complement.clause, getActorCase(innerVerb)).find(
     ({ phrase }) => getPronoun(phrase)?.person === person,
   );

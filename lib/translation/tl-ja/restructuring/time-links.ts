@@ -3,12 +3,11 @@ import { getAspect, getSubject, getVerb, isInfinitiveClause, listDependents } fr
 import { isNegated } from '../analysis/negation';
 import type { Clause, Dependent } from '../analysis/tree';
 import { findSubordinate, getActorPronoun, getPredicateWord, isNonVolitional } from '../clause-queries';
-import { SUBORDINATORS, WHEN, type Conjunction } from '../grammar/conjunctions';
+import { WHEN, WHILE, type Conjunction } from '../grammar/conjunctions';
 import { DURATIVE_VERBS } from '../grammar/verbs';
 import { removeDependents, replaceDependent, type Rewrite } from './editing';
 import { isPastEvent, SO_THAT_ONE_CAN } from './links';
 
-const WHILE = SUBORDINATORS.get('habang');
 const WHILE_STILL: Conjunction = { form: 'nonPast', suffix: 'うち に 、' };
 const WITHIN: Conjunction = { form: 'nonPast', suffix: '間=あいだ に 、' };
 const IN_THE_MIDDLE: Conjunction = { form: 'nonPast', suffix: 'とき 、' };
@@ -23,7 +22,7 @@ function isSuddenEvent(clause: Clause): boolean {
 
 /** 間 fills the whole period. A chance that will end takes うちに, and what happens at one moment とき. */
 export const linkPeriod: Rewrite = (clause) => {
-  const period = WHILE && findSubordinate(clause, WHILE);
+  const period = findSubordinate(clause, WHILE);
   if (!period) return undefined;
   if (period.clause.enclitics.includes('pa') && !getVerb(period.clause) && getVerb(clause))
     return replaceDependent(clause, period, { ...period, conjunction: WHILE_STILL });
@@ -79,7 +78,7 @@ export const linkComparedClause: Rewrite = (clause) => {
 export const linkProportion: Rewrite = (clause) => {
   const findLalo = (each: Clause): Dependent[] =>
     listDependents(each, 'adverb').filter(({ adverb }) => adverb.span.key.endsWith('lalo'));
-  const change = WHILE && findSubordinate(clause, WHILE);
+  const change = findSubordinate(clause, WHILE);
   if (!change || !getVerb(change.clause) || findLalo(clause).length === 0) return undefined;
   return replaceDependent(clause, change, {
     ...change,
