@@ -95,7 +95,7 @@ const CASES: Record<string, [name: string, tagalog: string, japanese: string][]>
     ],
     ['many actors', 'Maraming gurong nagtatrabaho.', '多くの先生が働いています。'],
     [
-      'a wanted thing after a possessed noun',
+      'the object of gusto after a possessed noun',
       'Gusto ng kapatid ko ng tinapay.',
       '私の兄弟はパンを欲しがっています。',
     ],

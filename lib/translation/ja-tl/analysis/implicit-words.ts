@@ -164,8 +164,8 @@ const EXPANSIONS = [
 export function addImplicitWords(tokens: SourceToken[]): SourceToken[] {
   const result: SourceToken[] = [];
   for (let index = 0; index < tokens.length;) {
-    const window = createTokenWindow(tokens, index);
-    const expansion = EXPANSIONS.map((expand) => expand(window)).find(Boolean);
+    const tokenWindow = createTokenWindow(tokens, index);
+    const expansion = EXPANSIONS.map((expand) => expand(tokenWindow)).find(Boolean);
     result.push(...(expansion?.replacement ?? tokens.slice(index, index + 1)));
     index += expansion?.tokenCount ?? 1;
   }

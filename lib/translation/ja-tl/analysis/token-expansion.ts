@@ -10,8 +10,10 @@ export interface TokenWindow {
   afterNext: SourceToken | undefined;
 }
 
-/** Replaces the tokens from `window.index` on. Returns null when the construction is not there. */
-export type Expansion = (window: TokenWindow) => { replacement: SourceToken[]; tokenCount: number } | null;
+/** Replaces the tokens from `tokenWindow.index` on. Returns null when the construction is not there. */
+export type Expansion = (
+  tokenWindow: TokenWindow,
+) => { replacement: SourceToken[]; tokenCount: number } | null;
 
 const U_ROW_BY_I_ROW: Record<string, string> = {
   い: 'う',

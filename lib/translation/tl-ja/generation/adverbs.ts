@@ -30,7 +30,7 @@ import {
 
 const PLACE_ADVERB = /[外内国所]で$/;
 
-function toAdverb(word: Inflectable, { entry, span }: Lexeme): Phrase {
+function convertToAdverb(word: Inflectable, { entry, span }: Lexeme): Phrase {
   const irregularAdverb = IRREGULAR_ADVERBS.get(word.text);
   const { wordClass } = entry.senses[0];
   if (irregularAdverb) return { ...join(irregularAdverb), glosses: word.glosses };
@@ -42,7 +42,7 @@ function toAdverb(word: Inflectable, { entry, span }: Lexeme): Phrase {
 function translateManner(lexeme: Lexeme, context: Context): Phrase {
   const word = translateLexeme(lexeme);
   if (lexeme.entry.pos === 'adverb') return word;
-  return join(translateDegree(lexeme, context), toAdverb(word, lexeme));
+  return join(translateDegree(lexeme, context), convertToAdverb(word, lexeme));
 }
 
 function getComparativeAdverb(clause: Clause | undefined, context: Context): Notation {

@@ -63,13 +63,13 @@ function selectDesire(
   const person = experiencer && getPerson(experiencer);
   if (objects.length === 0)
     return context.isPunctual && person === 2 && !isNegated(clause) ? PLEASE : undefined;
-  const isWanted = objects.some(
+  const isDesired = objects.some(
     (phrase) =>
       (phrase !== getSubject(clause) && !phrase.isPlural) ||
       (isQuestionPhrase(phrase) && phrase.head.type === 'grammatical' && !isAnimate(phrase)),
   );
   const isPreferred = objects.some(({ enclitics }) => enclitics?.includes('mas'));
-  if (!isWanted || isPreferred) return undefined;
+  if (!isDesired || isPreferred) return undefined;
   const isOffer =
     context.isQuestion &&
     person === 2 &&

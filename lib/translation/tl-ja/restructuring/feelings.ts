@@ -66,16 +66,16 @@ export const linkFeelingCause: Rewrite = (clause) => {
   const isGlad = GLAD_WORDS.has(lexeme.entry.tl);
   if (!isGlad && !OTHER_FEELING_WORDS.has(lexeme.entry.tl)) return undefined;
   const cause = clause.dependents.find((each) => isCause(each, lexeme));
-  const feeler = getSubject(clause) ?? createPronounPhrase(SPEAKER);
-  const isOwn = getPronoun(feeler)?.person === 1;
+  const experiencer = getSubject(clause) ?? createPronounPhrase(SPEAKER);
+  const isOwn = getPronoun(experiencer)?.person === 1;
   if (!cause || (isGlad && !isOwn && predicate.type === 'adjective')) return undefined;
   const isPastTime = cause.type === 'subordinate' && cause.conjunction === WHEN;
   // "Masaya ako noong bata ako" says when, and its conjunction is the only sign of the past.
   if (isPastTime && (predicate.type === 'adjective' || !getVerb(cause.clause))) return undefined;
-  const event = isInfinitiveClause(cause.clause) ? shareActor(cause.clause, feeler) : cause.clause;
+  const event = isInfinitiveClause(cause.clause) ? shareActor(cause.clause, experiencer) : cause.clause;
   // The na of "nang malaman" may have been read as "already".
   const felt = {
-    ...(getSubject(clause) ? clause : addDependents(clause, createArgument('ang', feeler))),
+    ...(getSubject(clause) ? clause : addDependents(clause, createArgument('ang', experiencer))),
     enclitics: clause.enclitics.filter((enclitic) => enclitic !== 'na'),
   };
   const linked = replaceDependent(felt, cause, {

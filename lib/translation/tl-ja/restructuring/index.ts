@@ -89,7 +89,7 @@ import { readAsLoss } from './losses';
 import {
   detachSource,
   detachTheme,
-  detachWantedThing,
+  detachDesiredObject,
   dropRepeatedAddressee,
   lowerDestination,
   lowerObject,
@@ -203,7 +203,7 @@ const REWRITES = [
   readActionNounAsVerb,
   readMissAsObjectVoice,
   detachTheme,
-  detachWantedThing,
+  detachDesiredObject,
   detachSource,
   makeOwnerTheVictim,
   readAsShortfall,

@@ -215,16 +215,16 @@ export const raiseCausee: Rewrite = (clause) => {
   return addDependents(replaceDependent(clause, complement, inner), createArgument('ang', causee));
 };
 
-/** In "Gusto ng anak ko ng bisikleta", the last ng phrase is what is wanted, not a second possessor. */
-export const detachWantedThing: Rewrite = (clause) => {
+/** In "Gusto ng anak ko ng bisikleta", the last ng phrase is the object of gusto, not a second possessor. */
+export const detachDesiredObject: Rewrite = (clause) => {
   const [owner, other] = listDependents(clause, 'argument');
   if (clause.predicate.type !== 'modal' || !clause.predicate.modal.rule.hasExperiencer || !owner || other)
     return undefined;
-  const [first, wanted] = listModifiers(owner.phrase, 'possessor');
-  if (!hasClass(owner.phrase, 'person') || !getPronoun(first?.phrase) || !wanted) return undefined;
-  const phrase = removeModifier(owner.phrase, wanted);
+  const [first, object] = listModifiers(owner.phrase, 'possessor');
+  if (!hasClass(owner.phrase, 'person') || !getPronoun(first?.phrase) || !object) return undefined;
+  const phrase = removeModifier(owner.phrase, object);
   return addDependents(
     replaceDependent(clause, owner, { ...owner, phrase }),
-    createArgument('ng', wanted.phrase),
+    createArgument('ng', object.phrase),
   );
 };

@@ -84,13 +84,18 @@ const KEEP: LexiconSense = {
 };
 
 /** Returns the adverb of a state that is kept: きれいに, 開いたままに. */
-function toKeptState(sense: LexiconSense): LexiconSense {
+function convertToKeptState(sense: LexiconSense): LexiconSense {
   if (sense.wordClass === 'i-adjective' || sense.wordClass === 'na-adjective') return sense;
-  const toAdverb = (word: string): string => {
+  const convertToAdverb = (word: string): string => {
     const state = word.replace(/ている$/, 'た').replace(/でいる$/, 'だ');
     return `${state}${/[ただる]$/.test(state) ? '' : 'の'}ままに`;
   };
-  return { ja: toAdverb(sense.ja), reading: toAdverb(sense.reading), wordClass: 'adverb', particle: null };
+  return {
+    ja: convertToAdverb(sense.ja),
+    reading: convertToAdverb(sense.reading),
+    wordClass: 'adverb',
+    particle: null,
+  };
 }
 
 /** "Panatilihing malinis ang kuwarto" → 部屋をきれいにしておいてください. */
@@ -105,7 +110,7 @@ export const readAsKeeping: Rewrite = (clause) => {
     isAnimate(getSubject(clause))
   )
     return undefined;
-  const lexeme = withSense(predicate.lexeme, toKeptState(predicate.lexeme.entry.senses[0]));
+  const lexeme = withSense(predicate.lexeme, convertToKeptState(predicate.lexeme.entry.senses[0]));
   const kept = addDependents(replaceDependent(clause, complement, { type: 'manner', lexeme }), ...dependents);
   return replaceVerb(kept, withSense(verb, KEEP));
 };
